@@ -1,0 +1,18 @@
+import type { Market } from '../places/place';
+import type { Campaign } from '../pricing/coupons';
+import type { Rates } from '../pricing/quote';
+import coverage from './coverage.json';
+import markets from './markets.json';
+import tariff from './tariff.json';
+
+/** What an operator can change without a release. */
+export interface PlatformConfig {
+  campaign: Campaign;
+  rates: Rates;
+  /** The consolidated line's cities, by code. */
+  coverage: { pickupCities: string[]; deliveryCities: string[] };
+  markets: Market[];
+}
+
+/** JSON has no literal types; the contract's tests validate these files against the schema. */
+export const DEFAULT_CONFIG = { ...tariff, coverage, markets } as PlatformConfig;

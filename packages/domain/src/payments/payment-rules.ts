@@ -1,0 +1,64 @@
+import clamp from 'lodash/clamp';
+
+import type { Fen } from '../pricing/money';
+import { addMs, DAY, getElapsedMs, HOUR, SECOND, type Instant } from '../time';
+
+export const PAYMENT_STATES = ['created', 'paid', 'failed', 'refunded'] as const;
+export const PAYMENT_FAILURES = ['declined', 'expired', 'wrong_amount', 'duplicate'] as const;
+
+/** A payment's status at the gateway. */
+export type GatewayStatus =
+  { state: 'pending' } | { state: 'declined' } | { state: 'paid'; amountFen: Fen };
+
+interface PaymentProgress {
+  state: (typeof PAYMENT_STATES)[number];
+  failure: (typeof PAYMENT_FAILURES)[number] | null;
+  amountFen: Fen;
+  paidFen: Fen | null;
+  paidAt: Instant | null;
+  createdAt: Instant;
+  expiresAt: Instant;
+}
+
+/** Gateways can report a success after a decline or after expiry, so polling outlasts both. */
+const LATE_SUCCESS_WINDOW = DAY;
+const MIN_POLL_INTERVAL = 3 * SECOND;
+const MAX_POLL_INTERVAL = HOUR;
+
+/** The fields that `status` changes, or null if it changes nothing. */
+export function resolvePayment(
+  payment: PaymentProgress,
+  status: GatewayStatus,
+  { isOrderSettled, now }: { isOrderSettled: boolean; now: Instant },
+): Partial<PaymentProgress> | null {
+  if (payment.paidFen !== null) return null;
+
+  if (status.state === 'paid') {
+    const collected = { paidFen: status.amountFen, paidAt: now };
+    if (status.amountFen !== payment.amountFen) {
+      return { ...collected, state: 'failed', failure: 'wrong_amount' };
+    }
+    if (isOrderSettled) return { ...collected, state: 'failed', failure: 'duplicate' };
+    return { ...collected, state: 'paid', failure: null };
+  }
+
+  if (payment.state !== 'created') return null;
+  if (status.state === 'declined') return { state: 'failed', failure: 'declined' };
+  return payment.expiresAt <= now ? { state: 'failed', failure: 'expired' } : null;
+}
+
+/** Money that the gateway collected but that did not settle the order. */
+export function getRefundDueFen({
+  state,
+  paidFen,
+}: Pick<PaymentProgress, 'state' | 'paidFen'>): Fen {
+  return state === 'failed' ? (paidFen ?? 0) : 0;
+}
+
+/** When to query the gateway again, or null if the result is final. The interval grows with age. */
+export function computeNextPollTime(payment: PaymentProgress, now: Instant): Instant | null {
+  if (payment.paidFen !== null || addMs(payment.expiresAt, LATE_SUCCESS_WINDOW) < now) return null;
+
+  const ageMs = getElapsedMs(payment.createdAt, now);
+  return addMs(now, clamp(Math.round(ageMs / 4), MIN_POLL_INTERVAL, MAX_POLL_INTERVAL));
+}

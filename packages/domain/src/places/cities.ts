@@ -1,0 +1,95 @@
+import sortBy from 'lodash/sortBy';
+
+import divisions from './divisions.json';
+import type { Point } from './geometry';
+
+export interface Division {
+  /** GB/T 2260. */
+  code: string;
+  /** The full official name: 苏州市. */
+  name: string;
+  /** The name as people say it: 苏州. */
+  short: string;
+  pinyin: string;
+  english: string;
+}
+
+export interface District {
+  code: string;
+  name: string;
+  english: string;
+  center: Point | null;
+}
+
+/** A prefecture-level division, or a county-level one that answers directly to its province. */
+export interface City extends Division {
+  province: Division;
+  center: Point;
+  districts: District[];
+}
+
+const PROVINCES = new Map(
+  divisions.provinces.map((row) => [row.code.slice(0, 2), { english: row.pinyin, ...row }]),
+);
+
+function getProvince(cityCode: string): Division {
+  const province = PROVINCES.get(cityCode.slice(0, 2));
+  if (!province) throw new Error(`No province found for cityCode ${cityCode}`);
+  return province;
+}
+
+function parseDistrict([code, name, english, lat, lng]: (string | number)[]): District {
+  const center = lat === undefined ? null : { lat: Number(lat), lng: Number(lng) };
+  return { code: String(code), name: String(name), english: String(english), center };
+}
+
+export const CITIES: readonly City[] = divisions.cities.map((row) => ({
+  english: row.pinyin,
+  ...row,
+  province: getProvince(row.code),
+  districts: row.districts.map(parseDistrict),
+}));
+
+const CITIES_BY_CODE = new Map(CITIES.map((city) => [city.code, city]));
+
+export function isCityCode(code: string): boolean {
+  return CITIES_BY_CODE.has(code);
+}
+
+export function getCity(code: string): City {
+  const city = CITIES_BY_CODE.get(code);
+  if (!city) throw new Error(`Unknown city code ${code}`);
+  return city;
+}
+
+/** Folds case, width, spaces and apostrophes, so that `Xi'an`, `xi an` and `XIAN` are equal. */
+export function toSearchKey(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll('ü', 'v')
+    .replace(/[\s'’-]/g, '');
+}
+
+const getSearchKeys = ({ name, short, pinyin, english }: Division): string[] =>
+  [name, short, pinyin, english].map(toSearchKey);
+
+const MATCHERS_BY_RANK: ((city: City, query: string) => boolean)[] = [
+  (city, query) => getSearchKeys(city).includes(query),
+  (city, query) => getSearchKeys(city).some((key) => key.startsWith(query)),
+  (city, query) => getSearchKeys(city.province).some((key) => key.startsWith(query)),
+  (city, query) =>
+    city.districts.some(
+      ({ name, english }) => name.startsWith(query) || toSearchKey(english) === query,
+    ),
+];
+
+/** Finds cities by their own name, their province's or a district's, best match first. */
+export function searchCities(text: string, candidates: readonly City[] = CITIES): City[] {
+  const query = toSearchKey(text);
+  const matches = candidates
+    .map((city) => ({ city, rank: MATCHERS_BY_RANK.findIndex((test) => test(city, query)) }))
+    .filter(({ rank }) => rank >= 0);
+
+  return sortBy(matches, 'rank').map(({ city }) => city);
+}

@@ -1,0 +1,62 @@
+import { getCity } from './cities';
+import { computeHaversineKm, type Point } from './geometry';
+
+/** A geographic location with the fields that pricing needs. */
+export interface Place extends Point {
+  cityCode: string;
+  districtCode: string | null;
+  /** An entry of the market directory. */
+  marketId: string | null;
+  /** The coordinates are only the center of the city or district. */
+  approximate: boolean;
+}
+
+export interface Address extends Place {
+  /** Street, building and door. */
+  text: string;
+  contactName: string;
+  contactPhone: string;
+}
+
+export const MARKET_KINDS = ['produce', 'aquatic_frozen', 'meat_frozen', 'growing_belt'] as const;
+
+export interface Market extends Point {
+  id: string;
+  name: string;
+  english: string;
+  kind: (typeof MARKET_KINDS)[number];
+  cityCode: string;
+  districtCode: string | null;
+}
+
+/** The widest prefectures reach about this far from their seats. */
+const MAX_CITY_RADIUS_KM = 850;
+
+export function getCenterPlace(cityCode: string, districtCode: string | null = null): Place {
+  const city = getCity(cityCode);
+  const center = city.districts.find(({ code }) => code === districtCode)?.center ?? city.center;
+  return { cityCode, districtCode, marketId: null, ...center, approximate: true };
+}
+
+export function getMarketPlace({ id, cityCode, districtCode, lat, lng }: Market): Place {
+  return { cityCode, districtCode, marketId: id, lat, lng, approximate: false };
+}
+
+/** Whether the district and the coordinates can belong to the city that the place names. */
+export function isConsistentPlace(place: Place): boolean {
+  const city = getCity(place.cityCode);
+  const hasDistrict = city.districts.some(({ code }) => code === place.districtCode);
+  const isNear = place.approximate || computeHaversineKm(place, city.center) <= MAX_CITY_RADIUS_KM;
+  return isNear && (place.districtCode === null || hasDistrict);
+}
+
+/**
+ * Overwrites untrusted fields: market coordinates come from `markets`, approximate coordinates from
+ * the city table, and a `marketId` that is not in `markets` becomes null.
+ */
+export function resolvePlace<Input extends Place>(place: Input, markets: readonly Market[]): Input {
+  const market = markets.find(({ id }) => id === place.marketId);
+  if (market?.cityCode === place.cityCode) return { ...place, ...getMarketPlace(market) };
+  if (place.approximate) return { ...place, ...getCenterPlace(place.cityCode, place.districtCode) };
+  return { ...place, marketId: null };
+}

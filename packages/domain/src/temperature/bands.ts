@@ -1,0 +1,32 @@
+/** Coldest first. */
+export const TEMP_BANDS = ['frozen', 'chilled', 'fresh'] as const;
+export type TempBand = (typeof TEMP_BANDS)[number];
+
+/** Edges are inside the band. */
+export const BAND_LIMITS: Record<TempBand, { min: number; max: number }> = {
+  frozen: { min: -Infinity, max: -18 },
+  chilled: { min: 0, max: 4 },
+  fresh: { min: 5, max: 10 },
+};
+
+/** Failed probes report values such as 85, −127 or 3276.7, which no load can have. */
+export const MAX_PLAUSIBLE_CELSIUS = 70;
+
+export function isProbeFault(celsius: number): boolean {
+  return Math.abs(celsius) > MAX_PLAUSIBLE_CELSIUS;
+}
+
+/** Degrees outside the band, on either side. Inside, it is minus the margin to the nearer edge. */
+export function computeDeviation(celsius: number, band: TempBand): number {
+  const { min, max } = BAND_LIMITS[band];
+  return Math.max(celsius - max, min - celsius);
+}
+
+export function isOutOfBand(celsius: number, band: TempBand): boolean {
+  return !isProbeFault(celsius) && computeDeviation(celsius, band) > 0;
+}
+
+/** The capabilities that can hold a band: a truck that freezes can also chill. */
+export function listCapableBands(band: TempBand): TempBand[] {
+  return TEMP_BANDS.slice(0, TEMP_BANDS.indexOf(band) + 1);
+}

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { addMs, findRuns, getCurrentTemperature, isExcursion, isOutOfBand, MINUTE } from '../src';
+
+const START = '2027-01-08T02:00:00.000Z';
+const atMinute = (minute) => addMs(START, minute * MINUTE);
+const createReading = ([minute, celsius, sensorId = 'front']) => ({
+  sensorId,
+  at: atMinute(minute),
+  celsius,
+});
+const findExcursions = (rows) => findRuns(rows.map(createReading), 'frozen').filter(isExcursion);
+
+test.each([
+  ['frozen', -18, false],
+  ['frozen', -17.9, true],
+  ['frozen', -40, false],
+  ['chilled', 0, false],
+  ['chilled', 4, false],
+  ['chilled', -0.1, true],
+  ['fresh', 5, false],
+  ['fresh', 10, false],
+  ['fresh', 85, false],
+])('%s at %d °C is out of band: %s', (band, celsius, expected) => {
+  expect(isOutOfBand(celsius, band)).toBe(expected);
+});
+
+describe('excursions', () => {
+  test.each([
+    [
+      'exactly ten minutes out of band',
+      0,
+      [
+        [0, -12],
+        [10, -12],
+      ],
+    ],
+    [
+      'eleven minutes out of band',
+      1,
+      [
+        [0, -12],
+        [11, -12],
+      ],
+    ],
+    [
+      'an in-band reading in between',
+      0,
+      [
+        [0, -12],
+        [5, -20],
+        [11, -12],
+      ],
+    ],
+    [
+      'a probe fault in between',
+      1,
+      [
+        [0, -12],
+        [5, -127],
+        [11, -12],
+      ],
+    ],
+  ])('%s gives %i', (_, expectedCount, rows) => {
+    expect(findExcursions(rows)).toHaveLength(expectedCount);
+  });
+
+  test('resuming from an open run equals one pass over all readings', () => {
+    const series = fc.array(fc.constantFrom(-20, -17, -12, 85), { maxLength: 40 });
+
+    fc.assert(
+      fc.property(series, fc.nat(40), (values, splitIndex) => {
+        const readings = values.map((celsius, index) => createReading([index * 4, celsius]));
+        const head = findRuns(readings.slice(0, splitIndex), 'frozen');
+        const openRun = head.at(-1)?.recoveredAt === null ? head.pop() : undefined;
+        const tail = findRuns(readings.slice(splitIndex), 'frozen', openRun);
+
+        expect([...head, ...tail]).toEqual(findRuns(readings, 'frozen'));
+      }),
+    );
+  });
+});
+
+describe('getCurrentTemperature', () => {
+  const trip = { tempBand: 'frozen', pickedUpAt: START };
+
+  test('is the worst reading among the sensors that are online', () => {
+    const latest = [
+      [0, -5, 'offline'],
+      [20, -17, 'door'],
+      [20, -22, 'front'],
+    ].map(createReading);
+
+    expect(getCurrentTemperature(latest, trip, atMinute(21))).toMatchObject({
+      state: 'out_of_band',
+      reading: { sensorId: 'door' },
+    });
+  });
+
+  test.each([
+    [14, 'waiting'],
+    [15, 'offline'],
+  ])('%i minutes after pickup with no reading is %s', (minute, expected) => {
+    expect(getCurrentTemperature([], trip, atMinute(minute)).state).toBe(expected);
+  });
+});
