@@ -1,0 +1,94 @@
+import { normalizeCode } from '@coldchain/domain';
+
+import type { EndpointTable } from '../endpoint';
+import {
+  booleanField,
+  countField,
+  defineText,
+  idField,
+  instantField,
+  mobilePhoneField,
+  stringField,
+} from '../fields';
+import { allowMissing, allowNull, defineEnum, defineObject, type Infer } from '../schema';
+
+export const LANGUAGES = ['zh', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const SMS_CODE_LENGTH = 6;
+
+export const languageField = defineEnum(LANGUAGES);
+export const companyNameField = allowNull(defineText(100));
+
+export const smsCodeField = stringField.max(20).custom((text: string, helpers) => {
+  const code = normalizeCode(text);
+  return code.length === SMS_CODE_LENGTH && /^\d+$/.test(code)
+    ? code
+    : helpers.message({ custom: `{{#label}} must have ${SMS_CODE_LENGTH} digits` });
+});
+
+const userSchema = defineObject({
+  id: idField,
+  phone: stringField,
+  companyName: companyNameField,
+  language: languageField,
+  giftClaimed: booleanField,
+  createdAt: instantField,
+});
+export type User = Infer<typeof userSchema>;
+
+const sessionSchema = defineObject({
+  token: stringField,
+  expiresAt: instantField,
+  user: userSchema,
+  isNewUser: booleanField,
+});
+export type Session = Infer<typeof sessionSchema>;
+
+export const accountEndpoints = {
+  sendSignInCode: {
+    summary: 'Send a sign-in code by SMS',
+    method: 'POST',
+    path: '/v1/auth/codes',
+    access: 'guest',
+    body: defineObject({ phone: mobilePhoneField }),
+    reply: defineObject({ resendAfterSeconds: countField }),
+  },
+  signIn: {
+    summary: 'Exchange a code for a session, creating the account if the number is new',
+    method: 'POST',
+    path: '/v1/auth/sessions',
+    access: 'guest',
+    maxRequestsPerMinute: 300,
+    body: defineObject({
+      phone: mobilePhoneField,
+      code: smsCodeField,
+      language: allowMissing(languageField),
+    }),
+    reply: sessionSchema,
+  },
+  signOut: {
+    summary: 'Revoke this session and close its sockets',
+    method: 'DELETE',
+    path: '/v1/auth/session',
+    access: 'shipper',
+  },
+  getProfile: {
+    summary: 'Get the signed-in user',
+    method: 'GET',
+    path: '/v1/me',
+    access: 'shipper',
+    reply: userSchema,
+  },
+  updateProfile: {
+    summary: 'Change the company name or language',
+    method: 'PATCH',
+    path: '/v1/me',
+    access: 'shipper',
+    body: defineObject({
+      companyName: allowMissing(companyNameField),
+      language: allowMissing(languageField),
+    }).min(1),
+    reply: userSchema,
+  },
+} as const satisfies EndpointTable;

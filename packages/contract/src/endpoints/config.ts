@@ -1,0 +1,99 @@
+import { MARKET_KINDS, VEHICLE_LENGTHS_M, type PlatformConfig } from '@coldchain/domain';
+
+import type { EndpointTable } from '../endpoint';
+import {
+  booleanField,
+  cityCodeField,
+  countField,
+  defineText,
+  fenField,
+  numberField,
+  pointFields,
+} from '../fields';
+import { allowMissing, defineEnum, defineList, defineObject, type Schema } from '../schema';
+import { districtCodeField, marketIdField } from './places';
+import { vehicleLengthField, volumeField, weightField } from './quotes';
+
+const rateField = fenField.min(1).max(100_000);
+const factorField = numberField.greater(0).max(10);
+const lineRateSchema = defineObject({ fenPerTonneKm: rateField, minRatedKg: weightField });
+
+const campaignSchema = defineObject({
+  enabled: booleanField,
+  coupons: defineList(
+    defineObject({
+      valueFen: fenField.min(1),
+      minOrderFen: fenField,
+      validDays: countField.min(1).max(3650),
+    }),
+  ).max(20),
+});
+
+const ratesSchema = defineObject({
+  vehicles: defineList(
+    defineObject({
+      lengthM: vehicleLengthField,
+      fenPerKm: rateField,
+      payloadKg: weightField,
+      volumeM3: volumeField,
+    }),
+  )
+    .length(VEHICLE_LENGTHS_M.length)
+    .unique('lengthM'),
+  consolidated: lineRateSchema,
+  market: lineRateSchema,
+  bandFactor: defineObject({ frozen: factorField, chilled: factorField, fresh: factorField }),
+  insuranceRate: numberField.min(0).max(1),
+  receiptReturnFen: fenField,
+  warehouseDeliveryFen: fenField,
+});
+
+const coverageSchema = defineObject({
+  pickupCities: defineList(cityCodeField).unique(),
+  deliveryCities: defineList(cityCodeField).unique(),
+});
+
+const marketsSchema = defineList(
+  defineObject({
+    id: marketIdField,
+    name: defineText(100),
+    english: defineText(100),
+    kind: defineEnum(MARKET_KINDS),
+    cityCode: cityCodeField,
+    districtCode: districtCodeField,
+    ...pointFields,
+  }),
+)
+  .max(1000)
+  .unique('id');
+
+export const platformConfigSchema: Schema<PlatformConfig> = defineObject({
+  campaign: campaignSchema,
+  rates: ratesSchema,
+  coverage: coverageSchema,
+  markets: marketsSchema,
+});
+
+export const configEndpoints = {
+  getConfig: {
+    summary: 'Get the campaign, rates, coverage and market directory in force',
+    method: 'GET',
+    path: '/v1/config',
+    access: 'guest',
+    reply: platformConfigSchema,
+  },
+  setConfigOverride: {
+    summary: 'Replace the override. An omitted section reverts to its bundled default.',
+    method: 'PUT',
+    path: '/v1/operations/config',
+    access: 'operations',
+    maxBodyBytes: 512 * 1024,
+    body: defineObject({
+      campaign: allowMissing(campaignSchema),
+      rates: allowMissing(ratesSchema),
+      coverage: allowMissing(coverageSchema),
+      markets: allowMissing(marketsSchema),
+    }),
+    reply: platformConfigSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,71 @@
+import type { Fen, RouteProblem } from '@coldchain/domain';
+
+export const HTTP_STATUS_BY_ERROR = {
+  invalid_request: 400,
+  unauthorized: 401,
+  not_found: 404,
+  conflict: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  limit_reached: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+
+  code_incorrect: 422,
+  code_expired: 422,
+  account_has_open_orders: 409,
+
+  gift_unavailable: 409,
+  coupon_used: 409,
+  coupon_expired: 409,
+  coupon_below_minimum: 422,
+
+  too_many_stops: 422,
+  city_not_served: 422,
+  market_required: 422,
+  vehicle_required: 422,
+  vehicle_too_small: 422,
+  window_in_past: 422,
+  window_reversed: 422,
+  window_too_far: 422,
+  price_changed: 409,
+  raise_too_large: 422,
+  offer_closed: 409,
+  order_not_invoiceable: 409,
+} as const;
+
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR;
+
+export interface ErrorDetails {
+  retryAfterSeconds?: number;
+  routeProblem?: RouteProblem;
+  /** The current price, with `price_changed`. */
+  totalFen?: Fen;
+}
+
+export interface ErrorBody {
+  error: { code: ErrorCode; message: string; details: ErrorDetails };
+}
+
+/** An error response of the API. The server throws it, and the client throws it again. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+  }
+}
+
+/** No response arrived from the API, so the request may or may not have taken effect. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}

@@ -1,0 +1,49 @@
+import type { Instant, Reading } from '@coldchain/domain';
+import Joi from 'joi';
+
+import type { Message } from './endpoints/messages';
+import type { Position } from './endpoints/telemetry';
+import type { ErrorCode } from './errors';
+import { idField, stringField } from './fields';
+import { defineEnum, defineObject, type Infer, type Schema } from './schema';
+
+export const LIVE_PATH = '/v1/live';
+export const LIVE_HEARTBEAT_INTERVAL_MS = 20_000;
+export const MAX_SUBSCRIPTIONS_PER_SOCKET = 100;
+
+export const LIVE_CLOSE_CODES = {
+  invalidCommand: 1008,
+  tryAgainLater: 1013,
+  unauthorized: 4401,
+} as const;
+
+const authenticateSchema = defineObject({ type: defineEnum(['authenticate']), token: stringField });
+
+const subscriptionSchema = defineObject({
+  type: defineEnum(['subscribe', 'unsubscribe']),
+  orderId: idField,
+});
+
+/** What a client sends. The first command must be `authenticate`. */
+export type LiveCommand = Infer<typeof authenticateSchema> | Infer<typeof subscriptionSchema>;
+
+export const liveCommandSchema: Schema<LiveCommand> = Joi.alternatives<LiveCommand>(
+  authenticateSchema,
+  subscriptionSchema,
+).required();
+
+/** Sent to every socket of the shipper. */
+export type ShipperEvent =
+  { type: 'order'; orderId: string } | { type: 'message'; message: Message };
+
+/** Sent to the sockets that subscribed to the order. A carrier's retry can repeat one. */
+export type TelemetryEvent =
+  | ({ type: 'reading'; orderId: string } & Reading)
+  | ({ type: 'position'; orderId: string } & Position);
+
+export type LiveEvent =
+  | { type: 'ready' | 'clock'; now: Instant }
+  | { type: 'subscribed'; orderId: string }
+  | { type: 'refused'; orderId: string; code: ErrorCode }
+  | ShipperEvent
+  | TelemetryEvent;
