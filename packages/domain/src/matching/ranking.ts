@@ -7,7 +7,7 @@ import {
   type PickupWindow,
   type ServiceType,
 } from '../orders/shipment';
-import { findOverload, type Capacity } from '../orders/vehicle-classes';
+import { findOverload, VEHICLE_LENGTHS_M, type Capacity } from '../orders/vehicle-classes';
 import { computeHaversineKm, type Point } from '../places/geometry';
 import { listCapableBands, TEMP_BANDS, type TempBand } from '../temperature/bands';
 
@@ -76,4 +76,15 @@ export function rankVehicles<Candidate extends MatchVehicle>(
     distanceKm,
     'id',
   ]);
+}
+
+/** The combinations of length and capability that can carry `order`, in `rankVehicles` order. */
+export function listVehicleTypesByRank(
+  order: MatchOrder,
+): Pick<MatchVehicle, 'lengthM' | 'coldestBand'>[] {
+  const bands = listCapableBands(order.tempBand).reverse();
+
+  return VEHICLE_LENGTHS_M.filter((lengthM) => lengthM >= (order.vehicleLengthM ?? 0)).flatMap(
+    (lengthM) => bands.map((coldestBand) => ({ lengthM, coldestBand })),
+  );
 }

@@ -62,6 +62,12 @@ export function getCity(code: string): City {
   return city;
 }
 
+/** The official Chinese names of a city and its province. */
+export function getRegionNames(cityCode: string): { city: string; province: string } {
+  const { name, province } = getCity(cityCode);
+  return { city: name, province: province.name };
+}
+
 /** Folds case, width, spaces and apostrophes, so that `Xi'an`, `xi an` and `XIAN` are equal. */
 export function toSearchKey(text: string): string {
   return text

@@ -13,6 +13,7 @@ export const EARTH_RADIUS_KM = 6371.0088;
 const SYSTEMS = { wgs84: gcoord.WGS84, gcj02: gcoord.GCJ02, bd09: gcoord.BD09 };
 
 const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
 
 /** Every stored coordinate is BD-09, the datum of Baidu's maps. */
 export function toBd09(point: Point, datum: Datum): Point {
@@ -31,4 +32,21 @@ export function computeHaversineKm(from: Point, to: Point): number {
   const lngTerm = Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   const haversine = latTerm + Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * lngTerm;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** The smallest latitude and longitude ranges that contain the circle, away from the poles. */
+export function getBoundingBox(
+  center: Point,
+  radiusKm: number,
+): { minLat: number; maxLat: number; minLng: number; maxLng: number } {
+  const angle = radiusKm / EARTH_RADIUS_KM;
+  const latSpan = toDegrees(angle);
+  const lngSpan = toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(center.lat))));
+
+  return {
+    minLat: center.lat - latSpan,
+    maxLat: center.lat + latSpan,
+    minLng: center.lng - lngSpan,
+    maxLng: center.lng + lngSpan,
+  };
 }

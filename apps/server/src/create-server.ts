@@ -1,0 +1,52 @@
+import type { FastifyInstance } from 'fastify';
+
+import { createFeatures } from './features';
+import { registerLiveSocket } from './features/live/live-socket';
+import type { Context, Settings } from './platform/context';
+import { connectDatabase } from './platform/database/connect';
+import { migrateDatabase } from './platform/database/migrate';
+import { createEventBus } from './platform/events/event-bus';
+import { mergeFeatures } from './platform/feature';
+import { createHttpServer, type HttpOptions } from './platform/http/http-server';
+import { registerRoutes } from './platform/http/register-routes';
+import { createWorker, type Worker } from './platform/jobs/worker';
+import type { Ports } from './ports';
+
+export interface ServerOptions extends HttpOptions {
+  ports: Ports;
+  settings: Settings;
+}
+
+export interface Server {
+  /** Not yet listening, so that an entry point can add hooks before it calls `listen`. */
+  http: FastifyInstance;
+  /** Not yet started. */
+  worker: Worker;
+  context: Context;
+  /** Sends the clock's time to every socket without waiting for the next heartbeat. */
+  broadcastTime(): void;
+  /** Finishes the requests and jobs in progress, then releases all connections. */
+  close(): Promise<void>;
+}
+
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { ports, settings } = options;
+  await migrateDatabase(settings.databaseUrl);
+
+  const http = await createHttpServer(options, ports.clock);
+  const { db, getShipperDb } = connectDatabase(settings.databaseUrl, http.log);
+  const bus = await createEventBus(settings.databaseUrl, http.log);
+  const context: Context = { ...ports, settings, db, getShipperDb, bus, log: http.log };
+
+  const { routes, tasks, authenticators } = mergeFeatures(createFeatures(context));
+  registerRoutes(http, context, { routes, authenticators });
+  const { broadcastTime } = registerLiveSocket(http, context, authenticators);
+  const worker = createWorker(context, tasks);
+
+  async function close(): Promise<void> {
+    await Promise.all([http.close(), worker.stop()]);
+    await Promise.all([bus.close(), db.destroy()]);
+  }
+
+  return { http, worker, context, broadcastTime, close };
+}

@@ -1,0 +1,24 @@
+import type { User } from '@coldchain/contract';
+
+import type { ShipperContext } from '../../platform/context';
+import { USER_COLUMNS } from './tables';
+
+export function getProfile({ db, userId }: ShipperContext): Promise<User> {
+  return db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+export function updateProfile(
+  { db, userId }: ShipperContext,
+  changes: Partial<Pick<User, 'companyName' | 'language'>>,
+): Promise<User> {
+  return db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', userId)
+    .returning(USER_COLUMNS)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMs, DAY, type Instant } from '@coldchain/domain';
+import { jwtVerify, SignJWT } from 'jose';
+
+import type { Context, ShipperContext } from '../../platform/context';
+import { cacheCredentials, hashToken, publishRevocation } from '../../platform/credentials';
+import type { Tables } from '../../platform/database/tables';
+import type { Authenticators } from '../../platform/http/authentication';
+
+const SESSION_LIFETIME = 90 * DAY;
+const JWT_ALGORITHM = 'HS256';
+
+export async function createSession(
+  { db, clock, settings }: Context,
+  userId: string,
+): Promise<{ token: string; expiresAt: Instant }> {
+  const expiresAt = addMs(clock.now(), SESSION_LIFETIME);
+  const token = await new SignJWT()
+    .setProtectedHeader({ alg: JWT_ALGORITHM })
+    .setSubject(userId)
+    .setJti(randomUUID())
+    .setExpirationTime(new Date(expiresAt))
+    .sign(Buffer.from(settings.secret));
+
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, expiresAt })
+    .execute();
+  return { token, expiresAt };
+}
+
+export async function revokeSession(context: ShipperContext): Promise<void> {
+  const { tokenHash } = context.session;
+  await context.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  await publishRevocation(context, tokenHash);
+}
+
+async function findSession(
+  { db, clock, settings }: Context,
+  tokenHash: string,
+  token: string,
+): Promise<Tables['sessions'] | undefined> {
+  const verified = await jwtVerify(token, Buffer.from(settings.secret), {
+    algorithms: [JWT_ALGORITHM],
+    currentDate: new Date(clock.now()),
+  }).catch(() => undefined);
+  if (!verified?.payload.sub) return undefined;
+
+  return db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .where('userId', '=', verified.payload.sub)
+    .executeTakeFirst();
+}
+
+export function createSessionAuthenticator(context: Context): Authenticators['shipper'] {
+  const findCachedSession = cacheCredentials(context.bus, (tokenHash, token) =>
+    findSession(context, tokenHash, token),
+  );
+
+  return async (token) => {
+    const session = await findCachedSession(token);
+    if (!session || session.expiresAt <= context.clock.now()) return undefined;
+
+    return {
+      ...context,
+      db: context.getShipperDb(session.userId),
+      userId: session.userId,
+      session,
+    };
+  };
+}

@@ -1,0 +1,33 @@
+import type { Language } from '@coldchain/contract';
+import type { Instant } from '@coldchain/domain';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    users: {
+      id: Generated<string>;
+      phone: string;
+      companyName: string | null;
+      language: Language;
+      giftClaimed: Generated<boolean>;
+      createdAt: Instant;
+    };
+    smsCodes: {
+      phone: string;
+      purpose: string;
+      codeHash: string;
+      attemptCount: number;
+      expiresAt: Instant;
+    };
+    sessions: { tokenHash: string; userId: string; expiresAt: Instant };
+  }
+}
+
+export const USER_COLUMNS = [
+  'id',
+  'phone',
+  'companyName',
+  'language',
+  'giftClaimed',
+  'createdAt',
+] as const;

@@ -1,0 +1,15 @@
+import type { Alert, Instant } from '@coldchain/domain';
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    alerts: Alert & {
+      seq: Generated<number>;
+      userId: string;
+      orderId: string;
+      raisedAt: Instant;
+      acknowledgedAt: Instant | null;
+      acknowledgementNote: string | null;
+    };
+  }
+}

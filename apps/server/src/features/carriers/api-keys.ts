@@ -1,0 +1,62 @@
+import { ApiError } from '@coldchain/contract';
+
+import type { Context } from '../../platform/context';
+import {
+  cacheCredentials,
+  generateToken,
+  hashToken,
+  publishRevocation,
+} from '../../platform/credentials';
+import type { Authenticators } from '../../platform/http/authentication';
+
+export async function createCarrierKey(
+  { db }: Context,
+  carrierId: string,
+): Promise<{ id: string; key: string }> {
+  await db
+    .selectFrom('carriers')
+    .select('id')
+    .where('id', '=', carrierId)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Carrier ${carrierId} not found`));
+
+  const key = `carrier_${generateToken()}`;
+  const { id } = await db
+    .insertInto('carrierKeys')
+    .values({ carrierId, keyHash: hashToken(key) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, key };
+}
+
+export async function revokeCarrierKey(
+  context: Context,
+  { carrierId, keyId }: { carrierId: string; keyId: string },
+): Promise<void> {
+  const { keyHash } = await context.db
+    .deleteFrom('carrierKeys')
+    .where((eb) => eb.and({ id: keyId, carrierId }))
+    .returning('keyHash')
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Key ${keyId} not found`));
+  await publishRevocation(context, keyHash);
+}
+
+export function createKeyAuthenticators(context: Context): Authenticators {
+  const operationsKeyHash = hashToken(context.settings.operationsKey);
+  const findCarrierKey = cacheCredentials(context.bus, (keyHash) =>
+    context.db
+      .selectFrom('carrierKeys')
+      .select('carrierId')
+      .where('keyHash', '=', keyHash)
+      .executeTakeFirst(),
+  );
+
+  return {
+    async carrier(token) {
+      const key = await findCarrierKey(token);
+      return key && { ...context, carrierId: key.carrierId };
+    },
+    // Comparing hashes keeps the comparison time independent of the key.
+    operations: (token) =>
+      Promise.resolve(hashToken(token) === operationsKeyHash ? context : undefined),
+  };
+}

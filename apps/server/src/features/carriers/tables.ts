@@ -1,0 +1,18 @@
+import type { Vehicle } from '@coldchain/contract';
+import type { Generated, Selectable } from 'kysely';
+
+interface VehiclesTable extends Omit<Vehicle, 'id'> {
+  id: Generated<string>;
+  seq: Generated<number>;
+  carrierId: string;
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    carriers: { id: Generated<string>; name: string };
+    carrierKeys: { id: Generated<string>; carrierId: string; keyHash: string };
+    vehicles: VehiclesTable;
+  }
+}
+
+export type VehicleRow = Selectable<VehiclesTable>;

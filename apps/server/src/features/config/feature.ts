@@ -1,0 +1,12 @@
+import { configEndpoints } from '@coldchain/contract';
+
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { getConfig, setConfigOverride } from './platform-config';
+
+export const configFeature: Feature = {
+  routes: defineRoutes(configEndpoints, {
+    getConfig,
+    setConfigOverride: (context, { body }) => setConfigOverride(context, body),
+  }),
+};

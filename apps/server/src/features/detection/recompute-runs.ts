@@ -1,0 +1,103 @@
+import { addMs, findRuns, isExcursion, type Instant, type Reading } from '@coldchain/domain';
+import { sql } from 'kysely';
+import chunk from 'lodash/chunk';
+import differenceBy from 'lodash/differenceBy';
+import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
+
+import type { Context } from '../../platform/context';
+import { MAX_ROWS_PER_INSERT } from '../../platform/database/rows';
+import { IS_IN_MONITORING_WINDOW } from '../telemetry/latest-readings';
+import type { ChangedSensor } from './detection-queue';
+import type { RunRow } from './tables';
+
+/** The readings to process for one sensor, and the run that is open just before them. */
+interface Replay {
+  sensor: ChangedSensor;
+  from: Instant;
+  initialRun?: RunRow;
+}
+
+interface RunChanges {
+  /** The old and new versions of every excursion that may have changed. */
+  excursionRuns: RunRow[];
+  /** Open runs of sensors that had none before. */
+  openedRuns: RunRow[];
+}
+
+async function deleteAffectedRuns({ db }: Context, sensors: ChangedSensor[]): Promise<RunRow[]> {
+  const sensorKeys = sensors.map(({ sensorKey }) => sensorKey);
+
+  const { rows } = await sql<RunRow>`
+    delete from runs
+    using unnest(
+      ${sensorKeys}::bigint[],
+      ${sensors.map(({ changedFrom }) => changedFrom)}::timestamptz[]
+    ) as changes (sensor_key, changed_from)
+    where runs.sensor_key = any(${sensorKeys}) and runs.sensor_key = changes.sensor_key
+      and changed_from <= coalesce(recovered_at, 'infinity')
+    returning runs.*
+  `.execute(db);
+  return rows;
+}
+
+/** A run whose readings all precede the change is resumed; any other is rebuilt from its start. */
+function planReplay(sensor: ChangedSensor, deletedRuns: RunRow[] = []): Replay {
+  const firstRun = minBy(deletedRuns, 'startedAt');
+
+  if (!firstRun || sensor.changedFrom <= firstRun.startedAt)
+    return { sensor, from: sensor.changedFrom };
+  if (sensor.changedFrom <= firstRun.lastAt) return { sensor, from: firstRun.startedAt };
+  return { sensor, from: addMs(firstRun.lastAt, 1), initialRun: firstRun };
+}
+
+async function loadReadings(
+  { db }: Context,
+  replays: Replay[],
+): Promise<Record<number, Reading[]>> {
+  const { rows } = await sql<Reading & { sensorKey: number }>`
+    select replay.sensor_key, sensor_id, at, celsius
+    from unnest(
+      ${replays.map(({ sensor }) => sensor.sensorKey)}::bigint[],
+      ${replays.map(({ sensor }) => sensor.sensorId)}::text[],
+      ${replays.map(({ sensor }) => sensor.orderId)}::uuid[],
+      ${replays.map(({ from }) => from)}::timestamptz[]
+    ) as replay (sensor_key, sensor_id, order_id, replay_from)
+    cross join lateral (select * from orders where id = order_id limit 1) as orders
+    cross join lateral (
+      select at, celsius from readings
+      where sensor_key = replay.sensor_key and at >= replay_from and ${IS_IN_MONITORING_WINDOW}
+      order by at
+    ) as reading
+    order by replay.sensor_key, at
+  `.execute(db);
+  return groupBy(rows, 'sensorKey');
+}
+
+/** Makes the stored runs of `sensors` equal to `findRuns` over all of their readings. */
+export async function recomputeRuns(
+  transaction: Context,
+  sensors: ChangedSensor[],
+): Promise<RunChanges> {
+  const deletedRuns = await deleteAffectedRuns(transaction, sensors);
+  const deletedRunsBySensor = groupBy(deletedRuns, 'sensorKey');
+  const replays = sensors.map((sensor) =>
+    planReplay(sensor, deletedRunsBySensor[sensor.sensorKey]),
+  );
+  const readingsBySensor = await loadReadings(transaction, replays);
+
+  const newRuns = replays.flatMap(({ sensor, initialRun }) => {
+    const { sensorKey, userId, orderId, tempBand } = sensor;
+    const runs = findRuns(readingsBySensor[sensorKey] ?? [], tempBand, initialRun);
+    return runs.map((run): RunRow => ({ ...run, sensorKey, userId, orderId }));
+  });
+  for (const runs of chunk(newRuns, MAX_ROWS_PER_INSERT)) {
+    await transaction.db.insertInto('runs').values(runs).execute();
+  }
+
+  const isOpen = (run: RunRow): boolean => run.recoveredAt === null;
+  return {
+    excursionRuns: [...deletedRuns, ...newRuns].filter(isExcursion),
+    openedRuns: differenceBy(newRuns.filter(isOpen), deletedRuns.filter(isOpen), 'sensorKey'),
+  };
+}

@@ -1,0 +1,147 @@
+import {
+  ApiError,
+  hasErrorCode,
+  LIVE_CLOSE_CODES,
+  liveCommandSchema,
+  MAX_SUBSCRIPTIONS_PER_SOCKET,
+  parseValue,
+  type LiveCommand,
+  type LiveEvent,
+} from '@coldchain/contract';
+import attempt from 'lodash/attempt';
+import type { WebSocket } from 'ws';
+
+import type { Context, ShipperContext } from '../../platform/context';
+import { REVOCATION_TOPIC } from '../../platform/credentials';
+import { authenticateToken, type Authenticators } from '../../platform/http/authentication';
+
+/** A client that reads too slowly is disconnected rather than buffered without bound. */
+const MAX_BUFFERED_BYTES = 512 * 1024;
+const MAX_PENDING_COMMANDS = 2 * MAX_SUBSCRIPTIONS_PER_SOCKET;
+
+function parseCommand(frame: Buffer): LiveCommand {
+  const json = attempt((): unknown => JSON.parse(frame.toString()));
+  const command = parseValue(liveCommandSchema, json);
+  if (!command) throw new ApiError('invalid_request', 'The frame is not a valid command');
+  return command;
+}
+
+function getCloseCode(error: unknown): number {
+  if (hasErrorCode(error, 'unauthorized')) return LIVE_CLOSE_CODES.unauthorized;
+  if (hasErrorCode(error, 'invalid_request')) return LIVE_CLOSE_CODES.invalidCommand;
+  return LIVE_CLOSE_CODES.tryAgainLater;
+}
+
+/** One shipper's WebSocket: authentication, order subscriptions and event delivery. */
+export class LiveConnection {
+  private shipper?: ShipperContext;
+  private readonly sessionSubscriptions: (() => void)[] = [];
+  private readonly orderSubscriptions = new Map<string, () => void>();
+  private commandQueue = Promise.resolve();
+  private pendingCommandCount = 0;
+  private isAwaitingPong = false;
+
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly context: Context,
+    private readonly authenticators: Authenticators,
+  ) {
+    socket.on('message', (frame: Buffer) => this.enqueueCommand(frame));
+    socket.on('pong', () => (this.isAwaitingPong = false));
+    // A command in progress can still add a subscription, so cleanup waits for the queue.
+    socket.on('close', () => void this.commandQueue.then(() => this.unsubscribeAll()));
+  }
+
+  close(code: number): void {
+    this.socket.close(code);
+  }
+
+  sendTime(): void {
+    if (this.shipper) this.sendEvent({ type: 'clock', now: this.context.clock.now() });
+  }
+
+  /** Also drops a client that never authenticated or did not answer the previous heartbeat. */
+  sendHeartbeat(): void {
+    if (this.isAwaitingPong || !this.shipper) return this.socket.terminate();
+
+    this.isAwaitingPong = true;
+    this.socket.ping();
+    this.sendTime();
+  }
+
+  private enqueueCommand(frame: Buffer): void {
+    if (this.pendingCommandCount >= MAX_PENDING_COMMANDS)
+      return this.close(LIVE_CLOSE_CODES.invalidCommand);
+
+    this.pendingCommandCount += 1;
+    this.commandQueue = this.commandQueue
+      .then(() => this.runCommand(parseCommand(frame)))
+      .catch((error: unknown) => this.close(getCloseCode(error)))
+      .finally(() => (this.pendingCommandCount -= 1));
+  }
+
+  private async runCommand(command: LiveCommand): Promise<void> {
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    if (command.type === 'authenticate') return this.authenticate(command.token);
+    if (!this.shipper) throw new ApiError('unauthorized', 'The first command must be authenticate');
+    if (command.type === 'subscribe') return this.subscribeToOrder(this.shipper, command.orderId);
+
+    this.orderSubscriptions.get(command.orderId)?.();
+    this.orderSubscriptions.delete(command.orderId);
+  }
+
+  private async authenticate(token: string): Promise<void> {
+    const { bus, clock } = this.context;
+    if (this.shipper) throw new ApiError('invalid_request', 'The socket is already authenticated');
+
+    const shipper = await authenticateToken(this.authenticators, 'shipper', token);
+    if (!bus.isConnected()) throw new ApiError('unavailable', 'The event bus is disconnected');
+
+    this.shipper = shipper;
+    this.sessionSubscriptions.push(
+      bus.subscribe(shipper.userId, this.sendPayload),
+      bus.subscribe(REVOCATION_TOPIC, (tokenHash) => {
+        if (tokenHash === shipper.session.tokenHash) this.close(LIVE_CLOSE_CODES.unauthorized);
+      }),
+    );
+    this.sendEvent({ type: 'ready', now: clock.now() });
+  }
+
+  private async subscribeToOrder({ db, bus }: ShipperContext, orderId: string): Promise<void> {
+    if (!this.orderSubscriptions.has(orderId)) {
+      if (this.orderSubscriptions.size >= MAX_SUBSCRIPTIONS_PER_SOCKET) {
+        return this.sendEvent({ type: 'refused', orderId, code: 'limit_reached' });
+      }
+
+      // Row-level security hides other shippers' orders.
+      const order = await db
+        .selectFrom('orders')
+        .select('id')
+        .where('id', '=', orderId)
+        .executeTakeFirst();
+      if (!order) return this.sendEvent({ type: 'refused', orderId, code: 'not_found' });
+
+      this.orderSubscriptions.set(orderId, bus.subscribe(orderId, this.sendPayload));
+    }
+    this.sendEvent({ type: 'subscribed', orderId });
+  }
+
+  private unsubscribeAll(): void {
+    for (const unsubscribe of [...this.sessionSubscriptions, ...this.orderSubscriptions.values()]) {
+      unsubscribe();
+    }
+  }
+
+  private sendEvent(event: LiveEvent): void {
+    this.sendPayload(JSON.stringify(event));
+  }
+
+  private readonly sendPayload = (payload: string): void => {
+    const isSessionValid =
+      this.shipper && this.shipper.session.expiresAt > this.context.clock.now();
+
+    if (!isSessionValid) this.close(LIVE_CLOSE_CODES.unauthorized);
+    else if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
+    else this.socket.send(payload);
+  };
+}

@@ -1,0 +1,23 @@
+import { paymentEndpoints } from '@coldchain/contract';
+
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { defineJob } from '../../platform/jobs/jobs';
+import { confirmPayment } from './confirm-payment';
+import { listPayments, toPayment } from './read-payments';
+import { receiveCallback } from './receive-callback';
+import { reconcilePayment } from './reconcile-payment';
+import { RECONCILE_PAYMENT_JOB, startPayment } from './start-payment';
+
+const MAX_CONCURRENT_GATEWAY_JOBS = 3;
+
+export const paymentsFeature: Feature = {
+  routes: defineRoutes(paymentEndpoints, {
+    startPayment: (context, { params }) => startPayment(context, params.orderId).then(toPayment),
+    confirmPayment: (context, { params }) =>
+      confirmPayment(context, params.paymentId).then(toPayment),
+    listPayments: (context, { query }) => listPayments(context, query),
+    receivePaymentCallback: (context, { body }) => receiveCallback(context, body),
+  }),
+  tasks: [defineJob(RECONCILE_PAYMENT_JOB, reconcilePayment, MAX_CONCURRENT_GATEWAY_JOBS)],
+};

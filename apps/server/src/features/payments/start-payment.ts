@@ -1,0 +1,59 @@
+import { runInTransaction, type ShipperContext } from '../../platform/context';
+import { callExternalService } from '../../platform/external-call';
+import { scheduleJobs } from '../../platform/jobs/jobs';
+import { getOrderRow, lockOrder } from '../orders/read-order';
+import { assertActionAllowed, publishOrderChange } from '../orders/write-order';
+import type { PaymentRow } from './tables';
+
+/** The subject is the payment id. */
+export const RECONCILE_PAYMENT_JOB = 'reconcile-payment';
+
+function findPendingPayment(
+  { db }: ShipperContext,
+  orderId: string,
+): Promise<PaymentRow | undefined> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.and({ orderId, state: 'created' }))
+    .executeTakeFirst();
+}
+
+/** An order has at most one pending payment, so repeating this call cannot charge twice. */
+export async function startPayment(context: ShipperContext, orderId: string): Promise<PaymentRow> {
+  const order = await getOrderRow(context, orderId);
+  assertActionAllowed(order, 'pay');
+
+  const pendingPayment = await findPendingPayment(context, orderId);
+  if (pendingPayment) return pendingPayment;
+
+  // A gateway payment that is not stored below is harmless: nobody receives its payUrl.
+  const amountFen = order.finalFen ?? order.quoteFen;
+  const gatewayPayment = await callExternalService(context, 'The payment gateway', () =>
+    context.paymentGateway.createPayment(orderId, amountFen),
+  );
+
+  return runInTransaction(context, async (transaction) => {
+    assertActionAllowed(await lockOrder(transaction, orderId), 'pay');
+    const concurrentPayment = await findPendingPayment(transaction, orderId);
+    if (concurrentPayment) return concurrentPayment;
+
+    const payment = await transaction.db
+      .insertInto('payments')
+      .values({
+        ...gatewayPayment,
+        userId: order.userId,
+        orderId,
+        orderNumber: order.number,
+        amountFen,
+        state: 'created',
+        createdAt: transaction.clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+    await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [payment.id]);
+    await publishOrderChange(transaction, order);
+    return payment;
+  });
+}

@@ -1,0 +1,26 @@
+import { telemetryEndpoints } from '@coldchain/contract';
+
+import type { Context } from '../../platform/context';
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { getConditions } from './conditions';
+import { createIngestCache } from './ingest-cache';
+import { createIngestPipeline } from './ingest-pipeline';
+import { storePositions } from './store-positions';
+import { storeReadings } from './store-readings';
+
+export function createTelemetryFeature(serverContext: Context): Feature {
+  const ingestContext = { ...serverContext, cache: createIngestCache() };
+  const ingestReadings = createIngestPipeline(ingestContext, storeReadings);
+  const ingestPositions = createIngestPipeline(ingestContext, storePositions);
+
+  return {
+    routes: defineRoutes(telemetryEndpoints, {
+      ingestReadings: ({ carrierId }, { body }) =>
+        ingestReadings({ carrierId, rows: body.readings }),
+      ingestPositions: ({ carrierId }, { body }) =>
+        ingestPositions({ carrierId, rows: body.positions }),
+      getConditions: (context, { params }) => getConditions(context, params.orderId),
+    }),
+  };
+}

@@ -1,0 +1,46 @@
+import type { PositionInput } from '@coldchain/contract';
+import { hasGpsFix, toBd09, toInstant } from '@coldchain/domain';
+import { sql } from 'kysely';
+import partition from 'lodash/partition';
+
+import { toArrayLiteral } from '../../platform/database/rows';
+import { publishTelemetry } from '../../platform/events/publish';
+import type { IngestContext } from './ingest-cache';
+import { rejectRow, type AdmittedRow } from './ingest-pipeline';
+
+export async function storePositions(
+  { db }: IngestContext,
+  rows: AdmittedRow<PositionInput>[],
+): Promise<void> {
+  const [rowsWithFix, rowsWithoutFix] = partition(rows, ({ input }) => hasGpsFix(input));
+  for (const row of rowsWithoutFix) rejectRow(row, 'no_fix');
+
+  const positions = rowsWithFix.map(({ input, order, timeMs }) => {
+    const { lat, lng } = toBd09(input, input.datum);
+    return { order, timeMs, lat, lng };
+  });
+
+  // Inserting in key order prevents deadlocks between concurrent groups.
+  await sql`
+    insert into positions (order_seq, at, lat, lng, user_id)
+    select
+      unnest(${toArrayLiteral(positions.map(({ order }) => order.seq))}::bigint[]) as order_seq,
+      to_timestamp(unnest(${toArrayLiteral(positions.map(({ timeMs }) => timeMs))}::float8[]) / 1000) as at,
+      unnest(${toArrayLiteral(positions.map(({ lat }) => lat))}::float8[]),
+      unnest(${toArrayLiteral(positions.map(({ lng }) => lng))}::float8[]),
+      unnest(${toArrayLiteral(positions.map(({ order }) => order.userId))}::uuid[])
+    order by order_seq, at
+    on conflict do nothing
+  `.execute(db);
+
+  await publishTelemetry(
+    db,
+    positions.map(({ order, timeMs, lat, lng }) => ({
+      type: 'position',
+      orderId: order.id,
+      at: toInstant(timeMs),
+      lat,
+      lng,
+    })),
+  );
+}

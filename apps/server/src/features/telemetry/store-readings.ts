@@ -1,0 +1,109 @@
+import type { ReadingInput, TelemetryEvent } from '@coldchain/contract';
+import { isOutOfBand, isProbeFault, toInstant } from '@coldchain/domain';
+import { sql } from 'kysely';
+
+import { toArrayLiteral } from '../../platform/database/rows';
+import { publishTelemetry } from '../../platform/events/publish';
+import { registerSensors, type IngestContext } from './ingest-cache';
+import { rejectRow, type AdmittedRow } from './ingest-pipeline';
+
+interface KeyedReading {
+  sensorKey: number;
+  row: AdmittedRow<ReadingInput>;
+}
+
+/** The result is sorted by primary key, which prevents deadlocks between concurrent inserts. */
+async function assignSensorKeys(
+  context: IngestContext,
+  rows: AdmittedRow<ReadingInput>[],
+): Promise<KeyedReading[]> {
+  const newSensors = rows
+    .filter(({ order, input }) => !order.keysBySensorId.has(input.sensorId))
+    .map(({ order, input }) => ({ order, sensorId: input.sensorId }));
+  if (newSensors.length > 0) await registerSensors(context, newSensors);
+
+  const readings: KeyedReading[] = [];
+  for (const row of rows) {
+    const sensorKey = row.order.keysBySensorId.get(row.input.sensorId);
+    if (sensorKey === undefined) rejectRow(row, 'too_many_sensors');
+    else readings.push({ sensorKey, row });
+  }
+  return readings.sort(
+    (first, second) => first.sensorKey - second.sensorKey || first.row.timeMs - second.row.timeMs,
+  );
+}
+
+/** Stores the readings and queues them for detection atomically. Returns how many were new. */
+async function insertReadings(
+  { db, clock }: IngestContext,
+  readings: KeyedReading[],
+): Promise<number> {
+  const outOfBandFlags = readings.map(({ row }) =>
+    isOutOfBand(row.input.celsius, row.order.tempBand),
+  );
+
+  const { numAffectedRows } = await sql`
+    with queued as (
+      insert into detection_queue (sensor_keys, times_ms, may_start_run)
+      values (
+        ${toArrayLiteral(readings.map(({ sensorKey }) => sensorKey))},
+        ${toArrayLiteral(readings.map(({ row }) => row.timeMs))},
+        ${toArrayLiteral(outOfBandFlags)}
+      )
+      returning sensor_keys, times_ms
+    )
+    insert into readings (sensor_key, at, celsius, user_id, received_at)
+    select
+      unnest(sensor_keys),
+      to_timestamp(unnest(times_ms) / 1000::float8),
+      unnest(${toArrayLiteral(readings.map(({ row }) => row.input.celsius))}::float8[]),
+      unnest(${toArrayLiteral(readings.map(({ row }) => row.order.userId))}::uuid[]),
+      ${clock.now()}
+    from queued
+    on conflict do nothing
+  `.execute(db);
+  return Number(numAffectedRows);
+}
+
+/** Rejects the readings that differ from the value stored for their sensor and time. */
+async function rejectConflicts(
+  { db }: IngestContext,
+  readings: KeyedReading[],
+): Promise<KeyedReading[]> {
+  const { rows: storedValues } = await sql<{ celsius: number }>`
+    select (
+      select celsius from readings
+      where sensor_key = input.sensor_key and at = to_timestamp(time_ms / 1000::float8)
+    )
+    from unnest(
+      ${toArrayLiteral(readings.map(({ sensorKey }) => sensorKey))}::bigint[],
+      ${toArrayLiteral(readings.map(({ row }) => row.timeMs))}::bigint[]
+    ) with ordinality as input (sensor_key, time_ms, row_index)
+    order by row_index
+  `.execute(db);
+
+  const acceptedReadings: KeyedReading[] = [];
+  for (const [index, reading] of readings.entries()) {
+    if (storedValues[index]?.celsius === reading.row.input.celsius) acceptedReadings.push(reading);
+    else rejectRow(reading.row, 'conflict');
+  }
+  return acceptedReadings;
+}
+
+function toReadingEvent({ row }: KeyedReading): TelemetryEvent {
+  const { orderId, sensorId, celsius } = row.input;
+  return { type: 'reading', orderId, sensorId, at: toInstant(row.timeMs), celsius };
+}
+
+export async function storeReadings(
+  context: IngestContext,
+  rows: AdmittedRow<ReadingInput>[],
+): Promise<void> {
+  const readings = await assignSensorKeys(context, rows);
+  const insertedCount = await insertReadings(context, readings);
+  const accepted =
+    insertedCount < readings.length ? await rejectConflicts(context, readings) : readings;
+
+  const validReadings = accepted.filter(({ row }) => !isProbeFault(row.input.celsius));
+  await publishTelemetry(context.db, validReadings.map(toReadingEvent));
+}

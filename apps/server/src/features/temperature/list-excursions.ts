@@ -1,0 +1,22 @@
+import type { ExcursionSummary } from '@coldchain/contract';
+import { getDurationSeconds } from '@coldchain/domain';
+
+import type { Context } from '../../platform/context';
+import { getOrderRow } from '../orders/read-order';
+
+export async function listExcursions(
+  context: Context,
+  orderId: string,
+): Promise<ExcursionSummary[]> {
+  const order = await getOrderRow(context, orderId);
+  const runs = await context.db
+    .selectFrom('runs')
+    .select(['sensorId', 'startedAt', 'lastAt', 'recoveredAt', 'peakCelsius'])
+    .where('orderId', '=', order.id)
+    .where('confirmedAt', 'is not', null)
+    .orderBy('startedAt')
+    .orderBy('sensorId')
+    .execute();
+
+  return runs.map((run) => ({ ...run, seconds: getDurationSeconds(run) }));
+}

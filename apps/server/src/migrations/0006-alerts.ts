@@ -1,0 +1,53 @@
+export const ALERTS = /* sql */ `
+  create table alerts (
+    id uuid primary key,
+    seq bigint generated always as identity,
+    user_id uuid not null,
+    order_id uuid not null,
+    kind text not null,
+    sensor_id text,
+    celsius double precision,
+    since timestamptz not null,
+    late boolean not null,
+    raised_at timestamptz not null,
+    acknowledged_at timestamptz,
+    acknowledgement_note text,
+    foreign key (user_id, order_id) references orders (user_id, id)
+  );
+  create index on alerts (order_id);
+  call grant_shipper_access('alerts', 'select, update (acknowledged_at, acknowledgement_note)');
+
+  create table alerted_excursions (
+    id uuid primary key,
+    user_id uuid not null,
+    order_id uuid not null,
+    alert_id uuid not null references alerts,
+    sensor_id text not null,
+    started_at timestamptz not null,
+    last_at timestamptz not null,
+    ongoing boolean not null,
+    alerted_celsius double precision not null,
+    revised_at timestamptz
+  );
+  create index on alerted_excursions (order_id);
+  call grant_shipper_access('alerted_excursions', 'select');
+
+  create table message_counters (
+    user_id uuid primary key references users,
+    last_seq integer not null
+  );
+
+  create table messages (
+    user_id uuid not null,
+    seq integer not null,
+    id uuid not null,
+    type text not null,
+    order_id uuid not null,
+    order_number text not null,
+    details jsonb not null,
+    created_at timestamptz not null,
+    primary key (user_id, seq),
+    foreign key (user_id, order_id) references orders (user_id, id)
+  );
+  call grant_shipper_access('messages', 'select');
+`;

@@ -1,0 +1,18 @@
+import { PLATFORM } from './0001-platform';
+import { ACCOUNTS } from './0002-accounts';
+import { CARRIERS } from './0003-carriers';
+import { ORDERS } from './0004-orders';
+import { TELEMETRY } from './0005-telemetry';
+import { ALERTS } from './0006-alerts';
+import { PAYMENTS } from './0007-payments';
+
+/** Applied in key order. A released migration never changes. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-platform': PLATFORM,
+  '0002-accounts': ACCOUNTS,
+  '0003-carriers': CARRIERS,
+  '0004-orders': ORDERS,
+  '0005-telemetry': TELEMETRY,
+  '0006-alerts': ALERTS,
+  '0007-payments': PAYMENTS,
+};

@@ -1,0 +1,42 @@
+import type { Instant } from '@coldchain/domain';
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Ports } from '../ports';
+import type { Database } from './database/tables';
+import type { EventBus } from './events/event-bus';
+
+export interface Settings {
+  databaseUrl: string;
+  /** Signs session tokens and keys the hashes of SMS codes. */
+  secret: string;
+  operationsKey: string;
+}
+
+/** The first argument of every use case. */
+export interface Context extends Ports {
+  settings: Settings;
+  db: Database;
+  /** Returns a database handle on which row-level security shows only the rows of `userId`. */
+  getShipperDb: (userId: string) => Database;
+  bus: EventBus;
+  log: FastifyBaseLogger;
+}
+
+/** `db` is restricted to the shipper's rows. */
+export interface ShipperContext extends Context {
+  userId: string;
+  session: { tokenHash: string; expiresAt: Instant };
+}
+
+export interface CarrierContext extends Context {
+  carrierId: string;
+}
+
+/** Runs `work` with `db` bound to a transaction. Joins the current transaction if there is one. */
+export function runInTransaction<Scope extends Context, Result>(
+  context: Scope,
+  work: (transaction: Scope) => Promise<Result>,
+): Promise<Result> {
+  if (context.db.isTransaction) return work(context);
+  return context.db.transaction().execute((db) => work({ ...context, db }));
+}

@@ -1,0 +1,58 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import { LRUCache } from 'lru-cache';
+
+import type { Context } from './context';
+import type { EventBus } from './events/event-bus';
+import { publishEvents } from './events/publish';
+
+/** The payload is the hash of the revoked token. */
+export const REVOCATION_TOPIC = 'revocation';
+
+const MAX_CACHED_CREDENTIALS = 100_000;
+const CREDENTIAL_TTL_MS = 10 * 60_000;
+
+export function generateToken(): string {
+  return randomBytes(24).toString('base64url');
+}
+
+/** Tokens and keys are stored only as this hash. They are random, so no salt is needed. */
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+/**
+ * Caches a token lookup. `publishRevocation` evicts an entry in every process. The cache is
+ * bypassed while `bus` is disconnected, because a revocation could be missed.
+ */
+export function cacheCredentials<Credential>(
+  bus: EventBus,
+  findCredential: (tokenHash: string, token: string) => Promise<Credential | undefined>,
+): (token: string) => Promise<Credential | undefined> {
+  const lookups = new LRUCache<string, Promise<Credential | undefined>>({
+    max: MAX_CACHED_CREDENTIALS,
+    ttl: CREDENTIAL_TTL_MS,
+  });
+  bus.subscribe(REVOCATION_TOPIC, (tokenHash) => lookups.delete(tokenHash));
+  bus.onDisconnect(() => lookups.clear());
+
+  return async (token) => {
+    const tokenHash = hashToken(token);
+    const cachedLookup = lookups.get(tokenHash);
+    if (cachedLookup) return cachedLookup;
+
+    const lookup = findCredential(tokenHash, token);
+    if (bus.isConnected()) lookups.set(tokenHash, lookup);
+
+    const credential = await lookup.catch(() => undefined);
+    if (credential === undefined) lookups.delete(tokenHash);
+    return lookup;
+  };
+}
+
+export async function publishRevocation({ db, bus }: Context, tokenHash: string): Promise<void> {
+  const event = { topic: REVOCATION_TOPIC, payload: tokenHash };
+  await publishEvents(db, [event]);
+  // The caller's next request can reach this process before the notification does.
+  bus.dispatch(event);
+}

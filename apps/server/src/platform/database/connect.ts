@@ -1,0 +1,67 @@
+import type { Instant } from '@coldchain/domain';
+import type { FastifyBaseLogger } from 'fastify';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+} from 'kysely';
+import noop from 'lodash/noop';
+import pg from 'pg';
+
+import { createPipelinedDriver } from './pipelined-driver';
+import type { Database } from './tables';
+
+const MAX_POOL_SIZE = 16;
+export const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 15_000;
+
+const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(INT8, 'text', Number);
+  parsers.setTypeParser(TIMESTAMPTZ, 'text', (text): Instant => new Date(text).toISOString());
+  return parsers;
+}
+
+function createDatabase(pool: pg.Pool, transactionSetupSql?: string): Database {
+  return new Kysely({
+    plugins: [camelCasePlugin],
+    dialect: {
+      createDriver: () => createPipelinedDriver(pool, transactionSetupSql),
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (db) => new PostgresIntrospector(db),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
+  });
+}
+
+export function connectDatabase(
+  databaseUrl: string,
+  log: FastifyBaseLogger,
+): { db: Database; getShipperDb: (userId: string) => Database } {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+    pipeline: true,
+    types: createTypeParsers(),
+  });
+  // An `error` event with no listener would end the process. The pool discards the client itself.
+  pool.on('error', (error) => log.warn({ err: error }, 'Idle database connection lost'));
+  pool.on('connect', (client) => client.on('error', noop));
+
+  // Table owners and superusers bypass row-level security, so the role has to change too.
+  const getShipperDb = (userId: string): Database =>
+    createDatabase(
+      pool,
+      `set local role coldchain_shipper; set local jwt.sub = ${pg.escapeLiteral(userId)}`,
+    );
+
+  return { db: createDatabase(pool), getShipperDb };
+}

@@ -1,0 +1,15 @@
+import type { Instant } from '@coldchain/domain';
+import type { Generated, Kysely } from 'kysely';
+
+/** Each feature adds its tables to this interface by module augmentation. */
+export interface Tables {
+  jobs: {
+    id: Generated<number>;
+    kind: string;
+    subjectId: string;
+    runAt: Instant;
+    failureCount: Generated<number>;
+  };
+}
+
+export type Database = Kysely<Tables>;

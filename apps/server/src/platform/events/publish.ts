@@ -1,0 +1,71 @@
+import type { ShipperEvent, TelemetryEvent } from '@coldchain/contract';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/tables';
+
+export const EVENT_CHANNEL = 'coldchain_events';
+
+const MAX_NOTIFICATION_BYTES = 7900;
+
+/** `topic` contains no space and `payload` no newline. */
+export interface BusEvent {
+  topic: string;
+  payload: string;
+}
+
+/** Packs events into NOTIFY payloads as lines of `topic payload`. */
+function encodeNotifications(events: readonly BusEvent[]): string[] {
+  const notifications: string[] = [];
+  let notification = '';
+  let byteCount = 0;
+
+  for (const { topic, payload } of events) {
+    const line = `${topic} ${payload}\n`;
+    const lineBytes = Buffer.byteLength(line);
+    if (byteCount + lineBytes > MAX_NOTIFICATION_BYTES) {
+      notifications.push(notification);
+      notification = '';
+      byteCount = 0;
+    }
+    notification += line;
+    byteCount += lineBytes;
+  }
+  return [...notifications, notification];
+}
+
+export function decodeNotification(notification: string): BusEvent[] {
+  return notification
+    .trimEnd()
+    .split('\n')
+    .map((line) => {
+      const spaceIndex = line.indexOf(' ');
+      return { topic: line.slice(0, spaceIndex), payload: line.slice(spaceIndex + 1) };
+    });
+}
+
+/** Sends `events` to every server process. In a transaction, they are sent when it commits. */
+export async function publishEvents(db: Database, events: readonly BusEvent[]): Promise<void> {
+  if (events.length === 0) return;
+
+  await sql`
+    select pg_notify(${EVENT_CHANNEL}, notification)
+    from unnest(${encodeNotifications(events)}::text[]) as notification
+  `.execute(db);
+}
+
+/** The topic of a shipper's events is the user id. */
+export function publishShipperEvent(
+  db: Database,
+  userId: string,
+  event: ShipperEvent,
+): Promise<void> {
+  return publishEvents(db, [{ topic: userId, payload: JSON.stringify(event) }]);
+}
+
+/** The topic of an order's telemetry is the order id. */
+export function publishTelemetry(db: Database, events: readonly TelemetryEvent[]): Promise<void> {
+  return publishEvents(
+    db,
+    events.map((event) => ({ topic: event.orderId, payload: JSON.stringify(event) })),
+  );
+}

@@ -1,0 +1,28 @@
+import { ApiError, type Access } from '@coldchain/contract';
+
+import type { CarrierContext, Context, ShipperContext } from '../context';
+
+/** The context that a handler receives for each `access` value, where it extends `Context`. */
+export interface ContextByAccess {
+  shipper: ShipperContext;
+  carrier: CarrierContext;
+}
+
+export type ContextFor<Kind extends Access> = Kind extends keyof ContextByAccess
+  ? ContextByAccess[Kind]
+  : Context;
+
+/** Each resolves with undefined if `token` is unknown, expired or revoked. */
+export type Authenticators = {
+  [Kind in Access]?: (token: string) => Promise<ContextFor<Kind> | undefined>;
+};
+
+export async function authenticateToken<Kind extends Access>(
+  authenticators: Authenticators,
+  access: Kind,
+  token: string | undefined,
+): Promise<ContextFor<Kind>> {
+  const context = token ? await authenticators[access]?.(token) : undefined;
+  if (!context) throw new ApiError('unauthorized', `A valid ${access} bearer token is required`);
+  return context;
+}

@@ -1,0 +1,60 @@
+import { ApiError, buildOpenApiDocument, SERVER_TIME_HEADER } from '@coldchain/contract';
+import cors from '@fastify/cors';
+import staticFiles from '@fastify/static';
+import websocket from '@fastify/websocket';
+import fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import once from 'lodash/once';
+
+import type { Clock } from '../../ports';
+import { sendError } from './error-handler';
+
+const MAX_SOCKET_FRAME_BYTES = 2048;
+const REQUEST_TIMEOUT_MS = 60_000;
+const PREFLIGHT_CACHE_SECONDS = 7200;
+
+export interface HttpOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+  /** An exported web app to serve beside the API. */
+  webDirectory?: string;
+}
+
+export async function createHttpServer(
+  { logger, trustProxy, webDirectory }: HttpOptions,
+  clock: Clock,
+): Promise<FastifyInstance> {
+  const http = fastify({
+    logger,
+    trustProxy,
+    logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.now());
+    done();
+  });
+  http.removeContentTypeParser('text/plain');
+  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  http.setErrorHandler(sendError);
+
+  // Credentials are bearer tokens and never cookies, so allowing any origin exposes nothing.
+  await http.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, 'content-disposition'],
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  });
+  await http.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  if (webDirectory) await http.register(staticFiles, { root: webDirectory, preCompressed: true });
+
+  http.get('/health', () => ({ status: 'ok' }));
+  http.get('/openapi.json', once(buildOpenApiDocument));
+
+  http.setNotFoundHandler(({ method, url, headers }, reply) => {
+    const isPageRequest =
+      method === 'GET' && !url.startsWith('/v1/') && headers.accept?.includes('text/html');
+    if (webDirectory && isPageRequest) return reply.sendFile('index.html');
+    throw new ApiError('not_found', 'No route matches the method and path');
+  });
+
+  return http;
+}

@@ -1,0 +1,80 @@
+import { DEFAULT_MAX_BODY_BYTES, type Endpoint } from '@coldchain/contract';
+import { MINUTE } from '@coldchain/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import type { Context } from '../context';
+import { consumeRateLimit } from '../rate-limit';
+import { authenticateToken, type Authenticators } from './authentication';
+import type { FileReply, Route } from './routes';
+import { createInputParser } from './validation';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    callerContext: Context;
+  }
+}
+
+function getBearerToken({ headers }: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+}
+
+async function limitRequestRate(
+  context: Context,
+  endpoint: Endpoint,
+  address: string,
+): Promise<void> {
+  const { method, path, maxRequestsPerMinute: maxCount } = endpoint;
+  if (maxCount === undefined) return;
+  await consumeRateLimit(context, `${method} ${path} ${address}`, [{ maxCount, windowMs: MINUTE }]);
+}
+
+function sendFile(
+  reply: FastifyReply,
+  { contentType, content, fileName }: FileReply,
+): FastifyReply {
+  if (fileName) {
+    reply.header(
+      'content-disposition',
+      `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
+    );
+  }
+  return reply.type(contentType).header('x-content-type-options', 'nosniff').send(content);
+}
+
+function sendResult(reply: FastifyReply, endpoint: Endpoint, result: unknown): FastifyReply {
+  reply.header('cache-control', 'no-store');
+  if (endpoint.produces) return sendFile(reply, result as FileReply);
+  return endpoint.reply ? reply.send(result) : reply.code(204).send();
+}
+
+export function registerRoutes(
+  http: FastifyInstance,
+  context: Context,
+  { routes, authenticators }: { routes: Route[]; authenticators: Authenticators },
+): void {
+  http.decorateRequest('callerContext');
+
+  for (const { endpoint, handler } of routes) {
+    const parseInput = createInputParser(endpoint);
+
+    http.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      bodyLimit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
+
+      // Runs before the body is read, so a rejected request costs little.
+      async onRequest(request) {
+        request.callerContext =
+          endpoint.access === 'guest'
+            ? context
+            : await authenticateToken(authenticators, endpoint.access, getBearerToken(request));
+        await limitRequestRate(context, endpoint, request.ip);
+      },
+
+      async handler(request, reply) {
+        const input = { ...parseInput(request), clientAddress: request.ip };
+        return sendResult(reply, endpoint, await handler(request.callerContext, input));
+      },
+    });
+  }
+}

@@ -1,0 +1,42 @@
+import type { Readable } from 'node:stream';
+
+import type { Endpoint, EndpointInput, EndpointReply, EndpointTable } from '@coldchain/contract';
+
+import type { Context } from '../context';
+import type { ContextFor } from './authentication';
+
+export interface FileReply {
+  contentType: string;
+  content: Buffer | Readable | string;
+  /** Marks the response as a download. */
+  fileName?: string;
+}
+
+interface RequestOrigin {
+  clientAddress: string;
+}
+
+type Handlers<Table extends EndpointTable> = {
+  [Name in keyof Table]: (
+    context: ContextFor<Table[Name]['access']>,
+    input: EndpointInput<Table[Name]> & RequestOrigin,
+  ) => Promise<EndpointReply<Table[Name], FileReply>>;
+};
+
+export interface Route {
+  endpoint: Endpoint;
+  handler: (context: Context, input: RequestOrigin) => Promise<unknown>;
+}
+
+/** Pairs each endpoint with its handler. A missing or mistyped handler is a compile error. */
+export function defineRoutes<Table extends EndpointTable>(
+  endpoints: Table,
+  handlers: Handlers<Table>,
+): Route[] {
+  const handlersByName: Record<string, unknown> = handlers;
+
+  return Object.entries(endpoints).map(([name, endpoint]) => ({
+    endpoint,
+    handler: handlersByName[name] as Route['handler'],
+  }));
+}

@@ -1,0 +1,63 @@
+import { ApiError, toJsonSchema, type Endpoint, type Schema } from '@coldchain/contract';
+import { Ajv2020 } from 'ajv/dist/2020';
+import type { FastifyRequest } from 'fastify';
+
+type RequestPart = 'params' | 'query' | 'body';
+type BodyParser = (request: FastifyRequest) => { body?: unknown; contentType?: string };
+
+const ajv = new Ajv2020();
+
+function validatePart(request: FastifyRequest, part: RequestPart, schema?: Schema): unknown {
+  if (!schema) return undefined;
+
+  const result = schema.validate(request[part]);
+  if (result.error)
+    throw new ApiError('invalid_request', `Invalid ${part}: ${result.error.message}`);
+  return result.value;
+}
+
+function createCompiledBodyParser(schema: Schema): BodyParser {
+  const isValid = ajv.compile(toJsonSchema(schema));
+
+  return ({ body }) => {
+    if (isValid(body)) return { body };
+    const reason = ajv.errorsText(isValid.errors, { dataVar: 'body' });
+    throw new ApiError('invalid_request', `Invalid body: ${reason}`);
+  };
+}
+
+function createBinaryBodyParser(contentTypes: readonly string[]): BodyParser {
+  return ({ body, mediaType }) => {
+    if (mediaType && contentTypes.includes(mediaType) && Buffer.isBuffer(body)) {
+      return { body, contentType: mediaType };
+    }
+    throw new ApiError(
+      'unsupported_media_type',
+      `Content-Type must be ${contentTypes.join(' or ')}`,
+    );
+  };
+}
+
+function createJsonBodyParser({ body: schema, compileBodySchema }: Endpoint): BodyParser {
+  const parseCompiled = schema && compileBodySchema && createCompiledBodyParser(schema);
+
+  return (request) => {
+    if (schema && Buffer.isBuffer(request.body)) {
+      throw new ApiError('unsupported_media_type', 'Content-Type must be application/json');
+    }
+    return parseCompiled ? parseCompiled(request) : { body: validatePart(request, 'body', schema) };
+  };
+}
+
+/** Returns a function that validates and normalizes a request, or throws an `ApiError`. */
+export function createInputParser(endpoint: Endpoint): (request: FastifyRequest) => object {
+  const parseBody = endpoint.consumes
+    ? createBinaryBodyParser(endpoint.consumes)
+    : createJsonBodyParser(endpoint);
+
+  return (request) => ({
+    params: validatePart(request, 'params', endpoint.params),
+    query: validatePart(request, 'query', endpoint.query),
+    ...parseBody(request),
+  });
+}

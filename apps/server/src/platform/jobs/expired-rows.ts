@@ -1,0 +1,25 @@
+import { addMs, HOUR } from '@coldchain/domain';
+import { sql } from 'kysely';
+
+import type { Tables } from '../database/tables';
+import type { Task } from './worker';
+
+/** A task that deletes, once an hour, the rows of `table` whose `expires_at` has passed. */
+export function defineExpiryTask(table: keyof Tables): Task {
+  let nextRunAt = '';
+
+  return {
+    name: `delete-expired-${table}`,
+    async runNext({ db, clock }) {
+      const now = clock.now();
+      if (now < nextRunAt) return false;
+
+      nextRunAt = addMs(now, HOUR);
+      await db
+        .deleteFrom(table)
+        .where(sql<boolean>`expires_at < ${now}`)
+        .execute();
+      return false;
+    },
+  };
+}

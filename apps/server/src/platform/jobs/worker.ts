@@ -1,0 +1,66 @@
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import noop from 'lodash/noop';
+import times from 'lodash/times';
+
+import type { Context } from '../context';
+
+const POLL_INTERVAL_MS = 200;
+const FAILURE_DELAY_MS = 1000;
+
+/** Background work whose queue is in the database, so that any process can take it. */
+export interface Task {
+  name: string;
+  /** How many calls of `runNext` one process makes at a time. Defaults to 1. */
+  concurrency?: number;
+  /** Processes the next due item. Resolves with false if there is nothing more to do for now. */
+  runNext(context: Context): Promise<boolean>;
+}
+
+export interface Worker {
+  /** Polls every task until `stop` is called. */
+  start(): void;
+  /** Runs every task until none has due work. */
+  drain(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createWorker(context: Context, tasks: readonly Task[]): Worker {
+  const shutdown = new AbortController();
+  setMaxListeners(0, shutdown.signal);
+  let pollers: Promise<void>[] = [];
+
+  const pausePolling = (delayMs: number): Promise<void> =>
+    sleep(delayMs, undefined, { signal: shutdown.signal }).catch(noop);
+
+  async function pollTask(task: Task): Promise<void> {
+    while (!shutdown.signal.aborted) {
+      try {
+        const hasMoreWork = await task.runNext(context);
+        if (!hasMoreWork) await pausePolling(POLL_INTERVAL_MS);
+      } catch (error) {
+        context.log.error({ err: error, task: task.name }, 'Task failed');
+        await pausePolling(FAILURE_DELAY_MS);
+      }
+    }
+  }
+
+  return {
+    start() {
+      pollers = tasks.flatMap((task) => times(task.concurrency ?? 1, () => pollTask(task)));
+    },
+    async drain() {
+      // A task can finish its own queue and still add to another's, so two idle passes are needed.
+      for (let idlePassCount = 0; idlePassCount < 2; idlePassCount += 1) {
+        for (const task of tasks) {
+          while (await task.runNext(context)) idlePassCount = 0;
+        }
+      }
+    },
+    async stop() {
+      shutdown.abort();
+      await Promise.all(pollers);
+    },
+  };
+}

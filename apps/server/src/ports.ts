@@ -1,0 +1,53 @@
+/** The external services that an entry point passes to `createServer`. */
+import type { PlaceSuggestion } from '@coldchain/contract';
+import type { Fen, GatewayStatus, Instant, Leg, Point } from '@coldchain/domain';
+
+export interface Clock {
+  now(): Instant;
+}
+
+/** Providers in China send only pre-approved templates, so a message is a template and values. */
+export type Sms =
+  | { template: 'verification_code'; params: { code: string } }
+  | { template: 'temperature_alert'; params: { orderNumbers: string; alertCount: string } };
+
+export interface SmsSender {
+  /** Rejects if the provider did not accept the message. */
+  send(phone: string, sms: Sms): Promise<void>;
+}
+
+export interface GatewayPayment {
+  providerRef: string;
+  /** The provider's checkout page. */
+  payUrl: string;
+  expiresAt: Instant;
+}
+
+export interface PaymentGateway {
+  createPayment(orderId: string, amountFen: Fen): Promise<GatewayPayment>;
+  /** Resolves with `declined` for a refusal. Rejects only if the status is unknown. */
+  confirm(providerRef: string): Promise<GatewayStatus>;
+  /** Must be idempotent: the server repeats the call until it resolves. */
+  refund(providerRef: string, amountFen: Fen): Promise<void>;
+  /** Verifies the signature of a callback. Returns its `providerRef`, or null if it is invalid. */
+  verifyCallback(fields: Record<string, string>): string | null;
+}
+
+/** Coordinates are BD-09. */
+export interface Geocoder {
+  searchPlaces(text: string, cityCode?: string): Promise<PlaceSuggestion[]>;
+  reverseGeocode(point: Point): Promise<PlaceSuggestion | null>;
+}
+
+/** Coordinates are BD-09. */
+export interface DistanceProvider {
+  measureLeg(from: Point, to: Point): Promise<Leg>;
+}
+
+export interface Ports {
+  clock: Clock;
+  smsSender: SmsSender;
+  paymentGateway: PaymentGateway;
+  geocoder: Geocoder;
+  distanceProvider: DistanceProvider;
+}
