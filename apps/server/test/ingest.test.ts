@@ -1,0 +1,94 @@
+import { MAX_SENSORS_PER_ORDER } from '@coldchain/contract';
+import {
+  buildReadings,
+  createCarrier,
+  createShipmentInTransit,
+  reportReadings,
+} from '@coldchain/dev-server';
+import { toBd09 } from '@coldchain/domain';
+import times from 'lodash/times';
+import { expect } from 'vitest';
+
+import { START_TIME, test } from './support/fixtures';
+import { connectLiveClient } from './support/live-client';
+
+const getConditions = ({ shipper, params }) => shipper.api.getConditions({ params });
+
+test.for([
+  ['future_time', { at: '2027-01-08T02:05:01Z' }],
+  ['invalid_time', { at: '2027-01-08 10:00:00' }],
+  ['stale_time', { at: '2000-01-01T00:00:00Z' }],
+  ['unknown_order', { orderId: '00000000-0000-0000-0000-000000000000' }],
+  ['conflict', { celsius: -5 }],
+])(
+  'a row rejected with %s does not affect the rest of its batch',
+  async ([code, overrides], { stack }) => {
+    const shipment = await createShipmentInTransit(stack);
+    const [reading] = buildReadings(shipment, [[0, -20]]);
+
+    const result = await shipment.carrier.api.ingestReadings({
+      body: { readings: [reading, { ...reading, ...overrides }] },
+    });
+
+    expect(result).toEqual({ acceptedCount: 1, rejected: [{ index: 1, code }] });
+    expect((await getConditions(shipment)).latestReadings).toMatchObject([{ celsius: -20 }]);
+  },
+);
+
+test("a carrier cannot report for another carrier's order", async ({ stack }) => {
+  const readings = buildReadings(await createShipmentInTransit(stack), [[0, -20]]);
+
+  const result = await (await createCarrier(stack)).api.ingestReadings({ body: { readings } });
+
+  expect(result.rejected).toEqual([{ index: 0, code: 'unknown_order' }]);
+});
+
+test('sensors beyond the limit are rejected', async ({ stack }) => {
+  const tuples = times(MAX_SENSORS_PER_ORDER + 1, (index) => [0, -20, `probe "${index}"`]);
+
+  const rejected = await reportReadings(stack, await createShipmentInTransit(stack), tuples);
+
+  expect(rejected).toEqual([{ index: MAX_SENSORS_PER_ORDER, code: 'too_many_sensors' }]);
+});
+
+test.for([
+  ['an older reading', [1, -25]],
+  ['a probe fault', [3, 4294967294]],
+])('%s does not replace the latest reading', async ([, tuple], { stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportReadings(stack, shipment, [[2, -20]]);
+
+  await reportReadings(stack, shipment, [tuple]);
+
+  expect((await getConditions(shipment)).latestReadings).toMatchObject([{ celsius: -20 }]);
+});
+
+test('a WGS-84 position is stored as BD-09, and (0, 0) is rejected', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  const position = { ...shipment.params, at: START_TIME, lat: 31.2, lng: 121.4, datum: 'wgs84' };
+
+  const { rejected } = await shipment.carrier.api.ingestPositions({
+    body: { positions: [{ ...position, lat: 0, lng: 0 }, position] },
+  });
+
+  expect(rejected).toEqual([{ index: 0, code: 'no_fix' }]);
+  expect((await getConditions(shipment)).position).toEqual({
+    at: START_TIME,
+    ...toBd09(position, 'wgs84'),
+  });
+});
+
+test('a socket receives readings only for the orders it subscribed to', async ({ stack }) => {
+  const subscribed = await createShipmentInTransit(stack);
+  const other = await createShipmentInTransit(stack, { shipper: subscribed.shipper });
+  const client = await connectLiveClient(stack, subscribed.shipper.token);
+  await client.subscribeToOrder(subscribed.order.id);
+
+  await reportReadings(stack, other, [[0, -21]]);
+  await reportReadings(stack, subscribed, [[0, -20]]);
+
+  expect(await client.waitForEvent({ type: 'reading' })).toMatchObject({
+    orderId: subscribed.order.id,
+    celsius: -20,
+  });
+});

@@ -1,0 +1,135 @@
+import {
+  bookOrder,
+  CITY_CODES,
+  createCarrier,
+  registerVehicle,
+  signInShipper,
+} from '@coldchain/dev-server';
+import { addMs, getCity, HOUR, MINUTE } from '@coldchain/domain';
+import { describe, expect } from 'vitest';
+
+import { expectErrorCode, test } from './support/fixtures';
+
+const IN_SUZHOU = { location: { ...getCity(CITY_CODES.suzhou).center, datum: 'bd09' } };
+
+/** Registers one vehicle per entry of `vehicleOverrides`, then books an order in Shanghai. */
+async function setUpMatching(stack, vehicleOverrides, orderOverrides) {
+  const carrier = await createCarrier(stack);
+  const vehicleIds = [];
+  for (const overrides of vehicleOverrides)
+    vehicleIds.push((await registerVehicle(carrier, overrides)).id);
+
+  const shipper = await signInShipper(stack);
+  const order = await bookOrder(stack, shipper, orderOverrides);
+  const params = { orderId: order.id };
+
+  const listOffers = async () => (await carrier.api.listOffers({ query: {} })).items;
+  const listOfferedIndexes = async () =>
+    (await listOffers()).map(({ vehicleId }) => vehicleIds.indexOf(vehicleId));
+  return { carrier, shipper, order, params, listOffers, listOfferedIndexes };
+}
+
+const toOfferParams = (offer) => ({ params: { offerId: offer.id } });
+
+describe('offers', () => {
+  test('go to the three best-ranked vehicles', async ({ stack }) => {
+    const lengths = [15, 4.2, 9.6, 6.8, 7.6].map((lengthM) => ({ lengthM }));
+    const { listOfferedIndexes } = await setUpMatching(stack, lengths);
+
+    expect(await listOfferedIndexes()).toEqual([3, 4, 2]);
+  });
+
+  test('move to a wider radius after a decline', async ({ stack }) => {
+    const { carrier, listOffers, listOfferedIndexes } = await setUpMatching(stack, [{}, IN_SUZHOU]);
+    expect(await listOfferedIndexes()).toEqual([0]);
+
+    await carrier.api.declineOffer(toOfferParams((await listOffers())[0]));
+    await stack.server.worker.drain();
+
+    expect(await listOfferedIndexes()).toEqual([1]);
+  });
+
+  test('move on after ten minutes without an answer', async ({ stack }) => {
+    const { listOfferedIndexes } = await setUpMatching(stack, [{}, IN_SUZHOU]);
+
+    await stack.advanceTime(10 * MINUTE);
+
+    expect(await listOfferedIndexes()).toEqual([1]);
+  });
+
+  test('reach a vehicle that registers later', async ({ stack }) => {
+    const { carrier, listOffers } = await setUpMatching(stack, []);
+
+    await registerVehicle(carrier);
+    await stack.advanceTime(MINUTE);
+
+    expect(await listOffers()).toHaveLength(1);
+  });
+
+  test('close once another offer is accepted', async ({ stack }) => {
+    const { carrier, listOffers } = await setUpMatching(stack, [{}, {}]);
+    const [first, second] = await listOffers();
+
+    await carrier.api.acceptOffer(toOfferParams(first));
+
+    await expectErrorCode(carrier.api.acceptOffer(toOfferParams(second)), 'offer_closed');
+  });
+});
+
+describe('an unmatched order', () => {
+  test('notifies the shipper once after two hours', async ({ stack }) => {
+    const { shipper } = await setUpMatching(stack, [{}]);
+
+    await stack.advanceTime(2 * HOUR);
+    await stack.advanceTime(HOUR);
+
+    expect(await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } })).toMatchObject([
+      { type: 'unmatched', details: { matchNotice: 'no_taker' } },
+    ]);
+  });
+
+  test('is offered again at the higher price after a raise', async ({ stack }) => {
+    const { shipper, order, params, listOffers } = await setUpMatching(stack, [{}]);
+    await stack.advanceTime(2 * HOUR);
+
+    await shipper.api.raiseOffer({ params, body: { amountFen: 5000 } });
+    await stack.server.worker.drain();
+
+    expect(await listOffers()).toMatchObject([{ offeredFen: order.quoteFen + 5000 }]);
+  });
+
+  test('refuses a raise above the freight line', async ({ stack }) => {
+    const { shipper, order, params } = await setUpMatching(stack, [{}]);
+    await stack.advanceTime(2 * HOUR);
+
+    await expectErrorCode(
+      shipper.api.raiseOffer({ params, body: { amountFen: order.quoteFen + 1 } }),
+      'raise_too_large',
+    );
+  });
+
+  test('reports when no registered vehicle could carry it', async ({ stack }) => {
+    const { shipper, params } = await setUpMatching(stack, [{}], {
+      weightKg: 40_000,
+      vehicleLengthM: 15,
+    });
+
+    await stack.advanceTime(2 * HOUR);
+
+    expect((await shipper.api.getOrder({ params })).matchNotice).toBe('no_capable_truck');
+  });
+
+  test('is offered again after its passed window is replaced', async ({ stack }) => {
+    const { shipper, params, listOffers } = await setUpMatching(stack, [{}]);
+    await stack.advanceTime(8 * HOUR);
+    const windowStart = addMs(stack.clock.now(), HOUR);
+
+    await shipper.api.rescheduleOrder({
+      params,
+      body: { windowStart, windowEnd: addMs(windowStart, HOUR) },
+    });
+    await stack.server.worker.drain();
+
+    expect(await listOffers()).toMatchObject([{ windowStart }]);
+  });
+});

@@ -1,0 +1,40 @@
+import { ENDPOINTS } from '@coldchain/contract';
+import { createScratchStack } from '@coldchain/dev-server';
+import { expect, test as baseTest } from 'vitest';
+
+/** 10:00 in China. The clock stands still unless a test moves it. */
+export const START_TIME = '2027-01-08T02:00:00.000Z';
+
+/** Collects every JSON reply that does not match its endpoint's schema exactly. */
+function watchReplySchemas(http) {
+  const violations = [];
+
+  http.addHook('preSerialization', async ({ method, routeOptions }, reply, payload) => {
+    const endpoint = Object.values(ENDPOINTS).find(
+      (candidate) => candidate.method === method && candidate.path === routeOptions.url,
+    );
+    const error =
+      reply.statusCode === 200 && endpoint?.reply.validate(payload, { convert: false }).error;
+    if (error) violations.push(`${method} ${routeOptions.url}: ${error.message}`);
+    return payload;
+  });
+  return violations;
+}
+
+/** Each test gets a listening server on its own database. Jobs run only when the test runs them. */
+export const test = baseTest.extend({
+  async stack({}, use) {
+    const stack = await createScratchStack({ getBaseTimeMs: () => Date.parse(START_TIME) });
+    const violations = watchReplySchemas(stack.server.http);
+    await stack.listen();
+
+    await use(stack);
+
+    await stack.close();
+    expect(violations).toEqual([]);
+  },
+});
+
+export function expectErrorCode(request, code) {
+  return expect(request).rejects.toMatchObject({ code });
+}

@@ -1,0 +1,70 @@
+import type { ApiClient, ReadingInput, Trip } from '@coldchain/contract';
+import { BAND_LIMITS, isOnBoard, MINUTE, type Instant } from '@coldchain/domain';
+import random from 'lodash/random';
+import round from 'lodash/round';
+
+import { getTripPhase, interpolatePosition } from './trip-phase';
+
+const NORMAL_OFFSET_CELSIUS = -2;
+const WARM_OFFSET_CELSIUS = 6;
+
+/** The switches that the control page sets for one trip. */
+export interface TripControls {
+  isHeld?: boolean;
+  isWarm?: boolean;
+  isFrontSilent?: boolean;
+  isRearSilent?: boolean;
+}
+
+export interface SimulatedTrip {
+  trip: Trip;
+  /** Ticks spent in the current phase. */
+  elapsedTicks: number;
+}
+
+function buildSensorReadings(trip: Trip, controls: TripControls, at: Instant): ReadingInput[] {
+  const offset = controls.isWarm ? WARM_OFFSET_CELSIUS : NORMAL_OFFSET_CELSIUS;
+  const compressorCycle = 0.5 * Math.sin(Date.parse(at) / (3 * MINUTE));
+  const meanCelsius = BAND_LIMITS[trip.tempBand].max + offset + compressorCycle;
+  const sensors = [
+    { sensorId: 'front', bias: -0.4, isSilent: controls.isFrontSilent },
+    { sensorId: 'rear', bias: 0.4, isSilent: controls.isRearSilent },
+  ];
+
+  return sensors
+    .filter(({ isSilent }) => !isSilent)
+    .map(({ sensorId, bias }) => ({
+      orderId: trip.id,
+      sensorId,
+      at,
+      celsius: round(meanCelsius + bias + random(-0.15, 0.15), 1),
+    }));
+}
+
+export async function reportTelemetry(
+  api: ApiClient,
+  { trip, elapsedTicks }: SimulatedTrip,
+  controls: TripControls,
+  times: Instant[],
+): Promise<void> {
+  const point = interpolatePosition(getTripPhase(trip), elapsedTicks);
+  const positions = times.map((at) => ({ orderId: trip.id, at, ...point, datum: 'bd09' as const }));
+  await api.ingestPositions({ body: { positions } });
+
+  const readings = times.flatMap((at) => buildSensorReadings(trip, controls, at));
+  if (isOnBoard(trip.status) && readings.length > 0)
+    await api.ingestReadings({ body: { readings } });
+}
+
+export async function completePhase(api: ApiClient, simulated: SimulatedTrip): Promise<void> {
+  await getTripPhase(simulated.trip).complete(api);
+  simulated.elapsedTicks = 0;
+  simulated.trip = await api.getTrip({ params: { orderId: simulated.trip.id } });
+}
+
+export async function advanceOneTick(api: ApiClient, simulated: SimulatedTrip): Promise<void> {
+  simulated.elapsedTicks += 1;
+  if (simulated.elapsedTicks >= getTripPhase(simulated.trip).durationTicks) {
+    await completePhase(api, simulated);
+  }
+}

@@ -1,0 +1,35 @@
+import { parseArgs } from 'node:util';
+
+import once from 'lodash/once';
+
+import { runCommand, UsageError } from './command';
+import { openDevDatabase } from './databases';
+import { startDevServer } from './dev-server';
+import { startExpo } from './expo-process';
+import type { SentSms } from './stand-ins/sms-sender';
+
+function printSms({ phone, template, params }: SentSms): void {
+  console.log(`SMS to ${phone}: ${template} ${Object.values(params).join(' ')}`);
+}
+
+await runCommand(async () => {
+  const { values } = parseArgs({ options: { app: { type: 'boolean' } } });
+  const address = { host: process.env.HOST ?? '127.0.0.1', port: Number(process.env.PORT ?? 3000) };
+
+  const options = { databaseUrl: await openDevDatabase(), onSms: printSms };
+  const devServer = await startDevServer(options, address).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new UsageError(`Port ${address.port} is in use. Set PORT to a free port.`);
+  });
+
+  const shutDown = once(() => void devServer.close().finally(() => process.exit()));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, shutDown);
+
+  const expo = values.app ? await startExpo(devServer.getUrl(), address.host) : undefined;
+  expo?.child.on('exit', shutDown);
+
+  console.log();
+  if (expo) console.log(`App:      ${expo.url}`);
+  console.log(`Controls: ${devServer.getUrl()}/dev`);
+  console.log(`API:      ${devServer.getUrl()}/openapi.json`);
+});

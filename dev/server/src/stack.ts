@@ -1,0 +1,71 @@
+import type { AddressInfo } from 'node:net';
+
+import { createApiClient, type ApiClient } from '@coldchain/contract';
+import { createServer, type Ports, type Server, type ServerOptions } from '@coldchain/server';
+
+import { createAdjustableClock, type AdjustableClock } from './stand-ins/clock';
+import { bundledGeocoder, straightLineDistanceProvider } from './stand-ins/maps';
+import { createManualPaymentGateway, type ManualPaymentGateway } from './stand-ins/payment-gateway';
+import {
+  createRecordingSmsSender,
+  type RecordingSmsSender,
+  type SentSms,
+} from './stand-ins/sms-sender';
+import { createMemoryStore, type StateStore } from './state-store';
+
+export const DEV_SETTINGS = {
+  secret: 'development-secret-not-for-production-use',
+  operationsKey: 'dev-operations-key',
+};
+
+export interface StackOptions extends Omit<ServerOptions, 'ports' | 'settings'> {
+  databaseUrl: string;
+  store?: StateStore;
+  /** Defaults to the system time. */
+  getBaseTimeMs?: () => number;
+  onSms?: (sms: SentSms) => void;
+}
+
+/** The real server, wired to the stand-ins. */
+export interface Stack extends Ports {
+  clock: AdjustableClock;
+  smsSender: RecordingSmsSender;
+  paymentGateway: ManualPaymentGateway;
+  server: Server;
+  /** Defaults to a free port on loopback. */
+  listen(address?: { host: string; port: number }): Promise<void>;
+  /** Available after `listen`. */
+  getUrl(): string;
+  createClient(token?: string): ApiClient;
+}
+
+export async function createStack(options: StackOptions): Promise<Stack> {
+  const { databaseUrl, store = createMemoryStore(), getBaseTimeMs = Date.now, onSms } = options;
+  let url = '';
+
+  const clock = createAdjustableClock(store, getBaseTimeMs);
+  const ports = {
+    clock,
+    smsSender: createRecordingSmsSender(onSms),
+    paymentGateway: createManualPaymentGateway(store, clock, () => url),
+    geocoder: { ...bundledGeocoder },
+    distanceProvider: { ...straightLineDistanceProvider },
+  };
+  const server = await createServer({
+    logger: { level: 'error' },
+    ...options,
+    ports,
+    settings: { ...DEV_SETTINGS, databaseUrl },
+  });
+
+  return {
+    ...ports,
+    server,
+    async listen({ host, port } = { host: '127.0.0.1', port: 0 }) {
+      await server.http.listen({ host, port });
+      url = `http://${host}:${(server.http.server.address() as AddressInfo).port}`;
+    },
+    getUrl: () => url,
+    createClient: (token) => createApiClient({ baseUrl: url, getToken: () => token }),
+  };
+}
