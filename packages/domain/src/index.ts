@@ -1,4 +1,6 @@
 export * from './config/platform-config';
+export * from './formatting/formatter';
+export * from './formatting/terms';
 export * from './input/typed-input';
 export * from './matching/match-progress';
 export * from './matching/ranking';

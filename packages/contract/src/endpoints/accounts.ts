@@ -1,4 +1,4 @@
-import { normalizeCode } from '@coldchain/domain';
+import { LANGUAGES, normalizeCode } from '@coldchain/domain';
 
 import type { EndpointTable } from '../endpoint';
 import {
@@ -11,9 +11,6 @@ import {
   stringField,
 } from '../fields';
 import { allowMissing, allowNull, defineEnum, defineObject, type Infer } from '../schema';
-
-export const LANGUAGES = ['zh', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 export const SMS_CODE_LENGTH = 6;
 

@@ -1,3 +1,5 @@
+import orderBy from 'lodash/orderBy';
+
 import { addMs, formatChinaDate, DAY, parseChinaDate, type Instant } from '../time';
 import type { Fen } from './money';
 
@@ -40,4 +42,17 @@ export function findCouponProblem(
 
 export function meetsMinimumOrder(coupon: CouponTerms, subtotalFen: Fen): boolean {
   return subtotalFen >= coupon.minOrderFen;
+}
+
+/** The usable coupon that saves the most. Ties go to the smaller value, then the earlier expiry. */
+export function findBestCoupon<
+  Coupon extends CouponTerms & { state: CouponState; expiresAt: Instant },
+>(coupons: readonly Coupon[], subtotalFen: Fen): Coupon | null {
+  const usableCoupons = coupons.filter((coupon) => findCouponProblem(coupon, subtotalFen) === null);
+  const getSavingFen = ({ valueFen }: Coupon): Fen => Math.min(valueFen, subtotalFen);
+
+  return (
+    orderBy(usableCoupons, [getSavingFen, 'valueFen', 'expiresAt'], ['desc', 'asc', 'asc'])[0] ??
+    null
+  );
 }

@@ -30,3 +30,9 @@ export function isOutOfBand(celsius: number, band: TempBand): boolean {
 export function listCapableBands(band: TempBand): TempBand[] {
   return TEMP_BANDS.slice(0, TEMP_BANDS.indexOf(band) + 1);
 }
+
+/** `≤ −18°C` or `0–4°C`. */
+export function formatBandLimits(band: TempBand): string {
+  const { min, max } = BAND_LIMITS[band];
+  return (min === -Infinity ? `≤ ${max}°C` : `${min}–${max}°C`).replace('-', '−');
+}

@@ -26,10 +26,11 @@ export function getLatestPerSensor(readings: readonly Reading[]): Reading[] {
   return sortBy([...latest.values()], 'sensorId');
 }
 
-export type CurrentTemperature =
-  | { state: 'waiting' }
-  | { state: 'offline'; last: Reading | null }
-  | { state: 'in_band' | 'out_of_band'; reading: Reading };
+export interface CurrentTemperature {
+  state: 'waiting' | 'offline' | 'in_band' | 'out_of_band';
+  /** When `state` is `offline`, the newest reading from before. */
+  reading: Reading | null;
+}
 
 /** The worst of the live sensors' latest readings, for goods that are on board. */
 export function getCurrentTemperature(
@@ -46,6 +47,6 @@ export function getCurrentTemperature(
       reading,
     };
   }
-  if (!isSensorOffline(trip.pickedUpAt, now)) return { state: 'waiting' };
-  return { state: 'offline', last: maxBy(latest, 'at') ?? null };
+  if (!isSensorOffline(trip.pickedUpAt, now)) return { state: 'waiting', reading: null };
+  return { state: 'offline', reading: maxBy(latest, 'at') ?? null };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Language, Session } from '@coldchain/contract';
+import type { Session } from '@coldchain/contract';
+import type { Language } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../platform/context';
 import { createSession } from './sessions';

@@ -1,5 +1,4 @@
-import type { Language } from '@coldchain/contract';
-import type { Instant } from '@coldchain/domain';
+import type { Instant, Language } from '@coldchain/domain';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database/tables' {

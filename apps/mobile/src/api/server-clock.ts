@@ -1,0 +1,31 @@
+import { SECOND, toInstant, type Instant } from '@coldchain/domain';
+import { atom, useAtomValue } from 'jotai';
+
+const TICK_INTERVAL_MS = 15 * SECOND;
+/** Smaller differences are network delay, and are not worth a render. */
+const MIN_CORRECTION_MS = 5 * SECOND;
+
+const offsetMsAtom = atom(0);
+
+const tickAtom = atom(0);
+tickAtom.onMount = (setTick) => {
+  const advanceTick = (): void => setTick((tick) => tick + 1);
+  const timer = setInterval(advanceTick, TICK_INTERVAL_MS);
+  advanceTick();
+  return () => clearInterval(timer);
+};
+
+const serverTimeAtom = atom((get) => {
+  get(tickAtom);
+  return toInstant(Date.now() + get(offsetMsAtom));
+});
+
+export const syncServerTimeAtom = atom(null, (get, set, serverTime: Instant) => {
+  const offsetMs = Date.parse(serverTime) - Date.now();
+  if (Math.abs(offsetMs - get(offsetMsAtom)) > MIN_CORRECTION_MS) set(offsetMsAtom, offsetMs);
+});
+
+/** The time by the server's clock, whatever the device's says. Updates every 15 seconds. */
+export function useServerTime(): Instant {
+  return useAtomValue(serverTimeAtom);
+}

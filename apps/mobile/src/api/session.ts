@@ -1,0 +1,24 @@
+import type { Instant } from '@coldchain/domain';
+import { atom, useAtomValue } from 'jotai';
+
+import { secureStorage } from '../platform/storage';
+import { createStoredAtom } from '../platform/stored-atom';
+
+interface StoredSession {
+  token: string;
+  userId: string;
+  expiresAt: Instant;
+}
+
+export const sessionAtom = createStoredAtom<StoredSession | null>(
+  secureStorage,
+  'session-v1',
+  null,
+);
+
+export const userIdAtom = atom((get) => get(sessionAtom)?.userId);
+export const tokenAtom = atom((get) => get(sessionAtom)?.token);
+
+export function useIsSignedIn(): boolean {
+  return useAtomValue(userIdAtom) !== undefined;
+}

@@ -1,0 +1,27 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { createStore } from 'jotai';
+import { RESET } from 'jotai/utils';
+
+import { PERSIST_OPTIONS } from '../api/query-cache';
+import { userIdAtom } from '../api/session';
+import { draftAtom } from '../features/booking/draft';
+import { lastMessageSeqAtom } from '../features/notifications/message-cursor';
+
+/** Removes the account's data whenever its session ends, by sign-out or by expiry. */
+export function clearDeviceOnSignOut(
+  store: ReturnType<typeof createStore>,
+  queryClient: QueryClient,
+): void {
+  let previousUserId = store.get(userIdAtom);
+
+  store.sub(userIdAtom, () => {
+    const wasSignedIn = previousUserId !== undefined;
+    previousUserId = store.get(userIdAtom);
+    if (!wasSignedIn) return;
+
+    queryClient.clear();
+    void PERSIST_OPTIONS.persister.removeClient();
+    store.set(draftAtom, RESET);
+    store.set(lastMessageSeqAtom, RESET);
+  });
+}

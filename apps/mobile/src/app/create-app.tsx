@@ -1,0 +1,61 @@
+import { createApiClient } from '@coldchain/contract';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { createStore, Provider as StoreProvider } from 'jotai';
+import { RESET } from 'jotai/utils';
+import type { ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { watchConnectivity } from '../api/connectivity';
+import { LiveClient } from '../api/live-client';
+import { createQueryClient, PERSIST_OPTIONS } from '../api/query-cache';
+import { syncServerTimeAtom } from '../api/server-clock';
+import { ServicesContext } from '../api/services';
+import { sessionAtom, tokenAtom } from '../api/session';
+import { MapViewContext, type MapViewProps } from '../features/map/map-view';
+import { resolveApiUrl } from '../platform/api-url';
+import { AppRoot } from './app-root';
+import { clearDeviceOnSignOut } from './clear-device';
+
+interface AppDependencies {
+  apiUrl: string | undefined;
+  /** Without one, addresses are shown as text. */
+  MapView: ComponentType<MapViewProps> | null;
+}
+
+export function createApp(dependencies: AppDependencies): ComponentType {
+  const store = createStore();
+  const queryClient = createQueryClient();
+  const apiUrl = resolveApiUrl(dependencies.apiUrl);
+
+  const api = createApiClient({
+    baseUrl: apiUrl,
+    getToken: () => store.get(tokenAtom),
+    onServerTime: (serverTime) => store.set(syncServerTimeAtom, serverTime),
+    onUnauthorized(rejectedToken) {
+      if (rejectedToken === store.get(tokenAtom)) store.set(sessionAtom, RESET);
+    },
+  });
+  const services = { apiUrl, api, liveClient: new LiveClient(apiUrl) };
+
+  watchConnectivity();
+  clearDeviceOnSignOut(store, queryClient);
+
+  return function App() {
+    return (
+      <StoreProvider store={store}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={PERSIST_OPTIONS}>
+          <ServicesContext value={services}>
+            <MapViewContext value={dependencies}>
+              <GestureHandlerRootView>
+                <SafeAreaProvider>
+                  <AppRoot />
+                </SafeAreaProvider>
+              </GestureHandlerRootView>
+            </MapViewContext>
+          </ServicesContext>
+        </PersistQueryClientProvider>
+      </StoreProvider>
+    );
+  };
+}

@@ -1,0 +1,56 @@
+import { MINUTE } from '@coldchain/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { RESET } from 'jotai/utils';
+import { useEffect } from 'react';
+
+import { isLivePausedAtom, useIsOnline } from '../api/connectivity';
+import { getOrderKey, getOrdersKey, refreshQueries } from '../api/query-cache';
+import { syncServerTimeAtom } from '../api/server-clock';
+import { useLiveEvents, useServices } from '../api/services';
+import { sessionAtom, tokenAtom } from '../api/session';
+
+const POLL_INTERVAL_MS = MINUTE;
+
+/** Keeps the query cache current: through the socket, or by polling while the socket is down. */
+export function useLiveUpdates(): void {
+  const { liveClient } = useServices();
+  const queryClient = useQueryClient();
+  const token = useAtomValue(tokenAtom);
+  const isOnline = useIsOnline();
+  const setSession = useSetAtom(sessionAtom);
+  const syncServerTime = useSetAtom(syncServerTimeAtom);
+  const [isPaused, setIsPaused] = useAtom(isLivePausedAtom);
+
+  useEffect(() => {
+    if (isOnline) liveClient.setToken(token);
+    return () => {
+      liveClient.setToken(undefined);
+      setIsPaused(false);
+    };
+  }, [liveClient, token, isOnline, setIsPaused]);
+
+  useEffect(() => {
+    if (!isPaused) return;
+    const timer = setInterval(() => void refreshQueries(queryClient), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isPaused, queryClient]);
+
+  useLiveEvents((event) => {
+    switch (event.type) {
+      case 'ready':
+        setIsPaused(false);
+        syncServerTime(event.now);
+        return void refreshQueries(queryClient);
+      case 'clock':
+        return syncServerTime(event.now);
+      case 'order':
+        void refreshQueries(queryClient, getOrderKey(event.orderId));
+        return void refreshQueries(queryClient, getOrdersKey());
+      case 'disconnected':
+        return setIsPaused(true);
+      case 'unauthorized':
+        return setSession(RESET);
+    }
+  });
+}

@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import House from 'lucide-react-native/icons/house';
+import User from 'lucide-react-native/icons/user';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HomeScreen } from '../features/home/home-screen';
+import { MeScreen } from '../features/me/me-screen';
+import { OrdersScreen } from '../features/order-list/orders-screen';
+import { WalletScreen } from '../features/wallet/wallet-screen';
+import { defineStrings } from '../i18n/define-strings';
+import type { TabParams } from '../navigation/routes';
+import { Icon } from '../ui/icon';
+import { TEXT_SIZES, useTheme } from '../ui/theme';
+
+const TAB_BAR_HEIGHT = 60;
+
+const TABS = [
+  { name: 'Home', component: HomeScreen, icon: House },
+  { name: 'Orders', component: OrdersScreen, icon: ClipboardList },
+  { name: 'Wallet', component: WalletScreen, icon: Wallet },
+  { name: 'Me', component: MeScreen, icon: User },
+] as const;
+
+const useStrings = defineStrings({
+  Home: { en: 'Home', zh: '首页' },
+  Orders: { en: 'Orders', zh: '运单' },
+  Wallet: { en: 'Wallet', zh: '钱包' },
+  Me: { en: 'Me', zh: '我的' },
+});
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactNode {
+  const t = useStrings();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.neutral,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TEXT_SIZES.caption,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(({ name, component, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarLabel: t(name),
+            tabBarIcon: ({ focused }) => (
+              <Icon icon={icon} size={24} color={focused ? 'primary' : 'neutral'} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

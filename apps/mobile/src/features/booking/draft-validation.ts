@@ -1,0 +1,136 @@
+import {
+  fenField,
+  goodsFields,
+  parseValue,
+  referenceField,
+  volumeField,
+  warehouseFields,
+  weightField,
+  type OrderRequest,
+  type QuoteRequest,
+} from '@coldchain/contract';
+import {
+  findRouteProblem,
+  findShortestBookableLength,
+  findWindowProblem,
+  getVehicleClass,
+  isBookable,
+  parseTypedNumber,
+  parseTypedYuan,
+  type Instant,
+  type PickupWindow,
+  type PlatformConfig,
+  type RouteProblem,
+  type VehicleLengthM,
+} from '@coldchain/domain';
+import omit from 'lodash/omit';
+
+import { useConfig } from '../../api/config';
+import { useServerTime } from '../../api/server-clock';
+import { useDraft, type Draft } from './draft';
+
+export type OrderValues = QuoteRequest &
+  Pick<OrderRequest, 'pickup' | 'stops' | 'goodsCategory' | 'pieces' | 'reference'> & {
+    window: PickupWindow;
+  };
+
+/** The parsed draft. A field is undefined while its input is missing or invalid. */
+export type DraftValues = { [Field in keyof OrderValues]: OrderValues[Field] | undefined };
+
+const FIELDS_BY_STEP = {
+  service: ['serviceType'],
+  route: ['pickup', 'stops'],
+  goods: ['goodsCategory', 'tempBand', 'weightKg', 'volumeM3', 'pieces', 'reference'],
+  vehicle: ['vehicleLengthM'],
+  window: ['window'],
+  extras: ['receiptReturn', 'declaredValueFen', 'warehouseDelivery'],
+  coupon: [],
+  summary: [],
+} satisfies Record<string, (keyof OrderValues)[]>;
+
+export type StepName = keyof typeof FIELDS_BY_STEP;
+
+export function listSteps({ serviceType }: DraftValues): StepName[] {
+  const steps = Object.keys(FIELDS_BY_STEP) as StepName[];
+  return steps.filter((step) => step !== 'vehicle' || serviceType === 'dedicated');
+}
+
+export function isStepComplete(step: StepName, values: DraftValues): boolean {
+  return FIELDS_BY_STEP[step].every((field) => values[field] !== undefined);
+}
+
+export function findDraftRouteProblem(
+  { serviceType, pickup, stops }: Draft,
+  config: PlatformConfig,
+): RouteProblem | null {
+  return pickup && findRouteProblem({ serviceType, pickup, stops }, config);
+}
+
+/** A chosen length that the load has outgrown is replaced by the shortest that fits. */
+function selectVehicleLength(
+  { serviceType, vehicleLengthM }: Draft,
+  { weightKg, volumeM3 }: Pick<DraftValues, 'weightKg' | 'volumeM3'>,
+  { rates }: PlatformConfig,
+): VehicleLengthM | null | undefined {
+  if (serviceType !== 'dedicated') return null;
+  if (!weightKg || !volumeM3) return undefined;
+
+  const load = { weightKg, volumeM3 };
+  const isChoiceBookable =
+    vehicleLengthM && isBookable(getVehicleClass(rates.vehicles, vehicleLengthM), load);
+  return isChoiceBookable ? vehicleLengthM : findShortestBookableLength(rates.vehicles, load);
+}
+
+function parseWarehouseDelivery(draft: Draft): DraftValues['warehouseDelivery'] {
+  if (!draft.hasWarehouseDelivery) return null;
+
+  const name = parseValue(warehouseFields.name, draft.warehouseName);
+  const appointmentNo = parseValue(warehouseFields.appointmentNo, draft.appointmentNo);
+  return name && appointmentNo ? { name, appointmentNo } : undefined;
+}
+
+export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): DraftValues {
+  const { serviceType, stops, receiptReturn, reference, declaredValueYuan, window } = draft;
+  const load = {
+    weightKg: parseValue(weightField, parseTypedNumber(draft.weightKg)),
+    volumeM3: parseValue(volumeField, parseTypedNumber(draft.volumeM3)),
+  };
+
+  return {
+    serviceType,
+    pickup: draft.pickup ?? undefined,
+    stops: stops.length > 0 && !findDraftRouteProblem(draft, config) ? stops : undefined,
+    goodsCategory: draft.goodsCategory ?? undefined,
+    tempBand: draft.tempBand ?? undefined,
+    ...load,
+    pieces: parseValue(goodsFields.pieces, parseTypedNumber(draft.pieces)),
+    reference: reference.trim() ? parseValue(referenceField, reference) : null,
+    vehicleLengthM: selectVehicleLength(draft, load, config),
+    window: window && !findWindowProblem(window, now) ? window : undefined,
+    receiptReturn,
+    declaredValueFen: declaredValueYuan.trim()
+      ? parseValue(fenField, parseTypedYuan(declaredValueYuan))
+      : null,
+    warehouseDelivery: parseWarehouseDelivery(draft),
+  };
+}
+
+function requireAllFields<Values extends object>(values: {
+  [Field in keyof Values]: Values[Field] | undefined;
+}): Values | undefined {
+  return Object.values(values).includes(undefined) ? undefined : (values as Values);
+}
+
+export function toOrderValues(values: DraftValues): OrderValues | undefined {
+  return requireAllFields<OrderValues>(values);
+}
+
+export function toQuoteRequest(values: DraftValues): QuoteRequest | undefined {
+  return requireAllFields<QuoteRequest>(
+    omit(values, 'goodsCategory', 'pieces', 'reference', 'window'),
+  );
+}
+
+export function useDraftValues(): DraftValues {
+  return parseDraft(useDraft(), useConfig(), useServerTime());
+}

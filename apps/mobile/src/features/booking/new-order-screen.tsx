@@ -1,0 +1,101 @@
+import { formatYuan } from '@coldchain/domain';
+import { useState, type ComponentType, type ReactNode } from 'react';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Screen } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
+import { useOrderText } from '../orders/order-text';
+import { useDraftPrice } from './draft-price';
+import { isStepComplete, listSteps, useDraftValues, type StepName } from './draft-validation';
+import { CouponStep } from './steps/coupon-step';
+import { ExtrasStep } from './steps/extras-step';
+import { GoodsStep } from './steps/goods-step';
+import { RouteStep } from './steps/route-step';
+import { ServiceStep } from './steps/service-step';
+import type { StepProps } from './steps/step-props';
+import { SummaryStep } from './steps/summary-step';
+import { VehicleStep } from './steps/vehicle-step';
+import { WindowStep } from './steps/window-step';
+import { useBookingStrings } from './strings';
+import { SubmitOrderButton } from './submit-order-button';
+
+const STEP_COMPONENTS: Record<StepName, ComponentType<StepProps>> = {
+  service: ServiceStep,
+  route: RouteStep,
+  goods: GoodsStep,
+  vehicle: VehicleStep,
+  window: WindowStep,
+  extras: ExtrasStep,
+  coupon: CouponStep,
+  summary: SummaryStep,
+};
+
+function RunningPrice(): ReactNode {
+  const { formatDistance } = useOrderText();
+  const { data: price } = useDraftPrice();
+  if (!price) return null;
+
+  return (
+    <Row spread>
+      <Caption>{formatDistance(price)}</Caption>
+      <Text size="title">{formatYuan(price.totalFen)}</Text>
+    </Row>
+  );
+}
+
+/** One step of the stepper. Each step is its own entry in the stack, so the system's Back works. */
+export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): ReactNode {
+  const t = useBookingStrings();
+  const values = useDraftValues();
+  const [showErrors, setShowErrors] = useState(false);
+
+  const steps = listSteps(values);
+  const step = steps.includes(route.params.step) ? route.params.step : 'service';
+  const stepIndex = steps.indexOf(step);
+  const [previousStep, nextStep] = [steps[stepIndex - 1], steps[stepIndex + 1]];
+  const isFromSummary = route.params.from === 'summary';
+  const Step = STEP_COMPONENTS[step];
+
+  function goForward(): void {
+    if (!isStepComplete(step, values)) setShowErrors(true);
+    else if (isFromSummary) goBack();
+    else if (nextStep) navigation.push('NewOrder', { step: nextStep });
+  }
+
+  // After a reload or a deep link, the earlier steps are not in the stack.
+  function goBack(): void {
+    const targetStep = isFromSummary ? 'summary' : previousStep;
+    const isStepBelow = navigation.getState().routes.at(-2)?.name === 'NewOrder';
+    if (targetStep && !isStepBelow) navigation.replace('NewOrder', { step: targetStep });
+    else navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t(step)}
+      onBack={goBack}
+      scrollable={step !== 'route'}
+      subheader={
+        <>
+          <ProgressBar completedCount={stepIndex + 1} totalCount={steps.length} />
+          <Caption>{t('progress', { number: stepIndex + 1, total: steps.length })}</Caption>
+        </>
+      }
+      footer={
+        <>
+          <RunningPrice />
+          {nextStep ? (
+            <Button label={t(isFromSummary ? 'done' : 'next')} onPress={goForward} />
+          ) : (
+            <SubmitOrderButton />
+          )}
+        </>
+      }
+    >
+      <Step values={values} showErrors={showErrors} />
+    </Screen>
+  );
+}

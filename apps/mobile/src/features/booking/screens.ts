@@ -1,0 +1,18 @@
+import type { ScreenDefinitions } from '../../navigation/routes';
+import { DraftAddressScreen } from './draft-address-screen';
+import type { StepName } from './draft-validation';
+import { NewOrderScreen } from './new-order-screen';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    /** With `from: 'summary'`, finishing the step returns to the summary. */
+    NewOrder: { step: StepName; from?: 'summary' };
+    /** `slot` is `pickup`, `new` or the key of a stop. */
+    DraftAddress: { slot: string };
+  }
+}
+
+export const BOOKING_SCREENS: ScreenDefinitions = {
+  NewOrder: { component: NewOrderScreen, linking: 'book/:step' },
+  DraftAddress: { component: DraftAddressScreen, linking: 'book/route/:slot' },
+};

@@ -1,0 +1,109 @@
+import { parseValue, warehouseFields } from '@coldchain/contract';
+import { formatNumber, formatYuan } from '@coldchain/domain';
+import type { ReactNode } from 'react';
+
+import { useConfig } from '../../../api/config';
+import { defineStrings } from '../../../i18n/define-strings';
+import { useTerms } from '../../../i18n/terms';
+import { Card } from '../../../ui/card';
+import { SwitchRow } from '../../../ui/rows';
+import { TextField } from '../../../ui/text-field';
+import { useDraft, useUpdateDraft } from '../draft';
+import type { StepProps } from './step-props';
+
+const useStrings = defineStrings({
+  receiptReturn: {
+    en: '{{fee}} · The signed paper receipt is sent back to you',
+    zh: '{{fee}} · 签收后的纸质回单寄回给您',
+  },
+  declaredValue: { en: 'Declared value (optional)', zh: '保价金额（选填）' },
+  declaredValueHint: {
+    en: 'Insurance costs {{percent}}% of the declared value',
+    zh: '保价费为声明价值的 {{percent}}%',
+  },
+  declaredValueInvalid: {
+    en: 'Enter an amount from ¥0 to ¥100,000,000, with up to two decimals',
+    zh: '请输入 0 至 1 亿元的金额，最多两位小数',
+  },
+  yuan: { en: 'CNY', zh: '元' },
+  warehouse: {
+    en: '{{fee}} · The driver queues and checks in by appointment',
+    zh: '{{fee}} · 司机按预约排队入仓',
+  },
+  warehouseName: { en: 'Warehouse name', zh: '仓库名称' },
+  warehouseNameInvalid: {
+    en: 'Enter the warehouse name, in 100 characters or fewer',
+    zh: '请填写仓库名称（100 字以内）',
+  },
+  appointmentNo: { en: 'Appointment number', zh: '预约单号' },
+  appointmentNoInvalid: {
+    en: 'Enter the appointment number, in 60 characters or fewer',
+    zh: '请填写预约单号（60 字以内）',
+  },
+});
+
+export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
+  const t = useStrings();
+  const terms = useTerms();
+  const { rates } = useConfig();
+  const draft = useDraft();
+  const updateDraft = useUpdateDraft();
+
+  return (
+    <>
+      <Card>
+        <SwitchRow
+          label={terms('receipt_return')}
+          detail={t('receiptReturn', { fee: formatYuan(rates.receiptReturnFen) })}
+          value={draft.receiptReturn}
+          onChange={(receiptReturn) => updateDraft({ receiptReturn })}
+        />
+      </Card>
+
+      <Card>
+        <TextField
+          label={t('declaredValue')}
+          unit={t('yuan')}
+          hint={t('declaredValueHint', { percent: formatNumber(rates.insuranceRate * 100) })}
+          inputMode="decimal"
+          value={draft.declaredValueYuan}
+          onChangeText={(declaredValueYuan) => updateDraft({ declaredValueYuan })}
+          error={showErrors && values.declaredValueFen === undefined && t('declaredValueInvalid')}
+        />
+      </Card>
+
+      <Card>
+        <SwitchRow
+          label={terms('warehouse_delivery')}
+          detail={t('warehouse', { fee: formatYuan(rates.warehouseDeliveryFen) })}
+          value={draft.hasWarehouseDelivery}
+          onChange={(hasWarehouseDelivery) => updateDraft({ hasWarehouseDelivery })}
+        />
+        {draft.hasWarehouseDelivery && (
+          <>
+            <TextField
+              label={t('warehouseName')}
+              value={draft.warehouseName}
+              onChangeText={(warehouseName) => updateDraft({ warehouseName })}
+              error={
+                showErrors &&
+                !parseValue(warehouseFields.name, draft.warehouseName) &&
+                t('warehouseNameInvalid')
+              }
+            />
+            <TextField
+              label={t('appointmentNo')}
+              value={draft.appointmentNo}
+              onChangeText={(appointmentNo) => updateDraft({ appointmentNo })}
+              error={
+                showErrors &&
+                !parseValue(warehouseFields.appointmentNo, draft.appointmentNo) &&
+                t('appointmentNoInvalid')
+              }
+            />
+          </>
+        )}
+      </Card>
+    </>
+  );
+}

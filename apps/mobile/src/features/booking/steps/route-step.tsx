@@ -1,0 +1,88 @@
+import { MAX_STOPS } from '@coldchain/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+
+import { defineStrings } from '../../../i18n/define-strings';
+import { useAppNavigation } from '../../../navigation/routes';
+import { Card, TouchableCard } from '../../../ui/card';
+import { Column } from '../../../ui/layout';
+import { LinkRow } from '../../../ui/rows';
+import { FieldError } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
+import { AddressLines } from '../../orders/address-lines';
+import { useOrderStrings } from '../../orders/strings';
+import { useDraft, useUpdateDraft } from '../draft';
+import { RouteProblemBanner } from './route-problem-banner';
+import type { StepProps } from './step-props';
+import { StopCard } from './stop-card';
+
+const useStrings = defineStrings({
+  addPickup: { en: 'Add pickup address', zh: '填写装货地址' },
+  addStop: { en: 'Add drop-off stop', zh: '添加卸货地址' },
+  pickupRequired: { en: 'Enter the pickup address', zh: '请填写装货地址' },
+  stopRequired: { en: 'Add at least one drop-off stop', zh: '请至少添加一个卸货地址' },
+});
+
+export function RouteStep({ showErrors }: StepProps): ReactNode {
+  const t = useStrings();
+  const orderStrings = useOrderStrings();
+  const navigation = useAppNavigation();
+  const { serviceType, pickup, stops } = useDraft();
+  const updateDraft = useUpdateDraft();
+
+  const editAddress = (slot: string): void => navigation.navigate('DraftAddress', { slot });
+  const moveStop = (from: number, to: number): void =>
+    updateDraft({ stops: reorderItems(stops, from, to) });
+
+  const header = (
+    <Column gap="md" style={styles.header}>
+      <RouteProblemBanner />
+      {pickup ? (
+        <TouchableCard onPress={() => editAddress('pickup')}>
+          <AddressLines label={orderStrings('pickup')} address={pickup} />
+        </TouchableCard>
+      ) : (
+        <Card>
+          <LinkRow icon={MapPin} label={t('addPickup')} onPress={() => editAddress('pickup')} />
+          <FieldError>{showErrors && t('pickupRequired')}</FieldError>
+        </Card>
+      )}
+    </Column>
+  );
+
+  const footer = (
+    <Card>
+      <LinkRow icon={Plus} label={t('addStop')} onPress={() => editAddress('new')} />
+      <FieldError>{showErrors && stops.length === 0 && t('stopRequired')}</FieldError>
+    </Card>
+  );
+
+  return (
+    <ReorderableList
+      data={stops}
+      keyExtractor={({ key }) => key}
+      onReorder={({ from, to }) => moveStop(from, to)}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListFooterComponent={stops.length < MAX_STOPS[serviceType] ? footer : null}
+      renderItem={({ item, index }) => (
+        <StopCard
+          stop={item}
+          seq={index + 1}
+          stopCount={stops.length}
+          onEdit={() => editAddress(item.key)}
+          onMove={(offset) => moveStop(index, index + offset)}
+          onRemove={() => updateDraft({ stops: stops.filter((stop) => stop !== item) })}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  header: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { defineStrings } from '../../../i18n/define-strings';
+import { Card } from '../../../ui/card';
+import { FieldError } from '../../../ui/text';
+import { WindowPicker } from '../../orders/window-picker';
+import { useUpdateDraft } from '../draft';
+import type { StepProps } from './step-props';
+
+const useStrings = defineStrings({
+  required: { en: 'Choose a pickup time', zh: '请选择提货时段' },
+});
+
+export function WindowStep({ values, showErrors }: StepProps): ReactNode {
+  const t = useStrings();
+  const updateDraft = useUpdateDraft();
+
+  return (
+    <Card>
+      <WindowPicker value={values.window ?? null} onChange={(window) => updateDraft({ window })} />
+      <FieldError>{showErrors && !values.window && t('required')}</FieldError>
+    </Card>
+  );
+}

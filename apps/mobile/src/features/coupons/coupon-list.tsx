@@ -1,0 +1,45 @@
+import { COUPON_STATES, type CouponState } from '@coldchain/domain';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useState, type ReactNode } from 'react';
+
+import { Card } from '../../ui/card';
+import { ChipGroup } from '../../ui/chip-group';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { QueryView } from '../../ui/query-view';
+import { CouponTerms } from './coupon-terms';
+import { useCoupons } from './queries';
+import { useCouponStrings } from './strings';
+
+export function CouponList(): ReactNode {
+  const t = useCouponStrings();
+  const query = useCoupons();
+  const [selectedState, setSelectedState] = useState<CouponState>('available');
+
+  return (
+    <>
+      <ChipGroup
+        label={t('couponState')}
+        options={COUPON_STATES.map((state) => ({ value: state, label: t(state) }))}
+        value={selectedState}
+        onChange={setSelectedState}
+      />
+      <QueryView query={query}>
+        {(allCoupons) => {
+          const coupons = allCoupons.filter(({ state }) => state === selectedState);
+          if (coupons.length === 0) return <EmptyState icon={Ticket} title={t('noCoupons')} />;
+
+          return (
+            <Column role="list" aria-label={t(selectedState)} gap="md">
+              {coupons.map((coupon) => (
+                <Card key={coupon.id} role="listitem">
+                  <CouponTerms coupon={coupon} isUsable={coupon.state === 'available'} />
+                </Card>
+              ))}
+            </Column>
+          );
+        }}
+      </QueryView>
+    </>
+  );
+}

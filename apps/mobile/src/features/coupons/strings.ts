@@ -1,0 +1,17 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useCouponStrings = defineStrings({
+  gift: { en: 'Welcome gift', zh: '新人礼包' },
+  giftIntro: { en: 'in coupons for your first shipments', zh: '新人专享运费券，下单即可抵扣' },
+  giftWaiting: { en: '{{amount}} in coupons is waiting for you', zh: '{{amount}} 运费券待领取' },
+  noGift: { en: 'No gift to claim', zh: '暂无可领取的礼包' },
+  claim: { en: 'Claim', zh: '立即领取' },
+  continue: { en: 'Continue', zh: '继续' },
+  minimum: { en: 'On orders of {{amount}} or more', zh: '满 {{amount}} 可用' },
+  expiry: { en: 'Valid until {{date}}', zh: '有效期至 {{date}}' },
+  noCoupons: { en: 'No coupons', zh: '暂无优惠券' },
+  couponState: { en: 'Coupon status', zh: '优惠券状态' },
+  available: { en: 'Available', zh: '可使用' },
+  used: { en: 'Used', zh: '已使用' },
+  expired: { en: 'Expired', zh: '已过期' },
+});

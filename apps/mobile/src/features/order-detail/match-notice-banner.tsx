@@ -1,0 +1,34 @@
+import type { Order } from '@coldchain/contract';
+import { listOrderActions, type MatchNotice } from '@coldchain/domain';
+import { useState, type ReactNode } from 'react';
+
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { CancelOrderButton } from './cancel-order-button';
+import { useMatchStrings } from './match-strings';
+import { RaiseDialog } from './raise-dialog';
+import { RescheduleDialog } from './reschedule-dialog';
+
+export function MatchNoticeBanner({
+  order,
+  notice,
+}: {
+  order: Order;
+  notice: MatchNotice;
+}): ReactNode {
+  const t = useMatchStrings();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const action = listOrderActions(order).find((name) => name === 'raise' || name === 'reschedule');
+  const ActionDialog = action === 'raise' ? RaiseDialog : RescheduleDialog;
+
+  return (
+    <Banner tone="warning" title={t(notice)} detail={t(`${notice}Detail`)}>
+      <Column>
+        {action && <Button label={t(action)} onPress={() => setIsDialogOpen(true)} />}
+        <CancelOrderButton orderId={order.id} />
+      </Column>
+      {isDialogOpen && <ActionDialog order={order} onClose={() => setIsDialogOpen(false)} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Order } from '@coldchain/contract';
+import { listOrderActions } from '@coldchain/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { getOrderKey, refreshQueries } from '../../api/query-cache';
+import type { ScreenProps } from '../../navigation/routes';
+import { Card } from '../../ui/card';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { OrderMap } from '../map/order-map';
+import { useLiveConditions } from '../orders/conditions';
+import { PriceBreakdown } from '../orders/price-breakdown';
+import { useOrder } from '../orders/queries';
+import { PayAction } from '../payments/pay-action';
+import { CancelOrderButton } from './cancel-order-button';
+import { DriverCard } from './driver-card';
+import { MatchNoticeBanner } from './match-notice-banner';
+import { RouteCard } from './route-card';
+import { ShipmentDetailsCard } from './shipment-details-card';
+import { StatusCard } from './status-card';
+import { useOrderDetailStrings } from './strings';
+import { TemperatureCard } from './temperature-card';
+import { TimelineCard } from './timeline-card';
+
+function OrderSections({ order }: { order: Order }): ReactNode {
+  const t = useOrderDetailStrings();
+  const actions = listOrderActions(order);
+
+  return (
+    <>
+      <StatusCard order={order} />
+      {order.matchNotice && <MatchNoticeBanner order={order} notice={order.matchNotice} />}
+      {order.status !== 'cancelled' && <OrderMap order={order} />}
+      {actions.includes('viewTemperature') && <TemperatureCard order={order} />}
+      {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
+      <RouteCard order={order} />
+      <TimelineCard order={order} />
+      <Card title={t('price')}>
+        <PriceBreakdown lines={order.priceLines} />
+      </Card>
+      <ShipmentDetailsCard order={order} />
+      {actions.includes('cancel') && !order.matchNotice && <CancelOrderButton orderId={order.id} />}
+    </>
+  );
+}
+
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
+  const { orderId } = route.params;
+  const t = useOrderDetailStrings();
+  const queryClient = useQueryClient();
+  const query = useOrder(orderId);
+  const order = query.data;
+  useLiveConditions(orderId);
+
+  return (
+    <Screen
+      title={t('title')}
+      onRefresh={() => refreshQueries(queryClient, getOrderKey(orderId))}
+      footer={order && listOrderActions(order).includes('pay') && <PayAction order={order} />}
+    >
+      <QueryView query={query}>{(loadedOrder) => <OrderSections order={loadedOrder} />}</QueryView>
+    </Screen>
+  );
+}

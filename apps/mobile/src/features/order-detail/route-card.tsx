@@ -1,0 +1,54 @@
+import type { Order, Stop } from '@coldchain/contract';
+import type { ReactNode } from 'react';
+
+import { useFormat } from '../../i18n/format';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
+import { Caption } from '../../ui/text';
+import { AddressLines } from '../orders/address-lines';
+import { useOrderText } from '../orders/order-text';
+import { useOrderStrings } from '../orders/strings';
+import { Milestone } from './milestone';
+import { useOrderDetailStrings } from './strings';
+
+function StopProgress({ stop }: { stop: Stop }): ReactNode {
+  const t = useOrderDetailStrings();
+  const { formatDateTime } = useFormat();
+  const field = stop.unloadedAt ? 'unloadedAt' : 'arrivedAt';
+  const time = stop[field];
+
+  return (
+    time && (
+      <Caption bold color="success">
+        {t(field, { time: formatDateTime(time) })}
+      </Caption>
+    )
+  );
+}
+
+export function RouteCard({ order }: { order: Order }): ReactNode {
+  const t = useOrderDetailStrings();
+  const orderStrings = useOrderStrings();
+  const { formatDistance } = useOrderText();
+
+  return (
+    <Card title={t('route')}>
+      <Column role="list">
+        <Milestone isReached={order.pickedUpAt !== null} isLast={false}>
+          <AddressLines label={orderStrings('pickup')} address={order.pickup} />
+        </Milestone>
+        {order.stops.map((stop) => (
+          <Milestone
+            key={stop.seq}
+            isReached={stop.arrivedAt !== null}
+            isLast={stop.seq === order.stops.length}
+          >
+            <AddressLines label={orderStrings('stop', { seq: stop.seq })} address={stop.address} />
+            <StopProgress stop={stop} />
+          </Milestone>
+        ))}
+      </Column>
+      <Caption>{formatDistance(order)}</Caption>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Order } from '@coldchain/contract';
+import { formatYuan } from '@coldchain/domain';
+import type { ReactNode } from 'react';
+
+import { useTerms } from '../../i18n/terms';
+import { Card } from '../../ui/card';
+import { ValueRow } from '../../ui/rows';
+import { useOrderText } from '../orders/order-text';
+import { useOrderDetailStrings } from './strings';
+
+export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
+  const t = useOrderDetailStrings();
+  const terms = useTerms();
+  const { formatBand, formatLoad, formatService, formatWindow } = useOrderText();
+  const { reference, declaredValueFen, warehouseDelivery } = order;
+
+  return (
+    <Card title={t('shipment')}>
+      <ValueRow label={t('number')} value={order.number} />
+      {reference !== null && <ValueRow label={t('reference')} value={reference} />}
+      <ValueRow label={t('service')} value={formatService(order)} />
+      <ValueRow
+        label={t('goods')}
+        value={`${terms(order.goodsCategory)} · ${formatBand(order.tempBand)}`}
+      />
+      <ValueRow label={t('load')} value={formatLoad(order)} />
+      <ValueRow label={t('window')} value={formatWindow(order)} />
+      {declaredValueFen !== null && (
+        <ValueRow label={t('declaredValue')} value={formatYuan(declaredValueFen)} />
+      )}
+      {warehouseDelivery && (
+        <ValueRow
+          label={t('warehouse')}
+          value={`${warehouseDelivery.name} · ${warehouseDelivery.appointmentNo}`}
+        />
+      )}
+    </Card>
+  );
+}

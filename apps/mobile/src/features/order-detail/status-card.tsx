@@ -1,0 +1,30 @@
+import type { Order } from '@coldchain/contract';
+import type { ReactNode } from 'react';
+
+import { useFormat } from '../../i18n/format';
+import { useTerms } from '../../i18n/terms';
+import { HeroCard } from '../../ui/card';
+import { Caption, Heading, Text } from '../../ui/text';
+import { useOrderDetailStrings } from './strings';
+
+export function StatusCard({ order }: { order: Order }): ReactNode {
+  const t = useOrderDetailStrings();
+  const terms = useTerms();
+  const { formatRegion, formatRoute } = useFormat();
+  const cityCodes = [order.pickup.cityCode, ...order.stops.map(({ address }) => address.cityCode)];
+  const nextStop = order.stops.find(({ unloadedAt }) => unloadedAt === null);
+
+  return (
+    <HeroCard>
+      <Caption bold color="onBrandMuted">
+        {formatRoute(cityCodes)}
+      </Caption>
+      <Heading aria-live="polite" size="display" color="onBrand">
+        {terms(order.status)}
+      </Heading>
+      <Text color="onBrandMuted">
+        {t(order.status, { city: nextStop ? formatRegion(nextStop.address) : '' })}
+      </Text>
+    </HeroCard>
+  );
+}

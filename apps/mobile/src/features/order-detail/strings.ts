@@ -1,0 +1,47 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useOrderDetailStrings = defineStrings({
+  title: { en: 'Order detail', zh: '运单详情' },
+  pending_match: { en: 'Offering your load to nearby carriers.', zh: '正在为您联系附近的冷藏车。' },
+  matched: { en: 'The driver is heading to pickup.', zh: '司机正前往装货地。' },
+  picked_up: {
+    en: 'Loaded. The temperature is being recorded.',
+    zh: '货物已装车，温度全程记录中。',
+  },
+  in_transit: { en: 'Next stop: {{city}}', zh: '下一站：{{city}}' },
+  unloaded: { en: 'Delivered. The freight is due.', zh: '货物已送达，请支付运费。' },
+  settled: { en: 'Delivered and paid in full.', zh: '货物已送达，运费已结清。' },
+  cancelled: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
+
+  temperature: { en: 'Temperature', zh: '车厢温度' },
+  target: { en: 'Target: {{band}}', zh: '目标：{{band}}' },
+  measuredAt: { en: 'Measured {{time}}', zh: '测于 {{time}}' },
+  exception: { en: 'Temperature exception on this shipment', zh: '本单出现过温度异常' },
+  viewTemperature: { en: 'View Temperature', zh: '查看温度' },
+
+  driver: { en: 'Driver and vehicle', zh: '司机与车辆' },
+  callDriver: { en: 'Call driver', zh: '联系司机' },
+  route: { en: 'Route', zh: '路线' },
+  arrivedAt: { en: 'Arrived {{time}}', zh: '{{time}} 到达' },
+  unloadedAt: { en: 'Unloaded {{time}}', zh: '{{time}} 卸货完成' },
+  timeline: { en: 'Timeline', zh: '运单进度' },
+  price: { en: 'Price', zh: '费用明细' },
+
+  shipment: { en: 'Shipment', zh: '运单信息' },
+  number: { en: 'Order number', zh: '运单号' },
+  reference: { en: 'Your reference', zh: '自定义单号' },
+  service: { en: 'Service', zh: '服务' },
+  goods: { en: 'Goods', zh: '货物' },
+  load: { en: 'Load', zh: '货量' },
+  window: { en: 'Pickup window', zh: '提货时间' },
+  declaredValue: { en: 'Declared value', zh: '声明价值' },
+  warehouse: { en: 'Warehouse', zh: '入仓信息' },
+
+  cancel: { en: 'Cancel order', zh: '取消运单' },
+  cancelTitle: { en: 'Cancel this order?', zh: '确定取消运单？' },
+  cancelMessage: {
+    en: 'There is no charge, and any coupon goes back to your wallet.',
+    zh: '取消不收费，已使用的优惠券将退回钱包。',
+  },
+  keepOrder: { en: 'Keep order', zh: '暂不取消' },
+});

@@ -1,0 +1,43 @@
+import type { Order } from '@coldchain/contract';
+import {
+  DAY,
+  formatBandLimits,
+  formatClockTime,
+  formatNumber,
+  getElapsedMs,
+  type PickupWindow,
+  type TempBand,
+} from '@coldchain/domain';
+
+import { useFormat } from '../../i18n/format';
+import { useTerms } from '../../i18n/terms';
+import { useOrderStrings } from './strings';
+
+interface OrderText {
+  formatBand: (band: TempBand) => string;
+  formatDistance: (route: Pick<Order, 'distanceKm' | 'distanceEstimated'>) => string;
+  formatLoad: (load: Pick<Order, 'weightKg' | 'volumeM3' | 'pieces'>) => string;
+  formatService: (order: Pick<Order, 'serviceType' | 'vehicleLengthM'>) => string;
+  formatWindow: (window: PickupWindow) => string;
+}
+
+export function useOrderText(): OrderText {
+  const t = useOrderStrings();
+  const terms = useTerms();
+  const { formatDateTime } = useFormat();
+
+  return {
+    formatBand: (band) => `${terms(band)} ${formatBandLimits(band)}`,
+    formatDistance: ({ distanceKm, distanceEstimated }) =>
+      t(distanceEstimated ? 'estimatedDistance' : 'distance', { km: formatNumber(distanceKm) }),
+    formatLoad: ({ weightKg, volumeM3, pieces }) =>
+      t('load', { weight: formatNumber(weightKg), volume: formatNumber(volumeM3), count: pieces }),
+    formatService: ({ serviceType, vehicleLengthM: lengthM }) =>
+      lengthM ? `${terms(serviceType)} · ${t('vehicleLength', { lengthM })}` : terms(serviceType),
+    formatWindow({ windowStart, windowEnd }) {
+      const formatEnd =
+        getElapsedMs(windowStart, windowEnd) < DAY ? formatClockTime : formatDateTime;
+      return `${formatDateTime(windowStart)}–${formatEnd(windowEnd)}`;
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { Order } from '@coldchain/contract';
+import type { OrderStatus } from '@coldchain/domain';
+import type { ReactNode } from 'react';
+
+import { useTerms } from '../../i18n/terms';
+import { Badge } from '../../ui/badge';
+import type { Tone } from '../../ui/theme';
+import { useOrderStrings } from './strings';
+
+const FINAL_STATUS_TONES: Partial<Record<OrderStatus, Tone>> = {
+  settled: 'success',
+  cancelled: 'neutral',
+};
+
+export function StatusBadge({
+  order,
+}: {
+  order: Pick<Order, 'status' | 'matchNotice'>;
+}): ReactNode {
+  const t = useOrderStrings();
+  const terms = useTerms();
+
+  if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
+  if (order.matchNotice) return <Badge tone="warning" label={t('needsAction')} />;
+  return <Badge tone={FINAL_STATUS_TONES[order.status] ?? 'primary'} label={terms(order.status)} />;
+}

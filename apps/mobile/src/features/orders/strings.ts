@@ -1,0 +1,26 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useOrderStrings = defineStrings({
+  total: { en: 'Total', zh: '合计' },
+  toPay: { en: 'To pay', zh: '待支付' },
+  needsAction: { en: 'Needs you', zh: '待处理' },
+  pickup: { en: 'Pickup', zh: '装货地' },
+  stop: { en: 'Stop {{seq}}', zh: '卸货地 {{seq}}' },
+  vehicleLength: { en: '{{lengthM}} m', zh: '{{lengthM}} 米' },
+  distance: { en: '{{km}} km', zh: '{{km}} 公里' },
+  estimatedDistance: { en: '{{km}} km (estimated)', zh: '{{km}} 公里（预估）' },
+  load: {
+    en: '{{weight}} kg · {{volume}} m³ · {{count}} pieces',
+    zh: '{{weight}} 公斤 · {{volume}} 方 · {{count}} 件',
+  },
+  load_one: {
+    en: '{{weight}} kg · {{volume}} m³ · 1 piece',
+    zh: '{{weight}} 公斤 · {{volume}} 方 · 1 件',
+  },
+
+  in_band: { en: 'In range', zh: '温度正常' },
+  out_of_band: { en: 'Out of range', zh: '温度超标' },
+  offline: { en: 'Sensor offline', zh: '传感器离线' },
+  waiting: { en: 'No readings yet', zh: '暂无温度数据' },
+  disconnected: { en: 'No connection', zh: '连接已断开' },
+});

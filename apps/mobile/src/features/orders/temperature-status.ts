@@ -1,0 +1,44 @@
+import {
+  getCurrentTemperature,
+  type Instant,
+  type Reading,
+  type TempBand,
+} from '@coldchain/domain';
+import { useAtomValue } from 'jotai';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { isLivePausedAtom, useIsOnline } from '../../api/connectivity';
+import { useServerTime } from '../../api/server-clock';
+import type { BadgeProps } from '../../ui/badge';
+import { useOrderStrings } from './strings';
+
+const APPEARANCES = {
+  in_band: { tone: 'success', icon: CircleCheck },
+  out_of_band: { tone: 'danger', icon: TriangleAlert },
+  offline: { tone: 'warning', icon: CloudOff },
+  waiting: { tone: 'neutral', icon: Thermometer },
+  disconnected: { tone: 'neutral', icon: WifiOff },
+} as const;
+
+export interface TemperatureStatus extends BadgeProps {
+  /** The worst current reading, or the last one if every sensor is offline. */
+  reading: Reading | null;
+}
+
+export function useTemperatureStatus(
+  latestReadings: readonly Reading[],
+  trip: { tempBand: TempBand; pickedUpAt: Instant },
+): TemperatureStatus {
+  const t = useOrderStrings();
+  const isOnline = useIsOnline();
+  const isLivePaused = useAtomValue(isLivePausedAtom);
+  const { state, reading } = getCurrentTemperature(latestReadings, trip, useServerTime());
+
+  // Without a connection, old readings say nothing about the sensors.
+  const displayState = state === 'offline' && (!isOnline || isLivePaused) ? 'disconnected' : state;
+  return { ...APPEARANCES[displayState], label: t(displayState), reading };
+}

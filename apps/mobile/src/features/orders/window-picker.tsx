@@ -1,0 +1,92 @@
+import {
+  addMs,
+  DAY,
+  formatChinaDate,
+  formatClockTime,
+  HOUR,
+  parseChinaDate,
+  type Instant,
+  type PickupWindow,
+} from '@coldchain/domain';
+import times from 'lodash/times';
+import { useState, type ReactNode } from 'react';
+
+import { useServerTime } from '../../api/server-clock';
+import { defineStrings } from '../../i18n/define-strings';
+import { useFormat } from '../../i18n/format';
+import { ChipGroup } from '../../ui/chip-group';
+import { Column } from '../../ui/layout';
+import { Caption } from '../../ui/text';
+
+const DAY_COUNT = 30;
+const SLOT_DURATION = 3 * HOUR;
+
+const useStrings = defineStrings({
+  day: { en: 'Day', zh: '日期' },
+  slot: { en: 'Time (China Standard Time)', zh: '时段（北京时间）' },
+  today: { en: 'Today', zh: '今天' },
+  tomorrow: { en: 'Tomorrow', zh: '明天' },
+});
+
+const getDayStart = (instant: Instant): Instant => parseChinaDate(formatChinaDate(instant));
+
+function listFutureSlotStarts(dayStart: Instant, now: Instant): Instant[] {
+  const slotStarts = times(DAY / SLOT_DURATION, (index) => addMs(dayStart, index * SLOT_DURATION));
+  return slotStarts.filter((start) => start > now);
+}
+
+const toWindow = (windowStart: Instant): PickupWindow => ({
+  windowStart,
+  windowEnd: addMs(windowStart, SLOT_DURATION),
+});
+
+function formatSlot({ windowStart, windowEnd }: PickupWindow): string {
+  return `${formatClockTime(windowStart)}–${formatClockTime(windowEnd).replace('00:00', '24:00')}`;
+}
+
+interface WindowPickerProps {
+  value: PickupWindow | null;
+  /** Called with null when the day changes, until a slot is chosen. */
+  onChange: (window: PickupWindow | null) => void;
+}
+
+export function WindowPicker({ value, onChange }: WindowPickerProps): ReactNode {
+  const t = useStrings();
+  const { formatDay } = useFormat();
+  const now = useServerTime();
+  const [chosenDay, setChosenDay] = useState(value && getDayStart(value.windowStart));
+
+  const days = times(DAY_COUNT, (index) => {
+    const dayStart = addMs(getDayStart(now), index * DAY);
+    return { value: dayStart, label: [t('today'), t('tomorrow')][index] ?? formatDay(dayStart) };
+  }).filter((day) => listFutureSlotStarts(day.value, now).length > 0);
+  const selectedDay = (days.find((day) => day.value === chosenDay) ?? days[0])?.value ?? now;
+
+  function selectDay(dayStart: Instant): void {
+    setChosenDay(dayStart);
+    if (dayStart !== selectedDay) onChange(null);
+  }
+
+  return (
+    <Column gap="sm">
+      <Caption bold>{t('day')}</Caption>
+      <ChipGroup
+        scrollable
+        label={t('day')}
+        options={days}
+        value={selectedDay}
+        onChange={selectDay}
+      />
+      <Caption bold>{t('slot')}</Caption>
+      <ChipGroup
+        label={t('slot')}
+        options={listFutureSlotStarts(selectedDay, now).map((start) => ({
+          value: start,
+          label: formatSlot(toWindow(start)),
+        }))}
+        value={value?.windowStart}
+        onChange={(start) => onChange(toWindow(start))}
+      />
+    </Column>
+  );
+}

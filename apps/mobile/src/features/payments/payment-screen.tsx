@@ -1,0 +1,61 @@
+import { formatYuan, listOrderActions } from '@coldchain/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { Card, HeroCard } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { SubmitButton } from '../../ui/submit-button';
+import { Caption, Text } from '../../ui/text';
+import { PriceBreakdown } from '../orders/price-breakdown';
+import { useOrder } from '../orders/queries';
+import { useCheckout } from './queries';
+import { usePaymentStrings } from './strings';
+
+export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): ReactNode {
+  const { orderId } = route.params;
+  const t = usePaymentStrings();
+  const query = useOrder(orderId);
+  const checkout = useCheckout(orderId);
+  const isPayable = query.data !== undefined && listOrderActions(query.data).includes('pay');
+
+  function startCheckout(): void {
+    checkout.mutate(undefined, { onSuccess: () => navigation.popTo('OrderDetail', { orderId }) });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        isPayable && (
+          <SubmitButton label={t('checkout')} mutation={checkout} onPress={startCheckout} />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(order) =>
+          isPayable ? (
+            <>
+              <HeroCard>
+                <Caption bold color="onBrandMuted">
+                  {t('amountDue')}
+                </Caption>
+                <Text size="display" color="onBrand">
+                  {formatYuan(order.finalFen ?? order.quoteFen)}
+                </Text>
+                <Text color="onBrandMuted">{t('order', { number: order.number })}</Text>
+              </HeroCard>
+              <Card>
+                <PriceBreakdown lines={order.priceLines} />
+              </Card>
+            </>
+          ) : (
+            <EmptyState icon={CircleCheck} title={t('nothingDue')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Payment } from '@coldchain/contract';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import { getOrderKey, refreshQueries } from '../../api/query-cache';
+import { useApi } from '../../api/services';
+import { openCheckout } from '../../platform/checkout';
+
+/** The order's latest payment. Returning to the app makes the server query a pending one at once. */
+export function useLatestPayment(orderId: string): Payment | null | undefined {
+  const api = useApi();
+
+  return useQuery({
+    queryKey: getOrderKey(orderId, 'payment'),
+    refetchOnWindowFocus: 'always',
+    async queryFn({ client }) {
+      const [latest] = (await api.listPayments({ query: { orderId, limit: 1 } })).items;
+      const payment =
+        latest?.state === 'created'
+          ? await api.confirmPayment({ params: { paymentId: latest.id } }).catch(() => latest)
+          : latest;
+
+      // The socket reports the settlement too, but it can be down.
+      if (payment?.state === 'paid')
+        void client.invalidateQueries({ queryKey: getOrderKey(orderId), exact: true });
+      return payment ?? null;
+    },
+  }).data;
+}
+
+export function useCheckout(orderId: string): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: () =>
+      openCheckout(api.startPayment({ params: { orderId } }).then(({ payUrl }) => payUrl)),
+    // After a timeout the payment may exist anyway, so the order is queried in every case.
+    onSettled: () => void refreshQueries(queryClient, getOrderKey(orderId)),
+  });
+}

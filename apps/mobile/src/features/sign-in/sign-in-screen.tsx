@@ -1,0 +1,112 @@
+import {
+  hasErrorCode,
+  mobilePhoneField,
+  NetworkError,
+  parseValue,
+  smsCodeField,
+} from '@coldchain/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useSetAtom } from 'jotai';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import { useState, type ReactNode } from 'react';
+
+import { useApi } from '../../api/services';
+import { sessionAtom } from '../../api/session';
+import { useCommonStrings } from '../../i18n/common-strings';
+import { useLanguage } from '../../i18n/language';
+import type { ScreenProps } from '../../navigation/routes';
+import { Banner, ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card, HeroCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { useFinishSignIn } from './finish-sign-in';
+import { SmsCodeField } from './sms-code-field';
+import { useSignInStrings } from './strings';
+
+function SignInError({ error }: { error: unknown }): ReactNode {
+  const t = useSignInStrings();
+  const isUnavailable =
+    error instanceof NetworkError || hasErrorCode(error, 'unavailable', 'internal');
+
+  return isUnavailable ? (
+    <Banner tone="danger" title={t('unavailable')} />
+  ) : (
+    <ErrorBanner error={error} />
+  );
+}
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
+  const t = useSignInStrings();
+  const common = useCommonStrings();
+  const api = useApi();
+  const language = useLanguage();
+  const setSession = useSetAtom(sessionAtom);
+  const finishSignIn = useFinishSignIn(route.params);
+
+  const [phoneInput, setPhoneInput] = useState('');
+  const [codeInput, setCodeInput] = useState('');
+  const [lastAction, setLastAction] = useState<'sendCode' | 'signIn'>();
+  const phone = parseValue(mobilePhoneField, phoneInput);
+  const code = parseValue(smsCodeField, codeInput);
+
+  const sendCode = useMutation({ mutationFn: api.sendSignInCode });
+  const signIn = useMutation({
+    mutationFn: api.signIn,
+    onSuccess({ token, expiresAt, user, isNewUser }) {
+      setSession({ token, expiresAt, userId: user.id });
+      if (isNewUser && !user.giftClaimed) navigation.replace('WelcomeGift', route.params);
+      else finishSignIn();
+    },
+  });
+
+  function handleSendCode(): void {
+    setLastAction('sendCode');
+    if (phone) sendCode.mutate({ body: { phone } });
+  }
+
+  function handleSignIn(): void {
+    setLastAction('signIn');
+    if (phone && code) signIn.mutate({ body: { phone, code, language } });
+  }
+
+  return (
+    <Screen
+      title={t('signIn')}
+      footer={
+        <>
+          <SignInError error={lastAction === 'signIn' ? signIn.error : sendCode.error} />
+          <Button label={t('signIn')} isLoading={signIn.isPending} onPress={handleSignIn} />
+        </>
+      }
+    >
+      <HeroCard>
+        <Icon icon={Snowflake} color="onBrandMuted" size={32} />
+        <Text size="title" color="onBrand">
+          {common('appName')}
+        </Text>
+        <Text color="onBrandMuted">{t('intro')}</Text>
+      </HeroCard>
+      <Card>
+        <TextField
+          label={t('phone')}
+          value={phoneInput}
+          onChangeText={setPhoneInput}
+          error={lastAction && !phone && t('phoneInvalid')}
+          inputMode="tel"
+          autoComplete="tel"
+        />
+        <SmsCodeField
+          value={codeInput}
+          onChangeText={setCodeInput}
+          error={lastAction === 'signIn' && !code && t('codeInvalid')}
+          sendMutation={sendCode}
+          onSend={handleSendCode}
+          onSubmit={handleSignIn}
+        />
+      </Card>
+    </Screen>
+  );
+}

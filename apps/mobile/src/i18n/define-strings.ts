@@ -1,0 +1,34 @@
+import { LANGUAGES, type Language } from '@coldchain/domain';
+import { createInstance } from 'i18next';
+import mapValues from 'lodash/mapValues';
+import uniqueId from 'lodash/uniqueId';
+import { useMemo } from 'react';
+
+import { useLanguage } from './language';
+
+/** A `key_one` entry is the singular of `key`, chosen by the `count` value. */
+type Strings = Record<string, Record<Language, string>>;
+
+export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+
+const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  resources: {},
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/** Registers a group of strings, and returns the hook that translates them. */
+export function defineStrings<Group extends Strings>(
+  strings: Group,
+): () => Translate<keyof Group & string> {
+  const ns = uniqueId('strings');
+  for (const language of LANGUAGES)
+    i18n.addResourceBundle(language, ns, mapValues(strings, language));
+
+  return function useStrings() {
+    const lng = useLanguage();
+    return useMemo(() => (key: string, values) => i18n.t(key, { ...values, lng, ns }), [lng]);
+  };
+}

@@ -1,0 +1,106 @@
+import { ApiError, NetworkError, type ErrorCode } from '@coldchain/contract';
+import { formatYuan, type Language } from '@coldchain/domain';
+
+import { defineStrings } from './define-strings';
+import { useFormat } from './format';
+
+export const useErrorStrings = defineStrings({
+  network: {
+    en: 'Cannot reach the server. Check your connection and try again.',
+    zh: '无法连接服务器，请检查网络后重试。',
+  },
+  invalid_request: {
+    en: 'Some details are not valid. Check them and try again.',
+    zh: '部分信息有误，请检查后重试。',
+  },
+  unauthorized: { en: 'Please sign in again.', zh: '登录已失效，请重新登录。' },
+  not_found: {
+    en: 'This does not exist, or belongs to another account.',
+    zh: '内容不存在，或属于其他账号。',
+  },
+  conflict: {
+    en: 'The status has just changed, so this is no longer possible.',
+    zh: '状态刚刚发生变化，无法执行此操作。',
+  },
+  payload_too_large: { en: 'This is too large to send.', zh: '内容过大，无法提交。' },
+  unsupported_media_type: { en: 'This file type is not supported.', zh: '不支持此文件类型。' },
+  limit_reached: {
+    en: 'You have reached the limit. Delete one to add another.',
+    zh: '数量已达上限，请先删除一条。',
+  },
+  rate_limited: {
+    en: 'Too many attempts. Try again in {{wait}}.',
+    zh: '操作过于频繁，请 {{wait}}后再试。',
+  },
+  internal: { en: 'Something went wrong. Please try again.', zh: '出错了，请重试。' },
+  unavailable: {
+    en: 'The service is unavailable. Try again in a moment.',
+    zh: '服务暂时不可用，请稍后重试。',
+  },
+  code_incorrect: { en: 'That code is not right.', zh: '验证码不正确。' },
+  code_expired: {
+    en: 'That code is no longer valid. Get a new one.',
+    zh: '验证码已失效，请重新获取。',
+  },
+  account_has_open_orders: {
+    en: 'Finish, pay or cancel your open orders first.',
+    zh: '请先完成、支付或取消进行中的运单。',
+  },
+  gift_unavailable: {
+    en: 'The welcome gift is no longer available.',
+    zh: '新人礼包已领取或活动已结束。',
+  },
+  coupon_used: {
+    en: 'That coupon is already used on another order.',
+    zh: '该优惠券已用于其他运单。',
+  },
+  coupon_expired: { en: 'That coupon has expired.', zh: '该优惠券已过期。' },
+  coupon_below_minimum: {
+    en: "This order is below the coupon's minimum.",
+    zh: '运单金额未达到优惠券使用门槛。',
+  },
+  too_many_stops: { en: 'This service allows one drop-off stop', zh: '该服务仅支持一个卸货点' },
+  city_not_served: { en: 'Pickup not available in this city', zh: '该城市暂不支持提货' },
+  market_required: {
+    en: 'The market line runs between listed markets',
+    zh: '市场专线的两端须为名录中的市场',
+  },
+  vehicle_required: { en: 'Choose a vehicle length.', zh: '请选择车长。' },
+  vehicle_too_small: {
+    en: 'That vehicle is too small for the load.',
+    zh: '该车型装不下这批货物。',
+  },
+  window_in_past: {
+    en: 'That pickup time has passed. Choose a later one.',
+    zh: '该提货时间已过，请重新选择。',
+  },
+  window_reversed: {
+    en: 'The pickup window must end after it starts.',
+    zh: '提货结束时间须晚于开始时间。',
+  },
+  window_too_far: { en: 'Choose a pickup time within 90 days.', zh: '请选择 90 天内的提货时间。' },
+  price_changed: {
+    en: 'The price has changed to {{total}}. Check it and submit again.',
+    zh: '价格已变为 {{total}}，请确认后重新提交。',
+  },
+  raise_too_large: { en: 'A raise cannot be more than the freight.', zh: '单次加价不能超过运费。' },
+  offer_closed: { en: 'This offer has closed.', zh: '该报价已失效。' },
+  order_not_invoiceable: {
+    en: 'One of these orders can no longer be invoiced.',
+    zh: '所选运单中有不可开票的运单。',
+  },
+} satisfies Record<ErrorCode | 'network', Record<Language, string>>);
+
+/** Returns a function that describes any error in the user's language. */
+export function useErrorText(): (error: unknown) => string {
+  const t = useErrorStrings();
+  const { formatDuration } = useFormat();
+
+  return (error) => {
+    if (!(error instanceof ApiError))
+      return t(error instanceof NetworkError ? 'network' : 'internal');
+
+    const { retryAfterSeconds = 0, totalFen = 0 } = error.details;
+    return t(error.code, { wait: formatDuration(retryAfterSeconds), total: formatYuan(totalFen) });
+  };
+}

@@ -1,0 +1,95 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCommonStrings } from '../i18n/common-strings';
+import { Button, IconButton } from './button';
+import { Column, Row } from './layout';
+import { CONTENT_STYLE } from './screen';
+import { SubmitButton, type MutationState } from './submit-button';
+import { Heading, Text } from './text';
+import { MAX_CONTENT_WIDTH, RADII, SPACING, useTheme } from './theme';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
+  const t = useCommonStrings();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Column style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: bottom }]}>
+          <Row spread style={styles.header}>
+            <Heading size="title">{title}</Heading>
+            <IconButton label={t('close')} icon={X} onPress={onClose} />
+          </Row>
+          <ScrollView contentContainerStyle={CONTENT_STYLE} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        </Column>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". */
+  dismissLabel?: string;
+  mutation: MutationState;
+  onConfirm: () => void;
+}
+
+/** Asks before a destructive request. */
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const t = useCommonStrings();
+  const {
+    title,
+    message,
+    confirmLabel,
+    dismissLabel = t('cancel'),
+    mutation,
+    onConfirm,
+    onClose,
+  } = props;
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text color="neutral">{message}</Text>
+      <SubmitButton tone="danger" label={confirmLabel} mutation={mutation} onPress={onConfirm} />
+      <Button variant="plain" label={dismissLabel} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: 'rgba(4, 10, 20, 0.6)',
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    maxHeight: '90%',
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  header: { padding: SPACING.sm, paddingBottom: 0, paddingLeft: SPACING.lg },
+});
