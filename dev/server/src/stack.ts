@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { format } from 'node:url';
 
 import { createApiClient, type ApiClient } from '@coldchain/contract';
 import { createServer, type Ports, type Server, type ServerOptions } from '@coldchain/server';
@@ -33,7 +34,7 @@ export interface Stack extends Ports {
   paymentGateway: ManualPaymentGateway;
   server: Server;
   /** Defaults to a free port on loopback. */
-  listen(address?: { host: string; port: number }): Promise<void>;
+  listen(address?: { host: string; port: number }): Promise<string>;
   /** Available after `listen`. */
   getUrl(): string;
   createClient(token?: string): ApiClient;
@@ -41,13 +42,12 @@ export interface Stack extends Ports {
 
 export async function createStack(options: StackOptions): Promise<Stack> {
   const { databaseUrl, store = createMemoryStore(), getBaseTimeMs = Date.now, onSms } = options;
-  let url = '';
 
   const clock = createAdjustableClock(store, getBaseTimeMs);
   const ports = {
     clock,
     smsSender: createRecordingSmsSender(onSms),
-    paymentGateway: createManualPaymentGateway(store, clock, () => url),
+    paymentGateway: createManualPaymentGateway(store, clock, getUrl),
     geocoder: { ...bundledGeocoder },
     distanceProvider: { ...straightLineDistanceProvider },
   };
@@ -58,14 +58,16 @@ export async function createStack(options: StackOptions): Promise<Stack> {
     settings: { ...DEV_SETTINGS, databaseUrl },
   });
 
+  function getUrl(): string {
+    const { address, port } = server.http.server.address() as AddressInfo;
+    return format({ protocol: 'http', hostname: address, port });
+  }
+
   return {
     ...ports,
     server,
-    async listen({ host, port } = { host: '127.0.0.1', port: 0 }) {
-      await server.http.listen({ host, port });
-      url = `http://${host}:${(server.http.server.address() as AddressInfo).port}`;
-    },
-    getUrl: () => url,
-    createClient: (token) => createApiClient({ baseUrl: url, getToken: () => token }),
+    listen: (address = { host: '127.0.0.1', port: 0 }) => server.http.listen(address),
+    getUrl,
+    createClient: (token) => createApiClient({ baseUrl: getUrl(), getToken: () => token }),
   };
 }

@@ -21,7 +21,7 @@ type InferShape<Fields extends Shape> = Flatten<
 export function defineObject<Fields extends Shape>(
   fields: Fields,
 ): Joi.ObjectSchema<InferShape<Fields>> {
-  return Joi.object().keys(fields).required();
+  return Joi.object<InferShape<Fields>, false, Shape>(fields).required();
 }
 
 export function defineList<Item>(item: Schema<Item>): Joi.ArraySchema<Item[]> {

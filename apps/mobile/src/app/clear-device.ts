@@ -6,6 +6,7 @@ import { PERSIST_OPTIONS } from '../api/query-cache';
 import { userIdAtom } from '../api/session';
 import { draftAtom } from '../features/booking/draft';
 import { lastMessageSeqAtom } from '../features/notifications/message-cursor';
+import { deleteSharedFiles } from '../platform/share-file';
 
 /** Removes the account's data whenever its session ends, by sign-out or by expiry. */
 export function clearDeviceOnSignOut(
@@ -21,6 +22,7 @@ export function clearDeviceOnSignOut(
 
     queryClient.clear();
     void PERSIST_OPTIONS.persister.removeClient();
+    deleteSharedFiles();
     store.set(draftAtom, RESET);
     store.set(lastMessageSeqAtom, RESET);
   });

@@ -31,9 +31,10 @@ export function registerControlRoutes(stack: Stack, fleetReady: Promise<Simulate
     );
   }
 
-  registerAction<{ minutes: number }>('skip-time', (fleet, { minutes }) =>
-    fleet.skipTime(clamp(minutes, 0, MAX_SKIP_MINUTES)),
-  );
+  registerAction<{ minutes: number }>('skip-time', async (fleet, { minutes }) => {
+    await fleet.skipTime(clamp(minutes, 0, MAX_SKIP_MINUTES));
+    stack.server.broadcastTime();
+  });
   registerAction<{ isAcceptingOffers: boolean }>('accept-offers', (fleet, body) =>
     fleet.setAcceptingOffers(body.isAcceptingOffers),
   );

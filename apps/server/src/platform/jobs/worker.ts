@@ -21,7 +21,7 @@ export interface Task {
 export interface Worker {
   /** Polls every task until `stop` is called. */
   start(): void;
-  /** Runs every task until none has due work. */
+  /** Runs every task until none has due work. Polling pauses meanwhile. */
   drain(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -29,15 +29,23 @@ export interface Worker {
 export function createWorker(context: Context, tasks: readonly Task[]): Worker {
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
+  const activeRuns = new Set<Promise<boolean>>();
+  let drainCount = 0;
   let pollers: Promise<void>[] = [];
 
   const pausePolling = (delayMs: number): Promise<void> =>
     sleep(delayMs, undefined, { signal: shutdown.signal }).catch(noop);
 
+  function runTask(task: Task): Promise<boolean> {
+    const run = task.runNext(context).finally(() => activeRuns.delete(run));
+    activeRuns.add(run);
+    return run;
+  }
+
   async function pollTask(task: Task): Promise<void> {
     while (!shutdown.signal.aborted) {
       try {
-        const hasMoreWork = await task.runNext(context);
+        const hasMoreWork = drainCount === 0 && (await runTask(task));
         if (!hasMoreWork) await pausePolling(POLL_INTERVAL_MS);
       } catch (error) {
         context.log.error({ err: error, task: task.name }, 'Task failed');
@@ -46,17 +54,24 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
     }
   }
 
+  async function runUntilIdle(): Promise<void> {
+    await Promise.allSettled(activeRuns);
+
+    // A task can finish its own queue and still add to another's, so two idle passes are needed.
+    for (let idlePassCount = 0; idlePassCount < 2; idlePassCount += 1) {
+      for (const task of tasks) {
+        while (await runTask(task)) idlePassCount = 0;
+      }
+    }
+  }
+
   return {
     start() {
       pollers = tasks.flatMap((task) => times(task.concurrency ?? 1, () => pollTask(task)));
     },
-    async drain() {
-      // A task can finish its own queue and still add to another's, so two idle passes are needed.
-      for (let idlePassCount = 0; idlePassCount < 2; idlePassCount += 1) {
-        for (const task of tasks) {
-          while (await task.runNext(context)) idlePassCount = 0;
-        }
-      }
+    drain() {
+      drainCount += 1;
+      return runUntilIdle().finally(() => (drainCount -= 1));
     },
     async stop() {
       shutdown.abort();

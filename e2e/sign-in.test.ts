@@ -1,0 +1,28 @@
+import { MINUTE } from '@coldchain/domain';
+import { expect } from '@playwright/test';
+
+import { expectHeading, getButton, openTab, seedStorage, submitSignIn } from './support/app';
+import { test } from './support/fixtures';
+
+const PHONE = '13800000000';
+
+test('acceptance 1: a new user claims the gift, and signing in again grants no more', async ({
+  page,
+  stack,
+}) => {
+  const availableCoupons = page.getByRole('list', { name: 'Available' }).getByRole('listitem');
+
+  await page.goto('/sign-in');
+  await submitSignIn(page, stack, PHONE);
+  await getButton(page, 'Claim').click();
+  await openTab(page, 'Wallet');
+  await expect(availableCoupons).toHaveCount(3);
+
+  await seedStorage(page, { 'session-v1': null, 'query-cache-v1': null });
+  await stack.advanceTime(MINUTE);
+  await page.goto('/sign-in');
+  await submitSignIn(page, stack, PHONE);
+  await expectHeading(page, 'Cold Chain Freight');
+  await openTab(page, 'Wallet');
+  await expect(availableCoupons).toHaveCount(3);
+});

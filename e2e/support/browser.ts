@@ -1,0 +1,16 @@
+import which from 'which';
+
+const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const paths = BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true }));
+  const path = process.env.CHROMIUM_PATH ?? paths.find(Boolean);
+  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return path;
+}
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  // Keeps the browser off every host but loopback.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+};

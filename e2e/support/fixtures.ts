@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+
+import { createScratchStack, registerCheckoutRoutes } from '@coldchain/dev-server';
+import { expect, test as baseTest } from '@playwright/test';
+
+/** Written by `npm run build:test-app`. */
+export const WEB_DIRECTORY = fileURLToPath(new URL('../../dev/phone/dist', import.meta.url));
+
+export const test = baseTest.extend({
+  /** A server with its own database, running jobs and serving the app. */
+  async stack({}, provide) {
+    const stack = await createScratchStack({ webDirectory: WEB_DIRECTORY });
+    registerCheckoutRoutes(stack);
+    await stack.listen();
+    stack.server.worker.start();
+
+    await provide(stack);
+
+    await stack.close();
+  },
+
+  baseURL: ({ stack }, provide) => provide(stack.getUrl()),
+
+  /** Any console error fails the test, unless the test adds a pattern that matches it. */
+  expectedConsoleErrors: [
+    async ({ page }, provide) => {
+      const patterns = [];
+      const errors = [];
+      page.on('pageerror', (error) => errors.push(error.message));
+      page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+
+      await provide(patterns);
+
+      expect(errors.filter((text) => !patterns.some((pattern) => pattern.test(text)))).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
