@@ -3,11 +3,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import mapValues from 'lodash/mapValues';
 import type { ComponentType, ReactNode } from 'react';
 
+import { ADDRESS_SCREENS } from '../features/addresses/screens';
 import { BOOKING_SCREENS } from '../features/booking/screens';
 import { COUPON_SCREENS } from '../features/coupons/screens';
+import { COVERAGE_SCREENS } from '../features/coverage/screens';
+import { INVOICE_SCREENS } from '../features/invoices/screens';
+import { NOTIFICATION_SCREENS } from '../features/notifications/screens';
 import { ORDER_DETAIL_SCREENS } from '../features/order-detail/screens';
 import { PAYMENT_SCREENS } from '../features/payments/screens';
+import { RECEIPT_SCREENS } from '../features/receipts/screens';
 import { SIGN_IN_SCREENS } from '../features/sign-in/screens';
+import { TEMPERATURE_SCREENS } from '../features/temperature/screens';
+import { WALLET_SCREENS } from '../features/wallet/screens';
 import type { ScreenDefinitions } from '../navigation/routes';
 import { TabNavigator } from './tab-navigator';
 
@@ -16,11 +23,18 @@ const SCREENS: ScreenDefinitions = {
     component: TabNavigator,
     linking: { screens: { Home: '', Orders: 'orders', Wallet: 'wallet', Me: 'me' } },
   },
+  ...ADDRESS_SCREENS,
   ...BOOKING_SCREENS,
   ...COUPON_SCREENS,
+  ...COVERAGE_SCREENS,
+  ...INVOICE_SCREENS,
+  ...NOTIFICATION_SCREENS,
   ...ORDER_DETAIL_SCREENS,
   ...PAYMENT_SCREENS,
+  ...RECEIPT_SCREENS,
   ...SIGN_IN_SCREENS,
+  ...TEMPERATURE_SCREENS,
+  ...WALLET_SCREENS,
 };
 
 export const LINKING: LinkingOptions<ParamListBase> = {

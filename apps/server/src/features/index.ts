@@ -1,11 +1,15 @@
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { createAccountsFeature } from './accounts/feature';
+import { addressesFeature } from './addresses/feature';
+import { alertDeliveryFeature } from './alert-delivery/feature';
 import { alertsFeature } from './alerts/feature';
 import { createCarriersFeature } from './carriers/feature';
 import { configFeature } from './config/feature';
 import { couponsFeature } from './coupons/feature';
 import { detectionFeature } from './detection/feature';
+import { frequentRoutesFeature } from './frequent-routes/feature';
+import { invoicesFeature } from './invoices/feature';
 import { matchingFeature } from './matching/feature';
 import { messagesFeature } from './messages/feature';
 import { orderListFeature } from './order-list/feature';
@@ -13,6 +17,9 @@ import { ordersFeature } from './orders/feature';
 import { paymentsFeature } from './payments/feature';
 import { placesFeature } from './places/feature';
 import { quotesFeature } from './quotes/feature';
+import { receiptsFeature } from './receipts/feature';
+import { reportsFeature } from './reports/feature';
+import { statementsFeature } from './statements/feature';
 import { createTelemetryFeature } from './telemetry/feature';
 import { temperatureFeature } from './temperature/feature';
 import { tripsFeature } from './trips/feature';
@@ -23,10 +30,14 @@ export function createFeatures(context: Context): Feature[] {
     createAccountsFeature(context),
     createCarriersFeature(context),
     createTelemetryFeature(context),
+    addressesFeature,
+    alertDeliveryFeature,
     alertsFeature,
     configFeature,
     couponsFeature,
     detectionFeature,
+    frequentRoutesFeature,
+    invoicesFeature,
     matchingFeature,
     messagesFeature,
     orderListFeature,
@@ -34,6 +45,9 @@ export function createFeatures(context: Context): Feature[] {
     paymentsFeature,
     placesFeature,
     quotesFeature,
+    receiptsFeature,
+    reportsFeature,
+    statementsFeature,
     temperatureFeature,
     tripsFeature,
   ];

@@ -5,6 +5,11 @@ import { ORDERS } from './0004-orders';
 import { TELEMETRY } from './0005-telemetry';
 import { ALERTS } from './0006-alerts';
 import { PAYMENTS } from './0007-payments';
+import { ADDRESSES } from './0008-addresses';
+import { ORDER_SEARCH } from './0009-order-search';
+import { ALERT_DELIVERY } from './0010-alert-delivery';
+import { RECEIPTS } from './0011-receipts';
+import { INVOICES } from './0012-invoices';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +20,9 @@ export const MIGRATIONS: Record<string, string> = {
   '0005-telemetry': TELEMETRY,
   '0006-alerts': ALERTS,
   '0007-payments': PAYMENTS,
+  '0008-addresses': ADDRESSES,
+  '0009-order-search': ORDER_SEARCH,
+  '0010-alert-delivery': ALERT_DELIVERY,
+  '0011-receipts': RECEIPTS,
+  '0012-invoices': INVOICES,
 };

@@ -1,8 +1,12 @@
 import { accountEndpoints } from './accounts';
+import { addressEndpoints } from './addresses';
+import { alertSettingsEndpoints } from './alert-settings';
 import { alertEndpoints } from './alerts';
 import { carrierEndpoints } from './carriers';
 import { configEndpoints } from './config';
 import { couponEndpoints } from './coupons';
+import { frequentRouteEndpoints } from './frequent-routes';
+import { invoiceEndpoints } from './invoices';
 import { messageEndpoints } from './messages';
 import { offerEndpoints } from './offers';
 import { orderListEndpoints } from './order-list';
@@ -10,6 +14,9 @@ import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { quoteEndpoints } from './quotes';
+import { receiptEndpoints } from './receipts';
+import { reportEndpoints } from './reports';
+import { statementEndpoints } from './statements';
 import { telemetryEndpoints } from './telemetry';
 import { temperatureEndpoints } from './temperature';
 import { tripEndpoints } from './trips';
@@ -17,10 +24,14 @@ import { tripEndpoints } from './trips';
 /** The whole HTTP API. Routes, the typed client and the OpenAPI document derive from this table. */
 export const ENDPOINTS = {
   ...accountEndpoints,
+  ...addressEndpoints,
   ...alertEndpoints,
+  ...alertSettingsEndpoints,
   ...carrierEndpoints,
   ...configEndpoints,
   ...couponEndpoints,
+  ...frequentRouteEndpoints,
+  ...invoiceEndpoints,
   ...messageEndpoints,
   ...offerEndpoints,
   ...orderEndpoints,
@@ -28,6 +39,9 @@ export const ENDPOINTS = {
   ...paymentEndpoints,
   ...placeEndpoints,
   ...quoteEndpoints,
+  ...receiptEndpoints,
+  ...reportEndpoints,
+  ...statementEndpoints,
   ...telemetryEndpoints,
   ...temperatureEndpoints,
   ...tripEndpoints,

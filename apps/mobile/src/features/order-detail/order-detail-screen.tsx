@@ -8,11 +8,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { OrderAlerts } from '../alerts/order-alerts';
+import { BookAgainButton } from '../booking/book-again-button';
+import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
 import { useLiveConditions } from '../orders/conditions';
 import { PriceBreakdown } from '../orders/price-breakdown';
 import { useOrder } from '../orders/queries';
 import { PayAction } from '../payments/pay-action';
+import { ReceiptButton } from '../receipts/receipt-button';
 import { CancelOrderButton } from './cancel-order-button';
 import { DriverCard } from './driver-card';
 import { MatchNoticeBanner } from './match-notice-banner';
@@ -30,10 +34,13 @@ function OrderSections({ order }: { order: Order }): ReactNode {
   return (
     <>
       <StatusCard order={order} />
+      {actions.includes('viewTemperature') && <OrderAlerts order={order} />}
       {order.matchNotice && <MatchNoticeBanner order={order} notice={order.matchNotice} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}
       {actions.includes('viewTemperature') && <TemperatureCard order={order} />}
       {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
+      {actions.includes('viewReceipt') && <ReceiptButton order={order} />}
+      {order.status === 'settled' && <InvoiceButton order={order} />}
       <RouteCard order={order} />
       <TimelineCard order={order} />
       <Card title={t('price')}>
@@ -56,6 +63,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
   return (
     <Screen
       title={t('title')}
+      headerAction={order && <BookAgainButton order={order} />}
       onRefresh={() => refreshQueries(queryClient, getOrderKey(orderId))}
       footer={order && listOrderActions(order).includes('pay') && <PayAction order={order} />}
     >

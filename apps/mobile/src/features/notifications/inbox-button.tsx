@@ -1,0 +1,3 @@
+import type { FunctionComponent } from 'react';
+
+export const InboxButton: FunctionComponent = () => null;
