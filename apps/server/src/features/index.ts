@@ -2,7 +2,7 @@ import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { createAccountsFeature } from './accounts/feature';
 import { addressesFeature } from './addresses/feature';
-import { alertDeliveryFeature } from './alert-delivery/feature';
+import { createAlertDeliveryFeature } from './alert-delivery/feature';
 import { alertsFeature } from './alerts/feature';
 import { createCarriersFeature } from './carriers/feature';
 import { configFeature } from './config/feature';
@@ -28,10 +28,10 @@ import { tripsFeature } from './trips/feature';
 export function createFeatures(context: Context): Feature[] {
   return [
     createAccountsFeature(context),
+    createAlertDeliveryFeature(context),
     createCarriersFeature(context),
     createTelemetryFeature(context),
     addressesFeature,
-    alertDeliveryFeature,
     alertsFeature,
     configFeature,
     couponsFeature,

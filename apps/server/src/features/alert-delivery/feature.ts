@@ -1,3 +1,4 @@
+import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 
-export const alertDeliveryFeature: Feature = {};
+export const createAlertDeliveryFeature: (serverContext: Context) => Feature = () => ({});
