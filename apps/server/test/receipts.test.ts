@@ -1,0 +1,164 @@
+import { MAX_RECEIPT_IMAGE_BYTES } from '@coldchain/contract';
+import {
+  buildAddress,
+  CITY_CODES,
+  createCarrier,
+  createShipmentInTransit,
+  createUnloadedShipment,
+  signInShipper,
+  uploadReceipt,
+} from '@coldchain/dev-server';
+import { addMs, HOUR } from '@coldchain/domain';
+import times from 'lodash/times';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+
+import { expectErrorCode, START_TIME, test } from './support/fixtures';
+
+function createImage(width = 300, height = 200) {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } });
+}
+
+function uploadImage({ carrier, params }, body, contentType = 'image/jpeg') {
+  return carrier.api.uploadReceipt({
+    params: { ...params, seq: 1 },
+    query: { signer: '收货员' },
+    body,
+    contentType,
+  });
+}
+
+async function getStoredMetadata({ shipper, params }) {
+  const response = await shipper.api.getReceiptImage({ params: { ...params, seq: 1 } });
+  return sharp(await response.arrayBuffer()).metadata();
+}
+
+test("the first stop's receipt is visible while the truck drives on", async ({ stack }) => {
+  const stops = [buildAddress(CITY_CODES.suzhou), buildAddress(CITY_CODES.nanjing)];
+  const shipment = await createShipmentInTransit(stack, { stops });
+  const { shipper, carrier, params } = shipment;
+  await carrier.api.recordArrival({ params: { ...params, seq: 1 } });
+
+  await uploadReceipt(shipment, { signer: ' 收货员 ', notes: '外箱破损\r\n2 件' });
+
+  expect(await shipper.api.listReceipts({ params })).toMatchObject([
+    { stopSeq: 1, signer: '收货员', signedAt: START_TIME, notes: '外箱破损 2 件' },
+  ]);
+});
+
+test('a receipt needs an arrival at its stop', async ({ stack }) => {
+  await expectErrorCode(uploadReceipt(await createShipmentInTransit(stack)), 'conflict');
+});
+
+test('concurrent repeats of an upload store one receipt', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  const image = await createImage().jpeg().toBuffer();
+
+  await Promise.all(times(10, () => uploadImage(shipment, image)));
+
+  expect(await shipment.shipper.api.getOrder(shipment)).toMatchObject({ receiptCount: 1 });
+});
+
+test('a signed receipt cannot be replaced', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  const details = { signer: '收货员' };
+  await uploadReceipt(shipment, details);
+
+  await expectErrorCode(uploadImage(shipment, await createImage().jpeg().toBuffer()), 'conflict');
+  await expectErrorCode(uploadReceipt(shipment, { signer: '门卫' }), 'conflict');
+  await expectErrorCode(uploadReceipt(shipment, { ...details, notes: '破损' }), 'conflict');
+});
+
+test('a late upload keeps the time of signing', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  await stack.advanceTime(HOUR);
+
+  expect(await uploadReceipt(shipment, { signedAt: START_TIME })).toMatchObject({
+    signedAt: START_TIME,
+  });
+});
+
+test('signedAt cannot be before pickup or in the future', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+
+  for (const signedAt of [addMs(START_TIME, -HOUR), addMs(START_TIME, HOUR)]) {
+    await expectErrorCode(uploadReceipt(shipment, { signedAt }), 'invalid_request');
+  }
+});
+
+test('a body that does not decode is rejected', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  const truncatedImage = (await createImage(2000, 2000).jpeg().toBuffer()).subarray(0, 2000);
+
+  for (const body of [Buffer.alloc(0), Buffer.from('<html></html>'), truncatedImage]) {
+    await expectErrorCode(uploadImage(shipment, body), 'invalid_request');
+  }
+});
+
+test('an image whose format differs from its Content-Type is rejected', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  const gif = await createImage().gif().toBuffer();
+
+  await expectErrorCode(uploadImage(shipment, gif, 'image/png'), 'unsupported_media_type');
+});
+
+test('a small file with too many pixels is rejected', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  const image = await createImage(5001, 5000).jpeg().toBuffer();
+
+  await expectErrorCode(uploadImage(shipment, image), 'payload_too_large');
+});
+
+test('a body over the byte limit is rejected', async ({ stack }) => {
+  const { carrier, order } = await createUnloadedShipment(stack);
+
+  const response = await stack.server.http.inject({
+    method: 'PUT',
+    url: `/v1/carrier/orders/${order.id}/stops/1/receipt?signer=receiver`,
+    headers: { authorization: `Bearer ${carrier.key}`, 'content-type': 'image/jpeg' },
+    body: Buffer.alloc(MAX_RECEIPT_IMAGE_BYTES + 1),
+  });
+
+  expect(response.json().error.code).toBe('payload_too_large');
+});
+
+test.for(['png', 'webp'])('a %s upload is stored as a baseline JPEG', async (format, { stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  const image = await createImage().ensureAlpha(0.5).toFormat(format).toBuffer();
+
+  await uploadImage(shipment, image, `image/${format}`);
+
+  expect(await getStoredMetadata(shipment)).toMatchObject({
+    format: 'jpeg',
+    space: 'srgb',
+    isProgressive: false,
+  });
+});
+
+test('a rotated photo is stored upright, without its EXIF data', async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  const photo = await createImage(300, 200).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+
+  await uploadImage(shipment, photo);
+
+  const { width, height, exif } = await getStoredMetadata(shipment);
+  expect({ width, height, exif }).toEqual({ width: 200, height: 300, exif: undefined });
+});
+
+test("a carrier cannot upload a receipt for another carrier's order", async ({ stack }) => {
+  const { params } = await createUnloadedShipment(stack);
+  const carrier = await createCarrier(stack);
+  const image = await createImage().jpeg().toBuffer();
+
+  await expectErrorCode(uploadImage({ carrier, params }, image), 'not_found');
+});
+
+test("a shipper cannot read another shipper's receipt", async ({ stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  await uploadReceipt(shipment);
+  const { api } = await signInShipper(stack);
+  const { params } = shipment;
+
+  await expectErrorCode(api.listReceipts({ params }), 'not_found');
+  await expectErrorCode(api.getReceiptImage({ params: { ...params, seq: 1 } }), 'not_found');
+});
