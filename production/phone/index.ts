@@ -1,4 +1,11 @@
-import { createApp } from '@coldchain/mobile';
+import { createApp, createBaiduMapView } from '@coldchain/mobile';
 import { registerRootComponent } from 'expo';
 
-registerRootComponent(createApp({ apiUrl: process.env.EXPO_PUBLIC_API_URL, MapView: null }));
+const mapKey = process.env.EXPO_PUBLIC_BAIDU_MAP_KEY;
+
+registerRootComponent(
+  createApp({
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    MapView: mapKey ? createBaiduMapView(mapKey) : null,
+  }),
+);
