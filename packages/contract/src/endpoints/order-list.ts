@@ -1,10 +1,17 @@
-import { ORDER_FILTERS } from '@coldchain/domain';
+import {
+  ATTENTION_FILTERS,
+  isCalendarDate,
+  ORDER_FILTERS,
+  type DateRange,
+} from '@coldchain/domain';
 
 import type { EndpointTable } from '../endpoint';
 import {
   booleanField,
   cityCodeField,
+  countField,
   definePage,
+  defineText,
   fenField,
   idField,
   instantField,
@@ -22,6 +29,8 @@ import {
 import { matchNoticeField, orderStatusField, referenceField } from './orders';
 import { serviceTypeField, tempBandField } from './quotes';
 import { readingSchema } from './telemetry';
+
+export const MAX_ORDER_SEARCH_LENGTH = 60;
 
 const orderSummarySchema = defineObject({
   id: idField,
@@ -41,19 +50,56 @@ const orderSummarySchema = defineObject({
 });
 export type OrderSummary = Infer<typeof orderSummarySchema>;
 
+const pickupDateField = stringField
+  .custom((text: string, helpers) =>
+    isCalendarDate(text)
+      ? text
+      : helpers.message({ custom: '{{#label}} must be a date in YYYY-MM-DD format' }),
+  )
+  .description('Inclusive bound on the date of `windowStart` in China, as YYYY-MM-DD');
+
 const orderListQuerySchema = defineObject({
-  filter: allowMissing(defineEnum(ORDER_FILTERS)),
+  filter: allowMissing(defineEnum([...ORDER_FILTERS, ...ATTENTION_FILTERS])),
+  search: allowMissing(
+    defineText(MAX_ORDER_SEARCH_LENGTH).description(
+      'A city, or part of a number, reference, contact name, contact phone or plate',
+    ),
+  ),
+  fromDate: allowMissing(pickupDateField),
+  toDate: allowMissing(pickupDateField),
   ...pageQueryFields,
-});
+}).custom((query: Partial<DateRange>, helpers) =>
+  query.fromDate && query.toDate && query.fromDate > query.toDate
+    ? helpers.message({ custom: 'fromDate must not be after toDate' })
+    : query,
+);
 export type OrderListQuery = Infer<typeof orderListQuerySchema>;
+
+const orderOverviewSchema = defineObject({
+  counts: defineObject({
+    active: countField,
+    alerts: countField,
+    unmatched: countField,
+    unpaid: countField,
+  }).description('The number of orders that each `filter` of the order list selects'),
+  activeOrders: defineList(orderSummarySchema).description('Up to three, problems first'),
+});
+export type OrderOverview = Infer<typeof orderOverviewSchema>;
 
 export const orderListEndpoints = {
   listOrders: {
-    summary: "List the shipper's orders, newest first",
+    summary: "List or search the shipper's orders, newest first",
     method: 'GET',
     path: '/v1/orders',
     access: 'shipper',
     query: orderListQuerySchema,
     reply: definePage(orderSummarySchema),
+  },
+  getOrderOverview: {
+    summary: 'Count the orders that need attention, and list the most urgent active ones',
+    method: 'GET',
+    path: '/v1/order-overview',
+    access: 'shipper',
+    reply: orderOverviewSchema,
   },
 } as const satisfies EndpointTable;

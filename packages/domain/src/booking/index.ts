@@ -1,1 +1,4 @@
-export {};
+export * from './alternative-services';
+export * from './date-ranges';
+export * from './order-search';
+export * from './stop-order';

@@ -1,3 +1,9 @@
-import type { Feature } from '../../platform/feature';
+import { frequentRouteEndpoints } from '@coldchain/contract';
 
-export const frequentRoutesFeature: Feature = {};
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { listFrequentRoutes } from './list-frequent-routes';
+
+export const frequentRoutesFeature: Feature = {
+  routes: defineRoutes(frequentRouteEndpoints, { listFrequentRoutes }),
+};

@@ -1,0 +1,43 @@
+import type { OrderOverview, OrderSummary } from '@coldchain/contract';
+import { ATTENTION_FILTERS } from '@coldchain/domain';
+import { sql } from 'kysely';
+
+import type { ShipperContext } from '../../platform/context';
+import { PREDICATES_BY_FILTER } from './order-predicates';
+import { buildSummaries, SUMMARY_COLUMNS } from './order-summaries';
+
+const MAX_ACTIVE_ORDERS = 3;
+const COUNTED_FILTERS = ['active', ...ATTENTION_FILTERS] as const;
+
+function countOrders({ db, userId }: ShipperContext): Promise<OrderOverview['counts']> {
+  const counts = COUNTED_FILTERS.map((filter) =>
+    sql<number>`(
+      select count(*) from orders where user_id = ${userId} and ${PREDICATES_BY_FILTER[filter]}
+    )`.as(filter),
+  );
+  return db.selectNoFrom(counts).executeTakeFirstOrThrow();
+}
+
+async function listMostUrgentOrders(context: ShipperContext): Promise<OrderSummary[]> {
+  const rows = await context.db
+    .selectFrom('orders')
+    .select(SUMMARY_COLUMNS)
+    .where('userId', '=', context.userId)
+    .where(PREDICATES_BY_FILTER.active)
+    .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')
+    .orderBy(PREDICATES_BY_FILTER.unmatched, 'desc')
+    .orderBy(PREDICATES_BY_FILTER.unpaid, 'desc')
+    .orderBy('hasException', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(MAX_ACTIVE_ORDERS)
+    .execute();
+  return buildSummaries(context, rows);
+}
+
+export async function getOrderOverview(context: ShipperContext): Promise<OrderOverview> {
+  const [counts, activeOrders] = await Promise.all([
+    countOrders(context),
+    listMostUrgentOrders(context),
+  ]);
+  return { counts, activeOrders };
+}

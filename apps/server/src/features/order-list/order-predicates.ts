@@ -1,0 +1,53 @@
+import type { OrderListQuery } from '@coldchain/contract';
+import {
+  addMs,
+  DAY,
+  findCityCodesByName,
+  normalizePhone,
+  parseChinaDate,
+  STATUSES_BY_FILTER,
+  type OrderStatus,
+} from '@coldchain/domain';
+import { sql, type RawBuilder } from 'kysely';
+import compact from 'lodash/compact';
+
+type Predicate = RawBuilder<boolean>;
+
+/** Literal values let the planner use the partial indexes. */
+function hasStatus(statuses: readonly OrderStatus[]): Predicate {
+  return sql`orders.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
+}
+
+export const PREDICATES_BY_FILTER = {
+  active: hasStatus(STATUSES_BY_FILTER.active),
+  completed: hasStatus(STATUSES_BY_FILTER.completed),
+  cancelled: hasStatus(STATUSES_BY_FILTER.cancelled),
+  alerts: sql<boolean>`orders.id in (select order_id from alerts where acknowledged_at is null)`,
+  unmatched: sql<boolean>`(${hasStatus(['pending_match'])} and match_notice is not null)`,
+  unpaid: hasStatus(['unloaded']),
+};
+
+/** Unlike `like`, `strpos` has no wildcards. A `text` of separators only matches nothing. */
+function containsText(text: string): Predicate {
+  return sql`strpos(search_keys, (select nullif(to_search_key(${text}), ''))) > 0`;
+}
+
+function matchesSearch(search: string): Predicate {
+  return sql`(
+    ${containsText(search)}
+    or ${containsText(normalizePhone(search))}
+    or city_codes && ${findCityCodesByName(search)}
+  )`;
+}
+
+/** Empty for the plain list. */
+export function listPredicates(query: OrderListQuery): Predicate[] {
+  const { filter = 'all', search, fromDate, toDate } = query;
+
+  return compact([
+    filter !== 'all' && PREDICATES_BY_FILTER[filter],
+    search && matchesSearch(search),
+    fromDate && sql<boolean>`window_start >= ${parseChinaDate(fromDate)}`,
+    toDate && sql<boolean>`window_start < ${addMs(parseChinaDate(toDate), DAY)}`,
+  ]);
+}
