@@ -1,12 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Caption, FieldError, Text } from './text';
 import { RADII, SPACING, TEXT_SIZES, useTheme } from './theme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
+  /** Leaves `label` to screen readers only. */
+  isLabelHidden?: boolean;
+  /** Shown inside the field, before the text. */
+  icon?: LucideIcon;
   /** Shown inside the field, after the text. */
   unit?: string;
   /** A control inside the field, after the text. */
@@ -17,6 +23,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 
 export function TextField({
   label,
+  isLabelHidden,
+  icon,
   unit,
   accessory,
   hint,
@@ -30,14 +38,16 @@ export function TextField({
 
   return (
     <Column gap="xs">
-      <Caption bold>{label}</Caption>
+      {!isLabelHidden && <Caption bold>{label}</Caption>}
       <Row
         style={[
           styles.frame,
+          icon && styles.frameWithIcon,
           { borderColor, backgroundColor: colors.surface },
           isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
+        {icon && <Icon icon={icon} />}
         <TextInput
           {...props}
           aria-label={label}
@@ -62,6 +72,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   frame: { borderWidth: 1, borderRadius: RADII.control },
+  frameWithIcon: { gap: 0, paddingLeft: SPACING.md },
   input: {
     flex: 1,
     minWidth: 0,
