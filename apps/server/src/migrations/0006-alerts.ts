@@ -15,7 +15,10 @@ export const ALERTS = /* sql */ `
     foreign key (user_id, order_id) references orders (user_id, id)
   );
   create index on alerts (order_id);
+  create index on alerts (user_id, raised_at) where acknowledged_at is null;
   call grant_shipper_access('alerts', 'select, update (acknowledged_at, acknowledgement_note)');
+  create policy acknowledgement_is_permanent on alerts as restrictive for update
+    to coldchain_shipper using (acknowledged_at is null) with check (true);
 
   create table alerted_excursions (
     id uuid primary key,
@@ -39,15 +42,19 @@ export const ALERTS = /* sql */ `
 
   create table messages (
     user_id uuid not null,
-    seq integer not null,
+    seq bigint not null,
     id uuid not null,
     type text not null,
     order_id uuid not null,
     order_number text not null,
     details jsonb not null,
+    muted boolean not null default false,
     created_at timestamptz not null,
+    read_at timestamptz,
     primary key (user_id, seq),
     foreign key (user_id, order_id) references orders (user_id, id)
   );
-  call grant_shipper_access('messages', 'select');
+  create index on messages (user_id, seq) where read_at is null;
+  create index on messages (order_id) where read_at is null;
+  call grant_shipper_access('messages', 'select, update (read_at)');
 `;

@@ -1,6 +1,21 @@
 import type { EndpointTable } from '../endpoint';
-import { countField, idField, instantField, stringField } from '../fields';
-import { allowMissing, defineEnum, defineList, defineObject, type Infer } from '../schema';
+import {
+  booleanField,
+  countField,
+  definePage,
+  idField,
+  instantField,
+  pageQueryFields,
+  stringField,
+} from '../fields';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../schema';
 import { alertSchema } from './alerts';
 import { matchNoticeField } from './orders';
 
@@ -15,6 +30,7 @@ export const MESSAGE_TYPES = [
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
 export const MAX_MESSAGES_PER_REQUEST = 100;
+export const MAX_UNREAD_COUNT = 100;
 
 const messageSchema = defineObject({
   id: idField,
@@ -23,6 +39,8 @@ const messageSchema = defineObject({
   orderId: idField,
   orderNumber: stringField,
   createdAt: instantField,
+  readAt: allowNull(instantField),
+  muted: booleanField.description('Its topic was turned off, so no notification is shown'),
   details: defineObject({
     alert: allowMissing(alertSchema),
     matchNotice: allowMissing(matchNoticeField),
@@ -30,6 +48,15 @@ const messageSchema = defineObject({
   }),
 });
 export type Message = Infer<typeof messageSchema>;
+
+const inboxSummarySchema = defineObject({
+  unreadCount: countField.description(`Counts up to ${MAX_UNREAD_COUNT}`),
+  lastSeq: countField.description('0 if there are no messages'),
+});
+export type InboxSummary = Infer<typeof inboxSummarySchema>;
+
+const messageRangeSchema = defineObject({ firstSeq: countField, lastSeq: countField });
+export type MessageRange = Infer<typeof messageRangeSchema>;
 
 export const messageEndpoints = {
   listMessagesAfter: {
@@ -39,5 +66,27 @@ export const messageEndpoints = {
     access: 'shipper',
     query: defineObject({ afterSeq: countField }),
     reply: defineList(messageSchema),
+  },
+  listInbox: {
+    summary: "List the shipper's messages, newest first",
+    method: 'GET',
+    path: '/v1/inbox',
+    access: 'shipper',
+    query: defineObject(pageQueryFields),
+    reply: definePage(messageSchema),
+  },
+  getInboxSummary: {
+    summary: 'Get the unread count and the newest sequence number',
+    method: 'GET',
+    path: '/v1/inbox/summary',
+    access: 'shipper',
+    reply: inboxSummarySchema,
+  },
+  markMessagesRead: {
+    summary: 'Mark the messages from firstSeq to lastSeq, inclusive, as read',
+    method: 'POST',
+    path: '/v1/inbox/read',
+    access: 'shipper',
+    body: messageRangeSchema,
   },
 } as const satisfies EndpointTable;

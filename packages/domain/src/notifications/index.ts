@@ -1,1 +1,2 @@
-export {};
+export * from './alert-sms';
+export * from './messages';

@@ -2,6 +2,7 @@ import type { Alert } from '@coldchain/domain';
 import sortBy from 'lodash/sortBy';
 
 import type { Context } from '../../platform/context';
+import { scheduleAlertSms } from '../alert-delivery/recipients';
 import { sendMessage } from '../messages/messages';
 import { lockOrder } from '../orders/read-order';
 import type { OrderRow } from '../orders/tables';
@@ -24,6 +25,8 @@ async function raiseAlert(transaction: Context, order: OrderRow, alert: Alert): 
 }
 
 export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): Promise<void> {
+  if (alerts.length === 0) return;
+
   // Lock order: all orders by id, then message counters. Any other order could deadlock.
   const lockedAlerts: { order: OrderRow; alert: Alert }[] = [];
   for (const { orderId, alert } of sortBy(alerts, 'orderId')) {
@@ -31,4 +34,8 @@ export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): P
   }
 
   for (const { order, alert } of lockedAlerts) await raiseAlert(transaction, order, alert);
+  await scheduleAlertSms(
+    transaction,
+    lockedAlerts.map(({ order }) => order.userId),
+  );
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_MESSAGES_PER_REQUEST, type Message, type MessageType } from '@coldchain/contract';
+import type { Message, MessageType } from '@coldchain/contract';
+import { TOPIC_BY_MESSAGE_TYPE } from '@coldchain/domain';
 
-import type { Context, ShipperContext } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { publishShipperEvent } from '../../platform/events/publish';
+import { getAlertSettings } from '../alert-delivery/alert-settings';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -35,6 +37,7 @@ export async function sendMessage(
   details: Message['details'] = {},
 ): Promise<void> {
   const { db, clock } = transaction;
+  const settings = await getAlertSettings(transaction, order.userId);
   const message: Message = {
     id: randomUUID(),
     seq: await allocateSeq(transaction, order.userId),
@@ -42,6 +45,8 @@ export async function sendMessage(
     orderId: order.id,
     orderNumber: order.number,
     createdAt: clock.now(),
+    readAt: null,
+    muted: !settings[`${TOPIC_BY_MESSAGE_TYPE[type]}Enabled`],
     details,
   };
 
@@ -50,18 +55,4 @@ export async function sendMessage(
     .values({ ...message, userId: order.userId })
     .execute();
   await publishShipperEvent(db, order.userId, { type: 'message', message });
-}
-
-export function listMessagesAfter(
-  { db, userId }: ShipperContext,
-  afterSeq: number,
-): Promise<Message[]> {
-  return db
-    .selectFrom('messages')
-    .select(['id', 'seq', 'type', 'orderId', 'orderNumber', 'createdAt', 'details'])
-    .where('userId', '=', userId)
-    .where('seq', '>', afterSeq)
-    .orderBy('seq')
-    .limit(MAX_MESSAGES_PER_REQUEST)
-    .execute();
 }

@@ -1,0 +1,45 @@
+import sortBy from 'lodash/sortBy';
+
+import type { Instant } from '../time';
+
+export const NOTIFICATION_TOPICS = ['temperature', 'matching', 'unloading', 'invoices'] as const;
+type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
+
+/** A shipper turns notifications on and off by topic. */
+export const TOPIC_BY_MESSAGE_TYPE = {
+  matched: 'matching',
+  unmatched: 'matching',
+  temperature_alert: 'temperature',
+  unloaded: 'unloading',
+  invoice_issued: 'invoices',
+  invoice_rejected: 'invoices',
+} as const satisfies Record<string, NotificationTopic>;
+
+const MAX_NOTIFICATIONS_PER_BATCH = 5;
+
+interface NotifiableMessage {
+  seq: number;
+  type: keyof typeof TOPIC_BY_MESSAGE_TYPE;
+  muted: boolean;
+  readAt: Instant | null;
+}
+
+export function isUrgentMessage({ type }: Pick<NotifiableMessage, 'type'>): boolean {
+  return type === 'temperature_alert';
+}
+
+/**
+ * Selects the messages of one batch that get a notification each, in `seq` order. Urgent messages
+ * take precedence, then newer ones. `overflowCount` is the number left for a summary notification.
+ */
+export function selectMessagesToNotify<Message extends NotifiableMessage>(
+  messages: readonly Message[],
+): { selectedMessages: Message[]; overflowCount: number } {
+  const candidates = messages.filter(({ muted, readAt }) => !muted && readAt === null);
+  const selected = sortBy(candidates, isUrgentMessage, 'seq').slice(-MAX_NOTIFICATIONS_PER_BATCH);
+
+  return {
+    selectedMessages: sortBy(selected, 'seq'),
+    overflowCount: candidates.length - selected.length,
+  };
+}
