@@ -1,17 +1,19 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsSignedIn } from '../api/session';
+import { userIdAtom } from '../api/session';
 import { MessageNotifier } from '../features/notifications/message-notifier';
+import { NotificationBanners } from '../platform/notifications/notifications';
 import { MAX_CONTENT_WIDTH, useTheme } from '../ui/theme';
 import { useLiveUpdates } from './live-updates';
 import { LINKING, RootNavigator } from './root-navigator';
 
 export function AppRoot(): ReactNode {
   const { colors, isDark } = useTheme();
-  const isSignedIn = useIsSignedIn();
+  const userId = useAtomValue(userIdAtom);
   useLiveUpdates();
 
   const navigationTheme = useMemo(() => {
@@ -26,9 +28,10 @@ export function AppRoot(): ReactNode {
     <View style={[styles.window, { backgroundColor: colors.border }]}>
       <StatusBar style="auto" />
       <View style={styles.column}>
+        <NotificationBanners />
         <NavigationContainer linking={LINKING} theme={navigationTheme}>
           <RootNavigator />
-          {isSignedIn && <MessageNotifier />}
+          {userId !== undefined && <MessageNotifier key={userId} />}
         </NavigationContainer>
       </View>
     </View>

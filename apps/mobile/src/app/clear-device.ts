@@ -6,6 +6,7 @@ import { PERSIST_OPTIONS } from '../api/query-cache';
 import { userIdAtom } from '../api/session';
 import { draftAtom } from '../features/booking/draft';
 import { lastMessageSeqAtom } from '../features/notifications/message-cursor';
+import { notifications } from '../platform/notifications/notifications';
 import { deleteSharedFiles } from '../platform/share-file';
 
 /** Removes the account's data whenever its session ends, by sign-out or by expiry. */
@@ -23,6 +24,7 @@ export function clearDeviceOnSignOut(
     queryClient.clear();
     void PERSIST_OPTIONS.persister.removeClient();
     deleteSharedFiles();
+    void notifications.cancelAllNotifications();
     store.set(draftAtom, RESET);
     store.set(lastMessageSeqAtom, RESET);
   });

@@ -1,4 +1,97 @@
-import type { Order } from '@coldchain/contract';
-import type { FunctionComponent } from 'react';
+import { MAX_ALERTS_PER_ACKNOWLEDGEMENT, type AlertRecord, type Order } from '@coldchain/contract';
+import partition from 'lodash/partition';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
 
-export const OrderAlerts: FunctionComponent<{ order: Order }> = () => null;
+import { useCommonStrings } from '../../i18n/common-strings';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { AcknowledgeDialog } from './acknowledge-dialog';
+import { AlertList } from './alert-list';
+import { isAlertOpen, useOrderAlerts } from './queries';
+import { useAlertStrings } from './strings';
+
+function OpenAlerts({ orderId, alerts }: { orderId: string; alerts: AlertRecord[] }): ReactNode {
+  const t = useAlertStrings();
+  const { tints } = useTheme();
+  const title = t('openCount', { count: alerts.length });
+  // Fixed when the dialog opens, so an alert that arrives meanwhile is not acknowledged unseen.
+  const [selectedIds, setSelectedIds] = useState<string[]>();
+  const [draftNote, setDraftNote] = useState('');
+
+  function openDialog(): void {
+    setSelectedIds(alerts.slice(0, MAX_ALERTS_PER_ACKNOWLEDGEMENT).map(({ id }) => id));
+  }
+
+  function closeDialog(unsavedNote: string): void {
+    setDraftNote(unsavedNote);
+    setSelectedIds(undefined);
+  }
+
+  return (
+    <>
+      {alerts.length > 0 && (
+        <Card role="group" aria-label={title} style={{ backgroundColor: tints.danger }}>
+          <Row>
+            <Icon icon={TriangleAlert} color="danger" />
+            <Heading color="danger">{title}</Heading>
+          </Row>
+          <AlertList alerts={alerts} collapsedCount={3} />
+          <Button tone="danger" label={t('acknowledge')} onPress={openDialog} />
+        </Card>
+      )}
+      {selectedIds && (
+        <AcknowledgeDialog
+          orderId={orderId}
+          alertIds={selectedIds}
+          initialNote={draftNote}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}
+
+function AcknowledgedAlerts({ alerts }: { alerts: AlertRecord[] }): ReactNode {
+  const t = useAlertStrings();
+  const title = t('acknowledgedCount', { count: alerts.length });
+
+  return (
+    <Card role="group" aria-label={title}>
+      <Row>
+        <Icon icon={CircleCheck} />
+        <Heading>{title}</Heading>
+      </Row>
+      <AlertList alerts={alerts} collapsedCount={1} />
+    </Card>
+  );
+}
+
+/** The order's alerts, newest first. Renders nothing if it has none. */
+export function OrderAlerts({ order }: { order: Order }): ReactNode {
+  const t = useAlertStrings();
+  const common = useCommonStrings();
+  const { data: alerts = [], isLoadingError, refetch } = useOrderAlerts(order.id);
+  const [openAlerts, acknowledgedAlerts] = partition([...alerts].reverse(), isAlertOpen);
+
+  if (isLoadingError) {
+    return (
+      <Banner tone="warning" title={t('loadFailed')}>
+        <Button variant="plain" label={common('retry')} onPress={() => void refetch()} />
+      </Banner>
+    );
+  }
+
+  return (
+    <>
+      <OpenAlerts key={order.id} orderId={order.id} alerts={openAlerts} />
+      {acknowledgedAlerts.length > 0 && <AcknowledgedAlerts alerts={acknowledgedAlerts} />}
+    </>
+  );
+}

@@ -1,56 +1,76 @@
-import { useSetAtom } from 'jotai';
-import { RESET } from 'jotai/utils';
-import noop from 'lodash/noop';
+import { useQueryClient } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
-import { useApi } from '../../api/services';
-import { sessionAtom, useIsSignedIn } from '../../api/session';
-import { defineStrings } from '../../i18n/define-strings';
-import { languageChoiceAtom, useLanguage } from '../../i18n/language';
-import { Button } from '../../ui/button';
+import { refreshQueries } from '../../api/query-cache';
+import { useIsSignedIn } from '../../api/session';
+import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
-import { ChipGroup } from '../../ui/chip-group';
+import { Column, Divider } from '../../ui/layout';
+import { QueryPlaceholder, QueryView } from '../../ui/query-view';
+import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { SignInPrompt } from '../sign-in/require-sign-in';
+import { LanguageCard } from './language-card';
+import { NotificationsCard } from './notifications-card';
+import { ProfileCard } from './profile-card';
+import { useSyncProfileLanguage } from './profile-language';
+import { ACCOUNT_KEY, useAlertSettings, useProfile } from './queries';
+import { SignOutButton } from './sign-out-button';
+import { SmsCard } from './sms-card';
+import { useMeStrings } from './strings';
 
-const LANGUAGE_OPTIONS = [
-  { value: 'zh', label: '简体中文' },
-  { value: 'en', label: 'English' },
-] as const;
-
-const useStrings = defineStrings({
-  title: { en: 'Me', zh: '我的' },
-  language: { en: 'Language', zh: '语言' },
-  signOut: { en: 'Sign out', zh: '退出登录' },
-});
-
-export function MeScreen(): ReactNode {
-  const t = useStrings();
-  const api = useApi();
-  const isSignedIn = useIsSignedIn();
-  const setSession = useSetAtom(sessionAtom);
-  const setLanguage = useSetAtom(languageChoiceAtom);
-
-  function signOut(): void {
-    // The device is cleared even if the server cannot be reached.
-    api.signOut().catch(noop);
-    setSession(RESET);
-  }
+function SavedDataLinks(): ReactNode {
+  const t = useMeStrings();
+  const navigation = useAppNavigation();
 
   return (
-    <Screen isRoot title={t('title')}>
-      {!isSignedIn && <SignInPrompt />}
-      <Card title={t('language')}>
-        <ChipGroup
-          label={t('language')}
-          options={LANGUAGE_OPTIONS}
-          value={useLanguage()}
-          onChange={setLanguage}
+    <Card>
+      <Column gap="xs">
+        <LinkRow
+          icon={MapPin}
+          label={t('addressBook')}
+          onPress={() => navigation.navigate('AddressBook')}
         />
-      </Card>
-      {isSignedIn && (
-        <Button variant="tinted" tone="danger" label={t('signOut')} onPress={signOut} />
-      )}
+        <Divider />
+        <LinkRow
+          icon={ReceiptText}
+          label={t('invoiceTitles')}
+          onPress={() => navigation.navigate('InvoiceTitles')}
+        />
+      </Column>
+    </Card>
+  );
+}
+
+function AccountSections(): ReactNode {
+  const profileQuery = useProfile();
+  const settingsQuery = useAlertSettings();
+  const settings = settingsQuery.data;
+  useSyncProfileLanguage();
+
+  return (
+    <>
+      <QueryView query={profileQuery}>{(profile) => <ProfileCard profile={profile} />}</QueryView>
+      <SavedDataLinks />
+      {settings && <SmsCard settings={settings} />}
+      {settings && <NotificationsCard settings={settings} />}
+      {profileQuery.data && !settings && <QueryPlaceholder query={settingsQuery} />}
+    </>
+  );
+}
+
+export function MeScreen(): ReactNode {
+  const t = useMeStrings();
+  const queryClient = useQueryClient();
+  const isSignedIn = useIsSignedIn();
+
+  return (
+    <Screen isRoot title={t('title')} onRefresh={() => refreshQueries(queryClient, ACCOUNT_KEY)}>
+      {isSignedIn ? <AccountSections /> : <SignInPrompt />}
+      <LanguageCard />
+      {isSignedIn && <SignOutButton />}
     </Screen>
   );
 }

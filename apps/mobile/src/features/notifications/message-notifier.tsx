@@ -1,40 +1,76 @@
 import type { Message } from '@coldchain/contract';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { isUrgentMessage, selectMessagesToNotify } from '@coldchain/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { useLiveEvents } from '../../api/services';
-import { defineStrings } from '../../i18n/define-strings';
+import { refreshQueries } from '../../api/query-cache';
 import { useAppNavigation } from '../../navigation/routes';
-import { Banner } from '../../ui/banner';
-import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { notifications } from '../../platform/notifications/notifications';
+import type { MessageLink } from '../../platform/notifications/types';
+import { useMessageText } from './message-text';
+import { useNewMessages } from './new-messages';
+import { getNotificationId } from './notification-id';
+import { useOpenMessage } from './open-message';
+import { INBOX_KEY } from './queries';
+import { useMessageStrings } from './strings';
 
-const useStrings = defineStrings({ temperatureAlert: { en: 'Temperature alert', zh: '温度报警' } });
+/** Returns a function that shows the notifications for one batch of messages. */
+function useShowMessages(): (messages: Message[]) => void {
+  const t = useMessageStrings();
+  const describeMessage = useMessageText();
 
-/** Shows the latest temperature alert until it is pressed. */
-export function MessageNotifier(): ReactNode {
-  const t = useStrings();
-  const navigation = useAppNavigation();
-  const [message, setMessage] = useState<Message>();
+  function showMessage(message: Message): void {
+    const { type, orderId, orderNumber, seq } = message;
+    const isUrgent = isUrgentMessage(message);
 
-  useLiveEvents((event) => {
-    if (event.type === 'message' && event.message.type === 'temperature_alert')
-      setMessage(event.message);
-  });
-  if (!message) return null;
+    void notifications.showNotification({
+      id: getNotificationId(type, orderId),
+      title: t(type),
+      body: `${orderNumber} · ${describeMessage(message)}`,
+      isUrgent,
+      channelName: t(isUrgent ? 'alertsChannel' : 'updatesChannel'),
+      link: { orderId, seq },
+    });
+  }
 
-  const openOrder = (): void => {
-    setMessage(undefined);
-    navigation.navigate('OrderDetail', { orderId: message.orderId });
+  function showSummary(count: number): void {
+    void notifications.showNotification({
+      id: 'summary',
+      title: t('overflow', { count }),
+      body: t('overflowBody'),
+      isUrgent: false,
+      channelName: t('updatesChannel'),
+      link: null,
+    });
+  }
+
+  return (messages) => {
+    const { selectedMessages, overflowCount } = selectMessagesToNotify(messages);
+    if (overflowCount > 0) showSummary(overflowCount);
+    selectedMessages.forEach(showMessage);
   };
-
-  return (
-    <Touchable onPress={openOrder} style={styles.banner}>
-      <Banner tone="danger" title={t('temperatureAlert')} detail={message.orderNumber} />
-    </Touchable>
-  );
 }
 
-const styles = StyleSheet.create({
-  banner: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
-});
+/** Shows the signed-in shipper's new messages as notifications, and handles presses on them. */
+export function MessageNotifier(): ReactNode {
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const openMessage = useOpenMessage();
+  const showMessages = useShowMessages();
+
+  const handlePress = useEffectEvent((link: MessageLink | null) => {
+    if (link) openMessage(link);
+    else navigation.navigate('Inbox');
+  });
+
+  useEffect(() => {
+    void notifications.requestPermission();
+    return notifications.addPressListener((link) => handlePress(link));
+  }, []);
+
+  useNewMessages((messages) => {
+    showMessages(messages);
+    void refreshQueries(queryClient, INBOX_KEY);
+  });
+  return null;
+}

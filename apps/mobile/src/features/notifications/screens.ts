@@ -1,4 +1,6 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireSignIn } from '../sign-in/require-sign-in';
+import { InboxScreen } from './inbox-screen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +8,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const NOTIFICATION_SCREENS: ScreenDefinitions = {};
+export const NOTIFICATION_SCREENS: ScreenDefinitions = {
+  Inbox: { component: requireSignIn(InboxScreen), linking: 'inbox' },
+};

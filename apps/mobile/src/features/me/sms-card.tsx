@@ -1,0 +1,86 @@
+import type { AlertSettings } from '@coldchain/contract';
+import { ACKNOWLEDGEMENT_TIMEOUT, MINUTE } from '@coldchain/domain';
+import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+
+import { useApi } from '../../api/services';
+import { Banner } from '../../ui/banner';
+import { IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ConfirmDialog } from '../../ui/dialog';
+import { Column, Divider, Row } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
+import { Caption, Text } from '../../ui/text';
+import { formatPhone } from './format-phone';
+import { useAccountMutation } from './queries';
+import { SecondContactDialog } from './second-contact-dialog';
+import { SettingSwitch } from './setting-switch';
+import { useMeStrings } from './strings';
+
+function AddContactRow(): ReactNode {
+  const t = useMeStrings();
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <>
+      <LinkRow
+        icon={UserPlus}
+        label={t('addContact')}
+        detail={t('addContactDetail')}
+        onPress={() => setIsAdding(true)}
+      />
+      {isAdding && <SecondContactDialog onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}
+
+function ContactRow({ phone }: { phone: string }): ReactNode {
+  const t = useMeStrings();
+  const removeContact = useAccountMutation('alertSettings', useApi().removeSecondContact);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <Row>
+      <Column fill>
+        <Text>{formatPhone(phone)}</Text>
+        <Caption>{t('secondContact')}</Caption>
+      </Column>
+      <IconButton
+        label={t('removeContact')}
+        icon={Trash}
+        color="neutral"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('removeContact')}
+          message={t('removeContactMessage', { phone: formatPhone(phone) })}
+          confirmLabel={t('remove')}
+          mutation={removeContact}
+          onConfirm={() => removeContact.mutate()}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function SmsCard({ settings }: { settings: AlertSettings }): ReactNode {
+  const t = useMeStrings();
+  const { smsEnabled, secondContactPhone } = settings;
+
+  return (
+    <Card title={t('sms')}>
+      <SettingSwitch
+        settings={settings}
+        name="smsEnabled"
+        label={t('smsToggle')}
+        detail={t('smsOnDetail', { minutes: ACKNOWLEDGEMENT_TIMEOUT / MINUTE })}
+      />
+      {!smsEnabled && <Banner tone="warning" title={t('smsOffWarning')} />}
+      <Divider />
+      {secondContactPhone ? <ContactRow phone={secondContactPhone} /> : <AddContactRow />}
+    </Card>
+  );
+}

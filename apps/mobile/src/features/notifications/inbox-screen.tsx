@@ -1,0 +1,51 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { MessageCard } from './message-card';
+import { useOpenMessage } from './open-message';
+import { useInbox, useMarkMessagesRead, useUnreadCount } from './queries';
+import { useMessageStrings } from './strings';
+
+export function InboxScreen(): ReactNode {
+  const t = useMessageStrings();
+  const query = useInbox();
+  const unreadCount = useUnreadCount();
+  const markRead = useMarkMessagesRead();
+  const openMessage = useOpenMessage();
+
+  // The range ends at the newest listed message, so one that has not been shown stays unread.
+  const newestMessage = query.data?.[0];
+  const markAllButton = newestMessage && unreadCount > 0 && (
+    <Button
+      variant="plain"
+      label={t('markAllRead')}
+      onPress={() => markRead.mutate({ firstSeq: 1, lastSeq: newestMessage.seq })}
+    />
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      title={t('inbox')}
+      headerAction={markAllButton}
+      subheader={markRead.error && <ErrorBanner error={markRead.error} />}
+    >
+      <PagedList
+        query={query}
+        renderItem={(message) => (
+          <MessageCard
+            message={message}
+            onOpen={() => openMessage(message)}
+            onMarkRead={() => markRead.mutate({ firstSeq: message.seq, lastSeq: message.seq })}
+          />
+        )}
+        emptyState={<EmptyState icon={Bell} title={t('empty')} detail={t('emptyDetail')} />}
+      />
+    </Screen>
+  );
+}

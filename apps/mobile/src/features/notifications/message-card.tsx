@@ -1,0 +1,82 @@
+import type { Message, MessageType } from '@coldchain/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileX from 'lucide-react-native/icons/file-x';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '../../i18n/format';
+import { IconButton } from '../../ui/button';
+import { TouchableCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { RADII, SPACING, useTheme, type Tone } from '../../ui/theme';
+import { useMessageText } from './message-text';
+import { useMessageStrings } from './strings';
+
+const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
+  matched: { icon: Truck, color: 'primary' },
+  unmatched: { icon: Clock, color: 'warning' },
+  temperature_alert: { icon: Thermometer, color: 'danger' },
+  unloaded: { icon: PackageCheck, color: 'success' },
+  invoice_issued: { icon: FileCheck, color: 'success' },
+  invoice_rejected: { icon: FileX, color: 'warning' },
+};
+
+interface MessageCardProps {
+  message: Message;
+  onOpen: () => void;
+  onMarkRead: () => void;
+}
+
+export function MessageCard({ message, onOpen, onMarkRead }: MessageCardProps): ReactNode {
+  const t = useMessageStrings();
+  const describeMessage = useMessageText();
+  const { formatDateTime } = useFormat();
+  const { colors } = useTheme();
+  const isUnread = message.readAt === null;
+
+  return (
+    <View>
+      <TouchableCard onPress={onOpen} style={styles.card}>
+        <Row style={styles.titleRow}>
+          <Icon {...ICONS[message.type]} />
+          <Text bold={isUnread}>{t(message.type)}</Text>
+          {isUnread && (
+            <View
+              role="img"
+              aria-label={t('unread')}
+              style={[styles.unreadMark, { backgroundColor: colors.primary }]}
+            />
+          )}
+        </Row>
+        <Text color={isUnread ? 'text' : 'neutral'}>{describeMessage(message)}</Text>
+        <Caption>
+          {message.orderNumber} · {formatDateTime(message.createdAt)}
+        </Caption>
+      </TouchableCard>
+      {isUnread && (
+        <IconButton
+          label={t('markRead')}
+          icon={Check}
+          color="primary"
+          onPress={onMarkRead}
+          style={styles.markReadButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  titleRow: { paddingRight: SPACING.xxl },
+  unreadMark: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
+  markReadButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+});

@@ -1,0 +1,17 @@
+import type { Message } from '@coldchain/contract';
+
+import { useAlertText } from '../alerts/alert-text';
+import { useMatchStrings } from '../order-detail/match-strings';
+import { useMessageStrings } from './strings';
+
+/** Returns a function that gives the body of a message in the user's language. */
+export function useMessageText(): (message: Message) => string {
+  const t = useMessageStrings();
+  const matchStrings = useMatchStrings();
+  const describeAlert = useAlertText();
+
+  return ({ type, details: { alert, matchNotice } }) => {
+    if (alert) return describeAlert(alert);
+    return matchNotice ? matchStrings(matchNotice) : t(`${type}Body`);
+  };
+}

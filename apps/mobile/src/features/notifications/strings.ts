@@ -1,0 +1,39 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useMessageStrings = defineStrings({
+  matched: { en: 'Truck found', zh: '司机已接单' },
+  matchedBody: { en: 'A carrier has accepted your order.', zh: '承运方已接单，可查看司机和车辆。' },
+  unmatched: { en: 'No truck yet', zh: '暂未找到车辆' },
+  unmatchedBody: { en: 'Open the order to see your options.', zh: '请打开运单选择处理方式。' },
+  temperature_alert: { en: 'Temperature alert', zh: '温度报警' },
+  temperature_alertBody: { en: 'Check this shipment now.', zh: '请立即查看该运单。' },
+  unloaded: { en: 'Goods delivered', zh: '货物已送达' },
+  unloadedBody: {
+    en: 'All stops are done and the freight is final.',
+    zh: '已全部卸货，运费已确定。',
+  },
+  invoice_issued: { en: 'Invoice ready', zh: '发票已开具' },
+  invoice_issuedBody: { en: 'The PDF is in your Wallet.', zh: '可在钱包的发票中查看。' },
+  invoice_rejected: { en: 'Invoice request declined', zh: '开票申请被驳回' },
+  invoice_rejectedBody: {
+    en: 'See the reason in your Wallet, then apply again.',
+    zh: '请在钱包的发票中查看原因，并重新申请。',
+  },
+
+  overflow: { en: '{{count}} more new messages', zh: '另有 {{count}} 条新消息' },
+  overflow_one: { en: '1 more new message', zh: '另有 1 条新消息' },
+  overflowBody: { en: 'Open the inbox to catch up.', zh: '打开消息中心查看。' },
+  alertsChannel: { en: 'Temperature alerts', zh: '温度报警' },
+  updatesChannel: { en: 'Order updates', zh: '运单动态' },
+
+  inbox: { en: 'Inbox', zh: '消息中心' },
+  inboxWithUnread: { en: 'Inbox, {{unreadCount}} unread', zh: '消息中心，{{unreadCount}} 条未读' },
+  unread: { en: 'Unread', zh: '未读' },
+  markRead: { en: 'Mark as read', zh: '标为已读' },
+  markAllRead: { en: 'Mark all read', zh: '全部已读' },
+  empty: { en: 'No messages yet', zh: '暂无消息' },
+  emptyDetail: {
+    en: 'News about your trucks, temperatures and invoices arrives here.',
+    zh: '接单、温度报警、卸货和发票消息都会显示在这里。',
+  },
+});

@@ -1,0 +1,93 @@
+import escape from 'lodash/escape';
+import noop from 'lodash/noop';
+import once from 'lodash/once';
+import type { ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+} from 'react-native-notify-kit';
+
+import type { LocalNotification, Notifications, PressListener } from './types';
+
+const pressListeners = new Set<PressListener>();
+
+function emitPress({ data }: Notification): void {
+  const link =
+    typeof data?.orderId === 'string' ? { orderId: data.orderId, seq: Number(data.seq) } : null;
+  for (const listener of pressListeners) listener(link);
+}
+
+function handleEvent({ type, detail }: Event): void {
+  if (type === EventType.PRESS && detail.notification) emitPress(detail.notification);
+}
+
+// The library requires the background handler to be registered at load time, outside React.
+notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
+
+/** Never rejects, because a failed prompt must not block later notifications. */
+const requestPermission = once(() => notifee.requestPermission().then(noop, noop));
+
+async function showNotification(notification: LocalNotification): Promise<void> {
+  const { id, title, isUrgent, channelName, link } = notification;
+  // Android parses the body as HTML, and it can contain a carrier's sensor id.
+  const body = Platform.OS === 'android' ? escape(notification.body) : notification.body;
+
+  await requestPermission();
+  const channelId = await notifee.createChannel({
+    id: isUrgent ? 'alerts' : 'updates',
+    name: channelName,
+    importance: isUrgent ? AndroidImportance.HIGH : AndroidImportance.DEFAULT,
+    sound: 'default',
+  });
+  await notifee.displayNotification({
+    id,
+    title,
+    body,
+    data: link ? { orderId: link.orderId, seq: String(link.seq) } : {},
+    android: {
+      channelId,
+      smallIcon: 'notification_icon',
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+    },
+    ios: { sound: 'default' },
+  });
+}
+
+function addPressListener(listener: PressListener): () => void {
+  pressListeners.add(listener);
+  const unsubscribe = notifee.onForegroundEvent(handleEvent);
+  void notifee
+    .getInitialNotification()
+    .then((initial) => initial && emitPress(initial.notification));
+
+  return () => {
+    pressListeners.delete(listener);
+    unsubscribe();
+  };
+}
+
+async function isPermissionDenied(): Promise<boolean> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  return authorizationStatus === AuthorizationStatus.DENIED;
+}
+
+export const notifications: Notifications = {
+  requestPermission,
+  isPermissionDenied,
+  openSystemSettings: () => Linking.openSettings(),
+  showNotification,
+  cancelNotification: (id) => notifee.cancelNotification(id),
+  cancelAllNotifications: () => notifee.cancelAllNotifications(),
+  addPressListener,
+};
+
+/** The operating system draws the notifications. */
+export function NotificationBanners(): ReactNode {
+  return null;
+}

@@ -1,0 +1,31 @@
+/** The message that a notification stands for. */
+export interface MessageLink {
+  orderId: string;
+  seq: number;
+}
+
+export interface LocalNotification {
+  /** A notification replaces an earlier one with the same `id`. */
+  id: string;
+  title: string;
+  body: string;
+  isUrgent: boolean;
+  /** The name under which Android's settings list notifications of this urgency. */
+  channelName: string;
+  /** Null for a summary of several messages. */
+  link: MessageLink | null;
+}
+
+export type PressListener = (link: MessageLink | null) => void;
+
+export interface Notifications {
+  /** Shows the system prompt, at most once per launch. */
+  requestPermission(): Promise<void>;
+  isPermissionDenied(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
+  /** Also reports the press that launched the app. Returns a function that removes `listener`. */
+  addPressListener(listener: PressListener): () => void;
+}

@@ -1,0 +1,110 @@
+import { createShipmentInTransit, signInShipper } from '@coldchain/dev-server';
+import { MINUTE } from '@coldchain/domain';
+import { expect } from '@playwright/test';
+
+import {
+  expectHeading,
+  getButton,
+  getChoice,
+  getField,
+  getText,
+  openSignedIn,
+} from './support/app';
+import { test } from './support/fixtures';
+import { getAlertBanner, reportExcursion } from './support/notifications';
+
+async function signOut(page) {
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await expect(getText(page, 'Sign in to continue')).toBeVisible();
+}
+
+function waitForRevocation(shipper) {
+  return expect.poll(() => shipper.api.getProfile().catch(({ code }) => code)).toBe('unauthorized');
+}
+
+test('the company name is saved to the profile', async ({ page, stack }) => {
+  const shipper = await signInShipper(stack);
+  await openSignedIn(page, shipper, '/me');
+
+  await getButton(page, 'Edit company name').click();
+  await getField(page, 'Company name').fill(' 示例冷冻食品有限公司 ');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, '示例冷冻食品有限公司')).toBeVisible();
+  expect(await shipper.api.getProfile()).toMatchObject({ companyName: '示例冷冻食品有限公司' });
+});
+
+test('the language changes in the app and in the profile', async ({ page, stack }) => {
+  const shipper = await signInShipper(stack);
+  await openSignedIn(page, shipper, '/me');
+  await expect.poll(shipper.api.getProfile).toMatchObject({ language: 'en' });
+
+  await getChoice(page, '简体中文').click();
+
+  await expectHeading(page, '我的');
+  await expect.poll(shipper.api.getProfile).toMatchObject({ language: 'zh' });
+});
+
+test('a confirmed second contact gets the SMS for an unacknowledged alert', async ({
+  page,
+  stack,
+}) => {
+  const shipment = await createShipmentInTransit(stack);
+  await openSignedIn(page, shipment.shipper, '/me');
+
+  await getButton(page, 'Add a second contact').click();
+  await getField(page, 'Phone number').fill('+86 137-0000-0001');
+  await getButton(page, 'Send code').click();
+  await expect(getText(page, 'Code sent')).toBeVisible();
+  await getField(page, 'SMS code').fill(stack.smsSender.getLatestCode('13700000001'));
+  await getButton(page, 'Confirm contact').click();
+  await expect(getText(page, '137 0000 0001')).toBeVisible();
+  await reportExcursion(stack, shipment);
+  await stack.advanceTime(5 * MINUTE);
+
+  const alertSms = stack.smsSender.outbox.filter(
+    ({ template }) => template === 'temperature_alert',
+  );
+  expect(alertSms.map(({ phone }) => phone).sort()).toEqual([
+    '13700000001',
+    shipment.shipper.user.phone,
+  ]);
+});
+
+test('signing out leaves no account data on the device', async ({ page, stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  const { shipper, order } = shipment;
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await reportExcursion(stack, shipment);
+  await openSignedIn(page, shipper, '/me');
+  await expect(getAlertBanner(page)).toBeVisible();
+  await expect.poll(readStorage).toContain(shipper.user.phone);
+
+  await signOut(page);
+
+  await expect(getAlertBanner(page)).toBeHidden();
+  for (const text of [shipper.token, shipper.user.phone, order.number, 'last-message-seq']) {
+    await expect.poll(readStorage).not.toContain(text);
+  }
+});
+
+test('signing out offline revokes the token once the network is back', async ({
+  page,
+  context,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(/ERR_INTERNET_DISCONNECTED/);
+  const shipper = await signInShipper(stack);
+  await page.clock.install();
+  await openSignedIn(page, shipper, '/me');
+  await expect(getButton(page, 'Edit company name')).toBeVisible();
+  await context.setOffline(true);
+
+  await signOut(page);
+  await context.setOffline(false);
+  await page.clock.fastForward(MINUTE);
+
+  await waitForRevocation(shipper);
+});

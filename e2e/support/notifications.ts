@@ -1,0 +1,28 @@
+import { reportReadings } from '@coldchain/dev-server';
+
+import { openSignedIn } from './app';
+
+export const getAlertBanner = (page) => page.getByRole('alert', { name: 'Notification' });
+export const getMessageBanner = (page) => page.getByRole('status', { name: 'Notification' });
+
+/** Waits until the app has processed the messages up to `seq`, whether or not it showed them. */
+export function waitForMessageCursor(page, seq) {
+  return page.waitForFunction(
+    (expected) => localStorage['last-message-seq-v1'] === expected,
+    `${seq}`,
+  );
+}
+
+/** Opens the app and waits for its first sync, so that every later message counts as new. */
+export async function openSynced(page, shipper, path) {
+  const { lastSeq } = await shipper.api.getInboxSummary();
+  await openSignedIn(page, shipper, path);
+  await waitForMessageCursor(page, lastSeq);
+}
+
+export function reportExcursion(stack, shipment) {
+  return reportReadings(stack, shipment, [
+    [0, -12],
+    [11, -12],
+  ]);
+}
