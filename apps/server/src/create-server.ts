@@ -15,6 +15,8 @@ import type { Ports } from './ports';
 export interface ServerOptions extends HttpOptions {
   ports: Ports;
   settings: Settings;
+  /** Defaults to 16. The process opens one more connection, for LISTEN. */
+  maxPoolSize?: number;
 }
 
 export interface Server {
@@ -30,11 +32,11 @@ export interface Server {
 }
 
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { ports, settings } = options;
+  const { ports, settings, maxPoolSize } = options;
   await migrateDatabase(settings.databaseUrl);
 
   const http = await createHttpServer(options, ports.clock);
-  const { db, getShipperDb } = connectDatabase(settings.databaseUrl, http.log);
+  const { db, getShipperDb } = connectDatabase(settings.databaseUrl, http.log, maxPoolSize);
   const bus = await createEventBus(settings.databaseUrl, http.log);
   const context: Context = { ...ports, settings, db, getShipperDb, bus, log: http.log };
 

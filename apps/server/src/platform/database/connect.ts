@@ -13,9 +13,14 @@ import pg from 'pg';
 import { createPipelinedDriver } from './pipelined-driver';
 import type { Database } from './tables';
 
-const MAX_POOL_SIZE = 16;
+const DEFAULT_MAX_POOL_SIZE = 16;
 export const CONNECTION_TIMEOUT_MS = 5000;
+/** Enforced by PostgreSQL, which cancels the statement and keeps the connection usable. */
+const STATEMENT_TIMEOUT_MS = 12_000;
+/** Enforced by the client, for a database that has stopped answering. */
 const QUERY_TIMEOUT_MS = 15_000;
+/** Releases the locks of a process that froze or lost its network in a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
@@ -42,12 +47,15 @@ function createDatabase(pool: pg.Pool, transactionSetupSql?: string): Database {
 export function connectDatabase(
   databaseUrl: string,
   log: FastifyBaseLogger,
+  maxPoolSize = DEFAULT_MAX_POOL_SIZE,
 ): { db: Database; getShipperDb: (userId: string) => Database } {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: MAX_POOL_SIZE,
+    max: maxPoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
     types: createTypeParsers(),

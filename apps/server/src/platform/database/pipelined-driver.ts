@@ -4,8 +4,15 @@ import pg from 'pg';
 
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 40;
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE = /^(?:08|53|57)/;
+/** SQLSTATE prefixes of the failures that a retry can resolve. */
+const TRANSIENT_SQLSTATES = [
+  '08', // connection_exception
+  '25006', // read_only_sql_transaction: the primary became a standby
+  '25P03', // idle_in_transaction_session_timeout
+  '40', // transaction_rollback, which includes deadlock_detected
+  '53', // insufficient_resources
+  '57', // operator_intervention, which includes statement_timeout
+];
 
 const statementNames = new Map<string, string>();
 
@@ -22,18 +29,18 @@ function throwUnavailable(cause: unknown): never {
   throw Object.assign(new ApiError('unavailable', 'The database is unavailable'), { cause });
 }
 
-function rethrowQueryError(error: unknown): never {
-  const isStatementError =
-    error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE.test(error.code ?? '');
-  if (isStatementError) throw error;
-  return throwUnavailable(error);
+function isTransientError(error: unknown): boolean {
+  if (!(error instanceof pg.DatabaseError)) return true;
+  return TRANSIENT_SQLSTATES.some((prefix) => error.code?.startsWith(prefix));
 }
 
 class PipelinedConnection implements DatabaseConnection {
   private isInTransaction = false;
+  private isReleased = false;
+  private shouldDiscardClient = false;
 
   constructor(
-    readonly client: pg.PoolClient,
+    private readonly client: pg.PoolClient,
     private readonly transactionSetupSql = '',
   ) {}
 
@@ -44,7 +51,17 @@ class PipelinedConnection implements DatabaseConnection {
 
   async endTransaction(command: 'commit' | 'rollback'): Promise<void> {
     this.isInTransaction = false;
-    await this.sendQuery({ text: command });
+    const result = await this.sendQuery({ text: command });
+
+    // PostgreSQL answers COMMIT of an aborted transaction with ROLLBACK, not with an error.
+    if (command === 'commit' && result.command === 'ROLLBACK') {
+      throw new Error('The transaction was rolled back because one of its statements failed');
+    }
+  }
+
+  release(): void {
+    this.isReleased = true;
+    this.client.release(this.shouldDiscardClient);
   }
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
@@ -67,13 +84,22 @@ class PipelinedConnection implements DatabaseConnection {
     throw new Error('Cursors are not supported in pipeline mode; use keyset pagination');
   }
 
-  private sendQuery(query: pg.QueryConfig): Promise<pg.QueryResult> {
-    return this.client.query(query).catch(rethrowQueryError);
+  private async sendQuery(query: pg.QueryConfig): Promise<pg.QueryResult> {
+    // A branch of a rejected `Promise.all` can get here when `client` serves another request.
+    if (this.isReleased) throw new Error('The transaction of this query has already ended');
+
+    try {
+      return await this.client.query(query);
+    } catch (error) {
+      if (!isTransientError(error)) throw error;
+      this.shouldDiscardClient = true;
+      return throwUnavailable(error);
+    }
   }
 }
 
 /**
- * A Kysely driver that prepares statements and reports a lost connection as `unavailable`. With
+ * A Kysely driver that prepares statements and reports transient failures as `unavailable`. With
  * `transactionSetupSql`, every query runs in a transaction that starts with that SQL.
  */
 export function createPipelinedDriver(pool: pg.Pool, transactionSetupSql?: string): Driver {
@@ -82,7 +108,7 @@ export function createPipelinedDriver(pool: pg.Pool, transactionSetupSql?: strin
     destroy: () => pool.end(),
     acquireConnection: async () =>
       new PipelinedConnection(await pool.connect().catch(throwUnavailable), transactionSetupSql),
-    releaseConnection: ({ client }: PipelinedConnection) => Promise.resolve(client.release()),
+    releaseConnection: (connection: PipelinedConnection) => Promise.resolve(connection.release()),
     beginTransaction: (connection: PipelinedConnection) => connection.beginTransaction(),
     commitTransaction: (connection: PipelinedConnection) => connection.endTransaction('commit'),
     rollbackTransaction: (connection: PipelinedConnection) => connection.endTransaction('rollback'),

@@ -58,26 +58,27 @@ async function deleteJobsForSubject({ db }: Context, { kind, subjectId }: JobRow
     .execute();
 }
 
-async function postponeFailedJob({ db, clock }: Context, job: JobRow): Promise<void> {
-  const delayMs = Math.min(2 ** job.failureCount * SECOND, MAX_RETRY_DELAY);
+async function scheduleRetry({ db, clock }: Context, job: JobRow): Promise<void> {
+  const { kind, subjectId, failureCount } = job;
+  const delayMs = Math.min(2 ** failureCount * SECOND, MAX_RETRY_DELAY);
   await db
-    .updateTable('jobs')
-    .set({ runAt: addMs(clock.now(), delayMs), failureCount: job.failureCount + 1 })
-    .where('id', '=', job.id)
+    .insertInto('jobs')
+    .values({ kind, subjectId, runAt: addMs(clock.now(), delayMs), failureCount: failureCount + 1 })
     .execute();
 }
 
 async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler): Promise<void> {
-  // The savepoint undoes a failed run while keeping the job locked until it is postponed.
+  await deleteJobsForSubject(transaction, job);
+
+  // The savepoint undoes a failed run but not the deletion, so a subject has one retry at a time.
   await sql`savepoint job`.execute(transaction.db);
   try {
-    await deleteJobsForSubject(transaction, job);
     const nextRunAt = await handleJob(transaction, job.subjectId);
     if (nextRunAt) await scheduleJobs(transaction, job.kind, [job.subjectId], nextRunAt);
   } catch (error) {
-    transaction.log.error({ err: error, kind: job.kind, jobId: job.id }, 'Job failed; will retry');
+    transaction.log.error({ err: error, job }, 'Job failed; will retry');
     await sql`rollback to savepoint job`.execute(transaction.db);
-    await postponeFailedJob(transaction, job);
+    await scheduleRetry(transaction, job);
   }
 }
 
