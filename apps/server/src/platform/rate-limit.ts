@@ -15,44 +15,62 @@ export interface RateLimit {
 }
 
 /** `hitTimesMs` is in ascending order. */
-function computeWaitMs(hitTimesMs: number[], limits: readonly RateLimit[], nowMs: number): number {
+function assertWithinLimits(
+  hitTimesMs: number[],
+  limits: readonly RateLimit[],
+  nowMs: number,
+): void {
   const waitsMs = limits.map(
     ({ maxCount, windowMs }) => (hitTimesMs.at(-maxCount) ?? -Infinity) + windowMs - nowMs,
   );
-  return Math.max(0, ...waitsMs);
+  const retryAfterSeconds = Math.ceil(Math.max(...waitsMs) / SECOND);
+  if (retryAfterSeconds > 0) {
+    throw new ApiError('rate_limited', `Rate limit exceeded; retry in ${retryAfterSeconds} s`, {
+      retryAfterSeconds,
+    });
+  }
+}
+
+async function recordHit(
+  { db, clock }: Context,
+  key: string,
+  limits: readonly RateLimit[],
+): Promise<void> {
+  // The no-op update locks an existing row and returns it.
+  const { hitTimesMs } = await db
+    .insertInto('rateLimits')
+    .values({ key, hitTimesMs: [], expiresAt: clock.now() })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ key }))
+    .returning('hitTimesMs')
+    .executeTakeFirstOrThrow();
+
+  const nowMs = Date.parse(clock.now());
+  assertWithinLimits(hitTimesMs, limits, nowMs);
+
+  const retentionMs = Math.max(...limits.map(({ windowMs }) => windowMs));
+  await db
+    .updateTable('rateLimits')
+    .set({
+      hitTimesMs: [...hitTimesMs.filter((timeMs) => timeMs > nowMs - retentionMs), nowMs],
+      expiresAt: toInstant(nowMs + retentionMs),
+    })
+    .where('key', '=', key)
+    .execute();
 }
 
 /** Records one hit on `key` in a sliding window, or throws `rate_limited` without recording it. */
-export function consumeRateLimit(
+export async function consumeRateLimit(
   context: Context,
   key: string,
   limits: readonly RateLimit[],
 ): Promise<void> {
-  return runInTransaction(context, async ({ db, clock }) => {
-    // The no-op update locks an existing row and returns it.
-    const { hitTimesMs } = await db
-      .insertInto('rateLimits')
-      .values({ key, hitTimesMs: [], expiresAt: clock.now() })
-      .onConflict((conflict) => conflict.column('key').doUpdateSet({ key }))
-      .returning('hitTimesMs')
-      .executeTakeFirstOrThrow();
+  // Refusing without the row lock keeps one client's excess requests from occupying the whole pool.
+  const row = await context.db
+    .selectFrom('rateLimits')
+    .select('hitTimesMs')
+    .where('key', '=', key)
+    .executeTakeFirst();
+  assertWithinLimits(row?.hitTimesMs ?? [], limits, Date.parse(context.clock.now()));
 
-    const nowMs = Date.parse(clock.now());
-    const retryAfterSeconds = Math.ceil(computeWaitMs(hitTimesMs, limits, nowMs) / SECOND);
-    if (retryAfterSeconds > 0) {
-      throw new ApiError('rate_limited', `Rate limit exceeded; retry in ${retryAfterSeconds} s`, {
-        retryAfterSeconds,
-      });
-    }
-
-    const retentionMs = Math.max(...limits.map(({ windowMs }) => windowMs));
-    await db
-      .updateTable('rateLimits')
-      .set({
-        hitTimesMs: [...hitTimesMs.filter((timeMs) => timeMs > nowMs - retentionMs), nowMs],
-        expiresAt: toInstant(nowMs + retentionMs),
-      })
-      .where('key', '=', key)
-      .execute();
-  });
+  await runInTransaction(context, (transaction) => recordHit(transaction, key, limits));
 }

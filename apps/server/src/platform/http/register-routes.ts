@@ -5,6 +5,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { consumeRateLimit } from '../rate-limit';
 import { authenticateToken, type Authenticators } from './authentication';
+import { createBacklogLimit } from './backlog-limit';
+import { getClientAddress } from './client-address';
 import type { FileReply, Route } from './routes';
 import { createInputParser } from './validation';
 
@@ -21,11 +23,13 @@ function getBearerToken({ headers }: FastifyRequest): string | undefined {
 async function limitRequestRate(
   context: Context,
   endpoint: Endpoint,
-  address: string,
+  request: FastifyRequest,
 ): Promise<void> {
   const { method, path, maxRequestsPerMinute: maxCount } = endpoint;
   if (maxCount === undefined) return;
-  await consumeRateLimit(context, `${method} ${path} ${address}`, [{ maxCount, windowMs: MINUTE }]);
+
+  const key = `${method} ${path} ${getClientAddress(request)}`;
+  await consumeRateLimit(context, key, [{ maxCount, windowMs: MINUTE }]);
 }
 
 function sendFile(
@@ -56,6 +60,7 @@ export function registerRoutes(
 
   for (const { endpoint, handler } of routes) {
     const parseInput = createInputParser(endpoint);
+    const limitBacklog = createBacklogLimit();
 
     http.route({
       method: endpoint.method,
@@ -68,12 +73,13 @@ export function registerRoutes(
           endpoint.access === 'guest'
             ? context
             : await authenticateToken(authenticators, endpoint.access, getBearerToken(request));
-        await limitRequestRate(context, endpoint, request.ip);
+        await limitRequestRate(context, endpoint, request);
       },
 
       async handler(request, reply) {
-        const input = { ...parseInput(request), clientAddress: request.ip };
-        return sendResult(reply, endpoint, await handler(request.callerContext, input));
+        const input = { ...parseInput(request), clientAddress: getClientAddress(request) };
+        const result = await limitBacklog(request, () => handler(request.callerContext, input));
+        return sendResult(reply, endpoint, result);
       },
     });
   }
