@@ -50,6 +50,7 @@ export function cacheCredentials<Credential>(
   };
 }
 
+/** Call this in the transaction that deletes the credential, so that neither happens alone. */
 export async function publishRevocation({ db, bus }: Context, tokenHash: string): Promise<void> {
   const event = { topic: REVOCATION_TOPIC, payload: tokenHash };
   await publishEvents(db, [event]);

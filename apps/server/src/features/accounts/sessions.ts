@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addMs, DAY, type Instant } from '@coldchain/domain';
 import { jwtVerify, SignJWT } from 'jose';
 
-import type { Context, ShipperContext } from '../../platform/context';
+import { runInTransaction, type Context, type ShipperContext } from '../../platform/context';
 import { cacheCredentials, hashToken, publishRevocation } from '../../platform/credentials';
 import type { Tables } from '../../platform/database/tables';
 import type { Authenticators } from '../../platform/http/authentication';
@@ -30,10 +30,13 @@ export async function createSession(
   return { token, expiresAt };
 }
 
-export async function revokeSession(context: ShipperContext): Promise<void> {
+export function revokeSession(context: ShipperContext): Promise<void> {
   const { tokenHash } = context.session;
-  await context.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
-  await publishRevocation(context, tokenHash);
+
+  return runInTransaction(context, async (transaction) => {
+    await transaction.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    await publishRevocation(transaction, tokenHash);
+  });
 }
 
 async function findSession(

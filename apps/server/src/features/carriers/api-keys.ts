@@ -1,6 +1,6 @@
 import { ApiError } from '@coldchain/contract';
 
-import type { Context } from '../../platform/context';
+import { runInTransaction, type Context } from '../../platform/context';
 import {
   cacheCredentials,
   generateToken,
@@ -28,16 +28,18 @@ export async function createCarrierKey(
   return { id, key };
 }
 
-export async function revokeCarrierKey(
+export function revokeCarrierKey(
   context: Context,
   { carrierId, keyId }: { carrierId: string; keyId: string },
 ): Promise<void> {
-  const { keyHash } = await context.db
-    .deleteFrom('carrierKeys')
-    .where((eb) => eb.and({ id: keyId, carrierId }))
-    .returning('keyHash')
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Key ${keyId} not found`));
-  await publishRevocation(context, keyHash);
+  return runInTransaction(context, async (transaction) => {
+    const { keyHash } = await transaction.db
+      .deleteFrom('carrierKeys')
+      .where((eb) => eb.and({ id: keyId, carrierId }))
+      .returning('keyHash')
+      .executeTakeFirstOrThrow(() => new ApiError('not_found', `Key ${keyId} not found`));
+    await publishRevocation(transaction, keyHash);
+  });
 }
 
 export function createKeyAuthenticators(context: Context): Authenticators {

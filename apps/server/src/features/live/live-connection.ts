@@ -12,7 +12,7 @@ import attempt from 'lodash/attempt';
 import type { WebSocket } from 'ws';
 
 import type { Context, ShipperContext } from '../../platform/context';
-import { REVOCATION_TOPIC } from '../../platform/credentials';
+import { hashToken, REVOCATION_TOPIC } from '../../platform/credentials';
 import { authenticateToken, type Authenticators } from '../../platform/http/authentication';
 
 /** A client that reads too slowly is disconnected rather than buffered without bound. */
@@ -47,6 +47,8 @@ export class LiveConnection {
     private readonly authenticators: Authenticators,
   ) {
     socket.on('message', (frame: Buffer) => this.enqueueCommand(frame));
+    // `ws` answers every ping, so pings fill the send buffer too.
+    socket.on('ping', () => this.terminateIfBufferFull());
     socket.on('pong', () => (this.isAwaitingPong = false));
     // A command in progress can still add a subscription, so cleanup waits for the queue.
     socket.on('close', () => void this.commandQueue.then(() => this.unsubscribeAll()));
@@ -93,17 +95,18 @@ export class LiveConnection {
   private async authenticate(token: string): Promise<void> {
     const { bus, clock } = this.context;
     if (this.shipper) throw new ApiError('invalid_request', 'The socket is already authenticated');
-
-    const shipper = await authenticateToken(this.authenticators, 'shipper', token);
     if (!bus.isConnected()) throw new ApiError('unavailable', 'The event bus is disconnected');
 
-    this.shipper = shipper;
+    // Subscribing before the lookup catches a sign-out that commits while the lookup is in flight.
+    const tokenHash = hashToken(token);
     this.sessionSubscriptions.push(
-      bus.subscribe(shipper.userId, this.sendPayload),
-      bus.subscribe(REVOCATION_TOPIC, (tokenHash) => {
-        if (tokenHash === shipper.session.tokenHash) this.close(LIVE_CLOSE_CODES.unauthorized);
+      bus.subscribe(REVOCATION_TOPIC, (revokedHash) => {
+        if (revokedHash === tokenHash) this.close(LIVE_CLOSE_CODES.unauthorized);
       }),
     );
+
+    this.shipper = await authenticateToken(this.authenticators, 'shipper', token);
+    this.sessionSubscriptions.push(bus.subscribe(this.shipper.userId, this.sendPayload));
     this.sendEvent({ type: 'ready', now: clock.now() });
   }
 
@@ -132,6 +135,10 @@ export class LiveConnection {
     }
   }
 
+  private terminateIfBufferFull(): void {
+    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
+  }
+
   private sendEvent(event: LiveEvent): void {
     this.sendPayload(JSON.stringify(event));
   }
@@ -140,8 +147,9 @@ export class LiveConnection {
     const isSessionValid =
       this.shipper && this.shipper.session.expiresAt > this.context.clock.now();
 
-    if (!isSessionValid) this.close(LIVE_CLOSE_CODES.unauthorized);
-    else if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
-    else this.socket.send(payload);
+    if (!isSessionValid) return this.close(LIVE_CLOSE_CODES.unauthorized);
+
+    this.socket.send(payload);
+    this.terminateIfBufferFull();
   };
 }
