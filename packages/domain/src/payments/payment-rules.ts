@@ -60,5 +60,9 @@ export function computeNextPollTime(payment: PaymentProgress, now: Instant): Ins
   if (payment.paidFen !== null || addMs(payment.expiresAt, LATE_SUCCESS_WINDOW) < now) return null;
 
   const ageMs = getElapsedMs(payment.createdAt, now);
-  return addMs(now, clamp(Math.round(ageMs / 4), MIN_POLL_INTERVAL, MAX_POLL_INTERVAL));
+  const pollAt = addMs(now, clamp(Math.round(ageMs / 4), MIN_POLL_INTERVAL, MAX_POLL_INTERVAL));
+
+  // An expired payment blocks a new attempt until a poll marks it as failed.
+  const expiresBeforePoll = now < payment.expiresAt && payment.expiresAt < pollAt;
+  return expiresBeforePoll ? payment.expiresAt : pollAt;
 }

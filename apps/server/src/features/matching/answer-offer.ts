@@ -72,11 +72,11 @@ async function rematchOrdersOfferedTo(
   );
 }
 
-/** Idempotent: accepting an accepted offer again returns the order. */
+/** Idempotent: accepting an accepted offer again returns the order, unless it is now cancelled. */
 export function acceptOffer(context: CarrierContext, offerId: string): Promise<OrderRow> {
   return runInTransaction(context, async (transaction) => {
     const { offer, order } = await lockOffer(transaction, offerId);
-    if (offer.state === 'accepted') return order;
+    if (offer.state === 'accepted' && order.status !== 'cancelled') return order;
 
     const now = transaction.clock.now();
     const isOpen = offer.state === 'open' && offer.expiresAt > now && order.windowEnd > now;

@@ -5,11 +5,20 @@ import { callExternalService } from '../../platform/external-call';
 import { publishOrderChange } from '../orders/write-order';
 import { confirmPayment } from './confirm-payment';
 import { getPaymentRow } from './read-payments';
-import type { PaymentRow } from './tables';
 
-async function refundPayment(transaction: Context, payment: PaymentRow): Promise<void> {
+/** Two jobs for one payment can run at the same time. The row lock lets only one of them refund. */
+async function refundPayment(transaction: Context, paymentId: string): Promise<void> {
+  const payment = await transaction.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  const refundFen = getRefundDueFen(payment);
+  if (refundFen === 0) return;
+
   await callExternalService(transaction, 'The payment gateway', () =>
-    transaction.paymentGateway.refund(payment.providerRef, getRefundDueFen(payment)),
+    transaction.paymentGateway.refund(payment.providerRef, refundFen),
   );
 
   await transaction.db
@@ -27,7 +36,7 @@ export async function reconcilePayment(
 ): Promise<Instant | null> {
   const payment = await getPaymentRow(transaction, paymentId);
   if (getRefundDueFen(payment) > 0) {
-    await refundPayment(transaction, payment);
+    await refundPayment(transaction, paymentId);
     return null;
   }
 
