@@ -1,9 +1,11 @@
 import { ENDPOINTS } from '@coldchain/contract';
 import { createScratchStack } from '@coldchain/dev-server';
-import { expect, test as baseTest } from 'vitest';
+import { expect, test as baseTest, vi } from 'vitest';
 
 /** 10:00 in China. The clock stands still unless a test moves it. */
 export const START_TIME = '2027-01-08T02:00:00.000Z';
+
+const getBaseTimeMs = () => Date.parse(START_TIME);
 
 /** Collects every JSON reply that does not match its endpoint's schema exactly. */
 function watchReplySchemas(http) {
@@ -21,10 +23,17 @@ function watchReplySchemas(http) {
   return violations;
 }
 
+/** For tests that share a stack or need their own `options`. The caller closes it. */
+export async function startStack(options = {}) {
+  const stack = await createScratchStack({ getBaseTimeMs, ...options });
+  await stack.listen();
+  return stack;
+}
+
 /** Each test gets a listening server on its own database. Jobs run only when the test runs them. */
 export const test = baseTest.extend({
   async stack({}, use) {
-    const stack = await createScratchStack({ getBaseTimeMs: () => Date.parse(START_TIME) });
+    const stack = await createScratchStack({ getBaseTimeMs });
     const violations = watchReplySchemas(stack.server.http);
     await stack.listen();
 
@@ -37,4 +46,17 @@ export const test = baseTest.extend({
 
 export function expectErrorCode(request, code) {
   return expect(request).rejects.toMatchObject({ code });
+}
+
+/** Resolves with `ok`, or with the code of the API error. */
+export function getOutcome(request) {
+  return request.then(
+    () => 'ok',
+    (error) => error.code ?? Promise.reject(error),
+  );
+}
+
+/** Repeats `attempt` until it neither throws nor rejects, and resolves with its result. */
+export function waitUntil(attempt) {
+  return vi.waitFor(attempt, { timeout: 30_000 });
 }

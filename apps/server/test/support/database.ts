@@ -1,0 +1,33 @@
+import { CompiledQuery } from 'kysely';
+import pg from 'pg';
+import { expect, onTestFinished } from 'vitest';
+
+import { waitUntil } from './fixtures';
+
+/** Runs `statement` in a transaction that keeps its locks until the returned function is called. */
+export async function holdLocks(stack, statement, values = []) {
+  const client = new pg.Client(stack.server.context.settings.databaseUrl);
+  // Dropping the database ends the connection of a test that failed before it released the locks.
+  client.on('error', () => {});
+  onTestFinished(() => client.end());
+
+  await client.connect();
+  await client.query('begin');
+  await client.query(statement, values);
+  return () => client.end();
+}
+
+export async function queryRows(stack, statement, values = []) {
+  const { rows } = await stack.server.context.db.executeQuery(CompiledQuery.raw(statement, values));
+  return rows;
+}
+
+export function waitForBlockedQueries(stack, expectedCount) {
+  return waitUntil(async () => {
+    const blockedQueries = await queryRows(
+      stack,
+      `select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    expect(blockedQueries.length).toBeGreaterThanOrEqual(expectedCount);
+  });
+}
