@@ -1,0 +1,63 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join, relative, sep } from 'node:path';
+
+import { build, type Plugin } from 'esbuild';
+
+import { assertNoDevelopmentSources } from './check-sources';
+import { REPOSITORY_ROOT } from './paths';
+
+const BARE_SPECIFIER_PATTERN = /^[^./]/;
+const NESTED_RESOLUTION = Symbol('nested resolution');
+
+/**
+ * Leaves third-party packages in node_modules, where their native addons and data files are, and
+ * imports each by its resolved path. With `packages: 'external'` Node would reject extensionless
+ * imports such as `lodash/pick`, and would miss a version installed inside another workspace.
+ */
+function externalizeDependencies(outputDirectory: string): Plugin {
+  return {
+    name: 'externalize-dependencies',
+    setup(pluginBuild) {
+      pluginBuild.onResolve({ filter: BARE_SPECIFIER_PATTERN }, async (request) => {
+        if (request.pluginData === NESTED_RESOLUTION) return undefined;
+
+        const { path } = await pluginBuild.resolve(request.path, {
+          kind: request.kind,
+          resolveDir: request.resolveDir,
+          pluginData: NESTED_RESOLUTION,
+        });
+        // A workspace package resolves through its symlink to a path outside node_modules.
+        if (!path.split(sep).includes('node_modules')) return undefined;
+
+        return { path: relative(outputDirectory, path).replaceAll(sep, '/'), external: true };
+      });
+    },
+  };
+}
+
+/** Compiles `entryPoint` and the workspace packages that it imports into one file, main.js. */
+export async function bundleServer(
+  outputDirectory: string,
+  entryPoint = './production/server/src/main.ts',
+): Promise<void> {
+  const { metafile, outputFiles } = await build({
+    absWorkingDir: REPOSITORY_ROOT,
+    entryPoints: [entryPoint],
+    outfile: join(outputDirectory, 'main.js'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    // Resolves as Node does, without the `module` field and condition that only bundlers read.
+    mainFields: ['main'],
+    conditions: [],
+    plugins: [externalizeDependencies(outputDirectory)],
+    sourcemap: true,
+    metafile: true,
+    write: false,
+  });
+  assertNoDevelopmentSources('server', Object.keys(metafile.inputs));
+
+  await mkdir(outputDirectory, { recursive: true });
+  await Promise.all(outputFiles.map(({ path, contents }) => writeFile(path, contents)));
+}

@@ -1,0 +1,167 @@
+import { randomUUID, type KeyObject } from 'node:crypto';
+
+import {
+  addMs,
+  formatChinaTime,
+  MINUTE,
+  toYuanDecimal,
+  type Fen,
+  type GatewayStatus,
+} from '@coldchain/domain';
+import type { Clock, GatewayPayment, PaymentGateway } from '@coldchain/server';
+import { AlipayRequestError, AlipaySdk } from 'alipay-sdk';
+
+const PAYMENT_LIFETIME = 30 * MINUTE;
+/** A refund makes two requests within the server's timeout of eight seconds for one call. */
+const REQUEST_TIMEOUT_MS = 3500;
+/** Shown on the checkout page and on the payer's Alipay statement. */
+const PAYMENT_SUBJECT = '冷链运费';
+
+export interface AlipayOptions {
+  baseUrl: string;
+  appId: string;
+  sellerId: string;
+  appPrivateKey: KeyObject;
+  alipayPublicKey: KeyObject;
+  callbackUrl: string;
+  /** The page that opens when the payer finishes or leaves the checkout. */
+  getReturnUrl: (orderId: string) => string;
+  clock: Clock;
+}
+
+interface Trade {
+  out_trade_no: string;
+  trade_status: string;
+  total_amount: string;
+}
+
+interface RefundKey {
+  out_trade_no: string;
+  out_request_no: string;
+}
+
+export function parseYuanDecimal(text: string): Fen {
+  const [, yuan, fraction = ''] = /^(\d{1,9})(?:\.(\d{1,2}))?$/.exec(text) ?? [];
+  if (yuan === undefined) throw new Error(`Amount "${text}" is not a yuan decimal`);
+  return Number(yuan + fraction.padEnd(2, '0'));
+}
+
+function toGatewayStatus(trade: Trade): GatewayStatus {
+  switch (trade.trade_status) {
+    case 'WAIT_BUYER_PAY':
+      return { state: 'pending' };
+    case 'TRADE_CLOSED':
+      return { state: 'declined' };
+    case 'TRADE_SUCCESS':
+    case 'TRADE_FINISHED':
+      return { state: 'paid', amountFen: parseYuanDecimal(trade.total_amount) };
+    default:
+      throw new Error(`Unknown trade_status ${trade.trade_status}`);
+  }
+}
+
+/** Alipay mobile web pay. A payment's `providerRef` is its `out_trade_no`. */
+export class AlipayGateway implements PaymentGateway {
+  private readonly sdk: AlipaySdk;
+
+  constructor(private readonly options: AlipayOptions) {
+    const { baseUrl, appId, appPrivateKey, alipayPublicKey } = options;
+    this.sdk = new AlipaySdk({
+      appId,
+      keyType: 'PKCS8',
+      privateKey: appPrivateKey.export({ type: 'pkcs8', format: 'der' }).toString('base64'),
+      alipayPublicKey: alipayPublicKey.export({ type: 'spki', format: 'der' }).toString('base64'),
+      gateway: `${baseUrl}/gateway.do`,
+      endpoint: baseUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+  }
+
+  /** Only signs a URL. Alipay creates the trade after the payer opens it. */
+  createPayment(orderId: string, amountFen: Fen): Promise<GatewayPayment> {
+    const { clock, callbackUrl, getReturnUrl } = this.options;
+    const providerRef = randomUUID().replaceAll('-', '');
+    const now = clock.now();
+    const expiresAt = addMs(now, PAYMENT_LIFETIME);
+
+    const payUrl = this.sdk.pageExecute('alipay.trade.wap.pay', 'GET', {
+      // The SDK's default timestamp is in the time zone of the process.
+      timestamp: formatChinaTime(now),
+      notifyUrl: callbackUrl,
+      returnUrl: getReturnUrl(orderId),
+      bizContent: {
+        out_trade_no: providerRef,
+        total_amount: toYuanDecimal(amountFen),
+        subject: PAYMENT_SUBJECT,
+        product_code: 'QUICK_WAP_WAY',
+        quit_url: getReturnUrl(orderId),
+        time_expire: formatChinaTime(expiresAt),
+      },
+    });
+    return Promise.resolve({ providerRef, payUrl, expiresAt });
+  }
+
+  async confirm(providerRef: string): Promise<GatewayStatus> {
+    const trade = await this.findTrade(providerRef);
+    if (!trade) return { state: 'pending' };
+
+    // The signature of a reply does not cover the request that it answers.
+    if (trade.out_trade_no !== providerRef) {
+      throw new Error(`Queried out_trade_no ${providerRef} but received ${trade.out_trade_no}`);
+    }
+    return toGatewayStatus(trade);
+  }
+
+  async refund(providerRef: string, amountFen: Fen): Promise<void> {
+    // Alipay pays out once per out_request_no, however often the request is repeated.
+    const key: RefundKey = { out_trade_no: providerRef, out_request_no: `${providerRef}_refund` };
+
+    try {
+      await this.requestRefund(key, amountFen);
+    } catch (error) {
+      // This attempt or an earlier one may have succeeded without a reply that says so.
+      if (!(await this.isRefunded(key))) throw error;
+    }
+  }
+
+  /** The amount and the state in a callback are ignored: the server reads them with `confirm`. */
+  verifyCallback(fields: Record<string, string>): string | null {
+    const isValid =
+      fields.app_id === this.options.appId &&
+      fields.seller_id === this.options.sellerId &&
+      fields.sign_type === 'RSA2' &&
+      this.sdk.checkNotifySignV2(fields);
+    return isValid ? (fields.out_trade_no ?? null) : null;
+  }
+
+  private async findTrade(providerRef: string): Promise<Trade | undefined> {
+    try {
+      return await this.sendRequest<Trade>('query', { out_trade_no: providerRef });
+    } catch (error) {
+      if (error instanceof AlipayRequestError && error.code === 'ACQ.TRADE_NOT_EXIST') {
+        return undefined;
+      }
+      throw error;
+    }
+  }
+
+  private async requestRefund(key: RefundKey, amountFen: Fen): Promise<void> {
+    const reply = await this.sendRequest<{ fund_change?: string }>('refund', {
+      ...key,
+      refund_amount: toYuanDecimal(amountFen),
+    });
+    if (reply.fund_change !== 'Y') {
+      throw new Error(`Refund ${key.out_request_no} has fund_change ${reply.fund_change}`);
+    }
+  }
+
+  private async isRefunded(key: RefundKey): Promise<boolean> {
+    const reply = await this.sendRequest<{ refund_status?: string }>('fastpay/refund/query', key);
+    return reply.refund_status === 'REFUND_SUCCESS';
+  }
+
+  private async sendRequest<Reply>(operation: string, body: object): Promise<Reply> {
+    const { data } = await this.sdk.curl<Reply>('POST', `/v3/alipay/trade/${operation}`, { body });
+    return data;
+  }
+}

@@ -1,0 +1,23 @@
+import type { Server } from '@coldchain/server';
+import { sql } from 'kysely';
+
+import { READINESS_ROUTE } from './routes';
+
+/** Whether the connection pool answers a query, and whether the LISTEN connection is open. */
+export async function checkDependencies({
+  context,
+}: Server): Promise<{ database: boolean; listener: boolean }> {
+  const database = await sql`select 1`.execute(context.db).then(
+    () => true,
+    () => false,
+  );
+  return { database, listener: context.bus.isConnected() };
+}
+
+export function registerReadinessRoute(server: Server): void {
+  server.http.get(READINESS_ROUTE, async (_request, reply) => {
+    const checks = await checkDependencies(server);
+    const statusCode = checks.database && checks.listener ? 200 : 503;
+    return reply.code(statusCode).header('cache-control', 'no-store').send(checks);
+  });
+}

@@ -1,0 +1,120 @@
+import type { Server } from '@coldchain/server';
+import fastify, { type FastifyInstance } from 'fastify';
+import { sql, type RawBuilder } from 'kysely';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+
+import { checkDependencies } from './http/readiness';
+import { getRouteLabel } from './http/routes';
+
+const DURATION_BUCKETS_SECONDS = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10];
+
+interface QueueGauge {
+  name: string;
+  help: string;
+  labelNames: string[];
+  /** Returns one row per series: `value`, and a column for each label. */
+  query: RawBuilder<{ value: number }>;
+}
+
+const QUEUE_GAUGES: QueueGauge[] = [
+  {
+    name: 'coldchain_overdue_jobs',
+    help: 'Jobs that have been due for more than 10 seconds',
+    labelNames: ['kind'],
+    query: sql`
+      select kind, count(*) filter (where run_at < now() - interval '10 seconds') as value
+      from jobs group by kind
+    `,
+  },
+  {
+    name: 'coldchain_failing_jobs',
+    help: 'Jobs whose last attempt failed',
+    labelNames: ['kind'],
+    query: sql`
+      select kind, count(*) filter (where failure_count > 0) as value from jobs group by kind
+    `,
+  },
+  {
+    name: 'coldchain_detection_queue_readings',
+    help: 'Stored readings that excursion detection has not processed yet',
+    labelNames: [],
+    query: sql`select coalesce(sum(reading_count), 0) as value from detection_queue`,
+  },
+];
+
+function registerRequestMetrics(http: FastifyInstance, registry: Registry): void {
+  const durations = new Histogram({
+    name: 'coldchain_http_request_duration_seconds',
+    help: 'Time from receiving a request to sending its response',
+    labelNames: ['method', 'route', 'status'],
+    buckets: DURATION_BUCKETS_SECONDS,
+    registers: [registry],
+  });
+
+  http.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
+    const labels = { method: request.method, route: getRouteLabel(request), status: statusCode };
+    durations.observe(labels, elapsedTime / 1000);
+    done();
+  });
+}
+
+function registerConnectionMetrics(server: Server, registry: Registry): void {
+  new Gauge({
+    name: 'coldchain_live_sockets',
+    help: 'Open WebSocket connections',
+    registers: [registry],
+    collect() {
+      this.set(server.http.websocketServer.clients.size);
+    },
+  });
+
+  new Gauge({
+    name: 'coldchain_dependency_up',
+    help: 'The checks of /ready: 1 if passing, otherwise 0',
+    labelNames: ['dependency'],
+    registers: [registry],
+    async collect() {
+      for (const [dependency, isUp] of Object.entries(await checkDependencies(server))) {
+        this.set({ dependency }, Number(isUp));
+      }
+    },
+  });
+}
+
+/** If `query` fails, the gauge has no series and the scrape still returns the other metrics. */
+function registerQueueGauge(
+  { context }: Server,
+  registry: Registry,
+  { query, ...definition }: QueueGauge,
+): void {
+  new Gauge({
+    ...definition,
+    registers: [registry],
+    async collect() {
+      const { rows } = await query.execute(context.db).catch((error: unknown) => {
+        context.log.warn({ err: error, metric: definition.name }, 'Metric query failed');
+        return { rows: [] };
+      });
+
+      this.reset();
+      // `reset` leaves a gauge without labels at 0, which would read as an empty queue.
+      this.remove({});
+      for (const { value, ...labels } of rows) this.set(labels, value);
+    },
+  });
+}
+
+/** Instruments `server`. Returns a separate HTTP server, so that /metrics is not on the public port. */
+export function createMetricsServer(server: Server): FastifyInstance {
+  const registry = new Registry();
+  collectDefaultMetrics({ register: registry });
+  registerRequestMetrics(server.http, registry);
+  registerConnectionMetrics(server, registry);
+  for (const gauge of QUEUE_GAUGES) registerQueueGauge(server, registry, gauge);
+
+  const metricsServer = fastify({ forceCloseConnections: true });
+  metricsServer.get('/metrics', async (_request, reply) =>
+    reply.type(registry.contentType).send(await registry.metrics()),
+  );
+  return metricsServer;
+}

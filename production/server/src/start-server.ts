@@ -1,0 +1,67 @@
+import { createServer, type Server, type ServerOptions } from '@coldchain/server';
+
+import { createPorts } from './create-ports';
+import type { Environment } from './environment/environment';
+import { registerReadinessRoute } from './http/readiness';
+import { registerCacheHeaders, registerSecurityHeaders } from './http/response-headers';
+import { registerRequestLog } from './logging/request-log';
+import { createMetricsServer } from './metrics';
+
+const CONNECTION_CLEANUP_INTERVAL_MS = 500;
+
+export interface RunningServer {
+  url: string;
+  metricsUrl?: string;
+  /** Stops accepting connections, and resolves when the requests and jobs in progress are done. */
+  close(): Promise<void>;
+}
+
+/**
+ * `close` waits for every connection. That includes a keep-alive connection whose request finished
+ * after the call, and a WebSocket whose phone has no signal to answer the closing handshake.
+ */
+async function drainServer(server: Server): Promise<void> {
+  const cleanupTimer = setInterval(() => {
+    server.http.server.closeIdleConnections();
+    server.http.websocketServer.clients.forEach((socket) => socket.terminate());
+  }, CONNECTION_CLEANUP_INTERVAL_MS);
+
+  await server.close().finally(() => clearInterval(cleanupTimer));
+}
+
+/** Migrates the database, then serves requests and runs background jobs. */
+export async function startServer(
+  environment: Environment,
+  options: Pick<ServerOptions, 'logger' | 'webDirectory'>,
+): Promise<RunningServer> {
+  const { HOST, PORT, METRICS_HOST, METRICS_PORT, TRUSTED_PROXIES } = environment;
+
+  const server = await createServer({
+    ...options,
+    trustProxy: TRUSTED_PROXIES ?? false,
+    ports: createPorts(environment),
+    settings: {
+      databaseUrl: environment.DATABASE_URL,
+      secret: environment.SESSION_SECRET,
+      operationsKey: environment.OPERATIONS_KEY,
+    },
+  });
+  registerSecurityHeaders(server.http);
+  registerCacheHeaders(server.http);
+  registerRequestLog(server.http);
+  registerReadinessRoute(server);
+  const metricsServer = createMetricsServer(server);
+
+  const metricsUrl =
+    METRICS_PORT === undefined
+      ? undefined
+      : await metricsServer.listen({ host: METRICS_HOST, port: METRICS_PORT });
+  const url = await server.http.listen({ host: HOST, port: PORT });
+  server.worker.start();
+
+  async function close(): Promise<void> {
+    await Promise.all([metricsServer.close(), drainServer(server)]);
+  }
+
+  return { url, metricsUrl, close };
+}

@@ -1,0 +1,166 @@
+import { once } from 'node:events';
+
+import { LIVE_PATH } from '@coldchain/contract';
+import { expect } from 'vitest';
+import WebSocket from 'ws';
+
+import { buildCallback, parsePayUrl } from './fakes/alipay';
+import { DRIVING_PATH, SEARCH_PATH } from './fakes/baidu-maps';
+import { connectClient, runDuringOutage } from './support/database';
+import { test } from './support/fixtures';
+import {
+  bookOrder,
+  createCarrierWithVehicle,
+  deliverOrder,
+  PHONE,
+  signInShipper,
+} from './support/scenarios';
+import { POLL_OPTIONS, waitForStartup } from './support/server-process';
+
+async function sendCallback(server, payUrl) {
+  const { pathname } = new URL(parsePayUrl(payUrl).notify_url);
+  const body = new URLSearchParams(buildCallback(payUrl));
+  return (await fetch(server.url + pathname, { method: 'POST', body })).text();
+}
+
+async function countBlockedConnections(client) {
+  const { rowCount } = await client.query(
+    'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
+  );
+  return rowCount;
+}
+
+test('takes an order from sign-in to settlement', async ({ spawnProcess, aliyun, alipay }) => {
+  const server = await waitForStartup(spawnProcess({ TZ: 'America/Los_Angeles' }));
+  const carrier = await createCarrierWithVehicle(server);
+  const shipper = await signInShipper(server, aliyun);
+
+  const order = await bookOrder(shipper);
+  const params = { orderId: order.id };
+  expect(order).toMatchObject({ distanceKm: 176.3, distanceEstimated: false });
+  await deliverOrder(carrier, order);
+
+  const { payUrl } = await shipper.api.startPayment({ params });
+  expect(parsePayUrl(payUrl)).toMatchObject({
+    // 176.3 km × ¥5.20 × 1.15
+    total_amount: '1054.27',
+    notify_url: 'https://freight.example/v1/payment-callbacks',
+    return_url: `https://freight.example/orders/${order.id}`,
+  });
+
+  alipay.submitCheckout(payUrl);
+  expect(await sendCallback(server, payUrl)).toBe('success');
+  await expect
+    .poll(() => shipper.api.getOrder({ params }), POLL_OPTIONS)
+    .toMatchObject({ status: 'settled', finalFen: 105_427 });
+});
+
+test('books on an estimated distance when Baidu fails', async ({ server, aliyun, baidu }) => {
+  const quotaExceeded = { status: 302, message: '天配额超限，限制访问' };
+  baidu.setReply(SEARCH_PATH, quotaExceeded);
+  baidu.setReply(DRIVING_PATH, quotaExceeded);
+  const shipper = await signInShipper(server, aliyun);
+
+  const search = shipper.api.searchPlaces({ query: { text: '冷库' } });
+  await expect(search).rejects.toMatchObject({ code: 'unavailable' });
+
+  expect(await bookOrder(shipper)).toMatchObject({
+    status: 'pending_match',
+    // 111.2 km × 1.3
+    distanceKm: 144.6,
+    distanceEstimated: true,
+  });
+});
+
+test('logs no code, token, key or whole phone number', async ({
+  spawnProcess,
+  variables,
+  aliyun,
+}) => {
+  const server = await waitForStartup(spawnProcess({ LOG_LEVEL: 'debug' }));
+  const carrier = await createCarrierWithVehicle(server);
+  const shipper = await signInShipper(server, aliyun);
+  await bookOrder(shipper);
+  await fetch(`${server.url}/v1/${PHONE}?token=${shipper.token}`);
+  await server.stop();
+
+  const output = server.getOutput();
+  expect(output).toContain('"route":"/v1/orders"');
+  expect(output).not.toMatch(new RegExp(`\\b${aliyun.sentMessages[0].params.code}\\b`));
+  for (const value of [PHONE, shipper.token, carrier.key, variables.OPERATIONS_KEY]) {
+    expect(output).not.toContain(value);
+  }
+});
+
+test('redacts the request that an SDK error quotes', async ({ spawnProcess }) => {
+  const server = await waitForStartup(spawnProcess({ ALIYUN_ACCESS_KEY_SECRET: 'incorrect' }));
+
+  const request = server.createClient().sendSignInCode({ body: { phone: PHONE } });
+  await expect(request).rejects.toMatchObject({ code: 'unavailable' });
+
+  const { err } = await server.waitForLogEntry('External service call failed');
+  expect(err.code).toBe('SignatureDoesNotMatch');
+  expect(err.message).toContain('TemplateParam=[redacted]');
+  expect(server.getOutput()).not.toContain(PHONE);
+});
+
+test('exits with code 78 and names each invalid variable', async ({ spawnProcess }) => {
+  const serverProcess = spawnProcess({ SESSION_SECRET: '', ALIPAY_APP_ID: '12' });
+
+  expect(await serverProcess.waitForExit()).toBe(78);
+  expect(serverProcess.getOutput()).toContain('SESSION_SECRET is required');
+  expect(serverProcess.getOutput()).toContain('ALIPAY_APP_ID must be 16 digits');
+});
+
+test('exits with code 1 when the database refuses connections', async ({
+  spawnProcess,
+  databaseUrl,
+}) => {
+  await runDuringOutage(databaseUrl, async () => {
+    const serverProcess = spawnProcess();
+
+    expect(await serverProcess.waitForExit()).toBe(1);
+    expect(serverProcess.logEntries.at(-1)).toMatchObject({
+      level: 'fatal',
+      msg: 'Startup failed',
+    });
+  });
+});
+
+test('two processes migrate an empty database at the same moment', async ({
+  spawnProcess,
+  databaseUrl,
+}) => {
+  // An uncommitted table of the same name holds both processes at the migrator's first statement.
+  const client = await connectClient(databaseUrl);
+  await client.query('begin; create table kysely_migration ()');
+  const serverProcesses = [spawnProcess(), spawnProcess()];
+  await expect.poll(() => countBlockedConnections(client), POLL_OPTIONS).toBe(2);
+  await client.end();
+
+  for (const server of await Promise.all(serverProcesses.map(waitForStartup))) {
+    expect(await server.createClient().getConfig()).toHaveProperty('rates');
+  }
+});
+
+test('finishes a request in progress before it exits on SIGTERM', async ({ server, aliyun }) => {
+  const heldRequest = aliyun.holdNextRequest();
+  const request = server.createClient().sendSignInCode({ body: { phone: PHONE } });
+  const releaseRequest = await heldRequest;
+
+  const exitCode = server.stop();
+  await server.waitForLogEntry('Shutdown started');
+  releaseRequest();
+
+  await expect(request).resolves.toHaveProperty('resendAfterSeconds');
+  expect(await exitCode).toBe(0);
+});
+
+test('shuts down cleanly although a socket has stopped responding', async ({ server }) => {
+  const socket = new WebSocket(server.url + LIVE_PATH);
+  await once(socket, 'open');
+  socket.pause();
+
+  expect(await server.stop()).toBe(0);
+  socket.terminate();
+});

@@ -1,0 +1,155 @@
+import { once } from 'node:events';
+import { dirname, join } from 'node:path';
+
+import { LIVE_PATH } from '@coldchain/contract';
+import { describe, expect } from 'vitest';
+import WebSocket from 'ws';
+
+import { parseEnvironment } from '../src/environment/environment';
+import { startServer } from '../src/start-server';
+import { connectClient, runDuringOutage } from './support/database';
+import { test as baseTest } from './support/fixtures';
+import { INDEX_HTML, SCRIPT_PATH, SCRIPT_TEXT } from './support/release';
+import { POLL_OPTIONS } from './support/server-process';
+
+/** Runs the server in the test's process, which starts faster than a new one. */
+const test = baseTest.extend({
+  async startInProcess({ variables, bundlePath }, use) {
+    let server;
+    await use(async (overrides) => {
+      const logEntries = [];
+      server = await startServer(parseEnvironment({ ...variables, ...overrides }), {
+        logger: { stream: { write: (line) => logEntries.push(JSON.parse(line)) } },
+        webDirectory: join(dirname(bundlePath), 'web'),
+      });
+      return { ...server, logEntries };
+    });
+    await server?.close();
+  },
+  server: async ({ startInProcess }, use) => use(await startInProcess({ METRICS_PORT: '0' })),
+});
+
+async function fetchPath(server, path, headers = {}) {
+  const response = await fetch(server.url + path, { headers });
+  return {
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    body: await response.text(),
+  };
+}
+
+async function fetchMetrics({ metricsUrl }) {
+  return (await fetchPath({ url: metricsUrl }, '/metrics')).body;
+}
+
+describe('web app', () => {
+  test('serves a hashed file precompressed and cacheable for a year', async ({ server }) => {
+    for (const encoding of ['br', 'gzip']) {
+      expect(await fetchPath(server, SCRIPT_PATH, { 'accept-encoding': encoding })).toMatchObject({
+        body: SCRIPT_TEXT,
+        headers: {
+          'content-encoding': encoding,
+          'cache-control': 'public, max-age=31536000, immutable',
+          vary: 'accept-encoding',
+        },
+      });
+    }
+  });
+
+  test('requires revalidation of index.html at every URL that serves it', async ({ server }) => {
+    for (const path of ['/', '/index.html', '/orders/1', SCRIPT_PATH.replace('index', 'missing')]) {
+      expect(await fetchPath(server, path, { accept: 'text/html' })).toMatchObject({
+        body: INDEX_HTML,
+        headers: { 'cache-control': 'no-cache', 'content-type': 'text/html; charset=utf-8' },
+      });
+    }
+  });
+
+  test('sets security headers that keep the origin in the Referer', async ({ server }) => {
+    expect((await fetchPath(server, '/')).headers).toMatchObject({
+      'referrer-policy': 'strict-origin',
+      'x-content-type-options': 'nosniff',
+      'content-security-policy': expect.stringContaining("frame-ancestors 'self'"),
+    });
+  });
+});
+
+test.for([
+  ['', '127.0.0.1'],
+  ['10.0.0.0/8', '127.0.0.1'],
+  ['10.0.0.0/8, 127.0.0.1', '203.0.113.7'],
+])(
+  'with TRUSTED_PROXIES "%s" the client address is %s',
+  async ([proxies, expected], { startInProcess }) => {
+    const server = await startInProcess({ TRUSTED_PROXIES: proxies });
+
+    await fetchPath(server, '/v1/config', { 'x-forwarded-for': '198.51.100.1, 203.0.113.7' });
+
+    await expect
+      .poll(() => server.logEntries.find(({ route }) => route === '/v1/config'))
+      .toMatchObject({ clientAddress: expected });
+  },
+);
+
+test('/ready fails during a database outage and then recovers', async ({ server, databaseUrl }) => {
+  const pollReadiness = () => expect.poll(() => fetchPath(server, '/ready'), POLL_OPTIONS);
+
+  await runDuringOutage(databaseUrl, async () => {
+    await pollReadiness().toMatchObject({
+      status: 503,
+      body: '{"database":false,"listener":false}',
+    });
+  });
+
+  await pollReadiness().toMatchObject({ status: 200, body: '{"database":true,"listener":true}' });
+});
+
+describe('metrics', () => {
+  test('are not served on the public port', async ({ server }) => {
+    expect((await fetchPath(server, '/metrics')).status).toBe(404);
+  });
+
+  test('label request durations with the route pattern', async ({ server }) => {
+    await fetchPath(server, '/v1/orders/1');
+    await fetchPath(server, '/v1/orders/2');
+
+    expect(await fetchMetrics(server)).toContain(
+      'coldchain_http_request_duration_seconds_count{method="GET",route="/v1/orders/:orderId",status="401"} 2\n',
+    );
+  });
+
+  test('count open sockets', async ({ server }) => {
+    await once(new WebSocket(server.url + LIVE_PATH), 'open');
+
+    expect(await fetchMetrics(server)).toContain('coldchain_live_sockets 1\n');
+  });
+
+  test('report the backlog while background work is blocked', async ({ server, databaseUrl }) => {
+    const client = await connectClient(databaseUrl);
+    await client.query(`
+      create function refuse_write() returns trigger language plpgsql as 'begin raise ''blocked''; end';
+      create trigger blocked before delete on detection_queue execute function refuse_write();
+
+      insert into jobs (kind, subject_id, run_at, failure_count) values
+        ('example', 'overdue', now() - interval '1 hour', 0),
+        ('example', 'overdue and failing', now() - interval '1 hour', 3),
+        ('example', 'scheduled', now() + interval '1 hour', 0);
+      insert into detection_queue (sensor_keys, times_ms, may_start_run)
+        values ('{1,2,3}', '{0,0,0}', '{t,t,t}');
+    `);
+    await client.end();
+
+    const metrics = await fetchMetrics(server);
+
+    expect(metrics).toContain('coldchain_overdue_jobs{kind="example"} 2\n');
+    expect(metrics).toContain('coldchain_failing_jobs{kind="example"} 1\n');
+    expect(metrics).toContain('coldchain_detection_queue_readings 3\n');
+  });
+
+  test('report an outage instead of an empty queue', async ({ server, databaseUrl }) => {
+    const metrics = await runDuringOutage(databaseUrl, () => fetchMetrics(server));
+
+    expect(metrics).toContain('coldchain_dependency_up{dependency="database"} 0\n');
+    expect(metrics).not.toMatch(/^coldchain_detection_queue_readings/m);
+  });
+});

@@ -1,0 +1,22 @@
+import { ALIPAY_ACCOUNT, ALIPAY_KEYS, APP_KEYS } from '../fakes/alipay';
+import { ALIYUN_CREDENTIALS, SMS_TEMPLATES } from '../fakes/aliyun-sms';
+import { BAIDU_CREDENTIALS } from '../fakes/baidu-maps';
+
+/** A valid value for each required variable, with the credentials that the fakes accept. */
+export const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgresql://127.0.0.1/unused',
+  PUBLIC_URL: 'https://freight.example',
+  SESSION_SECRET: '5f0c9b1e7a3d4862c1f8e0b79d246a35',
+  OPERATIONS_KEY: 'b83e61d0c4f97a25e8d3160fbc7a4592',
+  ALIYUN_ACCESS_KEY_ID: ALIYUN_CREDENTIALS.accessKeyId,
+  ALIYUN_ACCESS_KEY_SECRET: ALIYUN_CREDENTIALS.accessKeySecret,
+  ALIYUN_SMS_CODE_SIGNATURE: SMS_TEMPLATES.verification_code.signName,
+  ALIYUN_SMS_CODE_TEMPLATE: SMS_TEMPLATES.verification_code.templateCode,
+  ALIYUN_SMS_ALERT_SIGNATURE: SMS_TEMPLATES.temperature_alert.signName,
+  ALIYUN_SMS_ALERT_TEMPLATE: SMS_TEMPLATES.temperature_alert.templateCode,
+  ALIPAY_APP_ID: ALIPAY_ACCOUNT.appId,
+  ALIPAY_SELLER_ID: ALIPAY_ACCOUNT.sellerId,
+  ALIPAY_APP_PRIVATE_KEY: APP_KEYS.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  ALIPAY_PUBLIC_KEY: ALIPAY_KEYS.publicKey.export({ type: 'spki', format: 'pem' }),
+  BAIDU_MAPS_ACCESS_KEY: BAIDU_CREDENTIALS.accessKey,
+};
