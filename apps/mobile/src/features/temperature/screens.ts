@@ -1,4 +1,6 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireSignIn } from '../sign-in/require-sign-in';
+import { TemperatureScreen } from './temperature-screen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +8,9 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const TEMPERATURE_SCREENS: ScreenDefinitions = {};
+export const TEMPERATURE_SCREENS: ScreenDefinitions = {
+  Temperature: {
+    component: requireSignIn(TemperatureScreen),
+    linking: 'orders/:orderId/temperature',
+  },
+};

@@ -1,3 +1,15 @@
-import type { Feature } from '../../platform/feature';
+import { DEFAULT_REPORT_LANGUAGE, reportEndpoints } from '@coldchain/contract';
 
-export const reportsFeature: Feature = {};
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { exportReadings } from './export-readings';
+import { exportReport } from './export-report';
+
+export const reportsFeature: Feature = {
+  routes: defineRoutes(reportEndpoints, {
+    getTemperatureCsv: (context, { params, query }) =>
+      exportReadings(context, params.orderId, query.language ?? DEFAULT_REPORT_LANGUAGE),
+    getTemperatureReport: (context, { params, query }) =>
+      exportReport(context, params.orderId, query.language ?? DEFAULT_REPORT_LANGUAGE),
+  }),
+};

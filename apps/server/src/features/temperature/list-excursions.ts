@@ -1,4 +1,4 @@
-import type { ExcursionSummary } from '@coldchain/contract';
+import { MAX_LISTED_EXCURSIONS, type ExcursionSummary } from '@coldchain/contract';
 import { getDurationSeconds } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
@@ -16,6 +16,7 @@ export async function listExcursions(
     .where('confirmedAt', 'is not', null)
     .orderBy('startedAt')
     .orderBy('sensorId')
+    .limit(MAX_LISTED_EXCURSIONS)
     .execute();
 
   return runs.map((run) => ({ ...run, seconds: getDurationSeconds(run) }));

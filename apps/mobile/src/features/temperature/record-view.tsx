@@ -1,0 +1,90 @@
+import type { ExcursionEntry, Order } from '@coldchain/contract';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { QueryPlaceholder, QueryView } from '../../ui/query-view';
+import { useRefreshControl } from '../../ui/refresh-control';
+import { CONTENT_STYLE } from '../../ui/screen';
+import { ExcursionsCard } from './excursions-card';
+import { useExcursionHistory, useTemperatureRecord } from './queries';
+import { RangePicker } from './range-picker';
+import { WHOLE_TRIP } from './range-selection';
+import { SensorPicker } from './sensor-picker';
+import { StatisticsCard } from './statistics-card';
+import { useTemperatureStrings } from './strings';
+import { TemperatureChart } from './temperature-chart';
+
+/** Has its own scroll view, so that selecting an excursion can scroll back to the chart. */
+export function RecordView({ order }: { order: Order }): ReactNode {
+  const t = useTemperatureStrings();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [selection, setSelection] = useState(WHOLE_TRIP);
+  const [hiddenSensorIds, setHiddenSensorIds] = useState<string[]>([]);
+  const recordQuery = useTemperatureRecord(order, selection);
+  const historyQuery = useExcursionHistory(order.id);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([recordQuery.refetch(), historyQuery.refetch()]),
+  );
+  const hasNoSensors = recordQuery.data?.series.length === 0;
+
+  function showExcursion(excursion: ExcursionEntry): void {
+    setSelection({ kind: 'excursion', excursion });
+    setHiddenSensorIds(hiddenSensorIds.filter((sensorId) => sensorId !== excursion.sensorId));
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      contentContainerStyle={CONTENT_STYLE}
+      refreshControl={refreshControl}
+    >
+      {!hasNoSensors && <RangePicker selection={selection} onChange={setSelection} />}
+      <QueryView query={recordQuery}>
+        {(record) =>
+          hasNoSensors ? (
+            <EmptyState icon={Thermometer} title={t('noReadings')} detail={t('noReadingsHint')} />
+          ) : (
+            <Column
+              gap="md"
+              aria-busy={recordQuery.isPlaceholderData}
+              style={recordQuery.isPlaceholderData && styles.loading}
+            >
+              <Card>
+                <TemperatureChart
+                  record={record}
+                  stops={order.stops}
+                  hiddenSensorIds={hiddenSensorIds}
+                />
+                {record.series.length > 1 && (
+                  <SensorPicker
+                    record={record}
+                    hiddenSensorIds={hiddenSensorIds}
+                    onChange={setHiddenSensorIds}
+                  />
+                )}
+              </Card>
+              {historyQuery.data ? (
+                <ExcursionsCard
+                  history={historyQuery.data}
+                  isUnloaded={order.unloadedAt !== null}
+                  onSelect={showExcursion}
+                />
+              ) : (
+                <QueryPlaceholder query={historyQuery} />
+              )}
+              <StatisticsCard record={record} hiddenSensorIds={hiddenSensorIds} />
+            </Column>
+          )
+        }
+      </QueryView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { opacity: 0.5 } });

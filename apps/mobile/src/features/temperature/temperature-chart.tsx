@@ -1,0 +1,167 @@
+import {
+  buildChartGeometry,
+  findNearestPoint,
+  formatCelsius,
+  isOutOfBand,
+  toInstant,
+  type ChartPoint,
+  type ChartStop,
+  type TemperatureRecord,
+} from '@coldchain/domain';
+import sumBy from 'lodash/sumBy';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+
+import { useFormat } from '../../i18n/format';
+import { useLanguage } from '../../i18n/language';
+import { Badge } from '../../ui/badge';
+import { Column, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { ChartLegend } from './chart-legend';
+import { ChartCursor, ChartPlot } from './chart-plot';
+import { useSensorColors } from './sensor-color';
+import { useTemperatureStrings } from './strings';
+
+const CHART_HEIGHT = 250;
+const DRAG_THRESHOLD = 6;
+
+/** A tap or a horizontal drag. A vertical drag fails it, and so is left to the scroll view. */
+function createReadGesture(onTouch: (touch: { x: number; y: number }) => void): ComposedGesture {
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+    .onUpdate(onTouch);
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(onTouch);
+  const hold = Gesture.LongPress().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(onTouch);
+
+  return Gesture.Simultaneous(drag, tap, hold);
+}
+
+function PointReadout({ point, isOutside }: { point: ChartPoint; isOutside: boolean }): ReactNode {
+  const t = useTemperatureStrings();
+  const { formatDateTime } = useFormat();
+
+  return (
+    <>
+      <Row wrap>
+        <Text size="title" color={isOutside ? 'danger' : 'text'}>
+          {formatCelsius(point.celsius)}
+        </Text>
+        {isOutside && <Badge tone="danger" label={t('outOfRange')} />}
+      </Row>
+      <Caption
+        numberOfLines={1}
+      >{`${formatDateTime(toInstant(point.timeMs))} · ${point.sensorId}`}</Caption>
+    </>
+  );
+}
+
+function RangeReadout({
+  record,
+  isEmpty,
+}: {
+  record: TemperatureRecord;
+  isEmpty: boolean;
+}): ReactNode {
+  const t = useTemperatureStrings();
+  const { formatDateTime } = useFormat();
+
+  return (
+    <>
+      <Text
+        bold
+      >{`${formatDateTime(record.range.from)} – ${formatDateTime(record.range.to)}`}</Text>
+      <Caption color={isEmpty ? 'warning' : 'neutral'}>
+        {t(isEmpty ? 'noReadingsInRange' : 'touchHint')}
+      </Caption>
+    </>
+  );
+}
+
+interface TemperatureChartProps {
+  record: TemperatureRecord;
+  stops: readonly ChartStop[];
+  hiddenSensorIds?: readonly string[];
+}
+
+/** Presentational: it fetches nothing and needs no session. */
+export function TemperatureChart({
+  record,
+  stops,
+  hiddenSensorIds,
+}: TemperatureChartProps): ReactNode {
+  const t = useTemperatureStrings();
+  const language = useLanguage();
+  const { colors } = useTheme();
+  const getColor = useSensorColors(record);
+  const [width, setWidth] = useState<number>();
+  const [touchedPoint, setTouchedPoint] = useState<ChartPoint>();
+
+  const series = useMemo(
+    () => record.series.filter(({ sensorId }) => !hiddenSensorIds?.includes(sensorId)),
+    [record, hiddenSensorIds],
+  );
+  const geometry = useMemo(
+    () =>
+      width
+        ? buildChartGeometry(
+            { ...record, series },
+            { width, height: CHART_HEIGHT, stops, language },
+          )
+        : undefined,
+    [record, series, width, stops, language],
+  );
+
+  const point = touchedPoint && geometry?.locatePoint(touchedPoint);
+  const isOutside = point !== undefined && isOutOfBand(point.celsius, record.tempBand);
+  const gesture = createReadGesture((touch) =>
+    setTouchedPoint(findNearestPoint(geometry?.points ?? [], touch)),
+  );
+  const label = t('chartLabel', {
+    count: sumBy(series, ({ statistics }) => statistics.outOfBandCount),
+  });
+
+  return (
+    <Column gap="sm" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Column testID="chart-readout" style={styles.readout}>
+        {point ? (
+          <PointReadout point={point} isOutside={isOutside} />
+        ) : (
+          <RangeReadout
+            record={record}
+            isEmpty={series.every(({ segments }) => segments.length === 0)}
+          />
+        )}
+      </Column>
+
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View accessible role="img" aria-label={label} style={styles.plot}>
+          {geometry && (
+            <Svg width={width} height={CHART_HEIGHT} style={styles.canvas}>
+              <ChartPlot record={record} geometry={geometry} />
+              {point && (
+                <ChartCursor
+                  plot={geometry.plot}
+                  point={point}
+                  color={isOutside ? colors.danger : getColor(point.sensorId)}
+                />
+              )}
+            </Svg>
+          )}
+        </View>
+      </GestureDetector>
+
+      {geometry && <ChartLegend tempBand={record.tempBand} geometry={geometry} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { minHeight: 46, justifyContent: 'space-between' },
+  plot: { height: CHART_HEIGHT },
+  canvas: { pointerEvents: 'none' },
+});

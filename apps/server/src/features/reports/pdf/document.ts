@@ -1,0 +1,82 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+
+import once from 'lodash/once';
+import PDFDocument from 'pdfkit';
+
+export type Pdf = PDFKit.PDFDocument;
+
+const A4_WIDTH = 595.28;
+export const MARGIN = 44;
+export const CONTENT_WIDTH = A4_WIDTH - 2 * MARGIN;
+
+export const COLORS = {
+  text: '#0F1B2D',
+  brand: '#0A2F5C',
+  onBrand: '#FFFFFF',
+  onBrandMuted: '#BCD3F0',
+  border: '#DDE4ED',
+  neutral: '#55637A',
+  primary: '#0B4F9E',
+  success: '#12703F',
+  warning: '#8A5300',
+  danger: '#B9231C',
+};
+
+export const TINTS = {
+  neutral: '#F2F5F9',
+  primary: '#E2EDFA',
+  success: '#E2F5EA',
+  warning: '#FFF1D6',
+  danger: '#FDEAE9',
+};
+
+const TEXT_STYLES = {
+  title: { font: 'bold', size: 20, color: COLORS.onBrand },
+  heading: { font: 'bold', size: 11.5, color: COLORS.brand },
+  strong: { font: 'bold', size: 9, color: COLORS.text },
+  body: { font: 'regular', size: 9, color: COLORS.text },
+  caption: { font: 'regular', size: 8, color: COLORS.neutral },
+};
+export type TextStyle = keyof typeof TEXT_STYLES;
+
+const HEADING_HEIGHT = 36;
+
+function readFont(weight: string): Promise<Buffer> {
+  const specifier = `@expo-google-fonts/noto-sans-sc/${weight}/NotoSansSC_${weight}.ttf`;
+  return readFile(createRequire(import.meta.url).resolve(specifier));
+}
+
+/** The two files take 21 MB, so they are read on first use and shared by all documents. */
+const loadFonts = once(() => Promise.all([readFont('400Regular'), readFont('600SemiBold')]));
+
+export async function createPdf(options: PDFKit.PDFDocumentOptions): Promise<Pdf> {
+  const [regularFont, boldFont] = await loadFonts();
+  const margins = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 8 };
+
+  return new PDFDocument({ ...options, size: 'A4', margins, bufferPages: true })
+    .registerFont('regular', regularFont)
+    .registerFont('bold', boldFont);
+}
+
+export function setTextStyle(pdf: Pdf, style: TextStyle, color = TEXT_STYLES[style].color): Pdf {
+  const { font, size } = TEXT_STYLES[style];
+  return pdf.font(font).fontSize(size).fillColor(color);
+}
+
+export function hasSpace(pdf: Pdf, height: number): boolean {
+  return pdf.y + height <= pdf.page.maxY();
+}
+
+export function drawParagraph(pdf: Pdf, style: TextStyle, text: string): void {
+  setTextStyle(pdf, style).text(text, MARGIN, pdf.y, { width: CONTENT_WIDTH });
+}
+
+/** Starts a new page unless `minContentHeight` fits below the heading. */
+export function drawHeading(pdf: Pdf, text: string, minContentHeight: number): void {
+  if (hasSpace(pdf, HEADING_HEIGHT + minContentHeight)) pdf.y += 14;
+  else pdf.addPage();
+
+  drawParagraph(pdf, 'heading', text);
+  pdf.y += 5;
+}

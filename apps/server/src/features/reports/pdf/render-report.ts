@@ -1,0 +1,73 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
+import { drawChart } from './chart-section';
+import {
+  CONTENT_WIDTH,
+  createPdf,
+  drawHeading,
+  drawParagraph,
+  MARGIN,
+  setTextStyle,
+  type Pdf,
+} from './document';
+import { drawReceipts } from './receipts-section';
+import { drawExcursions, drawFaults, drawGaps, drawStatistics } from './record-sections';
+import type { Report } from './report';
+import { drawRoute, drawShipment, drawTitleBar, drawVerdict } from './summary-sections';
+
+function drawDefinitions(pdf: Pdf, { t }: Report): void {
+  const text = t('definitionsText');
+  const height = setTextStyle(pdf, 'caption').heightOfString(text, { width: CONTENT_WIDTH });
+  drawHeading(pdf, t('definitions'), height);
+  drawParagraph(pdf, 'caption', text);
+}
+
+function drawFooters(pdf: Pdf, { order, t }: Report): void {
+  const { count } = pdf.bufferedPageRange();
+  const note = `${t('order', { number: order.number })} · ${t('timeZone')}`;
+
+  for (let index = 0; index < count; index += 1) {
+    const y = pdf.switchToPage(index).height - MARGIN + 6;
+    const pageLabel = t('page', { page: index + 1, count });
+    setTextStyle(pdf, 'caption').text(note, MARGIN, y, { lineBreak: false });
+    pdf.text(pageLabel, MARGIN + CONTENT_WIDTH - pdf.widthOfString(pageLabel), y, {
+      lineBreak: false,
+    });
+  }
+}
+
+const SECTIONS: ((pdf: Pdf, report: Report) => void | Promise<void>)[] = [
+  drawTitleBar,
+  drawVerdict,
+  drawShipment,
+  drawRoute,
+  drawChart,
+  drawStatistics,
+  drawExcursions,
+  drawGaps,
+  drawFaults,
+  drawDefinitions,
+  drawReceipts,
+  drawFooters,
+];
+
+/** pdfkit is synchronous, so rendering yields between sections to let other requests run. */
+export async function renderReport(report: Report): Promise<Buffer> {
+  const { order, generatedAt, language, t } = report;
+  const pdf = await createPdf({
+    lang: language,
+    info: {
+      Title: `${t('title')} ${order.number}`,
+      Author: t('appName'),
+      CreationDate: new Date(generatedAt),
+    },
+  });
+
+  for (const drawSection of SECTIONS) {
+    await drawSection(pdf, report);
+    await yieldToEventLoop();
+  }
+  pdf.end();
+  return buffer(pdf);
+}

@@ -1,0 +1,31 @@
+import type { ExcursionHistory } from '@coldchain/contract';
+import {
+  formatChinaTime,
+  type Formatter,
+  type Instant,
+  type Language,
+  type TemperatureRecord,
+} from '@coldchain/domain';
+
+import type { OrderRow } from '../../orders/tables';
+import type { ReceiptWithImage } from '../../receipts/tables';
+import type { Translate } from '../strings';
+
+/** The input of every section of the PDF. */
+export interface Report {
+  order: OrderRow;
+  record: TemperatureRecord;
+  excursions: ExcursionHistory;
+  receipts: ReceiptWithImage[];
+  generatedAt: Instant;
+  language: Language;
+  t: Translate;
+  formatter: Formatter;
+}
+
+export const MISSING_VALUE = '—';
+
+/** `2027-02-01 00:30`. */
+export function formatMinute(instant: Instant | null): string {
+  return instant ? formatChinaTime(instant).slice(0, 16) : MISSING_VALUE;
+}

@@ -1,0 +1,140 @@
+import {
+  formatBandLimits,
+  formatNumber,
+  getRangeSeconds,
+  getRecordVerdict,
+  hasMissingData,
+  type Address,
+  type RecordVerdict,
+  type SensorStatistics,
+} from '@coldchain/domain';
+import compact from 'lodash/compact';
+import sumBy from 'lodash/sumBy';
+
+import {
+  COLORS,
+  CONTENT_WIDTH,
+  drawHeading,
+  MARGIN,
+  setTextStyle,
+  TINTS,
+  type Pdf,
+} from './document';
+import { formatMinute, MISSING_VALUE, type Report } from './report';
+import { drawRow, drawTable, layOutRow } from './table';
+
+type Tone = keyof typeof TINTS;
+
+const TITLE_BAR_HEIGHT = 88;
+const NOTICE_PADDING = 8;
+
+const VERDICT_TONES: Record<RecordVerdict, Tone> = {
+  in_band: 'success',
+  out_of_band: 'danger',
+  incomplete: 'warning',
+  no_readings: 'warning',
+};
+
+export function drawTitleBar(pdf: Pdf, { order, generatedAt, t }: Report): void {
+  const rightAligned = { width: CONTENT_WIDTH, align: 'right' } as const;
+
+  pdf.rect(0, 0, pdf.page.width, TITLE_BAR_HEIGHT).fill(COLORS.brand);
+  setTextStyle(pdf, 'title').text(t('title'), MARGIN, 40);
+  setTextStyle(pdf, 'heading', COLORS.onBrand).text(
+    t('order', { number: order.number }),
+    MARGIN,
+    49,
+    rightAligned,
+  );
+  setTextStyle(pdf, 'body', COLORS.onBrandMuted)
+    .text(t('appName'), MARGIN, 26)
+    .text(t('generatedAt', { time: formatMinute(generatedAt) }), MARGIN, 26, rightAligned);
+  pdf.y = TITLE_BAR_HEIGHT + NOTICE_PADDING;
+}
+
+function drawNotice(pdf: Pdf, tone: Tone, title: string, detail: string): void {
+  const top = pdf.y + NOTICE_PADDING;
+  const textX = MARGIN + 1.5 * NOTICE_PADDING;
+  const options = { width: CONTENT_WIDTH - 3 * NOTICE_PADDING };
+  const height =
+    setTextStyle(pdf, 'heading').heightOfString(title, options) +
+    setTextStyle(pdf, 'body').heightOfString(detail, options) +
+    2 * NOTICE_PADDING;
+
+  pdf.roundedRect(MARGIN, top, CONTENT_WIDTH, height, 4).fill(TINTS[tone]);
+  setTextStyle(pdf, 'heading', COLORS[tone]).text(title, textX, top + NOTICE_PADDING, options);
+  setTextStyle(pdf, 'body').text(detail, options);
+  pdf.y = top + height;
+}
+
+export function drawVerdict(pdf: Pdf, { order, record, excursions, t }: Report): void {
+  if (!order.unloadedAt) {
+    const detail = t('underWayDetail', { time: formatMinute(record.range.to) });
+    drawNotice(pdf, 'primary', t('underWay'), detail);
+  }
+
+  const formatTotal = (field: keyof SensorStatistics): string =>
+    formatNumber(sumBy(record.series, ({ statistics }) => statistics[field] ?? 0));
+  const counts = t('counts', {
+    readingCount: formatTotal('readingCount'),
+    outOfBandCount: formatTotal('outOfBandCount'),
+    excursionCount: formatNumber(excursions.currentCount),
+    gapCount: formatTotal('gapCount'),
+    faultCount: formatTotal('faultCount'),
+  });
+  const details = compact([
+    record.series.length > 0 && counts,
+    hasMissingData(record) && t('unknownTemperature'),
+  ]);
+
+  const verdict = getRecordVerdict(record);
+  drawNotice(pdf, VERDICT_TONES[verdict], t(verdict), details.join('\n'));
+}
+
+export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report): void {
+  const { tempBand, vehicleLengthM: lengthM } = order;
+  const vehicle = compact([order.plate, lengthM && t('vehicleLength', { lengthM })]).join(' · ');
+  const load = t('loadValue', {
+    weight: formatNumber(order.weightKg),
+    volume: formatNumber(order.volumeM3),
+    pieces: formatNumber(order.pieces),
+  });
+  const band = `${t(tempBand)} ${formatBandLimits(tempBand)}`;
+  const monitoredTime = formatter.formatDuration(getRangeSeconds(record.range));
+
+  const fieldColumns = [{ weight: 3, style: 'caption' }, { weight: 7 }] as const;
+  const rows = [
+    [t('goods'), t(order.goodsCategory), t('service'), t(order.serviceType)],
+    [t('load'), load, t('vehicle'), vehicle],
+    [t('targetRange'), band, t('driver'), order.driverName ?? MISSING_VALUE],
+    [t('monitoredTime'), monitoredTime, t('reference'), order.reference ?? MISSING_VALUE],
+  ].map((texts) => layOutRow(pdf, [...fieldColumns, ...fieldColumns], texts));
+
+  drawHeading(pdf, t('shipment'), sumBy(rows, 'height'));
+  for (const row of rows) drawRow(pdf, row);
+}
+
+export function drawRoute(pdf: Pdf, report: Report): Promise<void> {
+  const { order, t, formatter } = report;
+  const formatAddress = (address: Address): string =>
+    `${formatter.formatRegion(address)} · ${address.text}`;
+
+  return drawTable(pdf, report, {
+    title: t('route'),
+    columns: [
+      { header: t('location'), weight: 15, style: 'strong' },
+      { header: t('address'), weight: 49 },
+      { header: t('arrivedAt'), weight: 18 },
+      { header: t('handledAt'), weight: 18 },
+    ],
+    rows: [
+      [t('pickup'), formatAddress(order.pickup), MISSING_VALUE, formatMinute(order.pickedUpAt)],
+      ...order.stops.map(({ seq, address, arrivedAt, unloadedAt }) => [
+        `${t('stop')} ${seq}`,
+        formatAddress(address),
+        formatMinute(arrivedAt),
+        formatMinute(unloadedAt),
+      ]),
+    ],
+  });
+}

@@ -1,0 +1,20 @@
+/** The wording that the chart screen, the CSV and the PDF report share. */
+export const RECORD_TERMS = {
+  sensor: { en: 'Sensor', zh: '传感器' },
+  targetRange: { en: 'Target range', zh: '目标温区' },
+  outOfRange: { en: 'Out of range', zh: '温度超标' },
+  noData: { en: 'No data', zh: '无数据' },
+  stop: { en: 'Stop', zh: '卸货地' },
+  statistics: { en: 'Statistics', zh: '温度统计' },
+  minimum: { en: 'Minimum', zh: '最低' },
+  maximum: { en: 'Maximum', zh: '最高' },
+  mean: { en: 'Mean', zh: '平均' },
+  timeOutOfRange: { en: 'Time out of range', zh: '超标时长' },
+  timeWithNoData: { en: 'Time with no data', zh: '无数据时长' },
+  probeFaults: { en: 'Probe faults', zh: '探头故障' },
+  excursions: { en: 'Excursions', zh: '温度异常' },
+  ongoing: { en: 'Ongoing', zh: '持续中' },
+  notRecovered: { en: 'No recovery recorded', zh: '未记录到恢复' },
+  foundLate: { en: 'Found from late data', zh: '由补传数据发现' },
+  notAcknowledged: { en: 'Not acknowledged', zh: '未确认' },
+};

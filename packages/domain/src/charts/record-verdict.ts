@@ -1,0 +1,21 @@
+import type { TemperatureRecord } from './temperature-record';
+
+export type RecordVerdict = 'no_readings' | 'out_of_band' | 'incomplete' | 'in_band';
+
+/** True unless there are sensors and each has valid readings, with no gap and no probe fault. */
+export function hasMissingData({ series }: TemperatureRecord): boolean {
+  return (
+    series.length === 0 ||
+    series.some(
+      ({ statistics }) =>
+        statistics.readingCount === 0 || statistics.gapCount > 0 || statistics.faultCount > 0,
+    )
+  );
+}
+
+export function getRecordVerdict(record: TemperatureRecord): RecordVerdict {
+  const { series } = record;
+  if (series.every(({ statistics }) => statistics.readingCount === 0)) return 'no_readings';
+  if (series.some(({ statistics }) => statistics.outOfBandCount > 0)) return 'out_of_band';
+  return hasMissingData(record) ? 'incomplete' : 'in_band';
+}
