@@ -21,11 +21,8 @@ import { createTranslator } from './strings';
 
 const READINGS_PER_PAGE = 1000;
 
-const CSV_OPTIONS: Options = {
-  record_delimiter: 'windows',
-  // Set for strings alone, so that the minus sign of a temperature is not escaped.
-  cast: { string: (value) => ({ value, escape_formulas: true }) },
-};
+/** `escape_formulas` applies to text only, so a negative temperature stays a number. */
+const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true };
 
 function classifyReading(celsius: number, band: TempBand): 'probeFault' | 'outOfRange' | 'inRange' {
   if (isProbeFault(celsius)) return 'probeFault';

@@ -32,15 +32,16 @@ const SWATCH_PATHS = {
 
 function drawGeometry(pdf: Pdf, geometry: ChartGeometry): void {
   pdf.path(geometry.bandPath).fill(TINTS.success);
-  if (geometry.gapPath) pdf.path(geometry.gapPath).fill(COLORS.border);
+  if (geometry.gapPath)
+    pdf.save().fillOpacity(0.18).path(geometry.gapPath).fill(COLORS.neutral).restore();
   pdf
     .save()
-    .path(geometry.gridPath)
     .lineWidth(0.5)
     .strokeOpacity(0.3)
+    .path(geometry.gridPath)
     .stroke(COLORS.neutral)
     .restore();
-  if (geometry.stopPath) pdf.path(geometry.stopPath).dash(3, {}).stroke(COLORS.neutral).undash();
+  if (geometry.stopPath) pdf.dash(3, {}).path(geometry.stopPath).stroke(COLORS.neutral).undash();
 
   pdf.lineWidth(1.5).lineJoin('round').lineCap('round');
   for (const [index, { path }] of geometry.lines.entries()) {
