@@ -1,6 +1,8 @@
 import type { ApiClient, Trip } from '@coldchain/contract';
 import type { Point } from '@coldchain/domain';
 
+import { uploadReceipt } from '../paperwork-scenarios';
+
 const APPROACH_TICKS = 8;
 const HANDLING_TICKS = 5;
 const DRIVING_TICKS = 35;
@@ -48,7 +50,11 @@ export function getTripPhase(trip: Trip): TripPhase {
     from: stop.address,
     to: stop.address,
     durationTicks: HANDLING_TICKS,
-    complete: (api) => api.recordUnloading({ params }),
+    async complete(api) {
+      // The receipt goes first: the last unloading ends the trip, so nothing after it is retried.
+      await uploadReceipt({ carrier: { api }, params: { orderId } }, { seq: stop.seq });
+      await api.recordUnloading({ params });
+    },
   };
 }
 

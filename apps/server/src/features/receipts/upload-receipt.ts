@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { ApiError, type Receipt, type ReceiptDetails } from '@coldchain/contract';
-import { addMs, MINUTE, type Instant } from '@coldchain/domain';
+import { addMs, MAX_CLOCK_SKEW, type Instant } from '@coldchain/domain';
 
 import { runInTransaction, type CarrierContext } from '../../platform/context';
 import { getOrderRow, getStop, lockOrder } from '../orders/read-order';
@@ -10,8 +10,6 @@ import { updateOrder } from '../orders/write-order';
 import { assertCarrierOwnsOrder } from '../trips/read-trips';
 import { normalizeImage } from './normalize-image';
 import { RECEIPT_COLUMNS } from './read-receipts';
-
-const MAX_CLOCK_SKEW = 5 * MINUTE;
 
 interface ReceiptUpload extends ReceiptDetails {
   orderId: string;

@@ -26,5 +26,10 @@
       <h2>Pending payments</h2>
       <ul id="payments"></ul>
     </section>
+    <section>
+      <h2>Invoices</h2>
+      <p>Simulated operations answer each request after a few seconds.</p>
+      <ul id="invoices"></ul>
+    </section>
   </body>
 </html>

@@ -65,7 +65,7 @@ function createSmsRow({ phone, template, params }) {
 }
 
 async function renderState() {
-  const { chinaTime, sms, trips, payments, isAcceptingOffers } = await (
+  const { chinaTime, sms, trips, payments, isAcceptingOffers, isRejectingInvoices } = await (
     await fetch('/dev/state')
   ).json();
   const skipButtons = Object.entries(SKIP_MINUTES_BY_LABEL).map(([label, minutes]) =>
@@ -77,12 +77,19 @@ async function renderState() {
     { isAcceptingOffers: !isAcceptingOffers },
     isAcceptingOffers,
   );
+  const rejectButton = createButton(
+    'Reject invoices',
+    'reject-invoices',
+    { isRejectingInvoices: !isRejectingInvoices },
+    isRejectingInvoices,
+  );
 
   document.getElementById('time').textContent = chinaTime;
   renderList('sms', sms.map(createSmsRow));
   renderList('clock', [createRow('', skipButtons)]);
   renderList('trips', [createRow('', [acceptButton]), ...trips.map(createTripRow)]);
   renderList('payments', payments.map(createPaymentRow));
+  renderList('invoices', [createRow('', [rejectButton])]);
 }
 
 setInterval(renderState, 1000);
