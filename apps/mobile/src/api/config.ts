@@ -6,5 +6,10 @@ import { useApi } from './services';
 /** The server's config, else the last cached one, else the bundled default. */
 export function useConfig(): PlatformConfig {
   const api = useApi();
-  return useQuery({ queryKey: ['config'], queryFn: () => api.getConfig() }).data ?? DEFAULT_CONFIG;
+  const { data = DEFAULT_CONFIG } = useQuery({
+    queryKey: ['config'],
+    queryFn: () => api.getConfig(),
+    meta: { isPinned: true },
+  });
+  return data;
 }

@@ -1,23 +1,29 @@
 import { ApiError, hasErrorCode } from '@coldchain/contract';
-import { DAY, SECOND } from '@coldchain/domain';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { DAY, MINUTE, SECOND } from '@coldchain/domain';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
-import {
-  removeOldestQuery,
-  type PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
 
 import { deviceStorage } from '../platform/storage';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `isTransient` keeps a query out of the stored cache. */
-    queryMeta: { isTransient?: boolean };
+    queryMeta: {
+      /** Keeps the query out of the stored cache. */
+      isTransient?: boolean;
+      /** Gives the query priority when the stored cache is full. */
+      isPinned?: boolean;
+      /** The socket updates the query often, so its changes are stored with a longer delay. */
+      isStreamed?: boolean;
+    };
   }
 }
 
+export const STORED_CACHE_KEY = 'query-cache-v1';
+
 const CACHE_LIFETIME_MS = 21 * DAY;
 const MAX_RETRIES = 1;
+
+/** For a query that is keyed by user input, such as a search. */
+export const TRANSIENT_QUERY_OPTIONS = { gcTime: MINUTE, meta: { isTransient: true } };
 
 /** A query with this key is refetched whenever the order changes. */
 export function getOrderKey(orderId: string, ...parts: unknown[]): QueryKey {
@@ -54,14 +60,8 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: deviceStorage,
-    key: 'query-cache-v1',
-    retry: removeOldestQuery,
-  }),
-  maxAge: CACHE_LIFETIME_MS,
-  dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
-  },
-};
+export function deleteStoredCache(): void {
+  deviceStorage.removeItem(STORED_CACHE_KEY);
+}
+
+export const PERSIST_OPTIONS = { persister: { removeClient: deleteStoredCache } };

@@ -15,7 +15,7 @@ tickAtom.onMount = (setTick) => {
   return () => clearInterval(timer);
 };
 
-const serverTimeAtom = atom((get) => {
+export const serverTimeAtom = atom((get) => {
   get(tickAtom);
   return toInstant(Date.now() + get(offsetMsAtom));
 });

@@ -3,6 +3,7 @@ import { atom, useAtomValue } from 'jotai';
 
 import { secureStorage } from '../platform/storage';
 import { createStoredAtom } from '../platform/stored-atom';
+import { serverTimeAtom } from './server-clock';
 
 interface StoredSession {
   token: string;
@@ -18,6 +19,11 @@ export const sessionAtom = createStoredAtom<StoredSession | null>(
 
 export const userIdAtom = atom((get) => get(sessionAtom)?.userId);
 export const tokenAtom = atom((get) => get(sessionAtom)?.token);
+
+export const isSessionExpiredAtom = atom((get) => {
+  const session = get(sessionAtom);
+  return session !== null && session.expiresAt <= get(serverTimeAtom);
+});
 
 export function useIsSignedIn(): boolean {
   return useAtomValue(userIdAtom) !== undefined;

@@ -1,5 +1,5 @@
 import { createApiClient } from '@coldchain/contract';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { createStore, Provider as StoreProvider } from 'jotai';
 import { RESET } from 'jotai/utils';
 import type { ComponentType } from 'react';
@@ -8,7 +8,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { watchConnectivity } from '../api/connectivity';
 import { LiveClient } from '../api/live-client';
-import { createQueryClient, PERSIST_OPTIONS } from '../api/query-cache';
+import { createQueryClient } from '../api/query-cache';
+import { persistQueryCache } from '../api/query-persistence';
 import { syncServerTimeAtom } from '../api/server-clock';
 import { ServicesContext } from '../api/services';
 import { sessionAtom, tokenAtom } from '../api/session';
@@ -39,12 +40,13 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   const services = { apiUrl, api, liveClient: new LiveClient(apiUrl) };
 
   watchConnectivity();
+  persistQueryCache(queryClient);
   clearDeviceOnSignOut(store, queryClient);
 
   return function App() {
     return (
       <StoreProvider store={store}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={PERSIST_OPTIONS}>
+        <QueryClientProvider client={queryClient}>
           <ServicesContext value={services}>
             <MapViewContext value={dependencies}>
               <GestureHandlerRootView>
@@ -54,7 +56,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
               </GestureHandlerRootView>
             </MapViewContext>
           </ServicesContext>
-        </PersistQueryClientProvider>
+        </QueryClientProvider>
       </StoreProvider>
     );
   };

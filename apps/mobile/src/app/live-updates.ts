@@ -2,13 +2,14 @@ import { MINUTE } from '@coldchain/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { RESET } from 'jotai/utils';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { isLivePausedAtom, useIsOnline } from '../api/connectivity';
 import { getOrderKey, getOrdersKey, refreshQueries } from '../api/query-cache';
+import { createRefreshQueue } from '../api/refresh-queue';
 import { syncServerTimeAtom } from '../api/server-clock';
 import { useLiveEvents, useServices } from '../api/services';
-import { sessionAtom, tokenAtom } from '../api/session';
+import { isSessionExpiredAtom, sessionAtom, tokenAtom } from '../api/session';
 
 const POLL_INTERVAL_MS = MINUTE;
 
@@ -21,6 +22,8 @@ export function useLiveUpdates(): void {
   const setSession = useSetAtom(sessionAtom);
   const syncServerTime = useSetAtom(syncServerTimeAtom);
   const [isPaused, setIsPaused] = useAtom(isLivePausedAtom);
+  const isSessionExpired = useAtomValue(isSessionExpiredAtom);
+  const queueRefresh = useMemo(() => createRefreshQueue(queryClient), [queryClient]);
 
   useEffect(() => {
     if (isOnline) liveClient.setToken(token);
@@ -36,6 +39,11 @@ export function useLiveUpdates(): void {
     return () => clearInterval(timer);
   }, [isPaused, queryClient]);
 
+  // A reachable server rejects an expired token itself, and its clock is the reliable one.
+  useEffect(() => {
+    if (isSessionExpired && (isPaused || !isOnline)) setSession(RESET);
+  }, [isSessionExpired, isPaused, isOnline, setSession]);
+
   useLiveEvents((event) => {
     switch (event.type) {
       case 'ready':
@@ -45,8 +53,8 @@ export function useLiveUpdates(): void {
       case 'clock':
         return syncServerTime(event.now);
       case 'order':
-        void refreshQueries(queryClient, getOrderKey(event.orderId));
-        return void refreshQueries(queryClient, getOrdersKey());
+        queueRefresh(getOrderKey(event.orderId));
+        return queueRefresh(getOrdersKey());
       case 'disconnected':
         return setIsPaused(true);
       case 'unauthorized':

@@ -1,19 +1,48 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { PagedQuery } from '../api/paged-query';
 import { useCommonStrings } from '../i18n/common-strings';
+import { Button } from './button';
 import { Column } from './layout';
 import { QueryPlaceholder, StaleDataBanner } from './query-view';
 import { useRefreshControl } from './refresh-control';
 import { SPACING } from './theme';
+
+/** By default an item is reported only after 250 ms, so a fast scroll would report none. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactNode;
   emptyState: ReactElement;
   header?: ReactNode;
+}
+
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  const t = useCommonStrings();
+
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator aria-label={t('loading')} style={styles.item} />;
+  if (!query.isError || !query.hasNextPage) return null;
+
+  const retryFetch = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+  return <Button variant="plain" label={t('retry')} onPress={() => void retryFetch()} />;
+}
+
+/** Returns a function that loads the next page as soon as no refetch is running. */
+function useNextPageRequest(query: PagedQuery<{ id: string }>): () => void {
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
+  const [requestedAtItemCount, setRequestedAtItemCount] = useState<number>();
+  const shouldFetch =
+    requestedAtItemCount === data?.length && hasNextPage && fetchStatus === 'idle' && !isError;
+
+  useEffect(() => {
+    if (shouldFetch) void fetchNextPage({ cancelRefetch: false });
+  }, [shouldFetch, fetchNextPage]);
+
+  return () => setRequestedAtItemCount(data?.length);
 }
 
 /** A virtualized list with paging and pull to refresh, for a `Screen` with `scrollable={false}`. */
@@ -23,12 +52,8 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
 }: PagedListProps<Item>): ReactNode {
-  const t = useCommonStrings();
   const refreshControl = useRefreshControl(query.refetch);
-
-  const loadNextPage = (): void => {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  };
+  const requestNextPage = useNextPageRequest(query);
 
   return (
     <FlashList
@@ -39,7 +64,11 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems: [first] }) => {
+        if (first) query.setFirstVisibleIndex(first.index ?? 0);
+      }}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={2}
       ListHeaderComponent={
         <Column gap="md">
@@ -48,11 +77,7 @@ export function PagedList<Item extends { id: string }>({
         </Column>
       }
       ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} />}
-      ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <ActivityIndicator aria-label={t('loading')} style={styles.item} />
-        ) : null
-      }
+      ListFooterComponent={<NextPageStatus query={query} />}
     />
   );
 }

@@ -33,6 +33,7 @@ function useConditions<Field extends keyof Conditions>(
       const fetched = await api.getConditions({ params: { orderId } });
       return mergeConditions(client.getQueryData(queryKey), fetched);
     },
+    meta: { isStreamed: true },
     select: (conditions) => conditions[field],
   }).data;
 }
