@@ -1,3 +1,4 @@
+import type { AttentionFilter } from '@coldchain/domain';
 import {
   useNavigation,
   type NavigatorScreenParams,
@@ -9,7 +10,10 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-export type TabParams = Record<'Home' | 'Orders' | 'Wallet' | 'Me', undefined>;
+export type TabParams = Record<'Home' | 'Wallet' | 'Me', undefined> & {
+  /** With `attention`, the tab lists only the orders of that filter. */
+  Orders: { attention?: AttentionFilter } | undefined;
+};
 
 /** Each feature's `screens.ts` adds its routes to this interface by module augmentation. */
 export interface Routes {

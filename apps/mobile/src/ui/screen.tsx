@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCommonStrings } from '../i18n/common-strings';
 import { useAppNavigation } from '../navigation/routes';
 import { IconButton } from './button';
+import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
 import { useRefreshControl } from './refresh-control';
 import { Text } from './text';
@@ -27,6 +28,8 @@ interface ScreenProps {
   /** Set to false if `children` is itself a scrolling list. */
   scrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** Each increment scrolls to the first `FieldError`. */
+  failedAttemptCount?: number;
   children: ReactNode;
 }
 
@@ -72,14 +75,13 @@ export function Screen(props: ScreenProps): ReactNode {
       ) : null}
 
       {scrollable ? (
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
+          failedAttemptCount={props.failedAttemptCount}
+          contentStyle={CONTENT_STYLE}
           refreshControl={refreshControl}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <Column fill>{children}</Column>
       )}
@@ -100,7 +102,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: SPACING.xs },
   rootHeader: { paddingLeft: SPACING.lg },
   subheader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  content: { ...CONTENT_STYLE, flexGrow: 1 },
   footer: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

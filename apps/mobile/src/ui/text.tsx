@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { useErrorRef } from './form-scroll-view';
 import { TEXT_SIZES, useTheme, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   size?: keyof typeof TEXT_SIZES;
   color?: ColorName;
   bold?: boolean;
@@ -46,8 +48,10 @@ export function Heading(props: TextProps): ReactNode {
 
 /** Renders nothing if `children` is empty. */
 export function FieldError({ children }: { children?: string | false | null }): ReactNode {
+  const ref = useErrorRef();
+
   return children ? (
-    <Caption role="alert" color="danger">
+    <Caption ref={ref} role="alert" color="danger">
       {children}
     </Caption>
   ) : null;

@@ -3,16 +3,22 @@ import {
   applyCoupon,
   findBestCoupon,
   findCouponProblem,
-  MINUTE,
   sumPriceLines,
   type Fen,
 } from '@coldchain/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import omit from 'lodash/omit';
 
+import { useConfig } from '../../api/config';
+import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
+import { useServerTime } from '../../api/server-clock';
 import { useApi } from '../../api/services';
 import { useCoupons } from '../coupons/queries';
 import { useDraft, type Draft } from './draft';
-import { toQuoteRequest, useDraftValues } from './draft-validation';
+import { parseDraft, requireAllFields } from './draft-validation';
+
+/** The fee is the same for every warehouse, so a quote does not wait for these fields. */
+const UNSPECIFIED_WAREHOUSE = { name: 'unspecified', appointmentNo: 'unspecified' };
 
 /** A quote whose `priceLines` include the coupon. */
 export interface DraftPrice extends Quote {
@@ -35,16 +41,31 @@ function selectCoupon(
     : findBestCoupon(coupons, subtotalFen);
 }
 
-function usePrice(request: QuoteRequest | undefined): UseQueryResult<DraftPrice> {
+/** Undefined while a field that the price depends on is missing or invalid. */
+export function useQuoteRequest(overrides?: Partial<Draft>): QuoteRequest | undefined {
+  const draft = { ...useDraft(), ...overrides };
+  const values = parseDraft(draft, useConfig(), useServerTime());
+
+  return requireAllFields<QuoteRequest>({
+    ...omit(values, 'goodsCategory', 'pieces', 'reference', 'window'),
+    warehouseDelivery: draft.hasWarehouseDelivery ? UNSPECIFIED_WAREHOUSE : null,
+  });
+}
+
+/** The server's quote for `request`, less the draft's coupon. */
+export function usePrice(
+  request: QuoteRequest | undefined,
+  { enabled = true } = {},
+): UseQueryResult<DraftPrice> {
   const api = useApi();
   const { couponChoice } = useDraft();
   const { data: coupons = [] } = useCoupons();
 
   return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
     queryKey: ['quote', request],
     queryFn: request ? () => api.createQuote({ body: request }) : skipToken,
-    gcTime: MINUTE,
-    meta: { isTransient: true },
+    enabled,
     select(quote) {
       const subtotalFen = sumPriceLines(quote.priceLines);
       const coupon = selectCoupon(couponChoice, coupons, subtotalFen);
@@ -54,6 +75,7 @@ function usePrice(request: QuoteRequest | undefined): UseQueryResult<DraftPrice>
   });
 }
 
-export function useDraftPrice(): UseQueryResult<DraftPrice> {
-  return usePrice(toQuoteRequest(useDraftValues()));
+/** With `overrides`, the price that the draft would have after those changes. */
+export function useDraftPrice(overrides?: Partial<Draft>): UseQueryResult<DraftPrice> {
+  return usePrice(useQuoteRequest(overrides));
 }

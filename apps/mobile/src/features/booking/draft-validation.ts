@@ -23,7 +23,6 @@ import {
   type RouteProblem,
   type VehicleLengthM,
 } from '@coldchain/domain';
-import omit from 'lodash/omit';
 
 import { useConfig } from '../../api/config';
 import { useServerTime } from '../../api/server-clock';
@@ -115,7 +114,7 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
   };
 }
 
-function requireAllFields<Values extends object>(values: {
+export function requireAllFields<Values extends object>(values: {
   [Field in keyof Values]: Values[Field] | undefined;
 }): Values | undefined {
   return Object.values(values).includes(undefined) ? undefined : (values as Values);
@@ -123,12 +122,6 @@ function requireAllFields<Values extends object>(values: {
 
 export function toOrderValues(values: DraftValues): OrderValues | undefined {
   return requireAllFields<OrderValues>(values);
-}
-
-export function toQuoteRequest(values: DraftValues): QuoteRequest | undefined {
-  return requireAllFields<QuoteRequest>(
-    omit(values, 'goodsCategory', 'pieces', 'reference', 'window'),
-  );
 }
 
 export function useDraftValues(): DraftValues {

@@ -6,7 +6,11 @@ import type {
   TempBand,
   VehicleLengthM,
 } from '@coldchain/domain';
-import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { useIsFocused } from '@react-navigation/native';
+import { atom, useSetAtom, useStore } from 'jotai';
+import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { deviceStorage } from '../../platform/storage';
 import { createStoredAtom } from '../../platform/stored-atom';
@@ -19,6 +23,8 @@ export interface DraftStop extends Address {
 export interface Draft {
   /** Assigned at the first submission and reused for retries, so that they create one order. */
   requestId: string | null;
+  /** True from "Book again" until the first edit. Discarding such a draft loses no input. */
+  isUneditedCopy: boolean;
   serviceType: ServiceType;
   pickup: Address | null;
   stops: DraftStop[];
@@ -42,6 +48,7 @@ export interface Draft {
 
 const EMPTY_DRAFT: Draft = {
   requestId: null,
+  isUneditedCopy: false,
   serviceType: 'dedicated',
   pickup: null,
   stops: [],
@@ -64,11 +71,26 @@ const EMPTY_DRAFT: Draft = {
 export const draftAtom = createStoredAtom(deviceStorage, 'draft-v1', EMPTY_DRAFT);
 
 const updateDraftAtom = atom(null, (get, set, changes: Partial<Draft>) =>
-  set(draftAtom, { ...get(draftAtom), ...changes }),
+  set(draftAtom, { ...get(draftAtom), ...changes, isUneditedCopy: false }),
 );
 
+/** Whether the user has entered anything besides the service type. */
+export function hasUserInput(draft: Draft): boolean {
+  return (
+    !draft.isUneditedCopy && !isEqual(draft, { ...EMPTY_DRAFT, serviceType: draft.serviceType })
+  );
+}
+
+/** Subscribes only while the screen is focused, so typing does not render the steps below it. */
 export function useDraft(): Draft {
-  return useAtomValue(draftAtom);
+  const store = useStore();
+  const isFocused = useIsFocused();
+  const subscribeToDraft = useCallback(
+    (onChange: () => void) => (isFocused ? store.sub(draftAtom, onChange) : noop),
+    [store, isFocused],
+  );
+
+  return useSyncExternalStore(subscribeToDraft, () => store.get(draftAtom));
 }
 
 export function useUpdateDraft(): (changes: Partial<Draft>) => void {

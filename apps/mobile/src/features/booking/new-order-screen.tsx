@@ -1,15 +1,12 @@
-import { formatYuan } from '@coldchain/domain';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
-import { Caption, Text } from '../../ui/text';
-import { useOrderText } from '../orders/order-text';
-import { useDraftPrice } from './draft-price';
+import { Caption } from '../../ui/text';
 import { isStepComplete, listSteps, useDraftValues, type StepName } from './draft-validation';
+import { RunningPrice } from './running-price';
 import { CouponStep } from './steps/coupon-step';
 import { ExtrasStep } from './steps/extras-step';
 import { GoodsStep } from './steps/goods-step';
@@ -33,16 +30,14 @@ const STEP_COMPONENTS: Record<StepName, ComponentType<StepProps>> = {
   summary: SummaryStep,
 };
 
-function RunningPrice(): ReactNode {
-  const { formatDistance } = useOrderText();
-  const { data: price } = useDraftPrice();
-  if (!price) return null;
+function StepProgress({ number, total }: { number: number; total: number }): ReactNode {
+  const t = useBookingStrings();
 
   return (
-    <Row spread>
-      <Caption>{formatDistance(price)}</Caption>
-      <Text size="title">{formatYuan(price.totalFen)}</Text>
-    </Row>
+    <>
+      <ProgressBar completedCount={number} totalCount={total} />
+      <Caption>{t('progress', { number, total })}</Caption>
+    </>
   );
 }
 
@@ -50,7 +45,7 @@ function RunningPrice(): ReactNode {
 export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): ReactNode {
   const t = useBookingStrings();
   const values = useDraftValues();
-  const [showErrors, setShowErrors] = useState(false);
+  const [failedAttemptCount, setFailedAttemptCount] = useState(0);
 
   const steps = listSteps(values);
   const step = steps.includes(route.params.step) ? route.params.step : 'service';
@@ -60,7 +55,7 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
   const Step = STEP_COMPONENTS[step];
 
   function goForward(): void {
-    if (!isStepComplete(step, values)) setShowErrors(true);
+    if (!isStepComplete(step, values)) setFailedAttemptCount(failedAttemptCount + 1);
     else if (isFromSummary) goBack();
     else if (nextStep) navigation.push('NewOrder', { step: nextStep });
   }
@@ -68,7 +63,8 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
   // After a reload or a deep link, the earlier steps are not in the stack.
   function goBack(): void {
     const targetStep = isFromSummary ? 'summary' : previousStep;
-    const isStepBelow = navigation.getState().routes.at(-2)?.name === 'NewOrder';
+    const routeBelow = navigation.getState().routes.at(-2)?.name;
+    const isStepBelow = routeBelow === 'NewOrder' || routeBelow === 'BookAgain';
     if (targetStep && !isStepBelow) navigation.replace('NewOrder', { step: targetStep });
     else navigation.goBack();
   }
@@ -78,12 +74,8 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
       title={t(step)}
       onBack={goBack}
       scrollable={step !== 'route'}
-      subheader={
-        <>
-          <ProgressBar completedCount={stepIndex + 1} totalCount={steps.length} />
-          <Caption>{t('progress', { number: stepIndex + 1, total: steps.length })}</Caption>
-        </>
-      }
+      failedAttemptCount={failedAttemptCount}
+      subheader={<StepProgress number={stepIndex + 1} total={steps.length} />}
       footer={
         <>
           <RunningPrice />
@@ -95,7 +87,11 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
         </>
       }
     >
-      <Step values={values} showErrors={showErrors} />
+      <Step
+        values={values}
+        showErrors={failedAttemptCount > 0}
+        failedAttemptCount={failedAttemptCount}
+      />
     </Screen>
   );
 }

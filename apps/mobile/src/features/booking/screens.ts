@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { BookAgainScreen } from './book-again-screen';
 import { DraftAddressScreen } from './draft-address-screen';
 import type { StepName } from './draft-validation';
 import { NewOrderScreen } from './new-order-screen';
@@ -7,6 +8,7 @@ declare module '../../navigation/routes' {
   interface Routes {
     /** With `from: 'summary'`, finishing the step returns to the summary. */
     NewOrder: { step: StepName; from?: 'summary' };
+    BookAgain: undefined;
     /** `slot` is `pickup`, `new` or the key of a stop. */
     DraftAddress: { slot: string };
   }
@@ -14,5 +16,6 @@ declare module '../../navigation/routes' {
 
 export const BOOKING_SCREENS: ScreenDefinitions = {
   NewOrder: { component: NewOrderScreen, linking: 'book/:step' },
+  BookAgain: { component: BookAgainScreen, linking: 'book-again' },
   DraftAddress: { component: DraftAddressScreen, linking: 'book/route/:slot' },
 };

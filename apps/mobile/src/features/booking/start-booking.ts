@@ -1,15 +1,19 @@
 import type { ServiceType } from '@coldchain/domain';
+import { useStore } from 'jotai';
+import { RESET } from 'jotai/utils';
 
 import { useAppNavigation } from '../../navigation/routes';
-import { useUpdateDraft } from './draft';
+import { draftAtom, hasUserInput, useUpdateDraft } from './draft';
 
-/** Returns a function that opens New Order with a service preset, keeping the rest of the draft. */
-export function useStartBooking(): (serviceType: ServiceType) => void {
+/** Returns a function that opens New Order, optionally with a service preset. User input is kept. */
+export function useStartBooking(): (serviceType?: ServiceType) => void {
   const navigation = useAppNavigation();
+  const store = useStore();
   const updateDraft = useUpdateDraft();
 
   return (serviceType) => {
-    updateDraft({ serviceType });
+    if (!hasUserInput(store.get(draftAtom))) store.set(draftAtom, RESET);
+    if (serviceType) updateDraft({ serviceType });
     navigation.navigate('NewOrder', { step: 'service' });
   };
 }

@@ -14,6 +14,7 @@ export const useBookingStrings = defineStrings({
   next: { en: 'Next', zh: '下一步' },
   done: { en: 'Done', zh: '完成' },
   submit: { en: 'Submit', zh: '提交运单' },
+  bookAgain: { en: 'Book again', zh: '再来一单' },
   none: { en: 'None', zh: '无' },
   payLater: {
     en: 'Nothing to pay now. You pay when the goods are unloaded.',

@@ -1,19 +1,22 @@
-import { ApiError, type Order } from '@coldchain/contract';
+import { ApiError, type Order, type OrderRequest } from '@coldchain/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { RESET } from 'jotai/utils';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { useIsSignedIn } from '../../api/session';
 import { useAppNavigation } from '../../navigation/routes';
 import { SubmitButton } from '../../ui/submit-button';
+import { useCoupons } from '../coupons/queries';
 import { useOrderMutation } from '../orders/queries';
-import { draftAtom } from './draft';
+import { isOrderAsRequested } from './compare-order';
+import { draftAtom, useDraft, useUpdateDraft } from './draft';
 import { useDraftPrice } from './draft-price';
 import { toOrderValues, useDraftValues } from './draft-validation';
+import { EarlierOrderDialog } from './earlier-order-dialog';
 import { useBookingStrings } from './strings';
 
 export function SubmitOrderButton(): ReactNode {
@@ -21,17 +24,30 @@ export function SubmitOrderButton(): ReactNode {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();
-  const [draft, setDraft] = useAtom(draftAtom);
+  const draft = useDraft();
+  const setDraft = useSetAtom(draftAtom);
+  const updateDraft = useUpdateDraft();
   const values = toOrderValues(useDraftValues());
   const { data: price } = useDraftPrice();
+  const { isLoading: areCouponsLoading } = useCoupons();
   const bookOrder = useOrderMutation(useApi().bookOrder);
+  const [earlierOrder, setEarlierOrder] = useState<Order | null>(null);
 
   function showOrder({ id: orderId }: Order): void {
     navigation.reset({
       index: 1,
       routes: [{ name: 'Tabs' }, { name: 'OrderDetail', params: { orderId } }],
     });
-    setDraft(RESET);
+  }
+
+  function handleBooked(order: Order, { body }: { body: OrderRequest }): void {
+    if (isOrderAsRequested(order, body, draft.couponChoice)) {
+      showOrder(order);
+      setDraft(RESET);
+    } else {
+      updateDraft({ requestId: null });
+      setEarlierOrder(order);
+    }
   }
 
   // A refusal means that the rates, coverage or coupons on screen are out of date.
@@ -44,22 +60,31 @@ export function SubmitOrderButton(): ReactNode {
     if (!values || !price) return;
 
     const requestId = draft.requestId ?? randomUUID();
-    setDraft({ ...draft, requestId });
+    updateDraft({ requestId });
 
     const { window, ...fields } = values;
     const pricing = { couponId: price.coupon?.id ?? null, expectedTotalFen: price.totalFen };
     bookOrder.mutate(
       { body: { requestId, ...fields, ...window, ...pricing } },
-      { onSuccess: showOrder, onError: refreshAfterRefusal },
+      { onSuccess: handleBooked, onError: refreshAfterRefusal },
     );
   }
 
   return (
-    <SubmitButton
-      label={t('submit')}
-      mutation={bookOrder}
-      disabled={!values || !price}
-      onPress={submitOrder}
-    />
+    <>
+      <SubmitButton
+        label={t('submit')}
+        mutation={bookOrder}
+        disabled={!values || !price || areCouponsLoading}
+        onPress={submitOrder}
+      />
+      {earlierOrder && (
+        <EarlierOrderDialog
+          order={earlierOrder}
+          onView={() => showOrder(earlierOrder)}
+          onClose={() => setEarlierOrder(null)}
+        />
+      )}
+    </>
   );
 }

@@ -4,6 +4,7 @@ export const useCouponStrings = defineStrings({
   gift: { en: 'Welcome gift', zh: '新人礼包' },
   giftIntro: { en: 'in coupons for your first shipments', zh: '新人专享运费券，下单即可抵扣' },
   giftWaiting: { en: '{{amount}} in coupons is waiting for you', zh: '{{amount}} 运费券待领取' },
+  giftOffer: { en: 'New accounts get {{amount}} in coupons', zh: '注册即领 {{amount}} 运费券' },
   noGift: { en: 'No gift to claim', zh: '暂无可领取的礼包' },
   claim: { en: 'Claim', zh: '立即领取' },
   continue: { en: 'Continue', zh: '继续' },

@@ -1,60 +1,68 @@
-import { SERVICE_TYPES } from '@coldchain/domain';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useQueryClient } from '@tanstack/react-query';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
 
+import { useConfig } from '../../api/config';
+import { refreshQueries } from '../../api/query-cache';
 import { useIsSignedIn } from '../../api/session';
 import { useCommonStrings } from '../../i18n/common-strings';
-import { defineStrings } from '../../i18n/define-strings';
-import { TouchableCard } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
-import { QueryView } from '../../ui/query-view';
+import { useAppNavigation } from '../../navigation/routes';
+import { Card } from '../../ui/card';
+import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
-import { Heading } from '../../ui/text';
-import { useStartBooking } from '../booking/start-booking';
 import { GiftLink } from '../coupons/gift-link';
-import { useOrderList } from '../order-list/queries';
-import { ShipmentCard } from '../order-list/shipment-card';
-import { ServiceSummary } from '../orders/service-summary';
+import { GuestGiftLink } from '../coupons/guest-gift-link';
+import { InboxButton } from '../notifications/inbox-button';
+import { ActiveShipments } from './active-shipments';
+import { AttentionTiles } from './attention-tiles';
+import { FrequentRoutes } from './frequent-routes';
+import { ServiceCards } from './service-cards';
+import { useHomeStrings } from './strings';
 
-const MAX_ACTIVE_SHIPMENTS = 3;
-
-const useStrings = defineStrings({ active: { en: 'Active shipments', zh: '进行中的运单' } });
-
-function ActiveShipments(): ReactNode {
-  const t = useStrings();
+function CoverageLink(): ReactNode {
+  const t = useHomeStrings();
+  const navigation = useAppNavigation();
+  const { pickupCities, deliveryCities } = useConfig().coverage;
 
   return (
-    <QueryView query={useOrderList({ filter: 'active', limit: MAX_ACTIVE_SHIPMENTS })}>
-      {(orders) => (
-        <>
-          {orders.length > 0 && <Heading>{t('active')}</Heading>}
-          {orders.map((order) => (
-            <ShipmentCard key={order.id} order={order} />
-          ))}
-        </>
-      )}
-    </QueryView>
+    <Card>
+      <LinkRow
+        icon={MapPinned}
+        label={t('coverage')}
+        detail={t('coverageDetail', {
+          pickupCount: pickupCities.length,
+          deliveryCount: deliveryCities.length,
+        })}
+        onPress={() => navigation.navigate('Coverage')}
+      />
+    </Card>
   );
 }
 
 export function HomeScreen(): ReactNode {
-  const common = useCommonStrings();
+  const t = useCommonStrings();
+  const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();
-  const startBooking = useStartBooking();
 
   return (
-    <Screen isRoot title={common('appName')}>
-      {SERVICE_TYPES.map((serviceType) => (
-        <TouchableCard key={serviceType} onPress={() => startBooking(serviceType)}>
-          <Row gap="md">
-            <ServiceSummary serviceType={serviceType} />
-            <Icon icon={ChevronRight} color="outline" />
-          </Row>
-        </TouchableCard>
-      ))}
-      <GiftLink />
-      {isSignedIn && <ActiveShipments />}
+    <Screen
+      isRoot
+      title={t('appName')}
+      headerAction={isSignedIn && <InboxButton />}
+      onRefresh={() => refreshQueries(queryClient)}
+    >
+      {isSignedIn && <AttentionTiles />}
+      <ServiceCards />
+      {isSignedIn ? (
+        <>
+          <GiftLink />
+          <ActiveShipments />
+          <FrequentRoutes />
+        </>
+      ) : (
+        <GuestGiftLink />
+      )}
+      <CoverageLink />
     </Screen>
   );
 }

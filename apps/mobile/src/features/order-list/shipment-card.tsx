@@ -7,6 +7,8 @@ import {
   PROGRESS_STATUSES,
   type Instant,
 } from '@coldchain/domain';
+import compact from 'lodash/compact';
+import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
@@ -19,6 +21,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Caption, Text } from '../../ui/text';
 import { useLatestReadings, useLiveConditions } from '../orders/conditions';
 import { useOrderText } from '../orders/order-text';
+import { RouteTitle } from '../orders/route-title';
 import { StatusBadge } from '../orders/status-badge';
 import { useTemperatureStatus } from '../orders/temperature-status';
 import { useOrderListStrings } from './strings';
@@ -51,23 +54,22 @@ export const ShipmentCard = memo(function ShipmentCard({
   const t = useOrderListStrings();
   const terms = useTerms();
   const navigation = useAppNavigation();
-  const { formatDateTime, formatRoute } = useFormat();
+  const { formatDateTime } = useFormat();
   const { formatBand } = useOrderText();
   const { status, pickedUpAt } = order;
-  const details = [
-    formatDateTime(order.windowStart),
-    terms(order.serviceType),
-    order.reference ?? order.number,
-  ];
+  const isMonitored = isOnBoard(status) && pickedUpAt !== null;
 
   return (
     <TouchableCard onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
       <Column gap="xs">
         <Row spread>
-          <Text bold>{formatRoute(order.cityCodes)}</Text>
+          <Caption numberOfLines={1}>
+            {compact([order.number, order.reference]).join(' · ')}
+          </Caption>
           <StatusBadge order={order} />
         </Row>
-        <Caption>{details.join(' · ')}</Caption>
+        <RouteTitle size="title" cityCodes={order.cityCodes} />
+        <Caption>{`${formatDateTime(order.windowStart)} · ${terms(order.serviceType)}`}</Caption>
       </Column>
 
       {isActive(status) && (
@@ -77,18 +79,15 @@ export const ShipmentCard = memo(function ShipmentCard({
         />
       )}
 
-      <Row spread>
-        <Row wrap fill>
-          {isOnBoard(status) && pickedUpAt !== null && (
-            <LiveTemperature order={order} pickedUpAt={pickedUpAt} />
-          )}
-          <Caption>{formatBand(order.tempBand)}</Caption>
-          {order.hasException && (
-            <Caption bold color="danger">
-              {t('exception')}
-            </Caption>
-          )}
+      {(isMonitored || order.hasException) && (
+        <Row wrap>
+          {isMonitored && <LiveTemperature order={order} pickedUpAt={pickedUpAt} />}
+          {order.hasException && <Badge tone="danger" icon={Flag} label={t('exception')} />}
         </Row>
+      )}
+
+      <Row spread wrap>
+        <Caption>{formatBand(order.tempBand)}</Caption>
         <Text bold>{formatYuan(order.quoteFen)}</Text>
       </Row>
     </TouchableCard>

@@ -21,6 +21,11 @@ interface OrderText {
   formatWindow: (window: PickupWindow) => string;
 }
 
+/** The pickup's city, then each stop's. */
+export function listCityCodes({ pickup, stops }: Pick<Order, 'pickup' | 'stops'>): string[] {
+  return [pickup.cityCode, ...stops.map(({ address }) => address.cityCode)];
+}
+
 export function useOrderText(): OrderText {
   const t = useOrderStrings();
   const terms = useTerms();

@@ -6,6 +6,8 @@ export const useOrderStrings = defineStrings({
   needsAction: { en: 'Needs you', zh: '待处理' },
   pickup: { en: 'Pickup', zh: '装货地' },
   stop: { en: 'Stop {{seq}}', zh: '卸货地 {{seq}}' },
+  via: { en: '{{count}} stops · via {{cities}}', zh: '{{count}} 个卸货点 · 途经 {{cities}}' },
+  listSeparator: { en: ', ', zh: '、' },
   vehicleLength: { en: '{{lengthM}} m', zh: '{{lengthM}} 米' },
   distance: { en: '{{km}} km', zh: '{{km}} 公里' },
   estimatedDistance: { en: '{{km}} km (estimated)', zh: '{{km}} 公里（预估）' },

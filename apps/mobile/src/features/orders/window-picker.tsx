@@ -14,6 +14,7 @@ import { useState, type ReactNode } from 'react';
 import { useServerTime } from '../../api/server-clock';
 import { defineStrings } from '../../i18n/define-strings';
 import { useFormat } from '../../i18n/format';
+import { ChipGrid } from '../../ui/chip-grid';
 import { ChipGroup } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
 import { Caption } from '../../ui/text';
@@ -54,13 +55,14 @@ export function WindowPicker({ value, onChange }: WindowPickerProps): ReactNode 
   const t = useStrings();
   const { formatDay } = useFormat();
   const now = useServerTime();
-  const [chosenDay, setChosenDay] = useState(value && getDayStart(value.windowStart));
+  const [chosenDay, setChosenDay] = useState<Instant>();
 
   const days = times(DAY_COUNT, (index) => {
     const dayStart = addMs(getDayStart(now), index * DAY);
     return { value: dayStart, label: [t('today'), t('tomorrow')][index] ?? formatDay(dayStart) };
   }).filter((day) => listFutureSlotStarts(day.value, now).length > 0);
-  const selectedDay = (days.find((day) => day.value === chosenDay) ?? days[0])?.value ?? now;
+  const preferredDay = value ? getDayStart(value.windowStart) : chosenDay;
+  const selectedDay = (days.find((day) => day.value === preferredDay) ?? days[0])?.value ?? now;
 
   function selectDay(dayStart: Instant): void {
     setChosenDay(dayStart);
@@ -78,7 +80,8 @@ export function WindowPicker({ value, onChange }: WindowPickerProps): ReactNode 
         onChange={selectDay}
       />
       <Caption bold>{t('slot')}</Caption>
-      <ChipGroup
+      <ChipGrid
+        minChipWidth="40%"
         label={t('slot')}
         options={listFutureSlotStarts(selectedDay, now).map((start) => ({
           value: start,

@@ -1,4 +1,3 @@
-import { parseValue, warehouseFields } from '@coldchain/contract';
 import { formatNumber, formatYuan } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
@@ -10,6 +9,7 @@ import { SwitchRow } from '../../../ui/rows';
 import { TextField } from '../../../ui/text-field';
 import { useDraft, useUpdateDraft } from '../draft';
 import type { StepProps } from './step-props';
+import { WarehouseField } from './warehouse-field';
 
 const useStrings = defineStrings({
   receiptReturn: {
@@ -29,16 +29,6 @@ const useStrings = defineStrings({
   warehouse: {
     en: '{{fee}} · The driver queues and checks in by appointment',
     zh: '{{fee}} · 司机按预约排队入仓',
-  },
-  warehouseName: { en: 'Warehouse name', zh: '仓库名称' },
-  warehouseNameInvalid: {
-    en: 'Enter the warehouse name, in 100 characters or fewer',
-    zh: '请填写仓库名称（100 字以内）',
-  },
-  appointmentNo: { en: 'Appointment number', zh: '预约单号' },
-  appointmentNoInvalid: {
-    en: 'Enter the appointment number, in 60 characters or fewer',
-    zh: '请填写预约单号（60 字以内）',
   },
 });
 
@@ -81,26 +71,8 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
         />
         {draft.hasWarehouseDelivery && (
           <>
-            <TextField
-              label={t('warehouseName')}
-              value={draft.warehouseName}
-              onChangeText={(warehouseName) => updateDraft({ warehouseName })}
-              error={
-                showErrors &&
-                !parseValue(warehouseFields.name, draft.warehouseName) &&
-                t('warehouseNameInvalid')
-              }
-            />
-            <TextField
-              label={t('appointmentNo')}
-              value={draft.appointmentNo}
-              onChangeText={(appointmentNo) => updateDraft({ appointmentNo })}
-              error={
-                showErrors &&
-                !parseValue(warehouseFields.appointmentNo, draft.appointmentNo) &&
-                t('appointmentNoInvalid')
-              }
-            />
+            <WarehouseField name="warehouseName" showErrors={showErrors} />
+            <WarehouseField name="appointmentNo" showErrors={showErrors} />
           </>
         )}
       </Card>

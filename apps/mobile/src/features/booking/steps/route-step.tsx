@@ -1,8 +1,8 @@
 import { MAX_STOPS } from '@coldchain/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { defineStrings } from '../../../i18n/define-strings';
@@ -14,7 +14,7 @@ import { FieldError } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { AddressLines } from '../../orders/address-lines';
 import { useOrderStrings } from '../../orders/strings';
-import { useDraft, useUpdateDraft } from '../draft';
+import { useDraft, useUpdateDraft, type DraftStop } from '../draft';
 import { RouteProblemBanner } from './route-problem-banner';
 import type { StepProps } from './step-props';
 import { StopCard } from './stop-card';
@@ -26,12 +26,18 @@ const useStrings = defineStrings({
   stopRequired: { en: 'Add at least one drop-off stop', zh: '请至少添加一个卸货地址' },
 });
 
-export function RouteStep({ showErrors }: StepProps): ReactNode {
+export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactNode {
   const t = useStrings();
   const orderStrings = useOrderStrings();
   const navigation = useAppNavigation();
   const { serviceType, pickup, stops } = useDraft();
   const updateDraft = useUpdateDraft();
+  const listRef = useRef<FlatList<DraftStop>>(null);
+
+  // Whenever the list is long enough to scroll, the step's error is in its header.
+  useEffect(() => {
+    if (failedAttemptCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [failedAttemptCount]);
 
   const editAddress = (slot: string): void => navigation.navigate('DraftAddress', { slot });
   const moveStop = (from: number, to: number): void =>
@@ -62,6 +68,7 @@ export function RouteStep({ showErrors }: StepProps): ReactNode {
 
   return (
     <ReorderableList
+      ref={listRef}
       data={stops}
       keyExtractor={({ key }) => key}
       onReorder={({ from, to }) => moveStop(from, to)}

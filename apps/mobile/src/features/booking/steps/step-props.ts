@@ -4,4 +4,6 @@ export interface StepProps {
   values: DraftValues;
   /** True once the user has tried to leave the step while it was incomplete. */
   showErrors: boolean;
+  /** The number of those attempts. */
+  failedAttemptCount: number;
 }

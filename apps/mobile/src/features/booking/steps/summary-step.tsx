@@ -1,10 +1,6 @@
-import { formatYuan } from '@coldchain/domain';
-import compact from 'lodash/compact';
 import { Fragment, type ReactNode } from 'react';
 
 import { defineStrings } from '../../../i18n/define-strings';
-import { useFormat } from '../../../i18n/format';
-import { useTerms } from '../../../i18n/terms';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
@@ -12,19 +8,14 @@ import { Divider } from '../../../ui/layout';
 import { QueryView } from '../../../ui/query-view';
 import { LinkRow } from '../../../ui/rows';
 import { Caption } from '../../../ui/text';
-import { useOrderText } from '../../orders/order-text';
 import { PriceBreakdown } from '../../orders/price-breakdown';
-import { useOrderStrings } from '../../orders/strings';
-import { useDraftPrice } from '../draft-price';
-import {
-  isStepComplete,
-  listSteps,
-  toQuoteRequest,
-  type DraftValues,
-  type StepName,
-} from '../draft-validation';
+import { useDraftPrice, useQuoteRequest } from '../draft-price';
+import { isStepComplete, listSteps } from '../draft-validation';
+import { useStepSummaries } from '../step-summaries';
 import { useBookingStrings } from '../strings';
+import { AlternativeServices } from './alternative-services';
 import { RouteProblemBanner } from './route-problem-banner';
+import { ShorterRouteOffer } from './shorter-route-offer';
 import type { StepProps } from './step-props';
 
 const useStrings = defineStrings({
@@ -32,44 +23,11 @@ const useStrings = defineStrings({
   incomplete: { en: 'Still needed: {{steps}}', zh: '请先完善：{{steps}}' },
 });
 
-function useStepSummaries(values: DraftValues): Partial<Record<StepName, string>> {
-  const t = useBookingStrings();
-  const terms = useTerms();
-  const orderStrings = useOrderStrings();
-  const { formatRoute } = useFormat();
-  const { formatBand, formatLoad, formatWindow } = useOrderText();
-  const coupon = useDraftPrice().data?.coupon;
-  const { pickup, stops, goodsCategory, tempBand, weightKg, volumeM3, pieces, vehicleLengthM } =
-    values;
-
-  const goods = compact([
-    goodsCategory && terms(goodsCategory),
-    tempBand && formatBand(tempBand),
-    weightKg && volumeM3 && pieces && formatLoad({ weightKg, volumeM3, pieces }),
-  ]);
-  const extras = compact([
-    values.receiptReturn && terms('receipt_return'),
-    values.declaredValueFen && terms('insurance'),
-    values.warehouseDelivery !== null && terms('warehouse_delivery'),
-  ]);
-
-  return {
-    service: values.serviceType && terms(values.serviceType),
-    route: pickup && stops && formatRoute([pickup, ...stops].map(({ cityCode }) => cityCode)),
-    goods: goods.join(' · '),
-    vehicle: vehicleLengthM
-      ? orderStrings('vehicleLength', { lengthM: vehicleLengthM })
-      : undefined,
-    window: values.window && formatWindow(values.window),
-    extras: extras.join(' · ') || t('none'),
-    coupon: coupon ? formatYuan(coupon.valueFen) : t('none'),
-  };
-}
-
-export function SummaryStep({ values }: StepProps): ReactNode {
+export function SummaryStep({ values }: Pick<StepProps, 'values'>): ReactNode {
   const t = useStrings();
   const bookingStrings = useBookingStrings();
   const navigation = useAppNavigation();
+  const quoteRequest = useQuoteRequest();
   const priceQuery = useDraftPrice();
   const summaries = useStepSummaries(values);
   const steps = listSteps(values).filter((step) => step !== 'summary');
@@ -86,7 +44,8 @@ export function SummaryStep({ values }: StepProps): ReactNode {
           })}
         />
       )}
-      {toQuoteRequest(values) && (
+      <ShorterRouteOffer />
+      {quoteRequest && (
         <QueryView query={priceQuery}>
           {({ priceLines }) => (
             <Card title={t('price')}>
@@ -96,6 +55,7 @@ export function SummaryStep({ values }: StepProps): ReactNode {
           )}
         </QueryView>
       )}
+      {quoteRequest && <AlternativeServices shipment={quoteRequest} />}
       <Card>
         {steps.map((step, index) => (
           <Fragment key={step}>

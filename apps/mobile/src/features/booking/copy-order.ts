@@ -1,0 +1,33 @@
+import type { NamedAddress, Order } from '@coldchain/contract';
+import { toYuanDecimal, type Address } from '@coldchain/domain';
+import { randomUUID } from 'expo-crypto';
+import omit from 'lodash/omit';
+
+import type { Draft } from './draft';
+
+const toAddress = (address: NamedAddress): Address => omit(address, 'city', 'province');
+
+/** Copies everything except the window, the appointment, the coupon and the request id. */
+export function copyOrderToDraft(order: Order): Draft {
+  return {
+    requestId: null,
+    isUneditedCopy: true,
+    serviceType: order.serviceType,
+    pickup: toAddress(order.pickup),
+    stops: order.stops.map(({ address }) => ({ ...toAddress(address), key: randomUUID() })),
+    goodsCategory: order.goodsCategory,
+    tempBand: order.tempBand,
+    weightKg: String(order.weightKg),
+    volumeM3: String(order.volumeM3),
+    pieces: String(order.pieces),
+    reference: order.reference ?? '',
+    vehicleLengthM: order.vehicleLengthM,
+    window: null,
+    receiptReturn: order.receiptReturn,
+    declaredValueYuan: order.declaredValueFen === null ? '' : toYuanDecimal(order.declaredValueFen),
+    hasWarehouseDelivery: order.warehouseDelivery !== null,
+    warehouseName: order.warehouseDelivery?.name ?? '',
+    appointmentNo: '',
+    couponChoice: null,
+  };
+}

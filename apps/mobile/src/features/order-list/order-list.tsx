@@ -1,0 +1,80 @@
+import type { OrderListQuery } from '@coldchain/contract';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import Package from 'lucide-react-native/icons/package';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+
+import { defineStrings } from '../../i18n/define-strings';
+import { EmptyState } from '../../ui/empty-state';
+import { PagedList } from '../../ui/paged-list';
+import { useStartBooking } from '../booking/start-booking';
+import { useOrderList } from './queries';
+import { ShipmentCard } from './shipment-card';
+import { useOrderListStrings } from './strings';
+
+const useEmptyStrings = defineStrings({
+  all: { en: 'No shipments yet', zh: '暂无运单' },
+  active: { en: 'No active shipments', zh: '暂无进行中的运单' },
+  completed: { en: 'No completed shipments', zh: '暂无已完成的运单' },
+  cancelled: { en: 'No cancelled shipments', zh: '暂无已取消的运单' },
+  alerts: { en: 'No alerts to acknowledge', zh: '没有待确认的报警' },
+  unmatched: { en: 'No unmatched shipments', zh: '没有无人接单的运单' },
+  unpaid: { en: 'Nothing to pay', zh: '没有待支付的运单' },
+  search: { en: 'No results for “{{search}}”', zh: '未找到“{{search}}”' },
+  searchHint: {
+    en: 'Try an order number, your reference, a city, a contact’s name or phone, or a plate.',
+    zh: '可搜索运单号、自定义单号、城市、联系人姓名或电话、车牌号。',
+  },
+  filteredHint: {
+    en: 'Only the selected status and dates were searched.',
+    zh: '仅在所选状态和日期内查找。',
+  },
+  dates: { en: 'No pickups on these dates', zh: '所选日期内没有运单' },
+  book: { en: 'Book', zh: '去下单' },
+});
+
+interface OrderListProps {
+  query: OrderListQuery;
+  /** Clears every filter of `query`. */
+  onShowAll: () => void;
+}
+
+function EmptyOrderList({ query, onShowAll }: OrderListProps): ReactNode {
+  const t = useEmptyStrings();
+  const listStrings = useOrderListStrings();
+  const startBooking = useStartBooking();
+  const { filter = 'all', search, fromDate } = query;
+  const showAllAction = { label: listStrings('showAll'), onPress: onShowAll };
+
+  if (search) {
+    const detail = t(filter === 'all' && !fromDate ? 'searchHint' : 'filteredHint');
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('search', { search })}
+        detail={detail}
+        action={showAllAction}
+      />
+    );
+  }
+  if (fromDate) {
+    const detail = filter === 'all' ? undefined : t('filteredHint');
+    return (
+      <EmptyState icon={CalendarSearch} title={t('dates')} detail={detail} action={showAllAction} />
+    );
+  }
+
+  const bookAction = { label: t('book'), onPress: () => startBooking() };
+  const action = filter === 'all' || filter === 'active' ? bookAction : showAllAction;
+  return <EmptyState icon={Package} title={t(filter)} action={action} />;
+}
+
+export function OrderList(props: OrderListProps): ReactNode {
+  return (
+    <PagedList
+      query={useOrderList(props.query)}
+      renderItem={(order) => <ShipmentCard order={order} />}
+      emptyState={<EmptyOrderList {...props} />}
+    />
+  );
+}
