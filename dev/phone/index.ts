@@ -3,7 +3,10 @@ import { registerRootComponent } from 'expo';
 
 import { SchematicMap } from './schematic-map/schematic-map';
 
-const mapKey = process.env.EXPO_PUBLIC_BAIDU_MAP_KEY;
+/** Browser tests set `baiduMapKey` before the app starts, so that one export serves both maps. */
+declare const window: { baiduMapKey?: string };
+
+const mapKey = window.baiduMapKey ?? process.env.EXPO_PUBLIC_BAIDU_MAP_KEY;
 
 registerRootComponent(
   createApp({

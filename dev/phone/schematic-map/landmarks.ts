@@ -2,9 +2,10 @@ import { CITIES, type Language, type Point } from '@coldchain/domain';
 
 import { measureDistance, projectPoint, type Pixel, type Viewport } from './viewport';
 
-const LABEL_SPACING = { x: 68, y: 36 };
+const LABEL_SPACING = { x: 56, y: 32 };
 /** Landmarks this far outside the viewport are kept, so that links run off its edges. */
 const OVERSCAN = 80;
+const DOT_MARGIN = 8;
 const LINKS_PER_LANDMARK = 3;
 
 const DISTRICTS = CITIES.flatMap(({ districts }) => districts);
@@ -19,6 +20,11 @@ function isNearViewport({ x, y }: Pixel, { width, height }: Viewport): boolean {
   return x > -OVERSCAN && x < width + OVERSCAN && y > -OVERSCAN && y < height + OVERSCAN;
 }
 
+export function isLabelUnclipped({ x, y }: Pixel, { width, height }: Viewport): boolean {
+  const halfWidth = LABEL_SPACING.x / 2;
+  return x > halfWidth && x < width - halfWidth && y > DOT_MARGIN && y < height - LABEL_SPACING.y;
+}
+
 function hasLabelOverlap(first: Pixel, second: Pixel): boolean {
   return (
     Math.abs(first.x - second.x) < LABEL_SPACING.x && Math.abs(first.y - second.y) < LABEL_SPACING.y
@@ -31,8 +37,8 @@ function sortByDistance(landmarks: Landmark[], origins: Pixel[]): Landmark[] {
   return [...landmarks].sort((first, second) => measureNearest(first) - measureNearest(second));
 }
 
-/** The cities and districts whose labels fit. The cities nearest to `focus` have priority. */
-export function listLandmarks(viewport: Viewport, focus: Point[], language: Language): Landmark[] {
+/** The cities and districts whose labels fit. The cities nearest to `path` have priority. */
+export function listLandmarks(viewport: Viewport, path: Point[], language: Language): Landmark[] {
   const cities = CITIES.map(({ code, short, english, center }) => ({
     ...projectPoint(viewport, center),
     code,
@@ -46,9 +52,10 @@ export function listLandmarks(viewport: Viewport, focus: Point[], language: Lang
     return { ...pixel, code, name: language === 'zh' ? name : english, isCity: false };
   });
 
-  const focusPixels = focus.map((point) => projectPoint(viewport, point));
+  const anchors = path.length > 0 ? path : [viewport.center];
+  const anchorPixels = anchors.map((point) => projectPoint(viewport, point));
   const landmarks: Landmark[] = [];
-  for (const candidate of [...sortByDistance(cities, focusPixels), ...districts]) {
+  for (const candidate of [...sortByDistance(cities, anchorPixels), ...districts]) {
     if (!landmarks.some((landmark) => hasLabelOverlap(landmark, candidate)))
       landmarks.push(candidate);
   }

@@ -2,7 +2,7 @@ import { useLanguage, useTheme, type MapScene } from '@coldchain/mobile';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Polyline, SvgXml, Text } from 'react-native-svg';
 
-import { buildLinkPath, listLandmarks, type Landmark } from './landmarks';
+import { buildLinkPath, isLabelUnclipped, listLandmarks, type Landmark } from './landmarks';
 import { projectPoint, type Viewport } from './viewport';
 
 function LandmarkLabel({ landmark }: { landmark: Landmark }): ReactNode {
@@ -38,7 +38,7 @@ export function MapDrawing({
   viewport: Viewport;
 }): ReactNode {
   const { colors } = useTheme();
-  const landmarks = listLandmarks(viewport, scene.focus, useLanguage());
+  const landmarks = listLandmarks(viewport, scene.path, useLanguage());
   const pathPixels = scene.path.map((point) => projectPoint(viewport, point));
 
   return (
@@ -51,9 +51,11 @@ export function MapDrawing({
         strokeWidth={4}
         strokeLinejoin="round"
       />
-      {landmarks.map((landmark) => (
-        <LandmarkLabel key={landmark.code} landmark={landmark} />
-      ))}
+      {landmarks
+        .filter((landmark) => isLabelUnclipped(landmark, viewport))
+        .map((landmark) => (
+          <LandmarkLabel key={landmark.code} landmark={landmark} />
+        ))}
       {scene.markers.map(({ id, point, icon }) => {
         const { x, y } = projectPoint(viewport, point);
         const transform = `translate(${x - icon.size / 2} ${y - icon.size / 2})`;

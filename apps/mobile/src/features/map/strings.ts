@@ -8,9 +8,9 @@ export const useMapStrings = defineStrings({
     zh: '地图暂不可用，请查看下方文字地址。',
   },
   reload: { en: 'Reload map', zh: '重新加载地图' },
-  vehicleNearCity: { en: 'Truck last seen near {{city}}', zh: '车辆最后位于{{city}}附近' },
+  vehicleNearCity: { en: 'Last seen near {{city}}', zh: '车辆最后位于{{city}}附近' },
   vehicleAwayFromCity: {
-    en: 'Truck last seen about {{km}} km from {{city}}',
+    en: 'Last seen about {{km}} km from {{city}}',
     zh: '车辆最后位于距{{city}}约 {{km}} 公里处',
   },
   pickOnMap: { en: 'Pick on map', zh: '地图选点' },
