@@ -1,4 +1,4 @@
 export function resolveApiUrl(configuredUrl: string | undefined): string {
   if (!configuredUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
-  return configuredUrl;
+  return configuredUrl.replace(/\/$/, '');
 }

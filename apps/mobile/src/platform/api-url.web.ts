@@ -1,4 +1,4 @@
 /** The server also serves the web app, so the API defaults to the page's origin. */
 export function resolveApiUrl(configuredUrl: string | undefined): string {
-  return configuredUrl || location.origin;
+  return configuredUrl?.replace(/\/$/, '') || location.origin;
 }

@@ -1,0 +1,42 @@
+/** Name prefixes of the packages that publish only ES modules, JSX or Flow. */
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+];
+
+function defineProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/native-modules.ts',
+      '<rootDir>/test/support/runtime.ts',
+    ],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+    moduleNameMapper: {
+      // Metro resolves this build of joi for phones.
+      '^joi$': 'joi/dist/joi-browser.min.js',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(defineProject),
+  globalSetup: '<rootDir>/test/support/start-server.ts',
+  globalTeardown: '<rootDir>/test/support/stop-server.ts',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,0 +1,42 @@
+/** Stand-ins for the native modules that jest-expo does not simulate. */
+import { setUpTests } from 'react-native-reanimated';
+
+const mockSecureValues = new Map();
+const mockStoredValues = new Map();
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getItem: jest.fn((key) => mockSecureValues.get(key) ?? null),
+  setItem: jest.fn((key, value) => void mockSecureValues.set(key, value)),
+  deleteItemAsync: async (key) => void mockSecureValues.delete(key),
+}));
+
+jest.mock('expo-sqlite/kv-store', () => ({
+  getItemSync: (key) => mockStoredValues.get(key) ?? null,
+  setItemSync: (key, value) => void mockStoredValues.set(key, value),
+  removeItemSync: (key) => mockStoredValues.delete(key),
+  clearSync: () => mockStoredValues.clear(),
+}));
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-webview', () => jest.requireActual('./web-view'));
+
+setUpTests();
+
+beforeEach(() => {
+  mockSecureValues.clear();
+  mockStoredValues.clear();
+});
