@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 
 import { build, type Plugin } from 'esbuild';
@@ -35,12 +35,12 @@ function externalizeDependencies(outputDirectory: string): Plugin {
   };
 }
 
-/** Compiles `entryPoint` and the workspace packages that it imports into one file, main.js. */
-export async function bundleServer(
-  outputDirectory: string,
-  entryPoint = './production/server/src/main.ts',
-): Promise<void> {
-  const { metafile, outputFiles } = await build({
+/**
+ * Compiles `entryPoint` and the workspace packages that it imports into one file, main.js. Returns
+ * the paths of the compiled sources, relative to the repository root.
+ */
+export async function bundleServer(outputDirectory: string, entryPoint: string): Promise<string[]> {
+  const { metafile } = await build({
     absWorkingDir: REPOSITORY_ROOT,
     entryPoints: [entryPoint],
     outfile: join(outputDirectory, 'main.js'),
@@ -54,10 +54,19 @@ export async function bundleServer(
     plugins: [externalizeDependencies(outputDirectory)],
     sourcemap: true,
     metafile: true,
-    write: false,
   });
-  assertNoDevelopmentSources('server', Object.keys(metafile.inputs));
+  return Object.keys(metafile.inputs);
+}
 
-  await mkdir(outputDirectory, { recursive: true });
-  await Promise.all(outputFiles.map(({ path, contents }) => writeFile(path, contents)));
+/** Leaves no main.js if the bundle includes development code. */
+export async function bundleReleaseServer(
+  outputDirectory: string,
+  entryPoint = './production/server/src/main.ts',
+): Promise<void> {
+  try {
+    assertNoDevelopmentSources('server', await bundleServer(outputDirectory, entryPoint));
+  } catch (error) {
+    await rm(join(outputDirectory, 'main.js'), { force: true });
+    throw error;
+  }
 }

@@ -24,9 +24,10 @@ async function precompressFile(path: string): Promise<void> {
 
 /** Returns the export's directory. Its source maps list the modules that the bundles include. */
 export function exportWebApp(): string {
+  // Without --clear, Metro can reuse modules compiled with earlier EXPO_PUBLIC_ values.
   execFileSync(
     'npm',
-    ['run', 'export:web', '--workspace', 'production/phone', '--', '--source-maps'],
+    ['run', 'export:web', '--workspace', 'production/phone', '--', '--source-maps', '--clear'],
     { cwd: REPOSITORY_ROOT, stdio: 'inherit' },
   );
   return join(REPOSITORY_ROOT, 'production/phone/dist/web');

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import pino from 'pino';
 
+import { createPorts } from './create-ports';
 import {
   EnvironmentError,
   listSecrets,
@@ -36,6 +37,7 @@ if (!environment.TRUSTED_PROXIES) {
 }
 
 const server = await startServer(environment, {
+  ports: createPorts(environment),
   logger: loggerOptions,
   // The build copies the web app next to the compiled file.
   webDirectory: fileURLToPath(new URL('web', import.meta.url)),

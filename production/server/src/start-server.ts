@@ -1,6 +1,5 @@
 import { createServer, type Server, type ServerOptions } from '@coldchain/server';
 
-import { createPorts } from './create-ports';
 import type { Environment } from './environment/environment';
 import { registerReadinessRoute } from './http/readiness';
 import { registerCacheHeaders, registerSecurityHeaders } from './http/response-headers';
@@ -32,14 +31,14 @@ async function drainServer(server: Server): Promise<void> {
 /** Migrates the database, then serves requests and runs background jobs. */
 export async function startServer(
   environment: Environment,
-  options: Pick<ServerOptions, 'logger' | 'webDirectory'>,
+  options: Pick<ServerOptions, 'ports' | 'logger' | 'webDirectory'>,
 ): Promise<RunningServer> {
   const { HOST, PORT, METRICS_HOST, METRICS_PORT, TRUSTED_PROXIES } = environment;
 
   const server = await createServer({
     ...options,
     trustProxy: TRUSTED_PROXIES ?? false,
-    ports: createPorts(environment),
+    maxPoolSize: environment.DATABASE_POOL_SIZE,
     settings: {
       databaseUrl: environment.DATABASE_URL,
       secret: environment.SESSION_SECRET,

@@ -5,6 +5,7 @@ import { LIVE_PATH } from '@coldchain/contract';
 import { describe, expect } from 'vitest';
 import WebSocket from 'ws';
 
+import { createPorts } from '../src/create-ports';
 import { parseEnvironment } from '../src/environment/environment';
 import { startServer } from '../src/start-server';
 import { connectClient, runDuringOutage } from './support/database';
@@ -18,7 +19,9 @@ const test = baseTest.extend({
     let server;
     await use(async (overrides) => {
       const logEntries = [];
-      server = await startServer(parseEnvironment({ ...variables, ...overrides }), {
+      const environment = parseEnvironment({ ...variables, ...overrides });
+      server = await startServer(environment, {
+        ports: createPorts(environment),
         logger: { stream: { write: (line) => logEntries.push(JSON.parse(line)) } },
         webDirectory: join(dirname(bundlePath), 'web'),
       });

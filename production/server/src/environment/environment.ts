@@ -11,9 +11,13 @@ import {
   parseSecret,
 } from './parsers';
 
+/** A job holds its connection while it waits for Alipay or Aliyun, and requests need the rest. */
+const MIN_POOL_SIZE = 12;
+
 /** docs/configuration.md describes each variable. */
 export interface Environment {
   DATABASE_URL: string;
+  DATABASE_POOL_SIZE?: number;
   PUBLIC_URL: string;
   SESSION_SECRET: string;
   OPERATIONS_KEY: string;
@@ -73,6 +77,7 @@ function requireDifferentFrom(name: keyof Environment, schema: Joi.Schema): Joi.
 
 export const environmentSchema = Joi.object<Environment>({
   DATABASE_URL: requiredText.custom(parseDatabaseUrl),
+  DATABASE_POOL_SIZE: Joi.number().integer().min(MIN_POOL_SIZE).empty(''),
   PUBLIC_URL: requiredText.custom(parseOrigin),
   SESSION_SECRET: secret,
   OPERATIONS_KEY: requireDifferentFrom('SESSION_SECRET', secret),

@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { bundleServer } from '../../scripts/bundle-server';
+import { bundleReleaseServer } from '../../scripts/bundle-server';
 import { packageWebApp } from '../../scripts/web-app';
 
 export const INDEX_HTML = '<!doctype html><title>Cold Chain Freight</title>';
@@ -28,6 +28,6 @@ export async function writeWebExport(directory, sources = ['/apps/mobile/src/ind
 export async function buildRelease(outputDirectory) {
   const exportDirectory = await writeWebExport(join(outputDirectory, 'export'));
   await packageWebApp(exportDirectory, join(outputDirectory, 'web'));
-  await bundleServer(outputDirectory);
+  await bundleReleaseServer(outputDirectory);
   return join(outputDirectory, 'main.js');
 }
