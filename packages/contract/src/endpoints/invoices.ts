@@ -47,7 +47,7 @@ export const invoiceTitleFields = {
   taxId: taxIdField,
 };
 
-export const invoiceTitleInputSchema = defineObject(invoiceTitleFields);
+const invoiceTitleInputSchema = defineObject(invoiceTitleFields);
 export type InvoiceTitleInput = Infer<typeof invoiceTitleInputSchema>;
 
 const invoiceTitleSchema = defineObject({ id: idField, ...invoiceTitleFields });

@@ -6,9 +6,17 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { getOrderKey, refreshQueries } from '../../api/query-cache';
+import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
+import { getOrderKey, getOrdersKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { openCheckout } from '../../platform/checkout';
+
+export function usePayments(): PagedQuery<Payment> {
+  const api = useApi();
+  return usePagedQuery(getOrdersKey('payments'), (cursor) =>
+    api.listPayments({ query: { cursor } }),
+  );
+}
 
 /** The order's latest payment. Returning to the app makes the server query a pending one at once. */
 export function useLatestPayment(orderId: string): Payment | null | undefined {

@@ -15,10 +15,10 @@ export const usePaymentStrings = defineStrings({
   expired: { en: 'The payment timed out.', zh: '支付已超时。' },
   wrong_amount: {
     en: 'The amount paid did not match, so it is refunded.',
-    zh: '支付金额不符，款项将原路退回。',
+    zh: '支付金额不符，款项原路退回。',
   },
   duplicate: {
     en: 'The order was already paid, so this payment is refunded.',
-    zh: '运单已支付，重复款项将原路退回。',
+    zh: '运单已支付，重复款项原路退回。',
   },
 });

@@ -1,4 +1,24 @@
 import type { Order } from '@coldchain/contract';
-import type { FunctionComponent } from 'react';
+import Signature from 'lucide-react-native/icons/signature';
+import type { ReactNode } from 'react';
 
-export const ReceiptButton: FunctionComponent<{ order: Order }> = () => null;
+import { useAppNavigation } from '../../navigation/routes';
+import { Card } from '../../ui/card';
+import { LinkRow } from '../../ui/rows';
+import { useReceiptStrings } from './strings';
+
+export function ReceiptButton({ order }: { order: Order }): ReactNode {
+  const t = useReceiptStrings();
+  const navigation = useAppNavigation();
+
+  return (
+    <Card>
+      <LinkRow
+        icon={Signature}
+        label={t('view')}
+        detail={t('signedCount', { signed: order.receiptCount, count: order.stops.length })}
+        onPress={() => navigation.navigate('Receipts', { orderId: order.id })}
+      />
+    </Card>
+  );
+}

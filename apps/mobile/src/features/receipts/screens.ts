@@ -1,4 +1,6 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireSignIn } from '../sign-in/require-sign-in';
+import { ReceiptsScreen } from './receipts-screen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +8,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const RECEIPT_SCREENS: ScreenDefinitions = {};
+export const RECEIPT_SCREENS: ScreenDefinitions = {
+  Receipts: { component: requireSignIn(ReceiptsScreen), linking: 'orders/:orderId/receipts' },
+};

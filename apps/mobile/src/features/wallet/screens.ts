@@ -1,9 +1,16 @@
+import type { Month } from '@coldchain/domain';
+
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireSignIn } from '../sign-in/require-sign-in';
+import { StatementScreen } from './statement-screen';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    PaymentHistory: undefined;
+    /** `month` defaults to the current one. */
+    Statement: { month?: Month } | undefined;
   }
 }
 
-export const WALLET_SCREENS: ScreenDefinitions = {};
+export const WALLET_SCREENS: ScreenDefinitions = {
+  Statement: { component: requireSignIn(StatementScreen), linking: 'statement' },
+};

@@ -1,21 +1,37 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getOrdersKey, refreshQueries } from '../../api/query-cache';
 import { useIsSignedIn } from '../../api/session';
-import { defineStrings } from '../../i18n/define-strings';
 import { Screen } from '../../ui/screen';
+import { Heading } from '../../ui/text';
 import { CouponList } from '../coupons/coupon-list';
 import { GiftLink } from '../coupons/gift-link';
 import { SignInPrompt } from '../sign-in/require-sign-in';
-
-const useStrings = defineStrings({ title: { en: 'Wallet', zh: '钱包' } });
+import { useWalletStrings } from './strings';
+import { WalletOverview } from './wallet-overview';
 
 export function WalletScreen(): ReactNode {
-  const t = useStrings();
+  const t = useWalletStrings();
+  const queryClient = useQueryClient();
+  const isSignedIn = useIsSignedIn();
 
   return (
-    <Screen isRoot title={t('title')}>
-      <GiftLink />
-      {useIsSignedIn() ? <CouponList /> : <SignInPrompt />}
+    <Screen
+      isRoot
+      title={t('wallet')}
+      onRefresh={() => refreshQueries(queryClient, getOrdersKey())}
+    >
+      {isSignedIn ? (
+        <>
+          <WalletOverview />
+          <GiftLink />
+          <Heading>{t('coupons')}</Heading>
+          <CouponList />
+        </>
+      ) : (
+        <SignInPrompt />
+      )}
     </Screen>
   );
 }

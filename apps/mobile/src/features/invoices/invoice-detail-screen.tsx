@@ -1,0 +1,91 @@
+import type { Invoice } from '@coldchain/contract';
+import { formatChinaDate } from '@coldchain/domain';
+import type { ReactNode } from 'react';
+
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/banner';
+import { Card, TouchableCard } from '../../ui/card';
+import { Divider, Row } from '../../ui/layout';
+import { QueryPlaceholder, QueryView } from '../../ui/query-view';
+import { ValueRow } from '../../ui/rows';
+import { Screen } from '../../ui/screen';
+import { SubmitButton } from '../../ui/submit-button';
+import { Heading } from '../../ui/text';
+import { InvoiceOrderLines, InvoiceOrderList } from './invoice-order-list';
+import { InvoiceSummary } from './invoice-summary';
+import { OpenPdfButton } from './open-pdf-button';
+import { useInvoice, useInvoiceOrders } from './queries';
+import { useInvoiceStrings } from './strings';
+
+function InvoiceDetailsCard({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useInvoiceStrings();
+
+  return (
+    <Card role="group" aria-label={t('invoice')}>
+      <InvoiceSummary invoice={invoice} />
+      {invoice.state === 'submitted' && <Banner tone="neutral" title={t('submittedHint')} />}
+      {invoice.rejectionReason !== null && (
+        <Banner tone="danger" title={t('rejectionReason')} detail={invoice.rejectionReason} />
+      )}
+      <Divider />
+      <ValueRow label={t('title')} value={invoice.title} />
+      <ValueRow label={t('taxId')} value={invoice.taxId} />
+      <ValueRow label={t('email')} value={invoice.email} />
+      <ValueRow label={t('requestedOn')} value={formatChinaDate(invoice.createdAt)} />
+    </Card>
+  );
+}
+
+function ResolvedInvoiceAction({ invoice }: { invoice: Invoice }): ReactNode {
+  const t = useInvoiceStrings();
+  const navigation = useAppNavigation();
+  if (invoice.state === 'issued') return <OpenPdfButton invoice={invoice} />;
+
+  return (
+    <SubmitButton
+      label={t('requestAgain')}
+      onPress={() => navigation.replace('RepeatInvoice', { invoiceId: invoice.id })}
+    />
+  );
+}
+
+export function InvoiceDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'InvoiceDetail'>): ReactNode {
+  const t = useInvoiceStrings();
+  const query = useInvoice(route.params.invoiceId);
+  const ordersQuery = useInvoiceOrders(route.params.invoiceId);
+
+  const header = (
+    <QueryView query={query}>
+      {(invoice) => (
+        <>
+          <InvoiceDetailsCard invoice={invoice} />
+          <Heading>{t('orderCount', { count: invoice.orderCount })}</Heading>
+          {!ordersQuery.data && <QueryPlaceholder query={ordersQuery} />}
+        </>
+      )}
+    </QueryView>
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      title={t('invoice')}
+      footer={query.data?.resolvedAt && <ResolvedInvoiceAction invoice={query.data} />}
+    >
+      <InvoiceOrderList
+        header={header}
+        orders={ordersQuery.data}
+        renderOrder={(order) => (
+          <TouchableCard onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
+            <Row>
+              <InvoiceOrderLines order={order} />
+            </Row>
+          </TouchableCard>
+        )}
+      />
+    </Screen>
+  );
+}

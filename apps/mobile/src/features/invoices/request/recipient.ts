@@ -1,0 +1,33 @@
+import { emailField, parseValue } from '@coldchain/contract';
+import { useState } from 'react';
+
+import { useInvoices } from '../queries';
+import { useInvoiceTitles } from '../title-queries';
+
+interface Recipient {
+  titleId: string | undefined;
+  emailInput: string;
+  /** Undefined if `emailInput` is invalid. */
+  email: string | undefined;
+  setTitleId: (titleId: string) => void;
+  setEmailInput: (emailInput: string) => void;
+}
+
+/** The title and email of a new request. Both default to those of the latest request. */
+export function useRecipient(): Recipient {
+  const [chosenTitleId, setTitleId] = useState<string>();
+  const [typedEmail, setEmailInput] = useState<string>();
+  const { data: titles = [] } = useInvoiceTitles();
+  const latestInvoice = useInvoices().data?.[0];
+
+  const defaultTitle = titles.find(({ taxId }) => taxId === latestInvoice?.taxId) ?? titles[0];
+  const emailInput = typedEmail ?? latestInvoice?.email ?? '';
+
+  return {
+    titleId: chosenTitleId ?? defaultTitle?.id,
+    emailInput,
+    email: parseValue(emailField, emailInput),
+    setTitleId,
+    setEmailInput,
+  };
+}

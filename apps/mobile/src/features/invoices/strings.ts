@@ -1,0 +1,72 @@
+import { INVOICE_STATE_TERMS } from '@coldchain/domain';
+
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useInvoiceStrings = defineStrings({
+  ...INVOICE_STATE_TERMS,
+  notRequested: { en: 'Not requested', zh: '未申请' },
+  invoices: { en: 'Invoices', zh: '发票' },
+  invoice: { en: 'Invoice', zh: '发票详情' },
+  viewInvoice: { en: 'View Invoice', zh: '查看发票' },
+  request: { en: 'Request Invoice', zh: '申请开票' },
+  requestAgain: { en: 'Request again', zh: '重新申请' },
+  noInvoices: { en: 'No invoices yet', zh: '暂无发票' },
+  invoiceableHint: {
+    en: 'An order can be invoiced once it is paid.',
+    zh: '运单支付后即可申请开票。',
+  },
+  orderCount: { en: '{{count, number}} orders', zh: '{{count, number}} 个运单' },
+  orderCount_one: { en: '1 order', zh: '1 个运单' },
+  submittedHint: {
+    en: 'We will notify you when the invoice is issued.',
+    zh: '发票开具后，我们会通知您。',
+  },
+  rejectionReason: { en: 'Why it was rejected', zh: '驳回原因' },
+  openPdf: { en: 'Open PDF', zh: '打开发票 PDF' },
+  fileName: { en: 'invoice-{{date}}-{{amount}}.pdf', zh: '发票-{{date}}-{{amount}}.pdf' },
+  title: { en: 'Invoice title', zh: '发票抬头' },
+  taxId: { en: 'Tax ID', zh: '税号' },
+  email: { en: 'Receiving email', zh: '接收邮箱' },
+  emailInvalid: { en: 'Enter an email address', zh: '请输入正确的邮箱地址' },
+  requestedOn: { en: 'Requested on', zh: '申请日期' },
+  orders: { en: 'Orders', zh: '开票运单' },
+
+  month: { en: 'Month of payment', zh: '支付月份' },
+  selectMonth: { en: 'Select all of this month', zh: '全选本月' },
+  selection: { en: 'Selected orders', zh: '已选运单' },
+  selectedCount: { en: '{{count, number}} selected', zh: '已选 {{count, number}} 单' },
+  nothingToInvoice: { en: 'No orders to invoice', zh: '暂无可开票的运单' },
+  titleRequired: { en: 'Add an invoice title', zh: '请添加发票抬头' },
+  ordersRequired: { en: 'Select at least one order', zh: '请至少选择一个运单' },
+  orderLimit: {
+    en: 'One invoice holds up to {{limit, number}} orders. Request the rest afterwards.',
+    zh: '每张发票最多包含 {{limit, number}} 个运单，其余请另行申请。',
+  },
+  submit: { en: 'Submit request', zh: '提交申请' },
+
+  titles: { en: 'Invoice titles', zh: '发票抬头' },
+  noTitles: { en: 'No invoice titles', zh: '暂无发票抬头' },
+  noTitlesHint: {
+    en: "Save your company's name and tax ID once, and use them on every invoice.",
+    zh: '保存单位名称和税号，开票时无需重复填写。',
+  },
+  addTitle: { en: 'Add title', zh: '添加抬头' },
+  editTitle: { en: 'Edit title', zh: '编辑抬头' },
+  deleteTitle: { en: 'Delete title', zh: '删除抬头' },
+  deleteTitleMessage: {
+    en: 'Delete {{title}}? Invoices already requested keep it.',
+    zh: '确定删除“{{title}}”吗？已申请的发票不受影响。',
+  },
+  delete: { en: 'Delete', zh: '删除' },
+  titleHint: { en: 'As on the business licence', zh: '与营业执照上的名称一致' },
+  titleInvalid: { en: "Enter the company's name", zh: '请输入单位名称' },
+  taxIdHint: { en: 'Unified social credit code', zh: '统一社会信用代码' },
+  taxIdInvalid: { en: 'A tax ID has 18 letters or digits', zh: '税号须为 18 位数字或字母' },
+  checksumFailed: { en: 'Check this number', zh: '请核对税号' },
+  checksumFailedHint: {
+    en: 'It may contain a typo. If it matches the business licence, you can still save it.',
+    zh: '税号可能输入有误。如与营业执照一致，可直接保存。',
+  },
+  discardPrompt: { en: 'This title is not saved', zh: '抬头尚未保存' },
+  discard: { en: 'Discard changes', zh: '放弃修改' },
+});

@@ -1,0 +1,81 @@
+import type { Payment } from '@coldchain/contract';
+import { formatChinaDate, formatClockTime, formatYuan, getRefundDueFen } from '@coldchain/domain';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactNode } from 'react';
+
+import { defineStrings } from '../../i18n/define-strings';
+import { useAppNavigation } from '../../navigation/routes';
+import { Badge } from '../../ui/badge';
+import { TouchableCard } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { Column, Row } from '../../ui/layout';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { Caption, Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+import { usePayments } from './queries';
+import { usePaymentStrings } from './strings';
+
+const TONES: Record<Payment['state'] | 'refunding', Tone> = {
+  created: 'warning',
+  paid: 'success',
+  failed: 'danger',
+  refunding: 'warning',
+  refunded: 'neutral',
+};
+
+const useStrings = defineStrings({
+  title: { en: 'Payment history', zh: '支付记录' },
+  empty: { en: 'No payments yet', zh: '暂无支付记录' },
+  emptyHint: { en: 'You pay once the goods are unloaded.', zh: '货物卸货后再支付运费。' },
+  created: { en: 'Pending', zh: '支付中' },
+  paid: { en: 'Paid', zh: '已支付' },
+  failed: { en: 'Not charged', zh: '未扣款' },
+  refunding: { en: 'Refund on its way', zh: '退款中' },
+  refunded: { en: 'Refunded', zh: '已退款' },
+  refundedOn: { en: 'Returned on {{date}}', zh: '已于 {{date}} 退回' },
+});
+
+function PaymentCard({ payment }: { payment: Payment }): ReactNode {
+  const t = useStrings();
+  const paymentStrings = usePaymentStrings();
+  const navigation = useAppNavigation();
+  const { orderId, orderNumber, failure, refundedAt } = payment;
+  const state = getRefundDueFen(payment) > 0 ? 'refunding' : payment.state;
+  const time = payment.paidAt ?? payment.createdAt;
+
+  return (
+    <TouchableCard onPress={() => navigation.navigate('OrderDetail', { orderId })}>
+      <Row spread wrap>
+        <Text size="title" color={state === 'paid' ? 'text' : 'neutral'}>
+          {formatYuan(payment.paidFen ?? payment.amountFen)}
+        </Text>
+        <Badge tone={TONES[state]} label={t(state)} />
+      </Row>
+      <Column gap="xs">
+        <Row spread wrap>
+          <Caption>{paymentStrings('order', { number: orderNumber })}</Caption>
+          <Caption>{`${formatChinaDate(time)} ${formatClockTime(time)}`}</Caption>
+        </Row>
+        {failure !== null && <Caption color="text">{paymentStrings(failure)}</Caption>}
+        {refundedAt !== null && (
+          <Caption color="text">{t('refundedOn', { date: formatChinaDate(refundedAt) })}</Caption>
+        )}
+      </Column>
+    </TouchableCard>
+  );
+}
+
+export function PaymentHistoryScreen(): ReactNode {
+  const t = useStrings();
+
+  return (
+    <Screen scrollable={false} title={t('title')}>
+      <PagedList
+        query={usePayments()}
+        renderItem={(payment) => <PaymentCard payment={payment} />}
+        emptyState={<EmptyState icon={CreditCard} title={t('empty')} detail={t('emptyHint')} />}
+      />
+    </Screen>
+  );
+}

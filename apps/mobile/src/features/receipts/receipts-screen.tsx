@@ -1,0 +1,77 @@
+import type { Order, Receipt, Stop } from '@coldchain/contract';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Signature from 'lucide-react-native/icons/signature';
+import type { ReactNode } from 'react';
+
+import { useApi } from '../../api/services';
+import { useFormat } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { EmptyState } from '../../ui/empty-state';
+import { QueryPlaceholder, QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { ShareFileButton } from '../../ui/share-file-button';
+import { useOrder } from '../orders/queries';
+import { useReceiptImage, useReceipts } from './queries';
+import { ReceiptCard } from './receipt-card';
+import { useReceiptStrings } from './strings';
+
+interface StopReceiptProps {
+  order: Order;
+  stop: Stop;
+  receipt: Receipt;
+}
+
+function StopReceipt({ order, stop: { seq, address }, receipt }: StopReceiptProps): ReactNode {
+  const t = useReceiptStrings();
+  const { formatRegion } = useFormat();
+  const api = useApi();
+  const fetchImage = (): Promise<Response> =>
+    api.getReceiptImage({ params: { orderId: order.id, seq } });
+  const imageQuery = useReceiptImage([order.id, seq], fetchImage);
+
+  return (
+    <ReceiptCard
+      title={t('stop', { seq, region: formatRegion(address) })}
+      receipt={receipt}
+      imageQuery={imageQuery}
+    >
+      <ShareFileButton
+        variant="tinted"
+        icon={Share2}
+        label={t('share')}
+        fileName={t('fileName', { number: order.number, seq })}
+        fetchFile={fetchImage}
+      />
+    </ReceiptCard>
+  );
+}
+
+function ReceiptList({ orderId, receipts }: { orderId: string; receipts: Receipt[] }): ReactNode {
+  const t = useReceiptStrings();
+  const orderQuery = useOrder(orderId);
+  const order = orderQuery.data;
+
+  if (!order) return <QueryPlaceholder query={orderQuery} />;
+  if (receipts.length === 0) {
+    return <EmptyState icon={Signature} title={t('empty')} detail={t('emptyHint')} />;
+  }
+
+  return order.stops.map((stop) => {
+    const receipt = receipts.find(({ stopSeq }) => stopSeq === stop.seq);
+    return receipt && <StopReceipt key={stop.seq} order={order} stop={stop} receipt={receipt} />;
+  });
+}
+
+export function ReceiptsScreen({ route }: ScreenProps<'Receipts'>): ReactNode {
+  const { orderId } = route.params;
+  const t = useReceiptStrings();
+  const query = useReceipts(orderId);
+
+  return (
+    <Screen title={t('title')} onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(receipts) => <ReceiptList orderId={orderId} receipts={receipts} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useReceiptStrings = defineStrings({
+  title: { en: 'E-Receipt', zh: '电子回单' },
+  view: { en: 'View E-Receipt', zh: '查看电子回单' },
+  signedCount: {
+    en: 'Signed at {{signed}} of {{count}} stops',
+    zh: '已签收 {{signed}}/{{count}} 个卸货点',
+  },
+  signedCount_one: { en: 'Signed on delivery', zh: '收货方已签收' },
+  stop: { en: 'Stop {{seq}} · {{region}}', zh: '第 {{seq}} 站 · {{region}}' },
+  image: { en: 'Signed receipt', zh: '签收回单图片' },
+  enlarge: { en: 'Enlarge the receipt', zh: '放大回单' },
+  signer: { en: 'Signed by', zh: '签收人' },
+  signedAt: { en: 'Signed at', zh: '签收时间' },
+  notes: { en: 'Exception notes', zh: '异常备注' },
+  noNotes: { en: 'None', zh: '无' },
+  share: { en: 'Share', zh: '分享回单' },
+  fileName: { en: 'receipt-{{number}}-{{seq}}.jpg', zh: '回单-{{number}}-{{seq}}.jpg' },
+  empty: { en: 'No receipts yet', zh: '暂无回单' },
+  emptyHint: {
+    en: 'A receipt appears here as soon as its stop is signed for.',
+    zh: '每个卸货点签收后，回单会立即显示在这里。',
+  },
+});

@@ -1,0 +1,26 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useWalletStrings = defineStrings({
+  wallet: { en: 'Wallet', zh: '钱包' },
+  paidInMonth: { en: 'Net paid in {{month}}', zh: '{{month}}实付' },
+  Statement: { en: 'Statement', zh: '月度对账' },
+  Invoices: { en: 'Invoices', zh: '发票' },
+  PaymentHistory: { en: 'Payments', zh: '支付记录' },
+  coupons: { en: 'Coupons', zh: '优惠券' },
+
+  statement: { en: 'Monthly statement', zh: '月度对账单' },
+  previousMonth: { en: 'Previous month', zh: '上个月' },
+  nextMonth: { en: 'Next month', zh: '下个月' },
+  netPaid: { en: 'Net paid', zh: '实付' },
+  payments: { en: 'Payments and refunds', zh: '收支' },
+  paid: { en: 'Paid', zh: '支付' },
+  refunded: { en: 'Refunded', zh: '退款' },
+  charges: { en: 'Orders settled this month', zh: '本月结算费用' },
+  share: { en: 'Share as Excel file', zh: '分享 Excel 对账单' },
+  fileName: { en: 'statement-{{month}}.xlsx', zh: '对账单-{{month}}.xlsx' },
+  emptyMonth: { en: 'No payments this month', zh: '本月暂无收支' },
+  basisHint: {
+    en: 'Payments and refunds count in the month they were made, in China time.',
+    zh: '支付和退款按实际发生的月份（北京时间）入账。',
+  },
+});
