@@ -16,6 +16,17 @@ import minBy from 'lodash/minBy';
 const MAX_SUGGESTIONS = 10;
 const MAX_DISTANCE_TO_CITY_KM = 300;
 
+/** Treats whatever follows a city's Chinese name as a street in it: 苏州星湖街. */
+function findStreets(text: string): PlaceSuggestion[] {
+  return CITIES.flatMap(({ code, name, short }) => {
+    const cityName = [name, short].find((prefix) => text.startsWith(prefix));
+    const street = cityName && text.slice(cityName.length).trim();
+    return street && /[路街道巷]/.test(street)
+      ? [{ ...getCenterPlace(code), name: street, text: street }]
+      : [];
+  });
+}
+
 function searchBundledPlaces(text: string, cityCode?: string): PlaceSuggestion[] {
   const markets = DEFAULT_CONFIG.markets
     .filter(({ name, english }) => toSearchKey(name + english).includes(toSearchKey(text)))
@@ -26,7 +37,7 @@ function searchBundledPlaces(text: string, cityCode?: string): PlaceSuggestion[]
     text: '',
   }));
 
-  return [...markets, ...cities]
+  return [...markets, ...cities, ...findStreets(text)]
     .filter((place) => cityCode === undefined || place.cityCode === cityCode)
     .slice(0, MAX_SUGGESTIONS);
 }

@@ -20,6 +20,8 @@ import {
   type Schema,
 } from '../schema';
 
+export const MAX_PLACE_SEARCH_LENGTH = 100;
+
 export const districtCodeField = allowNull(stringField.pattern(/^\d{6}$/, 'district code'));
 export const marketIdField = defineText(60);
 export const datumField = defineEnum(DATUMS);
@@ -75,7 +77,10 @@ export const placeEndpoints = {
     path: '/v1/places',
     access: 'guest',
     maxRequestsPerMinute: 120,
-    query: defineObject({ text: defineText(100), cityCode: allowMissing(cityCodeField) }),
+    query: defineObject({
+      text: defineText(MAX_PLACE_SEARCH_LENGTH),
+      cityCode: allowMissing(cityCodeField),
+    }),
     reply: defineList(placeSuggestionSchema),
   },
   reverseGeocode: {

@@ -1,1 +1,4 @@
-export {};
+export * from './coverage';
+export * from './limits';
+export * from './region-names';
+export * from './search';

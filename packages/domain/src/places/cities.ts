@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 
 import divisions from './divisions.json';
@@ -77,25 +78,54 @@ export function toSearchKey(text: string): string {
     .replace(/[\s'’-]/g, '');
 }
 
-const getSearchKeys = ({ name, short, pinyin, english }: Division): string[] =>
-  [name, short, pinyin, english].map(toSearchKey);
+const getSearchKeys = memoize(({ name, short, pinyin, english }: Division): string[] =>
+  [name, short, pinyin, english].map(toSearchKey),
+);
+const getEnglishKey = memoize(({ english }: District): string => toSearchKey(english));
 
-const MATCHERS_BY_RANK: ((city: City, query: string) => boolean)[] = [
+const hasKeyPrefix = (division: Division, query: string): boolean =>
+  getSearchKeys(division).some((key) => key.startsWith(query));
+
+/** Removes a leading name of `division` from `query`: 江苏苏州 becomes 苏州. */
+function stripDivisionName(query: string, division: Division): string {
+  const divisionKey = getSearchKeys(division).find((key) => query.startsWith(key)) ?? '';
+  return query.slice(divisionKey.length);
+}
+
+const NAME_MATCHERS_BY_RANK: ((city: City, query: string) => boolean)[] = [
   (city, query) => getSearchKeys(city).includes(query),
-  (city, query) => getSearchKeys(city).some((key) => key.startsWith(query)),
-  (city, query) => getSearchKeys(city.province).some((key) => key.startsWith(query)),
-  (city, query) =>
-    city.districts.some(
-      ({ name, english }) => name.startsWith(query) || toSearchKey(english) === query,
-    ),
+  (city, query) => hasKeyPrefix(city, query),
+  (city, query) => hasKeyPrefix(city.province, query),
+  (city, query) => hasKeyPrefix(city, stripDivisionName(query, city.province)),
 ];
+
+function findDistricts(city: City, query: string): District[] {
+  const queries = [query, stripDivisionName(stripDivisionName(query, city.province), city)];
+  return city.districts.filter((district) =>
+    queries.some((text) => district.name.startsWith(text) || getEnglishKey(district) === text),
+  );
+}
+
+export interface CityMatch {
+  city: City;
+  /** The matching districts, if the city matches only through them. */
+  districts: District[];
+}
+
+/** Matches a city's, province's or district's name, which may follow its parents' names. */
+export function matchCities(text: string, candidates: readonly City[] = CITIES): CityMatch[] {
+  const query = toSearchKey(text);
+  const matches = candidates.flatMap((city) => {
+    const rank = NAME_MATCHERS_BY_RANK.findIndex((test) => test(city, query));
+    if (rank >= 0) return [{ city, districts: [], rank }];
+
+    const districts = findDistricts(city, query);
+    return districts.length > 0 ? [{ city, districts, rank: NAME_MATCHERS_BY_RANK.length }] : [];
+  });
+  return sortBy(matches, 'rank');
+}
 
 /** Finds cities by their own name, their province's or a district's, best match first. */
 export function searchCities(text: string, candidates: readonly City[] = CITIES): City[] {
-  const query = toSearchKey(text);
-  const matches = candidates
-    .map((city) => ({ city, rank: MATCHERS_BY_RANK.findIndex((test) => test(city, query)) }))
-    .filter(({ rank }) => rank >= 0);
-
-  return sortBy(matches, 'rank').map(({ city }) => city);
+  return matchCities(text, candidates).map(({ city }) => city);
 }

@@ -1,0 +1,100 @@
+import {
+  ApiError,
+  labeledAddressFields,
+  type LabeledAddress,
+  type SavedAddress,
+} from '@coldchain/contract';
+import { getRegionNames, MAX_SAVED_ADDRESSES, resolvePlace } from '@coldchain/domain';
+import type { Generated, Selectable } from 'kysely';
+import isMatch from 'lodash/isMatch';
+
+import { runInTransaction, type ShipperContext } from '../../platform/context';
+import { pickFields } from '../../platform/database/rows';
+import { getConfig } from '../config/platform-config';
+
+interface AddressesTable extends LabeledAddress {
+  id: Generated<string>;
+  seq: Generated<number>;
+  userId: string;
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    addresses: AddressesTable;
+  }
+}
+
+function toSavedAddress(row: Selectable<AddressesTable>): SavedAddress {
+  return { id: row.id, ...pickFields(row, labeledAddressFields), ...getRegionNames(row.cityCode) };
+}
+
+function createNotFoundError(addressId: string): ApiError {
+  return new ApiError('not_found', `Address ${addressId} not found`);
+}
+
+async function resolveAddress(
+  context: ShipperContext,
+  input: LabeledAddress,
+): Promise<LabeledAddress> {
+  const { markets } = await getConfig(context);
+  return resolvePlace(input, markets);
+}
+
+export async function listAddresses({ db, userId }: ShipperContext): Promise<SavedAddress[]> {
+  const rows = await db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('seq', 'desc')
+    .execute();
+  return rows.map(toSavedAddress);
+}
+
+export async function createAddress(
+  context: ShipperContext,
+  input: LabeledAddress,
+): Promise<SavedAddress> {
+  const address = await resolveAddress(context, input);
+
+  return runInTransaction(context, async (transaction) => {
+    const { db, userId } = transaction;
+    // The lock serializes the shipper's inserts, so the duplicate and limit checks cannot race.
+    await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+
+    const savedAddresses = await listAddresses(transaction);
+    const duplicate = savedAddresses.find((savedAddress) => isMatch(savedAddress, address));
+    if (duplicate) return duplicate;
+    if (savedAddresses.length >= MAX_SAVED_ADDRESSES) {
+      throw new ApiError('limit_reached', `At most ${MAX_SAVED_ADDRESSES} addresses can be saved`);
+    }
+
+    const row = await db
+      .insertInto('addresses')
+      .values({ ...address, userId })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toSavedAddress(row);
+  });
+}
+
+export async function updateAddress(
+  context: ShipperContext,
+  addressId: string,
+  input: LabeledAddress,
+): Promise<SavedAddress> {
+  const row = await context.db
+    .updateTable('addresses')
+    .set(await resolveAddress(context, input))
+    .where('id', '=', addressId)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => createNotFoundError(addressId));
+  return toSavedAddress(row);
+}
+
+export async function deleteAddress({ db }: ShipperContext, addressId: string): Promise<void> {
+  await db
+    .deleteFrom('addresses')
+    .where('id', '=', addressId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createNotFoundError(addressId));
+}

@@ -1,0 +1,2 @@
+export const MAX_SAVED_ADDRESSES = 200;
+export const MAX_PASTED_TEXT_LENGTH = 500;
