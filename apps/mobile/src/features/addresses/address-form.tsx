@@ -1,114 +1,163 @@
-import { addressFields, addressInputSchema, parseValue } from '@coldchain/contract';
-import { getCenterPlace, getCity, type Address, type Place } from '@coldchain/domain';
+import { addressInputSchema, parseValue } from '@coldchain/contract';
+import { findMarket, type Address } from '@coldchain/domain';
+import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
+import { useConfig } from '../../api/config';
+import { useIsSignedIn } from '../../api/session';
 import { useCommonStrings } from '../../i18n/common-strings';
-import { useFormat } from '../../i18n/format';
-import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { ChipGroup } from '../../ui/chip-group';
-import { Row } from '../../ui/layout';
+import { useDiscardGuard } from '../../ui/discard-guard';
+import { SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { SubmitButton } from '../../ui/submit-button';
+import { FieldError } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import {
+  ADDRESS_TEXT_FIELDS,
+  applyParsedAddress,
+  applyParsedMarketAddress,
+  clearPlace,
+  createFormState,
+  isInputValid,
+  selectPlace,
+  setInput,
+  type TextFieldName,
+} from './address-form-state';
+import { PasteCard } from './paste-card';
 import { PlaceSearch } from './place-search';
+import { PlaceShortcuts, type SelectPlace } from './place-shortcuts';
+import { useSaveAddress } from './queries';
+import { SelectedPlace } from './selected-place';
 import { useAddressStrings } from './strings';
-
-const TEXT_FIELDS = ['text', 'contactName', 'contactPhone'] as const;
-
-function SelectedPlace({
-  place,
-  onChange,
-}: {
-  place: Place;
-  onChange: (place: Place | null) => void;
-}): ReactNode {
-  const t = useAddressStrings();
-  const { formatRegion } = useFormat();
-  const nameField = useLanguage() === 'zh' ? 'name' : 'english';
-  const { districts } = getCity(place.cityCode);
-
-  return (
-    <>
-      <Row spread>
-        <Text size="title">{formatRegion(place)}</Text>
-        <Button variant="plain" label={t('changePlace')} onPress={() => onChange(null)} />
-      </Row>
-      {place.approximate && districts.length > 0 && (
-        <ChipGroup
-          scrollable
-          label={t('district')}
-          options={districts.map((district) => ({
-            value: district.code,
-            label: district[nameField],
-          }))}
-          value={place.districtCode}
-          onChange={(districtCode) => onChange(getCenterPlace(place.cityCode, districtCode))}
-        />
-      )}
-    </>
-  );
-}
 
 interface AddressFormProps {
   title: string;
-  initialAddress: Address | null;
-  marketsOnly: boolean;
+  usage: 'pickup' | 'dropoff' | 'address_book';
+  initialAddress: (Address & { label?: string }) | null;
+  /** The entry of the address book that saving replaces. */
+  savedAddressId?: string;
+  marketsOnly?: boolean;
+  /** Must close the screen. */
   onSave: (address: Address) => void;
 }
 
-export function AddressForm({
-  title,
-  initialAddress,
-  marketsOnly,
-  onSave,
-}: AddressFormProps): ReactNode {
+export function AddressForm(props: AddressFormProps): ReactNode {
+  const { title, usage, initialAddress, savedAddressId, marketsOnly = false, onSave } = props;
   const t = useAddressStrings();
   const common = useCommonStrings();
-  const { text = '', contactName = '', contactPhone = '' } = initialAddress ?? {};
-  const [place, setPlace] = useState<Place | null>(initialAddress);
-  const [inputs, setInputs] = useState({ text, contactName, contactPhone });
+  const { markets } = useConfig();
+  const isSignedIn = useIsSignedIn();
+  const saveToBook = useSaveAddress(savedAddressId);
+
+  const [initialState] = useState(() => createFormState(initialAddress));
+  const [state, setState] = useState(initialState);
+  const [pastedText, setPastedText] = useState('');
+  const [shouldSaveToBook, setShouldSaveToBook] = useState(usage === 'address_book');
   const [showErrors, setShowErrors] = useState(false);
 
-  function selectPlace(selectedPlace: Place, placeText?: string): void {
-    setPlace(selectedPlace);
-    if (placeText) setInputs({ ...inputs, text: placeText });
+  const { discardDialog, allowLeaving } = useDiscardGuard(
+    pastedText !== '' ||
+      !isEqual([state.place, state.inputs], [initialState.place, initialState.inputs]),
+  );
+
+  const isPlaceAllowed = !marketsOnly || findMarket(state.place, markets) !== undefined;
+  const place = isPlaceAllowed ? state.place : null;
+  const savesToBook = shouldSaveToBook && isSignedIn;
+  const textFields: TextFieldName[] = [...ADDRESS_TEXT_FIELDS];
+  if (savesToBook) textFields.push('label');
+  const invalidFields = textFields.filter((field) => !isInputValid(state, field));
+  const invalidLabels = [
+    ...(place ? [] : [t('search')]),
+    ...invalidFields.map((field) => t(field)),
+  ];
+
+  const choosePlace: SelectPlace = (chosenPlace, placeText) =>
+    setState((current) => selectPlace(current, chosenPlace, placeText));
+
+  function closeWithAddress(address: Address): void {
+    allowLeaving();
+    onSave(address);
   }
 
-  function saveAddress(): void {
-    const address = parseValue(addressInputSchema, { ...place, ...inputs });
-    if (address) onSave(address);
-    else setShowErrors(true);
+  function submitForm(): void {
+    setShowErrors(true);
+    const address = parseValue(addressInputSchema, { ...place, ...state.inputs });
+    if (!address || invalidFields.length > 0) return;
+    if (!savesToBook) return closeWithAddress(address);
+
+    saveToBook.mutate(
+      { ...address, label: state.inputs.label },
+      { onSuccess: () => closeWithAddress(address) },
+    );
   }
+
+  function renderTextField(field: TextFieldName): ReactNode {
+    return (
+      <TextField
+        key={field}
+        label={t(field)}
+        inputMode={field === 'contactPhone' ? 'tel' : 'text'}
+        value={state.inputs[field]}
+        onChangeText={(value) => setState((current) => setInput(current, field, value))}
+        error={showErrors && invalidFields.includes(field) && t(`${field}Invalid`)}
+      />
+    );
+  }
+
+  const applyParsed = marketsOnly ? applyParsedMarketAddress : applyParsedAddress;
+  const shortcuts = !marketsOnly && (
+    <PlaceShortcuts place={place} canLocate={usage === 'pickup'} onSelect={choosePlace} />
+  );
+  const footer = (
+    <>
+      {showErrors && invalidLabels.length > 0 && (
+        <FieldError>
+          {t('checkFields', { fields: invalidLabels.join(t('listSeparator')) })}
+        </FieldError>
+      )}
+      {savesToBook ? (
+        <SubmitButton label={common('save')} mutation={saveToBook} onPress={submitForm} />
+      ) : (
+        <Button label={common('save')} onPress={submitForm} />
+      )}
+    </>
+  );
 
   return (
-    <Screen title={title} footer={<Button label={common('save')} onPress={saveAddress} />}>
+    <Screen title={title} footer={footer}>
+      <PasteCard
+        text={pastedText}
+        onChangeText={setPastedText}
+        onParse={(parsed) => setState((current) => applyParsed(current, parsed))}
+      />
+      {place ? (
+        <SelectedPlace
+          place={place}
+          shortcuts={shortcuts}
+          onSelect={choosePlace}
+          onClear={() => setState(clearPlace)}
+        />
+      ) : (
+        <PlaceSearch
+          input={state.searchInput}
+          onChangeInput={(searchInput) => setState((current) => ({ ...current, searchInput }))}
+          marketsOnly={marketsOnly}
+          error={showErrors && t('placeRequired')}
+          shortcuts={shortcuts}
+          onSelect={choosePlace}
+          onSelectSaved={usage === 'address_book' ? undefined : closeWithAddress}
+        />
+      )}
       <Card>
-        {place ? (
-          <SelectedPlace place={place} onChange={setPlace} />
-        ) : (
-          <PlaceSearch
-            marketsOnly={marketsOnly}
-            error={showErrors && t('placeRequired')}
-            onSelect={selectPlace}
-          />
+        {ADDRESS_TEXT_FIELDS.map(renderTextField)}
+        {isSignedIn && usage !== 'address_book' && (
+          <SwitchRow label={t('saveToBook')} value={savesToBook} onChange={setShouldSaveToBook} />
         )}
+        {savesToBook && renderTextField('label')}
       </Card>
-      <Card>
-        {TEXT_FIELDS.map((field) => (
-          <TextField
-            key={field}
-            label={t(field)}
-            inputMode={field === 'contactPhone' ? 'tel' : 'text'}
-            value={inputs[field]}
-            onChangeText={(value) => setInputs({ ...inputs, [field]: value })}
-            error={
-              showErrors && !parseValue(addressFields[field], inputs[field]) && t(`${field}Invalid`)
-            }
-          />
-        ))}
-      </Card>
+      {discardDialog}
     </Screen>
   );
 }

@@ -1,78 +1,156 @@
+import { MAX_PLACE_SEARCH_LENGTH, type SavedAddress } from '@coldchain/contract';
 import {
-  getCenterPlace,
+  findMarket,
+  getCity,
   getMarketPlace,
-  searchCities,
-  toSearchKey,
-  type Place,
+  searchMarkets,
+  searchRegions,
+  searchSavedAddresses,
+  type Address,
 } from '@coldchain/domain';
+import Building from 'lucide-react-native/icons/building';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
 import { useFormat } from '../../i18n/format';
-import { useLanguage } from '../../i18n/language';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Caption } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { Touchable } from '../../ui/touchable';
+import type { SelectPlace } from './place-shortcuts';
+import { useMarketText, useNameField } from './place-text';
+import { usePlaceSuggestions, useSavedAddresses } from './queries';
+import { ResultSection } from './result-section';
+import { SavedAddressLines } from './saved-address-lines';
 import { useAddressStrings } from './strings';
 
-const MAX_CITY_RESULTS = 8;
-
-interface PlaceSearchProps {
-  marketsOnly: boolean;
-  error: string | false;
-  /** `text` is set if the place has a street address of its own. */
-  onSelect: (place: Place, text?: string) => void;
+interface SavedAddressRowProps {
+  entry: SavedAddress;
+  onSelect: (address: Address) => void;
 }
 
-export function PlaceSearch({ marketsOnly, error, onSelect }: PlaceSearchProps): ReactNode {
-  const t = useAddressStrings();
-  const { formatCity, formatRegion } = useFormat();
-  const nameField = useLanguage() === 'zh' ? 'name' : 'english';
-  const config = useConfig();
-  const [input, setInput] = useState('');
+function SavedAddressRow({ entry, onSelect }: SavedAddressRowProps): ReactNode {
+  const { id, label, city, province, ...address } = entry;
 
-  const searchKey = toSearchKey(input);
-  const matchingCities = searchKey || marketsOnly ? searchCities(input) : [];
-  const cities = marketsOnly ? [] : matchingCities.slice(0, MAX_CITY_RESULTS);
-  const markets = config.markets.filter(
-    ({ name, english, cityCode }) =>
-      matchingCities.some(({ code }) => code === cityCode) ||
-      (searchKey !== '' && toSearchKey(name + english).includes(searchKey)),
+  return (
+    <Touchable onPress={() => onSelect(address)}>
+      <Row gap="md">
+        <Column fill>
+          <SavedAddressLines address={entry} />
+        </Column>
+        <Icon icon={ChevronRight} color="outline" />
+      </Row>
+    </Touchable>
+  );
+}
+
+interface PlaceSearchProps {
+  input: string;
+  onChangeInput: (input: string) => void;
+  marketsOnly: boolean;
+  error: string | false;
+  /** Shown while `input` is empty. */
+  shortcuts: ReactNode;
+  onSelect: SelectPlace;
+  /** Saved addresses are listed only if this is set. */
+  onSelectSaved?: (address: Address) => void;
+}
+
+export function PlaceSearch(props: PlaceSearchProps): ReactNode {
+  const { input, onChangeInput, marketsOnly, error, shortcuts, onSelect, onSelectSaved } = props;
+  const t = useAddressStrings();
+  const { formatRegion } = useFormat();
+  const nameField = useNameField();
+  const describeMarket = useMarketText();
+  const directory = useConfig().markets;
+  const addressBook = useSavedAddresses().data ?? [];
+  const { suggestions, isSearching, hasFailed } = usePlaceSuggestions(marketsOnly ? '' : input);
+
+  const hasInput = input.trim() !== '';
+  const savedAddresses = searchSavedAddresses(input, onSelectSaved ? addressBook : []).filter(
+    (address) => !marketsOnly || findMarket(address, directory),
+  );
+  const regions = marketsOnly ? [] : searchRegions(input);
+  const markets = hasInput || marketsOnly ? searchMarkets(input, directory) : [];
+  const hasResults = [savedAddresses, regions, markets, suggestions].some(
+    ({ length }) => length > 0,
   );
 
   return (
-    <>
+    <Card>
       <TextField
+        icon={Search}
         label={t('search')}
         placeholder={t('searchHint')}
+        hint={marketsOnly ? t('marketRequired') : undefined}
         value={input}
-        onChangeText={setInput}
+        onChangeText={onChangeInput}
+        maxLength={MAX_PLACE_SEARCH_LENGTH}
         error={error}
         autoCorrect={false}
       />
-      {cities.map(({ code, province }) => (
-        <LinkRow
-          key={code}
-          icon={MapPin}
-          label={formatCity(code)}
-          detail={province[nameField]}
-          onPress={() => onSelect(getCenterPlace(code))}
+      {!hasInput && shortcuts}
+      {onSelectSaved && (
+        <ResultSection
+          title={t('savedAddresses')}
+          items={savedAddresses}
+          renderItem={(entry) => (
+            <SavedAddressRow key={entry.id} entry={entry} onSelect={onSelectSaved} />
+          )}
         />
-      ))}
-      {markets.map((market) => (
-        <LinkRow
-          key={market.id}
-          icon={Store}
-          label={market[nameField]}
-          detail={formatRegion(market)}
-          onPress={() => onSelect(getMarketPlace(market), market.name)}
-        />
-      ))}
-      {searchKey !== '' && cities.length + markets.length === 0 && (
-        <Caption>{t('noResults')}</Caption>
       )}
-    </>
+      <ResultSection
+        title={t('regions')}
+        items={regions}
+        renderItem={(region) => (
+          <LinkRow
+            key={region.districtCode ?? region.cityCode}
+            icon={Building}
+            label={formatRegion(region)}
+            detail={getCity(region.cityCode).province[nameField]}
+            onPress={() => onSelect(region)}
+          />
+        )}
+      />
+      <ResultSection
+        title={t('marketDirectory')}
+        items={markets}
+        renderItem={(market) => (
+          <LinkRow
+            key={market.id}
+            icon={market.kind === 'growing_belt' ? Sprout : Store}
+            label={market[nameField]}
+            detail={describeMarket(market)}
+            onPress={() => onSelect(getMarketPlace(market), market.name)}
+          />
+        )}
+      />
+      <ResultSection
+        title={t('places')}
+        items={suggestions}
+        renderItem={(place, index) => (
+          <LinkRow
+            key={index}
+            icon={MapPin}
+            label={place.name}
+            detail={`${formatRegion(place)} ${place.text}`}
+            onPress={() => onSelect(place, place.text || place.name)}
+          />
+        )}
+      />
+      {hasFailed && <Banner tone="warning" title={t('suggestionsFailed')} />}
+      {hasInput && !hasResults && !isSearching && !hasFailed && (
+        <Caption role="status">{t(marketsOnly ? 'noMarkets' : 'noResults')}</Caption>
+      )}
+    </Card>
   );
 }

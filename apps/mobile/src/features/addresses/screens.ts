@@ -1,9 +1,18 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireSignIn } from '../sign-in/require-sign-in';
+import { AddressBookScreen } from './address-book-screen';
+import { EditAddressScreen, NewAddressScreen } from './saved-address-screens';
 
 declare module '../../navigation/routes' {
   interface Routes {
     AddressBook: undefined;
+    NewAddress: undefined;
+    EditAddress: { addressId: string };
   }
 }
 
-export const ADDRESS_SCREENS: ScreenDefinitions = {};
+export const ADDRESS_SCREENS: ScreenDefinitions = {
+  AddressBook: { component: requireSignIn(AddressBookScreen), linking: 'addresses' },
+  NewAddress: { component: requireSignIn(NewAddressScreen), linking: 'addresses/new' },
+  EditAddress: { component: requireSignIn(EditAddressScreen), linking: 'addresses/:addressId' },
+};

@@ -2,14 +2,31 @@ import { defineStrings } from '../../i18n/define-strings';
 
 export const useAddressStrings = defineStrings({
   search: { en: 'City or market', zh: '城市或市场' },
-  searchHint: { en: 'Type Chinese, pinyin or English', zh: '可输入中文、拼音或英文' },
+  searchHint: { en: 'Chinese, pinyin or English', zh: '可输入中文、拼音或英文' },
   noResults: {
     en: 'Nothing found. Try the name of the city.',
     zh: '未找到结果，请试试输入城市名。',
   },
+  noMarkets: {
+    en: 'No listed market matches. A dedicated vehicle goes to any address.',
+    zh: '名录中没有匹配的市场。冷链专车可到任意地址。',
+  },
+  suggestionsFailed: {
+    en: 'Street search is unavailable. Choose a city and type the address.',
+    zh: '地点搜索暂不可用，请选择城市后手动填写地址。',
+  },
+  regions: { en: 'Cities and districts', zh: '城市和区县' },
+  places: { en: 'Places', zh: '地点' },
+  marketDirectory: { en: 'Market directory', zh: '市场名录' },
+  marketRequired: {
+    en: 'The market line runs between listed markets. Choose one below.',
+    zh: '市场专线的两端须为名录中的市场，请在下方选择。',
+  },
+  showMore: { en: 'Show more', zh: '显示更多' },
   changePlace: { en: 'Change', zh: '更改' },
   placeRequired: { en: 'Choose a place from the list', zh: '请从列表中选择地点' },
   district: { en: 'District', zh: '区县' },
+
   text: { en: 'Street address', zh: '详细地址' },
   textInvalid: {
     en: 'Enter the street address, in 200 characters or fewer',
@@ -22,4 +39,21 @@ export const useAddressStrings = defineStrings({
   },
   contactPhone: { en: 'Contact phone', zh: '联系电话' },
   contactPhoneInvalid: { en: 'Enter an 11-digit phone number', zh: '请输入 11 位电话号码' },
+  label: { en: 'Label (optional)', zh: '标签（选填）' },
+  labelInvalid: { en: 'Use 20 characters or fewer', zh: '标签请控制在 20 字以内' },
+  checkFields: { en: 'Please check: {{fields}}', zh: '请检查：{{fields}}' },
+  listSeparator: { en: ', ', zh: '、' },
+
+  addressBook: { en: 'Address book', zh: '地址簿' },
+  savedAddresses: { en: 'Saved addresses', zh: '常用地址' },
+  saveToBook: { en: 'Add to address book', zh: '存入地址簿' },
+  addAddress: { en: 'Add address', zh: '新增地址' },
+  editAddress: { en: 'Edit address', zh: '编辑地址' },
+});
+
+export const useMarketKinds = defineStrings({
+  produce: { en: 'Produce market', zh: '农产品批发市场' },
+  aquatic_frozen: { en: 'Seafood and frozen market', zh: '水产冻品市场' },
+  meat_frozen: { en: 'Meat and frozen market', zh: '肉类冻品市场' },
+  growing_belt: { en: 'Growing belt', zh: '果蔬产业带' },
 });

@@ -32,6 +32,7 @@ export function DraftAddressScreen({ navigation, route }: ScreenProps<'DraftAddr
       initialAddress={
         isPickup ? draft.pickup : (draft.stops.find(({ key }) => key === slot) ?? null)
       }
+      usage={isPickup ? 'pickup' : 'dropoff'}
       marketsOnly={draft.serviceType === 'market'}
       onSave={saveAddress}
     />

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { CoverageScreen } from './coverage-screen';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -6,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const COVERAGE_SCREENS: ScreenDefinitions = {};
+export const COVERAGE_SCREENS: ScreenDefinitions = {
+  Coverage: { component: CoverageScreen, linking: 'coverage' },
+};

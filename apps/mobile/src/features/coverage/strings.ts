@@ -1,0 +1,25 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useCoverageStrings = defineStrings({
+  title: { en: 'Coverage', zh: '服务范围' },
+  search: { en: 'Search cities', zh: '搜索城市' },
+  searchHint: { en: 'Chinese, pinyin or English', zh: '输入城市名、拼音或英文' },
+  pickupCities: { en: 'Pickup cities', zh: '提货城市' },
+  deliveryCities: { en: 'Delivery cities', zh: '送达城市' },
+  dedicatedEverywhere: {
+    en: 'A dedicated vehicle serves every mainland city.',
+    zh: '冷链专车可到内地所有城市。',
+  },
+  pickup: { en: 'Pickup', zh: '可提货' },
+  delivery: { en: 'Delivery', zh: '可送达' },
+  dedicatedOnly: {
+    en: 'Not on the consolidated line. A dedicated vehicle serves {{city}}.',
+    zh: '冷链班车暂未开通，冷链专车可到{{city}}。',
+  },
+  bookDedicated: { en: 'Book a dedicated vehicle', zh: '预订冷链专车' },
+  noResults: { en: 'No city found', zh: '未找到该城市' },
+  noResultsDetail: {
+    en: 'Check the spelling, or search for its province.',
+    zh: '请检查输入，或按省份搜索。',
+  },
+});
