@@ -72,6 +72,23 @@ test('a confirmed second contact gets the SMS for an unacknowledged alert', asyn
   ]);
 });
 
+test('a toggle that cannot be saved reverts with an error', async ({
+  page,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(/ERR_FAILED/);
+  await openSignedIn(page, await signInShipper(stack), '/me');
+  const smsSwitch = page.getByRole('switch', { name: 'Text unanswered alerts' });
+  await expect(smsSwitch).toBeChecked();
+  await page.route('**/v1/me/alert-settings', (route) => route.abort());
+
+  await smsSwitch.click();
+
+  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+  await expect(smsSwitch).toBeChecked();
+});
+
 test('signing out leaves no account data on the device', async ({ page, stack }) => {
   const shipment = await createShipmentInTransit(stack);
   const { shipper, order } = shipment;

@@ -82,7 +82,7 @@ test('a missed message shows at the next launch only', async ({ page, stack }) =
   await expect(getAlertBanner(page)).toBeHidden();
 });
 
-test('a new device is notified of an unread alert but not of older news', async ({
+test('a new device is notified of an unread alert but not of other old messages', async ({
   page,
   stack,
 }) => {

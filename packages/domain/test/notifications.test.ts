@@ -18,12 +18,19 @@ import {
 
 const START_TIME = '2027-01-08T00:00:00.000Z';
 
-function buildAlert({ minute = 0, orderIndex = 0, celsius = -12, late = false }) {
+function buildAlert({
+  minute = 0,
+  orderIndex = 0,
+  celsius = -12,
+  late = false,
+  kind = 'excursion',
+}) {
   return {
     id: uniqueId(),
     orderNumber: `CC${100001 + orderIndex}`,
     tempBand: 'frozen',
     raisedAt: addMs(START_TIME, minute * MINUTE),
+    kind: celsius === null ? 'silence' : kind,
     celsius,
     late,
   };
@@ -64,6 +71,7 @@ function generateAlerts({ orderCount, maxMinute }) {
     orderIndex: fc.nat(orderCount - 1),
     celsius: fc.option(fc.integer({ min: -17, max: 20 })),
     late: fc.boolean(),
+    kind: fc.constantFrom('excursion', 'worsening', 'offline_out_of_band'),
   });
   return fc.array(alert.map(buildAlert), { maxLength: 50, size: 'max' });
 }
@@ -116,6 +124,13 @@ describe('alert SMS', () => {
     expect(getDelayMs(buildAlert({ minute: 300 }), silenceAlerts)).toBe(5 * MINUTE);
   });
 
+  test('about repeated door openings do not delay a slow breakdown of the same truck', () => {
+    const doorAlerts = times(10, (index) => buildAlert({ minute: 30 * index, celsius: 10 }));
+    const breakdown = buildAlert({ minute: 400, kind: 'worsening' });
+
+    expect(getDelayMs(breakdown, doorAlerts)).toBe(5 * MINUTE);
+  });
+
   test('name only whole order numbers, in at most 35 characters', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(1e9), { minLength: 1 }), (orderIndexes) => {
@@ -145,6 +160,7 @@ describe('selectMessagesToNotify', () => {
   const buildMessage = (seq, overrides) => ({
     seq,
     type: 'matched',
+    orderId: `order-${seq}`,
     muted: false,
     readAt: null,
     ...overrides,
@@ -161,6 +177,17 @@ describe('selectMessagesToNotify', () => {
       selectedMessages: [{ seq: 3 }],
       overflowCount: 0,
     });
+  });
+
+  test("takes each order's newest alert, so one order cannot displace another", () => {
+    const messages = [...'abbbbbb'].map((orderId, index) =>
+      buildMessage(index + 1, { type: 'temperature_alert', orderId }),
+    );
+
+    expect(selectMessagesToNotify(messages).selectedMessages).toMatchObject([
+      { seq: 1 },
+      { seq: 7 },
+    ]);
   });
 
   test('prefers an old temperature alert to newer messages', () => {

@@ -22,14 +22,14 @@ type SmsPriority = (typeof SMS_PRIORITIES)[number];
 
 const MIN_SMS_INTERVAL = MINUTE;
 
-/** `high` is the provider's quota per number. The others stop short, which reserves the rest. */
+/** `high` is the provider's quota per number. Lower priorities leave part of it unused. */
 const SMS_QUOTAS: Record<SmsPriority, { perHour: number; perDay: number }> = {
   high: { perHour: 5, perDay: 10 },
   medium: { perHour: 4, perDay: 8 },
   low: { perHour: 3, perDay: 5 },
 };
 
-export interface SmsAlert extends Pick<Alert, 'id' | 'celsius' | 'late'> {
+export interface SmsAlert extends Pick<Alert, 'id' | 'kind' | 'celsius' | 'late'> {
   orderNumber: string;
   tempBand: TempBand;
   raisedAt: Instant;
@@ -53,7 +53,7 @@ interface AlertSms {
 
 /** Ranks `alert` by what it adds to the alerts sent about its order in the last day. */
 function getSmsPriority(alert: SmsAlert, { sentAlerts }: AlertSmsState, now: Instant): SmsPriority {
-  const { orderNumber, celsius, tempBand, late } = alert;
+  const { kind, orderNumber, celsius, tempBand, late } = alert;
   const sentTemperatures = sentAlerts
     .filter((sent) => sent.orderNumber === orderNumber && getElapsedMs(sent.sentAt, now) < DAY)
     .map((sent) => sent.celsius);
@@ -67,7 +67,9 @@ function getSmsPriority(alert: SmsAlert, { sentAlerts }: AlertSmsState, now: Ins
       .map((sent) => computeDeviation(sent, tempBand)),
   );
   if (maxSentDeviation === undefined) return late ? 'medium' : 'high';
-  return computeDeviation(celsius, tempBand) > maxSentDeviation ? 'medium' : 'low';
+
+  const isWorse = kind === 'worsening' || computeDeviation(celsius, tempBand) > maxSentDeviation;
+  return isWorse ? 'medium' : 'low';
 }
 
 /** The earliest time at which `alert` has timed out and the quota of its priority has room. */

@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
 import type { Instant } from '../time';
@@ -20,6 +21,7 @@ const MAX_NOTIFICATIONS_PER_BATCH = 5;
 interface NotifiableMessage {
   seq: number;
   type: keyof typeof TOPIC_BY_MESSAGE_TYPE;
+  orderId: string;
   muted: boolean;
   readAt: Instant | null;
 }
@@ -28,14 +30,24 @@ export function isUrgentMessage({ type }: Pick<NotifiableMessage, 'type'>): bool
   return type === 'temperature_alert';
 }
 
+/** An order has one notification per message type, so its newest alert replaces the earlier one. */
+export function getNotificationId({
+  type,
+  orderId,
+}: Pick<NotifiableMessage, 'type' | 'orderId'>): string {
+  return `${type}-${orderId}`;
+}
+
 /**
- * Selects the messages of one batch that get a notification each, in `seq` order. Urgent messages
- * take precedence, then newer ones. `overflowCount` is the number left for a summary notification.
+ * Selects which of `messages`, given in `seq` order, get a notification each. Urgent messages take
+ * precedence, then newer ones. `overflowCount` is the number left for a summary notification.
  */
 export function selectMessagesToNotify<Message extends NotifiableMessage>(
   messages: readonly Message[],
 ): { selectedMessages: Message[]; overflowCount: number } {
-  const candidates = messages.filter(({ muted, readAt }) => !muted && readAt === null);
+  const notifiableMessages = messages.filter(({ muted, readAt }) => !muted && readAt === null);
+  // `keyBy` keeps the last message for each key.
+  const candidates = Object.values(keyBy(notifiableMessages, getNotificationId));
   const selected = sortBy(candidates, isUrgentMessage, 'seq').slice(-MAX_NOTIFICATIONS_PER_BATCH);
 
   return {

@@ -1,4 +1,5 @@
 import type { AcknowledgementRequest, AlertRecord } from '@coldchain/contract';
+import { getNotificationId } from '@coldchain/domain';
 import {
   useMutation,
   useQuery,
@@ -11,7 +12,6 @@ import {
 import { getOrderKey, getOrdersKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { notifications } from '../../platform/notifications/notifications';
-import { getNotificationId } from '../notifications/notification-id';
 
 const getAlertsKey = (orderId: string): QueryKey => getOrderKey(orderId, 'alerts');
 
@@ -39,7 +39,9 @@ export function useAcknowledgeAlerts(
       queryClient.setQueryData(getAlertsKey(orderId), alerts);
       void refreshQueries(queryClient, getOrdersKey());
       if (!alerts.some(isAlertOpen)) {
-        void notifications.cancelNotification(getNotificationId('temperature_alert', orderId));
+        void notifications.cancelNotification(
+          getNotificationId({ type: 'temperature_alert', orderId }),
+        );
       }
     },
   });

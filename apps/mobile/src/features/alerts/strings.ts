@@ -2,15 +2,15 @@ import { defineStrings } from '../../i18n/define-strings';
 
 export const useAlertStrings = defineStrings({
   excursion: {
-    en: 'Sensor {{sensor}} left the safe range at {{time}} and reached {{celsius}}.',
+    en: 'Sensor “{{sensor}}” left the safe range at {{time}} and reached {{celsius}}.',
     zh: '探头 {{sensor}} 于 {{time}} 超出温区，达到 {{celsius}}。',
   },
   worsening: {
-    en: 'Getting worse: sensor {{sensor}} reached {{celsius}} by {{time}}.',
+    en: 'Getting worse: sensor “{{sensor}}” reached {{celsius}} by {{time}}.',
     zh: '温度继续恶化：截至 {{time}}，探头 {{sensor}} 已达 {{celsius}}。',
   },
   offline_out_of_band: {
-    en: 'Sensor {{sensor}} stopped reporting at {{time}} while at {{celsius}}, outside the safe range.',
+    en: 'Sensor “{{sensor}}” stopped reporting at {{time}} while at {{celsius}}, outside the safe range.',
     zh: '探头 {{sensor}} 于 {{time}} 离线，最后读数 {{celsius}}，已超出温区。',
   },
   silence: {
@@ -39,7 +39,7 @@ export const useAlertStrings = defineStrings({
     zh: '确认后，尚未发出的报警短信将不再发送。确认时间和处理说明会写入温度记录，不可修改。',
   },
   note: { en: 'Action taken (optional)', zh: '处理说明（选填）' },
-  notePlaceholder: { en: 'Called the driver, unit restarted', zh: '例如：已联系司机重启冷机' },
+  notePlaceholder: { en: 'For example: called the driver', zh: '例如：已联系司机重启冷机' },
   noteInvalid: {
     en: 'Use up to {{max}} characters of plain text',
     zh: '请输入不超过 {{max}} 个字符的文字',

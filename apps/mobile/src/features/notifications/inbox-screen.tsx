@@ -1,6 +1,9 @@
+import type { Message } from '@coldchain/contract';
+import { getNotificationId } from '@coldchain/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
+import { notifications } from '../../platform/notifications/notifications';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -18,13 +21,23 @@ export function InboxScreen(): ReactNode {
   const markRead = useMarkMessagesRead();
   const openMessage = useOpenMessage();
 
+  function handleOpen(message: Message): void {
+    void notifications.cancelNotification(getNotificationId(message));
+    openMessage(message);
+  }
+
+  function handleMarkAllRead(lastSeq: number): void {
+    void notifications.cancelAllNotifications();
+    markRead.mutate({ firstSeq: 1, lastSeq });
+  }
+
   // The range ends at the newest listed message, so one that has not been shown stays unread.
   const newestMessage = query.data?.[0];
   const markAllButton = newestMessage && unreadCount > 0 && (
     <Button
       variant="plain"
       label={t('markAllRead')}
-      onPress={() => markRead.mutate({ firstSeq: 1, lastSeq: newestMessage.seq })}
+      onPress={() => handleMarkAllRead(newestMessage.seq)}
     />
   );
 

@@ -1,9 +1,9 @@
 import type { Message, MessageType } from '@coldchain/contract';
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Truck from 'lucide-react-native/icons/truck';
@@ -64,7 +64,7 @@ export function MessageCard({ message, onOpen, onMarkRead }: MessageCardProps): 
       {isUnread && (
         <IconButton
           label={t('markRead')}
-          icon={Check}
+          icon={MailOpen}
           color="primary"
           onPress={onMarkRead}
           style={styles.markReadButton}

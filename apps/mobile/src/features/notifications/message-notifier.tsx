@@ -1,5 +1,5 @@
 import type { Message } from '@coldchain/contract';
-import { isUrgentMessage, selectMessagesToNotify } from '@coldchain/domain';
+import { getNotificationId, isUrgentMessage, selectMessagesToNotify } from '@coldchain/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
@@ -9,7 +9,6 @@ import { notifications } from '../../platform/notifications/notifications';
 import type { MessageLink } from '../../platform/notifications/types';
 import { useMessageText } from './message-text';
 import { useNewMessages } from './new-messages';
-import { getNotificationId } from './notification-id';
 import { useOpenMessage } from './open-message';
 import { INBOX_KEY } from './queries';
 import { useMessageStrings } from './strings';
@@ -24,7 +23,7 @@ function useShowMessages(): (messages: Message[]) => void {
     const isUrgent = isUrgentMessage(message);
 
     void notifications.showNotification({
-      id: getNotificationId(type, orderId),
+      id: getNotificationId(message),
       title: t(type),
       body: `${orderNumber} · ${describeMessage(message)}`,
       isUrgent,

@@ -1,3 +1,4 @@
+import type { Instant } from '@coldchain/domain';
 import type { AliasedExpression } from 'kysely';
 
 import type { Context } from '../../platform/context';
@@ -25,8 +26,12 @@ export function selectRecipients({
   return shippers.unionAll(secondContacts).as('recipients');
 }
 
-/** Starts the job for every recipient of `userIds`. The job computes when an SMS is due. */
-export async function scheduleAlertSms(transaction: Context, userIds: string[]): Promise<void> {
+/** Schedules the job for every recipient of `userIds`. `runAt` defaults to now. */
+export async function scheduleAlertSms(
+  transaction: Context,
+  userIds: string[],
+  runAt?: Instant,
+): Promise<void> {
   const recipients = await transaction.db
     .selectFrom(selectRecipients(transaction))
     .select('phone')
@@ -38,5 +43,6 @@ export async function scheduleAlertSms(transaction: Context, userIds: string[]):
     transaction,
     SEND_ALERT_SMS_JOB,
     recipients.map(({ phone }) => phone),
+    runAt,
   );
 }

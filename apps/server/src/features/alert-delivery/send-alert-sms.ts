@@ -15,6 +15,7 @@ import { selectRecipients } from './recipients';
 
 const SMS_ALERT_COLUMNS = [
   'alerts.id',
+  'alerts.kind',
   'alerts.celsius',
   'alerts.late',
   'alerts.raisedAt',

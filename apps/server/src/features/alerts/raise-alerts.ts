@@ -1,4 +1,4 @@
-import type { Alert } from '@coldchain/domain';
+import { ACKNOWLEDGEMENT_TIMEOUT, addMs, type Alert } from '@coldchain/domain';
 import sortBy from 'lodash/sortBy';
 
 import type { Context } from '../../platform/context';
@@ -37,5 +37,6 @@ export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): P
   await scheduleAlertSms(
     transaction,
     lockedAlerts.map(({ order }) => order.userId),
+    addMs(transaction.clock.now(), ACKNOWLEDGEMENT_TIMEOUT),
   );
 }
