@@ -41,20 +41,20 @@ export function ChartLegend({ tempBand, geometry }: ChartLegendProps): ReactNode
   ].filter(({ path }) => path !== '');
 
   return (
-    <Row wrap gap="xs" style={styles.legend}>
+    <View style={styles.legend}>
       {items.map(({ label, style }) => (
         <Row key={label} gap="xs">
           <View style={style} />
           <Caption>{label}</Caption>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACING.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
   area: { width: 12, height: 12, borderRadius: 2, borderWidth: StyleSheet.hairlineWidth },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  mark: { width: 1, height: 12 },
+  mark: { width: 1, height: 12, marginHorizontal: 5 },
 });

@@ -12,7 +12,7 @@ import { useTheme } from '../../ui/theme';
 import { useSensorColors } from './sensor-color';
 
 /** A browser's default font for SVG text is a serif. */
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT_FAMILY = Platform.select({ web: '-apple-system, Roboto, Helvetica, Arial, sans-serif' });
 
 interface ChartPlotProps {
   record: TemperatureRecord;

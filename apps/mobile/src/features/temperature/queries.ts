@@ -26,6 +26,14 @@ const LIVE_REFRESH_INTERVAL_MS = 5 * SECOND;
 const getTemperatureKey = (orderId: string, ...parts: unknown[]): QueryKey =>
   getOrderKey(orderId, 'temperature', ...parts);
 
+/** Polls while goods are on board, because a sensor that goes offline sends no event. */
+function getRefetchOptions({ status }: Order): {
+  staleTime: number;
+  refetchInterval: number | false;
+} {
+  return { staleTime: 0, refetchInterval: isOnBoard(status) && MINUTE };
+}
+
 /** Only the whole trip is stored for offline use. */
 export function useTemperatureRecord(
   order: Order,
@@ -43,20 +51,18 @@ export function useTemperatureRecord(
         query: resolveRange(selection, order.unloadedAt ?? now),
       }),
     placeholderData: isOnline ? keepPreviousData : undefined,
-    staleTime: 0,
-    // A sensor that is offline sends no event, and its gap still has to appear.
-    refetchInterval: isOnBoard(order.status) && MINUTE,
+    ...getRefetchOptions(order),
     ...(selection.kind !== 'trip' && { gcTime: MINUTE, meta: { isTransient: true } }),
   });
 }
 
-export function useExcursionHistory(orderId: string): UseQueryResult<ExcursionHistory> {
+export function useExcursionHistory(order: Order): UseQueryResult<ExcursionHistory> {
   const api = useApi();
 
   return useQuery({
-    queryKey: getTemperatureKey(orderId, 'excursions'),
-    queryFn: () => api.getExcursionHistory({ params: { orderId } }),
-    staleTime: 0,
+    queryKey: getTemperatureKey(order.id, 'excursions'),
+    queryFn: () => api.getExcursionHistory({ params: { orderId: order.id } }),
+    ...getRefetchOptions(order),
   });
 }
 
@@ -85,7 +91,8 @@ export function useLiveTemperature(orderId: string): void {
       LIVE_REFRESH_INTERVAL_MS,
     );
     const removeListener = liveClient.addListener((event) => {
-      if (event.type === 'reading' && event.orderId === orderId) refreshRecord();
+      const mayChangeRecord = event.type === 'reading' || event.type === 'subscribed';
+      if (mayChangeRecord && event.orderId === orderId) refreshRecord();
     });
 
     return () => {

@@ -15,6 +15,7 @@ export function RangePicker({ selection, onChange }: RangePickerProps): ReactNod
   const t = useTemperatureStrings();
   const options = [
     { value: WHOLE_TRIP, label: t('wholeTrip') },
+    ...(selection.kind === 'excursion' ? [{ value: selection, label: t('excursion') }] : []),
     ...RECENT_RANGES.map((value) => ({ value, label: t('lastHours', { hours: value.hours }) })),
   ];
 

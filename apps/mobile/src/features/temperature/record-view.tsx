@@ -25,7 +25,7 @@ export function RecordView({ order }: { order: Order }): ReactNode {
   const [selection, setSelection] = useState(WHOLE_TRIP);
   const [hiddenSensorIds, setHiddenSensorIds] = useState<string[]>([]);
   const recordQuery = useTemperatureRecord(order, selection);
-  const historyQuery = useExcursionHistory(order.id);
+  const historyQuery = useExcursionHistory(order);
   const refreshControl = useRefreshControl(() =>
     Promise.all([recordQuery.refetch(), historyQuery.refetch()]),
   );

@@ -20,7 +20,8 @@ export const useTemperatureStrings = defineStrings({
 
   timeRange: { en: 'Time range', zh: '时间范围' },
   wholeTrip: { en: 'Whole trip', zh: '全程' },
-  lastHours: { en: 'Last {{hours}} h', zh: '近 {{hours}} 小时' },
+  lastHours: { en: '{{hours}} h', zh: '{{hours}}小时' },
+  excursion: { en: 'Excursion', zh: '异常时段' },
   sensors: { en: 'Sensors', zh: '传感器' },
 
   readingsOutOfRange: { en: 'Readings out of range', zh: '超标读数' },
