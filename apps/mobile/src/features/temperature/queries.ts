@@ -86,18 +86,17 @@ export function useLiveTemperature(orderId: string): void {
   useEffect(() => liveClient.subscribeToOrder(orderId), [liveClient, orderId]);
 
   useEffect(() => {
-    const refreshRecord = throttle(
-      () => void refetchWhenIdle(queryClient, getTemperatureKey(orderId)),
-      LIVE_REFRESH_INTERVAL_MS,
-    );
+    const refetchRecord = (): void => void refetchWhenIdle(queryClient, getTemperatureKey(orderId));
+    const refetchThrottled = throttle(refetchRecord, LIVE_REFRESH_INTERVAL_MS);
     const removeListener = liveClient.addListener((event) => {
-      const mayChangeRecord = event.type === 'reading' || event.type === 'subscribed';
-      if (mayChangeRecord && event.orderId === orderId) refreshRecord();
+      if (!('orderId' in event) || event.orderId !== orderId) return;
+      if (event.type === 'subscribed') refetchRecord();
+      if (event.type === 'reading') refetchThrottled();
     });
 
     return () => {
       removeListener();
-      refreshRecord.cancel();
+      refetchThrottled.cancel();
     };
   }, [liveClient, queryClient, orderId]);
 }

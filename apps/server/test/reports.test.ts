@@ -1,0 +1,200 @@
+import {
+  buildAddress,
+  CITY_CODES,
+  createMatchedShipment,
+  createShipmentInTransit,
+  createUnloadedShipment,
+  unloadShipment,
+  uploadReceipt,
+} from '@coldchain/dev-server';
+import { formatYuan, HOUR } from '@coldchain/domain';
+import times from 'lodash/times';
+import { extractText } from 'unpdf';
+import { describe, expect } from 'vitest';
+
+import { expectErrorCode, test } from './support/fixtures';
+import { acknowledgeAllAlerts, createShipmentWithReadings } from './support/temperature';
+
+const readBody = async (response) => Buffer.from(await response.arrayBuffer());
+
+async function getCsvLines({ shipper, params }, language = 'en') {
+  const response = await shipper.api.getTemperatureCsv({ params, query: { language } });
+  return (await readBody(response)).toString().split('\r\n').slice(0, -1);
+}
+
+async function getReport({ shipper, params }, language = 'en') {
+  return readBody(await shipper.api.getTemperatureReport({ params, query: { language } }));
+}
+
+async function getReportText(shipment, language) {
+  const { text } = await extractText(new Uint8Array(await getReport(shipment, language)));
+  return text.join(' ').replace(/\s+/g, ' ');
+}
+
+const createFinishedTrip = async (stack, ...batches) =>
+  unloadShipment(await createShipmentWithReadings(stack, ...batches));
+
+describe('the CSV', () => {
+  test('has each reading with its status, in China Standard Time', async ({ stack }) => {
+    const shipment = await createShipmentWithReadings(stack, [
+      [0, -18],
+      [1, -17.96],
+      [2, -127],
+    ]);
+
+    expect((await getCsvLines(shipment)).slice(1)).toEqual([
+      '2027-01-08 10:00:00,front,-18,In range',
+      '2027-01-08 10:01:00,front,-17.96,Out of range',
+      '2027-01-08 10:02:00,front,-127,Probe fault',
+    ]);
+  });
+
+  test('starts with a byte order mark and headers in the requested language', async ({ stack }) => {
+    expect(await getCsvLines(await createShipmentInTransit(stack), 'zh')).toEqual([
+      '\uFEFF时间（北京时间）,传感器,温度（°C）,状态',
+    ]);
+  });
+
+  test('escapes a sensor id that a spreadsheet would evaluate', async ({ stack }) => {
+    const formulas = ['=1+1', '+1+1', '-1+1', '@SUM(A1)', '＝1+1'];
+    const shipment = await createShipmentWithReadings(
+      stack,
+      formulas.map((sensorId) => [0, -20, sensorId]),
+    );
+
+    expect(await getCsvLines(shipment)).toEqual(
+      expect.arrayContaining(
+        formulas.map((formula) => `2027-01-08 10:00:00,'${formula},-20,In range`),
+      ),
+    );
+  });
+
+  test('holds every reading once across pages and sensors', async ({ stack }) => {
+    const readings = times(2500, (index) => [index / 60, -20, index % 2 ? 'front' : 'rear']);
+
+    const [, ...rows] = await getCsvLines(await createShipmentWithReadings(stack, readings));
+
+    expect(rows).toHaveLength(2500);
+    expect(new Set(rows).size).toBe(2500);
+  });
+});
+
+describe('the PDF report', () => {
+  test('states the route, vehicle and goods', async ({ stack }) => {
+    const shipment = await createFinishedTrip(stack, [[10, -20]]);
+
+    const text = await getReportText(shipment);
+
+    expect(text).toContain('Stop 1 Hangzhou · 冷链物流园 1 号库 2027-01-08 10:10');
+    expect(text).toContain(shipment.order.plate);
+    expect(text).toContain('Quick-frozen food');
+  });
+
+  test('shows no price or phone number', async ({ stack }) => {
+    const shipment = await createFinishedTrip(stack, [[10, -20]]);
+
+    const text = await getReportText(shipment);
+
+    expect(text).not.toContain(formatYuan(shipment.order.finalFen).slice(1));
+    expect(text).not.toMatch(/¥|\d{11}/);
+  });
+
+  test('reports a complete in-band record as in range', async ({ stack }) => {
+    const text = await getReportText(
+      await createFinishedTrip(stack, [
+        [0, -21],
+        [10, -19],
+      ]),
+    );
+
+    expect(text).toContain('In range throughout');
+    expect(text).toContain('front 2 −21.0°C −19.0°C −20.0°C');
+  });
+
+  test.for([
+    [
+      'a gap',
+      [
+        [0, -20],
+        [40, -20],
+      ],
+      'front 2027-01-08 10:00:00 2027-01-08 10:40:00 40 min',
+    ],
+    [
+      'a probe fault',
+      [
+        [0, -20],
+        [1, 85],
+      ],
+      'front 2027-01-08 10:01:00 2027-01-08 10:01:00 1 85',
+    ],
+  ])('reports a record with %s as incomplete', async ([, readings, expectedRow], { stack }) => {
+    const text = await getReportText(await createFinishedTrip(stack, readings));
+
+    expect(text).toContain('The temperature record is incomplete');
+    expect(text).toContain(expectedRow);
+    expect(text).not.toMatch(/in range/i);
+  });
+
+  test('reports a trip without readings as one gap', async ({ stack }) => {
+    const shipment = await createShipmentInTransit(stack);
+    await stack.advanceTime(2 * HOUR);
+
+    const text = await getReportText(await unloadShipment(shipment));
+
+    expect(text).toContain('All sensors 2027-01-08 10:00:00 2027-01-08 12:00:00 2 h');
+    expect(text).not.toMatch(/in range/i);
+  });
+
+  test('says that a trip is under way until it is unloaded', async ({ stack }) => {
+    const shipment = await createShipmentWithReadings(stack, [[0, -20]]);
+
+    expect(await getReportText(shipment)).toContain('still under way');
+    expect(await getReportText(await unloadShipment(shipment))).not.toContain('still under way');
+  });
+
+  test('lists an excursion with its acknowledgement, in Chinese', async ({ stack }) => {
+    const shipment = await createShipmentWithReadings(stack, [
+      [0, -12],
+      [11, -12],
+      [12, -20],
+    ]);
+    await acknowledgeAllAlerts(shipment, '已联系司机');
+
+    expect(await getReportText(shipment, 'zh')).toContain(
+      '11 分钟 −12.0°C 已于 2027-01-08 10:12 确认 已联系司机',
+    );
+  });
+
+  test('says when an excursion was revised', async ({ stack }) => {
+    const shipment = await createFinishedTrip(
+      stack,
+      [
+        [0, -12],
+        [11, -12],
+      ],
+      [
+        [5, -20],
+        [14, -20],
+      ],
+    );
+
+    expect(await getReportText(shipment)).toContain('Revised 2027-01-08 10:14');
+  });
+
+  test("has each stop's receipt, or says that it is missing", async ({ stack }) => {
+    const stops = [buildAddress(CITY_CODES.suzhou), buildAddress(CITY_CODES.nanjing)];
+    const shipment = await createUnloadedShipment(stack, { stops });
+    await uploadReceipt(shipment, { seq: 2, signer: '收货仓管', notes: 'Two cartons damaged' });
+
+    const text = await getReportText(shipment);
+
+    expect(text).toContain('Stop 1 · Suzhou No signed receipt');
+    expect(text).toMatch(/Stop 2 · Nanjing Signed by 收货仓管 .* Two cartons damaged/);
+    expect((await getReport(shipment)).includes('/Subtype /Image')).toBe(true);
+  });
+
+  test('is refused before pickup', async ({ stack }) => {
+    await expectErrorCode(getReport(await createMatchedShipment(stack)), 'conflict');
+  });
+});
