@@ -1,8 +1,24 @@
-import { signInShipper } from '@coldchain/dev-server';
-import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
-import { getButton, getText, openSignedIn, openTab } from './support/app';
+import { bookOrder, buildOrderRequest, signInShipper } from '@coldchain/dev-server';
+import {
+  addMs,
+  DAY,
+  formatChinaDate,
+  getFirstOfMonth,
+  HOUR,
+  parseChinaDate,
+} from '@coldchain/domain';
+import { expect } from '@playwright/test';
+import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
+
+import { getButton, getChoice, getField, getText, openSignedIn, openTab } from './support/app';
+import { buildStops } from './support/booking';
 import { test } from './support/fixtures';
+import { recordRequests } from './support/network';
+
+const getShipmentCards = (page) => getButton(page, 'Shanghai →');
 
 test('acceptance 2: Orders without orders shows the empty state and Book', async ({
   page,
@@ -14,4 +30,111 @@ test('acceptance 2: Orders without orders shows the empty state and Book', async
 
   await expect(getText(page, 'No shipments yet')).toBeVisible();
   await expect(getButton(page, /^Book$/)).toBeVisible();
+});
+
+test.describe('with pickups today, tomorrow and the day after', () => {
+  let dates;
+
+  test.beforeEach(async ({ page, stack }) => {
+    // The first of a month keeps all three dates on one page of the calendar.
+    const monthStart = parseChinaDate(getFirstOfMonth(formatChinaDate(stack.clock.now()), 1));
+    await stack.clock.setTime(monthStart);
+    dates = times(3, (index) => formatChinaDate(addMs(monthStart, index * DAY)));
+
+    const shipper = await signInShipper(stack);
+    for (const [index, city] of ['suzhou', 'nanjing', 'beijing'].entries()) {
+      const windowStart = addMs(parseChinaDate(dates[index]), HOUR);
+      await bookOrder(stack, shipper, {
+        stops: buildStops(city),
+        windowStart,
+        windowEnd: addMs(windowStart, HOUR),
+      });
+    }
+    await openSignedIn(page, shipper, '/orders');
+    await expect(getShipmentCards(page)).toHaveCount(3);
+  });
+
+  test('a search narrows the list', async ({ page }) => {
+    await getField(page, 'Search orders').fill(' 南京\t');
+
+    await expect(getShipmentCards(page)).toHaveText([/Nanjing/]);
+  });
+
+  test('a search without results offers the whole list', async ({ page }) => {
+    await getField(page, 'Search orders').fill('%');
+    await expect(getText(page, 'No results for “%”')).toBeVisible();
+
+    await getButton(page, 'Show all orders').click();
+
+    await expect(getShipmentCards(page)).toHaveCount(3);
+  });
+
+  test('a filter without orders has its own empty state', async ({ page }) => {
+    await getChoice(page, 'Cancelled').click();
+
+    await expect(getText(page, 'No cancelled shipments')).toBeVisible();
+  });
+
+  test('Today selects the date in China', async ({ page }) => {
+    await getButton(page, 'Pickup date').click();
+    await getChoice(page, 'Today').click();
+
+    await expect(getShipmentCards(page)).toHaveText([/Suzhou/]);
+  });
+
+  test('two calendar days select an inclusive range', async ({ page }) => {
+    await getButton(page, 'Pickup date').click();
+    await page.getByRole('checkbox', { name: dates[2] }).click();
+    await page.getByRole('checkbox', { name: dates[1] }).click();
+    await getButton(page, 'Apply').click();
+
+    await expect(getShipmentCards(page)).toHaveText([/Beijing/, /Nanjing/]);
+  });
+});
+
+test.describe('at the end of a list of six pages', () => {
+  let shipper;
+  let orders;
+
+  const cancelOrder = ({ id: orderId }) => shipper.api.cancelOrder({ params: { orderId } });
+
+  function scrollToOrder(page, order, deltaY) {
+    return expect(async () => {
+      await page.mouse.wheel(0, deltaY);
+      expect(await getButton(page, order.number).isVisible()).toBe(true);
+    }).toPass({ intervals: [50], timeout: 30_000 });
+  }
+
+  test.beforeEach(async ({ page, stack }) => {
+    shipper = await signInShipper(stack);
+    const request = await buildOrderRequest(stack, shipper);
+    const bookings = times(120, () =>
+      shipper.api.bookOrder({ body: { ...request, requestId: randomUUID() } }),
+    );
+    orders = sortBy(await Promise.all(bookings), 'number');
+
+    await openSignedIn(page, shipper, '/orders');
+    await getButton(page, orders.at(-1).number).hover();
+    await scrollToOrder(page, orders[0], 5000);
+  });
+
+  test('an order event refetches only the visible page', async ({ page }) => {
+    const listRequests = recordRequests(page, '/v1/orders');
+
+    await cancelOrder(orders[0]);
+
+    await expect(getButton(page, orders[0].number)).toContainText('Cancelled');
+    expect(listRequests).toHaveLength(1);
+  });
+
+  test('a skipped page is refetched when it becomes visible', async ({ page }) => {
+    const newestOrder = orders.at(-1);
+    await cancelOrder(newestOrder);
+    await cancelOrder(orders[0]);
+    await expect(getButton(page, orders[0].number)).toContainText('Cancelled');
+
+    await scrollToOrder(page, newestOrder, -50_000);
+
+    await expect(getButton(page, newestOrder.number)).toContainText('Cancelled');
+  });
 });

@@ -1,4 +1,7 @@
-import { expectHeading, getButton, getChoice, getField } from './app';
+import { buildAddress, CITY_CODES } from '@coldchain/dev-server';
+import { addMs, DAY, formatChinaDate, HOUR, parseChinaDate } from '@coldchain/domain';
+
+import { expectHeading, getButton, getChoice, getField, openSignedIn, seedStorage } from './app';
 
 export async function goToNextStep(page, expectedTitle) {
   await getButton(page, 'Next').click();
@@ -45,4 +48,61 @@ export async function enterDedicatedOrder(page, cities) {
   await goToNextStep(page, 'Extra services');
   await goToNextStep(page, 'Coupon');
   await goToNextStep(page, 'Quote summary');
+}
+
+export function buildStops(...cityNames) {
+  return cityNames.map((name) => ({ ...buildAddress(CITY_CODES[name]), key: name }));
+}
+
+/** Opens the app with a complete draft: 4,000 kg frozen, dedicated, from Shanghai to Hangzhou. */
+export async function openDraft(page, { shipper, path = '/book/summary', ...overrides } = {}) {
+  const todayStart = parseChinaDate(formatChinaDate(new Date().toISOString()));
+  const windowStart = addMs(todayStart, DAY + 9 * HOUR);
+  const draft = {
+    requestId: null,
+    isUneditedCopy: false,
+    serviceType: 'dedicated',
+    pickup: buildAddress(CITY_CODES.shanghai),
+    stops: buildStops('hangzhou'),
+    goodsCategory: 'frozen_food',
+    tempBand: 'frozen',
+    weightKg: '4000',
+    volumeM3: '15',
+    pieces: '200',
+    reference: '',
+    vehicleLengthM: null,
+    window: { windowStart, windowEnd: addMs(windowStart, 3 * HOUR) },
+    receiptReturn: false,
+    declaredValueYuan: '',
+    hasWarehouseDelivery: false,
+    warehouseName: '',
+    appointmentNo: '',
+    couponChoice: null,
+    ...overrides,
+  };
+
+  await seedStorage(page, { 'draft-v1': draft });
+  await (shipper ? openSignedIn(page, shipper, path) : page.goto(path));
+}
+
+export async function listOrders(shipper) {
+  return (await shipper.api.listOrders({ query: {} })).items;
+}
+
+/** Presses Submit, waits for Order Detail, and returns the shipper's newest order. */
+export async function submitOrder(page, shipper) {
+  await getButton(page, 'Submit').click();
+  await expectHeading(page, 'Finding a truck');
+
+  const [{ id: orderId }] = await listOrders(shipper);
+  return shipper.api.getOrder({ params: { orderId } });
+}
+
+/** With 200 km, the default draft costs 200 × ¥5.20 × 1.15 = ¥1,196.00. */
+export function setLegDistance(stack, distanceKm) {
+  stack.distanceProvider.measureLeg = async () => ({
+    distanceKm,
+    durationSec: 3600,
+    estimated: false,
+  });
 }

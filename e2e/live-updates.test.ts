@@ -1,0 +1,45 @@
+import { createMatchedShipment } from '@coldchain/dev-server';
+import { MINUTE, SECOND } from '@coldchain/domain';
+import { expect } from '@playwright/test';
+
+import { expectHeading, getText, openOrder } from './support/app';
+import { test } from './support/fixtures';
+import { interceptSocket, recordRequests } from './support/network';
+
+async function openOrderAndDropSocket(page, stack) {
+  const shipment = await createMatchedShipment(stack);
+  const socket = await interceptSocket(page);
+  await openOrder(page, shipment);
+  await expectHeading(page, 'Matched');
+  await socket.block();
+  await expect(getText(page, 'Live updates paused')).toBeVisible();
+  return { ...shipment, socket };
+}
+
+test('while the socket is down, the app polls every 60 seconds', async ({ page, stack }) => {
+  await page.clock.install();
+  const { carrier, params } = await openOrderAndDropSocket(page, stack);
+  const orderPath = `/v1/orders/${params.orderId}`;
+  // The jump fires the poll timer once, which starts a new interval.
+  await Promise.all([page.waitForResponse(orderPath), page.clock.pauseAt(Date.now() + 2 * MINUTE)]);
+  await carrier.api.recordPickup({ params });
+  const orderRequests = recordRequests(page, orderPath);
+
+  await page.clock.runFor(59 * SECOND);
+  expect(orderRequests).toHaveLength(0);
+  await page.clock.runFor(SECOND);
+
+  await expect.poll(() => orderRequests.length).toBe(1);
+  await page.clock.resume();
+  await expectHeading(page, 'Picked up');
+});
+
+test('the socket reconnects and the app catches up', async ({ page, stack }) => {
+  const { carrier, params, socket } = await openOrderAndDropSocket(page, stack);
+  await carrier.api.recordPickup({ params });
+
+  socket.unblock();
+
+  await expectHeading(page, 'Picked up');
+  await expect(getText(page, 'Live updates paused')).toBeHidden();
+});
