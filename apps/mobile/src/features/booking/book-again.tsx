@@ -11,10 +11,10 @@ import { copyOrderToDraft } from './copy-order';
 import { draftAtom, hasUserInput } from './draft';
 
 const useStrings = defineStrings({
-  title: { en: 'Replace your draft?', zh: '替换未提交的草稿？' },
+  title: { en: 'Replace your draft?', zh: '替换当前草稿？' },
   message: {
-    en: 'You have an order that is not submitted yet. Booking again discards what you entered there.',
-    zh: '您有一张尚未提交的运单，再来一单将清除其中已填写的内容。',
+    en: 'You have an unfinished draft. Booking again discards what you entered there.',
+    zh: '您有一份未完成的草稿，再来一单将清除其中已填写的内容。',
   },
   replace: { en: 'Replace draft', zh: '替换草稿' },
   open: { en: 'Open draft', zh: '查看草稿' },

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useSetAtom } from 'jotai';
 import { RESET } from 'jotai/utils';
+import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
 import { refreshQueries } from '../../api/query-cache';
@@ -13,7 +14,7 @@ import { SubmitButton } from '../../ui/submit-button';
 import { useCoupons } from '../coupons/queries';
 import { useOrderMutation } from '../orders/queries';
 import { isOrderAsRequested } from './compare-order';
-import { draftAtom, useDraft, useUpdateDraft } from './draft';
+import { draftAtom, useDraft, useUpdateDraft, type Draft } from './draft';
 import { useDraftPrice } from './draft-price';
 import { toOrderValues, useDraftValues } from './draft-validation';
 import { EarlierOrderDialog } from './earlier-order-dialog';
@@ -32,6 +33,9 @@ export function SubmitOrderButton(): ReactNode {
   const { isLoading: areCouponsLoading } = useCoupons();
   const bookOrder = useOrderMutation(useApi().bookOrder);
   const [earlierOrder, setEarlierOrder] = useState<Order | null>(null);
+  const [submittedDraft, setSubmittedDraft] = useState<Draft | null>(null);
+  // An error can name a price or a coupon, which no longer applies after an edit.
+  const currentError = isEqual(draft, submittedDraft) ? bookOrder.error : null;
 
   function showOrder({ id: orderId }: Order): void {
     navigation.reset({
@@ -60,7 +64,9 @@ export function SubmitOrderButton(): ReactNode {
     if (!values || !price) return;
 
     const requestId = draft.requestId ?? randomUUID();
-    updateDraft({ requestId });
+    const draftWithRequestId = { ...draft, requestId };
+    setDraft(draftWithRequestId);
+    setSubmittedDraft(draftWithRequestId);
 
     const { window, ...fields } = values;
     const pricing = { couponId: price.coupon?.id ?? null, expectedTotalFen: price.totalFen };
@@ -74,7 +80,7 @@ export function SubmitOrderButton(): ReactNode {
     <>
       <SubmitButton
         label={t('submit')}
-        mutation={bookOrder}
+        mutation={{ isPending: bookOrder.isPending, error: currentError }}
         disabled={!values || !price || areCouponsLoading}
         onPress={submitOrder}
       />
