@@ -5,7 +5,7 @@ import { expect, test as baseTest, vi } from 'vitest';
 /** 10:00 in China. The clock stands still unless a test moves it. */
 export const START_TIME = '2027-01-08T02:00:00.000Z';
 
-const getBaseTimeMs = () => Date.parse(START_TIME);
+export const getBaseTimeMs = () => Date.parse(START_TIME);
 
 /** Collects every JSON reply that does not match its endpoint's schema exactly. */
 function watchReplySchemas(http) {
@@ -42,6 +42,18 @@ export const test = baseTest.extend({
     await stack.close();
     expect(violations).toEqual([]);
   },
+});
+
+/** The tests of one file share a stack, so each must use its own shippers and phone numbers. */
+export const sharedStackTest = baseTest.extend({
+  stack: [
+    async ({}, use) => {
+      const stack = await startStack();
+      await use(stack);
+      await stack.close();
+    },
+    { scope: 'file' },
+  ],
 });
 
 export function expectErrorCode(request, code) {

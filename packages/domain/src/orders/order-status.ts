@@ -31,6 +31,10 @@ export function isOnBoard(status: OrderStatus): boolean {
   return status === 'picked_up' || status === 'in_transit';
 }
 
+export function hasTripEnded(status: OrderStatus): boolean {
+  return status === 'unloaded' || !isActive(status);
+}
+
 /** The statuses of an order that is not cancelled, in sequence. */
 export const PROGRESS_STATUSES = ORDER_STATUSES.filter((status) => status !== 'cancelled');
 

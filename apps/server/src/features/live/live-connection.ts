@@ -8,16 +8,20 @@ import {
   type LiveCommand,
   type LiveEvent,
 } from '@coldchain/contract';
+import { hasTripEnded } from '@coldchain/domain';
 import attempt from 'lodash/attempt';
 import type { WebSocket } from 'ws';
 
 import type { Context, ShipperContext } from '../../platform/context';
 import { hashToken, REVOCATION_TOPIC } from '../../platform/credentials';
 import { authenticateToken, type Authenticators } from '../../platform/http/authentication';
+import { getTripEndTopic } from '../orders/write-order';
 
 /** A client that reads too slowly is disconnected rather than buffered without bound. */
 const MAX_BUFFERED_BYTES = 512 * 1024;
 const MAX_PENDING_COMMANDS = 2 * MAX_SUBSCRIPTIONS_PER_SOCKET;
+
+type Unsubscribe = () => void;
 
 function parseCommand(frame: Buffer): LiveCommand {
   const json = attempt((): unknown => JSON.parse(frame.toString()));
@@ -35,8 +39,8 @@ function getCloseCode(error: unknown): number {
 /** One shipper's WebSocket: authentication, order subscriptions and event delivery. */
 export class LiveConnection {
   private shipper?: ShipperContext;
-  private readonly sessionSubscriptions: (() => void)[] = [];
-  private readonly orderSubscriptions = new Map<string, () => void>();
+  private readonly sessionSubscriptions: Unsubscribe[] = [];
+  private readonly orderSubscriptions = new Map<string, Unsubscribe[]>();
   private commandQueue = Promise.resolve();
   private pendingCommandCount = 0;
   private isAwaitingPong = false;
@@ -87,9 +91,7 @@ export class LiveConnection {
     if (command.type === 'authenticate') return this.authenticate(command.token);
     if (!this.shipper) throw new ApiError('unauthorized', 'The first command must be authenticate');
     if (command.type === 'subscribe') return this.subscribeToOrder(this.shipper, command.orderId);
-
-    this.orderSubscriptions.get(command.orderId)?.();
-    this.orderSubscriptions.delete(command.orderId);
+    this.unsubscribeFromOrder(command.orderId);
   }
 
   private async authenticate(token: string): Promise<void> {
@@ -110,29 +112,43 @@ export class LiveConnection {
     this.sendEvent({ type: 'ready', now: clock.now() });
   }
 
+  /** Telemetry is sent only until the trip ends, because the vehicle then serves other shippers. */
   private async subscribeToOrder({ db, bus }: ShipperContext, orderId: string): Promise<void> {
-    if (!this.orderSubscriptions.has(orderId)) {
-      if (this.orderSubscriptions.size >= MAX_SUBSCRIPTIONS_PER_SOCKET) {
-        return this.sendEvent({ type: 'refused', orderId, code: 'limit_reached' });
-      }
+    if (this.orderSubscriptions.has(orderId))
+      return this.sendEvent({ type: 'subscribed', orderId });
+    if (this.orderSubscriptions.size >= MAX_SUBSCRIPTIONS_PER_SOCKET) {
+      return this.sendEvent({ type: 'refused', orderId, code: 'limit_reached' });
+    }
 
-      // Row-level security hides other shippers' orders.
-      const order = await db
-        .selectFrom('orders')
-        .select('id')
-        .where('id', '=', orderId)
-        .executeTakeFirst();
-      if (!order) return this.sendEvent({ type: 'refused', orderId, code: 'not_found' });
+    // Subscribing before the lookup catches a trip that ends while the lookup is in flight.
+    const subscriptions = [
+      bus.subscribe(getTripEndTopic(orderId), () => this.unsubscribeFromOrder(orderId)),
+    ];
+    this.orderSubscriptions.set(orderId, subscriptions);
 
-      this.orderSubscriptions.set(orderId, bus.subscribe(orderId, this.sendPayload));
+    // Row-level security hides other shippers' orders.
+    const order = await db
+      .selectFrom('orders')
+      .select('status')
+      .where('id', '=', orderId)
+      .executeTakeFirst();
+    if (!order || hasTripEnded(order.status)) this.unsubscribeFromOrder(orderId);
+    if (!order) return this.sendEvent({ type: 'refused', orderId, code: 'not_found' });
+
+    if (this.orderSubscriptions.has(orderId)) {
+      subscriptions.push(bus.subscribe(orderId, this.sendPayload));
     }
     this.sendEvent({ type: 'subscribed', orderId });
   }
 
+  private unsubscribeFromOrder(orderId: string): void {
+    for (const unsubscribe of this.orderSubscriptions.get(orderId) ?? []) unsubscribe();
+    this.orderSubscriptions.delete(orderId);
+  }
+
   private unsubscribeAll(): void {
-    for (const unsubscribe of [...this.sessionSubscriptions, ...this.orderSubscriptions.values()]) {
-      unsubscribe();
-    }
+    for (const unsubscribe of this.sessionSubscriptions) unsubscribe();
+    for (const orderId of this.orderSubscriptions.keys()) this.unsubscribeFromOrder(orderId);
   }
 
   private terminateIfBufferFull(): void {

@@ -1,19 +1,25 @@
 import { ApiError } from '@coldchain/contract';
 import {
   canTransition,
+  hasTripEnded,
   listOrderActions,
   type OrderAction,
   type OrderStatus,
 } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
-import { publishShipperEvent } from '../../platform/events/publish';
+import { publishEvents, publishShipperEvent } from '../../platform/events/publish';
 import type { OrderRow } from './tables';
 
 /** Handled by the matching feature. The subject is the order id. */
 export const MATCH_ORDER_JOB = 'match-order';
 
 export type OrderChanges = Partial<Omit<OrderRow, 'status' | 'timeline'>>;
+
+/** An event on this topic ends the subscriptions to the order's telemetry. */
+export function getTripEndTopic(orderId: string): string {
+  return `trip-end:${orderId}`;
+}
 
 /** Tells the shipper's open apps to reload the order. */
 export function publishOrderChange(
@@ -53,7 +59,7 @@ export const updateOrder: (
 ) => Promise<OrderRow> = saveOrder;
 
 /** The only writer of an order's status. `order` must be locked in `transaction`. */
-export function transitionOrder(
+export async function transitionOrder(
   transaction: Context,
   order: OrderRow,
   status: OrderStatus,
@@ -61,6 +67,9 @@ export function transitionOrder(
 ): Promise<OrderRow> {
   if (!canTransition(order.status, status)) {
     throw new ApiError('conflict', `Order status cannot change from ${order.status} to ${status}`);
+  }
+  if (hasTripEnded(status)) {
+    await publishEvents(transaction.db, [{ topic: getTripEndTopic(order.id), payload: status }]);
   }
 
   const timeline = [...order.timeline, { status, at: transaction.clock.now() }];
