@@ -1,8 +1,10 @@
 import {
   bookOrder,
   createOperationsClient,
+  createShipmentInTransit,
   createUnloadedShipment,
   signInShipper,
+  unloadShipment,
 } from '@coldchain/dev-server';
 import { DAY } from '@coldchain/domain';
 import { expect } from 'vitest';
@@ -75,4 +77,25 @@ test('an order that a coupon covers in full settles at unloading', async ({ stac
   const { order } = await createUnloadedShipment(stack, { shipper, couponId: coupons[0].id });
 
   expect(order).toMatchObject({ status: 'settled', finalFen: 0 });
+  expect(stack.paymentGateway.listEntries()).toEqual([]);
+});
+
+test('an unclaimed gift stays claimable', async ({ stack }) => {
+  const shipper = await signInShipper(stack);
+
+  await stack.advanceTime(80 * DAY);
+
+  expect((await shipper.api.claimGift())[0].state).toBe('available');
+});
+
+test('a coupon that expires on the road is subtracted from the payment once', async ({ stack }) => {
+  const { shipper, coupons } = await signInWithGift(stack);
+  const shipment = await createShipmentInTransit(stack, { shipper, couponId: coupons[0].id });
+  const [freightLine] = shipment.order.priceLines;
+  await stack.advanceTime(31 * DAY);
+  await unloadShipment(shipment);
+
+  const payment = await shipper.api.startPayment({ params: shipment.params });
+
+  expect(payment.amountFen).toBe(freightLine.amountFen - coupons[0].valueFen);
 });

@@ -108,6 +108,12 @@ describe('missing readings', () => {
     expect(await listAlertKinds(shipment)).toEqual(['silence']);
   });
 
+  test('alert although the sensor keeps reporting probe faults', async ({ stack }) => {
+    const shipment = await createShipmentWithReadings(stack, [[1, -12]], [[10, 85]], [[16, -127]]);
+
+    expect(await listAlertKinds(shipment)).toEqual(['offline_out_of_band']);
+  });
+
   test('do not alert after unloading', async ({ stack }) => {
     const shipment = await unloadShipment(await createShipmentWithReadings(stack, [[1, -12]]));
 

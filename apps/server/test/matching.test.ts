@@ -98,6 +98,57 @@ describe('an unmatched order', () => {
     expect(await listOffers()).toMatchObject([{ offeredFen: order.quoteFen + 5000 }]);
   });
 
+  test('is offered again to a vehicle that declined, after a raise', async ({ stack }) => {
+    const { carrier, shipper, params, listOffers } = await setUpMatching(stack, [{}]);
+    await carrier.api.declineOffer(toOfferParams((await listOffers())[0]));
+    await stack.advanceTime(2 * HOUR);
+    expect(await listOffers()).toEqual([]);
+
+    await shipper.api.raiseOffer({ params, body: { amountFen: 5000 } });
+    await stack.server.worker.drain();
+
+    expect(await listOffers()).toHaveLength(1);
+  });
+
+  test('gets its next notice two hours after a raise', async ({ stack }) => {
+    const { shipper, params } = await setUpMatching(stack, [{}]);
+    const getMatchNotice = async () => (await shipper.api.getOrder({ params })).matchNotice;
+    await stack.advanceTime(3 * HOUR);
+    await shipper.api.raiseOffer({ params, body: { amountFen: 5000 } });
+
+    await stack.advanceTime(119 * MINUTE);
+    expect(await getMatchNotice()).toBeNull();
+
+    await stack.advanceTime(MINUTE);
+    expect(await getMatchNotice()).toBe('no_taker');
+  });
+
+  test('refuses a repeat of a raise', async ({ stack }) => {
+    const { shipper, params } = await setUpMatching(stack, [{}]);
+    const raiseOffer = () => shipper.api.raiseOffer({ params, body: { amountFen: 5000 } });
+    await stack.advanceTime(2 * HOUR);
+    await raiseOffer();
+
+    await expectErrorCode(raiseOffer(), 'conflict');
+  });
+
+  test('has a final price of its quote plus the raise', async ({ stack }) => {
+    const { carrier, shipper, order, params, listOffers } = await setUpMatching(stack, [{}]);
+    await stack.advanceTime(2 * HOUR);
+    await shipper.api.raiseOffer({ params, body: { amountFen: 5000 } });
+    await stack.server.worker.drain();
+    await carrier.api.acceptOffer(toOfferParams((await listOffers())[0]));
+    await carrier.api.recordPickup({ params });
+    await carrier.api.recordDeparture({ params });
+
+    await carrier.api.recordUnloading({ params: { ...params, seq: 1 } });
+
+    expect(await shipper.api.getOrder({ params })).toMatchObject({
+      finalFen: order.quoteFen + 5000,
+      priceLines: [...order.priceLines, { kind: 'raise', amountFen: 5000 }],
+    });
+  });
+
   test('refuses a raise above the freight line', async ({ stack }) => {
     const { shipper, order, params } = await setUpMatching(stack, [{}]);
     await stack.advanceTime(2 * HOUR);

@@ -6,8 +6,10 @@ import {
   computeCharges,
   computeCouponExpiry,
   DEFAULT_CONFIG,
+  estimateStraightLineLeg,
   formatYuan,
   getCouponState,
+  listOrderActions,
   listSuggestedRaises,
   multiplyToFen,
   sumPriceLines,
@@ -73,6 +75,45 @@ describe('quote', () => {
     });
 
     expect(sumPriceLines(lines)).toBe(176_138);
+  });
+
+  test('market rates a 200 kg load at 1,000 kg', () => {
+    const lines = computeLines({
+      serviceType: 'market',
+      distanceKm: 100,
+      weightKg: 200,
+      tempBand: 'fresh',
+    });
+
+    expect(sumPriceLines(lines)).toBe(5500);
+  });
+
+  test.each([
+    [4.2, 350],
+    [6.8, 520],
+    [7.6, 580],
+    [9.6, 700],
+    [13, 880],
+    [15, 980],
+  ])('a dedicated %d m vehicle costs %i fen per km', (vehicleLengthM, expected) => {
+    const lines = computeLines({ distanceKm: 1, vehicleLengthM, tempBand: 'fresh' });
+
+    expect(sumPriceLines(lines)).toBe(expected);
+  });
+
+  test('the straight-line estimate is 1.3 times the great-circle distance', () => {
+    const leg = estimateStraightLineLeg({ lat: 30, lng: 120 }, { lat: 31, lng: 120 });
+
+    expect(leg).toMatchObject({ distanceKm: expect.closeTo(111.195 * 1.3), estimated: true });
+  });
+
+  test.each([
+    [0, false],
+    [1, true],
+  ])('an order settled for %i fen can be invoiced: %s', (finalFen, expected) => {
+    const order = { status: 'settled', matchNotice: null, receiptCount: 0, invoiceId: null };
+
+    expect(listOrderActions({ ...order, finalFen }).includes('requestInvoice')).toBe(expected);
   });
 
   test('suggested raises are percentages of the freight line only', () => {

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { addMs, findRuns, getCurrentTemperature, isExcursion, isOutOfBand, MINUTE } from '../src';
+import {
+  addMs,
+  findRuns,
+  getCurrentTemperature,
+  isExcursion,
+  isOutOfBand,
+  isProbeFault,
+  MINUTE,
+} from '../src';
 
 const START = '2027-01-08T02:00:00.000Z';
 const atMinute = (minute) => addMs(START, minute * MINUTE);
@@ -24,6 +32,17 @@ test.each([
   ['fresh', 85, false],
 ])('%s at %d °C is out of band: %s', (band, celsius, expected) => {
   expect(isOutOfBand(celsius, band)).toBe(expected);
+});
+
+test.each([
+  [70, false],
+  [-70, false],
+  [85, true],
+  [-127, true],
+  [3276.7, true],
+  [4294967294, true],
+])('%d °C is a probe fault: %s', (celsius, expected) => {
+  expect(isProbeFault(celsius)).toBe(expected);
 });
 
 describe('excursions', () => {
