@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import {
   bookOrder,
+  buildInvoiceRequest,
   buildOrderRequest,
   createCarrier,
   createMatchedShipment,
+  createSettledShipment,
   createUnloadedShipment,
   generatePhone,
   registerVehicle,
@@ -222,4 +224,38 @@ test('fifty confirmations and callbacks settle the order once', async ({
 
   expect(await countSettlements(shipment)).toBe(1);
   expect(await listPaymentStates(shipment)).toEqual(['paid']);
+});
+
+test('of fifty different invoice requests for the same orders, one succeeds', async ({
+  stack,
+  shipper,
+  sendAtOnce,
+}) => {
+  const { order: firstOrder } = await createSettledShipment(stack, { shipper });
+  const { order: secondOrder } = await createSettledShipment(stack, { shipper });
+  const request = await buildInvoiceRequest(shipper, [firstOrder.id, secondOrder.id]);
+
+  // Opposite sequences would deadlock if the orders were locked as listed.
+  const requests = sendAtOnce((server, index) => {
+    const orderIds = index % 2 === 0 ? request.orderIds : request.orderIds.toReversed();
+    const body = { ...request, orderIds, email: `finance${index}@example.com` };
+    return server.createClient(shipper.token).requestInvoice({ body });
+  });
+
+  expect(await countOutcomes(requests)).toEqual({ ok: 1, order_not_invoiceable: 49 });
+});
+
+test('fifty repeats of an invoice request all return one invoice', async ({
+  stack,
+  shipper,
+  sendAtOnce,
+}) => {
+  const { order } = await createSettledShipment(stack, { shipper });
+  const body = await buildInvoiceRequest(shipper, [order.id]);
+
+  const requests = sendAtOnce((server) =>
+    server.createClient(shipper.token).requestInvoice({ body }),
+  );
+
+  expect(uniqBy(await Promise.all(requests), 'id')).toMatchObject([{ amountFen: order.finalFen }]);
 });

@@ -38,6 +38,8 @@ export const PLATFORM = /* sql */ `
   );
   create index on jobs (kind, run_at);
   create index on jobs (subject_id, kind);
+  alter table jobs enable row level security;
+  create policy shipper_inserts on jobs for insert to coldchain_shipper with check (true);
   grant insert on jobs to coldchain_shipper;
 
   create table rate_limits (
@@ -51,5 +53,7 @@ export const PLATFORM = /* sql */ `
     sections jsonb not null
   );
   insert into config_override (sections) values ('{}');
+  alter table config_override enable row level security;
+  create policy shipper_reads on config_override for select to coldchain_shipper using (true);
   grant select on config_override to coldchain_shipper;
 `;

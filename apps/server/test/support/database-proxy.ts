@@ -5,10 +5,11 @@ import { pipeline } from 'node:stream';
 import pg from 'pg';
 
 import { EVENT_CHANNEL } from '../../src/platform/events/publish';
+import { overrideConnection } from './database';
 
 /** A TCP proxy on loopback in front of the database at `databaseUrl`. */
 export async function startDatabaseProxy(databaseUrl) {
-  const { host, port, user, password, database } = new pg.Client(databaseUrl);
+  const { host, port } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   const sockets = new Set();
   let listenSocket;
@@ -32,10 +33,8 @@ export async function startDatabaseProxy(databaseUrl) {
     for (const socket of sockets) socket.destroy();
   }
 
-  const credentials = new URLSearchParams({ user, ...(password && { password }) });
-
   return {
-    url: `postgresql://127.0.0.1:${proxy.address().port}/${database}?${credentials}`,
+    url: overrideConnection(databaseUrl, { host: '127.0.0.1', port: proxy.address().port }),
     cutAllConnections,
     cutListenConnection() {
       blockedTraffic = 'listen';

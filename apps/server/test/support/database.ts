@@ -4,6 +4,13 @@ import { expect, onTestFinished } from 'vitest';
 
 import { waitUntil } from './fixtures';
 
+/** Query parameters take precedence over the other parts of a connection URL. */
+export function overrideConnection(databaseUrl, parameters) {
+  const url = new URL(databaseUrl);
+  for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
+  return url.href;
+}
+
 /** Runs `statement` in a transaction that keeps its locks until the returned function is called. */
 export async function holdLocks(stack, statement, values = []) {
   const client = new pg.Client(stack.server.context.settings.databaseUrl);

@@ -36,7 +36,6 @@ function isTransientError(error: unknown): boolean {
 
 class PipelinedConnection implements DatabaseConnection {
   private isInTransaction = false;
-  private isReleased = false;
   private shouldDiscardClient = false;
 
   constructor(
@@ -60,7 +59,6 @@ class PipelinedConnection implements DatabaseConnection {
   }
 
   release(): void {
-    this.isReleased = true;
     this.client.release(this.shouldDiscardClient);
   }
 
@@ -85,9 +83,6 @@ class PipelinedConnection implements DatabaseConnection {
   }
 
   private async sendQuery(query: pg.QueryConfig): Promise<pg.QueryResult> {
-    // A branch of a rejected `Promise.all` can get here when `client` serves another request.
-    if (this.isReleased) throw new Error('The transaction of this query has already ended');
-
     try {
       return await this.client.query(query);
     } catch (error) {

@@ -43,7 +43,14 @@ export async function createHttpServer(
     exposedHeaders: [SERVER_TIME_HEADER, 'content-disposition'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
-  await http.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  await http.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_FRAME_BYTES },
+    // Any client can cause a protocol error, so it is not logged as an error of the server.
+    errorHandler(error, socket, request) {
+      request.log.warn({ reason: error.message }, 'Socket closed after an error');
+      socket.terminate();
+    },
+  });
   if (webDirectory) await http.register(staticFiles, { root: webDirectory, preCompressed: true });
 
   http.get('/health', () => ({ status: 'ok' }));

@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+
+import { ENDPOINTS, toJsonSchema } from '@coldchain/contract';
+import {
+  bookOrder,
+  buildInvoiceRequest,
+  buildOrderRequest,
+  createOperationsClient,
+  createSettledShipment,
+  createShipmentInTransit,
+  createUnloadedShipment,
+  DEFAULT_INVOICE_TITLE,
+  DEV_SETTINGS,
+  generatePhone,
+  registerVehicle,
+  reportReadings,
+  requestInvoice,
+  signInShipper,
+  uploadReceipt,
+} from '@coldchain/dev-server';
+import { DEFAULT_CONFIG, formatChinaDate, HOUR } from '@coldchain/domain';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+import sharp from 'sharp';
+
+/** The JSON Schema of `{ params, query, body }`. */
+export function getInputSchema(endpoint) {
+  const properties = mapValues(pick(endpoint, 'params', 'query', 'body'), toJsonSchema);
+  return { type: 'object', properties };
+}
+
+/** Fills in every field of `schema`, with the entry of `samples` that has its name if there is one. */
+function buildValidValue(schema, samples, name) {
+  const [type] = [schema.type].flat();
+
+  if (name in samples) return samples[name];
+  if (schema.properties) {
+    return mapValues(schema.properties, (field, key) => buildValidValue(field, samples, key));
+  }
+  if (schema.enum) return schema.enum[0];
+  if (type === 'array') return [buildValidValue(schema.items, samples)];
+  if (type === 'boolean') return true;
+  if (type === 'number' || type === 'integer') return Math.max(schema.minimum ?? 1, 1);
+  return name?.endsWith('Id') ? randomUUID() : '1';
+}
+
+async function createOrderSamples(stack, shipper, carrier) {
+  const lapsedOrder = await bookOrder(stack, shipper);
+  await stack.advanceTime(6 * HOUR);
+  const unmatchedOrder = await bookOrder(stack, shipper);
+  await stack.advanceTime(2 * HOUR);
+  const { params: unloadedParams } = await createUnloadedShipment(stack, { shipper });
+  const payment = await shipper.api.startPayment({ params: unloadedParams });
+  const cancellableOrder = await bookOrder(stack, shipper);
+  const vehicle = await registerVehicle(carrier);
+  await bookOrder(stack, shipper);
+  const { items: offers } = await carrier.api.listOffers({ query: {} });
+
+  return {
+    common: { paymentId: payment.id, vehicleId: vehicle.id, offerId: offers[0].id },
+    byEndpoint: {
+      cancelOrder: { orderId: cancellableOrder.id },
+      raiseOffer: { orderId: unmatchedOrder.id },
+      rescheduleOrder: { orderId: lapsedOrder.id },
+      startPayment: unloadedParams,
+    },
+  };
+}
+
+async function createInvoiceSamples(stack, shipper) {
+  const { order: invoicedOrder } = await createSettledShipment(stack, { shipper });
+  const { order: invoiceableOrder } = await createSettledShipment(stack, { shipper });
+
+  return {
+    ...DEFAULT_INVOICE_TITLE,
+    ...(await buildInvoiceRequest(shipper, [invoiceableOrder.id])),
+    invoiceId: (await requestInvoice(shipper, [invoicedOrder.id])).id,
+  };
+}
+
+/** Leaves the shipment at its stop, with an alert and a receipt. */
+async function createTripSamples(stack, shipment) {
+  const { shipper, carrier, order, params } = shipment;
+  await reportReadings(
+    stack,
+    shipment,
+    [0, 11].map((minute) => [minute, -12]),
+  );
+  await carrier.api.recordArrival({ params: { ...params, seq: 1 } });
+  await uploadReceipt(shipment);
+  const [alert] = await shipper.api.listOrderAlerts({ params });
+  const spareKey = await createOperationsClient(stack).createCarrierKey({
+    params: { carrierId: carrier.id },
+  });
+
+  return {
+    ...params,
+    sensorId: alert.sensorId,
+    alertIds: [alert.id],
+    from: order.pickedUpAt,
+    carrierId: carrier.id,
+    keyId: spareKey.id,
+    driverPhone: order.driverPhone,
+  };
+}
+
+function getTimeSamples(now) {
+  const date = formatChinaDate(now);
+  return { at: now, to: now, signedAt: now, fromDate: date, toDate: date, month: date.slice(0, 7) };
+}
+
+async function createPayloadsByContentType() {
+  const blankImage = sharp({
+    create: { width: 600, height: 800, channels: 3, background: 'white' },
+  });
+  return { 'image/jpeg': await blankImage.jpeg().toBuffer(), 'application/pdf': '%PDF-1.7\n%%EOF' };
+}
+
+/**
+ * Stores one of everything for a shipper and a carrier. Returns their tokens by `access`, and a
+ * function that builds an endpoint's valid input. A field with a custom format needs a sample here.
+ */
+export async function createRequestSamples(stack) {
+  const shipper = await signInShipper(stack);
+  const shipment = await createShipmentInTransit(stack, { shipper });
+  const tripSamples = await createTripSamples(stack, shipment);
+  const invoiceSamples = await createInvoiceSamples(stack, shipper);
+  const { common, byEndpoint } = await createOrderSamples(stack, shipper, shipment.carrier);
+  const orderRequest = await buildOrderRequest(stack, shipper);
+
+  const samples = {
+    ...DEFAULT_CONFIG.rates,
+    pickupCities: [orderRequest.pickup.cityCode],
+    deliveryCities: [orderRequest.pickup.cityCode],
+    ...orderRequest,
+    ...orderRequest.pickup,
+    ...tripSamples,
+    ...invoiceSamples,
+    ...common,
+    ...getTimeSamples(stack.clock.now()),
+    phone: generatePhone(),
+    code: '000000',
+  };
+
+  const payloads = await createPayloadsByContentType();
+  const inputSchemas = mapValues(ENDPOINTS, getInputSchema);
+
+  function buildValidInput(endpointName) {
+    const endpointSamples = { ...samples, requestId: randomUUID(), ...byEndpoint[endpointName] };
+    const input = structuredClone(buildValidValue(inputSchemas[endpointName], endpointSamples));
+    const contentType = ENDPOINTS[endpointName].consumes?.[0];
+    return { ...input, contentType, payload: payloads[contentType] };
+  }
+
+  return {
+    tokens: {
+      shipper: shipper.token,
+      carrier: shipment.carrier.key,
+      operations: DEV_SETTINGS.operationsKey,
+    },
+    buildValidInput,
+  };
+}
