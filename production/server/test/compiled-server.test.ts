@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 
 import { LIVE_PATH } from '@coldchain/contract';
+import { uploadReceipt } from '@coldchain/dev-server';
 import { expect } from 'vitest';
 import WebSocket from 'ws';
 
@@ -53,6 +54,23 @@ test('takes an order from sign-in to settlement', async ({ spawnProcess, aliyun,
   await expect
     .poll(() => shipper.api.getOrder({ params }), POLL_OPTIONS)
     .toMatchObject({ status: 'settled', finalFen: 105_427 });
+});
+
+test('loads the dependencies that have native addons or data files', async ({ server, aliyun }) => {
+  const carrier = await createCarrierWithVehicle(server);
+  const { api } = await signInShipper(server, aliyun);
+  const order = await bookOrder({ api });
+  const params = { orderId: order.id };
+  const query = { language: 'zh' };
+  await deliverOrder(carrier, order);
+
+  const receipt = await uploadReceipt({ carrier, params });
+  const report = await api.getTemperatureReport({ params, query });
+  const workbook = await api.getStatementWorkbook({ params: { month: '2027-01' }, query });
+
+  expect(receipt).toMatchObject({ stopSeq: 1 });
+  expect(await report.text()).toMatch(/^%PDF-.*NotoSansSC/s);
+  expect(await workbook.text()).toContain('xl/workbook.xml');
 });
 
 test('books on an estimated distance when Baidu fails', async ({ server, aliyun, baidu }) => {

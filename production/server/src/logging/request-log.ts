@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { getRouteLabel, READINESS_ROUTE, STATIC_FILES_ROUTE } from '../http/routes';
 
-/** Their successes are logged at debug level only. The metrics still count them. */
+/** Their successes are logged only if the level is debug. The metrics still count them. */
 const HIGH_VOLUME_ROUTES = new Set([
   telemetryEndpoints.ingestReadings.path,
   telemetryEndpoints.ingestPositions.path,
@@ -13,11 +13,13 @@ const HIGH_VOLUME_ROUTES = new Set([
 ]);
 
 export function registerRequestLog(http: FastifyInstance): void {
+  const logsEveryRequest = http.log.level === 'debug';
+
   http.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
     const route = getRouteLabel(request);
-    const level = statusCode < 400 && HIGH_VOLUME_ROUTES.has(route) ? 'debug' : 'info';
+    if (!logsEveryRequest && statusCode < 400 && HIGH_VOLUME_ROUTES.has(route)) return done();
 
-    request.log[level](
+    request.log.info(
       {
         method: request.method,
         route,

@@ -55,5 +55,5 @@ export async function deliverOrder({ api }, order) {
   const params = { orderId: order.id };
   await api.recordPickup({ params });
   await api.recordDeparture({ params });
-  await api.recordUnloading({ params: { ...params, seq: order.stops[0].seq } });
+  await api.recordUnloading({ params: { ...params, seq: 1 } });
 }
