@@ -1,16 +1,19 @@
 import { once } from 'node:events';
 import { dirname, join } from 'node:path';
 
-import { LIVE_PATH } from '@coldchain/contract';
+import { createApiClient, LIVE_PATH } from '@coldchain/contract';
 import { describe, expect } from 'vitest';
 import WebSocket from 'ws';
 
 import { createPorts } from '../src/create-ports';
 import { parseEnvironment } from '../src/environment/environment';
+import { createLoggerOptions } from '../src/logging/logger-options';
 import { startServer } from '../src/start-server';
+import { DRIVING_PATH, SEARCH_PATH } from './fakes/baidu-maps';
 import { connectClient, runDuringOutage } from './support/database';
 import { test as baseTest } from './support/fixtures';
 import { INDEX_HTML, SCRIPT_PATH, SCRIPT_TEXT } from './support/release';
+import { bookOrder, PHONE, signInShipper } from './support/scenarios';
 import { POLL_OPTIONS } from './support/server-process';
 
 /** Runs the server in the test's process, which starts faster than a new one. */
@@ -22,10 +25,15 @@ const test = baseTest.extend({
       const environment = parseEnvironment({ ...variables, ...overrides });
       server = await startServer(environment, {
         ports: createPorts(environment),
-        logger: { stream: { write: (line) => logEntries.push(JSON.parse(line)) } },
+        logger: {
+          ...createLoggerOptions('info', []),
+          stream: { write: (line) => logEntries.push(JSON.parse(line)) },
+        },
         webDirectory: join(dirname(bundlePath), 'web'),
       });
-      return { ...server, logEntries };
+      const createClient = (token) =>
+        createApiClient({ baseUrl: server.url, getToken: () => token });
+      return { ...server, logEntries, createClient };
     });
     await server?.close();
   },
@@ -93,6 +101,35 @@ test.for([
       .toMatchObject({ clientAddress: expected });
   },
 );
+
+test('books on an estimated distance when Baidu fails', async ({ server, aliyun, baidu }) => {
+  const quotaExceeded = { status: 302, message: '天配额超限，限制访问' };
+  baidu.setReply(SEARCH_PATH, quotaExceeded);
+  baidu.setReply(DRIVING_PATH, quotaExceeded);
+  const shipper = await signInShipper(server, aliyun);
+
+  const search = shipper.api.searchPlaces({ query: { text: '冷库' } });
+  await expect(search).rejects.toMatchObject({ code: 'unavailable' });
+
+  expect(await bookOrder(shipper)).toMatchObject({
+    status: 'pending_match',
+    // 111.2 km × 1.3
+    distanceKm: 144.6,
+    distanceEstimated: true,
+  });
+});
+
+test('redacts the request that an SDK error quotes', async ({ startInProcess }) => {
+  const server = await startInProcess({ ALIYUN_ACCESS_KEY_SECRET: 'incorrect' });
+
+  const request = server.createClient().sendSignInCode({ body: { phone: PHONE } });
+  await expect(request).rejects.toMatchObject({ code: 'unavailable' });
+
+  const { err } = server.logEntries.find(({ msg }) => msg === 'External service call failed');
+  expect(err.code).toBe('SignatureDoesNotMatch');
+  expect(err.message).toContain('TemplateParam=[redacted]');
+  expect(JSON.stringify(server.logEntries)).not.toContain(PHONE);
+});
 
 test('/ready fails during a database outage and then recovers', async ({ server, databaseUrl }) => {
   const pollReadiness = () => expect.poll(() => fetchPath(server, '/ready'), POLL_OPTIONS);
