@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useServerTime } from '../../api/server-clock';
 import { defineStrings } from '../../i18n/define-strings';
 import { Button } from '../../ui/button';
-import { ChipGroup } from '../../ui/chip-group';
+import { ChipGrid } from '../../ui/chip-grid';
 import { Dialog } from '../../ui/dialog';
 import { Caption } from '../../ui/text';
 import { RangeCalendar } from './range-calendar';
@@ -40,8 +40,8 @@ function DateRangeForm({ value, onChange }: DateFilterProps): ReactNode {
 
   return (
     <>
-      <ChipGroup
-        scrollable
+      <ChipGrid
+        minChipWidth="30%"
         label={listStrings('pickupDate')}
         options={DATE_PRESETS.map((preset) => ({ value: preset, label: t(preset) }))}
         value={DATE_PRESETS.find((preset) => isEqual(presetRanges[preset], range))}
