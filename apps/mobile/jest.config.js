@@ -5,6 +5,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
+  'lucide-react-native',
   'd3-',
   'internmap',
 ];
@@ -19,6 +20,7 @@ function defineProject(platform) {
       '<rootDir>/test/support/native-modules.ts',
       '<rootDir>/test/support/runtime.ts',
     ],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
@@ -26,8 +28,6 @@ function defineProject(platform) {
     moduleNameMapper: {
       // Metro resolves this build of joi for phones.
       '^joi$': 'joi/dist/joi-browser.min.js',
-      '^lucide-react-native/icons/(.*)$':
-        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     clearMocks: true,
   };
