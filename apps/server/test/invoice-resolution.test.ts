@@ -1,21 +1,13 @@
-import { buffer } from 'node:stream/consumers';
-
 import {
   createOperationsClient,
   createSettledShipment,
   requestInvoice,
   signInShipper,
 } from '@coldchain/dev-server';
-import PDFDocument from 'pdfkit';
 import { expect } from 'vitest';
 
 import { expectErrorCode, test } from './support/fixtures';
-
-function createPdf(text = 'Invoice', options = {}) {
-  const document = new PDFDocument(options).text(text);
-  document.end();
-  return buffer(document);
-}
+import { createPdf } from './support/paperwork';
 
 async function submitInvoice(stack) {
   const { shipper, order } = await createSettledShipment(stack);

@@ -14,10 +14,7 @@ import sharp from 'sharp';
 import { expect } from 'vitest';
 
 import { expectErrorCode, START_TIME, test } from './support/fixtures';
-
-function createImage(width = 300, height = 200) {
-  return sharp({ create: { width, height, channels: 3, background: 'white' } });
-}
+import { createImage } from './support/paperwork';
 
 function uploadImage({ carrier, params }, body, contentType = 'image/jpeg') {
   return carrier.api.uploadReceipt({

@@ -34,7 +34,8 @@ export const INVOICES = /* sql */ `
 
   alter table orders add foreign key (user_id, invoice_id) references invoices (user_id, id);
   alter table orders add check (invoice_id is null or (status = 'settled' and final_fen > 0));
-  create index on orders (user_id) where status = 'settled' and final_fen > 0 and invoice_id is null;
+  create index on orders (user_id, id)
+    where status = 'settled' and final_fen > 0 and invoice_id is null;
 
   -- For monthly statements.
   create index on payments (user_id, paid_at) where paid_at is not null;

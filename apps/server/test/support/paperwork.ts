@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers';
+
 import {
   createOperationsClient,
   createUnloadedShipment,
@@ -5,7 +7,19 @@ import {
 } from '@coldchain/dev-server';
 import { sql } from 'kysely';
 import zipObject from 'lodash/zipObject';
+import PDFDocument from 'pdfkit';
 import readExcelFile from 'read-excel-file/node';
+import sharp from 'sharp';
+
+export function createImage(width = 300, height = 200) {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } });
+}
+
+export function createPdf(text = 'Invoice', options = {}) {
+  const document = new PDFDocument(options).text(text);
+  document.end();
+  return buffer(document);
+}
 
 async function listWritableColumns(db, table) {
   const { rows } = await sql`

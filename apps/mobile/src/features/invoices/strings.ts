@@ -51,6 +51,7 @@ export const useInvoiceStrings = defineStrings({
     zh: '保存单位名称和税号，开票时无需重复填写。',
   },
   addTitle: { en: 'Add title', zh: '添加抬头' },
+  manageTitles: { en: 'Edit titles', zh: '管理抬头' },
   editTitle: { en: 'Edit title', zh: '编辑抬头' },
   deleteTitle: { en: 'Delete title', zh: '删除抬头' },
   deleteTitleMessage: {

@@ -30,7 +30,7 @@ const useStrings = defineStrings({
   emptyHint: { en: 'You pay once the goods are unloaded.', zh: '货物卸货后再支付运费。' },
   created: { en: 'Pending', zh: '支付中' },
   paid: { en: 'Paid', zh: '已支付' },
-  failed: { en: 'Not charged', zh: '未扣款' },
+  failed: { en: 'Failed', zh: '未成功' },
   refunding: { en: 'Refund on its way', zh: '退款中' },
   refunded: { en: 'Refunded', zh: '已退款' },
   refundedOn: { en: 'Returned on {{date}}', zh: '已于 {{date}} 退回' },

@@ -1,9 +1,11 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState, type ReactNode } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 
 import { Dialog } from '../../ui/dialog';
-import { IconTile } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Caption } from '../../ui/text';
 import { RADII, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useReceiptStrings } from './strings';
@@ -23,11 +25,12 @@ export function ReceiptImage({
 
   return (
     <>
-      <Touchable aria-label={t('enlarge')} onPress={() => setIsEnlarged(true)}>
+      <Touchable onPress={() => setIsEnlarged(true)}>
         <Image {...imageProps} style={[styles.preview, { aspectRatio }]} />
-        <View style={styles.zoomIcon}>
-          <IconTile icon={ZoomIn} size={16} />
-        </View>
+        <Row gap="xs" style={styles.hint}>
+          <Icon icon={ZoomIn} size={16} />
+          <Caption>{t('enlarge')}</Caption>
+        </Row>
       </Touchable>
       {isEnlarged && (
         <Dialog title={t('image')} onClose={() => setIsEnlarged(false)}>
@@ -42,5 +45,5 @@ export function ReceiptImage({
 
 const styles = StyleSheet.create({
   preview: { width: '100%', borderRadius: RADII.control },
-  zoomIcon: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
+  hint: { justifyContent: 'center', paddingTop: SPACING.sm },
 });

@@ -10,7 +10,7 @@ export const useReceiptStrings = defineStrings({
   signedCount_one: { en: 'Signed on delivery', zh: '收货方已签收' },
   stop: { en: 'Stop {{seq}} · {{region}}', zh: '第 {{seq}} 站 · {{region}}' },
   image: { en: 'Signed receipt', zh: '签收回单图片' },
-  enlarge: { en: 'Enlarge the receipt', zh: '放大回单' },
+  enlarge: { en: 'Tap to enlarge', zh: '点击放大' },
   signer: { en: 'Signed by', zh: '签收人' },
   signedAt: { en: 'Signed at', zh: '签收时间' },
   notes: { en: 'Exception notes', zh: '异常备注' },

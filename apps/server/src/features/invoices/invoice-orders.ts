@@ -20,18 +20,19 @@ const SETTLED_MONTH = sql<Month>`to_char(payments.paid_at at time zone 'Asia/Sha
 
 type PaidOrdersQuery<Row> = SelectQueryBuilder<Tables, 'orders' | 'payments', Row>;
 
-/** Joins each of the user's orders to the one payment that settled it. */
-function joinPaidOrders(db: Database, userId: string): PaidOrdersQuery<object> {
+/**
+ * Joins each order to the one payment that settled it. Filter only one of the tables by `userId`:
+ * with both, an underestimated user gets a quadratic nested loop.
+ */
+function joinPaidOrders(db: Database): PaidOrdersQuery<object> {
   return db
     .selectFrom('orders')
     .innerJoin('payments', 'payments.orderId', 'orders.id')
-    .where('orders.userId', '=', userId)
-    .where('payments.userId', '=', userId)
     .where('payments.state', '=', 'paid');
 }
 
-function selectInvoiceOrders(db: Database, userId: string): PaidOrdersQuery<InvoiceOrder> {
-  return joinPaidOrders(db, userId)
+function selectInvoiceOrders(db: Database): PaidOrdersQuery<InvoiceOrder> {
+  return joinPaidOrders(db)
     .select(['orders.id', 'orders.number', 'orders.reference', 'orders.cityCodes'])
     .select(['payments.paidAt as settledAt', 'payments.amountFen'])
     .$narrowType<{ settledAt: NotNull }>()
@@ -40,12 +41,13 @@ function selectInvoiceOrders(db: Database, userId: string): PaidOrdersQuery<Invo
 }
 
 export function listInvoiceableMonths({ db, userId }: ShipperContext): Promise<InvoiceableMonth[]> {
-  return joinPaidOrders(db, userId)
+  return joinPaidOrders(db)
     .select(({ fn }) => [
       SETTLED_MONTH.as('month'),
       fn.countAll<number>().as('orderCount'),
       sql<Fen>`sum(payments.amount_fen)::bigint`.as('amountFen'),
     ])
+    .where('orders.userId', '=', userId)
     .where(IS_INVOICEABLE)
     .groupBy('month')
     .orderBy('month', 'desc')
@@ -59,8 +61,9 @@ export function listInvoiceableOrders(
 ): Promise<InvoiceOrder[]> {
   const { start, end } = getMonthRange(month);
 
-  return selectInvoiceOrders(db, userId)
+  return selectInvoiceOrders(db)
     .where(IS_INVOICEABLE)
+    .where('payments.userId', '=', userId)
     .where('payments.paidAt', '>=', start)
     .where('payments.paidAt', '<', end)
     .limit(MAX_ORDERS_PER_INVOICE)
@@ -71,11 +74,11 @@ export async function listInvoiceOrders(
   { db }: Context,
   invoiceId: string,
 ): Promise<InvoiceOrder[]> {
-  const { userId, orderIds } = await db
+  const { orderIds } = await db
     .selectFrom('invoices')
-    .select(['userId', 'orderIds'])
+    .select('orderIds')
     .where('id', '=', invoiceId)
     .executeTakeFirstOrThrow(() => createInvoiceNotFoundError(invoiceId));
 
-  return selectInvoiceOrders(db, userId).where(isAnyOf('orders.id', orderIds)).execute();
+  return selectInvoiceOrders(db).where(isAnyOf('orders.id', orderIds)).execute();
 }

@@ -20,11 +20,14 @@ export function useRecipient(): Recipient {
   const { data: titles = [] } = useInvoiceTitles();
   const latestInvoice = useInvoices().data?.[0];
 
-  const defaultTitle = titles.find(({ taxId }) => taxId === latestInvoice?.taxId) ?? titles[0];
+  const title =
+    titles.find(({ id }) => id === chosenTitleId) ??
+    titles.find(({ taxId }) => taxId === latestInvoice?.taxId) ??
+    titles[0];
   const emailInput = typedEmail ?? latestInvoice?.email ?? '';
 
   return {
-    titleId: chosenTitleId ?? defaultTitle?.id,
+    titleId: title?.id,
     emailInput,
     email: parseValue(emailField, emailInput),
     setTitleId,

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useAppNavigation } from '../../../navigation/routes';
+import { Button } from '../../../ui/button';
 import { ChoiceCard } from '../../../ui/choice-card';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { QueryPlaceholder } from '../../../ui/query-view';
 import { AddTitleButton } from '../add-title-button';
 import { useInvoiceStrings } from '../strings';
@@ -15,6 +17,7 @@ interface TitlePickerProps {
 
 export function TitlePicker({ titleId, onChange }: TitlePickerProps): ReactNode {
   const t = useInvoiceStrings();
+  const navigation = useAppNavigation();
   const query = useInvoiceTitles();
   if (!query.data) return <QueryPlaceholder query={query} />;
 
@@ -33,7 +36,18 @@ export function TitlePicker({ titleId, onChange }: TitlePickerProps): ReactNode 
           ))}
         </Column>
       )}
-      <AddTitleButton variant="tinted" onAdded={({ id }) => onChange(id)} />
+      <Row>
+        <Column fill>
+          <AddTitleButton variant="tinted" onAdded={({ id }) => onChange(id)} />
+        </Column>
+        {query.data.length > 0 && (
+          <Button
+            variant="plain"
+            label={t('manageTitles')}
+            onPress={() => navigation.navigate('InvoiceTitles')}
+          />
+        )}
+      </Row>
     </>
   );
 }

@@ -1,0 +1,53 @@
+import { MINUTE } from '@coldchain/domain';
+import { expect } from 'vitest';
+
+import { test } from '../../../apps/server/test/support/fixtures';
+import {
+  buildAddress,
+  CITY_CODES,
+  createOperationsClient,
+  createSettledShipment,
+  createShipmentInTransit,
+  requestInvoice,
+} from '../src';
+import { SimulatedOperations } from '../src/fleet/simulated-operations';
+import { completePhase } from '../src/fleet/simulated-trip';
+import { createMemoryStore } from '../src/state-store';
+
+test('the simulated carrier signs a receipt at each stop', async ({ stack }) => {
+  const stops = [
+    buildAddress(CITY_CODES.suzhou),
+    buildAddress(CITY_CODES.nanjing, { text: `<A&B> ${'库'.repeat(60)}` }),
+  ];
+  const { shipper, carrier, params } = await createShipmentInTransit(stack, { stops });
+  const simulated = { trip: await carrier.api.getTrip({ params }), elapsedTicks: 0 };
+
+  while (simulated.trip.status === 'in_transit') await completePhase(carrier.api, simulated);
+
+  expect(await shipper.api.listReceipts({ params })).toMatchObject([
+    { stopSeq: 1 },
+    { stopSeq: 2 },
+  ]);
+});
+
+test.for([
+  { isRejectingInvoices: false, expectedState: 'issued' },
+  { isRejectingInvoices: true, expectedState: 'rejected' },
+])(
+  'with isRejectingInvoices $isRejectingInvoices, a request becomes $expectedState',
+  async ({ isRejectingInvoices, expectedState }, { stack }) => {
+    const { shipper, order } = await createSettledShipment(stack);
+    const params = { invoiceId: (await requestInvoice(shipper, [order.id])).id };
+    const operations = new SimulatedOperations(
+      createOperationsClient(stack),
+      stack.clock,
+      createMemoryStore(),
+    );
+    await operations.setRejectingInvoices(isRejectingInvoices);
+
+    await stack.advanceTime(MINUTE);
+    await operations.runTick();
+
+    expect((await shipper.api.getInvoice({ params })).state).toBe(expectedState);
+  },
+);
