@@ -1,8 +1,11 @@
 import { LIVE_PATH } from '@coldchain/contract';
 import {
   createMatchedShipment,
+  createOperationsClient,
+  createSettledShipment,
   createShipmentInTransit,
   createUnloadedShipment,
+  requestInvoice,
   unloadShipment,
 } from '@coldchain/dev-server';
 import { MINUTE } from '@coldchain/domain';
@@ -42,6 +45,20 @@ test('pressing a notification opens its order', async ({ page, stack }) => {
   await getButton(getAlertBanner(page), 'Temperature alert').click();
 
   await expect(page).toHaveURL(`/orders/${shipment.order.id}`);
+});
+
+test('pressing an invoice notification opens the invoice', async ({ page, stack }) => {
+  const { shipper, order } = await createSettledShipment(stack);
+  const { id: invoiceId } = await requestInvoice(shipper, [order.id]);
+  await openSynced(page, shipper);
+  await createOperationsClient(stack).rejectInvoice({
+    params: { invoiceId },
+    body: { reason: 'Wrong tax ID' },
+  });
+
+  await getButton(getMessageBanner(page), 'Invoice request declined').click();
+
+  await expect(getText(page, 'Wrong tax ID')).toBeVisible();
 });
 
 test('an ordinary banner times out, and an alert stays', async ({ page, stack }) => {

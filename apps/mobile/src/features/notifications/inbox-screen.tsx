@@ -10,7 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { MessageCard } from './message-card';
-import { useOpenMessage } from './open-message';
+import { toMessageLink, useOpenMessage } from './open-message';
 import { useInbox, useMarkMessagesRead, useUnreadCount } from './queries';
 import { useMessageStrings } from './strings';
 
@@ -23,7 +23,7 @@ export function InboxScreen(): ReactNode {
 
   function handleOpen(message: Message): void {
     void notifications.cancelNotification(getNotificationId(message));
-    openMessage(message);
+    openMessage(toMessageLink(message));
   }
 
   function handleMarkAllRead(lastSeq: number): void {
@@ -53,7 +53,7 @@ export function InboxScreen(): ReactNode {
         renderItem={(message) => (
           <MessageCard
             message={message}
-            onOpen={() => openMessage(message)}
+            onOpen={() => handleOpen(message)}
             onMarkRead={() => markRead.mutate({ firstSeq: message.seq, lastSeq: message.seq })}
           />
         )}

@@ -9,7 +9,7 @@ import { notifications } from '../../platform/notifications/notifications';
 import type { MessageLink } from '../../platform/notifications/types';
 import { useMessageText } from './message-text';
 import { useNewMessages } from './new-messages';
-import { useOpenMessage } from './open-message';
+import { toMessageLink, useOpenMessage } from './open-message';
 import { INBOX_KEY } from './queries';
 import { useMessageStrings } from './strings';
 
@@ -19,7 +19,7 @@ function useShowMessages(): (messages: Message[]) => void {
   const describeMessage = useMessageText();
 
   function showMessage(message: Message): void {
-    const { type, orderId, orderNumber, seq } = message;
+    const { type, orderNumber } = message;
     const isUrgent = isUrgentMessage(message);
 
     void notifications.showNotification({
@@ -28,7 +28,7 @@ function useShowMessages(): (messages: Message[]) => void {
       body: `${orderNumber} · ${describeMessage(message)}`,
       isUrgent,
       channelName: t(isUrgent ? 'alertsChannel' : 'updatesChannel'),
-      link: { orderId, seq },
+      link: toMessageLink(message),
     });
   }
 

@@ -13,11 +13,11 @@ export const useMessageStrings = defineStrings({
     zh: '已全部卸货，运费已确定。',
   },
   invoice_issued: { en: 'Invoice ready', zh: '发票已开具' },
-  invoice_issuedBody: { en: 'The PDF is in your Wallet.', zh: '可在钱包的发票中查看。' },
+  invoice_issuedBody: { en: 'Tap to get the PDF.', zh: '点击查看电子发票。' },
   invoice_rejected: { en: 'Invoice request declined', zh: '开票申请被驳回' },
   invoice_rejectedBody: {
-    en: 'See the reason in your Wallet, then apply again.',
-    zh: '请在钱包的发票中查看原因，并重新申请。',
+    en: 'Tap to see the reason.',
+    zh: '点击查看驳回原因。',
   },
 
   overflow: { en: '{{count}} more new messages', zh: '另有 {{count}} 条新消息' },

@@ -12,14 +12,21 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 
-import type { LocalNotification, Notifications, PressListener } from './types';
+import type { LocalNotification, MessageLink, Notifications, PressListener } from './types';
 
 const pressListeners = new Set<PressListener>();
 
+function encodeLink({ seq, orderId, invoiceId }: MessageLink): Notification['data'] {
+  return { seq: String(seq), orderId, ...(invoiceId !== undefined && { invoiceId }) };
+}
+
+function decodeLink({ seq, orderId, invoiceId }: Notification['data'] = {}): MessageLink | null {
+  if (typeof orderId !== 'string') return null;
+  return { seq: Number(seq), orderId, ...(typeof invoiceId === 'string' && { invoiceId }) };
+}
+
 function emitPress({ data }: Notification): void {
-  const link =
-    typeof data?.orderId === 'string' ? { orderId: data.orderId, seq: Number(data.seq) } : null;
-  for (const listener of pressListeners) listener(link);
+  for (const listener of pressListeners) listener(decodeLink(data));
 }
 
 function handleEvent({ type, detail }: Event): void {
@@ -48,7 +55,7 @@ async function showNotification(notification: LocalNotification): Promise<void> 
     id,
     title,
     body,
-    data: link ? { orderId: link.orderId, seq: String(link.seq) } : {},
+    data: link ? encodeLink(link) : {},
     android: {
       channelId,
       smallIcon: 'notification_icon',

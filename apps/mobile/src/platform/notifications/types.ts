@@ -1,7 +1,8 @@
 /** The message that a notification stands for. */
 export interface MessageLink {
-  orderId: string;
   seq: number;
+  orderId: string;
+  invoiceId?: string;
 }
 
 export interface LocalNotification {

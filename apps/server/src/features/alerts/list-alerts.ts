@@ -2,6 +2,7 @@ import type { AlertRecord } from '@coldchain/contract';
 
 import type { ShipperContext } from '../../platform/context';
 import { getOrderRow } from '../orders/read-order';
+import { ALERT_RECORD_COLUMNS } from './tables';
 
 export async function listOrderAlerts(
   context: ShipperContext,
@@ -11,17 +12,7 @@ export async function listOrderAlerts(
 
   return context.db
     .selectFrom('alerts')
-    .select([
-      'id',
-      'kind',
-      'sensorId',
-      'celsius',
-      'since',
-      'late',
-      'raisedAt',
-      'acknowledgedAt',
-      'acknowledgementNote',
-    ])
+    .select(ALERT_RECORD_COLUMNS)
     .where('orderId', '=', order.id)
     .orderBy('seq')
     .execute();

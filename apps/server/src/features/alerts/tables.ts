@@ -13,3 +13,15 @@ declare module '../../platform/database/tables' {
     };
   }
 }
+
+export const ALERT_RECORD_COLUMNS = [
+  'id',
+  'kind',
+  'sensorId',
+  'celsius',
+  'since',
+  'late',
+  'raisedAt',
+  'acknowledgedAt',
+  'acknowledgementNote',
+] as const;
