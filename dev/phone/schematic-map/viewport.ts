@@ -1,7 +1,7 @@
 import type { Point } from '@coldchain/domain';
 
 const PADDING = 44;
-const MIN_SPAN_DEGREES = 0.4;
+const MIN_SPAN_DEGREES = 0.8;
 /** The length of a degree of longitude at 32°N, relative to a degree of latitude. */
 const LNG_RATIO = 0.85;
 

@@ -1,4 +1,5 @@
 /** Stand-ins for the native modules that jest-expo does not simulate. */
+import notifee from 'react-native-notify-kit';
 import { setUpTests } from 'react-native-reanimated';
 
 const mockSecureValues = new Map();
@@ -35,6 +36,7 @@ jest.mock(
 jest.mock('react-native-webview', () => jest.requireActual('./web-view'));
 
 setUpTests();
+jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
 
 beforeEach(() => {
   mockSecureValues.clear();
