@@ -13,7 +13,7 @@ const SENSOR_IDS = ['door', 'front', 'rear'];
 /** Minutes count from pickup. */
 const UNLOADING_MINUTE = 45;
 const MAX_SKEW_MINUTES = 5;
-/** Round 0 is uploaded before pickup, and the last round after unloading. */
+/** The rounds: before pickup, during pickup, two in transit, during unloading, after unloading. */
 const LAST_ROUND = 5;
 
 const upload = fc.record({ round: fc.nat(LAST_ROUND), serverIndex: fc.nat(1), sortKey: fc.nat() });
@@ -65,8 +65,8 @@ function selectBatch(log, round, serverIndex) {
   const rows = log.flatMap(({ uploads, ...reading }) =>
     uploads.map((fields) => ({ ...reading, ...fields })),
   );
-  // Before pickup, the server would refuse a reading that is too far ahead of its clock.
-  const getRound = (row) => (row.minute > MAX_SKEW_MINUTES ? Math.max(row.round, 1) : row.round);
+  // Until departure, the server would refuse a reading that is too far ahead of its clock.
+  const getRound = (row) => (row.minute > MAX_SKEW_MINUTES ? Math.max(row.round, 2) : row.round);
 
   return sortBy(rows, 'sortKey')
     .filter((row) => getRound(row) === round && row.serverIndex === serverIndex)
@@ -93,14 +93,17 @@ async function runShipment(stack, servers, log) {
 
   await uploadRound(servers, shipment, log, 0);
   await stack.server.worker.drain();
-  await carrier.api.recordPickup({ params });
+  await Promise.all([carrier.api.recordPickup({ params }), uploadRound(servers, shipment, log, 1)]);
   await carrier.api.recordDeparture({ params });
 
   await stack.clock.setTime(addMs(stack.clock.now(), UNLOADING_MINUTE * MINUTE));
-  for (let round = 1; round < LAST_ROUND; round += 1)
-    await uploadRound(servers, shipment, log, round);
+  await uploadRound(servers, shipment, log, 2);
+  await uploadRound(servers, shipment, log, 3);
 
-  const unloadedShipment = await unloadShipment(shipment);
+  const [unloadedShipment] = await Promise.all([
+    unloadShipment(shipment),
+    uploadRound(servers, shipment, log, 4),
+  ]);
   await uploadRound(servers, shipment, log, LAST_ROUND);
   await stack.server.worker.drain();
   return unloadedShipment;

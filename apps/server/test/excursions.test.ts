@@ -1,4 +1,6 @@
 import {
+  buildReadings,
+  createMatchedShipment,
   createShipmentInTransit,
   payShipment,
   reportReadings,
@@ -8,6 +10,8 @@ import { HOUR, MINUTE } from '@coldchain/domain';
 import times from 'lodash/times';
 import { describe, expect } from 'vitest';
 
+import { detectExcursions } from '../src/features/detection/detect-excursions';
+import { holdLocks, waitForBlockedQueries } from './support/database';
 import { test } from './support/fixtures';
 
 const buildRun = (startMinute, endMinute, celsius, sensorId) =>
@@ -77,6 +81,21 @@ describe('an excursion', () => {
     await reportReadings(stack, shipment, buildRun(0, 11, -12));
 
     expect(await listAlerts(shipment)).toMatchObject([{ kind: 'excursion', late: true }]);
+  });
+
+  test('starts at a reading that is detected while the pickup commits', async ({ stack }) => {
+    const shipment = await createMatchedShipment(stack);
+    const { carrier, params } = shipment;
+    const releaseLocks = await holdLocks(stack, 'lock table orders in share mode');
+    const pickup = carrier.api.recordPickup({ params });
+    await waitForBlockedQueries(stack, 1);
+    await carrier.api.ingestReadings({ body: { readings: buildReadings(shipment, [[0, -12]]) } });
+    await detectExcursions(stack.server.context);
+    await Promise.all([releaseLocks(), pickup]);
+
+    await reportReadings(stack, shipment, [[11, -12]]);
+
+    expect(await listAlertKinds(shipment)).toEqual(['excursion']);
   });
 
   test('ignores readings measured before pickup or after unloading', async ({ stack }) => {

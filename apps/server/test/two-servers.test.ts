@@ -12,7 +12,7 @@ import { MINUTE } from '@coldchain/domain';
 import { expect } from 'vitest';
 
 import { test } from './support/cluster';
-import { expectErrorCode, waitUntil } from './support/fixtures';
+import { countOutcomes, expectErrorCode, waitUntil } from './support/fixtures';
 import { connectLiveClient } from './support/live-client';
 
 test('a reading stored by one server reaches a socket on the other', async ({
@@ -120,4 +120,23 @@ test('a rate limit reached on one server applies on the other', async ({
   await first.createClient().sendSignInCode({ body });
 
   await expectErrorCode(second.createClient().sendSignInCode({ body }), 'rate_limited');
+});
+
+test('fifty requests for a code send one SMS', async ({ stack, sendAtOnce }) => {
+  const body = { phone: generatePhone() };
+
+  const requests = sendAtOnce((server) => server.createClient().sendSignInCode({ body }));
+
+  expect(await countOutcomes(requests)).toEqual({ ok: 1, rate_limited: 49 });
+  expect(stack.smsSender.outbox.filter(({ phone }) => phone === body.phone)).toHaveLength(1);
+});
+
+test('fifty incorrect codes get five guesses', async ({ stack, sendAtOnce }) => {
+  const phone = generatePhone();
+  await stack.createClient().sendSignInCode({ body: { phone } });
+  const code = stack.smsSender.getLatestCode(phone) === '000000' ? '000001' : '000000';
+
+  const requests = sendAtOnce((server) => server.createClient().signIn({ body: { phone, code } }));
+
+  expect(await countOutcomes(requests)).toEqual({ code_incorrect: 5, code_expired: 45 });
 });

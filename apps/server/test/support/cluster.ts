@@ -7,6 +7,8 @@ import { test as baseTest } from 'vitest';
 
 import { startStack } from './fixtures';
 
+export const REQUEST_COUNT = 50;
+
 const ENTRY_URL = new URL('server-entry.ts', import.meta.url);
 
 async function forkServer(stack, databaseUrl) {
@@ -91,4 +93,7 @@ export const test = baseTest.extend({
       use(await Promise.all([cluster.startServer(), cluster.startServer()])),
     { scope: 'file' },
   ],
+  /** Starts `REQUEST_COUNT` requests at once, alternating between the two servers. */
+  sendAtOnce: ({ servers }, use) =>
+    use((sendRequest) => times(REQUEST_COUNT, (index) => sendRequest(servers[index % 2], index))),
 });

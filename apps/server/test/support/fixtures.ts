@@ -1,5 +1,6 @@
 import { ENDPOINTS } from '@coldchain/contract';
 import { createScratchStack } from '@coldchain/dev-server';
+import countBy from 'lodash/countBy';
 import { expect, test as baseTest, vi } from 'vitest';
 
 /** 10:00 in China. The clock stands still unless a test moves it. */
@@ -66,6 +67,10 @@ export function getOutcome(request) {
     () => 'ok',
     (error) => error.code ?? Promise.reject(error),
   );
+}
+
+export async function countOutcomes(requests) {
+  return countBy(await Promise.all(requests.map(getOutcome)));
 }
 
 /** Repeats `attempt` until it neither throws nor rejects, and resolves with its result. */
