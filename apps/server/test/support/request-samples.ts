@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 
 import { ENDPOINTS, toJsonSchema } from '@coldchain/contract';
 import {
@@ -21,6 +22,7 @@ import {
 import { DEFAULT_CONFIG, formatChinaDate, HOUR } from '@coldchain/domain';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
+import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
 /** The JSON Schema of `{ params, query, body }`. */
@@ -113,7 +115,13 @@ async function createPayloadsByContentType() {
   const blankImage = sharp({
     create: { width: 600, height: 800, channels: 3, background: 'white' },
   });
-  return { 'image/jpeg': await blankImage.jpeg().toBuffer(), 'application/pdf': '%PDF-1.7\n%%EOF' };
+  const blankDocument = new PDFDocument();
+  blankDocument.end();
+
+  return {
+    'image/jpeg': await blankImage.jpeg().toBuffer(),
+    'application/pdf': await buffer(blankDocument),
+  };
 }
 
 /**
@@ -127,6 +135,7 @@ export async function createRequestSamples(stack) {
   const invoiceSamples = await createInvoiceSamples(stack, shipper);
   const { common, byEndpoint } = await createOrderSamples(stack, shipper, shipment.carrier);
   const orderRequest = await buildOrderRequest(stack, shipper);
+  const address = await shipper.api.createAddress({ body: { ...orderRequest.pickup, label: '' } });
 
   const samples = {
     ...DEFAULT_CONFIG.rates,
@@ -138,6 +147,7 @@ export async function createRequestSamples(stack) {
     ...invoiceSamples,
     ...common,
     ...getTimeSamples(stack.clock.now()),
+    addressId: address.id,
     phone: generatePhone(),
     code: '000000',
   };
