@@ -3,6 +3,7 @@ import { once } from 'node:events';
 
 import { createApiClient } from '@coldchain/contract';
 import { createBirpc } from 'birpc';
+import times from 'lodash/times';
 import { test as baseTest } from 'vitest';
 
 import { startStack } from './fixtures';
