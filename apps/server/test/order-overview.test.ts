@@ -64,3 +64,13 @@ test("the overview excludes another shipper's orders", async ({ stack }) => {
     activeOrders: [],
   });
 });
+
+test('an order whose alerts are acknowledged no longer counts', async ({ stack }) => {
+  const { api, orderIds } = await createProblemOrders(stack);
+  const params = { orderId: orderIds.alerts };
+  const alertIds = map(await api.listOrderAlerts({ params }), 'id');
+
+  await api.acknowledgeAlerts({ params, body: { alertIds, note: null } });
+
+  expect((await api.getOrderOverview()).counts.alerts).toBe(0);
+});
