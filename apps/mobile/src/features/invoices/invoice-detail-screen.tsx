@@ -5,17 +5,25 @@ import type { ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Card, TouchableCard } from '../../ui/card';
-import { Divider, Row } from '../../ui/layout';
+import { Column, Divider, Row } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
-import { ValueRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
-import { Heading } from '../../ui/text';
+import { Caption, Heading, Text } from '../../ui/text';
 import { InvoiceOrderLines, InvoiceOrderList } from './invoice-order-list';
 import { InvoiceSummary } from './invoice-summary';
 import { OpenPdfButton } from './open-pdf-button';
 import { useInvoice, useInvoiceOrders } from './queries';
 import { useInvoiceStrings } from './strings';
+
+function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column>
+      <Caption>{label}</Caption>
+      <Text selectable>{value}</Text>
+    </Column>
+  );
+}
 
 function InvoiceDetailsCard({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useInvoiceStrings();
@@ -28,10 +36,10 @@ function InvoiceDetailsCard({ invoice }: { invoice: Invoice }): ReactNode {
         <Banner tone="danger" title={t('rejectionReason')} detail={invoice.rejectionReason} />
       )}
       <Divider />
-      <ValueRow label={t('title')} value={invoice.title} />
-      <ValueRow label={t('taxId')} value={invoice.taxId} />
-      <ValueRow label={t('email')} value={invoice.email} />
-      <ValueRow label={t('requestedOn')} value={formatChinaDate(invoice.createdAt)} />
+      <LabeledValue label={t('title')} value={invoice.title} />
+      <LabeledValue label={t('taxId')} value={invoice.taxId} />
+      <LabeledValue label={t('email')} value={invoice.email} />
+      <LabeledValue label={t('requestedOn')} value={formatChinaDate(invoice.createdAt)} />
     </Card>
   );
 }

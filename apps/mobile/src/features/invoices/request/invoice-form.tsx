@@ -1,4 +1,4 @@
-import { MAX_ORDERS_PER_INVOICE, type InvoiceOrder } from '@coldchain/contract';
+import { MAX_ORDERS_PER_INVOICE, type Invoice, type InvoiceOrder } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import sumBy from 'lodash/sumBy';
@@ -6,6 +6,7 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import { useAppNavigation } from '../../../navigation/routes';
 import { ChoiceCard } from '../../../ui/choice-card';
+import { useDiscardGuard } from '../../../ui/discard-guard';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { SubmitButton } from '../../../ui/submit-button';
@@ -40,10 +41,16 @@ export function InvoiceForm(initialSelection: InitialSelection): ReactNode {
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<InvoiceOrder>>(null);
   const [showErrors, setShowErrors] = useState(false);
-  const { titleId, email, emailInput, setTitleId, setEmailInput } = useRecipient();
+  const { titleId, email, emailInput, hasTypedEmail, setTitleId, setEmailInput } = useRecipient();
   const selection = useOrderSelection(initialSelection);
   const selectionProblem = findSelectionProblem(selection.selectedOrders);
   const mutation = useRequestInvoice();
+  const { discardDialog, allowLeaving } = useDiscardGuard(hasTypedEmail);
+
+  function showInvoice({ id: invoiceId }: Invoice): void {
+    allowLeaving();
+    navigation.replace('InvoiceDetail', { invoiceId });
+  }
 
   function submitRequest(): void {
     if (!titleId || !email) listRef.current?.scrollToTop({ animated: true });
@@ -52,7 +59,7 @@ export function InvoiceForm(initialSelection: InitialSelection): ReactNode {
     setShowErrors(false);
     mutation.mutate(
       { titleId, email, orderIds: selection.selectedOrders.map(({ id }) => id) },
-      { onSuccess: ({ id: invoiceId }) => navigation.replace('InvoiceDetail', { invoiceId }) },
+      { onSuccess: showInvoice },
     );
   }
 
@@ -107,6 +114,7 @@ export function InvoiceForm(initialSelection: InitialSelection): ReactNode {
           </ChoiceCard>
         )}
       />
+      {discardDialog}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ interface Recipient {
   emailInput: string;
   /** Undefined if `emailInput` is invalid. */
   email: string | undefined;
+  hasTypedEmail: boolean;
   setTitleId: (titleId: string) => void;
   setEmailInput: (emailInput: string) => void;
 }
@@ -30,6 +31,7 @@ export function useRecipient(): Recipient {
     titleId: title?.id,
     emailInput,
     email: parseValue(emailField, emailInput),
+    hasTypedEmail: Boolean(typedEmail),
     setTitleId,
     setEmailInput,
   };
