@@ -6,6 +6,8 @@ import { isInRange, type TimeRange } from './temperature-record';
 
 export const CHART_FONT_SIZE = 11;
 const STOP_LABEL_WIDTH = 20;
+/** Keeps a day label, which is wider than a clock time, inside the chart's right margin. */
+const DAY_LABEL_INSET = 10;
 
 export type Box = Record<'left' | 'right' | 'top' | 'bottom', number>;
 export type Scale = ScaleLinear<number, number>;
@@ -52,7 +54,10 @@ export function buildTimeLabels(
     const position = { x: scaleX(timeMs), anchor: 'middle' } as const;
     const day = formatDay(toInstant(timeMs));
     labels.push({ ...position, y: plot.bottom + 18, text: formatClockTime(toInstant(timeMs)) });
-    if (day !== previousDay) labels.push({ ...position, y: plot.bottom + 33, text: day });
+    if (day !== previousDay) {
+      const x = Math.min(position.x, plot.right - DAY_LABEL_INSET);
+      labels.push({ ...position, x, y: plot.bottom + 33, text: day });
+    }
     previousDay = day;
   }
   return labels;
