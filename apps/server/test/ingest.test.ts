@@ -2,7 +2,9 @@ import { MAX_SENSORS_PER_ORDER } from '@coldchain/contract';
 import {
   buildReadings,
   createCarrier,
+  createMatchedShipment,
   createShipmentInTransit,
+  reportPosition,
   reportReadings,
 } from '@coldchain/dev-server';
 import { toBd09 } from '@coldchain/domain';
@@ -91,4 +93,13 @@ test('a socket receives readings only for the orders it subscribed to', async ({
     orderId: subscribed.order.id,
     celsius: -20,
   });
+});
+
+test("a cancelled order does not show its vehicle's position", async ({ stack }) => {
+  const shipment = await createMatchedShipment(stack);
+  await shipment.shipper.api.cancelOrder({ params: shipment.params });
+
+  await reportPosition(stack, shipment, shipment.order.pickup);
+
+  expect((await getConditions(shipment)).position).toBeNull();
 });

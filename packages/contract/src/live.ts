@@ -10,6 +10,8 @@ import { defineEnum, defineObject, type Infer, type Schema } from './schema';
 export const LIVE_PATH = '/v1/live';
 export const LIVE_HEARTBEAT_INTERVAL_MS = 20_000;
 export const MAX_SUBSCRIPTIONS_PER_SOCKET = 100;
+/** Per server process. */
+export const MAX_SOCKETS_PER_SHIPPER = 30;
 
 export const LIVE_CLOSE_CODES = {
   invalidCommand: 1008,

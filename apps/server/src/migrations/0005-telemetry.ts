@@ -61,7 +61,25 @@ export const TELEMETRY = /* sql */ `
     times_ms bigint[] not null,
     may_start_run boolean[] not null,
     reading_count integer generated always as (cardinality(sensor_keys)) stored
-  ) with (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000);
+  ) with (
+    autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000, vacuum_truncate = false
+  );
+  -- Entries live for under a second, so compressing them is wasted work.
+  alter table detection_queue
+    alter sensor_keys set storage external,
+    alter times_ms set storage external,
+    alter may_start_run set storage external;
+
+  -- Unlogged, because a database restart closes every socket anyway.
+  create unlogged table telemetry_subscriptions (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null,
+    order_seq bigint not null,
+    process_id uuid not null,
+    expires_at timestamptz not null
+  );
+  create index on telemetry_subscriptions (order_seq);
+  call grant_shipper_access('telemetry_subscriptions', 'select, insert, delete');
 
   create table runs (
     sensor_key bigint not null,

@@ -29,8 +29,13 @@ export interface Market extends Point {
   districtCode: string | null;
 }
 
-/** The widest prefectures reach about this far from their seats. */
-const MAX_CITY_RADIUS_KM = 850;
+/** Inner Mongolia, Heilongjiang, Chongqing, Sichuan, Tibet, Gansu, Qinghai and Xinjiang. */
+const LARGE_PREFECTURE_CODE = /^(?:15|23|50|51|54|62|63|65)/;
+
+/** How far a city's territory can reach from its seat. */
+function getMaxRadiusKm(cityCode: string): number {
+  return LARGE_PREFECTURE_CODE.test(cityCode) ? 850 : 250;
+}
 
 export function getCenterPlace(cityCode: string, districtCode: string | null = null): Place {
   const city = getCity(cityCode);
@@ -46,7 +51,8 @@ export function getMarketPlace({ id, cityCode, districtCode, lat, lng }: Market)
 export function isConsistentPlace(place: Place): boolean {
   const city = getCity(place.cityCode);
   const hasDistrict = city.districts.some(({ code }) => code === place.districtCode);
-  const isNear = place.approximate || computeHaversineKm(place, city.center) <= MAX_CITY_RADIUS_KM;
+  const isNear =
+    place.approximate || computeHaversineKm(place, city.center) <= getMaxRadiusKm(city.code);
   return isNear && (place.districtCode === null || hasDistrict);
 }
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 
 const MAX_ENTRIES_PER_BATCH = 2000;
-const MAX_READINGS_PER_BATCH = 100_000;
+const MAX_READINGS_PER_BATCH = 250_000;
 
 /** A sensor whose runs may differ from `changedFrom` onward. */
 export interface ChangedSensor {

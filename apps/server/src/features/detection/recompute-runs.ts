@@ -1,12 +1,11 @@
 import { addMs, findRuns, isExcursion, type Instant, type Reading } from '@coldchain/domain';
 import { sql } from 'kysely';
-import chunk from 'lodash/chunk';
 import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 
 import type { Context } from '../../platform/context';
-import { MAX_ROWS_PER_INSERT } from '../../platform/database/rows';
+import { toRecordSet } from '../../platform/database/rows';
 import { IS_IN_MONITORING_WINDOW } from '../telemetry/latest-readings';
 import type { ChangedSensor } from './detection-queue';
 import type { RunRow } from './tables';
@@ -91,9 +90,7 @@ export async function recomputeRuns(
     const runs = findRuns(readingsBySensor[sensorKey] ?? [], tempBand, initialRun);
     return runs.map((run): RunRow => ({ ...run, sensorKey, userId, orderId }));
   });
-  for (const runs of chunk(newRuns, MAX_ROWS_PER_INSERT)) {
-    await transaction.db.insertInto('runs').values(runs).execute();
-  }
+  await sql`insert into runs select * from ${toRecordSet('runs', newRuns)}`.execute(transaction.db);
 
   const isOpen = (run: RunRow): boolean => run.recoveredAt === null;
   return {

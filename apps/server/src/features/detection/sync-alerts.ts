@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { isExcursion, updateAlertHistory, type AlertedExcursion } from '@coldchain/domain';
-import chunk from 'lodash/chunk';
+import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 
 import type { Context } from '../../platform/context';
-import { isAnyOf, MAX_ROWS_PER_INSERT } from '../../platform/database/rows';
+import { isAnyOf, toRecordSet } from '../../platform/database/rows';
 import type { Tables } from '../../platform/database/tables';
 import { raiseAlerts, type OrderAlert } from '../alerts/raise-alerts';
 
@@ -14,21 +14,15 @@ async function saveAlertedExcursions(
   { db }: Context,
   records: Tables['alertedExcursions'][],
 ): Promise<void> {
-  for (const rows of chunk(records, MAX_ROWS_PER_INSERT)) {
-    await db
-      .insertInto('alertedExcursions')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet((eb) => ({
-          startedAt: eb.ref('excluded.startedAt'),
-          lastAt: eb.ref('excluded.lastAt'),
-          ongoing: eb.ref('excluded.ongoing'),
-          alertedCelsius: eb.ref('excluded.alertedCelsius'),
-          revisedAt: eb.ref('excluded.revisedAt'),
-        })),
-      )
-      .execute();
-  }
+  await sql`
+    insert into alerted_excursions select * from ${toRecordSet('alertedExcursions', records)}
+    on conflict (id) do update set
+      started_at = excluded.started_at,
+      last_at = excluded.last_at,
+      ongoing = excluded.ongoing,
+      alerted_celsius = excluded.alerted_celsius,
+      revised_at = excluded.revised_at
+  `.execute(db);
 }
 
 /** Raises the alerts that the current excursions of `orderIds` call for. */

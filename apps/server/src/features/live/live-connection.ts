@@ -3,19 +3,19 @@ import {
   hasErrorCode,
   LIVE_CLOSE_CODES,
   liveCommandSchema,
+  MAX_SOCKETS_PER_SHIPPER,
   MAX_SUBSCRIPTIONS_PER_SOCKET,
   parseValue,
   type LiveCommand,
   type LiveEvent,
 } from '@coldchain/contract';
-import { hasTripEnded } from '@coldchain/domain';
 import attempt from 'lodash/attempt';
 import type { WebSocket } from 'ws';
 
 import type { Context, ShipperContext } from '../../platform/context';
 import { hashToken, REVOCATION_TOPIC } from '../../platform/credentials';
 import { authenticateToken, type Authenticators } from '../../platform/http/authentication';
-import { getTripEndTopic } from '../orders/write-order';
+import { OrderSubscription } from './order-subscription';
 
 /** A client that reads too slowly is disconnected rather than buffered without bound. */
 const MAX_BUFFERED_BYTES = 512 * 1024;
@@ -40,7 +40,7 @@ function getCloseCode(error: unknown): number {
 export class LiveConnection {
   private shipper?: ShipperContext;
   private readonly sessionSubscriptions: Unsubscribe[] = [];
-  private readonly orderSubscriptions = new Map<string, Unsubscribe[]>();
+  private readonly orderSubscriptions = new Map<string, OrderSubscription>();
   private commandQueue = Promise.resolve();
   private pendingCommandCount = 0;
   private isAwaitingPong = false;
@@ -108,41 +108,36 @@ export class LiveConnection {
     );
 
     this.shipper = await authenticateToken(this.authenticators, 'shipper', token);
+    if (bus.countSubscribers(this.shipper.userId) >= MAX_SOCKETS_PER_SHIPPER) {
+      throw new ApiError(
+        'limit_reached',
+        `The shipper has ${MAX_SOCKETS_PER_SHIPPER} open sockets`,
+      );
+    }
+
     this.sessionSubscriptions.push(bus.subscribe(this.shipper.userId, this.sendPayload));
     this.sendEvent({ type: 'ready', now: clock.now() });
   }
 
-  /** Telemetry is sent only until the trip ends, because the vehicle then serves other shippers. */
-  private async subscribeToOrder({ db, bus }: ShipperContext, orderId: string): Promise<void> {
+  private async subscribeToOrder(shipper: ShipperContext, orderId: string): Promise<void> {
     if (this.orderSubscriptions.has(orderId))
       return this.sendEvent({ type: 'subscribed', orderId });
     if (this.orderSubscriptions.size >= MAX_SUBSCRIPTIONS_PER_SOCKET) {
       return this.sendEvent({ type: 'refused', orderId, code: 'limit_reached' });
     }
 
-    // Subscribing before the lookup catches a trip that ends while the lookup is in flight.
-    const subscriptions = [
-      bus.subscribe(getTripEndTopic(orderId), () => this.unsubscribeFromOrder(orderId)),
-    ];
-    this.orderSubscriptions.set(orderId, subscriptions);
+    const subscription = new OrderSubscription();
+    this.orderSubscriptions.set(orderId, subscription);
 
-    // Row-level security hides other shippers' orders.
-    const order = await db
-      .selectFrom('orders')
-      .select('status')
-      .where('id', '=', orderId)
-      .executeTakeFirst();
-    if (!order || hasTripEnded(order.status)) this.unsubscribeFromOrder(orderId);
-    if (!order) return this.sendEvent({ type: 'refused', orderId, code: 'not_found' });
+    const isFound = await subscription.start(shipper, orderId, this.sendPayload);
+    if (isFound) return this.sendEvent({ type: 'subscribed', orderId });
 
-    if (this.orderSubscriptions.has(orderId)) {
-      subscriptions.push(bus.subscribe(orderId, this.sendPayload));
-    }
-    this.sendEvent({ type: 'subscribed', orderId });
+    this.unsubscribeFromOrder(orderId);
+    this.sendEvent({ type: 'refused', orderId, code: 'not_found' });
   }
 
   private unsubscribeFromOrder(orderId: string): void {
-    for (const unsubscribe of this.orderSubscriptions.get(orderId) ?? []) unsubscribe();
+    this.orderSubscriptions.get(orderId)?.stop();
     this.orderSubscriptions.delete(orderId);
   }
 

@@ -5,11 +5,13 @@ import { getOrderRow } from '../orders/read-order';
 import type { OrderRow } from '../orders/tables';
 import { findLatestReadings } from './latest-readings';
 
-/** Positions reported after the last unloading are not part of the shipment. */
+/** Positions reported after the last unloading or a cancellation are not part of the shipment. */
 export async function findLatestPosition(
   { db }: Context,
   order: OrderRow,
 ): Promise<Position | null> {
+  if (order.status === 'cancelled') return null;
+
   const position = await db
     .selectFrom('positions')
     .select(['at', 'lat', 'lng'])

@@ -3,6 +3,7 @@ import { telemetryEndpoints } from '@coldchain/contract';
 import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
+import { defineExpiryTask } from '../../platform/jobs/expired-rows';
 import { getConditions } from './conditions';
 import { createIngestCache } from './ingest-cache';
 import { createIngestPipeline } from './ingest-pipeline';
@@ -22,5 +23,6 @@ export function createTelemetryFeature(serverContext: Context): Feature {
         ingestPositions({ carrierId, rows: body.positions }),
       getConditions: (context, { params }) => getConditions(context, params.orderId),
     }),
+    tasks: [defineExpiryTask('telemetrySubscriptions')],
   };
 }

@@ -4,12 +4,12 @@ import { sql } from 'kysely';
 import partition from 'lodash/partition';
 
 import { toArrayLiteral } from '../../platform/database/rows';
-import { publishTelemetry } from '../../platform/events/publish';
 import type { IngestContext } from './ingest-cache';
 import { rejectRow, type AdmittedRow } from './ingest-pipeline';
+import { publishTelemetry } from './live-telemetry';
 
 export async function storePositions(
-  { db }: IngestContext,
+  context: IngestContext,
   rows: AdmittedRow<PositionInput>[],
 ): Promise<void> {
   const [rowsWithFix, rowsWithoutFix] = partition(rows, ({ input }) => hasGpsFix(input));
@@ -31,16 +31,13 @@ export async function storePositions(
       unnest(${toArrayLiteral(positions.map(({ order }) => order.userId))}::uuid[])
     order by order_seq, at
     on conflict do nothing
-  `.execute(db);
+  `.execute(context.db);
 
-  await publishTelemetry(
-    db,
-    positions.map(({ order, timeMs, lat, lng }) => ({
-      type: 'position',
-      orderId: order.id,
-      at: toInstant(timeMs),
-      lat,
-      lng,
-    })),
-  );
+  await publishTelemetry(context, positions, ({ order, timeMs, lat, lng }) => ({
+    type: 'position',
+    orderId: order.id,
+    at: toInstant(timeMs),
+    lat,
+    lng,
+  }));
 }

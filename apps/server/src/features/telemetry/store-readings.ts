@@ -2,20 +2,22 @@ import type { ReadingInput, TelemetryEvent } from '@coldchain/contract';
 import { isOutOfBand, isProbeFault, toInstant } from '@coldchain/domain';
 import { sql } from 'kysely';
 
-import { toArrayLiteral } from '../../platform/database/rows';
-import { publishTelemetry } from '../../platform/events/publish';
+import { isUniqueViolation, toArrayLiteral } from '../../platform/database/rows';
 import { registerSensors, type IngestContext } from './ingest-cache';
 import { rejectRow, type AdmittedRow } from './ingest-pipeline';
+import { publishTelemetry } from './live-telemetry';
+
+type ReadingRow = AdmittedRow<ReadingInput>;
 
 interface KeyedReading {
   sensorKey: number;
-  row: AdmittedRow<ReadingInput>;
+  row: ReadingRow;
 }
 
 /** The result is sorted by primary key, which prevents deadlocks between concurrent inserts. */
 async function assignSensorKeys(
   context: IngestContext,
-  rows: AdmittedRow<ReadingInput>[],
+  rows: ReadingRow[],
 ): Promise<KeyedReading[]> {
   const newSensors = rows
     .filter(({ order, input }) => !order.keysBySensorId.has(input.sensorId))
@@ -33,16 +35,17 @@ async function assignSensorKeys(
   );
 }
 
-/** Stores the readings and queues them for detection atomically. Returns how many were new. */
+/** Stores the readings and queues them for detection in one statement. */
 async function insertReadings(
   { db, clock }: IngestContext,
   readings: KeyedReading[],
-): Promise<number> {
+  conflictClause = sql``,
+): Promise<void> {
   const outOfBandFlags = readings.map(({ row }) =>
-    isOutOfBand(row.input.celsius, row.order.tempBand),
+    Number(isOutOfBand(row.input.celsius, row.order.tempBand)),
   );
 
-  const { numAffectedRows } = await sql`
+  await sql`
     with queued as (
       insert into detection_queue (sensor_keys, times_ms, may_start_run)
       values (
@@ -60,9 +63,8 @@ async function insertReadings(
       unnest(${toArrayLiteral(readings.map(({ row }) => row.order.userId))}::uuid[]),
       ${clock.now()}
     from queued
-    on conflict do nothing
+    ${conflictClause}
   `.execute(db);
-  return Number(numAffectedRows);
 }
 
 /** Rejects the readings that differ from the value stored for their sensor and time. */
@@ -90,20 +92,34 @@ async function rejectConflicts(
   return acceptedReadings;
 }
 
-function toReadingEvent({ row }: KeyedReading): TelemetryEvent {
-  const { orderId, sensorId, celsius } = row.input;
-  return { type: 'reading', orderId, sensorId, at: toInstant(row.timeMs), celsius };
+/** ON CONFLICT doubles the cost of an insert, so it is used only after a repeat has been hit. */
+async function saveReadings(
+  context: IngestContext,
+  readings: KeyedReading[],
+): Promise<KeyedReading[]> {
+  try {
+    await insertReadings(context, readings);
+    return readings;
+  } catch (error) {
+    if (!isUniqueViolation(error)) throw error;
+
+    await insertReadings(context, readings, sql`on conflict do nothing`);
+    return rejectConflicts(context, readings);
+  }
 }
 
-export async function storeReadings(
-  context: IngestContext,
-  rows: AdmittedRow<ReadingInput>[],
-): Promise<void> {
-  const readings = await assignSensorKeys(context, rows);
-  const insertedCount = await insertReadings(context, readings);
-  const accepted =
-    insertedCount < readings.length ? await rejectConflicts(context, readings) : readings;
+function toReadingEvent({
+  input: { orderId, sensorId, celsius },
+  timeMs,
+}: ReadingRow): TelemetryEvent {
+  return { type: 'reading', orderId, sensorId, at: toInstant(timeMs), celsius };
+}
 
-  const validReadings = accepted.filter(({ row }) => !isProbeFault(row.input.celsius));
-  await publishTelemetry(context.db, validReadings.map(toReadingEvent));
+export async function storeReadings(context: IngestContext, rows: ReadingRow[]): Promise<void> {
+  const acceptedReadings = await saveReadings(context, await assignSensorKeys(context, rows));
+  const validRows = acceptedReadings
+    .map(({ row }) => row)
+    .filter(({ input }) => !isProbeFault(input.celsius));
+
+  await publishTelemetry(context, validRows, toReadingEvent);
 }

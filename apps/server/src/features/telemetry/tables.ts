@@ -11,6 +11,13 @@ declare module '../../platform/database/tables' {
       receivedAt: Instant;
       userId: string;
     };
+    telemetrySubscriptions: {
+      id: Generated<string>;
+      userId: string;
+      orderSeq: number;
+      processId: string;
+      expiresAt: Instant;
+    };
     positions: Point & { orderSeq: number; at: Instant; userId: string };
   }
 }

@@ -1,9 +1,16 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@coldchain/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import mapKeys from 'lodash/mapKeys';
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
+import snakeCase from 'lodash/snakeCase';
+import pg from 'pg';
 
-/** Keeps a multi-row insert below PostgreSQL's limit of 65,535 parameters. */
-export const MAX_ROWS_PER_INSERT = 2000;
+import type { Tables } from './tables';
+
+const UNIQUE_VIOLATION_SQLSTATE = '23505';
+
+const toColumnName = memoize(snakeCase);
 
 /** Copies the keys of a reply schema's `fields` from `row`, so that no other column is exposed. */
 export function pickFields<Row extends object, Key extends keyof Row>(
@@ -46,6 +53,19 @@ export function isAnyOf(column: string, values: readonly unknown[]): RawBuilder<
  * Encodes an array parameter without the driver's per-element escaping, which dominates the cost of
  * a large insert. String `values` must be UUIDs.
  */
-export function toArrayLiteral(values: readonly (number | boolean | string)[]): string {
+export function toArrayLiteral(values: readonly (number | string)[]): string {
   return `{${values.join()}}`;
+}
+
+/** `rows` as a FROM item. One JSON parameter is far cheaper to build than a long VALUES list. */
+export function toRecordSet<Table extends keyof Tables>(
+  table: Table,
+  rows: readonly Tables[Table][],
+): RawBuilder<unknown> {
+  const records = rows.map((row) => mapKeys(row, (_, key) => toColumnName(key)));
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_SQLSTATE;
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { FastifyBaseLogger } from 'fastify';
 
 import { listenForNotifications } from './notification-listener';
@@ -7,8 +9,10 @@ type Subscriber = (payload: string) => void;
 
 /** Delivers the events published by any server process to the subscribers in this one. */
 export interface EventBus {
+  processId: string;
   /** Returns a function that unsubscribes. */
   subscribe(topic: string, subscriber: Subscriber): () => void;
+  countSubscribers(topic: string): number;
   /** Delivers `event` in this process only. */
   dispatch(event: BusEvent): void;
   isConnected(): boolean;
@@ -21,6 +25,7 @@ export async function createEventBus(
   databaseUrl: string,
   log: FastifyBaseLogger,
 ): Promise<EventBus> {
+  const processId = randomUUID();
   const subscribersByTopic = new Map<string, Set<Subscriber>>();
   const disconnectCallbacks: (() => void)[] = [];
 
@@ -41,13 +46,15 @@ export async function createEventBus(
   const listener = await listenForNotifications({
     databaseUrl,
     log,
-    onNotification: (notification) => decodeNotification(notification).forEach(dispatch),
+    onNotification: (notification) => decodeNotification(notification, processId).forEach(dispatch),
     onDisconnect: () => disconnectCallbacks.forEach((callback) => callback()),
   });
 
   return {
     ...listener,
+    processId,
     subscribe,
+    countSubscribers: (topic) => subscribersByTopic.get(topic)?.size ?? 0,
     dispatch,
     onDisconnect: (callback) => disconnectCallbacks.push(callback),
   };

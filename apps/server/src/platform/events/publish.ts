@@ -1,4 +1,4 @@
-import type { ShipperEvent, TelemetryEvent } from '@coldchain/contract';
+import type { ShipperEvent } from '@coldchain/contract';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/tables';
@@ -13,8 +13,8 @@ export interface BusEvent {
   payload: string;
 }
 
-/** Packs events into NOTIFY payloads as lines of `topic payload`. */
-function encodeNotifications(events: readonly BusEvent[]): string[] {
+/** Packs events into NOTIFY payloads: `excludedProcessId`, then a line of `topic payload` each. */
+function encodeNotifications(events: readonly BusEvent[], excludedProcessId: string): string[] {
   const notifications: string[] = [];
   let notification = '';
   let byteCount = 0;
@@ -30,26 +30,31 @@ function encodeNotifications(events: readonly BusEvent[]): string[] {
     notification += line;
     byteCount += lineBytes;
   }
-  return [...notifications, notification];
+  return [...notifications, notification].map((lines) => `${excludedProcessId}\n${lines}`);
 }
 
-export function decodeNotification(notification: string): BusEvent[] {
-  return notification
-    .trimEnd()
-    .split('\n')
-    .map((line) => {
-      const spaceIndex = line.indexOf(' ');
-      return { topic: line.slice(0, spaceIndex), payload: line.slice(spaceIndex + 1) };
-    });
+/** Returns no events if the notification excludes `processId`. */
+export function decodeNotification(notification: string, processId: string): BusEvent[] {
+  const [excludedProcessId, ...lines] = notification.trimEnd().split('\n');
+  if (excludedProcessId === processId) return [];
+
+  return lines.map((line) => {
+    const spaceIndex = line.indexOf(' ');
+    return { topic: line.slice(0, spaceIndex), payload: line.slice(spaceIndex + 1) };
+  });
 }
 
 /** Sends `events` to every server process. In a transaction, they are sent when it commits. */
-export async function publishEvents(db: Database, events: readonly BusEvent[]): Promise<void> {
+export async function publishEvents(
+  db: Database,
+  events: readonly BusEvent[],
+  excludedProcessId = '',
+): Promise<void> {
   if (events.length === 0) return;
 
   await sql`
     select pg_notify(${EVENT_CHANNEL}, notification)
-    from unnest(${encodeNotifications(events)}::text[]) as notification
+    from unnest(${encodeNotifications(events, excludedProcessId)}::text[]) as notification
   `.execute(db);
 }
 
@@ -60,12 +65,4 @@ export function publishShipperEvent(
   event: ShipperEvent,
 ): Promise<void> {
   return publishEvents(db, [{ topic: userId, payload: JSON.stringify(event) }]);
-}
-
-/** The topic of an order's telemetry is the order id. */
-export function publishTelemetry(db: Database, events: readonly TelemetryEvent[]): Promise<void> {
-  return publishEvents(
-    db,
-    events.map((event) => ({ topic: event.orderId, payload: JSON.stringify(event) })),
-  );
 }

@@ -30,6 +30,13 @@ export async function scheduleJobs(
   `.execute(db);
 }
 
+async function hasDueJob({ db, clock }: Context, kind: string): Promise<boolean> {
+  const { rows } = await sql<{ isDue: boolean | null }>`
+    select min(run_at) <= ${clock.now()} as is_due from jobs where kind = ${kind}
+  `.execute(db);
+  return rows[0]?.isDue ?? false;
+}
+
 function lockNextJob({ db, clock }: Context, kind: string): Promise<JobRow | undefined> {
   return db
     .selectFrom('jobs')
@@ -87,11 +94,15 @@ export function defineJob(kind: string, handleJob: JobHandler, concurrency = 1):
   return {
     name: kind,
     concurrency,
-    runNext: (context) =>
-      runInTransaction(context, async (transaction) => {
+    async runNext(context) {
+      // Most polls find nothing, which takes one statement here and three in a transaction.
+      if (!(await hasDueJob(context, kind))) return false;
+
+      return runInTransaction(context, async (transaction) => {
         const job = await lockNextJob(transaction, kind);
         if (job) await runJob(transaction, job, handleJob);
         return job !== undefined;
-      }),
+      });
+    },
   };
 }

@@ -1,0 +1,46 @@
+import { hasTripEnded } from '@coldchain/domain';
+
+import type { ShipperContext } from '../../platform/context';
+import { getTripEndTopic } from '../orders/write-order';
+import { registerSubscription } from '../telemetry/live-telemetry';
+
+/** Delivers an order's telemetry until the trip ends, when the vehicle serves other shippers. */
+export class OrderSubscription {
+  private readonly cleanups: (() => void)[] = [];
+  private isStopped = false;
+
+  /** Resolves with false if the shipper has no such order. */
+  async start(
+    shipper: ShipperContext,
+    orderId: string,
+    sendPayload: (payload: string) => void,
+  ): Promise<boolean> {
+    const { db, bus } = shipper;
+    // Subscribing before the lookup catches a trip that ends while the lookup is in flight.
+    this.addCleanup(bus.subscribe(getTripEndTopic(orderId), () => this.stop()));
+
+    const order = await db
+      .selectFrom('orders')
+      .select(['seq', 'status'])
+      .where('id', '=', orderId)
+      .executeTakeFirst();
+    if (!order || hasTripEnded(order.status)) {
+      this.stop();
+      return order !== undefined;
+    }
+
+    this.addCleanup(await registerSubscription(shipper, order.seq));
+    this.addCleanup(bus.subscribe(orderId, sendPayload));
+    return true;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    for (const cleanup of this.cleanups.splice(0)) cleanup();
+  }
+
+  private addCleanup(cleanup: () => void): void {
+    if (this.isStopped) cleanup();
+    else this.cleanups.push(cleanup);
+  }
+}
