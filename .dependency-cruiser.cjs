@@ -32,7 +32,7 @@ module.exports = {
     forbidImports(
       'orders-is-below-its-dependents',
       `^${FEATURES}/orders/`,
-      `^${FEATURES}/(?!(orders|quotes|coupons|config)/)`,
+      `^${FEATURES}/(?!(orders|quotes|coupons|config|accounts)/)`,
     ),
   ],
   options: {

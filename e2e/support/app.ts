@@ -36,6 +36,7 @@ export function openOrder(page, { shipper, order }) {
 /** Completes the sign-in screen, which must be open. */
 export async function submitSignIn(page, stack, phone) {
   await getField(page, 'Phone number').fill(phone);
+  await page.getByRole('checkbox', { name: 'I have read and agree' }).check();
   await getButton(page, 'Send code').click();
   await expect(getText(page, 'Code sent')).toBeVisible();
   await getField(page, 'SMS code').fill(stack.smsSender.getLatestCode(phone));

@@ -52,7 +52,10 @@ describe("a second contact's code", () => {
   test('does not sign in as the contact', async ({ stack }) => {
     const body = await requestContactCode(stack, await signInShipper(stack));
 
-    await expectErrorCode(stack.createClient().signIn({ body }), 'code_expired');
+    await expectErrorCode(
+      stack.createClient().signIn({ body: { ...body, privacyConsent: true } }),
+      'code_expired',
+    );
   });
 
   test('is valid only for the shipper who requested it', async ({ stack }) => {

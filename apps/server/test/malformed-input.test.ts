@@ -1,17 +1,14 @@
-import { buildPath, DEFAULT_MAX_BODY_BYTES, ENDPOINTS } from '@coldchain/contract';
+import { DEFAULT_MAX_BODY_BYTES, ENDPOINTS } from '@coldchain/contract';
 import { HOUR } from '@coldchain/domain';
-import mapValues from 'lodash/mapValues';
 import set from 'lodash/set';
 import sortBy from 'lodash/sortBy';
-import uniqueId from 'lodash/uniqueId';
 import { expect } from 'vitest';
 
 import { queryRows } from './support/database';
 import { sharedStackTest } from './support/fixtures';
+import { buildInjection, JSON_TYPE } from './support/injection';
 import { listFields, listMutations, MALFORMED_BODIES } from './support/input-mutations';
 import { createRequestSamples, getInputSchema } from './support/request-samples';
-
-const JSON_TYPE = 'application/json';
 
 /** The endpoints share their data, so those that change or remove it come last. */
 const ENDPOINT_NAMES = sortBy(Object.keys(ENDPOINTS), [
@@ -21,35 +18,6 @@ const ENDPOINT_NAMES = sortBy(Object.keys(ENDPOINTS), [
 const listInputParts = (name) => Object.keys(getInputSchema(ENDPOINTS[name]).properties);
 const NAMES_WITH_FIELDS = ENDPOINT_NAMES.filter((name) => listInputParts(name).length > 0);
 const NAMES_WITH_BODY = ENDPOINT_NAMES.filter((name) => ENDPOINTS[name].method !== 'GET');
-
-/** Each address is in another /64, so that no rate limit keeps a request from its handler. */
-function generateClientAddress() {
-  const index = Number(uniqueId());
-  return `2001:db8:${Math.floor(index / 10_000)}:${index % 10_000}::1`;
-}
-
-/** A URL cannot hold a lone surrogate. */
-function toUrlText(value) {
-  return typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value);
-}
-
-function buildInjection(endpoint, token, input) {
-  const { params, query, body, payload = JSON.stringify(body), contentType = JSON_TYPE } = input;
-
-  return {
-    method: endpoint.method,
-    url: buildPath(endpoint, {
-      params: mapValues(params, toUrlText),
-      query: mapValues(query, toUrlText),
-    }),
-    headers: {
-      authorization: `Bearer ${token}`,
-      ...(payload !== undefined && { 'content-type': contentType }),
-    },
-    payload,
-    remoteAddress: generateClientAddress(),
-  };
-}
 
 const test = sharedStackTest.extend({
   samples: [async ({ stack }, use) => use(await createRequestSamples(stack)), { scope: 'file' }],

@@ -12,7 +12,7 @@ async function requestCode(stack) {
 }
 
 function submitCode(stack, code, phone = PHONE) {
-  return stack.createClient().signIn({ body: { phone, code } });
+  return stack.createClient().signIn({ body: { phone, code, privacyConsent: true } });
 }
 
 test('only the first sign-in of a number creates an account', async ({ stack }) => {

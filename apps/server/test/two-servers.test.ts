@@ -107,7 +107,9 @@ test('a code sent by one server signs in on the other', async ({
   await first.createClient().sendSignInCode({ body: { phone } });
   const code = stack.smsSender.getLatestCode(phone);
 
-  const { user } = await second.createClient().signIn({ body: { phone, code } });
+  const { user } = await second
+    .createClient()
+    .signIn({ body: { phone, code, privacyConsent: true } });
 
   expect(user.phone).toBe(phone);
 });
@@ -136,7 +138,9 @@ test('fifty incorrect codes get five guesses', async ({ stack, sendAtOnce }) => 
   await stack.createClient().sendSignInCode({ body: { phone } });
   const code = stack.smsSender.getLatestCode(phone) === '000000' ? '000001' : '000000';
 
-  const requests = sendAtOnce((server) => server.createClient().signIn({ body: { phone, code } }));
+  const requests = sendAtOnce((server) =>
+    server.createClient().signIn({ body: { phone, code, privacyConsent: true } }),
+  );
 
   expect(await countOutcomes(requests)).toEqual({ code_incorrect: 5, code_expired: 45 });
 });

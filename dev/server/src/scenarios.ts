@@ -67,7 +67,7 @@ export async function signInShipper(stack: Stack, phone = generatePhone()): Prom
   await guest.sendSignInCode({ body: { phone } });
 
   const session = await guest.signIn({
-    body: { phone, code: stack.smsSender.getLatestCode(phone) },
+    body: { phone, code: stack.smsSender.getLatestCode(phone), privacyConsent: true },
   });
   return { ...session, api: stack.createClient(session.token) };
 }

@@ -1,5 +1,5 @@
 import { MAX_BATCH_ROWS, type IngestResult, type ReadingInput } from '@coldchain/contract';
-import { addMs, MINUTE } from '@coldchain/domain';
+import { addMs, MINUTE, type Point } from '@coldchain/domain';
 import chunk from 'lodash/chunk';
 import max from 'lodash/max';
 
@@ -46,4 +46,13 @@ export function reportReadings(
   tuples: ReadingTuple[],
 ): Promise<IngestResult['rejected']> {
   return uploadReadings(stack, shipment.carrier, buildReadings(shipment, tuples));
+}
+
+export function reportPosition(
+  { clock }: Pick<Stack, 'clock'>,
+  { carrier, params }: Shipment,
+  { lat, lng }: Point,
+): Promise<IngestResult> {
+  const positions = [{ ...params, at: clock.now(), lat, lng, datum: 'bd09' as const }];
+  return carrier.api.ingestPositions({ body: { positions } });
 }

@@ -29,3 +29,4 @@ export * from './temperature/runs';
 export * from './temperature/sensor-timeouts';
 export * from './temperature/sensors';
 export * from './time';
+export * from './tracking/arrival-estimate';

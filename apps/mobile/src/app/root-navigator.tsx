@@ -11,9 +11,11 @@ import { INVOICE_SCREENS } from '../features/invoices/screens';
 import { NOTIFICATION_SCREENS } from '../features/notifications/screens';
 import { ORDER_DETAIL_SCREENS } from '../features/order-detail/screens';
 import { PAYMENT_SCREENS } from '../features/payments/screens';
+import { PRIVACY_SCREENS } from '../features/privacy/screens';
 import { RECEIPT_SCREENS } from '../features/receipts/screens';
 import { SIGN_IN_SCREENS } from '../features/sign-in/screens';
 import { TEMPERATURE_SCREENS } from '../features/temperature/screens';
+import { TRACKING_SCREENS } from '../features/tracking/screens';
 import { WALLET_SCREENS } from '../features/wallet/screens';
 import type { ScreenDefinitions } from '../navigation/routes';
 import { TabNavigator } from './tab-navigator';
@@ -31,9 +33,11 @@ const SCREENS: ScreenDefinitions = {
   ...NOTIFICATION_SCREENS,
   ...ORDER_DETAIL_SCREENS,
   ...PAYMENT_SCREENS,
+  ...PRIVACY_SCREENS,
   ...RECEIPT_SCREENS,
   ...SIGN_IN_SCREENS,
   ...TEMPERATURE_SCREENS,
+  ...TRACKING_SCREENS,
   ...WALLET_SCREENS,
 };
 

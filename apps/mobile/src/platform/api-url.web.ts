@@ -2,3 +2,7 @@
 export function resolveApiUrl(configuredUrl: string | undefined): string {
   return configuredUrl?.replace(/\/$/, '') || location.origin;
 }
+
+export function getWebAppUrl(): string {
+  return location.origin;
+}

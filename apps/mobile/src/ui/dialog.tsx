@@ -46,33 +46,38 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   );
 }
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
+interface ConfirmActionsProps {
   message: string;
   confirmLabel: string;
   /** Defaults to "Cancel". */
   dismissLabel?: string;
   mutation: MutationState;
   onConfirm: () => void;
+  onClose: () => void;
 }
 
-/** Asks before a destructive request. */
-export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+/** The content of `ConfirmDialog`, for use in a dialog that is already open. */
+export function ConfirmActions(props: ConfirmActionsProps): ReactNode {
   const t = useCommonStrings();
-  const {
-    title,
-    message,
-    confirmLabel,
-    dismissLabel = t('cancel'),
-    mutation,
-    onConfirm,
-    onClose,
-  } = props;
+  const { message, confirmLabel, dismissLabel = t('cancel'), mutation, onConfirm, onClose } = props;
 
   return (
-    <Dialog title={title} onClose={onClose}>
+    <>
       <Text color="neutral">{message}</Text>
       <SubmitButton tone="danger" label={confirmLabel} mutation={mutation} onPress={onConfirm} />
       <Button variant="plain" label={dismissLabel} onPress={onClose} />
+    </>
+  );
+}
+
+/** Asks before a destructive request. */
+export function ConfirmDialog({
+  title,
+  ...props
+}: ConfirmActionsProps & { title: string }): ReactNode {
+  return (
+    <Dialog title={title} onClose={props.onClose}>
+      <ConfirmActions {...props} />
     </Dialog>
   );
 }

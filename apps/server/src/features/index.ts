@@ -1,9 +1,12 @@
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
+import { createAccountDeletionFeature } from './account-deletion/feature';
 import { createAccountsFeature } from './accounts/feature';
 import { addressesFeature } from './addresses/feature';
 import { createAlertDeliveryFeature } from './alert-delivery/feature';
 import { alertsFeature } from './alerts/feature';
+import { createArrivalEstimator } from './arrivals/arrival-estimator';
+import { createArrivalsFeature } from './arrivals/feature';
 import { createCarriersFeature } from './carriers/feature';
 import { configFeature } from './config/feature';
 import { couponsFeature } from './coupons/feature';
@@ -22,15 +25,21 @@ import { reportsFeature } from './reports/feature';
 import { statementsFeature } from './statements/feature';
 import { createTelemetryFeature } from './telemetry/feature';
 import { temperatureFeature } from './temperature/feature';
+import { createTrackingFeature } from './tracking/feature';
 import { tripsFeature } from './trips/feature';
 
 /** Features that keep per-process state, such as a cache, are created from `context`. */
 export function createFeatures(context: Context): Feature[] {
+  const estimateOrderArrivals = createArrivalEstimator();
+
   return [
+    createAccountDeletionFeature(context),
     createAccountsFeature(context),
     createAlertDeliveryFeature(context),
+    createArrivalsFeature(estimateOrderArrivals),
     createCarriersFeature(context),
     createTelemetryFeature(context),
+    createTrackingFeature(context, estimateOrderArrivals),
     addressesFeature,
     alertsFeature,
     configFeature,

@@ -1,12 +1,16 @@
 export const ACCOUNTS = /* sql */ `
   create table users (
     id uuid primary key default gen_random_uuid(),
-    phone text not null unique,
+    phone text not null,
     company_name text,
     language text not null,
     gift_claimed boolean not null default false,
-    created_at timestamptz not null
+    created_at timestamptz not null,
+    privacy_consent_at timestamptz not null,
+    deleted_at timestamptz
   );
+  create unique index on users (phone) where deleted_at is null;
+  create index on users (phone) where deleted_at is not null;
   call grant_shipper_access('users', 'select, update', 'id');
 
   create table sms_codes (

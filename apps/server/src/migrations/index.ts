@@ -10,6 +10,7 @@ import { ORDER_SEARCH } from './0009-order-search';
 import { ALERT_DELIVERY } from './0010-alert-delivery';
 import { RECEIPTS } from './0011-receipts';
 import { INVOICES } from './0012-invoices';
+import { TRACKING_LINKS } from './0013-tracking-links';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0010-alert-delivery': ALERT_DELIVERY,
   '0011-receipts': RECEIPTS,
   '0012-invoices': INVOICES,
+  '0013-tracking-links': TRACKING_LINKS,
 };

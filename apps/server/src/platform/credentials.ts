@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes } from 'node:crypto';
 
 import { LRUCache } from 'lru-cache';
 
@@ -19,6 +19,11 @@ export function generateToken(): string {
 /** Tokens and keys are stored only as this hash. They are random, so no salt is needed. */
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
+}
+
+/** For a `value` that could be guessed from a plain hash. Prefix it with its purpose. */
+export function hashWithSecret({ settings }: Context, value: string): string {
+  return createHmac('sha256', settings.secret).update(value).digest('base64url');
 }
 
 /**

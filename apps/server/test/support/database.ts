@@ -38,3 +38,15 @@ export function waitForBlockedQueries(stack, expectedCount) {
     expect(blockedQueries.length).toBeGreaterThanOrEqual(expectedCount);
   });
 }
+
+/** Every row of every table, as sorted text. */
+export async function listAllRows(stack) {
+  const tables = await queryRows(
+    stack,
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
+  const selects = tables.map(
+    ({ tablename }) => `select table_row::text as text from ${tablename} table_row`,
+  );
+  return (await queryRows(stack, selects.join(' union all '))).map(({ text }) => text).sort();
+}

@@ -162,8 +162,12 @@ export async function createRequestSamples(stack) {
     return { ...input, contentType, payload: payloads[contentType] };
   }
 
+  const link = await shipper.api.createTrackingLink({ params: { ...shipment.params, seq: 1 } });
+
   return {
+    ownerIds: [shipper.user.id, shipment.carrier.id],
     tokens: {
+      tracking: link.token,
       shipper: shipper.token,
       carrier: shipment.carrier.key,
       operations: DEV_SETTINGS.operationsKey,

@@ -60,6 +60,7 @@ export const accountEndpoints = {
     body: defineObject({
       phone: mobilePhoneField,
       code: smsCodeField,
+      privacyConsent: booleanField.valid(true).description('The user agreed to the privacy notice'),
       language: allowMissing(languageField),
     }),
     reply: sessionSchema,

@@ -1,7 +1,9 @@
+import { accountDeletionEndpoints } from './account-deletion';
 import { accountEndpoints } from './accounts';
 import { addressEndpoints } from './addresses';
 import { alertSettingsEndpoints } from './alert-settings';
 import { alertEndpoints } from './alerts';
+import { arrivalEndpoints } from './arrivals';
 import { carrierEndpoints } from './carriers';
 import { configEndpoints } from './config';
 import { couponEndpoints } from './coupons';
@@ -19,14 +21,17 @@ import { reportEndpoints } from './reports';
 import { statementEndpoints } from './statements';
 import { telemetryEndpoints } from './telemetry';
 import { temperatureEndpoints } from './temperature';
+import { trackingEndpoints } from './tracking';
 import { tripEndpoints } from './trips';
 
 /** The whole HTTP API. Routes, the typed client and the OpenAPI document derive from this table. */
 export const ENDPOINTS = {
+  ...accountDeletionEndpoints,
   ...accountEndpoints,
   ...addressEndpoints,
   ...alertEndpoints,
   ...alertSettingsEndpoints,
+  ...arrivalEndpoints,
   ...carrierEndpoints,
   ...configEndpoints,
   ...couponEndpoints,
@@ -44,6 +49,7 @@ export const ENDPOINTS = {
   ...statementEndpoints,
   ...telemetryEndpoints,
   ...temperatureEndpoints,
+  ...trackingEndpoints,
   ...tripEndpoints,
 };
 

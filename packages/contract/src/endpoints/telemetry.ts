@@ -31,7 +31,7 @@ export const sensorIdField = stringField.max(64).pattern(SINGLE_LINE_PATTERN, 's
 const readingFields = { sensorId: sensorIdField, at: instantField, celsius: numberField };
 export const readingSchema: Schema<Reading> = defineObject(readingFields);
 
-const positionSchema = defineObject({ at: instantField, ...pointFields });
+export const positionSchema = defineObject({ at: instantField, ...pointFields });
 export type Position = Infer<typeof positionSchema>;
 
 const readingInputSchema = defineObject({ orderId: idField, ...readingFields });

@@ -21,7 +21,7 @@ export async function signInShipper(server, aliyun) {
   await guest.sendSignInCode({ body: { phone: PHONE } });
 
   const { code } = aliyun.sentMessages.at(-1).params;
-  const session = await guest.signIn({ body: { phone: PHONE, code } });
+  const session = await guest.signIn({ body: { phone: PHONE, code, privacyConsent: true } });
   return { ...session, api: server.createClient(session.token) };
 }
 

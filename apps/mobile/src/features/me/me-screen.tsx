@@ -11,6 +11,7 @@ import { Column, Divider } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { PrivacyCard } from '../privacy/privacy-card';
 import { SignInPrompt } from '../sign-in/require-sign-in';
 import { LanguageCard } from './language-card';
 import { NotificationsCard } from './notifications-card';
@@ -70,6 +71,7 @@ export function MeScreen(): ReactNode {
     <Screen isRoot title={t('title')} onRefresh={() => refreshQueries(queryClient, ACCOUNT_KEY)}>
       {isSignedIn ? <AccountSections /> : <SignInPrompt />}
       <LanguageCard />
+      <PrivacyCard />
       {isSignedIn && <SignOutButton />}
     </Screen>
   );

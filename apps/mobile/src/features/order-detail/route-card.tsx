@@ -1,21 +1,24 @@
-import type { Order, Stop } from '@coldchain/contract';
+import type { ArrivalEstimate, Order, Stop } from '@coldchain/contract';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Caption } from '../../ui/text';
+import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
 import { AddressLines } from '../orders/address-lines';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
+import { TrackingLinkButton } from '../tracking/tracking-link-button';
 import { Milestone } from './milestone';
 import { useOrderDetailStrings } from './strings';
 
-function StopProgress({ stop }: { stop: Stop }): ReactNode {
+function StopProgress({ stop, estimate }: { stop: Stop; estimate?: ArrivalEstimate }): ReactNode {
   const t = useOrderDetailStrings();
   const { formatDateTime } = useFormat();
   const field = stop.unloadedAt ? 'unloadedAt' : 'arrivedAt';
   const time = stop[field];
+  if (estimate) return <ArrivalText estimate={estimate} />;
 
   return (
     time && (
@@ -30,6 +33,7 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const orderStrings = useOrderStrings();
   const { formatDistance } = useOrderText();
+  const estimates = useArrivalEstimates(order);
 
   return (
     <Card title={t('route')}>
@@ -44,7 +48,11 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
             isLast={stop.seq === order.stops.length}
           >
             <AddressLines label={orderStrings('stop', { seq: stop.seq })} address={stop.address} />
-            <StopProgress stop={stop} />
+            <StopProgress
+              stop={stop}
+              estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}
+            />
+            <TrackingLinkButton orderId={order.id} seq={stop.seq} />
           </Milestone>
         ))}
       </Column>

@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
 import { HeroCard } from '../../ui/card';
 import { Caption, Heading, Text } from '../../ui/text';
+import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
 import { useOrderDetailStrings } from './strings';
 
 export function StatusCard({ order }: { order: Order }): ReactNode {
@@ -12,6 +13,7 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
   const terms = useTerms();
   const { formatRegion, formatRoute } = useFormat();
   const cityCodes = [order.pickup.cityCode, ...order.stops.map(({ address }) => address.cityCode)];
+  const [nextEstimate] = useArrivalEstimates(order);
   const nextStop = order.stops.find(({ unloadedAt }) => unloadedAt === null);
 
   return (
@@ -25,6 +27,7 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
       <Text color="onBrandMuted">
         {t(order.status, { city: nextStop ? formatRegion(nextStop.address) : '' })}
       </Text>
+      {nextEstimate && <ArrivalText isOnBrand estimate={nextEstimate} />}
     </HeroCard>
   );
 }

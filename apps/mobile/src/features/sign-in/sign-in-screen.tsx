@@ -22,6 +22,7 @@ import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { ConsentCheckbox } from '../privacy/consent-checkbox';
 import { useFinishSignIn } from './finish-sign-in';
 import { SmsCodeField } from './sms-code-field';
 import { useSignInStrings } from './strings';
@@ -48,6 +49,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   const [phoneInput, setPhoneInput] = useState('');
   const [codeInput, setCodeInput] = useState('');
+  const [privacyConsent, setPrivacyConsent] = useState(false);
   const [lastAction, setLastAction] = useState<'sendCode' | 'signIn'>();
   const phone = parseValue(mobilePhoneField, phoneInput);
   const code = parseValue(smsCodeField, codeInput);
@@ -64,12 +66,14 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   function handleSendCode(): void {
     setLastAction('sendCode');
-    if (phone) sendCode.mutate({ body: { phone } });
+    if (phone && privacyConsent) sendCode.mutate({ body: { phone } });
   }
 
   function handleSignIn(): void {
     setLastAction('signIn');
-    if (phone && code) signIn.mutate({ body: { phone, code, language } });
+    if (phone && code && privacyConsent) {
+      signIn.mutate({ body: { phone, code, privacyConsent, language } });
+    }
   }
 
   return (
@@ -97,6 +101,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           error={lastAction && !phone && t('phoneInvalid')}
           inputMode="tel"
           autoComplete="tel"
+        />
+        <ConsentCheckbox
+          isChecked={privacyConsent}
+          onChange={setPrivacyConsent}
+          showError={lastAction !== undefined}
         />
         <SmsCodeField
           value={codeInput}

@@ -4,6 +4,7 @@ import type { Session } from '@coldchain/contract';
 import type { Language } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../platform/context';
+import { hasDeletedAccountClaimedGift } from './deleted-accounts';
 import { createSession } from './sessions';
 import { consumeSmsCode, sendSmsCode } from './sms-codes';
 import { USER_COLUMNS } from './tables';
@@ -26,10 +27,16 @@ export async function signIn(
 
   return runInTransaction(context, async (transaction) => {
     const newUserId = randomUUID();
+    const now = context.clock.now();
+    const giftClaimed = await hasDeletedAccountClaimedGift(transaction, phone);
+    const signInFields = { language, privacyConsentAt: now };
+
     const user = await transaction.db
       .insertInto('users')
-      .values({ id: newUserId, phone, language, createdAt: context.clock.now() })
-      .onConflict((conflict) => conflict.column('phone').doUpdateSet({ language }))
+      .values({ id: newUserId, phone, giftClaimed, createdAt: now, ...signInFields })
+      .onConflict((conflict) =>
+        conflict.column('phone').where('deletedAt', 'is', null).doUpdateSet(signInFields),
+      )
       .returning(USER_COLUMNS)
       .executeTakeFirstOrThrow();
 

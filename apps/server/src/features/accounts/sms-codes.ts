@@ -1,9 +1,10 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { ApiError, SMS_CODE_LENGTH } from '@coldchain/contract';
 import { addMs, DAY, HOUR, MINUTE, SECOND } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../platform/context';
+import { hashWithSecret } from '../../platform/credentials';
 import { callExternalService } from '../../platform/external-call';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 
@@ -27,11 +28,8 @@ interface CodeRecipient {
   purpose: string;
 }
 
-/** Keyed with the server secret, because six digits are trivial to brute-force from a plain hash. */
-function hashCode({ settings }: Context, { phone, purpose }: CodeRecipient, code: string): string {
-  return createHmac('sha256', settings.secret)
-    .update(`${purpose} ${phone} ${code}`)
-    .digest('base64url');
+function hashCode(context: Context, { phone, purpose }: CodeRecipient, code: string): string {
+  return hashWithSecret(context, `sms-code ${purpose} ${phone} ${code}`);
 }
 
 /** Replaces any earlier code for `recipient`. */

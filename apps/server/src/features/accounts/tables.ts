@@ -10,6 +10,8 @@ declare module '../../platform/database/tables' {
       language: Language;
       giftClaimed: Generated<boolean>;
       createdAt: Instant;
+      privacyConsentAt: Instant;
+      deletedAt: Instant | null;
     };
     smsCodes: {
       phone: string;

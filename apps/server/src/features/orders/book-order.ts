@@ -13,6 +13,7 @@ import omit from 'lodash/omit';
 
 import { runInTransaction, type ShipperContext } from '../../platform/context';
 import { scheduleJobs } from '../../platform/jobs/jobs';
+import { lockActiveAccount } from '../accounts/deleted-accounts';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import { quoteShipment } from '../quotes/quote-shipment';
 import { assertValidWindow } from './pickup-window';
@@ -98,6 +99,8 @@ export async function bookOrder(context: ShipperContext, request: OrderRequest):
   const { quote, pickup, stops } = await quoteShipment(context, request);
 
   return runInTransaction(context, async (transaction) => {
+    await lockActiveAccount(transaction);
+
     // A concurrent duplicate waits here, then returns the first order instead of `coupon_used`.
     await sql`select pg_advisory_xact_lock(hashtextextended(${requestId}, 0))`.execute(
       transaction.db,

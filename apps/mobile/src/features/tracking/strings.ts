@@ -1,0 +1,29 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useTrackingStrings = defineStrings({
+  link: { en: 'Tracking link', zh: '跟踪链接' },
+  stopLink: { en: 'Tracking link for stop {{seq}}', zh: '卸货地 {{seq}} 的跟踪链接' },
+  explanation: {
+    en: 'Anyone with the link sees the status, temperature and receipt of this stop. They see no price, phone number or other stop.',
+    zh: '收货人无需登录即可查看本站的进度、温度和回单，看不到价格、电话和其他卸货地。',
+  },
+  create: { en: 'Create link', zh: '生成链接' },
+  share: { en: 'Share link', zh: '分享链接' },
+  copy: { en: 'Copy link', zh: '复制链接' },
+  copied: { en: 'Copied', zh: '已复制' },
+  expiry: { en: 'Valid until {{time}}', zh: '有效期至 {{time}}' },
+  revoke: { en: 'Revoke link', zh: '停用链接' },
+  revokeTitle: { en: 'Revoke this link?', zh: '确定停用该链接？' },
+  revokeMessage: {
+    en: 'It stops working at once, for everyone who has it.',
+    zh: '停用后，所有收到该链接的人都将无法查看。',
+  },
+
+  title: { en: 'Delivery tracking', zh: '货物跟踪' },
+  destination: { en: '{{number}} · To {{region}}', zh: '{{number}} · 送往{{region}}' },
+  arrived: { en: 'Arrived', zh: '已到达' },
+  vehicle: { en: 'Vehicle {{plate}}', zh: '车牌 {{plate}}' },
+  temperature: { en: 'Temperature', zh: '车厢温度' },
+  invalid: { en: 'This link is no longer valid', zh: '链接已失效' },
+  invalidHint: { en: 'Ask the shipper for a new one.', zh: '请联系发货人获取新链接。' },
+});

@@ -1,0 +1,121 @@
+import { hasErrorCode, type Receipt, type TrackedDelivery } from '@coldchain/contract';
+import { hasTripEnded } from '@coldchain/domain';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactNode } from 'react';
+
+import { useFormat } from '../../i18n/format';
+import { useTerms } from '../../i18n/terms';
+import type { ScreenProps } from '../../navigation/routes';
+import { Card, HeroCard } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { Caption, Heading, Text } from '../../ui/text';
+import { ArrivalText } from '../arrivals/arrival-text';
+import { RouteMap } from '../map/route-map';
+import { useOrderText } from '../orders/order-text';
+import { useReceiptImage } from '../receipts/queries';
+import { ReceiptCard } from '../receipts/receipt-card';
+import { useReceiptStrings } from '../receipts/strings';
+import { CurrentTemperature } from '../temperature/current-temperature';
+import { TemperatureChart } from '../temperature/temperature-chart';
+import { useTrackedDelivery, useTrackedTemperature, useTrackingApi } from './queries';
+import { useTrackingStrings } from './strings';
+
+const NO_STOP_MARKS = [] as const;
+
+interface DeliveryProps {
+  token: string;
+  delivery: TrackedDelivery;
+}
+
+function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode {
+  const t = useTrackingStrings();
+  const terms = useTerms();
+  const { formatDateTime, formatRegion } = useFormat();
+  const {
+    orderNumber: number,
+    destination,
+    status,
+    plate,
+    arrival,
+    arrivedAt,
+    unloadedAt,
+  } = delivery;
+  const statusTime = unloadedAt ?? arrivedAt;
+
+  return (
+    <HeroCard>
+      <Caption bold color="onBrandMuted">
+        {t('destination', { number, region: formatRegion(destination) })}
+      </Caption>
+      <Heading aria-live="polite" size="display" color="onBrand">
+        {arrivedAt && !unloadedAt ? t('arrived') : terms(status)}
+      </Heading>
+      {arrival && <ArrivalText isOnBrand estimate={arrival} />}
+      {statusTime !== null && (
+        <Text bold color="onBrand">
+          {formatDateTime(statusTime)}
+        </Text>
+      )}
+      {plate !== null && <Text color="onBrandMuted">{t('vehicle', { plate })}</Text>}
+    </HeroCard>
+  );
+}
+
+function DeliveryTemperature({ token, delivery }: DeliveryProps): ReactNode {
+  const t = useTrackingStrings();
+  const { formatBand } = useOrderText();
+  const { data: record } = useTrackedTemperature(token, delivery);
+  const { tempBand, pickedUpAt, unloadedAt, latestReadings } = delivery;
+  if (pickedUpAt === null) return null;
+
+  return (
+    <Card title={t('temperature')}>
+      {unloadedAt === null && (
+        <CurrentTemperature latestReadings={latestReadings} trip={{ tempBand, pickedUpAt }} />
+      )}
+      <Text color="neutral">{formatBand(tempBand)}</Text>
+      {record && <TemperatureChart record={record} stops={NO_STOP_MARKS} />}
+    </Card>
+  );
+}
+
+function DeliveryReceipt({ token, receipt }: { token: string; receipt: Receipt }): ReactNode {
+  const receiptStrings = useReceiptStrings();
+  const imageQuery = useReceiptImage([token], useTrackingApi(token).getTrackedReceiptImage);
+
+  return <ReceiptCard title={receiptStrings('title')} receipt={receipt} imageQuery={imageQuery} />;
+}
+
+/** The page that a consignee opens, with no account. */
+export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
+  const { token } = route.params;
+  const t = useTrackingStrings();
+  const query = useTrackedDelivery(token);
+
+  return (
+    <Screen isRoot title={t('title')}>
+      {hasErrorCode(query.error, 'unauthorized') ? (
+        <EmptyState icon={Unlink} title={t('invalid')} detail={t('invalidHint')} />
+      ) : (
+        <QueryView query={query}>
+          {(delivery) => (
+            <>
+              <DeliveryStatus delivery={delivery} />
+              {!hasTripEnded(delivery.status) && (
+                <RouteMap
+                  pickup={null}
+                  stops={[delivery.destination]}
+                  vehicle={delivery.position}
+                />
+              )}
+              <DeliveryTemperature token={token} delivery={delivery} />
+              {delivery.receipt && <DeliveryReceipt token={token} receipt={delivery.receipt} />}
+            </>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { accountDeletionEndpoints } from '@coldchain/contract';
+
+import type { Context } from '../../platform/context';
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { deleteAccount } from './delete-account';
+
+export function createAccountDeletionFeature(serverContext: Context): Feature {
+  return {
+    routes: defineRoutes(accountDeletionEndpoints, {
+      // The shipper role may not delete messages or change invoices, so this uses `serverContext`.
+      deleteAccount: ({ userId }) => deleteAccount(serverContext, userId),
+    }),
+  };
+}

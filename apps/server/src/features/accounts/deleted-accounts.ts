@@ -1,0 +1,34 @@
+/** A deleted account keeps its row, with a keyed hash in place of the phone number. */
+import { ApiError } from '@coldchain/contract';
+
+import type { Context, ShipperContext } from '../../platform/context';
+import { hashWithSecret } from '../../platform/credentials';
+
+export function hashPhone(context: Context, phone: string): string {
+  return hashWithSecret(context, `deleted-account ${phone}`);
+}
+
+export async function hasDeletedAccountClaimedGift(
+  context: Context,
+  phone: string,
+): Promise<boolean> {
+  const user = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', hashPhone(context, phone))
+    .where('deletedAt', 'is not', null)
+    .where('giftClaimed', '=', true)
+    .executeTakeFirst();
+  return user !== undefined;
+}
+
+/** Blocks deletion of the account until `transaction` ends. Throws if it is already deleted. */
+export async function lockActiveAccount({ db, userId }: ShipperContext): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .forShare()
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The account is deleted'));
+}

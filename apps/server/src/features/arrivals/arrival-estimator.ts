@@ -1,0 +1,79 @@
+import type { Position, StopEstimate } from '@coldchain/contract';
+import {
+  addMs,
+  computeRemainingShare,
+  estimateArrivals,
+  hasTripEnded,
+  isPositionStale,
+  listLegEndpoints,
+  listRemainingWaypoints,
+  MINUTE,
+  type Instant,
+  type Point,
+} from '@coldchain/domain';
+import { LRUCache } from 'lru-cache';
+
+import type { Context } from '../../platform/context';
+import type { OrderRow } from '../orders/tables';
+import { measureLeg } from '../quotes/measure-leg';
+import { findLatestPosition } from '../telemetry/conditions';
+
+const MEASUREMENT_LIFETIME = 10 * MINUTE;
+const MAX_CACHED_ORDERS = 20_000;
+
+/** The driving times from `origin` through the waypoints that were left at the time. */
+interface Measurement {
+  origin: Point;
+  expiresAt: Instant;
+  durationsSec: Promise<number>[];
+}
+
+export type ArrivalEstimator = (context: Context, order: OrderRow) => Promise<StopEstimate[]>;
+
+/**
+ * The distance provider is called only when an estimate is requested, and its answer is reused for
+ * `MEASUREMENT_LIFETIME`. Meanwhile the first leg shrinks with the straight-line distance.
+ */
+export function createArrivalEstimator(): ArrivalEstimator {
+  const measurements = new LRUCache<string, Measurement>({ max: MAX_CACHED_ORDERS });
+
+  function getMeasurement(
+    context: Context,
+    orderId: string,
+    position: Position,
+    points: Point[],
+  ): Measurement {
+    const now = context.clock.now();
+    const cached = measurements.get(orderId);
+    if (cached && cached.expiresAt > now && cached.durationsSec.length === points.length)
+      return cached;
+
+    const durationsSec = listLegEndpoints<Point>(position, points).map(
+      async ([from, to]) => (await measureLeg(context, from, to)).durationSec,
+    );
+    const measurement = {
+      origin: position,
+      expiresAt: addMs(now, MEASUREMENT_LIFETIME),
+      durationsSec,
+    };
+    measurements.set(orderId, measurement);
+    return measurement;
+  }
+
+  return async (context, order) => {
+    const points = listRemainingWaypoints(order).map(({ point }) => point);
+    const position = hasTripEnded(order.status) ? null : await findLatestPosition(context, order);
+    if (!position || !points[0]) return [];
+
+    const { origin, durationsSec } = getMeasurement(context, order.id, position, points);
+    const [firstLegSec = 0, ...laterLegsSec] = await Promise.all(durationsSec);
+    const remainingSec = firstLegSec * computeRemainingShare(origin, position, points[0]);
+
+    const times = { positionAt: position.at, now: context.clock.now() };
+    return estimateArrivals(order, [remainingSec, ...laterLegsSec], times).map((arrival) => ({
+      ...arrival,
+      positionAt: position.at,
+      isPositionStale: isPositionStale(position.at, times.now),
+    }));
+  };
+}

@@ -1,0 +1,72 @@
+import {
+  arrivalFields,
+  destinationFields,
+  type Conditions,
+  type TrackedDelivery,
+} from '@coldchain/contract';
+import { isOnBoard, type TemperatureRecord } from '@coldchain/domain';
+
+import { pickFields } from '../../platform/database/rows';
+import type { ArrivalEstimator } from '../arrivals/arrival-estimator';
+import { getOrderRow, getStop } from '../orders/read-order';
+import type { OrderRow } from '../orders/tables';
+import { listReceipts } from '../receipts/read-receipts';
+import { getConditions } from '../telemetry/conditions';
+import { getTemperatureRecord } from '../temperature/temperature-record';
+import type { TrackingContext } from './link-authenticator';
+
+/** The position is withheld at the pickup and at other stops, where it would reveal an address. */
+async function getVisibleConditions(
+  context: TrackingContext,
+  order: OrderRow,
+): Promise<Conditions> {
+  const isDelivered = getStop(order, context.stopSeq).unloadedAt !== null;
+  if (!isOnBoard(order.status) || isDelivered) return { latestReadings: [], position: null };
+
+  const isAtOtherAddress =
+    order.status === 'picked_up' ||
+    order.stops.some(
+      ({ seq, arrivedAt, unloadedAt }) => seq !== context.stopSeq && arrivedAt && !unloadedAt,
+    );
+
+  const conditions = await getConditions(context, order.id);
+  return isAtOtherAddress ? { ...conditions, position: null } : conditions;
+}
+
+export async function getTrackedDelivery(
+  context: TrackingContext,
+  estimateOrderArrivals: ArrivalEstimator,
+): Promise<TrackedDelivery> {
+  const order = await getOrderRow(context, context.orderId);
+  const { seq, address, arrivedAt, unloadedAt } = getStop(order, context.stopSeq);
+
+  const [conditions, estimates, receipts] = await Promise.all([
+    getVisibleConditions(context, order),
+    arrivedAt ? [] : estimateOrderArrivals(context, order),
+    listReceipts(context, order.id),
+  ]);
+  const estimate = estimates.find(({ stopSeq }) => stopSeq === seq);
+
+  return {
+    orderNumber: order.number,
+    status: unloadedAt ? 'unloaded' : order.status,
+    destination: pickFields(address, destinationFields),
+    plate: order.status === 'cancelled' ? null : order.plate,
+    pickedUpAt: order.pickedUpAt,
+    arrivedAt,
+    unloadedAt,
+    arrival: estimate ? pickFields(estimate, arrivalFields) : null,
+    tempBand: order.tempBand,
+    ...conditions,
+    receipt: receipts.find(({ stopSeq }) => stopSeq === seq) ?? null,
+  };
+}
+
+/** For a consignee, the monitoring window ends when their own stop is unloaded. */
+export async function getTrackedTemperature(context: TrackingContext): Promise<TemperatureRecord> {
+  const order = await getOrderRow(context, context.orderId);
+  return getTemperatureRecord(context, {
+    ...order,
+    unloadedAt: getStop(order, context.stopSeq).unloadedAt,
+  });
+}

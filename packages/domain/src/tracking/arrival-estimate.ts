@@ -1,0 +1,68 @@
+import { computeHaversineKm, type Point } from '../places/geometry';
+import { addMs, MINUTE, SECOND, toInstant, type Instant } from '../time';
+
+/** The time assumed for loading at the pickup and for unloading at each stop. */
+const HANDLING_DURATION = 30 * MINUTE;
+const POSITION_TIMEOUT = 15 * MINUTE;
+
+interface TripProgress {
+  pickup: Point;
+  windowStart: Instant;
+  pickedUpAt: Instant | null;
+  stops: { seq: number; address: Point; arrivedAt: Instant | null; unloadedAt: Instant | null }[];
+}
+
+/** A point that the vehicle has not reached yet. */
+export interface Waypoint {
+  /** Null for the pickup. */
+  stopSeq: number | null;
+  point: Point;
+}
+
+export interface StopArrival {
+  stopSeq: number;
+  arrivalAt: Instant;
+}
+
+export function listRemainingWaypoints({ pickup, pickedUpAt, stops }: TripProgress): Waypoint[] {
+  const stopWaypoints = stops
+    .filter(({ arrivedAt }) => arrivedAt === null)
+    .map(({ seq, address }) => ({ stopSeq: seq, point: address }));
+  return pickedUpAt ? stopWaypoints : [{ stopSeq: null, point: pickup }, ...stopWaypoints];
+}
+
+export function isPositionStale(positionAt: Instant, now: Instant): boolean {
+  return addMs(positionAt, POSITION_TIMEOUT) <= now;
+}
+
+/** The share of the straight line from `origin` to `destination` that is left at `position`. */
+export function computeRemainingShare(origin: Point, position: Point, destination: Point): number {
+  const totalKm = computeHaversineKm(origin, destination);
+  const remainingKm = computeHaversineKm(position, destination);
+  return remainingKm < totalKm ? remainingKm / totalKm : 1;
+}
+
+/** `legDurationsSec` holds the driving time to each of `listRemainingWaypoints(trip)`. */
+export function estimateArrivals(
+  trip: TripProgress,
+  legDurationsSec: readonly number[],
+  { positionAt, now }: { positionAt: Instant; now: Instant },
+): StopArrival[] {
+  const currentStop = trip.stops.find(({ arrivedAt, unloadedAt }) => arrivedAt && !unloadedAt);
+  const handlingEndMs = currentStop?.arrivedAt
+    ? Date.parse(currentStop.arrivedAt) + HANDLING_DURATION
+    : 0;
+
+  const arrivals: StopArrival[] = [];
+  let departureMs = Math.max(Date.parse(positionAt), handlingEndMs);
+
+  for (const [index, { stopSeq }] of listRemainingWaypoints(trip).entries()) {
+    const drivingMs = (legDurationsSec[index] ?? 0) * SECOND;
+    const earliestAt = stopSeq === null && trip.windowStart > now ? trip.windowStart : now;
+    const arrivalMs = Math.max(departureMs + drivingMs, Date.parse(earliestAt));
+
+    if (stopSeq !== null) arrivals.push({ stopSeq, arrivalAt: toInstant(arrivalMs) });
+    departureMs = arrivalMs + HANDLING_DURATION;
+  }
+  return arrivals;
+}
