@@ -85,6 +85,7 @@ test('sign-in says that it is unavailable while the API is unreachable', async (
   await page.goto('/sign-in');
 
   await getField(page, 'Phone number').fill(generatePhone());
+  await page.getByRole('checkbox').check();
   await getButton(page, 'Send code').click();
 
   await expect(page.getByRole('alert')).toHaveText('Sign-in unavailable, retry');

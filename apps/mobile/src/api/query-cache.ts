@@ -63,5 +63,3 @@ export function createQueryClient(): QueryClient {
 export function deleteStoredCache(): void {
   deviceStorage.removeItem(STORED_CACHE_KEY);
 }
-
-export const PERSIST_OPTIONS = { persister: { removeClient: deleteStoredCache } };

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { createStore } from 'jotai';
 import { RESET } from 'jotai/utils';
 
-import { PERSIST_OPTIONS } from '../api/query-cache';
+import { deleteStoredCache } from '../api/query-cache';
 import { userIdAtom } from '../api/session';
 import { draftAtom } from '../features/booking/draft';
 import { lastMessageSeqAtom } from '../features/notifications/message-cursor';
@@ -22,7 +22,7 @@ export function clearDeviceOnSignOut(
     if (!wasSignedIn) return;
 
     queryClient.clear();
-    void PERSIST_OPTIONS.persister.removeClient();
+    deleteStoredCache();
     deleteSharedFiles();
     void notifications.cancelAllNotifications();
     store.set(draftAtom, RESET);

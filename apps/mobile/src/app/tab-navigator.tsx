@@ -43,6 +43,7 @@ export function TabNavigator(): ReactNode {
       backBehavior="fullHistory"
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.neutral,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: TEXT_SIZES.caption,

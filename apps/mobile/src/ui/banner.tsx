@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useErrorText } from '../i18n/error-text';
+import { useAnnouncement } from './announcement';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Caption, Text } from './text';
@@ -36,6 +37,8 @@ export function Banner({
   icon = ICONS[tone],
   children,
 }: BannerProps): ReactNode {
+  useAnnouncement(tone === 'danger' && title);
+
   return (
     <Column gap="md" style={[styles.banner, { backgroundColor: useTheme().tints[tone] }]}>
       <Row role={tone === 'danger' ? 'alert' : 'status'} style={styles.content}>

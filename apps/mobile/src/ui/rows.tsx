@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   switchRow: { minHeight: MIN_TOUCH_SIZE },
   valueRow: { alignItems: 'flex-start' },
   label: { flexShrink: 0, maxWidth: '55%' },
-  value: { textAlign: 'right' },
+  value: { minWidth: 0, textAlign: 'right' },
 });

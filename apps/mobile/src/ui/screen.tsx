@@ -65,6 +65,7 @@ export function Screen(props: ScreenProps): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={isRoot ? 0 : -insets.bottom}
       style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
     >
       <Header {...props} />

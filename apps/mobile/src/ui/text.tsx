@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { useAnnouncement } from './announcement';
 import { useErrorRef } from './form-scroll-view';
 import { TEXT_SIZES, useTheme, type ColorName } from './theme';
 
@@ -49,6 +50,7 @@ export function Heading(props: TextProps): ReactNode {
 /** Renders nothing if `children` is empty. */
 export function FieldError({ children }: { children?: string | false | null }): ReactNode {
   const ref = useErrorRef();
+  useAnnouncement(children);
 
   return children ? (
     <Caption ref={ref} role="alert" color="danger">

@@ -25,5 +25,4 @@ export const ORDER_SEARCH = /* sql */ `
   create index on orders (user_id, window_start);
   create index on orders (user_id, seq) where status not in ('settled', 'cancelled');
   create index on orders (user_id, seq) where status = 'cancelled';
-  create index on alerts (user_id, order_id) where acknowledged_at is null;
 `;

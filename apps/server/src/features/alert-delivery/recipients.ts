@@ -16,6 +16,7 @@ export function selectRecipients({
     .selectFrom('users')
     .leftJoin('alertSettings', 'alertSettings.userId', 'users.id')
     .select(['users.id as userId', 'users.phone'])
+    .where('users.deletedAt', 'is', null)
     .where('smsEnabled', 'is not', false);
   const secondContacts = db
     .selectFrom('alertSettings')
