@@ -2,6 +2,7 @@ import type { SavedAddress } from '@coldchain/contract';
 import { MAX_SAVED_ADDRESSES, searchSavedAddresses } from '@coldchain/domain';
 import { FlashList } from '@shopify/flash-list';
 import BookUser from 'lucide-react-native/icons/book-user';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,6 +16,7 @@ import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ConfirmDialog } from '../../ui/dialog';
 import { EmptyState } from '../../ui/empty-state';
+import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { QueryPlaceholder, StaleDataBanner } from '../../ui/query-view';
 import { useRefreshControl } from '../../ui/refresh-control';
@@ -86,7 +88,12 @@ function AddressCard({ address, onEdit, onDelete }: AddressCardProps): ReactNode
       <Row>
         <Column fill>
           <Touchable onPress={onEdit}>
-            <SavedAddressLines address={address} />
+            <Row>
+              <Column fill>
+                <SavedAddressLines address={address} />
+              </Column>
+              <Icon icon={Pencil} />
+            </Row>
           </Touchable>
         </Column>
         <IconButton

@@ -12,7 +12,6 @@ import { useDiscardGuard } from '../../ui/discard-guard';
 import { SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
-import { FieldError } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import {
   ADDRESS_TEXT_FIELDS,
@@ -55,7 +54,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const [state, setState] = useState(initialState);
   const [pastedText, setPastedText] = useState('');
   const [shouldSaveToBook, setShouldSaveToBook] = useState(usage === 'address_book');
-  const [showErrors, setShowErrors] = useState(false);
+  const [failedAttemptCount, setFailedAttemptCount] = useState(0);
 
   const { discardDialog, allowLeaving } = useDiscardGuard(
     pastedText !== '' ||
@@ -68,13 +67,19 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const textFields: TextFieldName[] = [...ADDRESS_TEXT_FIELDS];
   if (savesToBook) textFields.push('label');
   const invalidFields = textFields.filter((field) => !isInputValid(state, field));
-  const invalidLabels = [
-    ...(place ? [] : [t('search')]),
-    ...invalidFields.map((field) => t(field)),
-  ];
+  const showErrors = failedAttemptCount > 0;
 
   const choosePlace: SelectPlace = (chosenPlace, placeText) =>
     setState((current) => selectPlace(current, chosenPlace, placeText));
+
+  function changeSearchInput(searchInput: string): void {
+    setState((current) => ({ ...current, searchInput }));
+  }
+
+  function changePastedText(text: string): void {
+    setPastedText(text);
+    changeSearchInput('');
+  }
 
   function closeWithAddress(address: Address): void {
     allowLeaving();
@@ -82,9 +87,8 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   }
 
   function submitForm(): void {
-    setShowErrors(true);
     const address = parseValue(addressInputSchema, { ...place, ...state.inputs });
-    if (!address || invalidFields.length > 0) return;
+    if (!address || invalidFields.length > 0) return setFailedAttemptCount(failedAttemptCount + 1);
     if (!savesToBook) return closeWithAddress(address);
 
     saveToBook.mutate(
@@ -106,32 +110,27 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     );
   }
 
+  // Hiding the unused paste card keeps the search results above the keyboard.
+  const isSearching = state.searchInput !== '' && pastedText === '';
   const applyParsed = marketsOnly ? applyParsedMarketAddress : applyParsedAddress;
   const shortcuts = !marketsOnly && (
     <PlaceShortcuts place={place} canLocate={usage === 'pickup'} onSelect={choosePlace} />
   );
-  const footer = (
-    <>
-      {showErrors && invalidLabels.length > 0 && (
-        <FieldError>
-          {t('checkFields', { fields: invalidLabels.join(t('listSeparator')) })}
-        </FieldError>
-      )}
-      {savesToBook ? (
-        <SubmitButton label={common('save')} mutation={saveToBook} onPress={submitForm} />
-      ) : (
-        <Button label={common('save')} onPress={submitForm} />
-      )}
-    </>
+  const footer = savesToBook ? (
+    <SubmitButton label={common('save')} mutation={saveToBook} onPress={submitForm} />
+  ) : (
+    <Button label={common('save')} onPress={submitForm} />
   );
 
   return (
-    <Screen title={title} footer={footer}>
-      <PasteCard
-        text={pastedText}
-        onChangeText={setPastedText}
-        onParse={(parsed) => setState((current) => applyParsed(current, parsed))}
-      />
+    <Screen title={title} footer={footer} failedAttemptCount={failedAttemptCount}>
+      {!isSearching && (
+        <PasteCard
+          text={pastedText}
+          onChangeText={changePastedText}
+          onParse={(parsed) => setState((current) => applyParsed(current, parsed))}
+        />
+      )}
       {place ? (
         <SelectedPlace
           place={place}
@@ -142,7 +141,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
       ) : (
         <PlaceSearch
           input={state.searchInput}
-          onChangeInput={(searchInput) => setState((current) => ({ ...current, searchInput }))}
+          onChangeInput={changeSearchInput}
           marketsOnly={marketsOnly}
           error={showErrors && t('placeRequired')}
           shortcuts={shortcuts}

@@ -25,7 +25,7 @@ export function ResultSection<Item>({
   if (items.length === 0) return null;
 
   return (
-    <Column role="group" aria-label={title} gap="sm">
+    <Column role="group" aria-label={title} gap="md">
       <Divider />
       <Caption bold>{title}</Caption>
       {items.slice(0, rowCount).map(renderItem)}

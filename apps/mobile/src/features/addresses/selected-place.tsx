@@ -1,5 +1,6 @@
 import { findMarket, getCenterPlace, getCity, type Place } from '@coldchain/domain';
-import type { ReactNode } from 'react';
+import sortBy from 'lodash/sortBy';
+import { useState, type ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
 import { useFormat } from '../../i18n/format';
@@ -31,6 +32,9 @@ export function SelectedPlace({
   const describeMarket = useMarketText();
   const market = findMarket(place, useConfig().markets);
   const { districts, province } = getCity(place.cityCode);
+  // The initial district comes first so that it is visible. Later choices do not move the chips.
+  const [initialDistrictCode] = useState(place.districtCode);
+  const sortedDistricts = sortBy(districts, ({ code }) => code !== initialDistrictCode);
 
   return (
     <Card>
@@ -45,7 +49,7 @@ export function SelectedPlace({
         <ChipGroup
           scrollable
           label={t('district')}
-          options={districts.map((district) => ({
+          options={sortedDistricts.map((district) => ({
             value: district.code,
             label: district[nameField],
           }))}

@@ -41,7 +41,6 @@ export const useAddressStrings = defineStrings({
   contactPhoneInvalid: { en: 'Enter an 11-digit phone number', zh: '请输入 11 位电话号码' },
   label: { en: 'Label (optional)', zh: '标签（选填）' },
   labelInvalid: { en: 'Use 20 characters or fewer', zh: '标签请控制在 20 字以内' },
-  checkFields: { en: 'Please check: {{fields}}', zh: '请检查：{{fields}}' },
   listSeparator: { en: ', ', zh: '、' },
 
   addressBook: { en: 'Address book', zh: '地址簿' },

@@ -30,6 +30,8 @@ const NAME_LABEL = joinPatterns(
 );
 
 const NOISE = joinPatterns(
+  // A label padded with spaces.
+  /[收发提] +[货件] +人|联 +系 +人|姓 +名|电 +话|手 +机|地 +址/,
   // A heading such as 【提货】.
   /(?<!\p{Script=Han})[收发提送取装卸寄][货件]?(?:方|信息)?(?=[ :】\])])/u,
   // The code of a marketplace's relay number, and a chat app's emoticon such as [握手].

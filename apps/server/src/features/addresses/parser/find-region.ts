@@ -17,6 +17,8 @@ const CONFIRMED_SCORE = 2.5;
 
 const STARTS_WITH_STREET = /^ *\p{Script=Han}{2,}(?:[路街道巷区镇]|市场|[流业]园)/u;
 const STARTS_WITH_ORGANIZATION = /^[^ 路街道巷\d]*(?:公司|集团|商行|合作社|办事处)/;
+/** 中山区 after 台北市 is not the district of 大连市. */
+const ENDS_WITH_OTHER_REGION = /(?:[省市]|香港|九龙|澳门|台[湾北中南]|高雄) *$/;
 const ENDS_INSIDE_STREET = /\S{2}[路街道巷号]\S*$/;
 
 export interface Region {
@@ -28,11 +30,16 @@ export interface Region {
 /** A single name can also be a person (李长安), a brand (青岛啤酒) or part of a site (东区). */
 function isCredible(text: string, { names, candidate, start, end }: Mention): boolean {
   const [name, secondName] = names;
-  if (!name || secondName) return true;
+  if (!name) return false;
 
   const startsWord = start === 0 || text[start - 1] === ' ';
+  const isSuffixOfWord = name.form === 'short' && !startsWord && text[name.end] === ' ';
+  if (secondName) return !isSuffixOfWord;
   if (name.level === LEVELS.locality) return startsWord && name.form === 'official';
-  if (name.form !== 'short') return !/^.区$/.test(name.text);
+  if (name.level === LEVELS.district && name.text.endsWith('区')) {
+    return name.text.length > 2 && !ENDS_WITH_OTHER_REGION.test(text.slice(0, start));
+  }
+  if (name.form !== 'short') return true;
 
   const isWellKnown = name.level !== LEVELS.district || candidate.district?.name.endsWith('市');
   return Boolean(isWellKnown) && startsWord && STARTS_WITH_STREET.test(text.slice(end));

@@ -19,3 +19,8 @@ export function toSimplified(text: string): string {
     return simplified.length === character.length ? simplified : character;
   });
 }
+
+/** Keeps a space only between Latin letters or digits, where it separates two numbers or words. */
+export function collapseSpaces(text: string): string {
+  return text.replace(/(?<![\da-z]) | (?![\da-z])/gi, '');
+}

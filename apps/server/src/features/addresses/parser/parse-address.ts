@@ -5,16 +5,12 @@ import { classifySegments } from './classify-segments';
 import { findLabels } from './find-labels';
 import { findPhones } from './find-phones';
 import { findRegion } from './find-region';
-import { normalizeText, toSimplified } from './normalize-text';
+import { collapseSpaces, normalizeText, toSimplified } from './normalize-text';
 import { splitSegments } from './segments';
 import { maskSpans, sliceSpan, type Span } from './spans';
 
-/** Keeps a space only between Latin letters or digits, where it separates two numbers or words. */
-function joinStreet(text: string, spans: Span[]): string {
-  return spans
-    .map((span) => sliceSpan(text, span))
-    .join(' ')
-    .replace(/(?<![\da-z]) | (?![\da-z])/gi, '');
+function readField(text: string, spans: Span[]): string | null {
+  return collapseSpaces(spans.map((span) => sliceSpan(text, span)).join(' ')) || null;
 }
 
 /**
@@ -34,9 +30,9 @@ export function parseAddress(input: string): ParsedAddress {
   const { name, street } = classifySegments(splitSegments(content, { phones, labels, regions }));
 
   return {
-    contactName: name ? sliceSpan(original, name) : null,
+    contactName: name ? readField(original, [name]) : null,
     contactPhone: phones[0]?.digits ?? null,
     ...region.names,
-    text: joinStreet(original, street) || null,
+    text: readField(original, street),
   };
 }

@@ -35,9 +35,11 @@ function matchNamesAt(
 ): MatchedName[] {
   const isDeeper = ({ level }: Spelling): boolean =>
     previousNames.every((previous) => previous.level < level);
+  // Only names with a suffix may repeat a level or come out of order.
+  const followsShortName = previousNames.at(-1)?.form === 'short';
   const matches = spellings
     .filter((spelling) => text.startsWith(spelling.text, start))
-    .filter((spelling) => spelling.form !== 'short' || isDeeper(spelling));
+    .filter((spelling) => isDeeper(spelling) || (spelling.form !== 'short' && !followsShortName));
 
   // 北京市 spells both a province and a city; the first level not yet matched takes it.
   return uniqBy(

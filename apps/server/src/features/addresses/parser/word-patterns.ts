@@ -21,7 +21,7 @@ const NON_NAME_CHARACTERS =
 const NUMBERED_UNIT =
   /[\da-z一二三四五六七八九十#](?:[号栋幢楼层室座区排组队弄期库仓档厅门房铺]|单元)|[路街道巷]\d/i;
 const SITE_SUFFIX =
-  /(?:[路街道巷弄村镇乡屯庄园苑区库仓厂场站店厦楼馆厅港口号室]|[东南西北前后正侧大号]门|单元|中心|公司|基地|码头|胡同|超市|月台|物流|冷链|水产|食品|对面|旁边?|附近|[东南西北]侧|[院场园]内|大院|商行|隔壁|[东南西北][边面]|[贸鲜品发流]城)$/;
+  /(?:[路街道巷弄村镇乡屯庄园苑区库仓厂场站店厦楼馆厅港口号室]|[东南西北前后正侧大号]门|单元|中心|公司|基地|码头|胡同|超市|月台|物流|冷链|水产|食品|对面|旁边?|附近|[东南西北]侧|[院场园]内|大院|商行|隔壁|[东南西北][边面]|[贸鲜品发流]城|\b(?:road|street|avenue|building|room))$/i;
 
 /** Whether `text` is a known surname with a given name or title, or a name such as 买买提·艾力. */
 export function isTypicalName(text: string): boolean {
