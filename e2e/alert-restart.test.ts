@@ -7,7 +7,8 @@ import {
 import { addMs, MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { test as baseTest, WEB_DIRECTORY } from './support/fixtures';
+import { WEB_DIRECTORY } from './support/browser';
+import { test as baseTest } from './support/fixtures';
 import { getAlertBanner, openSynced } from './support/notifications';
 
 const test = baseTest.extend({

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { LAUNCH_OPTIONS } from './support/browser';
+import { getLaunchOptions } from './support/browser';
 
 export default defineConfig({
   testMatch: '*.test.ts',
@@ -11,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: LAUNCH_OPTIONS,
+    launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     // Far from China, so that a time shown in the device's zone fails a test.

@@ -10,7 +10,8 @@ import {
   submitSignIn,
 } from './support/app';
 import { enterDedicatedOrder } from './support/booking';
-import { test as baseTest, WEB_DIRECTORY } from './support/fixtures';
+import { WEB_DIRECTORY } from './support/browser';
+import { test as baseTest } from './support/fixtures';
 
 const test = baseTest.extend({
   async stack({}, provide) {

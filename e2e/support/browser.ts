@@ -1,4 +1,9 @@
+import { fileURLToPath } from 'node:url';
+
 import which from 'which';
+
+/** Written by `npm run build:test-app`. */
+export const WEB_DIRECTORY = fileURLToPath(new URL('../../dev/phone/dist', import.meta.url));
 
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -9,8 +14,10 @@ function findChromium() {
   return path;
 }
 
-export const LAUNCH_OPTIONS = {
-  executablePath: findChromium(),
-  // Keeps the browser off every host but loopback.
-  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
-};
+export function getLaunchOptions() {
+  return {
+    executablePath: findChromium(),
+    // Keeps the browser off every host but loopback.
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+  };
+}

@@ -1,10 +1,7 @@
-import { fileURLToPath } from 'node:url';
-
 import { createScratchStack, registerCheckoutRoutes } from '@coldchain/dev-server';
 import { expect, test as baseTest } from '@playwright/test';
 
-/** Written by `npm run build:test-app`. */
-export const WEB_DIRECTORY = fileURLToPath(new URL('../../dev/phone/dist', import.meta.url));
+import { WEB_DIRECTORY } from './browser';
 
 export const test = baseTest.extend({
   /** A server with its own database, running jobs and serving the app. */

@@ -1,7 +1,6 @@
 import {
   buildReadings,
   createMatchedShipment,
-  createShipmentInTransit,
   payShipment,
   reportReadings,
   unloadShipment,
@@ -13,6 +12,7 @@ import { describe, expect } from 'vitest';
 import { detectExcursions } from '../src/features/detection/detect-excursions';
 import { holdLocks, waitForBlockedQueries } from './support/database';
 import { test } from './support/fixtures';
+import { createShipmentWithReadings } from './support/temperature';
 
 const buildRun = (startMinute, endMinute, celsius, sensorId) =>
   [startMinute, endMinute].map((minute) => [minute, celsius, sensorId]);
@@ -20,13 +20,6 @@ const buildRun = (startMinute, endMinute, celsius, sensorId) =>
 const listAlerts = ({ shipper, params }) => shipper.api.listOrderAlerts({ params });
 const listAlertKinds = async (shipment) => (await listAlerts(shipment)).map(({ kind }) => kind);
 const listExcursions = ({ shipper, params }) => shipper.api.listExcursions({ params });
-
-/** Starts a frozen shipment and uploads each batch in turn. */
-async function createShipmentWithReadings(stack, ...batches) {
-  const shipment = await createShipmentInTransit(stack);
-  for (const batch of batches) await reportReadings(stack, shipment, batch);
-  return shipment;
-}
 
 describe('an excursion', () => {
   test('of eleven minutes flags the order and sends a message', async ({ stack }) => {

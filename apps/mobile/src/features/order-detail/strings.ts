@@ -15,7 +15,6 @@ export const useOrderDetailStrings = defineStrings({
 
   temperature: { en: 'Temperature', zh: '车厢温度' },
   target: { en: 'Target: {{band}}', zh: '目标：{{band}}' },
-  measuredAt: { en: 'Measured {{time}}', zh: '测于 {{time}}' },
   exception: { en: 'Temperature exception on this shipment', zh: '本单出现过温度异常' },
   viewTemperature: { en: 'View Temperature', zh: '查看温度' },
 
