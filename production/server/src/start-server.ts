@@ -1,4 +1,4 @@
-import { createServer, type Server, type ServerOptions } from '@coldchain/server';
+import { createServer, type ServerOptions } from '@coldchain/server';
 
 import type { Environment } from './environment/environment';
 import { registerReadinessRoute } from './http/readiness';
@@ -6,26 +6,11 @@ import { registerCacheHeaders, registerSecurityHeaders } from './http/response-h
 import { registerRequestLog } from './logging/request-log';
 import { createMetricsServer } from './metrics';
 
-const CONNECTION_CLEANUP_INTERVAL_MS = 500;
-
 export interface RunningServer {
   url: string;
   metricsUrl?: string;
   /** Stops accepting connections, and resolves when the requests and jobs in progress are done. */
   close(): Promise<void>;
-}
-
-/**
- * `close` waits for every connection. That includes a keep-alive connection whose request finished
- * after the call, and a WebSocket whose phone has no signal to answer the closing handshake.
- */
-async function drainServer(server: Server): Promise<void> {
-  const cleanupTimer = setInterval(() => {
-    server.http.server.closeIdleConnections();
-    server.http.websocketServer.clients.forEach((socket) => socket.terminate());
-  }, CONNECTION_CLEANUP_INTERVAL_MS);
-
-  await server.close().finally(() => clearInterval(cleanupTimer));
 }
 
 /** Migrates the database, then serves requests and runs background jobs. */
@@ -59,7 +44,7 @@ export async function startServer(
   server.worker.start();
 
   async function close(): Promise<void> {
-    await Promise.all([metricsServer.close(), drainServer(server)]);
+    await Promise.all([metricsServer.close(), server.close()]);
   }
 
   return { url, metricsUrl, close };

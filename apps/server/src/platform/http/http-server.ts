@@ -1,3 +1,5 @@
+import type { Socket } from 'node:net';
+
 import { ApiError, buildOpenApiDocument, SERVER_TIME_HEADER } from '@coldchain/contract';
 import cors from '@fastify/cors';
 import staticFiles from '@fastify/static';
@@ -10,11 +12,36 @@ import { sendError } from './error-handler';
 
 const MAX_SOCKET_FRAME_BYTES = 2048;
 const REQUEST_TIMEOUT_MS = 60_000;
+const CONNECTION_CLEANUP_INTERVAL_MS = 200;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 export interface HttpOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   /** An exported web app to serve beside the API. */
   webDirectory?: string;
+}
+
+/**
+ * `close` waits for every connection. This ends those with no request in progress: keep-alive
+ * connections, a browser's unused preconnections, and WebSockets that do not answer the handshake.
+ */
+function endIdleConnectionsOnClose(http: FastifyInstance): void {
+  const sockets = new Set<Socket>();
+  http.server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+
+  function endIdleConnections(): void {
+    http.server.closeIdleConnections();
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+    for (const socket of http.websocketServer.clients) socket.terminate();
+    if (sockets.size > 0) setTimeout(endIdleConnections, CONNECTION_CLEANUP_INTERVAL_MS);
+  }
+
+  http.addHook('preClose', (done) => {
+    setTimeout(endIdleConnections, CONNECTION_CLEANUP_INTERVAL_MS);
+    done();
+  });
 }
 
 export async function createHttpServer(
@@ -36,6 +63,7 @@ export async function createHttpServer(
   http.removeContentTypeParser('text/plain');
   http.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   http.setErrorHandler(sendError);
+  endIdleConnectionsOnClose(http);
 
   // Credentials are bearer tokens and never cookies, so allowing any origin exposes nothing.
   await http.register(cors, {
