@@ -1,6 +1,6 @@
 import { ApiError } from '@coldchain/contract';
 
-import { runInTransaction, type Context } from '../../platform/context';
+import { runInTransaction, type CarrierContext, type Context } from '../../platform/context';
 import {
   cacheCredentials,
   generateToken,
@@ -44,19 +44,18 @@ export function revokeCarrierKey(
 
 export function createKeyAuthenticators(context: Context): Authenticators {
   const operationsKeyHash = hashToken(context.settings.operationsKey);
-  const findCarrierKey = cacheCredentials(context.bus, (keyHash) =>
-    context.db
+
+  async function findCarrierContext(keyHash: string): Promise<CarrierContext | undefined> {
+    const key = await context.db
       .selectFrom('carrierKeys')
       .select('carrierId')
       .where('keyHash', '=', keyHash)
-      .executeTakeFirst(),
-  );
+      .executeTakeFirst();
+    return key && { ...context, carrierId: key.carrierId };
+  }
 
   return {
-    async carrier(token) {
-      const key = await findCarrierKey(token);
-      return key && { ...context, carrierId: key.carrierId };
-    },
+    carrier: cacheCredentials(context.bus, findCarrierContext),
     // Comparing hashes keeps the comparison time independent of the key.
     operations: (token) =>
       Promise.resolve(hashToken(token) === operationsKeyHash ? context : undefined),

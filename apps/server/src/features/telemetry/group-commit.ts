@@ -1,5 +1,7 @@
 const MAX_CONCURRENT_GROUPS = 3;
 const MAX_ROWS_PER_GROUP = 2000;
+/** Below this, waiting for the group in flight costs less than another round trip and commit. */
+const MIN_ROWS_FOR_CONCURRENT_GROUP = 200;
 
 interface QueuedItem<Item> {
   item: Item;
@@ -15,6 +17,7 @@ export function createGroupCommit<Item extends { rows: readonly unknown[] }>(
   commitGroup: (items: Item[]) => Promise<void>,
 ): (item: Item) => Promise<void> {
   const queue: QueuedItem<Item>[] = [];
+  let queuedRowCount = 0;
   let activeWriterCount = 0;
 
   function takeGroup(): QueuedItem<Item>[] {
@@ -25,6 +28,7 @@ export function createGroupCommit<Item extends { rows: readonly unknown[] }>(
       rowCount += item.rows.length;
       itemCount += 1;
     }
+    queuedRowCount -= rowCount;
     return queue.splice(0, itemCount);
   }
 
@@ -45,6 +49,10 @@ export function createGroupCommit<Item extends { rows: readonly unknown[] }>(
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (activeWriterCount < MAX_CONCURRENT_GROUPS) void drainQueue();
+      queuedRowCount += item.rows.length;
+
+      const maxWriterCount =
+        queuedRowCount < MIN_ROWS_FOR_CONCURRENT_GROUP ? 1 : MAX_CONCURRENT_GROUPS;
+      if (activeWriterCount < maxWriterCount) void drainQueue();
     });
 }

@@ -2,7 +2,6 @@
 import { MAX_SENSORS_PER_ORDER } from '@coldchain/contract';
 import { DAY, toInstant, type TempBand } from '@coldchain/domain';
 import { sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/rows';
@@ -21,7 +20,7 @@ export interface CachedOrder {
 }
 
 interface IngestCache {
-  orders: LRUCache<string, CachedOrder>;
+  orders: Map<string, CachedOrder>;
   /** Days since the epoch whose partitions are known to exist. */
   partitionedDays: Set<number>;
 }
@@ -31,7 +30,7 @@ export interface IngestContext extends Context {
 }
 
 export function createIngestCache(): IngestCache {
-  return { orders: new LRUCache({ max: MAX_CACHED_ORDERS }), partitionedDays: new Set() };
+  return { orders: new Map(), partitionedDays: new Set() };
 }
 
 /** Adds the accepted orders among `orderIds` to the cache. */
@@ -42,6 +41,12 @@ export async function loadOrders({ db, cache }: IngestContext, orderIds: string[
     .where(isAnyOf('id', orderIds))
     .where('carrierId', 'is not', null)
     .execute();
+
+  // Evicts the oldest entries. Tracking recency would cost a write on every row ingested.
+  for (const orderId of cache.orders.keys()) {
+    if (cache.orders.size < MAX_CACHED_ORDERS) break;
+    cache.orders.delete(orderId);
+  }
 
   for (const { id, seq, userId, carrierId, tempBand, createdAt } of orders) {
     const createdAtMs = Date.parse(createdAt);

@@ -40,27 +40,40 @@ function findTimeProblem(timeMs: number, order: CachedOrder, nowMs: number): Rej
   return timeMs < order.createdAtMs - MAX_AGE_BEFORE_ORDER ? 'stale_time' : null;
 }
 
-function listUncachedOrderIds(
-  { cache }: IngestContext,
+/** The order of each row of each request, or undefined if no carrier has accepted it. */
+async function findOrders(
+  context: IngestContext,
   requests: IngestRequest<TelemetryInput>[],
-): string[] {
-  const orderIds = new Set<string>();
-  for (const { rows } of requests) {
-    for (const { orderId } of rows) if (!cache.orders.has(orderId)) orderIds.add(orderId);
-  }
-  return [...orderIds];
+): Promise<(CachedOrder | undefined)[][]> {
+  const { orders } = context.cache;
+  const uncachedIds = new Set<string>();
+
+  const cachedOrders = requests.map(({ rows }) =>
+    rows.map(({ orderId }) => {
+      const order = orders.get(orderId);
+      if (!order) uncachedIds.add(orderId);
+      return order;
+    }),
+  );
+  if (uncachedIds.size === 0) return cachedOrders;
+
+  await loadOrders(context, [...uncachedIds]);
+  return requests.map(({ rows }, requestIndex) =>
+    rows.map(({ orderId }, index) => cachedOrders[requestIndex]?.[index] ?? orders.get(orderId)),
+  );
 }
 
-function admitRows<Input extends TelemetryInput>(
-  { cache, clock }: IngestContext,
+async function admitRows<Input extends TelemetryInput>(
+  context: IngestContext,
   requests: PendingRequest<Input>[],
-): AdmittedRow<Input>[] {
-  const nowMs = Date.parse(clock.now());
+): Promise<AdmittedRow<Input>[]> {
+  const orders = await findOrders(context, requests);
+  const nowMs = Date.parse(context.clock.now());
   const admittedRows: AdmittedRow<Input>[] = [];
 
-  for (const request of requests) {
+  for (const [requestIndex, request] of requests.entries()) {
     for (const [index, input] of request.rows.entries()) {
-      const order = cache.orders.get(input.orderId);
+      const order = orders[requestIndex]?.[index];
       if (order?.carrierId !== request.carrierId) {
         request.rejected.push({ index, code: 'unknown_order' });
         continue;
@@ -81,10 +94,7 @@ export function createIngestPipeline<Input extends TelemetryInput>(
   storeRows: (context: IngestContext, rows: AdmittedRow<Input>[]) => Promise<void>,
 ): (request: IngestRequest<Input>) => Promise<IngestResult> {
   const commitRequest = createGroupCommit<PendingRequest<Input>>(async (requests) => {
-    const uncachedOrderIds = listUncachedOrderIds(context, requests);
-    if (uncachedOrderIds.length > 0) await loadOrders(context, uncachedOrderIds);
-
-    const rows = admitRows(context, requests);
+    const rows = await admitRows(context, requests);
     await ensurePartitions(context, rows);
     if (rows.length > 0) await storeRows(context, rows);
   });

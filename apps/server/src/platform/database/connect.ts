@@ -24,11 +24,19 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
+/** In a UTC session, `2027-01-08 02:00:00.5+00` only needs reformatting, which is much faster. */
+function parseInstant(text: string): Instant {
+  if (!text.endsWith('+00')) return new Date(text).toISOString();
+
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const { INT8, TIMESTAMPTZ } = pg.types.builtins;
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(INT8, 'text', Number);
-  parsers.setTypeParser(TIMESTAMPTZ, 'text', (text): Instant => new Date(text).toISOString());
+  parsers.setTypeParser(TIMESTAMPTZ, 'text', parseInstant);
   return parsers;
 }
 

@@ -65,8 +65,9 @@ class PipelinedConnection implements DatabaseConnection {
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
     const needsTransaction = this.transactionSetupSql !== '' && !this.isInTransaction;
 
-    // In pipeline mode all three are written before any reply is read: one round trip.
-    const [, { rows, rowCount }] = await Promise.all([
+    // All three leave in one write, before any reply is read.
+    this.client.connection.stream.cork();
+    const results = Promise.all([
       needsTransaction && this.beginTransaction(),
       this.sendQuery({
         name: getStatementName(query),
@@ -75,6 +76,9 @@ class PipelinedConnection implements DatabaseConnection {
       }),
       needsTransaction && this.endTransaction('commit'),
     ]);
+    this.client.connection.stream.uncork();
+
+    const [, { rows, rowCount }] = await results;
     return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
   }
 

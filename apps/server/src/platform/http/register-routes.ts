@@ -45,10 +45,10 @@ function sendFile(
   return reply.type(contentType).header('x-content-type-options', 'nosniff').send(content);
 }
 
-function sendResult(reply: FastifyReply, endpoint: Endpoint, result: unknown): FastifyReply {
+function sendResult(reply: FastifyReply, endpoint: Endpoint, result: unknown): unknown {
   reply.header('cache-control', 'no-store');
   if (endpoint.produces) return sendFile(reply, result as FileReply);
-  return endpoint.reply ? reply.send(result) : reply.code(204).send();
+  return endpoint.reply ? result : reply.code(204).send();
 }
 
 export function registerRoutes(
@@ -77,7 +77,7 @@ export function registerRoutes(
       },
 
       async handler(request, reply) {
-        const input = { ...parseInput(request), clientAddress: getClientAddress(request) };
+        const input = parseInput(request);
         const result = await limitBacklog(request, () => handler(request.callerContext, input));
         return sendResult(reply, endpoint, result);
       },

@@ -12,7 +12,7 @@ export interface FileReply {
   fileName?: string;
 }
 
-interface RequestOrigin {
+export interface RequestOrigin {
   clientAddress: string;
 }
 

@@ -2,6 +2,9 @@ import { ApiError, toJsonSchema, type Endpoint, type Schema } from '@coldchain/c
 import { Ajv2020 } from 'ajv/dist/2020';
 import type { FastifyRequest } from 'fastify';
 
+import { getClientAddress } from './client-address';
+import type { RequestOrigin } from './routes';
+
 type RequestPart = 'params' | 'query' | 'body';
 type BodyParser = (request: FastifyRequest) => { body?: unknown; contentType?: string };
 
@@ -50,14 +53,15 @@ function createJsonBodyParser({ body: schema, compileBodySchema }: Endpoint): Bo
 }
 
 /** Returns a function that validates and normalizes a request, or throws an `ApiError`. */
-export function createInputParser(endpoint: Endpoint): (request: FastifyRequest) => object {
+export function createInputParser(endpoint: Endpoint): (request: FastifyRequest) => RequestOrigin {
   const parseBody = endpoint.consumes
     ? createBinaryBodyParser(endpoint.consumes)
     : createJsonBodyParser(endpoint);
 
-  return (request) => ({
-    params: validatePart(request, 'params', endpoint.params),
-    query: validatePart(request, 'query', endpoint.query),
-    ...parseBody(request),
-  });
+  return (request) => {
+    const params = validatePart(request, 'params', endpoint.params);
+    const query = validatePart(request, 'query', endpoint.query);
+    const { body, contentType } = parseBody(request);
+    return { params, query, body, contentType, clientAddress: getClientAddress(request) };
+  };
 }
