@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import map from 'lodash/map';
 import { expect } from 'vitest';
 
-import { attachActiveOrders, findBestVehicles } from '../src/features/matching/find-vehicles';
+import { ACTIVE_ORDERS, findBestVehicles } from '../src/features/matching/find-vehicles';
 import { getOrderRow } from '../src/features/orders/read-order';
 import { test } from './support/fixtures';
 
@@ -65,10 +65,11 @@ test('findBestVehicles equals rankVehicles over all vehicles', async ({ stack })
   const carrier = await createCarrier(stack);
   for (const fields of fc.sample(vehicleFields, IDLE_VEHICLE_COUNT))
     await registerVehicle(carrier, fields);
-  const vehicles = await attachActiveOrders(
-    context,
-    await context.db.selectFrom('vehicles').selectAll().execute(),
-  );
+  const vehicles = await context.db
+    .selectFrom('vehicles')
+    .selectAll()
+    .select(ACTIVE_ORDERS)
+    .execute();
 
   const vehicleSearch = fc.record({
     order: orderFields.map((fields) => ({
@@ -76,7 +77,7 @@ test('findBestVehicles equals rankVehicles over all vehicles', async ({ stack })
       ...fields,
       serviceType: fields.vehicleLengthM ? 'dedicated' : 'consolidated',
     })),
-    radiusKm: fc.constantFrom(...SEARCH_RADII_KM),
+    maxDistanceKm: fc.constantFrom(...SEARCH_RADII_KM),
     excludedIds: fc.subarray(map(vehicles, 'id'), { maxLength: 50 }),
     count: fc.integer({ min: 1, max: 3 }),
   });
@@ -84,10 +85,10 @@ test('findBestVehicles equals rankVehicles over all vehicles', async ({ stack })
   await fc.assert(
     fc.asyncProperty(vehicleSearch, async (search) => {
       const candidates = vehicles.filter(({ id }) => !search.excludedIds.includes(id));
-      const expected = rankVehicles(candidates, search.order, search.radiusKm).slice(
-        0,
-        search.count,
+      const rankings = SEARCH_RADII_KM.filter((radiusKm) => radiusKm <= search.maxDistanceKm).map(
+        (radiusKm) => rankVehicles(candidates, search.order, radiusKm).slice(0, search.count),
       );
+      const expected = rankings.find((ranking) => ranking.length > 0) ?? [];
 
       expect(map(await findBestVehicles(context, search), 'id')).toEqual(map(expected, 'id'));
     }),

@@ -18,6 +18,10 @@ export const PLATFORM = /* sql */ `
   create function get_shipper_id() returns uuid language sql stable
     return nullif(current_setting('jwt.sub', true), '')::uuid;
 
+  -- The API's timestamp format, for JSON that is built in SQL.
+  create function to_instant(value timestamptz) returns text language sql stable
+    return to_char(value at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
   create procedure grant_shipper_access(
     target_table regclass, privileges text, owner_column text default 'user_id'
   ) language plpgsql as $$ begin

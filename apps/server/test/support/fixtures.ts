@@ -12,12 +12,13 @@ export const getBaseTimeMs = () => Date.parse(START_TIME);
 function watchReplySchemas(http) {
   const violations = [];
 
-  http.addHook('preSerialization', async ({ method, routeOptions }, reply, payload) => {
+  http.addHook('onSend', async ({ method, routeOptions }, reply, payload) => {
     const endpoint = Object.values(ENDPOINTS).find(
       (candidate) => candidate.method === method && candidate.path === routeOptions.url,
     );
     const error =
-      reply.statusCode === 200 && endpoint?.reply.validate(payload, { convert: false }).error;
+      reply.statusCode === 200 &&
+      endpoint?.reply?.validate(JSON.parse(payload), { convert: false }).error;
     if (error) violations.push(`${method} ${routeOptions.url}: ${error.message}`);
     return payload;
   });

@@ -28,7 +28,6 @@ import {
 } from '../schema';
 import { matchNoticeField, orderStatusField, referenceField } from './orders';
 import { serviceTypeField, tempBandField } from './quotes';
-import { readingSchema } from './telemetry';
 
 export const MAX_ORDER_SEARCH_LENGTH = 60;
 
@@ -46,7 +45,6 @@ const orderSummarySchema = defineObject({
   windowStart: instantField,
   pickedUpAt: allowNull(instantField),
   createdAt: instantField,
-  latestReadings: defineList(readingSchema).description('Per sensor, while goods are on board'),
 });
 export type OrderSummary = Infer<typeof orderSummarySchema>;
 

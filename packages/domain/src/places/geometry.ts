@@ -34,19 +34,12 @@ export function computeHaversineKm(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** The smallest latitude and longitude ranges that contain the circle, away from the poles. */
-export function getBoundingBox(
+/** How far the circle around `center` reaches in latitude and longitude, away from the poles. */
+export function getDegreeSpans(
   center: Point,
   radiusKm: number,
-): { minLat: number; maxLat: number; minLng: number; maxLng: number } {
+): { latSpan: number; lngSpan: number } {
   const angle = radiusKm / EARTH_RADIUS_KM;
-  const latSpan = toDegrees(angle);
-  const lngSpan = toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(center.lat))));
-
-  return {
-    minLat: center.lat - latSpan,
-    maxLat: center.lat + latSpan,
-    minLng: center.lng - lngSpan,
-    maxLng: center.lng + lngSpan,
-  };
+  const lngAngle = Math.asin(Math.sin(angle) / Math.cos(toRadians(center.lat)));
+  return { latSpan: toDegrees(angle), lngSpan: toDegrees(lngAngle) };
 }

@@ -34,8 +34,10 @@ function LiveTemperature({
   pickedUpAt: Instant;
 }): ReactNode {
   useLiveConditions(order.id);
-  const readings = useLatestReadings(order.id) ?? order.latestReadings;
-  const { reading, label, tone, icon } = useTemperatureStatus(readings, { ...order, pickedUpAt });
+  const readings = useLatestReadings(order.id);
+  const trip = { tempBand: order.tempBand, pickedUpAt };
+  const { reading, label, tone, icon } = useTemperatureStatus(readings ?? [], trip);
+  if (!readings) return null;
 
   return (
     <Badge

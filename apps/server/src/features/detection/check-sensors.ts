@@ -16,12 +16,12 @@ export async function checkSensors(transaction: Context, orderId: string): Promi
   const { status, tempBand, pickedUpAt } = await lockOrder(transaction, orderId);
   if (!pickedUpAt || !isOnBoard(status)) return null;
 
-  const [readingsByOrderId, alerts] = await Promise.all([
-    findLatestReadings(transaction, [orderId]),
+  const [latestReadings, alerts] = await Promise.all([
+    findLatestReadings(transaction, orderId),
     db.selectFrom('alerts').selectAll().where('orderId', '=', orderId).execute(),
   ]);
   const { newAlerts, nextCheckAt } = checkSensorTimeouts(
-    { tempBand, pickedUpAt, alerts, latestReadings: readingsByOrderId[orderId] ?? [] },
+    { tempBand, pickedUpAt, alerts, latestReadings },
     { now: clock.now(), createId: randomUUID },
   );
 

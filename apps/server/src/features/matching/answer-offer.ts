@@ -7,7 +7,7 @@ import { sendMessage } from '../messages/messages';
 import { lockOrder } from '../orders/read-order';
 import type { OrderRow } from '../orders/tables';
 import { MATCH_ORDER_JOB, transitionOrder } from '../orders/write-order';
-import { attachActiveOrders, type LoadedVehicle } from './find-vehicles';
+import { ACTIVE_ORDERS, type LoadedVehicle } from './find-vehicles';
 import { withdrawOffers } from './refresh-offers';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
 
@@ -34,15 +34,12 @@ async function lockEligibleVehicle(
   vehicleId: string,
   order: OrderRow,
 ): Promise<LoadedVehicle> {
-  const rows = await transaction.db
-    .selectFrom('vehicles')
-    .selectAll()
-    .where('id', '=', vehicleId)
-    .forNoKeyUpdate()
-    .execute();
+  const query = transaction.db.selectFrom('vehicles').selectAll().where('id', '=', vehicleId);
+  await query.forNoKeyUpdate().execute();
 
-  const [vehicle] = await attachActiveOrders(transaction, rows);
-  if (vehicle && canCarryOrder(vehicle, order)) return vehicle;
+  // Only a second statement sees the orders that committed while the first waited for the lock.
+  const vehicle = await query.select(ACTIVE_ORDERS).executeTakeFirstOrThrow();
+  if (canCarryOrder(vehicle, order)) return vehicle;
   throw new ApiError('offer_closed', `Vehicle ${vehicleId} can no longer carry this order`);
 }
 

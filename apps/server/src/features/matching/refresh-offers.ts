@@ -4,13 +4,12 @@ import {
   computeHaversineKm,
   MAX_OPEN_OFFERS,
   OFFER_TIMEOUT,
-  SEARCH_RADII_KM,
 } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/rows';
 import type { OrderRow } from '../orders/tables';
-import { attachActiveOrders, findBestVehicles, type LoadedVehicle } from './find-vehicles';
+import { ACTIVE_ORDERS, findBestVehicles, type LoadedVehicle } from './find-vehicles';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
 
 export async function withdrawOffers({ db }: Context, orderId: string): Promise<void> {
@@ -29,12 +28,13 @@ async function closeStaleOffers(transaction: Context, order: OrderRow): Promise<
     .selectFrom('offers')
     .innerJoin('vehicles', 'vehicles.id', 'offers.vehicleId')
     .selectAll('vehicles')
+    .select(ACTIVE_ORDERS)
     .where('orderId', '=', order.id)
     .where(IS_OPEN_OFFER)
     .execute();
   if (offeredVehicles.length === 0) return;
 
-  const ineligibleIds = (await attachActiveOrders(transaction, offeredVehicles))
+  const ineligibleIds = offeredVehicles
     .filter((vehicle) => !canCarryOrder(vehicle, order))
     .map(({ id }) => id);
   const openOffers = db.updateTable('offers').where('orderId', '=', order.id).where(IS_OPEN_OFFER);
@@ -59,12 +59,8 @@ async function selectNextVehicles(
   const count = MAX_OPEN_OFFERS - openOffers.length;
   if (count === 0) return [];
 
-  for (const radiusKm of SEARCH_RADII_KM) {
-    const vehicles = await findBestVehicles(transaction, { order, radiusKm, excludedIds, count });
-    const hasOpenOffer = openOffers.some(({ pickupDistanceKm }) => pickupDistanceKm <= radiusKm);
-    if (vehicles.length > 0 || hasOpenOffer) return vehicles;
-  }
-  return [];
+  const maxDistanceKm = Math.min(...openOffers.map(({ pickupDistanceKm }) => pickupDistanceKm));
+  return findBestVehicles(transaction, { order, maxDistanceKm, excludedIds, count });
 }
 
 /** Keeps up to `MAX_OPEN_OFFERS` offers open for `order`, and returns the open ones. */

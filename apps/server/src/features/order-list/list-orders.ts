@@ -1,19 +1,37 @@
-import type { OrderListQuery, OrderSummary, Page } from '@coldchain/contract';
+import {
+  DEFAULT_PAGE_SIZE,
+  type OrderListQuery,
+  type OrderSummary,
+  type Page,
+} from '@coldchain/contract';
+import { sql } from 'kysely';
 
 import type { ShipperContext } from '../../platform/context';
-import { fetchPage } from '../../platform/database/rows';
+import type { JsonText } from '../../platform/http/routes';
 import { listPredicates } from './order-predicates';
-import { buildSummaries, SUMMARY_COLUMNS } from './order-summaries';
+import { ORDER_SUMMARY_JSON } from './order-summary';
 
+/** The most frequent read, so the reply passes from PostgreSQL to the client without being parsed. */
 export async function listOrders(
-  context: ShipperContext,
+  { db, userId }: ShipperContext,
   query: OrderListQuery,
-): Promise<Page<OrderSummary>> {
-  const matchingOrders = context.db
-    .selectFrom('orders')
-    .select(SUMMARY_COLUMNS)
-    .where((eb) => eb.and([eb('userId', '=', context.userId), ...listPredicates(query)]));
-  const page = await fetchPage(matchingOrders, { table: 'orders', direction: 'desc' }, query);
+): Promise<JsonText<Page<OrderSummary>>> {
+  const { cursor = Number.MAX_SAFE_INTEGER, limit = DEFAULT_PAGE_SIZE } = query;
+  const predicates = [sql`user_id = ${userId} and seq < ${cursor}`, ...listPredicates(query)];
+  // With a parameter here, PostgreSQL would plan the statement again on every call.
+  const pageSize = sql.lit(limit);
 
-  return { ...page, items: await buildSummaries(context, page.items) };
+  const { rows } = await sql<{ page: string }>`
+    select json_build_object(
+      'items', coalesce((array_agg(summary))[:${pageSize}], '{}'),
+      'nextCursor', case when count(*) > ${pageSize} then (array_agg(seq))[${pageSize}] end
+    )::text as page
+    from (
+      select seq, ${ORDER_SUMMARY_JSON} as summary from orders
+      where ${sql.join(predicates, sql` and `)}
+      order by seq desc
+      limit ${pageSize} + 1
+    ) as newest
+  `.execute(db);
+  return String(rows[0]?.page);
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { ShipperContext } from '../../platform/context';
 import { PREDICATES_BY_FILTER } from './order-predicates';
-import { buildSummaries, SUMMARY_COLUMNS } from './order-summaries';
+import { ORDER_SUMMARY_JSON } from './order-summary';
 
 const MAX_ACTIVE_ORDERS = 3;
 const COUNTED_FILTERS = ['active', ...ATTENTION_FILTERS] as const;
@@ -21,7 +21,7 @@ function countOrders({ db, userId }: ShipperContext): Promise<OrderOverview['cou
 async function listMostUrgentOrders(context: ShipperContext): Promise<OrderSummary[]> {
   const rows = await context.db
     .selectFrom('orders')
-    .select(SUMMARY_COLUMNS)
+    .select(ORDER_SUMMARY_JSON.as('summary'))
     .where('userId', '=', context.userId)
     .where(PREDICATES_BY_FILTER.active)
     .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')
@@ -31,7 +31,7 @@ async function listMostUrgentOrders(context: ShipperContext): Promise<OrderSumma
     .orderBy('seq', 'desc')
     .limit(MAX_ACTIVE_ORDERS)
     .execute();
-  return buildSummaries(context, rows);
+  return rows.map(({ summary }) => summary);
 }
 
 export async function getOrderOverview(context: ShipperContext): Promise<OrderOverview> {

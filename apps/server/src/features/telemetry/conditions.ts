@@ -26,9 +26,9 @@ export async function findLatestPosition(
 
 export async function getConditions(context: Context, orderId: string): Promise<Conditions> {
   const order = await getOrderRow(context, orderId);
-  const [readingsByOrderId, position] = await Promise.all([
-    findLatestReadings(context, [orderId]),
+  const [latestReadings, position] = await Promise.all([
+    findLatestReadings(context, orderId),
     findLatestPosition(context, order),
   ]);
-  return { latestReadings: readingsByOrderId[orderId] ?? [], position };
+  return { latestReadings, position };
 }

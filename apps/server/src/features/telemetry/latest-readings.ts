@@ -10,16 +10,10 @@ export const IS_IN_MONITORING_WINDOW = sql<boolean>`
 
 export const IS_VALID_READING = sql<boolean>`abs(celsius) <= ${sql.lit(MAX_PLAUSIBLE_CELSIUS)}`;
 
-/** Each sensor's newest valid reading in the monitoring window, keyed by order id. */
-export async function findLatestReadings(
-  { db }: Context,
-  orderIds: readonly string[],
-): Promise<Record<string, Reading[]>> {
-  const readingsByOrderId: Record<string, Reading[]> = {};
-  if (orderIds.length === 0) return readingsByOrderId;
-
-  const { rows } = await sql<Reading & { orderId: string }>`
-    select order_id, sensor_id, at, celsius
+/** Each sensor's newest valid reading in the order's monitoring window. */
+export async function findLatestReadings({ db }: Context, orderId: string): Promise<Reading[]> {
+  const { rows } = await sql<Reading>`
+    select sensor_id, at, celsius
     from orders
     join sensors on sensors.order_id = orders.id
     cross join lateral (
@@ -28,10 +22,8 @@ export async function findLatestReadings(
       order by at desc
       limit 1
     ) as latest
-    where orders.id = any(${orderIds})
+    where orders.id = ${orderId}
     order by sensor_id
   `.execute(db);
-
-  for (const { orderId, ...reading } of rows) (readingsByOrderId[orderId] ??= []).push(reading);
-  return readingsByOrderId;
+  return rows;
 }

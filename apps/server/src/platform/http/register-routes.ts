@@ -48,7 +48,10 @@ function sendFile(
 function sendResult(reply: FastifyReply, endpoint: Endpoint, result: unknown): unknown {
   reply.header('cache-control', 'no-store');
   if (endpoint.produces) return sendFile(reply, result as FileReply);
-  return endpoint.reply ? result : reply.code(204).send();
+  if (!endpoint.reply) return reply.code(204).send();
+
+  reply.type('application/json; charset=utf-8');
+  return result;
 }
 
 export function registerRoutes(

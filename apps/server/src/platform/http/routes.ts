@@ -12,6 +12,9 @@ export interface FileReply {
   fileName?: string;
 }
 
+/** A `Value` that is already serialized. A handler can return it in place of its reply. */
+export type JsonText<Value> = string & { readonly parsed?: Value };
+
 export interface RequestOrigin {
   clientAddress: string;
 }
@@ -20,7 +23,7 @@ type Handlers<Table extends EndpointTable> = {
   [Name in keyof Table]: (
     context: ContextFor<Table[Name]['access']>,
     input: EndpointInput<Table[Name]> & RequestOrigin,
-  ) => Promise<EndpointReply<Table[Name], FileReply>>;
+  ) => Promise<EndpointReply<Table[Name], FileReply> | JsonText<EndpointReply<Table[Name], never>>>;
 };
 
 export interface Route {
