@@ -35,7 +35,9 @@ export function cacheCredentials<Credential>(
   findCredential: (tokenHash: string, token: string) => Promise<Credential | undefined>,
 ): (token: string) => Promise<Credential | undefined> {
   const lookups = new LRUCache<string, Promise<Credential | undefined>>({
-    max: MAX_CACHED_CREDENTIALS,
+    // Unlike `max`, this allocates nothing in advance.
+    maxSize: MAX_CACHED_CREDENTIALS,
+    sizeCalculation: () => 1,
     ttl: CREDENTIAL_TTL_MS,
   });
   bus.subscribe(REVOCATION_TOPIC, (tokenHash) => lookups.delete(tokenHash));

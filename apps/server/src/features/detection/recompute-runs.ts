@@ -1,4 +1,11 @@
-import { addMs, findRuns, isExcursion, type Instant, type Reading } from '@coldchain/domain';
+import {
+  addMs,
+  BAND_LIMITS,
+  findRuns,
+  isExcursion,
+  type Instant,
+  type Reading,
+} from '@coldchain/domain';
 import { sql } from 'kysely';
 import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
@@ -6,7 +13,7 @@ import minBy from 'lodash/minBy';
 
 import type { Context } from '../../platform/context';
 import { toRecordSet } from '../../platform/database/rows';
-import { IS_IN_MONITORING_WINDOW } from '../telemetry/latest-readings';
+import { IS_IN_MONITORING_WINDOW, IS_VALID_READING } from '../telemetry/latest-readings';
 import type { ChangedSensor } from './detection-queue';
 import type { RunRow } from './tables';
 
@@ -50,24 +57,31 @@ function planReplay(sensor: ChangedSensor, deletedRuns: RunRow[] = []): Replay {
   return { sensor, from: addMs(firstRun.lastAt, 1), initialRun: firstRun };
 }
 
+/** Loads the out-of-band readings and the valid reading after each. No others can affect a run. */
 async function loadReadings(
   { db }: Context,
   replays: Replay[],
 ): Promise<Record<number, Reading[]>> {
+  const limits = replays.map(({ sensor }) => BAND_LIMITS[sensor.tempBand]);
+
   const { rows } = await sql<Reading & { sensorKey: number }>`
     select replay.sensor_key, sensor_id, at, celsius
     from unnest(
       ${replays.map(({ sensor }) => sensor.sensorKey)}::bigint[],
       ${replays.map(({ sensor }) => sensor.sensorId)}::text[],
       ${replays.map(({ sensor }) => sensor.orderId)}::uuid[],
-      ${replays.map(({ from }) => from)}::timestamptz[]
-    ) as replay (sensor_key, sensor_id, order_id, replay_from)
+      ${replays.map(({ from }) => from)}::timestamptz[],
+      ${limits.map(({ min }) => min)}::float8[],
+      ${limits.map(({ max }) => max)}::float8[]
+    ) as replay (sensor_key, sensor_id, order_id, replay_from, min_celsius, max_celsius)
     cross join lateral (select * from orders where id = order_id limit 1) as orders
     cross join lateral (
-      select at, celsius from readings
-      where sensor_key = replay.sensor_key and at >= replay_from and ${IS_IN_MONITORING_WINDOW}
-      order by at
+      select at, celsius, lag(celsius) over (order by at) as previous_celsius from readings
+      where sensor_key = replay.sensor_key and at >= replay_from
+        and ${IS_IN_MONITORING_WINDOW} and ${IS_VALID_READING}
     ) as reading
+    where celsius not between min_celsius and max_celsius
+      or (previous_celsius between min_celsius and max_celsius) is not true
     order by replay.sensor_key, at
   `.execute(db);
   return groupBy(rows, 'sensorKey');

@@ -82,8 +82,13 @@ export class LiveConnection {
     this.pendingCommandCount += 1;
     this.commandQueue = this.commandQueue
       .then(() => this.runCommand(parseCommand(frame)))
-      .catch((error: unknown) => this.close(getCloseCode(error)))
+      .catch((error: unknown) => this.closeAfterError(error))
       .finally(() => (this.pendingCommandCount -= 1));
+  }
+
+  private closeAfterError(error: unknown): void {
+    if (!(error instanceof ApiError)) this.context.log.error({ err: error }, 'Command failed');
+    this.close(getCloseCode(error));
   }
 
   private async runCommand(command: LiveCommand): Promise<void> {

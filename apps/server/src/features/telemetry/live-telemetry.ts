@@ -47,24 +47,27 @@ async function findRemoteSubscriptions(
   return new Set(rows.map(({ orderSeq }) => orderSeq));
 }
 
-/** Pushes committed `rows` to their subscribers. The topic is the order id. */
-export async function publishTelemetry<Row extends { order: OrderKey }>(
+/** Pushes committed `rows` to their subscribers. The reply to the carrier does not wait for it. */
+export function publishTelemetry<Row extends { order: OrderKey }>(
   context: Context,
   rows: readonly Row[],
   toEvent: (row: Row) => TelemetryEvent,
-): Promise<void> {
-  const { db, bus } = context;
+): void {
+  const { db, bus, log } = context;
   const toBusEvent = (row: Row): BusEvent => ({
     topic: row.order.id,
     payload: JSON.stringify(toEvent(row)),
   });
 
-  for (const row of rows) if (bus.countSubscribers(row.order.id) > 0) bus.dispatch(toBusEvent(row));
+  async function notifyOtherProcesses(): Promise<void> {
+    const orderSeqs = sortedUniq(rows.map(({ order }) => order.seq));
+    const remoteOrderSeqs = await findRemoteSubscriptions(context, orderSeqs);
+    const remoteRows = rows.filter(({ order }) => remoteOrderSeqs.has(order.seq));
+    await publishEvents(db, remoteRows.map(toBusEvent), bus.processId);
+  }
 
-  const remoteOrderSeqs = await findRemoteSubscriptions(
-    context,
-    sortedUniq(rows.map(({ order }) => order.seq)),
+  for (const row of rows) if (bus.countSubscribers(row.order.id) > 0) bus.dispatch(toBusEvent(row));
+  notifyOtherProcesses().catch((error: unknown) =>
+    log.warn({ err: error }, 'Telemetry was not sent to other processes'),
   );
-  const remoteRows = rows.filter(({ order }) => remoteOrderSeqs.has(order.seq));
-  await publishEvents(db, remoteRows.map(toBusEvent), bus.processId);
 }

@@ -33,7 +33,7 @@ export async function storePositions(
     on conflict do nothing
   `.execute(context.db);
 
-  await publishTelemetry(context, positions, ({ order, timeMs, lat, lng }) => ({
+  publishTelemetry(context, positions, ({ order, timeMs, lat, lng }) => ({
     type: 'position',
     orderId: order.id,
     at: toInstant(timeMs),

@@ -121,5 +121,5 @@ export async function storeReadings(context: IngestContext, rows: ReadingRow[]):
     .map(({ row }) => row)
     .filter(({ input }) => !isProbeFault(input.celsius));
 
-  await publishTelemetry(context, validRows, toReadingEvent);
+  publishTelemetry(context, validRows, toReadingEvent);
 }
