@@ -204,6 +204,21 @@ describe('the excursion history', () => {
     expect((await getHistory(shipment)).entries).toMatchObject([{ seconds: 660, late: true }]);
   });
 
+  test('marks a late excursion that shares an on-time alert', async ({ stack }) => {
+    const shipment = await createShipmentWithReadings(stack, EXCURSION);
+    await stack.advanceTime(30 * MINUTE);
+
+    await reportReadings(stack, shipment, [
+      [1, -12, 'rear'],
+      [12, -12, 'rear'],
+    ]);
+
+    expect((await getHistory(shipment)).entries).toMatchObject([
+      { sensorId: 'front', late: false },
+      { sensorId: 'rear', late: true },
+    ]);
+  });
+
   test('keeps a split excursion as revised, beside its remaining part', async ({ stack }) => {
     const shipment = await createShipmentWithReadings(stack, [...EXCURSION, [30, -12]]);
     await stack.advanceTime(5 * MINUTE);

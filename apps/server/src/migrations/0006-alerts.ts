@@ -30,6 +30,7 @@ export const ALERTS = /* sql */ `
     last_at timestamptz not null,
     ongoing boolean not null,
     alerted_celsius double precision not null,
+    late boolean not null,
     revised_at timestamptz
   );
   create index on alerted_excursions (order_id);

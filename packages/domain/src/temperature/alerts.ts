@@ -31,6 +31,8 @@ export interface AlertedExcursion {
   ongoing: boolean;
   /** The excursion's peak at its most recent alert. */
   alertedCelsius: number;
+  /** Detected from late readings. This can differ from `late` of an alert that it shares. */
+  late: boolean;
   /** When late readings split the excursion. */
   revisedAt: Instant | null;
 }
@@ -76,12 +78,17 @@ export function isInAlertGroup(alert: Alert, kind: AlertKind, since: Instant): b
   return alert.kind === kind && Math.abs(getElapsedMs(alert.since, since)) <= GROUPING_WINDOW;
 }
 
+function isDetectedLate(measuredAt: Instant, now: Instant): boolean {
+  return getElapsedMs(measuredAt, now) > SENSOR_TIMEOUT;
+}
+
 /** Records a new excursion. Excursions that start within `GROUPING_WINDOW` share one alert. */
 function addExcursion(
   { alerts, alertedExcursions }: AlertHistory,
   { sensorId, startedAt, lastAt, confirmedAt, recoveredAt, peakCelsius }: Excursion,
   { now, createId }: AlertOptions,
 ): AlertHistory {
+  const late = isDetectedLate(confirmedAt, now);
   const sharedAlert = alerts.find((alert) => isInAlertGroup(alert, 'excursion', startedAt));
   const alert: Alert = sharedAlert ?? {
     id: createId(),
@@ -89,7 +96,7 @@ function addExcursion(
     sensorId,
     celsius: peakCelsius,
     since: startedAt,
-    late: getElapsedMs(confirmedAt, now) > SENSOR_TIMEOUT,
+    late,
   };
   const record: AlertedExcursion = {
     id: createId(),
@@ -99,6 +106,7 @@ function addExcursion(
     lastAt,
     ongoing: recoveredAt === null,
     alertedCelsius: peakCelsius,
+    late,
     revisedAt: null,
   };
 
@@ -122,7 +130,7 @@ function addWorseningAlert(
   );
   if (isShared) return alerts;
 
-  const late = getElapsedMs(lastAt, now) > SENSOR_TIMEOUT;
+  const late = isDetectedLate(lastAt, now);
   return [
     ...alerts,
     { id: createId(), kind: 'worsening', sensorId, celsius: peakCelsius, since: lastAt, late },

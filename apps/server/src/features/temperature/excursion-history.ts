@@ -20,11 +20,11 @@ export async function getExcursionHistory(
   const { rows } = await sql<HistoryRow>`
     with entries as (
       select sensor_id, started_at, last_at, recovered_at, peak_celsius,
-        null as revised_at, null as alert_id
+        null as revised_at, null as record_id
       from runs
       where order_id = ${order.id} and confirmed_at is not null
       union all
-      select sensor_id, started_at, last_at, null, alerted_celsius, revised_at, alert_id
+      select sensor_id, started_at, last_at, null, alerted_celsius, revised_at, id
       from alerted_excursions
       where order_id = ${order.id} and revised_at is not null
     ),
@@ -36,19 +36,21 @@ export async function getExcursionHistory(
       order by last_at - started_at desc, started_at, sensor_id
       limit ${MAX_EXCURSION_HISTORY_ENTRIES}
     )
-    select listed.sensor_id, started_at, last_at, recovered_at, peak_celsius, revised_at,
-      coalesce(late, false) as late, acknowledged_at, acknowledgement_note,
-      current_count, revised_count
+    select listed.sensor_id, listed.started_at, listed.last_at, recovered_at, peak_celsius,
+      listed.revised_at, coalesce(records.late, false) as late, acknowledged_at,
+      acknowledgement_note, current_count, revised_count
     from listed
-    -- A current excursion has no stable id. Its alert is that of the first record that it overlaps.
-    left join alerts on alerts.order_id = ${order.id} and alerts.id = coalesce(listed.alert_id, (
-      select alert_id from alerted_excursions as alerted
-      where alerted.order_id = ${order.id} and alerted.sensor_id = listed.sensor_id
-        and alerted.started_at <= listed.last_at and listed.started_at <= alerted.last_at
-      order by alerted.started_at
-      limit 1
-    ))
-    order by started_at, listed.sensor_id, revised_at
+    -- A current excursion has no stable id. Its record is the first one that it overlaps.
+    left join alerted_excursions as records
+      on records.order_id = ${order.id} and records.id = coalesce(listed.record_id, (
+        select id from alerted_excursions as alerted
+        where alerted.order_id = ${order.id} and alerted.sensor_id = listed.sensor_id
+          and alerted.started_at <= listed.last_at and listed.started_at <= alerted.last_at
+        order by alerted.started_at
+        limit 1
+      ))
+    left join alerts on alerts.order_id = ${order.id} and alerts.id = records.alert_id
+    order by listed.started_at, listed.sensor_id, listed.revised_at
   `.execute(db);
 
   return {
