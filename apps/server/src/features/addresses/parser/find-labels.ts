@@ -11,7 +11,7 @@ const NOTE_LABEL =
   /(?:备注|留言|货物|货品|品名|数量|重量|温度|要求|(?:[提送到装卸收发]货)?时间)(?=[ :】\]])/g;
 
 const ADDRESS_LABEL = joinPatterns(
-  /(?:[收发提送取装卸退寄][货件]|详细|联系|所在|配送|我的|新)?(?:地址|地点|住址)(?:改[成为到]|发[你您]|如下|[是在为])?/,
+  /(?:[收发提送取装卸退寄][货件]|详细|联系|所在|配送|我的|新)?(?:地址|地点|住址)(?:[改换][成为到]了?|(?:[改换变]|[发写]?错)了[哈啊哦呀]?|发[你您]|如下|[是在为])?/,
   /所在地区?|省市区|目的地|[收发提送装卸]货[地点]|(?<!\p{Script=Han})(?:地区|省份?|城?市|区县?|街道)(?=[:】\]])/u,
   /(?:[送发寄拉运]货?[到至往]|改[到送])(?!了)|(?<!\p{Script=Han})[去到在送发寄](?![了货件达后时])/u,
   /\baddress\b/,
@@ -32,6 +32,8 @@ const NAME_LABEL = joinPatterns(
 const NOISE = joinPatterns(
   // A label padded with spaces.
   /[收发提] +[货件] +人|联 +系 +人|姓 +名|电 +话|手 +机|地 +址/,
+  // A region label between spaces: 省 甘肃 市 兰州 区 七里河区.
+  /(?<!\S)(?:省份?|城?市|区县|县)(?!\S)|(?<!\S)区(?= \S{2})/,
   // A heading such as 【提货】.
   /(?<!\p{Script=Han})[收发提送取装卸寄][货件]?(?:方|信息)?(?=[ :】\])])/u,
   // The code of a marketplace's relay number, and a chat app's emoticon such as [握手].
