@@ -1,4 +1,5 @@
 import {
+  createMatchedShipment,
   createShipmentInTransit,
   reportPosition,
   reportReadings,
@@ -11,6 +12,11 @@ import { expect } from '@playwright/test';
 import { expectHeading, getButton, getCard, getText, openOrder } from './support/app';
 import { test } from './support/fixtures';
 
+async function openTrackingPage(page, { shipper, params }) {
+  const { token } = await shipper.api.createTrackingLink({ params: { ...params, seq: 1 } });
+  await page.goto(`/track/${token}`);
+}
+
 test('a consignee with no account follows the delivery up to its receipt', async ({
   page,
   stack,
@@ -18,11 +24,8 @@ test('a consignee with no account follows the delivery up to its receipt', async
   const shipment = await createShipmentInTransit(stack);
   await reportPosition(stack, shipment, shipment.order.pickup);
   await reportReadings(stack, shipment, [[0, -20]]);
-  const { token } = await shipment.shipper.api.createTrackingLink({
-    params: { ...shipment.params, seq: 1 },
-  });
 
-  await page.goto(`/track/${token}`);
+  await openTrackingPage(page, shipment);
   await expect(getText(page, 'Delivery about')).toBeVisible();
   await expect(getCard(page, 'Temperature')).toContainText('−20.0°C');
 
@@ -30,6 +33,25 @@ test('a consignee with no account follows the delivery up to its receipt', async
   const { signer } = await uploadReceipt(shipment);
   await expectHeading(page, 'Unloaded');
   await expect(getText(page, signer)).toBeVisible();
+});
+
+test('a consignee sees the target band before pickup', async ({ page, stack }) => {
+  await openTrackingPage(page, await createMatchedShipment(stack));
+
+  await expectHeading(page, 'Awaiting pickup');
+  await expect(getCard(page, 'Temperature')).toContainText('Frozen');
+});
+
+test('a consignee sees the highest temperature after delivery', async ({ page, stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportReadings(stack, shipment, [
+    [0, -12],
+    [1, -20],
+  ]);
+
+  await openTrackingPage(page, await unloadShipment(shipment));
+
+  await expect(getCard(page, 'Statistics')).toContainText('−12.0°C');
 });
 
 test('a link that the shipper revokes stops working', async ({

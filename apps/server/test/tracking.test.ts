@@ -11,6 +11,7 @@ import { describe, expect, vi } from 'vitest';
 import { expectErrorCode, START_TIME, test } from './support/fixtures';
 
 const STOPS = [buildAddress(CITY_CODES.suzhou), buildAddress(CITY_CODES.nanjing)];
+const ROAD_POINT = { lat: 31.4, lng: 121 };
 
 /** Starts a two-stop trip whose legs take two hours each, with the vehicle at the pickup. */
 async function startTrip(stack) {
@@ -23,6 +24,17 @@ async function startTrip(stack) {
 async function createLink(stack, { shipper, params }, seq) {
   const { token } = await shipper.api.createTrackingLink({ params: { ...params, seq } });
   return { token, api: stack.createClient(token) };
+}
+
+async function reportNextPosition(stack, shipment, point) {
+  await stack.advanceTime(15 * MINUTE);
+  await reportPosition(stack, shipment, point);
+}
+
+/** The position that the consignee of the last stop sees. */
+async function getTrackedPosition(stack, shipment) {
+  const { api } = await createLink(stack, shipment, STOPS.length);
+  return (await api.getTrackedDelivery()).position;
 }
 
 const listEstimates = ({ shipper, params }) => shipper.api.listArrivalEstimates({ params });
@@ -57,6 +69,17 @@ describe('arrival estimates', () => {
     });
   });
 
+  test('start from a stop that was unloaded after the latest position', async ({ stack }) => {
+    const shipment = await startTrip(stack);
+    await stack.advanceTime(3 * HOUR);
+
+    await shipment.carrier.api.recordUnloading({ params: { ...shipment.params, seq: 1 } });
+
+    expect(await listEstimates(shipment)).toMatchObject([
+      { stopSeq: 2, arrivalAt: addMs(START_TIME, 5 * HOUR) },
+    ]);
+  });
+
   test('are never in the past', async ({ stack }) => {
     const shipment = await startTrip(stack);
 
@@ -77,14 +100,51 @@ describe('a tracking link', () => {
     expect(json).not.toMatch(new RegExp(`Fen|"1\\d{10}"|${CITY_CODES.suzhou}`));
   });
 
-  test('shows no position while the vehicle is at another stop', async ({ stack }) => {
+  test('shows the position on the road', async ({ stack }) => {
     const shipment = await startTrip(stack);
-    const { api } = await createLink(stack, shipment, 2);
-    expect((await api.getTrackedDelivery()).position).not.toBeNull();
+
+    await reportNextPosition(stack, shipment, ROAD_POINT);
+
+    expect(await getTrackedPosition(stack, shipment)).toMatchObject(ROAD_POINT);
+  });
+
+  test.for([
+    ['the pickup', buildAddress(CITY_CODES.shanghai)],
+    ['another stop', STOPS[0]],
+  ])('shows no position near %s', async ([, point], { stack }) => {
+    const shipment = await startTrip(stack);
+
+    await reportNextPosition(stack, shipment, point);
+
+    expect(await getTrackedPosition(stack, shipment)).toBeNull();
+  });
+
+  test('shows no position once the vehicle has arrived at another stop', async ({ stack }) => {
+    const shipment = await startTrip(stack);
+    await reportNextPosition(stack, shipment, ROAD_POINT);
 
     await shipment.carrier.api.recordArrival({ params: { ...shipment.params, seq: 1 } });
 
-    expect((await api.getTrackedDelivery()).position).toBeNull();
+    expect(await getTrackedPosition(stack, shipment)).toBeNull();
+  });
+
+  test('does not show the position at which another stop was unloaded', async ({ stack }) => {
+    const shipment = await startTrip(stack);
+    await reportNextPosition(stack, shipment, ROAD_POINT);
+
+    await shipment.carrier.api.recordUnloading({ params: { ...shipment.params, seq: 1 } });
+    await stack.advanceTime(HOUR);
+
+    expect(await getTrackedPosition(stack, shipment)).toBeNull();
+  });
+
+  test('shows the position again after the vehicle leaves another stop', async ({ stack }) => {
+    const shipment = await startTrip(stack);
+    await shipment.carrier.api.recordUnloading({ params: { ...shipment.params, seq: 1 } });
+
+    await reportNextPosition(stack, shipment, ROAD_POINT);
+
+    expect(await getTrackedPosition(stack, shipment)).toMatchObject(ROAD_POINT);
   });
 
   test('shows no telemetry from after its stop is unloaded', async ({ stack }) => {

@@ -12,6 +12,8 @@ interface TripProgress {
   stops: { seq: number; address: Point; arrivedAt: Instant | null; unloadedAt: Instant | null }[];
 }
 
+type TimedPoint = Point & { at: Instant };
+
 /** A point that the vehicle has not reached yet. */
 export interface Waypoint {
   /** Null for the pickup. */
@@ -29,6 +31,21 @@ export function listRemainingWaypoints({ pickup, pickedUpAt, stops }: TripProgre
     .filter(({ arrivedAt }) => arrivedAt === null)
     .map(({ seq, address }) => ({ stopSeq: seq, point: address }));
   return pickedUpAt ? stopWaypoints : [{ stopSeq: null, point: pickup }, ...stopWaypoints];
+}
+
+/** Returns `position`, or the pickup or stop at which the carrier reported progress after it. */
+export function getLastKnownLocation(
+  { pickup, pickedUpAt, stops }: TripProgress,
+  position: TimedPoint,
+): TimedPoint {
+  const visits = [
+    { point: pickup, at: pickedUpAt },
+    ...stops.map((stop) => ({ point: stop.address, at: stop.unloadedAt ?? stop.arrivedAt })),
+  ];
+  const laterVisits = visits.flatMap(({ point, at }) =>
+    at !== null && at > position.at ? [{ ...point, at }] : [],
+  );
+  return laterVisits.at(-1) ?? position;
 }
 
 export function isPositionStale(positionAt: Instant, now: Instant): boolean {

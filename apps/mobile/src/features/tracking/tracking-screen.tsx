@@ -8,7 +8,7 @@ import { useTerms } from '../../i18n/terms';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card, HeroCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { QueryView } from '../../ui/query-view';
+import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText } from '../arrivals/arrival-text';
@@ -18,6 +18,7 @@ import { useReceiptImage } from '../receipts/queries';
 import { ReceiptCard } from '../receipts/receipt-card';
 import { useReceiptStrings } from '../receipts/strings';
 import { CurrentTemperature } from '../temperature/current-temperature';
+import { StatisticsCard } from '../temperature/statistics-card';
 import { TemperatureChart } from '../temperature/temperature-chart';
 import { useTrackedDelivery, useTrackedTemperature, useTrackingApi } from './queries';
 import { useTrackingStrings } from './strings';
@@ -44,14 +45,20 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
   } = delivery;
   const statusTime = unloadedAt ?? arrivedAt;
 
+  function getStatusLabel(): string {
+    if (status === 'pending_match' || status === 'matched') return t('awaitingPickup');
+    return arrivedAt && !unloadedAt ? t('arrived') : terms(status);
+  }
+
   return (
     <HeroCard>
       <Caption bold color="onBrandMuted">
         {t('destination', { number, region: formatRegion(destination) })}
       </Caption>
       <Heading aria-live="polite" size="display" color="onBrand">
-        {arrivedAt && !unloadedAt ? t('arrived') : terms(status)}
+        {getStatusLabel()}
       </Heading>
+      {status === 'cancelled' && <Text color="onBrand">{t('cancelledHint')}</Text>}
       {arrival && <ArrivalText isOnBrand estimate={arrival} />}
       {statusTime !== null && (
         <Text bold color="onBrand">
@@ -66,17 +73,36 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
 function DeliveryTemperature({ token, delivery }: DeliveryProps): ReactNode {
   const t = useTrackingStrings();
   const { formatBand } = useOrderText();
-  const { data: record } = useTrackedTemperature(token, delivery);
+  const recordQuery = useTrackedTemperature(token, delivery);
+  const record = recordQuery.data;
+  const hasReadings = record !== undefined && record.series.length > 0;
   const { tempBand, pickedUpAt, unloadedAt, latestReadings } = delivery;
-  if (pickedUpAt === null) return null;
 
   return (
-    <Card title={t('temperature')}>
-      {unloadedAt === null && (
-        <CurrentTemperature latestReadings={latestReadings} trip={{ tempBand, pickedUpAt }} />
-      )}
-      <Text color="neutral">{formatBand(tempBand)}</Text>
-      {record && <TemperatureChart record={record} stops={NO_STOP_MARKS} />}
+    <>
+      <Card title={t('temperature')}>
+        {pickedUpAt !== null && unloadedAt === null && (
+          <CurrentTemperature latestReadings={latestReadings} trip={{ tempBand, pickedUpAt }} />
+        )}
+        <Text color="neutral">{formatBand(tempBand)}</Text>
+        {pickedUpAt === null && <Caption>{t('temperaturePending')}</Caption>}
+        {pickedUpAt !== null && record && (
+          <TemperatureChart record={record} stops={NO_STOP_MARKS} />
+        )}
+      </Card>
+      {hasReadings && <StatisticsCard record={record} />}
+      {!record && <QueryPlaceholder query={recordQuery} />}
+    </>
+  );
+}
+
+function PendingReceipt(): ReactNode {
+  const t = useTrackingStrings();
+  const receiptStrings = useReceiptStrings();
+
+  return (
+    <Card title={receiptStrings('title')}>
+      <Caption>{t('receiptPending')}</Caption>
     </Card>
   );
 }
@@ -110,8 +136,11 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
                   vehicle={delivery.position}
                 />
               )}
-              <DeliveryTemperature token={token} delivery={delivery} />
+              {delivery.status !== 'cancelled' && (
+                <DeliveryTemperature token={token} delivery={delivery} />
+              )}
               {delivery.receipt && <DeliveryReceipt token={token} receipt={delivery.receipt} />}
+              {!delivery.receipt && delivery.unloadedAt !== null && <PendingReceipt />}
             </>
           )}
         </QueryView>

@@ -1,8 +1,9 @@
-import type { Position, StopEstimate } from '@coldchain/contract';
+import type { StopEstimate } from '@coldchain/contract';
 import {
   addMs,
   computeRemainingShare,
   estimateArrivals,
+  getLastKnownLocation,
   hasTripEnded,
   isPositionStale,
   listLegEndpoints,
@@ -40,7 +41,7 @@ export function createArrivalEstimator(): ArrivalEstimator {
   function getMeasurement(
     context: Context,
     orderId: string,
-    position: Position,
+    origin: Point,
     points: Point[],
   ): Measurement {
     const now = context.clock.now();
@@ -48,11 +49,11 @@ export function createArrivalEstimator(): ArrivalEstimator {
     if (cached && cached.expiresAt > now && cached.durationsSec.length === points.length)
       return cached;
 
-    const durationsSec = listLegEndpoints<Point>(position, points).map(
+    const durationsSec = listLegEndpoints<Point>(origin, points).map(
       async ([from, to]) => (await measureLeg(context, from, to)).durationSec,
     );
     const measurement = {
-      origin: position,
+      origin,
       expiresAt: addMs(now, MEASUREMENT_LIFETIME),
       durationsSec,
     };
@@ -65,11 +66,12 @@ export function createArrivalEstimator(): ArrivalEstimator {
     const position = hasTripEnded(order.status) ? null : await findLatestPosition(context, order);
     if (!position || !points[0]) return [];
 
-    const { origin, durationsSec } = getMeasurement(context, order.id, position, points);
+    const location = getLastKnownLocation(order, position);
+    const { origin, durationsSec } = getMeasurement(context, order.id, location, points);
     const [firstLegSec = 0, ...laterLegsSec] = await Promise.all(durationsSec);
-    const remainingSec = firstLegSec * computeRemainingShare(origin, position, points[0]);
+    const remainingSec = firstLegSec * computeRemainingShare(origin, location, points[0]);
 
-    const times = { positionAt: position.at, now: context.clock.now() };
+    const times = { positionAt: location.at, now: context.clock.now() };
     return estimateArrivals(order, [remainingSec, ...laterLegsSec], times).map((arrival) => ({
       ...arrival,
       positionAt: position.at,

@@ -14,6 +14,7 @@ import { listReceipts } from '../receipts/read-receipts';
 import { getConditions } from '../telemetry/conditions';
 import { getTemperatureRecord } from '../temperature/temperature-record';
 import type { TrackingContext } from './link-authenticator';
+import { isAtOtherAddress } from './position-visibility';
 
 /** The position is withheld at the pickup and at other stops, where it would reveal an address. */
 async function getVisibleConditions(
@@ -23,14 +24,12 @@ async function getVisibleConditions(
   const isDelivered = getStop(order, context.stopSeq).unloadedAt !== null;
   if (!isOnBoard(order.status) || isDelivered) return { latestReadings: [], position: null };
 
-  const isAtOtherAddress =
-    order.status === 'picked_up' ||
-    order.stops.some(
-      ({ seq, arrivedAt, unloadedAt }) => seq !== context.stopSeq && arrivedAt && !unloadedAt,
-    );
-
-  const conditions = await getConditions(context, order.id);
-  return isAtOtherAddress ? { ...conditions, position: null } : conditions;
+  const { latestReadings, position } = await getConditions(context, order.id);
+  const isPositionVisible =
+    position !== null &&
+    order.status === 'in_transit' &&
+    !isAtOtherAddress(order, context.stopSeq, position);
+  return { latestReadings, position: isPositionVisible ? position : null };
 }
 
 export async function getTrackedDelivery(
