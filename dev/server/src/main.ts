@@ -8,8 +8,18 @@ import { startDevServer } from './dev-server';
 import { startExpo } from './expo-process';
 import type { SentSms } from './stand-ins/sms-sender';
 
+const INITIAL_PARENT_PID = process.ppid;
+const PARENT_POLL_INTERVAL_MS = 500;
+
 function printSms({ phone, template, params }: SentSms): void {
   console.log(`SMS to ${phone}: ${template} ${Object.values(params).join(' ')}`);
+}
+
+/** npm forwards SIGTERM only to its shell, and some shells exit without passing it on. */
+function watchParentExit(onExit: () => void): void {
+  setInterval(() => {
+    if (process.ppid !== INITIAL_PARENT_PID) onExit();
+  }, PARENT_POLL_INTERVAL_MS).unref();
 }
 
 await runCommand(async () => {
@@ -24,6 +34,7 @@ await runCommand(async () => {
 
   const shutDown = once(() => void devServer.close().finally(() => process.exit()));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, shutDown);
+  if (process.env.npm_lifecycle_event) watchParentExit(shutDown);
 
   const expo = values.app ? await startExpo(devServer.getUrl(), address.host) : undefined;
   expo?.child.on('exit', shutDown);
