@@ -83,6 +83,6 @@ export function ValueRow({ label, value }: { label: string; value: string }): Re
 const styles = StyleSheet.create({
   switchRow: { minHeight: MIN_TOUCH_SIZE },
   valueRow: { alignItems: 'flex-start' },
-  label: { flexShrink: 0, maxWidth: '55%' },
+  label: { flexShrink: 0, maxWidth: '60%' },
   value: { minWidth: 0, textAlign: 'right' },
 });

@@ -32,6 +32,8 @@ export function SelectedPlace({
   const describeMarket = useMarketText();
   const market = findMarket(place, useConfig().markets);
   const { districts, province } = getCity(place.cityCode);
+  const title = market ? market[nameField] : formatRegion(place);
+  const subtitle = market ? describeMarket(market) : province[nameField];
   // The initial district comes first so that it is visible. Later choices do not move the chips.
   const [initialDistrictCode] = useState(place.districtCode);
   const sortedDistricts = sortBy(districts, ({ code }) => code !== initialDistrictCode);
@@ -40,8 +42,8 @@ export function SelectedPlace({
     <Card>
       <Row>
         <Column fill>
-          <Text size="title">{market ? market[nameField] : formatRegion(place)}</Text>
-          <Caption>{market ? describeMarket(market) : province[nameField]}</Caption>
+          <Text size="title">{title}</Text>
+          {subtitle !== title && <Caption>{subtitle}</Caption>}
         </Column>
         <Button variant="plain" label={t('changePlace')} onPress={onClear} />
       </Row>

@@ -9,7 +9,7 @@ import { useDraftPrice } from './draft-price';
 import type { DraftValues, StepName } from './draft-validation';
 import { useBookingStrings } from './strings';
 
-/** One line of text per step. A step without valid input has none. */
+/** The summary text of each step. A step without valid input has none. */
 export function useStepSummaries(values: DraftValues): Partial<Record<StepName, string>> {
   const t = useBookingStrings();
   const terms = useTerms();
@@ -20,9 +20,12 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
   const { pickup, stops, goodsCategory, tempBand, weightKg, volumeM3, pieces, vehicleLengthM } =
     values;
 
-  const goods = compact([
+  const categoryAndBand = compact([
     goodsCategory && terms(goodsCategory),
     tempBand && formatBand(tempBand),
+  ]);
+  const goodsLines = compact([
+    categoryAndBand.join(' · '),
     weightKg && volumeM3 && pieces && formatLoad({ weightKg, volumeM3, pieces }),
     values.reference,
   ]);
@@ -35,7 +38,7 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
   return {
     service: values.serviceType && terms(values.serviceType),
     route: pickup && stops && formatRoute([pickup, ...stops].map(({ cityCode }) => cityCode)),
-    goods: goods.join(' · '),
+    goods: goodsLines.join('\n'),
     vehicle: vehicleLengthM
       ? orderStrings('vehicleLength', { lengthM: vehicleLengthM })
       : undefined,

@@ -3,7 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 
 import { Card } from '../../ui/card';
-import { ChipGroup } from '../../ui/chip-group';
+import { ChipGrid } from '../../ui/chip-grid';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
@@ -18,7 +18,7 @@ export function CouponList(): ReactNode {
 
   return (
     <>
-      <ChipGroup
+      <ChipGrid
         label={t('couponState')}
         options={COUPON_STATES.map((state) => ({ value: state, label: t(state) }))}
         value={selectedState}

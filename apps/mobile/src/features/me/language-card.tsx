@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { languageChoiceAtom } from '../../i18n/language';
 import { Card } from '../../ui/card';
-import { ChipGroup } from '../../ui/chip-group';
+import { ChipGrid } from '../../ui/chip-grid';
 import { useMeStrings } from './strings';
 
 export function LanguageCard(): ReactNode {
@@ -13,7 +13,7 @@ export function LanguageCard(): ReactNode {
 
   return (
     <Card title={t('language')}>
-      <ChipGroup<Language | null>
+      <ChipGrid<Language | null>
         label={t('language')}
         options={[
           { value: null, label: t('followDevice') },

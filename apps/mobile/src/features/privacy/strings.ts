@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n/define-strings';
 
 export const usePrivacyStrings = defineStrings({
   title: { en: 'Privacy notice', zh: '隐私说明' },
-  consent: { en: 'I have read and agree to the privacy notice', zh: '我已阅读并同意《隐私说明》' },
+  consent: { en: 'I have read and agree to the privacy notice', zh: '我已阅读并同意隐私说明' },
   consentRequired: {
     en: 'Agree to the privacy notice to continue',
     zh: '请先阅读并同意《隐私说明》',
