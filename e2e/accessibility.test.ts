@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { waitUntilLoaded } from './support/app';
 import { openDraft } from './support/booking';
 import { test } from './support/fixtures';
 import { createSampleAccount } from './support/sample-account';
@@ -16,22 +17,21 @@ async function listSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-test('no screen has a serious accessibility violation, in light or dark', async ({
-  page,
-  stack,
-}) => {
-  test.slow();
-  const { shipper, paths } = await createSampleAccount(stack);
-  await openDraft(page, { shipper });
+for (const colorScheme of ['light', 'dark']) {
+  test(`no screen has a serious accessibility violation in ${colorScheme} mode`, async ({
+    page,
+    stack,
+  }) => {
+    test.slow();
+    const { shipper, paths } = await createSampleAccount(stack);
+    await page.emulateMedia({ colorScheme });
+    await openDraft(page, { shipper });
 
-  for (const [name, path] of Object.entries(paths)) {
-    await page.goto(path);
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    for (const [name, path] of Object.entries(paths)) {
+      await page.goto(path);
+      await waitUntilLoaded(page);
 
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      expect.soft(await listSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+      expect.soft(await listSeriousViolations(page), name).toEqual([]);
     }
-  }
-});
+  });
+}

@@ -8,8 +8,9 @@ import {
 import { HOUR } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { getButton, getCard, openSignedIn, openTab, seedStorage } from './support/app';
+import { getButton, getCard, openSignedIn, openTab } from './support/app';
 import { test } from './support/fixtures';
+import { markMessagesShown } from './support/notifications';
 
 test.beforeEach(async ({ page, stack }) => {
   const shipper = await signInShipper(stack);
@@ -23,8 +24,7 @@ test.beforeEach(async ({ page, stack }) => {
   await stack.advanceTime(2 * HOUR);
   await bookOrder(stack, shipper, { reference: 'Newest' });
 
-  // Marks every message as shown, so that no notification banner covers Home.
-  await seedStorage(page, { 'last-message-seq-v1': 1000 });
+  await markMessagesShown(page, shipper);
   await openSignedIn(page, shipper);
 });
 

@@ -2,8 +2,10 @@
 import { createScratchStack } from '@coldchain/dev-server';
 import { chromium } from '@playwright/test';
 
-import { getLaunchOptions, WEB_DIRECTORY } from './support/browser';
+import { waitUntilLoaded } from './support/app';
 import { openDraft } from './support/booking';
+import { getLaunchOptions, WEB_DIRECTORY } from './support/browser';
+import { markMessagesShown } from './support/notifications';
 import { createSampleAccount } from './support/sample-account';
 
 const README_SHOTS = [
@@ -13,6 +15,8 @@ const README_SHOTS = [
   { name: 'temperature', locale: 'en-US', colorScheme: 'dark' },
   { name: 'receipt', locale: 'zh-CN' },
 ].map((shot) => ({ ...shot, deviceScaleFactor: 2, path: `docs/screenshots/${shot.name}.png` }));
+
+const DRAFT_EXTRAS = { receiptReturn: true, declaredValueYuan: '50000' };
 
 function listAllShots(names) {
   const variants = ['zh-CN', 'en-US'].flatMap((locale) =>
@@ -39,7 +43,9 @@ try {
 
   for (const { name, path, width = 390, ...options } of shots) {
     const page = await browser.newPage({ ...options, baseURL, viewport: { width, height: 844 } });
-    await openDraft(page, { shipper, path: paths[name] });
+    await markMessagesShown(page, shipper);
+    await openDraft(page, { shipper, path: paths[name], ...DRAFT_EXTRAS });
+    await waitUntilLoaded(page);
     await page.waitForLoadState('networkidle');
     await page.screenshot({ path });
     await page.close();

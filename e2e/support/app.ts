@@ -12,6 +12,12 @@ export function expectHeading(page, name) {
   return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
+/** Waits until a screen is shown and has no skeleton or spinner. */
+export async function waitUntilLoaded(page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }

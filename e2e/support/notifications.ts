@@ -1,9 +1,15 @@
 import { reportReadings } from '@coldchain/dev-server';
 
-import { openSignedIn } from './app';
+import { openSignedIn, seedStorage } from './app';
 
 export const getAlertBanner = (page) => page.getByRole('alert', { name: 'Notification' });
 export const getMessageBanner = (page) => page.getByRole('status', { name: 'Notification' });
+
+/** Call before the app opens, so that no banner for an earlier message covers the screen. */
+export async function markMessagesShown(page, shipper) {
+  const { lastSeq } = await shipper.api.getInboxSummary();
+  await seedStorage(page, { 'last-message-seq-v1': lastSeq });
+}
 
 /** Waits until the app has processed the messages up to `seq`, whether or not it showed them. */
 export function waitForMessageCursor(page, seq) {
