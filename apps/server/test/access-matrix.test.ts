@@ -72,6 +72,14 @@ test.for(listEndpointNames((endpoint) => hasOwner(endpoint) && hasIdInPath(endpo
   },
 );
 
+test('every id in a sample path refers to a stored row', async ({ stack, samples }) => {
+  const storedText = (await listAllRows(stack)).join();
+  const hasUnknownId = (name) =>
+    Object.values(samples.buildValidInput(name).params).some((id) => !storedText.includes(id));
+
+  expect(listEndpointNames(hasIdInPath).filter(hasUnknownId)).toEqual([]);
+});
+
 test.for(listEndpointNames(hasOwner))(
   "%s neither reveals nor changes another owner's rows",
   async (name, { stack, samples, sendRequest }) => {

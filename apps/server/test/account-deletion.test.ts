@@ -7,23 +7,28 @@ import {
   createUnloadedShipment,
   payShipment,
   reportReadings,
+  requestInvoice,
   signInShipper,
   unloadShipment,
 } from '@coldchain/dev-server';
 import { DAY, MINUTE } from '@coldchain/domain';
 import { expect } from 'vitest';
 
-import { listAllRows } from './support/database';
+import { addSecondContact } from './support/alerts';
+import { holdLocks, listAllRows, waitForBlockedQueries } from './support/database';
 import { expectErrorCode, test } from './support/fixtures';
 
 const CONTACT = { contactName: '收货专员', contactPhone: '10000007777', text: '望江路 77 号' };
+const SECOND_CONTACT_PHONE = '13900008888';
+const INVOICE_EMAIL = 'finance@example.com';
 
-/** Creates an account with personal data in its profile, address book, an order and an invoice. */
+/** Stores personal data in a profile, an address book, alert settings, an order and an invoice. */
 async function createUsedAccount(stack) {
   const shipper = await signInShipper(stack);
   const address = buildAddress(CITY_CODES.shanghai, CONTACT);
   await shipper.api.updateProfile({ body: { companyName: '海产批发部' } });
   await shipper.api.createAddress({ body: { ...address, label: 'Dock' } });
+  await addSecondContact(stack, shipper, SECOND_CONTACT_PHONE);
 
   const shipment = await createShipmentInTransit(stack, {
     shipper,
@@ -36,7 +41,20 @@ async function createUsedAccount(stack) {
   ]);
   await stack.advanceTime(5 * MINUTE);
   await payShipment(stack, await unloadShipment(shipment));
+  await requestInvoice(shipper, [shipment.order.id]);
   return shipper;
+}
+
+/** Calls `sendRequest` while the deletion holds its lock on the user, and resolves with its result. */
+async function sendDuringDeletion(stack, shipper, sendRequest) {
+  const releaseLocks = await holdLocks(stack, 'select from sessions for update');
+  const deletion = shipper.api.deleteAccount();
+  await waitForBlockedQueries(stack, 1);
+  const request = sendRequest();
+  await waitForBlockedQueries(stack, 2);
+
+  const [result] = await Promise.all([request, deletion, releaseLocks()]);
+  return result;
 }
 
 test.for([
@@ -52,7 +70,13 @@ test('no table holds personal data once the SMS limits of a deleted account expi
   stack,
 }) => {
   const shipper = await createUsedAccount(stack);
-  const personalValues = [shipper.user.phone, '海产批发部', ...Object.values(CONTACT)];
+  const personalValues = [
+    shipper.user.phone,
+    SECOND_CONTACT_PHONE,
+    INVOICE_EMAIL,
+    '海产批发部',
+    ...Object.values(CONTACT),
+  ];
   const listStoredValues = (rows) => personalValues.filter((value) => rows.join().includes(value));
   expect(listStoredValues(await listAllRows(stack))).toEqual(personalValues);
 
@@ -99,6 +123,29 @@ test('the phone of a deleted account gets a new account without a second gift', 
 
   expect(recreated.user.id).not.toBe(deleted.user.id);
   await expectErrorCode(recreated.api.claimGift(), 'gift_unavailable');
+});
+
+test('a sign-in during the deletion gets no second gift', async ({ stack }) => {
+  const deleted = await signInShipper(stack);
+  const { phone } = deleted.user;
+  await deleted.api.claimGift();
+  await stack.advanceTime(MINUTE);
+
+  const recreated = await sendDuringDeletion(stack, deleted, () => signInShipper(stack, phone));
+
+  await expectErrorCode(recreated.api.claimGift(), 'gift_unavailable');
+});
+
+test.for([
+  ['updateProfile', { companyName: CONTACT.contactName }],
+  ['createAddress', { ...buildAddress(CITY_CODES.shanghai, CONTACT), label: 'Dock' }],
+])('data that %s stores during the deletion is erased too', async ([name, body], { stack }) => {
+  const shipper = await signInShipper(stack);
+
+  await sendDuringDeletion(stack, shipper, () => shipper.api[name]({ body }));
+  await stack.advanceTime(5 * MINUTE);
+
+  expect((await listAllRows(stack)).join()).not.toContain(CONTACT.contactName);
 });
 
 test('of a concurrent booking and deletion, exactly one succeeds', async ({ stack }) => {

@@ -30,6 +30,15 @@ test('a formatted phone number signs in to the same account', async ({ stack }) 
   expect(session.user.phone).toBe(PHONE);
 });
 
+test.for([false, undefined])(
+  'sign-in is refused when privacyConsent is %s',
+  async (privacyConsent, { stack }) => {
+    const body = { phone: PHONE, code: await requestCode(stack), privacyConsent };
+
+    await expectErrorCode(stack.createClient().signIn({ body }), 'invalid_request');
+  },
+);
+
 test('a code works only once', async ({ stack }) => {
   const code = await requestCode(stack);
   await submitCode(stack, code);

@@ -1,10 +1,16 @@
 import { ApiError } from '@coldchain/contract';
-import { STATUSES_BY_FILTER } from '@coldchain/domain';
+import { addMs, MINUTE, STATUSES_BY_FILTER } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import { runInTransaction, type Context } from '../../platform/context';
 import { publishRevocation } from '../../platform/credentials';
+import { scheduleJobs } from '../../platform/jobs/jobs';
 import { hashPhone } from '../accounts/deleted-accounts';
+
+/** Erases what requests in progress stored after the deletion. The subject is the user id. */
+export const REPEAT_ERASURE_JOB = 'repeat-erasure';
+/** Longer than any request can take. */
+const REPEAT_ERASURE_DELAY = 5 * MINUTE;
 
 const PERSONAL_TABLES = [
   'addresses',
@@ -29,7 +35,7 @@ async function assertNoActiveOrders({ db }: Context, userId: string): Promise<vo
     throw new ApiError('account_has_open_orders', `Order ${order.number} is still ${order.status}`);
 }
 
-async function erasePersonalData({ db }: Context, userId: string): Promise<void> {
+export async function erasePersonalData({ db }: Context, userId: string): Promise<void> {
   await sql`
     update orders set
       pickup = pickup || ${ERASED_ADDRESS_FIELDS}::jsonb,
@@ -43,6 +49,7 @@ async function erasePersonalData({ db }: Context, userId: string): Promise<void>
     where user_id = ${userId}
   `.execute(db);
 
+  await db.updateTable('users').set({ companyName: null }).where('id', '=', userId).execute();
   await db.updateTable('invoices').set({ email: '' }).where('userId', '=', userId).execute();
   for (const table of PERSONAL_TABLES)
     await db.deleteFrom(table).where('userId', '=', userId).execute();
@@ -72,10 +79,16 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
 
     await assertNoActiveOrders(transaction, userId);
     await erasePersonalData(transaction, userId);
+    await scheduleJobs(
+      transaction,
+      REPEAT_ERASURE_JOB,
+      [userId],
+      addMs(clock.now(), REPEAT_ERASURE_DELAY),
+    );
     await revokeAllSessions(transaction, userId);
     await db
       .updateTable('users')
-      .set({ phone: hashPhone(transaction, user.phone), companyName: null, deletedAt: clock.now() })
+      .set({ phone: hashPhone(transaction, user.phone), deletedAt: clock.now() })
       .where('id', '=', userId)
       .execute();
   });

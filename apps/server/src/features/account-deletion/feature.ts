@@ -3,7 +3,8 @@ import { accountDeletionEndpoints } from '@coldchain/contract';
 import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
-import { deleteAccount } from './delete-account';
+import { defineJob } from '../../platform/jobs/jobs';
+import { deleteAccount, erasePersonalData, REPEAT_ERASURE_JOB } from './delete-account';
 
 export function createAccountDeletionFeature(serverContext: Context): Feature {
   return {
@@ -11,5 +12,11 @@ export function createAccountDeletionFeature(serverContext: Context): Feature {
       // The shipper role may not delete messages or change invoices, so this uses `serverContext`.
       deleteAccount: ({ userId }) => deleteAccount(serverContext, userId),
     }),
+    tasks: [
+      defineJob(REPEAT_ERASURE_JOB, async (transaction, userId) => {
+        await erasePersonalData(transaction, userId);
+        return null;
+      }),
+    ],
   };
 }

@@ -8,6 +8,17 @@ export function hashPhone(context: Context, phone: string): string {
   return hashWithSecret(context, `deleted-account ${phone}`);
 }
 
+/** Waits for a deletion in progress, so that later statements in the transaction see its result. */
+export async function lockAccountByPhone({ db }: Context, phone: string): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', phone)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export async function hasDeletedAccountClaimedGift(
   context: Context,
   phone: string,

@@ -4,7 +4,7 @@ import type { Session } from '@coldchain/contract';
 import type { Language } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../platform/context';
-import { hasDeletedAccountClaimedGift } from './deleted-accounts';
+import { hasDeletedAccountClaimedGift, lockAccountByPhone } from './deleted-accounts';
 import { createSession } from './sessions';
 import { consumeSmsCode, sendSmsCode } from './sms-codes';
 import { USER_COLUMNS } from './tables';
@@ -28,6 +28,7 @@ export async function signIn(
   return runInTransaction(context, async (transaction) => {
     const newUserId = randomUUID();
     const now = context.clock.now();
+    await lockAccountByPhone(transaction, phone);
     const giftClaimed = await hasDeletedAccountClaimedGift(transaction, phone);
     const signInFields = { language, privacyConsentAt: now };
 
