@@ -58,15 +58,23 @@ export async function openDevDatabase(): Promise<string> {
   return getDatabaseUrl(name);
 }
 
-function buildCreateStatement(name: string): string {
-  return `create database ${name} template template0 encoding 'UTF8'`;
+function buildCreateStatement(name: string, templateName = 'template0'): string {
+  return `create database ${name} template ${templateName} encoding 'UTF8'`;
 }
 
-export async function createScratchDatabase(): Promise<{ url: string; drop: () => Promise<void> }> {
+export interface ScratchDatabase {
+  name: string;
+  url: string;
+  drop: () => Promise<void>;
+}
+
+/** The database is empty, unless it is a copy of `templateName`. */
+export async function createScratchDatabase(templateName?: string): Promise<ScratchDatabase> {
   const name = `coldchain_scratch_${randomUUID().replaceAll('-', '')}`;
-  await runStatement(getMaintenanceUrl(), buildCreateStatement(name));
+  await runStatement(getMaintenanceUrl(), buildCreateStatement(name, templateName));
 
   return {
+    name,
     url: getDatabaseUrl(name),
     async drop() {
       await runStatement(getMaintenanceUrl(), `drop database ${name} with (force)`);

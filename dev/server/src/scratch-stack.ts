@@ -10,10 +10,11 @@ export interface ScratchStack extends Stack {
   close(): Promise<void>;
 }
 
+/** A test run sets `SCRATCH_DATABASE_TEMPLATE` to a migrated database, which this copies. */
 export async function createScratchStack(
   options: Omit<StackOptions, 'databaseUrl'> = {},
 ): Promise<ScratchStack> {
-  const database = await createScratchDatabase();
+  const database = await createScratchDatabase(process.env.SCRATCH_DATABASE_TEMPLATE);
   const stack = await createStack({ ...options, databaseUrl: database.url });
 
   return {
