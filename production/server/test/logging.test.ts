@@ -79,15 +79,24 @@ describe('redaction', () => {
 });
 
 describe('request log', () => {
-  async function logRequest({ route, url = route, statusCode }) {
+  async function logRequest({ method = 'POST', route, url = route, statusCode }) {
     const { log, entries } = createRecordingLogger();
     const http = fastify({ loggerInstance: log });
-    http.post(route, (_request, reply) => reply.code(statusCode).send());
+    http.all(route, (_request, reply) => reply.code(statusCode).send());
     registerRequestLog(http);
 
-    await http.inject({ method: 'POST', url });
+    await http.inject({ method, url });
     return entries.filter(({ msg }) => msg === 'Request completed');
   }
+
+  test.for([
+    [200, 0],
+    [404, 1],
+  ])('a GET with status %i gives %i entries', async ([statusCode, expectedCount]) => {
+    const entries = await logRequest({ method: 'GET', route: '/v1/orders', statusCode });
+
+    expect(entries).toHaveLength(expectedCount);
+  });
 
   test('records the route pattern instead of the URL', async () => {
     const entries = await logRequest({

@@ -1,23 +1,22 @@
 import { telemetryEndpoints } from '@coldchain/contract';
 import type { FastifyInstance } from 'fastify';
 
-import { getRouteLabel, READINESS_ROUTE, STATIC_FILES_ROUTE } from '../http/routes';
+import { getRouteLabel } from '../http/routes';
 
-/** Their successes are logged only if the level is debug. The metrics still count them. */
-const HIGH_VOLUME_ROUTES = new Set([
+const READ_METHODS = new Set(['GET', 'HEAD']);
+const INGEST_ROUTES = new Set<string>([
   telemetryEndpoints.ingestReadings.path,
   telemetryEndpoints.ingestPositions.path,
-  '/health',
-  READINESS_ROUTE,
-  STATIC_FILES_ROUTE,
 ]);
 
+/** Successful reads and telemetry uploads are logged only at level debug. Metrics still count them. */
 export function registerRequestLog(http: FastifyInstance): void {
   const logsEveryRequest = http.log.level === 'debug';
 
   http.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
     const route = getRouteLabel(request);
-    if (!logsEveryRequest && statusCode < 400 && HIGH_VOLUME_ROUTES.has(route)) return done();
+    const isHighVolume = READ_METHODS.has(request.method) || INGEST_ROUTES.has(route);
+    if (!logsEveryRequest && statusCode < 400 && isHighVolume) return done();
 
     request.log.info(
       {
