@@ -12,7 +12,7 @@ import { describe, expect } from 'vitest';
 import { detectExcursions } from '../src/features/detection/detect-excursions';
 import { holdLocks, waitForBlockedQueries } from './support/database';
 import { test } from './support/fixtures';
-import { createShipmentWithReadings } from './support/temperature';
+import { acknowledgeAllAlerts, createShipmentWithReadings } from './support/temperature';
 
 const buildRun = (startMinute, endMinute, celsius, sensorId) =>
   [startMinute, endMinute].map((minute) => [minute, celsius, sensorId]);
@@ -58,6 +58,17 @@ describe('an excursion', () => {
     const shipment = await createShipmentWithReadings(stack, buildRun(0, 11, -17), ...laterBatches);
 
     expect((await listAlerts(shipment)).map(({ celsius }) => celsius)).toEqual([-17, -14, -11]);
+  });
+
+  test('that is 3 °C worse than the acknowledged alert it shares alerts again', async ({
+    stack,
+  }) => {
+    const shipment = await createShipmentWithReadings(stack, buildRun(0, 11, -17, 'door'));
+    await acknowledgeAllAlerts(shipment);
+
+    await reportReadings(stack, shipment, buildRun(5, 16, -5, 'front'));
+
+    expect(await listAlertKinds(shipment)).toEqual(['excursion', 'worsening']);
   });
 
   test('split by a late reading keeps its alert', async ({ stack }) => {

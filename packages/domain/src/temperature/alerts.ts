@@ -38,7 +38,7 @@ export interface AlertedExcursion {
 }
 
 export interface AlertHistory {
-  alerts: Alert[];
+  alerts: (Alert & { acknowledgedAt?: Instant | null })[];
   alertedExcursions: AlertedExcursion[];
 }
 
@@ -85,9 +85,11 @@ function isDetectedLate(measuredAt: Instant, now: Instant): boolean {
 /** Records a new excursion. Excursions that start within `GROUPING_WINDOW` share one alert. */
 function addExcursion(
   { alerts, alertedExcursions }: AlertHistory,
-  { sensorId, startedAt, lastAt, confirmedAt, recoveredAt, peakCelsius }: Excursion,
-  { now, createId }: AlertOptions,
+  excursion: Excursion,
+  options: AlertOptions,
 ): AlertHistory {
+  const { sensorId, startedAt, lastAt, confirmedAt, recoveredAt, peakCelsius } = excursion;
+  const { band, now, createId } = options;
   const late = isDetectedLate(confirmedAt, now);
   const sharedAlert = alerts.find((alert) => isInAlertGroup(alert, 'excursion', startedAt));
   const alert: Alert = sharedAlert ?? {
@@ -110,8 +112,14 @@ function addExcursion(
     revisedAt: null,
   };
 
+  // Sharing an acknowledged alert would hide a breakdown behind a door that was left open.
+  const isMasked =
+    Boolean(sharedAlert?.acknowledgedAt) &&
+    isOneStepWorse(peakCelsius, alert.celsius ?? peakCelsius, band);
+  const allAlerts = sharedAlert ? alerts : [...alerts, alert];
+
   return {
-    alerts: sharedAlert ? alerts : [...alerts, alert],
+    alerts: isMasked ? addWorseningAlert(alerts, excursion, options) : allAlerts,
     alertedExcursions: [...alertedExcursions, record],
   };
 }
