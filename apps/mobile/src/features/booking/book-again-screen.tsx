@@ -36,7 +36,8 @@ export function BookAgainScreen(): ReactNode {
           <Text size="title" color="onBrand">
             {summaries.route}
           </Text>
-          <Caption color="onBrandMuted">{`${summaries.service} · ${summaries.goods}`}</Caption>
+          <Caption color="onBrandMuted">{summaries.service}</Caption>
+          <Caption color="onBrandMuted">{summaries.goods}</Caption>
         </HeroCard>
       )}
       <Card title={t('window')}>

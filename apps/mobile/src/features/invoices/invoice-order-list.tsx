@@ -15,15 +15,15 @@ export function InvoiceOrderLines({ order }: { order: InvoiceOrder }): ReactNode
 
   return (
     <Column fill gap="xs">
+      <Text>{formatRoute(order.cityCodes)}</Text>
       <Row spread>
-        <Text>{formatRoute(order.cityCodes)}</Text>
+        <Caption>
+          {compact([order.number, formatDay(order.settledAt), order.reference]).join(' · ')}
+        </Caption>
         <Text bold style={styles.amount}>
           {formatYuan(order.amountFen)}
         </Text>
       </Row>
-      <Caption>
-        {compact([order.number, formatDay(order.settledAt), order.reference]).join(' · ')}
-      </Caption>
     </Column>
   );
 }
