@@ -94,10 +94,10 @@ test.for([
   async ([proxies, expected], { startInProcess }) => {
     const server = await startInProcess({ TRUSTED_PROXIES: proxies });
 
-    await fetchPath(server, '/v1/config', { 'x-forwarded-for': '198.51.100.1, 203.0.113.7' });
+    await fetchPath(server, '/v1/me', { 'x-forwarded-for': '198.51.100.1, 203.0.113.7' });
 
     await expect
-      .poll(() => server.logEntries.find(({ route }) => route === '/v1/config'))
+      .poll(() => server.logEntries.find(({ route }) => route === '/v1/me'))
       .toMatchObject({ clientAddress: expected });
   },
 );
