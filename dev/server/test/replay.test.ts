@@ -15,6 +15,7 @@ test.each([
     `\ufeffTruck 7\n,,\n${HEADER}\n2027-01-08T02:00:00Z,front,-12.5`,
   ],
   ['reordered columns in another case', 'Celsius\tSensor ID\tAT\n-12.5\tfront\t2027-01-08T02:00Z'],
+  ['a row of units and an exponent', `${HEADER},,°C\n2027-01-08T02:00:00Z,front,-1.25E+01`],
   ['a spreadsheet date without an offset', `${HEADER}2027/1/8 10:00,front,-12.5`],
 ])('parseLog accepts %s', (_, text) => {
   expect(parseText(text)).toMatchObject([

@@ -1,4 +1,5 @@
-import { parseTimestamp, parseTypedNumber, toInstant, type Reading } from '@coldchain/domain';
+import { parseValue, sensorIdField } from '@coldchain/contract';
+import { parseTimestamp, toInstant, type Reading } from '@coldchain/domain';
 import { parse } from 'csv-parse/sync';
 
 import { UsageError } from '../command';
@@ -55,29 +56,29 @@ function parseLogTimestamp(text: string): number {
   return parseTimestamp(`${year}-${paddedMonth}-${paddedDay}T${paddedHour}${rest}${offset}`);
 }
 
+function parseCelsius(text: string): number {
+  const number = text.normalize('NFKC').replace(',', '.').replace('−', '-').replace(/°C$/, '');
+  return number === '' ? Number.NaN : Number(number);
+}
+
 function parseReading({ cells, lineNumber }: LogRow, header: LogRow): LogReading {
   const [at = '', sensorId = '', value = ''] = getColumnIndexes(header).map(
     (index) => cells[index],
   );
   const timeMs = parseLogTimestamp(at);
-  const celsius = parseTypedNumber(
-    value
-      .replace(',', '.')
-      .replace('−', '-')
-      .replace(/^\+|\s*(°C|℃)$/g, ''),
-  );
+  const celsius = parseCelsius(value);
 
   const problem =
     (cells.slice(header.cells.length).some(Boolean) && 'it has more columns than the header') ||
     (Number.isNaN(timeMs) && `at "${at}" is not a timestamp such as 2027-01-08 14:30:00`) ||
-    (sensorId === '' && 'sensor_id is empty') ||
-    (Number.isNaN(celsius) && `celsius "${value}" is not a number`);
+    (!parseValue(sensorIdField, sensorId) && 'sensor_id must be one line of 1 to 64 characters') ||
+    (!Number.isFinite(celsius) && `celsius "${value}" is not a number`);
   if (problem) throw new UsageError(`Line ${lineNumber}: ${problem}`);
 
   return { at: toInstant(timeMs), sensorId, celsius, lineNumber };
 }
 
-/** Parses a temperature log. Rows above the header, and repeats of the header, are ignored. */
+/** Parses a temperature log. Ignores rows above the header, and rows without a digit. */
 export function parseLog(content: Buffer): LogReading[] {
   for (const delimiter of DELIMITERS) {
     const rows = parseRows(content, delimiter);
@@ -85,7 +86,7 @@ export function parseLog(content: Buffer): LogReading[] {
     if (!header) continue;
 
     return rows
-      .filter((row) => row.lineNumber > header.lineNumber && !isHeader(row))
+      .filter((row) => row.lineNumber > header.lineNumber && /\p{Nd}/u.test(row.cells.join()))
       .map((row) => parseReading(row, header));
   }
   throw new UsageError('The file has no header row with the columns at, sensor_id and celsius');
