@@ -40,13 +40,14 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const bus = await createEventBus(settings.databaseUrl, http.log);
   const context: Context = { ...ports, settings, db, getShipperDb, bus, log: http.log };
 
-  const { routes, tasks, authenticators } = mergeFeatures(createFeatures(context));
+  const { routes, tasks, authenticators, shutdownHooks } = mergeFeatures(createFeatures(context));
   registerRoutes(http, context, { routes, authenticators });
   const { broadcastTime } = registerLiveSocket(http, context, authenticators);
   const worker = createWorker(context, tasks);
 
   async function close(): Promise<void> {
     await Promise.all([http.close(), worker.stop()]);
+    await Promise.all(shutdownHooks.map((runHook) => runHook()));
     await Promise.all([bus.close(), db.destroy()]);
   }
 

@@ -9,7 +9,7 @@ import { HOUR, MINUTE } from '@coldchain/domain';
 import times from 'lodash/times';
 import { describe, expect } from 'vitest';
 
-import { detectExcursions } from '../src/features/detection/detect-excursions';
+import { processDetectionQueue } from '../src/features/detection/detect-excursions';
 import { holdLocks, waitForBlockedQueries } from './support/database';
 import { test } from './support/fixtures';
 import { acknowledgeAllAlerts, createShipmentWithReadings } from './support/temperature';
@@ -94,7 +94,7 @@ describe('an excursion', () => {
     const pickup = carrier.api.recordPickup({ params });
     await waitForBlockedQueries(stack, 1);
     await carrier.api.ingestReadings({ body: { readings: buildReadings(shipment, [[0, -12]]) } });
-    await detectExcursions(stack.server.context);
+    await processDetectionQueue(stack.server.context);
     await Promise.all([releaseLocks(), pickup]);
 
     await reportReadings(stack, shipment, [[11, -12]]);

@@ -8,9 +8,11 @@ import {
   reportReadings,
 } from '@coldchain/dev-server';
 import { toBd09 } from '@coldchain/domain';
+import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { expect } from 'vitest';
 
+import { holdLocks, waitForBlockedQueries } from './support/database';
 import { START_TIME, test } from './support/fixtures';
 import { connectLiveClient } from './support/live-client';
 
@@ -51,6 +53,22 @@ test('sensors beyond the limit are rejected', async ({ stack }) => {
   const rejected = await reportReadings(stack, await createShipmentInTransit(stack), tuples);
 
   expect(rejected).toEqual([{ index: MAX_SENSORS_PER_ORDER, code: 'too_many_sensors' }]);
+});
+
+test('concurrent requests cannot exceed the sensor limit together', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  const releaseLocks = await holdLocks(stack, 'select from orders for update');
+  const requests = [];
+
+  for (const prefix of ['front', 'rear']) {
+    const tuples = times(MAX_SENSORS_PER_ORDER, (index) => [0, -20, `${prefix} ${index}`]);
+    const readings = buildReadings(shipment, tuples);
+    requests.push(shipment.carrier.api.ingestReadings({ body: { readings } }));
+    await waitForBlockedQueries(stack, requests.length);
+  }
+  await releaseLocks();
+
+  expect(sumBy(await Promise.all(requests), 'acceptedCount')).toBe(MAX_SENSORS_PER_ORDER);
 });
 
 test.for([

@@ -5,6 +5,8 @@ import { expect } from 'vitest';
 import { holdLocks, queryRows, waitForBlockedQueries } from './support/database';
 import { getOutcome, sharedStackTest } from './support/fixtures';
 
+const CHARACTER_NOT_IN_REPERTOIRE = '22021';
+
 const test = sharedStackTest.extend({ db: ({ stack }, use) => use(stack.server.context.db) });
 
 test('a transaction that ignored a failed statement does not report success', async ({ db }) => {
@@ -39,4 +41,28 @@ test('PostgreSQL limits how long a connection can hold locks', async ({ stack })
   );
 
   expect(rows).toEqual([{ statementTimeout: '12s', idleTimeout: '30s' }]);
+});
+
+test('a prepared statement works on retry after a migration adds a column', async ({ db }) => {
+  const selectRows = () => sql`select * from samples where id > ${0}`.execute(db);
+  await sql`create table samples (id integer)`.execute(db);
+  await selectRows();
+
+  await sql`alter table samples add column name text`.execute(db);
+
+  expect(await getOutcome(selectRows())).toBe('unavailable');
+  expect(await getOutcome(selectRows())).toBe('ok');
+});
+
+test("a shipper's query does not run if entering the shipper's scope fails", async ({
+  stack,
+  db,
+}) => {
+  await sql`create table notes (text text)`.execute(db);
+  const shipperDb = stack.server.context.getShipperDb('invalid \0 text');
+
+  const insertion = sql`insert into notes values (${'unscoped'})`.execute(shipperDb);
+
+  await expect(insertion).rejects.toMatchObject({ code: CHARACTER_NOT_IN_REPERTOIRE });
+  expect(await queryRows(stack, 'select * from notes')).toEqual([]);
 });

@@ -21,8 +21,11 @@ export interface Endpoint {
   maxBodyBytes?: number;
   /** Per client address, across all server processes. */
   maxRequestsPerMinute?: number;
-  /** Validates `body` with its compiled JSON Schema: faster, but without joi's custom rules. */
-  compileBodySchema?: boolean;
+  /**
+   * For uploads from carriers' servers and devices. `body` is validated with its compiled JSON Schema,
+   * without joi's custom rules. The reply has no headers for browsers, and success is not logged.
+   */
+  isHighVolume?: boolean;
 }
 
 export type EndpointTable = Record<string, Endpoint>;

@@ -11,6 +11,8 @@ import { ALERT_DELIVERY } from './0010-alert-delivery';
 import { RECEIPTS } from './0011-receipts';
 import { INVOICES } from './0012-invoices';
 import { TRACKING_LINKS } from './0013-tracking-links';
+import { RUN_ENDS } from './0014-run-ends';
+import { ORDER_SUMMARIES } from './0015-order-summaries';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +29,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0011-receipts': RECEIPTS,
   '0012-invoices': INVOICES,
   '0013-tracking-links': TRACKING_LINKS,
+  '0014-run-ends': RUN_ENDS,
+  '0015-order-summaries': ORDER_SUMMARIES,
 };

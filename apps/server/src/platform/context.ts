@@ -1,5 +1,6 @@
 import type { Instant } from '@coldchain/domain';
 import type { FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
 
 import type { Ports } from '../ports';
 import type { Database } from './database/tables';
@@ -39,4 +40,18 @@ export function runInTransaction<Scope extends Context, Result>(
 ): Promise<Result> {
   if (context.db.isTransaction) return work(context);
   return context.db.transaction().execute((db) => work({ ...context, db }));
+}
+
+/** If `work` fails, undoes its writes and rethrows, and leaves `transaction` usable. Does not nest. */
+export async function runInSavepoint(
+  transaction: Context,
+  work: () => Promise<void>,
+): Promise<void> {
+  await sql`savepoint before_work`.execute(transaction.db);
+  try {
+    await work();
+  } catch (error) {
+    await sql`rollback to savepoint before_work`.execute(transaction.db);
+    throw error;
+  }
 }

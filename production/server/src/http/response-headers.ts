@@ -17,8 +17,8 @@ const HASHED_FILE_PATTERN = /^\/(?:_expo\/static|assets)\/[^?]*[\da-f]{32}/;
 const CACHE_FOR_ONE_YEAR = 'public, max-age=31536000, immutable';
 
 export function registerSecurityHeaders(http: FastifyInstance): void {
-  http.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(SECURITY_HEADERS);
+  http.addHook('onRequest', (request, reply, done) => {
+    if (!request.routeOptions.config.isHighVolume) reply.headers(SECURITY_HEADERS);
     done();
   });
 }

@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import { lockUntilCommit } from '../../platform/database/locks';
 import { callExternalService } from '../../platform/external-call';
 import { selectRecipients } from './recipients';
 
@@ -24,8 +25,8 @@ const SMS_ALERT_COLUMNS = [
 ] as const;
 
 /** Two processes can each hold a job for `phone`. The second waits, then sees what the first sent. */
-async function lockRecipient({ db }: Context, phone: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('alert sms'), hashtext(${phone}))`.execute(db);
+function lockRecipient({ db }: Context, phone: string): Promise<void> {
+  return lockUntilCommit(db, `alert sms ${phone}`);
 }
 
 function listOpenAlerts(context: Context, phone: string): Promise<SmsAlert[]> {

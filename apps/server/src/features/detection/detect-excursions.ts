@@ -1,36 +1,63 @@
-import { sql } from 'kysely';
+import map from 'lodash/map';
 import uniq from 'lodash/uniq';
 
-import { runInTransaction, type Context } from '../../platform/context';
+import { runInSavepoint, runInTransaction, type Context } from '../../platform/context';
+import { lockUntilCommit } from '../../platform/database/locks';
 import { scheduleJobs } from '../../platform/jobs/jobs';
+import { getOrderRow } from '../orders/read-order';
+import { findChangedSensors, listOrderSensors, type ChangedSensor } from './changed-sensors';
 import { CHECK_SENSORS_JOB } from './check-sensors';
-import { dequeueChangedSensors } from './detection-queue';
+import { dequeueChanges } from './detection-queue';
+import { APPLY_WINDOW_START_JOB } from './monitoring-window';
 import { recomputeRuns } from './recompute-runs';
 import { syncAlerts } from './sync-alerts';
 
-/** One detector runs at a time across all processes, so it is the only writer of `runs`. */
-async function tryLockDetector({ db }: Context): Promise<boolean> {
-  const { rows } = await sql<{ isLocked: boolean }>`
-    select pg_try_advisory_xact_lock(hashtext('excursion detector')) as is_locked
-  `.execute(db);
-  return rows[0]?.isLocked ?? false;
+/** Its holder is the only writer of `runs` across all processes. */
+const DETECTOR_LOCK = 'excursion detector';
+
+function listOrderIds(rows: { orderId: string }[]): string[] {
+  return uniq(map(rows, 'orderId'));
+}
+
+async function detectExcursions(transaction: Context, sensors: ChangedSensor[]): Promise<void> {
+  const { excursionRuns, openedRuns } = await recomputeRuns(transaction, sensors);
+  await syncAlerts(transaction, listOrderIds(excursionRuns));
+  await scheduleJobs(transaction, CHECK_SENSORS_JOB, listOrderIds(openedRuns));
 }
 
 /** Processes one batch of the detection queue. Resolves with true if more entries are waiting. */
-export function detectExcursions(context: Context): Promise<boolean> {
+export function processDetectionQueue(context: Context): Promise<boolean> {
   return runInTransaction(context, async (transaction) => {
-    if (!(await tryLockDetector(transaction))) return false;
+    await lockUntilCommit(transaction.db, DETECTOR_LOCK);
 
-    const { sensors, hasMore } = await dequeueChangedSensors(transaction);
+    const { changes, hasMore } = await dequeueChanges(transaction);
+    const sensors = await findChangedSensors(transaction, changes);
     if (sensors.length === 0) return hasMore;
 
-    const { excursionRuns, openedRuns } = await recomputeRuns(transaction, sensors);
-    await syncAlerts(transaction, uniq(excursionRuns.map(({ orderId }) => orderId)));
-    await scheduleJobs(
-      transaction,
-      CHECK_SENSORS_JOB,
-      uniq(openedRuns.map(({ orderId }) => orderId)),
+    await runInSavepoint(transaction, () => detectExcursions(transaction, sensors)).catch(
+      async (error: unknown) => {
+        // One job per order, so that an order that always fails cannot block the others' alerts.
+        transaction.log.error({ err: error }, 'Detection batch failed; will retry each order');
+        await scheduleJobs(transaction, APPLY_WINDOW_START_JOB, listOrderIds(sensors));
+      },
     );
     return hasMore;
   });
+}
+
+/**
+ * Job handler: recomputes an order's runs from an edge of its monitoring window. It runs after the
+ * edge has committed, so it also covers a sensor that first reported during that commit.
+ */
+export async function applyWindowEdge(
+  transaction: Context,
+  orderId: string,
+  edge: 'pickedUpAt' | 'unloadedAt',
+): Promise<null> {
+  await lockUntilCommit(transaction.db, DETECTOR_LOCK);
+
+  const edgeTime = (await getOrderRow(transaction, orderId))[edge];
+  const sensors = edgeTime ? await listOrderSensors(transaction, orderId, edgeTime) : [];
+  if (sensors.length > 0) await detectExcursions(transaction, sensors);
+  return null;
 }

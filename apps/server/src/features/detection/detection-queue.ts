@@ -1,32 +1,20 @@
-import type { Instant, TempBand } from '@coldchain/domain';
+import { MINUTE, toInstant } from '@coldchain/domain';
 import { sql } from 'kysely';
+import min from 'lodash/min';
 
 import type { Context } from '../../platform/context';
+import type { SensorChange } from './changed-sensors';
 
-const MAX_ENTRIES_PER_BATCH = 2000;
-const MAX_READINGS_PER_BATCH = 250_000;
+const MAX_ENTRIES_PER_BATCH = 5000;
+const MAX_READINGS_PER_BATCH = 500_000;
+/** Bounds how many ended runs one batch loads. An older reading is checked against its own sensor. */
+const MAX_RECENT_AGE = 15 * MINUTE;
 
-/** A sensor whose runs may differ from `changedFrom` onward. */
-export interface ChangedSensor {
-  sensorKey: number;
-  sensorId: string;
-  userId: string;
-  orderId: string;
-  tempBand: TempBand;
-  changedFrom: Instant;
-}
-
-/** Queues all of an order's sensors for detection from `changedFrom` onward. */
-export async function enqueueOrder(
-  { db }: Context,
-  orderId: string,
-  changedFrom: Instant,
-): Promise<void> {
-  await sql`
-    insert into detection_queue (sensor_keys, times_ms, may_start_run)
-    select array[key], array[${Date.parse(changedFrom)}::bigint], array[true]
-    from sensors where order_id = ${orderId}
-  `.execute(db);
+/** The readings of one commit, as parallel arrays. */
+interface QueueEntry {
+  sensorKeys: number[];
+  timesMs: number[];
+  mayStartRun: boolean[];
 }
 
 async function selectBatch({ db }: Context): Promise<{ entryIds: number[]; hasMore: boolean }> {
@@ -44,45 +32,54 @@ async function selectBatch({ db }: Context): Promise<{ entryIds: number[]; hasMo
   return { entryIds, hasMore: entries.length === MAX_ENTRIES_PER_BATCH };
 }
 
-/**
- * Removes a batch from the queue and returns the sensors whose runs it can affect: those with an
- * out-of-band reading, or with an in-band reading at or before the end of an existing run.
- */
-export async function dequeueChangedSensors(
-  transaction: Context,
-): Promise<{ sensors: ChangedSensor[]; hasMore: boolean }> {
-  const { entryIds, hasMore } = await selectBatch(transaction);
-  if (entryIds.length === 0) return { sensors: [], hasMore };
+async function deleteEntries({ db }: Context, entryIds: number[]): Promise<QueueEntry[]> {
+  // The driver parses JSON much faster than it parses arrays.
+  const { rows } = await sql<QueueEntry>`
+    delete from detection_queue where id = any(${entryIds})
+    returning to_json(sensor_keys) as sensor_keys, to_json(times_ms) as times_ms,
+      to_json(may_start_run) as may_start_run
+  `.execute(db);
+  return rows;
+}
 
-  const { rows: sensors } = await sql<ChangedSensor>`
-    with entries as (
-      delete from detection_queue where id = any(${entryIds}) returning *
-    ),
-    queued as (
-      select unnest(sensor_keys) as sensor_key, unnest(times_ms) as time_ms,
-        unnest(may_start_run) as may_start_run
-      from entries
-    ),
-    changes as (
-      select sensor_key, bool_or(may_start_run) as may_start_run,
-        to_timestamp(min(time_ms) / 1000::float8) as changed_from
-      from queued
-      group by sensor_key
-    )
-    select sensor_key, changed_from, sensor.*
-    from changes
-    cross join lateral (
-      select sensor_id, sensors.user_id, order_id, temp_band
-      from sensors join orders on orders.id = order_id
-      where key = sensor_key
-      limit 1
-    ) as sensor
-    where may_start_run or changed_from <= (
-      select coalesce(recovered_at, 'infinity') from runs
-      where runs.sensor_key = changes.sensor_key
-      order by started_at desc
-      limit 1
-    )
-  `.execute(transaction.db);
-  return { sensors, hasMore };
+/** The keys of the sensors that have a run that had not ended before `fromMs`. */
+async function findSensorsWithRuns({ db }: Context, fromMs: number): Promise<Set<number>> {
+  const { rows } = await sql<{ sensorKeys: number[] | null }>`
+    select json_agg(sensor_key) as sensor_keys from runs
+    where ended_at is null or ended_at >= ${toInstant(fromMs)}
+  `.execute(db);
+  return new Set(rows[0]?.sensorKeys);
+}
+
+/** Most readings are recent, in band and from a sensor with no run, so they change nothing. */
+async function listChanges(context: Context, entries: QueueEntry[]): Promise<SensorChange[]> {
+  const oldestTimeMs = min(entries.map(({ timesMs }) => min(timesMs))) ?? 0;
+  const recentFromMs = Math.max(oldestTimeMs, Date.parse(context.clock.now()) - MAX_RECENT_AGE);
+  const sensorsWithRuns = await findSensorsWithRuns(context, recentFromMs);
+  const changes = new Map<number, SensorChange>();
+
+  for (const entry of entries) {
+    entry.sensorKeys.forEach((sensorKey, index) => {
+      const timeMs = entry.timesMs[index] as number;
+      const mayStartRun = entry.mayStartRun[index] as boolean;
+      if (!mayStartRun && timeMs >= recentFromMs && !sensorsWithRuns.has(sensorKey)) return;
+
+      const change = changes.get(sensorKey) ?? { sensorKey, fromMs: timeMs, mayStartRun };
+      change.fromMs = Math.min(change.fromMs, timeMs);
+      change.mayStartRun ||= mayStartRun;
+      changes.set(sensorKey, change);
+    });
+  }
+  return [...changes.values()];
+}
+
+/** Removes a batch from the queue, and returns one change for each sensor that it may affect. */
+export async function dequeueChanges(
+  transaction: Context,
+): Promise<{ changes: SensorChange[]; hasMore: boolean }> {
+  const { entryIds, hasMore } = await selectBatch(transaction);
+  if (entryIds.length === 0) return { changes: [], hasMore };
+
+  const entries = await deleteEntries(transaction, entryIds);
+  return { changes: await listChanges(transaction, entries), hasMore };
 }

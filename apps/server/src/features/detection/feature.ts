@@ -1,12 +1,18 @@
 import type { Feature } from '../../platform/feature';
 import { defineJob } from '../../platform/jobs/jobs';
 import { CHECK_SENSORS_JOB, checkSensors } from './check-sensors';
-import { detectExcursions } from './detect-excursions';
-import { APPLY_WINDOW_END_JOB, APPLY_WINDOW_START_JOB, applyWindowEdge } from './monitoring-window';
+import { applyWindowEdge, processDetectionQueue } from './detect-excursions';
+import { APPLY_WINDOW_END_JOB, APPLY_WINDOW_START_JOB } from './monitoring-window';
+
+const DETECTION_INTERVAL_MS = 400;
 
 export const detectionFeature: Feature = {
   tasks: [
-    { name: 'detect-excursions', runNext: detectExcursions },
+    {
+      name: 'detect-excursions',
+      trigger: { intervalMs: DETECTION_INTERVAL_MS },
+      runNext: processDetectionQueue,
+    },
     defineJob(CHECK_SENSORS_JOB, checkSensors),
     defineJob(APPLY_WINDOW_START_JOB, (context, id) => applyWindowEdge(context, id, 'pickedUpAt')),
     defineJob(APPLY_WINDOW_END_JOB, (context, id) => applyWindowEdge(context, id, 'unloadedAt')),

@@ -3,27 +3,11 @@ import type { Instant } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
 import { scheduleJobs } from '../../platform/jobs/jobs';
-import { getOrderRow } from '../orders/read-order';
 import { CHECK_SENSORS_JOB } from './check-sensors';
-import { enqueueOrder } from './detection-queue';
 
 /** The subject is the order id. */
 export const APPLY_WINDOW_START_JOB = 'apply-window-start';
 export const APPLY_WINDOW_END_JOB = 'apply-window-end';
-
-/**
- * Job handler: queues the readings that are already stored beyond an edge of the window. It runs
- * after the edge has committed, so it also covers a sensor that first reported during that commit.
- */
-export async function applyWindowEdge(
-  transaction: Context,
-  orderId: string,
-  edge: 'pickedUpAt' | 'unloadedAt',
-): Promise<null> {
-  const edgeTime = (await getOrderRow(transaction, orderId))[edge];
-  if (edgeTime) await enqueueOrder(transaction, orderId, edgeTime);
-  return null;
-}
 
 export async function startMonitoring(
   transaction: Context,

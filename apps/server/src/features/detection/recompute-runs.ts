@@ -14,7 +14,8 @@ import minBy from 'lodash/minBy';
 import type { Context } from '../../platform/context';
 import { toRecordSet } from '../../platform/database/rows';
 import { IS_IN_MONITORING_WINDOW, IS_VALID_READING } from '../telemetry/latest-readings';
-import type { ChangedSensor } from './detection-queue';
+import type { ChangedSensor } from './changed-sensors';
+import { replaceRuns } from './replace-runs';
 import type { RunRow } from './tables';
 
 /** The readings to process for one sensor, and the run that is open just before them. */
@@ -25,31 +26,31 @@ interface Replay {
 }
 
 interface RunChanges {
-  /** The old and new versions of every excursion that may have changed. */
+  /** The old and new versions of the excursions that may call for an alert. */
   excursionRuns: RunRow[];
   /** Open runs of sensors that had none before. */
   openedRuns: RunRow[];
 }
 
-async function deleteAffectedRuns({ db }: Context, sensors: ChangedSensor[]): Promise<RunRow[]> {
-  const sensorKeys = sensors.map(({ sensorKey }) => sensorKey);
-
+async function findAffectedRuns({ db }: Context, sensors: ChangedSensor[]): Promise<RunRow[]> {
   const { rows } = await sql<RunRow>`
-    delete from runs
-    using unnest(
-      ${sensorKeys}::bigint[],
+    select run.*
+    from unnest(
+      ${sensors.map(({ sensorKey }) => sensorKey)}::bigint[],
       ${sensors.map(({ changedFrom }) => changedFrom)}::timestamptz[]
-    ) as changes (sensor_key, changed_from)
-    where runs.sensor_key = any(${sensorKeys}) and runs.sensor_key = changes.sensor_key
-      and changed_from <= coalesce(recovered_at, 'infinity')
-    returning runs.*
+    ) as change (key, changed_from)
+    cross join lateral (
+      select * from runs
+      where sensor_key = change.key and changed_from <= coalesce(recovered_at, 'infinity')
+      order by started_at
+    ) as run
   `.execute(db);
   return rows;
 }
 
 /** A run whose readings all precede the change is resumed; any other is rebuilt from its start. */
-function planReplay(sensor: ChangedSensor, deletedRuns: RunRow[] = []): Replay {
-  const firstRun = minBy(deletedRuns, 'startedAt');
+function planReplay(sensor: ChangedSensor, affectedRuns: RunRow[] = []): Replay {
+  const firstRun = minBy(affectedRuns, 'startedAt');
 
   if (!firstRun || sensor.changedFrom <= firstRun.startedAt)
     return { sensor, from: sensor.changedFrom };
@@ -92,23 +93,23 @@ export async function recomputeRuns(
   transaction: Context,
   sensors: ChangedSensor[],
 ): Promise<RunChanges> {
-  const deletedRuns = await deleteAffectedRuns(transaction, sensors);
-  const deletedRunsBySensor = groupBy(deletedRuns, 'sensorKey');
-  const replays = sensors.map((sensor) =>
-    planReplay(sensor, deletedRunsBySensor[sensor.sensorKey]),
-  );
+  const oldRuns = await findAffectedRuns(transaction, sensors);
+  const oldRunsBySensor = groupBy(oldRuns, 'sensorKey');
+  const replays = sensors.map((sensor) => planReplay(sensor, oldRunsBySensor[sensor.sensorKey]));
   const readingsBySensor = await loadReadings(transaction, replays);
 
   const newRuns = replays.flatMap(({ sensor, initialRun }) => {
-    const { sensorKey, userId, orderId, tempBand } = sensor;
+    const { sensorKey, userId, orderId, tempBand, unloadedAt } = sensor;
     const runs = findRuns(readingsBySensor[sensorKey] ?? [], tempBand, initialRun);
-    return runs.map((run): RunRow => ({ ...run, sensorKey, userId, orderId }));
+    return runs.map((run): RunRow => {
+      return { ...run, sensorKey, userId, orderId, endedAt: run.recoveredAt ?? unloadedAt };
+    });
   });
-  await sql`insert into runs select * from ${toRecordSet('runs', newRuns)}`.execute(transaction.db);
+  const changedRuns = await replaceRuns(transaction, oldRuns, newRuns);
 
   const isOpen = (run: RunRow): boolean => run.recoveredAt === null;
   return {
-    excursionRuns: [...deletedRuns, ...newRuns].filter(isExcursion),
-    openedRuns: differenceBy(newRuns.filter(isOpen), deletedRuns.filter(isOpen), 'sensorKey'),
+    excursionRuns: changedRuns.filter(isExcursion),
+    openedRuns: differenceBy(newRuns.filter(isOpen), oldRuns.filter(isOpen), 'sensorKey'),
   };
 }

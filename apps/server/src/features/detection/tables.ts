@@ -1,11 +1,15 @@
-import type { AlertedExcursion, Run } from '@coldchain/domain';
+import type { AlertedExcursion, Instant, Run } from '@coldchain/domain';
 
 interface OrderKey {
   userId: string;
   orderId: string;
 }
 
-export type RunRow = Run & OrderKey & { sensorKey: number };
+export interface RunRow extends Run, OrderKey {
+  sensorKey: number;
+  /** `recoveredAt`, or else the order's last unloading. No later reading can change the run. */
+  endedAt: Instant | null;
+}
 
 declare module '../../platform/database/tables' {
   interface Tables {

@@ -9,7 +9,6 @@ import { sql } from 'kysely';
 import type { ShipperContext } from '../../platform/context';
 import type { JsonText } from '../../platform/http/routes';
 import { listPredicates } from './order-predicates';
-import { ORDER_SUMMARY_JSON } from './order-summary';
 
 /** The most frequent read, so the reply passes from PostgreSQL to the client without being parsed. */
 export async function listOrders(
@@ -27,7 +26,7 @@ export async function listOrders(
       'nextCursor', case when count(*) > ${pageSize} then (array_agg(seq))[${pageSize}] end
     )::text as page
     from (
-      select seq, ${ORDER_SUMMARY_JSON} as summary from orders
+      select seq, summary from orders
       where ${sql.join(predicates, sql` and `)}
       order by seq desc
       limit ${pageSize} + 1

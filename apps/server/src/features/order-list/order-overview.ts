@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 
 import type { ShipperContext } from '../../platform/context';
 import { PREDICATES_BY_FILTER } from './order-predicates';
-import { ORDER_SUMMARY_JSON } from './order-summary';
 
 const MAX_ACTIVE_ORDERS = 3;
 const COUNTED_FILTERS = ['active', ...ATTENTION_FILTERS] as const;
@@ -21,7 +20,7 @@ function countOrders({ db, userId }: ShipperContext): Promise<OrderOverview['cou
 async function listMostUrgentOrders(context: ShipperContext): Promise<OrderSummary[]> {
   const rows = await context.db
     .selectFrom('orders')
-    .select(ORDER_SUMMARY_JSON.as('summary'))
+    .select('summary')
     .where('userId', '=', context.userId)
     .where(PREDICATES_BY_FILTER.active)
     .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')

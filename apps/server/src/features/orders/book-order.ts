@@ -8,10 +8,10 @@ import {
   sumPriceLines,
   type PriceLine,
 } from '@coldchain/domain';
-import { sql } from 'kysely';
 import omit from 'lodash/omit';
 
 import { runInTransaction, type ShipperContext } from '../../platform/context';
+import { lockUntilCommit } from '../../platform/database/locks';
 import { scheduleJobs } from '../../platform/jobs/jobs';
 import { lockActiveAccount } from '../accounts/deleted-accounts';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
@@ -102,9 +102,7 @@ export async function bookOrder(context: ShipperContext, request: OrderRequest):
     await lockActiveAccount(transaction);
 
     // A concurrent duplicate waits here, then returns the first order instead of `coupon_used`.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${requestId}, 0))`.execute(
-      transaction.db,
-    );
+    await lockUntilCommit(transaction.db, `order request ${requestId}`);
     const concurrentOrder = await findByRequestId(transaction, requestId);
     if (concurrentOrder) return concurrentOrder;
 

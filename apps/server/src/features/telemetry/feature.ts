@@ -7,11 +7,13 @@ import { defineExpiryTask } from '../../platform/jobs/expired-rows';
 import { getConditions } from './conditions';
 import { createIngestCache } from './ingest-cache';
 import { createIngestPipeline } from './ingest-pipeline';
+import { createTelemetryPublisher } from './live-telemetry';
 import { storePositions } from './store-positions';
 import { storeReadings } from './store-readings';
 
 export function createTelemetryFeature(serverContext: Context): Feature {
-  const ingestContext = { ...serverContext, cache: createIngestCache() };
+  const publisher = createTelemetryPublisher(serverContext);
+  const ingestContext = { ...serverContext, cache: createIngestCache(), publisher };
   const ingestReadings = createIngestPipeline(ingestContext, storeReadings);
   const ingestPositions = createIngestPipeline(ingestContext, storePositions);
 
@@ -24,5 +26,6 @@ export function createTelemetryFeature(serverContext: Context): Feature {
       getConditions: (context, { params }) => getConditions(context, params.orderId),
     }),
     tasks: [defineExpiryTask('telemetrySubscriptions')],
+    shutdownHooks: [publisher.flush],
   };
 }

@@ -1,7 +1,5 @@
 const MAX_CONCURRENT_GROUPS = 3;
 const MAX_ROWS_PER_GROUP = 2000;
-/** Below this, waiting for the group in flight costs less than another round trip and commit. */
-const MIN_ROWS_FOR_CONCURRENT_GROUP = 200;
 
 interface QueuedItem<Item> {
   item: Item;
@@ -17,8 +15,8 @@ export function createGroupCommit<Item extends { rows: readonly unknown[] }>(
   commitGroup: (items: Item[]) => Promise<void>,
 ): (item: Item) => Promise<void> {
   const queue: QueuedItem<Item>[] = [];
-  let queuedRowCount = 0;
-  let activeWriterCount = 0;
+  let activeGroupCount = 0;
+  let scheduledStart: NodeJS.Immediate | undefined;
 
   function takeGroup(): QueuedItem<Item>[] {
     let rowCount = 0;
@@ -28,31 +26,34 @@ export function createGroupCommit<Item extends { rows: readonly unknown[] }>(
       rowCount += item.rows.length;
       itemCount += 1;
     }
-    queuedRowCount -= rowCount;
     return queue.splice(0, itemCount);
   }
 
-  async function drainQueue(): Promise<void> {
-    activeWriterCount += 1;
-    while (queue.length > 0) {
-      const group = takeGroup();
-      try {
-        await commitGroup(group.map(({ item }) => item));
-        group.forEach(({ resolve }) => resolve());
-      } catch (error) {
-        group.forEach(({ reject }) => reject(error));
-      }
+  async function runGroup(group: QueuedItem<Item>[]): Promise<void> {
+    activeGroupCount += 1;
+    try {
+      await commitGroup(group.map(({ item }) => item));
+      group.forEach(({ resolve }) => resolve());
+    } catch (error) {
+      group.forEach(({ reject }) => reject(error));
     }
-    activeWriterCount -= 1;
+    activeGroupCount -= 1;
+    scheduleGroups();
+  }
+
+  /** Waits for the end of the I/O phase, so that all requests that were ready in it share a group. */
+  function scheduleGroups(): void {
+    scheduledStart ??= setImmediate(() => {
+      scheduledStart = undefined;
+      while (queue.length > 0 && activeGroupCount < MAX_CONCURRENT_GROUPS) {
+        void runGroup(takeGroup());
+      }
+    });
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      queuedRowCount += item.rows.length;
-
-      const maxWriterCount =
-        queuedRowCount < MIN_ROWS_FOR_CONCURRENT_GROUP ? 1 : MAX_CONCURRENT_GROUPS;
-      if (activeWriterCount < maxWriterCount) void drainQueue();
+      scheduleGroups();
     });
 }

@@ -1,10 +1,11 @@
 /** Per-process cache of facts that never change once stored, so it needs no invalidation. */
-import { MAX_SENSORS_PER_ORDER } from '@coldchain/contract';
 import { DAY, toInstant, type TempBand } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import { toUuidBytes } from '../../platform/database/binary-arrays';
 import { isAnyOf } from '../../platform/database/rows';
+import type { TelemetryPublisher } from './live-telemetry';
 
 const MAX_CACHED_ORDERS = 100_000;
 
@@ -13,6 +14,7 @@ export interface CachedOrder {
   id: string;
   seq: number;
   userId: string;
+  userIdBytes: Uint8Array;
   carrierId: string | null;
   tempBand: TempBand;
   createdAtMs: number;
@@ -27,6 +29,7 @@ interface IngestCache {
 
 export interface IngestContext extends Context {
   cache: IngestCache;
+  publisher: TelemetryPublisher;
 }
 
 export function createIngestCache(): IngestCache {
@@ -54,56 +57,12 @@ export async function loadOrders({ db, cache }: IngestContext, orderIds: string[
       id,
       seq,
       userId,
+      userIdBytes: toUuidBytes(userId),
       carrierId,
       tempBand,
       createdAtMs,
       keysBySensorId: new Map(),
     });
-  }
-}
-
-/** Stores new sensors, up to `MAX_SENSORS_PER_ORDER`, and fills in each order's `keysBySensorId`. */
-export async function registerSensors(
-  { db }: IngestContext,
-  sensors: { order: CachedOrder; sensorId: string }[],
-): Promise<void> {
-  const orderIds = sensors.map(({ order }) => order.id);
-
-  // Inserting in key order prevents deadlocks between concurrent groups.
-  await sql`
-    insert into sensors (user_id, order_id, sensor_id)
-    select user_id, order_id, sensor_id
-    from (
-      select user_id, order_id, sensor_id,
-        row_number() over (partition by order_id order by min(row_index)) as new_count
-      from unnest(
-        ${sensors.map(({ order }) => order.userId)}::uuid[],
-        ${orderIds}::uuid[],
-        ${sensors.map(({ sensorId }) => sensorId)}::text[]
-      ) with ordinality as input (user_id, order_id, sensor_id, row_index)
-      where (
-        select key from sensors where order_id = input.order_id and sensor_id = input.sensor_id
-      ) is null
-      group by user_id, order_id, sensor_id
-    ) as added
-    where new_count + (select count(*) from sensors where order_id = added.order_id)
-      <= ${MAX_SENSORS_PER_ORDER}
-    order by order_id, sensor_id
-    on conflict do nothing
-  `.execute(db);
-
-  const storedSensors = await db
-    .selectFrom('sensors')
-    .select(['orderId', 'sensorId', 'key'])
-    .where(isAnyOf('orderId', orderIds))
-    .execute();
-  const keys = new Map(
-    storedSensors.map(({ orderId, sensorId, key }) => [orderId + sensorId, key]),
-  );
-
-  for (const { order, sensorId } of sensors) {
-    const key = keys.get(order.id + sensorId);
-    if (key !== undefined) order.keysBySensorId.set(sensorId, key);
   }
 }
 

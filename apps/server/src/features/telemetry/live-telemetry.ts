@@ -5,15 +5,32 @@
  */
 import type { TelemetryEvent } from '@coldchain/contract';
 import { sql } from 'kysely';
-import sortedUniq from 'lodash/sortedUniq';
+import throttle from 'lodash/throttle';
 
 import type { Context, ShipperContext } from '../../platform/context';
-import { toArrayLiteral } from '../../platform/database/rows';
+import { encodeBigints } from '../../platform/database/binary-arrays';
 import { publishEvents, type BusEvent } from '../../platform/events/publish';
 
-interface OrderKey {
-  id: string;
-  seq: number;
+/** The commits of this interval share one lookup and one NOTIFY. */
+const REMOTE_PUBLISH_INTERVAL_MS = 25;
+
+interface TelemetryRow {
+  order: { id: string; seq: number };
+}
+
+interface CommittedRows {
+  rows: readonly TelemetryRow[];
+  listEvents: (isSubscribed: (row: TelemetryRow) => boolean) => BusEvent[];
+}
+
+export interface TelemetryPublisher {
+  /** Pushes committed `rows` to their subscribers. It does not wait for other processes. */
+  publish<Row extends TelemetryRow>(
+    rows: readonly Row[],
+    toEvent: (row: Row) => TelemetryEvent,
+  ): void;
+  /** Resolves when everything published so far has been sent to other processes. */
+  flush: () => Promise<void>;
 }
 
 /** Makes other processes publish the order's telemetry. Returns a function that undoes it. */
@@ -36,38 +53,49 @@ export async function registerSubscription(
   };
 }
 
-async function findRemoteSubscriptions(
-  { db, bus }: Context,
-  orderSeqs: number[],
-): Promise<Set<number>> {
-  const { rows } = await sql<{ orderSeq: number }>`
+async function notifyOtherProcesses({ db, bus }: Context, commits: CommittedRows[]): Promise<void> {
+  const orderSeqs = new Set<number>();
+  for (const { rows } of commits) for (const { order } of rows) orderSeqs.add(order.seq);
+
+  const { rows: subscriptions } = await sql<{ orderSeq: number }>`
     select order_seq from telemetry_subscriptions
-    where order_seq = any(${toArrayLiteral(orderSeqs)}) and process_id <> ${bus.processId}
+    where order_seq = any(${encodeBigints([...orderSeqs], Number)}::bigint[])
+      and process_id <> ${bus.processId}
   `.execute(db);
-  return new Set(rows.map(({ orderSeq }) => orderSeq));
+  if (subscriptions.length === 0) return;
+
+  const remoteOrderSeqs = new Set(subscriptions.map(({ orderSeq }) => orderSeq));
+  const events = commits.flatMap(({ listEvents }) =>
+    listEvents(({ order }) => remoteOrderSeqs.has(order.seq)),
+  );
+  await publishEvents(db, events, bus.processId);
 }
 
-/** Pushes committed `rows` to their subscribers. The reply to the carrier does not wait for it. */
-export function publishTelemetry<Row extends { order: OrderKey }>(
-  context: Context,
-  rows: readonly Row[],
-  toEvent: (row: Row) => TelemetryEvent,
-): void {
-  const { db, bus, log } = context;
-  const toBusEvent = (row: Row): BusEvent => ({
-    topic: row.order.id,
-    payload: JSON.stringify(toEvent(row)),
-  });
+export function createTelemetryPublisher(context: Context): TelemetryPublisher {
+  const { bus, log } = context;
+  const pendingCommits: CommittedRows[] = [];
 
-  async function notifyOtherProcesses(): Promise<void> {
-    const orderSeqs = sortedUniq(rows.map(({ order }) => order.seq));
-    const remoteOrderSeqs = await findRemoteSubscriptions(context, orderSeqs);
-    const remoteRows = rows.filter(({ order }) => remoteOrderSeqs.has(order.seq));
-    await publishEvents(db, remoteRows.map(toBusEvent), bus.processId);
-  }
-
-  for (const row of rows) if (bus.countSubscribers(row.order.id) > 0) bus.dispatch(toBusEvent(row));
-  notifyOtherProcesses().catch((error: unknown) =>
-    log.warn({ err: error }, 'Telemetry was not sent to other processes'),
+  const sendPendingCommits = throttle(
+    () =>
+      notifyOtherProcesses(context, pendingCommits.splice(0)).catch((error: unknown) =>
+        log.warn({ err: error }, 'Telemetry was not sent to other processes'),
+      ),
+    REMOTE_PUBLISH_INTERVAL_MS,
   );
+
+  return {
+    publish(rows, toEvent) {
+      const listEvents: CommittedRows['listEvents'] = (isSubscribed) =>
+        rows
+          .filter(isSubscribed)
+          .map((row) => ({ topic: row.order.id, payload: JSON.stringify(toEvent(row)) }));
+
+      for (const event of listEvents(({ order }) => bus.countSubscribers(order.id) > 0)) {
+        bus.dispatch(event);
+      }
+      pendingCommits.push({ rows, listEvents });
+      void sendPendingCommits();
+    },
+    flush: async () => sendPendingCommits.flush(),
+  };
 }

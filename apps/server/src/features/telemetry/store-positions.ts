@@ -3,10 +3,9 @@ import { hasGpsFix, toBd09, toInstant } from '@coldchain/domain';
 import { sql } from 'kysely';
 import partition from 'lodash/partition';
 
-import { toArrayLiteral } from '../../platform/database/rows';
+import { encodeBigints, encodeDoubles, encodeUuids } from '../../platform/database/binary-arrays';
 import type { IngestContext } from './ingest-cache';
 import { rejectRow, type AdmittedRow } from './ingest-pipeline';
-import { publishTelemetry } from './live-telemetry';
 
 export async function storePositions(
   context: IngestContext,
@@ -24,16 +23,16 @@ export async function storePositions(
   await sql`
     insert into positions (order_seq, at, lat, lng, user_id)
     select
-      unnest(${toArrayLiteral(positions.map(({ order }) => order.seq))}::bigint[]) as order_seq,
-      to_timestamp(unnest(${toArrayLiteral(positions.map(({ timeMs }) => timeMs))}::float8[]) / 1000) as at,
-      unnest(${toArrayLiteral(positions.map(({ lat }) => lat))}::float8[]),
-      unnest(${toArrayLiteral(positions.map(({ lng }) => lng))}::float8[]),
-      unnest(${toArrayLiteral(positions.map(({ order }) => order.userId))}::uuid[])
+      unnest(${encodeBigints(positions, ({ order }) => order.seq)}::bigint[]) as order_seq,
+      to_timestamp(unnest(${encodeDoubles(positions, ({ timeMs }) => timeMs)}::float8[]) / 1000) as at,
+      unnest(${encodeDoubles(positions, ({ lat }) => lat)}::float8[]),
+      unnest(${encodeDoubles(positions, ({ lng }) => lng)}::float8[]),
+      unnest(${encodeUuids(positions, ({ order }) => order.userIdBytes)}::uuid[])
     order by order_seq, at
     on conflict do nothing
   `.execute(context.db);
 
-  publishTelemetry(context, positions, ({ order, timeMs, lat, lng }) => ({
+  context.publisher.publish(positions, ({ order, timeMs, lat, lng }) => ({
     type: 'position',
     orderId: order.id,
     at: toInstant(timeMs),

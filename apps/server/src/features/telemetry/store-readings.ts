@@ -2,10 +2,16 @@ import type { ReadingInput, TelemetryEvent } from '@coldchain/contract';
 import { isOutOfBand, isProbeFault, toInstant } from '@coldchain/domain';
 import { sql } from 'kysely';
 
-import { isUniqueViolation, toArrayLiteral } from '../../platform/database/rows';
-import { registerSensors, type IngestContext } from './ingest-cache';
+import {
+  encodeBigints,
+  encodeBooleans,
+  encodeDoubles,
+  encodeUuids,
+} from '../../platform/database/binary-arrays';
+import { isUniqueViolation } from '../../platform/database/errors';
+import type { IngestContext } from './ingest-cache';
 import { rejectRow, type AdmittedRow } from './ingest-pipeline';
-import { publishTelemetry } from './live-telemetry';
+import { registerSensors } from './register-sensors';
 
 type ReadingRow = AdmittedRow<ReadingInput>;
 
@@ -41,17 +47,17 @@ async function insertReadings(
   readings: KeyedReading[],
   conflictClause = sql``,
 ): Promise<void> {
-  const outOfBandFlags = readings.map(({ row }) =>
-    Number(isOutOfBand(row.input.celsius, row.order.tempBand)),
+  const outOfBandFlags = encodeBooleans(readings, ({ row }) =>
+    isOutOfBand(row.input.celsius, row.order.tempBand),
   );
 
   await sql`
     with queued as (
       insert into detection_queue (sensor_keys, times_ms, may_start_run)
       values (
-        ${toArrayLiteral(readings.map(({ sensorKey }) => sensorKey))},
-        ${toArrayLiteral(readings.map(({ row }) => row.timeMs))},
-        ${toArrayLiteral(outOfBandFlags)}
+        ${encodeBigints(readings, ({ sensorKey }) => sensorKey)},
+        ${encodeBigints(readings, ({ row }) => row.timeMs)},
+        ${outOfBandFlags}
       )
       returning sensor_keys, times_ms
     )
@@ -59,8 +65,8 @@ async function insertReadings(
     select
       unnest(sensor_keys),
       to_timestamp(unnest(times_ms) / 1000::float8),
-      unnest(${toArrayLiteral(readings.map(({ row }) => row.input.celsius))}::float8[]),
-      unnest(${toArrayLiteral(readings.map(({ row }) => row.order.userId))}::uuid[]),
+      unnest(${encodeDoubles(readings, ({ row }) => row.input.celsius)}::float8[]),
+      unnest(${encodeUuids(readings, ({ row }) => row.order.userIdBytes)}::uuid[]),
       ${clock.now()}
     from queued
     ${conflictClause}
@@ -78,8 +84,8 @@ async function rejectConflicts(
       where sensor_key = input.sensor_key and at = to_timestamp(time_ms / 1000::float8)
     )
     from unnest(
-      ${toArrayLiteral(readings.map(({ sensorKey }) => sensorKey))}::bigint[],
-      ${toArrayLiteral(readings.map(({ row }) => row.timeMs))}::bigint[]
+      ${encodeBigints(readings, ({ sensorKey }) => sensorKey)}::bigint[],
+      ${encodeBigints(readings, ({ row }) => row.timeMs)}::bigint[]
     ) with ordinality as input (sensor_key, time_ms, row_index)
     order by row_index
   `.execute(db);
@@ -121,5 +127,5 @@ export async function storeReadings(context: IngestContext, rows: ReadingRow[]):
     .map(({ row }) => row)
     .filter(({ input }) => !isProbeFault(input.celsius));
 
-  publishTelemetry(context, validRows, toReadingEvent);
+  context.publisher.publish(validRows, toReadingEvent);
 }

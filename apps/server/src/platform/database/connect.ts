@@ -1,16 +1,12 @@
 import type { Instant } from '@coldchain/domain';
 import type { FastifyBaseLogger } from 'fastify';
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresAdapter,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
-} from 'kysely';
+import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
 import noop from 'lodash/noop';
 import pg from 'pg';
 
+import { snakeCaseQueriesPlugin } from './camel-case';
 import { createPipelinedDriver } from './pipelined-driver';
+import { prepareShipperScope } from './shipper-scope';
 import type { Database } from './tables';
 
 const DEFAULT_MAX_POOL_SIZE = 16;
@@ -22,7 +18,8 @@ const QUERY_TIMEOUT_MS = 15_000;
 /** Releases the locks of a process that froze or lost its network in a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+/** Compilation is synchronous, so all database handles can share one compiler. */
+const queryCompiler = new PostgresQueryCompiler();
 
 /** In a UTC session, `2027-01-08 02:00:00.5+00` only needs reformatting, which is much faster. */
 function parseInstant(text: string): Instant {
@@ -40,14 +37,14 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-function createDatabase(pool: pg.Pool, transactionSetupSql?: string): Database {
+function createDatabase(pool: pg.Pool, shipperId?: string): Database {
   return new Kysely({
-    plugins: [camelCasePlugin],
+    plugins: [snakeCaseQueriesPlugin],
     dialect: {
-      createDriver: () => createPipelinedDriver(pool, transactionSetupSql),
+      createDriver: () => createPipelinedDriver(pool, shipperId),
       createAdapter: () => new PostgresAdapter(),
       createIntrospector: (db) => new PostgresIntrospector(db),
-      createQueryCompiler: () => new PostgresQueryCompiler(),
+      createQueryCompiler: () => queryCompiler,
     },
   });
 }
@@ -67,17 +64,11 @@ export function connectDatabase(
     keepAlive: true,
     pipeline: true,
     types: createTypeParsers(),
+    onConnect: prepareShipperScope,
   });
   // An `error` event with no listener would end the process. The pool discards the client itself.
   pool.on('error', (error) => log.warn({ err: error }, 'Idle database connection lost'));
   pool.on('connect', (client) => client.on('error', noop));
 
-  // Table owners and superusers bypass row-level security, so the role has to change too.
-  const getShipperDb = (userId: string): Database =>
-    createDatabase(
-      pool,
-      `set local role coldchain_shipper; set local jwt.sub = ${pg.escapeLiteral(userId)}`,
-    );
-
-  return { db: createDatabase(pool), getShipperDb };
+  return { db: createDatabase(pool), getShipperDb: (userId) => createDatabase(pool, userId) };
 }

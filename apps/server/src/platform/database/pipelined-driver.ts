@@ -1,18 +1,15 @@
-import { ApiError } from '@coldchain/contract';
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
+import castArray from 'lodash/castArray';
 import pg from 'pg';
+
+import { toCamelCaseRows } from './camel-case';
+import { isTransientError, throwUnavailable } from './errors';
+import { applyShipperScope, buildShipperScopeSql } from './shipper-scope';
 
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 40;
-/** SQLSTATE prefixes of the failures that a retry can resolve. */
-const TRANSIENT_SQLSTATES = [
-  '08', // connection_exception
-  '25006', // read_only_sql_transaction: the primary became a standby
-  '25P03', // idle_in_transaction_session_timeout
-  '40', // transaction_rollback, which includes deadlock_detected
-  '53', // insufficient_resources
-  '57', // operator_intervention, which includes statement_timeout
-];
+
+type ArrayResult = pg.QueryArrayResult<unknown[]>;
 
 const statementNames = new Map<string, string>();
 
@@ -25,32 +22,24 @@ function getStatementName({ sql, parameters }: CompiledQuery): string | undefine
   return statementNames.get(sql);
 }
 
-function throwUnavailable(cause: unknown): never {
-  throw Object.assign(new ApiError('unavailable', 'The database is unavailable'), { cause });
-}
-
-function isTransientError(error: unknown): boolean {
-  if (!(error instanceof pg.DatabaseError)) return true;
-  return TRANSIENT_SQLSTATES.some((prefix) => error.code?.startsWith(prefix));
-}
-
 class PipelinedConnection implements DatabaseConnection {
   private isInTransaction = false;
   private shouldDiscardClient = false;
 
   constructor(
     private readonly client: pg.PoolClient,
-    private readonly transactionSetupSql = '',
+    private readonly shipperId?: string,
   ) {}
 
   async beginTransaction(): Promise<void> {
     this.isInTransaction = true;
-    await this.sendQuery({ text: `begin; ${this.transactionSetupSql}` });
+    const scopeSql = this.shipperId === undefined ? '' : buildShipperScopeSql(this.shipperId);
+    await this.client.query(`begin; ${scopeSql}`).catch(this.rethrowError);
   }
 
   async endTransaction(command: 'commit' | 'rollback'): Promise<void> {
     this.isInTransaction = false;
-    const result = await this.sendQuery({ text: command });
+    const result = await this.client.query(command).catch(this.rethrowError);
 
     // PostgreSQL answers COMMIT of an aborted transaction with ROLLBACK, not with an error.
     if (command === 'commit' && result.command === 'ROLLBACK') {
@@ -63,50 +52,61 @@ class PipelinedConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const needsTransaction = this.transactionSetupSql !== '' && !this.isInTransaction;
-
-    // All three leave in one write, before any reply is read.
-    this.client.connection.stream.cork();
-    const results = Promise.all([
-      needsTransaction && this.beginTransaction(),
-      this.sendQuery({
-        name: getStatementName(query),
-        text: query.sql,
-        values: [...query.parameters],
-      }),
-      needsTransaction && this.endTransaction('commit'),
-    ]);
-    this.client.connection.stream.uncork();
-
-    const [, { rows, rowCount }] = await results;
-    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+    const result = await this.sendQuery(query).catch(this.rethrowError);
+    return {
+      rows: toCamelCaseRows(result) as Row[],
+      numAffectedRows: BigInt(result.rowCount ?? 0),
+    };
   }
 
   streamQuery(): never {
     throw new Error('Cursors are not supported in pipeline mode; use keyset pagination');
   }
 
-  private async sendQuery(query: pg.QueryConfig): Promise<pg.QueryResult> {
-    try {
-      return await this.client.query(query);
-    } catch (error) {
-      if (!isTransientError(error)) throw error;
-      this.shouldDiscardClient = true;
-      return throwUnavailable(error);
-    }
+  private sendQuery(compiledQuery: CompiledQuery): Promise<ArrayResult> {
+    const config: pg.QueryArrayConfig<unknown[]> = {
+      name: getStatementName(compiledQuery),
+      text: compiledQuery.sql,
+      values: [...compiledQuery.parameters],
+      rowMode: 'array',
+    };
+
+    return new Promise((resolve, reject) => {
+      // A scoped query has two results, and its own is the last.
+      const query = new pg.Query(config, (error, results: ArrayResult | ArrayResult[]) =>
+        error ? reject(error) : resolve(castArray(results).at(-1) as ArrayResult),
+      );
+      if (this.shipperId !== undefined && !this.isInTransaction) {
+        applyShipperScope(query, this.shipperId);
+      }
+
+      const { stream } = this.client.connection;
+      stream.cork();
+      this.client.query(query);
+      stream.uncork();
+    });
   }
+
+  private readonly rethrowError = (error: Error): never => {
+    // The driver's stack trace ends at the socket. This one leads to the caller.
+    Error.captureStackTrace(error);
+    if (!isTransientError(error)) throw error;
+
+    this.shouldDiscardClient = true;
+    return throwUnavailable(error);
+  };
 }
 
 /**
  * A Kysely driver that prepares statements and reports transient failures as `unavailable`. With
- * `transactionSetupSql`, every query runs in a transaction that starts with that SQL.
+ * `shipperId`, every query runs under that shipper's row-level security.
  */
-export function createPipelinedDriver(pool: pg.Pool, transactionSetupSql?: string): Driver {
+export function createPipelinedDriver(pool: pg.Pool, shipperId?: string): Driver {
   return {
     init: () => Promise.resolve(),
     destroy: () => pool.end(),
     acquireConnection: async () =>
-      new PipelinedConnection(await pool.connect().catch(throwUnavailable), transactionSetupSql),
+      new PipelinedConnection(await pool.connect().catch(throwUnavailable), shipperId),
     releaseConnection: (connection: PipelinedConnection) => Promise.resolve(connection.release()),
     beginTransaction: (connection: PipelinedConnection) => connection.beginTransaction(),
     commitTransaction: (connection: PipelinedConnection) => connection.endTransaction('commit'),

@@ -4,11 +4,8 @@ import mapKeys from 'lodash/mapKeys';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import snakeCase from 'lodash/snakeCase';
-import pg from 'pg';
 
 import type { Tables } from './tables';
-
-const UNIQUE_VIOLATION_SQLSTATE = '23505';
 
 const toColumnName = memoize(snakeCase);
 
@@ -49,14 +46,6 @@ export function isAnyOf(column: string, values: readonly unknown[]): RawBuilder<
   return sql<boolean>`${sql.ref(column)} = any(${values})`;
 }
 
-/**
- * Encodes an array parameter without the driver's per-element escaping, which dominates the cost of
- * a large insert. String `values` must be UUIDs.
- */
-export function toArrayLiteral(values: readonly (number | string)[]): string {
-  return `{${values.join()}}`;
-}
-
 /** `rows` as a FROM item. One JSON parameter is far cheaper to build than a long VALUES list. */
 export function toRecordSet<Table extends keyof Tables>(
   table: Table,
@@ -64,8 +53,4 @@ export function toRecordSet<Table extends keyof Tables>(
 ): RawBuilder<unknown> {
   const records = rows.map((row) => mapKeys(row, (_, key) => toColumnName(key)));
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
-}
-
-export function isUniqueViolation(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_SQLSTATE;
 }

@@ -14,6 +14,9 @@ declare module 'fastify' {
   interface FastifyRequest {
     callerContext: Context;
   }
+  interface FastifyContextConfig {
+    isHighVolume?: boolean;
+  }
 }
 
 function getBearerToken({ headers }: FastifyRequest): string | undefined {
@@ -69,6 +72,7 @@ export function registerRoutes(
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
+      config: endpoint.isHighVolume ? { isHighVolume: true, cors: false } : {},
 
       // Runs before the body is read, so a rejected request costs little.
       async onRequest(request) {

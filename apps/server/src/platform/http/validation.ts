@@ -41,8 +41,8 @@ function createBinaryBodyParser(contentTypes: readonly string[]): BodyParser {
   };
 }
 
-function createJsonBodyParser({ body: schema, compileBodySchema }: Endpoint): BodyParser {
-  const parseCompiled = schema && compileBodySchema && createCompiledBodyParser(schema);
+function createJsonBodyParser({ body: schema, isHighVolume }: Endpoint): BodyParser {
+  const parseCompiled = schema && isHighVolume && createCompiledBodyParser(schema);
 
   return (request) => {
     if (schema && Buffer.isBuffer(request.body)) {

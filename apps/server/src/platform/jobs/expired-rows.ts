@@ -1,8 +1,8 @@
-import { addMs, HOUR } from '@coldchain/domain';
+import { addMs, HOUR, MINUTE } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { Tables } from '../database/tables';
-import type { Task } from './worker';
+import type { Task } from './task';
 
 /** A task that deletes, once an hour, the rows of `table` whose `expires_at` has passed. */
 export function defineExpiryTask(table: keyof Tables): Task {
@@ -10,6 +10,7 @@ export function defineExpiryTask(table: keyof Tables): Task {
 
   return {
     name: `delete-expired-${table}`,
+    trigger: { intervalMs: MINUTE },
     async runNext({ db, clock }) {
       const now = clock.now();
       if (now < nextRunAt) return false;

@@ -1,9 +1,9 @@
 import { addMs, MINUTE, SECOND, type Instant } from '@coldchain/domain';
 import { sql, type Selectable } from 'kysely';
 
-import { runInTransaction, type Context } from '../context';
+import { runInSavepoint, runInTransaction, type Context } from '../context';
 import type { Tables } from '../database/tables';
-import type { Task } from './worker';
+import type { Task } from './task';
 
 const MAX_RETRY_DELAY = 2 * MINUTE;
 
@@ -30,11 +30,12 @@ export async function scheduleJobs(
   `.execute(db);
 }
 
-async function hasDueJob({ db, clock }: Context, kind: string): Promise<boolean> {
-  const { rows } = await sql<{ isDue: boolean | null }>`
-    select min(run_at) <= ${clock.now()} as is_due from jobs where kind = ${kind}
+export async function listDueJobKinds({ db, clock }: Context, kinds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ kind: string }>`
+    select kind from unnest(${kinds}::text[]) as kinds (kind)
+    where (select min(run_at) from jobs where kind = kinds.kind) <= ${clock.now()}
   `.execute(db);
-  return rows[0]?.isDue ?? false;
+  return rows.map(({ kind }) => kind);
 }
 
 function lockNextJob({ db, clock }: Context, kind: string): Promise<JobRow | undefined> {
@@ -78,13 +79,13 @@ async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler):
   await deleteJobsForSubject(transaction, job);
 
   // The savepoint undoes a failed run but not the deletion, so a subject has one retry at a time.
-  await sql`savepoint job`.execute(transaction.db);
   try {
-    const nextRunAt = await handleJob(transaction, job.subjectId);
-    if (nextRunAt) await scheduleJobs(transaction, job.kind, [job.subjectId], nextRunAt);
+    await runInSavepoint(transaction, async () => {
+      const nextRunAt = await handleJob(transaction, job.subjectId);
+      if (nextRunAt) await scheduleJobs(transaction, job.kind, [job.subjectId], nextRunAt);
+    });
   } catch (error) {
     transaction.log.error({ err: error, job }, 'Job failed; will retry');
-    await sql`rollback to savepoint job`.execute(transaction.db);
     await scheduleRetry(transaction, job);
   }
 }
@@ -93,16 +94,13 @@ async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler):
 export function defineJob(kind: string, handleJob: JobHandler, concurrency = 1): Task {
   return {
     name: kind,
+    trigger: { jobKind: kind },
     concurrency,
-    async runNext(context) {
-      // Most polls find nothing, which takes one statement here and three in a transaction.
-      if (!(await hasDueJob(context, kind))) return false;
-
-      return runInTransaction(context, async (transaction) => {
+    runNext: (context) =>
+      runInTransaction(context, async (transaction) => {
         const job = await lockNextJob(transaction, kind);
         if (job) await runJob(transaction, job, handleJob);
         return job !== undefined;
-      });
-    },
+      }),
   };
 }

@@ -1,22 +1,15 @@
-import { setMaxListeners } from 'node:events';
+import { EventEmitter, once, setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import noop from 'lodash/noop';
 import times from 'lodash/times';
 
 import type { Context } from '../context';
+import { listDueJobKinds } from './jobs';
+import type { Task } from './task';
 
-const POLL_INTERVAL_MS = 200;
+const JOB_POLL_INTERVAL_MS = 200;
 const FAILURE_DELAY_MS = 1000;
-
-/** Background work whose queue is in the database, so that any process can take it. */
-export interface Task {
-  name: string;
-  /** How many calls of `runNext` one process makes at a time. Defaults to 1. */
-  concurrency?: number;
-  /** Processes the next due item. Resolves with false if there is nothing more to do for now. */
-  runNext(context: Context): Promise<boolean>;
-}
 
 export interface Worker {
   /** Polls every task until `stop` is called. */
@@ -26,15 +19,35 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
+/** Polls for the jobs of all `tasks` in one statement, and emits each due kind on `dueJobs`. */
+function defineJobPoller(tasks: readonly Task[], dueJobs: EventEmitter): Task {
+  const kinds = tasks.flatMap(({ trigger }) => ('jobKind' in trigger ? [trigger.jobKind] : []));
+
+  return {
+    name: 'poll-jobs',
+    trigger: { intervalMs: JOB_POLL_INTERVAL_MS },
+    async runNext(context) {
+      for (const kind of await listDueJobKinds(context, kinds)) dueJobs.emit(kind);
+      return false;
+    },
+  };
+}
+
 export function createWorker(context: Context, tasks: readonly Task[]): Worker {
   const shutdown = new AbortController();
-  setMaxListeners(0, shutdown.signal);
+  const dueJobs = new EventEmitter();
+  setMaxListeners(0, shutdown.signal, dueJobs);
   const activeRuns = new Set<Promise<boolean>>();
   let drainCount = 0;
   let pollers: Promise<void>[] = [];
 
   const pausePolling = (delayMs: number): Promise<void> =>
     sleep(delayMs, undefined, { signal: shutdown.signal }).catch(noop);
+
+  function waitForTrigger({ trigger }: Task): Promise<unknown> {
+    if ('intervalMs' in trigger) return pausePolling(trigger.intervalMs);
+    return once(dueJobs, trigger.jobKind, { signal: shutdown.signal }).catch(noop);
+  }
 
   function runTask(task: Task): Promise<boolean> {
     const run = task.runNext(context).finally(() => activeRuns.delete(run));
@@ -46,7 +59,7 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
     while (!shutdown.signal.aborted) {
       try {
         const hasMoreWork = drainCount === 0 && (await runTask(task));
-        if (!hasMoreWork) await pausePolling(POLL_INTERVAL_MS);
+        if (!hasMoreWork) await waitForTrigger(task);
       } catch (error) {
         context.log.error({ err: error, task: task.name }, 'Task failed');
         await pausePolling(FAILURE_DELAY_MS);
@@ -67,7 +80,9 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
 
   return {
     start() {
-      pollers = tasks.flatMap((task) => times(task.concurrency ?? 1, () => pollTask(task)));
+      pollers = [...tasks, defineJobPoller(tasks, dueJobs)].flatMap((task) =>
+        times(task.concurrency ?? 1, () => pollTask(task)),
+      );
     },
     drain() {
       drainCount += 1;

@@ -1,0 +1,57 @@
+/**
+ * Array parameters in PostgreSQL's binary format (`array_recv`). Formatting and parsing them as text
+ * is about a fifth of the cost of a large insert.
+ */
+import pg from 'pg';
+
+const HEADER_BYTES = 20;
+const LENGTH_BYTES = 4;
+const UINT32_RANGE = 2 ** 32;
+
+type ArrayEncoder<Value> = <Row>(rows: readonly Row[], getValue: (row: Row) => Value) => Buffer;
+
+function defineArrayEncoder<Value>(
+  elementOid: number,
+  elementBytes: number,
+  writeValue: (buffer: Buffer, value: Value, offset: number) => void,
+): ArrayEncoder<Value> {
+  return (rows, getValue) => {
+    const buffer = Buffer.allocUnsafe(HEADER_BYTES + rows.length * (LENGTH_BYTES + elementBytes));
+    const header = { dimensionCount: 1, hasNulls: 0, elementOid, size: rows.length, lowerBound: 1 };
+
+    let offset = 0;
+    for (const field of Object.values(header)) offset = buffer.writeInt32BE(field, offset);
+    for (const row of rows) {
+      offset = buffer.writeInt32BE(elementBytes, offset);
+      writeValue(buffer, getValue(row), offset);
+      offset += elementBytes;
+    }
+    return buffer;
+  };
+}
+
+const { BOOL, FLOAT8, INT8, UUID } = pg.types.builtins;
+
+export const encodeBooleans = defineArrayEncoder<boolean>(BOOL, 1, (buffer, value, offset) => {
+  buffer.writeUInt8(Number(value), offset);
+});
+
+export const encodeDoubles = defineArrayEncoder<number>(FLOAT8, 8, (buffer, value, offset) => {
+  buffer.writeDoubleBE(value, offset);
+});
+
+/** Writes each safe integer as two halves, which avoids allocating a `bigint`. */
+export const encodeBigints = defineArrayEncoder<number>(INT8, 8, (buffer, value, offset) => {
+  buffer.writeInt32BE(Math.floor(value / UINT32_RANGE), offset);
+  buffer.writeUInt32BE(value >>> 0, offset + 4);
+});
+
+/** Each value comes from `toUuidBytes`. */
+export const encodeUuids = defineArrayEncoder<Uint8Array>(UUID, 16, (buffer, value, offset) => {
+  buffer.set(value, offset);
+});
+
+export function toUuidBytes(uuid: string): Uint8Array {
+  // The copy keeps a cached value from retaining Node's shared buffer pool.
+  return new Uint8Array(Buffer.from(uuid.replaceAll('-', ''), 'hex'));
+}

@@ -1,0 +1,28 @@
+import { ApiError } from '@coldchain/contract';
+import pg from 'pg';
+
+const UNIQUE_VIOLATION_SQLSTATE = '23505';
+/** SQLSTATE prefixes of the failures that a retry on another connection can resolve. */
+const TRANSIENT_SQLSTATES = [
+  '08', // connection_exception
+  '0A000', // feature_not_supported: a migration changed the columns of a prepared statement
+  '25006', // read_only_sql_transaction: the primary became a standby
+  '25P03', // idle_in_transaction_session_timeout
+  '40', // transaction_rollback, which includes deadlock_detected
+  '53', // insufficient_resources
+  '57', // operator_intervention, which includes statement_timeout
+];
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_SQLSTATE;
+}
+
+/** An error that PostgreSQL did not send is a lost connection or a client-side timeout. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof pg.DatabaseError)) return true;
+  return TRANSIENT_SQLSTATES.some((prefix) => error.code?.startsWith(prefix));
+}
+
+export function throwUnavailable(cause: unknown): never {
+  throw Object.assign(new ApiError('unavailable', 'The database is unavailable'), { cause });
+}
