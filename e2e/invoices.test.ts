@@ -1,4 +1,5 @@
 import {
+  cloneSettledOrder,
   createOperationsClient,
   createSettledShipment,
   DEFAULT_INVOICE_TITLE,
@@ -8,7 +9,6 @@ import {
 import { addMs, formatYuan, getChinaMonth, getMonthRange, HOUR } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { cloneSettledOrder } from '../apps/server/test/support/paperwork';
 import { getButton, getCard, getField, getText, openOrder, openSignedIn } from './support/app';
 import { test } from './support/fixtures';
 import { downloadSharedFile } from './support/shared-files';

@@ -1,6 +1,7 @@
 import { MAX_ORDERS_PER_INVOICE } from '@coldchain/contract';
 import {
   buildInvoiceRequest,
+  cloneSettledOrder,
   createSettledShipment,
   createUnloadedShipment,
   requestInvoice,
@@ -11,7 +12,7 @@ import times from 'lodash/times';
 import { expect } from 'vitest';
 
 import { expectErrorCode, test } from './support/fixtures';
-import { cloneSettledOrder, createFreeShipment } from './support/paperwork';
+import { createFreeShipment } from './support/paperwork';
 
 async function listInvoiceableIds({ api }, month = '2027-01') {
   return (await api.listInvoiceableOrders({ query: { month } })).map(({ id }) => id);

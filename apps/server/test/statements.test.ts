@@ -1,4 +1,5 @@
 import {
+  cloneSettledOrder,
   createSettledShipment,
   createUnloadedShipment,
   DEFAULT_INVOICE_TITLE,
@@ -10,7 +11,7 @@ import { HOUR } from '@coldchain/domain';
 import { expect } from 'vitest';
 
 import { test } from './support/fixtures';
-import { cloneSettledOrder, createFreeShipment, readWorkbook } from './support/paperwork';
+import { createFreeShipment, readWorkbook } from './support/paperwork';
 
 function getTotals({ api }, month = '2027-01') {
   return api.getStatementTotals({ params: { month } });

@@ -27,7 +27,10 @@ function getMaintenanceUrl(): string {
   return process.env.DATABASE_URL || getDatabaseUrl(process.env.PGDATABASE ?? 'postgres');
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<pg.QueryResult> {
+export async function runStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();

@@ -2,6 +2,7 @@ export * from './control/checkout-routes';
 export * from './databases';
 export * from './dev-server';
 export * from './paperwork-scenarios';
+export * from './row-copies';
 export * from './scenarios';
 export * from './scratch-stack';
 export * from './stack';

@@ -16,6 +16,8 @@ declare module 'fastify' {
   }
   interface FastifyContextConfig {
     isHighVolume?: boolean;
+    /** Read by @fastify/cors. */
+    cors?: false;
   }
 }
 

@@ -1,0 +1,58 @@
+/** Bulk data for tests and benchmarks. Creating each row through the API would take minutes. */
+import { runStatement } from './databases';
+import type { Stack } from './stack';
+
+interface SourceRows {
+  table: string;
+  /** An SQL condition that selects the rows to copy. */
+  predicate: string;
+  copyCount: number;
+}
+
+/** `overrides` maps a column to an SQL expression, in which `n` counts a row's copies from 0. */
+export async function copyRows(
+  { server }: Stack,
+  { table, predicate, copyCount }: SourceRows,
+  overrides: Record<string, string>,
+): Promise<void> {
+  const { databaseUrl } = server.context.settings;
+  const { rows } = await runStatement(
+    databaseUrl,
+    `select column_name as name from information_schema.columns
+     where table_name = '${table}' and is_generated = 'NEVER' and is_identity = 'NO'`,
+  );
+  const columns = rows.map(({ name }: { name: string }) => name);
+
+  await runStatement(
+    databaseUrl,
+    `insert into ${table} (${columns.join()})
+     select ${columns.map((column) => overrides[column] ?? column).join()}
+     from ${table}, generate_series(0, ${copyCount - 1}) as n
+     where ${predicate}`,
+  );
+}
+
+/** Adds `copyCount` copies of a settled order and its payment. */
+export async function cloneSettledOrder(
+  stack: Stack,
+  orderId: string,
+  copyCount: number,
+): Promise<void> {
+  const id = `md5('${orderId}' || n)::uuid`;
+
+  await copyRows(
+    stack,
+    { table: 'orders', predicate: `id = '${orderId}'`, copyCount },
+    { id, request_id: id },
+  );
+  await copyRows(
+    stack,
+    { table: 'payments', predicate: `order_id = '${orderId}'`, copyCount },
+    {
+      id,
+      order_id: id,
+      provider_ref: id,
+      order_number: `(select number from orders where id = ${id})`,
+    },
+  );
+}
