@@ -87,7 +87,7 @@ test('a new position keeps the viewport after the user touches the map', async (
   expect(await countViewportChanges(page)).toBe(changeCount);
 });
 
-test("the script request has the exact key, and only the app's origin as Referer", async ({
+test("the script request has the exact key, and only the map's origin as Referer", async ({
   page,
   stack,
 }) => {
@@ -98,7 +98,22 @@ test("the script request has the exact key, and only the app's origin as Referer
 
   const request = await requestPromise;
   expect(new URL(request.url()).searchParams.get('ak')).toBe(apiKey);
-  expect(request.headers().referer).toBe(`${stack.getUrl()}/`);
+  expect(request.headers().referer).toBe(`http://localhost:${new URL(stack.getUrl()).port}/`);
+});
+
+test("Baidu's script cannot read the session", async ({ page, stack }) => {
+  await openShipmentNearSuzhou(page, stack);
+  const map = getMapElement(page);
+
+  expect(await map.evaluate(() => localStorage.length)).toBe(0);
+  await expect(map.evaluate(() => window.parent.localStorage)).rejects.toThrow('SecurityError');
+});
+
+test("the map is not shown from the app's own origin", async ({ page, stack }) => {
+  await openShipmentNearSuzhou(page, stack, { pageHostname: '127.0.0.1' });
+
+  await expect(getText(page, 'Last seen near Suzhou')).toBeVisible();
+  await expect(page.getByTitle('Baidu map')).toHaveCount(0);
 });
 
 test('a script error falls back to text and an estimated distance', async ({

@@ -3,14 +3,19 @@ import { registerRootComponent } from 'expo';
 
 import { SchematicMap } from './schematic-map/schematic-map';
 
-/** Browser tests set `baiduMapKey` before the app starts, so that one export serves both maps. */
-declare const window: { baiduMapKey?: string };
+/** Browser tests set `baiduMap` before the app starts, so that one export serves both maps. */
+declare const window: { baiduMap?: { apiKey: string; pageOrigin: string } };
 
-const mapKey = window.baiduMapKey ?? process.env.EXPO_PUBLIC_BAIDU_MAP_KEY;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// Expo serves the app on another port than the API, so the API's origin can host the map page.
+const { apiKey, pageOrigin } = window.baiduMap ?? {
+  apiKey: process.env.EXPO_PUBLIC_BAIDU_MAP_KEY,
+  pageOrigin: apiUrl,
+};
 
 registerRootComponent(
   createApp({
-    apiUrl: process.env.EXPO_PUBLIC_API_URL,
-    MapView: mapKey ? createBaiduMapView(mapKey) : SchematicMap,
+    apiUrl,
+    MapView: apiKey ? createBaiduMapView({ apiKey, pageOrigin }) : SchematicMap,
   }),
 );

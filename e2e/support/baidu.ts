@@ -6,12 +6,21 @@ export function serveStandInScript(route) {
   return route.fulfill({ path: fileURLToPath(new URL('baidu-api.js', import.meta.url)) });
 }
 
-/** Makes the app use the Baidu map. `handleScriptRequest` answers in place of Baidu. */
+/** Makes the app, which is at 127.0.0.1, use the Baidu map. `handleScriptRequest` answers in place of Baidu. */
 export async function enableBaiduMap(
   page,
-  { apiKey = 'test-key', handleScriptRequest = serveStandInScript } = {},
+  {
+    apiKey = 'test-key',
+    pageHostname = 'localhost',
+    handleScriptRequest = serveStandInScript,
+  } = {},
 ) {
-  await page.addInitScript((key) => (window.baiduMapKey = key), apiKey);
+  await page.addInitScript(
+    ({ apiKey, pageHostname }) => {
+      window.baiduMap = { apiKey, pageOrigin: `http://${pageHostname}:${location.port}` };
+    },
+    { apiKey, pageHostname },
+  );
   await page.route(BAIDU_SCRIPT_PATTERN, handleScriptRequest);
 }
 

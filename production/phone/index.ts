@@ -1,11 +1,12 @@
 import { createApp, createBaiduMapView } from '@coldchain/mobile';
 import { registerRootComponent } from 'expo';
 
-const mapKey = process.env.EXPO_PUBLIC_BAIDU_MAP_KEY;
+const apiKey = process.env.EXPO_PUBLIC_BAIDU_MAP_KEY;
+const pageOrigin = process.env.EXPO_PUBLIC_MAP_ORIGIN;
 
 registerRootComponent(
   createApp({
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
-    MapView: mapKey ? createBaiduMapView(mapKey) : null,
+    MapView: apiKey ? createBaiduMapView({ apiKey, pageOrigin }) : null,
   }),
 );

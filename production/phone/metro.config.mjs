@@ -1,9 +1,11 @@
-import { getDefaultConfig } from 'expo/metro-config.js';
+import { createMetroConfig } from './create-metro-config.mjs';
 
-const { EXPO_PUBLIC_API_URL, EXPO_PUBLIC_BAIDU_MAP_KEY } = process.env;
+const publicVariables = Object.entries(process.env).filter(([name]) =>
+  name.startsWith('EXPO_PUBLIC_'),
+);
 
 export default {
-  ...getDefaultConfig(import.meta.dirname),
+  ...createMetroConfig(import.meta.dirname),
   // Metro caches modules with these values inlined, and would otherwise reuse a previous build's.
-  cacheVersion: JSON.stringify({ EXPO_PUBLIC_API_URL, EXPO_PUBLIC_BAIDU_MAP_KEY }),
+  cacheVersion: JSON.stringify(publicVariables.sort()),
 };

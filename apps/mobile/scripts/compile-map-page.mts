@@ -26,4 +26,4 @@ const html = `<!doctype html>
 <script type="module">${outputText.replaceAll(/^ +/gm, '')}</script>
 </html>`;
 
-console.log(JSON.stringify({ html }, null, 2));
+console.log(JSON.stringify({ path: '/map.html', html }, null, 2));

@@ -16,7 +16,7 @@ const NANJING = { lat: 32.06, lng: 118.8 };
 const SUZHOU_POSITION = { lat: 31.3, lng: 120.6, at: '2027-01-08T02:30:00.000Z' };
 const FALLBACK_TEXT = /The map is unavailable/;
 
-const BaiduMapView = createBaiduMapView(API_KEY);
+const BaiduMapView = createBaiduMapView({ apiKey: API_KEY });
 
 function TestMap({ vehicle = SUZHOU_POSITION, MapView = BaiduMapView }) {
   return (

@@ -8,6 +8,7 @@ import { registerControlRoutes, type Simulators } from './control/control-routes
 import { connectFleetCarrier } from './fleet/seed-fleet';
 import { SimulatedFleet } from './fleet/simulated-fleet';
 import { SimulatedOperations } from './fleet/simulated-operations';
+import { registerMapPage } from './map-page';
 import { createOperationsClient } from './scenarios';
 import { createStack, type Stack, type StackOptions } from './stack';
 import { openDatabaseStore, type StateStore } from './state-store';
@@ -48,6 +49,7 @@ export async function startDevServer(
     connectSimulators(stack, store),
   );
   registerCheckoutRoutes(stack);
+  registerMapPage(stack);
   registerControlRoutes(stack, simulatorsReady);
 
   const [simulators] = await Promise.all([simulatorsReady, stack.listen(address)]);

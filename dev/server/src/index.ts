@@ -1,6 +1,7 @@
 export * from './control/checkout-routes';
 export * from './databases';
 export * from './dev-server';
+export * from './map-page';
 export * from './paperwork-scenarios';
 export * from './row-copies';
 export * from './scenarios';

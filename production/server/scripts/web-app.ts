@@ -3,6 +3,8 @@ import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
+import mapPage from '@coldchain/mobile/map-page.json';
+
 import { assertNoDevelopmentSources } from './check-sources';
 import { REPOSITORY_ROOT } from './paths';
 
@@ -33,7 +35,7 @@ export function exportWebApp(): string {
   return join(REPOSITORY_ROOT, 'production/phone/dist/web');
 }
 
-/** Copies an export without its source maps, and adds a .gz and a .br of each text file. */
+/** Copies an export without its source maps, and adds the map page and a .gz and .br of each text file. */
 export async function packageWebApp(
   exportDirectory: string,
   outputDirectory: string,
@@ -47,6 +49,8 @@ export async function packageWebApp(
     recursive: true,
     filter: (path) => !SOURCE_MAP_PATTERN.test(path),
   });
+  await writeFile(join(outputDirectory, mapPage.path), mapPage.html);
+
   const compressibleFiles = await listFiles(outputDirectory, COMPRESSIBLE_FILE_PATTERN);
   await Promise.all(compressibleFiles.map(precompressFile));
 }

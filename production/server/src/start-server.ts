@@ -30,7 +30,7 @@ export async function startServer(
       operationsKey: environment.OPERATIONS_KEY,
     },
   });
-  registerSecurityHeaders(server.http);
+  registerSecurityHeaders(server.http, environment.PUBLIC_URL);
   registerCacheHeaders(server.http);
   registerRequestLog(server.http);
   registerReadinessRoute(server);

@@ -2,23 +2,23 @@ import type { FastifyInstance } from 'fastify';
 
 import { STATIC_FILES_ROUTE } from './routes';
 
-const SECURITY_HEADERS = {
-  // Script sources are unrestricted, because the map iframe inherits this policy and Baidu
-  // publishes no list of the hosts that its map loads from.
-  'content-security-policy': "base-uri 'self'; frame-ancestors 'self'; object-src 'none'",
-  // Baidu checks the Referer's origin against the browser key. Paths are never sent.
-  'referrer-policy': 'strict-origin',
-  'strict-transport-security': 'max-age=31536000',
-  'x-content-type-options': 'nosniff',
-};
-
 /** Expo puts an MD5 hash of the content in the name of every bundle and asset. */
 const HASHED_FILE_PATTERN = /^\/(?:_expo\/static|assets)\/[^?]*[\da-f]{32}/;
 const CACHE_FOR_ONE_YEAR = 'public, max-age=31536000, immutable';
 
-export function registerSecurityHeaders(http: FastifyInstance): void {
+export function registerSecurityHeaders(http: FastifyInstance, publicUrl: string): void {
+  const headers = {
+    // The app at `publicUrl` frames the map page from a second origin. Script sources are
+    // unrestricted, because Baidu publishes no list of the hosts that its map loads from.
+    'content-security-policy': `base-uri 'self'; frame-ancestors ${publicUrl}; object-src 'none'`,
+    // Baidu checks the Referer's origin against the browser key. Paths are never sent.
+    'referrer-policy': 'strict-origin',
+    'strict-transport-security': 'max-age=31536000',
+    'x-content-type-options': 'nosniff',
+  };
+
   http.addHook('onRequest', (request, reply, done) => {
-    if (!request.routeOptions.config.isHighVolume) reply.headers(SECURITY_HEADERS);
+    if (!request.routeOptions.config.isHighVolume) reply.headers(headers);
     done();
   });
 }

@@ -13,11 +13,17 @@ import { useCommonStrings } from '../../../i18n/common-strings';
 import { useTheme } from '../../../ui/theme';
 import type { MapViewProps } from '../map-view';
 import { useMapStrings } from '../strings';
-import { PageHost } from './page-host';
-import page from './page.json';
+import { canHostPage, PageHost } from './page-host';
 import type { PageEvent, PageHandle, PageState } from './protocol';
 
 const LOAD_TIMEOUT_MS = 15 * SECOND;
+
+interface BaiduMapSettings {
+  /** A Baidu browser key whose Referer allowlist includes the server's origin and `pageOrigin`. */
+  apiKey: string;
+  /** A second origin of the server, from which the web app loads the map page. */
+  pageOrigin?: string;
+}
 
 function useLoadTimeout(isLoaded: boolean, onTimeout: () => void): void {
   const handleTimeout = useEffectEvent(onTimeout);
@@ -31,10 +37,11 @@ function useLoadTimeout(isLoaded: boolean, onTimeout: () => void): void {
 
 function BaiduMap({
   apiKey,
+  pageOrigin,
   scene,
   onPress,
   onError,
-}: MapViewProps & { apiKey: string }): ReactNode {
+}: MapViewProps & BaiduMapSettings): ReactNode {
   const t = useMapStrings();
   const common = useCommonStrings();
   const { colors } = useTheme();
@@ -69,7 +76,7 @@ function BaiduMap({
     <>
       <PageHost
         ref={pageRef}
-        html={page.html}
+        pageOrigin={pageOrigin}
         title={t('baiduMap')}
         onMessage={handleMessage}
         onError={onError}
@@ -85,9 +92,11 @@ function BaiduMap({
   );
 }
 
-/** `apiKey` is a Baidu browser key whose Referer allowlist includes the server's origin. */
-export function createBaiduMapView(apiKey: string): ComponentType<MapViewProps> {
+/** Returns null in a browser if `pageOrigin` is missing or is the app's own origin. */
+export function createBaiduMapView(settings: BaiduMapSettings): ComponentType<MapViewProps> | null {
+  if (!canHostPage(settings.pageOrigin)) return null;
+
   return function BaiduMapView(props) {
-    return <BaiduMap {...props} apiKey={apiKey} />;
+    return <BaiduMap {...props} {...settings} />;
   };
 }

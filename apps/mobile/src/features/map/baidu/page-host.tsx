@@ -3,9 +3,12 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { useServices } from '../../../api/services';
+import page from './page.json';
 import type { PageHostProps } from './protocol';
 
-export function PageHost({ ref, html, title, onMessage, onError }: PageHostProps): ReactNode {
+export const canHostPage: (pageOrigin?: string) => boolean = () => true;
+
+export function PageHost({ ref, title, onMessage, onError }: PageHostProps): ReactNode {
   // Baidu checks a browser key against the Referer, so the page takes the server's origin.
   const baseUrl = new URL('/', useServices().apiUrl).href;
   const webViewRef = useRef<WebView>(null);
@@ -18,7 +21,7 @@ export function PageHost({ ref, html, title, onMessage, onError }: PageHostProps
     <WebView
       ref={webViewRef}
       accessibilityLabel={title}
-      source={{ html, baseUrl }}
+      source={{ html: page.html, baseUrl }}
       style={styles.webView}
       scrollEnabled={false}
       nestedScrollEnabled

@@ -6,16 +6,25 @@ import {
   type ReactNode,
 } from 'react';
 
+import page from './page.json';
 import type { PageHostProps } from './protocol';
 
 const FRAME_STYLE = { width: '100%', height: '100%', border: 0 };
 
-/** The frame has no `sandbox`: an opaque origin sends no Referer, which Baidu's key check needs. */
-export function PageHost({ ref, html, title, onMessage }: PageHostProps): ReactNode {
+/**
+ * At the app's origin, Baidu's script could read the session token. An opaque origin would send no
+ * Referer, which Baidu's key check needs. So the page needs a second origin.
+ */
+export function canHostPage(pageOrigin?: string): boolean {
+  return new URL(pageOrigin ?? '', location.origin).origin !== location.origin;
+}
+
+export function PageHost({ ref, pageOrigin, title, onMessage }: PageHostProps): ReactNode {
+  const { href, origin } = new URL(page.path, pageOrigin);
   const frameRef = useRef<HTMLIFrameElement>(null);
 
   useImperativeHandle(ref, () => ({
-    postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message),
+    postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message, origin),
   }));
 
   const handleMessage = useEffectEvent(({ source, data }: MessageEvent<string>) => {
@@ -28,5 +37,13 @@ export function PageHost({ ref, html, title, onMessage }: PageHostProps): ReactN
     return () => window.removeEventListener('message', handleMessage);
   }, []);
 
-  return <iframe ref={frameRef} title={title} srcDoc={html} style={FRAME_STYLE} />;
+  return (
+    <iframe
+      ref={frameRef}
+      title={title}
+      src={href}
+      sandbox="allow-same-origin allow-scripts"
+      style={FRAME_STYLE}
+    />
+  );
 }

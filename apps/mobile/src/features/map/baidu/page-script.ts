@@ -24,7 +24,10 @@ let polyline: BMapGL.Polyline | undefined;
 let hasUserInteracted = false;
 
 function postEvent(event: PageEvent): void {
-  (window.ReactNativeWebView ?? window.parent).postMessage(JSON.stringify(event));
+  const message = JSON.stringify(event);
+  if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(message);
+  // The server's `frame-ancestors` policy limits who the parent can be.
+  else if (window.parent !== window) window.parent.postMessage(message, '*');
 }
 
 function postError(): void {

@@ -26,7 +26,8 @@ export interface PageHandle {
 /** The props of the component that hosts the page: a WebView on phones, an iframe on the web. */
 export interface PageHostProps {
   ref: Ref<PageHandle>;
-  html: string;
+  /** Where a browser loads the page from. Phones do not use it. */
+  pageOrigin?: string;
   title: string;
   onMessage: (message: string) => void;
   /** Called if the host itself fails. */
