@@ -3,7 +3,10 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages/*,apps/server,dev/server,production/server}/test/**/*.test.ts'],
-    globalSetup: './apps/server/test/support/template-database.ts',
+    globalSetup: [
+      './apps/server/test/support/template-database.ts',
+      './apps/server/test/support/compile-server.ts',
+    ],
     setupFiles: ['./packages/domain/test/seed-property-tests.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

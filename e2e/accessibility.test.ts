@@ -1,4 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
+import { createRequire } from 'node:module';
+
 import { expect } from '@playwright/test';
 
 import { waitUntilLoaded } from './support/app';
@@ -6,32 +7,40 @@ import { openDraft } from './support/booking';
 import { test } from './support/fixtures';
 import { createSampleAccount } from './support/sample-account';
 
+const AXE_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
+
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
 
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`no screen has a serious accessibility violation in ${colorScheme} mode`, async ({
-    page,
-    stack,
-  }) => {
-    test.slow();
-    const { shipper, paths } = await createSampleAccount(stack);
-    await page.emulateMedia({ colorScheme });
-    await openDraft(page, { shipper });
+async function switchColorScheme(page, colorScheme) {
+  const heading = page.getByRole('heading').first();
+  const previousColor = await heading.evaluate((element) => getComputedStyle(element).color);
 
-    for (const [name, path] of Object.entries(paths)) {
-      await page.goto(path);
-      await waitUntilLoaded(page);
+  await page.emulateMedia({ colorScheme });
 
-      expect.soft(await listSeriousViolations(page), name).toEqual([]);
-    }
-  });
+  await expect(heading).not.toHaveCSS('color', previousColor);
 }
+
+test('no screen has a serious accessibility violation, light or dark', async ({ page, stack }) => {
+  test.slow();
+  const { shipper, paths } = await createSampleAccount(stack);
+  await openDraft(page, { shipper });
+  await page.addInitScript({ path: AXE_PATH });
+
+  for (const [name, path] of Object.entries(paths)) {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await page.goto(path);
+    await waitUntilLoaded(page);
+    expect.soft(await listSeriousViolations(page), `${name}, light`).toEqual([]);
+
+    await switchColorScheme(page, 'dark');
+    expect.soft(await listSeriousViolations(page), `${name}, dark`).toEqual([]);
+  }
+});

@@ -27,6 +27,8 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
+const FEWER_PROCESSES = ['--in-process-gpu', '--enable-features=NetworkServiceInProcess2'];
+
 const disabledFeatures = [...COSTLY_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES];
 const { executablePath, args } = getLaunchOptions();
 
@@ -34,6 +36,8 @@ export default defineConfig({
   testMatch: '*.test.ts',
   outputDir: '../test-results',
   globalSetup: '../apps/server/test/support/template-database.ts',
+  // tsx compiles every file already.
+  build: { external: ['**/{apps,dev,packages}/**'] },
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,
@@ -42,7 +46,7 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath,
-      args: [...args, `--disable-features=${disabledFeatures.join()}`],
+      args: [...args, ...FEWER_PROCESSES, `--disable-features=${disabledFeatures.join()}`],
     },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

@@ -11,7 +11,11 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 function defineProject(platform) {
+  const transformer = ['<rootDir>/test/support/babel-transformer.js', { platform }];
+
   return {
+    // Projects with the same id share a cache directory.
+    id: 'coldchain-mobile',
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -20,7 +24,7 @@ function defineProject(platform) {
       '<rootDir>/test/support/native-modules.ts',
       '<rootDir>/test/support/runtime.ts',
     ],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
@@ -37,6 +41,7 @@ module.exports = {
   projects: ['ios', 'android'].map(defineProject),
   globalSetup: '<rootDir>/test/support/start-server.ts',
   globalTeardown: '<rootDir>/test/support/stop-server.ts',
-  maxWorkers: 2,
+  // Two workers would compile the same files at the same time.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

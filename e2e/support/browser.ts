@@ -5,7 +5,13 @@ import which from 'which';
 /** Written by `npm run build:test-app`. */
 export const WEB_DIRECTORY = fileURLToPath(new URL('../../dev/phone/dist', import.meta.url));
 
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell opens a page in about two thirds of the time of the full browser. */
+const BROWSER_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
   const paths = BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true }));

@@ -1,13 +1,17 @@
-import { createScratchStack, registerCheckoutRoutes } from '@coldchain/dev-server';
+import { createScratchStack, registerCheckoutRoutes, registerMapPage } from '@coldchain/dev-server';
 import { expect, test as baseTest } from '@playwright/test';
 
+import { reusedDatabase } from '../../apps/server/test/support/worker-database';
 import { WEB_DIRECTORY } from './browser';
 
 export const test = baseTest.extend({
-  /** A server with its own database, running jobs and serving the app. */
-  async stack({}, provide) {
-    const stack = await createScratchStack({ webDirectory: WEB_DIRECTORY });
+  reusedDatabase,
+
+  /** A server with an empty database, running jobs and serving the app. */
+  async stack({ reusedDatabase }, provide) {
+    const stack = await createScratchStack({ webDirectory: WEB_DIRECTORY, reusedDatabase });
     registerCheckoutRoutes(stack);
+    registerMapPage(stack);
     await stack.listen();
     stack.server.worker.start();
 

@@ -58,6 +58,7 @@ describe('when the alert of one order in a batch cannot be stored', () => {
       await shipment.carrier.api.ingestReadings({ body: { readings } });
     }
     await stack.server.worker.drain();
+    await queryRows(stack, 'alter table alerts drop constraint fault');
     return { failing, healthy };
   }
 
@@ -70,7 +71,6 @@ describe('when the alert of one order in a batch cannot be stored', () => {
   test('that order alerts once the fault is gone', async ({ stack }) => {
     const { failing } = await detectWithFault(stack);
 
-    await queryRows(stack, 'alter table alerts drop constraint fault');
     await stack.advanceTime(MINUTE);
 
     expect(await listAlerts(failing)).toMatchObject([{ kind: 'excursion' }]);

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 
 import { migrateDatabase } from '../src/platform/database/migrate';
 import { queryRows } from './support/database';
-import { test } from './support/fixtures';
+import { sharedStackTest as test } from './support/fixtures';
 import { createShipmentWithReadings } from './support/temperature';
 
 /** Leaves the stored rows in the schema of migration 0013. */

@@ -1,20 +1,30 @@
 import { addMs } from '@coldchain/domain';
 
-import { createScratchDatabase } from './databases';
+import { createScratchDatabase, resetScratchDatabase, type ScratchDatabase } from './databases';
 import { createStack, type Stack, type StackOptions } from './stack';
 
-/** A stack on its own database, which `close` drops. */
+/** A stack whose data `close` discards. */
 export interface ScratchStack extends Stack {
   /** Moves the clock forward, then runs every job that is due. */
   advanceTime(durationMs: number): Promise<void>;
   close(): Promise<void>;
 }
 
-/** A test run sets `SCRATCH_DATABASE_TEMPLATE` to a migrated database, which this copies. */
-export async function createScratchStack(
-  options: Omit<StackOptions, 'databaseUrl'> = {},
-): Promise<ScratchStack> {
-  const database = await createScratchDatabase(process.env.SCRATCH_DATABASE_TEMPLATE);
+interface ScratchStackOptions extends Omit<StackOptions, 'databaseUrl'> {
+  /** `close` resets this database. Without it, the stack gets its own, which `close` drops. */
+  reusedDatabase?: ScratchDatabase;
+}
+
+/** A test run sets `SCRATCH_DATABASE_TEMPLATE` to a migrated database. */
+export function copyTemplateDatabase(): Promise<ScratchDatabase> {
+  return createScratchDatabase(process.env.SCRATCH_DATABASE_TEMPLATE);
+}
+
+export async function createScratchStack({
+  reusedDatabase,
+  ...options
+}: ScratchStackOptions = {}): Promise<ScratchStack> {
+  const database = reusedDatabase ?? (await copyTemplateDatabase());
   const stack = await createStack({ ...options, databaseUrl: database.url });
 
   return {
@@ -25,7 +35,7 @@ export async function createScratchStack(
     },
     async close() {
       await stack.server.close();
-      await database.drop();
+      await (reusedDatabase ? resetScratchDatabase(reusedDatabase) : database.drop());
     },
   };
 }

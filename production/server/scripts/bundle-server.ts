@@ -36,15 +36,16 @@ function externalizeDependencies(outputDirectory: string): Plugin {
 }
 
 /**
- * Compiles `entryPoint` and the workspace packages that it imports into one file, main.js. Returns
- * the paths of the compiled sources, relative to the repository root.
+ * Compiles `entryPoint` and the workspace packages that it imports into main.js and its chunks.
+ * Returns the paths of the compiled sources, relative to the repository root.
  */
 export async function bundleServer(outputDirectory: string, entryPoint: string): Promise<string[]> {
   const { metafile } = await build({
     absWorkingDir: REPOSITORY_ROOT,
-    entryPoints: [entryPoint],
-    outfile: join(outputDirectory, 'main.js'),
+    entryPoints: { main: entryPoint },
+    outdir: outputDirectory,
     bundle: true,
+    splitting: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',

@@ -79,10 +79,12 @@ describe('redaction', () => {
 });
 
 describe('request log', () => {
-  async function logRequest({ method = 'POST', route, url = route, statusCode }) {
+  const TELEMETRY_ROUTE = { route: '/v1/carrier/readings', config: { isHighVolume: true } };
+
+  async function logRequest({ method = 'POST', route, url = route, statusCode, config }) {
     const { log, entries } = createRecordingLogger();
     const http = fastify({ loggerInstance: log });
-    http.all(route, (_request, reply) => reply.code(statusCode).send());
+    http.all(route, { config }, (_request, reply) => reply.code(statusCode).send());
     registerRequestLog(http);
 
     await http.inject({ method, url });
@@ -110,10 +112,10 @@ describe('request log', () => {
   });
 
   test('omits an accepted telemetry request', async () => {
-    expect(await logRequest({ route: '/v1/carrier/readings', statusCode: 200 })).toEqual([]);
+    expect(await logRequest({ ...TELEMETRY_ROUTE, statusCode: 200 })).toEqual([]);
   });
 
   test('records a refused telemetry request', async () => {
-    expect(await logRequest({ route: '/v1/carrier/readings', statusCode: 401 })).toHaveLength(1);
+    expect(await logRequest({ ...TELEMETRY_ROUTE, statusCode: 401 })).toHaveLength(1);
   });
 });

@@ -4,17 +4,16 @@ import { once } from 'node:events';
 import { createApiClient } from '@coldchain/contract';
 import { createBirpc } from 'birpc';
 import times from 'lodash/times';
-import { test as baseTest } from 'vitest';
+import { inject, test as baseTest } from 'vitest';
 
 import { startStack } from './fixtures';
 
 export const REQUEST_COUNT = 50;
 
-const ENTRY_URL = new URL('server-entry.ts', import.meta.url);
-
 async function forkServer(stack, databaseUrl) {
-  const child = fork(ENTRY_URL, [databaseUrl, stack.clock.now()], {
-    execArgv: ['--import', 'tsx'],
+  const settingsJson = JSON.stringify({ ...stack.server.context.settings, databaseUrl });
+  const child = fork(inject('serverEntryPath'), [settingsJson, stack.clock.now()], {
+    execArgv: [],
     serialization: 'advanced',
   });
   const exit = once(child, 'exit');

@@ -3,6 +3,8 @@ import { createScratchStack } from '@coldchain/dev-server';
 import countBy from 'lodash/countBy';
 import { expect, test as baseTest, vi } from 'vitest';
 
+import { reusedDatabase } from './worker-database';
+
 /** 10:00 in China. The clock stands still unless a test moves it. */
 export const START_TIME = '2027-01-08T02:00:00.000Z';
 
@@ -32,10 +34,12 @@ export async function startStack(options = {}) {
   return stack;
 }
 
-/** Each test gets a listening server on its own database. Jobs run only when the test runs them. */
+/** Each test gets its own listening server and an empty database. Jobs run only when the test runs them. */
 export const test = baseTest.extend({
-  async stack({}, use) {
-    const stack = await createScratchStack({ getBaseTimeMs });
+  reusedDatabase,
+
+  async stack({ reusedDatabase }, use) {
+    const stack = await createScratchStack({ getBaseTimeMs, reusedDatabase });
     const violations = watchReplySchemas(stack.server.http);
     await stack.listen();
 

@@ -1,11 +1,10 @@
 /** A server process whose clock, SMS sender and payment gateway are those of the parent process. */
-import { DEV_SETTINGS } from '@coldchain/dev-server';
 import { createServer } from '@coldchain/server';
 import { createBirpc } from 'birpc';
 
 const MAX_POOL_SIZE = 5;
 
-const [databaseUrl, startTime] = process.argv.slice(2);
+const [settingsJson, startTime] = process.argv.slice(2);
 let currentTime = startTime;
 
 const parent = createBirpc(
@@ -25,7 +24,7 @@ function createRemotePort(portName, methodNames) {
 }
 
 const server = await createServer({
-  settings: { ...DEV_SETTINGS, databaseUrl },
+  settings: JSON.parse(settingsJson),
   maxPoolSize: MAX_POOL_SIZE,
   ports: {
     clock: { now: () => currentTime },

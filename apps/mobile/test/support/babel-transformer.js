@@ -1,0 +1,17 @@
+const { createTransformer } = require('babel-jest');
+
+/** babel-preset-expo inlines this variable. Nothing else in its test output depends on the platform. */
+const PLATFORM_VARIABLE = 'EXPO_OS';
+
+/** babel-jest with one cache for both platforms, so that a file is compiled once instead of twice. */
+module.exports.createTransformer = ({ platform }) => {
+  const transformer = createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
+
+  return {
+    process: transformer.process,
+    getCacheKey(source, path, options) {
+      const configString = source.includes(PLATFORM_VARIABLE) ? platform : '';
+      return transformer.getCacheKey(source, path, { ...options, configString });
+    },
+  };
+};
