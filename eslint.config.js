@@ -32,6 +32,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'page',
+          property: 'clock',
+          message: 'Use the `context` fixture, which is not reused.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/src/**', '*/phone/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },

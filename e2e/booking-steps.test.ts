@@ -54,16 +54,16 @@ test('a refused Next scrolls up to the first of several errors', async ({ page }
   await expect(getText(page, 'Choose a category')).toBeInViewport({ ratio: 1 });
 });
 
-test('typing a weight requests one quote', async ({ page, stack }) => {
+test('typing a weight requests one quote', async ({ page, context, stack }) => {
   setLegDistance(stack, 200);
-  await page.clock.install();
+  await context.clock.install();
   await openDraft(page, { path: '/book/goods', serviceType: 'consolidated', weightKg: '' });
   await getField(page, 'Weight').click();
   const quoteRequests = recordRequests(page, '/v1/quotes');
 
-  await page.clock.pauseAt(Date.now() + HOUR);
+  await context.clock.pauseAt(Date.now() + HOUR);
   await page.keyboard.type('2500');
-  await page.clock.resume();
+  await context.clock.resume();
 
   await expect(getText(page, '¥575.00')).toBeVisible();
   expect(quoteRequests).toHaveLength(1);

@@ -16,21 +16,28 @@ async function openOrderAndDropSocket(page, stack) {
   return { ...shipment, socket };
 }
 
-test('while the socket is down, the app polls every 60 seconds', async ({ page, stack }) => {
-  await page.clock.install();
+test('while the socket is down, the app polls every 60 seconds', async ({
+  page,
+  context,
+  stack,
+}) => {
+  await context.clock.install();
   const { carrier, params } = await openOrderAndDropSocket(page, stack);
   const orderPath = `/v1/orders/${params.orderId}`;
   // The jump fires the poll timer once, which starts a new interval.
-  await Promise.all([page.waitForResponse(orderPath), page.clock.pauseAt(Date.now() + 2 * MINUTE)]);
+  await Promise.all([
+    page.waitForResponse(orderPath),
+    context.clock.pauseAt(Date.now() + 2 * MINUTE),
+  ]);
   await carrier.api.recordPickup({ params });
   const orderRequests = recordRequests(page, orderPath);
 
-  await page.clock.runFor(59 * SECOND);
+  await context.clock.runFor(59 * SECOND);
   expect(orderRequests).toHaveLength(0);
-  await page.clock.runFor(SECOND);
+  await context.clock.runFor(SECOND);
 
   await expect.poll(() => orderRequests.length).toBe(1);
-  await page.clock.resume();
+  await context.clock.resume();
   await expectHeading(page, 'Picked up');
 });
 

@@ -114,14 +114,14 @@ test('signing out offline revokes the token once the network is back', async ({
 }) => {
   expectedConsoleErrors.push(/ERR_INTERNET_DISCONNECTED/);
   const shipper = await signInShipper(stack);
-  await page.clock.install();
+  await context.clock.install();
   await openSignedIn(page, shipper, '/me');
   await expect(getButton(page, 'Edit company name')).toBeVisible();
   await context.setOffline(true);
 
   await signOut(page);
   await context.setOffline(false);
-  await page.clock.fastForward(MINUTE);
+  await context.clock.fastForward(MINUTE);
 
   await waitForRevocation(shipper);
 });

@@ -61,14 +61,14 @@ test('pressing an invoice notification opens the invoice', async ({ page, stack 
   await expect(getText(page, 'Wrong tax ID')).toBeVisible();
 });
 
-test('an ordinary banner times out, and an alert stays', async ({ page, stack }) => {
-  await page.clock.install();
+test('an ordinary banner times out, and an alert stays', async ({ page, context, stack }) => {
+  await context.clock.install();
   const shipment = await openWithShipment(page, stack);
   await reportExcursion(stack, shipment);
   await unloadShipment(shipment);
   await expect(getMessageBanner(page)).toContainText('Goods delivered');
 
-  await page.clock.fastForward(MINUTE / 2);
+  await context.clock.fastForward(MINUTE / 2);
 
   await expect(getMessageBanner(page)).toBeHidden();
   await expect(getAlertBanner(page)).toBeVisible();
@@ -121,14 +121,14 @@ test('a message missed by a dropped socket shows after the reconnect', async ({ 
   await expect(getMessageBanner(page)).toContainText('Goods delivered');
 });
 
-test('a message arrives by polling while the socket is down', async ({ page, stack }) => {
-  await page.clock.install();
+test('a message arrives by polling while the socket is down', async ({ page, context, stack }) => {
+  await context.clock.install();
   await blockSocket(page);
   const shipment = await openWithShipment(page, stack, '/inbox');
   await expect(getText(page, 'Live updates paused')).toBeVisible();
   await reportExcursion(stack, shipment);
 
-  await page.clock.fastForward(MINUTE);
+  await context.clock.fastForward(MINUTE);
 
   await expect(getAlertBanner(page)).toBeVisible();
 });

@@ -27,7 +27,13 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
-const FEWER_PROCESSES = ['--in-process-gpu', '--enable-features=NetworkServiceInProcess2'];
+/** Fewer processes, and no optimizing compiler, whose work a short test never earns back. */
+const LOW_OVERHEAD_ARGS = [
+  '--process-per-site',
+  '--in-process-gpu',
+  '--enable-features=NetworkServiceInProcess2',
+  '--js-flags=--no-opt --no-maglev --no-flush-bytecode',
+];
 
 const disabledFeatures = [...COSTLY_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES];
 const { executablePath, args } = getLaunchOptions();
@@ -46,7 +52,7 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath,
-      args: [...args, ...FEWER_PROCESSES, `--disable-features=${disabledFeatures.join()}`],
+      args: [...args, ...LOW_OVERHEAD_ARGS, `--disable-features=${disabledFeatures.join()}`],
     },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

@@ -1,18 +1,32 @@
 import { createScratchStack, registerCheckoutRoutes, registerMapPage } from '@coldchain/dev-server';
 import { expect, test as baseTest } from '@playwright/test';
+import getPort from 'get-port';
 
 import { reusedDatabase } from '../../apps/server/test/support/worker-database';
 import { WEB_DIRECTORY } from './browser';
+import { ReusedContext } from './reused-context';
 
 export const test = baseTest.extend({
   reusedDatabase,
 
+  reusedContext: [
+    async ({ browser }, provide) => {
+      const reusedContext = new ReusedContext(browser);
+      await provide(reusedContext);
+      await reusedContext.discard();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** The browser caches compiled code by URL, so a worker's servers all use one port. */
+  port: [async ({}, provide) => provide(await getPort()), { scope: 'worker' }],
+
   /** A server with an empty database, running jobs and serving the app. */
-  async stack({ reusedDatabase }, provide) {
+  async stack({ reusedDatabase, port }, provide) {
     const stack = await createScratchStack({ webDirectory: WEB_DIRECTORY, reusedDatabase });
     registerCheckoutRoutes(stack);
     registerMapPage(stack);
-    await stack.listen();
+    await stack.listen({ host: '127.0.0.1', port });
     stack.server.worker.start();
 
     await provide(stack);
@@ -21,6 +35,17 @@ export const test = baseTest.extend({
   },
 
   baseURL: ({ stack }, provide) => provide(stack.getUrl()),
+
+  async page({ reusedContext, baseURL, hasTouch }, provide) {
+    await provide(await reusedContext.openPage({ baseURL, hasTouch }));
+    await reusedContext.reset();
+  },
+
+  /** For a test that changes the clock, network or permissions. No later test gets this context. */
+  async context({ page, reusedContext }, provide) {
+    await provide(page.context());
+    await reusedContext.discard();
+  },
 
   /** Any console error fails the test, unless the test adds a pattern that matches it. */
   expectedConsoleErrors: [

@@ -121,8 +121,9 @@ test('two processes migrate an empty database at the same moment', async ({
   spawnProcess,
   databaseUrl,
 }) => {
-  // An uncommitted table of the same name holds both processes at the migrator's first statement.
   const client = await connectClient(databaseUrl);
+  await client.query('drop schema public cascade; create schema public');
+  // An uncommitted table of the same name holds both processes at the migrator's first statement.
   await client.query('begin; create table kysely_migration ()');
   const serverProcesses = [spawnProcess(), spawnProcess()];
   await expect.poll(() => countBlockedConnections(client), POLL_OPTIONS).toBe(2);

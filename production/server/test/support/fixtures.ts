@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 
-import { createScratchDatabase } from '@coldchain/dev-server';
+import { copyTemplateDatabase } from '@coldchain/dev-server';
 import pick from 'lodash/pick';
 import { test as baseTest } from 'vitest';
 
@@ -37,7 +37,7 @@ export const test = baseTest.extend({
   ],
 
   async databaseUrl({}, use) {
-    const database = await createScratchDatabase();
+    const database = await copyTemplateDatabase();
     await use(database.url);
     await database.drop();
   },

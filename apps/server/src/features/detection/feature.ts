@@ -10,7 +10,7 @@ export const detectionFeature: Feature = {
   tasks: [
     {
       name: 'detect-excursions',
-      trigger: { intervalMs: DETECTION_INTERVAL_MS },
+      intervalMs: DETECTION_INTERVAL_MS,
       runNext: processDetectionQueue,
     },
     defineJob(CHECK_SENSORS_JOB, checkSensors),

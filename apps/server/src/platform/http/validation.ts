@@ -1,6 +1,7 @@
 import { ApiError, toJsonSchema, type Endpoint, type Schema } from '@coldchain/contract';
 import { Ajv2020 } from 'ajv/dist/2020';
 import type { FastifyRequest } from 'fastify';
+import memoize from 'lodash/memoize';
 
 import { getClientAddress } from './client-address';
 import type { RequestOrigin } from './routes';
@@ -9,6 +10,7 @@ type RequestPart = 'params' | 'query' | 'body';
 type BodyParser = (request: FastifyRequest) => { body?: unknown; contentType?: string };
 
 const ajv = new Ajv2020();
+const compileSchema = memoize((schema: Schema) => ajv.compile(toJsonSchema(schema)));
 
 function validatePart(request: FastifyRequest, part: RequestPart, schema?: Schema): unknown {
   if (!schema) return undefined;
@@ -20,7 +22,7 @@ function validatePart(request: FastifyRequest, part: RequestPart, schema?: Schem
 }
 
 function createCompiledBodyParser(schema: Schema): BodyParser {
-  const isValid = ajv.compile(toJsonSchema(schema));
+  const isValid = compileSchema(schema);
 
   return ({ body }) => {
     if (isValid(body)) return { body };

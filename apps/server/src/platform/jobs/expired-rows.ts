@@ -10,7 +10,7 @@ export function defineExpiryTask(table: keyof Tables): Task {
 
   return {
     name: `delete-expired-${table}`,
-    trigger: { intervalMs: MINUTE },
+    intervalMs: MINUTE,
     async runNext({ db, clock }) {
       const now = clock.now();
       if (now < nextRunAt) return false;

@@ -94,7 +94,6 @@ async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler):
 export function defineJob(kind: string, handleJob: JobHandler, concurrency = 1): Task {
   return {
     name: kind,
-    trigger: { jobKind: kind },
     concurrency,
     runNext: (context) =>
       runInTransaction(context, async (transaction) => {

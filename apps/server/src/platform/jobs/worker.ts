@@ -2,6 +2,7 @@ import { EventEmitter, once, setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import noop from 'lodash/noop';
+import partition from 'lodash/partition';
 import times from 'lodash/times';
 
 import type { Context } from '../context';
@@ -19,21 +20,14 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-/** Polls for the jobs of all `tasks` in one statement, and emits each due kind on `dueJobs`. */
-function defineJobPoller(tasks: readonly Task[], dueJobs: EventEmitter): Task {
-  const kinds = tasks.flatMap(({ trigger }) => ('jobKind' in trigger ? [trigger.jobKind] : []));
-
-  return {
-    name: 'poll-jobs',
-    trigger: { intervalMs: JOB_POLL_INTERVAL_MS },
-    async runNext(context) {
-      for (const kind of await listDueJobKinds(context, kinds)) dueJobs.emit(kind);
-      return false;
-    },
-  };
+async function repeatWhileTrue(runStep: () => Promise<boolean>): Promise<void> {
+  let shouldRepeat = true;
+  while (shouldRepeat) shouldRepeat = await runStep();
 }
 
 export function createWorker(context: Context, tasks: readonly Task[]): Worker {
+  const [periodicTasks, jobTasks] = partition(tasks, 'intervalMs');
+  const jobKinds = jobTasks.map(({ name }) => name);
   const shutdown = new AbortController();
   const dueJobs = new EventEmitter();
   setMaxListeners(0, shutdown.signal, dueJobs);
@@ -41,12 +35,23 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
   let drainCount = 0;
   let pollers: Promise<void>[] = [];
 
-  const pausePolling = (delayMs: number): Promise<void> =>
-    sleep(delayMs, undefined, { signal: shutdown.signal }).catch(noop);
+  /** One statement polls for all kinds of job. */
+  const jobPoller: Task = {
+    name: 'poll-jobs',
+    intervalMs: JOB_POLL_INTERVAL_MS,
+    async runNext() {
+      for (const kind of await listDueJobKinds(context, jobKinds)) dueJobs.emit(kind);
+      return false;
+    },
+  };
 
-  function waitForTrigger({ trigger }: Task): Promise<unknown> {
-    if ('intervalMs' in trigger) return pausePolling(trigger.intervalMs);
-    return once(dueJobs, trigger.jobKind, { signal: shutdown.signal }).catch(noop);
+  function pausePolling(delayMs: number): Promise<void> {
+    return sleep(delayMs, undefined, { signal: shutdown.signal }).catch(noop);
+  }
+
+  function waitUntilDue({ name, intervalMs }: Task): Promise<unknown> {
+    if (intervalMs) return pausePolling(intervalMs);
+    return once(dueJobs, name, { signal: shutdown.signal }).catch(noop);
   }
 
   function runTask(task: Task): Promise<boolean> {
@@ -56,10 +61,12 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
   }
 
   async function pollTask(task: Task): Promise<void> {
+    await waitUntilDue(task);
+
     while (!shutdown.signal.aborted) {
       try {
         const hasMoreWork = drainCount === 0 && (await runTask(task));
-        if (!hasMoreWork) await waitForTrigger(task);
+        if (!hasMoreWork) await waitUntilDue(task);
       } catch (error) {
         context.log.error({ err: error, task: task.name }, 'Task failed');
         await pausePolling(FAILURE_DELAY_MS);
@@ -67,20 +74,28 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
     }
   }
 
+  /** Resolves with true if any job ran. A due job can be locked by another process. */
+  async function runDueJobs(): Promise<boolean> {
+    const dueKinds = await listDueJobKinds(context, jobKinds);
+    let hasRunJob = false;
+
+    for (const task of jobTasks.filter(({ name }) => dueKinds.includes(name))) {
+      while (await runTask(task)) hasRunJob = true;
+    }
+    return hasRunJob;
+  }
+
+  /** Jobs run last, because any task can schedule them and none adds work for a periodic task. */
   async function runUntilIdle(): Promise<void> {
     await Promise.allSettled(activeRuns);
 
-    // A task can finish its own queue and still add to another's, so two idle passes are needed.
-    for (let idlePassCount = 0; idlePassCount < 2; idlePassCount += 1) {
-      for (const task of tasks) {
-        while (await runTask(task)) idlePassCount = 0;
-      }
-    }
+    for (const task of periodicTasks) await repeatWhileTrue(() => runTask(task));
+    await repeatWhileTrue(runDueJobs);
   }
 
   return {
     start() {
-      pollers = [...tasks, defineJobPoller(tasks, dueJobs)].flatMap((task) =>
+      pollers = [...tasks, jobPoller].flatMap((task) =>
         times(task.concurrency ?? 1, () => pollTask(task)),
       );
     },
