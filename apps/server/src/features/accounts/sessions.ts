@@ -67,11 +67,8 @@ export function createSessionAuthenticator(context: Context): Authenticators['sh
     const session = await findCachedSession(token);
     if (!session || session.expiresAt <= context.clock.now()) return undefined;
 
-    return {
-      ...context,
-      db: context.getShipperDb(session.userId),
-      userId: session.userId,
-      session,
-    };
+    const { userId } = session;
+    // V8 builds a new hidden class on every call if a property is added after the spread.
+    return { userId, session, ...context, db: context.getShipperDb(userId) };
   };
 }

@@ -1,4 +1,4 @@
-const MAX_CONCURRENT_GROUPS = 3;
+const MAX_CONCURRENT_GROUPS = 2;
 const MAX_ROWS_PER_GROUP = 2000;
 
 interface QueuedItem<Item> {
