@@ -11,7 +11,7 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 function defineProject(platform) {
-  const transformer = ['<rootDir>/test/support/babel-transformer.js', { platform }];
+  const transformer = ['<rootDir>/test/support/babel-transformer.mjs', { platform }];
 
   return {
     // Projects with the same id share a cache directory.

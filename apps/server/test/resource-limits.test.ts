@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
 import {
   ENDPOINTS,
   LIVE_CLOSE_CODES,
+  LIVE_PATH,
   MAX_BATCH_ROWS,
   MAX_SUBSCRIPTIONS_PER_SOCKET,
 } from '@coldchain/contract';
@@ -15,7 +17,9 @@ import {
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 import { describe, expect, onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
 
+import { MAX_UNAUTHENTICATED_SOCKETS } from '../src/features/live/unauthenticated-limit';
 import { MAX_BACKLOG_BYTES } from '../src/platform/http/backlog-limit';
 import { holdLocks } from './support/database';
 import { getOutcome, sharedStackTest as test, waitUntil } from './support/fixtures';
@@ -136,5 +140,40 @@ describe('a socket', () => {
     client.socket.send(frame);
 
     expect(await client.closeCode).toBe(expectedCode);
+  });
+});
+
+describe('unauthenticated sockets of one address', () => {
+  async function openSockets(stack, socketCount) {
+    const sockets = times(socketCount, () => new WebSocket(stack.getUrl() + LIVE_PATH));
+    const closeEvents = sockets.map((socket) => once(socket, 'close'));
+    onTestFinished(async () => {
+      for (const socket of sockets) socket.close();
+      await Promise.all(closeEvents);
+    });
+
+    await Promise.all(sockets.map((socket) => once(socket, 'open')));
+    return sockets;
+  }
+
+  test('are closed beyond the limit', async ({ stack }) => {
+    const sockets = await openSockets(stack, MAX_UNAUTHENTICATED_SOCKETS + 1);
+
+    await waitUntil(() =>
+      expect(countBy(sockets, 'readyState')).toEqual({
+        [WebSocket.OPEN]: MAX_UNAUTHENTICATED_SOCKETS,
+        [WebSocket.CLOSED]: 1,
+      }),
+    );
+  });
+
+  test('stop counting once they authenticate', async ({ stack }) => {
+    const { token } = await signInShipper(stack);
+    await openSockets(stack, MAX_UNAUTHENTICATED_SOCKETS - 1);
+    await connectLiveClient(stack, token);
+
+    const client = await connectLiveClient(stack, token);
+
+    expect(client.events).toMatchObject([{ type: 'ready' }]);
   });
 });

@@ -12,7 +12,6 @@ import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 
 import type { Context } from '../../platform/context';
-import { toRecordSet } from '../../platform/database/rows';
 import { IS_IN_MONITORING_WINDOW, IS_VALID_READING } from '../telemetry/latest-readings';
 import type { ChangedSensor } from './changed-sensors';
 import { replaceRuns } from './replace-runs';

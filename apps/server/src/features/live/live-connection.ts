@@ -49,6 +49,7 @@ export class LiveConnection {
     private readonly socket: WebSocket,
     private readonly context: Context,
     private readonly authenticators: Authenticators,
+    private readonly onAuthenticated: () => void,
   ) {
     socket.on('message', (frame: Buffer) => this.enqueueCommand(frame));
     // `ws` answers every ping, so pings fill the send buffer too.
@@ -121,6 +122,7 @@ export class LiveConnection {
     }
 
     this.sessionSubscriptions.push(bus.subscribe(this.shipper.userId, this.sendPayload));
+    this.onAuthenticated();
     this.sendEvent({ type: 'ready', now: clock.now() });
   }
 

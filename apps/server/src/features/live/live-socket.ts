@@ -3,7 +3,9 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../../platform/context';
 import type { Authenticators } from '../../platform/http/authentication';
+import { getClientAddress } from '../../platform/http/client-address';
 import { LiveConnection } from './live-connection';
+import { UnauthenticatedLimit } from './unauthenticated-limit';
 
 export function registerLiveSocket(
   http: FastifyInstance,
@@ -11,13 +13,19 @@ export function registerLiveSocket(
   authenticators: Authenticators,
 ): { broadcastTime: () => void } {
   const connections = new Set<LiveConnection>();
+  const unauthenticatedLimit = new UnauthenticatedLimit();
 
-  http.get(LIVE_PATH, { websocket: true }, (socket) => {
-    const connection = new LiveConnection(socket, context, authenticators);
+  http.get(LIVE_PATH, { websocket: true }, (socket, request) => {
+    const clientAddress = getClientAddress(request);
+    if (!unauthenticatedLimit.addSocket(clientAddress, socket)) return socket.terminate();
+
+    const releaseLimit = (): void => unauthenticatedLimit.removeSocket(clientAddress, socket);
+    const connection = new LiveConnection(socket, context, authenticators, releaseLimit);
     const heartbeat = setInterval(() => connection.sendHeartbeat(), LIVE_HEARTBEAT_INTERVAL_MS);
     connections.add(connection);
 
     socket.on('close', () => {
+      releaseLimit();
       clearInterval(heartbeat);
       connections.delete(connection);
     });

@@ -18,6 +18,9 @@ const QUERY_TIMEOUT_MS = 15_000;
 /** Releases the locks of a process that froze or lost its network in a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
+/** The pool awaits `onConnect`, which its declared type does not show. */
+type PoolConfig = Omit<pg.PoolConfig, 'onConnect'> & { onConnect: typeof prepareShipperScope };
+
 /** Compilation is synchronous, so all database handles can share one compiler. */
 const queryCompiler = new PostgresQueryCompiler();
 
@@ -54,7 +57,7 @@ export function connectDatabase(
   log: FastifyBaseLogger,
   maxPoolSize = DEFAULT_MAX_POOL_SIZE,
 ): { db: Database; getShipperDb: (userId: string) => Database } {
-  const pool = new pg.Pool({
+  const config: PoolConfig = {
     connectionString: databaseUrl,
     max: maxPoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -65,7 +68,8 @@ export function connectDatabase(
     pipeline: true,
     types: createTypeParsers(),
     onConnect: prepareShipperScope,
-  });
+  };
+  const pool = new pg.Pool(config);
   // An `error` event with no listener would end the process. The pool discards the client itself.
   pool.on('error', (error) => log.warn({ err: error }, 'Idle database connection lost'));
   pool.on('connect', (client) => client.on('error', noop));

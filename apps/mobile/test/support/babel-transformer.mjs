@@ -1,11 +1,13 @@
-const { createTransformer } = require('babel-jest');
+import babelJest from 'babel-jest';
 
 /** babel-preset-expo inlines this variable. Nothing else in its test output depends on the platform. */
 const PLATFORM_VARIABLE = 'EXPO_OS';
 
 /** babel-jest with one cache for both platforms, so that a file is compiled once instead of twice. */
-module.exports.createTransformer = ({ platform }) => {
-  const transformer = createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
+function createTransformer({ platform }) {
+  const transformer = babelJest.createTransformer({
+    caller: { name: 'metro', bundler: 'jest', platform },
+  });
 
   return {
     process: transformer.process,
@@ -14,4 +16,6 @@ module.exports.createTransformer = ({ platform }) => {
       return transformer.getCacheKey(source, path, { ...options, configString });
     },
   };
-};
+}
+
+export default { createTransformer };
