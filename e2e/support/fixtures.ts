@@ -36,8 +36,13 @@ export const test = baseTest.extend({
 
   baseURL: ({ stack }, provide) => provide(stack.getUrl()),
 
-  async page({ reusedContext, baseURL, hasTouch }, provide) {
-    await provide(await reusedContext.openPage({ baseURL, hasTouch }));
+  /** `test.use` can change only the context options that are listed here. */
+  async page(
+    { reusedContext, baseURL, colorScheme, hasTouch, locale, timezoneId, viewport },
+    provide,
+  ) {
+    const options = { baseURL, colorScheme, hasTouch, locale, timezoneId, viewport };
+    await provide(await reusedContext.openPage(options));
     await reusedContext.reset();
   },
 

@@ -76,3 +76,16 @@ describe('when the alert of one order in a batch cannot be stored', () => {
     expect(await listAlerts(failing)).toMatchObject([{ kind: 'excursion' }]);
   });
 });
+
+test('a short run after a split excursion does not hide the next excursion', async ({ stack }) => {
+  const splitExcursion = [ELEVEN_WARM_MINUTES, [[26, -12]], [[25, -20]]];
+  const splitShortRun = [[[33, -12]], [[31, -20]]];
+  const shipment = await createShipmentWithReadings(stack, ...splitExcursion, ...splitShortRun);
+
+  await reportReadings(stack, shipment, [[45, -12]]);
+
+  expect(await listAlerts(shipment)).toMatchObject([
+    { kind: 'excursion', since: getTime(shipment, 0) },
+    { kind: 'excursion', since: getTime(shipment, 33) },
+  ]);
+});

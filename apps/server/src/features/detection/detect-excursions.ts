@@ -8,9 +8,11 @@ import { getOrderRow } from '../orders/read-order';
 import { findChangedSensors, listOrderSensors, type ChangedSensor } from './changed-sensors';
 import { CHECK_SENSORS_JOB } from './check-sensors';
 import { dequeueChanges } from './detection-queue';
-import { APPLY_WINDOW_START_JOB } from './monitoring-window';
 import { recomputeRuns } from './recompute-runs';
 import { syncAlerts } from './sync-alerts';
+
+/** Recomputes an order of a failed batch from its pickup. The subject is the order id. */
+export const RETRY_DETECTION_JOB = 'retry-detection';
 
 /** Its holder is the only writer of `runs` across all processes. */
 const DETECTOR_LOCK = 'excursion detector';
@@ -36,9 +38,9 @@ export function processDetectionQueue(context: Context): Promise<boolean> {
 
     await runInSavepoint(transaction, () => detectExcursions(transaction, sensors)).catch(
       async (error: unknown) => {
-        // One job per order, so that an order that always fails cannot block the others' alerts.
+        // One job per order, so that an order that always fails cannot stop the others' alerts.
         transaction.log.error({ err: error }, 'Detection batch failed; will retry each order');
-        await scheduleJobs(transaction, APPLY_WINDOW_START_JOB, listOrderIds(sensors));
+        await scheduleJobs(transaction, RETRY_DETECTION_JOB, listOrderIds(sensors));
       },
     );
     return hasMore;
@@ -49,7 +51,7 @@ export function processDetectionQueue(context: Context): Promise<boolean> {
  * Job handler: recomputes an order's runs from an edge of its monitoring window. It runs after the
  * edge has committed, so it also covers a sensor that first reported during that commit.
  */
-export async function applyWindowEdge(
+export async function recomputeOrder(
   transaction: Context,
   orderId: string,
   edge: 'pickedUpAt' | 'unloadedAt',

@@ -1,7 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { defineJob } from '../../platform/jobs/jobs';
 import { CHECK_SENSORS_JOB, checkSensors } from './check-sensors';
-import { applyWindowEdge, processDetectionQueue } from './detect-excursions';
+import { processDetectionQueue, recomputeOrder, RETRY_DETECTION_JOB } from './detect-excursions';
 import { APPLY_WINDOW_END_JOB, APPLY_WINDOW_START_JOB } from './monitoring-window';
 
 const DETECTION_INTERVAL_MS = 400;
@@ -14,7 +14,8 @@ export const detectionFeature: Feature = {
       runNext: processDetectionQueue,
     },
     defineJob(CHECK_SENSORS_JOB, checkSensors),
-    defineJob(APPLY_WINDOW_START_JOB, (context, id) => applyWindowEdge(context, id, 'pickedUpAt')),
-    defineJob(APPLY_WINDOW_END_JOB, (context, id) => applyWindowEdge(context, id, 'unloadedAt')),
+    defineJob(RETRY_DETECTION_JOB, (context, id) => recomputeOrder(context, id, 'pickedUpAt')),
+    defineJob(APPLY_WINDOW_START_JOB, (context, id) => recomputeOrder(context, id, 'pickedUpAt')),
+    defineJob(APPLY_WINDOW_END_JOB, (context, id) => recomputeOrder(context, id, 'unloadedAt')),
   ],
 };

@@ -25,7 +25,7 @@ interface Replay {
 }
 
 interface RunChanges {
-  /** The old and new versions of the excursions that may call for an alert. */
+  /** The old and new versions of every excursion that may have changed. */
   excursionRuns: RunRow[];
   /** Open runs of sensors that had none before. */
   openedRuns: RunRow[];
@@ -104,11 +104,11 @@ export async function recomputeRuns(
       return { ...run, sensorKey, userId, orderId, endedAt: run.recoveredAt ?? unloadedAt };
     });
   });
-  const changedRuns = await replaceRuns(transaction, oldRuns, newRuns);
+  await replaceRuns(transaction, oldRuns, newRuns);
 
   const isOpen = (run: RunRow): boolean => run.recoveredAt === null;
   return {
-    excursionRuns: changedRuns.filter(isExcursion),
+    excursionRuns: [...oldRuns, ...newRuns].filter(isExcursion),
     openedRuns: differenceBy(newRuns.filter(isOpen), oldRuns.filter(isOpen), 'sensorKey'),
   };
 }

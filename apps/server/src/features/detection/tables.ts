@@ -7,7 +7,7 @@ interface OrderKey {
 
 export interface RunRow extends Run, OrderKey {
   sensorKey: number;
-  /** `recoveredAt`, or else the order's last unloading. No later reading can change the run. */
+  /** `recoveredAt`, or else the order's last unloading. A reading measured later cannot change the run. */
   endedAt: Instant | null;
 }
 

@@ -56,6 +56,7 @@ export async function registerSubscription(
 async function notifyOtherProcesses({ db, bus }: Context, commits: CommittedRows[]): Promise<void> {
   const orderSeqs = new Set<number>();
   for (const { rows } of commits) for (const { order } of rows) orderSeqs.add(order.seq);
+  if (orderSeqs.size === 0) return;
 
   const { rows: subscriptions } = await sql<{ orderSeq: number }>`
     select order_seq from telemetry_subscriptions
@@ -74,14 +75,19 @@ async function notifyOtherProcesses({ db, bus }: Context, commits: CommittedRows
 export function createTelemetryPublisher(context: Context): TelemetryPublisher {
   const { bus, log } = context;
   const pendingCommits: CommittedRows[] = [];
+  let lastFlush = Promise.resolve();
 
-  const sendPendingCommits = throttle(
-    () =>
-      notifyOtherProcesses(context, pendingCommits.splice(0)).catch((error: unknown) =>
+  /** Flushes run one at a time, so that events keep their order. */
+  function flush(): Promise<void> {
+    lastFlush = lastFlush
+      .then(() => notifyOtherProcesses(context, pendingCommits.splice(0)))
+      .catch((error: unknown) =>
         log.warn({ err: error }, 'Telemetry was not sent to other processes'),
-      ),
-    REMOTE_PUBLISH_INTERVAL_MS,
-  );
+      );
+    return lastFlush;
+  }
+
+  const scheduleFlush = throttle(flush, REMOTE_PUBLISH_INTERVAL_MS);
 
   return {
     publish(rows, toEvent) {
@@ -94,8 +100,8 @@ export function createTelemetryPublisher(context: Context): TelemetryPublisher {
         bus.dispatch(event);
       }
       pendingCommits.push({ rows, listEvents });
-      void sendPendingCommits();
+      void scheduleFlush();
     },
-    flush: async () => sendPendingCommits.flush(),
+    flush,
   };
 }

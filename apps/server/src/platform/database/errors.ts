@@ -17,9 +17,9 @@ export function isUniqueViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_SQLSTATE;
 }
 
-/** An error that PostgreSQL did not send is a lost connection or a client-side timeout. */
-export function isTransientError(error: unknown): boolean {
-  if (!(error instanceof pg.DatabaseError)) return true;
+/** The driver reports a lost connection or a timeout as a plain `Error`. A subclass is a bug. */
+export function isTransientError(error: Error): boolean {
+  if (!(error instanceof pg.DatabaseError)) return error.name === 'Error';
   return TRANSIENT_SQLSTATES.some((prefix) => error.code?.startsWith(prefix));
 }
 

@@ -4,7 +4,7 @@ import pg from 'pg';
 
 import { toCamelCaseRows } from './camel-case';
 import { isTransientError, throwUnavailable } from './errors';
-import { applyShipperScope, buildShipperScopeSql } from './shipper-scope';
+import { buildShipperScopeSql, createScopedQuery } from './shipper-scope';
 
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 40;
@@ -72,13 +72,14 @@ class PipelinedConnection implements DatabaseConnection {
     };
 
     return new Promise((resolve, reject) => {
-      // A scoped query has two results, and its own is the last.
-      const query = new pg.Query(config, (error, results: ArrayResult | ArrayResult[]) =>
-        error ? reject(error) : resolve(castArray(results).at(-1) as ArrayResult),
-      );
-      if (this.shipperId !== undefined && !this.isInTransaction) {
-        applyShipperScope(query, this.shipperId);
+      function settle(error: Error | undefined, results: ArrayResult | ArrayResult[]): void {
+        if (error) reject(error);
+        else resolve(castArray(results).at(-1) as ArrayResult);
       }
+      const query =
+        this.shipperId === undefined || this.isInTransaction
+          ? new pg.Query(config, settle)
+          : createScopedQuery(this.shipperId, config, settle);
 
       const { stream } = this.client.connection;
       stream.cork();

@@ -20,10 +20,18 @@ export function buildShipperScopeSql(userId: string): string {
 }
 
 /**
- * Makes `query`, outside a transaction, run in the scope of `userId`. No Sync message separates the
- * two statements, so they share one implicit transaction, and `query` is skipped if the first fails.
+ * A query that runs in the scope of `userId` outside a transaction. `submit` is the driver's interface
+ * for custom queries. No Sync message separates the two statements, so they share one implicit
+ * transaction, and PostgreSQL skips the second if the first fails. `callback` gets both results.
  */
-export function applyShipperScope(query: pg.Query, userId: string): void {
+export function createScopedQuery(
+  userId: string,
+  config: pg.QueryConfig,
+  callback: (error: Error | undefined, results: pg.QueryResult | pg.QueryResult[]) => void,
+): pg.Query {
+  // Without this mode, a query that has no parameters would not end with Sync.
+  const extendedConfig = { queryMode: 'extended', ...config };
+  const query = new pg.Query(extendedConfig, callback);
   const submitQuery = query.submit.bind(query);
 
   query.submit = (connection) => {
@@ -31,4 +39,5 @@ export function applyShipperScope(query: pg.Query, userId: string): void {
     connection.execute({}, true);
     return submitQuery(connection);
   };
+  return query;
 }
