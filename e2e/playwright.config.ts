@@ -27,7 +27,7 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
-/** Fewer processes, and no optimizing compiler, whose work a short test never earns back. */
+/** Fewer processes, and no optimizing compiler, which costs more than it saves in a short test. */
 const LOW_OVERHEAD_ARGS = [
   '--process-per-site',
   '--in-process-gpu',
