@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 /**
  * The browser context that the tests of one worker use in turn. Its idle first page keeps the
- * renderer process and the app's compiled code alive, which halves the cost of opening the app.
+ * renderer process and the app's compiled code alive, which lowers the cost of opening the app.
  */
 export class ReusedContext {
   #browser;

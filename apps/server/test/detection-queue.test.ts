@@ -1,21 +1,21 @@
 import { buildReadings, createShipmentInTransit, reportReadings } from '@coldchain/dev-server';
-import { addMs, MINUTE } from '@coldchain/domain';
+import { MINUTE } from '@coldchain/domain';
 import { describe, expect, vi } from 'vitest';
 
+import { listAlerts } from './support/alerts';
 import { queryRows } from './support/database';
 import { test } from './support/fixtures';
-import { createShipmentWithReadings } from './support/temperature';
-
-const ELEVEN_WARM_MINUTES = [0, 11].map((minute) => [minute, -12]);
-
-const listAlerts = ({ shipper, params }) => shipper.api.listOrderAlerts({ params });
-const listExcursions = ({ shipper, params }) => shipper.api.listExcursions({ params });
-const getTime = ({ order }, minute) => addMs(order.pickedUpAt, minute * MINUTE);
+import {
+  createShipmentWithReadings,
+  ELEVEN_WARM_MINUTES,
+  getTimeAtMinute,
+  listExcursions,
+} from './support/temperature';
 
 test('an excursion grows with each reading at the same temperature', async ({ stack }) => {
   const shipment = await createShipmentWithReadings(stack, ELEVEN_WARM_MINUTES, [[20, -12]]);
 
-  expect(await listExcursions(shipment)).toMatchObject([{ lastAt: getTime(shipment, 20) }]);
+  expect(await listExcursions(shipment)).toMatchObject([{ lastAt: getTimeAtMinute(20) }]);
 });
 
 test('an excursion that is split after it grew does not alert again', async ({ stack }) => {
@@ -85,7 +85,7 @@ test('a short run after a split excursion does not hide the next excursion', asy
   await reportReadings(stack, shipment, [[45, -12]]);
 
   expect(await listAlerts(shipment)).toMatchObject([
-    { kind: 'excursion', since: getTime(shipment, 0) },
-    { kind: 'excursion', since: getTime(shipment, 33) },
+    { kind: 'excursion', since: getTimeAtMinute(0) },
+    { kind: 'excursion', since: getTimeAtMinute(33) },
   ]);
 });

@@ -10,16 +10,15 @@ import times from 'lodash/times';
 import { describe, expect } from 'vitest';
 
 import { processDetectionQueue } from '../src/features/detection/detect-excursions';
+import { acknowledgeAllAlerts, listAlerts } from './support/alerts';
 import { holdLocks, waitForBlockedQueries } from './support/database';
 import { test } from './support/fixtures';
-import { acknowledgeAllAlerts, createShipmentWithReadings } from './support/temperature';
+import { createShipmentWithReadings, listExcursions } from './support/temperature';
 
 const buildRun = (startMinute, endMinute, celsius, sensorId) =>
   [startMinute, endMinute].map((minute) => [minute, celsius, sensorId]);
 
-const listAlerts = ({ shipper, params }) => shipper.api.listOrderAlerts({ params });
 const listAlertKinds = async (shipment) => (await listAlerts(shipment)).map(({ kind }) => kind);
-const listExcursions = ({ shipper, params }) => shipper.api.listExcursions({ params });
 
 describe('an excursion', () => {
   test('of eleven minutes flags the order and sends a message', async ({ stack }) => {

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { migrateDatabase } from '../src/platform/database/migrate';
 import { queryRows } from './support/database';
 import { sharedStackTest as test } from './support/fixtures';
-import { createShipmentWithReadings } from './support/temperature';
+import { createShipmentWithReadings, ELEVEN_WARM_MINUTES } from './support/temperature';
 
 /** Leaves the stored rows in the schema of migration 0013. */
 const DOWNGRADE_SQL = `
@@ -14,8 +14,6 @@ const DOWNGRADE_SQL = `
   drop type order_summary;
   delete from kysely_migration where name >= '0014';
 `;
-
-const ELEVEN_WARM_MINUTES = [0, 11].map((minute) => [minute, -12]);
 
 function readMigratedTables(stack) {
   return Promise.all([

@@ -12,8 +12,9 @@ import times from 'lodash/times';
 import { extractText } from 'unpdf';
 import { describe, expect } from 'vitest';
 
+import { acknowledgeAllAlerts } from './support/alerts';
 import { expectErrorCode, test } from './support/fixtures';
-import { acknowledgeAllAlerts, createShipmentWithReadings } from './support/temperature';
+import { createShipmentWithReadings } from './support/temperature';
 
 const readBody = async (response) => Buffer.from(await response.arrayBuffer());
 

@@ -11,12 +11,9 @@ import { sql } from 'kysely';
 import times from 'lodash/times';
 import { describe, expect } from 'vitest';
 
+import { acknowledgeAllAlerts } from './support/alerts';
 import { expectErrorCode, START_TIME, test } from './support/fixtures';
-import {
-  acknowledgeAllAlerts,
-  createShipmentWithReadings,
-  getTimeAtMinute,
-} from './support/temperature';
+import { createShipmentWithReadings, getTimeAtMinute } from './support/temperature';
 
 const EXCURSION = [
   [0, -12],

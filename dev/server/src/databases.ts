@@ -85,7 +85,7 @@ export async function createScratchDatabase(templateName?: string): Promise<Scra
   };
 }
 
-/** Restores the rows and sequences of a newly migrated database, ten times faster than copying one. */
+/** Restores the rows and sequences of a newly migrated database. */
 export async function resetScratchDatabase({ url }: ScratchDatabase): Promise<void> {
   // One statement deletes from all tables, so that no foreign key is checked in between.
   await runStatement(

@@ -1,6 +1,8 @@
 import { createShipmentInTransit, generatePhone, reportReadings } from '@coldchain/dev-server';
 import { getElapsedMs, MINUTE } from '@coldchain/domain';
 
+export const listAlerts = ({ shipper, params }) => shipper.api.listOrderAlerts({ params });
+
 /** Reports an excursion that starts now and has recovered 12 minutes later, when it alerts. */
 export function reportExcursion(stack, shipment, celsius = -12) {
   const startMinute = getElapsedMs(shipment.order.pickedUpAt, stack.clock.now()) / MINUTE + 0.5;

@@ -13,7 +13,6 @@ const MAX_CACHED_ORDERS = 100_000;
 export interface CachedOrder {
   id: string;
   seq: number;
-  userId: string;
   userIdBytes: Uint8Array;
   carrierId: string | null;
   tempBand: TempBand;
@@ -56,7 +55,6 @@ export async function loadOrders({ db, cache }: IngestContext, orderIds: string[
     cache.orders.set(id, {
       id,
       seq,
-      userId,
       userIdBytes: toUuidBytes(userId),
       carrierId,
       tempBand,

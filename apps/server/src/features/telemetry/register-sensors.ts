@@ -2,6 +2,7 @@ import { MAX_SENSORS_PER_ORDER } from '@coldchain/contract';
 import { sql } from 'kysely';
 
 import { runInTransaction, type Context } from '../../platform/context';
+import { encodeUuids } from '../../platform/database/binary-arrays';
 import { lockUntilCommit } from '../../platform/database/locks';
 import { isAnyOf } from '../../platform/database/rows';
 import type { CachedOrder } from './ingest-cache';
@@ -46,7 +47,7 @@ async function insertSensors({ db }: Context, sensors: ReportedSensor[]): Promis
       select user_id, order_id, sensor_id,
         row_number() over (partition by order_id order by min(row_index)) as new_count
       from unnest(
-        ${sensors.map(({ order }) => order.userId)}::uuid[],
+        ${encodeUuids(sensors, ({ order }) => order.userIdBytes)}::uuid[],
         ${sensors.map(({ order }) => order.id)}::uuid[],
         ${sensors.map(({ sensorId }) => sensorId)}::text[]
       ) with ordinality as input (user_id, order_id, sensor_id, row_index)
