@@ -7,4 +7,5 @@ export * from './row-copies';
 export * from './scenarios';
 export * from './scratch-stack';
 export * from './stack';
+export * from './state-store';
 export * from './telemetry-scenarios';
