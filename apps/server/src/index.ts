@@ -1,3 +1,4 @@
 export { createServer, type Server, type ServerOptions } from './create-server';
 export type { Settings } from './platform/context';
+export { PermanentError } from './platform/permanent-error';
 export type * from './ports';

@@ -95,7 +95,7 @@ sharedStackTest(
 
     expect(map(tables, 'name')).toContain('orders');
     expect(tables.filter(({ isIsolated }) => !isIsolated)).toMatchObject([
-      { name: 'config_override', privileges: ['select'] },
+      { name: 'config_versions', privileges: ['select'] },
       { name: 'jobs', privileges: ['insert'] },
     ]);
   },
@@ -136,7 +136,7 @@ describe.for([
     ['an empty', ''],
   ])("%s sub sees no shipper's rows", async ([, sub], { roleStack, shipperId }) => {
     expect(await listTablesWithVisibleRows(roleStack, shipperId)).toContain('orders');
-    expect(await listTablesWithVisibleRows(roleStack, sub)).toEqual(['config_override']);
+    expect(await listTablesWithVisibleRows(roleStack, sub)).toEqual([]);
   });
 
   test("a shipper cannot update another shipper's rows", async ({

@@ -94,9 +94,8 @@ export async function resetScratchDatabase({ url }: ScratchDatabase): Promise<vo
       execute (
         select 'with ' || string_agg(format('"deleted %1$s" as (delete from %1$I)', tablename), ',') || ' select'
         from pg_tables
-        where schemaname = current_schema() and tablename !~ '^(kysely_migration|config_override)'
+        where schemaname = current_schema() and tablename !~ '^kysely_migration'
       );
-      update config_override set sections = '{}';
       perform setval(seqrelid, seqstart, false) from pg_sequence;
     end $$`,
   );

@@ -1,6 +1,7 @@
 export * from './client';
 export * from './endpoint';
 export * from './endpoints';
+export * from './endpoints/abandoned-jobs';
 export * from './endpoints/account-deletion';
 export * from './endpoints/accounts';
 export * from './endpoints/addresses';

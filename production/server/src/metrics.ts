@@ -35,6 +35,12 @@ const QUEUE_GAUGES: QueueGauge[] = [
     `,
   },
   {
+    name: 'coldchain_abandoned_jobs',
+    help: 'Jobs that are no longer retried',
+    labelNames: ['kind'],
+    query: sql`select kind, count(*) as value from abandoned_jobs group by kind`,
+  },
+  {
     name: 'coldchain_detection_queue_readings',
     help: 'Stored readings that excursion detection has not processed yet',
     labelNames: [],

@@ -183,6 +183,8 @@ describe('metrics', () => {
         ('example', 'overdue', now() - interval '1 hour', 0),
         ('example', 'overdue and failing', now() - interval '1 hour', 3),
         ('example', 'scheduled', now() + interval '1 hour', 0);
+      insert into abandoned_jobs (kind, subject_id, failure_count, abandoned_at)
+        values ('example', 'abandoned', 1, now());
       insert into detection_queue (sensor_keys, times_ms, may_start_run)
         values ('{1,2,3}', '{0,0,0}', '{t,t,t}');
     `);
@@ -192,6 +194,7 @@ describe('metrics', () => {
 
     expect(metrics).toContain('coldchain_overdue_jobs{kind="example"} 2\n');
     expect(metrics).toContain('coldchain_failing_jobs{kind="example"} 1\n');
+    expect(metrics).toContain('coldchain_abandoned_jobs{kind="example"} 1\n');
     expect(metrics).toContain('coldchain_detection_queue_readings 3\n');
   });
 

@@ -1,5 +1,6 @@
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
+import { abandonedJobsFeature } from './abandoned-jobs/feature';
 import { createAccountDeletionFeature } from './account-deletion/feature';
 import { createAccountsFeature } from './accounts/feature';
 import { addressesFeature } from './addresses/feature';
@@ -40,6 +41,7 @@ export function createFeatures(context: Context): Feature[] {
     createCarriersFeature(context),
     createTelemetryFeature(context),
     createTrackingFeature(context, estimateOrderArrivals),
+    abandonedJobsFeature,
     addressesFeature,
     alertsFeature,
     configFeature,

@@ -13,6 +13,8 @@ import { INVOICES } from './0012-invoices';
 import { TRACKING_LINKS } from './0013-tracking-links';
 import { RUN_ENDS } from './0014-run-ends';
 import { ORDER_SUMMARIES } from './0015-order-summaries';
+import { CONFIG_VERSIONS } from './0016-config-versions';
+import { ABANDONED_JOBS } from './0017-abandoned-jobs';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +33,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0013-tracking-links': TRACKING_LINKS,
   '0014-run-ends': RUN_ENDS,
   '0015-order-summaries': ORDER_SUMMARIES,
+  '0016-config-versions': CONFIG_VERSIONS,
+  '0017-abandoned-jobs': ABANDONED_JOBS,
 };

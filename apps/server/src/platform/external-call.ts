@@ -22,7 +22,9 @@ export async function callExternalService<Result>(
     return await Promise.race([call(), timeout]);
   } catch (error) {
     log.warn({ err: error, serviceName }, 'External service call failed');
-    throw new ApiError('unavailable', `${serviceName} is unavailable`);
+    throw Object.assign(new ApiError('unavailable', `${serviceName} is unavailable`), {
+      cause: error,
+    });
   } finally {
     clearTimeout(timer);
   }

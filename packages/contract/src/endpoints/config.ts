@@ -5,12 +5,23 @@ import {
   booleanField,
   cityCodeField,
   countField,
+  definePage,
   defineText,
   fenField,
+  instantField,
   numberField,
+  pageQueryFields,
   pointFields,
 } from '../fields';
-import { allowMissing, defineEnum, defineList, defineObject, type Schema } from '../schema';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+  type Schema,
+} from '../schema';
 import { districtCodeField, marketIdField } from './places';
 import { vehicleLengthField, volumeField, weightField } from './quotes';
 
@@ -74,6 +85,21 @@ export const platformConfigSchema: Schema<PlatformConfig> = defineObject({
   markets: marketsSchema,
 });
 
+const configOverrideSchema = defineObject({
+  campaign: allowMissing(allowNull(campaignSchema)),
+  rates: allowMissing(allowNull(ratesSchema)),
+  coverage: allowMissing(allowNull(coverageSchema)),
+  markets: allowMissing(allowNull(marketsSchema)),
+}).description('A section that is null has its bundled default');
+export type ConfigOverride = Infer<typeof configOverrideSchema>;
+
+const configVersionSchema = defineObject({
+  seq: countField,
+  createdAt: instantField,
+  sections: configOverrideSchema,
+});
+export type ConfigVersion = Infer<typeof configVersionSchema>;
+
 export const configEndpoints = {
   getConfig: {
     summary: 'Get the campaign, rates, coverage and market directory in force',
@@ -83,17 +109,20 @@ export const configEndpoints = {
     reply: platformConfigSchema,
   },
   setConfigOverride: {
-    summary: 'Replace the override. An omitted section reverts to its bundled default.',
+    summary: 'Replace the given sections. An omitted section stays, and null reverts one.',
     method: 'PUT',
     path: '/v1/operations/config',
     access: 'operations',
     maxBodyBytes: 512 * 1024,
-    body: defineObject({
-      campaign: allowMissing(campaignSchema),
-      rates: allowMissing(ratesSchema),
-      coverage: allowMissing(coverageSchema),
-      markets: allowMissing(marketsSchema),
-    }),
+    body: configOverrideSchema,
     reply: platformConfigSchema,
+  },
+  listConfigVersions: {
+    summary: 'List every version of the override, newest first',
+    method: 'GET',
+    path: '/v1/operations/config/versions',
+    access: 'operations',
+    query: defineObject(pageQueryFields),
+    reply: definePage(configVersionSchema),
   },
 } as const satisfies EndpointTable;

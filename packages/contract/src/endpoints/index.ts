@@ -1,3 +1,4 @@
+import { abandonedJobEndpoints } from './abandoned-jobs';
 import { accountDeletionEndpoints } from './account-deletion';
 import { accountEndpoints } from './accounts';
 import { addressEndpoints } from './addresses';
@@ -26,6 +27,7 @@ import { tripEndpoints } from './trips';
 
 /** The whole HTTP API. Routes, the typed client and the OpenAPI document derive from this table. */
 export const ENDPOINTS = {
+  ...abandonedJobEndpoints,
   ...accountDeletionEndpoints,
   ...accountEndpoints,
   ...addressEndpoints,

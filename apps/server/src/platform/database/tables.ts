@@ -9,6 +9,14 @@ export interface Tables {
     subjectId: string;
     runAt: Instant;
     failureCount: Generated<number>;
+    firstFailedAt: Instant | null;
+  };
+  abandonedJobs: {
+    seq: Generated<number>;
+    kind: string;
+    subjectId: string;
+    failureCount: number;
+    abandonedAt: Instant;
   };
 }
 

@@ -1,13 +1,9 @@
-import { addMs, MINUTE, SECOND, type Instant } from '@coldchain/domain';
-import { sql, type Selectable } from 'kysely';
+import type { Instant } from '@coldchain/domain';
+import { sql } from 'kysely';
 
 import { runInSavepoint, runInTransaction, type Context } from '../context';
-import type { Tables } from '../database/tables';
+import { handleJobFailure, type JobRow } from './job-failures';
 import type { Task } from './task';
-
-const MAX_RETRY_DELAY = 2 * MINUTE;
-
-type JobRow = Selectable<Tables['jobs']>;
 
 /**
  * Reads the current state of `subjectId`, does whatever is due, and returns when to run next (null
@@ -61,17 +57,11 @@ async function deleteJobsForSubject({ db }: Context, { kind, subjectId }: JobRow
     .forUpdate()
     .skipLocked();
   await db
+    .with('abandoned', (query) =>
+      query.deleteFrom('abandonedJobs').where((eb) => eb.and({ kind, subjectId })),
+    )
     .deleteFrom('jobs')
     .where(sql<boolean>`id = any(array(${unlockedIds}))`)
-    .execute();
-}
-
-async function scheduleRetry({ db, clock }: Context, job: JobRow): Promise<void> {
-  const { kind, subjectId, failureCount } = job;
-  const delayMs = Math.min(2 ** failureCount * SECOND, MAX_RETRY_DELAY);
-  await db
-    .insertInto('jobs')
-    .values({ kind, subjectId, runAt: addMs(clock.now(), delayMs), failureCount: failureCount + 1 })
     .execute();
 }
 
@@ -85,12 +75,10 @@ async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler):
       if (nextRunAt) await scheduleJobs(transaction, job.kind, [job.subjectId], nextRunAt);
     });
   } catch (error) {
-    transaction.log.error({ err: error, job }, 'Job failed; will retry');
-    await scheduleRetry(transaction, job);
+    await handleJobFailure(transaction, job, error);
   }
 }
 
-/** A failed job is retried with exponential backoff until it succeeds. */
 export function defineJob(kind: string, handleJob: JobHandler, concurrency = 1): Task {
   return {
     name: kind,
