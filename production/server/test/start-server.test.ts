@@ -10,7 +10,7 @@ import { parseEnvironment } from '../src/environment/environment';
 import { createLoggerOptions } from '../src/logging/logger-options';
 import { startServer } from '../src/start-server';
 import { DRIVING_PATH, SEARCH_PATH } from './fakes/baidu-maps';
-import { connectClient, runDuringOutage } from './support/database';
+import { connectClient, runDuringOutage, runWhileReadOnly } from './support/database';
 import { test as baseTest } from './support/fixtures';
 import { INDEX_HTML, SCRIPT_PATH, SCRIPT_TEXT } from './support/release';
 import { bookOrder, PHONE, signInShipper } from './support/scenarios';
@@ -140,18 +140,21 @@ test('redacts the request that an SDK error quotes', async ({ startInProcess }) 
   expect(JSON.stringify(server.logEntries)).not.toContain(PHONE);
 });
 
-test('/ready fails during a database outage and then recovers', async ({ server, databaseUrl }) => {
-  const pollReadiness = () => expect.poll(() => fetchPath(server, '/ready'), POLL_OPTIONS);
+test.for([
+  ['down', runDuringOutage, '{"database":false,"listener":false}'],
+  ['read-only', runWhileReadOnly, '{"database":false,"listener":true}'],
+])(
+  '/ready fails only while the database is %s',
+  async ([, runWithFault, body], { server, databaseUrl }) => {
+    const pollReadiness = () => expect.poll(() => fetchPath(server, '/ready'), POLL_OPTIONS);
 
-  await runDuringOutage(databaseUrl, async () => {
-    await pollReadiness().toMatchObject({
-      status: 503,
-      body: '{"database":false,"listener":false}',
+    await runWithFault(databaseUrl, async () => {
+      await pollReadiness().toMatchObject({ status: 503, body });
     });
-  });
 
-  await pollReadiness().toMatchObject({ status: 200, body: '{"database":true,"listener":true}' });
-});
+    await pollReadiness().toMatchObject({ status: 200, body: '{"database":true,"listener":true}' });
+  },
+);
 
 describe('metrics', () => {
   test('are not served on the public port', async ({ server }) => {

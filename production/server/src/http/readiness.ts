@@ -3,11 +3,17 @@ import { sql } from 'kysely';
 
 import { READINESS_ROUTE } from './routes';
 
-/** Whether the connection pool answers a query, and whether the LISTEN connection is open. */
+/**
+ * Locks no row, but fails in a read-only session. The pool then discards that connection, so a later
+ * check can reach a new primary.
+ */
+const WRITE_ACCESS_QUERY = sql`select from jobs where false for update`;
+
+/** Whether the database accepts writes, and whether the LISTEN connection is open. */
 export async function checkDependencies({
   context,
 }: Server): Promise<{ database: boolean; listener: boolean }> {
-  const database = await sql`select 1`.execute(context.db).then(
+  const database = await WRITE_ACCESS_QUERY.execute(context.db).then(
     () => true,
     () => false,
   );

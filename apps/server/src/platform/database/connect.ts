@@ -19,7 +19,7 @@ const QUERY_TIMEOUT_MS = 15_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** The pool awaits `onConnect`, which its declared type does not show. */
-type PoolConfig = Omit<pg.PoolConfig, 'onConnect'> & { onConnect: typeof prepareShipperScope };
+type PoolConfig = Omit<pg.PoolConfig, 'onConnect'> & { onConnect: typeof initializeSession };
 
 /** Compilation is synchronous, so all database handles can share one compiler. */
 const queryCompiler = new PostgresQueryCompiler();
@@ -38,6 +38,15 @@ function createTypeParsers(): pg.CustomTypesConfig {
   parsers.setTypeParser(INT8, 'text', Number);
   parsers.setTypeParser(TIMESTAMPTZ, 'text', parseInstant);
   return parsers;
+}
+
+/** Sets the timeouts with statements, because PgBouncer refuses them as startup parameters. */
+async function initializeSession(client: pg.ClientBase): Promise<void> {
+  await client.query(`
+    set statement_timeout = ${STATEMENT_TIMEOUT_MS};
+    set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}
+  `);
+  await prepareShipperScope(client);
 }
 
 function createDatabase(pool: pg.Pool, shipperId?: string): Database {
@@ -61,13 +70,11 @@ export function connectDatabase(
     connectionString: databaseUrl,
     max: maxPoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
     types: createTypeParsers(),
-    onConnect: prepareShipperScope,
+    onConnect: initializeSession,
   };
   const pool = new pg.Pool(config);
   // An `error` event with no listener would end the process. The pool discards the client itself.
