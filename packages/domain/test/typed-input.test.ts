@@ -1,11 +1,36 @@
 import { expect, test } from 'vitest';
 
-import { normalizePhone, parseTimestamp, parseTypedNumber, parseTypedYuan } from '../src';
+import {
+  normalizePhone,
+  parseTimestamp,
+  parseTypedNumber,
+  parseTypedYuan,
+  splitPhoneExtension,
+} from '../src';
 
 test.each(['138 0000 0000', '138-0000-0000', '+86 13800000000', '１３８００００００００'])(
   'normalizePhone accepts %s',
   (input) => {
     expect(normalizePhone(input)).toBe('13800000000');
+  },
+);
+
+test.each([
+  '18400000031-5276',
+  '184 0000 0031 转 5276',
+  '+86 184-0000-0031#5276',
+  '18400000031,,5276',
+  '18400000031（分机号：5276）',
+  '18400000031 ext. 5276',
+  '18400000031[5276]',
+])('splitPhoneExtension splits %s', (input) => {
+  expect(splitPhoneExtension(input)).toEqual({ phone: '18400000031', extension: '5276' });
+});
+
+test.each(['184-0000-0031', '86-184-0000-0031', '0086-184-0000-0031', '0571-8000-1234'])(
+  'splitPhoneExtension finds no extension in %s',
+  (input) => {
+    expect(splitPhoneExtension(input)).toEqual({ phone: normalizePhone(input) });
   },
 );
 

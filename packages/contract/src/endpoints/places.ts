@@ -39,6 +39,8 @@ export const addressFields = {
   text: defineText(200),
   contactName: defineText(40),
   contactPhone: phoneField,
+  contactExtension: allowMissing(stringField.pattern(/^\d{1,6}$/, 'extension').empty([null, ''])),
+  otherPhones: allowMissing(defineText(100).empty([null, ''])),
 };
 
 /** Drops unknown keys, so that any value that extends the schema, such as a reply, is accepted. */

@@ -49,6 +49,7 @@ export function searchSavedAddresses<Entry extends Address & { label: string }>(
     address.text,
     address.contactName,
     address.contactPhone,
+    address.otherPhones ?? '',
   ]);
 }
 

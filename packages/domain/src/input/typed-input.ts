@@ -12,6 +12,17 @@ export function normalizePhone(input: string): string {
     .replace(/^(?:\+|00)?86(?=\d{11}$)/, '');
 }
 
+const PHONE_WITH_EXTENSION =
+  /^(.+?)(?:[-‐–—,;#*x([]+|\(?(?:转|转?分机号?|ext\.?):?)(\d{1,6})[#)\]]?$/i;
+
+/** Splits `138 0000 0000-52`, `…转52` or `…#52`. The phone still has to be validated. */
+export function splitPhoneExtension(input: string): { phone: string; extension?: string } {
+  const [, phoneInput = '', extension] = PHONE_WITH_EXTENSION.exec(stripSpacing(input)) ?? [];
+  const phone = normalizePhone(phoneInput);
+  // Otherwise the last group is part of the phone, as in 0571-8000-1234.
+  return /^(?!00)\d{11,12}$/.test(phone) ? { phone, extension } : { phone: normalizePhone(input) };
+}
+
 export function normalizeCode(input: string): string {
   return stripSpacing(input).replaceAll('-', '').toUpperCase();
 }

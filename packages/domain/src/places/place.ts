@@ -16,6 +16,10 @@ export interface Address extends Place {
   text: string;
   contactName: string;
   contactPhone: string;
+  /** Dialed after `contactPhone` answers. */
+  contactExtension?: string;
+  /** Further numbers as free text, such as a landline of 12 digits. */
+  otherPhones?: string;
 }
 
 export const MARKET_KINDS = ['produce', 'aquatic_frozen', 'meat_frozen', 'growing_belt'] as const;

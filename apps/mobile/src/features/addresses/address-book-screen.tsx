@@ -24,6 +24,7 @@ import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { CallContactButton } from './contact';
 import { useDeleteAddress, useSavedAddresses } from './queries';
 import { SavedAddressLines } from './saved-address-lines';
 import { useAddressStrings } from './strings';
@@ -96,12 +97,15 @@ function AddressCard({ address, onEdit, onDelete }: AddressCardProps): ReactNode
             </Row>
           </Touchable>
         </Column>
-        <IconButton
-          label={t('deleteEntry', { name: getEntryName(address) })}
-          icon={Trash}
-          color="neutral"
-          onPress={onDelete}
-        />
+        <Column>
+          <CallContactButton contact={address} />
+          <IconButton
+            label={t('deleteEntry', { name: getEntryName(address) })}
+            icon={Trash}
+            color="neutral"
+            onPress={onDelete}
+          />
+        </Column>
       </Row>
     </Card>
   );

@@ -1,13 +1,23 @@
-import { labeledAddressFields, parseValue, type ParsedAddress } from '@coldchain/contract';
-import { findPlaceByNames, getCenterPlace, type Address, type Place } from '@coldchain/domain';
+import { labeledAddressFields, type ParsedAddress } from '@coldchain/contract';
+import {
+  findPlaceByNames,
+  getCenterPlace,
+  splitPhoneExtension,
+  type Address,
+  type Place,
+} from '@coldchain/domain';
+import compact from 'lodash/compact';
 
 export const ADDRESS_TEXT_FIELDS = ['text', 'contactName', 'contactPhone'] as const;
 
-export type TextFieldName = (typeof ADDRESS_TEXT_FIELDS)[number] | 'label';
+export type TextFieldName = (typeof ADDRESS_TEXT_FIELDS)[number] | 'otherPhones' | 'label';
+
+/** A landline of 12 digits, or a service number of 10. `contactPhone` takes neither. */
+const OTHER_LANDLINE = /^(?:0\d{11}|[48]00\d{7})$/;
 
 export interface AddressFormState {
   place: Place | null;
-  /** What the user typed, valid or not. */
+  /** What the user typed, valid or not. `contactPhone` includes the extension. */
   inputs: Record<TextFieldName, string>;
   searchInput: string;
   /** The user typed or pasted `inputs.text`, so choosing a place must not overwrite it. */
@@ -15,8 +25,9 @@ export interface AddressFormState {
 }
 
 export function createFormState(address: (Address & { label?: string }) | null): AddressFormState {
-  const { text = '', contactName = '', contactPhone = '', label = '' } = address ?? {};
-  const inputs = { text, contactName, contactPhone, label };
+  const { text = '', contactName = '', otherPhones = '', label = '' } = address ?? {};
+  const contactPhone = compact([address?.contactPhone, address?.contactExtension]).join('-');
+  const inputs = { text, contactName, contactPhone, otherPhones, label };
   return { place: address, inputs, searchInput: '', isStreetEdited: false };
 }
 
@@ -81,6 +92,22 @@ export function applyParsedMarketAddress(
     : { ...filled, place: null, searchInput: regionName };
 }
 
-export function isInputValid({ inputs }: AddressFormState, field: TextFieldName): boolean {
-  return parseValue(labeledAddressFields[field], inputs[field]) !== undefined;
+export function moveLandlineToOtherPhones(state: AddressFormState): AddressFormState {
+  const { inputs } = state;
+  if (!OTHER_LANDLINE.test(splitPhoneExtension(inputs.contactPhone).phone)) return state;
+
+  const otherPhones = compact([inputs.contactPhone, inputs.otherPhones]).join(' / ');
+  return { ...state, inputs: { ...inputs, contactPhone: '', otherPhones } };
+}
+
+/** The inputs as the fields of an address. They still have to be validated. */
+export function readInputs({
+  inputs,
+}: AddressFormState): Record<TextFieldName, string> & { contactExtension?: string } {
+  const { phone, extension } = splitPhoneExtension(inputs.contactPhone);
+  return { ...inputs, contactPhone: phone, contactExtension: extension };
+}
+
+export function isInputValid(state: AddressFormState, field: TextFieldName): boolean {
+  return !labeledAddressFields[field].validate(readInputs(state)[field]).error;
 }

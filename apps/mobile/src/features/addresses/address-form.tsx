@@ -20,6 +20,8 @@ import {
   clearPlace,
   createFormState,
   isInputValid,
+  moveLandlineToOtherPhones,
+  readInputs,
   selectPlace,
   setInput,
   type TextFieldName,
@@ -64,7 +66,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const isPlaceAllowed = !marketsOnly || findMarket(state.place, markets) !== undefined;
   const place = isPlaceAllowed ? state.place : null;
   const savesToBook = shouldSaveToBook && isSignedIn;
-  const textFields: TextFieldName[] = [...ADDRESS_TEXT_FIELDS];
+  const textFields: TextFieldName[] = [...ADDRESS_TEXT_FIELDS, 'otherPhones'];
   if (savesToBook) textFields.push('label');
   const invalidFields = textFields.filter((field) => !isInputValid(state, field));
   const showErrors = failedAttemptCount > 0;
@@ -87,7 +89,8 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   }
 
   function submitForm(): void {
-    const address = parseValue(addressInputSchema, { ...place, ...state.inputs });
+    setState(moveLandlineToOtherPhones);
+    const address = parseValue(addressInputSchema, { ...place, ...readInputs(state) });
     if (!address || invalidFields.length > 0) return setFailedAttemptCount(failedAttemptCount + 1);
     if (!savesToBook) return closeWithAddress(address);
 
@@ -103,6 +106,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
         key={field}
         label={t(field)}
         inputMode={field === 'contactPhone' ? 'tel' : 'text'}
+        hint={field === 'contactPhone' ? t('contactPhoneHint') : undefined}
         value={state.inputs[field]}
         onChangeText={(value) => setState((current) => setInput(current, field, value))}
         error={showErrors && invalidFields.includes(field) && t(`${field}Invalid`)}
@@ -151,6 +155,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
       )}
       <Card>
         {ADDRESS_TEXT_FIELDS.map(renderTextField)}
+        {renderTextField('otherPhones')}
         {isSignedIn && usage !== 'address_book' && (
           <SwitchRow label={t('saveToBook')} value={savesToBook} onChange={setShouldSaveToBook} />
         )}

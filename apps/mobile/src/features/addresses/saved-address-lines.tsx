@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n/format';
 import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { ContactLines } from './contact';
 
 export function SavedAddressLines({ address }: { address: SavedAddress }): ReactNode {
   const { formatRegion } = useFormat();
@@ -16,7 +17,7 @@ export function SavedAddressLines({ address }: { address: SavedAddress }): React
         <Text bold>{formatRegion(address)}</Text>
       </Row>
       <Caption color="text">{address.text}</Caption>
-      <Caption>{`${address.contactName} ${address.contactPhone}`}</Caption>
+      <ContactLines contact={address} />
     </Column>
   );
 }

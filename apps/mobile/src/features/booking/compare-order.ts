@@ -29,6 +29,15 @@ function toExpectedAddress(address: Address): Partial<Address> {
   };
 }
 
+function isAddressAsRequested(address: Address | undefined, requested: Address): boolean {
+  return (
+    address !== undefined &&
+    isMatch(address, toExpectedAddress(requested)) &&
+    address.contactExtension === requested.contactExtension &&
+    address.otherPhones === requested.otherPhones
+  );
+}
+
 /**
  * False if `order` was created by an earlier submission with the same `requestId`, and the user
  * has edited the draft since.
@@ -43,14 +52,12 @@ export function isOrderAsRequested(
     !couponChoice || [couponChoice.couponId, request.couponId].includes(order.couponId);
   const hasRequestedStops =
     order.stops.length === request.stops.length &&
-    request.stops.every((stop, index) =>
-      isMatch(order.stops[index]?.address ?? {}, toExpectedAddress(stop)),
-    );
+    request.stops.every((stop, index) => isAddressAsRequested(order.stops[index]?.address, stop));
 
   return (
     hasChosenCoupon &&
     hasRequestedStops &&
-    isMatch(order.pickup, toExpectedAddress(request.pickup)) &&
+    isAddressAsRequested(order.pickup, request.pickup) &&
     isMatch(order, pick(request, COMPARED_FIELDS))
   );
 }

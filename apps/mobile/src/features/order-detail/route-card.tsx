@@ -1,10 +1,12 @@
 import type { ArrivalEstimate, Order, Stop } from '@coldchain/contract';
+import type { Address } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
 import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
+import { CallContactButton } from '../addresses/contact';
 import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
 import { AddressLines } from '../orders/address-lines';
 import { useOrderText } from '../orders/order-text';
@@ -29,6 +31,17 @@ function StopProgress({ stop, estimate }: { stop: Stop; estimate?: ArrivalEstima
   );
 }
 
+function CallableAddress({ label, address }: { label: string; address: Address }): ReactNode {
+  return (
+    <Row>
+      <Column fill>
+        <AddressLines label={label} address={address} />
+      </Column>
+      <CallContactButton contact={address} />
+    </Row>
+  );
+}
+
 export function RouteCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const orderStrings = useOrderStrings();
@@ -39,7 +52,7 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
     <Card title={t('route')}>
       <Column role="list">
         <Milestone isReached={order.pickedUpAt !== null} isLast={false}>
-          <AddressLines label={orderStrings('pickup')} address={order.pickup} />
+          <CallableAddress label={orderStrings('pickup')} address={order.pickup} />
         </Milestone>
         {order.stops.map((stop) => (
           <Milestone
@@ -47,7 +60,10 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
             isReached={stop.arrivedAt !== null}
             isLast={stop.seq === order.stops.length}
           >
-            <AddressLines label={orderStrings('stop', { seq: stop.seq })} address={stop.address} />
+            <CallableAddress
+              label={orderStrings('stop', { seq: stop.seq })}
+              address={stop.address}
+            />
             <StopProgress
               stop={stop}
               estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}

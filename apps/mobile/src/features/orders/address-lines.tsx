@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n/format';
 import { Column } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { ContactLines } from '../addresses/contact';
 
 export function AddressLines({ label, address }: { label: string; address: Address }): ReactNode {
   const { formatRegion } = useFormat();
@@ -15,7 +16,7 @@ export function AddressLines({ label, address }: { label: string; address: Addre
       </Caption>
       <Text bold>{formatRegion(address)}</Text>
       <Caption>{address.text}</Caption>
-      <Caption>{`${address.contactName} ${address.contactPhone}`}</Caption>
+      <ContactLines contact={address} />
     </Column>
   );
 }

@@ -21,7 +21,15 @@ const PERSONAL_TABLES = [
 ] as const;
 
 /** Replaces these fields in each address of an order. The city and district remain. */
-const ERASED_ADDRESS_FIELDS = { text: '', contactName: '', contactPhone: '', lat: 0, lng: 0 };
+const ERASED_ADDRESS_FIELDS = {
+  text: '',
+  contactName: '',
+  contactPhone: '',
+  contactExtension: '',
+  otherPhones: '',
+  lat: 0,
+  lng: 0,
+};
 
 async function assertNoActiveOrders({ db }: Context, userId: string): Promise<void> {
   const order = await db

@@ -12,7 +12,12 @@ import { runInTransaction, type ShipperContext } from '../../platform/context';
 import { pickFields } from '../../platform/database/rows';
 import { getConfig } from '../config/platform-config';
 
-interface AddressesTable extends LabeledAddress {
+interface AddressColumns extends Omit<LabeledAddress, 'contactExtension' | 'otherPhones'> {
+  contactExtension: string | null;
+  otherPhones: string | null;
+}
+
+interface AddressesTable extends AddressColumns {
   id: Generated<string>;
   seq: Generated<number>;
   userId: string;
@@ -25,7 +30,13 @@ declare module '../../platform/database/tables' {
 }
 
 function toSavedAddress(row: Selectable<AddressesTable>): SavedAddress {
-  return { id: row.id, ...pickFields(row, labeledAddressFields), ...getRegionNames(row.cityCode) };
+  return {
+    id: row.id,
+    ...pickFields(row, labeledAddressFields),
+    contactExtension: row.contactExtension ?? undefined,
+    otherPhones: row.otherPhones ?? undefined,
+    ...getRegionNames(row.cityCode),
+  };
 }
 
 function createNotFoundError(addressId: string): ApiError {
@@ -35,19 +46,23 @@ function createNotFoundError(addressId: string): ApiError {
 async function resolveAddress(
   context: ShipperContext,
   input: LabeledAddress,
-): Promise<LabeledAddress> {
+): Promise<AddressColumns> {
   const { markets } = await getConfig(context);
-  return resolvePlace(input, markets);
+  const { contactExtension = null, otherPhones = null } = input;
+  return { ...resolvePlace(input, markets), contactExtension, otherPhones };
 }
 
-export async function listAddresses({ db, userId }: ShipperContext): Promise<SavedAddress[]> {
-  const rows = await db
+function listAddressRows({ db, userId }: ShipperContext): Promise<Selectable<AddressesTable>[]> {
+  return db
     .selectFrom('addresses')
     .selectAll()
     .where('userId', '=', userId)
     .orderBy('seq', 'desc')
     .execute();
-  return rows.map(toSavedAddress);
+}
+
+export async function listAddresses(context: ShipperContext): Promise<SavedAddress[]> {
+  return (await listAddressRows(context)).map(toSavedAddress);
 }
 
 export async function createAddress(
@@ -61,10 +76,10 @@ export async function createAddress(
     // The lock serializes the shipper's inserts, so the duplicate and limit checks cannot race.
     await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
 
-    const savedAddresses = await listAddresses(transaction);
-    const duplicate = savedAddresses.find((savedAddress) => isMatch(savedAddress, address));
-    if (duplicate) return duplicate;
-    if (savedAddresses.length >= MAX_SAVED_ADDRESSES) {
+    const savedRows = await listAddressRows(transaction);
+    const duplicate = savedRows.find((savedRow) => isMatch(savedRow, address));
+    if (duplicate) return toSavedAddress(duplicate);
+    if (savedRows.length >= MAX_SAVED_ADDRESSES) {
       throw new ApiError('limit_reached', `At most ${MAX_SAVED_ADDRESSES} addresses can be saved`);
     }
 
