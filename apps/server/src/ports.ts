@@ -27,8 +27,16 @@ export interface PaymentGateway {
   createPayment(orderId: string, amountFen: Fen): Promise<GatewayPayment>;
   /** Resolves with `declined` for a refusal. Rejects only if the status is unknown. */
   confirm(providerRef: string): Promise<GatewayStatus>;
-  /** Must be idempotent: the server repeats the call until it resolves. */
-  refund(providerRef: string, amountFen: Fen): Promise<void>;
+  /**
+   * Closes a checkout that an account has tried to pay. Resolves with false, and changes nothing, if
+   * no account has tried yet or the checkout is already paid or closed.
+   */
+  close(providerRef: string): Promise<boolean>;
+  /**
+   * Resolves with the time of the payout, if the gateway states it. Must be idempotent: the server
+   * repeats the call after any failure but a `PermanentError`.
+   */
+  refund(providerRef: string, amountFen: Fen): Promise<Instant | undefined>;
   /** Verifies the signature of a callback. Returns its `providerRef`, or null if it is invalid. */
   verifyCallback(fields: Record<string, string>): string | null;
 }

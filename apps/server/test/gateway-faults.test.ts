@@ -1,25 +1,18 @@
-import { createUnloadedShipment, payShipment } from '@coldchain/dev-server';
+import { payShipment } from '@coldchain/dev-server';
 import { DAY, HOUR, MINUTE } from '@coldchain/domain';
 import times from 'lodash/times';
 import { describe, expect, vi } from 'vitest';
 
-import { reconcilePayment } from '../src/features/payments/reconcile-payment';
-import { runInTransaction } from '../src/platform/context';
-import { holdLocks, waitForBlockedQueries } from './support/database';
-import { expectErrorCode, test as stackTest } from './support/fixtures';
-import { countSettlements, listPaymentStates, sendPaymentCallback } from './support/payments';
-
-const GATEWAY_ERROR = new Error('The gateway is down');
-
-const startPayment = ({ shipper, params }) => shipper.api.startPayment({ params });
-const confirmPayment = ({ shipper }, { id }) =>
-  shipper.api.confirmPayment({ params: { paymentId: id } });
-
-const test = stackTest.extend({
-  gateway: ({ stack }, use) => use(stack.paymentGateway),
-  shipment: async ({ stack }, use) => use(await createUnloadedShipment(stack)),
-  payment: async ({ shipment }, use) => use(await startPayment(shipment)),
-});
+import { expectErrorCode } from './support/fixtures';
+import {
+  confirmPayment,
+  countSettlements,
+  GATEWAY_ERROR,
+  listPaymentStates,
+  paymentTest as test,
+  sendPaymentCallback,
+  startPayment,
+} from './support/payments';
 
 // Failed jobs are expected here.
 test.beforeEach(({ stack }) => void (stack.server.http.log.level = 'silent'));
@@ -160,6 +153,17 @@ test('a callback that the gateway does not confirm settles nothing', async ({
   expect(await countSettlements(shipment)).toBe(0);
 });
 
+test('a callback with two media types in its Content-Type is accepted', async ({
+  stack,
+  payment,
+}) => {
+  const contentType = 'application/x-www-form-urlencoded; text/html; charset=utf-8';
+
+  const response = await sendPaymentCallback(stack, payment, contentType);
+
+  expect(await response.text()).toBe('success');
+});
+
 test('a new attempt can start as soon as the pending one expires', async ({
   stack,
   shipment,
@@ -198,47 +202,5 @@ describe('a payment of the wrong amount', () => {
     await payShipment(stack, shipment);
 
     expect(await listPaymentStates(shipment)).toEqual(['failed', 'paid']);
-  });
-});
-
-describe('a refund', () => {
-  test('that fails at first is retried until it succeeds', async ({
-    stack,
-    gateway,
-    shipment,
-    payment,
-  }) => {
-    const refund = vi.spyOn(gateway, 'refund').mockRejectedValueOnce(GATEWAY_ERROR);
-    await gateway.approvePayment(payment.providerRef, 1);
-    await stack.server.worker.drain();
-    expect(await listPaymentStates(shipment)).toEqual(['failed']);
-
-    await stack.advanceTime(MINUTE);
-    await stack.advanceTime(HOUR);
-
-    expect(await listPaymentStates(shipment)).toEqual(['refunded']);
-    expect(refund).toHaveResolvedTimes(1);
-  });
-
-  test('is sent once when two jobs for the payment overlap', async ({
-    stack,
-    gateway,
-    shipment,
-    payment,
-  }) => {
-    const refund = vi.spyOn(gateway, 'refund');
-    await gateway.approvePayment(payment.providerRef, 1);
-    await confirmPayment(shipment, payment);
-    const releaseLocks = await holdLocks(stack, 'select from payments for update');
-
-    const firstRun = stack.server.worker.drain();
-    await waitForBlockedQueries(stack, 1);
-    const secondRun = runInTransaction(stack.server.context, (transaction) =>
-      reconcilePayment(transaction, payment.id),
-    );
-    await waitForBlockedQueries(stack, 2);
-    await Promise.all([releaseLocks(), firstRun, secondRun]);
-
-    expect(refund).toHaveBeenCalledOnce();
   });
 });

@@ -1,4 +1,5 @@
 import { toYuanDecimal } from '@coldchain/domain';
+import { PermanentError } from '@coldchain/server';
 import fc from 'fast-check';
 import { describe, expect } from 'vitest';
 
@@ -15,6 +16,7 @@ import {
 import { test as baseTest } from './support/fixtures';
 
 const AMOUNT_FEN = 1_019_813;
+const PAID_STATUS = { state: 'paid', amountFen: AMOUNT_FEN, paidAt: '2027-01-31T15:57:00.000Z' };
 
 function createGateway(alipay, overrides = {}) {
   return new AlipayGateway({
@@ -87,10 +89,12 @@ describe('confirm', () => {
   test.for([
     [{ trade_status: 'WAIT_BUYER_PAY' }, { state: 'pending' }],
     [{ trade_status: 'TRADE_CLOSED' }, { state: 'declined' }],
-    [{ trade_status: 'TRADE_SUCCESS' }, { state: 'paid', amountFen: AMOUNT_FEN }],
-    [{ trade_status: 'TRADE_FINISHED' }, { state: 'paid', amountFen: AMOUNT_FEN }],
-    [{ total_amount: '0.29' }, { state: 'paid', amountFen: 29 }],
+    [{ trade_status: 'TRADE_SUCCESS' }, PAID_STATUS],
+    [{ trade_status: 'TRADE_FINISHED' }, PAID_STATUS],
+    [{ total_amount: '0.29' }, { ...PAID_STATUS, amountFen: 29 }],
+    [{ send_pay_date: undefined }, { ...PAID_STATUS, paidAt: undefined }],
   ])('maps %j to %j', async ([trade, expected], { alipay, gateway, payment }) => {
+    alipay.setTime('2027-01-31 23:57:00');
     alipay.submitCheckout(payment.payUrl, trade);
 
     expect(await gateway.confirm(payment.providerRef)).toEqual(expected);
@@ -120,6 +124,34 @@ describe('confirm', () => {
   });
 });
 
+describe('close', () => {
+  test('closes a trade that waits for its payer', async ({ alipay, gateway, payment }) => {
+    alipay.submitCheckout(payment.payUrl, { trade_status: 'WAIT_BUYER_PAY' });
+
+    expect(await gateway.close(payment.providerRef)).toBe(true);
+    expect(await gateway.confirm(payment.providerRef)).toEqual({ state: 'declined' });
+  });
+
+  test('resolves with false before Alipay has the trade', async ({ gateway, payment }) => {
+    expect(await gateway.close(payment.providerRef)).toBe(false);
+  });
+
+  test.for(['TRADE_SUCCESS', 'TRADE_CLOSED'])(
+    'resolves with false for a trade in %s',
+    async (tradeStatus, { alipay, gateway, payment }) => {
+      alipay.submitCheckout(payment.payUrl, { trade_status: tradeStatus });
+
+      expect(await gateway.close(payment.providerRef)).toBe(false);
+    },
+  );
+
+  test('rejects on a system error', async ({ alipay, gateway, payment }) => {
+    alipay.interceptNextRequest(() => buildErrorReply('ACQ.SYSTEM_ERROR'));
+
+    await expect(gateway.close(payment.providerRef)).rejects.toThrow('ACQ.SYSTEM_ERROR');
+  });
+});
+
 describe('refund', () => {
   test.beforeEach(({ alipay, payment }) => alipay.submitCheckout(payment.payUrl));
 
@@ -140,7 +172,35 @@ describe('refund', () => {
       return buildErrorReply('ACQ.SYSTEM_ERROR');
     });
 
-    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN)).resolves.toBeUndefined();
+    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN)).resolves.toBeTypeOf('string');
+  });
+
+  test('resolves with the time of the payout, also when it is repeated', async ({
+    alipay,
+    gateway,
+    payment,
+  }) => {
+    alipay.setTime('2027-01-31 23:59:58');
+    const firstResult = await gateway.refund(payment.providerRef, AMOUNT_FEN);
+    alipay.setTime('2027-02-01 00:02:00');
+    const secondResult = await gateway.refund(payment.providerRef, AMOUNT_FEN);
+
+    expect(firstResult).toBe('2027-01-31T15:59:58.000Z');
+    expect(secondResult).toBe(firstResult);
+  });
+
+  test.for([
+    ['ACQ.TRADE_HAS_FINISHED', true],
+    ['ACQ.TRADE_NOT_ALLOW_REFUND', true],
+    ['ACQ.BUYER_NOT_EXIST', true],
+    ['ACQ.SELLER_BALANCE_NOT_ENOUGH', false],
+    ['ACQ.SYSTEM_ERROR', false],
+  ])('treats %s as permanent: %s', async ([code, isPermanent], { alipay, gateway, payment }) => {
+    alipay.interceptNextRequest(() => buildErrorReply(code));
+
+    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN)).rejects.toSatisfy(
+      (error) => error instanceof PermanentError === isPermanent,
+    );
   });
 
   test.for([

@@ -1,7 +1,28 @@
+import { createUnloadedShipment } from '@coldchain/dev-server';
+
+import { test } from './fixtures';
+
+export const GATEWAY_ERROR = new Error('The gateway is down');
+
+export const startPayment = ({ shipper, params }) => shipper.api.startPayment({ params });
+export const confirmPayment = ({ shipper }, { id }) =>
+  shipper.api.confirmPayment({ params: { paymentId: id } });
+
+/** `payment` is the pending payment of the unloaded `shipment`. */
+export const paymentTest = test.extend({
+  gateway: ({ stack }, use) => use(stack.paymentGateway),
+  shipment: async ({ stack }, use) => use(await createUnloadedShipment(stack)),
+  payment: async ({ shipment }, use) => use(await startPayment(shipment)),
+});
+
 /** Sends the gateway's callback for `payment` to `server`. */
-export function sendPaymentCallback(server, { providerRef }) {
+export function sendPaymentCallback(
+  server,
+  { providerRef },
+  contentType = 'application/x-www-form-urlencoded',
+) {
   return server.createClient().receivePaymentCallback({
-    contentType: 'application/x-www-form-urlencoded',
+    contentType,
     body: Buffer.from(new URLSearchParams({ providerRef }).toString()),
   });
 }

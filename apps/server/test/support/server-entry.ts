@@ -32,7 +32,7 @@ const server = await createServer({
     geocoder: createRemotePort('geocoder', ['searchPlaces', 'reverseGeocode']),
     distanceProvider: createRemotePort('distanceProvider', ['measureLeg']),
     paymentGateway: {
-      ...createRemotePort('paymentGateway', ['createPayment', 'confirm', 'refund']),
+      ...createRemotePort('paymentGateway', ['createPayment', 'confirm', 'close', 'refund']),
       verifyCallback: ({ providerRef }) => providerRef ?? null,
     },
   },

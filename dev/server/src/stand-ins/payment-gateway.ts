@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMs, MINUTE, type Fen, type GatewayStatus } from '@coldchain/domain';
+import { ApiError } from '@coldchain/contract';
+import { addMs, MINUTE, type Fen, type GatewayStatus, type Instant } from '@coldchain/domain';
 import type { Clock, PaymentGateway } from '@coldchain/server';
 
 import type { StateStore } from '../state-store';
@@ -12,13 +13,18 @@ interface LedgerEntry {
   orderId: string;
   amountFen: Fen;
   status: GatewayStatus;
+  hasPayer?: boolean;
+  isClosed?: boolean;
   refundedFen: Fen;
+  refundedAt?: Instant;
 }
 
 /** A gateway whose payments stay pending until they are approved or declined on demand. */
 export interface ManualPaymentGateway extends PaymentGateway {
   listEntries(): LedgerEntry[];
-  /** `paidFen` defaults to the amount requested. */
+  /** An account tries to pay and fails. As at Alipay, only then can the checkout be closed. */
+  bindPayer(providerRef: string): Promise<void>;
+  /** `paidFen` defaults to the amount requested. Rejects if the checkout is closed. */
   approvePayment(providerRef: string, paidFen?: Fen): Promise<void>;
   declinePayment(providerRef: string): Promise<void>;
 }
@@ -57,13 +63,29 @@ export function createManualPaymentGateway(
       return { providerRef, payUrl, expiresAt: addMs(clock.now(), CHECKOUT_LIFETIME) };
     },
     confirm: (providerRef) => Promise.resolve(getEntry(providerRef).status),
-    refund: (providerRef, refundedFen) => updateEntry(providerRef, { refundedFen }),
+    async close(providerRef) {
+      const { hasPayer, status } = getEntry(providerRef);
+      if (!hasPayer || status.state !== 'pending') return false;
+
+      await updateEntry(providerRef, { isClosed: true, status: { state: 'declined' } });
+      return true;
+    },
+    async refund(providerRef, refundedFen) {
+      const { refundedAt = clock.now() } = getEntry(providerRef);
+      await updateEntry(providerRef, { refundedFen, refundedAt });
+      return refundedAt;
+    },
     verifyCallback: (fields) =>
       ledger.find(({ providerRef }) => providerRef === fields.providerRef)?.providerRef ?? null,
 
     listEntries: () => ledger,
-    approvePayment: (providerRef, amountFen = getEntry(providerRef).amountFen) =>
-      updateEntry(providerRef, { status: { state: 'paid', amountFen } }),
+    bindPayer: (providerRef) => updateEntry(providerRef, { hasPayer: true }),
+    async approvePayment(providerRef, amountFen = getEntry(providerRef).amountFen) {
+      if (getEntry(providerRef).isClosed) {
+        throw new ApiError('conflict', `The checkout of providerRef ${providerRef} is closed`);
+      }
+      await updateEntry(providerRef, { status: { state: 'paid', amountFen, paidAt: clock.now() } });
+    },
     declinePayment: (providerRef) => updateEntry(providerRef, { status: { state: 'declined' } }),
   };
 }

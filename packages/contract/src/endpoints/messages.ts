@@ -1,8 +1,11 @@
+import { REFUND_REASONS } from '@coldchain/domain';
+
 import type { EndpointTable } from '../endpoint';
 import {
   booleanField,
   countField,
   definePage,
+  fenField,
   idField,
   instantField,
   pageQueryFields,
@@ -26,6 +29,7 @@ export const MESSAGE_TYPES = [
   'unloaded',
   'invoice_issued',
   'invoice_rejected',
+  'refunded',
 ] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
@@ -45,6 +49,7 @@ const messageSchema = defineObject({
     alert: allowMissing(alertSchema),
     matchNotice: allowMissing(matchNoticeField),
     invoiceId: allowMissing(idField),
+    refund: allowMissing(defineObject({ amountFen: fenField, reason: defineEnum(REFUND_REASONS) })),
   }),
 });
 export type Message = Infer<typeof messageSchema>;

@@ -32,7 +32,8 @@ export type Payment = Infer<typeof paymentSchema>;
 
 export const paymentEndpoints = {
   startPayment: {
-    summary: "Start paying an unloaded order, or return the order's pending payment",
+    summary:
+      'Start paying an unloaded order. Returns the pending payment, or replaces it if an account has failed to pay it.',
     method: 'POST',
     path: '/v1/orders/:orderId/payments',
     access: 'shipper',

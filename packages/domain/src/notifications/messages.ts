@@ -12,6 +12,7 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   unmatched: 'matching',
   temperature_alert: 'temperature',
   unloaded: 'unloading',
+  refunded: 'unloading',
   invoice_issued: 'invoices',
   invoice_rejected: 'invoices',
 } as const satisfies Record<string, NotificationTopic>;

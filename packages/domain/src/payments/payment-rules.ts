@@ -4,11 +4,14 @@ import type { Fen } from '../pricing/money';
 import { addMs, DAY, getElapsedMs, HOUR, SECOND, type Instant } from '../time';
 
 export const PAYMENT_STATES = ['created', 'paid', 'failed', 'refunded'] as const;
-export const PAYMENT_FAILURES = ['declined', 'expired', 'wrong_amount', 'duplicate'] as const;
+export const REFUND_REASONS = ['wrong_amount', 'duplicate'] as const;
+export const PAYMENT_FAILURES = ['declined', 'expired', 'superseded', ...REFUND_REASONS] as const;
 
-/** A payment's status at the gateway. */
+/** A payment's status at the gateway. `paidAt` is missing if the gateway states no time. */
 export type GatewayStatus =
-  { state: 'pending' } | { state: 'declined' } | { state: 'paid'; amountFen: Fen };
+  | { state: 'pending' }
+  | { state: 'declined' }
+  | { state: 'paid'; amountFen: Fen; paidAt?: Instant };
 
 interface PaymentProgress {
   state: (typeof PAYMENT_STATES)[number];
@@ -34,7 +37,7 @@ export function resolvePayment(
   if (payment.paidFen !== null) return null;
 
   if (status.state === 'paid') {
-    const collected = { paidFen: status.amountFen, paidAt: now };
+    const collected = { paidFen: status.amountFen, paidAt: status.paidAt ?? now };
     if (status.amountFen !== payment.amountFen) {
       return { ...collected, state: 'failed', failure: 'wrong_amount' };
     }
@@ -53,6 +56,13 @@ export function getRefundDueFen({
   paidFen,
 }: Pick<PaymentProgress, 'state' | 'paidFen'>): Fen {
   return state === 'failed' ? (paidFen ?? 0) : 0;
+}
+
+/** Why the money that `getRefundDueFen` counts did not settle the order. */
+export function getRefundReason({
+  failure,
+}: Pick<PaymentProgress, 'failure'>): (typeof REFUND_REASONS)[number] {
+  return failure === 'wrong_amount' ? failure : 'duplicate';
 }
 
 /** When to query the gateway again, or null if the result is final. The interval grows with age. */

@@ -4,12 +4,22 @@ import {
   addMs,
   formatChinaTime,
   MINUTE,
+  parseTimestamp,
+  toInstant,
   toYuanDecimal,
   type Fen,
   type GatewayStatus,
+  type Instant,
 } from '@coldchain/domain';
 import type { Clock, GatewayPayment, PaymentGateway } from '@coldchain/server';
-import { AlipayRequestError, AlipaySdk } from 'alipay-sdk';
+import { AlipaySdk } from 'alipay-sdk';
+
+import {
+  hasAlipayCode,
+  NO_TRADE_CODE,
+  rethrowAlipayError,
+  WRONG_STATUS_CODES,
+} from './alipay-errors';
 
 const PAYMENT_LIFETIME = 30 * MINUTE;
 /** A refund makes two requests within the server's timeout of eight seconds for one call. */
@@ -33,6 +43,13 @@ interface Trade {
   out_trade_no: string;
   trade_status: string;
   total_amount: string;
+  send_pay_date?: string;
+}
+
+interface Refund {
+  fund_change?: string;
+  refund_status?: string;
+  gmt_refund_pay?: string;
 }
 
 interface RefundKey {
@@ -46,6 +63,12 @@ export function parseYuanDecimal(text: string): Fen {
   return Number(yuan + fraction.padEnd(2, '0'));
 }
 
+/** Parses `yyyy-MM-dd HH:mm:ss` in Beijing time. Any other `text` counts as no time. */
+function parseAlipayTime(text = ''): Instant | undefined {
+  const epochMs = parseTimestamp(`${text.replace(' ', 'T')}+08:00`);
+  return Number.isNaN(epochMs) ? undefined : toInstant(epochMs);
+}
+
 function toGatewayStatus(trade: Trade): GatewayStatus {
   switch (trade.trade_status) {
     case 'WAIT_BUYER_PAY':
@@ -54,7 +77,11 @@ function toGatewayStatus(trade: Trade): GatewayStatus {
       return { state: 'declined' };
     case 'TRADE_SUCCESS':
     case 'TRADE_FINISHED':
-      return { state: 'paid', amountFen: parseYuanDecimal(trade.total_amount) };
+      return {
+        state: 'paid',
+        amountFen: parseYuanDecimal(trade.total_amount),
+        paidAt: parseAlipayTime(trade.send_pay_date),
+      };
     default:
       throw new Error(`Unknown trade_status ${trade.trade_status}`);
   }
@@ -112,16 +139,27 @@ export class AlipayGateway implements PaymentGateway {
     return toGatewayStatus(trade);
   }
 
-  async refund(providerRef: string, amountFen: Fen): Promise<void> {
+  async close(providerRef: string): Promise<boolean> {
+    try {
+      await this.sendRequest('close', { out_trade_no: providerRef });
+      return true;
+    } catch (error) {
+      if (hasAlipayCode(error, [NO_TRADE_CODE, ...WRONG_STATUS_CODES])) return false;
+      throw error;
+    }
+  }
+
+  async refund(providerRef: string, amountFen: Fen): Promise<Instant | undefined> {
     // Alipay pays out once per out_request_no, however often the request is repeated.
     const key: RefundKey = { out_trade_no: providerRef, out_request_no: `${providerRef}_refund` };
 
-    try {
-      await this.requestRefund(key, amountFen);
-    } catch (error) {
+    const refund = await this.requestRefund(key, amountFen).catch(async (error: unknown) => {
       // This attempt or an earlier one may have succeeded without a reply that says so.
-      if (!(await this.isRefunded(key))) throw error;
-    }
+      const completedRefund = await this.findCompletedRefund(key);
+      if (!completedRefund) throw error;
+      return completedRefund;
+    });
+    return parseAlipayTime(refund.gmt_refund_pay);
   }
 
   /** The amount and the state in a callback are ignored: the server reads them with `confirm`. */
@@ -138,30 +176,34 @@ export class AlipayGateway implements PaymentGateway {
     try {
       return await this.sendRequest<Trade>('query', { out_trade_no: providerRef });
     } catch (error) {
-      if (error instanceof AlipayRequestError && error.code === 'ACQ.TRADE_NOT_EXIST') {
-        return undefined;
-      }
+      if (hasAlipayCode(error, [NO_TRADE_CODE])) return undefined;
       throw error;
     }
   }
 
-  private async requestRefund(key: RefundKey, amountFen: Fen): Promise<void> {
-    const reply = await this.sendRequest<{ fund_change?: string }>('refund', {
+  private async requestRefund(key: RefundKey, amountFen: Fen): Promise<Refund> {
+    const reply = await this.sendRequest<Refund>('refund', {
       ...key,
       refund_amount: toYuanDecimal(amountFen),
     });
     if (reply.fund_change !== 'Y') {
       throw new Error(`Refund ${key.out_request_no} has fund_change ${reply.fund_change}`);
     }
+    return reply;
   }
 
-  private async isRefunded(key: RefundKey): Promise<boolean> {
-    const reply = await this.sendRequest<{ refund_status?: string }>('fastpay/refund/query', key);
-    return reply.refund_status === 'REFUND_SUCCESS';
+  private async findCompletedRefund(key: RefundKey): Promise<Refund | undefined> {
+    const reply = await this.sendRequest<Refund>('fastpay/refund/query', {
+      ...key,
+      query_options: ['gmt_refund_pay'],
+    });
+    return reply.refund_status === 'REFUND_SUCCESS' ? reply : undefined;
   }
 
   private async sendRequest<Reply>(operation: string, body: object): Promise<Reply> {
-    const { data } = await this.sdk.curl<Reply>('POST', `/v3/alipay/trade/${operation}`, { body });
+    const { data } = await this.sdk
+      .curl<Reply>('POST', `/v3/alipay/trade/${operation}`, { body })
+      .catch(rethrowAlipayError);
     return data;
   }
 }

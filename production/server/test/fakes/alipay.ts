@@ -1,5 +1,9 @@
 import { generateKeyPairSync, randomUUID, sign, verify } from 'node:crypto';
 
+import { formatChinaTime } from '@coldchain/domain';
+import map from 'lodash/map';
+import pick from 'lodash/pick';
+
 import { startLoopbackServer } from './loopback-server';
 
 export const ALIPAY_ACCOUNT = { appId: '2021000000000001', sellerId: '2088000000000001' };
@@ -73,31 +77,45 @@ function hasValidSignature({ method, url, headers, body }) {
 const HANDLERS_BY_OPERATION = {
   query: ({ refunds, ...trade }) => buildSignedReply(trade),
 
-  refund(trade, { out_request_no, refund_amount }) {
+  close(trade) {
+    if (trade.trade_status !== 'WAIT_BUYER_PAY') return buildErrorReply('ACQ.TRADE_STATUS_ERROR');
+
+    trade.trade_status = 'TRADE_CLOSED';
+    return buildSignedReply({ out_trade_no: trade.out_trade_no });
+  },
+
+  refund(trade, { out_request_no, refund_amount }, beijingTime) {
     if (trade.refunds.has(out_request_no)) return buildSignedReply({ fund_change: 'N' });
     if (trade.trade_status !== 'TRADE_SUCCESS') return buildErrorReply('ACQ.TRADE_STATUS_ERROR');
     if (Number(refund_amount) > Number(trade.total_amount)) {
       return buildErrorReply('ACQ.REFUND_AMT_NOT_EQUAL_TOTAL');
     }
 
-    trade.refunds.set(out_request_no, refund_amount);
+    trade.refunds.set(out_request_no, { refund_amount, gmt_refund_pay: beijingTime });
     if (refund_amount === trade.total_amount) trade.trade_status = 'TRADE_CLOSED';
-    return buildSignedReply({ fund_change: 'Y' });
+    return buildSignedReply({ fund_change: 'Y', gmt_refund_pay: beijingTime });
   },
 
-  'fastpay/refund/query': ({ refunds }, { out_request_no }) =>
-    buildSignedReply(refunds.has(out_request_no) ? { refund_status: 'REFUND_SUCCESS' } : {}),
+  'fastpay/refund/query'({ refunds }, { out_request_no, query_options = [] }) {
+    const refund = refunds.get(out_request_no);
+    return buildSignedReply(
+      refund ? { refund_status: 'REFUND_SUCCESS', ...pick(refund, query_options) } : {},
+    );
+  },
 };
 
 export async function startFakeAlipay() {
   const trades = new Map();
   const interceptors = [];
+  let fixedTime;
+  const getBeijingTime = () => fixedTime ?? formatChinaTime(new Date().toISOString());
 
   function handleOperation({ url, body }) {
     const parameters = JSON.parse(body);
     const trade = trades.get(parameters.out_trade_no);
     if (!trade) return buildErrorReply('ACQ.TRADE_NOT_EXIST');
-    return HANDLERS_BY_OPERATION[url.pathname.replace('/v3/alipay/trade/', '')](trade, parameters);
+    const operation = url.pathname.replace('/v3/alipay/trade/', '');
+    return HANDLERS_BY_OPERATION[operation](trade, parameters, getBeijingTime());
   }
 
   const server = await startLoopbackServer((request) => {
@@ -113,9 +131,12 @@ export async function startFakeAlipay() {
     submitCheckout(payUrl, overrides = {}) {
       const { out_trade_no, total_amount } = parsePayUrl(payUrl);
       const trade = { out_trade_no, total_amount, trade_status: 'TRADE_SUCCESS', ...overrides };
-      trades.set(out_trade_no, { ...trade, refunds: new Map() });
+      trades.set(out_trade_no, { send_pay_date: getBeijingTime(), ...trade, refunds: new Map() });
     },
-    listRefundAmounts: (providerRef) => [...trades.get(providerRef).refunds.values()],
+    listRefundAmounts: (providerRef) =>
+      map([...trades.get(providerRef).refunds.values()], 'refund_amount'),
+    /** `beijingTime` is `yyyy-MM-dd HH:mm:ss`. */
+    setTime: (beijingTime) => void (fixedTime = beijingTime),
     /** `interceptor` returns the reply. Its argument carries out the operation. */
     interceptNextRequest: (interceptor) => interceptors.push(interceptor),
   };

@@ -7,6 +7,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Truck from 'lucide-react-native/icons/truck';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,7 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   unloaded: { icon: PackageCheck, color: 'success' },
   invoice_issued: { icon: FileCheck, color: 'success' },
   invoice_rejected: { icon: FileX, color: 'warning' },
+  refunded: { icon: Undo2, color: 'primary' },
 };
 
 interface MessageCardProps {

@@ -1,4 +1,5 @@
 import type { Message } from '@coldchain/contract';
+import { formatYuan } from '@coldchain/domain';
 
 import { useAlertText } from '../alerts/alert-text';
 import { useMatchStrings } from '../order-detail/match-strings';
@@ -10,8 +11,9 @@ export function useMessageText(): (message: Message) => string {
   const matchStrings = useMatchStrings();
   const describeAlert = useAlertText();
 
-  return ({ type, details: { alert, matchNotice } }) => {
+  return ({ type, details: { alert, matchNotice, refund } }) => {
     if (alert) return describeAlert(alert);
+    if (refund) return t(`${refund.reason}Refund`, { amount: formatYuan(refund.amountFen) });
     return matchNotice ? matchStrings(matchNotice) : t(`${type}Body`);
   };
 }

@@ -19,6 +19,16 @@ export const useMessageStrings = defineStrings({
     en: 'Tap to see the reason.',
     zh: '点击查看驳回原因。',
   },
+  refunded: { en: 'Refund sent', zh: '已退款' },
+  refundedBody: { en: 'A payment was returned to the paying account.', zh: '款项已原路退回。' },
+  wrong_amountRefund: {
+    en: '{{amount}} was returned to the paying account, because it did not match the amount due.',
+    zh: '因支付金额与应付金额不符，{{amount}} 已原路退回。',
+  },
+  duplicateRefund: {
+    en: '{{amount}} was returned to the paying account, because the order was already paid.',
+    zh: '因运单重复支付，{{amount}} 已原路退回。',
+  },
 
   overflow: { en: '{{count}} more new messages', zh: '另有 {{count}} 条新消息' },
   overflow_one: { en: '1 more new message', zh: '另有 1 条新消息' },

@@ -19,7 +19,9 @@ export function PayAction({ order }: { order: Order }): ReactNode {
 
   return (
     <>
-      {payment?.state === 'created' && <Banner tone="warning" title={t('pending')} />}
+      {payment?.state === 'created' && (
+        <Banner tone="warning" title={t('pending')} detail={t('pendingHint')} />
+      )}
       {payment?.failure && <Banner tone="danger" title={t(payment.failure)} />}
       <SubmitButton
         label={payment?.failure ? `${common('retry')} · ${amount}` : t('pay', { amount })}

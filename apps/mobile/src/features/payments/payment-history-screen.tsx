@@ -16,10 +16,13 @@ import type { Tone } from '../../ui/theme';
 import { usePayments } from './queries';
 import { usePaymentStrings } from './strings';
 
-const TONES: Record<Payment['state'] | 'refunding', Tone> = {
+type DisplayState = Payment['state'] | 'refunding' | 'closed';
+
+const TONES: Record<DisplayState, Tone> = {
   created: 'warning',
   paid: 'success',
   failed: 'danger',
+  closed: 'neutral',
   refunding: 'warning',
   refunded: 'neutral',
 };
@@ -31,17 +34,23 @@ const useStrings = defineStrings({
   created: { en: 'Pending', zh: '支付中' },
   paid: { en: 'Paid', zh: '已支付' },
   failed: { en: 'Failed', zh: '未成功' },
+  closed: { en: 'Closed', zh: '已关闭' },
   refunding: { en: 'Refund on its way', zh: '退款中' },
   refunded: { en: 'Refunded', zh: '已退款' },
   refundedOn: { en: 'Returned on {{date}}', zh: '已于 {{date}} 退回' },
 });
+
+function getDisplayState(payment: Payment): DisplayState {
+  if (payment.failure === 'superseded') return 'closed';
+  return getRefundDueFen(payment) > 0 ? 'refunding' : payment.state;
+}
 
 function PaymentCard({ payment }: { payment: Payment }): ReactNode {
   const t = useStrings();
   const paymentStrings = usePaymentStrings();
   const navigation = useAppNavigation();
   const { orderId, orderNumber, failure, refundedAt } = payment;
-  const state = getRefundDueFen(payment) > 0 ? 'refunding' : payment.state;
+  const state = getDisplayState(payment);
   const time = payment.paidAt ?? payment.createdAt;
 
   return (

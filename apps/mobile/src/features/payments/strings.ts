@@ -11,8 +11,16 @@ export const usePaymentStrings = defineStrings({
     en: 'Waiting for the payment result. You will not be charged twice.',
     zh: '正在等待支付结果，不会重复扣款。',
   },
+  pendingHint: {
+    en: 'To use another Alipay account, tap Pay again.',
+    zh: '如需更换支付宝账号，请再次点击支付。',
+  },
   declined: { en: 'The payment failed.', zh: '支付失败。' },
   expired: { en: 'The payment timed out.', zh: '支付已超时。' },
+  superseded: {
+    en: 'Another payment replaced this one. Nothing was charged.',
+    zh: '本次支付已被另一笔支付取代，未扣款。',
+  },
   wrong_amount: {
     en: 'The amount paid did not match, so it is refunded.',
     zh: '支付金额不符，款项原路退回。',

@@ -3,6 +3,7 @@ import {
   canTransition,
   hasTripEnded,
   listOrderActions,
+  type Instant,
   type OrderAction,
   type OrderStatus,
 } from '@coldchain/domain';
@@ -64,6 +65,7 @@ export async function transitionOrder(
   order: OrderRow,
   status: OrderStatus,
   changes: OrderChanges = {},
+  occurredAt: Instant = transaction.clock.now(),
 ): Promise<OrderRow> {
   if (!canTransition(order.status, status)) {
     throw new ApiError('conflict', `Order status cannot change from ${order.status} to ${status}`);
@@ -72,7 +74,7 @@ export async function transitionOrder(
     await publishEvents(transaction.db, [{ topic: getTripEndTopic(order.id), payload: status }]);
   }
 
-  const timeline = [...order.timeline, { status, at: transaction.clock.now() }];
+  const timeline = [...order.timeline, { status, at: occurredAt }];
   return saveOrder(transaction, order, { ...changes, status, timeline, matchNotice: null });
 }
 

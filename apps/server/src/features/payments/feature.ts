@@ -7,7 +7,8 @@ import { confirmPayment } from './confirm-payment';
 import { listPayments, toPayment } from './read-payments';
 import { receiveCallback } from './receive-callback';
 import { reconcilePayment } from './reconcile-payment';
-import { RECONCILE_PAYMENT_JOB, startPayment } from './start-payment';
+import { startPayment } from './start-payment';
+import { RECONCILE_PAYMENT_JOB } from './supersede-payment';
 
 const MAX_CONCURRENT_GATEWAY_JOBS = 3;
 

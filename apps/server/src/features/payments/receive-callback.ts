@@ -3,7 +3,7 @@ import { ApiError } from '@coldchain/contract';
 import type { Context } from '../../platform/context';
 import type { FileReply } from '../../platform/http/routes';
 import { scheduleJobs } from '../../platform/jobs/jobs';
-import { RECONCILE_PAYMENT_JOB } from './start-payment';
+import { RECONCILE_PAYMENT_JOB } from './supersede-payment';
 
 /** A callback only triggers a query to the gateway, so repeated or reordered ones are harmless. */
 export async function receiveCallback(context: Context, formBody: Uint8Array): Promise<FileReply> {

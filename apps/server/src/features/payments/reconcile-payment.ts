@@ -1,10 +1,17 @@
-import { computeNextPollTime, getRefundDueFen, type Instant } from '@coldchain/domain';
+import {
+  computeNextPollTime,
+  getRefundDueFen,
+  getRefundReason,
+  type Instant,
+} from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
 import { callExternalService } from '../../platform/external-call';
+import { sendMessage } from '../messages/messages';
 import { publishOrderChange } from '../orders/write-order';
-import { confirmPayment } from './confirm-payment';
+import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
 import { getPaymentRow } from './read-payments';
+import { closeCheckout } from './supersede-payment';
 
 /** Two jobs for one payment can run at the same time. The row lock lets only one of them refund. */
 async function refundPayment(transaction: Context, paymentId: string): Promise<void> {
@@ -17,28 +24,38 @@ async function refundPayment(transaction: Context, paymentId: string): Promise<v
   const refundFen = getRefundDueFen(payment);
   if (refundFen === 0) return;
 
-  await callExternalService(transaction, 'The payment gateway', () =>
+  const refundedAt = await callExternalService(transaction, 'The payment gateway', () =>
     transaction.paymentGateway.refund(payment.providerRef, refundFen),
   );
 
   await transaction.db
     .updateTable('payments')
-    .set({ state: 'refunded', refundedAt: transaction.clock.now() })
+    .set({ state: 'refunded', refundedAt: refundedAt ?? transaction.clock.now() })
     .where('id', '=', payment.id)
     .execute();
-  await publishOrderChange(transaction, { id: payment.orderId, userId: payment.userId });
+
+  const order = { id: payment.orderId, userId: payment.userId, number: payment.orderNumber };
+  const refund = { amountFen: refundFen, reason: getRefundReason(payment) };
+  await publishOrderChange(transaction, order);
+  await sendMessage(transaction, order, 'refunded', { refund });
 }
 
-/** Job handler: polls the gateway until the result is final, and refunds any surplus. */
+/**
+ * Job handler: polls the gateway until the result is final, closes the checkout of a failed payment,
+ * and refunds any surplus.
+ */
 export async function reconcilePayment(
   transaction: Context,
   paymentId: string,
 ): Promise<Instant | null> {
   const payment = await getPaymentRow(transaction, paymentId);
-  if (getRefundDueFen(payment) > 0) {
-    await refundPayment(transaction, paymentId);
-    return null;
-  }
+  if (getRefundDueFen(payment) > 0) await refundPayment(transaction, paymentId);
+  if (payment.paidFen !== null) return null;
 
-  return computeNextPollTime(await confirmPayment(transaction, paymentId), transaction.clock.now());
+  const status = await fetchGatewayStatus(transaction, payment);
+  if (payment.state === 'failed' && status.state === 'pending') {
+    await closeCheckout(transaction, payment);
+  }
+  const updatedPayment = await applyGatewayStatus(transaction, payment, status);
+  return computeNextPollTime(updatedPayment, transaction.clock.now());
 }

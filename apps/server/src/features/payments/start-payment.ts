@@ -3,10 +3,14 @@ import { callExternalService } from '../../platform/external-call';
 import { scheduleJobs } from '../../platform/jobs/jobs';
 import { getOrderRow, lockOrder } from '../orders/read-order';
 import { assertActionAllowed, publishOrderChange } from '../orders/write-order';
+import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
+import {
+  closeCheckout,
+  markSuperseded,
+  RECONCILE_PAYMENT_JOB,
+  scheduleCheckoutClosing,
+} from './supersede-payment';
 import type { PaymentRow } from './tables';
-
-/** The subject is the payment id. */
-export const RECONCILE_PAYMENT_JOB = 'reconcile-payment';
 
 function findPendingPayment(
   { db }: ShipperContext,
@@ -19,8 +23,29 @@ function findPendingPayment(
     .executeTakeFirst();
 }
 
+/**
+ * A checkout that one account has tried to pay refuses every other account, so it is closed.
+ * `payment` stays pending if no account has tried yet, or if the gateway is unavailable.
+ */
+async function refreshPendingPayment(context: ShipperContext, payment: PaymentRow): Promise<void> {
+  if (await closeCheckout(context, payment)) {
+    await runInTransaction(context, async (transaction) => {
+      const order = await lockOrder(transaction, payment.orderId);
+      await markSuperseded(transaction, { id: payment.id });
+      await publishOrderChange(transaction, order);
+    });
+    return;
+  }
+
+  const status = await fetchGatewayStatus(context, payment).catch(() => undefined);
+  if (status) await applyGatewayStatus(context, payment, status);
+}
+
 /** An order has at most one pending payment, so repeating this call cannot charge twice. */
 export async function startPayment(context: ShipperContext, orderId: string): Promise<PaymentRow> {
+  const earlierPayment = await findPendingPayment(context, orderId);
+  if (earlierPayment) await refreshPendingPayment(context, earlierPayment);
+
   const order = await getOrderRow(context, orderId);
   assertActionAllowed(order, 'pay');
 
@@ -53,6 +78,7 @@ export async function startPayment(context: ShipperContext, orderId: string): Pr
       .executeTakeFirstOrThrow();
 
     await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [payment.id]);
+    await scheduleCheckoutClosing(transaction, orderId);
     await publishOrderChange(transaction, order);
     return payment;
   });

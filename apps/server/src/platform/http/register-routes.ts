@@ -25,6 +25,14 @@ function getBearerToken({ headers }: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 }
 
+/**
+ * A binary body needs only its media type. Fastify refuses a malformed parameter, such as the one in
+ * Alipay's `application/x-www-form-urlencoded; text/html; charset=utf-8`.
+ */
+function removeContentTypeParameters({ headers }: FastifyRequest): void {
+  headers['content-type'] &&= headers['content-type'].split(';')[0];
+}
+
 async function limitRequestRate(
   context: Context,
   endpoint: Endpoint,
@@ -78,6 +86,7 @@ export function registerRoutes(
 
       // Runs before the body is read, so a rejected request costs little.
       async onRequest(request) {
+        if (endpoint.consumes) removeContentTypeParameters(request);
         request.callerContext =
           endpoint.access === 'guest'
             ? context

@@ -13,22 +13,28 @@
     <p id="actions" role="status">
       <button id="approve" class="primary">Approve · 确认支付</button>
       <button id="decline">Decline · 支付失败</button>
+      <button id="bind-payer">Insufficient balance · 余额不足</button>
     </p>
     <script type="module">
       const providerRef = new URLSearchParams(location.search).get('providerRef');
 
-      async function submitResult(isApproved) {
-        await fetch('/dev/payments', {
+      async function submitResult(path, fields) {
+        const response = await fetch(path, {
           method: 'POST',
           headers: { 'content-type': 'application/json' },
-          body: JSON.stringify({ providerRef, isApproved }),
+          body: JSON.stringify({ providerRef, ...fields }),
         });
-        document.querySelector('#actions').textContent = 'Return to the app. 请返回应用。';
-        window.close();
+        document.querySelector('#actions').textContent = response.ok
+          ? 'Return to the app. 请返回应用。'
+          : (await response.json()).error.message;
+        if (response.ok) window.close();
       }
 
-      document.querySelector('#approve').onclick = () => submitResult(true);
-      document.querySelector('#decline').onclick = () => submitResult(false);
+      document.querySelector('#approve').onclick = () =>
+        submitResult('/dev/payments', { isApproved: true });
+      document.querySelector('#decline').onclick = () =>
+        submitResult('/dev/payments', { isApproved: false });
+      document.querySelector('#bind-payer').onclick = () => submitResult('/dev/payers');
 
       const payments = await (await fetch('/dev/payments')).json();
       const { amountFen } = payments.find((payment) => payment.providerRef === providerRef);
