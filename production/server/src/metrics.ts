@@ -46,6 +46,14 @@ const QUEUE_GAUGES: QueueGauge[] = [
     labelNames: [],
     query: sql`select coalesce(sum(reading_count), 0) as value from detection_queue`,
   },
+  {
+    name: 'coldchain_sms_codes_today',
+    help: 'Verification codes sent since midnight in China',
+    labelNames: [],
+    query: sql`
+      select coalesce(sum(code_count), 0) as value from daily_sms_code_counts where expires_at > now()
+    `,
+  },
 ];
 
 function registerRequestMetrics(http: FastifyInstance, registry: Registry): void {

@@ -22,12 +22,14 @@ export async function startServer(
 
   const server = await createServer({
     ...options,
-    trustProxy: TRUSTED_PROXIES ?? false,
+    trustProxy: TRUSTED_PROXIES,
     maxPoolSize: environment.DATABASE_POOL_SIZE,
     settings: {
       databaseUrl: environment.DATABASE_URL,
       secret: environment.SESSION_SECRET,
       operationsKey: environment.OPERATIONS_KEY,
+      smsCodesPerDay: environment.SMS_CODES_PER_DAY,
+      smsCodesPerAddressHour: environment.SMS_CODES_PER_ADDRESS_HOUR,
     },
   });
   registerSecurityHeaders(server.http, environment.PUBLIC_URL);

@@ -31,10 +31,31 @@ test('treats a blank value as missing', () => {
   expect(listProblems(variables)).toEqual(['ALIYUN_ACCESS_KEY_SECRET is required']);
 });
 
-test('defaults to loopback, no trusted proxy and no metrics port', () => {
+test('defaults to loopback, a proxy on loopback and no metrics port', () => {
   const { HOST, TRUSTED_PROXIES, METRICS_PORT } = parseEnvironment(REQUIRED_VARIABLES);
 
-  expect([HOST, TRUSTED_PROXIES, METRICS_PORT]).toEqual(['127.0.0.1', undefined, undefined]);
+  expect([HOST, TRUSTED_PROXIES, METRICS_PORT]).toEqual([
+    '127.0.0.1',
+    ['127.0.0.1', '::1'],
+    undefined,
+  ]);
+});
+
+test.for([
+  ['unset', '', REQUIRED_VARIABLES.ALIYUN_SMS_CODE_SIGNATURE],
+  [
+    'the same',
+    REQUIRED_VARIABLES.ALIYUN_SMS_CODE_SIGNATURE,
+    REQUIRED_VARIABLES.ALIYUN_SMS_CODE_SIGNATURE,
+  ],
+  ['a second one', '冷链告警', '冷链告警'],
+])('the signature of alerts can be %s', ([, value, expected]) => {
+  const environment = parseEnvironment({
+    ...REQUIRED_VARIABLES,
+    ALIYUN_SMS_ALERT_SIGNATURE: value,
+  });
+
+  expect(environment.ALIYUN_SMS_ALERT_SIGNATURE).toBe(expected);
 });
 
 test('never quotes a value in an error', () => {
@@ -59,7 +80,7 @@ test.for([
   ['PORT', 'is out of range', '70000'],
   ['TRUSTED_PROXIES', 'is a flag', 'true'],
   ['TRUSTED_PROXIES', 'covers every address', '10.0.0.1, 0.0.0.0/0'],
-  ['ALIYUN_SMS_ALERT_SIGNATURE', 'is shared', REQUIRED_VARIABLES.ALIYUN_SMS_CODE_SIGNATURE],
+  ['SMS_CODES_PER_DAY', 'is zero', '0'],
   ['ALIYUN_SMS_ALERT_TEMPLATE', 'is shared', REQUIRED_VARIABLES.ALIYUN_SMS_CODE_TEMPLATE],
   ['ALIPAY_APP_PRIVATE_KEY', 'is not a key', 'AAAA'],
   ['ALIPAY_APP_PRIVATE_KEY', 'is short', SHORT_KEY.export({ type: 'pkcs8', format: 'pem' })],

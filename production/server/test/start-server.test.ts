@@ -95,7 +95,8 @@ describe('web app', () => {
 });
 
 test.for([
-  ['', '127.0.0.1'],
+  ['', '203.0.113.7'],
+  ['none', '127.0.0.1'],
   ['10.0.0.0/8', '127.0.0.1'],
   ['10.0.0.0/8, 127.0.0.1', '203.0.113.7'],
 ])(
@@ -108,6 +109,18 @@ test.for([
     await expect
       .poll(() => server.logEntries.find(({ route }) => route === '/v1/me'))
       .toMatchObject({ clientAddress: expected });
+  },
+);
+
+test.for(['SMS_CODES_PER_DAY', 'SMS_CODES_PER_ADDRESS_HOUR'])(
+  'with %s=1 a second code is refused',
+  async (name, { startInProcess, aliyun }) => {
+    const server = await startInProcess({ [name]: '1' });
+    await signInShipper(server, aliyun);
+
+    const request = server.createClient().sendSignInCode({ body: { phone: '13900000002' } });
+
+    await expect(request).rejects.toMatchObject({ code: 'rate_limited' });
   },
 );
 
@@ -168,6 +181,12 @@ describe('metrics', () => {
     expect(await fetchMetrics(server)).toContain(
       'coldchain_http_request_duration_seconds_count{method="GET",route="/v1/orders/:orderId",status="401"} 2\n',
     );
+  });
+
+  test("count the day's codes", async ({ server, aliyun }) => {
+    await signInShipper(server, aliyun);
+
+    expect(await fetchMetrics(server)).toContain('coldchain_sms_codes_today 1\n');
   });
 
   test('count open sockets', async ({ server }) => {

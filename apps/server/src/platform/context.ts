@@ -11,6 +11,10 @@ export interface Settings {
   /** Signs session tokens and keys the hashes of SMS codes. */
   secret: string;
   operationsKey: string;
+  /** The whole platform's budget. Defaults to 1,000. */
+  smsCodesPerDay?: number;
+  /** Defaults to 60. */
+  smsCodesPerAddressHour?: number;
 }
 
 /** The first argument of every use case. */

@@ -24,10 +24,13 @@ export interface Environment {
 
   HOST: string;
   PORT: number;
-  TRUSTED_PROXIES?: string[];
+  TRUSTED_PROXIES: string[];
   LOG_LEVEL: string;
   METRICS_HOST: string;
   METRICS_PORT?: number;
+
+  SMS_CODES_PER_DAY?: number;
+  SMS_CODES_PER_ADDRESS_HOUR?: number;
 
   ALIYUN_ACCESS_KEY_ID: string;
   ALIYUN_ACCESS_KEY_SECRET: string;
@@ -65,6 +68,7 @@ function parseAlipayPublicKey(text: string, { state }: Joi.CustomHelpers): KeyOb
 const optionalText = Joi.string().trim().empty('');
 const requiredText = optionalText.required();
 const optionalPort = Joi.number().port().empty('');
+const optionalCount = Joi.number().integer().min(1).empty('');
 const alipayId = requiredText.pattern(/^\d{16}$/, '16 digits');
 const smsTemplate = requiredText.pattern(/^SMS_\w+$/, 'a template code that starts with SMS_');
 const secret = requiredText.pattern(/^[!-~]+$/, 'ASCII without spaces').custom(parseSecret);
@@ -84,17 +88,19 @@ export const environmentSchema = Joi.object<Environment>({
 
   HOST: optionalText.hostname().default('127.0.0.1'),
   PORT: optionalPort.default(8080),
-  TRUSTED_PROXIES: optionalText.custom(parseAddressRanges),
+  TRUSTED_PROXIES: optionalText.custom(parseAddressRanges).default(['127.0.0.1', '::1']),
   LOG_LEVEL: optionalText.valid('debug', 'info', 'warn', 'error').default('info'),
   METRICS_HOST: optionalText.hostname().default('127.0.0.1'),
   METRICS_PORT: optionalPort,
+
+  SMS_CODES_PER_DAY: optionalCount.max(10_000_000),
+  SMS_CODES_PER_ADDRESS_HOUR: optionalCount.max(10_000),
 
   ALIYUN_ACCESS_KEY_ID: requiredText,
   ALIYUN_ACCESS_KEY_SECRET: requiredText,
   ALIYUN_SMS_CODE_SIGNATURE: requiredText,
   ALIYUN_SMS_CODE_TEMPLATE: smsTemplate,
-  // Aliyun's quota is per number and signature, so a shared one lets alerts block sign-in.
-  ALIYUN_SMS_ALERT_SIGNATURE: requireDifferentFrom('ALIYUN_SMS_CODE_SIGNATURE', requiredText),
+  ALIYUN_SMS_ALERT_SIGNATURE: optionalText.default(Joi.ref('ALIYUN_SMS_CODE_SIGNATURE')),
   ALIYUN_SMS_ALERT_TEMPLATE: requireDifferentFrom('ALIYUN_SMS_CODE_TEMPLATE', smsTemplate),
   ALIYUN_SMS_URL: optionalText.custom(parseOrigin).default('https://dysmsapi.aliyuncs.com'),
 

@@ -48,9 +48,11 @@ export function parseOrigin(text: string): string {
 
 /** A /0 range would let any client choose the address that rate limits count. */
 export function parseAddressRanges(text: string): string[] {
+  if (text === 'none') return [];
+
   const ranges = text.split(',').map((range) => range.trim());
   if (ranges.some((range) => addressRangeSchema.validate(range).error || /\/0+$/.test(range))) {
-    throw new Error('must be comma-separated IP addresses or CIDR ranges other than /0');
+    throw new Error('must be none, or comma-separated IP addresses or CIDR ranges other than /0');
   }
   return ranges;
 }

@@ -21,6 +21,7 @@ export function createAccountsFeature(serverContext: Context): Feature {
     }),
     tasks: [
       defineExpiryTask('smsCodes'),
+      defineExpiryTask('dailySmsCodeCounts'),
       defineExpiryTask('sessions'),
       defineExpiryTask('rateLimits'),
     ],

@@ -3,10 +3,16 @@ import { randomInt } from 'node:crypto';
 import { ApiError, SMS_CODE_LENGTH } from '@coldchain/contract';
 import { addMs, DAY, HOUR, MINUTE, SECOND } from '@coldchain/domain';
 
-import { runInTransaction, type Context } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { hashWithSecret } from '../../platform/credentials';
 import { callExternalService } from '../../platform/external-call';
-import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
+import {
+  consumeRateLimits,
+  refundRateLimit,
+  type RateLimit,
+  type RateLimitsByKey,
+} from '../../platform/rate-limit';
+import { consumeCodeBudget, refundCodeBudget } from './sms-code-budget';
 
 const CODE_LIFETIME = 5 * MINUTE;
 const MAX_ATTEMPTS = 5;
@@ -17,10 +23,12 @@ const LIMITS_PER_PHONE: RateLimit[] = [
   { maxCount: 5, windowMs: HOUR },
   { maxCount: 10, windowMs: DAY },
 ];
-const LIMITS_PER_CLIENT_ADDRESS: RateLimit[] = [
-  { maxCount: 60, windowMs: HOUR },
-  { maxCount: 300, windowMs: DAY },
-];
+
+const DEFAULT_CODES_PER_ADDRESS_HOUR = 60;
+/** A client address's daily limit, as a multiple of its hourly one. */
+const DAILY_LIMIT_FACTOR = 5;
+/** Its hourly limit on all requests, which bounds the failed calls that it can cause. */
+const REQUEST_LIMIT_FACTOR = 10;
 
 /** A code is valid only for the `purpose` that it was sent for. */
 interface CodeRecipient {
@@ -32,36 +40,68 @@ function hashCode(context: Context, { phone, purpose }: CodeRecipient, code: str
   return hashWithSecret(context, `sms-code ${purpose} ${phone} ${code}`);
 }
 
-/** Replaces any earlier code for `recipient`. */
-export async function sendSmsCode(
-  context: Context,
-  recipient: CodeRecipient,
-  clientAddress: string,
-): Promise<{ resendAfterSeconds: number }> {
-  const code = String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(SMS_CODE_LENGTH, '0');
+async function sendWithinBudget(context: Context, phone: string, code: string): Promise<void> {
+  const requestedAt = context.clock.now();
+  await consumeCodeBudget(context, phone, requestedAt);
+
+  try {
+    await callExternalService(context, 'The SMS provider', () =>
+      context.smsSender.send(phone, { template: 'verification_code', params: { code } }),
+    );
+  } catch (error) {
+    await refundCodeBudget(context, requestedAt);
+    throw error;
+  }
+}
+
+async function storeCode(context: Context, recipient: CodeRecipient, code: string): Promise<void> {
   const codeFields = {
     codeHash: hashCode(context, recipient, code),
     attemptCount: 0,
     expiresAt: addMs(context.clock.now(), CODE_LIFETIME),
   };
 
-  await runInTransaction(context, async (transaction) => {
-    await consumeRateLimit(
-      transaction,
-      `sms-code address ${clientAddress}`,
-      LIMITS_PER_CLIENT_ADDRESS,
-    );
-    await consumeRateLimit(transaction, `sms-code phone ${recipient.phone}`, LIMITS_PER_PHONE);
-    await transaction.db
-      .insertInto('smsCodes')
-      .values({ ...recipient, ...codeFields })
-      .onConflict((conflict) => conflict.columns(['phone', 'purpose']).doUpdateSet(codeFields))
-      .execute();
-  });
+  await context.db
+    .insertInto('smsCodes')
+    .values({ ...recipient, ...codeFields })
+    .onConflict((conflict) => conflict.columns(['phone', 'purpose']).doUpdateSet(codeFields))
+    .execute();
+}
 
-  await callExternalService(context, 'The SMS provider', () =>
-    context.smsSender.send(recipient.phone, { template: 'verification_code', params: { code } }),
-  );
+/** Only a code that is sent counts toward the limits and replaces an earlier one for `recipient`. */
+export async function sendSmsCode(
+  context: Context,
+  recipient: CodeRecipient,
+  clientAddress: string,
+  extraLimits: RateLimitsByKey = {},
+): Promise<{ resendAfterSeconds: number }> {
+  const { smsCodesPerAddressHour = DEFAULT_CODES_PER_ADDRESS_HOUR } = context.settings;
+  const codeLimits = {
+    ...extraLimits,
+    [`sms-code phone ${recipient.phone}`]: LIMITS_PER_PHONE,
+    [`sms-code address ${clientAddress}`]: [
+      { maxCount: smsCodesPerAddressHour, windowMs: HOUR },
+      { maxCount: smsCodesPerAddressHour * DAILY_LIMIT_FACTOR, windowMs: DAY },
+    ],
+  };
+  const requestLimits = {
+    [`sms-code requests ${clientAddress}`]: [
+      { maxCount: smsCodesPerAddressHour * REQUEST_LIMIT_FACTOR, windowMs: HOUR },
+    ],
+  };
+  const code = String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(SMS_CODE_LENGTH, '0');
+  const requestedAt = context.clock.now();
+
+  await consumeRateLimits(context, { ...codeLimits, ...requestLimits }, requestedAt);
+  try {
+    await sendWithinBudget(context, recipient.phone, code);
+  } catch (error) {
+    for (const key of Object.keys(codeLimits)) await refundRateLimit(context, key, requestedAt);
+    throw error;
+  }
+
+  // A code that was stored before a failed call could be guessed at without any limit.
+  await storeCode(context, recipient, code);
   return { resendAfterSeconds: RESEND_INTERVAL / SECOND };
 }
 

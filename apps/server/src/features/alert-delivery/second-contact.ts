@@ -3,7 +3,7 @@ import { ApiError, type AlertSettings } from '@coldchain/contract';
 import { DAY, HOUR } from '@coldchain/domain';
 
 import type { Context, ShipperContext } from '../../platform/context';
-import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
+import type { RateLimit } from '../../platform/rate-limit';
 import { getProfile } from '../accounts/profile';
 import { consumeSmsCode, sendSmsCode } from '../accounts/sms-codes';
 import { updateAlertSettings } from './alert-settings';
@@ -30,8 +30,9 @@ export async function sendSecondContactCode(
   }
 
   const purpose = getCodePurpose(context);
-  await consumeRateLimit(serverContext, `sms-code ${purpose}`, CODE_LIMITS_PER_SHIPPER);
-  return sendSmsCode(serverContext, { phone, purpose }, clientAddress);
+  return sendSmsCode(serverContext, { phone, purpose }, clientAddress, {
+    [`sms-code ${purpose}`]: CODE_LIMITS_PER_SHIPPER,
+  });
 }
 
 export async function confirmSecondContact(
