@@ -7,13 +7,10 @@ export const usePaymentStrings = defineStrings({
   pay: { en: 'Pay {{amount}}', zh: '支付 {{amount}}' },
   checkout: { en: 'Continue to payment', zh: '确认支付' },
   nothingDue: { en: 'Nothing to pay right now', zh: '当前无需支付' },
-  pending: {
-    en: 'Waiting for the payment result. You will not be charged twice.',
-    zh: '正在等待支付结果，不会重复扣款。',
-  },
+  pending: { en: 'Waiting for the payment result', zh: '正在等待支付结果' },
   pendingHint: {
-    en: 'To use another Alipay account, tap Pay again.',
-    zh: '如需更换支付宝账号，请再次点击支付。',
+    en: 'You will not be charged twice. To use another Alipay account, tap Pay again.',
+    zh: '不会重复扣款。如需更换支付宝账号，请再次点击支付。',
   },
   declined: { en: 'The payment failed.', zh: '支付失败。' },
   expired: { en: 'The payment timed out.', zh: '支付已超时。' },
