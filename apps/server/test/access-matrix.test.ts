@@ -45,6 +45,7 @@ test('only these endpoints are open to guests', () => {
     'parseAddress',
     'receivePaymentCallback',
     'reverseGeocode',
+    'revokeSession',
     'searchPlaces',
     'sendSignInCode',
     'signIn',

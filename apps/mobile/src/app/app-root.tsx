@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { userIdAtom } from '../api/session';
+import { usePendingRevocations } from '../features/me/sign-out';
 import { MessageNotifier } from '../features/notifications/message-notifier';
 import { NotificationBanners } from '../platform/notifications/notifications';
 import { MAX_CONTENT_WIDTH, useTheme } from '../ui/theme';
@@ -15,6 +16,7 @@ export function AppRoot(): ReactNode {
   const { colors, isDark } = useTheme();
   const userId = useAtomValue(userIdAtom);
   useLiveUpdates();
+  usePendingRevocations();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -42,6 +42,11 @@ const sessionSchema = defineObject({
 });
 export type Session = Infer<typeof sessionSchema>;
 
+/** The header and the claims of the JWT `token`. */
+export function removeSignature(token: string): string {
+  return token.slice(0, token.lastIndexOf('.'));
+}
+
 export const accountEndpoints = {
   sendSignInCode: {
     summary: 'Send a sign-in code by SMS',
@@ -70,6 +75,16 @@ export const accountEndpoints = {
     method: 'DELETE',
     path: '/v1/auth/session',
     access: 'shipper',
+  },
+  revokeSession: {
+    summary: 'Revoke a session whose token was discarded. An unknown session is ignored.',
+    method: 'POST',
+    path: '/v1/auth/revocations',
+    access: 'guest',
+    maxRequestsPerMinute: 300,
+    body: defineObject({
+      unsignedToken: stringField.max(1000).description("The token's text before its last dot"),
+    }),
   },
   getProfile: {
     summary: 'Get the signed-in user',

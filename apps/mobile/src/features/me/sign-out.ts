@@ -1,29 +1,54 @@
-import { createApiClient, hasErrorCode, type ApiClient } from '@coldchain/contract';
+import { removeSignature } from '@coldchain/contract';
 import { SECOND } from '@coldchain/domain';
-import { useAtom } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { RESET } from 'jotai/utils';
+import { useEffect } from 'react';
 
-import { useServices } from '../../api/services';
-import { sessionAtom } from '../../api/session';
+import { useIsOnline } from '../../api/connectivity';
+import { useApi } from '../../api/services';
+import { sessionAtom, userIdAtom } from '../../api/session';
+import { deviceStorage } from '../../platform/storage';
+import { createStoredAtom } from '../../platform/stored-atom';
 
-const RETRY_DELAY_MS = 15 * SECOND;
+const RETRY_INTERVAL_MS = 15 * SECOND;
 
-/** Retries for as long as the app runs. `unauthorized` means that the token is already invalid. */
-function revokeSession(client: ApiClient): void {
-  client.signOut().catch((error: unknown) => {
-    if (!hasErrorCode(error, 'unauthorized'))
-      setTimeout(() => revokeSession(client), RETRY_DELAY_MS);
-  });
+/** Tokens without their signature, which can revoke a session but not use it. */
+const pendingRevocationsAtom = createStoredAtom<string[]>(
+  deviceStorage,
+  'pending-revocations-v1',
+  [],
+);
+
+/** Sends each pending revocation until the server has confirmed it. Call it once, at the app's root. */
+export function usePendingRevocations(): void {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const userId = useAtomValue(userIdAtom);
+  const [unsignedTokens, setUnsignedTokens] = useAtom(pendingRevocationsAtom);
+
+  // A change of `isOnline` or `userId` suggests that the server is reachable, so it sends at once.
+  useEffect(() => {
+    if (unsignedTokens.length === 0) return;
+
+    async function sendRevocation(unsignedToken: string): Promise<void> {
+      await api.revokeSession({ body: { unsignedToken } });
+      setUnsignedTokens((tokens) => tokens.filter((token) => token !== unsignedToken));
+    }
+    const sendRevocations = (): void => void Promise.allSettled(unsignedTokens.map(sendRevocation));
+
+    sendRevocations();
+    const timer = setInterval(sendRevocations, RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [api, unsignedTokens, setUnsignedTokens, isOnline, userId]);
 }
 
 /** Returns a function that ends the session on the device at once, without waiting for the server. */
 export function useSignOut(): () => void {
-  const { apiUrl } = useServices();
   const [session, setSession] = useAtom(sessionAtom);
+  const setUnsignedTokens = useSetAtom(pendingRevocationsAtom);
 
   return () => {
-    // A separate client keeps the token in memory after it is removed from storage.
-    revokeSession(createApiClient({ baseUrl: apiUrl, getToken: () => session?.token }));
+    if (session) setUnsignedTokens((tokens) => [...tokens, removeSignature(session.token)]);
     setSession(RESET);
   };
 }

@@ -5,7 +5,7 @@ import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
 import { defineExpiryTask } from '../../platform/jobs/expired-rows';
 import { getProfile, updateProfile } from './profile';
-import { createSessionAuthenticator, revokeSession } from './sessions';
+import { createSessionAuthenticator, revokeSession, revokeUnsignedToken } from './sessions';
 import { sendSignInCode, signIn } from './sign-in';
 
 export function createAccountsFeature(serverContext: Context): Feature {
@@ -15,7 +15,8 @@ export function createAccountsFeature(serverContext: Context): Feature {
       sendSignInCode: (context, { body, clientAddress }) =>
         sendSignInCode(context, body.phone, clientAddress),
       signIn: (context, { body }) => signIn(context, body),
-      signOut: revokeSession,
+      signOut: (context) => revokeSession(context, context.session.tokenHash),
+      revokeSession: (context, { body }) => revokeUnsignedToken(context, body.unsignedToken),
       getProfile,
       updateProfile: (context, { body }) => updateProfile(context, body),
     }),

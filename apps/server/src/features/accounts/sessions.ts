@@ -3,8 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { addMs, DAY, type Instant } from '@coldchain/domain';
 import { jwtVerify, SignJWT } from 'jose';
 
-import { runInTransaction, type Context, type ShipperContext } from '../../platform/context';
-import { cacheCredentials, hashToken, publishRevocation } from '../../platform/credentials';
+import { runInTransaction, type Context } from '../../platform/context';
+import {
+  cacheCredentials,
+  hashToken,
+  hashWithSecret,
+  publishRevocation,
+} from '../../platform/credentials';
 import type { Tables } from '../../platform/database/tables';
 import type { Authenticators } from '../../platform/http/authentication';
 
@@ -30,13 +35,21 @@ export async function createSession(
   return { token, expiresAt };
 }
 
-export function revokeSession(context: ShipperContext): Promise<void> {
-  const { tokenHash } = context.session;
-
+export function revokeSession(context: Context, tokenHash: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await transaction.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
-    await publishRevocation(transaction, tokenHash);
+    const { numDeletedRows } = await transaction.db
+      .deleteFrom('sessions')
+      .where('tokenHash', '=', tokenHash)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows > 0n) await publishRevocation(transaction, tokenHash);
   });
+}
+
+/** Only a holder of the token knows `unsignedToken`, because its `jti` is random and not stored. */
+export function revokeUnsignedToken(context: Context, unsignedToken: string): Promise<void> {
+  // An HS256 signature is the HMAC-SHA-256 of the text before it.
+  const signature = hashWithSecret(context, unsignedToken);
+  return revokeSession(context, hashToken(`${unsignedToken}.${signature}`));
 }
 
 async function findSession(
