@@ -8,7 +8,10 @@ import {
 import { addMs, getCity, HOUR, MINUTE } from '@coldchain/domain';
 import { describe, expect } from 'vitest';
 
+import { matchingTasks } from '../src/features/matching/tasks';
+import { START_MATCHING_JOB } from '../src/features/orders/matching-jobs';
 import { expectErrorCode, test } from './support/fixtures';
+import { bookOrders, toOfferParams } from './support/offers';
 
 const IN_SUZHOU = { location: { ...getCity(CITY_CODES.suzhou).center, datum: 'bd09' } };
 
@@ -28,8 +31,6 @@ async function setUpMatching(stack, vehicleOverrides, orderOverrides) {
     (await listOffers()).map(({ vehicleId }) => vehicleIds.indexOf(vehicleId));
   return { carrier, shipper, order, params, listOffers, listOfferedIndexes };
 }
-
-const toOfferParams = (offer) => ({ params: { offerId: offer.id } });
 
 describe('offers', () => {
   test('go to the three best-ranked vehicles', async ({ stack }) => {
@@ -73,6 +74,35 @@ describe('offers', () => {
     await carrier.api.acceptOffer(toOfferParams(first));
 
     await expectErrorCode(carrier.api.acceptOffer(toOfferParams(second)), 'offer_closed');
+  });
+});
+
+describe("a new order's first search", () => {
+  /** Books an order, runs three first searches, and tells whether the order has an offer. */
+  async function isOfferedAfterThreeJobs(stack) {
+    const carrier = await createCarrier(stack);
+    await registerVehicle(carrier);
+    const [order] = await bookOrders(stack, await signInShipper(stack), 1);
+    const task = matchingTasks.find(({ name }) => name === START_MATCHING_JOB);
+
+    for (let run = 0; run < 3; run += 1) await task.runNext(stack.server.context);
+
+    const { items } = await carrier.api.listOffers({ query: {} });
+    return items.some(({ orderId }) => orderId === order.id);
+  }
+
+  test("does not wait for another shipper's new orders", async ({ stack }) => {
+    await bookOrders(stack, await signInShipper(stack), 20);
+    await stack.clock.setTime(addMs(stack.clock.now(), MINUTE));
+
+    expect(await isOfferedAfterThreeJobs(stack)).toBe(true);
+  });
+
+  test('does not wait for the repeated searches of many shippers', async ({ stack }) => {
+    for (let count = 0; count < 20; count += 1) await bookOrder(stack, await signInShipper(stack));
+    await stack.clock.setTime(addMs(stack.clock.now(), 2 * MINUTE));
+
+    expect(await isOfferedAfterThreeJobs(stack)).toBe(true);
   });
 });
 

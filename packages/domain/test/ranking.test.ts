@@ -36,10 +36,9 @@ test('ranks by length, then temperature capability, then distance', () => {
     createVehicle({ id: 'colder', coldestBand: 'frozen' }),
     createVehicle({ id: 'farther', lat: 31.2 }),
     createVehicle({ id: 'nearest', lat: 31.1 }),
-    createVehicle({ id: 'outside radius', lat: 32 }),
   ];
 
-  const ranked = rankVehicles(vehicles, createOrder(), 50);
+  const ranked = rankVehicles(vehicles, PICKUP);
 
   expect(ranked.map(({ id }) => id)).toEqual(['nearest', 'farther', 'colder', 'longer']);
 });
@@ -70,4 +69,21 @@ test.each([
   const vehicle = createVehicle({ activeOrders: [createOrder(overrides)] });
 
   expect(canCarryOrder(vehicle, createOrder())).toBe(false);
+});
+
+test('fractional loads that exactly fill a vehicle share it', () => {
+  const vehicle = createVehicle({ volumeM3: 0.3, activeOrders: [createOrder({ volumeM3: 0.1 })] });
+
+  expect(canCarryOrder(vehicle, createOrder({ volumeM3: 0.2 }))).toBe(true);
+});
+
+test.each([
+  ['city pair', { cityCodes: ['310100', '440100'] }],
+  ['window', { windowStart: '2027-01-09T04:00:00.000Z', windowEnd: '2027-01-09T05:00:00.000Z' }],
+])('an order must match the %s of every load on the vehicle', (_, overrides) => {
+  const activeOrders = [createOrder(), createOrder(overrides)];
+
+  expect(canCarryOrder(createVehicle({ payloadKg: 20_000, activeOrders }), createOrder())).toBe(
+    false,
+  );
 });

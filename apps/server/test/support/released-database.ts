@@ -25,9 +25,12 @@ export const RELEASED_REQUESTS = readReleaseFile('requests.jsonl')
 
 /** `stack` is today's server, started on the released database. */
 export const upgradeTest = baseTest.extend({
-  async stack({}, use) {
+  /** Changes the released data before the migrations run. */
+  setupSql: '',
+
+  async stack({ setupSql }, use) {
     const database = await createScratchDatabase();
-    await runStatement(database.url, readReleaseFile('database.sql'));
+    await runStatement(database.url, readReleaseFile('database.sql') + setupSql);
     const stack = await createScratchStack({
       reusedDatabase: database,
       getBaseTimeMs: () => Date.parse(RELEASED_STATE.now),

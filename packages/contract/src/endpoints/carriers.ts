@@ -26,7 +26,19 @@ const vehicleFields = {
   available: booleanField,
 };
 
-const vehicleRequestSchema = defineObject({ ...vehicleFields, location: locationSchema });
+const vehicleRequestSchema = defineObject({
+  ...vehicleFields,
+  plate: vehicleFields.plate
+    .custom((plate: string, helpers) =>
+      /[\p{L}\p{N}]/u.test(plate)
+        ? plate
+        : helpers.message({ custom: '{{#label}} must contain a letter or a digit' }),
+    )
+    .description(
+      'Plates that differ only in case, width, spaces or punctuation are the same plate',
+    ),
+  location: locationSchema,
+});
 export type VehicleRequest = Infer<typeof vehicleRequestSchema>;
 
 const vehicleSchema = defineObject({ id: idField, ...vehicleFields, ...pointFields });

@@ -15,3 +15,9 @@ export type MatchNotice = (typeof MATCH_NOTICES)[number];
 export function computeMatchDeadline(searchStartedAt: Instant): Instant {
   return addMs(searchStartedAt, MATCH_TIMEOUT);
 }
+
+/** The radius does not widen past the nearest open offer. */
+export function computeMaxRadiusKm(openOfferDistancesKm: readonly number[]): number {
+  const nearestKm = Math.min(...openOfferDistancesKm);
+  return SEARCH_RADII_KM.find((radiusKm) => radiusKm >= nearestKm) ?? Math.max(...SEARCH_RADII_KM);
+}

@@ -5,6 +5,8 @@ interface VehiclesTable extends Omit<Vehicle, 'id'> {
   id: Generated<string>;
   seq: Generated<number>;
   carrierId: string;
+  /** Set on a row whose plate is another spelling of this vehicle's plate. It gets no offers. */
+  mergedIntoId: string | null;
 }
 
 declare module '../../platform/database/tables' {

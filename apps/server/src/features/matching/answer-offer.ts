@@ -1,15 +1,17 @@
 import { ApiError } from '@coldchain/contract';
 import { canCarryOrder } from '@coldchain/domain';
+import { sql } from 'kysely';
 
 import { runInTransaction, type CarrierContext } from '../../platform/context';
-import { scheduleJobs } from '../../platform/jobs/jobs';
 import { sendMessage } from '../messages/messages';
+import { MATCH_ORDER_JOB, scheduleOrderJobs } from '../orders/matching-jobs';
 import { lockOrder } from '../orders/read-order';
 import type { OrderRow } from '../orders/tables';
-import { MATCH_ORDER_JOB, transitionOrder } from '../orders/write-order';
-import { ACTIVE_ORDERS, type LoadedVehicle } from './find-vehicles';
-import { withdrawOffers } from './refresh-offers';
+import { transitionOrder } from '../orders/write-order';
+import { stopMatching } from './refresh-offers';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
+import { lockVehicles, updateVacancy, type VehicleState } from './vacancies';
+import { closeOffers } from './write-offers';
 
 /** The order's lock guards its offers, so the offer is read again once that lock is held. */
 async function lockOffer(
@@ -33,22 +35,10 @@ async function lockEligibleVehicle(
   transaction: CarrierContext,
   vehicleId: string,
   order: OrderRow,
-): Promise<LoadedVehicle> {
-  const query = transaction.db.selectFrom('vehicles').selectAll().where('id', '=', vehicleId);
-  await query.forNoKeyUpdate().execute();
-
-  // Only a second statement sees the orders that committed while the first waited for the lock.
-  const vehicle = await query.select(ACTIVE_ORDERS).executeTakeFirstOrThrow();
-  if (canCarryOrder(vehicle, order)) return vehicle;
+): Promise<VehicleState> {
+  const [vehicle] = await lockVehicles(transaction, [vehicleId]);
+  if (vehicle && canCarryOrder(vehicle, order)) return vehicle;
   throw new ApiError('offer_closed', `Vehicle ${vehicleId} can no longer carry this order`);
-}
-
-async function setOfferState(
-  { db }: CarrierContext,
-  offerId: string,
-  state: OfferRow['state'],
-): Promise<void> {
-  await db.updateTable('offers').set({ state }).where('id', '=', offerId).execute();
 }
 
 /** Lets other orders that were offered to the vehicle move on without waiting for the timeout. */
@@ -56,17 +46,14 @@ async function rematchOrdersOfferedTo(
   transaction: CarrierContext,
   vehicleId: string,
 ): Promise<void> {
-  const offers = await transaction.db
+  const orders = await transaction.db
     .selectFrom('offers')
-    .select('orderId')
-    .where('vehicleId', '=', vehicleId)
+    .innerJoin('orders', 'orders.id', 'offers.orderId')
+    .select(['orders.id', 'orders.userId'])
+    .where('offers.vehicleId', '=', vehicleId)
     .where(IS_OPEN_OFFER)
     .execute();
-  await scheduleJobs(
-    transaction,
-    MATCH_ORDER_JOB,
-    offers.map(({ orderId }) => orderId),
-  );
+  await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, orders);
 }
 
 /** Idempotent: accepting an accepted offer again returns the order, unless it is now cancelled. */
@@ -84,14 +71,16 @@ export function acceptOffer(context: CarrierContext, offerId: string): Promise<O
       );
     }
 
-    const vehicle = await lockEligibleVehicle(transaction, offer.vehicleId, order);
-    await setOfferState(transaction, offerId, 'accepted');
-    await withdrawOffers(transaction, order.id);
-    await rematchOrdersOfferedTo(transaction, vehicle.id);
+    const { vehicleId } = offer;
+    const vehicle = await lockEligibleVehicle(transaction, vehicleId, order);
+    await closeOffers(transaction, order, 'accepted', sql`id = ${offerId}`);
+    await stopMatching(transaction, order);
+    await rematchOrdersOfferedTo(transaction, vehicleId);
 
-    const { id: vehicleId, carrierId, driverName, driverPhone, plate } = vehicle;
+    const { carrierId, driverName, driverPhone, plate } = vehicle;
     const assignment = { vehicleId, carrierId, driverName, driverPhone, plate };
     const matchedOrder = await transitionOrder(transaction, order, 'matched', assignment);
+    await updateVacancy(transaction, vehicleId);
     await sendMessage(transaction, order, 'matched');
     return matchedOrder;
   });
@@ -99,12 +88,12 @@ export function acceptOffer(context: CarrierContext, offerId: string): Promise<O
 
 export function declineOffer(context: CarrierContext, offerId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const { offer } = await lockOffer(transaction, offerId);
+    const { offer, order } = await lockOffer(transaction, offerId);
     if (offer.state === 'accepted')
       throw new ApiError('conflict', `Offer ${offerId} is already accepted`);
     if (offer.state !== 'open') return;
 
-    await setOfferState(transaction, offerId, 'declined');
-    await scheduleJobs(transaction, MATCH_ORDER_JOB, [offer.orderId]);
+    await closeOffers(transaction, order, 'declined', sql`id = ${offerId}`);
+    await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
   });
 }

@@ -2,12 +2,10 @@ import { offerEndpoints } from '@coldchain/contract';
 
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
-import { defineJob } from '../../platform/jobs/jobs';
-import { MATCH_ORDER_JOB } from '../orders/write-order';
 import { toTrip } from '../trips/read-trips';
 import { acceptOffer, declineOffer } from './answer-offer';
 import { listOffers } from './list-offers';
-import { matchOrder } from './match-order';
+import { matchingTasks } from './tasks';
 
 export const matchingFeature: Feature = {
   routes: defineRoutes(offerEndpoints, {
@@ -15,5 +13,5 @@ export const matchingFeature: Feature = {
     acceptOffer: (context, { params }) => acceptOffer(context, params.offerId).then(toTrip),
     declineOffer: (context, { params }) => declineOffer(context, params.offerId),
   }),
-  tasks: [defineJob(MATCH_ORDER_JOB, matchOrder)],
+  tasks: matchingTasks,
 };

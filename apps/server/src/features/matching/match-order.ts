@@ -1,22 +1,12 @@
-import {
-  addMs,
-  computeMatchDeadline,
-  MINUTE,
-  type Instant,
-  type MatchNotice,
-} from '@coldchain/domain';
+import { computeMatchDeadline, type Instant, type MatchNotice } from '@coldchain/domain';
 import min from 'lodash/min';
 
 import type { Context } from '../../platform/context';
 import { sendMessage } from '../messages/messages';
-import { lockOrder } from '../orders/read-order';
 import type { OrderRow } from '../orders/tables';
 import { updateOrder } from '../orders/write-order';
-import { hasCapableVehicle } from './find-vehicles';
-import { refreshOffers, withdrawOffers } from './refresh-offers';
-
-/** How often an unmatched order looks for vehicles that have become available. */
-const SEARCH_INTERVAL = MINUTE;
+import { findBestVehicleIds, hasCapableVehicle } from './find-vehicles';
+import { refreshOffers, stopMatching, type VehicleFinder } from './refresh-offers';
 
 async function setMatchNotice(
   transaction: Context,
@@ -29,19 +19,25 @@ async function setMatchNotice(
   await sendMessage(transaction, order, 'unmatched', { matchNotice });
 }
 
-/** Job handler: updates an order's offers and its match notice. */
-export async function matchOrder(transaction: Context, orderId: string): Promise<Instant | null> {
-  const order = await lockOrder(transaction, orderId);
+/**
+ * Updates the offers and the match notice of `order`, which must be locked in `transaction`. Returns
+ * its next deadline, or null if its matching has ended.
+ */
+export async function matchOrder(
+  transaction: Context,
+  order: OrderRow,
+  findVehicleIds: VehicleFinder = findBestVehicleIds,
+): Promise<Instant | null> {
   const now = transaction.clock.now();
 
   const isPending = order.status === 'pending_match';
   if (!isPending || order.windowEnd <= now) {
-    await withdrawOffers(transaction, orderId);
+    await stopMatching(transaction, order);
     if (isPending) await setMatchNotice(transaction, order, 'window_passed');
     return null;
   }
 
-  const openOffers = await refreshOffers(transaction, order);
+  const openOffers = await refreshOffers(transaction, order, findVehicleIds);
 
   const deadline = computeMatchDeadline(order.matchStartedAt);
   if (deadline <= now && order.matchNotice !== 'no_taker') {
@@ -49,11 +45,6 @@ export async function matchOrder(transaction: Context, orderId: string): Promise
     await setMatchNotice(transaction, order, isCarriable ? 'no_taker' : 'no_capable_truck');
   }
 
-  const dueTimes = [
-    addMs(now, SEARCH_INTERVAL),
-    deadline,
-    order.windowEnd,
-    ...openOffers.map(({ expiresAt }) => expiresAt),
-  ];
+  const dueTimes = [deadline, order.windowEnd, ...openOffers.map(({ expiresAt }) => expiresAt)];
   return min(dueTimes.filter((time) => time > now)) ?? null;
 }

@@ -1,98 +1,67 @@
-import {
-  addMs,
-  canCarryOrder,
-  computeHaversineKm,
-  MAX_OPEN_OFFERS,
-  OFFER_TIMEOUT,
-} from '@coldchain/domain';
+import { canCarryOrder } from '@coldchain/domain';
+import { sql } from 'kysely';
+import map from 'lodash/map';
 
 import type { Context } from '../../platform/context';
-import { isAnyOf } from '../../platform/database/rows';
 import type { OrderRow } from '../orders/tables';
-import { ACTIVE_ORDERS, findBestVehicles, type LoadedVehicle } from './find-vehicles';
-import { IS_OPEN_OFFER, type OfferRow } from './tables';
+import { IS_OPEN_OFFER, type OfferRow, type VehicleSearch } from './tables';
+import { loadVehicles } from './vacancies';
+import { buildVehicleSearch, deleteVehicleSearch, saveVehicleSearch } from './vehicle-searches';
+import { closeOffers, createOffers } from './write-offers';
 
-export async function withdrawOffers({ db }: Context, orderId: string): Promise<void> {
-  await db
-    .updateTable('offers')
-    .set({ state: 'withdrawn' })
-    .where('orderId', '=', orderId)
-    .where(IS_OPEN_OFFER)
-    .execute();
+export type VehicleFinder = (
+  transaction: Context,
+  search: VehicleSearch,
+) => string[] | Promise<string[]>;
+
+export async function stopMatching(transaction: Context, order: OrderRow): Promise<void> {
+  await closeOffers(transaction, order, 'withdrawn');
+  await deleteVehicleSearch(transaction, order.id);
 }
 
 /** Closes offers that timed out, are from an earlier round, or whose vehicle is now ineligible. */
 async function closeStaleOffers(transaction: Context, order: OrderRow): Promise<void> {
   const { db, clock } = transaction;
-  const offeredVehicles = await db
+  const offers = await db
     .selectFrom('offers')
-    .innerJoin('vehicles', 'vehicles.id', 'offers.vehicleId')
-    .selectAll('vehicles')
-    .select(ACTIVE_ORDERS)
+    .select('vehicleId')
     .where('orderId', '=', order.id)
     .where(IS_OPEN_OFFER)
     .execute();
-  if (offeredVehicles.length === 0) return;
+  if (offers.length === 0) return;
 
-  const ineligibleIds = offeredVehicles
+  const vehicles = await loadVehicles(transaction, map(offers, 'vehicleId'));
+  const ineligibleIds = vehicles
     .filter((vehicle) => !canCarryOrder(vehicle, order))
     .map(({ id }) => id);
-  const openOffers = db.updateTable('offers').where('orderId', '=', order.id).where(IS_OPEN_OFFER);
 
-  await openOffers.set({ state: 'expired' }).where('expiresAt', '<=', clock.now()).execute();
-  await openOffers
-    .set({ state: 'withdrawn' })
-    .where((eb) =>
-      eb.or([eb('matchRound', '<', order.matchRound), isAnyOf('vehicleId', ineligibleIds)]),
-    )
-    .execute();
-}
-
-/** The radius widens only when it has neither an open offer nor a vehicle left to ask. */
-async function selectNextVehicles(
-  transaction: Context,
-  order: OrderRow,
-  roundOffers: OfferRow[],
-): Promise<LoadedVehicle[]> {
-  const openOffers = roundOffers.filter(({ state }) => state === 'open');
-  const excludedIds = roundOffers.map(({ vehicleId }) => vehicleId);
-  const count = MAX_OPEN_OFFERS - openOffers.length;
-  if (count === 0) return [];
-
-  const maxDistanceKm = Math.min(...openOffers.map(({ pickupDistanceKm }) => pickupDistanceKm));
-  return findBestVehicles(transaction, { order, maxDistanceKm, excludedIds, count });
+  await closeOffers(transaction, order, 'expired', sql`expires_at <= ${clock.now()}`);
+  await closeOffers(
+    transaction,
+    order,
+    'withdrawn',
+    sql`(match_round < ${order.matchRound} or vehicle_id = any(${ineligibleIds}))`,
+  );
 }
 
 /** Keeps up to `MAX_OPEN_OFFERS` offers open for `order`, and returns the open ones. */
-export async function refreshOffers(transaction: Context, order: OrderRow): Promise<OfferRow[]> {
-  const { db, clock } = transaction;
-  const round = { orderId: order.id, matchRound: order.matchRound };
+export async function refreshOffers(
+  transaction: Context,
+  order: OrderRow,
+  findVehicleIds: VehicleFinder,
+): Promise<OfferRow[]> {
   await closeStaleOffers(transaction, order);
 
-  const roundOffers = await db
+  const earlierOffers = await transaction.db
     .selectFrom('offers')
     .selectAll()
-    .where((eb) => eb.and(round))
+    .where((eb) => eb.and({ orderId: order.id, matchRound: order.matchRound }))
     .where('state', '<>', 'withdrawn')
     .execute();
-  const openOffers = roundOffers.filter(({ state }) => state === 'open');
+  const search = buildVehicleSearch(order, earlierOffers);
+  const vehicleIds = search.vehicleCount > 0 ? await findVehicleIds(transaction, search) : [];
 
-  const vehicles = await selectNextVehicles(transaction, order, roundOffers);
-  if (vehicles.length === 0) return openOffers;
-
-  const newOffers = await db
-    .insertInto('offers')
-    .values(
-      vehicles.map((vehicle) => ({
-        ...round,
-        carrierId: vehicle.carrierId,
-        vehicleId: vehicle.id,
-        pickupDistanceKm: computeHaversineKm(vehicle, order.pickup),
-        state: 'open',
-        expiresAt: addMs(clock.now(), OFFER_TIMEOUT),
-      })),
-    )
-    .returningAll()
-    .execute();
-  return [...openOffers, ...newOffers];
+  const roundOffers = [...earlierOffers, ...(await createOffers(transaction, order, vehicleIds))];
+  await saveVehicleSearch(transaction, buildVehicleSearch(order, roundOffers));
+  return roundOffers.filter(({ state }) => state === 'open');
 }

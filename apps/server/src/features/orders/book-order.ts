@@ -5,20 +5,22 @@ import {
   applyCoupon,
   findCouponProblem,
   getRegionNames,
+  MAX_OPEN_ORDERS,
   sumPriceLines,
   type PriceLine,
 } from '@coldchain/domain';
+import { sql } from 'kysely';
 import omit from 'lodash/omit';
 
-import { runInTransaction, type ShipperContext } from '../../platform/context';
-import { lockUntilCommit } from '../../platform/database/locks';
-import { scheduleJobs } from '../../platform/jobs/jobs';
+import type { ShipperContext } from '../../platform/context';
+import { runInExclusiveTransaction } from '../../platform/exclusive-transaction';
 import { lockActiveAccount } from '../accounts/deleted-accounts';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import { quoteShipment } from '../quotes/quote-shipment';
+import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
 import { assertValidWindow } from './pickup-window';
 import type { OrderRow } from './tables';
-import { MATCH_ORDER_JOB, publishOrderChange } from './write-order';
+import { publishOrderChange } from './write-order';
 
 type PricedRequest = OrderRequest &
   Pick<OrderRow, 'distanceKm' | 'durationSec' | 'distanceEstimated' | 'priceLines'>;
@@ -32,6 +34,19 @@ function findByRequestId(
     .selectAll()
     .where((eb) => eb.and({ userId, requestId }))
     .executeTakeFirst();
+}
+
+async function assertBelowOrderLimit({ db, userId }: ShipperContext): Promise<void> {
+  const { orderCount } = await db
+    .selectFrom('orders')
+    .select((eb) => eb.fn.countAll<number>().as('orderCount'))
+    .where('userId', '=', userId)
+    .where(sql<boolean>`status not in ('settled', 'cancelled')`)
+    .executeTakeFirstOrThrow();
+  if (orderCount < MAX_OPEN_ORDERS) return;
+
+  const message = `At most ${MAX_OPEN_ORDERS} orders can be open (neither settled nor cancelled)`;
+  throw new ApiError('limit_reached', message);
 }
 
 async function applyRequestedCoupon(
@@ -98,13 +113,13 @@ export async function bookOrder(context: ShipperContext, request: OrderRequest):
   assertValidWindow(context, request);
   const { quote, pickup, stops } = await quoteShipment(context, request);
 
-  return runInTransaction(context, async (transaction) => {
+  // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.
+  return runInExclusiveTransaction(context, `orders of ${context.userId}`, async (transaction) => {
     await lockActiveAccount(transaction);
 
-    // A concurrent duplicate waits here, then returns the first order instead of `coupon_used`.
-    await lockUntilCommit(transaction.db, `order request ${requestId}`);
     const concurrentOrder = await findByRequestId(transaction, requestId);
     if (concurrentOrder) return concurrentOrder;
+    await assertBelowOrderLimit(transaction);
 
     const priceLines = await applyRequestedCoupon(transaction, quote.priceLines, couponId);
     assertExpectedTotal(priceLines, request.expectedTotalFen);
@@ -117,7 +132,7 @@ export async function bookOrder(context: ShipperContext, request: OrderRequest):
       priceLines,
     });
     if (couponId) await assignCoupon(transaction, couponId, order.id);
-    await scheduleJobs(transaction, MATCH_ORDER_JOB, [order.id]);
+    await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
     await publishOrderChange(transaction, order);
     return order;
   });

@@ -1,9 +1,9 @@
 import { runInTransaction, type ShipperContext } from '../../platform/context';
-import { scheduleJobs } from '../../platform/jobs/jobs';
 import { assignCoupon } from '../coupons/coupons';
+import { MATCH_ORDER_JOB, scheduleOrderJobs } from './matching-jobs';
 import { lockOrder } from './read-order';
 import type { OrderRow } from './tables';
-import { MATCH_ORDER_JOB, transitionOrder } from './write-order';
+import { transitionOrder } from './write-order';
 
 export function cancelOrder(context: ShipperContext, orderId: string): Promise<OrderRow> {
   return runInTransaction(context, async (transaction) => {
@@ -12,8 +12,8 @@ export function cancelOrder(context: ShipperContext, orderId: string): Promise<O
 
     const cancelledOrder = await transitionOrder(transaction, order, 'cancelled');
     if (order.couponId) await assignCoupon(transaction, order.couponId, null);
-    // The job withdraws any open offers.
-    await scheduleJobs(transaction, MATCH_ORDER_JOB, [orderId]);
+    // The job withdraws any open offers, and frees the vehicle.
+    await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
     return cancelledOrder;
   });
 }

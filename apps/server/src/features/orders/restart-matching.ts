@@ -2,23 +2,18 @@ import { ApiError } from '@coldchain/contract';
 import { getMaxRaiseFen, sumPriceLines, type Fen, type PickupWindow } from '@coldchain/domain';
 
 import { runInTransaction, type ShipperContext } from '../../platform/context';
-import { scheduleJobs } from '../../platform/jobs/jobs';
+import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
 import { assertValidWindow } from './pickup-window';
 import { lockOrder } from './read-order';
 import type { OrderRow } from './tables';
-import {
-  assertActionAllowed,
-  MATCH_ORDER_JOB,
-  updateOrder,
-  type OrderChanges,
-} from './write-order';
+import { assertActionAllowed, updateOrder, type OrderChanges } from './write-order';
 
 async function startNextMatchRound(
   transaction: ShipperContext,
   order: OrderRow,
   changes: OrderChanges,
 ): Promise<OrderRow> {
-  await scheduleJobs(transaction, MATCH_ORDER_JOB, [order.id]);
+  await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
 
   return updateOrder(transaction, order, {
     ...changes,

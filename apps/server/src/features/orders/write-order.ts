@@ -10,10 +10,8 @@ import {
 
 import type { Context } from '../../platform/context';
 import { publishEvents, publishShipperEvent } from '../../platform/events/publish';
+import { scheduleVacancyJobs } from './matching-jobs';
 import type { OrderRow } from './tables';
-
-/** Handled by the matching feature. The subject is the order id. */
-export const MATCH_ORDER_JOB = 'match-order';
 
 export type OrderChanges = Partial<Omit<OrderRow, 'status' | 'timeline'>>;
 
@@ -72,6 +70,9 @@ export async function transitionOrder(
   }
   if (hasTripEnded(status)) {
     await publishEvents(transaction.db, [{ topic: getTripEndTopic(order.id), payload: status }]);
+  }
+  if (order.vehicleId && !hasTripEnded(order.status)) {
+    await scheduleVacancyJobs(transaction, order, [order.vehicleId]);
   }
 
   const timeline = [...order.timeline, { status, at: occurredAt }];

@@ -3,11 +3,11 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import mapKeys from 'lodash/mapKeys';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
-import snakeCase from 'lodash/snakeCase';
 
 import type { Tables } from './tables';
 
-const toColumnName = memoize(snakeCase);
+/** lodash's `snakeCase` would turn `volumeM3` into `volume_m_3`. */
+const toColumnName = memoize((key: string) => key.replace(/[A-Z]/g, '_$&').toLowerCase());
 
 /** Copies the keys of a reply schema's `fields` from `row`, so that no other column is exposed. */
 export function pickFields<Row extends object, Key extends keyof Row>(

@@ -7,6 +7,7 @@ export interface Tables {
     id: Generated<number>;
     kind: string;
     subjectId: string;
+    tenantId: string | null;
     runAt: Instant;
     failureCount: Generated<number>;
     firstFailedAt: Instant | null;

@@ -11,7 +11,7 @@ const MAX_RETRY_PERIOD = 3 * DAY;
 export type JobRow = Selectable<Tables['jobs']>;
 
 async function scheduleRetry({ db, clock }: Context, job: JobRow): Promise<void> {
-  const { kind, subjectId, failureCount, firstFailedAt } = job;
+  const { kind, subjectId, tenantId, failureCount, firstFailedAt } = job;
   const delayMs = Math.min(2 ** failureCount * SECOND, MAX_RETRY_DELAY);
 
   await db
@@ -19,6 +19,7 @@ async function scheduleRetry({ db, clock }: Context, job: JobRow): Promise<void>
     .values({
       kind,
       subjectId,
+      tenantId,
       runAt: addMs(clock.now(), delayMs),
       failureCount: failureCount + 1,
       firstFailedAt: firstFailedAt ?? clock.now(),

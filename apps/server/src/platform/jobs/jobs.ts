@@ -1,7 +1,8 @@
 import type { Instant } from '@coldchain/domain';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import { runInSavepoint, runInTransaction, type Context } from '../context';
+import type { Tables } from '../database/tables';
 import { handleJobFailure, type JobRow } from './job-failures';
 import type { Task } from './task';
 
@@ -10,7 +11,7 @@ import type { Task } from './task';
  * for never). It runs in the transaction that completes the job, so its writes happen exactly once.
  * It can be called when nothing is due.
  */
-type JobHandler = (transaction: Context, subjectId: string) => Promise<Instant | null>;
+export type JobHandler = (transaction: Context, subjectId: string) => Promise<Instant | null>;
 
 export async function scheduleJobs(
   { db, clock }: Context,
@@ -34,17 +35,23 @@ export async function listDueJobKinds({ db, clock }: Context, kinds: string[]): 
   return rows.map(({ kind }) => kind);
 }
 
-function lockNextJob({ db, clock }: Context, kind: string): Promise<JobRow | undefined> {
+/** Locks one due job of `kind`. The caller adds the sort order. */
+export function selectDueJob(
+  { db, clock }: Context,
+  kind: string,
+): SelectQueryBuilder<Tables, 'jobs', JobRow> {
   return db
     .selectFrom('jobs')
     .selectAll()
     .where('kind', '=', kind)
     .where('runAt', '<=', clock.now())
-    .orderBy('runAt')
     .limit(1)
     .forUpdate()
-    .skipLocked()
-    .executeTakeFirst();
+    .skipLocked();
+}
+
+export function lockOldestJob(transaction: Context, kind: string): Promise<JobRow | undefined> {
+  return selectDueJob(transaction, kind).orderBy('runAt').executeTakeFirst();
 }
 
 /** One run covers every job for the same subject, because the handler returns the next run time. */
@@ -71,12 +78,30 @@ async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler):
   // The savepoint undoes a failed run but not the deletion, so a subject has one retry at a time.
   try {
     await runInSavepoint(transaction, async () => {
-      const nextRunAt = await handleJob(transaction, job.subjectId);
-      if (nextRunAt) await scheduleJobs(transaction, job.kind, [job.subjectId], nextRunAt);
+      const { kind, subjectId, tenantId } = job;
+      const runAt = await handleJob(transaction, subjectId);
+      if (!runAt) return;
+      await transaction.db
+        .insertInto('jobs')
+        .values({ kind, subjectId, tenantId, runAt })
+        .execute();
     });
   } catch (error) {
     await handleJobFailure(transaction, job, error);
   }
+}
+
+/** Resolves with false if `lockJob` finds no job. */
+export function runNextJob(
+  context: Context,
+  lockJob: (transaction: Context) => Promise<JobRow | undefined>,
+  handleJob: JobHandler,
+): Promise<boolean> {
+  return runInTransaction(context, async (transaction) => {
+    const job = await lockJob(transaction);
+    if (job) await runJob(transaction, job, handleJob);
+    return job !== undefined;
+  });
 }
 
 export function defineJob(kind: string, handleJob: JobHandler, concurrency = 1): Task {
@@ -84,10 +109,6 @@ export function defineJob(kind: string, handleJob: JobHandler, concurrency = 1):
     name: kind,
     concurrency,
     runNext: (context) =>
-      runInTransaction(context, async (transaction) => {
-        const job = await lockNextJob(transaction, kind);
-        if (job) await runJob(transaction, job, handleJob);
-        return job !== undefined;
-      }),
+      runNextJob(context, (transaction) => lockOldestJob(transaction, kind), handleJob),
   };
 }

@@ -11,6 +11,8 @@ import type { Task } from './task';
 
 const JOB_POLL_INTERVAL_MS = 200;
 const FAILURE_DELAY_MS = 1000;
+/** A run that waited for a lock used little CPU time, and must not cause a long pause. */
+const MAX_THROTTLE_DELAY_MS = 1000;
 
 export interface Worker {
   /** Polls every task until `stop` is called. */
@@ -54,6 +56,11 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
     return once(dueJobs, name, { signal: shutdown.signal }).catch(noop);
   }
 
+  async function throttleTask({ maxDutyCycle = 1 }: Task, runTimeMs: number): Promise<void> {
+    const delayMs = runTimeMs / maxDutyCycle - runTimeMs;
+    if (delayMs > 0) await pausePolling(Math.min(delayMs, MAX_THROTTLE_DELAY_MS));
+  }
+
   function runTask(task: Task): Promise<boolean> {
     const run = task.runNext(context).finally(() => activeRuns.delete(run));
     activeRuns.add(run);
@@ -65,8 +72,9 @@ export function createWorker(context: Context, tasks: readonly Task[]): Worker {
 
     while (!shutdown.signal.aborted) {
       try {
+        const startMs = performance.now();
         const hasMoreWork = drainCount === 0 && (await runTask(task));
-        if (!hasMoreWork) await waitUntilDue(task);
+        await (hasMoreWork ? throttleTask(task, performance.now() - startMs) : waitUntilDue(task));
       } catch (error) {
         context.log.error({ err: error, task: task.name }, 'Task failed');
         await pausePolling(FAILURE_DELAY_MS);

@@ -1,0 +1,46 @@
+/** Jobs that are served round-robin by tenant, so that one tenant's backlog delays no other tenant. */
+import type { Instant } from '@coldchain/domain';
+import { sql } from 'kysely';
+import map from 'lodash/map';
+
+import type { Context } from '../context';
+import type { JobRow } from './job-failures';
+import { lockOldestJob, runNextJob, selectDueJob, type JobHandler } from './jobs';
+import type { Task } from './task';
+
+export async function scheduleTenantJobs(
+  { db, clock }: Context,
+  kind: string,
+  jobs: readonly { subjectId: string; tenantId: string }[],
+  runAt: Instant = clock.now(),
+): Promise<void> {
+  if (jobs.length === 0) return;
+
+  await sql`
+    insert into jobs (kind, run_at, subject_id, tenant_id)
+    select ${kind}, ${runAt}, *
+    from unnest(${map(jobs, 'subjectId')}::text[], ${map(jobs, 'tenantId')}::text[])
+  `.execute(db);
+}
+
+export function defineTenantJob(kind: string, handleJob: JobHandler, maxDutyCycle = 1): Task {
+  let lastTenantId = '';
+
+  async function lockNextJob(transaction: Context): Promise<JobRow | undefined> {
+    const job = await selectDueJob(transaction, kind)
+      .where('tenantId', '>', lastTenantId)
+      .orderBy('tenantId')
+      .orderBy('runAt')
+      .executeTakeFirst();
+    lastTenantId = job?.tenantId ?? '';
+
+    // Each round ends with the oldest due job, so that a job without a tenant runs too.
+    return job ?? lockOldestJob(transaction, kind);
+  }
+
+  return {
+    name: kind,
+    maxDutyCycle,
+    runNext: (context) => runNextJob(context, lockNextJob, handleJob),
+  };
+}

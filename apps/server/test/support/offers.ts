@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildOrderRequest, signInShipper } from '@coldchain/dev-server';
+import { MAX_OFFERS_PER_VEHICLE, MAX_OFFERS_PER_VEHICLE_AND_SHIPPER } from '@coldchain/domain';
+import times from 'lodash/times';
+
+export const listOffers = async ({ api }) =>
+  (await api.listOffers({ query: { limit: 100 } })).items;
+
+export const toOfferParams = (offer) => ({ params: { offerId: offer.id } });
+
+/** Runs no job. */
+export async function bookOrders(stack, shipper, orderCount, overrides = {}) {
+  const request = await buildOrderRequest(stack, shipper, overrides);
+  return Promise.all(
+    times(orderCount, () =>
+      shipper.api.bookOrder({ body: { ...request, requestId: randomUUID() } }),
+    ),
+  );
+}
+
+/** New shippers book as many orders as one vehicle can be offered. */
+export async function fillOfferSlots(stack, overrides = {}) {
+  await Promise.all(
+    times(MAX_OFFERS_PER_VEHICLE / MAX_OFFERS_PER_VEHICLE_AND_SHIPPER, async () =>
+      bookOrders(stack, await signInShipper(stack), MAX_OFFERS_PER_VEHICLE_AND_SHIPPER, overrides),
+    ),
+  );
+  await stack.server.worker.drain();
+}

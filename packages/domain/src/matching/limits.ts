@@ -1,0 +1,35 @@
+import countBy from 'lodash/countBy';
+
+import { canCarryOrder, type MatchOrder, type MatchVehicle } from './vacancy';
+
+/** An order is open until it is settled or cancelled. */
+export const MAX_OPEN_ORDERS = 2000;
+export const MAX_VEHICLES_PER_CARRIER = 10_000;
+export const MAX_OFFERS_PER_VEHICLE = 50;
+export const MAX_OFFERS_PER_VEHICLE_AND_SHIPPER = 10;
+
+export interface VehicleOffers {
+  /** The shipper of each open offer to the vehicle. */
+  offerUserIds: string[];
+}
+
+export function isAtOfferLimit({ offerUserIds }: VehicleOffers): boolean {
+  return offerUserIds.length >= MAX_OFFERS_PER_VEHICLE;
+}
+
+export function listShippersAtOfferLimit({ offerUserIds }: VehicleOffers): string[] {
+  return Object.entries(countBy(offerUserIds))
+    .filter(([, offerCount]) => offerCount >= MAX_OFFERS_PER_VEHICLE_AND_SHIPPER)
+    .map(([userId]) => userId);
+}
+
+export function canReceiveOffer(
+  vehicle: MatchVehicle & VehicleOffers,
+  order: MatchOrder & { userId: string },
+): boolean {
+  return (
+    canCarryOrder(vehicle, order) &&
+    !isAtOfferLimit(vehicle) &&
+    !listShippersAtOfferLimit(vehicle).includes(order.userId)
+  );
+}
