@@ -24,6 +24,8 @@ export const HTTP_STATUS_BY_ERROR = {
   too_many_stops: 422,
   city_not_served: 422,
   market_required: 422,
+  location_required: 422,
+  same_place: 422,
   vehicle_required: 422,
   vehicle_too_small: 422,
   window_in_past: 422,

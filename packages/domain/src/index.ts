@@ -19,6 +19,7 @@ export * from './places/cities';
 export * from './places/distance';
 export * from './places/geometry';
 export * from './places/place';
+export * from './places/resolve-place';
 export * from './pricing/coupons';
 export * from './pricing/money';
 export * from './pricing/quote';

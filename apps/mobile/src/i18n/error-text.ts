@@ -65,6 +65,8 @@ export const useErrorStrings = defineStrings({
     en: 'The market line runs between listed markets',
     zh: '市场专线的两端须为名录中的市场',
   },
+  location_required: { en: 'The price needs an exact location', zh: '需要具体位置才能计算运费' },
+  same_place: { en: 'Pickup and drop-off are the same place', zh: '装货地和卸货地相同' },
   vehicle_required: { en: 'Choose a vehicle length.', zh: '请选择车长。' },
   vehicle_too_small: {
     en: 'That vehicle is too small for the load.',

@@ -1,4 +1,10 @@
-import { DATUMS, isConsistentPlace, type Address, type Place } from '@coldchain/domain';
+import {
+  DATUMS,
+  isConsistentPlace,
+  type Address,
+  type Place,
+  type PlaceInput,
+} from '@coldchain/domain';
 import type Joi from 'joi';
 
 import type { EndpointTable } from '../endpoint';
@@ -56,7 +62,9 @@ export function definePlaceInput<Value extends Place>(
     );
 }
 
-export const placeInputSchema: Schema<Place> = definePlaceInput(defineObject(placeFields));
+export const placeInputSchema: Schema<PlaceInput> = definePlaceInput(
+  defineObject({ ...placeFields, text: allowMissing(addressFields.text.empty([null, ''])) }),
+);
 export const addressInputSchema: Schema<Address> = definePlaceInput(defineObject(addressFields));
 
 /** The official Chinese names of `cityCode` and its province. */

@@ -1,5 +1,8 @@
 import type { PlatformConfig } from '../config/platform-config';
-import type { Place } from '../places/place';
+import { SAME_PLACE_RADIUS_KM } from '../places/distance';
+import { computeHaversineKm } from '../places/geometry';
+import type { Place, PlaceInput } from '../places/place';
+import { hasKnownLocation, resolvePlace } from '../places/resolve-place';
 import { MAX_STOPS, type Load, type ServiceType } from './shipment';
 import {
   isBookable,
@@ -10,35 +13,56 @@ import {
 
 interface Route {
   serviceType: ServiceType;
-  pickup: Place;
-  stops: readonly Place[];
+  pickup: PlaceInput;
+  stops: readonly PlaceInput[];
 }
 
 export type RouteProblem =
-  | { code: 'too_many_stops' }
-  | { code: 'city_not_served' | 'market_required'; end: 'pickup' | 'dropoff'; cityCode: string };
+  | { code: 'too_many_stops' | 'same_place' }
+  | {
+      code: 'city_not_served' | 'market_required' | 'location_required';
+      end: 'pickup' | 'dropoff';
+      cityCode: string;
+    };
+
+export function listRouteEnds({
+  pickup,
+  stops,
+}: Omit<Route, 'serviceType'>): { end: 'pickup' | 'dropoff'; place: PlaceInput }[] {
+  return [
+    { end: 'pickup', place: pickup },
+    ...stops.map((place) => ({ end: 'dropoff' as const, place })),
+  ];
+}
+
+/** Two approximate places can share a center and still be far apart. */
+function isSamePlace(first: Place, second: Place): boolean {
+  const areExact = !first.approximate && !second.approximate;
+  return areExact && computeHaversineKm(first, second) < SAME_PLACE_RADIUS_KM;
+}
 
 /** Why the service cannot run this route, naming the end at fault. */
 export function findRouteProblem(route: Route, config: PlatformConfig): RouteProblem | null {
-  const { serviceType, pickup, stops } = route;
-  if (stops.length > MAX_STOPS[serviceType]) return { code: 'too_many_stops' };
+  const { serviceType } = route;
+  if (route.stops.length > MAX_STOPS[serviceType]) return { code: 'too_many_stops' };
 
-  const { pickupCities, deliveryCities } = config.coverage;
-  const ends = [
-    { end: 'pickup' as const, place: pickup, served: pickupCities },
-    ...stops.map((place) => ({ end: 'dropoff' as const, place, served: deliveryCities })),
-  ];
+  const pickup = resolvePlace(route.pickup, config.markets);
+  const stops = route.stops.map((stop) => resolvePlace(stop, config.markets));
 
-  for (const { end, place, served } of ends) {
+  for (const { end, place } of listRouteEnds({ pickup, stops })) {
     const { cityCode, marketId } = place;
-    if (serviceType === 'consolidated' && !served.includes(cityCode)) {
+    const servedCities = config.coverage[end === 'pickup' ? 'pickupCities' : 'deliveryCities'];
+    if (serviceType === 'consolidated' && !servedCities.includes(cityCode)) {
       return { code: 'city_not_served', end, cityCode };
     }
-    if (serviceType === 'market' && !config.markets.some(({ id }) => id === marketId)) {
+    if (serviceType === 'market' && marketId === null) {
       return { code: 'market_required', end, cityCode };
     }
+    if (!hasKnownLocation(place)) return { code: 'location_required', end, cityCode };
   }
-  return null;
+
+  const staysAtPickup = stops.length > 0 && stops.every((stop) => isSamePlace(pickup, stop));
+  return staysAtPickup ? { code: 'same_place' } : null;
 }
 
 export function findVehicleProblem(

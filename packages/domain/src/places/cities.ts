@@ -19,6 +19,7 @@ export interface District {
   code: string;
   name: string;
   english: string;
+  /** Null if no source locates the district. */
   center: Point | null;
 }
 
@@ -39,16 +40,21 @@ function getProvince(cityCode: string): Division {
   return province;
 }
 
-function parseDistrict([code, name, english, lat, lng]: (string | number)[]): District {
-  const center = lat === undefined ? null : { lat: Number(lat), lng: Number(lng) };
-  return { code: String(code), name: String(name), english: String(english), center };
+function parseDistrict(cityCode: string, row: (string | number)[]): District {
+  const [codeOffset, name, english, lat, lng] = row;
+  return {
+    code: String(Number(cityCode) + Number(codeOffset)),
+    name: String(name),
+    english: String(english),
+    center: lat === undefined ? null : { lat: Number(lat), lng: Number(lng) },
+  };
 }
 
 export const CITIES: readonly City[] = divisions.cities.map((row) => ({
   english: row.pinyin,
   ...row,
   province: getProvince(row.code),
-  districts: row.districts.map(parseDistrict),
+  districts: row.districts.map((districtRow) => parseDistrict(row.code, districtRow)),
 }));
 
 const CITIES_BY_CODE = new Map(CITIES.map((city) => [city.code, city]));
@@ -69,12 +75,12 @@ export function getRegionNames(cityCode: string): { city: string; province: stri
   return { city: name, province: province.name };
 }
 
-/** Folds case, width, spaces and apostrophes, so that `Xi'an`, `xi an` and `XIAN` are equal. */
+/** Makes `Xi'an`, `xi an` and `ＸＩＡＮ` equal, and also `Lüliang`, `Lvliang` and `Luliang`. */
 export function toSearchKey(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
-    .replaceAll('ü', 'v')
+    .replace(/([ln])[üv]/g, '$1u')
     .replace(/[\s'’-]/g, '');
 }
 
@@ -103,6 +109,22 @@ function findDistricts(city: City, query: string): District[] {
   const queries = [query, stripDivisionName(stripDivisionName(query, city.province), city)];
   return city.districts.filter((district) =>
     queries.some((text) => district.name.startsWith(text) || getEnglishKey(district) === text),
+  );
+}
+
+/** 东区 can be a part of any site, and 新民市场 is a market rather than 新民市. */
+function startsWithDistrict(text: string, { name }: District): boolean {
+  return text.startsWith(name) && !/^.区$/.test(name) && !text.startsWith(`${name}场`);
+}
+
+/** The district whose full name starts `streetText`, after any names of `city` and its province. */
+export function findLeadingDistrict(city: City, streetText: string): District | undefined {
+  const text = toSearchKey(streetText);
+  const afterProvince = stripDivisionName(text, city.province);
+  const remainders = [text, afterProvince, stripDivisionName(afterProvince, city)];
+
+  return city.districts.find((district) =>
+    remainders.some((remainder) => startsWithDistrict(remainder, district)),
   );
 }
 

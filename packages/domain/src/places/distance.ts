@@ -9,6 +9,9 @@ export interface Leg {
   estimated: boolean;
 }
 
+/** Exact points that are closer than this count as one place. */
+export const SAME_PLACE_RADIUS_KM = 0.2;
+
 const ROAD_FACTOR = 1.3;
 const AVERAGE_SPEED_KMH = 60;
 const MIN_APPROXIMATE_LEG_KM = 20;
@@ -22,12 +25,17 @@ export function estimateStraightLineLeg(from: Point, to: Point): Leg {
   return createEstimatedLeg(computeHaversineKm(from, to) * ROAD_FACTOR);
 }
 
-/** A leg with an `approximate` endpoint is marked estimated and billed as at least 20 km. */
+/**
+ * A provider reports about 0 km if it moves both ends to the same road, so such a leg is estimated.
+ * A leg with an `approximate` endpoint is marked estimated and billed as at least 20 km.
+ */
 export function toBillableLeg(measured: Leg, from: Place, to: Place): Leg {
-  if (!from.approximate && !to.approximate) return measured;
-  if (measured.distanceKm < MIN_APPROXIMATE_LEG_KM)
-    return createEstimatedLeg(MIN_APPROXIMATE_LEG_KM);
-  return { ...measured, estimated: true };
+  const leg =
+    measured.distanceKm < SAME_PLACE_RADIUS_KM ? estimateStraightLineLeg(from, to) : measured;
+
+  if (!from.approximate && !to.approximate) return leg;
+  if (leg.distanceKm < MIN_APPROXIMATE_LEG_KM) return createEstimatedLeg(MIN_APPROXIMATE_LEG_KM);
+  return { ...leg, estimated: true };
 }
 
 /** The ends of each leg, from the pickup through every stop in order. */

@@ -22,6 +22,9 @@ export interface Address extends Place {
   otherPhones?: string;
 }
 
+/** A place as a client submits it: with the street of its address, if it has one yet. */
+export type PlaceInput = Place & Partial<Pick<Address, 'text'>>;
+
 export const MARKET_KINDS = ['produce', 'aquatic_frozen', 'meat_frozen', 'growing_belt'] as const;
 
 export interface Market extends Point {
@@ -41,6 +44,7 @@ function getMaxRadiusKm(cityCode: string): number {
   return LARGE_PREFECTURE_CODE.test(cityCode) ? 850 : 250;
 }
 
+/** A district without a center gets its city's, which `hasKnownLocation` keeps out of prices. */
 export function getCenterPlace(cityCode: string, districtCode: string | null = null): Place {
   const city = getCity(cityCode);
   const center = city.districts.find(({ code }) => code === districtCode)?.center ?? city.center;
@@ -58,15 +62,4 @@ export function isConsistentPlace(place: Place): boolean {
   const isNear =
     place.approximate || computeHaversineKm(place, city.center) <= getMaxRadiusKm(city.code);
   return isNear && (place.districtCode === null || hasDistrict);
-}
-
-/**
- * Overwrites untrusted fields: market coordinates come from `markets`, approximate coordinates from
- * the city table, and a `marketId` that is not in `markets` becomes null.
- */
-export function resolvePlace<Input extends Place>(place: Input, markets: readonly Market[]): Input {
-  const market = markets.find(({ id }) => id === place.marketId);
-  if (market?.cityCode === place.cityCode) return { ...place, ...getMarketPlace(market) };
-  if (place.approximate) return { ...place, ...getCenterPlace(place.cityCode, place.districtCode) };
-  return { ...place, marketId: null };
 }

@@ -62,6 +62,7 @@ export function CoverageOverview({ coverage }: Pick<PlatformConfig, 'coverage'>)
           </Column>
         ))}
       </Card>
+      <Caption>{t('dataCredit')}</Caption>
     </>
   );
 }

@@ -17,6 +17,10 @@ export const useCoverageStrings = defineStrings({
     zh: '冷链班车暂未开通，冷链专车可到{{city}}。',
   },
   bookDedicated: { en: 'Book a dedicated vehicle', zh: '预订冷链专车' },
+  dataCredit: {
+    en: 'Place data: GeoNames (CC BY 4.0) and the Countries States Cities Database (ODbL 1.0).',
+    zh: '地名数据来源：GeoNames（CC BY 4.0）、Countries States Cities Database（ODbL 1.0）。',
+  },
   noResults: { en: 'No city found', zh: '未找到该城市' },
   noResultsDetail: {
     en: 'Check the spelling, or search for its province.',

@@ -20,7 +20,9 @@ import { measureLeg } from './measure-leg';
 const ROUTE_PROBLEM_MESSAGES: Record<RouteProblem['code'], string> = {
   too_many_stops: 'stops must have one item unless serviceType is dedicated',
   city_not_served: 'Pickup not available in this city',
-  market_required: 'pickup and stops need a marketId from the market directory',
+  market_required: 'pickup and stops need a marketId from the market directory, at their address',
+  location_required: 'The district has no known center, so approximate must be false',
+  same_place: 'stops must include a place other than pickup',
 };
 
 function assertServiceLimits(shipment: QuoteRequest, config: PlatformConfig): void {

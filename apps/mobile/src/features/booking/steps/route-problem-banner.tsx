@@ -1,13 +1,13 @@
+import { hasKnownLocation, type RouteProblem } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
-import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
 import { useErrorStrings } from '../../../i18n/error-text';
 import { useFormat } from '../../../i18n/format';
+import { useAppNavigation } from '../../../navigation/routes';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { useDraft, useUpdateDraft } from '../draft';
-import { findDraftRouteProblem } from '../draft-validation';
+import { useDraft, useUpdateDraft, type Draft } from '../draft';
 
 const useStrings = defineStrings({
   city_not_served_pickup: {
@@ -26,33 +26,56 @@ const useStrings = defineStrings({
     en: 'The drop-off address in {{city}} is not a listed market.',
     zh: '{{city}}的卸货地址不在市场名录中。',
   },
+  location_required_pickup: {
+    en: 'Search for the pickup address in {{city}}, or pick it on the map.',
+    zh: '请搜索{{city}}的装货地址，或在地图上选点。',
+  },
+  location_required_dropoff: {
+    en: 'Search for the drop-off address in {{city}}, or pick it on the map.',
+    zh: '请搜索{{city}}的卸货地址，或在地图上选点。',
+  },
   too_many_stops: {
     en: 'Remove the extra stops, or book a whole truck.',
     zh: '请删除多余的卸货地，或改用整车。',
   },
+  same_place: { en: 'Change one of the addresses.', zh: '请修改其中一个地址。' },
   switchService: { en: 'Switch to a dedicated vehicle', zh: '改用冷链专车' },
+  editAddress: { en: 'Edit the address', zh: '修改地址' },
 });
 
-/** Renders nothing unless the draft's service cannot run its route. */
-export function RouteProblemBanner(): ReactNode {
+/** The address to edit, if `problem` is one that a dedicated vehicle has too. */
+function findSlotToEdit(problem: RouteProblem, { stops }: Draft): string | undefined {
+  if (problem.code === 'same_place') return stops[0]?.key;
+  if (problem.code !== 'location_required') return undefined;
+  return problem.end === 'pickup' ? 'pickup' : stops.find((stop) => !hasKnownLocation(stop))?.key;
+}
+
+export function RouteProblemBanner({ problem }: { problem: RouteProblem }): ReactNode {
   const t = useStrings();
   const errorStrings = useErrorStrings();
   const { formatCity } = useFormat();
+  const navigation = useAppNavigation();
   const updateDraft = useUpdateDraft();
-  const problem = findDraftRouteProblem(useDraft(), useConfig());
-  if (!problem) return null;
+  const slot = findSlotToEdit(problem, useDraft());
 
   const detail =
-    problem.code === 'too_many_stops'
-      ? t(problem.code)
-      : t(`${problem.code}_${problem.end}`, { city: formatCity(problem.cityCode) });
+    'end' in problem
+      ? t(`${problem.code}_${problem.end}`, { city: formatCity(problem.cityCode) })
+      : t(problem.code);
 
   return (
     <Banner tone="danger" title={errorStrings(problem.code)} detail={detail}>
-      <Button
-        label={t('switchService')}
-        onPress={() => updateDraft({ serviceType: 'dedicated' })}
-      />
+      {slot ? (
+        <Button
+          label={t('editAddress')}
+          onPress={() => navigation.navigate('DraftAddress', { slot })}
+        />
+      ) : (
+        <Button
+          label={t('switchService')}
+          onPress={() => updateDraft({ serviceType: 'dedicated' })}
+        />
+      )}
     </Banner>
   );
 }

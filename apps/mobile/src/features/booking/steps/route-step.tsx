@@ -5,6 +5,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
+import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Card, TouchableCard } from '../../../ui/card';
@@ -15,6 +16,7 @@ import { SPACING } from '../../../ui/theme';
 import { AddressLines } from '../../orders/address-lines';
 import { useOrderStrings } from '../../orders/strings';
 import { useDraft, useUpdateDraft, type DraftStop } from '../draft';
+import { findDraftRouteProblem } from '../draft-validation';
 import { RouteProblemBanner } from './route-problem-banner';
 import type { StepProps } from './step-props';
 import { StopCard } from './stop-card';
@@ -30,7 +32,9 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
   const t = useStrings();
   const orderStrings = useOrderStrings();
   const navigation = useAppNavigation();
-  const { serviceType, pickup, stops } = useDraft();
+  const draft = useDraft();
+  const { serviceType, pickup, stops } = draft;
+  const routeProblem = findDraftRouteProblem(draft, useConfig());
   const updateDraft = useUpdateDraft();
   const listRef = useRef<FlatList<DraftStop>>(null);
 
@@ -45,7 +49,7 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <RouteProblemBanner />
+      {routeProblem && <RouteProblemBanner problem={routeProblem} />}
       {pickup ? (
         <TouchableCard onPress={() => editAddress('pickup')}>
           <AddressLines label={orderStrings('pickup')} address={pickup} />

@@ -1,5 +1,7 @@
+import { ApiError } from '@coldchain/contract';
 import { Fragment, type ReactNode } from 'react';
 
+import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Banner } from '../../../ui/banner';
@@ -9,8 +11,9 @@ import { QueryView } from '../../../ui/query-view';
 import { LinkRow } from '../../../ui/rows';
 import { Caption } from '../../../ui/text';
 import { PriceBreakdown } from '../../orders/price-breakdown';
+import { useDraft } from '../draft';
 import { useDraftPrice, useQuoteRequest } from '../draft-price';
-import { isStepComplete, listSteps } from '../draft-validation';
+import { findDraftRouteProblem, isStepComplete, listSteps } from '../draft-validation';
 import { useStepSummaries } from '../step-summaries';
 import { useBookingStrings } from '../strings';
 import { AlternativeServices } from './alternative-services';
@@ -29,13 +32,16 @@ export function SummaryStep({ values }: Pick<StepProps, 'values'>): ReactNode {
   const navigation = useAppNavigation();
   const quoteRequest = useQuoteRequest();
   const priceQuery = useDraftPrice();
+  const quoteError = priceQuery.error instanceof ApiError ? priceQuery.error : null;
+  const routeProblem =
+    findDraftRouteProblem(useDraft(), useConfig()) ?? quoteError?.details.routeProblem;
   const summaries = useStepSummaries(values);
   const steps = listSteps(values).filter((step) => step !== 'summary');
   const incompleteSteps = steps.filter((step) => !isStepComplete(step, values));
 
   return (
     <>
-      <RouteProblemBanner />
+      {routeProblem && <RouteProblemBanner problem={routeProblem} />}
       {incompleteSteps.length > 0 && (
         <Banner
           tone="warning"
@@ -45,7 +51,7 @@ export function SummaryStep({ values }: Pick<StepProps, 'values'>): ReactNode {
         />
       )}
       <ShorterRouteOffer />
-      {quoteRequest && (
+      {quoteRequest && !routeProblem && (
         <QueryView query={priceQuery}>
           {({ priceLines }) => (
             <Card title={t('price')}>

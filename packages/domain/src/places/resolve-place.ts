@@ -1,0 +1,76 @@
+import { CITIES, findLeadingDistrict, getCity, type District } from './cities';
+import { computeHaversineKm, type Point } from './geometry';
+import { getCenterPlace, getMarketPlace, type Market, type PlaceInput } from './place';
+
+const MARKET_RADIUS_KM = 5;
+const GROWING_BELT_RADIUS_KM = 50;
+
+export function isNearMarket(point: Point, market: Market): boolean {
+  const radiusKm = market.kind === 'growing_belt' ? GROWING_BELT_RADIUS_KM : MARKET_RADIUS_KM;
+  return computeHaversineKm(point, market) <= radiusKm;
+}
+
+export function containsMarketName(text: string, { name, english }: Market): boolean {
+  return text.includes(name) || text.includes(english);
+}
+
+/** The districts that `districtCode` and the start of `text` state, in any city that `text` names. */
+function listStatedDistrictCodes({ cityCode, districtCode, text = '' }: PlaceInput): string[] {
+  const cities = CITIES.filter(({ code, short }) => code === cityCode || text.includes(short));
+  const codes = [districtCode, ...cities.map((city) => findLeadingDistrict(city, text)?.code)];
+  return codes.filter((code) => typeof code === 'string');
+}
+
+/** Whether the city, coordinates, district or street of `place` show that it is not in `market`. */
+function isOutsideMarket(place: PlaceInput, market: Market, markets: readonly Market[]): boolean {
+  const namedMarkets = markets.filter((other) => containsMarketName(place.text ?? '', other));
+  const isOtherDistrict = (code: string): boolean =>
+    market.districtCode !== null && code !== market.districtCode;
+
+  return (
+    place.cityCode !== market.cityCode ||
+    (!place.approximate && !isNearMarket(place, market)) ||
+    listStatedDistrictCodes(place).some(isOtherDistrict) ||
+    (namedMarkets.length > 0 && !namedMarkets.includes(market))
+  );
+}
+
+/** The district of `districtCode`, or else the one that starts `text`. */
+function findDistrict({ cityCode, districtCode, text = '' }: PlaceInput): District | undefined {
+  const city = getCity(cityCode);
+  return (
+    city.districts.find(({ code }) => code === districtCode) ?? findLeadingDistrict(city, text)
+  );
+}
+
+/** False if `place` is known only by a district that has no center. */
+export function hasKnownLocation(place: PlaceInput): boolean {
+  return !place.approximate || findDistrict(place)?.center !== null;
+}
+
+function resolveWithoutMarket<Input extends PlaceInput>(place: Input): Input {
+  if (!place.approximate) return { ...place, marketId: null };
+
+  const { lat, lng } = getCenterPlace(place.cityCode, findDistrict(place)?.code);
+  return { ...place, marketId: null, lat, lng };
+}
+
+/**
+ * Overwrites untrusted fields: market coordinates come from `markets`, and approximate coordinates
+ * from the city table. `marketId` becomes null if `markets` lacks it or `place` is outside that market.
+ */
+export function resolvePlace<Input extends PlaceInput>(
+  place: Input,
+  markets: readonly Market[],
+): Input {
+  const market = markets.find(({ id }) => id === place.marketId);
+  if (market && !isOutsideMarket(place, market, markets)) {
+    return { ...place, ...getMarketPlace(market) };
+  }
+  if (!market || !isNearMarket(place, market)) return resolveWithoutMarket(place);
+
+  // The coordinates are left over from the market, so only the district locates the address.
+  const district = findLeadingDistrict(getCity(place.cityCode), place.text ?? '');
+  const districtCode = district?.code ?? place.districtCode;
+  return resolveWithoutMarket({ ...place, districtCode, approximate: true });
+}
