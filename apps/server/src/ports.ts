@@ -11,9 +11,24 @@ export type Sms =
   | { template: 'verification_code'; params: { code: string } }
   | { template: 'temperature_alert'; params: { orderNumbers: string; alertCount: string } };
 
+export interface SubmittedSms {
+  /** The `smsId` that `send` was given. */
+  id: number;
+  phone: string;
+  /** Null if `send` gave none, for example because it timed out. */
+  providerRef: string | null;
+  sentAt: Instant;
+}
+
+export type SmsDeliveryStatus = 'pending' | 'delivered' | 'failed' | 'not_found';
+
 export interface SmsSender {
-  /** Rejects if the provider did not accept the message. */
-  send(phone: string, sms: Sms): Promise<void>;
+  /**
+   * Resolves with `providerRef` once the provider has accepted the message. Rejects with
+   * `PermanentError` if no retry can succeed, and with `UnknownOutcomeError` if no reply arrived.
+   */
+  send(phone: string, sms: Sms, smsId?: number): Promise<string | null>;
+  getDeliveryStatus(sms: SubmittedSms): Promise<SmsDeliveryStatus>;
 }
 
 export interface GatewayPayment {

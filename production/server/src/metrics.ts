@@ -47,6 +47,15 @@ const QUEUE_GAUGES: QueueGauge[] = [
     query: sql`select coalesce(sum(reading_count), 0) as value from detection_queue`,
   },
   {
+    name: 'coldchain_recent_alert_sms',
+    help: 'Alert SMS of the last hour, by delivery status',
+    labelNames: ['status'],
+    query: sql`
+      select status, count(*) as value from alert_sms
+      where sent_at > now() - interval '1 hour' group by status
+    `,
+  },
+  {
     name: 'coldchain_sms_codes_today',
     help: 'Verification codes sent since midnight in China',
     labelNames: [],

@@ -189,6 +189,18 @@ describe('metrics', () => {
     expect(await fetchMetrics(server)).toContain('coldchain_sms_codes_today 1\n');
   });
 
+  test("count the last hour's alert SMS by status", async ({ server, databaseUrl }) => {
+    const client = await connectClient(databaseUrl);
+    await client.query(`
+      insert into alert_sms (phone, is_out_of_band, status, sent_at, expires_at)
+      select '${PHONE}', true, 'failed', sent_at, now() + interval '1 day'
+      from unnest(array[now(), now() - interval '2 hours']) as sent_at
+    `);
+    await client.end();
+
+    expect(await fetchMetrics(server)).toContain('coldchain_recent_alert_sms{status="failed"} 1\n');
+  });
+
   test('count open sockets', async ({ server }) => {
     await once(new WebSocket(server.url + LIVE_PATH), 'open');
 

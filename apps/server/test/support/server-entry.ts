@@ -28,7 +28,7 @@ const server = await createServer({
   maxPoolSize: MAX_POOL_SIZE,
   ports: {
     clock: { now: () => currentTime },
-    smsSender: createRemotePort('smsSender', ['send']),
+    smsSender: createRemotePort('smsSender', ['send', 'getDeliveryStatus']),
     geocoder: createRemotePort('geocoder', ['searchPlaces', 'reverseGeocode']),
     distanceProvider: createRemotePort('distanceProvider', ['measureLeg']),
     paymentGateway: {

@@ -15,8 +15,10 @@ export function createRecordingSmsSender(onSend?: (sms: SentSms) => void): Recor
     send(phone, sms) {
       outbox.push({ ...sms, phone });
       onSend?.({ ...sms, phone });
-      return Promise.resolve();
+      return Promise.resolve(String(outbox.length));
     },
+    getDeliveryStatus: ({ providerRef }) =>
+      Promise.resolve(providerRef === null ? 'not_found' : 'delivered'),
     getLatestCode(phone) {
       const latest = outbox
         .filter((sms) => sms.template === 'verification_code')

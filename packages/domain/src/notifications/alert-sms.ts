@@ -1,129 +1,98 @@
 /** Decides when one phone number gets an SMS about unacknowledged alerts, and what it says. */
+import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import min from 'lodash/min';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
 
-import type { Alert } from '../temperature/alerts';
-import { computeDeviation, type TempBand } from '../temperature/bands';
-import { addMs, DAY, getElapsedMs, HOUR, MINUTE, type Instant } from '../time';
+import { computeDeviation } from '../temperature/bands';
+import { addMs, DAY, MINUTE, type Instant } from '../time';
+import {
+  getEscalationTime,
+  getSmsPriority,
+  isOutOfBandAlert,
+  SMS_PRIORITIES,
+  type SentSmsAlert,
+  type SmsAlert,
+  type SmsPriority,
+} from './sms-priority';
+import { computeQuotaTimes, type CountedSms } from './sms-quota';
 
 export const ACKNOWLEDGEMENT_TIMEOUT = 5 * MINUTE;
 /** An alert that could not be sent for this long is no longer sent. */
 export const MAX_SMS_ALERT_AGE = 3 * DAY;
-
-/** Aliyun's limit on one template variable. */
-const MAX_SMS_PARAM_LENGTH = 35;
-const TRUNCATION_MARK = '…';
-
-const SMS_PRIORITIES = ['high', 'medium', 'low'] as const;
-type SmsPriority = (typeof SMS_PRIORITIES)[number];
-
-const MIN_SMS_INTERVAL = MINUTE;
-
-/** `high` is the provider's quota per number. Lower priorities leave part of it unused. */
-const SMS_QUOTAS: Record<SmsPriority, { perHour: number; perDay: number }> = {
-  high: { perHour: 5, perDay: 10 },
-  medium: { perHour: 4, perDay: 8 },
-  low: { perHour: 3, perDay: 5 },
-};
-
-export interface SmsAlert extends Pick<Alert, 'id' | 'kind' | 'celsius' | 'late'> {
-  orderNumber: string;
-  tempBand: TempBand;
-  raisedAt: Instant;
-}
-
-/** The alerts of one SMS share their `sentAt`. */
-export type SentSmsAlert = SmsAlert & { sentAt: Instant };
+/** The delay after each SMS that did not arrive. An alert is resent once per entry. */
+const RESEND_DELAYS = [MINUTE, 15 * MINUTE];
+export const MAX_SMS_PER_ALERT = RESEND_DELAYS.length + 1;
 
 export interface AlertSmsState {
   /** The unacknowledged alerts that the number is a recipient of, sent or not. */
-  openAlerts: readonly SmsAlert[];
-  /** The alerts that were sent to the number, acknowledged or not. */
+  openAlertCount: number;
+  /** The open alerts that are in no SMS, or only in SMS that did not arrive. */
+  unreportedAlerts: readonly SmsAlert[];
+  /** Those alerts in each of their SMS, and their orders' other alerts in the last day's SMS. */
   sentAlerts: readonly SentSmsAlert[];
+  sentSms: readonly CountedSms[];
 }
 
-interface AlertSms {
-  /** The alerts that this SMS is the first to report. */
+export interface AlertSms {
+  /** The unreported alerts that this SMS reports. */
   alertIds: string[];
+  isOutOfBand: boolean;
+  /** `orderNumbers` is one number: the provider allows only letters and digits in it. */
   params: { orderNumbers: string; alertCount: string };
 }
 
-/** Ranks `alert` by what it adds to the alerts sent about its order in the last day. */
-function getSmsPriority(alert: SmsAlert, { sentAlerts }: AlertSmsState, now: Instant): SmsPriority {
-  const { kind, orderNumber, celsius, tempBand, late } = alert;
-  const sentTemperatures = sentAlerts
-    .filter((sent) => sent.orderNumber === orderNumber && getElapsedMs(sent.sentAt, now) < DAY)
-    .map((sent) => sent.celsius);
+/** `dueAt` is when the alert triggers an SMS if the quota has room. */
+type QueuedAlert = SmsAlert & { priority: SmsPriority; dueAt: Instant };
 
-  // Only a silence alert has no temperature.
-  if (celsius === null) return sentTemperatures.includes(null) ? 'low' : 'medium';
+/** Returns null if `alert` has no resend left. */
+function computeDueTime(alert: SmsAlert, failedAttempts: SentSmsAlert[]): Instant | null {
+  const lastSentAt = max(failedAttempts.map(({ sentAt }) => sentAt));
+  if (!lastSentAt) return addMs(alert.raisedAt, ACKNOWLEDGEMENT_TIMEOUT);
 
-  const maxSentDeviation = max(
-    sentTemperatures
-      .filter((sent) => sent !== null)
-      .map((sent) => computeDeviation(sent, tempBand)),
-  );
-  if (maxSentDeviation === undefined) return late ? 'medium' : 'high';
-
-  const isWorse = kind === 'worsening' || computeDeviation(celsius, tempBand) > maxSentDeviation;
-  return isWorse ? 'medium' : 'low';
+  const delayMs = RESEND_DELAYS[failedAttempts.length - 1];
+  return delayMs === undefined ? null : addMs(lastSentAt, delayMs);
 }
 
-/** The earliest time at which `alert` has timed out and the quota of its priority has room. */
-function computeSendTime(alert: SmsAlert, state: AlertSmsState, now: Instant): Instant {
-  const { perHour, perDay } = SMS_QUOTAS[getSmsPriority(alert, state, now)];
-  const sendTimes = uniq(state.sentAlerts.map(({ sentAt }) => sentAt)).sort();
-  const limits = [
-    { maxCount: 1, windowMs: MIN_SMS_INTERVAL },
-    { maxCount: perHour, windowMs: HOUR },
-    { maxCount: perDay, windowMs: DAY },
-  ];
+function listQueuedAlerts(state: AlertSmsState, now: Instant): QueuedAlert[] {
+  const sentAlertsByOrder = groupBy(state.sentAlerts, 'orderNumber');
+  const dayAgo = addMs(now, -DAY);
 
-  const timeoutAt = addMs(alert.raisedAt, ACKNOWLEDGEMENT_TIMEOUT);
-  const limitResetTimes = limits.flatMap(({ maxCount, windowMs }) => {
-    const oldestCountedAt = sendTimes.at(-maxCount);
-    return oldestCountedAt ? [addMs(oldestCountedAt, windowMs)] : [];
+  return state.unreportedAlerts.flatMap((alert) => {
+    const [failedAttempts, otherAlerts] = partition(
+      sentAlertsByOrder[alert.orderNumber],
+      ({ id }) => id === alert.id,
+    );
+    const recentAlerts = otherAlerts.filter(({ sentAt }) => sentAt > dayAgo);
+    const dueAt = computeDueTime(alert, failedAttempts);
+    return dueAt ? [{ ...alert, dueAt, priority: getSmsPriority(alert, recentAlerts, now) }] : [];
   });
-  return max([timeoutAt, ...limitResetTimes]) ?? timeoutAt;
 }
 
-function isUnsent({ id }: SmsAlert, { sentAlerts }: AlertSmsState): boolean {
-  return !sentAlerts.some((sent) => sent.id === id);
-}
-
-/** Returns null if every open alert has been sent. The result can be in the past. */
+/** When to decide again, or null if no alert is left to send. An SMS is due if it is not after `now`. */
 export function computeNextSmsTime(state: AlertSmsState, now: Instant): Instant | null {
-  const unsentAlerts = state.openAlerts.filter((alert) => isUnsent(alert, state));
-  return min(unsentAlerts.map((alert) => computeSendTime(alert, state, now))) ?? null;
+  const quotaTimes = computeQuotaTimes(state.sentSms);
+  const alerts = listQueuedAlerts(state, now);
+
+  const sendTimes = alerts.map(({ dueAt, priority }) => max([dueAt, quotaTimes[priority]]));
+  const escalationTimes = alerts.map(getEscalationTime).filter((time) => time && time > now);
+  return min([...sendTimes, ...escalationTimes]) ?? null;
 }
 
-/** Joins as many whole order numbers as fit in one template variable. */
-function formatOrderNumbers(orderNumbers: string[]): string {
-  const text = orderNumbers.join(',');
-  if (text.length <= MAX_SMS_PARAM_LENGTH) return text;
-
-  const endIndex = text.lastIndexOf(',', MAX_SMS_PARAM_LENGTH - TRUNCATION_MARK.length);
-  return text.slice(0, endIndex) + TRUNCATION_MARK;
-}
-
-/** Combines all open alerts. Orders with unsent alerts are named first, highest priority first. */
+/** Counts all open alerts, and names the order of the most urgent unreported one. */
 export function composeAlertSms(state: AlertSmsState, now: Instant): AlertSms {
-  const [unsentAlerts, repeatedAlerts] = partition(state.openAlerts, (alert) =>
-    isUnsent(alert, state),
+  const alerts = listQueuedAlerts(state, now);
+  const [namedAlert] = sortBy(
+    alerts,
+    ({ priority }) => SMS_PRIORITIES.indexOf(priority),
+    ({ celsius, tempBand }) => (celsius === null ? 0 : -computeDeviation(celsius, tempBand)),
   );
-  const alerts = [
-    ...sortBy(unsentAlerts, (alert) => SMS_PRIORITIES.indexOf(getSmsPriority(alert, state, now))),
-    ...repeatedAlerts,
-  ];
+  if (!namedAlert) throw new Error('state.unreportedAlerts has no alert that is left to send');
 
   return {
-    alertIds: unsentAlerts.map(({ id }) => id),
-    params: {
-      orderNumbers: formatOrderNumbers(uniq(alerts.map(({ orderNumber }) => orderNumber))),
-      alertCount: String(alerts.length),
-    },
+    alertIds: alerts.map(({ id }) => id),
+    isOutOfBand: isOutOfBandAlert(namedAlert),
+    params: { orderNumbers: namedAlert.orderNumber, alertCount: String(state.openAlertCount) },
   };
 }

@@ -11,7 +11,7 @@ import {
   parseSecret,
 } from './parsers';
 
-/** A job holds its connection while it waits for Alipay or Aliyun, and requests need the rest. */
+/** A job holds its connection while it waits for Alipay, and requests need the rest. */
 const MIN_POOL_SIZE = 12;
 
 /** docs/configuration.md describes each variable. */

@@ -1,5 +1,7 @@
 import { createHash, createHmac } from 'node:crypto';
 
+import { formatChinaDate, toInstant } from '@coldchain/domain';
+
 import { startLoopbackServer } from './loopback-server';
 
 export const ALIYUN_CREDENTIALS = {
@@ -44,34 +46,35 @@ function hasValidSignature(request) {
   );
 }
 
-/** Aliyun allows one message a minute per number and signature. The fake allows one in total. */
-function getResultCode({ phone, signName, templateCode }, sentMessages) {
+/** Aliyun allows one code a minute and 50 notifications a day. The fake allows as many in total. */
+function isThrottled({ phone, templateCode }, sentMessages) {
+  const maxCount = templateCode === SMS_TEMPLATES.verification_code.templateCode ? 1 : 50;
+  const counted = sentMessages.filter(
+    (sent) => sent.phone === phone && sent.templateCode === templateCode,
+  );
+  return counted.length >= maxCount;
+}
+
+function getResultCode(message, sentMessages) {
+  const { phone, signName, templateCode, params } = message;
   const approved = Object.values(SMS_TEMPLATES);
   if (!/^1\d{10}$/.test(phone)) return 'isv.MOBILE_NUMBER_ILLEGAL';
   if (!approved.some((entry) => entry.signName === signName)) return 'isv.SMS_SIGNATURE_ILLEGAL';
   if (!approved.some((entry) => entry.templateCode === templateCode)) {
     return 'isv.SMS_TEMPLATE_ILLEGAL';
   }
-  if (sentMessages.some((sent) => sent.phone === phone && sent.signName === signName)) {
-    return 'isv.BUSINESS_LIMIT_CONTROL';
+  if (!Object.values(params).every((value) => /^[A-Za-z\d]+$/.test(value))) {
+    return 'isv.TEMPLATE_PARAMS_ILLEGAL';
   }
-  return 'OK';
+  return isThrottled(message, sentMessages) ? 'isv.BUSINESS_LIMIT_CONTROL' : 'OK';
 }
 
 export async function startFakeAliyunSms() {
   const sentMessages = [];
+  /** One for each of `sentMessages`. A test can change its `SendStatus` or `date`. */
+  const sendRecords = [];
 
-  const server = await startLoopbackServer((request) => {
-    if (request.headers['x-acs-action'] !== 'SendSms') {
-      return { status: 404, body: { Code: 'InvalidAction.NotFound', Message: 'Unknown action' } };
-    }
-    // Error messages quote the request, which is the worst case for the server's logs.
-    if (!hasValidSignature(request)) {
-      const Message = `Signature mismatch for /${request.url.search}`;
-      return { status: 400, body: { Code: 'SignatureDoesNotMatch', Message } };
-    }
-
-    const query = Object.fromEntries(request.url.searchParams);
+  function sendSms(query) {
     const message = {
       phone: query.PhoneNumbers,
       signName: query.SignName,
@@ -79,9 +82,45 @@ export async function startFakeAliyunSms() {
       params: JSON.parse(query.TemplateParam),
     };
     const Code = getResultCode(message, sentMessages);
-    if (Code === 'OK') sentMessages.push(message);
-    return { body: { Code, Message: `${message.phone} ${query.TemplateParam}` } };
+    const Message = `${message.phone} ${query.TemplateParam}`;
+    if (Code !== 'OK') return { Code, Message };
+
+    sentMessages.push(message);
+    const BizId = `90061974693649840${sentMessages.length}^0`;
+    const date = formatChinaDate(toInstant(Date.now())).replaceAll('-', '');
+    sendRecords.push({ BizId, date, PhoneNum: message.phone, OutId: query.OutId, SendStatus: 3 });
+    return { Code, Message, BizId };
+  }
+
+  function querySendDetails({ PhoneNumber, SendDate, BizId, CurrentPage, PageSize }) {
+    const isValid = /^\d{8}$/.test(SendDate) && CurrentPage >= 1 && PageSize <= 50;
+    if (!isValid) return { Code: 'isv.INVALID_PARAMETERS', Message: 'Invalid parameters' };
+
+    const SmsSendDetailDTO = sendRecords
+      .filter(({ PhoneNum, date }) => PhoneNum === PhoneNumber && date === SendDate)
+      .filter((record) => BizId === undefined || record.BizId === BizId)
+      .map(({ PhoneNum, OutId, SendStatus }) => ({ PhoneNum, OutId, SendStatus }));
+    return { Code: 'OK', Message: 'OK', SmsSendDetailDTOs: { SmsSendDetailDTO } };
+  }
+
+  const actions = { SendSms: sendSms, QuerySendDetails: querySendDetails };
+
+  const server = await startLoopbackServer((request) => {
+    const runAction = actions[request.headers['x-acs-action']];
+    if (!runAction) {
+      return { status: 404, body: { Code: 'InvalidAction.NotFound', Message: 'Unknown action' } };
+    }
+    // Error messages quote the request, which is the worst case for the server's logs.
+    if (!hasValidSignature(request)) {
+      const Message = `Signature mismatch for /${request.url.search}`;
+      return { status: 400, body: { Code: 'SignatureDoesNotMatch', Message } };
+    }
+    return { body: runAction(Object.fromEntries(request.url.searchParams)) };
   });
 
-  return { ...server, sentMessages };
+  function refuseAction(name, Code) {
+    actions[name] = () => ({ Code, Message: 'Refused' });
+  }
+
+  return { ...server, sentMessages, sendRecords, refuseAction };
 }

@@ -1,7 +1,8 @@
 import type { AlertSettings } from '@coldchain/contract';
 
 import { runInTransaction, type Context, type ShipperContext } from '../../platform/context';
-import { scheduleAlertSms } from './recipients';
+import { SEND_ALERT_SMS_JOB } from './alert-sms-jobs';
+import { scheduleRecipientJobs } from './recipients';
 import { ALERT_SETTINGS_COLUMNS } from './tables';
 
 const DEFAULT_SETTINGS: AlertSettings = {
@@ -37,7 +38,7 @@ export function updateAlertSettings(
 
     // A new recipient also gets the alerts that are already open.
     if (changes.smsEnabled || changes.secondContactPhone) {
-      await scheduleAlertSms(transaction, [userId]);
+      await scheduleRecipientJobs(transaction, SEND_ALERT_SMS_JOB, [userId]);
     }
     return settings;
   });

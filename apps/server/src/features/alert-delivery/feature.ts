@@ -4,13 +4,28 @@ import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
 import { defineExpiryTask } from '../../platform/jobs/expired-rows';
-import { defineJob } from '../../platform/jobs/jobs';
+import { defineLeasedJob } from '../../platform/jobs/leased-jobs';
+import type { Task } from '../../platform/jobs/task';
 import { getAlertSettings, updateAlertSettings } from './alert-settings';
-import { SEND_ALERT_SMS_JOB } from './recipients';
+import {
+  CHECK_SMS_DELIVERY_JOB,
+  deleteAbandonedSmsJobsTask,
+  SEND_ALERT_SMS_JOB,
+  SEND_SENSOR_ALERT_SMS_JOB,
+} from './alert-sms-jobs';
+import { checkSmsDelivery } from './check-sms-delivery';
 import { confirmSecondContact, sendSecondContactCode } from './second-contact';
 import { sendAlertSms } from './send-alert-sms';
 
-const MAX_CONCURRENT_SMS_JOBS = 3;
+/** For each kind of job. */
+const MAX_CONCURRENT_CALLS = 20;
+
+function defineSendJob(kind: string, limits: { maxConnections: number }): Task {
+  return defineLeasedJob(kind, (context, phone) => sendAlertSms(context, phone, kind), {
+    ...limits,
+    concurrency: MAX_CONCURRENT_CALLS,
+  });
+}
 
 export function createAlertDeliveryFeature(serverContext: Context): Feature {
   return {
@@ -24,8 +39,14 @@ export function createAlertDeliveryFeature(serverContext: Context): Feature {
       removeSecondContact: (context) => updateAlertSettings(context, { secondContactPhone: null }),
     }),
     tasks: [
-      defineJob(SEND_ALERT_SMS_JOB, sendAlertSms, MAX_CONCURRENT_SMS_JOBS),
-      defineExpiryTask('alertDeliveries'),
+      defineSendJob(SEND_ALERT_SMS_JOB, { maxConnections: 2 }),
+      defineSendJob(SEND_SENSOR_ALERT_SMS_JOB, { maxConnections: 1 }),
+      defineLeasedJob(CHECK_SMS_DELIVERY_JOB, checkSmsDelivery, {
+        maxConnections: 1,
+        concurrency: MAX_CONCURRENT_CALLS,
+      }),
+      defineExpiryTask('alertSms'),
+      deleteAbandonedSmsJobsTask,
     ],
   };
 }

@@ -2,85 +2,86 @@ import {
   addMs,
   composeAlertSms,
   computeNextSmsTime,
-  MAX_SMS_ALERT_AGE,
+  type AlertSms,
   type Instant,
-  type SentSmsAlert,
-  type SmsAlert,
 } from '@coldchain/domain';
-import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { lockUntilCommit } from '../../platform/database/locks';
 import { callExternalService } from '../../platform/external-call';
-import { selectRecipients } from './recipients';
+import { scheduleJobs } from '../../platform/jobs/jobs';
+import type { LeasedJobContext } from '../../platform/jobs/leased-jobs';
+import { hasUnknownOutcome } from '../../platform/unknown-outcome-error';
+import { CHECK_SMS_DELIVERY_JOB, SEND_ALERT_SMS_JOB } from './alert-sms-jobs';
+import { deleteAlertSms, insertAlertSms, updateAlertSms } from './alert-sms-records';
+import { loadAlertSmsState } from './alert-sms-state';
+import { DELIVERY_CHECK_INTERVAL } from './check-sms-delivery';
 
-const SMS_ALERT_COLUMNS = [
-  'alerts.id',
-  'alerts.kind',
-  'alerts.celsius',
-  'alerts.late',
-  'alerts.raisedAt',
-  'orders.number as orderNumber',
-  'orders.tempBand',
-] as const;
-
-/** Two processes can each hold a job for `phone`. The second waits, then sees what the first sent. */
-function lockRecipient({ db }: Context, phone: string): Promise<void> {
-  return lockUntilCommit(db, `alert sms ${phone}`);
+interface PreparedSms {
+  smsId: number;
+  params: AlertSms['params'];
 }
 
-function listOpenAlerts(context: Context, phone: string): Promise<SmsAlert[]> {
-  return context.db
-    .selectFrom(selectRecipients(context))
-    .innerJoin('alerts', 'alerts.userId', 'recipients.userId')
-    .innerJoin('orders', 'orders.id', 'alerts.orderId')
-    .select(SMS_ALERT_COLUMNS)
-    .where('recipients.phone', '=', phone)
-    .where('alerts.acknowledgedAt', 'is', null)
-    .where('alerts.raisedAt', '>', addMs(context.clock.now(), -MAX_SMS_ALERT_AGE))
-    .orderBy('alerts.seq', 'desc')
-    .execute();
-}
-
-function listSentAlerts({ db }: Context, phone: string): Promise<SentSmsAlert[]> {
-  return db
-    .selectFrom('alertDeliveries')
-    .innerJoin('alerts', 'alerts.id', 'alertDeliveries.alertId')
-    .innerJoin('orders', 'orders.id', 'alerts.orderId')
-    .select([...SMS_ALERT_COLUMNS, 'alertDeliveries.sentAt'])
-    .where('alertDeliveries.phone', '=', phone)
-    .execute();
-}
-
-async function recordDeliveries(
-  { db, clock }: Context,
+/**
+ * Stores the SMS that is due before it is sent, so that a concurrent job for `phone` does not repeat
+ * it. If the process then dies, the delivery check finds out whether the provider got it.
+ */
+async function prepareSms(
+  transaction: Context,
   phone: string,
-  alertIds: string[],
-): Promise<void> {
-  const sentAt = clock.now();
+  jobKind: string,
+): Promise<PreparedSms | { nextRunAt: Instant | null }> {
+  await lockUntilCommit(transaction.db, `alert sms ${phone}`);
+  const state = await loadAlertSmsState(transaction, phone);
+  const now = transaction.clock.now();
+  const nextRunAt = computeNextSmsTime(state, now);
+  if (nextRunAt === null || nextRunAt > now) return { nextRunAt };
 
-  await sql`
-    insert into alert_deliveries (phone, alert_id, sent_at, expires_at)
-    select ${phone}, unnest(${alertIds}::uuid[]), ${sentAt}, ${addMs(sentAt, MAX_SMS_ALERT_AGE)}
-  `.execute(db);
+  const sms = composeAlertSms(state, now);
+  // If the call failed in the other job, its retry would queue behind the sensor alerts.
+  if (sms.isOutOfBand && jobKind !== SEND_ALERT_SMS_JOB) {
+    await scheduleJobs(transaction, SEND_ALERT_SMS_JOB, [phone]);
+    return { nextRunAt: null };
+  }
+
+  const smsId = await insertAlertSms(transaction, phone, sms);
+  const checkAt = addMs(now, DELIVERY_CHECK_INTERVAL);
+  await scheduleJobs(transaction, CHECK_SMS_DELIVERY_JOB, [String(smsId)], checkAt);
+  return { smsId, params: sms.params };
+}
+
+async function submitSms(
+  context: LeasedJobContext,
+  phone: string,
+  { smsId, params }: PreparedSms,
+): Promise<void> {
+  const { smsSender, runTransaction } = context;
+
+  const providerRef = await callExternalService(context, 'The SMS provider', () =>
+    smsSender.send(phone, { template: 'temperature_alert', params }, smsId),
+  ).catch(async (error: unknown) => {
+    if (!hasUnknownOutcome(error)) {
+      await runTransaction((transaction) => deleteAlertSms(transaction, smsId));
+    }
+    throw error;
+  });
+
+  await runTransaction((transaction) =>
+    updateAlertSms(transaction, smsId, { status: 'accepted', providerRef }),
+  );
 }
 
 /** Job handler: sends `phone` one SMS for all of its open alerts, once any of them is due. */
-export async function sendAlertSms(transaction: Context, phone: string): Promise<Instant | null> {
-  await lockRecipient(transaction, phone);
-
-  const [openAlerts, sentAlerts] = await Promise.all([
-    listOpenAlerts(transaction, phone),
-    listSentAlerts(transaction, phone),
-  ]);
-  const now = transaction.clock.now();
-  const sendAt = computeNextSmsTime({ openAlerts, sentAlerts }, now);
-  if (sendAt === null || sendAt > now) return sendAt;
-
-  const { alertIds, params } = composeAlertSms({ openAlerts, sentAlerts }, now);
-  await callExternalService(transaction, 'The SMS provider', () =>
-    transaction.smsSender.send(phone, { template: 'temperature_alert', params }),
+export async function sendAlertSms(
+  context: LeasedJobContext,
+  phone: string,
+  jobKind: string,
+): Promise<Instant | null> {
+  const result = await context.runTransaction((transaction) =>
+    prepareSms(transaction, phone, jobKind),
   );
-  await recordDeliveries(transaction, phone, alertIds);
+  if ('nextRunAt' in result) return result.nextRunAt;
+
+  await submitSms(context, phone, result);
   return null;
 }

@@ -11,6 +11,8 @@ export interface Tables {
     runAt: Instant;
     failureCount: Generated<number>;
     firstFailedAt: Instant | null;
+    /** A leased job is in progress, and `runAt` is the end of its lease. */
+    isLeased: Generated<boolean>;
   };
   abandonedJobs: {
     seq: Generated<number>;

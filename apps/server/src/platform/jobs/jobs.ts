@@ -55,12 +55,16 @@ export function lockOldestJob(transaction: Context, kind: string): Promise<JobRo
 }
 
 /** One run covers every job for the same subject, because the handler returns the next run time. */
-async function deleteJobsForSubject({ db }: Context, { kind, subjectId }: JobRow): Promise<void> {
+export async function deleteJobsForSubject(
+  { db }: Context,
+  { kind, subjectId }: JobRow,
+): Promise<void> {
   const unlockedIds = db
     .selectFrom('jobs')
     .select('id')
     .where('kind', '=', kind)
     .where('subjectId', '=', subjectId)
+    .where('isLeased', 'is', false)
     .forUpdate()
     .skipLocked();
   await db
