@@ -7,6 +7,7 @@ import { connectDatabase } from './platform/database/connect';
 import { migrateDatabase } from './platform/database/migrate';
 import { createEventBus } from './platform/events/event-bus';
 import { mergeFeatures } from './platform/feature';
+import { loadHashKeys } from './platform/hash-keys';
 import { createHttpServer, type HttpOptions } from './platform/http/http-server';
 import { registerRoutes } from './platform/http/register-routes';
 import { createWorker, type Worker } from './platform/jobs/worker';
@@ -37,8 +38,9 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   const http = await createHttpServer(options, ports.clock);
   const { db, getShipperDb } = connectDatabase(settings.databaseUrl, http.log, maxPoolSize);
+  const hashKeys = await loadHashKeys({ db, settings, log: http.log });
   const bus = await createEventBus(settings.databaseUrl, http.log);
-  const context: Context = { ...ports, settings, db, getShipperDb, bus, log: http.log };
+  const context: Context = { ...ports, settings, hashKeys, db, getShipperDb, bus, log: http.log };
 
   const { routes, tasks, authenticators, shutdownHooks } = mergeFeatures(createFeatures(context));
   registerRoutes(http, context, { routes, authenticators });

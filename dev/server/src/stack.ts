@@ -21,6 +21,8 @@ export const DEV_SETTINGS = {
 
 export interface StackOptions extends Omit<ServerOptions, 'ports' | 'settings'> {
   databaseUrl: string;
+  /** Overrides `DEV_SETTINGS`. */
+  settings?: Partial<ServerOptions['settings']>;
   store?: StateStore;
   /** Defaults to the system time. */
   getBaseTimeMs?: () => number;
@@ -55,7 +57,7 @@ export async function createStack(options: StackOptions): Promise<Stack> {
     logger: { level: 'error' },
     ...options,
     ports,
-    settings: { ...DEV_SETTINGS, databaseUrl },
+    settings: { ...DEV_SETTINGS, ...options.settings, databaseUrl },
   });
 
   function getUrl(): string {

@@ -20,6 +20,8 @@ export interface Settings {
 /** The first argument of every use case. */
 export interface Context extends Ports {
   settings: Settings;
+  /** A new long-lived hash uses `current`, and a stored one can have used any of `all`. */
+  hashKeys: { current: string; all: string[] };
   db: Database;
   /** Returns a database handle on which row-level security shows only the rows of `userId`. */
   getShipperDb: (userId: string) => Database;

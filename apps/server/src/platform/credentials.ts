@@ -22,8 +22,13 @@ export function hashToken(token: string): string {
 }
 
 /** For a `value` that could be guessed from a plain hash. Prefix it with its purpose. */
+export function hashWithKey(key: string, value: string): string {
+  return createHmac('sha256', key).update(value).digest('base64url');
+}
+
+/** For a hash that ends when `settings.secret` changes. Any other needs a key from `hashKeys`. */
 export function hashWithSecret({ settings }: Context, value: string): string {
-  return createHmac('sha256', settings.secret).update(value).digest('base64url');
+  return hashWithKey(settings.secret, value);
 }
 
 /**

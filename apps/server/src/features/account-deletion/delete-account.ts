@@ -96,7 +96,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     await revokeAllSessions(transaction, userId);
     await db
       .updateTable('users')
-      .set({ phone: hashPhone(transaction, user.phone), deletedAt: clock.now() })
+      .set({ phone: hashPhone(transaction.hashKeys.current, user.phone), deletedAt: clock.now() })
       .where('id', '=', userId)
       .execute();
   });

@@ -2,10 +2,11 @@
 import { ApiError } from '@coldchain/contract';
 
 import type { Context, ShipperContext } from '../../platform/context';
-import { hashWithSecret } from '../../platform/credentials';
+import { hashWithKey } from '../../platform/credentials';
+import { isAnyOf } from '../../platform/database/rows';
 
-export function hashPhone(context: Context, phone: string): string {
-  return hashWithSecret(context, `deleted-account ${phone}`);
+export function hashPhone(hashKey: string, phone: string): string {
+  return hashWithKey(hashKey, `deleted-account ${phone}`);
 }
 
 /** Waits for a deletion in progress, so that later statements in the transaction see its result. */
@@ -23,10 +24,11 @@ export async function hasDeletedAccountClaimedGift(
   context: Context,
   phone: string,
 ): Promise<boolean> {
+  const phoneHashes = context.hashKeys.all.map((hashKey) => hashPhone(hashKey, phone));
   const user = await context.db
     .selectFrom('users')
     .select('id')
-    .where('phone', '=', hashPhone(context, phone))
+    .where(isAnyOf('phone', phoneHashes))
     .where('deletedAt', 'is not', null)
     .where('giftClaimed', '=', true)
     .executeTakeFirst();
@@ -42,4 +44,13 @@ export async function lockActiveAccount({ db, userId }: ShipperContext): Promise
     .where('deletedAt', 'is', null)
     .forShare()
     .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The account is deleted'));
+}
+
+export async function isAccountDeleted({ db }: Context, userId: string): Promise<boolean> {
+  const { deletedAt } = await db
+    .selectFrom('users')
+    .select('deletedAt')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return deletedAt !== null;
 }

@@ -1,7 +1,6 @@
 import type { Context } from '../../platform/context';
 import { hashToken } from '../../platform/credentials';
 import type { Authenticators } from '../../platform/http/authentication';
-import { isLinkValid } from './tracking-links';
 
 /** `db` is restricted to the rows of the shipper who created the link. */
 export interface TrackingContext extends Context {
@@ -21,8 +20,9 @@ export function createLinkAuthenticator(context: Context): Authenticators['track
       .selectFrom('trackingLinks')
       .selectAll()
       .where('tokenHash', '=', hashToken(token))
+      .where('expiresAt', '>', context.clock.now())
       .executeTakeFirst();
-    if (!link || !isLinkValid(context, link)) return undefined;
+    if (!link) return undefined;
 
     const { userId, orderId, stopSeq } = link;
     return { ...context, db: context.getShipperDb(userId), orderId, stopSeq };

@@ -4,7 +4,7 @@ import type { TrackingLink } from '@coldchain/contract';
 import { addMs, DAY, type Instant } from '@coldchain/domain';
 
 import { runInTransaction, type Context, type ShipperContext } from '../../platform/context';
-import { hashToken, hashWithSecret } from '../../platform/credentials';
+import { hashToken, hashWithKey } from '../../platform/credentials';
 import { getOrderRow, getStop, lockOrder } from '../orders/read-order';
 
 /** Counted from the end of the pickup window, or from now if that is later. */
@@ -26,17 +26,15 @@ declare module '../../platform/database/tables' {
 }
 
 /** Deriving the token lets the shipper see it again, although the database holds only its hash. */
-function deriveToken(context: Context, linkId: string): string {
-  return hashWithSecret(context, `tracking-link ${linkId}`);
+function deriveToken(hashKey: string, linkId: string): string {
+  return hashWithKey(hashKey, `tracking-link ${linkId}`);
 }
 
-function toTrackingLink(context: Context, { id, stopSeq, expiresAt }: LinkRow): TrackingLink {
-  return { stopSeq, expiresAt, token: deriveToken(context, id) };
-}
-
-/** A link also becomes invalid when the server secret changes. */
-export function isLinkValid(context: Context, { id, tokenHash, expiresAt }: LinkRow): boolean {
-  return expiresAt > context.clock.now() && tokenHash === hashToken(deriveToken(context, id));
+/** Undefined if the link's hash key could not be decrypted. */
+function findToken({ hashKeys }: Context, { id, tokenHash }: LinkRow): string | undefined {
+  return hashKeys.all
+    .map((hashKey) => deriveToken(hashKey, id))
+    .find((token) => hashToken(token) === tokenHash);
 }
 
 export async function listTrackingLinks(
@@ -48,9 +46,13 @@ export async function listTrackingLinks(
     .selectFrom('trackingLinks')
     .selectAll()
     .where((eb) => eb.and({ userId, orderId }))
+    .where('expiresAt', '>', context.clock.now())
     .execute();
 
-  return rows.filter((row) => isLinkValid(context, row)).map((row) => toTrackingLink(context, row));
+  return rows.flatMap((row) => {
+    const token = findToken(context, row);
+    return token ? [{ stopSeq: row.stopSeq, expiresAt: row.expiresAt, token }] : [];
+  });
 }
 
 export async function revokeTrackingLink(
@@ -80,18 +82,19 @@ export function createTrackingLink(
     if (validLink) return validLink;
 
     const id = randomUUID();
+    const token = deriveToken(transaction.hashKeys.current, id);
     const now = transaction.clock.now();
     const row: LinkRow = {
       id,
       userId: order.userId,
       orderId,
       stopSeq,
-      tokenHash: hashToken(deriveToken(transaction, id)),
+      tokenHash: hashToken(token),
       expiresAt: addMs(order.windowEnd > now ? order.windowEnd : now, LINK_LIFETIME),
     };
 
     await revokeTrackingLink(transaction, orderId, stopSeq);
     await transaction.db.insertInto('trackingLinks').values(row).execute();
-    return toTrackingLink(transaction, row);
+    return { stopSeq, expiresAt: row.expiresAt, token };
   });
 }
