@@ -3,6 +3,7 @@ import {
   buildOrderRequest,
   CITY_CODES,
   createMatchedShipment,
+  createOperationsClient,
   createShipmentInTransit,
   createUnloadedShipment,
   payShipment,
@@ -21,6 +22,13 @@ import { expectErrorCode, test } from './support/fixtures';
 const CONTACT = { contactName: '收货专员', contactPhone: '10000007777', text: '望江路 77 号' };
 const SECOND_CONTACT_PHONE = '13900008888';
 const INVOICE_EMAIL = 'finance@example.com';
+
+function rejectInvoice(operations, { id }) {
+  return operations.rejectInvoice({
+    params: { invoiceId: id },
+    body: { reason: '抬头与税号不符' },
+  });
+}
 
 /** Stores personal data in a profile, an address book, alert settings, an order and an invoice. */
 async function createUsedAccount(stack) {
@@ -41,7 +49,10 @@ async function createUsedAccount(stack) {
   ]);
   await stack.advanceTime(5 * MINUTE);
   await payShipment(stack, await unloadShipment(shipment));
-  await requestInvoice(shipper, [shipment.order.id]);
+  await rejectInvoice(
+    createOperationsClient(stack),
+    await requestInvoice(shipper, [shipment.order.id]),
+  );
   return shipper;
 }
 

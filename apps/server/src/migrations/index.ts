@@ -17,6 +17,7 @@ import { CONFIG_VERSIONS } from './0016-config-versions';
 import { ABANDONED_JOBS } from './0017-abandoned-jobs';
 import { SMS_DELIVERY } from './0018-sms-delivery';
 import { HASH_KEYS } from './0019-hash-keys';
+import { DELETED_LOCATIONS } from './0020-deleted-locations';
 import { MATCHING } from './0022-matching';
 import { ADDRESS_PHONES } from './0024-address-phones';
 
@@ -41,6 +42,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0017-abandoned-jobs': ABANDONED_JOBS,
   '0018-sms-delivery': SMS_DELIVERY,
   '0019-hash-keys': HASH_KEYS,
+  '0020-deleted-locations': DELETED_LOCATIONS,
   '0022-matching': MATCHING,
   '0024-address-phones': ADDRESS_PHONES,
 };

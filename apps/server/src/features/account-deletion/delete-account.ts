@@ -1,35 +1,18 @@
 import { ApiError } from '@coldchain/contract';
 import { addMs, MINUTE, STATUSES_BY_FILTER } from '@coldchain/domain';
-import { sql } from 'kysely';
 
 import { runInTransaction, type Context } from '../../platform/context';
 import { publishRevocation } from '../../platform/credentials';
+import { isAnyOf } from '../../platform/database/rows';
 import { scheduleJobs } from '../../platform/jobs/jobs';
 import { hashPhone } from '../accounts/deleted-accounts';
+import { getAlertSettings } from '../alert-delivery/alert-settings';
+import { erasePersonalData } from './erase-personal-data';
 
 /** Erases what requests in progress stored after the deletion. The subject is the user id. */
 export const REPEAT_ERASURE_JOB = 'repeat-erasure';
 /** Longer than any request can take. */
 const REPEAT_ERASURE_DELAY = 5 * MINUTE;
-
-const PERSONAL_TABLES = [
-  'addresses',
-  'alertSettings',
-  'invoiceTitles',
-  'messages',
-  'trackingLinks',
-] as const;
-
-/** Replaces these fields in each address of an order. The city and district remain. */
-const ERASED_ADDRESS_FIELDS = {
-  text: '',
-  contactName: '',
-  contactPhone: '',
-  contactExtension: '',
-  otherPhones: '',
-  lat: 0,
-  lng: 0,
-};
 
 async function assertNoActiveOrders({ db }: Context, userId: string): Promise<void> {
   const order = await db
@@ -43,24 +26,17 @@ async function assertNoActiveOrders({ db }: Context, userId: string): Promise<vo
     throw new ApiError('account_has_open_orders', `Order ${order.number} is still ${order.status}`);
 }
 
-export async function erasePersonalData({ db }: Context, userId: string): Promise<void> {
-  await sql`
-    update orders set
-      pickup = pickup || ${ERASED_ADDRESS_FIELDS}::jsonb,
-      stops = (
-        select jsonb_agg(
-          jsonb_set(stop, '{address}', (stop -> 'address') || ${ERASED_ADDRESS_FIELDS}::jsonb)
-          order by stop -> 'seq'
-        )
-        from jsonb_array_elements(stops) as stop
-      )
-    where user_id = ${userId}
-  `.execute(db);
-
-  await db.updateTable('users').set({ companyName: null }).where('id', '=', userId).execute();
-  await db.updateTable('invoices').set({ email: '' }).where('userId', '=', userId).execute();
-  for (const table of PERSONAL_TABLES)
-    await db.deleteFrom(table).where('userId', '=', userId).execute();
+/** The subject of an SMS job is a phone number, and an abandoned job never expires. */
+async function deleteAbandonedSmsJobs(
+  transaction: Context,
+  userId: string,
+  phone: string,
+): Promise<void> {
+  const { secondContactPhone } = await getAlertSettings(transaction, userId);
+  await transaction.db
+    .deleteFrom('abandonedJobs')
+    .where(isAnyOf('subjectId', [phone, secondContactPhone]))
+    .execute();
 }
 
 async function revokeAllSessions(transaction: Context, userId: string): Promise<void> {
@@ -86,6 +62,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     if (user.deletedAt) return;
 
     await assertNoActiveOrders(transaction, userId);
+    await deleteAbandonedSmsJobs(transaction, userId, user.phone);
     await erasePersonalData(transaction, userId);
     await scheduleJobs(
       transaction,

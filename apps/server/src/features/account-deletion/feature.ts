@@ -4,7 +4,12 @@ import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
 import { defineJob } from '../../platform/jobs/jobs';
-import { deleteAccount, erasePersonalData, REPEAT_ERASURE_JOB } from './delete-account';
+import { deleteAccount, REPEAT_ERASURE_JOB } from './delete-account';
+import {
+  ERASE_POSITIONS_JOB,
+  erasePersonalData,
+  eraseRemainingPositions,
+} from './erase-personal-data';
 
 export function createAccountDeletionFeature(serverContext: Context): Feature {
   return {
@@ -17,6 +22,7 @@ export function createAccountDeletionFeature(serverContext: Context): Feature {
         await erasePersonalData(transaction, userId);
         return null;
       }),
+      defineJob(ERASE_POSITIONS_JOB, eraseRemainingPositions),
     ],
   };
 }

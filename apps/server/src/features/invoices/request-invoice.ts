@@ -4,6 +4,7 @@ import isMatch from 'lodash/isMatch';
 import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type ShipperContext } from '../../platform/context';
+import { lockActiveAccount } from '../accounts/deleted-accounts';
 import { publishOrderChange } from '../orders/write-order';
 import { assignOrders, lockOrders, type LockedOrder } from './assign-orders';
 import { getInvoiceTitle } from './invoice-titles';
@@ -38,6 +39,7 @@ export function requestInvoice(
   { titleId, email, orderIds }: InvoiceRequest,
 ): Promise<Invoice> {
   return runInTransaction(context, async (transaction) => {
+    await lockActiveAccount(transaction);
     const { title, taxId } = await getInvoiceTitle(transaction, titleId);
     const recipient = { title, taxId, email };
 

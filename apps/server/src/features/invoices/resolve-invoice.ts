@@ -2,6 +2,7 @@
 import { ApiError, type Invoice } from '@coldchain/contract';
 
 import { runInTransaction, type Context } from '../../platform/context';
+import { isAccountDeleted } from '../accounts/deleted-accounts';
 import { sendMessage } from '../messages/messages';
 import { publishOrderChange } from '../orders/write-order';
 import { assignOrders, lockOrders } from './assign-orders';
@@ -42,11 +43,19 @@ function resolveInvoice(
     if (!firstOrder) throw new Error(`Invoice ${invoiceId} has no orders`);
     if (resolution.state === 'rejected') await assignOrders(transaction, invoice.orderIds, null);
 
-    const changes = { ...resolution, resolvedAt: transaction.clock.now() };
+    // A deletion locks the orders too, so this result holds until the commit.
+    const isDeleted = await isAccountDeleted(transaction, invoice.userId);
+    const changes = {
+      ...resolution,
+      resolvedAt: transaction.clock.now(),
+      email: isDeleted ? '' : invoice.email,
+    };
     await transaction.db.updateTable('invoices').set(changes).where('id', '=', invoiceId).execute();
 
-    await publishOrderChange(transaction, firstOrder);
-    await sendMessage(transaction, firstOrder, `invoice_${resolution.state}`, { invoiceId });
+    if (!isDeleted) {
+      await publishOrderChange(transaction, firstOrder);
+      await sendMessage(transaction, firstOrder, `invoice_${resolution.state}`, { invoiceId });
+    }
     return toInvoice({ ...invoice, ...changes });
   });
 }
