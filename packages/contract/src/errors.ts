@@ -44,6 +44,8 @@ export interface ErrorDetails {
   routeProblem?: RouteProblem;
   /** The current price, with `price_changed`. */
   totalFen?: Fen;
+  /** With `limit_reached`, if a booking exceeds the limit on open orders. */
+  maxOpenOrders?: number;
 }
 
 export interface ErrorBody {

@@ -1,5 +1,5 @@
 import { ApiError, NetworkError, type ErrorCode } from '@coldchain/contract';
-import { formatYuan, type Language } from '@coldchain/domain';
+import { formatNumber, formatYuan, type Language } from '@coldchain/domain';
 
 import { defineStrings } from './define-strings';
 import { useFormat } from './format';
@@ -27,6 +27,10 @@ export const useErrorStrings = defineStrings({
   limit_reached: {
     en: 'You have reached the limit. Delete one to add another.',
     zh: '数量已达上限，请先删除一条。',
+  },
+  orderLimitReached: {
+    en: 'You have reached the limit of {{limit}} active orders. Pay for an unloaded order or cancel one that you no longer need, then submit again.',
+    zh: '进行中的运单已达 {{limit}} 单上限。请先支付已卸货的运单，或取消不再需要的运单，再重新提交。',
   },
   rate_limited: {
     en: 'Too many attempts. Try again in {{wait}}.',
@@ -91,7 +95,7 @@ export const useErrorStrings = defineStrings({
     en: 'One of these orders can no longer be invoiced.',
     zh: '所选运单中有不可开票的运单。',
   },
-} satisfies Record<ErrorCode | 'network', Record<Language, string>>);
+} satisfies Record<ErrorCode | 'network' | 'orderLimitReached', Record<Language, string>>);
 
 /** Returns a function that describes any error in the user's language. */
 export function useErrorText(): (error: unknown) => string {
@@ -102,7 +106,9 @@ export function useErrorText(): (error: unknown) => string {
     if (!(error instanceof ApiError))
       return t(error instanceof NetworkError ? 'network' : 'internal');
 
-    const { retryAfterSeconds = 0, totalFen = 0 } = error.details;
+    const { retryAfterSeconds = 0, totalFen = 0, maxOpenOrders } = error.details;
+    if (maxOpenOrders) return t('orderLimitReached', { limit: formatNumber(maxOpenOrders) });
+
     return t(error.code, { wait: formatDuration(retryAfterSeconds), total: formatYuan(totalFen) });
   };
 }

@@ -46,7 +46,7 @@ async function assertBelowOrderLimit({ db, userId }: ShipperContext): Promise<vo
   if (orderCount < MAX_OPEN_ORDERS) return;
 
   const message = `At most ${MAX_OPEN_ORDERS} orders can be open (neither settled nor cancelled)`;
-  throw new ApiError('limit_reached', message);
+  throw new ApiError('limit_reached', message, { maxOpenOrders: MAX_OPEN_ORDERS });
 }
 
 async function applyRequestedCoupon(
