@@ -8,10 +8,9 @@ import {
 import { addMs, getCity, HOUR, MINUTE } from '@coldchain/domain';
 import { describe, expect } from 'vitest';
 
-import { matchingTasks } from '../src/features/matching/tasks';
 import { START_MATCHING_JOB } from '../src/features/orders/matching-jobs';
 import { expectErrorCode, test } from './support/fixtures';
-import { bookOrders, toOfferParams } from './support/offers';
+import { bookOrders, runMatchingJob, toOfferParams } from './support/offers';
 
 const IN_SUZHOU = { location: { ...getCity(CITY_CODES.suzhou).center, datum: 'bd09' } };
 
@@ -83,9 +82,8 @@ describe("a new order's first search", () => {
     const carrier = await createCarrier(stack);
     await registerVehicle(carrier);
     const [order] = await bookOrders(stack, await signInShipper(stack), 1);
-    const task = matchingTasks.find(({ name }) => name === START_MATCHING_JOB);
 
-    for (let run = 0; run < 3; run += 1) await task.runNext(stack.server.context);
+    for (let run = 0; run < 3; run += 1) await runMatchingJob(stack, START_MATCHING_JOB);
 
     const { items } = await carrier.api.listOffers({ query: {} });
     return items.some(({ orderId }) => orderId === order.id);

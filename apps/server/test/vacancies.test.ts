@@ -1,9 +1,21 @@
 import { bookOrder, createCarrier, registerVehicle, signInShipper } from '@coldchain/dev-server';
+import { SECOND } from '@coldchain/domain';
+import compact from 'lodash/compact';
+import map from 'lodash/map';
 import { expect } from 'vitest';
 
-import { queryRows } from './support/database';
+import { loadVehicles, toVacancyRow } from '../src/features/matching/vacancies';
+import { FILL_VACANCY_JOB, START_MATCHING_JOB } from '../src/features/orders/matching-jobs';
+import { holdLocks, queryRows, waitForBlockedQueries } from './support/database';
 import { test } from './support/fixtures';
-import { fillOfferSlots, listOffers, toOfferParams } from './support/offers';
+import {
+  bookOrders,
+  fillOfferSlots,
+  listOffers,
+  runMatchingJob,
+  toOfferParams,
+} from './support/offers';
+import { upgradeTest } from './support/released-database';
 
 const listVacancies = (stack) => queryRows(stack, 'select * from vacancies');
 
@@ -89,4 +101,36 @@ test('a search continues past an outdated vacancy', async ({ stack }) => {
   await bookOrder(stack, await signInShipper(stack));
 
   expect(await listOffers(carrier)).toMatchObject([{ vehicleId: id }]);
+});
+
+test('an order gets a vehicle that became free during its search', async ({ stack }) => {
+  const { carrier, shipper, params } = await loadVehicle(stack, 'dedicated');
+  await shipper.api.cancelOrder({ params });
+  const [order] = await bookOrders(stack, shipper, 1);
+
+  const releaseLocks = await holdLocks(stack, 'lock table vehicle_searches in share mode');
+  const firstSearch = runMatchingJob(stack, START_MATCHING_JOB);
+  await waitForBlockedQueries(stack, 1);
+  await runMatchingJob(stack, FILL_VACANCY_JOB);
+  await Promise.all([releaseLocks(), firstSearch]);
+  await stack.advanceTime(SECOND);
+
+  expect(await listOffers(carrier)).toMatchObject([{ orderId: order.id }]);
+});
+
+const sharedLoadUpgradeTest = upgradeTest.extend({
+  setupSql: `
+    update public.vehicles set available = true, payload_kg = 8000, volume_m3 = 35;
+    update public.orders set service_type = 'consolidated' where status in ('matched', 'in_transit')
+  `,
+});
+
+sharedLoadUpgradeTest('the migration gives each stored vehicle its vacancy', async ({ stack }) => {
+  await stack.server.worker.drain();
+
+  const vehicleIds = map(await queryRows(stack, 'select id from vehicles'), 'id');
+  const vehicles = await loadVehicles(stack.server.context, vehicleIds);
+  const vacancies = await listVacancies(stack);
+  expect(new Set(vacancies)).toEqual(new Set(compact(vehicles.map(toVacancyRow))));
+  expect(new Set(map(vacancies, 'payloadKg'))).toEqual(new Set([4000, 8000]));
 });

@@ -4,10 +4,16 @@ import { buildOrderRequest, signInShipper } from '@coldchain/dev-server';
 import { MAX_OFFERS_PER_VEHICLE, MAX_OFFERS_PER_VEHICLE_AND_SHIPPER } from '@coldchain/domain';
 import times from 'lodash/times';
 
+import { matchingTasks } from '../../src/features/matching/tasks';
+
 export const listOffers = async ({ api }) =>
   (await api.listOffers({ query: { limit: 100 } })).items;
 
 export const toOfferParams = (offer) => ({ params: { offerId: offer.id } });
+
+export function runMatchingJob(stack, kind) {
+  return matchingTasks.find(({ name }) => name === kind).runNext(stack.server.context);
+}
 
 /** Runs no job. */
 export async function bookOrders(stack, shipper, orderCount, overrides = {}) {

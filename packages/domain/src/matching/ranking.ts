@@ -29,5 +29,3 @@ export function listVehicleTypesByRank({
     bands.map((coldestBand) => ({ lengthM, coldestBand })),
   );
 }
-export * from './limits';
-export * from './vacancy';

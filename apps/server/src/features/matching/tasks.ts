@@ -61,7 +61,7 @@ async function fillVacancy(transaction: Context, vehicleId: string): Promise<Ins
 
 export const matchingTasks: Task[] = [
   defineTenantJob(MATCH_ORDER_JOB, handleOrderEvent),
-  defineTenantJob(FILL_VACANCY_JOB, fillVacancy, BACKGROUND_DUTY_CYCLE),
-  defineTenantJob(START_MATCHING_JOB, startMatching),
-  defineTenantJob(REPEAT_SEARCH_JOB, repeatSearch, BACKGROUND_DUTY_CYCLE),
+  defineTenantJob(FILL_VACANCY_JOB, fillVacancy, { maxDutyCycle: BACKGROUND_DUTY_CYCLE }),
+  defineTenantJob(START_MATCHING_JOB, startMatching, { concurrency: 2 }),
+  defineTenantJob(REPEAT_SEARCH_JOB, repeatSearch, { maxDutyCycle: BACKGROUND_DUTY_CYCLE }),
 ];

@@ -23,7 +23,11 @@ export async function scheduleTenantJobs(
   `.execute(db);
 }
 
-export function defineTenantJob(kind: string, handleJob: JobHandler, maxDutyCycle = 1): Task {
+export function defineTenantJob(
+  kind: string,
+  handleJob: JobHandler,
+  options: Pick<Task, 'concurrency' | 'maxDutyCycle'> = {},
+): Task {
   let lastTenantId = '';
 
   async function lockNextJob(transaction: Context): Promise<JobRow | undefined> {
@@ -40,7 +44,7 @@ export function defineTenantJob(kind: string, handleJob: JobHandler, maxDutyCycl
 
   return {
     name: kind,
-    maxDutyCycle,
+    ...options,
     runNext: (context) => runNextJob(context, lockNextJob, handleJob),
   };
 }

@@ -1,0 +1,4 @@
+export * from './limits';
+export * from './match-progress';
+export * from './ranking';
+export * from './vacancy';
