@@ -176,3 +176,40 @@ test('the PDF report can be shared', async ({ page, stack }) => {
   expect(fileName).toBe(`${order.number}-temperature.pdf`);
   expect(content).toMatch(/^%PDF-.*\/Lang \(en\)/s);
 });
+
+test('a sensor with no valid reading keeps the card from showing in range', async ({
+  page,
+  stack,
+}) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportReadings(stack, shipment, [[0, -20]]);
+  await openOrder(page, shipment);
+  const card = getCard(page, 'Temperature');
+  await expect(card).toContainText('In range');
+
+  await reportReadings(stack, shipment, [[0, null, 'rear']]);
+
+  await expect(card).toContainText('Not all sensors reporting');
+  await expect(card).toContainText('No valid reading');
+});
+
+test('a suspect probe is named above the chart', async ({ page, stack }) => {
+  await openChart(page, stack, [[0, -19], ...buildSteadyReadings(1, 130, -25)]);
+
+  await expect(
+    getText(page, /“front” jumped to −25.0°C and did not change for 2 h 9 min/),
+  ).toBeVisible();
+});
+
+test('a note on a silence alert stays on the chart screen', async ({ page, stack }) => {
+  await openChart(page, stack, [[0, -20]]);
+  await stack.advanceTime(61 * MINUTE);
+
+  await getButton(page, 'Acknowledge').click();
+  await page.getByRole('textbox').fill('Driver says the logger is unplugged');
+  await getButton(page.getByRole('dialog'), 'Acknowledge').click();
+
+  await expect(getCard(page, '1 alert acknowledged')).toContainText(
+    'Driver says the logger is unplugged',
+  );
+});

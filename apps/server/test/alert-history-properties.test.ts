@@ -24,7 +24,15 @@ const anyUpload = fc.oneof(
 
 function listComparedFields(records) {
   return sortBy(records, 'startedAt').map((record) =>
-    pick(record, 'startedAt', 'lastAt', 'ongoing', 'alertedCelsius', 'revisedAt'),
+    pick(
+      record,
+      'startedAt',
+      'lastAt',
+      'ongoing',
+      'peakCelsius',
+      'alertedTemperatures',
+      'revisedAt',
+    ),
   );
 }
 

@@ -193,3 +193,27 @@ describe('after a flapping probe has used its quota', () => {
     }
   });
 });
+
+test.for([
+  ['both sensors', 0, ['front', 'rear']],
+  ['one of two sensors', 1, ['front']],
+])(
+  'a silence that has ended for %s sends %i SMS',
+  async ([, expectedCount, sensorIds], { stack }) => {
+    const shipment = await createShipmentInTransit(stack);
+    await reportReadings(stack, shipment, [
+      [0, -20, 'front'],
+      [0, -20, 'rear'],
+    ]);
+    await stack.advanceTime(HOUR);
+    await reportReadings(
+      stack,
+      shipment,
+      sensorIds.map((sensorId) => [61, -20, sensorId]),
+    );
+
+    await stack.advanceTime(5 * MINUTE);
+
+    expect(listAlertSms(stack)).toHaveLength(expectedCount);
+  },
+);

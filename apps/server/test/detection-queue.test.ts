@@ -1,14 +1,22 @@
 import { buildReadings, createShipmentInTransit, reportReadings } from '@coldchain/dev-server';
-import { MINUTE } from '@coldchain/domain';
+import { findRuns, MINUTE } from '@coldchain/domain';
+import fc from 'fast-check';
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import { describe, expect, vi } from 'vitest';
 
+import { processDetectionQueue } from '../src/features/detection/detect-excursions';
 import { listAlerts } from './support/alerts';
-import { queryRows } from './support/database';
+import { holdLocks, queryRows } from './support/database';
 import { test } from './support/fixtures';
 import {
   createShipmentWithReadings,
   ELEVEN_WARM_MINUTES,
   getTimeAtMinute,
+  ingestReadings,
   listExcursions,
 } from './support/temperature';
 
@@ -88,4 +96,96 @@ test('a short run after a split excursion does not hide the next excursion', asy
     { kind: 'excursion', since: getTimeAtMinute(0) },
     { kind: 'excursion', since: getTimeAtMinute(33) },
   ]);
+});
+
+describe('one batch alerts for an order', () => {
+  async function detectBeside(stack, disturbOtherShipment) {
+    const other = await createShipmentInTransit(stack);
+    const shipment = await createShipmentInTransit(stack);
+    await stack.advanceTime(11 * MINUTE);
+    const undo = await disturbOtherShipment(other);
+    await ingestReadings(shipment, ELEVEN_WARM_MINUTES);
+
+    await processDetectionQueue(stack.server.context);
+    await undo?.();
+    return { other, shipment };
+  }
+
+  test('while another order is locked', async ({ stack }) => {
+    const { shipment } = await detectBeside(stack, async (other) => {
+      await ingestReadings(other, ELEVEN_WARM_MINUTES);
+      return holdLocks(stack, 'select from orders where id = $1 for update', [other.order.id]);
+    });
+
+    expect(await listAlerts(shipment)).toHaveLength(1);
+  });
+
+  test("before another order's large upload is examined", async ({ stack }) => {
+    const { other, shipment } = await detectBeside(stack, async (other) => {
+      await ingestReadings(
+        other,
+        range(1000).map((index) => [index / 91, -12]),
+      );
+    });
+
+    expect(await listAlerts(shipment)).toHaveLength(1);
+    expect(await listAlerts(other)).toHaveLength(0);
+  });
+});
+
+test('repeated readings queue no work', async ({ stack }) => {
+  const shipment = await createShipmentWithReadings(stack, ELEVEN_WARM_MINUTES);
+
+  await ingestReadings(shipment, [...ELEVEN_WARM_MINUTES, [12, -12], [12, -12]]);
+
+  expect(await queryRows(stack, 'select reading_count from detection_queue')).toEqual([
+    { readingCount: 1 },
+  ]);
+});
+
+test('a late reading leaves the rows of later runs as they are', async ({ stack }) => {
+  const hovering = range(1, 1000).map((minute) => [minute, minute % 2 ? -17.9 : -18]);
+  const shipment = await createShipmentWithReadings(stack, hovering);
+  const listRowVersions = () =>
+    queryRows(stack, 'select xmin from runs order by started_at offset 1');
+  const expectedVersions = await listRowVersions();
+
+  await reportReadings(stack, shipment, [[0, -17]]);
+
+  expect(await listRowVersions()).toEqual(expectedVersions);
+});
+
+test('uploads larger than a step, in any order, give the runs of one pass', ({ stack }) => {
+  const anySegment = fc.record({
+    values: fc.array(fc.constantFrom(2, 6, 9, 9, -3, 85), { minLength: 1, maxLength: 3 }),
+    count: fc.constantFrom(1, 70, 2500),
+    /** The round in which each of `values` is uploaded. */
+    rounds: fc.array(fc.nat(2), { minLength: 3, maxLength: 3 }),
+  });
+
+  return fc.assert(
+    fc.asyncProperty(fc.array(anySegment, { minLength: 8, maxLength: 8 }), async (segments) => {
+      const shipment = await createShipmentInTransit(stack, { tempBand: 'chilled' });
+      const log = segments
+        .flatMap(({ values, count, rounds }) =>
+          range(count).map((index) => [values, rounds].map((list) => list[index % values.length])),
+        )
+        .map(([celsius, round], index) => ({ round, tuple: [index / 6, celsius] }));
+      await stack.advanceTime((log.length / 6) * MINUTE);
+
+      for (const rows of Object.values(groupBy(log, 'round'))) {
+        for (const batch of chunk(map(rows, 'tuple'), 1000)) await ingestReadings(shipment, batch);
+        await stack.server.worker.drain();
+      }
+
+      const runs = await queryRows(stack, 'select * from runs where order_id = $1', [
+        shipment.order.id,
+      ]);
+      const expectedRuns = findRuns(buildReadings(shipment, map(log, 'tuple')), 'chilled');
+      expect(sortBy(runs, 'startedAt')).toMatchObject(
+        expectedRuns.map((run) => ({ ...run, confirmedAt: run.confirmedAt && expect.any(String) })),
+      );
+    }),
+    { numRuns: 8, unbiased: true, endOnFailure: true },
+  );
 });

@@ -1,11 +1,13 @@
 import {
   buildReadings,
   createMatchedShipment,
+  createShipmentInTransit,
   payShipment,
   reportReadings,
   unloadShipment,
 } from '@coldchain/dev-server';
-import { HOUR, MINUTE } from '@coldchain/domain';
+import { MINUTE } from '@coldchain/domain';
+import map from 'lodash/map';
 import times from 'lodash/times';
 import { describe, expect } from 'vitest';
 
@@ -13,12 +15,17 @@ import { processDetectionQueue } from '../src/features/detection/detect-excursio
 import { acknowledgeAllAlerts, listAlerts } from './support/alerts';
 import { holdLocks, waitForBlockedQueries } from './support/database';
 import { test } from './support/fixtures';
-import { createShipmentWithReadings, listExcursions } from './support/temperature';
+import { getReleasedShipment, upgradeTest } from './support/released-database';
+import {
+  createShipmentWithReadings,
+  getHistory,
+  getTimeAtMinute,
+  listAlertKinds,
+  listExcursions,
+} from './support/temperature';
 
 const buildRun = (startMinute, endMinute, celsius, sensorId) =>
   [startMinute, endMinute].map((minute) => [minute, celsius, sensorId]);
-
-const listAlertKinds = async (shipment) => (await listAlerts(shipment)).map(({ kind }) => kind);
 
 describe('an excursion', () => {
   test('of eleven minutes flags the order and sends a message', async ({ stack }) => {
@@ -110,37 +117,138 @@ describe('an excursion', () => {
   });
 });
 
-describe('missing readings', () => {
-  test('alert after 15 minutes if the last reading was out of band', async ({ stack }) => {
-    const shipment = await createShipmentWithReadings(stack, [[0, -20]], [[1, -12]]);
+describe('after an acknowledgement', () => {
+  async function acknowledgeFirstExcursion(stack, delayMinutes = 0) {
+    const shipment = await createShipmentWithReadings(stack, buildRun(1, 12, -12));
+    await stack.advanceTime(delayMinutes * MINUTE);
+    await acknowledgeAllAlerts(shipment);
+    return shipment;
+  }
 
-    await stack.advanceTime(15 * MINUTE);
+  test.for(['front', 'rear'])(
+    'an excursion that starts later on the %s sensor alerts',
+    async (sensorId, { stack }) => {
+      const shipment = await acknowledgeFirstExcursion(stack);
 
-    expect(await listAlertKinds(shipment)).toEqual(['offline_out_of_band']);
+      await reportReadings(stack, shipment, [[13, -19], ...buildRun(16, 196, -12, sensorId)]);
+
+      expect((await getHistory(shipment)).entries).toMatchObject([
+        { acknowledgedAt: getTimeAtMinute(12) },
+        { acknowledgedAt: null },
+      ]);
+      expect(await listAlerts(shipment)).toContainEqual(
+        expect.objectContaining({ kind: 'excursion', since: getTimeAtMinute(16) }),
+      );
+    },
+  );
+
+  test("a sensor's next excursion alerts although it had just begun", async ({ stack }) => {
+    const shipment = await acknowledgeFirstExcursion(stack, 5);
+
+    await reportReadings(stack, shipment, [[13, -19], ...buildRun(16, 27, -12)]);
+
+    expect(await listAlertKinds(shipment)).toEqual(['excursion', 'excursion']);
   });
 
-  test('from every sensor alert once after an hour', async ({ stack }) => {
-    const shipment = await createShipmentWithReadings(stack, [[1, -20]]);
+  test('a part that late readings split off alerts if it starts later', async ({ stack }) => {
+    const shipment = await acknowledgeFirstExcursion(stack);
+    await reportReadings(stack, shipment, buildRun(16, 27, -12));
 
-    await stack.advanceTime(59 * MINUTE);
-    expect(await listAlertKinds(shipment)).toEqual([]);
+    await reportReadings(stack, shipment, [[13, -19]]);
+    await reportReadings(stack, shipment, [[28, -12]]);
 
-    await stack.advanceTime(MINUTE);
-    await stack.advanceTime(2 * HOUR);
-    expect(await listAlertKinds(shipment)).toEqual(['silence']);
+    expect(await listAlertKinds(shipment)).toEqual(['excursion', 'excursion']);
+    expect((await getHistory(shipment)).entries.at(-1)).toMatchObject({
+      startedAt: getTimeAtMinute(16),
+      acknowledgedAt: null,
+    });
+  });
+});
+
+describe('a chilled load that was too warm', () => {
+  async function reportChilled(stack, ...laterBatches) {
+    const shipment = await createShipmentInTransit(stack, { tempBand: 'chilled' });
+    for (const batch of [buildRun(0, 30, 10), ...laterBatches])
+      await reportReadings(stack, shipment, batch);
+    return shipment;
+  }
+
+  const listAlertTemperatures = async (shipment) => map(await listAlerts(shipment), 'celsius');
+
+  test('alerts once more when it becomes too cold', async ({ stack }) => {
+    const shipment = await reportChilled(stack, [[31, -4]], [[32, -4]]);
+
+    expect(await listAlertTemperatures(shipment)).toEqual([10, -4]);
   });
 
-  test('alert although the sensor keeps reporting probe faults', async ({ stack }) => {
-    const shipment = await createShipmentWithReadings(stack, [[1, -12]], [[10, 85]], [[16, -127]]);
+  test('shows both extremes', async ({ stack }) => {
+    const shipment = await reportChilled(stack, [[31, -4]]);
 
-    expect(await listAlertKinds(shipment)).toEqual(['offline_out_of_band']);
+    expect((await getHistory(shipment)).entries).toMatchObject([
+      { peakCelsius: 10, oppositePeakCelsius: -4 },
+    ]);
   });
 
-  test('do not alert after unloading', async ({ stack }) => {
-    const shipment = await unloadShipment(await createShipmentWithReadings(stack, [[1, -12]]));
+  test('alerts when the cold side gets 3 °C worse', async ({ stack }) => {
+    const shipment = await reportChilled(stack, [[31, -1]], [[32, -4]]);
 
-    await stack.advanceTime(2 * HOUR);
+    expect(await listAlertTemperatures(shipment)).toEqual([10, -1, -4]);
+  });
 
-    expect(await listAlerts(shipment)).toEqual([]);
+  test('alerts when it crosses back', async ({ stack }) => {
+    const shipment = await reportChilled(stack, [[31, -4]], [[60, 8]], [[61, 10]]);
+
+    expect(await listAlertTemperatures(shipment)).toEqual([10, -4, 8]);
+  });
+
+  test('alerts for another sensor that is too cold at the same time', async ({ stack }) => {
+    const shipment = await reportChilled(stack, buildRun(5, 30, -4, 'rear'));
+
+    expect(await listAlertKinds(shipment)).toEqual(['excursion', 'excursion']);
+  });
+});
+
+test('a revised excursion shows its real peak', async ({ stack }) => {
+  const shipment = await createShipmentWithReadings(
+    stack,
+    buildRun(0, 11, -12),
+    [[14, -9.5]],
+    [[6, -19]],
+  );
+
+  expect((await getHistory(shipment)).entries).toMatchObject([{ peakCelsius: -9.5 }]);
+});
+
+describe('in a database of the release', () => {
+  upgradeTest('a revised excursion shows its real peak', async ({ stack }) => {
+    const { entries } = await getHistory(await getReleasedShipment(stack, 'revised'));
+
+    expect(entries).toMatchObject([{ peakCelsius: -9.5, acknowledgementNote: '已联系司机' }]);
+  });
+
+  upgradeTest('an excursion that crossed the band shows both extremes', async ({ stack }) => {
+    const excursions = await listExcursions(await getReleasedShipment(stack, 'crossed'));
+
+    expect(excursions).toMatchObject([{ peakCelsius: 10, oppositePeakCelsius: -4 }]);
+  });
+
+  upgradeTest(
+    'an excursion that crossed the band alerts at its next reading',
+    async ({ stack }) => {
+      const shipment = await getReleasedShipment(stack, 'crossed');
+
+      await reportReadings(stack, shipment, [[21, -4]]);
+
+      expect(map(await listAlerts(shipment), 'celsius')).toEqual([10, -4]);
+    },
+  );
+
+  upgradeTest('a queued reading ends its excursion without another alert', async ({ stack }) => {
+    const shipment = await getReleasedShipment(stack, 'underWay');
+
+    await stack.server.worker.drain();
+
+    expect(await listExcursions(shipment)).toMatchObject([{ recoveredAt: stack.clock.now() }]);
+    expect(await listAlertKinds(shipment)).toEqual(['excursion', 'worsening']);
   });
 });

@@ -6,17 +6,17 @@ import {
   createShipmentInTransit,
   reportPosition,
   reportReadings,
+  unloadShipment,
 } from '@coldchain/dev-server';
-import { toBd09 } from '@coldchain/domain';
+import { MINUTE, toBd09 } from '@coldchain/domain';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { expect } from 'vitest';
 
-import { holdLocks, waitForBlockedQueries } from './support/database';
+import { holdLocks, queryRows, waitForBlockedQueries } from './support/database';
 import { START_TIME, test } from './support/fixtures';
 import { connectLiveClient } from './support/live-client';
-
-const getConditions = ({ shipper, params }) => shipper.api.getConditions({ params });
+import { getConditions, ingestReadings } from './support/temperature';
 
 test.for([
   ['future_time', { at: '2027-01-08T02:05:01Z' }],
@@ -38,6 +38,67 @@ test.for([
     expect((await getConditions(shipment)).latestReadings).toMatchObject([{ celsius: -20 }]);
   },
 );
+
+test.for([
+  ['row/celsius must be number', { celsius: null }],
+  ['row/celsius must be number', { celsius: '-20' }],
+  ["row must have required property 'at'", { at: undefined }],
+])('a row is rejected alone with "%s"', async ([message, overrides], { stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  const [reading] = buildReadings(shipment, [[0, -20]]);
+
+  const result = await shipment.carrier.api.ingestReadings({
+    body: { readings: [{ ...reading, ...overrides }, reading] },
+  });
+
+  expect(result).toEqual({
+    acceptedCount: 1,
+    rejected: [{ index: 0, code: 'invalid_row', message }],
+  });
+});
+
+test('a row measured over six hours after unloading is rejected', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportReadings(stack, shipment, [[0, -20]]);
+  await unloadShipment(shipment);
+
+  const rejected = await reportReadings(stack, shipment, [
+    [360, 15],
+    [361, 15],
+  ]);
+
+  expect(rejected).toEqual([{ index: 1, code: 'trip_ended' }]);
+});
+
+test('a row for a month that was detached meanwhile is rejected alone', async ({ stack }) => {
+  await stack.clock.setTime('2031-05-31T23:59:00.000Z');
+  const shipment = await createShipmentInTransit(stack);
+  await ingestReadings(shipment, [[0, -20]]);
+  await queryRows(stack, 'alter table readings detach partition readings_2031_05');
+
+  const result = await ingestReadings(shipment, [
+    [0.5, -20],
+    [2, -20],
+  ]);
+
+  expect(result).toEqual({ acceptedCount: 1, rejected: [{ index: 0, code: 'stale_time' }] });
+});
+
+test('a reading from before pickup is not pushed', async ({ stack }) => {
+  const shipment = await createMatchedShipment(stack);
+  const client = await connectLiveClient(stack, shipment.shipper.token);
+  await client.subscribeToOrder(shipment.order.id);
+  await reportReadings(stack, shipment, [[1, 20]]);
+  await stack.advanceTime(MINUTE);
+  await shipment.carrier.api.recordPickup({ params: shipment.params });
+
+  await reportReadings(stack, shipment, [
+    [1.5, 19],
+    [3, -20],
+  ]);
+
+  expect(await client.waitForEvent({ type: 'reading' })).toMatchObject({ celsius: -20 });
+});
 
 test("a carrier cannot report for another carrier's order", async ({ stack }) => {
   const readings = buildReadings(await createShipmentInTransit(stack), [[0, -20]]);

@@ -11,6 +11,8 @@ export interface Endpoint {
   params?: Schema<object>;
   query?: Schema<object>;
   body?: Schema;
+  /** Validated in place of `body`, by a handler that accepts or rejects each row of a batch alone. */
+  envelope?: Schema;
   /** Omitted when the response is a file (see `produces`) or has no content. */
   reply?: Schema;
   /** Content types of a binary request body, in place of `body`. */
@@ -21,10 +23,7 @@ export interface Endpoint {
   maxBodyBytes?: number;
   /** Per client address, across all server processes. */
   maxRequestsPerMinute?: number;
-  /**
-   * For uploads from carriers' servers and devices. `body` is validated with its compiled JSON Schema,
-   * without joi's custom rules. The reply has no headers for browsers, and success is not logged.
-   */
+  /** For uploads from carriers' devices. The reply has no headers for browsers, and success is not logged. */
   isHighVolume?: boolean;
 }
 

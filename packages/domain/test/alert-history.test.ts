@@ -13,6 +13,8 @@ function createExcursion(sensorId, startMinute, lastMinute, peakCelsius) {
     lastAt: toTime(lastMinute),
     recoveredAt: null,
     peakCelsius,
+    oppositePeakCelsius: null,
+    lastCelsius: peakCelsius,
   };
 }
 

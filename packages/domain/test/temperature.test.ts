@@ -3,12 +3,15 @@ import { describe, expect, test } from 'vitest';
 
 import {
   addMs,
+  addReadings,
+  createFormatter,
   findRuns,
   getCurrentTemperature,
   isExcursion,
   isOutOfBand,
   isProbeFault,
   MINUTE,
+  parseTimestamp,
 } from '../src';
 
 const START = '2027-01-08T02:00:00.000Z';
@@ -93,7 +96,7 @@ describe('excursions', () => {
         const readings = values.map((celsius, index) => createReading([index * 4, celsius]));
         const head = findRuns(readings.slice(0, splitIndex), 'frozen');
         const openRun = head.at(-1)?.recoveredAt === null ? head.pop() : undefined;
-        const tail = findRuns(readings.slice(splitIndex), 'frozen', openRun);
+        const tail = findRuns(readings.slice(splitIndex), 'frozen', openRun && [openRun]);
 
         expect([...head, ...tail]).toEqual(findRuns(readings, 'frozen'));
       }),
@@ -111,16 +114,80 @@ describe('getCurrentTemperature', () => {
       [20, -22, 'front'],
     ].map(createReading);
 
-    expect(getCurrentTemperature(latest, trip, atMinute(21))).toMatchObject({
+    expect(getCurrentTemperature({ latestReadings: latest }, trip, atMinute(21))).toMatchObject({
       state: 'out_of_band',
       reading: { sensorId: 'door' },
     });
   });
 
   test.each([
+    ['is offline', 'partly_offline', [createReading([0, -20, 'rear'])], []],
+    ['has no valid reading', 'partly_offline', [], [{ sensorId: 'rear', kind: 'no_reading' }]],
+    [
+      'is suspect',
+      'suspect_probe',
+      [createReading([20, -20, 'rear'])],
+      [{ sensorId: 'rear', kind: 'suspect_probe' }],
+    ],
+  ])(
+    'an in-band load whose other sensor %s is %s',
+    (_, expected, otherReadings, sensorProblems) => {
+      const latestReadings = [createReading([20, -22]), ...otherReadings];
+
+      expect(
+        getCurrentTemperature({ latestReadings, sensorProblems }, trip, atMinute(21)).state,
+      ).toBe(expected);
+    },
+  );
+
+  test.each([
     [14, 'waiting'],
     [15, 'offline'],
   ])('%i minutes after pickup with no reading is %s', (minute, expected) => {
-    expect(getCurrentTemperature([], trip, atMinute(minute)).state).toBe(expected);
+    expect(getCurrentTemperature({ latestReadings: [] }, trip, atMinute(minute)).state).toBe(
+      expected,
+    );
   });
 });
+
+test.each([
+  [0, 1],
+  [0.4, 0],
+])(
+  'after a reading of %d °C, a probe stuck at 0 °C leaves %i problems',
+  (celsius, expectedCount) => {
+    const conditions = {
+      latestReadings: [createReading([0, 0])],
+      sensorProblems: [{ sensorId: 'front', kind: 'suspect_probe' }],
+    };
+
+    expect(addReadings(conditions, [createReading([1, celsius])]).sensorProblems).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+test.each([
+  [59.6, '1 min'],
+  [24 * 3600, '1 d'],
+  [24 * 3600 + 59 * 60, '1 d 59 min'],
+  [26 * 3600 + 5 * 60, '1 d 2 h 5 min'],
+])('%d seconds print as %s', (seconds, expected) => {
+  expect(createFormatter('en').formatDuration(seconds)).toBe(expected);
+});
+
+test.each([
+  '2027-01-08T10:00:00.000+0800',
+  '2027-01-08T10:00+08',
+  '2027-01-08 10:00:00+08:00',
+  '2027-01-08t02:00:00,000z',
+])('%s is a timestamp', (text) => {
+  expect(parseTimestamp(text)).toBe(Date.parse(START));
+});
+
+test.each(['2027-01-08T10:00:00', '2027-01-08', '2027-02-30T10:00+0800'])(
+  '%s is no timestamp',
+  (text) => {
+    expect(parseTimestamp(text)).toBeNaN();
+  },
+);

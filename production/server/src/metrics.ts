@@ -1,7 +1,7 @@
-import type { Server } from '@coldchain/server';
+import { REJECTED_ROW_TOPIC, type Server } from '@coldchain/server';
 import fastify, { type FastifyInstance } from 'fastify';
 import { sql, type RawBuilder } from 'kysely';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 import { checkDependencies } from './http/readiness';
 import { getRouteLabel } from './http/routes';
@@ -56,6 +56,12 @@ const QUEUE_GAUGES: QueueGauge[] = [
     `,
   },
   {
+    name: 'coldchain_overdue_sensor_checks',
+    help: 'Checks for silent and suspect sensors that have been due for more than 10 seconds',
+    labelNames: [],
+    query: sql`select count(*) as value from sensor_checks where due_at < now() - interval '10 seconds'`,
+  },
+  {
     name: 'coldchain_sms_codes_today',
     help: 'Verification codes sent since midnight in China',
     labelNames: [],
@@ -79,6 +85,16 @@ function registerRequestMetrics(http: FastifyInstance, registry: Registry): void
     durations.observe(labels, elapsedTime / 1000);
     done();
   });
+}
+
+function registerIngestMetrics({ context }: Server, registry: Registry): void {
+  const rejectedRows = new Counter({
+    name: 'coldchain_rejected_rows_total',
+    help: 'Readings and positions that were not stored',
+    labelNames: ['code'],
+    registers: [registry],
+  });
+  context.bus.subscribe(REJECTED_ROW_TOPIC, (code) => rejectedRows.inc({ code }));
 }
 
 function registerConnectionMetrics(server: Server, registry: Registry): void {
@@ -132,6 +148,7 @@ export function createMetricsServer(server: Server): FastifyInstance {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   registerRequestMetrics(server.http, registry);
+  registerIngestMetrics(server, registry);
   registerConnectionMetrics(server, registry);
   for (const gauge of QUEUE_GAUGES) registerQueueGauge(server, registry, gauge);
 

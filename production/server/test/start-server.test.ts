@@ -13,7 +13,7 @@ import { DRIVING_PATH, SEARCH_PATH } from './fakes/baidu-maps';
 import { connectClient, runDuringOutage, runWhileReadOnly } from './support/database';
 import { test as baseTest } from './support/fixtures';
 import { INDEX_HTML, SCRIPT_PATH, SCRIPT_TEXT } from './support/release';
-import { bookOrder, PHONE, signInShipper } from './support/scenarios';
+import { bookOrder, createCarrierWithVehicle, PHONE, signInShipper } from './support/scenarios';
 import { POLL_OPTIONS } from './support/server-process';
 
 /** Runs the server in the test's process, which starts faster than a new one. */
@@ -199,6 +199,16 @@ describe('metrics', () => {
     await client.end();
 
     expect(await fetchMetrics(server)).toContain('coldchain_recent_alert_sms{status="failed"} 1\n');
+  });
+
+  test('count rejected rows by code', async ({ server }) => {
+    const { api } = await createCarrierWithVehicle(server);
+
+    await api.ingestReadings({ body: { readings: [null, {}] } });
+
+    expect(await fetchMetrics(server)).toContain(
+      'coldchain_rejected_rows_total{code="invalid_row"} 2\n',
+    );
   });
 
   test('count open sockets', async ({ server }) => {

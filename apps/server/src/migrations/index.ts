@@ -20,6 +20,7 @@ import { HASH_KEYS } from './0019-hash-keys';
 import { DELETED_LOCATIONS } from './0020-deleted-locations';
 import { MATCHING } from './0022-matching';
 import { ADDRESS_PHONES } from './0024-address-phones';
+import { INCREMENTAL_DETECTION } from './0025-incremental-detection';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0020-deleted-locations': DELETED_LOCATIONS,
   '0022-matching': MATCHING,
   '0024-address-phones': ADDRESS_PHONES,
+  '0025-incremental-detection': INCREMENTAL_DETECTION,
 };

@@ -49,13 +49,13 @@ export function runInTransaction<Scope extends Context, Result>(
 }
 
 /** If `work` fails, undoes its writes and rethrows, and leaves `transaction` usable. Does not nest. */
-export async function runInSavepoint(
+export async function runInSavepoint<Result>(
   transaction: Context,
-  work: () => Promise<void>,
-): Promise<void> {
+  work: () => Promise<Result>,
+): Promise<Result> {
   await sql`savepoint before_work`.execute(transaction.db);
   try {
-    await work();
+    return await work();
   } catch (error) {
     await sql`rollback to savepoint before_work`.execute(transaction.db);
     throw error;

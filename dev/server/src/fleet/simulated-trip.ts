@@ -1,6 +1,14 @@
 import type { ApiClient, ReadingInput, Trip } from '@coldchain/contract';
-import { BAND_LIMITS, isOnBoard, MINUTE, type Instant } from '@coldchain/domain';
+import {
+  addMs,
+  BAND_LIMITS,
+  isOnBoard,
+  MINUTE,
+  POSITIONS_TO_CONFIRM_JUMP,
+  type Instant,
+} from '@coldchain/domain';
 import random from 'lodash/random';
+import range from 'lodash/range';
 import round from 'lodash/round';
 
 import { getTripPhase, interpolatePosition } from './trip-phase';
@@ -41,6 +49,11 @@ function buildSensorReadings(trip: Trip, controls: TripControls, at: Instant): R
     }));
 }
 
+/** A simulated truck is far faster than a real one, so the server needs each place confirmed. */
+function listPositionTimes(at: Instant): Instant[] {
+  return range(POSITIONS_TO_CONFIRM_JUMP).map((index) => addMs(at, -index));
+}
+
 export async function reportTelemetry(
   api: ApiClient,
   { trip, elapsedTicks }: SimulatedTrip,
@@ -48,7 +61,9 @@ export async function reportTelemetry(
   times: Instant[],
 ): Promise<void> {
   const point = interpolatePosition(getTripPhase(trip), elapsedTicks);
-  const positions = times.map((at) => ({ orderId: trip.id, at, ...point, datum: 'bd09' as const }));
+  const positions = times
+    .flatMap(listPositionTimes)
+    .map((at) => ({ orderId: trip.id, at, ...point, datum: 'bd09' as const }));
   await api.ingestPositions({ body: { positions } });
 
   const readings = times.flatMap((at) => buildSensorReadings(trip, controls, at));

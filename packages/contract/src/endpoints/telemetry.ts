@@ -1,4 +1,5 @@
-import type { Reading } from '@coldchain/domain';
+import { SENSOR_PROBLEM_KINDS, type Reading } from '@coldchain/domain';
+import Joi from 'joi';
 
 import type { EndpointTable } from '../endpoint';
 import {
@@ -11,6 +12,7 @@ import {
   stringField,
 } from '../fields';
 import {
+  allowMissing,
   allowNull,
   defineEnum,
   defineList,
@@ -28,28 +30,41 @@ const MAX_BATCH_BYTES = 512 * 1024;
 
 export const sensorIdField = stringField.max(64).pattern(SINGLE_LINE_PATTERN, 'single-line text');
 
-const readingFields = { sensorId: sensorIdField, at: instantField, celsius: numberField };
-export const readingSchema: Schema<Reading> = defineObject(readingFields);
+export const readingSchema: Schema<Reading> = defineObject({
+  sensorId: sensorIdField,
+  at: instantField,
+  celsius: numberField,
+});
 
 export const positionSchema = defineObject({ at: instantField, ...pointFields });
 export type Position = Infer<typeof positionSchema>;
 
-const readingInputSchema = defineObject({ orderId: idField, ...readingFields });
+/** The server checks rows with the JSON Schema form of these, which converts no value. */
+export const readingInputSchema = defineObject({
+  orderId: idField,
+  sensorId: sensorIdField,
+  at: instantField,
+  celsius: numberField.unsafe(),
+}).strict();
 export type ReadingInput = Infer<typeof readingInputSchema>;
 
-const positionInputSchema = defineObject({
+export const positionInputSchema = defineObject({
   orderId: idField,
   at: instantField,
   ...pointFields,
   datum: datumField,
-});
+}).strict();
 export type PositionInput = Infer<typeof positionInputSchema>;
 
+const uncheckedRowsField = Joi.array().min(1).max(MAX_BATCH_ROWS).required();
+
 const rejectionCodeField = defineEnum([
+  'invalid_row',
   'unknown_order',
   'invalid_time',
   'future_time',
   'stale_time',
+  'trip_ended',
   'too_many_sensors',
   'no_fix',
   'conflict',
@@ -58,14 +73,24 @@ export type RejectionCode = Infer<typeof rejectionCodeField>;
 
 const ingestResultSchema = defineObject({
   acceptedCount: countField.description('Rows durably stored, including exact repeats'),
-  rejected: defineList(defineObject({ index: countField, code: rejectionCodeField })),
+  rejected: defineList(
+    defineObject({
+      index: countField,
+      code: rejectionCodeField,
+      message: allowMissing(stringField).description('What is wrong with an `invalid_row`'),
+    }),
+  ),
 });
 export type IngestResult = Infer<typeof ingestResultSchema>;
 
-const conditionsSchema = defineObject({
+export const conditionsFields = {
   latestReadings: defineList(readingSchema),
+  sensorProblems: allowMissing(
+    defineList(defineObject({ sensorId: sensorIdField, kind: defineEnum(SENSOR_PROBLEM_KINDS) })),
+  ).description('Sensors that have no valid reading, or a suspect one. Omitted if none.'),
   position: allowNull(positionSchema),
-});
+};
+const conditionsSchema = defineObject(conditionsFields);
 export type Conditions = Infer<typeof conditionsSchema>;
 
 export const telemetryEndpoints = {
@@ -77,6 +102,7 @@ export const telemetryEndpoints = {
     maxBodyBytes: MAX_BATCH_BYTES,
     isHighVolume: true,
     body: defineObject({ readings: defineList(readingInputSchema).min(1).max(MAX_BATCH_ROWS) }),
+    envelope: defineObject({ readings: uncheckedRowsField }),
     reply: ingestResultSchema,
   },
   ingestPositions: {
@@ -87,6 +113,7 @@ export const telemetryEndpoints = {
     maxBodyBytes: MAX_BATCH_BYTES,
     isHighVolume: true,
     body: defineObject({ positions: defineList(positionInputSchema).min(1).max(MAX_BATCH_ROWS) }),
+    envelope: defineObject({ positions: uncheckedRowsField }),
     reply: ingestResultSchema,
   },
   getConditions: {

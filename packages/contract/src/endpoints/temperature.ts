@@ -44,6 +44,9 @@ const sensorSeriesSchema = defineObject({
       reportedValue: numberField.unsafe(),
     }),
   ),
+  suspectPeriods: allowMissing(
+    defineList(defineObject({ ...timeRangeFields, celsius: numberField })),
+  ).description('Periods in which the probe repeated one value after a step. Omitted if none.'),
 });
 
 export const temperatureRecordSchema: Schema<TemperatureRecord> = defineObject({
@@ -65,7 +68,10 @@ const excursionFields = {
   lastAt: instantField,
   recoveredAt: allowNull(instantField),
   seconds: numberField,
-  peakCelsius: numberField,
+  peakCelsius: numberField.description('The reading furthest from the band'),
+  oppositePeakCelsius: allowMissing(allowNull(numberField)).description(
+    'The extreme on the other side of the band, if the excursion crossed it',
+  ),
 };
 
 const excursionSummarySchema = defineObject(excursionFields);

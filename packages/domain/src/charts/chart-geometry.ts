@@ -5,7 +5,7 @@ import minBy from 'lodash/minBy';
 
 import type { Language } from '../formatting/formatter';
 import { BAND_LIMITS, isOutOfBand, type TempBand } from '../temperature/bands';
-import { MINUTE, toInstant } from '../time';
+import { isInRange, MINUTE, toInstant, type TimeRange } from '../time';
 import {
   buildStopMarks,
   buildTimeLabels,
@@ -15,12 +15,7 @@ import {
   type ChartStop,
   type Scale,
 } from './chart-labels';
-import {
-  isInRange,
-  type Sample,
-  type TemperatureRecord,
-  type TimeRange,
-} from './temperature-record';
+import type { Sample, TemperatureRecord } from './temperature-record';
 import { listTickTimesMs } from './time-ticks';
 
 const MARGINS = { top: 24, right: 14, bottom: 38, left: 36 };

@@ -1,8 +1,7 @@
 import type { ScaleLinear } from 'd3-scale';
 
 import { createFormatter, formatClockTime, type Language } from '../formatting/formatter';
-import { toInstant, type Instant } from '../time';
-import { isInRange, type TimeRange } from './temperature-record';
+import { isInRange, toInstant, type Instant, type TimeRange } from '../time';
 
 export const CHART_FONT_SIZE = 11;
 const STOP_LABEL_WIDTH = 20;

@@ -1,6 +1,6 @@
 /** The wording that the chart screen, the CSV and the PDF report share. */
 export const RECORD_TERMS = {
-  sensor: { en: 'Sensor', zh: '传感器' },
+  sensor: { en: 'Sensor', zh: '探头' },
   targetRange: { en: 'Target range', zh: '目标温区' },
   outOfRange: { en: 'Out of range', zh: '温度超标' },
   noData: { en: 'No data', zh: '无数据' },
@@ -12,6 +12,7 @@ export const RECORD_TERMS = {
   timeOutOfRange: { en: 'Time out of range', zh: '超标时长' },
   timeWithNoData: { en: 'Time with no data', zh: '无数据时长' },
   probeFaults: { en: 'Probe faults', zh: '探头故障' },
+  suspectProbe: { en: 'Suspect probe', zh: '探头疑似失灵' },
   excursions: { en: 'Excursions', zh: '温度异常' },
   ongoing: { en: 'Ongoing', zh: '持续中' },
   notRecovered: { en: 'No recovery recorded', zh: '未记录到恢复' },

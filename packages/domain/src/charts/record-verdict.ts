@@ -2,13 +2,16 @@ import type { TemperatureRecord } from './temperature-record';
 
 export type RecordVerdict = 'no_readings' | 'out_of_band' | 'incomplete' | 'in_band';
 
-/** True unless there are sensors and each has valid readings, with no gap and no probe fault. */
+/** True unless there are sensors and each has valid readings, with no gap, fault or suspect period. */
 export function hasMissingData({ series }: TemperatureRecord): boolean {
   return (
     series.length === 0 ||
     series.some(
-      ({ statistics }) =>
-        statistics.readingCount === 0 || statistics.gapCount > 0 || statistics.faultCount > 0,
+      ({ statistics, suspectPeriods }) =>
+        statistics.readingCount === 0 ||
+        statistics.gapCount > 0 ||
+        statistics.faultCount > 0 ||
+        suspectPeriods !== undefined,
     )
   );
 }

@@ -7,14 +7,14 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { SENSOR_TIMEOUT } from '../temperature/sensors';
-import { getElapsedMs, toInstant } from '../time';
+import { getElapsedMs, toInstant, type TimeRange } from '../time';
 import {
   clampRange,
   getRangeSeconds,
   type FaultPeriod,
   type Sample,
   type SensorSeries,
-  type TimeRange,
+  type SuspectPeriod,
 } from './temperature-record';
 
 const MAX_BUCKETS_PER_SENSOR = 240;
@@ -38,6 +38,8 @@ interface SeriesInput {
   /** Oldest first, as is `faultSlices`. */
   slices: ReadingSlice[];
   faultSlices: FaultPeriod[];
+  /** Those of the whole trip. */
+  suspectPeriods: SuspectPeriod[];
   outOfBandSeconds: number;
   /**
    * The range, extended on each side to the next valid reading or else to the end of the monitoring
@@ -127,6 +129,9 @@ export function buildSensorSeries(
   const gaps = findGaps(input, range);
   const listedGaps = selectLongestPeriods(gaps);
   const faultPeriods = mergeFaultSlices(input.faultSlices);
+  const suspectPeriods = input.suspectPeriods
+    .filter(({ from, to }) => from <= range.to && range.from <= to)
+    .map((period) => ({ ...clampRange(period, range), celsius: period.celsius }));
 
   const fromMs = Date.parse(range.from);
   const samples = thinSamples(slices, listedGaps, ({ first }) =>
@@ -140,6 +145,7 @@ export function buildSensorSeries(
     segments: splitAtGaps(samples, gaps),
     gaps: listedGaps,
     faultPeriods: selectLongestPeriods(faultPeriods),
+    ...(suspectPeriods.length > 0 && { suspectPeriods }),
     statistics: {
       readingCount,
       minCelsius: min?.celsius ?? null,

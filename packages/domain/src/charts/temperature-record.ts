@@ -1,11 +1,5 @@
 import type { TempBand } from '../temperature/bands';
-import { getElapsedMs, SECOND, type Instant } from '../time';
-
-/** Both ends are inclusive. */
-export interface TimeRange {
-  from: Instant;
-  to: Instant;
-}
+import { getElapsedMs, SECOND, type Instant, type TimeRange } from '../time';
 
 /** One reading of a known sensor. */
 export interface Sample {
@@ -19,6 +13,9 @@ export interface FaultPeriod extends TimeRange {
   /** The first value that the probe reported. */
   reportedValue: number;
 }
+
+/** A plateau that suggests a failed probe. */
+export type SuspectPeriod = TimeRange & { celsius: number };
 
 /** Computed from every reading in the range, not from the thinned series. */
 export interface SensorStatistics {
@@ -42,6 +39,8 @@ export interface SensorSeries {
   statistics: SensorStatistics;
   gaps: TimeRange[];
   faultPeriods: FaultPeriod[];
+  /** Omitted if there is none. */
+  suspectPeriods?: SuspectPeriod[];
 }
 
 export interface TemperatureRecord {
@@ -53,10 +52,6 @@ export interface TemperatureRecord {
 
 export function getRangeSeconds({ from, to }: TimeRange): number {
   return getElapsedMs(from, to) / SECOND;
-}
-
-export function isInRange(instant: Instant, { from, to }: TimeRange): boolean {
-  return from <= instant && instant <= to;
 }
 
 /** Moves each end of `range` into `bounds`. A missing end defaults to that of `bounds`. */

@@ -1,6 +1,7 @@
 /** Display formats shared by the app and the documents that the server renders. */
 import { getCity } from '../places/cities';
 import type { Place } from '../places/place';
+import { listPeaks, type Peaks } from '../temperature/peaks';
 import { formatChinaTime, type Instant } from '../time';
 
 export const LANGUAGES = ['zh', 'en'] as const;
@@ -19,7 +20,7 @@ export interface Formatter {
   formatDay: (instant: Instant) => string;
   /** `8 Jan 14:30` or `1月8日 14:30`. */
   formatDateTime: (instant: Instant) => string;
-  /** The two largest units, such as `2 h 5 min`. */
+  /** To the minute, such as `1 d 2 h 5 min`, or in seconds below one. */
   formatDuration: (seconds: number) => string;
   formatCity: (cityCode: string) => string;
   /** `Shanghai → Suzhou → Nanjing`. */
@@ -42,22 +43,22 @@ export function formatCelsius(celsius: number): string {
   return `${celsius.toFixed(2).replace(/0$/, '').replace('-', '−')}°C`;
 }
 
+/** `10.0°C`, or `10.0°C / −4.0°C` for readings on both sides of the band. */
+export function formatPeaks(peaks: Peaks): string {
+  return listPeaks(peaks).map(formatCelsius).join(' / ');
+}
+
 function formatDuration(seconds: number, language: Language): string {
   const units = DURATION_UNITS[language];
-  if (seconds < 60) return `${Math.round(seconds)} ${units.second}`;
+  if (Math.round(seconds) < 60) return `${Math.round(seconds)} ${units.second}`;
 
   const minutes = Math.round(seconds / 60);
   const hours = Math.floor(minutes / 60);
-  const parts: [number, string][] =
-    hours < 24
-      ? [
-          [hours, units.hour],
-          [minutes % 60, units.minute],
-        ]
-      : [
-          [Math.floor(hours / 24), units.day],
-          [hours % 24, units.hour],
-        ];
+  const parts: [number, string][] = [
+    [Math.floor(hours / 24), units.day],
+    [hours % 24, units.hour],
+    [minutes % 60, units.minute],
+  ];
   return parts
     .filter(([count]) => count > 0)
     .flat()

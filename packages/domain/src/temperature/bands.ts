@@ -26,6 +26,12 @@ export function isOutOfBand(celsius: number, band: TempBand): boolean {
   return !isProbeFault(celsius) && computeDeviation(celsius, band) > 0;
 }
 
+/** Whether two out-of-band temperatures are both too warm or both too cold. */
+export function isSameSide(firstCelsius: number, secondCelsius: number, band: TempBand): boolean {
+  const isTooWarm = (celsius: number): boolean => celsius > BAND_LIMITS[band].max;
+  return isTooWarm(firstCelsius) === isTooWarm(secondCelsius);
+}
+
 /** The capabilities that can hold a band: a truck that freezes can also chill. */
 export function listCapableBands(band: TempBand): TempBand[] {
   return TEMP_BANDS.slice(0, TEMP_BANDS.indexOf(band) + 1);

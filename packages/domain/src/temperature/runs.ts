@@ -1,5 +1,11 @@
-import { MINUTE, getElapsedMs, SECOND, type Instant } from '../time';
-import { computeDeviation, isOutOfBand, isProbeFault, type TempBand } from './bands';
+import compact from 'lodash/compact';
+import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
+
+import { addMs, getElapsedMs, MINUTE, SECOND, type Instant } from '../time';
+import { isOutOfBand, isProbeFault, type TempBand } from './bands';
+import { mergePeaks, type Peaks } from './peaks';
 
 export interface Reading {
   sensorId: string;
@@ -8,15 +14,15 @@ export interface Reading {
 }
 
 /** One sensor's consecutive out-of-band readings. Only an in-band reading ends it; no gap does. */
-export interface Run {
+export interface Run extends Required<Peaks> {
   sensorId: string;
   startedAt: Instant;
   lastAt: Instant;
+  lastCelsius: number;
   /** The reading that took the run past ten minutes and so made it an excursion. */
   confirmedAt: Instant | null;
   /** The in-band reading that ended it. */
   recoveredAt: Instant | null;
-  peakCelsius: number;
 }
 
 export interface Excursion extends Run {
@@ -25,7 +31,7 @@ export interface Excursion extends Run {
 
 const EXCURSION_THRESHOLD = 10 * MINUTE;
 
-export function isExcursion(run: Run): run is Excursion {
+export function isExcursion<Known extends Run>(run: Known): run is Known & Excursion {
   return run.confirmedAt !== null;
 }
 
@@ -41,41 +47,73 @@ function startRun({ sensorId, at, celsius }: Reading): Run {
     sensorId,
     startedAt: at,
     lastAt: at,
+    lastCelsius: celsius,
     confirmedAt: null,
     recoveredAt: null,
     peakCelsius: celsius,
+    oppositePeakCelsius: null,
   };
 }
 
-function extendRun(run: Run, { at, celsius }: Reading, band: TempBand): Run {
-  const isWorse = computeDeviation(celsius, band) > computeDeviation(run.peakCelsius, band);
+/** `second` starts no earlier than `first`, and may lie inside it. */
+function joinRuns(first: Run, second: Run, band: TempBand): Run {
+  const { sensorId, startedAt } = first;
+  const { lastAt, lastCelsius } = second.lastAt > first.lastAt ? second : first;
+  const thresholdAt = addMs(startedAt, EXCURSION_THRESHOLD);
+  const knownTimes = compact([first.confirmedAt, second.startedAt, second.confirmedAt, lastAt]);
 
   return {
-    ...run,
-    lastAt: at,
-    confirmedAt:
-      run.confirmedAt ?? (getElapsedMs(run.startedAt, at) > EXCURSION_THRESHOLD ? at : null),
-    peakCelsius: isWorse ? celsius : run.peakCelsius,
+    sensorId,
+    startedAt,
+    lastAt,
+    lastCelsius,
+    confirmedAt: min(knownTimes.filter((at) => at > thresholdAt)) ?? null,
+    recoveredAt: null,
+    ...mergePeaks(first, second, band),
   };
+}
+
+function listInBandTimes(readings: readonly Reading[], band: TempBand): Instant[] {
+  return readings
+    .filter(({ celsius }) => !isProbeFault(celsius) && !isOutOfBand(celsius, band))
+    .map(({ at }) => at);
+}
+
+/** The runs that have an in-band reading inside them. `readings` are in order of measurement. */
+export function findSplitRuns<Known extends Run>(
+  runs: readonly Known[],
+  readings: readonly Reading[],
+  band: TempBand,
+): Known[] {
+  const inBandTimes = listInBandTimes(readings, band);
+  return runs.filter(
+    ({ startedAt, lastAt }) =>
+      sortedIndex(inBandTimes, startedAt) < sortedIndex(inBandTimes, lastAt),
+  );
 }
 
 /**
- * The runs in one sensor's readings, given in order of measurement. `initialRun` is the run that was
- * open just before the first of them, so a long excursion is not reloaded from its start.
+ * The runs in one sensor's readings. Each of `knownRuns` stands for its own readings, so a long run
+ * can grow without being read again. None of them may be split by `readings`.
  */
-export function findRuns(readings: readonly Reading[], band: TempBand, initialRun?: Run): Run[] {
-  const ended: Run[] = [];
-  let open: Run | undefined = initialRun && { ...initialRun, recoveredAt: null };
+export function findRuns(
+  readings: readonly Reading[],
+  band: TempBand,
+  knownRuns: readonly Run[] = [],
+): Run[] {
+  const outOfBandReadings = readings.filter(({ celsius }) => isOutOfBand(celsius, band));
+  const parts = sortBy([...knownRuns, ...outOfBandReadings.map(startRun)], 'startedAt');
+  const recoveryTimes = [
+    ...listInBandTimes(readings, band),
+    ...compact(knownRuns.map(({ recoveredAt }) => recoveredAt)),
+  ].sort();
 
-  for (const reading of readings) {
-    if (isProbeFault(reading.celsius)) continue;
-
-    if (isOutOfBand(reading.celsius, band)) {
-      open = open ? extendRun(open, reading, band) : startRun(reading);
-    } else if (open) {
-      ended.push({ ...open, recoveredAt: reading.at });
-      open = undefined;
-    }
+  // Parts that precede the same in-band reading belong to one run.
+  const runsByRecovery = new Map<Instant | null, Run>();
+  for (const part of parts) {
+    const recoveredAt = recoveryTimes[sortedIndex(recoveryTimes, part.lastAt)] ?? null;
+    const run = runsByRecovery.get(recoveredAt);
+    runsByRecovery.set(recoveredAt, run ? joinRuns(run, part, band) : part);
   }
-  return open ? [...ended, open] : ended;
+  return [...runsByRecovery].map(([recoveredAt, run]) => ({ ...run, recoveredAt }));
 }

@@ -1,3 +1,4 @@
+import find from 'lodash/find';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
@@ -16,7 +17,7 @@ export function isSensorOffline(lastReadingAt: Instant, now: Instant): boolean {
 }
 
 /** Each sensor's newest reading. For equal timestamps the first value wins, as in the database. */
-export function getLatestPerSensor(readings: readonly Reading[]): Reading[] {
+function getLatestPerSensor(readings: readonly Reading[]): Reading[] {
   const latest = new Map<string, Reading>();
 
   for (const reading of readings) {
@@ -26,27 +27,51 @@ export function getLatestPerSensor(readings: readonly Reading[]): Reading[] {
   return sortBy([...latest.values()], 'sensorId');
 }
 
+export const SENSOR_PROBLEM_KINDS = ['no_reading', 'suspect_probe'] as const;
+
+/** What is known about the sensors of goods that are on board. */
+export interface SensorConditions {
+  latestReadings: Reading[];
+  /** What `latestReadings` cannot show. Omitted if there is nothing. */
+  sensorProblems?: { sensorId: string; kind: (typeof SENSOR_PROBLEM_KINDS)[number] }[];
+}
+
 export interface CurrentTemperature {
-  state: 'waiting' | 'offline' | 'in_band' | 'out_of_band';
+  /** `partly_offline` and `suspect_probe` replace `in_band` while a sensor cannot be relied on. */
+  state: 'waiting' | 'offline' | 'partly_offline' | 'suspect_probe' | 'in_band' | 'out_of_band';
   /** When `state` is `offline`, the newest reading from before. */
   reading: Reading | null;
 }
 
 /** The worst of the live sensors' latest readings, for goods that are on board. */
 export function getCurrentTemperature(
-  latest: readonly Reading[],
+  { latestReadings, sensorProblems = [] }: SensorConditions,
   trip: { tempBand: TempBand; pickedUpAt: Instant },
   now: Instant,
 ): CurrentTemperature {
-  const live = latest.filter(({ at }) => !isSensorOffline(at, now));
-  const reading = maxBy(live, ({ celsius }) => computeDeviation(celsius, trip.tempBand));
+  const liveReadings = latestReadings.filter(({ at }) => !isSensorOffline(at, now));
+  const reading = maxBy(liveReadings, ({ celsius }) => computeDeviation(celsius, trip.tempBand));
 
-  if (reading) {
-    return {
-      state: isOutOfBand(reading.celsius, trip.tempBand) ? 'out_of_band' : 'in_band',
-      reading,
-    };
+  if (!reading) {
+    if (!isSensorOffline(trip.pickedUpAt, now)) return { state: 'waiting', reading: null };
+    return { state: 'offline', reading: maxBy(latestReadings, 'at') ?? null };
   }
-  if (!isSensorOffline(trip.pickedUpAt, now)) return { state: 'waiting', reading: null };
-  return { state: 'offline', reading: maxBy(latest, 'at') ?? null };
+  if (isOutOfBand(reading.celsius, trip.tempBand)) return { state: 'out_of_band', reading };
+  if (sensorProblems.some(({ kind }) => kind === 'suspect_probe')) {
+    return { state: 'suspect_probe', reading };
+  }
+
+  const isComplete = sensorProblems.length === 0 && liveReadings.length === latestReadings.length;
+  return { state: isComplete ? 'in_band' : 'partly_offline', reading };
+}
+
+/** Applies newer `readings`. A sensor's problem ends with a reading of another value. */
+export function addReadings(conditions: SensorConditions, readings: Reading[]): SensorConditions {
+  const latestReadings = getLatestPerSensor([...conditions.latestReadings, ...readings]);
+  const sensorProblems = conditions.sensorProblems?.filter(
+    ({ sensorId }) =>
+      find(latestReadings, { sensorId })?.celsius ===
+      find(conditions.latestReadings, { sensorId })?.celsius,
+  );
+  return { latestReadings, sensorProblems };
 }

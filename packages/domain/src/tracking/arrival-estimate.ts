@@ -1,5 +1,6 @@
 import { computeHaversineKm, type Point } from '../places/geometry';
 import { addMs, MINUTE, SECOND, toInstant, type Instant } from '../time';
+import type { TimedPoint } from './position-filter';
 
 /** The time assumed for loading at the pickup and for unloading at each stop. */
 const HANDLING_DURATION = 30 * MINUTE;
@@ -11,8 +12,6 @@ interface TripProgress {
   pickedUpAt: Instant | null;
   stops: { seq: number; address: Point; arrivedAt: Instant | null; unloadedAt: Instant | null }[];
 }
-
-type TimedPoint = Point & { at: Instant };
 
 /** A point that the vehicle has not reached yet. */
 export interface Waypoint {

@@ -9,7 +9,7 @@ export function useAlertText(): (alert: Alert) => string {
   const { formatDateTime } = useFormat();
 
   return ({ kind, sensorId, celsius, since, late }) => {
-    const description = t(kind, {
+    const description = t(kind === 'silence' && sensorId !== null ? 'sensorSilence' : kind, {
       sensor: sensorId ?? '',
       celsius: celsius === null ? '' : formatCelsius(celsius),
       time: formatDateTime(since),

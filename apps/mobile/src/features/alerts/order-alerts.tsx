@@ -1,5 +1,4 @@
 import { MAX_ALERTS_PER_ACKNOWLEDGEMENT, type AlertRecord, type Order } from '@coldchain/contract';
-import partition from 'lodash/partition';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +16,13 @@ import { AlertList } from './alert-list';
 import { isAlertOpen, useOrderAlerts } from './queries';
 import { useAlertStrings } from './strings';
 
-function OpenAlerts({ orderId, alerts }: { orderId: string; alerts: AlertRecord[] }): ReactNode {
+function OpenAlertsCard({
+  orderId,
+  alerts,
+}: {
+  orderId: string;
+  alerts: AlertRecord[];
+}): ReactNode {
   const t = useAlertStrings();
   const { tints } = useTheme();
   const title = t('openCount', { count: alerts.length });
@@ -58,9 +63,19 @@ function OpenAlerts({ orderId, alerts }: { orderId: string; alerts: AlertRecord[
   );
 }
 
-function AcknowledgedAlerts({ alerts }: { alerts: AlertRecord[] }): ReactNode {
+/** Newest first. Renders nothing if there is none. */
+export function AcknowledgedAlerts({
+  order,
+  collapsedCount,
+}: {
+  order: Order;
+  collapsedCount: number;
+}): ReactNode {
   const t = useAlertStrings();
+  const { data = [] } = useOrderAlerts(order.id);
+  const alerts = data.filter((alert) => !isAlertOpen(alert)).reverse();
   const title = t('acknowledgedCount', { count: alerts.length });
+  if (alerts.length === 0) return null;
 
   return (
     <Card role="group" aria-label={title}>
@@ -68,17 +83,16 @@ function AcknowledgedAlerts({ alerts }: { alerts: AlertRecord[] }): ReactNode {
         <Icon icon={CircleCheck} />
         <Heading>{title}</Heading>
       </Row>
-      <AlertList alerts={alerts} collapsedCount={1} />
+      <AlertList alerts={alerts} collapsedCount={collapsedCount} />
     </Card>
   );
 }
 
-/** The order's alerts, newest first. Renders nothing if it has none. */
-export function OrderAlerts({ order }: { order: Order }): ReactNode {
+/** Newest first. Renders nothing if there is none. */
+export function OpenAlerts({ order }: { order: Order }): ReactNode {
   const t = useAlertStrings();
   const common = useCommonStrings();
   const { data: alerts = [], isLoadingError, refetch } = useOrderAlerts(order.id);
-  const [openAlerts, acknowledgedAlerts] = partition([...alerts].reverse(), isAlertOpen);
 
   if (isLoadingError) {
     return (
@@ -89,9 +103,10 @@ export function OrderAlerts({ order }: { order: Order }): ReactNode {
   }
 
   return (
-    <>
-      <OpenAlerts key={order.id} orderId={order.id} alerts={openAlerts} />
-      {acknowledgedAlerts.length > 0 && <AcknowledgedAlerts alerts={acknowledgedAlerts} />}
-    </>
+    <OpenAlertsCard
+      key={order.id}
+      orderId={order.id}
+      alerts={alerts.filter(isAlertOpen).reverse()}
+    />
   );
 }

@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { OrderAlerts } from '../alerts/order-alerts';
+import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { BookAgainButton } from '../booking/book-again-button';
 import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
@@ -34,7 +34,12 @@ function OrderSections({ order }: { order: Order }): ReactNode {
   return (
     <>
       <StatusCard order={order} />
-      {actions.includes('viewTemperature') && <OrderAlerts order={order} />}
+      {actions.includes('viewTemperature') && (
+        <>
+          <OpenAlerts order={order} />
+          <AcknowledgedAlerts order={order} collapsedCount={1} />
+        </>
+      )}
       {order.matchNotice && <MatchNoticeBanner order={order} notice={order.matchNotice} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}
       {actions.includes('viewTemperature') && <TemperatureCard order={order} />}

@@ -8,15 +8,15 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { useLatestReadings } from '../orders/conditions';
+import { useSensorConditions } from '../orders/conditions';
 import { useOrderText } from '../orders/order-text';
 import { CurrentTemperature, type MonitoredTrip } from '../temperature/current-temperature';
 import { useOrderDetailStrings } from './strings';
 
 /** A separate component, so that a new reading does not render the rest of the card. */
 function LiveTemperature({ orderId, trip }: { orderId: string; trip: MonitoredTrip }): ReactNode {
-  const latestReadings = useLatestReadings(orderId);
-  return latestReadings && <CurrentTemperature latestReadings={latestReadings} trip={trip} />;
+  const conditions = useSensorConditions(orderId);
+  return conditions && <CurrentTemperature conditions={conditions} trip={trip} />;
 }
 
 export function TemperatureCard({ order }: { order: Order }): ReactNode {

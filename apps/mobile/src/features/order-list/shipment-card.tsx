@@ -19,7 +19,7 @@ import { TouchableCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Caption, Text } from '../../ui/text';
-import { useLatestReadings, useLiveConditions } from '../orders/conditions';
+import { useLiveConditions, useSensorConditions } from '../orders/conditions';
 import { useOrderText } from '../orders/order-text';
 import { RouteTitle } from '../orders/route-title';
 import { StatusBadge } from '../orders/status-badge';
@@ -34,10 +34,13 @@ function LiveTemperature({
   pickedUpAt: Instant;
 }): ReactNode {
   useLiveConditions(order.id);
-  const readings = useLatestReadings(order.id);
+  const conditions = useSensorConditions(order.id);
   const trip = { tempBand: order.tempBand, pickedUpAt };
-  const { reading, label, tone, icon } = useTemperatureStatus(readings ?? [], trip);
-  if (!readings) return null;
+  const { reading, label, tone, icon } = useTemperatureStatus(
+    conditions ?? { latestReadings: [] },
+    trip,
+  );
+  if (!conditions) return null;
 
   return (
     <Badge

@@ -1,3 +1,5 @@
+import { RECORD_TERMS } from '@coldchain/domain';
+
 import { defineStrings } from '../../i18n/define-strings';
 
 export const useOrderStrings = defineStrings({
@@ -22,7 +24,9 @@ export const useOrderStrings = defineStrings({
 
   in_band: { en: 'In range', zh: '温度正常' },
   out_of_band: { en: 'Out of range', zh: '温度超标' },
-  offline: { en: 'Sensor offline', zh: '传感器离线' },
+  offline: { en: 'Sensor offline', zh: '探头离线' },
+  partly_offline: { en: 'Not all sensors reporting', zh: '部分探头无数据' },
+  suspect_probe: RECORD_TERMS.suspectProbe,
   waiting: { en: 'No readings yet', zh: '暂无温度数据' },
   disconnected: { en: 'No connection', zh: '连接已断开' },
 });

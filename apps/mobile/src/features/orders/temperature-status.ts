@@ -2,6 +2,7 @@ import {
   getCurrentTemperature,
   type Instant,
   type Reading,
+  type SensorConditions,
   type TempBand,
 } from '@coldchain/domain';
 import { useAtomValue } from 'jotai';
@@ -20,6 +21,8 @@ const APPEARANCES = {
   in_band: { tone: 'success', icon: CircleCheck },
   out_of_band: { tone: 'danger', icon: TriangleAlert },
   offline: { tone: 'warning', icon: CloudOff },
+  partly_offline: { tone: 'warning', icon: CloudOff },
+  suspect_probe: { tone: 'warning', icon: TriangleAlert },
   waiting: { tone: 'neutral', icon: Thermometer },
   disconnected: { tone: 'neutral', icon: WifiOff },
 } as const;
@@ -30,15 +33,16 @@ export interface TemperatureStatus extends BadgeProps {
 }
 
 export function useTemperatureStatus(
-  latestReadings: readonly Reading[],
+  conditions: SensorConditions,
   trip: { tempBand: TempBand; pickedUpAt: Instant },
 ): TemperatureStatus {
   const t = useOrderStrings();
   const isOnline = useIsOnline();
   const isLivePaused = useAtomValue(isLivePausedAtom);
-  const { state, reading } = getCurrentTemperature(latestReadings, trip, useServerTime());
+  const { state, reading } = getCurrentTemperature(conditions, trip, useServerTime());
 
   // Without a connection, old readings say nothing about the sensors.
-  const displayState = state === 'offline' && (!isOnline || isLivePaused) ? 'disconnected' : state;
+  const isMissingReadings = state === 'offline' || state === 'partly_offline';
+  const displayState = isMissingReadings && (!isOnline || isLivePaused) ? 'disconnected' : state;
   return { ...APPEARANCES[displayState], label: t(displayState), reading };
 }

@@ -1,4 +1,12 @@
-import { formatCelsius, type Instant, type Reading, type TempBand } from '@coldchain/domain';
+import {
+  formatCelsius,
+  type Instant,
+  type SensorConditions,
+  type TempBand,
+} from '@coldchain/domain';
+import filter from 'lodash/filter';
+import map from 'lodash/map';
+import union from 'lodash/union';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
@@ -13,27 +21,40 @@ export interface MonitoredTrip {
   pickedUpAt: Instant;
 }
 
-function SensorRow({ reading, trip }: { reading: Reading; trip: MonitoredTrip }): ReactNode {
-  const { label, tone } = useTemperatureStatus([reading], trip);
+interface CurrentTemperatureProps {
+  conditions: SensorConditions;
+  trip: MonitoredTrip;
+}
+
+function SensorRow({
+  sensorId,
+  conditions,
+  trip,
+}: CurrentTemperatureProps & { sensorId: string }): ReactNode {
+  const t = useTemperatureStrings();
+  const latestReadings = filter(conditions.latestReadings, { sensorId });
+  const sensorProblems = filter(conditions.sensorProblems, { sensorId });
+  const { reading, label, tone } = useTemperatureStatus({ latestReadings, sensorProblems }, trip);
 
   return (
     <Row spread>
-      <Caption>{reading.sensorId}</Caption>
-      <Caption color={tone}>{`${formatCelsius(reading.celsius)} · ${label}`}</Caption>
+      <Caption>{sensorId}</Caption>
+      <Caption color={reading ? tone : 'warning'}>
+        {reading ? `${formatCelsius(reading.celsius)} · ${label}` : t('noValidReading')}
+      </Caption>
     </Row>
   );
 }
 
-interface CurrentTemperatureProps {
-  latestReadings: readonly Reading[];
-  trip: MonitoredTrip;
-}
-
 /** Presentational: it fetches nothing and needs no session. */
-export function CurrentTemperature({ latestReadings, trip }: CurrentTemperatureProps): ReactNode {
+export function CurrentTemperature({ conditions, trip }: CurrentTemperatureProps): ReactNode {
   const t = useTemperatureStrings();
   const { formatDateTime } = useFormat();
-  const { reading, ...badge } = useTemperatureStatus(latestReadings, trip);
+  const { reading, ...badge } = useTemperatureStatus(conditions, trip);
+  const sensorIds = union(
+    map(conditions.latestReadings, 'sensorId'),
+    map(conditions.sensorProblems, 'sensorId'),
+  );
 
   return (
     <Column gap="xs">
@@ -46,9 +67,9 @@ export function CurrentTemperature({ latestReadings, trip }: CurrentTemperatureP
         <Badge {...badge} />
       </Row>
       {reading && <Caption>{t('measuredAt', { time: formatDateTime(reading.at) })}</Caption>}
-      {latestReadings.length > 1 &&
-        latestReadings.map((sensorReading) => (
-          <SensorRow key={sensorReading.sensorId} reading={sensorReading} trip={trip} />
+      {sensorIds.length > 1 &&
+        sensorIds.map((sensorId) => (
+          <SensorRow key={sensorId} sensorId={sensorId} conditions={conditions} trip={trip} />
         ))}
     </Column>
   );

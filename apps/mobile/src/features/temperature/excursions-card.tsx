@@ -1,5 +1,5 @@
 import type { ExcursionEntry, ExcursionHistory } from '@coldchain/contract';
-import { formatCelsius } from '@coldchain/domain';
+import { formatPeaks } from '@coldchain/domain';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { Fragment, useState, type ReactNode } from 'react';
 
@@ -33,7 +33,7 @@ function ExcursionDetails({
     <Column fill gap="xs">
       <Text bold color={revisedAt ? 'neutral' : 'danger'}>
         {t('excursionTitle', {
-          peak: formatCelsius(entry.peakCelsius),
+          peak: formatPeaks(entry),
           duration: formatDuration(entry.seconds),
         })}
       </Text>

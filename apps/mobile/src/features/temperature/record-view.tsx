@@ -9,6 +9,7 @@ import { Column } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { useRefreshControl } from '../../ui/refresh-control';
 import { CONTENT_STYLE } from '../../ui/screen';
+import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { ExcursionsCard } from './excursions-card';
 import { useExcursionHistory, useTemperatureRecord } from './queries';
 import { RangePicker } from './range-picker';
@@ -16,7 +17,10 @@ import { WHOLE_TRIP } from './range-selection';
 import { SensorPicker } from './sensor-picker';
 import { StatisticsCard } from './statistics-card';
 import { useTemperatureStrings } from './strings';
+import { SuspectProbeBanner } from './suspect-probe-banner';
 import { TemperatureChart } from './temperature-chart';
+
+const COLLAPSED_ALERT_COUNT = 10;
 
 /** Has its own scroll view, so that selecting an excursion can scroll back to the chart. */
 export function RecordView({ order }: { order: Order }): ReactNode {
@@ -44,6 +48,7 @@ export function RecordView({ order }: { order: Order }): ReactNode {
       contentContainerStyle={CONTENT_STYLE}
       refreshControl={refreshControl}
     >
+      <OpenAlerts order={order} />
       {!hasNoSensors && <RangePicker selection={selection} onChange={setSelection} />}
       <QueryView query={recordQuery}>
         {(record) =>
@@ -55,6 +60,7 @@ export function RecordView({ order }: { order: Order }): ReactNode {
               aria-busy={recordQuery.isPlaceholderData}
               style={recordQuery.isPlaceholderData && styles.loading}
             >
+              <SuspectProbeBanner record={record} />
               <Card>
                 <TemperatureChart
                   record={record}
@@ -83,6 +89,7 @@ export function RecordView({ order }: { order: Order }): ReactNode {
           )
         }
       </QueryView>
+      <AcknowledgedAlerts order={order} collapsedCount={COLLAPSED_ALERT_COUNT} />
     </ScrollView>
   );
 }

@@ -8,9 +8,14 @@ export const useTemperatureStrings = defineStrings({
   noReadings: { en: 'No readings yet', zh: '暂无温度数据' },
   noReadingsHint: {
     en: "Readings appear here as the truck's sensors report them.",
-    zh: '车载传感器上报数据后，将在这里显示。',
+    zh: '车载探头上报数据后，将在这里显示。',
   },
   noReadingsInRange: { en: 'No valid readings in this period', zh: '该时段没有有效读数' },
+  noValidReading: { en: 'No valid reading', zh: '无有效读数' },
+  suspectPeriod: {
+    en: '“{{sensor}}” jumped to {{celsius}} and did not change for {{duration}} from {{time}}. The real temperature is unknown.',
+    zh: '探头 {{sensor}} 于 {{time}} 跳变至 {{celsius}}，此后 {{duration}}读数不变，实际温度无法确认。',
+  },
   measuredAt: { en: 'Measured {{time}}', zh: '测于 {{time}}' },
   chartLabel: {
     en: 'Temperature over time. Readings out of range: {{count}}',
@@ -22,7 +27,7 @@ export const useTemperatureStrings = defineStrings({
   wholeTrip: { en: 'Whole trip', zh: '全程' },
   lastHours: { en: '{{hours}} h', zh: '{{hours}}小时' },
   excursion: { en: 'Excursion', zh: '异常时段' },
-  sensors: { en: 'Sensors', zh: '传感器' },
+  sensors: { en: 'Sensors', zh: '探头' },
 
   readingsOutOfRange: { en: 'Readings out of range', zh: '超标读数' },
   partOfTotal: { en: '{{part}} of {{total}}', zh: '{{part}} / {{total}} 条' },
@@ -36,7 +41,7 @@ export const useTemperatureStrings = defineStrings({
   revised: { en: 'Revised {{time}}', zh: '已于 {{time}} 修订' },
   revisedHint: {
     en: 'Late readings split this excursion after it had alerted.',
-    zh: '报警后补传的数据拆分了此次异常。',
+    zh: '告警后补传的数据拆分了此次异常。',
   },
   showAll: { en: 'Show all {{count}}', zh: '显示全部 {{count}} 条' },
   omitted: {

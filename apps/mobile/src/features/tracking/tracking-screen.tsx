@@ -19,6 +19,7 @@ import { ReceiptCard } from '../receipts/receipt-card';
 import { useReceiptStrings } from '../receipts/strings';
 import { CurrentTemperature } from '../temperature/current-temperature';
 import { StatisticsCard } from '../temperature/statistics-card';
+import { SuspectProbeBanner } from '../temperature/suspect-probe-banner';
 import { TemperatureChart } from '../temperature/temperature-chart';
 import { useTrackedDelivery, useTrackedTemperature, useTrackingApi } from './queries';
 import { useTrackingStrings } from './strings';
@@ -76,13 +77,13 @@ function DeliveryTemperature({ token, delivery }: DeliveryProps): ReactNode {
   const recordQuery = useTrackedTemperature(token, delivery);
   const record = recordQuery.data;
   const hasReadings = record !== undefined && record.series.length > 0;
-  const { tempBand, pickedUpAt, unloadedAt, latestReadings } = delivery;
+  const { tempBand, pickedUpAt, unloadedAt } = delivery;
 
   return (
     <>
       <Card title={t('temperature')}>
         {pickedUpAt !== null && unloadedAt === null && (
-          <CurrentTemperature latestReadings={latestReadings} trip={{ tempBand, pickedUpAt }} />
+          <CurrentTemperature conditions={delivery} trip={{ tempBand, pickedUpAt }} />
         )}
         <Text color="neutral">{formatBand(tempBand)}</Text>
         {pickedUpAt === null && <Caption>{t('temperaturePending')}</Caption>}
@@ -90,6 +91,7 @@ function DeliveryTemperature({ token, delivery }: DeliveryProps): ReactNode {
           <TemperatureChart record={record} stops={NO_STOP_MARKS} />
         )}
       </Card>
+      {hasReadings && <SuspectProbeBanner record={record} />}
       {hasReadings && <StatisticsCard record={record} />}
       {!record && <QueryPlaceholder query={recordQuery} />}
     </>

@@ -7,20 +7,19 @@ import {
   type SentSmsAlert,
   type SmsAlert,
 } from '@coldchain/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import map from 'lodash/map';
 import uniq from 'lodash/uniq';
 
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/rows';
 import type { Tables } from '../../platform/database/tables';
+import { listEndedSilenceIds, type SilenceAlert } from './ended-silences';
 import { selectRecipients } from './recipients';
 
-/** The alerts that an SMS to `phone` counts. */
-function selectOpenAlerts(
-  context: Context,
-  phone: string,
-): SelectQueryBuilder<Tables, 'alerts', object> {
+type AlertQuery = SelectQueryBuilder<Tables, 'alerts', object>;
+
+function selectOpenAlerts(context: Context, phone: string): AlertQuery {
   const { db, clock } = context;
   const userIds = db
     .selectFrom(selectRecipients(context))
@@ -34,14 +33,27 @@ function selectOpenAlerts(
     .where('alerts.raisedAt', '>', addMs(clock.now(), -MAX_SMS_ALERT_AGE));
 }
 
-async function countOpenAlerts(context: Context, phone: string): Promise<number> {
-  const { count } = await selectOpenAlerts(context, phone)
+function listSilences(alerts: AlertQuery): Promise<SilenceAlert[]> {
+  return alerts
+    .innerJoin('orders', 'orders.id', 'alerts.orderId')
+    .select(['alerts.id', 'since', 'orderId', 'pickedUpAt', 'unloadedAt'])
+    .where('kind', '=', 'silence')
+    .$narrowType<{ pickedUpAt: NotNull }>()
+    .execute();
+}
+
+async function countAlerts(alerts: AlertQuery): Promise<number> {
+  const { count } = await alerts
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;
 }
 
-function listUnreportedAlerts(context: Context, phone: string): Promise<SmsAlert[]> {
+function listUnreportedAlerts(
+  context: Context,
+  phone: string,
+  alerts: AlertQuery,
+): Promise<SmsAlert[]> {
   const finishedIds = context.db
     .selectFrom('alertSms')
     .innerJoin('alertDeliveries', 'alertDeliveries.smsId', 'alertSms.id')
@@ -50,7 +62,7 @@ function listUnreportedAlerts(context: Context, phone: string): Promise<SmsAlert
     .groupBy('alertDeliveries.alertId')
     .having(sql<boolean>`bool_or(status <> 'failed') or count(*) >= ${MAX_SMS_PER_ALERT}`);
 
-  return selectOpenAlerts(context, phone)
+  return alerts
     .leftJoin(finishedIds.as('finished'), 'finished.alertId', 'alerts.id')
     .innerJoin('orders', 'orders.id', 'alerts.orderId')
     .select(['alerts.id', 'alerts.kind', 'alerts.celsius', 'alerts.since', 'alerts.late'])
@@ -95,9 +107,13 @@ function listSentAlerts(
 }
 
 export async function loadAlertSmsState(context: Context, phone: string): Promise<AlertSmsState> {
+  const openAlerts = selectOpenAlerts(context, phone);
+  const endedIds = await listEndedSilenceIds(context, await listSilences(openAlerts));
+  const alerts = openAlerts.where((eb) => eb.not(isAnyOf('alerts.id', endedIds)));
+
   const [openAlertCount, unreportedAlerts, sentSms] = await Promise.all([
-    countOpenAlerts(context, phone),
-    listUnreportedAlerts(context, phone),
+    countAlerts(alerts),
+    listUnreportedAlerts(context, phone, alerts),
     context.db
       .selectFrom('alertSms')
       .select(['sentAt', 'isOutOfBand'])

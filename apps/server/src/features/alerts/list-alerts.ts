@@ -1,6 +1,9 @@
 import type { AlertRecord } from '@coldchain/contract';
+import { getGroupingRange, type Instant } from '@coldchain/domain';
+import { sql } from 'kysely';
+import map from 'lodash/map';
 
-import type { ShipperContext } from '../../platform/context';
+import type { Context, ShipperContext } from '../../platform/context';
 import { getOrderRow } from '../orders/read-order';
 import { ALERT_RECORD_COLUMNS } from './tables';
 
@@ -16,4 +19,36 @@ export async function listOrderAlerts(
     .where('orderId', '=', order.id)
     .orderBy('seq')
     .execute();
+}
+
+interface AlertSelection {
+  /** Selects the alerts that each condition is close enough to share. */
+  conditions: { orderId: string; since: Instant }[];
+  alertIds?: string[];
+}
+
+/** Oldest first. */
+export async function listRelatedAlerts(
+  { db }: Context,
+  { conditions, alertIds = [] }: AlertSelection,
+): Promise<(AlertRecord & { orderId: string })[]> {
+  const ranges = conditions.map(({ since }) => getGroupingRange(since));
+
+  const { rows } = await sql<AlertRecord & { orderId: string }>`
+    select alert.*
+    from unnest(
+      ${map(conditions, 'orderId')}::uuid[],
+      ${map(ranges, 'from')}::timestamptz[],
+      ${map(ranges, 'to')}::timestamptz[]
+    ) as condition (order_id, from_at, to_at)
+    cross join lateral (
+      select * from alerts
+      where order_id = condition.order_id and since between from_at and to_at
+      order by since
+    ) as alert
+    union
+    select * from alerts where id = any(${alertIds})
+    order by seq
+  `.execute(db);
+  return rows;
 }

@@ -1,42 +1,53 @@
 import { ACKNOWLEDGEMENT_TIMEOUT, addMs, type Alert } from '@coldchain/domain';
-import sortBy from 'lodash/sortBy';
+import { sql } from 'kysely';
+import map from 'lodash/map';
+import uniqBy from 'lodash/uniqBy';
 
 import type { Context } from '../../platform/context';
+import { toRecordSet } from '../../platform/database/rows';
 import { scheduleAlertSms } from '../alert-delivery/recipients';
-import { sendMessage } from '../messages/messages';
-import { lockOrder } from '../orders/read-order';
-import type { OrderRow } from '../orders/tables';
-import { updateOrder } from '../orders/write-order';
+import { sendMessages, type OutgoingMessage } from '../messages/messages';
+import { flagExceptions, publishOrderChange } from '../orders/write-order';
 
 export interface OrderAlert {
-  orderId: string;
+  order: OutgoingMessage['order'];
   alert: Alert;
 }
 
-async function raiseAlert(transaction: Context, order: OrderRow, alert: Alert): Promise<void> {
-  const { db, clock } = transaction;
+async function insertAlerts({ db, clock }: Context, alerts: OrderAlert[]): Promise<void> {
+  const columns = sql`id, user_id, order_id, kind, sensor_id, celsius, since, late, raised_at`;
+  const rows = alerts.map(({ order, alert }) => ({
+    ...alert,
+    userId: order.userId,
+    orderId: order.id,
+    raisedAt: clock.now(),
+  }));
 
-  await db
-    .insertInto('alerts')
-    .values({ ...alert, userId: order.userId, orderId: order.id, raisedAt: clock.now() })
-    .execute();
-  await updateOrder(transaction, order, alert.kind === 'excursion' ? { hasException: true } : {});
-  await sendMessage(transaction, order, 'temperature_alert', { alert });
+  await sql`
+    insert into alerts (${columns}) select ${columns} from ${toRecordSet('alerts', rows)}
+  `.execute(db);
 }
 
+/** The orders must be locked in `transaction`. The number of statements does not grow with `alerts`. */
 export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): Promise<void> {
   if (alerts.length === 0) return;
 
-  // Lock order: all orders by id, then message counters. Any other order could deadlock.
-  const lockedAlerts: { order: OrderRow; alert: Alert }[] = [];
-  for (const { orderId, alert } of sortBy(alerts, 'orderId')) {
-    lockedAlerts.push({ order: await lockOrder(transaction, orderId), alert });
-  }
+  const orders = uniqBy(map(alerts, 'order'), 'id');
+  const excursionAlerts = alerts.filter(({ alert }) => alert.kind === 'excursion');
 
-  for (const { order, alert } of lockedAlerts) await raiseAlert(transaction, order, alert);
+  await insertAlerts(transaction, alerts);
+  await flagExceptions(
+    transaction,
+    excursionAlerts.map(({ order }) => order.id),
+  );
+  await publishOrderChange(transaction, ...orders);
   await scheduleAlertSms(
     transaction,
-    lockedAlerts.map(({ order }) => order.userId),
+    map(orders, 'userId'),
     addMs(transaction.clock.now(), ACKNOWLEDGEMENT_TIMEOUT),
+  );
+  await sendMessages(
+    transaction,
+    alerts.map(({ order, alert }) => ({ order, type: 'temperature_alert', details: { alert } })),
   );
 }

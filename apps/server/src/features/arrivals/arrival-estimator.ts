@@ -6,11 +6,13 @@ import {
   getLastKnownLocation,
   hasTripEnded,
   isPositionStale,
+  isReachable,
   listLegEndpoints,
   listRemainingWaypoints,
   MINUTE,
   type Instant,
   type Point,
+  type TimedPoint,
 } from '@coldchain/domain';
 import { LRUCache } from 'lru-cache';
 
@@ -24,7 +26,7 @@ const MAX_CACHED_ORDERS = 20_000;
 
 /** The driving times from `origin` through the waypoints that were left at the time. */
 interface Measurement {
-  origin: Point;
+  origin: TimedPoint;
   expiresAt: Instant;
   durationsSec: Promise<number>[];
 }
@@ -41,13 +43,14 @@ export function createArrivalEstimator(): ArrivalEstimator {
   function getMeasurement(
     context: Context,
     orderId: string,
-    origin: Point,
+    origin: TimedPoint,
     points: Point[],
   ): Measurement {
     const now = context.clock.now();
     const cached = measurements.get(orderId);
-    if (cached && cached.expiresAt > now && cached.durationsSec.length === points.length)
-      return cached;
+    const isOnSameLeg =
+      cached?.durationsSec.length === points.length && isReachable(cached.origin, origin);
+    if (isOnSameLeg && cached.expiresAt > now) return cached;
 
     const durationsSec = listLegEndpoints<Point>(origin, points).map(
       async ([from, to]) => (await measureLeg(context, from, to)).durationSec,

@@ -1,30 +1,64 @@
+import { isDetectedLate } from '@coldchain/domain';
+import differenceBy from 'lodash/differenceBy';
+import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
-import uniq from 'lodash/uniq';
 
-import { runInSavepoint, runInTransaction, type Context } from '../../platform/context';
+import { runInTransaction, type Context } from '../../platform/context';
 import { lockUntilCommit } from '../../platform/database/locks';
-import { scheduleJobs } from '../../platform/jobs/jobs';
-import { getOrderRow } from '../orders/read-order';
-import { findChangedSensors, listOrderSensors, type ChangedSensor } from './changed-sensors';
-import { CHECK_SENSORS_JOB } from './check-sensors';
+import { findChangedSensors, type ChangedSensor } from './changed-sensors';
+import { addToBacklog } from './detection-backlog';
 import { dequeueChanges } from './detection-queue';
-import { recomputeRuns } from './recompute-runs';
-import { syncAlerts } from './sync-alerts';
+import { loadChanges, type LoadedChange } from './load-changes';
+import { tryBatch, tryLockOrders } from './order-isolation';
+import { scheduleSensorChecks } from './sensor-checks';
+import { findShortenedRuns, updateRuns } from './update-runs';
 
-/** Recomputes an order of a failed batch from its pickup. The subject is the order id. */
-export const RETRY_DETECTION_JOB = 'retry-detection';
-
-/** Its holder is the only writer of `runs` across all processes. */
+/** One process at a time reads the queue, so a batch sees the runs and backlog of the one before. */
 const DETECTOR_LOCK = 'excursion detector';
 
-function listOrderIds(rows: { orderId: string }[]): string[] {
-  return uniq(map(rows, 'orderId'));
+const MAX_BATCHED_READINGS_PER_SENSOR = 128;
+
+function mayChangeRuns({ mayStartRun, hasLaterRun, hasBacklog }: ChangedSensor): boolean {
+  return mayStartRun || hasLaterRun || hasBacklog;
+}
+
+/** A sensor with a backlog stays in it, so that its readings are examined in order. */
+function isSmallChange({ hasBacklog, ranges, readingCount }: ChangedSensor): boolean {
+  return !hasBacklog && ranges.length === 1 && readingCount < MAX_BATCHED_READINGS_PER_SENSOR;
+}
+
+/** Applies the changes that need no lock wait and no reading outside their range, and returns them. */
+async function applySmallChanges(
+  transaction: Context,
+  sensors: ChangedSensor[],
+): Promise<LoadedChange[]> {
+  const ordersById = keyBy(await tryLockOrders(transaction, map(sensors, 'orderId')), 'id');
+  const changes = sensors.flatMap(({ sensorKey, sensorId, orderId, ranges }) => {
+    const order = ordersById[orderId];
+    return order ? ranges.map((range) => ({ ...range, sensorKey, sensorId, order })) : [];
+  });
+
+  const loadedChanges = await loadChanges(transaction, changes, MAX_BATCHED_READINGS_PER_SENSOR);
+  const completeChanges = loadedChanges.filter(
+    (change) => change.resumeAt === null && findShortenedRuns(change).length === 0,
+  );
+  await updateRuns(transaction, completeChanges);
+  return completeChanges;
 }
 
 async function detectExcursions(transaction: Context, sensors: ChangedSensor[]): Promise<void> {
-  const { excursionRuns, openedRuns } = await recomputeRuns(transaction, sensors);
-  await syncAlerts(transaction, listOrderIds(excursionRuns));
-  await scheduleJobs(transaction, CHECK_SENSORS_JOB, listOrderIds(openedRuns));
+  const smallChanges = sensors.filter(isSmallChange);
+  const appliedChanges =
+    smallChanges.length > 0
+      ? await tryBatch(transaction, () => applySmallChanges(transaction, smallChanges))
+      : [];
+
+  await addToBacklog(
+    transaction,
+    differenceBy(sensors, appliedChanges, 'sensorKey').flatMap(({ sensorKey, orderId, ranges }) =>
+      ranges.map((range) => ({ ...range, sensorKey, orderId })),
+    ),
+  );
 }
 
 /** Processes one batch of the detection queue. Resolves with true if more entries are waiting. */
@@ -34,32 +68,16 @@ export function processDetectionQueue(context: Context): Promise<boolean> {
 
     const { changes, hasMore } = await dequeueChanges(transaction);
     const sensors = await findChangedSensors(transaction, changes);
-    if (sensors.length === 0) return hasMore;
+    const now = transaction.clock.now();
 
-    await runInSavepoint(transaction, () => detectExcursions(transaction, sensors)).catch(
-      async (error: unknown) => {
-        // One job per order, so that an order that always fails cannot stop the others' alerts.
-        transaction.log.error({ err: error }, 'Detection batch failed; will retry each order');
-        await scheduleJobs(transaction, RETRY_DETECTION_JOB, listOrderIds(sensors));
-      },
+    // Late readings can complete a plateau that the routine checks have passed.
+    await scheduleSensorChecks(
+      transaction,
+      sensors
+        .filter(({ changedFrom }) => isDetectedLate(changedFrom, now))
+        .map(({ orderId, changedFrom }) => ({ orderId, changedFrom, dueAt: now })),
     );
+    await detectExcursions(transaction, sensors.filter(mayChangeRuns));
     return hasMore;
   });
-}
-
-/**
- * Job handler: recomputes an order's runs from an edge of its monitoring window. It runs after the
- * edge has committed, so it also covers a sensor that first reported during that commit.
- */
-export async function recomputeOrder(
-  transaction: Context,
-  orderId: string,
-  edge: 'pickedUpAt' | 'unloadedAt',
-): Promise<null> {
-  await lockUntilCommit(transaction.db, DETECTOR_LOCK);
-
-  const edgeTime = (await getOrderRow(transaction, orderId))[edge];
-  const sensors = edgeTime ? await listOrderSensors(transaction, orderId, edgeTime) : [];
-  if (sensors.length > 0) await detectExcursions(transaction, sensors);
-  return null;
 }

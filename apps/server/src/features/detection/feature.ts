@@ -1,10 +1,13 @@
 import type { Feature } from '../../platform/feature';
 import { defineJob } from '../../platform/jobs/jobs';
-import { CHECK_SENSORS_JOB, checkSensors } from './check-sensors';
-import { processDetectionQueue, recomputeOrder, RETRY_DETECTION_JOB } from './detect-excursions';
-import { APPLY_WINDOW_END_JOB, APPLY_WINDOW_START_JOB } from './monitoring-window';
+import { processDetectionQueue } from './detect-excursions';
+import { PROCESS_BACKLOG_JOB, processBacklog } from './detection-backlog';
+import { defineOrderHandler } from './order-isolation';
+import { CHECK_SENSORS_JOB, checkOrderSensors, runDueSensorChecks } from './sensor-checks';
 
 const DETECTION_INTERVAL_MS = 400;
+/** More than one, so that an order whose step times out does not stop the others. */
+const MAX_CONCURRENT_BACKLOG_STEPS = 2;
 
 export const detectionFeature: Feature = {
   tasks: [
@@ -13,9 +16,12 @@ export const detectionFeature: Feature = {
       intervalMs: DETECTION_INTERVAL_MS,
       runNext: processDetectionQueue,
     },
-    defineJob(CHECK_SENSORS_JOB, checkSensors),
-    defineJob(RETRY_DETECTION_JOB, (context, id) => recomputeOrder(context, id, 'pickedUpAt')),
-    defineJob(APPLY_WINDOW_START_JOB, (context, id) => recomputeOrder(context, id, 'pickedUpAt')),
-    defineJob(APPLY_WINDOW_END_JOB, (context, id) => recomputeOrder(context, id, 'unloadedAt')),
+    { name: 'run-sensor-checks', intervalMs: DETECTION_INTERVAL_MS, runNext: runDueSensorChecks },
+    defineJob(
+      PROCESS_BACKLOG_JOB,
+      defineOrderHandler(processBacklog),
+      MAX_CONCURRENT_BACKLOG_STEPS,
+    ),
+    defineJob(CHECK_SENSORS_JOB, defineOrderHandler(checkOrderSensors)),
   ],
 };

@@ -1,27 +1,30 @@
-/** Only readings measured between pickup and the last unloading count toward excursions. */
-import type { Instant } from '@coldchain/domain';
+/** Only readings measured between pickup and the last unloading count toward alerts. */
+import { addMs, MAX_CLOCK_SKEW, type Instant } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
-import { scheduleJobs } from '../../platform/jobs/jobs';
-import { CHECK_SENSORS_JOB } from './check-sensors';
+import { addToBacklog } from './detection-backlog';
+import { scheduleSensorChecks } from './sensor-checks';
 
-/** The subject is the order id. */
-export const APPLY_WINDOW_START_JOB = 'apply-window-start';
-export const APPLY_WINDOW_END_JOB = 'apply-window-end';
-
-export async function startMonitoring(
+/**
+ * Has detection examine again the readings dated after `edgeAt`, the time of the pickup or the last
+ * unloading. The order must be locked in `transaction`.
+ */
+export async function applyMonitoringEdge(
   transaction: Context,
   orderId: string,
-  pickedUpAt: Instant,
+  edgeAt: Instant,
 ): Promise<void> {
-  await scheduleJobs(transaction, APPLY_WINDOW_START_JOB, [orderId], pickedUpAt);
-  await scheduleJobs(transaction, CHECK_SENSORS_JOB, [orderId], pickedUpAt);
-}
+  const { db, clock } = transaction;
+  const range = { from: edgeAt, to: addMs(clock.now(), MAX_CLOCK_SKEW) };
+  const sensors = await db
+    .selectFrom('sensors')
+    .select('key')
+    .where('orderId', '=', orderId)
+    .execute();
 
-export function stopMonitoring(
-  transaction: Context,
-  orderId: string,
-  unloadedAt: Instant,
-): Promise<void> {
-  return scheduleJobs(transaction, APPLY_WINDOW_END_JOB, [orderId], unloadedAt);
+  await addToBacklog(
+    transaction,
+    sensors.map(({ key }) => ({ ...range, sensorKey: key, orderId })),
+  );
+  await scheduleSensorChecks(transaction, [{ orderId, dueAt: edgeAt, changedFrom: edgeAt }]);
 }

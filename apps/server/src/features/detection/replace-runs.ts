@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import differenceBy from 'lodash/differenceBy';
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 
 import type { Context } from '../../platform/context';
 import { toRecordSet } from '../../platform/database/rows';
@@ -30,13 +32,19 @@ export async function replaceRuns(
 ): Promise<void> {
   await deleteRuns(transaction, differenceBy(oldRuns, newRuns, getPrimaryKey));
 
+  const oldRunsByKey = keyBy(oldRuns, getPrimaryKey);
+  const changedRuns = newRuns.filter((run) => !isEqual(run, oldRunsByKey[getPrimaryKey(run)]));
+  if (changedRuns.length === 0) return;
+
   await sql`
-    insert into runs select * from ${toRecordSet('runs', newRuns)}
+    insert into runs select * from ${toRecordSet('runs', changedRuns)}
     on conflict (sensor_key, started_at) do update set
       last_at = excluded.last_at,
       confirmed_at = excluded.confirmed_at,
       recovered_at = excluded.recovered_at,
       ended_at = excluded.ended_at,
-      peak_celsius = excluded.peak_celsius
+      peak_celsius = excluded.peak_celsius,
+      opposite_peak_celsius = excluded.opposite_peak_celsius,
+      last_celsius = excluded.last_celsius
   `.execute(transaction.db);
 }

@@ -1,4 +1,5 @@
 import type { AlertedExcursion, Instant, Run } from '@coldchain/domain';
+import type { Generated } from 'kysely';
 
 interface OrderKey {
   userId: string;
@@ -15,5 +16,7 @@ declare module '../../platform/database/tables' {
   interface Tables {
     runs: RunRow;
     alertedExcursions: AlertedExcursion & OrderKey;
+    detectionBacklog: { id: Generated<number>; sensorKey: number; fromAt: Instant; toAt: Instant };
+    sensorChecks: { orderId: string; dueAt: Instant; changedFrom: Instant };
   }
 }

@@ -1,7 +1,9 @@
-import { hasTripEnded } from '@coldchain/domain';
+import type { TelemetryEvent } from '@coldchain/contract';
+import { createPositionFilter, hasTripEnded } from '@coldchain/domain';
 
 import type { ShipperContext } from '../../platform/context';
 import { getTripEndTopic } from '../orders/write-order';
+import { listRecentPositions } from '../telemetry/conditions';
 import { registerSubscription } from '../telemetry/live-telemetry';
 
 /** Delivers an order's telemetry until the trip ends, when the vehicle serves other shippers. */
@@ -21,7 +23,7 @@ export class OrderSubscription {
 
     const order = await db
       .selectFrom('orders')
-      .select(['seq', 'status'])
+      .selectAll()
       .where('id', '=', orderId)
       .executeTakeFirst();
     if (!order || hasTripEnded(order.status)) {
@@ -30,7 +32,13 @@ export class OrderSubscription {
     }
 
     this.addCleanup(await registerSubscription(shipper, order.seq));
-    this.addCleanup(bus.subscribe(orderId, sendPayload));
+    const isPlausible = createPositionFilter(order, await listRecentPositions(shipper, order));
+    this.addCleanup(
+      bus.subscribe(orderId, (payload) => {
+        const event = JSON.parse(payload) as TelemetryEvent;
+        if (event.type === 'reading' || isPlausible(event)) sendPayload(payload);
+      }),
+    );
     return true;
   }
 

@@ -2,10 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import type { Message, MessageType } from '@coldchain/contract';
 import { TOPIC_BY_MESSAGE_TYPE } from '@coldchain/domain';
+import { sql } from 'kysely';
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 
 import type { Context } from '../../platform/context';
-import { publishShipperEvent } from '../../platform/events/publish';
-import { getAlertSettings } from '../alert-delivery/alert-settings';
+import { isAnyOf, toRecordSet } from '../../platform/database/rows';
+import type { Tables } from '../../platform/database/tables';
+import { publishShipperEvents } from '../../platform/events/publish';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -14,45 +19,75 @@ declare module '../../platform/database/tables' {
   }
 }
 
-/** The counter row stays locked until commit, so a shipper's messages commit in `seq` order. */
-async function allocateSeq({ db }: Context, userId: string): Promise<number> {
-  const { lastSeq } = await db
-    .insertInto('messageCounters')
-    .values({ userId, lastSeq: 1 })
-    .onConflict((conflict) =>
-      conflict
-        .column('userId')
-        .doUpdateSet((eb) => ({ lastSeq: eb('messageCounters.lastSeq', '+', 1) })),
-    )
-    .returning('lastSeq')
-    .executeTakeFirstOrThrow();
-  return lastSeq;
+export interface OutgoingMessage {
+  order: { id: string; userId: string; number: string };
+  type: MessageType;
+  details: Message['details'];
 }
 
-/** Stores a message for the order's shipper, and pushes it when `transaction` commits. */
-export async function sendMessage(
+/**
+ * Reserves `countsByUserId` numbers, and returns each shipper's number before them. The counter rows
+ * stay locked until commit, so a shipper's messages commit in `seq` order.
+ */
+async function allocateSeqs(
+  { db }: Context,
+  countsByUserId: Record<string, number>,
+): Promise<Map<string, number>> {
+  // Inserting in key order prevents deadlocks between concurrent batches.
+  const { rows } = await sql<Tables['messageCounters']>`
+    insert into message_counters (user_id, last_seq)
+    select key::uuid, value::integer from json_each_text(${JSON.stringify(countsByUserId)})
+    order by key
+    on conflict (user_id) do update set last_seq = message_counters.last_seq + excluded.last_seq
+    returning user_id, last_seq
+  `.execute(db);
+  return new Map(
+    rows.map(({ userId, lastSeq }) => [userId, lastSeq - (countsByUserId[userId] ?? 0)]),
+  );
+}
+
+/** Stores each message for its order's shipper, and pushes it when `transaction` commits. */
+export async function sendMessages(
   transaction: Context,
-  order: { id: string; userId: string; number: string },
+  outgoingMessages: OutgoingMessage[],
+): Promise<void> {
+  const { db, clock } = transaction;
+  const messagesByUserId = groupBy(outgoingMessages, ({ order }) => order.userId);
+  const settings = await db
+    .selectFrom('alertSettings')
+    .selectAll()
+    .where(isAnyOf('userId', Object.keys(messagesByUserId)))
+    .execute();
+  const settingsByUserId = keyBy(settings, 'userId');
+  const previousSeqs = await allocateSeqs(transaction, mapValues(messagesByUserId, 'length'));
+
+  const rows = Object.entries(messagesByUserId).flatMap(([userId, messages]) =>
+    messages.map(({ order, type, details }, index): Tables['messages'] => ({
+      userId,
+      id: randomUUID(),
+      seq: (previousSeqs.get(userId) ?? 0) + index + 1,
+      type,
+      orderId: order.id,
+      orderNumber: order.number,
+      createdAt: clock.now(),
+      readAt: null,
+      muted: settingsByUserId[userId]?.[`${TOPIC_BY_MESSAGE_TYPE[type]}Enabled`] === false,
+      details,
+    })),
+  );
+
+  await sql`insert into messages select * from ${toRecordSet('messages', rows)}`.execute(db);
+  await publishShipperEvents(
+    db,
+    rows.map(({ userId, ...message }) => ({ userId, event: { type: 'message', message } })),
+  );
+}
+
+export function sendMessage(
+  transaction: Context,
+  order: OutgoingMessage['order'],
   type: MessageType,
   details: Message['details'] = {},
 ): Promise<void> {
-  const { db, clock } = transaction;
-  const settings = await getAlertSettings(transaction, order.userId);
-  const message: Message = {
-    id: randomUUID(),
-    seq: await allocateSeq(transaction, order.userId),
-    type,
-    orderId: order.id,
-    orderNumber: order.number,
-    createdAt: clock.now(),
-    readAt: null,
-    muted: !settings[`${TOPIC_BY_MESSAGE_TYPE[type]}Enabled`],
-    details,
-  };
-
-  await db
-    .insertInto('messages')
-    .values({ ...message, userId: order.userId })
-    .execute();
-  await publishShipperEvent(db, order.userId, { type: 'message', message });
+  return sendMessages(transaction, [{ order, type, details }]);
 }

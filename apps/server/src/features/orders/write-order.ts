@@ -9,7 +9,8 @@ import {
 } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
-import { publishEvents, publishShipperEvent } from '../../platform/events/publish';
+import { isAnyOf } from '../../platform/database/rows';
+import { publishEvents, publishShipperEvents } from '../../platform/events/publish';
 import { scheduleVacancyJobs } from './matching-jobs';
 import type { OrderRow } from './tables';
 
@@ -20,12 +21,31 @@ export function getTripEndTopic(orderId: string): string {
   return `trip-end:${orderId}`;
 }
 
-/** Tells the shipper's open apps to reload the order. */
+/** The payload is the id of an order whose status has changed. */
+export const ORDER_STATUS_TOPIC = 'order-status';
+
+/** Tells the shippers' open apps to reload `orders`. */
 export function publishOrderChange(
   { db }: Context,
-  order: Pick<OrderRow, 'id' | 'userId'>,
+  ...orders: Pick<OrderRow, 'id' | 'userId'>[]
 ): Promise<void> {
-  return publishShipperEvent(db, order.userId, { type: 'order', orderId: order.id });
+  return publishShipperEvents(
+    db,
+    orders.map(({ id, userId }) => ({ userId, event: { type: 'order', orderId: id } })),
+  );
+}
+
+async function publishStatusChange(
+  { db, bus }: Context,
+  orderId: string,
+  status: OrderStatus,
+): Promise<void> {
+  const event = { topic: ORDER_STATUS_TOPIC, payload: orderId };
+  const tripEndEvent = { topic: getTripEndTopic(orderId), payload: status };
+
+  await publishEvents(db, hasTripEnded(status) ? [event, tripEndEvent] : [event]);
+  // The carrier's next upload can reach this process before the notification does.
+  bus.dispatch(event);
 }
 
 async function saveOrder(
@@ -68,15 +88,23 @@ export async function transitionOrder(
   if (!canTransition(order.status, status)) {
     throw new ApiError('conflict', `Order status cannot change from ${order.status} to ${status}`);
   }
-  if (hasTripEnded(status)) {
-    await publishEvents(transaction.db, [{ topic: getTripEndTopic(order.id), payload: status }]);
-  }
+  await publishStatusChange(transaction, order.id, status);
   if (order.vehicleId && !hasTripEnded(order.status)) {
     await scheduleVacancyJobs(transaction, order, [order.vehicleId]);
   }
 
   const timeline = [...order.timeline, { status, at: occurredAt }];
   return saveOrder(transaction, order, { ...changes, status, timeline, matchNotice: null });
+}
+
+/** Sets the exception flag, which is permanent. The orders must be locked in `transaction`. */
+export async function flagExceptions(transaction: Context, orderIds: string[]): Promise<void> {
+  await transaction.db
+    .updateTable('orders')
+    .set({ hasException: true, updatedAt: transaction.clock.now() })
+    .where(isAnyOf('id', orderIds))
+    .where('hasException', '=', false)
+    .execute();
 }
 
 export function assertActionAllowed(order: OrderRow, action: OrderAction): void {

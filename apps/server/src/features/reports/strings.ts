@@ -30,6 +30,10 @@ const STRINGS = {
     en: 'Valid readings: {readingCount}. Out of range: {outOfBandCount}. Excursions: {excursionCount}. Gaps: {gapCount}. Probe faults: {faultCount}.',
     zh: '有效读数 {readingCount} 条，其中超标 {outOfBandCount} 条；温度异常 {excursionCount} 次；数据中断 {gapCount} 次；探头故障读数 {faultCount} 条。',
   },
+  suspectSensors: {
+    en: 'Suspect probe: {sensors}. Its repeated value does not show the real temperature.',
+    zh: '探头疑似失灵：{sensors}。其重复读数不能反映实际温度。',
+  },
   unknownTemperature: {
     en: 'Where data is missing, the temperature is unknown.',
     zh: '缺少数据的时段，温度无法确认。',
@@ -67,15 +71,22 @@ const STRINGS = {
   acknowledged: { en: 'Acknowledged {time}', zh: '已于 {time} 确认' },
   revised: {
     en: 'Revised {time}: late readings split this excursion after it had alerted',
-    zh: '已于 {time} 修订：报警后补传的数据拆分了此次异常',
+    zh: '已于 {time} 修订：告警后补传的数据拆分了此次异常',
   },
+  otherAlerts: { en: 'Other alerts', zh: '其他温度告警' },
+  alertKind: { en: 'Alert', zh: '告警类型' },
+  reading: { en: 'Reading', zh: '读数' },
+  worsening: { en: 'Getting worse', zh: '温度恶化' },
+  offline_out_of_band: { en: 'Offline while out of range', zh: '超标时离线' },
+  silence: { en: 'No reading for an hour', zh: '一小时无读数' },
+  suspect_probe: RECORD_TERMS.suspectProbe,
   gaps: { en: 'Gaps in the record', zh: '数据中断' },
-  allSensors: { en: 'All sensors', zh: '全部传感器' },
+  allSensors: { en: 'All sensors', zh: '全部探头' },
   reportedValue: { en: 'Reported value', zh: '上报值' },
   noneRecorded: { en: 'None recorded.', zh: '无记录。' },
   omitted: {
-    en: 'Shorter entries not listed: {count}. The CSV export holds every reading.',
-    zh: '另有 {count} 条较短的记录未列出，全部读数见 CSV 文件。',
+    en: 'Entries not listed: {count}. The CSV export holds every reading.',
+    zh: '另有 {count} 条记录未列出，全部读数见 CSV 文件。',
   },
 
   receipts: { en: 'Signed receipts', zh: '电子回单' },
@@ -86,8 +97,8 @@ const STRINGS = {
 
   definitions: { en: 'How to read this report', zh: '报告说明' },
   definitionsText: {
-    en: "Readings come from the carrier's sensors and count from pickup to the last unloading. The edges of the target range are inside it. Time out of range runs from the first to the last of a sensor's consecutive out-of-range readings, and is an excursion when it exceeds 10 minutes. A gap is more than 15 minutes without a valid reading. A value outside −70 to 70°C is a probe fault, and is left out of the chart and the statistics. The chart keeps the highest and lowest reading of each interval; the statistics use every valid reading.",
-    zh: '读数来自承运方的传感器，统计范围为装货至最后一次卸货，目标温区含边界值。超标时长按同一传感器连续超标读数的首条至末条计算，超过 10 分钟记为一次温度异常。超过 15 分钟没有有效读数记为数据中断。−70 至 70°C 以外的数值视为探头故障，不计入曲线和统计。曲线保留每个时段的最高和最低读数，统计使用全部有效读数。',
+    en: "Readings come from the carrier's sensors and count from pickup to the last unloading. The edges of the target range are inside it. Time out of range runs from the first to the last of a sensor's consecutive out-of-range readings, and is an excursion when it exceeds 10 minutes. A gap is more than 15 minutes without a valid reading. A value outside −70 to 70°C is a probe fault, and is left out of the chart and the statistics. A probe is suspect when it jumps by 2°C or more to a value in range and repeats it exactly for two hours. The chart keeps the highest and lowest reading of each interval; the statistics use every valid reading.",
+    zh: '读数来自承运方的探头，统计范围为装货至最后一次卸货，目标温区含边界值。超标时长按同一探头连续超标读数的首条至末条计算，超过 10 分钟记为一次温度异常。超过 15 分钟没有有效读数记为数据中断。−70 至 70°C 以外的数值视为探头故障，不计入曲线和统计。读数跳变 2°C 及以上至温区内某一数值，且连续两小时完全不变，视为探头疑似失灵。曲线保留每个时段的最高和最低读数，统计使用全部有效读数。',
   },
 };
 

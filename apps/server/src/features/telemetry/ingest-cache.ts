@@ -1,11 +1,12 @@
-/** Per-process cache of facts that never change once stored, so it needs no invalidation. */
-import { DAY, toInstant, type TempBand } from '@coldchain/domain';
-import { sql } from 'kysely';
+/** Per-process cache of what ingest needs to know about an order. */
+import { isOnBoard, type TempBand } from '@coldchain/domain';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 
 import type { Context } from '../../platform/context';
 import { toUuidBytes } from '../../platform/database/binary-arrays';
 import { isAnyOf } from '../../platform/database/rows';
-import type { TelemetryPublisher } from './live-telemetry';
+import { ORDER_STATUS_TOPIC } from '../orders/write-order';
 
 const MAX_CACHED_ORDERS = 100_000;
 
@@ -16,63 +17,83 @@ export interface CachedOrder {
   userIdBytes: Uint8Array;
   carrierId: string | null;
   tempBand: TempBand;
+  isOnBoard: boolean;
   createdAtMs: number;
+  /** Infinity until pickup. */
+  pickedUpAtMs: number;
+  /** The time of the last unloading or the cancellation. Infinity until then. */
+  endedAtMs: number;
   keysBySensorId: Map<string, number>;
 }
 
-interface IngestCache {
-  orders: Map<string, CachedOrder>;
-  /** Days since the epoch whose partitions are known to exist. */
-  partitionedDays: Set<number>;
-}
+/** Resolves with the accepted orders among `orderIds`, each at the index of its id. */
+export type OrderLookup = (
+  orderIds: (string | undefined)[],
+) => Promise<(CachedOrder | undefined)[]>;
 
-export interface IngestContext extends Context {
-  cache: IngestCache;
-  publisher: TelemetryPublisher;
-}
-
-export function createIngestCache(): IngestCache {
-  return { orders: new Map(), partitionedDays: new Set() };
-}
-
-/** Adds the accepted orders among `orderIds` to the cache. */
-export async function loadOrders({ db, cache }: IngestContext, orderIds: string[]): Promise<void> {
-  const orders = await db
+async function loadOrders({ db }: Context, orderIds: string[]): Promise<CachedOrder[]> {
+  const rows = await db
     .selectFrom('orders')
-    .select(['id', 'seq', 'userId', 'carrierId', 'tempBand', 'createdAt'])
+    .select(['id', 'seq', 'userId', 'carrierId', 'tempBand', 'status'])
+    .select(['createdAt', 'updatedAt', 'pickedUpAt', 'unloadedAt'])
     .where(isAnyOf('id', orderIds))
     .where('carrierId', 'is not', null)
     .execute();
 
-  // Evicts the oldest entries. Tracking recency would cost a write on every row ingested.
-  for (const orderId of cache.orders.keys()) {
-    if (cache.orders.size < MAX_CACHED_ORDERS) break;
-    cache.orders.delete(orderId);
-  }
-
-  for (const { id, seq, userId, carrierId, tempBand, createdAt } of orders) {
-    const createdAtMs = Date.parse(createdAt);
-    cache.orders.set(id, {
+  return rows.map((row) => {
+    const { id, seq, carrierId, tempBand, status, pickedUpAt } = row;
+    const endedAt = status === 'cancelled' ? row.updatedAt : row.unloadedAt;
+    return {
       id,
       seq,
-      userIdBytes: toUuidBytes(userId),
+      userIdBytes: toUuidBytes(row.userId),
       carrierId,
       tempBand,
-      createdAtMs,
+      isOnBoard: isOnBoard(status),
+      createdAtMs: Date.parse(row.createdAt),
+      pickedUpAtMs: pickedUpAt ? Date.parse(pickedUpAt) : Infinity,
+      endedAtMs: endedAt ? Date.parse(endedAt) : Infinity,
       keysBySensorId: new Map(),
-    });
-  }
+    };
+  });
 }
 
-export async function ensurePartitions(
-  { db, cache }: IngestContext,
-  rows: readonly { timeMs: number }[],
-): Promise<void> {
-  for (const { timeMs } of rows) {
-    const day = Math.floor(timeMs / DAY);
-    if (cache.partitionedDays.has(day)) continue;
+/** A change of status evicts an order in every process. Nothing is cached while that could be missed. */
+export function createOrderLookup(context: Context): OrderLookup {
+  const { bus } = context;
+  const cachedOrders = new Map<string, CachedOrder>();
+  /** For each load in progress, the ids whose result it may still cache. */
+  const activeLoads = new Set<Set<string>>();
 
-    await sql`call create_telemetry_partitions(${toInstant(timeMs)})`.execute(db);
-    cache.partitionedDays.add(day);
+  bus.subscribe(ORDER_STATUS_TOPIC, (orderId) => {
+    for (const collection of [cachedOrders, ...activeLoads]) collection.delete(orderId);
+  });
+  bus.onDisconnect(() => {
+    for (const collection of [cachedOrders, ...activeLoads]) collection.clear();
+  });
+
+  async function loadAndCache(orderIds: string[]): Promise<Map<string, CachedOrder>> {
+    const cacheableIds = new Set(bus.isConnected() ? orderIds : []);
+    activeLoads.add(cacheableIds);
+    const orders = await loadOrders(context, orderIds).finally(() =>
+      activeLoads.delete(cacheableIds),
+    );
+
+    // Evicts the oldest entries. Tracking recency would cost a write on every row ingested.
+    for (const orderId of cachedOrders.keys()) {
+      if (cachedOrders.size < MAX_CACHED_ORDERS) break;
+      cachedOrders.delete(orderId);
+    }
+    for (const order of orders) if (cacheableIds.has(order.id)) cachedOrders.set(order.id, order);
+    return new Map(orders.map((order) => [order.id, order]));
   }
+
+  return async (orderIds) => {
+    const orders = orderIds.map((orderId = '') => cachedOrders.get(orderId));
+    const uncachedIds = uniq(compact(orderIds.filter((_, index) => !orders[index])));
+    if (uncachedIds.length === 0) return orders;
+
+    const loadedOrders = await loadAndCache(uncachedIds);
+    return orderIds.map((orderId = '', index) => orders[index] ?? loadedOrders.get(orderId));
+  };
 }

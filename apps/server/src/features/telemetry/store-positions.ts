@@ -1,18 +1,19 @@
-import type { PositionInput } from '@coldchain/contract';
-import { hasGpsFix, toBd09, toInstant } from '@coldchain/domain';
+import { positionInputSchema, type PositionInput } from '@coldchain/contract';
+import { isInServiceArea, toBd09, toInstant } from '@coldchain/domain';
 import { sql } from 'kysely';
 import partition from 'lodash/partition';
 
 import { encodeBigints, encodeDoubles, encodeUuids } from '../../platform/database/binary-arrays';
-import type { IngestContext } from './ingest-cache';
-import { rejectRow, type AdmittedRow } from './ingest-pipeline';
+import { compileRowSchema, rejectRow, type AdmittedRow } from './admit-rows';
+import type { IngestContext, TelemetryStore } from './ingest-pipeline';
 
-export async function storePositions(
+async function storePositions(
   context: IngestContext,
   rows: AdmittedRow<PositionInput>[],
 ): Promise<void> {
-  const [rowsWithFix, rowsWithoutFix] = partition(rows, ({ input }) => hasGpsFix(input));
+  const [rowsWithFix, rowsWithoutFix] = partition(rows, ({ input }) => isInServiceArea(input));
   for (const row of rowsWithoutFix) rejectRow(row, 'no_fix');
+  if (rowsWithFix.length === 0) return;
 
   const positions = rowsWithFix.map(({ input, order, timeMs }) => {
     const { lat, lng } = toBd09(input, input.datum);
@@ -40,3 +41,9 @@ export async function storePositions(
     lng,
   }));
 }
+
+export const positionStore: TelemetryStore<PositionInput> = {
+  table: 'positions',
+  isWellFormed: compileRowSchema(positionInputSchema),
+  storeRows: storePositions,
+};

@@ -3,7 +3,14 @@ import type { Generated } from 'kysely';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    sensors: { key: Generated<number>; userId: string; orderId: string; sensorId: string };
+    sensors: {
+      key: Generated<number>;
+      userId: string;
+      orderId: string;
+      sensorId: string;
+      /** When a row first named it while goods were on board. */
+      heardAt: Instant | null;
+    };
     readings: {
       sensorKey: number;
       at: Instant;

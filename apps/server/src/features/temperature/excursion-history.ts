@@ -19,12 +19,13 @@ export async function getExcursionHistory(
 ): Promise<ExcursionHistory> {
   const { rows } = await sql<HistoryRow>`
     with entries as (
-      select sensor_id, started_at, last_at, recovered_at, peak_celsius,
+      select sensor_id, started_at, last_at, recovered_at, peak_celsius, opposite_peak_celsius,
         null as revised_at, null as record_id
       from runs
       where order_id = ${order.id} and confirmed_at is not null
       union all
-      select sensor_id, started_at, last_at, null, alerted_celsius, revised_at, id
+      select sensor_id, started_at, last_at, null, peak_celsius, opposite_peak_celsius,
+        revised_at, id
       from alerted_excursions
       where order_id = ${order.id} and revised_at is not null
     ),
@@ -37,19 +38,22 @@ export async function getExcursionHistory(
       limit ${MAX_EXCURSION_HISTORY_ENTRIES}
     )
     select listed.sensor_id, listed.started_at, listed.last_at, recovered_at, peak_celsius,
-      listed.revised_at, coalesce(records.late, false) as late, acknowledged_at,
+      opposite_peak_celsius, listed.revised_at, coalesce(late, false) as late, acknowledged_at,
       acknowledgement_note, current_count, revised_count
     from listed
-    -- A current excursion has no stable id. Its record is the first one that it overlaps.
-    left join alerted_excursions as records
-      on records.order_id = ${order.id} and records.id = coalesce(listed.record_id, (
-        select id from alerted_excursions as alerted
-        where alerted.order_id = ${order.id} and alerted.sensor_id = listed.sensor_id
-          and alerted.started_at <= listed.last_at and listed.started_at <= alerted.last_at
-        order by alerted.started_at
-        limit 1
-      ))
-    left join alerts on alerts.order_id = ${order.id} and alerts.id = records.alert_id
+    -- A current excursion has no stable id. Its record is the first one that it overlaps and that was
+    -- not acknowledged before it began.
+    left join lateral (
+      select records.late, acknowledged_at, acknowledgement_note
+      from alerted_excursions as records
+      join alerts on alerts.id = records.alert_id
+      where records.order_id = ${order.id} and records.sensor_id = listed.sensor_id
+        and records.started_at <= listed.last_at and listed.started_at <= records.last_at
+        and records.id = coalesce(listed.record_id, records.id)
+        and listed.started_at < coalesce(acknowledged_at, 'infinity')
+      order by records.started_at
+      limit 1
+    ) as record on true
     order by listed.started_at, listed.sensor_id, listed.revised_at
   `.execute(db);
 

@@ -11,7 +11,14 @@ export async function listExcursions(
   const order = await getOrderRow(context, orderId);
   const runs = await context.db
     .selectFrom('runs')
-    .select(['sensorId', 'startedAt', 'lastAt', 'recoveredAt', 'peakCelsius'])
+    .select([
+      'sensorId',
+      'startedAt',
+      'lastAt',
+      'recoveredAt',
+      'peakCelsius',
+      'oppositePeakCelsius',
+    ])
     .where('orderId', '=', order.id)
     .where('confirmedAt', 'is not', null)
     .orderBy('startedAt')

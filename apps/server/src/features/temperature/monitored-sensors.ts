@@ -1,18 +1,17 @@
-import type { Instant, TimeRange } from '@coldchain/domain';
-import { sql } from 'kysely';
+import type { TimeRange } from '@coldchain/domain';
+import map from 'lodash/map';
 import max from 'lodash/max';
 
 import type { Context } from '../../platform/context';
-import type { OrderRow } from '../orders/tables';
-
-export interface Sensor {
-  key: number;
-  sensorId: string;
-}
+import {
+  listRecordSensors,
+  type MonitoredOrder,
+  type RecordSensor,
+} from '../telemetry/record-sensors';
 
 export interface MonitoredSensors {
   /** Sorted by `sensorId`. Empty before pickup. */
-  sensors: Sensor[];
+  sensors: RecordSensor[];
   /**
    * From pickup to the last unloading. While goods are on board it ends now, or at the newest
    * reading if a device's clock is ahead.
@@ -21,20 +20,13 @@ export interface MonitoredSensors {
 }
 
 export async function getMonitoredSensors(
-  { db, clock }: Context,
-  { id: orderId, pickedUpAt, unloadedAt }: OrderRow,
+  context: Context,
+  order: MonitoredOrder,
 ): Promise<MonitoredSensors> {
-  const now = clock.now();
-  if (!pickedUpAt) return { sensors: [], monitoringWindow: { from: now, to: now } };
+  const now = context.clock.now();
+  if (!order.pickedUpAt) return { sensors: [], monitoringWindow: { from: now, to: now } };
 
-  const { rows: sensors } = await sql<Sensor & { newestAt: Instant | null }>`
-    select key, sensor_id,
-      (select max(at) from readings where sensor_key = key and at > ${now}) as newest_at
-    from sensors
-    where order_id = ${orderId}
-    order by sensor_id
-  `.execute(db);
-
-  const to = unloadedAt ?? max(sensors.map(({ newestAt }) => newestAt)) ?? now;
-  return { sensors, monitoringWindow: { from: pickedUpAt, to } };
+  const sensors = await listRecordSensors(context, [order]);
+  const to = order.unloadedAt ?? max([now, ...map(sensors, 'lastAt')]) ?? now;
+  return { sensors, monitoringWindow: { from: order.pickedUpAt, to } };
 }

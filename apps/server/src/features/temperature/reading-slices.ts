@@ -1,5 +1,4 @@
 import {
-  BAND_LIMITS,
   SENSOR_TIMEOUT,
   type FaultPeriod,
   type Instant,
@@ -10,7 +9,8 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../platform/context';
-import { IS_VALID_READING } from '../telemetry/latest-readings';
+import { toInterval } from '../../platform/database/rows';
+import { IS_VALID_READING, isReadingOutOfBand } from '../telemetry/reading-predicates';
 
 interface SliceQuery {
   sensorKey: number;
@@ -25,10 +25,6 @@ interface SliceRow extends ReadingSlice {
   firstFaultAt: Instant;
   lastFaultAt: Instant;
   firstFaultValue: number;
-}
-
-function toInterval(durationMs: number): RawBuilder<unknown> {
-  return sql`${`${durationMs} milliseconds`}::interval`;
 }
 
 /** The `Sample` at `index` of a slice's parallel arrays. */
@@ -58,7 +54,6 @@ export async function loadReadingSlices(
   { db }: Context,
   { sensorKey, tempBand, range, bucketMs }: SliceQuery,
 ): Promise<{ slices: ReadingSlice[]; faultSlices: FaultPeriod[] }> {
-  const band = BAND_LIMITS[tempBand];
   const bucket = toInterval(bucketMs);
 
   const { rows } = await sql<SliceRow>`
@@ -94,9 +89,7 @@ export async function loadReadingSlices(
         min(celsius) filter (where is_valid) as min_celsius,
         max(celsius) filter (where is_valid) as max_celsius,
         sum(celsius) filter (where is_valid) as sum_celsius,
-        count(*) filter (
-          where is_valid and celsius not between ${band.min} and ${band.max}
-        ) as out_of_band_count,
+        count(*) filter (where ${isReadingOutOfBand(tempBand)}) as out_of_band_count,
         array_agg(at) filter (where not is_valid) as fault_times,
         array_agg(celsius) filter (where not is_valid) as fault_values
       from (

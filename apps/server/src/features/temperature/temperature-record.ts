@@ -3,6 +3,7 @@ import {
   buildSensorSeries,
   clampRange,
   computeBucketMs,
+  isSuspectPlateau,
   type SensorSeries,
   type TempBand,
   type TemperatureRecord,
@@ -13,8 +14,10 @@ import chunk from 'lodash/chunk';
 
 import type { Context } from '../../platform/context';
 import type { OrderRow } from '../orders/tables';
-import { IS_VALID_READING } from '../telemetry/latest-readings';
-import { getMonitoredSensors, type Sensor } from './monitored-sensors';
+import { findPlateaus } from '../telemetry/find-plateaus';
+import { IS_VALID_READING } from '../telemetry/reading-predicates';
+import type { RecordSensor } from '../telemetry/record-sensors';
+import { getMonitoredSensors } from './monitored-sensors';
 import { loadReadingSlices } from './reading-slices';
 
 /** Limits the database connections that one request holds. */
@@ -70,15 +73,22 @@ async function sumOutOfBandSeconds(
 
 async function loadSensorSeries(
   context: Context,
-  { key: sensorKey, sensorId }: Sensor,
+  sensor: RecordSensor,
   options: SeriesOptions,
 ): Promise<SensorSeries> {
-  const { range, bucketMs } = options;
+  const { key: sensorKey, sensorId } = sensor;
+  const { tempBand, monitoringWindow, range, bucketMs } = options;
   const slices = await loadReadingSlices(context, { ...options, sensorKey });
   const outerRange = await findOuterRange(context, sensorKey, options);
   const outOfBandSeconds = await sumOutOfBandSeconds(context, sensorKey, range);
+  const plateaus = await findPlateaus(context, [{ sensor, from: monitoringWindow.from }]);
+  const suspectPeriods = plateaus.filter((plateau) => isSuspectPlateau(plateau, tempBand));
 
-  return buildSensorSeries({ ...slices, sensorId, outerRange, outOfBandSeconds }, range, bucketMs);
+  return buildSensorSeries(
+    { ...slices, sensorId, outerRange, outOfBandSeconds, suspectPeriods },
+    range,
+    bucketMs,
+  );
 }
 
 /** `query` defaults to every sensor and the whole monitoring window. */
@@ -98,7 +108,7 @@ export async function getTemperatureRecord(
   );
   const range = clampRange(query, monitoringWindow);
   const bucketMs = computeBucketMs(range, selectedSensors.length);
-  const loadSeries = (sensor: Sensor): Promise<SensorSeries> =>
+  const loadSeries = (sensor: RecordSensor): Promise<SensorSeries> =>
     loadSensorSeries(context, sensor, { tempBand, monitoringWindow, range, bucketMs });
 
   const series: SensorSeries[] = [];

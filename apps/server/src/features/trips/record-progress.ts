@@ -3,7 +3,7 @@ import { ApiError, type Stop, type Trip } from '@coldchain/contract';
 
 import { runInTransaction, type CarrierContext } from '../../platform/context';
 import { moveVehicle } from '../carriers/vehicles';
-import { startMonitoring, stopMonitoring } from '../detection/monitoring-window';
+import { applyMonitoringEdge } from '../detection/monitoring-window';
 import { sendMessage } from '../messages/messages';
 import { getStop, lockOrder } from '../orders/read-order';
 import type { OrderRow } from '../orders/tables';
@@ -48,7 +48,7 @@ async function completeDelivery(transaction: CarrierContext, order: OrderRow): P
     unloadedAt,
     finalFen,
   });
-  await stopMonitoring(transaction, order.id, unloadedAt);
+  await applyMonitoringEdge(transaction, order.id, unloadedAt);
   await sendMessage(transaction, order, 'unloaded');
 
   return finalFen === 0 ? transitionOrder(transaction, unloadedOrder, 'settled') : unloadedOrder;
@@ -59,7 +59,7 @@ export function recordPickup(context: CarrierContext, orderId: string): Promise<
     if (order.pickedUpAt) return order;
 
     const pickedUpAt = transaction.clock.now();
-    await startMonitoring(transaction, orderId, pickedUpAt);
+    await applyMonitoringEdge(transaction, orderId, pickedUpAt);
     return transitionOrder(transaction, order, 'picked_up', { pickedUpAt });
   });
 }

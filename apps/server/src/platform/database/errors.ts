@@ -2,6 +2,7 @@ import { ApiError } from '@coldchain/contract';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
+const CHECK_VIOLATION_SQLSTATE = '23514';
 /** SQLSTATE prefixes of the failures that a retry on another connection can resolve. */
 const TRANSIENT_SQLSTATES = [
   '08', // connection_exception
@@ -15,6 +16,11 @@ const TRANSIENT_SQLSTATES = [
 
 export function isUniqueViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_SQLSTATE;
+}
+
+/** Also raised for a row that fits no partition of its table. */
+export function isCheckViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === CHECK_VIOLATION_SQLSTATE;
 }
 
 /** The driver reports a lost connection or a timeout as a plain `Error`. A subclass is a bug. */

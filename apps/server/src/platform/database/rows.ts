@@ -49,8 +49,12 @@ export function isAnyOf(column: string, values: readonly unknown[]): RawBuilder<
 /** `rows` as a FROM item. One JSON parameter is far cheaper to build than a long VALUES list. */
 export function toRecordSet<Table extends keyof Tables>(
   table: Table,
-  rows: readonly Tables[Table][],
+  rows: readonly Partial<Tables[Table]>[],
 ): RawBuilder<unknown> {
   const records = rows.map((row) => mapKeys(row, (_, key) => toColumnName(key)));
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+export function toInterval(durationMs: number): RawBuilder<unknown> {
+  return sql`${`${durationMs} milliseconds`}::interval`;
 }

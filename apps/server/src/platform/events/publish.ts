@@ -59,10 +59,12 @@ export async function publishEvents(
 }
 
 /** The topic of a shipper's events is the user id. */
-export function publishShipperEvent(
+export function publishShipperEvents(
   db: Database,
-  userId: string,
-  event: ShipperEvent,
+  events: readonly { userId: string; event: ShipperEvent }[],
 ): Promise<void> {
-  return publishEvents(db, [{ topic: userId, payload: JSON.stringify(event) }]);
+  return publishEvents(
+    db,
+    events.map(({ userId, event }) => ({ topic: userId, payload: JSON.stringify(event) })),
+  );
 }

@@ -1,16 +1,11 @@
-import { ApiError, toJsonSchema, type Endpoint, type Schema } from '@coldchain/contract';
-import { Ajv2020 } from 'ajv/dist/2020';
+import { ApiError, type Endpoint, type Schema } from '@coldchain/contract';
 import type { FastifyRequest } from 'fastify';
-import memoize from 'lodash/memoize';
 
 import { getClientAddress } from './client-address';
 import type { RequestOrigin } from './routes';
 
 type RequestPart = 'params' | 'query' | 'body';
 type BodyParser = (request: FastifyRequest) => { body?: unknown; contentType?: string };
-
-const ajv = new Ajv2020();
-const compileSchema = memoize((schema: Schema) => ajv.compile(toJsonSchema(schema)));
 
 function validatePart(request: FastifyRequest, part: RequestPart, schema?: Schema): unknown {
   if (!schema) return undefined;
@@ -19,16 +14,6 @@ function validatePart(request: FastifyRequest, part: RequestPart, schema?: Schem
   if (result.error)
     throw new ApiError('invalid_request', `Invalid ${part}: ${result.error.message}`);
   return result.value;
-}
-
-function createCompiledBodyParser(schema: Schema): BodyParser {
-  const isValid = compileSchema(schema);
-
-  return ({ body }) => {
-    if (isValid(body)) return { body };
-    const reason = ajv.errorsText(isValid.errors, { dataVar: 'body' });
-    throw new ApiError('invalid_request', `Invalid body: ${reason}`);
-  };
 }
 
 function createBinaryBodyParser(contentTypes: readonly string[]): BodyParser {
@@ -43,14 +28,12 @@ function createBinaryBodyParser(contentTypes: readonly string[]): BodyParser {
   };
 }
 
-function createJsonBodyParser({ body: schema, isHighVolume }: Endpoint): BodyParser {
-  const parseCompiled = schema && isHighVolume && createCompiledBodyParser(schema);
-
+function createJsonBodyParser(schema?: Schema): BodyParser {
   return (request) => {
     if (schema && Buffer.isBuffer(request.body)) {
       throw new ApiError('unsupported_media_type', 'Content-Type must be application/json');
     }
-    return parseCompiled ? parseCompiled(request) : { body: validatePart(request, 'body', schema) };
+    return { body: validatePart(request, 'body', schema) };
   };
 }
 
@@ -58,7 +41,7 @@ function createJsonBodyParser({ body: schema, isHighVolume }: Endpoint): BodyPar
 export function createInputParser(endpoint: Endpoint): (request: FastifyRequest) => RequestOrigin {
   const parseBody = endpoint.consumes
     ? createBinaryBodyParser(endpoint.consumes)
-    : createJsonBodyParser(endpoint);
+    : createJsonBodyParser(endpoint.envelope ?? endpoint.body);
 
   return (request) => {
     const params = validatePart(request, 'params', endpoint.params);

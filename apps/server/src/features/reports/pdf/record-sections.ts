@@ -1,4 +1,3 @@
-import type { ExcursionEntry } from '@coldchain/contract';
 import {
   formatCelsius,
   formatChinaTime,
@@ -6,7 +5,6 @@ import {
   getRangeSeconds,
   type TimeRange,
 } from '@coldchain/domain';
-import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 
 import type { Pdf } from './document';
@@ -40,43 +38,6 @@ export function drawStatistics(pdf: Pdf, report: Report): Promise<void> {
         : MISSING_VALUE,
       formatter.formatDuration(statistics.noDataSeconds),
     ]),
-  });
-}
-
-function formatRemarks(entry: ExcursionEntry, { order, t }: Report): string {
-  const { acknowledgedAt, recoveredAt, revisedAt } = entry;
-
-  return compact([
-    revisedAt && t('revised', { time: formatMinute(revisedAt) }),
-    !revisedAt && !recoveredAt && t(order.unloadedAt ? 'notRecovered' : 'ongoing'),
-    entry.late && t('foundLate'),
-    acknowledgedAt
-      ? t('acknowledged', { time: formatMinute(acknowledgedAt) })
-      : t('notAcknowledged'),
-    entry.acknowledgementNote,
-  ]).join('\n');
-}
-
-export function drawExcursions(pdf: Pdf, report: Report): Promise<void> {
-  const { excursions, t, formatter } = report;
-
-  return drawTable(pdf, report, {
-    title: t('excursions'),
-    columns: [
-      { header: t('sensor'), weight: 18 },
-      { header: t('period'), weight: 21 },
-      { header: t('duration'), weight: 15 },
-      { header: t('peak'), weight: 11 },
-      { header: t('remarks'), weight: 35 },
-    ],
-    rows: excursions.entries.map((entry) => [
-      entry.sensorId,
-      [entry.startedAt, entry.lastAt].map(formatChinaTime).join('\n'),
-      formatter.formatDuration(entry.seconds),
-      formatCelsius(entry.peakCelsius),
-      formatRemarks(entry, report),
-    ]),
-    totalRowCount: excursions.currentCount + excursions.revisedCount,
   });
 }
 
@@ -131,3 +92,32 @@ export function drawFaults(pdf: Pdf, report: Report): Promise<void> {
     totalRowCount: sumBy(record.series, ({ statistics }) => statistics.faultPeriodCount),
   });
 }
+
+/** Draws nothing if no probe is suspect. */
+export async function drawSuspectPeriods(pdf: Pdf, report: Report): Promise<void> {
+  const { record, t, formatter } = report;
+  const rows = record.series.flatMap(({ sensorId, suspectPeriods = [] }) =>
+    suspectPeriods.map((period) => [
+      sensorId,
+      formatChinaTime(period.from),
+      formatChinaTime(period.to),
+      formatter.formatDuration(getRangeSeconds(period)),
+      formatCelsius(period.celsius),
+    ]),
+  );
+  if (rows.length === 0) return;
+
+  await drawTable(pdf, report, {
+    title: t('suspectProbe'),
+    columns: [
+      { header: t('sensor'), weight: 18 },
+      { header: t('from'), weight: 21 },
+      { header: t('to'), weight: 26 },
+      { header: t('duration'), weight: 18 },
+      { header: t('reportedValue'), weight: 17 },
+    ],
+    rows,
+  });
+}
+
+export { drawExcursions } from './alert-sections';

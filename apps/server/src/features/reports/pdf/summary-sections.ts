@@ -9,6 +9,8 @@ import {
   type SensorStatistics,
 } from '@coldchain/domain';
 import compact from 'lodash/compact';
+import filter from 'lodash/filter';
+import map from 'lodash/map';
 import sumBy from 'lodash/sumBy';
 
 import {
@@ -82,8 +84,10 @@ export function drawVerdict(pdf: Pdf, { order, record, excursions, t }: Report):
     gapCount: formatTotal('gapCount'),
     faultCount: formatTotal('faultCount'),
   });
+  const suspectSensorIds = map(filter(record.series, 'suspectPeriods'), 'sensorId');
   const details = compact([
     record.series.length > 0 && counts,
+    suspectSensorIds.length > 0 && t('suspectSensors', { sensors: suspectSensorIds.join(', ') }),
     hasMissingData(record) && t('unknownTemperature'),
   ]);
 

@@ -1,0 +1,57 @@
+import type { AlertRecord, ExcursionEntry } from '@coldchain/contract';
+import { formatCelsius, formatChinaTime, formatPeaks } from '@coldchain/domain';
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
+
+import type { Pdf } from './document';
+import { formatMinute, MISSING_VALUE, type Report } from './report';
+import { drawTable } from './table';
+
+const MAX_LISTED_ALERTS = 200;
+
+function formatAcknowledgement(
+  { late, acknowledgedAt, acknowledgementNote }: AlertRecord | ExcursionEntry,
+  { t }: Report,
+): string {
+  return compact([
+    late && t('foundLate'),
+    acknowledgedAt
+      ? t('acknowledged', { time: formatMinute(acknowledgedAt) })
+      : t('notAcknowledged'),
+    acknowledgementNote,
+  ]).join('\n');
+}
+
+function formatRemarks(entry: ExcursionEntry, report: Report): string {
+  const { order, t } = report;
+  const { recoveredAt, revisedAt } = entry;
+
+  return compact([
+    revisedAt && t('revised', { time: formatMinute(revisedAt) }),
+    !revisedAt && !recoveredAt && t(order.unloadedAt ? 'notRecovered' : 'ongoing'),
+    formatAcknowledgement(entry, report),
+  ]).join('\n');
+}
+
+export function drawExcursions(pdf: Pdf, report: Report): Promise<void> {
+  const { excursions, t, formatter } = report;
+
+  return drawTable(pdf, report, {
+    title: t('excursions'),
+    columns: [
+      { header: t('sensor'), weight: 18 },
+      { header: t('period'), weight: 21 },
+      { header: t('duration'), weight: 15 },
+      { header: t('peak'), weight: 11 },
+      { header: t('remarks'), weight: 35 },
+    ],
+    rows: excursions.entries.map((entry) => [
+      entry.sensorId,
+      [entry.startedAt, entry.lastAt].map(formatChinaTime).join('\n'),
+      formatter.formatDuration(entry.seconds),
+      formatPeaks(entry),
+      formatRemarks(entry, report),
+    ]),
+    totalRowCount: excursions.currentCount + excursions.revisedCount,
+  });
+}
