@@ -1,4 +1,5 @@
 export { createServer, type Server, type ServerOptions } from './create-server';
+export { updateVacancies } from './features/matching/vacancies';
 export { REJECTED_ROW_TOPIC } from './features/telemetry/ingest-pipeline';
 export type { Settings } from './platform/context';
 export { PermanentError } from './platform/permanent-error';

@@ -1,4 +1,8 @@
 /** Bulk data for tests and benchmarks. Creating each row through the API would take minutes. */
+import { updateVacancies } from '@coldchain/server';
+import chunk from 'lodash/chunk';
+import map from 'lodash/map';
+
 import { runStatement } from './databases';
 import type { Stack } from './stack';
 
@@ -55,4 +59,13 @@ export async function cloneSettledOrder(
       order_number: `(select number from orders where id = ${id})`,
     },
   );
+}
+
+/** Matching sees a vehicle or an accepted order that was inserted in SQL only after this call. */
+export async function rebuildVacancies({ server: { context } }: Stack): Promise<void> {
+  const vehicles = await context.db.selectFrom('vehicles').select('id').execute();
+
+  for (const vehicleIds of chunk(map(vehicles, 'id'), 1000)) {
+    await context.db.transaction().execute((db) => updateVacancies({ ...context, db }, vehicleIds));
+  }
 }

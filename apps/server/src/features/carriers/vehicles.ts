@@ -12,7 +12,7 @@ import omit from 'lodash/omit';
 import { runInTransaction, type CarrierContext, type Context } from '../../platform/context';
 import { fetchPage, mapPage } from '../../platform/database/rows';
 import { runInExclusiveTransaction } from '../../platform/exclusive-transaction';
-import { updateVacancy } from '../matching/vacancies';
+import { updateVacancies } from '../matching/vacancies';
 import type { VehicleRow } from './tables';
 
 type VehicleLocation = VehicleRequest['location'];
@@ -77,7 +77,7 @@ export function registerVehicle(
       .executeTakeFirstOrThrow(
         () => new ApiError('conflict', `Plate ${request.plate} is registered to another carrier`),
       );
-    await updateVacancy(transaction, row.id);
+    await updateVacancies(transaction, [row.id]);
     return toVehicle(row);
   });
 }
@@ -121,7 +121,7 @@ export function setVehicleAvailability(
       .where((eb) => eb.and({ id, carrierId }))
       .returningAll()
       .executeTakeFirstOrThrow(() => new ApiError('not_found', `Vehicle ${vehicleId} not found`));
-    await updateVacancy(transaction, id);
+    await updateVacancies(transaction, [id]);
     return toVehicle(row);
   });
 }
@@ -133,5 +133,5 @@ export async function moveVehicle(
 ): Promise<void> {
   const { db } = transaction;
   await db.updateTable('vehicles').set({ lat, lng }).where('id', '=', vehicleId).execute();
-  await updateVacancy(transaction, vehicleId);
+  await updateVacancies(transaction, [vehicleId]);
 }

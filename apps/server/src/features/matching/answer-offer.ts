@@ -10,7 +10,7 @@ import type { OrderRow } from '../orders/tables';
 import { transitionOrder } from '../orders/write-order';
 import { stopMatching } from './refresh-offers';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
-import { lockVehicles, updateVacancy, type VehicleState } from './vacancies';
+import { lockVehicles, updateVacancies, type VehicleState } from './vacancies';
 import { closeOffers } from './write-offers';
 
 /** The order's lock guards its offers, so the offer is read again once that lock is held. */
@@ -80,7 +80,7 @@ export function acceptOffer(context: CarrierContext, offerId: string): Promise<O
     const { carrierId, driverName, driverPhone, plate } = vehicle;
     const assignment = { vehicleId, carrierId, driverName, driverPhone, plate };
     const matchedOrder = await transitionOrder(transaction, order, 'matched', assignment);
-    await updateVacancy(transaction, vehicleId);
+    await updateVacancies(transaction, [vehicleId]);
     await sendMessage(transaction, order, 'matched');
     return matchedOrder;
   });

@@ -13,7 +13,7 @@ import {
 } from '../orders/matching-jobs';
 import { lockOrder } from '../orders/read-order';
 import { matchOrder } from './match-order';
-import { loadVehicles, updateVacancy } from './vacancies';
+import { loadVehicles, updateVacancies } from './vacancies';
 import { findWaitingOrderId } from './vehicle-searches';
 
 const REPEAT_SEARCH_JOB = 'repeat-search';
@@ -47,7 +47,7 @@ async function fillVacancy(transaction: Context, vehicleId: string): Promise<Ins
   const [vehicle] = await loadVehicles(transaction, [vehicleId]);
   const orderId = vehicle && (await findWaitingOrderId(transaction, vehicle));
   if (!orderId) {
-    const hasNewVacancy = await updateVacancy(transaction, vehicleId);
+    const hasNewVacancy = await updateVacancies(transaction, [vehicleId]);
     // This run and a concurrent search miss each other's uncommitted rows, so the job runs again.
     return hasNewVacancy ? addMs(transaction.clock.now(), SECOND) : null;
   }

@@ -76,6 +76,9 @@ export function saveVacancies(transaction: Context, vehicles: VehicleState[]): P
   return replaceRows(transaction, 'vacancies', isAnyOf('vehicleId', map(vehicles, 'id')), rows);
 }
 
-export async function updateVacancy(transaction: Context, vehicleId: string): Promise<boolean> {
-  return saveVacancies(transaction, await lockVehicles(transaction, [vehicleId]));
+export async function updateVacancies(
+  transaction: Context,
+  vehicleIds: string[],
+): Promise<boolean> {
+  return saveVacancies(transaction, await lockVehicles(transaction, vehicleIds));
 }
