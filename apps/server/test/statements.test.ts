@@ -106,6 +106,16 @@ test('the total of a thousand orders is exact', async ({ stack }) => {
   });
 });
 
+test('the largest month loads before PostgreSQL has statistics on its rows', async ({ stack }) => {
+  const { shipper, order } = await createSettledShipment(stack);
+  await cloneSettledOrder(stack, order.id, 19_999);
+
+  expect(await getTotals(shipper)).toMatchObject({
+    orderCount: 20_000,
+    paidFen: order.finalFen * 20_000,
+  });
+});
+
 test('an order that settled for ¥0 has a row', async ({ stack }) => {
   const { shipper, order } = await createFreeShipment(stack);
 

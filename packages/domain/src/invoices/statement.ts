@@ -7,7 +7,7 @@ import type { Fen } from '../pricing/money';
 import { PRICE_LINE_KINDS, sumPriceLines, type PriceLine } from '../pricing/quote';
 import type { Instant } from '../time';
 import type { InvoiceState } from './invoice-state';
-import { getChinaMonth, type Month } from './month';
+import { getMonthRange, type Month } from './month';
 
 interface StatementPayment {
   orderId: string;
@@ -61,10 +61,16 @@ function toLedgerEntries(payment: StatementPayment): LedgerEntry[] {
   const { orderId, orderNumber, providerRef, paidFen, paidAt, refundedAt } = payment;
   if (paidFen === null || paidAt === null) return [];
 
-  const source = { orderId, orderNumber, providerRef };
-  const paymentEntry: LedgerEntry = { ...source, kind: 'payment', at: paidAt, amountFen: paidFen };
+  const paymentEntry: LedgerEntry = {
+    orderId,
+    orderNumber,
+    providerRef,
+    kind: 'payment',
+    at: paidAt,
+    amountFen: paidFen,
+  };
   if (refundedAt === null) return [paymentEntry];
-  return [paymentEntry, { ...source, kind: 'refund', at: refundedAt, amountFen: -paidFen }];
+  return [paymentEntry, { ...paymentEntry, kind: 'refund', at: refundedAt, amountFen: -paidFen }];
 }
 
 /** The payments and refunds that fall in `month`, oldest first. */
@@ -72,7 +78,8 @@ export function listLedgerEntries(
   month: Month,
   payments: readonly StatementPayment[],
 ): LedgerEntry[] {
-  const entries = payments.flatMap(toLedgerEntries).filter(({ at }) => getChinaMonth(at) === month);
+  const { start, end } = getMonthRange(month);
+  const entries = payments.flatMap(toLedgerEntries).filter(({ at }) => at >= start && at < end);
   return sortBy(entries, 'at');
 }
 
@@ -86,11 +93,13 @@ export function buildStatementRows<Order extends StatementOrder>(
   orders: readonly Order[],
   entries: readonly LedgerEntry[],
 ): StatementRow<Order>[] {
+  const { start, end } = getMonthRange(month);
   const entriesByOrderId = groupBy(entries, 'orderId');
 
   return orders.flatMap((order) => {
     const orderEntries = entriesByOrderId[order.id] ?? [];
-    const isSettledInMonth = order.settledAt !== null && getChinaMonth(order.settledAt) === month;
+    const { settledAt } = order;
+    const isSettledInMonth = settledAt !== null && settledAt >= start && settledAt < end;
     if (!isSettledInMonth && orderEntries.length === 0) return [];
 
     const paidFen = sumEntries(orderEntries, 'payment');

@@ -3,13 +3,16 @@ import {
   buildStatementRows,
   getMonthRange,
   listLedgerEntries,
-  type Instant,
   type LedgerEntry,
   type Month,
   type StatementOrder,
   type StatementRow,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 
 import type { ShipperContext } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/rows';
@@ -17,12 +20,13 @@ import type { OrderRow } from '../orders/tables';
 
 /** Bounds the memory of one request. */
 const MAX_STATEMENT_ROWS = 20_000;
+/** Bounds the time for which one batch blocks the event loop. */
+const ORDERS_PER_BATCH = 1000;
 
-/** An order that costs nothing settles at unloading, without a payment. */
-const SETTLED_AT = sql<Instant | null>`
-  case when orders.final_fen = 0 then orders.unloaded_at else payments.paid_at end`;
-
-type OrderDetails = Pick<OrderRow, 'number' | 'reference' | 'serviceType' | 'cityCodes' | 'plate'>;
+type OrderDetails = Pick<
+  OrderRow,
+  'seq' | 'number' | 'reference' | 'serviceType' | 'cityCodes' | 'plate'
+>;
 type DetailedOrder = StatementOrder & OrderDetails & { invoiceTitle: string | null };
 export type DetailedRow = StatementRow<DetailedOrder>;
 
@@ -74,26 +78,37 @@ async function listFreeOrderIds({ db, userId }: ShipperContext, month: Month): P
   return orders.map(({ id }) => id);
 }
 
-function loadOrders({ db }: ShipperContext, orderIds: string[]): Promise<DetailedOrder[]> {
-  return db
-    .selectFrom('orders')
-    .leftJoin('payments', (join) =>
-      join.onRef('payments.orderId', '=', 'orders.id').on('payments.state', '=', 'paid'),
-    )
-    .leftJoin('invoices', 'invoices.id', 'orders.invoiceId')
-    .select(['orders.id', 'number', 'reference', 'serviceType', 'cityCodes', 'plate', 'priceLines'])
-    .select(['invoices.state as invoiceState', 'invoices.title as invoiceTitle'])
-    .select(SETTLED_AT.as('settledAt'))
-    .where(isAnyOf('orders.id', orderIds))
-    .orderBy('orders.seq')
-    .execute();
+/**
+ * `limit` makes each join one index lookup per order. Row-level security hides the shipper's row
+ * count from the planner, so with plain joins it can compare each order with all of her payments.
+ */
+async function loadOrders({ db }: ShipperContext, orderIds: string[]): Promise<DetailedOrder[]> {
+  const { rows } = await sql<DetailedOrder>`
+    select orders.id, seq, number, reference, service_type, city_codes, plate, price_lines,
+      invoices.state as invoice_state, invoices.title as invoice_title,
+      -- An order that costs nothing settles at unloading, without a payment.
+      case when final_fen = 0 then unloaded_at else payments.paid_at end as settled_at
+    from unnest(${orderIds}::uuid[]) as requested (id)
+    cross join lateral (select * from orders where id = requested.id limit 1) as orders
+    left join lateral (
+      select paid_at from payments where order_id = orders.id and state = 'paid' limit 1
+    ) as payments on true
+    left join lateral (
+      select state, title from invoices where id = orders.invoice_id limit 1
+    ) as invoices on true
+  `.execute(db);
+  return rows;
 }
 
 export async function loadStatement(context: ShipperContext, month: Month): Promise<Statement> {
   const entries = await loadEntries(context, month);
-  const freeOrderIds = await listFreeOrderIds(context, month);
-  const orderIds = [...entries.map(({ orderId }) => orderId), ...freeOrderIds];
-  const orders = await loadOrders(context, orderIds);
+  const entriesByOrderId = groupBy(entries, 'orderId');
+  const orderIds = union(Object.keys(entriesByOrderId), await listFreeOrderIds(context, month));
 
-  return { month, entries, rows: buildStatementRows(month, orders, entries) };
+  const rows: DetailedRow[] = [];
+  for (const batchIds of chunk(orderIds, ORDERS_PER_BATCH)) {
+    const batchEntries = batchIds.flatMap((orderId) => entriesByOrderId[orderId] ?? []);
+    rows.push(...buildStatementRows(month, await loadOrders(context, batchIds), batchEntries));
+  }
+  return { month, entries, rows: sortBy(rows, ({ order }) => order.seq) };
 }
