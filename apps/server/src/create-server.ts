@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { createFeatures } from './features';
 import { registerLiveSocket } from './features/live/live-socket';
+import { ENDPOINTS_BY_WORKLOAD } from './features/workloads';
 import type { Context, Settings } from './platform/context';
 import { connectDatabase } from './platform/database/connect';
 import { migrateDatabase } from './platform/database/migrate';
@@ -43,7 +44,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const context: Context = { ...ports, settings, hashKeys, db, getShipperDb, bus, log: http.log };
 
   const { routes, tasks, authenticators, shutdownHooks } = mergeFeatures(createFeatures(context));
-  registerRoutes(http, context, { routes, authenticators });
+  registerRoutes(http, context, {
+    routes,
+    authenticators,
+    endpointsByWorkload: ENDPOINTS_BY_WORKLOAD,
+  });
   const { broadcastTime } = registerLiveSocket(http, context, authenticators);
   const worker = createWorker(context, tasks);
 

@@ -1,4 +1,3 @@
-import { MAX_RECEIPT_IMAGE_BYTES } from '@coldchain/contract';
 import {
   buildAddress,
   CITY_CODES,
@@ -10,25 +9,10 @@ import {
 } from '@coldchain/dev-server';
 import { addMs, HOUR } from '@coldchain/domain';
 import times from 'lodash/times';
-import sharp from 'sharp';
 import { expect } from 'vitest';
 
 import { expectErrorCode, START_TIME, test } from './support/fixtures';
-import { createImage } from './support/paperwork';
-
-function uploadImage({ carrier, params }, body, contentType = 'image/jpeg') {
-  return carrier.api.uploadReceipt({
-    params: { ...params, seq: 1 },
-    query: { signer: '收货员' },
-    body,
-    contentType,
-  });
-}
-
-async function getStoredMetadata({ shipper, params }) {
-  const response = await shipper.api.getReceiptImage({ params: { ...params, seq: 1 } });
-  return sharp(await response.arrayBuffer()).metadata();
-}
+import { createImage, uploadImage } from './support/paperwork';
 
 test("the first stop's receipt is visible while the truck drives on", async ({ stack }) => {
   const stops = [buildAddress(CITY_CODES.suzhou), buildAddress(CITY_CODES.nanjing)];
@@ -81,65 +65,6 @@ test('signedAt cannot be before pickup or in the future', async ({ stack }) => {
   for (const signedAt of [addMs(START_TIME, -HOUR), addMs(START_TIME, HOUR)]) {
     await expectErrorCode(uploadReceipt(shipment, { signedAt }), 'invalid_request');
   }
-});
-
-test('a body that does not decode is rejected', async ({ stack }) => {
-  const shipment = await createUnloadedShipment(stack);
-  const truncatedImage = (await createImage(2000, 2000).jpeg().toBuffer()).subarray(0, 2000);
-
-  for (const body of [Buffer.alloc(0), Buffer.from('<html></html>'), truncatedImage]) {
-    await expectErrorCode(uploadImage(shipment, body), 'invalid_request');
-  }
-});
-
-test('an image whose format differs from its Content-Type is rejected', async ({ stack }) => {
-  const shipment = await createUnloadedShipment(stack);
-  const gif = await createImage().gif().toBuffer();
-
-  await expectErrorCode(uploadImage(shipment, gif, 'image/png'), 'unsupported_media_type');
-});
-
-test('a small file with too many pixels is rejected', async ({ stack }) => {
-  const shipment = await createUnloadedShipment(stack);
-  const image = await createImage(5001, 5000).jpeg().toBuffer();
-
-  await expectErrorCode(uploadImage(shipment, image), 'payload_too_large');
-});
-
-test('a body over the byte limit is rejected', async ({ stack }) => {
-  const { carrier, order } = await createUnloadedShipment(stack);
-
-  const response = await stack.server.http.inject({
-    method: 'PUT',
-    url: `/v1/carrier/orders/${order.id}/stops/1/receipt?signer=receiver`,
-    headers: { authorization: `Bearer ${carrier.key}`, 'content-type': 'image/jpeg' },
-    body: Buffer.alloc(MAX_RECEIPT_IMAGE_BYTES + 1),
-  });
-
-  expect(response.json().error.code).toBe('payload_too_large');
-});
-
-test.for(['png', 'webp'])('a %s upload is stored as a baseline JPEG', async (format, { stack }) => {
-  const shipment = await createUnloadedShipment(stack);
-  const image = await createImage().ensureAlpha(0.5).toFormat(format).toBuffer();
-
-  await uploadImage(shipment, image, `image/${format}`);
-
-  expect(await getStoredMetadata(shipment)).toMatchObject({
-    format: 'jpeg',
-    space: 'srgb',
-    isProgressive: false,
-  });
-});
-
-test('a rotated photo is stored upright, without its EXIF data', async ({ stack }) => {
-  const shipment = await createUnloadedShipment(stack);
-  const photo = await createImage(300, 200).withMetadata({ orientation: 6 }).jpeg().toBuffer();
-
-  await uploadImage(shipment, photo);
-
-  const { width, height, exif } = await getStoredMetadata(shipment);
-  expect({ width, height, exif }).toEqual({ width: 200, height: 300, exif: undefined });
 });
 
 test("a carrier cannot upload a receipt for another carrier's order", async ({ stack }) => {

@@ -9,6 +9,8 @@ import { ApiError, NetworkError, type ErrorBody } from './errors';
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 const REQUEST_TIMEOUT_MS = 20_000;
+/** The server processes files one at a time, so a request can wait behind others. */
+const FILE_REQUEST_TIMEOUT_MS = 60_000;
 
 type ClientMethod<Target extends Endpoint> =
   unknown extends EndpointInput<Target>
@@ -73,7 +75,9 @@ async function sendRequest(
 ): Promise<unknown> {
   const token = endpoint.access === 'guest' ? undefined : options.getToken?.();
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timeoutMs =
+    endpoint.produces || endpoint.consumes ? FILE_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
 
   try {
     const response = await fetch(options.baseUrl + buildPath(endpoint, input), {

@@ -6,6 +6,7 @@ import { build, type Plugin } from 'esbuild';
 import { assertNoDevelopmentSources } from './check-sources';
 import { REPOSITORY_ROOT } from './paths';
 
+const FILE_TASKS_ENTRY_POINT = './apps/server/src/features/file-tasks/file-tasks.ts';
 const BARE_SPECIFIER_PATTERN = /^[^./]/;
 const NESTED_RESOLUTION = Symbol('nested resolution');
 
@@ -36,13 +37,14 @@ function externalizeDependencies(outputDirectory: string): Plugin {
 }
 
 /**
- * Compiles `entryPoint` and the workspace packages that it imports into main.js and its chunks.
- * Returns the paths of the compiled sources, relative to the repository root.
+ * Compiles `entryPoint` and the workspace packages that it imports into main.js and its chunks, and
+ * the server's subprocess into file-tasks.js. Returns the paths of the compiled sources, relative to
+ * the repository root.
  */
 export async function bundleServer(outputDirectory: string, entryPoint: string): Promise<string[]> {
   const { metafile } = await build({
     absWorkingDir: REPOSITORY_ROOT,
-    entryPoints: { main: entryPoint },
+    entryPoints: { main: entryPoint, 'file-tasks': FILE_TASKS_ENTRY_POINT },
     outdir: outputDirectory,
     bundle: true,
     splitting: true,

@@ -14,6 +14,15 @@ export function createImage(width = 300, height = 200) {
   return sharp({ create: { width, height, channels: 3, background: 'white' } });
 }
 
+export function uploadImage({ carrier, params }, body, contentType = 'image/jpeg') {
+  return carrier.api.uploadReceipt({
+    params: { ...params, seq: 1 },
+    query: { signer: '收货员' },
+    body,
+    contentType,
+  });
+}
+
 export function createPdf(text = 'Invoice', options = {}) {
   const document = new PDFDocument(options).text(text);
   document.end();

@@ -4,7 +4,6 @@ import { allowMissing, allowNull, defineList, defineObject, type Infer } from '.
 import { orderParamsSchema, stopParamsSchema, stopSeqField } from './orders';
 
 export const MAX_RECEIPT_IMAGE_BYTES = 10 * 1024 * 1024;
-export const MAX_RECEIPT_IMAGE_PIXELS = 25_000_000;
 
 /** Every upload is stored and served in this format. */
 export const RECEIPT_CONTENT_TYPE = 'image/jpeg';

@@ -1,11 +1,25 @@
-import { ApiError, MAX_RECEIPT_IMAGE_PIXELS } from '@coldchain/contract';
-import sharp from 'sharp';
+import { ApiError } from '@coldchain/contract';
+import sharp, { type Metadata } from 'sharp';
 
+import { assertMemoryAvailable } from '../../platform/heavy-work/serve-tasks';
+import { assertWithinImageLimits, estimateDecodedBytes } from './image-limits';
 import type { ReceiptWithImage } from './tables';
 
 /** An A4 page at about 200 dpi. */
 const MAX_STORED_SIDE_PIXELS = 2400;
 const JPEG_QUALITY = 85;
+/** The approximate memory for resizing and encoding, besides the decoder's. */
+const PIPELINE_BYTES = 64 * 1024 * 1024;
+
+/**
+ * The warnings of libjpeg that mean lost pixels. Its others, such as extraneous bytes before a marker
+ * or invalid scan parameters, are usual in photos from phones.
+ */
+const DATA_LOSS_WARNING_PATTERN = /Corrupt JPEG data: (?!\d+ extraneous bytes)/;
+
+// No image is decoded twice, and each further thread would take a core from the server.
+sharp.cache(false);
+sharp.concurrency(1);
 
 type StoredImage = Pick<ReceiptWithImage, 'image' | 'imageWidth' | 'imageHeight'>;
 
@@ -14,23 +28,19 @@ function throwDecodingError(): never {
 }
 
 /** Reads only the header, so an oversized image is rejected before its pixels are decoded. */
-async function assertValidHeader(upload: Uint8Array, contentType: string): Promise<void> {
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false })
+async function readValidHeader(upload: Uint8Array, contentType: string): Promise<Metadata> {
+  const metadata = await sharp(upload, { failOn: 'error', limitInputPixels: false })
     .metadata()
     .catch(throwDecodingError);
 
-  if (`image/${format}` !== contentType) {
+  if (`image/${metadata.format}` !== contentType) {
     throw new ApiError(
       'unsupported_media_type',
-      `Content-Type is ${contentType}, but the body's format is ${format}`,
+      `Content-Type is ${contentType}, but the body's format is ${metadata.format}`,
     );
   }
-  if (width * height > MAX_RECEIPT_IMAGE_PIXELS) {
-    throw new ApiError(
-      'payload_too_large',
-      `Image of ${width} × ${height} exceeds ${MAX_RECEIPT_IMAGE_PIXELS} pixels`,
-    );
-  }
+  assertWithinImageLimits(metadata);
+  return metadata;
 }
 
 /**
@@ -42,9 +52,12 @@ export async function normalizeImage(
   contentType: string,
 ): Promise<StoredImage> {
   if (upload.length === 0) throwDecodingError();
-  await assertValidHeader(upload, contentType);
+  const metadata = await readValidHeader(upload, contentType);
+  assertMemoryAvailable(estimateDecodedBytes(metadata) + PIPELINE_BYTES);
 
-  const { data, info } = await sharp(upload, { autoOrient: true })
+  const warnings: string[] = [];
+  const { data, info } = await sharp(upload, { failOn: 'error', autoOrient: true })
+    .on('warning', (warning: string) => warnings.push(warning))
     .resize(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
@@ -53,5 +66,7 @@ export async function normalizeImage(
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer({ resolveWithObject: true })
     .catch(throwDecodingError);
+  if (warnings.some((warning) => DATA_LOSS_WARNING_PATTERN.test(warning))) throwDecodingError();
+
   return { image: data, imageWidth: info.width, imageHeight: info.height };
 }

@@ -4,11 +4,11 @@ import { ApiError, type Receipt, type ReceiptDetails } from '@coldchain/contract
 import { addMs, MAX_CLOCK_SKEW, type Instant } from '@coldchain/domain';
 
 import { runInTransaction, type CarrierContext } from '../../platform/context';
+import { runFileTask } from '../file-tasks/run-file-task';
 import { getOrderRow, getStop, lockOrder } from '../orders/read-order';
 import type { OrderRow } from '../orders/tables';
 import { updateOrder } from '../orders/write-order';
 import { assertCarrierOwnsOrder } from '../trips/read-trips';
-import { normalizeImage } from './normalize-image';
 import { RECEIPT_COLUMNS } from './read-receipts';
 
 interface ReceiptUpload extends ReceiptDetails {
@@ -69,7 +69,7 @@ export async function uploadReceipt(
   assertSignable(order, upload, uploadedAt);
 
   // Decoding is slow, so it runs before the lock. Neither check above can become false later.
-  const storedImage = await normalizeImage(upload.body, upload.contentType);
+  const storedImage = await runFileTask('normalizeImage', upload.body, upload.contentType);
 
   return runInTransaction(context, async (transaction) => {
     const lockedOrder = await lockOrder(transaction, order.id);

@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-
 import { getReportFileName } from '@coldchain/contract';
 import {
   addMs,
@@ -19,7 +17,8 @@ import { getOrderRow } from '../orders/read-order';
 import { getMonitoredSensors } from '../temperature/monitored-sensors';
 import { createTranslator } from './strings';
 
-const READINGS_PER_PAGE = 1000;
+/** Bounds the time for which one page blocks the event loop. */
+const READINGS_PER_PAGE = 500;
 
 /** `escape_formulas` applies to text only, so a negative temperature stays a number. */
 const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true };
@@ -86,6 +85,6 @@ export async function exportReadings(
   return {
     contentType: 'text/csv; charset=utf-8',
     fileName: getReportFileName(order.number, 'csv'),
-    content: Readable.from(generateChunks(), { objectMode: false }),
+    content: generateChunks(),
   };
 }

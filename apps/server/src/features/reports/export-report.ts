@@ -1,14 +1,13 @@
 import { ApiError, getReportFileName } from '@coldchain/contract';
-import { createFormatter, type Language } from '@coldchain/domain';
+import type { Language } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
 import type { FileReply } from '../../platform/http/routes';
+import { runFileTask } from '../file-tasks/run-file-task';
 import { getOrderRow } from '../orders/read-order';
 import { listReceiptsWithImages } from '../receipts/read-receipts';
 import { getExcursionHistory } from '../temperature/excursion-history';
 import { getTemperatureRecord } from '../temperature/temperature-record';
-import { renderReport } from './pdf/render-report';
-import { createTranslator } from './strings';
 
 export async function exportReport(
   context: Context,
@@ -18,20 +17,13 @@ export async function exportReport(
   const order = await getOrderRow(context, orderId);
   if (!order.pickedUpAt) throw new ApiError('conflict', `Order ${orderId} has not been picked up`);
 
-  const [record, excursions, receipts] = await Promise.all([
-    getTemperatureRecord(context, order),
-    getExcursionHistory(context, order),
-    listReceiptsWithImages(context, orderId),
-  ]);
-  const content = await renderReport({
+  const content = await runFileTask('renderReport', {
     order,
-    record,
-    excursions,
-    receipts,
+    record: await getTemperatureRecord(context, order),
+    excursions: await getExcursionHistory(context, order),
+    receipts: await listReceiptsWithImages(context, orderId),
     generatedAt: context.clock.now(),
     language,
-    t: createTranslator(language),
-    formatter: createFormatter(language),
   });
 
   return {

@@ -3,8 +3,8 @@ import { computeStatementTotals } from '@coldchain/domain';
 
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
+import { runFileTask } from '../file-tasks/run-file-task';
 import { loadStatement } from './load-statement';
-import { writeWorkbook } from './write-workbook';
 
 export const statementsFeature: Feature = {
   routes: defineRoutes(statementEndpoints, {
@@ -13,7 +13,8 @@ export const statementsFeature: Feature = {
       return computeStatementTotals(rows);
     },
     async getStatementWorkbook(context, { params, query }) {
-      return writeWorkbook(await loadStatement(context, params.month), query.language);
+      const statement = await loadStatement(context, params.month);
+      return runFileTask('writeWorkbook', statement, query.language);
     },
   }),
 };

@@ -12,7 +12,7 @@ type BacklogLimit = <Result>(
 ) => Promise<Result>;
 
 /** A chunked body declares no length, so it counts as the largest that its route allows. */
-function getBodyBytes(request: FastifyRequest): number {
+export function getBodyBytes(request: FastifyRequest): number {
   if (request.headers['transfer-encoding']) return request.routeOptions.bodyLimit;
   return Number(request.headers['content-length'] ?? 0);
 }

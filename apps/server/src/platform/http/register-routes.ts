@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { DEFAULT_MAX_BODY_BYTES, type Endpoint } from '@coldchain/contract';
 import { MINUTE } from '@coldchain/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -8,7 +10,13 @@ import { authenticateToken, type Authenticators } from './authentication';
 import { createBacklogLimit } from './backlog-limit';
 import { getClientAddress } from './client-address';
 import type { FileReply, Route } from './routes';
+import { createDownloadLimit, createUploadLimit } from './transfer-limits';
 import { createInputParser } from './validation';
+import {
+  createWorkloadSchedulers,
+  type EndpointsByWorkload,
+  type WorkloadScheduler,
+} from './workload-scheduler';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -19,6 +27,12 @@ declare module 'fastify' {
     /** Read by @fastify/cors. */
     cors?: false;
   }
+}
+
+interface RoutingTable {
+  routes: Route[];
+  authenticators: Authenticators;
+  endpointsByWorkload: EndpointsByWorkload;
 }
 
 function getBearerToken({ headers }: FastifyRequest): string | undefined {
@@ -48,19 +62,22 @@ async function limitRequestRate(
 function sendFile(
   reply: FastifyReply,
   { contentType, content, fileName }: FileReply,
+  scheduler?: WorkloadScheduler,
 ): FastifyReply {
+  reply.type(contentType).header('x-content-type-options', 'nosniff');
   if (fileName) {
     reply.header(
       'content-disposition',
       `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
     );
   }
-  return reply.type(contentType).header('x-content-type-options', 'nosniff').send(content);
+  if (typeof content === 'string' || Buffer.isBuffer(content)) return reply.send(content);
+
+  const chunks = scheduler?.scheduleChunks(reply, content) ?? content;
+  return reply.send(Readable.from(chunks, { objectMode: false }));
 }
 
-function sendResult(reply: FastifyReply, endpoint: Endpoint, result: unknown): unknown {
-  reply.header('cache-control', 'no-store');
-  if (endpoint.produces) return sendFile(reply, result as FileReply);
+function sendJson(reply: FastifyReply, endpoint: Endpoint, result: unknown): unknown {
   if (!endpoint.reply) return reply.code(204).send();
 
   reply.type('application/json; charset=utf-8');
@@ -70,13 +87,17 @@ function sendResult(reply: FastifyReply, endpoint: Endpoint, result: unknown): u
 export function registerRoutes(
   http: FastifyInstance,
   context: Context,
-  { routes, authenticators }: { routes: Route[]; authenticators: Authenticators },
+  { routes, authenticators, endpointsByWorkload }: RoutingTable,
 ): void {
   http.decorateRequest('callerContext');
+  const schedulers = createWorkloadSchedulers(endpointsByWorkload);
+  const admitUpload = createUploadLimit();
+  const trackDownload = createDownloadLimit();
 
   for (const { endpoint, handler } of routes) {
     const parseInput = createInputParser(endpoint);
     const limitBacklog = createBacklogLimit();
+    const scheduler = schedulers.get(endpoint);
 
     http.route({
       method: endpoint.method,
@@ -85,19 +106,32 @@ export function registerRoutes(
       config: endpoint.isHighVolume ? { isHighVolume: true, cors: false } : {},
 
       // Runs before the body is read, so a rejected request costs little.
-      async onRequest(request) {
+      async onRequest(request, reply) {
         if (endpoint.consumes) removeContentTypeParameters(request);
         request.callerContext =
           endpoint.access === 'guest'
             ? context
             : await authenticateToken(authenticators, endpoint.access, getBearerToken(request));
         await limitRequestRate(context, endpoint, request);
+        if (scheduler && endpoint.consumes) await admitUpload(reply);
       },
 
       async handler(request, reply) {
         const input = parseInput(request);
-        const result = await limitBacklog(request, () => handler(request.callerContext, input));
-        return sendResult(reply, endpoint, result);
+        const result = await limitBacklog(request, () =>
+          scheduler
+            ? scheduler.scheduleHandler(reply, (throttledContext) =>
+                handler(throttledContext, input),
+              )
+            : handler(request.callerContext, input),
+        );
+
+        reply.header('cache-control', 'no-store');
+        if (!endpoint.produces) return sendJson(reply, endpoint, result);
+
+        const file = result as FileReply;
+        trackDownload(reply, file);
+        return sendFile(reply, file, scheduler);
       },
     });
   }

@@ -1,5 +1,3 @@
-import type { Readable } from 'node:stream';
-
 import type { Endpoint, EndpointInput, EndpointReply, EndpointTable } from '@coldchain/contract';
 
 import type { Context } from '../context';
@@ -7,7 +5,8 @@ import type { ContextFor } from './authentication';
 
 export interface FileReply {
   contentType: string;
-  content: Buffer | Readable | string;
+  /** A generator is streamed, at the pace at which the client reads. */
+  content: Buffer | string | AsyncGenerator<string>;
   /** Marks the response as a download. */
   fileName?: string;
 }

@@ -1,7 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
-import once from 'lodash/once';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -42,21 +40,17 @@ export type TextStyle = keyof typeof TEXT_STYLES;
 
 const HEADING_HEIGHT = 36;
 
-function readFont(weight: string): Promise<Buffer> {
+function resolveFontPath(weight: string): string {
   const specifier = `@expo-google-fonts/noto-sans-sc/${weight}/NotoSansSC_${weight}.ttf`;
-  return readFile(createRequire(import.meta.url).resolve(specifier));
+  return createRequire(import.meta.url).resolve(specifier);
 }
 
-/** The two files take 21 MB, so they are read on first use and shared by all documents. */
-const loadFonts = once(() => Promise.all([readFont('400Regular'), readFont('600SemiBold')]));
-
-export async function createPdf(options: PDFKit.PDFDocumentOptions): Promise<Pdf> {
-  const [regularFont, boldFont] = await loadFonts();
+export function createPdf(options: PDFKit.PDFDocumentOptions): Pdf {
   const margins = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 8 };
 
   return new PDFDocument({ ...options, size: 'A4', margins, bufferPages: true })
-    .registerFont('regular', regularFont)
-    .registerFont('bold', boldFont);
+    .registerFont('regular', resolveFontPath('400Regular'))
+    .registerFont('bold', resolveFontPath('600SemiBold'));
 }
 
 export function setTextStyle(pdf: Pdf, style: TextStyle, color = TEXT_STYLES[style].color): Pdf {

@@ -1,6 +1,8 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
+import { createFormatter } from '@coldchain/domain';
+
+import { createTranslator } from '../strings';
 import { drawChart } from './chart-section';
 import {
   CONTENT_WIDTH,
@@ -13,7 +15,7 @@ import {
 } from './document';
 import { drawReceipts } from './receipts-section';
 import { drawExcursions, drawFaults, drawGaps, drawStatistics } from './record-sections';
-import type { Report } from './report';
+import type { Report, ReportData } from './report';
 import { drawRoute, drawShipment, drawTitleBar, drawVerdict } from './summary-sections';
 
 function drawDefinitions(pdf: Pdf, { t }: Report): void {
@@ -52,10 +54,11 @@ const SECTIONS: ((pdf: Pdf, report: Report) => void | Promise<void>)[] = [
   drawFooters,
 ];
 
-/** pdfkit is synchronous, so rendering yields between sections to let other requests run. */
-export async function renderReport(report: Report): Promise<Buffer> {
-  const { order, generatedAt, language, t } = report;
-  const pdf = await createPdf({
+export async function renderReport(data: ReportData): Promise<Buffer> {
+  const { order, generatedAt, language } = data;
+  const t = createTranslator(language);
+  const report = { ...data, t, formatter: createFormatter(language) };
+  const pdf = createPdf({
     lang: language,
     info: {
       Title: `${t('title')} ${order.number}`,
@@ -64,10 +67,7 @@ export async function renderReport(report: Report): Promise<Buffer> {
     },
   });
 
-  for (const drawSection of SECTIONS) {
-    await drawSection(pdf, report);
-    await yieldToEventLoop();
-  }
+  for (const drawSection of SECTIONS) await drawSection(pdf, report);
   pdf.end();
   return buffer(pdf);
 }

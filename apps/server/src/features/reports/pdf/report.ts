@@ -11,14 +11,18 @@ import type { OrderRow } from '../../orders/tables';
 import type { ReceiptWithImage } from '../../receipts/tables';
 import type { Translate } from '../strings';
 
-/** The input of every section of the PDF. */
-export interface Report {
+/** Plain data, because it is copied to the subprocess. */
+export interface ReportData {
   order: OrderRow;
   record: TemperatureRecord;
   excursions: ExcursionHistory;
   receipts: ReceiptWithImage[];
   generatedAt: Instant;
   language: Language;
+}
+
+/** The input of every section of the PDF. */
+export interface Report extends ReportData {
   t: Translate;
   formatter: Formatter;
 }

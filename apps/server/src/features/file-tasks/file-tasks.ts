@@ -1,0 +1,12 @@
+/** The entry point of the subprocess that reads and writes files. */
+import { serveTasks } from '../../platform/heavy-work/serve-tasks';
+
+const FILE_TASKS = {
+  countPdfPages: async () => (await import('../invoices/count-pdf-pages')).countPdfPages,
+  normalizeImage: async () => (await import('../receipts/normalize-image')).normalizeImage,
+  renderReport: async () => (await import('../reports/pdf/render-report')).renderReport,
+  writeWorkbook: async () => (await import('../statements/write-workbook')).writeWorkbook,
+};
+export type FileTasks = typeof FILE_TASKS;
+
+serveTasks(FILE_TASKS);
