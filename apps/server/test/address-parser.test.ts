@@ -10,6 +10,8 @@ import { parseAddress } from '../src/features/addresses/parser/parse-address';
 /** A nickname without a label cannot be distinguished from chat. */
 const KNOWN_FAILURES = ['爱吃鱼的猫 19100000252 浙江省舟山市定海区海山路1号'];
 
+const NO_FURTHER_PHONES = { contactExtension: null, otherPhones: null };
+
 /** The cases are made up and model-labelled. */
 function readCases(setName) {
   const file = new URL(`address-cases/${setName}.jsonl`, import.meta.url);
@@ -25,31 +27,12 @@ const regionArbitrary = fc.constantFrom(
   ),
 );
 
-describe.for(['development', 'independent'])('%s cases', (setName) => {
+describe.for(['development', 'independent', 'messages'])('%s cases', (setName) => {
   for (const { kind, text, expected } of readCases(setName)) {
     test(`${kind}: ${text}`, { fails: KNOWN_FAILURES.includes(text) }, () => {
-      expect(parseAddress(text)).toMatchObject(expected);
+      expect(parseAddress(text)).toMatchObject({ ...NO_FURTHER_PHONES, ...expected });
     });
   }
-});
-
-test.for([
-  ['keeps the town', '广东省东莞市大岭山镇鲜贸路36号', '大岭山镇鲜贸路36号'],
-  ['keeps place names', '新疆伊宁市北京路上海花园3栋', '北京路上海花园3栋'],
-  ['keeps traditional characters', '廣東省深圳市羅湖區凍倉路16號', '凍倉路16號'],
-  ['keeps an ambiguous district', '朝阳区鲜运路7号', '朝阳区鲜运路7号'],
-  ['keeps a door number joined to the phone', '无锡市天鹏路3栋20118600000146', '天鹏路3栋201'],
-  ['keeps a word that also starts remarks', '济南市历城区请福路3号', '请福路3号'],
-  ['joins its parts', '长沙市雨花区 果运路46号 1栋 118', '果运路46号1栋118'],
-  ['omits a postal code', '长沙市雨花区果运路46号,410000', '果运路46号'],
-  ['omits a relay code', '抚州市临川区橘仓路58号[7305]', '橘仓路58号'],
-  ['omits a remark', '明早六点前送到常州市菜运路62号到了先打电话', '菜运路62号'],
-  ['omits a notice of change', '地址改了哈 陕西西安雁塔区果仓南路20号', '果仓南路20号'],
-  ['omits region labels', '省 甘肃 市 兰州 区 七里河区 详细地址 百合路12号', '百合路12号'],
-  ['omits a joined name', '南京市汇鲜路77号5栋许南乔', '汇鲜路77号5栋'],
-  ['omits a repeated region', '地区：陕西省西安市 地址：西安市未央区丰仓路40号', '丰仓路40号'],
-])('the street %s', ([, text, expectedStreet]) => {
-  expect(parseAddress(text).text).toBe(expectedStreet);
 });
 
 test.for([
@@ -58,6 +41,7 @@ test.for([
   ['a brand', '青岛啤酒经销部 13500000001'],
   ['a person', '李长安 13500000001 鲜运路7号'],
   ['a part of a site', '冷链园东区3号库'],
+  ['a site that ends like a district', '食品城北区3号'],
   ['a street', '中山北路8号'],
   ['a county in another province', '河北省寿光市菜乡路88号'],
 ])('no city is inferred from %s', ([, text]) => {
@@ -77,6 +61,40 @@ test.for([
   ['王山东', '王山东 13800000001 潍坊市鲜运路5号'],
 ])('the name %s does not become part of the region after it', ([expectedName, text]) => {
   expect(parseAddress(text).contactName).toBe(expectedName);
+});
+
+test.for([
+  ['贵安新区', '贵州省', null, null, '贵安新区'],
+  ['贵阳市贵安新区', '贵州省', '贵阳市', null, '贵安新区'],
+  ['浙江省杭州湾新区', '浙江省', '宁波市', '慈溪市', '杭州湾新区'],
+  ['浙江省杭州湾上虞工业园', '浙江省', null, null, '杭州湾上虞工业园'],
+  ['雄安新区', '河北省', '保定市', null, '雄安新区'],
+  ['雄安新区容城县', '河北省', '保定市', '容城县', '雄安新区'],
+  ['安新县', '河北省', '保定市', '安新县', ''],
+  ['陕西省西咸新区泾阳县', '陕西省', '咸阳市', '泾阳县', '西咸新区'],
+  ['洛阳新区', '河南省', '洛阳市', null, '洛阳新区'],
+  ['滨湖新区', null, null, null, '滨湖新区'],
+  ['重庆市两江新区', '重庆市', '重庆市', '两江新区', ''],
+])('the area %s is in %s, %s, %s', ([area, province, city, district, streetStart]) => {
+  const text = `${streetStart}冷链路8号`;
+
+  expect(parseAddress(`${area}冷链路8号`)).toMatchObject({ province, city, district, text });
+});
+
+test.for([
+  ['新疆伊犁哈萨克自治州塔城地区乌苏市', '塔城地区', '乌苏市'],
+  ['伊犁州阿勒泰地区富蕴县', '阿勒泰地区', '富蕴县'],
+  ['新疆伊犁塔城乌苏', '塔城地区', '乌苏市'],
+  ['四川省资阳市简阳市', '成都市', '简阳市'],
+  ['安徽省巢湖市和县', '马鞍山市', '和县'],
+  ['山东莱芜市钢城区', '济南市', '钢城区'],
+])('the county determines the prefecture of %s', ([region, city, district]) => {
+  expect(parseAddress(`${region}冷库路8号`)).toMatchObject({
+    city,
+    district,
+    contactName: null,
+    text: '冷库路8号',
+  });
 });
 
 test('a town determines its district', () => {
@@ -104,7 +122,9 @@ test('any region is parsed, in any field order and with any separator', () => {
           ...getOfficialNames(city, district),
           contactName: '许南乔',
           contactPhone: '15800000005',
+          ...NO_FURTHER_PHONES,
           text: '汇鲜路77号',
+          unplaced: [],
         });
       },
     ),

@@ -23,10 +23,13 @@ test('a guest parses an address, with null for absent fields', async ({ stack })
   expect(await parseAsGuest(stack, '新疆伊宁市北京路上海花园3栋')).toEqual({
     contactName: null,
     contactPhone: null,
+    contactExtension: null,
+    otherPhones: null,
     province: '新疆维吾尔自治区',
     city: '伊犁哈萨克自治州',
     district: '伊宁市',
     text: '北京路上海花园3栋',
+    unplaced: [],
   });
 });
 

@@ -22,10 +22,13 @@ export const pastedTextField = stringField.trim().max(MAX_PASTED_TEXT_LENGTH);
 const parsedAddressSchema = defineObject({
   contactName: allowNull(stringField),
   contactPhone: allowNull(stringField.description('Digits, without country code or extension')),
+  contactExtension: allowNull(stringField),
+  otherPhones: allowNull(stringField.description("The contact's further numbers, as written")),
   province: allowNull(stringField),
   city: allowNull(stringField.description('Null for a county directly under its province')),
   district: allowNull(stringField),
   text: allowNull(stringField.description('Town, street, building and door')),
+  unplaced: defineList(stringField).description('The pieces of the message that are in no field'),
 });
 export type ParsedAddress = Infer<typeof parsedAddressSchema>;
 

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import { findSpans, joinPatterns, maskSpans, sliceSpan, type Span } from './spans';
 
 const MOBILE = /(?<!\d)(?:\(?(?:\+|00)?86\)?[ -]?)?1[3-9]\d(?:(?: ?- ?|[ .])?\d){8}(?!\d)/g;
@@ -16,28 +18,54 @@ const LANDLINE = joinPatterns(
 );
 
 const EXTENSION = joinPatterns(
-  /^(?:[ ,(]*(?:转分机|转|分机号?|ext\.?)[ :]*|[#x-])\d{1,6}(?![\d号栋幢楼室])/,
-  /^,\d{4}(?![\p{L}\p{N}])/u,
+  /^[ ,(]*(?:转分机|转接?|分机号?|ext\.?)[ :]*\d{1,6}(?![\d栋幢楼室])/,
+  /^(?: ?[#-] ?|[x*])\d{1,6}(?![\d号栋幢楼室件箱斤吨度点]|[-./:]\d{1,3}(?!\d))/,
+  /^,\d{4}(?![\p{L}\p{N}]|[-./:]\d| [件箱斤吨冻])/u,
 );
 
-export interface Phone extends Span {
+/** A marketplace prints the extension of its relay number after the name and the street. */
+const RELAY_CODE = joinPatterns(
+  /[[【]\d{4}[\]】]|(?<![号栋幢楼层座元区场])\(\d{4}\)/,
+  /分机号?[ :]*\d{1,6}(?!\d)/,
+);
+
+/** A number with its punctuation and label. */
+export interface NumberSpan extends Span {
   digits: string;
 }
 
-function readPhone(text: string, span: Span): Phone {
-  const extension = text.slice(span.end).match(EXTENSION)?.[0] ?? '';
-  const digits = sliceSpan(text, span)
-    .replace(/\D/g, '')
-    .replace(/^(?:00)?86/, '');
-  return { start: span.start, end: span.end + extension.length, digits };
+/** The span includes the extension; `digits` does not. */
+export interface Phone extends NumberSpan {
+  extension?: string;
 }
 
-/** Lists mobile numbers before landlines. A span includes the extension; `digits` does not. */
+function readDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
+function readPhone(text: string, span: Span): Phone {
+  const extensionText = text.slice(span.end).match(EXTENSION)?.[0] ?? '';
+  return {
+    start: span.start,
+    end: span.end + extensionText.length,
+    digits: readDigits(sliceSpan(text, span)).replace(/^(?:00)?86/, ''),
+    extension: readDigits(extensionText) || undefined,
+  };
+}
+
 export function findPhones(text: string): Phone[] {
   const phones: Phone[] = [];
   for (const pattern of [MOBILE, MOBILE_JOINED_TO_DIGITS, LANDLINE]) {
     const spans = findSpans(maskSpans(text, phones), pattern);
     phones.push(...spans.map((span) => readPhone(text, span)));
   }
-  return phones;
+  return sortBy(phones, 'start');
+}
+
+/** Finds the extensions that stand apart from their phone. */
+export function findRelayCodes(text: string): NumberSpan[] {
+  return findSpans(text, RELAY_CODE).map((span) => ({
+    ...span,
+    digits: readDigits(sliceSpan(text, span)),
+  }));
 }

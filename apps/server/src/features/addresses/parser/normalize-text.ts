@@ -7,9 +7,10 @@ export function normalizeText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[\p{Cc}\p{Cs}\p{Extended_Pictographic}\p{Emoji_Modifier}]/gu, ',')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/(?!\n)[\p{Cc}\p{Cs}\p{Extended_Pictographic}\p{Emoji_Modifier}]/gu, ',')
     .replace(/[\p{Dash_Punctuation}−]/gu, '-')
-    .replace(/[•・‧]/g, '·');
+    .replace(/[•・‧∙⋅●⸱]/g, '·');
 }
 
 /** Converts character by character, so that an index into the result is also one into `text`. */

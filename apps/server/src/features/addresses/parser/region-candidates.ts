@@ -9,6 +9,7 @@ import {
   listDistrictSpellings,
   listLocalitySpellings,
   listProvinceSpellings,
+  listZoneSpellings,
   type Spelling,
 } from './spellings';
 
@@ -27,9 +28,13 @@ function listCityRows(city: City): RegionCandidate[] {
   const districtRows = city.districts.map((district) => ({
     city,
     district,
-    spellings: [...spellings, ...listDistrictSpellings(district, city)],
+    spellings: [
+      ...spellings,
+      ...listZoneSpellings(city, district),
+      ...listDistrictSpellings(district, city),
+    ],
   }));
-  return [{ city, spellings }, ...districtRows];
+  return [{ city, spellings: [...spellings, ...listZoneSpellings(city)] }, ...districtRows];
 }
 
 const TABLE_ROWS = CITIES.flatMap(listCityRows);
@@ -48,7 +53,7 @@ function toCandidates({ city, county, street }: ParseCandidateResult): RegionCan
 
 function isNamedIn(text: string, { district, spellings }: RegionCandidate): boolean {
   return spellings.some(
-    (spelling) => (!district || spelling.level === LEVELS.district) && text.includes(spelling.text),
+    (spelling) => (!district || spelling.level > LEVELS.city) && text.includes(spelling.text),
   );
 }
 

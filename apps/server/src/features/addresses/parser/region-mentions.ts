@@ -14,9 +14,9 @@ const MAX_OCCURRENCES_PER_SPELLING = 3;
 const SCORE_BY_FORM = { official: 2, alias: 1.5, short: 1 };
 const SHORT_LOCALITY_SCORE = 0.5;
 
-/** Text that makes the preceding short name part of another name: 南京路, 上海花园, 朝阳区. */
+/** Text that makes the preceding short name part of another name: 南京路, 上海花园, 朝阳区, 杭州湾. */
 const NAME_CONTINUATION =
-  /^(?:[东南西北中]?[一二三四五六七八九十]?(?:路|街|巷|道|大道|大街)|[省市区县旗镇乡村]|(?:花园|公园|广场|大厦|小区|新村|大学|饭店|酒店)(?![路街]))/;
+  /^(?:[东南西北中]?[一二三四五六七八九十]?(?:路|街|巷|道|大道|大街)|[省市区县旗镇乡村]|湾(?![里仔])|(?:花园|公园|广场|大厦|小区|新村|大学|饭店|酒店)(?![路街]))/;
 
 type MatchedName = Spelling & Span;
 

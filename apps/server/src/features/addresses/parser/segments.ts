@@ -1,28 +1,27 @@
 import maxBy from 'lodash/maxBy';
+import range from 'lodash/range';
 
 import type { Label, LabelKind } from './find-labels';
+import type { Phone } from './find-phones';
+import { findRemarks } from './find-remarks';
+import { findWords } from './find-words';
+import { isGoods, startsWithQuantity } from './goods-patterns';
+import { isPossibleName, isTypicalName, normalizeNameDots } from './name-patterns';
 import { collapseSpaces } from './normalize-text';
-import { findSpans, isFollowedBy, joinPatterns, maskSpans, sliceSpan, type Span } from './spans';
+import { getTextAfterSite, hasSiteSuffix, isChat } from './site-patterns';
+import { isAdjacent, isFollowedBy, maskSpans, sliceSpan, type Span } from './spans';
 
-/** Words that start a remark. It runs to the next separator, unless it contains a street number. */
-const REMARK_START = joinPatterns(
-  /到了|到后|到时|到达|到货|提前|麻烦|请|谢谢|多谢|辛苦|[你您]好|好的|收到|记得|注意|务必|尽快|加急/,
-  /不要|不能|需要|可以|就行|即可|[这那][批车个票是边]|帮我|帮忙|我们|有事|[先再]打|全程|保持|零下/,
-  /在(?:门口|现场|[这那]里)|等[你您]|本人|微信|同号|负责|进[门去]/,
-  /[提装卸收取送发接]货(?![区口台点处场])|签收|(?<!\S)(?:货|或者?|备用|中国)(?!\S)/,
-  /-?[\d一两三四五六七八九十]+(?:吨|件|箱|托|斤|公斤|kg|度|车(?!间))/,
-);
-const REMARK = new RegExp(
-  `(?:${REMARK_START.source})(?!\\S*[路街道巷]\\d)\\S*`,
-  REMARK_START.flags,
-);
+export const MAX_NAME_LENGTH = 16;
+const ENDS_WITH_UNIT = /[\da-z号室楼栋幢层座排组档房铺位元] ?$/i;
 
-const SEGMENT = joinPatterns(
-  // A two-character name padded with spaces: 张 三.
-  /(?<!\S)\p{Script=Han} {1,2}\p{Script=Han}(?!\S)/u,
-  // Letters and digits, continued over inner dashes and dots, and between Latin words.
-  /[\p{L}\p{N}#]+(?:(?:[·-]|(?<=[a-z]) (?=[a-z]))[\p{L}\p{N}#]+)*/u,
-);
+/** What is known of a message before its words are classified. */
+export interface Layout {
+  /** The message with its labels masked, so that a label separates no neighbors. */
+  text: string;
+  phones: Phone[];
+  labels: Label[];
+  regions: Span[];
+}
 
 /** A word that remains once phones, labels, remarks and the region are removed. */
 export interface Segment extends Span {
@@ -30,34 +29,79 @@ export interface Segment extends Span {
   label?: LabelKind;
   followsRegion: boolean;
   isNextToPhone: boolean;
+  /** Split from the end of a street because it could be a name. */
+  isJoined: boolean;
 }
 
-interface RemovedSpans {
-  phones: Span[];
-  labels: Label[];
-  regions: Span[];
+function isNextToPhone({ text, phones }: Layout, span: Span): boolean {
+  return phones.some((phone) => isAdjacent(text, phone, span));
 }
 
-/** `text` must have the phones and labels masked already. */
-export function splitSegments(text: string, { phones, labels, regions }: RemovedSpans): Segment[] {
-  const withoutRegions = maskSpans(text, regions);
-  const remainder = maskSpans(withoutRegions, findSpans(withoutRegions, REMARK));
-  const precedes = (first: Span, second: Span): boolean =>
-    isFollowedBy(text, first, second) &&
-    !phones.some(({ start }) => first.end <= start && start < second.start);
+/** Finds a name that follows a street without a separator: 汇鲜路77号5栋许南乔. */
+function findJoinedName(layout: Layout, word: Span): string | undefined {
+  const text = sliceSpan(layout.text, word).replace(/[.。]/g, '·');
+  const splits = range(2, MAX_NAME_LENGTH + 1)
+    .map((length) => ({ street: text.slice(0, -length), name: text.slice(-length) }))
+    .filter(({ street }) => street.length > 1 && !street.includes('·', street.length - 3))
+    .filter(({ name }) => /^[\p{Script=Han}·]+$/u.test(name) && !hasSiteSuffix(name));
 
-  return findSpans(remainder, SEGMENT)
-    .map((span) => ({
-      ...span,
-      text: collapseSpaces(sliceSpan(text, span)),
-      label: maxBy(
-        labels.filter((label) => label.kind !== 'none' && precedes(label, span)),
-        'end',
-      )?.kind,
-      followsRegion: regions.some((region) => precedes(region, span)),
-      isNextToPhone: phones.some(
-        (phone) => isFollowedBy(text, phone, span) || isFollowedBy(text, span, phone),
-      ),
-    }))
+  const typicalSplit = splits.find(
+    ({ street, name }) =>
+      (hasSiteSuffix(street) || ENDS_WITH_UNIT.test(street)) && isTypicalName(name),
+  );
+  const uncommonSplit = splits.find(
+    ({ street, name }) => /\d[号室栋]$/.test(street) && isPossibleName(name),
+  );
+  return (typicalSplit ?? (isNextToPhone(layout, word) ? uncommonSplit : undefined))?.name;
+}
+
+/** Finds goods or chat that follow a street without a separator: 博园路1号冻鸡3000. */
+function findJoinedRemark({ text }: Layout, word: Span): string | undefined {
+  const tail = getTextAfterSite(sliceSpan(text, word));
+  const hasQuantity = /\p{Script=Han}\d/u.test(tail) || startsWithQuantity(text.slice(word.end));
+  const isRemark = hasQuantity || ((isGoods(tail) || isChat(tail)) && !isTypicalName(tail));
+  return isRemark ? tail : undefined;
+}
+
+function splitWord(layout: Layout, word: Span): Span[] {
+  const { start, end } = word;
+  const remark = findJoinedRemark(layout, word);
+  if (remark) return [{ start, end: end - remark.length }];
+
+  const name = findJoinedName(layout, word);
+  if (!name) return [word];
+  return [
+    { start, end: end - name.length },
+    { start: end - name.length, end },
+  ];
+}
+
+function toSegment(layout: Layout, span: Span, previousSpan?: Span): Segment {
+  const { text, labels, regions } = layout;
+  const ownLabels = labels.filter(
+    (label) => !['none', 'phone'].includes(label.kind) && isFollowedBy(text, label, span),
+  );
+
+  return {
+    ...span,
+    text: normalizeNameDots(collapseSpaces(sliceSpan(text, span))),
+    label: maxBy(ownLabels, 'end')?.kind,
+    followsRegion: regions.some((region) => isFollowedBy(text, region, span)),
+    isNextToPhone: isNextToPhone(layout, span),
+    isJoined: previousSpan?.end === span.start,
+  };
+}
+
+/** `content` is the message with its phones, labels and noise masked. */
+export function splitSegments(content: string, layout: Layout): Segment[] {
+  const withoutRegions = maskSpans(content, layout.regions);
+
+  return findWords(maskSpans(withoutRegions, findRemarks(withoutRegions, layout.phones)))
+    .flatMap((word) => splitWord(layout, word))
+    .map((span, index, spans) => toSegment(layout, span, spans[index - 1]))
     .filter(({ label }) => label !== 'note');
+}
+
+export function isInsideAddress({ followsRegion, label }: Segment): boolean {
+  return label === 'address' || (followsRegion && label !== 'name');
 }

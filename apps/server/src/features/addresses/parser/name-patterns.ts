@@ -18,10 +18,11 @@ const NAME_CHARACTERS =
 const NON_NAME_CHARACTERS =
   /[的了吗吧呢啊哦嗯呀别不没这那是在有要去来到给把我你他她们下就都还再等快急送货车箱冻冷藏鲜虾鱼蟹肉鸡鸭菜果奶部]/;
 
-const NUMBERED_UNIT =
-  /[\da-z一二三四五六七八九十#](?:[号栋幢楼层室座区排组队弄期库仓档厅门房铺]|单元)|[路街道巷]\d/i;
-const SITE_SUFFIX =
-  /(?:[路街道巷弄村镇乡屯庄园苑区库仓厂场站店厦楼馆厅港口号室]|[东南西北前后正侧大号]门|单元|中心|公司|基地|码头|胡同|超市|月台|物流|冷链|水产|食品|对面|旁边?|附近|[东南西北]侧|[院场园]内|大院|商行|隔壁|[东南西北][边面]|[贸鲜品发流]城|\b(?:road|street|avenue|building|room))$/i;
+/** People whom a message mentions besides the contact. */
+const ROLE = /^(?:司机|驾驶员|门卫|保安|前台|调度|财务|客服|业务员|老板|办公室)/;
+
+const TRANSLITERATION_CHARACTERS =
+  /[阿艾巴白拜贝比别波伯卜不布达德迪地丁东都多额恩尔法凡夫甫盖格根古哈海罕汗合和赫胡吉加江杰卡喀凯坎克肯库拉来莱兰勒雷里力丽利列林鲁玛马买麦迈曼毛梅美孟米敏明莫姆木穆那娜纳乃尼妮努诺帕皮普其奇恰乔热仁日肉如茹萨赛色森沙莎山斯司苏孙索塔台泰坦特提铁图吐托瓦外旺维吾乌西希夏仙肖辛逊牙亚娅耶叶依伊衣英尤玉再则泽扎孜兹卓祖]/g;
 
 /** Whether `text` is a known surname with a given name or title, or a name such as 买买提·艾力. */
 export function isTypicalName(text: string): boolean {
@@ -34,10 +35,16 @@ export function isPossibleName(text: string): boolean {
   return !BARE_TITLE.test(text) && (isTypicalName(text) || isSurname || isUncommonName);
 }
 
-export function hasNumberedUnit(text: string): boolean {
-  return NUMBERED_UNIT.test(text);
+export function startsWithRole(text: string): boolean {
+  return ROLE.test(text);
 }
 
-export function hasSiteSuffix(text: string): boolean {
-  return SITE_SUFFIX.test(text);
+/** Whether most characters of `text` are usual in names such as 阿依古丽 or 吐尔逊. */
+export function isTransliteration(text: string): boolean {
+  return text.replace(TRANSLITERATION_CHARACTERS, '').length < text.length / 2;
+}
+
+/** Few keyboards offer the middle dot, so people type a period instead. */
+export function normalizeNameDots(name: string): string {
+  return name.replace(/(?<=\p{Script=Han})[.。·]+(?=\p{Script=Han})/gu, '·');
 }
