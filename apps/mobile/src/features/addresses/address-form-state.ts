@@ -1,9 +1,10 @@
-import { labeledAddressFields, type ParsedAddress } from '@coldchain/contract';
+import { labeledAddressFields } from '@coldchain/contract';
 import {
-  findPlaceByNames,
+  findMarket,
   getCenterPlace,
   splitPhoneExtension,
   type Address,
+  type Market,
   type Place,
 } from '@coldchain/domain';
 import compact from 'lodash/compact';
@@ -14,6 +15,7 @@ export type TextFieldName = (typeof ADDRESS_TEXT_FIELDS)[number] | 'otherPhones'
 
 /** A landline of 12 digits, or a service number of 10. `contactPhone` takes neither. */
 const OTHER_LANDLINE = /^(?:0\d{11}|[48]00\d{7})$/;
+const STREET_NUMBER = /[路街道巷] ?\d+ ?号/;
 
 export interface AddressFormState {
   place: Place | null;
@@ -22,13 +24,29 @@ export interface AddressFormState {
   searchInput: string;
   /** The user typed or pasted `inputs.text`, so choosing a place must not overwrite it. */
   isStreetEdited: boolean;
+  /** `place` applies while the street contains this text. Empty if it applies to any street. */
+  placeKey: string;
 }
 
-export function createFormState(address: (Address & { label?: string }) | null): AddressFormState {
+/** A door or a stall after the street number does not move the address. */
+export function getPlaceKey(street: string): string {
+  return /^.*?\d ?号/.exec(street)?.[0] ?? street;
+}
+
+export function joinPhoneExtension(phone: string, extension?: string | null): string {
+  return extension ? `${phone}-${extension}` : phone;
+}
+
+export function createFormState(
+  address: (Address & { label?: string }) | null,
+  markets: readonly Market[],
+): AddressFormState {
   const { text = '', contactName = '', otherPhones = '', label = '' } = address ?? {};
-  const contactPhone = compact([address?.contactPhone, address?.contactExtension]).join('-');
+  const contactPhone = joinPhoneExtension(address?.contactPhone ?? '', address?.contactExtension);
   const inputs = { text, contactName, contactPhone, otherPhones, label };
-  return { place: address, inputs, searchInput: '', isStreetEdited: false };
+  const market = findMarket(address, markets);
+  const placeKey = market && text.includes(market.name) ? market.name : getPlaceKey(text);
+  return { place: address, inputs, searchInput: '', isStreetEdited: false, placeKey };
 }
 
 export function setInput(
@@ -40,6 +58,10 @@ export function setInput(
   return { ...state, inputs: { ...state.inputs, [field]: value }, isStreetEdited };
 }
 
+export function appendToStreet(state: AddressFormState, piece: string): AddressFormState {
+  return setInput(state, 'text', `${state.inputs.text} ${piece}`.trim());
+}
+
 /** `placeText` is the place's own street address, if it has one. */
 export function selectPlace(
   state: AddressFormState,
@@ -47,49 +69,41 @@ export function selectPlace(
   placeText?: string,
 ): AddressFormState {
   const text = placeText && !state.isStreetEdited ? placeText : state.inputs.text;
-  return { ...state, place, inputs: { ...state.inputs, text }, searchInput: '' };
+  return { ...state, place, inputs: { ...state.inputs, text }, searchInput: '', placeKey: '' };
+}
+
+/** For a search result. Its market or exact coordinates apply only to the resulting street. */
+export function selectNamedPlace(
+  state: AddressFormState,
+  place: Place,
+  placeText: string,
+): AddressFormState {
+  const selected = selectPlace(state, place, placeText);
+  const { text } = selected.inputs;
+  const isMarket = place.marketId !== null;
+  if (isMarket && text.includes(placeText)) return { ...selected, placeKey: placeText };
+  // The server asks the geocoder whether a street number lies in the market, so it stays as typed.
+  if (!isMarket || STREET_NUMBER.test(text)) return { ...selected, placeKey: getPlaceKey(text) };
+
+  // A stall alone does not tell the driver where to go.
+  return { ...setInput(selected, 'text', `${placeText} ${text}`), placeKey: placeText };
 }
 
 /** Also clears a street address that came with the place. */
 export function clearPlace(state: AddressFormState): AddressFormState {
   const text = state.isStreetEdited || state.place?.approximate ? state.inputs.text : '';
-  return { ...state, place: null, inputs: { ...state.inputs, text } };
+  return { ...state, place: null, inputs: { ...state.inputs, text }, placeKey: '' };
 }
 
-/** Fills the text fields that `parsed` has, and leaves the others. */
-function fillInputs(state: AddressFormState, parsed: ParsedAddress): AddressFormState {
-  return ADDRESS_TEXT_FIELDS.reduce((filled, field) => {
-    const value = parsed[field];
-    return value === null ? filled : setInput(filled, field, value);
-  }, state);
+/** Whether the market or the exact coordinates belong to a street that has been typed over. */
+export function isPlaceStale({ place, inputs, placeKey }: AddressFormState): boolean {
+  return place?.approximate === false && inputs.text !== '' && !inputs.text.includes(placeKey);
 }
 
-export function applyParsedAddress(
-  state: AddressFormState,
-  parsed: ParsedAddress,
-): AddressFormState {
-  const filled = fillInputs(state, parsed);
-  if (parsed.province !== null) {
-    const place = findPlaceByNames(parsed);
-    return { ...filled, place, searchInput: place ? '' : parsed.province };
-  }
-  if (!state.place || parsed.text === null) return filled;
-
-  // The chosen city stays, but its exact coordinates belonged to the previous street.
-  return { ...filled, place: getCenterPlace(state.place.cityCode, state.place.districtCode) };
-}
-
-/** Pasted text cannot declare a market, so another city only narrows the directory to that city. */
-export function applyParsedMarketAddress(
-  state: AddressFormState,
-  parsed: ParsedAddress,
-): AddressFormState {
-  const filled = fillInputs(state, parsed);
-  const regionName = parsed.city ?? parsed.district ?? parsed.province;
-  const isSameCity = state.place && state.place.cityCode === findPlaceByNames(parsed)?.cityCode;
-  return regionName === null || isSameCity
-    ? filled
-    : { ...filled, place: null, searchInput: regionName };
+/** Of a stale place, only the city and the district remain. */
+export function readPlace(state: AddressFormState): Place | null {
+  const { place } = state;
+  return place && isPlaceStale(state) ? getCenterPlace(place.cityCode, place.districtCode) : place;
 }
 
 export function moveLandlineToOtherPhones(state: AddressFormState): AddressFormState {

@@ -1,7 +1,7 @@
-import { addressInputSchema, parseValue } from '@coldchain/contract';
-import { findMarket, type Address } from '@coldchain/domain';
+import { addressInputSchema, parseValue, type ParsedAddress } from '@coldchain/contract';
+import { findMarket, type Address, type Place } from '@coldchain/domain';
 import isEqual from 'lodash/isEqual';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
 import { useIsSignedIn } from '../../api/session';
@@ -15,22 +15,27 @@ import { SubmitButton } from '../../ui/submit-button';
 import { TextField } from '../../ui/text-field';
 import {
   ADDRESS_TEXT_FIELDS,
-  applyParsedAddress,
-  applyParsedMarketAddress,
+  appendToStreet,
   clearPlace,
   createFormState,
   isInputValid,
+  isPlaceStale,
   moveLandlineToOtherPhones,
   readInputs,
+  readPlace,
+  selectNamedPlace,
   selectPlace,
   setInput,
   type TextFieldName,
 } from './address-form-state';
+import { applyParsedAddress } from './apply-parsed-address';
+import { CallContactButton } from './contact';
 import { PasteCard } from './paste-card';
 import { PlaceSearch } from './place-search';
 import { PlaceShortcuts, type SelectPlace } from './place-shortcuts';
 import { useSaveAddress } from './queries';
 import { SelectedPlace } from './selected-place';
+import { StalePlaceBanner } from './stale-place-banner';
 import { useAddressStrings } from './strings';
 
 interface AddressFormProps {
@@ -52,9 +57,10 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const isSignedIn = useIsSignedIn();
   const saveToBook = useSaveAddress(savedAddressId);
 
-  const [initialState] = useState(() => createFormState(initialAddress));
+  const [initialState] = useState(() => createFormState(initialAddress, markets));
   const [state, setState] = useState(initialState);
   const [pastedText, setPastedText] = useState('');
+  const [parseCount, setParseCount] = useState(0);
   const [shouldSaveToBook, setShouldSaveToBook] = useState(usage === 'address_book');
   const [failedAttemptCount, setFailedAttemptCount] = useState(0);
 
@@ -63,16 +69,20 @@ export function AddressForm(props: AddressFormProps): ReactNode {
       !isEqual([state.place, state.inputs], [initialState.place, initialState.inputs]),
   );
 
-  const isPlaceAllowed = !marketsOnly || findMarket(state.place, markets) !== undefined;
-  const place = isPlaceAllowed ? state.place : null;
+  const market = findMarket(state.place, markets);
+  const place = marketsOnly && !market ? null : state.place;
+  const isOutsideMarket = marketsOnly && market !== undefined && isPlaceStale(state);
   const savesToBook = shouldSaveToBook && isSignedIn;
   const textFields: TextFieldName[] = [...ADDRESS_TEXT_FIELDS, 'otherPhones'];
   if (savesToBook) textFields.push('label');
-  const invalidFields = textFields.filter((field) => !isInputValid(state, field));
   const showErrors = failedAttemptCount > 0;
 
   const choosePlace: SelectPlace = (chosenPlace, placeText) =>
     setState((current) => selectPlace(current, chosenPlace, placeText));
+
+  function chooseNamedPlace(chosenPlace: Place, placeText = ''): void {
+    setState((current) => selectNamedPlace(current, chosenPlace, placeText));
+  }
 
   function changeSearchInput(searchInput: string): void {
     setState((current) => ({ ...current, searchInput }));
@@ -83,15 +93,31 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     changeSearchInput('');
   }
 
+  function applyParsed(parsed: ParsedAddress): void {
+    setState((current) => applyParsedAddress(current, parsed, { marketsOnly }));
+    setParseCount((count) => count + 1);
+  }
+
   function closeWithAddress(address: Address): void {
     allowLeaving();
     onSave(address);
   }
 
+  function getFieldError(field: TextFieldName): string | false {
+    const { contactPhone, otherPhones } = state.inputs;
+    if (field === 'text' && isOutsideMarket) return t('textOutsideMarket');
+    if (field === 'contactPhone' && contactPhone === '' && otherPhones !== '') {
+      return t('mainPhoneRequired');
+    }
+    return !isInputValid(state, field) && t(`${field}Invalid`);
+  }
+
   function submitForm(): void {
-    setState(moveLandlineToOtherPhones);
-    const address = parseValue(addressInputSchema, { ...place, ...readInputs(state) });
-    if (!address || invalidFields.length > 0) return setFailedAttemptCount(failedAttemptCount + 1);
+    const address = parseValue(addressInputSchema, { ...readPlace(state), ...readInputs(state) });
+    if (!place || !address || textFields.some(getFieldError)) {
+      setState(moveLandlineToOtherPhones);
+      return setFailedAttemptCount(failedAttemptCount + 1);
+    }
     if (!savesToBook) return closeWithAddress(address);
 
     saveToBook.mutate(
@@ -100,23 +126,23 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     );
   }
 
-  function renderTextField(field: TextFieldName): ReactNode {
+  function renderTextField(
+    field: TextFieldName,
+    fieldProps?: Partial<ComponentProps<typeof TextField>>,
+  ): ReactNode {
     return (
       <TextField
-        key={field}
+        {...fieldProps}
         label={t(field)}
-        inputMode={field === 'contactPhone' ? 'tel' : 'text'}
-        hint={field === 'contactPhone' ? t('contactPhoneHint') : undefined}
         value={state.inputs[field]}
         onChangeText={(value) => setState((current) => setInput(current, field, value))}
-        error={showErrors && invalidFields.includes(field) && t(`${field}Invalid`)}
+        error={showErrors && getFieldError(field)}
       />
     );
   }
 
   // Hiding the unused paste card keeps the search results above the keyboard.
   const isSearching = state.searchInput !== '' && pastedText === '';
-  const applyParsed = marketsOnly ? applyParsedMarketAddress : applyParsedAddress;
   const shortcuts = !marketsOnly && (
     <PlaceShortcuts place={place} canLocate={usage === 'pickup'} onSelect={choosePlace} />
   );
@@ -131,12 +157,16 @@ export function AddressForm(props: AddressFormProps): ReactNode {
       {!isSearching && (
         <PasteCard
           text={pastedText}
+          hasPlace={place !== null}
           onChangeText={changePastedText}
-          onParse={(parsed) => setState((current) => applyParsed(current, parsed))}
+          onParse={applyParsed}
+          onAddToStreet={(piece) => setState((current) => appendToStreet(current, piece))}
         />
       )}
       {place ? (
         <SelectedPlace
+          // Remounting brings a pasted district's chip into view.
+          key={parseCount}
           place={place}
           shortcuts={shortcuts}
           onSelect={choosePlace}
@@ -149,12 +179,26 @@ export function AddressForm(props: AddressFormProps): ReactNode {
           marketsOnly={marketsOnly}
           error={showErrors && t('placeRequired')}
           shortcuts={shortcuts}
-          onSelect={choosePlace}
+          onSelect={chooseNamedPlace}
           onSelectSaved={usage === 'address_book' ? undefined : closeWithAddress}
         />
       )}
       <Card>
-        {ADDRESS_TEXT_FIELDS.map(renderTextField)}
+        {renderTextField('text')}
+        {place && isPlaceStale(state) && (
+          <StalePlaceBanner
+            market={market}
+            onKeepPlace={() => chooseNamedPlace(place, market?.name)}
+          />
+        )}
+        {renderTextField('contactName')}
+        {renderTextField('contactPhone', {
+          inputMode: 'tel',
+          hint: t('contactPhoneHint'),
+          accessory: isInputValid(state, 'contactPhone') && (
+            <CallContactButton contact={readInputs(state)} />
+          ),
+        })}
         {renderTextField('otherPhones')}
         {isSignedIn && usage !== 'address_book' && (
           <SwitchRow label={t('saveToBook')} value={savesToBook} onChange={setShouldSaveToBook} />

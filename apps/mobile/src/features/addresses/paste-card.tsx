@@ -1,5 +1,5 @@
 import { parseValue, pastedTextField, type ParsedAddress } from '@coldchain/contract';
-import { findPlaceByNames, MAX_PASTED_TEXT_LENGTH } from '@coldchain/domain';
+import { MAX_PASTED_TEXT_LENGTH } from '@coldchain/domain';
 import { useMutation } from '@tanstack/react-query';
 import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
@@ -9,12 +9,11 @@ import { Keyboard } from 'react-native';
 
 import { useApi } from '../../api/services';
 import { defineStrings } from '../../i18n/define-strings';
-import { Banner, ErrorBanner } from '../../ui/banner';
+import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { TextField } from '../../ui/text-field';
-import { ADDRESS_TEXT_FIELDS } from './address-form-state';
-import { useAddressStrings } from './strings';
+import { ParseResult } from './parse-result';
 
 const useStrings = defineStrings({
   title: { en: 'Paste a message', zh: '粘贴识别' },
@@ -29,33 +28,19 @@ const useStrings = defineStrings({
     en: 'No text could be read from the clipboard. Paste into the box instead.',
     zh: '未读取到剪贴板文字，请直接粘贴到输入框。',
   },
-  filled: { en: 'Filled in below. Check it before you save.', zh: '已填入下方，请核对后保存。' },
-  incomplete: { en: 'Not recognized: {{fields}}', zh: '未识别到：{{fields}}' },
-  city: { en: 'City', zh: '城市' },
 });
-
-function ParseResultBanner({ parsed }: { parsed: ParsedAddress }): ReactNode {
-  const t = useStrings();
-  const addressStrings = useAddressStrings();
-  const missingLabels = [
-    ...(findPlaceByNames(parsed) ? [] : [t('city')]),
-    ...ADDRESS_TEXT_FIELDS.filter((field) => parsed[field] === null).map((field) =>
-      addressStrings(field),
-    ),
-  ];
-  if (missingLabels.length === 0) return <Banner tone="success" title={t('filled')} />;
-
-  const fields = missingLabels.join(addressStrings('listSeparator'));
-  return <Banner tone="warning" title={t('incomplete', { fields })} />;
-}
 
 interface PasteCardProps {
   text: string;
+  /** Whether the form has a city or a market. */
+  hasPlace: boolean;
   onChangeText: (text: string) => void;
   onParse: (parsed: ParsedAddress) => void;
+  onAddToStreet: (piece: string) => void;
 }
 
-export function PasteCard({ text, onChangeText, onParse }: PasteCardProps): ReactNode {
+export function PasteCard(props: PasteCardProps): ReactNode {
+  const { text, hasPlace, onChangeText, onParse, onAddToStreet } = props;
   const t = useStrings();
   const api = useApi();
   const [inputError, setInputError] = useState<'tooLong' | 'clipboardEmpty' | null>(null);
@@ -101,7 +86,7 @@ export function PasteCard({ text, onChangeText, onParse }: PasteCardProps): Reac
       />
       <ErrorBanner error={parsing.error} />
       {parsing.data ? (
-        <ParseResultBanner parsed={parsing.data} />
+        <ParseResult parsed={parsing.data} hasPlace={hasPlace} onAddToStreet={onAddToStreet} />
       ) : (
         <Button {...action} variant="tinted" isLoading={parsing.isPending} />
       )}

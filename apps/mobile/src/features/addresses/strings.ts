@@ -32,6 +32,10 @@ export const useAddressStrings = defineStrings({
     en: 'Enter the street address, in 200 characters or fewer',
     zh: '请填写详细地址（200 字以内）',
   },
+  textOutsideMarket: {
+    en: 'The market line stops only inside a market. A dedicated vehicle goes to any address.',
+    zh: '市场专线只在市场内装卸。冷链专车可到任意地址。',
+  },
   contactName: { en: 'Contact name', zh: '联系人' },
   contactNameInvalid: {
     en: 'Enter a contact name, in 40 characters or fewer',
@@ -40,6 +44,10 @@ export const useAddressStrings = defineStrings({
   contactPhone: { en: 'Contact phone', zh: '联系电话' },
   contactPhoneInvalid: { en: 'Enter an 11-digit phone number', zh: '请输入 11 位电话号码' },
   contactPhoneHint: { en: 'Put an extension after - or #', zh: '如有分机号，请用 - 或 # 隔开' },
+  mainPhoneRequired: {
+    en: 'The number is kept under Other phones. Add one of 11 digits too, such as your own.',
+    zh: '该号码已记入备用电话。请再填一个 11 位联系电话，可填您本人的。',
+  },
   otherPhones: { en: 'Other phones (optional)', zh: '备用电话（选填）' },
   otherPhonesInvalid: { en: 'Use 100 characters or fewer', zh: '备用电话请控制在 100 字以内' },
   label: { en: 'Label (optional)', zh: '标签（选填）' },
