@@ -4,8 +4,10 @@ import {
   CITY_CODES,
   createMatchedShipment,
   createOperationsClient,
+  createSettledShipment,
   createShipmentInTransit,
   createUnloadedShipment,
+  issueInvoice,
   payShipment,
   reportReadings,
   requestInvoice,
@@ -13,10 +15,11 @@ import {
   unloadShipment,
 } from '@coldchain/dev-server';
 import { DAY, MINUTE } from '@coldchain/domain';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
+import { SEND_ALERT_SMS_JOB } from '../src/features/alert-delivery/alert-sms-jobs';
 import { addSecondContact } from './support/alerts';
-import { holdLocks, listAllRows, waitForBlockedQueries } from './support/database';
+import { holdLocks, listAllRows, queryRows, waitForBlockedQueries } from './support/database';
 import { expectErrorCode, test } from './support/fixtures';
 
 const CONTACT = { contactName: '收货专员', contactPhone: '10000007777', text: '望江路 77 号' };
@@ -97,6 +100,21 @@ test('no table holds personal data once the SMS limits of a deleted account expi
   expect(listStoredValues(await listAllRows(stack))).toEqual([]);
 });
 
+test('deletion removes the abandoned SMS jobs, which name phone numbers', async ({ stack }) => {
+  const shipper = await signInShipper(stack);
+  await addSecondContact(stack, shipper, SECOND_CONTACT_PHONE);
+  await queryRows(
+    stack,
+    `insert into abandoned_jobs (kind, subject_id, failure_count, abandoned_at)
+     select $1, unnest($2::text[]), 1, now()`,
+    [SEND_ALERT_SMS_JOB, [shipper.user.phone, SECOND_CONTACT_PHONE]],
+  );
+
+  await shipper.api.deleteAccount();
+
+  expect(await queryRows(stack, 'table abandoned_jobs')).toEqual([]);
+});
+
 test('deletion keeps payments and the temperature record', async ({ stack }) => {
   const shipper = await createUsedAccount(stack);
   const readRecords = () =>
@@ -169,4 +187,43 @@ test('of a concurrent booking and deletion, exactly one succeeds', async ({ stac
   ]);
 
   expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+describe("a deleted account's submitted invoice", () => {
+  async function submitInvoice(stack) {
+    const { shipper, order } = await createSettledShipment(stack);
+    const invoice = await requestInvoice(shipper, [order.id]);
+    return { shipper, invoice, operations: createOperationsClient(stack) };
+  }
+
+  test('stays in the queue with its email', async ({ stack }) => {
+    const { shipper, invoice, operations } = await submitInvoice(stack);
+
+    await shipper.api.deleteAccount();
+    await stack.advanceTime(DAY);
+
+    const { items } = await operations.listInvoicesByState({ query: { state: 'submitted' } });
+    expect(items).toEqual([invoice]);
+  });
+
+  test.for([
+    ['issued', issueInvoice],
+    ['rejected', rejectInvoice],
+  ])('loses its email when it is %s', async ([state, answerInvoice], { stack }) => {
+    const { shipper, invoice, operations } = await submitInvoice(stack);
+    await shipper.api.deleteAccount();
+
+    await answerInvoice(operations, invoice);
+
+    const { items } = await operations.listInvoicesByState({ query: { state } });
+    expect(items).toMatchObject([{ email: '' }]);
+  });
+
+  test('loses its email when it is answered during the deletion', async ({ stack }) => {
+    const { shipper, invoice, operations } = await submitInvoice(stack);
+
+    await sendDuringDeletion(stack, shipper, () => rejectInvoice(operations, invoice));
+
+    expect((await listAllRows(stack)).join()).not.toContain(INVOICE_EMAIL);
+  });
 });

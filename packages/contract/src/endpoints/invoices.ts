@@ -83,7 +83,7 @@ export const invoiceFields = {
   id: idField,
   state: invoiceStateField,
   ...invoiceTitleFields,
-  email: stringField,
+  email: stringField.allow('').description("Empty once a deleted account's invoice is answered"),
   amountFen: totalFenField.description('What the orders settled for'),
   orderCount: countField,
   rejectionReason: allowNull(stringField),
