@@ -1,5 +1,5 @@
 import { createOperationsClient, payShipment } from '@coldchain/dev-server';
-import { HOUR, MINUTE } from '@coldchain/domain';
+import { HOUR, MINUTE, NOTIFICATION_TOPICS } from '@coldchain/domain';
 import { describe, expect, vi } from 'vitest';
 
 import { PermanentError } from '../src';
@@ -85,7 +85,6 @@ describe('the refund message', () => {
     expect(await listRefundMessages(shipment)).toMatchObject([
       {
         ...shipment.params,
-        muted: false,
         details: { refund: { amountFen: 123, reason: 'wrong_amount' } },
       },
     ]);
@@ -101,6 +100,16 @@ describe('the refund message', () => {
     expect(await listRefundMessages(shipment)).toMatchObject([
       { details: { refund: { amountFen: payment.amountFen, reason: 'duplicate' } } },
     ]);
+  });
+
+  test('is not muted by any toggle', async ({ stack, gateway, shipment, payment }) => {
+    const toggles = NOTIFICATION_TOPICS.map((topic) => [`${topic}Enabled`, false]);
+    await shipment.shipper.api.updateAlertSettings({ body: Object.fromEntries(toggles) });
+
+    await gateway.approvePayment(payment.providerRef, 123);
+    await stack.server.worker.drain();
+
+    expect(await listRefundMessages(shipment)).toMatchObject([{ muted: false }]);
   });
 
   test('is not sent before the money has moved', async ({ stack, gateway, shipment, payment }) => {

@@ -6,16 +6,16 @@ import type { Instant } from '../time';
 export const NOTIFICATION_TOPICS = ['temperature', 'matching', 'unloading', 'invoices'] as const;
 type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
-/** A shipper turns notifications on and off by topic. */
+/** A shipper turns notifications on and off by topic. A type without one always notifies. */
 export const TOPIC_BY_MESSAGE_TYPE = {
   matched: 'matching',
   unmatched: 'matching',
   temperature_alert: 'temperature',
   unloaded: 'unloading',
-  refunded: 'unloading',
   invoice_issued: 'invoices',
   invoice_rejected: 'invoices',
-} as const satisfies Record<string, NotificationTopic>;
+  refunded: null,
+} as const satisfies Record<string, NotificationTopic | null>;
 
 const MAX_NOTIFICATIONS_PER_BATCH = 5;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Message, MessageType } from '@coldchain/contract';
+import type { AlertSettings, Message, MessageType } from '@coldchain/contract';
 import { TOPIC_BY_MESSAGE_TYPE } from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
@@ -46,6 +46,11 @@ async function allocateSeqs(
   );
 }
 
+function isMuted(type: MessageType, settings: AlertSettings | undefined): boolean {
+  const topic = TOPIC_BY_MESSAGE_TYPE[type];
+  return topic !== null && settings?.[`${topic}Enabled`] === false;
+}
+
 /** Stores each message for its order's shipper, and pushes it when `transaction` commits. */
 export async function sendMessages(
   transaction: Context,
@@ -71,7 +76,7 @@ export async function sendMessages(
       orderNumber: order.number,
       createdAt: clock.now(),
       readAt: null,
-      muted: settingsByUserId[userId]?.[`${TOPIC_BY_MESSAGE_TYPE[type]}Enabled`] === false,
+      muted: isMuted(type, settingsByUserId[userId]),
       details,
     })),
   );
