@@ -18,6 +18,15 @@ async function listInvoiceableIds({ api }, month = '2027-01') {
   return (await api.listInvoiceableOrders({ query: { month } })).map(({ id }) => id);
 }
 
+test("a large month's orders are listed before PostgreSQL has statistics on them", async ({
+  stack,
+}) => {
+  const { shipper, order } = await createSettledShipment(stack);
+  await cloneSettledOrder(stack, order.id, 12_000);
+
+  expect(await listInvoiceableIds(shipper)).toHaveLength(MAX_ORDERS_PER_INVOICE);
+});
+
 test("an invoice's amount is what its orders settled for, net of coupons", async ({ stack }) => {
   const shipper = await signInShipper(stack);
   const [coupon] = await shipper.api.claimGift();

@@ -21,14 +21,14 @@ const SETTLED_MONTH = sql<Month>`to_char(payments.paid_at at time zone 'Asia/Sha
 type PaidOrdersQuery<Row> = SelectQueryBuilder<Tables, 'orders' | 'payments', Row>;
 
 /**
- * Joins each order to the one payment that settled it. Filter only one of the tables by `userId`:
- * with both, an underestimated user gets a quadratic nested loop.
+ * Joins each order to the one payment that settled it. `limit` makes that an index lookup: a plain
+ * join is a quadratic nested loop when the planner underestimates the shipper's rows.
  */
 function joinPaidOrders(db: Database): PaidOrdersQuery<object> {
-  return db
-    .selectFrom('orders')
-    .innerJoin('payments', 'payments.orderId', 'orders.id')
-    .where('payments.state', '=', 'paid');
+  const paidPayment = sql<Tables['payments']>`(
+    select * from payments where order_id = orders.id and state = 'paid' limit 1
+  )`;
+  return db.selectFrom('orders').crossJoinLateral(paidPayment.as('payments'));
 }
 
 function selectInvoiceOrders(db: Database): PaidOrdersQuery<InvoiceOrder> {
@@ -63,7 +63,7 @@ export function listInvoiceableOrders(
 
   return selectInvoiceOrders(db)
     .where(IS_INVOICEABLE)
-    .where('payments.userId', '=', userId)
+    .where('orders.userId', '=', userId)
     .where('payments.paidAt', '>=', start)
     .where('payments.paidAt', '<', end)
     .limit(MAX_ORDERS_PER_INVOICE)

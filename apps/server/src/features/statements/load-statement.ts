@@ -15,7 +15,6 @@ import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
 import type { ShipperContext } from '../../platform/context';
-import { isAnyOf } from '../../platform/database/rows';
 import type { OrderRow } from '../orders/tables';
 
 /** Bounds the memory of one request. */
