@@ -1,4 +1,5 @@
 export { createServer, type Server, type ServerOptions } from './create-server';
+export { ProviderBusyError } from './features/places/provider-busy-error';
 export { updateVacancies } from './features/matching/vacancies';
 export { REJECTED_ROW_TOPIC } from './features/telemetry/ingest-pipeline';
 export type { Settings } from './platform/context';

@@ -56,15 +56,26 @@ export interface PaymentGateway {
   verifyCallback(fields: Record<string, string>): string | null;
 }
 
-/** Coordinates are BD-09. */
-export interface Geocoder {
-  searchPlaces(text: string, cityCode?: string): Promise<PlaceSuggestion[]>;
-  reverseGeocode(point: Point): Promise<PlaceSuggestion | null>;
+/** Whom a map call serves, most urgent first. `arrival` is an arrival estimate. */
+export type MapCallerKind = 'shipper' | 'guest' | 'arrival';
+
+/** Coordinates are BD-09. A method can reject with `ProviderBusyError`. */
+export interface MapPort {
+  /** The calls of each method that the provider allows in a day. Absent if it has no limit. */
+  dailyQuota?: number;
 }
 
-/** Coordinates are BD-09. */
-export interface DistanceProvider {
-  measureLeg(from: Point, to: Point): Promise<Leg>;
+export interface Geocoder extends MapPort {
+  searchPlaces(
+    text: string,
+    cityCode: string | undefined,
+    callerKind: MapCallerKind,
+  ): Promise<PlaceSuggestion[]>;
+  reverseGeocode(point: Point, callerKind: MapCallerKind): Promise<PlaceSuggestion | null>;
+}
+
+export interface DistanceProvider extends MapPort {
+  measureLeg(from: Point, to: Point, callerKind: MapCallerKind): Promise<Leg>;
 }
 
 export interface Ports {

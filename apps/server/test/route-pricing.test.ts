@@ -1,6 +1,6 @@
 import { bookOrder, buildAddress, signInShipper } from '@coldchain/dev-server';
 import { DEFAULT_CONFIG, getCenterPlace, getMarketPlace } from '@coldchain/domain';
-import { expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 import { expectErrorCode, test } from './support/fixtures';
 import { RELEASED_STATE, upgradeTest } from './support/released-database';
@@ -55,4 +55,30 @@ test("the market line refuses a market's id on a street of another district", as
   const shop = { ...JIANGQIAO, text: '闵行区中春路7001号' };
 
   await expectErrorCode(bookMarketOrder(stack, shop), 'market_required');
+});
+
+describe("a market's id on a street that names no district", () => {
+  const SHOP = { ...JIANGQIAO, text: '中春路7001号收货部' };
+  const DISTANT_POINT = { lat: 31.15, lng: 121.34 };
+
+  function locateStreet(stack, point, text = '中春路7001号') {
+    const suggestion = { ...JIANGQIAO, ...point, marketId: null, name: text, text };
+    vi.spyOn(stack.geocoder, 'searchPlaces').mockResolvedValue([suggestion]);
+  }
+
+  test('is refused if the geocoder finds the street elsewhere', async ({ stack }) => {
+    locateStreet(stack, DISTANT_POINT);
+
+    await expectErrorCode(bookMarketOrder(stack, SHOP), 'market_required');
+  });
+
+  test.for([
+    ['finds the street at the market', (stack) => locateStreet(stack, JIANGQIAO)],
+    ['finds only another street', (stack) => locateStreet(stack, DISTANT_POINT, '中春路8号')],
+    ['fails', (stack) => vi.spyOn(stack.geocoder, 'searchPlaces').mockRejectedValue(new Error())],
+  ])('is accepted if the geocoder %s', async ([, mockGeocoder], { stack }) => {
+    mockGeocoder(stack);
+
+    expect((await bookMarketOrder(stack, SHOP)).stops[0].address.marketId).toBe('jiangqiao');
+  });
 });

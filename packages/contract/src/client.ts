@@ -73,7 +73,8 @@ async function sendRequest(
   endpoint: Endpoint,
   input: RequestInput = {},
 ): Promise<unknown> {
-  const token = endpoint.access === 'guest' ? undefined : options.getToken?.();
+  const sendsToken = endpoint.access !== 'guest' || endpoint.acceptsShipperToken;
+  const token = sendsToken ? options.getToken?.() : undefined;
   const controller = new AbortController();
   const timeoutMs =
     endpoint.produces || endpoint.consumes ? FILE_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;

@@ -8,6 +8,8 @@ export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
+  /** For a `guest` endpoint: a valid shipper token identifies the caller, and any other is ignored. */
+  acceptsShipperToken?: boolean;
   params?: Schema<object>;
   query?: Schema<object>;
   body?: Schema;

@@ -33,6 +33,12 @@ function describeContent(schema?: Schema, contentTypes?: readonly string[]): obj
   return contentTypes && Object.fromEntries(contentTypes.map((contentType) => [contentType, {}]));
 }
 
+/** An empty requirement makes the others optional. */
+function listSecurityRequirements({ access, acceptsShipperToken }: Endpoint): object[] {
+  if (access !== 'guest') return [{ [access]: [] }];
+  return acceptsShipperToken ? [{}, { shipper: [] }] : [];
+}
+
 function describeOperation(operationId: string, endpoint: Endpoint): object {
   const requestContent = describeContent(endpoint.body, endpoint.consumes);
   const responseContent = describeContent(endpoint.reply, endpoint.produces);
@@ -41,7 +47,7 @@ function describeOperation(operationId: string, endpoint: Endpoint): object {
     operationId,
     summary: endpoint.summary,
     tags: [endpoint.access],
-    security: endpoint.access === 'guest' ? [] : [{ [endpoint.access]: [] }],
+    security: listSecurityRequirements(endpoint),
     parameters: [
       ...describeParameters('path', endpoint.params),
       ...describeParameters('query', endpoint.query),

@@ -47,6 +47,7 @@ export function createPorts(environment: Environment): Ports {
     baseUrl: environment.BAIDU_MAPS_URL,
     accessKey: environment.BAIDU_MAPS_ACCESS_KEY,
     secretKey: environment.BAIDU_MAPS_SECRET_KEY,
+    requestsPerSecond: environment.BAIDU_MAPS_REQUESTS_PER_SECOND,
     clock: systemClock,
   });
 
@@ -54,7 +55,10 @@ export function createPorts(environment: Environment): Ports {
     clock: systemClock,
     smsSender: createSmsSender(environment),
     paymentGateway: createPaymentGateway(environment),
-    geocoder: createBaiduGeocoder(baiduClient),
-    distanceProvider: createBaiduDistanceProvider(baiduClient),
+    geocoder: createBaiduGeocoder(baiduClient, environment.BAIDU_MAPS_SEARCHES_PER_DAY),
+    distanceProvider: createBaiduDistanceProvider(
+      baiduClient,
+      environment.BAIDU_MAPS_ROUTES_PER_DAY,
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import { CITIES } from '@coldchain/domain';
+import times from 'lodash/times';
 import { describe, expect } from 'vitest';
 
 import { parseAdcode } from '../src/adapters/baidu-adcodes';
@@ -27,7 +28,8 @@ const SEARCH_QUERY = { query: '冷库 A&B (1+2) 100%', region: '北京市' };
 
 function createClient(baidu, overrides = {}) {
   const clock = { now: () => '2027-01-08T02:00:00.000Z' };
-  return createBaiduClient({ ...BAIDU_CREDENTIALS, clock, ...overrides, baseUrl: baidu.url });
+  const options = { ...BAIDU_CREDENTIALS, clock, retryDelayMs: 1 };
+  return createBaiduClient({ ...options, ...overrides, baseUrl: baidu.url });
 }
 
 const test = baseTest.extend({
@@ -98,6 +100,83 @@ describe('client', () => {
   });
 });
 
+describe('rate limit', () => {
+  /** Each caller searches for the name of its own kind. */
+  function searchAs(client, callerKind) {
+    return client.sendRequest(SEARCH_PATH, { ...SEARCH_QUERY, query: callerKind }, callerKind);
+  }
+
+  test.for([[[401, 401, 401, 401]], [[1]]])(
+    'a leg is measured after the statuses %j',
+    async ([statuses], { baidu, provider }) => {
+      baidu.failNextRequests(statuses);
+
+      expect(await provider.measureLeg(BEIJING, TIANJIN, 'shipper')).toMatchObject({
+        distanceKm: 176.34,
+      });
+    },
+  );
+
+  test('a spent daily quota is not retried', async ({ baidu, provider }) => {
+    baidu.failNextRequests([302]);
+
+    await expect(provider.measureLeg(BEIJING, TIANJIN, 'shipper')).rejects.toThrow('status 302');
+  });
+
+  test("a shipper's request is sent before those that are already queued", async ({ baidu }) => {
+    const client = createClient(baidu, { requestsPerSecond: 1 });
+    baidu.setReply(SEARCH_PATH, { status: 0 });
+
+    await Promise.all(
+      ['arrival', 'arrival', 'guest', 'shipper'].map((kind) => searchAs(client, kind)),
+    );
+
+    expect(baidu.receivedQueries.map(({ query }) => query)).toEqual([
+      'arrival',
+      'shipper',
+      'guest',
+      'arrival',
+    ]);
+  });
+
+  test('without a configured rate, requests are not queued', async ({ baidu }) => {
+    const client = createClient(baidu);
+    baidu.setReply(SEARCH_PATH, { status: 0 });
+
+    await Promise.allSettled(times(30, () => searchAs(client, 'guest')));
+
+    expect(baidu.receivedQueries).toHaveLength(30);
+  });
+
+  test('without a configured rate, requests are queued after a rate limit error', async ({
+    baidu,
+  }) => {
+    const client = createClient(baidu);
+    baidu.setReply(SEARCH_PATH, { status: 0 });
+    baidu.failNextRequests([401]);
+    await searchAs(client, 'guest');
+
+    const kinds = [...times(3, () => 'guest'), 'arrival', ...times(3, () => 'shipper')];
+    await Promise.all(kinds.map((kind) => searchAs(client, kind)));
+
+    expect(baidu.receivedQueries.slice(-3)).toContainEqual(
+      expect.objectContaining({ query: 'arrival' }),
+    );
+  });
+
+  test('a request that is still queued at its deadline rejects as busy', async ({ baidu }) => {
+    const client = createClient(baidu, { requestsPerSecond: 1, deadlineMs: 20 });
+    baidu.setReply(SEARCH_PATH, { status: 0 });
+
+    const [, { reason }] = await Promise.allSettled([
+      searchAs(client, 'guest'),
+      searchAs(client, 'guest'),
+    ]);
+
+    expect(reason.name).toBe('ProviderBusyError');
+  });
+});
+
 describe('parseAdcode', () => {
   test.for([
     ['a district of a prefecture', '320506', '320500', '320506'],
@@ -158,6 +237,14 @@ describe('geocoder', () => {
     expect(baidu.receivedQueries).toMatchObject([{ region: '苏州市', region_limit: 'true' }]);
   });
 
+  test('shortens a search text to 45 characters', async ({ baidu, geocoder }) => {
+    baidu.setReply(SEARCH_PATH, { status: 0, results: [] });
+
+    await geocoder.searchPlaces('冷'.repeat(100));
+
+    expect(baidu.receivedQueries).toMatchObject([{ query: '冷'.repeat(45) }]);
+  });
+
   test.for([
     ['absent results', undefined],
     ['a result without a location', [{ ...MARKET, location: null }]],
@@ -197,32 +284,12 @@ describe('distance provider', () => {
     });
   });
 
-  test('repeats the first distance of a leg after the route changes', async ({
-    baidu,
-    provider,
-  }) => {
-    const firstLeg = await provider.measureLeg(BEIJING, TIANJIN);
-    baidu.setReply(DRIVING_PATH, buildDrivingReply(190_000));
-
-    expect(await provider.measureLeg(BEIJING, TIANJIN)).toEqual(firstLeg);
-  });
-
-  test('measures the opposite direction separately', async ({ baidu, provider }) => {
-    await provider.measureLeg(BEIJING, TIANJIN);
-    baidu.setReply(DRIVING_PATH, buildDrivingReply(190_000));
-
-    expect(await provider.measureLeg(TIANJIN, BEIJING)).toMatchObject({ distanceKm: 190 });
-  });
-
   test.for([{ status: 7 }, { status: 0, result: { routes: [] } }, buildDrivingReply(null)])(
-    'rejects %j and does not cache the failure',
+    'rejects %j',
     async (reply, { baidu, provider }) => {
       baidu.setReply(DRIVING_PATH, reply);
+
       await expect(provider.measureLeg(BEIJING, TIANJIN)).rejects.toThrow('Baidu');
-
-      baidu.setReply(DRIVING_PATH, buildDrivingReply(190_000));
-
-      expect(await provider.measureLeg(BEIJING, TIANJIN)).toMatchObject({ distanceKm: 190 });
     },
   );
 });

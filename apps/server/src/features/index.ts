@@ -17,10 +17,12 @@ import { invoicesFeature } from './invoices/feature';
 import { matchingFeature } from './matching/feature';
 import { messagesFeature } from './messages/feature';
 import { orderListFeature } from './order-list/feature';
-import { ordersFeature } from './orders/feature';
+import { createOrdersFeature } from './orders/feature';
 import { paymentsFeature } from './payments/feature';
-import { placesFeature } from './places/feature';
-import { quotesFeature } from './quotes/feature';
+import { createPlacesFeature } from './places/feature';
+import { createMapService } from './places/map-service';
+import { createQuotesFeature } from './quotes/feature';
+import { createQuoteService } from './quotes/quote-service';
 import { receiptsFeature } from './receipts/feature';
 import { reportsFeature } from './reports/feature';
 import { statementsFeature } from './statements/feature';
@@ -31,7 +33,10 @@ import { tripsFeature } from './trips/feature';
 
 /** Features that keep per-process state, such as a cache, are created from `context`. */
 export function createFeatures(context: Context): Feature[] {
-  const estimateOrderArrivals = createArrivalEstimator();
+  const maps = createMapService(context);
+  const quotes = createQuoteService(context, maps);
+  // A cache of its own, because legs from moving vehicles would evict those of quotes.
+  const estimateOrderArrivals = createArrivalEstimator(createMapService(context));
 
   return [
     createAccountDeletionFeature(context),
@@ -39,6 +44,9 @@ export function createFeatures(context: Context): Feature[] {
     createAlertDeliveryFeature(context),
     createArrivalsFeature(estimateOrderArrivals),
     createCarriersFeature(context),
+    createOrdersFeature(quotes),
+    createPlacesFeature(maps),
+    createQuotesFeature(quotes),
     createTelemetryFeature(context),
     createTrackingFeature(context, estimateOrderArrivals),
     abandonedJobsFeature,
@@ -52,10 +60,7 @@ export function createFeatures(context: Context): Feature[] {
     matchingFeature,
     messagesFeature,
     orderListFeature,
-    ordersFeature,
     paymentsFeature,
-    placesFeature,
-    quotesFeature,
     receiptsFeature,
     reportsFeature,
     statementsFeature,

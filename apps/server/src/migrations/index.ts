@@ -19,6 +19,7 @@ import { SMS_DELIVERY } from './0018-sms-delivery';
 import { HASH_KEYS } from './0019-hash-keys';
 import { DELETED_LOCATIONS } from './0020-deleted-locations';
 import { MATCHING } from './0022-matching';
+import { MAP_CALLS } from './0023-map-calls';
 import { ADDRESS_PHONES } from './0024-address-phones';
 import { INCREMENTAL_DETECTION } from './0025-incremental-detection';
 
@@ -45,6 +46,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0019-hash-keys': HASH_KEYS,
   '0020-deleted-locations': DELETED_LOCATIONS,
   '0022-matching': MATCHING,
+  '0023-map-calls': MAP_CALLS,
   '0024-address-phones': ADDRESS_PHONES,
   '0025-incremental-detection': INCREMENTAL_DETECTION,
 };

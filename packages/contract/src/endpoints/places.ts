@@ -86,6 +86,7 @@ export const placeEndpoints = {
     method: 'GET',
     path: '/v1/places',
     access: 'guest',
+    acceptsShipperToken: true,
     maxRequestsPerMinute: 120,
     query: defineObject({
       text: defineText(MAX_PLACE_SEARCH_LENGTH),
@@ -98,6 +99,7 @@ export const placeEndpoints = {
     method: 'GET',
     path: '/v1/places/reverse',
     access: 'guest',
+    acceptsShipperToken: true,
     maxRequestsPerMinute: 120,
     query: defineObject({ ...pointFields, datum: datumField }),
     reply: defineObject({ place: allowNull(placeSuggestionSchema) }),

@@ -69,6 +69,7 @@ export const quoteEndpoints = {
     method: 'POST',
     path: '/v1/quotes',
     access: 'guest',
+    acceptsShipperToken: true,
     maxRequestsPerMinute: 300,
     body: quoteRequestSchema,
     reply: quoteSchema,

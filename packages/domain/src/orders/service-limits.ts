@@ -1,7 +1,7 @@
 import type { PlatformConfig } from '../config/platform-config';
 import { SAME_PLACE_RADIUS_KM } from '../places/distance';
 import { computeHaversineKm } from '../places/geometry';
-import type { Place, PlaceInput } from '../places/place';
+import type { Market, Place, PlaceInput } from '../places/place';
 import { hasKnownLocation, resolvePlace } from '../places/resolve-place';
 import { MAX_STOPS, type Load, type ServiceType } from './shipment';
 import {
@@ -11,7 +11,7 @@ import {
   type VehicleLengthM,
 } from './vehicle-classes';
 
-interface Route {
+export interface Route {
   serviceType: ServiceType;
   pickup: PlaceInput;
   stops: readonly PlaceInput[];
@@ -24,6 +24,14 @@ export type RouteProblem =
       end: 'pickup' | 'dropoff';
       cityCode: string;
     };
+
+export function resolveRoute<Input extends Route>(route: Input, markets: readonly Market[]): Input {
+  return {
+    ...route,
+    pickup: resolvePlace(route.pickup, markets),
+    stops: route.stops.map((stop) => resolvePlace(stop, markets)),
+  };
+}
 
 export function listRouteEnds({
   pickup,
@@ -46,8 +54,7 @@ export function findRouteProblem(route: Route, config: PlatformConfig): RoutePro
   const { serviceType } = route;
   if (route.stops.length > MAX_STOPS[serviceType]) return { code: 'too_many_stops' };
 
-  const pickup = resolvePlace(route.pickup, config.markets);
-  const stops = route.stops.map((stop) => resolvePlace(stop, config.markets));
+  const { pickup, stops } = resolveRoute(route, config.markets);
 
   for (const { end, place } of listRouteEnds({ pickup, stops })) {
     const { cityCode, marketId } = place;

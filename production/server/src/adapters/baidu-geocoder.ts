@@ -6,6 +6,7 @@ import { parseAdcode } from './baidu-adcodes';
 import { formatPoint, type BaiduClient } from './baidu-client';
 
 const NATIONWIDE_REGION = '全国';
+const MAX_QUERY_LENGTH = 45;
 
 interface Region {
   province?: string;
@@ -55,25 +56,29 @@ function toSuggestion(result: SearchResult): PlaceSuggestion | null {
   return { ...place, name, text: street.includes(name) ? street : `${street} ${name}`.trim() };
 }
 
-export function createBaiduGeocoder(client: BaiduClient): Geocoder {
+export function createBaiduGeocoder(client: BaiduClient, dailyQuota: number): Geocoder {
   return {
-    async searchPlaces(text, cityCode) {
+    dailyQuota,
+
+    async searchPlaces(text, cityCode, callerKind) {
       const { results } = await client.sendRequest<{ results?: SearchResult[] | null }>(
         '/place/v3/suggestion',
         {
-          query: text,
+          query: text.slice(0, MAX_QUERY_LENGTH),
           region: cityCode === undefined ? NATIONWIDE_REGION : getCity(cityCode).name,
           region_limit: String(cityCode !== undefined),
           extensions_adcode: 'true',
         },
+        callerKind,
       );
       return (results ?? []).map(toSuggestion).filter((suggestion) => suggestion !== null);
     },
 
-    async reverseGeocode(point) {
+    async reverseGeocode(point, callerKind) {
       const { result } = await client.sendRequest<{ result: ReverseResult }>(
         '/reverse_geocoding/v3/',
         { location: formatPoint(point), coordtype: 'bd09ll' },
+        callerKind,
       );
       const place = toPlace(result.addressComponent, point);
       if (!place) return null;

@@ -49,6 +49,9 @@ export interface Environment {
   BAIDU_MAPS_ACCESS_KEY: string;
   BAIDU_MAPS_SECRET_KEY?: string;
   BAIDU_MAPS_URL: string;
+  BAIDU_MAPS_REQUESTS_PER_SECOND?: number;
+  BAIDU_MAPS_ROUTES_PER_DAY: number;
+  BAIDU_MAPS_SEARCHES_PER_DAY: number;
 }
 
 export class EnvironmentError extends Error {
@@ -113,6 +116,10 @@ export const environmentSchema = Joi.object<Environment>({
   BAIDU_MAPS_ACCESS_KEY: requiredText,
   BAIDU_MAPS_SECRET_KEY: optionalText,
   BAIDU_MAPS_URL: optionalText.custom(parseOrigin).default('https://api.map.baidu.com'),
+  BAIDU_MAPS_REQUESTS_PER_SECOND: optionalCount,
+  // The quotas of Baidu's smallest plan.
+  BAIDU_MAPS_ROUTES_PER_DAY: optionalCount.default(5000),
+  BAIDU_MAPS_SEARCHES_PER_DAY: optionalCount.default(100),
 });
 
 /** Throws an `EnvironmentError` that names every missing or invalid variable, but no value. */

@@ -3,6 +3,7 @@ import {
   addMs,
   computeRemainingShare,
   estimateArrivals,
+  estimateStraightLineLeg,
   getLastKnownLocation,
   hasTripEnded,
   isPositionStale,
@@ -18,7 +19,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Context } from '../../platform/context';
 import type { OrderRow } from '../orders/tables';
-import { measureLeg } from '../quotes/measure-leg';
+import type { MapService } from '../places/map-service';
 import { findLatestPosition } from '../telemetry/conditions';
 
 const MEASUREMENT_LIFETIME = 10 * MINUTE;
@@ -37,7 +38,7 @@ export type ArrivalEstimator = (context: Context, order: OrderRow) => Promise<St
  * The distance provider is called only when an estimate is requested, and its answer is reused for
  * `MEASUREMENT_LIFETIME`. Meanwhile the first leg shrinks with the straight-line distance.
  */
-export function createArrivalEstimator(): ArrivalEstimator {
+export function createArrivalEstimator(maps: MapService): ArrivalEstimator {
   const measurements = new LRUCache<string, Measurement>({ max: MAX_CACHED_ORDERS });
 
   function getMeasurement(
@@ -52,9 +53,12 @@ export function createArrivalEstimator(): ArrivalEstimator {
       cached?.durationsSec.length === points.length && isReachable(cached.origin, origin);
     if (isOnSameLeg && cached.expiresAt > now) return cached;
 
-    const durationsSec = listLegEndpoints<Point>(origin, points).map(
-      async ([from, to]) => (await measureLeg(context, from, to)).durationSec,
-    );
+    const durationsSec = listLegEndpoints<Point>(origin, points).map(async ([from, to]) => {
+      const leg = await maps
+        .measureLeg({ kind: 'arrival', id: orderId }, from, to)
+        .catch(() => estimateStraightLineLeg(from, to));
+      return leg.durationSec;
+    });
     const measurement = {
       origin,
       expiresAt: addMs(now, MEASUREMENT_LIFETIME),

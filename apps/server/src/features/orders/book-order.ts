@@ -16,7 +16,7 @@ import type { ShipperContext } from '../../platform/context';
 import { runInExclusiveTransaction } from '../../platform/exclusive-transaction';
 import { lockActiveAccount } from '../accounts/deleted-accounts';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
-import { quoteShipment } from '../quotes/quote-shipment';
+import type { QuoteService } from '../quotes/quote-service';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
 import { assertValidWindow } from './pickup-window';
 import type { OrderRow } from './tables';
@@ -105,13 +105,17 @@ function insertOrder(
 }
 
 /** Idempotent on `request.requestId`, even if the window or the price has changed since. */
-export async function bookOrder(context: ShipperContext, request: OrderRequest): Promise<OrderRow> {
+export async function bookOrder(
+  context: ShipperContext,
+  quotes: QuoteService,
+  request: OrderRequest,
+): Promise<OrderRow> {
   const { requestId, couponId } = request;
   const earlierOrder = await findByRequestId(context, requestId);
   if (earlierOrder) return earlierOrder;
 
   assertValidWindow(context, request);
-  const { quote, pickup, stops } = await quoteShipment(context, request);
+  const { quote, pickup, stops } = await quotes.quoteOrder(context, request);
 
   // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.
   return runInExclusiveTransaction(context, `orders of ${context.userId}`, async (transaction) => {

@@ -1,20 +1,20 @@
 import { placeEndpoints } from '@coldchain/contract';
 import { toBd09 } from '@coldchain/domain';
 
-import { callExternalService } from '../../platform/external-call';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
+import { defineExpiryTask } from '../../platform/jobs/expired-rows';
+import { getMapCaller } from './map-budget';
+import type { MapService } from './map-service';
 
-export const placesFeature: Feature = {
-  routes: defineRoutes(placeEndpoints, {
-    searchPlaces: (context, { query }) =>
-      callExternalService(context, 'The geocoder', () =>
-        context.geocoder.searchPlaces(query.text, query.cityCode),
-      ),
-    reverseGeocode: async (context, { query }) => ({
-      place: await callExternalService(context, 'The geocoder', () =>
-        context.geocoder.reverseGeocode(toBd09(query, query.datum)),
-      ),
+export function createPlacesFeature(maps: MapService): Feature {
+  return {
+    routes: defineRoutes(placeEndpoints, {
+      searchPlaces: (context, { query, clientAddress }) =>
+        maps.searchPlaces(getMapCaller(context, clientAddress), query.text, query.cityCode),
+      reverseGeocode: (context, { query, clientAddress }) =>
+        maps.reverseGeocode(getMapCaller(context, clientAddress), toBd09(query, query.datum)),
     }),
-  }),
-};
+    tasks: [defineExpiryTask('mapCallCounts')],
+  };
+}

@@ -2,10 +2,16 @@ import { quoteEndpoints } from '@coldchain/contract';
 
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
-import { quoteShipment } from './quote-shipment';
+import { defineExpiryTask } from '../../platform/jobs/expired-rows';
+import { getMapCaller } from '../places/map-budget';
+import type { QuoteService } from './quote-service';
 
-export const quotesFeature: Feature = {
-  routes: defineRoutes(quoteEndpoints, {
-    createQuote: async (context, { body }) => (await quoteShipment(context, body)).quote,
-  }),
-};
+export function createQuotesFeature(quotes: QuoteService): Feature {
+  return {
+    routes: defineRoutes(quoteEndpoints, {
+      createQuote: (context, { body, clientAddress }) =>
+        quotes.quoteShipment(getMapCaller(context, clientAddress), body),
+    }),
+    tasks: [defineExpiryTask('quotedDistances')],
+  };
+}

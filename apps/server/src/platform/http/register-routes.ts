@@ -47,6 +47,17 @@ function removeContentTypeParameters({ headers }: FastifyRequest): void {
   headers['content-type'] &&= headers['content-type'].split(';')[0];
 }
 
+/** Resolves with undefined for a guest. */
+async function authenticateRequest(
+  authenticators: Authenticators,
+  { access, acceptsShipperToken }: Endpoint,
+  request: FastifyRequest,
+): Promise<Context | undefined> {
+  const token = getBearerToken(request);
+  if (access !== 'guest') return authenticateToken(authenticators, access, token);
+  return acceptsShipperToken && token ? authenticators.shipper?.(token) : undefined;
+}
+
 async function limitRequestRate(
   context: Context,
   endpoint: Endpoint,
@@ -109,9 +120,7 @@ export function registerRoutes(
       async onRequest(request, reply) {
         if (endpoint.consumes) removeContentTypeParameters(request);
         request.callerContext =
-          endpoint.access === 'guest'
-            ? context
-            : await authenticateToken(authenticators, endpoint.access, getBearerToken(request));
+          (await authenticateRequest(authenticators, endpoint, request)) ?? context;
         await limitRequestRate(context, endpoint, request);
         if (scheduler && endpoint.consumes) await admitUpload(reply);
       },

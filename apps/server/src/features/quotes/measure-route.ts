@@ -1,0 +1,34 @@
+import { hasErrorCode } from '@coldchain/contract';
+import {
+  estimateStraightLineLeg,
+  listLegEndpoints,
+  sumLegs,
+  toBillableLeg,
+  type Leg,
+  type Route,
+} from '@coldchain/domain';
+
+import type { MapCaller } from '../places/map-budget';
+import type { MapService } from '../places/map-service';
+import { ProviderBusyError } from '../places/provider-busy-error';
+
+/** A caller can cause these errors, so an estimate would let her choose the lower of two prices. */
+function isRateLimitError(error: Error): boolean {
+  return error.cause instanceof ProviderBusyError || hasErrorCode(error, 'rate_limited');
+}
+
+/** The sum of the billable legs. A leg that the provider fails to measure is estimated. */
+export async function measureRoute(
+  maps: MapService,
+  caller: MapCaller,
+  { pickup, stops }: Route,
+): Promise<Leg> {
+  const legs = listLegEndpoints(pickup, stops).map(async ([from, to]) => {
+    const leg = await maps.measureLeg(caller, from, to).catch((error: Error) => {
+      if (isRateLimitError(error)) throw error;
+      return estimateStraightLineLeg(from, to);
+    });
+    return toBillableLeg(leg, from, to);
+  });
+  return sumLegs(await Promise.all(legs));
+}

@@ -1,0 +1,43 @@
+import { ApiError, type QuoteRequest } from '@coldchain/contract';
+import {
+  findRouteProblem,
+  findVehicleProblem,
+  type PlatformConfig,
+  type RouteProblem,
+} from '@coldchain/domain';
+
+import type { MapCaller } from '../places/map-budget';
+import type { MapService } from '../places/map-service';
+import { findMarketStreetProblem } from './market-streets';
+
+const ROUTE_PROBLEM_MESSAGES: Record<RouteProblem['code'], string> = {
+  too_many_stops: 'stops must have one item unless serviceType is dedicated',
+  city_not_served: 'Pickup not available in this city',
+  market_required: 'pickup and stops need a marketId from the market directory, at their address',
+  location_required: 'The district has no known center, so approximate must be false',
+  same_place: 'stops must include a place other than pickup',
+};
+
+export async function assertServiceLimits(
+  maps: MapService,
+  caller: MapCaller,
+  shipment: QuoteRequest,
+  config: PlatformConfig,
+): Promise<void> {
+  const routeProblem =
+    findRouteProblem(shipment, config) ??
+    (await findMarketStreetProblem(maps, caller, shipment, config.markets));
+  if (routeProblem) {
+    throw new ApiError(routeProblem.code, ROUTE_PROBLEM_MESSAGES[routeProblem.code], {
+      routeProblem,
+    });
+  }
+
+  const vehicleProblem = findVehicleProblem(shipment, config.rates.vehicles);
+  if (vehicleProblem) {
+    throw new ApiError(
+      vehicleProblem,
+      'vehicleLengthM must be a class that fits weightKg and volumeM3',
+    );
+  }
+}
