@@ -58,9 +58,10 @@ const VACANCIES = /* sql */ `
     window_end timestamptz not null,
     excluded_user_ids uuid[] not null
   );
+  -- sharing_key is first because the planner can leave "= any" on a later column out of the scan.
   -- The last four columns let a search skip a full shared vehicle without reading its row.
   create index vacancies_search_idx on vacancies (
-    length_m, coldest_band, sharing_key, lat, lng, payload_kg, volume_m3, window_start, window_end
+    sharing_key, length_m, coldest_band, lat, lng, payload_kg, volume_m3, window_start, window_end
   );
   drop index vehicles_length_m_coldest_band_lat_lng_idx;
 

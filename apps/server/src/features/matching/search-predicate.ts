@@ -1,34 +1,21 @@
-import { EARTH_RADIUS_KM, type Point } from '@coldchain/domain';
-import { sql, type RawBuilder } from 'kysely';
-
-import type { VacancyRow, VehicleSearch } from './tables';
-
-/** Returns a field of `Row` as an SQL operand: a column reference or a parameter value. */
-export type Operands<Row> = (field: keyof Row & string) => unknown;
+/** SQL over two aliases: `vacancy`, a row of `vacancies`, and `search`, a row of `vehicle_searches`. */
+import { EARTH_RADIUS_KM } from '@coldchain/domain';
+import { sql } from 'kysely';
 
 /** The haversine formula. */
-export function buildDistanceKm(from: Operands<Point>, to: Operands<Point>): RawBuilder<number> {
-  return sql`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(sqrt(least(1,
-    sin(radians(${from('lat')} - ${to('lat')}) / 2) ^ 2
-      + cos(radians(${from('lat')})) * cos(radians(${to('lat')}))
-        * sin(radians(${from('lng')} - ${to('lng')}) / 2) ^ 2
-  )))`;
-}
+export const PICKUP_DISTANCE_KM = sql<number>`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(sqrt(least(1,
+  sin(radians(vacancy.lat - search.lat) / 2) ^ 2
+    + cos(radians(vacancy.lat)) * cos(radians(search.lat))
+      * sin(radians(vacancy.lng - search.lng) / 2) ^ 2
+)))`;
 
 /** Selects what `canReceiveOffer` accepts, except the vehicles that `search` has already asked. */
-export function buildSearchPredicate(
-  vacancy: Operands<VacancyRow>,
-  search: Operands<VehicleSearch>,
-): RawBuilder<boolean> {
-  return sql`
-    ${vacancy('lengthM')} >= ${search('minLengthM')}
-    and ${vacancy('coldestBand')} = any(${search('coldestBands')})
-    and ${vacancy('sharingKey')} = any(${search('sharingKeys')})
-    and ${vacancy('payloadKg')} >= ${search('weightKg')}
-    and ${vacancy('volumeM3')} >= ${search('volumeM3')}
-    and ${vacancy('windowStart')} < ${search('windowEnd')}
-    and ${vacancy('windowEnd')} > ${search('windowStart')}
-    and ${vacancy('vehicleId')} <> all(${search('excludedVehicleIds')})
-    and ${search('userId')} <> all(${vacancy('excludedUserIds')})
-  `;
-}
+export const VACANCY_MATCHES_SEARCH = sql<boolean>`
+  vacancy.length_m >= search.min_length_m
+  and vacancy.coldest_band = any(search.coldest_bands)
+  and vacancy.sharing_key = any(search.sharing_keys)
+  and vacancy.payload_kg >= search.weight_kg and vacancy.volume_m3 >= search.volume_m3
+  and vacancy.window_start < search.window_end and vacancy.window_end > search.window_start
+  and vacancy.vehicle_id <> all(search.excluded_vehicle_ids)
+  and search.user_id <> all(vacancy.excluded_user_ids)
+`;

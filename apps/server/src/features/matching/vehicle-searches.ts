@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import map from 'lodash/map';
 
 import type { Context } from '../../platform/context';
+import { toRecordSet } from '../../platform/database/rows';
 import type { OrderRow } from '../orders/tables';
 import { replaceRows } from './replace-rows';
-import { buildDistanceKm, buildSearchPredicate, type Operands } from './search-predicate';
-import type { OfferRow, VacancyRow, VehicleSearch } from './tables';
+import { PICKUP_DISTANCE_KM, VACANCY_MATCHES_SEARCH } from './search-predicate';
+import type { OfferRow, VehicleSearch } from './tables';
 import { toVacancyRow, type VehicleState } from './vacancies';
 
 /** `roundOffers` are the offers of the order's match round that were not withdrawn. */
@@ -50,17 +51,14 @@ export async function findWaitingOrderId(
   const vacancy = toVacancyRow(vehicle);
   if (!vacancy) return undefined;
 
-  const vacancyValues: Operands<VacancyRow> = (field) => vacancy[field];
-  const searchColumns: Operands<VehicleSearch> = (field) => sql.ref(field);
-  const search = await db
-    .selectFrom('vehicleSearches')
-    .select('orderId')
-    .where(buildSearchPredicate(vacancyValues, searchColumns))
-    .where('maxRadiusKm', '>=', buildDistanceKm(vacancyValues, searchColumns))
-    .orderBy(sql`cardinality(array_positions(${vehicle.offerUserIds}::uuid[], user_id))`)
-    .orderBy('windowEnd')
-    .orderBy('orderSeq')
-    .limit(1)
-    .executeTakeFirst();
-  return search?.orderId;
+  const { rows } = await sql<{ orderId: string }>`
+    select order_id
+    from (select * from ${toRecordSet('vacancies', [vacancy])} limit 1) as vacancy
+    join vehicle_searches as search
+      on ${VACANCY_MATCHES_SEARCH} and ${PICKUP_DISTANCE_KM} <= max_radius_km
+    order by cardinality(array_positions(${vehicle.offerUserIds}::uuid[], user_id)),
+      search.window_end, order_seq
+    limit 1
+  `.execute(db);
+  return rows[0]?.orderId;
 }
