@@ -4,6 +4,7 @@ import {
   createMatchedShipment,
   createShipmentInTransit,
   createUnloadedShipment,
+  reportReadings,
   unloadShipment,
   uploadReceipt,
 } from '@coldchain/dev-server';
@@ -12,7 +13,7 @@ import times from 'lodash/times';
 import { extractText } from 'unpdf';
 import { describe, expect } from 'vitest';
 
-import { acknowledgeAllAlerts } from './support/alerts';
+import { acknowledgeAllAlerts, listAlerts } from './support/alerts';
 import { expectErrorCode, test } from './support/fixtures';
 import { createShipmentWithReadings } from './support/temperature';
 
@@ -197,5 +198,50 @@ describe('the PDF report', () => {
 
   test('is refused before pickup', async ({ stack }) => {
     await expectErrorCode(getReport(await createMatchedShipment(stack)), 'conflict');
+  });
+});
+
+describe('the report', () => {
+  test.for([
+    [
+      'Getting worse',
+      [
+        [
+          [0, -15],
+          [11, -15],
+        ],
+        [[12, -5]],
+      ],
+    ],
+    ['Offline while out of range', [[[1, -12]], [[17, -20, 'rear']]]],
+    ['No reading for an hour', [[[1, -20]], [[62, -20, 'rear']]]],
+  ])('has the note of the alert "%s"', async ([label, batches], { stack }) => {
+    const shipment = await createShipmentWithReadings(stack, ...batches);
+    const { id } = (await listAlerts(shipment)).at(-1);
+    await shipment.shipper.api.acknowledgeAlerts({
+      params: shipment.params,
+      body: { alertIds: [id], note: 'Called the driver' },
+    });
+
+    expect(await getReportText(shipment)).toMatch(new RegExp(`${label}.*Called the driver`));
+  });
+
+  test('has both extremes of an excursion that crossed the band', async ({ stack }) => {
+    const shipment = await createShipmentInTransit(stack, { tempBand: 'chilled' });
+    await reportReadings(stack, shipment, [
+      [0, 10],
+      [11, 10],
+      [12, -4],
+    ]);
+
+    expect(await getReportText(shipment)).toContain('10.0°C / −4.0°C');
+  });
+
+  test('names a suspect probe in its verdict', async ({ stack }) => {
+    const stuckReadings = times(14, (index) => [1 + 10 * index, -25]);
+
+    const text = await getReportText(await createFinishedTrip(stack, [[0, -19], ...stuckReadings]));
+
+    expect(text).toMatch(/record is incomplete.*Suspect probe: front/);
   });
 });

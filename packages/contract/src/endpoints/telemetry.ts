@@ -30,7 +30,7 @@ const MAX_BATCH_BYTES = 512 * 1024;
 
 export const sensorIdField = stringField.max(64).pattern(SINGLE_LINE_PATTERN, 'single-line text');
 
-export const readingSchema: Schema<Reading> = defineObject({
+const readingSchema: Schema<Reading> = defineObject({
   sensorId: sensorIdField,
   at: instantField,
   celsius: numberField,

@@ -6,7 +6,7 @@ import { orderParamsSchema, orderStatusField, stopParamsSchema, stopSeqField } f
 import { districtCodeField } from './places';
 import { tempBandField } from './quotes';
 import { RECEIPT_CONTENT_TYPE, receiptSchema } from './receipts';
-import { positionSchema, readingSchema } from './telemetry';
+import { conditionsFields } from './telemetry';
 import { temperatureRecordSchema } from './temperature';
 
 const trackingLinkSchema = defineObject({
@@ -31,9 +31,8 @@ const trackedDeliverySchema = defineObject({
   arrivedAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),
   arrival: allowNull(arrivalEstimateSchema),
-  position: allowNull(positionSchema),
   tempBand: tempBandField,
-  latestReadings: defineList(readingSchema),
+  ...conditionsFields,
   receipt: allowNull(receiptSchema),
 });
 export type TrackedDelivery = Infer<typeof trackedDeliverySchema>;

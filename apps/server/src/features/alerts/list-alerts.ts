@@ -3,14 +3,11 @@ import { getGroupingRange, type Instant } from '@coldchain/domain';
 import { sql } from 'kysely';
 import map from 'lodash/map';
 
-import type { Context, ShipperContext } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import { getOrderRow } from '../orders/read-order';
 import { ALERT_RECORD_COLUMNS } from './tables';
 
-export async function listOrderAlerts(
-  context: ShipperContext,
-  orderId: string,
-): Promise<AlertRecord[]> {
+export async function listOrderAlerts(context: Context, orderId: string): Promise<AlertRecord[]> {
   const order = await getOrderRow(context, orderId);
 
   return context.db

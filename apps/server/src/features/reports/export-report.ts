@@ -3,6 +3,7 @@ import type { Language } from '@coldchain/domain';
 
 import type { Context } from '../../platform/context';
 import type { FileReply } from '../../platform/http/routes';
+import { listOrderAlerts } from '../alerts/list-alerts';
 import { runFileTask } from '../file-tasks/run-file-task';
 import { getOrderRow } from '../orders/read-order';
 import { listReceiptsWithImages } from '../receipts/read-receipts';
@@ -21,6 +22,7 @@ export async function exportReport(
     order,
     record: await getTemperatureRecord(context, order),
     excursions: await getExcursionHistory(context, order),
+    alerts: await listOrderAlerts(context, orderId),
     receipts: await listReceiptsWithImages(context, orderId),
     generatedAt: context.clock.now(),
     language,

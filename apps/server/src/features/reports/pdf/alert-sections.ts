@@ -55,3 +55,36 @@ export function drawExcursions(pdf: Pdf, report: Report): Promise<void> {
     totalRowCount: excursions.currentCount + excursions.revisedCount,
   });
 }
+
+/** An `excursion` alert is listed with its excursion. Draws nothing if there is no other kind. */
+export async function drawOtherAlerts(pdf: Pdf, report: Report): Promise<void> {
+  const { t } = report;
+  const alerts = report.alerts.flatMap(({ kind, ...alert }) =>
+    kind === 'excursion' ? [] : [{ kind, ...alert }],
+  );
+  if (alerts.length === 0) return;
+
+  const listedAlerts = sortBy(
+    alerts,
+    ({ acknowledgementNote }) => acknowledgementNote === null,
+  ).slice(0, MAX_LISTED_ALERTS);
+
+  await drawTable(pdf, report, {
+    title: t('otherAlerts'),
+    columns: [
+      { header: t('sensor'), weight: 18 },
+      { header: t('from'), weight: 21 },
+      { header: t('alertKind'), weight: 15 },
+      { header: t('reading'), weight: 11 },
+      { header: t('remarks'), weight: 35 },
+    ],
+    rows: sortBy(listedAlerts, 'since').map((alert) => [
+      alert.sensorId ?? t('allSensors'),
+      formatChinaTime(alert.since),
+      t(alert.kind),
+      alert.celsius === null ? MISSING_VALUE : formatCelsius(alert.celsius),
+      formatAcknowledgement(alert, report),
+    ]),
+    totalRowCount: alerts.length,
+  });
+}

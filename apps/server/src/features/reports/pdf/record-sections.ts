@@ -119,5 +119,3 @@ export async function drawSuspectPeriods(pdf: Pdf, report: Report): Promise<void
     rows,
   });
 }
-
-export { drawExcursions } from './alert-sections';

@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { createFormatter } from '@coldchain/domain';
 
 import { createTranslator } from '../strings';
+import { drawExcursions, drawOtherAlerts } from './alert-sections';
 import { drawChart } from './chart-section';
 import {
   CONTENT_WIDTH,
@@ -14,7 +15,7 @@ import {
   type Pdf,
 } from './document';
 import { drawReceipts } from './receipts-section';
-import { drawExcursions, drawFaults, drawGaps, drawStatistics } from './record-sections';
+import { drawFaults, drawGaps, drawStatistics, drawSuspectPeriods } from './record-sections';
 import type { Report, ReportData } from './report';
 import { drawRoute, drawShipment, drawTitleBar, drawVerdict } from './summary-sections';
 
@@ -47,8 +48,10 @@ const SECTIONS: ((pdf: Pdf, report: Report) => void | Promise<void>)[] = [
   drawChart,
   drawStatistics,
   drawExcursions,
+  drawOtherAlerts,
   drawGaps,
   drawFaults,
+  drawSuspectPeriods,
   drawDefinitions,
   drawReceipts,
   drawFooters,

@@ -1,4 +1,4 @@
-import type { ExcursionHistory } from '@coldchain/contract';
+import type { AlertRecord, ExcursionHistory } from '@coldchain/contract';
 import {
   formatChinaTime,
   type Formatter,
@@ -16,6 +16,7 @@ export interface ReportData {
   order: OrderRow;
   record: TemperatureRecord;
   excursions: ExcursionHistory;
+  alerts: AlertRecord[];
   receipts: ReceiptWithImage[];
   generatedAt: Instant;
   language: Language;
