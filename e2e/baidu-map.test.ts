@@ -1,4 +1,5 @@
 import { createShipmentInTransit } from '@coldchain/dev-server';
+import { MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
 import { getButton, getCard, getText, openOrder } from './support/app';
@@ -32,7 +33,7 @@ async function openShipmentNearSuzhou(page, stack, mapOptions) {
 }
 
 async function moveVehicle(page, stack, shipment, point) {
-  await stack.advanceTime(1000);
+  await stack.advanceTime(30 * MINUTE);
   await reportPosition(stack, shipment, point);
   await expectMarker(page, point);
 }

@@ -117,6 +117,20 @@ describe('deleting an account', () => {
     expect(await countLocationRows(stack, order.id)).toEqual({ positions: 0, offers: 0 });
   });
 
+  test('keeps a later upload from storing positions', async ({ stack }) => {
+    const shipment = await createLocatedShipment(stack);
+    await shipment.shipper.api.deleteAccount();
+    await stack.advanceTime(10 * MINUTE);
+
+    await reportPosition(
+      { clock: { now: () => shipment.order.pickedUpAt } },
+      shipment,
+      PICKUP_POINT,
+    );
+
+    expect(await countLocationRows(stack, shipment.order.id)).toMatchObject({ positions: 0 });
+  });
+
   test("keeps another shipper's positions and offers", async ({ stack }) => {
     const otherShipment = await createLocatedShipment(stack);
 

@@ -27,7 +27,7 @@ async function createLink(stack, { shipper, params }, seq) {
 }
 
 async function reportNextPosition(stack, shipment, point) {
-  await stack.advanceTime(15 * MINUTE);
+  await stack.advanceTime(HOUR);
   await reportPosition(stack, shipment, point);
 }
 
@@ -49,6 +49,7 @@ describe('arrival estimates', () => {
 
   test('follow a new position without calling the distance provider again', async ({ stack }) => {
     const shipment = await startTrip(stack);
+    await reportNextPosition(stack, shipment, { ...STOPS[0], lat: STOPS[0].lat - 0.02 });
     await listEstimates(shipment);
 
     await stack.advanceTime(MINUTE);

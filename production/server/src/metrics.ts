@@ -66,7 +66,8 @@ const QUEUE_GAUGES: QueueGauge[] = [
     help: 'Verification codes sent since midnight in China',
     labelNames: [],
     query: sql`
-      select coalesce(sum(code_count), 0) as value from daily_sms_code_counts where expires_at > now()
+      select coalesce(sum(hit_count), 0) as value from daily_counts
+      where key = 'sms-codes' and expires_at > now()
     `,
   },
 ];

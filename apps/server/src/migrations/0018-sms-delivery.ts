@@ -28,11 +28,5 @@ export const SMS_DELIVERY = /* sql */ `
     add primary key (sms_id, alert_id),
     add foreign key (sms_id) references alert_sms on delete cascade;
 
-  -- One row for each day in China, which ends at expires_at.
-  create table daily_sms_code_counts (
-    expires_at timestamptz primary key,
-    code_count integer not null
-  );
-
   alter table jobs add column is_leased boolean not null default false;
 `;

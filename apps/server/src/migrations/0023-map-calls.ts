@@ -8,11 +8,11 @@ export const MAP_CALLS = /* sql */ `
     primary key (route_hash, distance_km)
   );
 
-  create table map_call_counts (
+  create table daily_counts (
     key text not null,
     -- The end of the day that is counted.
     expires_at timestamptz not null,
-    call_count integer not null,
+    hit_count integer not null,
     primary key (key, expires_at)
   );
 `;

@@ -22,7 +22,7 @@ export function createAccountsFeature(serverContext: Context): Feature {
     }),
     tasks: [
       defineExpiryTask('smsCodes'),
-      defineExpiryTask('dailySmsCodeCounts'),
+      defineExpiryTask('dailyCounts'),
       defineExpiryTask('sessions'),
       defineExpiryTask('rateLimits'),
     ],

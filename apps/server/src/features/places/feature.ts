@@ -3,7 +3,6 @@ import { toBd09 } from '@coldchain/domain';
 
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
-import { defineExpiryTask } from '../../platform/jobs/expired-rows';
 import { getMapCaller } from './map-budget';
 import type { MapService } from './map-service';
 
@@ -15,6 +14,5 @@ export function createPlacesFeature(maps: MapService): Feature {
       reverseGeocode: (context, { query, clientAddress }) =>
         maps.reverseGeocode(getMapCaller(context, clientAddress), toBd09(query, query.datum)),
     }),
-    tasks: [defineExpiryTask('mapCallCounts')],
   };
 }

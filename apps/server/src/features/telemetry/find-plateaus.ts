@@ -55,7 +55,7 @@ export async function findPlateaus(
       'desc',
     )} as previous
     cross join lateral ${selectReading(sql`at > previous.at`, 'asc')} as first
-    left join lateral ${selectReading(sql`at > sample.at and celsius <> sample.celsius`, 'asc')} as next on true
+    left join lateral ${selectReading(sql`at > sample.at and celsius <> first.celsius`, 'asc')} as next on true
     cross join lateral ${selectReading(sql`at < coalesce(next.at, 'infinity')`, 'desc')} as last
     order by first.at
   `.execute(db);

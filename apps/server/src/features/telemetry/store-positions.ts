@@ -1,21 +1,43 @@
 import { positionInputSchema, type PositionInput } from '@coldchain/contract';
 import { isInServiceArea, toBd09, toInstant } from '@coldchain/domain';
 import { sql } from 'kysely';
-import partition from 'lodash/partition';
+import map from 'lodash/map';
 
 import { encodeBigints, encodeDoubles, encodeUuids } from '../../platform/database/binary-arrays';
+import { isAnyOf } from '../../platform/database/rows';
 import { compileRowSchema, rejectRow, type AdmittedRow } from './admit-rows';
+import type { CachedOrder } from './ingest-cache';
 import type { IngestContext, TelemetryStore } from './ingest-pipeline';
+
+/** A deleted account's positions are erased, so none may be added. All of its trips have ended. */
+async function listErasedOrderIds({ db }: IngestContext, orders: CachedOrder[]): Promise<string[]> {
+  const endedOrders = orders.filter(({ endedAtMs }) => endedAtMs < Infinity);
+  if (endedOrders.length === 0) return [];
+
+  const rows = await db
+    .selectFrom('orders')
+    .innerJoin('users', 'users.id', 'orders.userId')
+    .select('orders.id')
+    .where(isAnyOf('orders.id', map(endedOrders, 'id')))
+    .where('users.deletedAt', 'is not', null)
+    .execute();
+  return map(rows, 'id');
+}
 
 async function storePositions(
   context: IngestContext,
   rows: AdmittedRow<PositionInput>[],
 ): Promise<void> {
-  const [rowsWithFix, rowsWithoutFix] = partition(rows, ({ input }) => isInServiceArea(input));
-  for (const row of rowsWithoutFix) rejectRow(row, 'no_fix');
-  if (rowsWithFix.length === 0) return;
+  const erasedOrderIds = await listErasedOrderIds(context, map(rows, 'order'));
+  const acceptedRows: AdmittedRow<PositionInput>[] = [];
+  for (const row of rows) {
+    if (erasedOrderIds.includes(row.order.id)) rejectRow(row, 'trip_ended');
+    else if (!isInServiceArea(row.input)) rejectRow(row, 'no_fix');
+    else acceptedRows.push(row);
+  }
+  if (acceptedRows.length === 0) return;
 
-  const positions = rowsWithFix.map(({ input, order, timeMs }) => {
+  const positions = acceptedRows.map(({ input, order, timeMs }) => {
     const { lat, lng } = toBd09(input, input.datum);
     return { order, timeMs, lat, lng };
   });
