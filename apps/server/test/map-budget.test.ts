@@ -1,11 +1,12 @@
 import {
   bookOrder,
+  buildAddress,
   buildOrderRequest,
   createShipmentInTransit,
   reportPosition,
   signInShipper,
 } from '@coldchain/dev-server';
-import { getCenterPlace, HOUR, MINUTE } from '@coldchain/domain';
+import { getCenterPlace, HOUR, MINUTE, sumPriceLines } from '@coldchain/domain';
 import countBy from 'lodash/countBy';
 import range from 'lodash/range';
 import uniqueId from 'lodash/uniqueId';
@@ -98,6 +99,18 @@ test("past the guests' share of routes, a guest's quote is an estimate", async (
   const response = await sendAsGuest(stack, REQUEST_BUILDERS.quote());
 
   expect(response.json().distanceEstimated).toBe(true);
+});
+
+test("past the guests' share of routes, a guest's estimate cannot be booked", async ({ stack }) => {
+  const shipper = await signInShipper(stack);
+  await sendFromEach(stack, GUEST_ADDRESSES, REQUEST_BUILDERS.quote);
+  const route = { pickup: buildAddress('310100'), stops: [buildAddress('320500')] };
+  const estimate = await stack.createClient().createQuote({
+    body: { ...REQUEST_BUILDERS.quote().body, ...route },
+  });
+  const expectedTotalFen = sumPriceLines(estimate.priceLines);
+
+  await expectErrorCode(bookOrder(stack, shipper, { ...route, expectedTotalFen }), 'price_changed');
 });
 
 test("past the guests' share of routes, a shipper's quote is measured", async ({ stack }) => {

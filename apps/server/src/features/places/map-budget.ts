@@ -16,6 +16,9 @@ export interface MapCaller {
   id: string;
 }
 
+/** All callers of one kind have spent their share of the daily quota. */
+export class SharedQuotaError extends ApiError {}
+
 export function getMapCaller(context: Context | ShipperContext, clientAddress: string): MapCaller {
   return 'userId' in context
     ? { kind: 'shipper', id: context.userId }
@@ -43,6 +46,6 @@ export async function consumeMapBudget(
   const kindLimit = Math.round(dailyQuota * KIND_SHARE);
   if (kind !== 'shipper' && !(await incrementDailyCount(context, kindKey, now, kindLimit))) {
     context.log.warn({ serviceName, kind, dailyQuota }, 'Share of the daily map quota is spent');
-    throw new ApiError('unavailable', `${serviceName} has no ${kind} quota left today`);
+    throw new SharedQuotaError('unavailable', `${serviceName} has no ${kind} quota left today`);
   }
 }

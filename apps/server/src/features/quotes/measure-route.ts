@@ -8,9 +8,15 @@ import {
   type Route,
 } from '@coldchain/domain';
 
-import type { MapCaller } from '../places/map-budget';
+import { SharedQuotaError, type MapCaller } from '../places/map-budget';
 import type { MapService } from '../places/map-service';
 import { ProviderBusyError } from '../places/provider-busy-error';
+
+interface Measurement {
+  distance: Leg;
+  /** False if a leg is estimated because guests have spent their quota, which a guest can cause. */
+  isBinding: boolean;
+}
 
 /** A caller can cause these errors, so an estimate would let her choose the lower of two prices. */
 function isRateLimitError(error: Error): boolean {
@@ -22,13 +28,17 @@ export async function measureRoute(
   maps: MapService,
   caller: MapCaller,
   { pickup, stops }: Route,
-): Promise<Leg> {
+): Promise<Measurement> {
+  let isBinding = true;
+
   const legs = listLegEndpoints(pickup, stops).map(async ([from, to]) => {
     const leg = await maps.measureLeg(caller, from, to).catch((error: Error) => {
       if (isRateLimitError(error)) throw error;
+      if (error instanceof SharedQuotaError) isBinding = false;
       return estimateStraightLineLeg(from, to);
     });
     return toBillableLeg(leg, from, to);
   });
-  return sumLegs(await Promise.all(legs));
+  const distance = sumLegs(await Promise.all(legs));
+  return { distance, isBinding };
 }

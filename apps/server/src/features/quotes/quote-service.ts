@@ -65,8 +65,8 @@ export function createQuoteService(context: Context, maps: MapService): QuoteSer
     shipment: QuoteRequest,
     config: PlatformConfig,
   ): Promise<Quote> {
-    const distance = await measureRoute(maps, caller, shipment);
-    await saveQuotedDistance(context, shipment, distance);
+    const { distance, isBinding } = await measureRoute(maps, caller, shipment);
+    if (isBinding) await saveQuotedDistance(context, shipment, distance);
     return toQuote(shipment, distance, config);
   }
 
