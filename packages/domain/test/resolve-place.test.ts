@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
 
-import { DEFAULT_CONFIG, getCenterPlace, getMarketPlace, resolvePlace } from '../src';
+import {
+  CITIES,
+  DEFAULT_CONFIG,
+  getCenterPlace,
+  getMarketPlace,
+  hasKnownLocation,
+  resolvePlace,
+} from '../src';
 
 const { markets } = DEFAULT_CONFIG;
 const JIANGQIAO = getMarketPlace(markets.find(({ id }) => id === 'jiangqiao'));
@@ -33,12 +40,35 @@ describe('an approximate place', () => {
 
     expect(resolvePlace(place, markets)).toEqual(place);
   });
+
+  test.for(['渝中区冷链路8号', '成都市冷链路8号'])(
+    'has no known location if the street %s contradicts its region',
+    (text) => {
+      expect(hasKnownLocation({ ...WUSHAN, text })).toBe(false);
+    },
+  );
+
+  test('has a known location if its street repeats its region', () => {
+    const places = CITIES.flatMap((city) =>
+      city.districts
+        .filter(({ center }) => center)
+        .flatMap(({ code, name }) =>
+          ['', city.name, city.province.name, city.province.name + city.name].map((prefix) => ({
+            ...getCenterPlace(city.code, code),
+            text: `${prefix}${name}南京路8号`,
+          })),
+        ),
+    );
+
+    expect(places.filter((place) => !hasKnownLocation(place)).map(({ text }) => text)).toEqual([]);
+  });
 });
 
 describe('a market', () => {
   test.for([
     ['a stall as its street', { text: '东区3-105' }],
     ['its own district and name in its street', { text: '嘉定区上海江桥批发市场' }],
+    ['a road named after another city', { text: '北京路3号档' }],
     ['nearby coordinates', { lat: JIANGQIAO.lat + 0.01 }],
     ["only its city's center", { ...getCenterPlace('310100'), marketId: 'jiangqiao' }],
   ])('is kept for an address with %s', ([, changes]) => {
@@ -51,6 +81,8 @@ describe('a market', () => {
     ['distant coordinates', { lat: MINHANG.lat, lng: MINHANG.lng }],
     ['another district in its street', { text: '上海市闵行区中春路7001号' }],
     ["another city's district in its street", { text: '江苏省苏州市吴中区冷链路8号' }],
+    ['another city in its street', { text: '杭州市文三路1号' }],
+    ['another province and city in its street', { text: '江苏省苏州市观前街1号' }],
     ['another market in its street', { text: '上海江杨水产品批发市场3号' }],
   ])('is discarded for an address with %s', ([, changes]) => {
     expect(resolvePlace({ ...JIANGQIAO, ...changes }, markets).marketId).toBeNull();

@@ -113,8 +113,19 @@ function findDistricts(city: City, query: string): District[] {
 }
 
 /** 东区 can be a part of any site, and 新民市场 is a market rather than 新民市. */
-function startsWithDistrict(text: string, { name }: District): boolean {
+function startsWithFullName(text: string, { name }: City | District): boolean {
   return text.startsWith(name) && !/^.区$/.test(name) && !text.startsWith(`${name}场`);
+}
+
+/** The city whose full name starts `streetText`, after any name of its province. */
+export function findLeadingCity(streetText: string): City | undefined {
+  const text = toSearchKey(streetText);
+
+  return CITIES.find(
+    (city) =>
+      startsWithFullName(text, city) ||
+      startsWithFullName(stripDivisionName(text, city.province), city),
+  );
 }
 
 /** The district whose full name starts `streetText`, after any names of `city` and its province. */
@@ -124,7 +135,7 @@ export function findLeadingDistrict(city: City, streetText: string): District | 
   const remainders = [text, afterProvince, stripDivisionName(afterProvince, city)];
 
   return city.districts.find((district) =>
-    remainders.some((remainder) => startsWithDistrict(remainder, district)),
+    remainders.some((remainder) => startsWithFullName(remainder, district)),
   );
 }
 

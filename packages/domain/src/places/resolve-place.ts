@@ -1,6 +1,8 @@
-import { CITIES, findLeadingDistrict, getCity, type District } from './cities';
+import compact from 'lodash/compact';
+
+import { CITIES, findLeadingCity, findLeadingDistrict, getCity, type District } from './cities';
 import { computeHaversineKm, type Point } from './geometry';
-import { getCenterPlace, getMarketPlace, type Market, type PlaceInput } from './place';
+import { getCenterPlace, getMarketPlace, type Market, type Place, type PlaceInput } from './place';
 
 const MARKET_RADIUS_KM = 5;
 const GROWING_BELT_RADIUS_KM = 50;
@@ -14,23 +16,34 @@ export function containsMarketName(text: string, { name, english }: Market): boo
   return text.includes(name) || text.includes(english);
 }
 
-/** The districts that `districtCode` and the start of `text` state, in any city that `text` names. */
-function listStatedDistrictCodes({ cityCode, districtCode, text = '' }: PlaceInput): string[] {
-  const cities = CITIES.filter(({ code, short }) => code === cityCode || text.includes(short));
-  const codes = [districtCode, ...cities.map((city) => findLeadingDistrict(city, text)?.code)];
-  return codes.filter((code) => typeof code === 'string');
+/** The district that starts `text`: one of `cityCode`, or else of any city that `text` names. */
+function findStatedDistrict(cityCode: string, text: string): District | undefined {
+  const cities = [getCity(cityCode), ...CITIES.filter(({ short }) => text.includes(short))];
+  return compact(cities.map((city) => findLeadingDistrict(city, text)))[0];
+}
+
+/** Whether the codes of a place, or the start of its `text`, state another region than `region`. */
+function statesOtherRegion(
+  { cityCode, districtCode, text = '' }: PlaceInput,
+  region: Pick<Place, 'cityCode' | 'districtCode'>,
+): boolean {
+  const cityCodes = [cityCode, findLeadingCity(text)?.code];
+  const districtCodes = [districtCode, findStatedDistrict(cityCode, text)?.code];
+
+  return (
+    compact(cityCodes).some((code) => code !== region.cityCode) ||
+    (region.districtCode !== null &&
+      compact(districtCodes).some((code) => code !== region.districtCode))
+  );
 }
 
 /** Whether the city, coordinates, district or street of `place` show that it is not in `market`. */
 function isOutsideMarket(place: PlaceInput, market: Market, markets: readonly Market[]): boolean {
   const namedMarkets = markets.filter((other) => containsMarketName(place.text ?? '', other));
-  const isOtherDistrict = (code: string): boolean =>
-    market.districtCode !== null && code !== market.districtCode;
 
   return (
-    place.cityCode !== market.cityCode ||
+    statesOtherRegion(place, market) ||
     (!place.approximate && !isNearMarket(place, market)) ||
-    listStatedDistrictCodes(place).some(isOtherDistrict) ||
     (namedMarkets.length > 0 && !namedMarkets.includes(market))
   );
 }
@@ -43,9 +56,10 @@ function findDistrict({ cityCode, districtCode, text = '' }: PlaceInput): Distri
   );
 }
 
-/** False if `place` is known only by a district that has no center. */
+/** False if `place` is known only by a region that has no center, or that its street contradicts. */
 export function hasKnownLocation(place: PlaceInput): boolean {
-  return !place.approximate || findDistrict(place)?.center !== null;
+  if (!place.approximate) return true;
+  return findDistrict(place)?.center !== null && !statesOtherRegion(place, place);
 }
 
 function resolveWithoutMarket<Input extends PlaceInput>(place: Input): Input {

@@ -14,7 +14,8 @@ const ROUTE_PROBLEM_MESSAGES: Record<RouteProblem['code'], string> = {
   too_many_stops: 'stops must have one item unless serviceType is dedicated',
   city_not_served: 'Pickup not available in this city',
   market_required: 'pickup and stops need a marketId from the market directory, at their address',
-  location_required: 'The district has no known center, so approximate must be false',
+  location_required:
+    'An approximate place needs a region that has a center and agrees with its text',
   same_place: 'stops must include a place other than pickup',
 };
 
