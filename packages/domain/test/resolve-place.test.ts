@@ -48,6 +48,14 @@ describe('an approximate place', () => {
     },
   );
 
+  test.for([
+    ['重庆巫山广东路1号', false],
+    ['巫山路8号', true],
+    ['江北观音桥8号', true],
+  ])('that has only a city and the street %s has a known location: %s', ([text, expected]) => {
+    expect(hasKnownLocation({ ...getCenterPlace('500100'), text })).toBe(expected);
+  });
+
   test('has a known location if its street repeats its region', () => {
     const places = CITIES.flatMap((city) =>
       city.districts

@@ -128,15 +128,31 @@ export function findLeadingCity(streetText: string): City | undefined {
   );
 }
 
-/** The district whose full name starts `streetText`, after any names of `city` and its province. */
-export function findLeadingDistrict(city: City, streetText: string): District | undefined {
+/** `streetText` as it is, and without any leading names of the province and of `city`. */
+function listRemainders(city: City, streetText: string): string[] {
   const text = toSearchKey(streetText);
   const afterProvince = stripDivisionName(text, city.province);
-  const remainders = [text, afterProvince, stripDivisionName(afterProvince, city)];
+  return [text, afterProvince, stripDivisionName(afterProvince, city)];
+}
+
+/** The district whose full name starts `streetText`, after any names of `city` and its province. */
+export function findLeadingDistrict(city: City, streetText: string): District | undefined {
+  const remainders = listRemainders(city, streetText);
 
   return city.districts.find((district) =>
     remainders.some((remainder) => startsWithFullName(remainder, district)),
   );
+}
+
+/** The district that `streetText` may name without its suffix: 巫山广东路, but not 巫山路. */
+export function findAbbreviatedDistrict(city: City, streetText: string): District | undefined {
+  const remainders = listRemainders(city, streetText);
+
+  return city.districts.find(({ name }) => {
+    const shortName = name.replace(/(?<=..)[区县市]$/, '');
+    const pattern = new RegExp(`^${shortName}(?![东西南北中]?大?[路街道巷])`);
+    return remainders.some((remainder) => pattern.test(remainder));
+  });
 }
 
 export interface CityMatch {

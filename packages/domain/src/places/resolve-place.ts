@@ -1,11 +1,19 @@
 import compact from 'lodash/compact';
 
-import { CITIES, findLeadingCity, findLeadingDistrict, getCity, type District } from './cities';
+import {
+  CITIES,
+  findAbbreviatedDistrict,
+  findLeadingCity,
+  findLeadingDistrict,
+  getCity,
+  type District,
+} from './cities';
 import { computeHaversineKm, type Point } from './geometry';
 import { getCenterPlace, getMarketPlace, type Market, type Place, type PlaceInput } from './place';
 
 const MARKET_RADIUS_KM = 5;
 const GROWING_BELT_RADIUS_KM = 50;
+const CITY_CENTER_RADIUS_KM = 30;
 
 export function isNearMarket(point: Point, market: Market): boolean {
   const radiusKm = market.kind === 'growing_belt' ? GROWING_BELT_RADIUS_KM : MARKET_RADIUS_KM;
@@ -56,10 +64,19 @@ function findDistrict({ cityCode, districtCode, text = '' }: PlaceInput): Distri
   );
 }
 
+function suggestsRemoteDistrict({ cityCode, text = '' }: PlaceInput): boolean {
+  const city = getCity(cityCode);
+  const center = findAbbreviatedDistrict(city, text)?.center ?? city.center;
+  return computeHaversineKm(center, city.center) > CITY_CENTER_RADIUS_KM;
+}
+
 /** False if `place` is known only by a region that has no center, or that its street contradicts. */
 export function hasKnownLocation(place: PlaceInput): boolean {
   if (!place.approximate) return true;
-  return findDistrict(place)?.center !== null && !statesOtherRegion(place, place);
+  if (statesOtherRegion(place, place)) return false;
+
+  const district = findDistrict(place);
+  return district ? district.center !== null : !suggestsRemoteDistrict(place);
 }
 
 function resolveWithoutMarket<Input extends PlaceInput>(place: Input): Input {
