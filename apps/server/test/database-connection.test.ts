@@ -22,7 +22,8 @@ test('a connection sends only the startup parameters that PgBouncer accepts', as
 test.for([
   ['statement_timeout', '12s'],
   ['idle_in_transaction_session_timeout', '30s'],
-])('a connection has a %s of %s', async ([name, value], { stack }) => {
+  ['jit', 'off'],
+])('a connection sets %s to %s', async ([name, value], { stack }) => {
   expect(await queryRows(stack, 'select current_setting($1) as value', [name])).toEqual([
     { value },
   ]);

@@ -40,11 +40,15 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-/** Sets the timeouts with statements, because PgBouncer refuses them as startup parameters. */
+/**
+ * Uses statements, because PgBouncer refuses these settings as startup parameters. The planner
+ * overestimates lateral index lookups, and JIT would spend 100 ms compiling a query that runs in 2 ms.
+ */
 async function initializeSession(client: pg.ClientBase): Promise<void> {
   await client.query(`
     set statement_timeout = ${STATEMENT_TIMEOUT_MS};
-    set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}
+    set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
+    set jit = off
   `);
   await prepareShipperScope(client);
 }
