@@ -53,6 +53,18 @@ test('a jump is not pushed', async ({ stack }) => {
   expect((await client.waitForEvent({ type: 'position' })).at).toBe(getTimeAtMinute(13));
 });
 
+test('a jump is pushed once older positions confirm it', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportPositions(stack, shipment, IN_SHANGHAI);
+  const client = await connectLiveClient(stack, shipment.shipper.token);
+  await client.subscribeToOrder(shipment.order.id);
+
+  const newestFirst = [16, 15, 14, 13, 12].map((minute) => [minute, 30.27, 120.19]);
+  await reportPositions(stack, shipment, ...newestFirst);
+
+  expect((await client.waitForEvent({ type: 'position' })).at).toBe(getTimeAtMinute(16));
+});
+
 test('coordinates that do not exist or are far outside China are rejected alone', async ({
   stack,
 }) => {

@@ -54,15 +54,20 @@ export function findLatestPlausiblePosition<Position extends TimedPoint>(
   return accepted;
 }
 
-/** Returns a function that tells whether each further position is the latest plausible one. */
+/**
+ * Returns a function that takes each further position, and returns the latest plausible one if that
+ * has changed. This can be a newer position, whose jump the further one has confirmed.
+ */
 export function createPositionFilter(
   trip: TripStart,
   recentPositions: readonly TimedPoint[],
-): (position: TimedPoint) => boolean {
+): (position: TimedPoint) => TimedPoint | null {
   let history = recentPositions;
 
   return (position) => {
+    const previous = findLatestPlausiblePosition(history, trip);
     history = sortBy(unionBy(history, [position], 'at'), 'at').slice(-POSITION_HISTORY_LENGTH);
-    return findLatestPlausiblePosition(history, trip) === position;
+    const latest = findLatestPlausiblePosition(history, trip);
+    return latest && latest !== previous && latest.at >= position.at ? latest : null;
   };
 }

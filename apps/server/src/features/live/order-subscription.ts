@@ -32,11 +32,14 @@ export class OrderSubscription {
     }
 
     this.addCleanup(await registerSubscription(shipper, order.seq));
-    const isPlausible = createPositionFilter(order, await listRecentPositions(shipper, order));
+    const filterPosition = createPositionFilter(order, await listRecentPositions(shipper, order));
     this.addCleanup(
       bus.subscribe(orderId, (payload) => {
         const event = JSON.parse(payload) as TelemetryEvent;
-        if (event.type === 'reading' || isPlausible(event)) sendPayload(payload);
+        if (event.type === 'reading') return sendPayload(payload);
+
+        const position = filterPosition(event);
+        if (position) sendPayload(JSON.stringify({ ...event, ...position }));
       }),
     );
     return true;
