@@ -193,3 +193,16 @@ describe('a tracking link', () => {
     await expectErrorCode(api.getTrackedDelivery(), 'unauthorized');
   });
 });
+
+test('a consignee is told of a sensor that has no valid reading', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportReadings(stack, shipment, [
+    [0, -20],
+    [0, 85, 'rear'],
+  ]);
+  const { api } = await createLink(stack, shipment, 1);
+
+  expect((await api.getTrackedDelivery()).sensorProblems).toEqual([
+    { sensorId: 'rear', kind: 'no_reading' },
+  ]);
+});

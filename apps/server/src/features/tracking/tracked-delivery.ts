@@ -24,12 +24,12 @@ async function getVisibleConditions(
   const isDelivered = getStop(order, context.stopSeq).unloadedAt !== null;
   if (!isOnBoard(order.status) || isDelivered) return { latestReadings: [], position: null };
 
-  const { latestReadings, position } = await getConditions(context, order.id);
+  const { position, ...sensorConditions } = await getConditions(context, order.id);
   const isPositionVisible =
     position !== null &&
     order.status === 'in_transit' &&
     !isAtOtherAddress(order, context.stopSeq, position);
-  return { latestReadings, position: isPositionVisible ? position : null };
+  return { ...sensorConditions, position: isPositionVisible ? position : null };
 }
 
 export async function getTrackedDelivery(
