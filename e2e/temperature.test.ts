@@ -17,7 +17,9 @@ const buildSteadyReadings = (fromMinute, toMinute, celsius, sensorId) =>
 const READINGS_WITH_EXCURSION = [
   ...buildSteadyReadings(0, 59, -22),
   ...buildSteadyReadings(60, 80, -12),
-  ...buildSteadyReadings(81, 240, -20),
+  // Without this reading, the step to −20 would make the probe suspect.
+  [81, -19],
+  ...buildSteadyReadings(82, 240, -20),
 ];
 
 const getChart = (page) => page.getByRole('img', { name: 'Temperature over time' });
