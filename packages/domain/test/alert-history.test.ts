@@ -60,3 +60,18 @@ test('an excursion that late readings split is marked revised and does not alert
   expect(alerts).toHaveLength(1);
   expect(alertedExcursions).toMatchObject([{ revisedAt: toTime(90) }]);
 });
+
+test('the record of an excursion that keeps crossing the band does not grow', () => {
+  let history = { alerts: [], alertedExcursions: [] };
+  for (let minute = 11; minute <= 100; minute += 1) {
+    const excursion = {
+      ...createExcursion('front', 0, minute, 10),
+      oppositePeakCelsius: -4,
+      lastCelsius: minute % 2 ? 10 : -4,
+    };
+    const options = { band: 'chilled', now: toTime(minute), createId: uniqueId };
+    history = updateAlertHistory(history, [excursion], options);
+  }
+
+  expect(history.alertedExcursions).toMatchObject([{ alertedTemperatures: [10, -4] }]);
+});

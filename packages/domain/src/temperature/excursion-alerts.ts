@@ -1,4 +1,6 @@
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import without from 'lodash/without';
 
 import type { Instant } from '../time';
 import { isDetectedLate, listAlertGroup, type Alert } from './alerts';
@@ -17,7 +19,7 @@ export interface AlertedExcursion extends Required<Peaks> {
   startedAt: Instant;
   lastAt: Instant;
   ongoing: boolean;
-  /** The temperatures that the shipper has been alerted to, oldest first. */
+  /** The extremes of the temperatures that the shipper has been alerted to, then the latest one. */
   alertedTemperatures: number[];
   /** Detected from late readings. This can differ from `late` of an alert that it shares. */
   late: boolean;
@@ -170,6 +172,13 @@ function extendRecord(record: AlertedExcursion, excursion: Excursion, band: Temp
   }
 }
 
+/** Keeps the list short for a probe that crosses the band at every reading. */
+function keepExtremesAndLast(temperatures: number[]): number[] {
+  const extremes = uniq([Math.min(...temperatures), Math.max(...temperatures)]);
+  const last = temperatures.slice(-1);
+  return [...without(extremes, ...last), ...last];
+}
+
 function findRecord(
   { alerts, alertedExcursions }: AlertHistory,
   excursion: Excursion,
@@ -204,7 +213,10 @@ export function updateAlertHistory(
     const temperatures = listTemperaturesToAlert(record, excursion, options.band);
 
     for (const celsius of temperatures) addWorseningAlert(history, excursion, celsius, options);
-    record.alertedTemperatures = [...record.alertedTemperatures, ...temperatures];
+    record.alertedTemperatures = keepExtremesAndLast([
+      ...record.alertedTemperatures,
+      ...temperatures,
+    ]);
     extendRecord(record, excursion, options.band);
   }
   return history;

@@ -1,5 +1,5 @@
 /** The alerts about sensors that have stopped measuring. */
-import max from 'lodash/max';
+import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 
 import { addMs, HOUR, isInRange, MINUTE, type Instant } from '../time';
@@ -19,6 +19,8 @@ export interface SensorStatus {
   lastAt: Instant;
   /** Null if it has no valid reading since pickup. */
   lastCelsius: number | null;
+  /** When that reading arrived. */
+  lastReceivedAt: Instant | null;
 }
 
 interface TripSensors {
@@ -27,10 +29,13 @@ interface TripSensors {
   sensors: readonly SensorStatus[];
 }
 
-type MonitoredTrip = TripSensors & { tempBand: TempBand };
+type MonitoredTrip = TripSensors & { tempBand: TempBand; alerts: readonly Alert[] };
 
 /** An alert that is raised `timeoutMs` after `since` unless a newer reading arrives first. */
-type SensorTimeout = Omit<Alert, 'id' | 'late'> & { timeoutMs: number };
+type SensorTimeout = Omit<Alert, 'id' | 'late'> & {
+  timeoutMs: number;
+  lastReceivedAt: Instant | null;
+};
 
 /** The alert that a condition calls for now, if any, and when to look at it again, if ever. */
 interface Finding {
@@ -40,44 +45,63 @@ interface Finding {
 
 /** Sensors that stopped together with the last one have no timeout of their own. */
 function listSilenceTimeouts({ pickedUpAt, sensors }: TripSensors): SensorTimeout[] {
-  const readingTimes = sensors.flatMap(({ lastAt, lastCelsius }) =>
-    lastCelsius === null ? [] : [lastAt],
-  );
-  const lastReadingAt = max(readingTimes) ?? pickedUpAt;
-  const lastGroup = getGroupingRange(lastReadingAt);
+  const sensorsWithReadings = sensors.filter(({ lastCelsius }) => lastCelsius !== null);
+  const lastSensor = maxBy(sensorsWithReadings, 'lastAt') ?? {
+    lastAt: pickedUpAt,
+    lastReceivedAt: null,
+  };
+  const lastGroup = getGroupingRange(lastSensor.lastAt);
 
   return [
     ...sensors.filter(({ lastAt }) => lastAt < lastGroup.from),
-    { sensorId: null, lastAt: lastReadingAt },
-  ].map(({ sensorId, lastAt }) => ({
+    { ...lastSensor, sensorId: null },
+  ].map(({ sensorId, lastAt, lastReceivedAt }) => ({
     kind: 'silence',
     sensorId,
     celsius: null,
     since: lastAt,
     timeoutMs: SILENCE_TIMEOUT,
+    lastReceivedAt,
   }));
 }
 
 function listOfflineTimeouts({ tempBand, sensors }: MonitoredTrip): SensorTimeout[] {
   return sensors
     .filter(({ lastCelsius }) => lastCelsius !== null && isOutOfBand(lastCelsius, tempBand))
-    .map(({ sensorId, lastAt, lastCelsius }) => ({
+    .map(({ sensorId, lastAt, lastCelsius, lastReceivedAt }) => ({
       kind: 'offline_out_of_band',
       sensorId,
       celsius: lastCelsius,
       since: lastAt,
       timeoutMs: SENSOR_TIMEOUT,
+      lastReceivedAt,
     }));
+}
+
+/**
+ * Each batch of a backfill ends with a reading that has timed out already. Once the order has had an
+ * alert of that kind, such a timeout counts from the batch's arrival, so an outage alerts once.
+ */
+function getDueTime(timeout: SensorTimeout, alerts: readonly Alert[]): Instant {
+  const { kind, since, timeoutMs, lastReceivedAt } = timeout;
+  const dueAt = addMs(since, timeoutMs);
+  const isBackfill = lastReceivedAt !== null && dueAt <= lastReceivedAt;
+  return isBackfill && alerts.some((alert) => alert.kind === kind)
+    ? addMs(lastReceivedAt, timeoutMs)
+    : dueAt;
 }
 
 function checkTimeouts(trip: MonitoredTrip, now: Instant): Finding[] {
   const timeouts = [...listOfflineTimeouts(trip), ...listSilenceTimeouts(trip)];
 
   return [
-    ...timeouts.map(({ timeoutMs, ...alert }) => {
-      const dueAt = addMs(alert.since, timeoutMs);
+    ...timeouts.map((timeout) => {
+      const dueAt = getDueTime(timeout, trip.alerts);
       if (dueAt > now) return { nextCheckAt: dueAt };
-      return { alert: { ...alert, late: false }, nextCheckAt: addMs(now, timeoutMs) };
+
+      const { kind, sensorId, celsius, since, timeoutMs } = timeout;
+      const alert = { kind, sensorId, celsius, since, late: false };
+      return { alert, nextCheckAt: addMs(now, timeoutMs) };
     }),
     // Any sensor can turn out to be the only one that stopped.
     ...trip.sensors.map(({ lastAt }) => ({ nextCheckAt: addMs(lastAt, SILENCE_TIMEOUT) })),
@@ -108,7 +132,7 @@ function hasAlerted(alerts: readonly Alert[], alert: Omit<Alert, 'id'>, band: Te
 
 /** The alerts that are due at `now`, and the earliest time at which another can be. */
 export function checkSensors(
-  trip: MonitoredTrip & { plateaus: readonly Plateau[]; alerts: readonly Alert[] },
+  trip: MonitoredTrip & { plateaus: readonly Plateau[] },
   { now, createId }: { now: Instant; createId: () => string },
 ): { newAlerts: Alert[]; nextCheckAt: Instant | null } {
   const findings = [

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import map from 'lodash/map';
 
 import type { Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/rows';
 import { getOrderRow } from '../orders/read-order';
 import { ALERT_RECORD_COLUMNS } from './tables';
 
@@ -48,4 +49,20 @@ export async function listRelatedAlerts(
     order by seq
   `.execute(db);
   return rows;
+}
+
+/** The id of each order's newest alert of each kind. */
+export async function listLatestAlertIds({ db }: Context, orderIds: string[]): Promise<string[]> {
+  if (orderIds.length === 0) return [];
+
+  const alerts = await db
+    .selectFrom('alerts')
+    .select('id')
+    .distinctOn(['orderId', 'kind'])
+    .where(isAnyOf('orderId', orderIds))
+    .orderBy('orderId')
+    .orderBy('kind')
+    .orderBy('seq', 'desc')
+    .execute();
+  return map(alerts, 'id');
 }

@@ -100,11 +100,14 @@ export async function loadChanges<Change extends SensorChange>(
     const readings = readingsBySensor[change.sensorKey] ?? [];
     const lastAt = readings.at(-1)?.at ?? change.to;
     const isTruncated = readings.length === maxReadingsPerSensor && lastAt <= change.to;
-    const to = isTruncated || lastAt > change.to ? lastAt : change.to;
+    const to = lastAt > change.to ? lastAt : change.to;
     return { ...change, to, readings, resumeAt: isTruncated ? lastAt : null };
   });
 
-  const runsBySensor = await loadRuns(context, loadedChanges);
+  const runsBySensor = await loadRuns(
+    context,
+    loadedChanges.map((change) => ({ ...change, to: change.resumeAt ?? change.to })),
+  );
   return loadedChanges.map((change) => ({ ...change, runs: runsBySensor[change.sensorKey] ?? [] }));
 }
 

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import {
   addMs,
   checkSensors,
+  isSensorOffline,
   SENSOR_TIMEOUT,
-  SUSPECT_PLATEAU_DURATION,
   type Instant,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
@@ -18,7 +18,7 @@ import { runInTransaction, type Context } from '../../platform/context';
 import { isAnyOf, toRecordSet } from '../../platform/database/rows';
 import type { Tables } from '../../platform/database/tables';
 import { scheduleJobs } from '../../platform/jobs/jobs';
-import { listRelatedAlerts } from '../alerts/list-alerts';
+import { listLatestAlertIds, listRelatedAlerts } from '../alerts/list-alerts';
 import { raiseAlerts } from '../alerts/raise-alerts';
 import { findPlateaus } from '../telemetry/find-plateaus';
 import { listRecordSensors } from '../telemetry/record-sensors';
@@ -29,8 +29,6 @@ import type { RunRow } from './tables';
 export const CHECK_SENSORS_JOB = 'check-sensors';
 
 const MAX_CHECKS_PER_BATCH = 100;
-/** How far before a new reading a plateau can have started, and still be alerted for. */
-const PLATEAU_LOOKBACK = 2 * SUSPECT_PLATEAU_DURATION;
 
 type SensorCheck = Tables['sensorChecks'];
 type StartedOrder = LockedOrder & { pickedUpAt: Instant };
@@ -55,10 +53,9 @@ export function scheduleOfflineChecks(context: Context, openRuns: RunRow[]): Pro
   );
 }
 
-/** Without `checks`, the search covers the whole trip. */
-function getPlateauSearchStart({ pickedUpAt }: StartedOrder, checks: SensorCheck[] = []): Instant {
-  const from = addMs(min(map(checks, 'changedFrom')) ?? pickedUpAt, -PLATEAU_LOOKBACK);
-  return from > pickedUpAt ? from : pickedUpAt;
+/** A reading that arrives up to `SENSOR_TIMEOUT` late schedules no check of its own. */
+function getUncheckedFrom({ pickedUpAt }: StartedOrder, checks: SensorCheck[] = []): Instant {
+  return addMs(min(map(checks, 'changedFrom')) ?? pickedUpAt, -SENSOR_TIMEOUT);
 }
 
 async function checkOrders(
@@ -75,11 +72,16 @@ async function checkOrders(
   const plateaus = await findPlateaus(
     transaction,
     orders.flatMap((order) => {
-      const from = getPlateauSearchStart(order, checksByOrderId[order.id]);
-      return map(sensorsByOrderId[order.id], (sensor) => ({ sensor, from }));
+      const changedFrom = getUncheckedFrom(order, checksByOrderId[order.id]);
+      const from = order.pickedUpAt;
+      return map(sensorsByOrderId[order.id], (sensor) => ({ sensor, from, changedFrom }));
     }),
   );
+  const backfillingSensors = sensors.filter(
+    ({ lastAt, lastReceivedAt }) => lastReceivedAt && isSensorOffline(lastAt, lastReceivedAt),
+  );
   const alerts = await listRelatedAlerts(transaction, {
+    alertIds: await listLatestAlertIds(transaction, map(backfillingSensors, 'orderId')),
     conditions: [
       ...orders.map(({ id, pickedUpAt }) => ({ orderId: id, since: pickedUpAt })),
       ...sensors.map(({ orderId, lastAt }) => ({ orderId, since: lastAt })),

@@ -1,5 +1,6 @@
 import { findRuns, findSplitRuns, type Reading } from '@coldchain/domain';
 import difference from 'lodash/difference';
+import partition from 'lodash/partition';
 import union from 'lodash/union';
 
 import type { Context } from '../../platform/context';
@@ -35,21 +36,27 @@ async function loadRemainingReadings(
 }
 
 async function computeUpdate(context: Context, change: LoadedChange): Promise<RunUpdate> {
-  const { sensorKey, order, runs: oldRuns } = change;
+  const { sensorKey, order, runs: oldRuns, resumeAt, to } = change;
   const shortenedRuns = findShortenedRuns(change);
   const readings = [...change.readings];
   for (const run of shortenedRuns)
     readings.push(...(await loadRemainingReadings(context, change, run)));
 
-  const newRuns = findRuns(readings, order.tempBand, difference(oldRuns, shortenedRuns)).map(
-    (run) => ({
-      ...run,
-      sensorKey,
-      userId: order.userId,
-      orderId: order.id,
-      endedAt: run.recoveredAt ?? order.unloadedAt,
-    }),
+  // No run may be joined across the readings between `resumeAt` and `to`, which are not loaded yet.
+  const [laterReadings, earlierReadings] = partition(
+    readings,
+    ({ at }) => resumeAt !== null && resumeAt < to && to <= at,
   );
+  const newRuns = [
+    ...findRuns(earlierReadings, order.tempBand, difference(oldRuns, shortenedRuns)),
+    ...findRuns(laterReadings, order.tempBand),
+  ].map((run) => ({
+    ...run,
+    sensorKey,
+    userId: order.userId,
+    orderId: order.id,
+    endedAt: run.recoveredAt ?? order.unloadedAt,
+  }));
   return { order, oldRuns, newRuns };
 }
 

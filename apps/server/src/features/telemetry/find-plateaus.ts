@@ -10,6 +10,8 @@ export interface PlateauSearch {
   sensor: RecordSensor;
   /** Earlier readings are ignored. */
   from: Instant;
+  /** A plateau that readings from this time on cannot have made suspect may be left out. */
+  changedFrom?: Instant;
 }
 
 function selectReading(
@@ -44,9 +46,12 @@ export async function findPlateaus(
       ${searches.map(({ sensor }) => sensor.orderId)}::uuid[],
       ${searches.map(({ sensor }) => sensor.sensorId)}::text[],
       ${searches.map(({ from }) => from)}::timestamptz[],
+      ${searches.map(({ from, changedFrom }) => changedFrom ?? from)}::timestamptz[],
       ${searches.map(({ sensor }) => sensor.lastAt)}::timestamptz[]
-    ) as search (key, order_id, sensor_id, from_at, to_at)
-    cross join generate_series(to_at, from_at, -${interval}) as sampled_at
+    ) as search (key, order_id, sensor_id, from_at, changed_from, to_at)
+    -- Counted from a reading, not from changed_from, because a plateau can span a gap of any length.
+    left join lateral ${selectReading(sql`at < changed_from`, 'desc')} as last_checked on true
+    cross join generate_series(to_at, coalesce(last_checked.at - ${interval}, from_at), -${interval}) as sampled_at
     cross join lateral ${selectReading(sql`at <= sampled_at and at > sampled_at - ${interval}`, 'desc')} as sample
     left join lateral ${selectReading(sql`at <= sampled_at - ${interval}`, 'desc')} as earlier_sample on true
     -- A plateau that includes the earlier sample is found from that one.

@@ -28,7 +28,7 @@ export async function listRecordSensors(
   const isInTrip = sql`sensor_key = key and at between picked_up_at and unloaded_at`;
 
   const { rows } = await sql<RecordSensor>`
-    select key, order_id, sensor_id, celsius as last_celsius,
+    select key, order_id, sensor_id, celsius as last_celsius, received_at as last_received_at,
       coalesce(latest.at, heard_at, picked_up_at) as last_at
     from unnest(
       ${map(orders, 'id')}::uuid[],
@@ -37,7 +37,7 @@ export async function listRecordSensors(
     ) as trip (id, picked_up_at, unloaded_at)
     cross join lateral (select * from sensors where order_id = trip.id order by sensor_id) as sensor
     left join lateral (
-      select at, celsius from readings where ${isInTrip} and ${IS_VALID_READING}
+      select at, celsius, received_at from readings where ${isInTrip} and ${IS_VALID_READING}
       order by at desc
       limit 1
     ) as latest on true
