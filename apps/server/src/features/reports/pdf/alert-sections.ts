@@ -33,10 +33,10 @@ function formatRemarks(entry: ExcursionEntry, report: Report): string {
   ]).join('\n');
 }
 
-export function drawExcursions(pdf: Pdf, report: Report): Promise<void> {
+export function drawExcursions(pdf: Pdf, report: Report): void {
   const { excursions, t, formatter } = report;
 
-  return drawTable(pdf, report, {
+  drawTable(pdf, report, {
     title: t('excursions'),
     columns: [
       { header: t('sensor'), weight: 18 },
@@ -57,7 +57,7 @@ export function drawExcursions(pdf: Pdf, report: Report): Promise<void> {
 }
 
 /** An `excursion` alert is listed with its excursion. Draws nothing if there is no other kind. */
-export async function drawOtherAlerts(pdf: Pdf, report: Report): Promise<void> {
+export function drawOtherAlerts(pdf: Pdf, report: Report): void {
   const { t } = report;
   const alerts = report.alerts.flatMap(({ kind, ...alert }) =>
     kind === 'excursion' ? [] : [{ kind, ...alert }],
@@ -69,7 +69,7 @@ export async function drawOtherAlerts(pdf: Pdf, report: Report): Promise<void> {
     ({ acknowledgementNote }) => acknowledgementNote === null,
   ).slice(0, MAX_LISTED_ALERTS);
 
-  await drawTable(pdf, report, {
+  drawTable(pdf, report, {
     title: t('otherAlerts'),
     columns: [
       { header: t('sensor'), weight: 18 },

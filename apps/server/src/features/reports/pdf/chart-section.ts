@@ -1,5 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-
 import {
   buildChartGeometry,
   CHART_FONT_SIZE,
@@ -32,7 +30,7 @@ const SWATCH_PATHS = {
   dashes: 'M5,1h1v2.5h-1ZM5,5h1v2.5h-1ZM5,9h1v2.5h-1Z',
 };
 
-async function drawGeometry(pdf: Pdf, geometry: ChartGeometry): Promise<void> {
+function drawGeometry(pdf: Pdf, geometry: ChartGeometry): void {
   pdf.path(geometry.bandPath).fill(TINTS.success);
   if (geometry.gapPath)
     pdf.save().fillOpacity(0.18).path(geometry.gapPath).fill(COLORS.neutral).restore();
@@ -48,7 +46,6 @@ async function drawGeometry(pdf: Pdf, geometry: ChartGeometry): Promise<void> {
   pdf.lineWidth(1.5).lineJoin('round').lineCap('round');
   for (const [index, { path }] of geometry.lines.entries()) {
     if (path) pdf.path(path).stroke(getSensorColor(index, 'light'));
-    await yieldToEventLoop();
   }
   if (geometry.outOfBandPath) pdf.path(geometry.outOfBandPath).fill(COLORS.danger);
 
@@ -88,7 +85,7 @@ function drawLegend(pdf: Pdf, { record, t }: Report): void {
   pdf.y += LEGEND_LINE_HEIGHT;
 }
 
-export async function drawChart(pdf: Pdf, report: Report): Promise<void> {
+export function drawChart(pdf: Pdf, report: Report): void {
   const { order, record, language, t } = report;
   const geometry = buildChartGeometry(record, {
     width: CONTENT_WIDTH / CHART_SCALE,
@@ -101,7 +98,7 @@ export async function drawChart(pdf: Pdf, report: Report): Promise<void> {
   drawHeading(pdf, t('chart'), CHART_HEIGHT + LEGEND_LINE_HEIGHT);
   const top = pdf.y;
   pdf.save().translate(MARGIN, top).scale(CHART_SCALE);
-  await drawGeometry(pdf, geometry);
+  drawGeometry(pdf, geometry);
   pdf.restore();
 
   pdf.y = top + CHART_HEIGHT;

@@ -11,12 +11,12 @@ import type { Pdf } from './document';
 import { formatMinute, MISSING_VALUE, type Report } from './report';
 import { drawTable } from './table';
 
-export function drawStatistics(pdf: Pdf, report: Report): Promise<void> {
+export function drawStatistics(pdf: Pdf, report: Report): void {
   const { record, t, formatter } = report;
   const formatTemperature = (celsius: number | null): string =>
     celsius === null ? MISSING_VALUE : formatCelsius(celsius);
 
-  return drawTable(pdf, report, {
+  drawTable(pdf, report, {
     title: t('statistics'),
     columns: [
       { header: t('sensor'), weight: 18 },
@@ -41,7 +41,7 @@ export function drawStatistics(pdf: Pdf, report: Report): Promise<void> {
   });
 }
 
-export function drawGaps(pdf: Pdf, report: Report): Promise<void> {
+export function drawGaps(pdf: Pdf, report: Report): void {
   const { record, t, formatter } = report;
   const formatRow = (sensorName: string, gap: TimeRange): string[] => [
     sensorName,
@@ -50,7 +50,7 @@ export function drawGaps(pdf: Pdf, report: Report): Promise<void> {
     formatter.formatDuration(getRangeSeconds(gap)),
   ];
 
-  return drawTable(pdf, report, {
+  drawTable(pdf, report, {
     title: t('gaps'),
     columns: [
       { header: t('sensor'), weight: 18 },
@@ -68,10 +68,10 @@ export function drawGaps(pdf: Pdf, report: Report): Promise<void> {
   });
 }
 
-export function drawFaults(pdf: Pdf, report: Report): Promise<void> {
+export function drawFaults(pdf: Pdf, report: Report): void {
   const { record, t } = report;
 
-  return drawTable(pdf, report, {
+  drawTable(pdf, report, {
     title: t('probeFaults'),
     columns: [
       { header: t('sensor'), weight: 18 },
@@ -94,7 +94,7 @@ export function drawFaults(pdf: Pdf, report: Report): Promise<void> {
 }
 
 /** Draws nothing if no probe is suspect. */
-export async function drawSuspectPeriods(pdf: Pdf, report: Report): Promise<void> {
+export function drawSuspectPeriods(pdf: Pdf, report: Report): void {
   const { record, t, formatter } = report;
   const rows = record.series.flatMap(({ sensorId, suspectPeriods = [] }) =>
     suspectPeriods.map((period) => [
@@ -107,7 +107,7 @@ export async function drawSuspectPeriods(pdf: Pdf, report: Report): Promise<void
   );
   if (rows.length === 0) return;
 
-  await drawTable(pdf, report, {
+  drawTable(pdf, report, {
     title: t('suspectProbe'),
     columns: [
       { header: t('sensor'), weight: 18 },

@@ -40,7 +40,7 @@ function drawFooters(pdf: Pdf, { order, t }: Report): void {
   }
 }
 
-const SECTIONS: ((pdf: Pdf, report: Report) => void | Promise<void>)[] = [
+const SECTIONS: ((pdf: Pdf, report: Report) => void)[] = [
   drawTitleBar,
   drawVerdict,
   drawShipment,
@@ -70,7 +70,7 @@ export async function renderReport(data: ReportData): Promise<Buffer> {
     },
   });
 
-  for (const drawSection of SECTIONS) await drawSection(pdf, report);
+  for (const drawSection of SECTIONS) drawSection(pdf, report);
   pdf.end();
   return buffer(pdf);
 }

@@ -118,12 +118,12 @@ export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report):
   for (const row of rows) drawRow(pdf, row);
 }
 
-export function drawRoute(pdf: Pdf, report: Report): Promise<void> {
+export function drawRoute(pdf: Pdf, report: Report): void {
   const { order, t, formatter } = report;
   const formatAddress = (address: Address): string =>
     `${formatter.formatRegion(address)} · ${address.text}`;
 
-  return drawTable(pdf, report, {
+  drawTable(pdf, report, {
     title: t('route'),
     columns: [
       { header: t('location'), weight: 15, style: 'strong' },

@@ -1,5 +1,4 @@
 /** pdfkit's own tables do not repeat their header on a new page. */
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import sumBy from 'lodash/sumBy';
 
@@ -69,7 +68,7 @@ function drawHeaderRow(pdf: Pdf, header: RowLayout): void {
   drawRow(pdf, header);
 }
 
-export async function drawTable(pdf: Pdf, { t }: Report, table: Table): Promise<void> {
+export function drawTable(pdf: Pdf, { t }: Report, table: Table): void {
   const { title, columns, rows, totalRowCount = rows.length } = table;
   const [firstRow] = rows;
   if (!firstRow) {
@@ -89,7 +88,6 @@ export async function drawTable(pdf: Pdf, { t }: Report, table: Table): Promise<
     const row = layOutRow(pdf, columns, texts);
     if (!hasSpace(pdf, row.height)) drawHeaderRow(pdf.addPage(), header);
     drawRow(pdf, row);
-    await yieldToEventLoop();
   }
 
   if (totalRowCount > rows.length) {
