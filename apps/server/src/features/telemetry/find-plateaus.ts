@@ -14,6 +14,10 @@ export interface PlateauSearch {
   changedFrom?: Instant;
 }
 
+/**
+ * Write a computed bound in `predicate` as a subquery. Under row-level security, an expression that
+ * is not leakproof cannot be an index condition, and each lookup would scan the sensor's readings.
+ */
 function selectReading(
   predicate: RawBuilder<unknown>,
   direction: 'asc' | 'desc',
@@ -52,16 +56,16 @@ export async function findPlateaus(
     -- Counted from a reading, not from changed_from, because a plateau can span a gap of any length.
     left join lateral ${selectReading(sql`at < changed_from`, 'desc')} as last_checked on true
     cross join generate_series(to_at, coalesce(last_checked.at - ${interval}, from_at), -${interval}) as sampled_at
-    cross join lateral ${selectReading(sql`at <= sampled_at and at > sampled_at - ${interval}`, 'desc')} as sample
-    left join lateral ${selectReading(sql`at <= sampled_at - ${interval}`, 'desc')} as earlier_sample on true
+    cross join lateral ${selectReading(sql`at <= sampled_at and at > (select sampled_at - ${interval})`, 'desc')} as sample
+    left join lateral ${selectReading(sql`at <= (select sampled_at - ${interval})`, 'desc')} as earlier_sample on true
     -- A plateau that includes the earlier sample is found from that one.
     cross join lateral ${selectReading(
-      sql`at between coalesce(earlier_sample.at, from_at) and sample.at and celsius <> sample.celsius`,
+      sql`at between (select coalesce(earlier_sample.at, from_at)) and sample.at and celsius <> sample.celsius`,
       'desc',
     )} as previous
     cross join lateral ${selectReading(sql`at > previous.at`, 'asc')} as first
     left join lateral ${selectReading(sql`at > sample.at and celsius <> first.celsius`, 'asc')} as next on true
-    cross join lateral ${selectReading(sql`at < coalesce(next.at, 'infinity')`, 'desc')} as last
+    cross join lateral ${selectReading(sql`at < (select coalesce(next.at, 'infinity'))`, 'desc')} as last
     order by first.at
   `.execute(db);
   return rows;

@@ -8,7 +8,7 @@ import {
 import sumBy from 'lodash/sumBy';
 
 import type { Pdf } from './document';
-import { formatMinute, MISSING_VALUE, type Report } from './report';
+import { MISSING_VALUE, type Report } from './report';
 import { drawTable } from './table';
 
 export function drawStatistics(pdf: Pdf, report: Report): void {
