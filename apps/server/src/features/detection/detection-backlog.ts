@@ -14,7 +14,7 @@ import { updateRuns } from './update-runs';
 /** The subject is the order id. */
 export const PROCESS_BACKLOG_JOB = 'process-detection-backlog';
 
-const MAX_READINGS_PER_STEP = 2048;
+const MAX_READINGS_PER_STEP = 1024;
 
 type SensorBacklog = Omit<SensorChange, 'order'> & { entryIds: number[] };
 
