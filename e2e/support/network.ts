@@ -48,3 +48,16 @@ export function waitForStoredCache(page, expectedText) {
     .poll(() => page.evaluate(() => localStorage.getItem('query-cache-v1') ?? ''))
     .toContain(expectedText);
 }
+
+/** Lets the next `method` request to `urlPattern` reach the server, and drops its reply. */
+export async function dropNextReply(page, method, urlPattern) {
+  let hasDropped = false;
+
+  await page.route(urlPattern, async (route) => {
+    if (hasDropped || route.request().method() !== method) return route.fallback();
+
+    hasDropped = true;
+    await route.fetch();
+    await route.abort();
+  });
+}

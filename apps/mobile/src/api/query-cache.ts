@@ -1,8 +1,9 @@
 import { ApiError, hasErrorCode } from '@coldchain/contract';
 import { DAY, MINUTE, SECOND } from '@coldchain/domain';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { deviceStorage } from '../platform/storage';
+import { mayHaveSucceeded } from './outcome';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -45,7 +46,15 @@ export async function refreshQueries(
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
+    mutationCache: new MutationCache({
+      // The server's data may differ from what the screen shows.
+      onError(error) {
+        if (mayHaveSucceeded(error) || hasErrorCode(error, 'conflict', 'not_found')) {
+          void refreshQueries(queryClient);
+        }
+      },
+    }),
     defaultOptions: {
       queries: {
         staleTime: 30 * SECOND,
@@ -58,6 +67,7 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }
 
 export function deleteStoredCache(): void {

@@ -9,6 +9,7 @@ import { usePendingRevocations } from '../features/me/sign-out';
 import { MessageNotifier } from '../features/notifications/message-notifier';
 import { NotificationBanners } from '../platform/notifications/notifications';
 import { MAX_CONTENT_WIDTH, useTheme } from '../ui/theme';
+import { ToastHost } from '../ui/toast';
 import { useLiveUpdates } from './live-updates';
 import { LINKING, RootNavigator } from './root-navigator';
 
@@ -35,6 +36,7 @@ export function AppRoot(): ReactNode {
           <RootNavigator />
           {userId !== undefined && <MessageNotifier key={userId} />}
         </NavigationContainer>
+        <ToastHost />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { ApiError, NetworkError, type ErrorCode } from '@coldchain/contract';
 import { formatNumber, formatYuan, type Language } from '@coldchain/domain';
 
+import { UnknownOutcomeError } from '../api/outcome';
 import { defineStrings } from './define-strings';
 import { useFormat } from './format';
 
@@ -8,6 +9,10 @@ export const useErrorStrings = defineStrings({
   network: {
     en: 'Cannot reach the server. Check your connection and try again.',
     zh: '无法连接服务器，请检查网络后重试。',
+  },
+  unknownOutcome: {
+    en: 'No answer from the server, so this may have gone through. The app checks when it reconnects.',
+    zh: '服务器没有回应，操作可能已经生效。连接恢复后将自动核实。',
   },
   invalid_request: {
     en: 'Some details are not valid. Check them and try again.',
@@ -95,7 +100,10 @@ export const useErrorStrings = defineStrings({
     en: 'One of these orders can no longer be invoiced.',
     zh: '所选运单中有不可开票的运单。',
   },
-} satisfies Record<ErrorCode | 'network' | 'orderLimitReached', Record<Language, string>>);
+} satisfies Record<
+  ErrorCode | 'network' | 'unknownOutcome' | 'orderLimitReached',
+  Record<Language, string>
+>);
 
 /** Returns a function that describes any error in the user's language. */
 export function useErrorText(): (error: unknown) => string {
@@ -103,6 +111,7 @@ export function useErrorText(): (error: unknown) => string {
   const { formatDuration } = useFormat();
 
   return (error) => {
+    if (error instanceof UnknownOutcomeError) return t('unknownOutcome');
     if (!(error instanceof ApiError))
       return t(error instanceof NetworkError ? 'network' : 'internal');
 

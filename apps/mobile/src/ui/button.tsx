@@ -13,6 +13,8 @@ export interface ButtonProps extends TouchableProps {
   tone?: 'primary' | 'danger';
   icon?: LucideIcon;
   isLoading?: boolean;
+  /** Ignores presses without looking disabled. */
+  isInert?: boolean;
 }
 
 export function Button({
@@ -21,6 +23,7 @@ export function Button({
   tone = 'primary',
   icon,
   isLoading,
+  isInert,
   disabled,
   style,
   ...props
@@ -34,7 +37,7 @@ export function Button({
   return (
     <Touchable
       {...props}
-      disabled={disabled || isLoading}
+      disabled={disabled || isLoading || isInert}
       aria-busy={isLoading}
       style={[styles.button, { backgroundColor }, style]}
     >

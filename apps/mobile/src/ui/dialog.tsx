@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,7 @@ import { useCommonStrings } from '../i18n/common-strings';
 import { Button, IconButton } from './button';
 import { Column, Row } from './layout';
 import { CONTENT_STYLE } from './screen';
-import { SubmitButton, type MutationState } from './submit-button';
+import { PendingRequestContext, SubmitButton, type MutationState } from './submit-button';
 import { Heading, Text } from './text';
 import { MAX_CONTENT_WIDTH, RADII, SPACING, useTheme } from './theme';
 
@@ -17,11 +17,16 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted. */
+/** A bottom sheet that is open while it is mounted. It cannot be closed while its request is on its way. */
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const t = useCommonStrings();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const [isPending, setIsPending] = useState(false);
+
+  function requestClose(): void {
+    if (!isPending) onClose();
+  }
 
   return (
     <Modal
@@ -29,16 +34,16 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       statusBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Column style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: bottom }]}>
           <Row spread style={styles.header}>
             <Heading size="title">{title}</Heading>
-            <IconButton label={t('close')} icon={X} onPress={onClose} />
+            <IconButton label={t('close')} icon={X} disabled={isPending} onPress={onClose} />
           </Row>
           <ScrollView contentContainerStyle={CONTENT_STYLE} keyboardShouldPersistTaps="handled">
-            {children}
+            <PendingRequestContext value={setIsPending}>{children}</PendingRequestContext>
           </ScrollView>
         </Column>
       </KeyboardAvoidingView>
@@ -65,7 +70,12 @@ export function ConfirmActions(props: ConfirmActionsProps): ReactNode {
     <>
       <Text color="neutral">{message}</Text>
       <SubmitButton tone="danger" label={confirmLabel} mutation={mutation} onPress={onConfirm} />
-      <Button variant="plain" label={dismissLabel} onPress={onClose} />
+      <Button
+        variant="plain"
+        label={dismissLabel}
+        disabled={mutation.isPending}
+        onPress={onClose}
+      />
     </>
   );
 }

@@ -12,6 +12,8 @@ import { useRefreshControl } from './refresh-control';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
 
+export const HEADER_HEIGHT = 56;
+
 /** The padding and gap of a screen's content. */
 export const CONTENT_STYLE = { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.md };
 
@@ -100,7 +102,7 @@ export function Screen(props: ScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { minHeight: 56, paddingHorizontal: SPACING.xs },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACING.xs },
   rootHeader: { paddingLeft: SPACING.lg },
   subheader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   footer: {

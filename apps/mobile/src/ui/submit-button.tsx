@@ -1,16 +1,20 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 
 import { useIsOnline } from '../api/connectivity';
 import { useCommonStrings } from '../i18n/common-strings';
 import { Banner, ErrorBanner } from './banner';
 import { Button, type ButtonProps } from './button';
+import { useIsWithinDoubleTap } from './double-tap';
 import { Column } from './layout';
 
 export interface MutationState {
   isPending: boolean;
   error: unknown;
 }
+
+/** Tells an enclosing dialog whether a request is on its way. */
+export const PendingRequestContext = createContext<((isPending: boolean) => void) | null>(null);
 
 /** A button that needs a connection. It also shows the progress and failure of `mutation`. */
 export function SubmitButton({
@@ -20,6 +24,15 @@ export function SubmitButton({
 }: ButtonProps & { mutation?: MutationState }): ReactNode {
   const t = useCommonStrings();
   const isOnline = useIsOnline();
+  const isInert = useIsWithinDoubleTap();
+  const reportPending = use(PendingRequestContext);
+  const isPending = mutation?.isPending ?? false;
+
+  useLayoutEffect(() => {
+    if (!isPending) return;
+    reportPending?.(true);
+    return () => reportPending?.(false);
+  }, [isPending, reportPending]);
 
   return (
     <Column gap="sm">
@@ -28,7 +41,7 @@ export function SubmitButton({
       ) : (
         <Banner tone="warning" icon={WifiOff} title={t('offlineAction')} />
       )}
-      <Button {...props} isLoading={mutation?.isPending} disabled={disabled || !isOnline} />
+      <Button {...props} isLoading={isPending} isInert={isInert} disabled={disabled || !isOnline} />
     </Column>
   );
 }

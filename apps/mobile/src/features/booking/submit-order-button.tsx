@@ -1,5 +1,5 @@
 import { ApiError, type Order, type OrderRequest } from '@coldchain/contract';
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useSetAtom } from 'jotai';
 import { RESET } from 'jotai/utils';
@@ -12,7 +12,7 @@ import { useIsSignedIn } from '../../api/session';
 import { useAppNavigation } from '../../navigation/routes';
 import { SubmitButton } from '../../ui/submit-button';
 import { useCoupons } from '../coupons/queries';
-import { useOrderMutation } from '../orders/queries';
+import { useCacheOrder } from '../orders/queries';
 import { isOrderAsRequested } from './compare-order';
 import { draftAtom, useDraft, useUpdateDraft, type Draft } from './draft';
 import { useDraftPrice } from './draft-price';
@@ -31,7 +31,7 @@ export function SubmitOrderButton(): ReactNode {
   const values = toOrderValues(useDraftValues());
   const { data: price } = useDraftPrice();
   const { isLoading: areCouponsLoading } = useCoupons();
-  const bookOrder = useOrderMutation(useApi().bookOrder);
+  const bookOrder = useMutation({ mutationFn: useApi().bookOrder, onSuccess: useCacheOrder() });
   const [earlierOrder, setEarlierOrder] = useState<Order | null>(null);
   const [submittedDraft, setSubmittedDraft] = useState<Draft | null>(null);
   // An error can name a price or a coupon, which no longer applies after an edit.

@@ -1,14 +1,43 @@
+import type { Order } from '@coldchain/contract';
 import { useState, type ReactNode } from 'react';
 
 import { useApi } from '../../api/services';
+import { useFormat } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/dialog';
 import { useOrderMutation } from '../orders/queries';
 import { useOrderDetailStrings } from './strings';
 
-export function CancelOrderButton({ orderId }: { orderId: string }): ReactNode {
+/** Owns its mutation, so that it never reopens with an earlier refusal. */
+function CancelOrderDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const t = useOrderDetailStrings();
-  const cancelOrder = useOrderMutation(useApi().cancelOrder);
+  const api = useApi();
+  const { formatRoute } = useFormat();
+  const { id: orderId, number, pickup, stops } = order;
+  const route = formatRoute([pickup.cityCode, ...stops.map(({ address }) => address.cityCode)]);
+
+  const cancelOrder = useOrderMutation(orderId, {
+    sendRequest: () => api.cancelOrder({ params: { orderId } }),
+    isApplied: ({ status }) => status === 'cancelled',
+    describeSuccess: () => t('cancelDone', { number }),
+    describeConflict: () => t('cancelTooLate', { number }),
+  });
+
+  return (
+    <ConfirmDialog
+      title={t('cancelTitle', { number })}
+      message={t('cancelMessage', { route })}
+      confirmLabel={t('cancel')}
+      dismissLabel={t('keepOrder')}
+      mutation={cancelOrder}
+      onConfirm={() => cancelOrder.mutate()}
+      onClose={onClose}
+    />
+  );
+}
+
+export function CancelOrderButton({ order }: { order: Order }): ReactNode {
+  const t = useOrderDetailStrings();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -19,17 +48,7 @@ export function CancelOrderButton({ orderId }: { orderId: string }): ReactNode {
         label={t('cancel')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('cancelTitle')}
-          message={t('cancelMessage')}
-          confirmLabel={t('cancel')}
-          dismissLabel={t('keepOrder')}
-          mutation={cancelOrder}
-          onConfirm={() => cancelOrder.mutate({ params: { orderId } })}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <CancelOrderDialog order={order} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

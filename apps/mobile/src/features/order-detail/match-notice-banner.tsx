@@ -26,7 +26,7 @@ export function MatchNoticeBanner({
     <Banner tone="warning" title={t(notice)} detail={t(`${notice}Detail`)}>
       <Column>
         {action && <Button label={t(action)} onPress={() => setIsDialogOpen(true)} />}
-        <CancelOrderButton orderId={order.id} />
+        <CancelOrderButton order={order} />
       </Column>
       {isDialogOpen && <ActionDialog order={order} onClose={() => setIsDialogOpen(false)} />}
     </Banner>

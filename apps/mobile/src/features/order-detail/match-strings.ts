@@ -26,6 +26,12 @@ export const useMatchStrings = defineStrings({
   yuan: { en: 'CNY', zh: '元' },
   newTotal: { en: 'New total', zh: '加价后合计' },
   confirmRaise: { en: 'Confirm raise', zh: '确认加价' },
+  raiseDone: { en: 'Offer raised. The total is now {{total}}.', zh: '已加价，合计 {{total}}。' },
+  rescheduleDone: { en: 'Pickup time changed.', zh: '提货时间已更改。' },
+  changeTooLate: {
+    en: 'Order {{number}} changed meanwhile, so your change was not made.',
+    zh: '运单 {{number}} 的状态已变化，本次修改未生效。',
+  },
   reschedule: { en: 'Choose a new time', zh: '重选提货时间' },
   confirmWindow: { en: 'Confirm time', zh: '确认时间' },
 });

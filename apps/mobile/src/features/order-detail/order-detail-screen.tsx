@@ -52,7 +52,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
         <PriceBreakdown lines={order.priceLines} />
       </Card>
       <ShipmentDetailsCard order={order} />
-      {actions.includes('cancel') && !order.matchNotice && <CancelOrderButton orderId={order.id} />}
+      {actions.includes('cancel') && !order.matchNotice && <CancelOrderButton order={order} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import {
   listSuggestedRaises,
   parseTypedYuan,
   toYuanDecimal,
+  type Fen,
 } from '@coldchain/domain';
 import { useState, type ReactNode } from 'react';
 
@@ -19,7 +20,16 @@ import { useMatchStrings } from './match-strings';
 
 export function RaiseDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const t = useMatchStrings();
-  const raiseOffer = useOrderMutation(useApi().raiseOffer);
+  const api = useApi();
+  // The socket can update `order` before the reply is found to be lost.
+  const [initialQuoteFen] = useState(order.quoteFen);
+  const raiseOffer = useOrderMutation(order.id, {
+    sendRequest: (amountFen: Fen) =>
+      api.raiseOffer({ params: { orderId: order.id }, body: { amountFen } }),
+    isApplied: ({ quoteFen }, amountFen) => quoteFen === initialQuoteFen + amountFen,
+    describeSuccess: ({ quoteFen }) => t('raiseDone', { total: formatYuan(quoteFen) }),
+    describeConflict: () => t('changeTooLate', { number: order.number }),
+  });
   const [amountInput, setAmountInput] = useState('');
 
   const amountFen = parseTypedYuan(amountInput);
@@ -56,7 +66,7 @@ export function RaiseDialog({ order, onClose }: { order: Order; onClose: () => v
         label={t('confirmRaise')}
         mutation={raiseOffer}
         disabled={!isValid}
-        onPress={() => raiseOffer.mutate({ params: { orderId: order.id }, body: { amountFen } })}
+        onPress={() => raiseOffer.mutate(amountFen)}
       />
     </Dialog>
   );

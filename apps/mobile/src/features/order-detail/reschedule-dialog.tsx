@@ -1,5 +1,6 @@
 import type { Order } from '@coldchain/contract';
 import type { PickupWindow } from '@coldchain/domain';
+import isMatch from 'lodash/isMatch';
 import { useState, type ReactNode } from 'react';
 
 import { useApi } from '../../api/services';
@@ -17,7 +18,14 @@ export function RescheduleDialog({
   onClose: () => void;
 }): ReactNode {
   const t = useMatchStrings();
-  const rescheduleOrder = useOrderMutation(useApi().rescheduleOrder);
+  const api = useApi();
+  const rescheduleOrder = useOrderMutation(order.id, {
+    sendRequest: (body: PickupWindow) =>
+      api.rescheduleOrder({ params: { orderId: order.id }, body }),
+    isApplied: isMatch,
+    describeSuccess: () => t('rescheduleDone'),
+    describeConflict: () => t('changeTooLate', { number: order.number }),
+  });
   const [pickupWindow, setPickupWindow] = useState<PickupWindow | null>(null);
 
   return (
@@ -27,10 +35,7 @@ export function RescheduleDialog({
         label={t('confirmWindow')}
         mutation={rescheduleOrder}
         disabled={!pickupWindow}
-        onPress={() =>
-          pickupWindow &&
-          rescheduleOrder.mutate({ params: { orderId: order.id }, body: pickupWindow })
-        }
+        onPress={() => pickupWindow && rescheduleOrder.mutate(pickupWindow)}
       />
     </Dialog>
   );

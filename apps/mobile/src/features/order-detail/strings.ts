@@ -37,10 +37,15 @@ export const useOrderDetailStrings = defineStrings({
   warehouse: { en: 'Warehouse', zh: '入仓信息' },
 
   cancel: { en: 'Cancel order', zh: '取消运单' },
-  cancelTitle: { en: 'Cancel this order?', zh: '确定取消运单？' },
+  cancelTitle: { en: 'Cancel order {{number}}?', zh: '确定取消运单 {{number}}？' },
   cancelMessage: {
-    en: 'There is no charge, and any coupon goes back to your wallet.',
-    zh: '取消不收费，已使用的优惠券将退回钱包。',
+    en: '{{route}}. There is no charge, and any coupon goes back to your wallet.',
+    zh: '{{route}}。取消不收费，已使用的优惠券将退回钱包。',
+  },
+  cancelDone: { en: 'You cancelled order {{number}}.', zh: '已取消运单 {{number}}。' },
+  cancelTooLate: {
+    en: 'Order {{number}} was not cancelled: the goods have already been picked up.',
+    zh: '运单 {{number}} 未能取消：货物已装车。',
   },
   keepOrder: { en: 'Keep order', zh: '暂不取消' },
 });
