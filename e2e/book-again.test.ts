@@ -94,7 +94,7 @@ test.describe('with a typed draft', () => {
   test('confirming Book again replaces the draft', async ({ page }) => {
     await getButton(page, 'Replace draft').click();
 
-    await expect(getButton(page, /^Goods/)).toContainText('4,000 kg');
+    await expect(getButton(page, /^Goods/)).toContainText('4 t');
   });
 });
 

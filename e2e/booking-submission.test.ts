@@ -88,7 +88,7 @@ test.describe('after a lost response', () => {
     await submitChangedWeight(page);
 
     const dialog = page.getByRole('dialog', { name: 'Your changes are not booked' });
-    await expect(dialog).toContainText('4,000 kg');
+    await expect(dialog).toContainText('4 t');
     const orders = await listOrders(shipper);
     expect(orders).toHaveLength(1);
     await expect(dialog).toContainText(orders[0].number);

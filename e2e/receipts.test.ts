@@ -20,7 +20,7 @@ test("acceptance 9: a settled order's E-Receipt shows the signed image and the s
 
   await getButton(page, 'View E-Receipt').click();
 
-  const card = getCard(page, 'Stop 1 · Hangzhou');
+  const card = getCard(page, 'Delivery · Hangzhou');
   await expect(card.getByAltText('Signed receipt')).toHaveJSProperty('naturalWidth', imageWidth);
   await expect(card).toContainText(DEFAULT_SIGNER);
   await expect(card).toContainText('外箱破损 2 件');

@@ -87,7 +87,7 @@ describe('the PDF report', () => {
 
     const text = await getReportText(shipment);
 
-    expect(text).toContain('Stop 1 Hangzhou · 冷链物流园 1 号库 2027-01-08 10:10');
+    expect(text).toContain('Delivery Hangzhou · 冷链物流园 1 号库 2027-01-08 10:10');
     expect(text).toContain(shipment.order.plate);
     expect(text).toContain('Quick-frozen food');
   });

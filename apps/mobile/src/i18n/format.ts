@@ -1,9 +1,14 @@
-import { createFormatter, type Formatter } from '@coldchain/domain';
+import { createFormatter, getChinaYear, type Formatter } from '@coldchain/domain';
+import { atom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
 
+import { serverTimeAtom } from '../api/server-clock';
 import { useLanguage } from './language';
 
-const FORMATTERS = { en: createFormatter('en'), zh: createFormatter('zh') };
+const currentYearAtom = atom((get) => getChinaYear(get(serverTimeAtom)));
 
 export function useFormat(): Formatter {
-  return FORMATTERS[useLanguage()];
+  const language = useLanguage();
+  const currentYear = useAtomValue(currentYearAtom);
+  return useMemo(() => createFormatter(language, currentYear), [language, currentYear]);
 }

@@ -110,6 +110,7 @@ export function buildChartGeometry(
   const valueTicks = scaleY.ticks(VALUE_TICK_COUNT).filter(Number.isInteger);
   const timeTicks = listTickTimesMs(fromMs, toMs, (plot.right - plot.left) / MIN_TIME_TICK_SPACING);
   const stopMarks = buildStopMarks(stops, range, scaleX);
+  const numberedMarks = stops.length > 1 ? stopMarks : [];
 
   const toPoint = ({ timeMs, celsius }: Sample, sensorId: string): ChartPoint => ({
     sensorId,
@@ -146,7 +147,7 @@ export function buildChartGeometry(
     labels: [
       ...buildValueLabels(valueTicks, plot, scaleY),
       ...buildTimeLabels(timeTicks, plot, scaleX, language),
-      ...stopMarks.map(({ x, text }): ChartLabel => ({
+      ...numberedMarks.map(({ x, text }): ChartLabel => ({
         x,
         y: plot.top - 8,
         text,

@@ -1,6 +1,6 @@
 import type { ScaleLinear } from 'd3-scale';
 
-import { createFormatter, formatClockTime, type Language } from '../formatting/formatter';
+import { formatClockTime, formatMonthDay, type Language } from '../formatting/formatter';
 import { isInRange, toInstant, type Instant, type TimeRange } from '../time';
 
 export const CHART_FONT_SIZE = 11;
@@ -45,13 +45,12 @@ export function buildTimeLabels(
   scaleX: Scale,
   language: Language,
 ): ChartLabel[] {
-  const { formatDay } = createFormatter(language);
   const labels: ChartLabel[] = [];
   let previousDay: string | undefined;
 
   for (const timeMs of tickTimesMs) {
     const position = { x: scaleX(timeMs), anchor: 'middle' } as const;
-    const day = formatDay(toInstant(timeMs));
+    const day = formatMonthDay(toInstant(timeMs), language);
     labels.push({ ...position, y: plot.bottom + 18, text: formatClockTime(toInstant(timeMs)) });
     if (day !== previousDay) {
       const x = Math.min(position.x, plot.right - DAY_LABEL_INSET);

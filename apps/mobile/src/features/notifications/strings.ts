@@ -5,7 +5,7 @@ export const useMessageStrings = defineStrings({
   matchedBody: { en: 'A carrier has accepted your order.', zh: '承运方已接单，可查看司机和车辆。' },
   unmatched: { en: 'No truck yet', zh: '暂未找到车辆' },
   unmatchedBody: { en: 'Open the order to see your options.', zh: '请打开运单选择处理方式。' },
-  temperature_alert: { en: 'Temperature alert', zh: '温度报警' },
+  temperature_alert: { en: 'Temperature alert', zh: '温度告警' },
   temperature_alertBody: { en: 'Check this shipment now.', zh: '请立即查看该运单。' },
   unloaded: { en: 'Goods delivered', zh: '货物已送达' },
   unloadedBody: {
@@ -33,7 +33,7 @@ export const useMessageStrings = defineStrings({
   overflow: { en: '{{count}} more new messages', zh: '另有 {{count}} 条新消息' },
   overflow_one: { en: '1 more new message', zh: '另有 1 条新消息' },
   overflowBody: { en: 'Open the inbox to catch up.', zh: '打开消息中心查看。' },
-  alertsChannel: { en: 'Temperature alerts', zh: '温度报警' },
+  alertsChannel: { en: 'Temperature alerts', zh: '温度告警' },
   updatesChannel: { en: 'Order updates', zh: '运单动态' },
 
   inbox: { en: 'Inbox', zh: '消息中心' },
@@ -44,6 +44,6 @@ export const useMessageStrings = defineStrings({
   empty: { en: 'No messages yet', zh: '暂无消息' },
   emptyDetail: {
     en: 'News about your trucks, temperatures and invoices arrives here.',
-    zh: '接单、温度报警、卸货和发票消息都会显示在这里。',
+    zh: '接单、温度告警、卸货和发票消息都会显示在这里。',
   },
 });

@@ -45,6 +45,7 @@ function CallableAddress({ label, address }: { label: string; address: Address }
 export function RouteCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const orderStrings = useOrderStrings();
+  const { formatStop } = useFormat();
   const { formatDistance } = useOrderText();
   const estimates = useArrivalEstimates(order);
 
@@ -61,7 +62,7 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
             isLast={stop.seq === order.stops.length}
           >
             <CallableAddress
-              label={orderStrings('stop', { seq: stop.seq })}
+              label={formatStop(stop.seq, order.stops.length)}
               address={stop.address}
             />
             <StopProgress

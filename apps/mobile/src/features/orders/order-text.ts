@@ -29,14 +29,14 @@ export function listCityCodes({ pickup, stops }: Pick<Order, 'pickup' | 'stops'>
 export function useOrderText(): OrderText {
   const t = useOrderStrings();
   const terms = useTerms();
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, formatWeight } = useFormat();
 
   return {
     formatBand: (band) => `${terms(band)} ${formatBandLimits(band)}`,
     formatDistance: ({ distanceKm, distanceEstimated }) =>
       t(distanceEstimated ? 'estimatedDistance' : 'distance', { km: formatNumber(distanceKm) }),
     formatLoad: ({ weightKg, volumeM3, pieces }) =>
-      t('load', { weight: formatNumber(weightKg), volume: formatNumber(volumeM3), count: pieces }),
+      t('load', { weight: formatWeight(weightKg), volume: formatNumber(volumeM3), count: pieces }),
     formatService: ({ serviceType, vehicleLengthM: lengthM }) =>
       lengthM ? `${terms(serviceType)} · ${t('vehicleLength', { lengthM })}` : terms(serviceType),
     formatWindow({ windowStart, windowEnd }) {

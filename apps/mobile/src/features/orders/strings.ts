@@ -8,18 +8,18 @@ export const useOrderStrings = defineStrings({
   needsAction: { en: 'Needs you', zh: '待处理' },
   pickup: { en: 'Pickup', zh: '装货地' },
   stop: { en: 'Stop {{seq}}', zh: '卸货地 {{seq}}' },
-  via: { en: '{{count}} stops · via {{cities}}', zh: '{{count}} 个卸货点 · 途经 {{cities}}' },
+  via: { en: '{{count}} stops · via {{cities}}', zh: '{{count}} 个卸货地 · 途经 {{cities}}' },
   listSeparator: { en: ', ', zh: '、' },
   vehicleLength: { en: '{{lengthM}} m', zh: '{{lengthM}} 米' },
   distance: { en: '{{km}} km', zh: '{{km}} 公里' },
   estimatedDistance: { en: '{{km}} km (estimated)', zh: '{{km}} 公里（预估）' },
   load: {
-    en: '{{weight}} kg · {{volume}} m³ · {{count}} pieces',
-    zh: '{{weight}} 公斤 · {{volume}} 方 · {{count}} 件',
+    en: '{{weight}} · {{volume}} m³ · {{count}} pieces',
+    zh: '{{weight}} · {{volume}} 方 · {{count}} 件',
   },
   load_one: {
-    en: '{{weight}} kg · {{volume}} m³ · 1 piece',
-    zh: '{{weight}} 公斤 · {{volume}} 方 · 1 件',
+    en: '{{weight}} · {{volume}} m³ · 1 piece',
+    zh: '{{weight}} · {{volume}} 方 · 1 件',
   },
 
   in_band: { en: 'In range', zh: '温度正常' },

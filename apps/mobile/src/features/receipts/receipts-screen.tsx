@@ -23,7 +23,7 @@ interface StopReceiptProps {
 
 function StopReceipt({ order, stop: { seq, address }, receipt }: StopReceiptProps): ReactNode {
   const t = useReceiptStrings();
-  const { formatRegion } = useFormat();
+  const { formatRegion, formatStop } = useFormat();
   const api = useApi();
   const fetchImage = (): Promise<Response> =>
     api.getReceiptImage({ params: { orderId: order.id, seq } });
@@ -31,7 +31,7 @@ function StopReceipt({ order, stop: { seq, address }, receipt }: StopReceiptProp
 
   return (
     <ReceiptCard
-      title={t('stop', { seq, region: formatRegion(address) })}
+      title={`${formatStop(seq, order.stops.length)} · ${formatRegion(address)}`}
       receipt={receipt}
       imageQuery={imageQuery}
     >

@@ -5,10 +5,9 @@ export const useReceiptStrings = defineStrings({
   view: { en: 'View E-Receipt', zh: '查看电子回单' },
   signedCount: {
     en: 'Signed at {{signed}} of {{count}} stops',
-    zh: '已签收 {{signed}}/{{count}} 个卸货点',
+    zh: '已签收 {{signed}}/{{count}} 个卸货地',
   },
   signedCount_one: { en: 'Signed on delivery', zh: '收货方已签收' },
-  stop: { en: 'Stop {{seq}} · {{region}}', zh: '第 {{seq}} 站 · {{region}}' },
   image: { en: 'Signed receipt', zh: '签收回单图片' },
   enlarge: { en: 'Tap to enlarge', zh: '点击放大' },
   signer: { en: 'Signed by', zh: '签收人' },
@@ -20,6 +19,6 @@ export const useReceiptStrings = defineStrings({
   empty: { en: 'No receipts yet', zh: '暂无回单' },
   emptyHint: {
     en: 'A receipt appears here as soon as its stop is signed for.',
-    zh: '每个卸货点签收后，回单会立即显示在这里。',
+    zh: '每个卸货地签收后，回单会立即显示在这里。',
   },
 });

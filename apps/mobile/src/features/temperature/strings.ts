@@ -49,6 +49,6 @@ export const useTemperatureStrings = defineStrings({
     zh: '另有 {{count}} 次较短的异常未列出',
   },
 
-  shareCsv: { en: 'Share CSV', zh: '分享 CSV' },
-  shareReport: { en: 'Share PDF report', zh: '分享 PDF 报告' },
+  shareCsv: { en: 'Share CSV', zh: '导出温度记录' },
+  shareReport: { en: 'Share PDF report', zh: '分享温度报告' },
 });

@@ -43,8 +43,8 @@ const STRINGS = {
   goods: { en: 'Goods', zh: '货物' },
   load: { en: 'Load', zh: '货量' },
   loadValue: {
-    en: '{weight} kg · {volume} m³ · {pieces} pcs',
-    zh: '{weight} 公斤 · {volume} 方 · {pieces} 件',
+    en: '{weight} · {volume} m³ · {pieces} pcs',
+    zh: '{weight} · {volume} 方 · {pieces} 件',
   },
   service: { en: 'Service', zh: '服务' },
   vehicle: { en: 'Vehicle', zh: '车辆' },

@@ -48,8 +48,8 @@ function drawReceipt(pdf: Pdf, { t }: Report, title: string, receipt: ReceiptWit
 }
 
 function drawStop(pdf: Pdf, report: Report, { seq, address }: Stop): void {
-  const { receipts, t, formatter } = report;
-  const title = `${t('stop')} ${seq} · ${formatter.formatCity(address.cityCode)}`;
+  const { order, receipts, t, formatter } = report;
+  const title = `${formatter.formatStop(seq, order.stops.length)} · ${formatter.formatCity(address.cityCode)}`;
   const receipt = receipts.find(({ stopSeq }) => stopSeq === seq);
   const height = receipt ? fitImage(receipt).height : MISSING_RECEIPT_HEIGHT;
 

@@ -99,7 +99,7 @@ export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report):
   const { tempBand, vehicleLengthM: lengthM } = order;
   const vehicle = compact([order.plate, lengthM && t('vehicleLength', { lengthM })]).join(' · ');
   const load = t('loadValue', {
-    weight: formatNumber(order.weightKg),
+    weight: formatter.formatWeight(order.weightKg),
     volume: formatNumber(order.volumeM3),
     pieces: formatNumber(order.pieces),
   });
@@ -134,7 +134,7 @@ export function drawRoute(pdf: Pdf, report: Report): void {
     rows: [
       [t('pickup'), formatAddress(order.pickup), MISSING_VALUE, formatMinute(order.pickedUpAt)],
       ...order.stops.map(({ seq, address, arrivedAt, unloadedAt }) => [
-        `${t('stop')} ${seq}`,
+        formatter.formatStop(seq, order.stops.length),
         formatAddress(address),
         formatMinute(arrivedAt),
         formatMinute(unloadedAt),
