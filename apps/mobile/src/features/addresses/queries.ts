@@ -1,15 +1,9 @@
 import type { LabeledAddress, PlaceSuggestion, SavedAddress } from '@coldchain/contract';
 import { MINUTE } from '@coldchain/domain';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
-import { refreshQueries } from '../../api/query-cache';
+import { useDeleteListEntry, useSaveListEntry } from '../../api/list-mutations';
 import { useApi } from '../../api/services';
 import { useIsSignedIn } from '../../api/session';
 
@@ -31,23 +25,16 @@ export function useSaveAddress(
   addressId: string | undefined,
 ): UseMutationResult<SavedAddress, Error, LabeledAddress> {
   const api = useApi();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: (body) =>
-      addressId ? api.updateAddress({ params: { addressId }, body }) : api.createAddress({ body }),
-    onSuccess: () => refreshQueries(queryClient, ADDRESSES_KEY),
-  });
+  return useSaveListEntry(ADDRESSES_KEY, (body) =>
+    addressId ? api.updateAddress({ params: { addressId }, body }) : api.createAddress({ body }),
+  );
 }
 
 export function useDeleteAddress(addressId: string): UseMutationResult<void, Error, void> {
   const api = useApi();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: () => api.deleteAddress({ params: { addressId } }),
-    onSettled: () => void refreshQueries(queryClient, ADDRESSES_KEY),
-  });
+  return useDeleteListEntry(ADDRESSES_KEY, addressId, () =>
+    api.deleteAddress({ params: { addressId } }),
+  );
 }
 
 interface PlaceSuggestions {

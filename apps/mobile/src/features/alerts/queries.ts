@@ -9,6 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { sendIdempotentRequest } from '../../api/idempotent-request';
 import { getOrderKey, getOrdersKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { notifications } from '../../platform/notifications/notifications';
@@ -34,7 +35,8 @@ export function useAcknowledgeAlerts(
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: (body) => api.acknowledgeAlerts({ params: { orderId }, body }),
+    mutationFn: (body) =>
+      sendIdempotentRequest(() => api.acknowledgeAlerts({ params: { orderId }, body })),
     onSuccess(alerts) {
       queryClient.setQueryData(getAlertsKey(orderId), alerts);
       void refreshQueries(queryClient, getOrdersKey());

@@ -17,10 +17,31 @@ import { TitleDialog } from './title-dialog';
 import { TitleLines } from './title-lines';
 import { useDeleteInvoiceTitle, useInvoiceTitles } from './title-queries';
 
+function DeleteTitleDialog({
+  title,
+  onClose,
+}: {
+  title: InvoiceTitle;
+  onClose: () => void;
+}): ReactNode {
+  const t = useInvoiceStrings();
+  const deletion = useDeleteInvoiceTitle(title.id);
+
+  return (
+    <ConfirmDialog
+      title={t('deleteTitle')}
+      message={t('deleteTitleMessage', { title: title.title })}
+      confirmLabel={t('delete')}
+      mutation={deletion}
+      onConfirm={() => deletion.mutate()}
+      onClose={onClose}
+    />
+  );
+}
+
 function TitleCard({ title }: { title: InvoiceTitle }): ReactNode {
   const t = useInvoiceStrings();
   const [openDialog, setOpenDialog] = useState<'edit' | 'delete' | null>(null);
-  const deletion = useDeleteInvoiceTitle(title.id);
   const closeDialog = (): void => setOpenDialog(null);
 
   return (
@@ -43,16 +64,7 @@ function TitleCard({ title }: { title: InvoiceTitle }): ReactNode {
       {openDialog === 'edit' && (
         <TitleDialog savedTitle={title} onSaved={closeDialog} onClose={closeDialog} />
       )}
-      {openDialog === 'delete' && (
-        <ConfirmDialog
-          title={t('deleteTitle')}
-          message={t('deleteTitleMessage', { title: title.title })}
-          confirmLabel={t('delete')}
-          mutation={deletion}
-          onConfirm={() => deletion.mutate(undefined, { onSuccess: closeDialog })}
-          onClose={closeDialog}
-        />
-      )}
+      {openDialog === 'delete' && <DeleteTitleDialog title={title} onClose={closeDialog} />}
     </Card>
   );
 }

@@ -1,13 +1,7 @@
 import type { InvoiceTitle, InvoiceTitleInput } from '@coldchain/contract';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { refreshQueries } from '../../api/query-cache';
+import { useDeleteListEntry, useSaveListEntry } from '../../api/list-mutations';
 import { useApi } from '../../api/services';
 
 const TITLES_KEY = ['invoice-titles'];
@@ -22,23 +16,16 @@ export function useSaveInvoiceTitle(
   titleId: string | undefined,
 ): UseMutationResult<InvoiceTitle, Error, InvoiceTitleInput> {
   const api = useApi();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: (body) =>
-      titleId
-        ? api.updateInvoiceTitle({ params: { titleId }, body })
-        : api.createInvoiceTitle({ body }),
-    onSuccess: () => refreshQueries(queryClient, TITLES_KEY),
-  });
+  return useSaveListEntry(TITLES_KEY, (body) =>
+    titleId
+      ? api.updateInvoiceTitle({ params: { titleId }, body })
+      : api.createInvoiceTitle({ body }),
+  );
 }
 
 export function useDeleteInvoiceTitle(titleId: string): UseMutationResult<void, Error, void> {
   const api = useApi();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: () => api.deleteInvoiceTitle({ params: { titleId } }),
-    onSettled: () => void refreshQueries(queryClient, TITLES_KEY),
-  });
+  return useDeleteListEntry(TITLES_KEY, titleId, () =>
+    api.deleteInvoiceTitle({ params: { titleId } }),
+  );
 }

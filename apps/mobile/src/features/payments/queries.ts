@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
+import { retryAfterLostReply } from '../../api/idempotent-request';
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
 import { getOrderKey, getOrdersKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
@@ -45,8 +46,11 @@ export function useCheckout(orderId: string): UseMutationResult<void, Error, voi
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: () =>
-      openCheckout(api.startPayment({ params: { orderId } }).then(({ payUrl }) => payUrl)),
+    mutationFn() {
+      // An order has at most one pending payment, and nothing is charged before its checkout opens.
+      const payment = retryAfterLostReply(() => api.startPayment({ params: { orderId } }));
+      return openCheckout(payment.then(({ payUrl }) => payUrl));
+    },
     // After a timeout the payment may exist anyway, so the order is queried in every case.
     onSettled: () => void refreshQueries(queryClient, getOrderKey(orderId)),
   });

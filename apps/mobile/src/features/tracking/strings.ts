@@ -13,6 +13,7 @@ export const useTrackingStrings = defineStrings({
   copied: { en: 'Copied', zh: '已复制' },
   expiry: { en: 'Valid until {{time}}', zh: '有效期至 {{time}}' },
   revoke: { en: 'Revoke link', zh: '停用链接' },
+  revoked: { en: 'The tracking link was revoked.', zh: '跟踪链接已停用。' },
   revokeTitle: { en: 'Revoke this link?', zh: '确定停用该链接？' },
   revokeMessage: {
     en: 'It stops working at once, for everyone who has it.',

@@ -5,6 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactNode } from 'react';
 import { Platform, Share, StyleSheet } from 'react-native';
 
+import { sendIdempotentRequest } from '../../api/idempotent-request';
 import { getOrderKey } from '../../api/query-cache';
 import { useApi, useServices } from '../../api/services';
 import { useFormat } from '../../i18n/format';
@@ -14,6 +15,7 @@ import { ConfirmActions, Dialog } from '../../ui/dialog';
 import { QueryView } from '../../ui/query-view';
 import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Text } from '../../ui/text';
+import { useShowToast } from '../../ui/toast';
 import { useTrackingStrings } from './strings';
 
 interface StopKey {
@@ -56,6 +58,7 @@ function TrackingLinkDialog({
   const { orderId, seq } = params;
   const t = useTrackingStrings();
   const api = useApi();
+  const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const query = useQuery({
@@ -66,10 +69,16 @@ function TrackingLinkDialog({
     meta: { isTransient: true },
   });
   const createLink = useMutation({
-    mutationFn: api.createTrackingLink,
+    mutationFn: () => sendIdempotentRequest(() => api.createTrackingLink({ params })),
     onSuccess: () => query.refetch(),
   });
-  const revokeLink = useMutation({ mutationFn: api.revokeTrackingLink, onSuccess: onClose });
+  const revokeLink = useMutation({
+    mutationFn: () => sendIdempotentRequest(() => api.revokeTrackingLink({ params })),
+    onSuccess() {
+      showToast({ tone: 'success', title: t('revoked') });
+      onClose();
+    },
+  });
 
   if (isConfirming) {
     return (
@@ -78,7 +87,7 @@ function TrackingLinkDialog({
           message={t('revokeMessage')}
           confirmLabel={t('revoke')}
           mutation={revokeLink}
-          onConfirm={() => revokeLink.mutate({ params })}
+          onConfirm={() => revokeLink.mutate()}
           onClose={() => setIsConfirming(false)}
         />
       </Dialog>
@@ -96,7 +105,7 @@ function TrackingLinkDialog({
             <SubmitButton
               label={t('create')}
               mutation={createLink}
-              onPress={() => createLink.mutate({ params })}
+              onPress={() => createLink.mutate()}
             />
           )
         }
