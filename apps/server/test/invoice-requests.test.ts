@@ -4,6 +4,7 @@ import {
   cloneSettledOrder,
   createSettledShipment,
   createUnloadedShipment,
+  DEFAULT_INVOICE_TITLE,
   requestInvoice,
   signInShipper,
 } from '@coldchain/dev-server';
@@ -127,4 +128,25 @@ test('an order paid on 31 January at 16:30 UTC is invoiceable under February', a
     { month: '2027-02', orderCount: 1, amountFen: order.finalFen },
   ]);
   expect(await listInvoiceableIds(shipper, '2027-02')).toEqual([order.id]);
+});
+
+test('a request whose saved title differs from expectedTitle is a conflict', async ({ stack }) => {
+  const { shipper, order } = await createSettledShipment(stack);
+  const expectedTitle = { ...DEFAULT_INVOICE_TITLE, title: 'Other Foods' };
+  const body = { ...(await buildInvoiceRequest(shipper, [order.id])), expectedTitle };
+
+  await expectErrorCode(shipper.api.requestInvoice({ body }), 'conflict');
+});
+
+test('a repeat with expectedTitle succeeds after the title is deleted', async ({ stack }) => {
+  const { shipper, order } = await createSettledShipment(stack);
+  const body = {
+    ...(await buildInvoiceRequest(shipper, [order.id])),
+    expectedTitle: DEFAULT_INVOICE_TITLE,
+  };
+  const invoice = await shipper.api.requestInvoice({ body });
+
+  await shipper.api.deleteInvoiceTitle({ params: { titleId: body.titleId } });
+
+  expect(await shipper.api.requestInvoice({ body })).toEqual(invoice);
 });

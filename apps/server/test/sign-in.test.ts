@@ -69,3 +69,13 @@ test('sign-out revokes the token', async ({ stack }) => {
 
   await expectErrorCode(api.getProfile(), 'unauthorized');
 });
+
+test("signing in again keeps the account's language", async ({ stack }) => {
+  const { api } = await signInShipper(stack, PHONE);
+  await api.updateProfile({ body: { language: 'en' } });
+  await stack.advanceTime(MINUTE);
+
+  const { user } = await signInShipper(stack, PHONE);
+
+  expect(user).toMatchObject({ language: 'en', isLanguageChosen: true });
+});

@@ -36,7 +36,9 @@ export const liveCommandSchema: Schema<LiveCommand> = Joi.alternatives<LiveComma
 
 /** Sent to every socket of the shipper. */
 export type ShipperEvent =
-  { type: 'order'; orderId: string } | { type: 'message'; message: Message };
+  | { type: 'order'; orderId: string }
+  | { type: 'invoice'; invoiceId: string }
+  | { type: 'message'; message: Message };
 
 /** Sent to the sockets that subscribed to the order. A carrier's retry can repeat one. */
 export type TelemetryEvent =

@@ -55,6 +55,8 @@ export function useLiveUpdates(): void {
       case 'order':
         queueRefresh(getOrderKey(event.orderId));
         return queueRefresh(getOrdersKey());
+      case 'invoice':
+        return queueRefresh([]);
       case 'disconnected':
         return setIsPaused(true);
       case 'unauthorized':

@@ -22,6 +22,7 @@ import { MATCHING } from './0022-matching';
 import { MAP_CALLS } from './0023-map-calls';
 import { ADDRESS_PHONES } from './0024-address-phones';
 import { INCREMENTAL_DETECTION } from './0025-incremental-detection';
+import { LANGUAGE_CHOICE } from './0026-language-choice';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -49,4 +50,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0023-map-calls': MAP_CALLS,
   '0024-address-phones': ADDRESS_PHONES,
   '0025-incremental-detection': INCREMENTAL_DETECTION,
+  '0026-language-choice': LANGUAGE_CHOICE,
 };

@@ -29,10 +29,20 @@ const userSchema = defineObject({
   phone: stringField,
   companyName: companyNameField,
   language: languageField,
+  isLanguageChosen: booleanField.description('If false, each device keeps its own language'),
   giftClaimed: booleanField,
   createdAt: instantField,
 });
 export type User = Infer<typeof userSchema>;
+
+const profileChangesSchema = defineObject({
+  companyName: allowMissing(companyNameField),
+  language: allowMissing(languageField),
+  isLanguageChosen: allowMissing(
+    booleanField.description('Defaults to true if `language` is sent'),
+  ),
+}).min(1);
+export type ProfileChanges = Infer<typeof profileChangesSchema>;
 
 const sessionSchema = defineObject({
   token: stringField,
@@ -66,7 +76,7 @@ export const accountEndpoints = {
       phone: mobilePhoneField,
       code: smsCodeField,
       privacyConsent: booleanField.valid(true).description('The user agreed to the privacy notice'),
-      language: allowMissing(languageField),
+      language: allowMissing(languageField.description('Applies only to a new account')),
     }),
     reply: sessionSchema,
   },
@@ -98,10 +108,7 @@ export const accountEndpoints = {
     method: 'PATCH',
     path: '/v1/me',
     access: 'shipper',
-    body: defineObject({
-      companyName: allowMissing(companyNameField),
-      language: allowMissing(languageField),
-    }).min(1),
+    body: profileChangesSchema,
     reply: userSchema,
   },
 } as const satisfies EndpointTable;

@@ -12,7 +12,14 @@ import {
   pageQueryFields,
   stringField,
 } from '../fields';
-import { allowNull, defineEnum, defineList, defineObject, type Infer } from '../schema';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../schema';
 import { referenceField } from './orders';
 import { monthField, totalFenField } from './statements';
 
@@ -60,6 +67,7 @@ const invoiceOrderSchema = defineObject({
   cityCodes: defineList(cityCodeField),
   settledAt: instantField,
   amountFen: fenField,
+  invoiceId: allowNull(idField.description('The submitted or issued request that holds the order')),
 });
 export type InvoiceOrder = Infer<typeof invoiceOrderSchema>;
 
@@ -72,6 +80,11 @@ export type InvoiceableMonth = Infer<typeof invoiceableMonthSchema>;
 
 const invoiceRequestSchema = defineObject({
   titleId: idField,
+  expectedTitle: allowMissing(
+    invoiceTitleInputSchema.description(
+      'If the saved title differs, the request fails with `conflict`',
+    ),
+  ),
   email: emailField,
   orderIds: defineList(idField).min(1).max(MAX_ORDERS_PER_INVOICE).unique(),
 });

@@ -1,4 +1,4 @@
-import type { User } from '@coldchain/contract';
+import type { ProfileChanges, User } from '@coldchain/contract';
 
 import type { ShipperContext } from '../../platform/context';
 import { USER_COLUMNS } from './tables';
@@ -13,11 +13,11 @@ export function getProfile({ db, userId }: ShipperContext): Promise<User> {
 
 export function updateProfile(
   { db, userId }: ShipperContext,
-  changes: Partial<Pick<User, 'companyName' | 'language'>>,
+  changes: ProfileChanges,
 ): Promise<User> {
   return db
     .updateTable('users')
-    .set(changes)
+    .set(changes.language ? { isLanguageChosen: true, ...changes } : changes)
     .where('id', '=', userId)
     .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow();

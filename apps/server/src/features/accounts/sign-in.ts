@@ -30,11 +30,11 @@ export async function signIn(
     const now = context.clock.now();
     await lockAccountByPhone(transaction, phone);
     const giftClaimed = await hasDeletedAccountClaimedGift(transaction, phone);
-    const signInFields = { language, privacyConsentAt: now };
+    const signInFields = { privacyConsentAt: now };
 
     const user = await transaction.db
       .insertInto('users')
-      .values({ id: newUserId, phone, giftClaimed, createdAt: now, ...signInFields })
+      .values({ id: newUserId, phone, language, giftClaimed, createdAt: now, ...signInFields })
       .onConflict((conflict) =>
         conflict.column('phone').where('deletedAt', 'is', null).doUpdateSet(signInFields),
       )

@@ -8,6 +8,7 @@ declare module '../../platform/database/tables' {
       phone: string;
       companyName: string | null;
       language: Language;
+      isLanguageChosen: Generated<boolean>;
       giftClaimed: Generated<boolean>;
       createdAt: Instant;
       privacyConsentAt: Instant;
@@ -29,6 +30,7 @@ export const USER_COLUMNS = [
   'phone',
   'companyName',
   'language',
+  'isLanguageChosen',
   'giftClaimed',
   'createdAt',
 ] as const;

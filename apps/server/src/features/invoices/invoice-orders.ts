@@ -34,7 +34,7 @@ function joinPaidOrders(db: Database): PaidOrdersQuery<object> {
 function selectInvoiceOrders(db: Database): PaidOrdersQuery<InvoiceOrder> {
   return joinPaidOrders(db)
     .select(['orders.id', 'orders.number', 'orders.reference', 'orders.cityCodes'])
-    .select(['payments.paidAt as settledAt', 'payments.amountFen'])
+    .select(['payments.paidAt as settledAt', 'payments.amountFen', 'orders.invoiceId'])
     .$narrowType<{ settledAt: NotNull }>()
     .orderBy('payments.paidAt', 'desc')
     .orderBy('orders.seq', 'desc');

@@ -1,13 +1,18 @@
-import { ApiError, type Invoice, type InvoiceRequest } from '@coldchain/contract';
+import {
+  ApiError,
+  type Invoice,
+  type InvoiceRequest,
+  type InvoiceTitleInput,
+} from '@coldchain/contract';
 import { listOrderActions } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type ShipperContext } from '../../platform/context';
 import { lockActiveAccount } from '../accounts/deleted-accounts';
-import { publishOrderChange } from '../orders/write-order';
 import { assignOrders, lockOrders, type LockedOrder } from './assign-orders';
 import { getInvoiceTitle } from './invoice-titles';
+import { publishInvoiceChange } from './publish-invoice-change';
 import { getInvoice, toInvoice } from './read-invoices';
 
 type Recipient = Pick<Invoice, 'title' | 'taxId' | 'email'>;
@@ -34,13 +39,23 @@ function assertInvoiceable(order: LockedOrder): void {
   }
 }
 
+async function assertTitleUnchanged(
+  transaction: ShipperContext,
+  titleId: string,
+  expectedTitle: InvoiceTitleInput,
+): Promise<void> {
+  if (!isMatch(await getInvoiceTitle(transaction, titleId), expectedTitle)) {
+    throw new ApiError('conflict', `Invoice title ${titleId} differs from expectedTitle`);
+  }
+}
+
 export function requestInvoice(
   context: ShipperContext,
-  { titleId, email, orderIds }: InvoiceRequest,
+  { titleId, expectedTitle, email, orderIds }: InvoiceRequest,
 ): Promise<Invoice> {
   return runInTransaction(context, async (transaction) => {
     await lockActiveAccount(transaction);
-    const { title, taxId } = await getInvoiceTitle(transaction, titleId);
+    const { title, taxId } = expectedTitle ?? (await getInvoiceTitle(transaction, titleId));
     const recipient = { title, taxId, email };
 
     const orders = await lockOrders(transaction, orderIds);
@@ -51,6 +66,7 @@ export function requestInvoice(
 
     const repeatedInvoice = await findRepeatedInvoice(transaction, orders, recipient);
     if (repeatedInvoice) return repeatedInvoice;
+    if (expectedTitle) await assertTitleUnchanged(transaction, titleId, expectedTitle);
     for (const order of orders) assertInvoiceable(order);
 
     const invoice = await transaction.db
@@ -67,8 +83,7 @@ export function requestInvoice(
       .executeTakeFirstOrThrow();
 
     await assignOrders(transaction, orderIds, invoice.id);
-    // One event reloads every list in the app. One per order would reload them thousands of times.
-    await publishOrderChange(transaction, firstOrder);
+    await publishInvoiceChange(transaction, invoice.id, firstOrder);
     return toInvoice(invoice);
   });
 }

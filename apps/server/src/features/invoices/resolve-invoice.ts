@@ -4,8 +4,8 @@ import { ApiError, type Invoice } from '@coldchain/contract';
 import { runInTransaction, type Context } from '../../platform/context';
 import { isAccountDeleted } from '../accounts/deleted-accounts';
 import { sendMessage } from '../messages/messages';
-import { publishOrderChange } from '../orders/write-order';
 import { assignOrders, lockOrders } from './assign-orders';
+import { publishInvoiceChange } from './publish-invoice-change';
 import { createInvoiceNotFoundError, toInvoice } from './read-invoices';
 import type { InvoiceRow } from './tables';
 import { assertValidPdf } from './validate-pdf';
@@ -53,7 +53,7 @@ function resolveInvoice(
     await transaction.db.updateTable('invoices').set(changes).where('id', '=', invoiceId).execute();
 
     if (!isDeleted) {
-      await publishOrderChange(transaction, firstOrder);
+      await publishInvoiceChange(transaction, invoiceId, firstOrder);
       await sendMessage(transaction, firstOrder, `invoice_${resolution.state}`, { invoiceId });
     }
     return toInvoice({ ...invoice, ...changes });
