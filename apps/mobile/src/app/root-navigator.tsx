@@ -18,6 +18,7 @@ import { TEMPERATURE_SCREENS } from '../features/temperature/screens';
 import { TRACKING_SCREENS } from '../features/tracking/screens';
 import { WALLET_SCREENS } from '../features/wallet/screens';
 import type { ScreenDefinitions } from '../navigation/routes';
+import { getLinkAction, renderKeyedScreen } from '../navigation/subjects';
 import { TabNavigator } from './tab-navigator';
 
 const SCREENS: ScreenDefinitions = {
@@ -44,13 +45,14 @@ const SCREENS: ScreenDefinitions = {
 export const LINKING: LinkingOptions<ParamListBase> = {
   prefixes: ['coldchain://'],
   config: { initialRouteName: 'Tabs', screens: mapValues(SCREENS, (screen) => screen?.linking) },
+  getActionFromState: getLinkAction,
 };
 
 const Stack = createNativeStackNavigator();
 
 export function RootNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderKeyedScreen}>
       {Object.entries(SCREENS).map(([name, { component }]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
@@ -17,11 +18,15 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted. It cannot be closed while its request is on its way. */
+/**
+ * A bottom sheet that shows while it is mounted and its screen is on top. It cannot be closed while
+ * its request is on its way.
+ */
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const t = useCommonStrings();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const [isPending, setIsPending] = useState(false);
 
   function requestClose(): void {
@@ -30,6 +35,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       animationType="fade"

@@ -1,4 +1,5 @@
 import type { Message } from '@coldchain/contract';
+import { StackActions } from '@react-navigation/native';
 
 import { useAppNavigation } from '../../navigation/routes';
 import type { MessageLink } from '../../platform/notifications/types';
@@ -8,14 +9,20 @@ export function toMessageLink({ seq, orderId, details }: Message): MessageLink {
   return { seq, orderId, invoiceId: details.invoiceId };
 }
 
-/** Returns a function that marks a message as read and opens its invoice, or else its order. */
+/**
+ * Returns a function that marks a message as read and opens its invoice, or else its order. It
+ * pushes, because `navigate` would reuse a current screen of the same name.
+ */
 export function useOpenMessage(): (link: MessageLink) => void {
   const navigation = useAppNavigation();
   const markRead = useMarkMessagesRead();
 
   return ({ seq, orderId, invoiceId }) => {
+    // The second tap of a double tap in the inbox.
+    if (!navigation.isFocused()) return;
+
     markRead.mutate({ firstSeq: seq, lastSeq: seq });
-    if (invoiceId) navigation.navigate('InvoiceDetail', { invoiceId });
-    else navigation.navigate('OrderDetail', { orderId });
+    if (invoiceId) navigation.dispatch(StackActions.push('InvoiceDetail', { invoiceId }));
+    else navigation.dispatch(StackActions.push('OrderDetail', { orderId }));
   };
 }
