@@ -1,16 +1,22 @@
 import { SECOND } from '@coldchain/domain';
 import { atom, useAtom, useSetAtom } from 'jotai';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from './announcement';
-import { Banner } from './banner';
+import { Icon } from './icon';
+import { Row } from './layout';
 import { HEADER_HEIGHT } from './screen';
-import { RADII, SPACING, type Tone } from './theme';
+import { Text } from './text';
+import { RADII, SPACING, useTheme, type Tone } from './theme';
 
 const SUCCESS_DURATION_MS = 4 * SECOND;
 const PROBLEM_DURATION_MS = 10 * SECOND;
+
+const ICONS = { success: CircleCheck, warning: CircleAlert };
 
 interface Toast {
   tone: Extract<Tone, 'success' | 'warning'>;
@@ -28,6 +34,7 @@ export function useShowToast(): (toast: Toast) => void {
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
   const { top } = useSafeAreaInsets();
+  const { colors } = useTheme();
   useAnnouncement(toast?.title);
 
   useEffect(() => {
@@ -39,9 +46,16 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   return (
-    <View role="status" style={[styles.toast, { top: top + HEADER_HEIGHT }]}>
-      <Banner {...toast} />
-    </View>
+    <Row
+      role="status"
+      gap="md"
+      style={[styles.toast, { top: top + HEADER_HEIGHT, backgroundColor: colors[toast.tone] }]}
+    >
+      <Icon icon={ICONS[toast.tone]} color="onTone" />
+      <Text bold color="onTone" style={styles.title}>
+        {toast.title}
+      </Text>
+    </Row>
   );
 }
 
@@ -50,8 +64,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
+    padding: SPACING.lg,
     borderRadius: RADII.control,
     boxShadow: '0 4px 16px rgba(4, 10, 20, 0.25)',
     pointerEvents: 'none',
   },
+  title: { flex: 1 },
 });
