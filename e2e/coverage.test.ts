@@ -1,3 +1,4 @@
+import { DEFAULT_CONFIG, getCity } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
 import { getCard, getField } from './support/app';
@@ -20,4 +21,19 @@ test('a city outside the list is served by a dedicated vehicle', async ({ page }
   await getField(page, 'Search cities').fill('lasa');
 
   await expect(getCard(page, 'Lhasa')).toContainText('A dedicated vehicle serves Lhasa.');
+});
+
+test('a search for a county names the county', async ({ page }) => {
+  await getField(page, 'Search cities').fill('昆山');
+
+  await expect(getCard(page, 'Suzhou · Kunshan')).toContainText(/Pickup.*Delivery/);
+});
+
+test('a delivery city without pickup says so, and offers a dedicated vehicle', async ({ page }) => {
+  const { pickupCities, deliveryCities } = DEFAULT_CONFIG.coverage;
+  const city = getCity(deliveryCities.find((cityCode) => !pickupCities.includes(cityCode)));
+
+  await getField(page, 'Search cities').fill(city.name);
+
+  await expect(getCard(page, city.english)).toContainText(/No pickup.*Book a dedicated vehicle/);
 });

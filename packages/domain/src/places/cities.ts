@@ -105,10 +105,20 @@ const NAME_MATCHERS_BY_RANK: ((city: City, query: string) => boolean)[] = [
   (city, query) => hasKeyPrefix(city, stripDivisionName(query, city.province)),
 ];
 
+/** A shorter prefix matches hundreds of districts. */
+const MIN_ENGLISH_PREFIX_LENGTH = 4;
+
+function isDistrictMatch(district: District, query: string): boolean {
+  const englishKey = getEnglishKey(district);
+  const isEnglishMatch =
+    query.length < MIN_ENGLISH_PREFIX_LENGTH ? englishKey === query : englishKey.startsWith(query);
+  return isEnglishMatch || district.name.startsWith(query);
+}
+
 function findDistricts(city: City, query: string): District[] {
   const queries = [query, stripDivisionName(stripDivisionName(query, city.province), city)];
   return city.districts.filter((district) =>
-    queries.some((text) => district.name.startsWith(text) || getEnglishKey(district) === text),
+    queries.some((text) => isDistrictMatch(district, text)),
   );
 }
 
@@ -161,8 +171,7 @@ export interface CityMatch {
   districts: District[];
 }
 
-/** Matches a city's, province's or district's name, which may follow its parents' names. */
-export function matchCities(text: string, candidates: readonly City[] = CITIES): CityMatch[] {
+function rankCityMatches(text: string, candidates: readonly City[]): CityMatch[] {
   const query = toSearchKey(text);
   const matches = candidates.flatMap((city) => {
     const rank = NAME_MATCHERS_BY_RANK.findIndex((test) => test(city, query));
@@ -171,7 +180,29 @@ export function matchCities(text: string, candidates: readonly City[] = CITIES):
     const districts = findDistricts(city, query);
     return districts.length > 0 ? [{ city, districts, rank: NAME_MATCHERS_BY_RANK.length }] : [];
   });
-  return sortBy(matches, 'rank');
+  return sortBy(matches, 'rank', ({ districts }) => !districts.map(getEnglishKey).includes(query));
+}
+
+const DIVISION_SUFFIX_PATTERN =
+  /[\s-](?:province|prefecture|city|county|district|new area|sheng|shi|xian|qu)\b/gi;
+
+/** `Kunshan City, Jiangsu` becomes `Jiangsu Kunshan`. */
+function normalizeEnglishName(text: string): string {
+  return text
+    .split(/[,，]/)
+    .map((name) => name.trim().replace(DIVISION_SUFFIX_PATTERN, ''))
+    .reverse()
+    .join(' ');
+}
+
+/** Matches a city's, province's or district's name, which may follow its parents' names. */
+export function matchCities(text: string, candidates: readonly City[] = CITIES): CityMatch[] {
+  // `text` is tried unchanged first, because the Shi of Huang Shi is no suffix.
+  const matches = rankCityMatches(text, candidates);
+  if (matches.length > 0) return matches;
+
+  const name = normalizeEnglishName(text);
+  return toSearchKey(name) === '' ? [] : rankCityMatches(name, candidates);
 }
 
 /** Finds cities by their own name, their province's or a district's, best match first. */

@@ -12,9 +12,11 @@ export const useCoverageStrings = defineStrings({
   },
   pickup: { en: 'Pickup', zh: '可提货' },
   delivery: { en: 'Delivery', zh: '可送达' },
-  dedicatedOnly: {
-    en: 'Not on the consolidated line. A dedicated vehicle serves {{city}}.',
-    zh: '冷链班车暂未开通，冷链专车可到{{city}}。',
+  pickupNotOffered: { en: 'No pickup', zh: '不可提货' },
+  deliveryNotOffered: { en: 'No delivery', zh: '不可送达' },
+  dedicatedServes: {
+    en: 'A dedicated vehicle serves {{region}}.',
+    zh: '冷链专车可在{{region}}提货和送达。',
   },
   bookDedicated: { en: 'Book a dedicated vehicle', zh: '预订冷链专车' },
   dataCredit: {
