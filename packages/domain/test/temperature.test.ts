@@ -141,6 +141,27 @@ describe('getCurrentTemperature', () => {
   );
 
   test.each([
+    ['online', 20, 'front'],
+    ['offline', 0, 'rear'],
+  ])(
+    'a suspect rear probe beside a front sensor that is %s',
+    (_, frontMinute, expectedSensorId) => {
+      const conditions = {
+        latestReadings: [
+          [frontMinute, -22, 'front'],
+          [20, -18.5, 'rear'],
+        ].map(createReading),
+        sensorProblems: [{ sensorId: 'rear', kind: 'suspect_probe' }],
+      };
+
+      expect(getCurrentTemperature(conditions, trip, atMinute(21))).toMatchObject({
+        state: 'suspect_probe',
+        reading: { sensorId: expectedSensorId },
+      });
+    },
+  );
+
+  test.each([
     [14, 'waiting'],
     [15, 'offline'],
   ])('%i minutes after pickup with no reading is %s', (minute, expected) => {

@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import find from 'lodash/find';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
@@ -43,23 +44,27 @@ export interface CurrentTemperature {
   reading: Reading | null;
 }
 
-/** The worst of the live sensors' latest readings, for goods that are on board. */
+/**
+ * The worst of the live sensors' latest readings, for goods that are on board. A suspect probe's
+ * reading, which is always in band, counts only if there is no other.
+ */
 export function getCurrentTemperature(
   { latestReadings, sensorProblems = [] }: SensorConditions,
   trip: { tempBand: TempBand; pickedUpAt: Instant },
   now: Instant,
 ): CurrentTemperature {
   const liveReadings = latestReadings.filter(({ at }) => !isSensorOffline(at, now));
-  const reading = maxBy(liveReadings, ({ celsius }) => computeDeviation(celsius, trip.tempBand));
+  const suspectProbes = sensorProblems.filter(({ kind }) => kind === 'suspect_probe');
+  const trustedReadings = differenceBy(liveReadings, suspectProbes, 'sensorId');
+  const getDeviation = ({ celsius }: Reading): number => computeDeviation(celsius, trip.tempBand);
+  const reading = maxBy(trustedReadings, getDeviation) ?? maxBy(liveReadings, getDeviation);
 
   if (!reading) {
     if (!isSensorOffline(trip.pickedUpAt, now)) return { state: 'waiting', reading: null };
     return { state: 'offline', reading: maxBy(latestReadings, 'at') ?? null };
   }
   if (isOutOfBand(reading.celsius, trip.tempBand)) return { state: 'out_of_band', reading };
-  if (sensorProblems.some(({ kind }) => kind === 'suspect_probe')) {
-    return { state: 'suspect_probe', reading };
-  }
+  if (suspectProbes.length > 0) return { state: 'suspect_probe', reading };
 
   const isComplete = sensorProblems.length === 0 && liveReadings.length === latestReadings.length;
   return { state: isComplete ? 'in_band' : 'partly_offline', reading };
