@@ -104,6 +104,7 @@ test('the chart shows gaps and stops', async ({ page, stack }) => {
   );
 
   await expect(page.getByTestId('gaps')).toBeVisible();
+  await expect(getText(page, 'No data · front')).toBeVisible();
   await expect(page.getByTestId('stop-marks')).toHaveAttribute('d', /^M/);
   await expect(getCard(page, 'Statistics')).toContainText(/Time with no data\s*40 min/);
 });

@@ -5,12 +5,13 @@ import minBy from 'lodash/minBy';
 
 import type { Language } from '../formatting/formatter';
 import { BAND_LIMITS, isOutOfBand, type TempBand } from '../temperature/bands';
-import { isInRange, MINUTE, toInstant, type TimeRange } from '../time';
+import { isInRange, MINUTE, toInstant } from '../time';
+import { buildBoxPath, type Box } from './box';
+import { buildGapMarks, computeGapLanesHeight, type GapMarks } from './chart-gaps';
 import {
   buildStopMarks,
   buildTimeLabels,
   buildValueLabels,
-  type Box,
   type ChartLabel,
   type ChartStop,
   type Scale,
@@ -26,6 +27,7 @@ const VALUE_PADDING_CELSIUS = 1;
 const OUT_OF_BAND_RADIUS = 2.5;
 const ISOLATED_POINT_RADIUS = 1;
 const TOUCH_RADIUS = 8;
+const TOTAL_GAP_OPACITY = 0.2;
 
 interface ChartOptions {
   width: number;
@@ -44,7 +46,9 @@ export type ChartPoint = Coordinates & Sample & { sensorId: string };
 export interface ChartGeometry {
   plot: Box;
   bandPath: string;
-  gapPath: string;
+  gapMarks: GapMarks[];
+  /** Of one sensor's shade. The shades add up where gaps overlap. */
+  gapOpacity: number;
   gridPath: string;
   stopPath: string;
   outOfBandPath: string;
@@ -53,10 +57,6 @@ export interface ChartGeometry {
   points: ChartPoint[];
   /** Positions a point of an earlier geometry. Undefined if its sensor or time is not shown. */
   locatePoint: (point: ChartPoint) => ChartPoint | undefined;
-}
-
-function buildBoxPath({ left, right, top, bottom }: Box): string {
-  return `M${left},${top}H${right}V${bottom}H${left}Z`;
 }
 
 function buildCirclePath({ x, y }: Coordinates, radius: number): string {
@@ -101,7 +101,8 @@ export function buildChartGeometry(
   { width, height, stops, language }: ChartOptions,
 ): ChartGeometry {
   const { tempBand, range, series } = record;
-  const plot = { ...MARGINS, right: width - MARGINS.right, bottom: height - MARGINS.bottom };
+  const frame = { ...MARGINS, right: width - MARGINS.right, bottom: height - MARGINS.bottom };
+  const plot = { ...frame, bottom: frame.bottom - computeGapLanesHeight(series) };
   const fromMs = Date.parse(range.from);
   const toMs = Math.max(Date.parse(range.to), fromMs + MIN_TIME_SPAN_MS);
   const scaleX = scaleLinear([fromMs, toMs], [plot.left, plot.right]);
@@ -109,6 +110,7 @@ export function buildChartGeometry(
 
   const valueTicks = scaleY.ticks(VALUE_TICK_COUNT).filter(Number.isInteger);
   const timeTicks = listTickTimesMs(fromMs, toMs, (plot.right - plot.left) / MIN_TIME_TICK_SPACING);
+  const gapMarks = buildGapMarks(series, plot, scaleX);
   const stopMarks = buildStopMarks(stops, range, scaleX);
   const numberedMarks = stops.length > 1 ? stopMarks : [];
 
@@ -121,8 +123,6 @@ export function buildChartGeometry(
   });
   const toPoints = (samples: Sample[], sensorId: string): ChartPoint[] =>
     samples.map((sample) => toPoint(sample, sensorId));
-  const buildGapPath = ({ from, to }: TimeRange): string =>
-    buildBoxPath({ ...plot, left: scaleX(Date.parse(from)), right: scaleX(Date.parse(to)) });
   const points = series.flatMap(({ segments, sensorId }) => toPoints(segments.flat(), sensorId));
 
   return {
@@ -131,7 +131,8 @@ export function buildChartGeometry(
     locatePoint: (point) =>
       isInRecord(point, record) ? toPoint(point, point.sensorId) : undefined,
     bandPath: buildBandPath(tempBand, plot, scaleY),
-    gapPath: series.flatMap(({ gaps }) => gaps.map(buildGapPath)).join(''),
+    gapMarks,
+    gapOpacity: TOTAL_GAP_OPACITY / Math.max(gapMarks.length, 1),
     gridPath: valueTicks
       .map((celsius) => `M${plot.left},${scaleY(celsius)}H${plot.right}`)
       .join(''),
@@ -146,7 +147,8 @@ export function buildChartGeometry(
     })),
     labels: [
       ...buildValueLabels(valueTicks, plot, scaleY),
-      ...buildTimeLabels(timeTicks, plot, scaleX, language),
+      ...buildTimeLabels(timeTicks, frame, scaleX, language),
+      ...gapMarks.flatMap(({ label }) => label ?? []),
       ...numberedMarks.map(({ x, text }): ChartLabel => ({
         x,
         y: plot.top - 8,

@@ -2,13 +2,13 @@ import type { ScaleLinear } from 'd3-scale';
 
 import { formatClockTime, formatMonthDay, type Language } from '../formatting/formatter';
 import { isInRange, toInstant, type Instant, type TimeRange } from '../time';
+import type { Box } from './box';
 
 export const CHART_FONT_SIZE = 11;
 const STOP_LABEL_WIDTH = 20;
 /** Keeps a day label, which is wider than a clock time, inside the chart's right margin. */
 const DAY_LABEL_INSET = 10;
 
-export type Box = Record<'left' | 'right' | 'top' | 'bottom', number>;
 export type Scale = ScaleLinear<number, number>;
 
 export interface ChartLabel {

@@ -1,26 +1,28 @@
-import { formatBandLimits, type ChartGeometry, type TempBand } from '@coldchain/domain';
+import { formatBandLimits, type ChartGeometry, type TemperatureRecord } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
+import { useSensorColors } from './sensor-color';
 import { useTemperatureStrings } from './strings';
 
 interface ChartLegendProps {
-  tempBand: TempBand;
+  record: TemperatureRecord;
   geometry: ChartGeometry;
 }
 
 /** Explains the marks that `geometry` contains. */
-export function ChartLegend({ tempBand, geometry }: ChartLegendProps): ReactNode {
+export function ChartLegend({ record, geometry }: ChartLegendProps): ReactNode {
   const t = useTemperatureStrings();
   const { colors, tints } = useTheme();
+  const getColor = useSensorColors(record);
 
   const items = [
     {
       path: geometry.bandPath,
-      label: `${t('targetRange')} ${formatBandLimits(tempBand)}`,
+      label: `${t('targetRange')} ${formatBandLimits(record.tempBand)}`,
       style: [styles.area, { backgroundColor: tints.success, borderColor: colors.success }],
     },
     {
@@ -28,11 +30,11 @@ export function ChartLegend({ tempBand, geometry }: ChartLegendProps): ReactNode
       label: t('outOfRange'),
       style: [styles.dot, { backgroundColor: colors.danger }],
     },
-    {
-      path: geometry.gapPath,
-      label: t('noData'),
-      style: [styles.area, { backgroundColor: colors.border, borderColor: colors.outline }],
-    },
+    ...geometry.gapMarks.map(({ sensorId, shadePath }) => ({
+      path: shadePath,
+      label: `${t('noData')} · ${sensorId}`,
+      style: [styles.gap, { backgroundColor: colors.border, borderColor: getColor(sensorId) }],
+    })),
     {
       path: geometry.stopPath,
       label: t('stop'),
@@ -43,7 +45,7 @@ export function ChartLegend({ tempBand, geometry }: ChartLegendProps): ReactNode
   return (
     <View style={styles.legend}>
       {items.map(({ label, style }) => (
-        <Row key={label} gap="xs">
+        <Row key={label} gap="xs" style={styles.item}>
           <View style={style} />
           <Caption>{label}</Caption>
         </Row>
@@ -54,7 +56,9 @@ export function ChartLegend({ tempBand, geometry }: ChartLegendProps): ReactNode
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  item: { maxWidth: '100%' },
   area: { width: 12, height: 12, borderRadius: 2, borderWidth: StyleSheet.hairlineWidth },
+  gap: { width: 12, height: 12, borderBottomWidth: 3 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   mark: { width: 1, height: 12, marginHorizontal: 5 },
 });

@@ -27,7 +27,17 @@ export const ChartPlot = memo(function ChartPlot({ record, geometry }: ChartPlot
   return (
     <G fill="none" strokeLinejoin="round">
       <Path testID="band" d={geometry.bandPath} fill={tints.success} />
-      <Path testID="gaps" d={geometry.gapPath} fill={colors.neutral} fillOpacity={0.18} />
+      {geometry.gapMarks.map(({ sensorId, shadePath, barPath }) => (
+        <G key={sensorId}>
+          <Path
+            testID="gaps"
+            d={shadePath}
+            fill={colors.neutral}
+            fillOpacity={geometry.gapOpacity}
+          />
+          <Path d={barPath} fill={getColor(sensorId)} />
+        </G>
+      ))}
       <Path d={geometry.gridPath} stroke={colors.neutral} strokeOpacity={0.3} strokeWidth={0.5} />
       <Path
         testID="stop-marks"

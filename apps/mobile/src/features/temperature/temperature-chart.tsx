@@ -155,7 +155,7 @@ export function TemperatureChart({
         </View>
       </GestureDetector>
 
-      {geometry && <ChartLegend tempBand={record.tempBand} geometry={geometry} />}
+      {geometry && <ChartLegend record={record} geometry={geometry} />}
     </Column>
   );
 }

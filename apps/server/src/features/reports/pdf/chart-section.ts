@@ -4,6 +4,7 @@ import {
   getSensorColor,
   type ChartGeometry,
 } from '@coldchain/domain';
+import findIndex from 'lodash/findIndex';
 
 import {
   COLORS,
@@ -25,15 +26,29 @@ const LEGEND_LINE_HEIGHT = 14;
 const SWATCH_WIDTH = 14;
 const SWATCH_PATHS = {
   area: 'M0,2h10v8h-10Z',
+  underline: 'M0,8h10v2h-10Z',
   line: 'M0,5h10v2h-10Z',
   dot: 'M3,6a2.5,2.5 0 1 0 5,0a2.5,2.5 0 1 0 -5,0Z',
   dashes: 'M5,1h1v2.5h-1ZM5,5h1v2.5h-1ZM5,9h1v2.5h-1Z',
 };
 
+interface LegendItem {
+  label: string;
+  path: string;
+  color: string;
+  underlineColor?: string;
+}
+
+function getLineColor({ lines }: ChartGeometry, sensorId: string): string {
+  return getSensorColor(findIndex(lines, { sensorId }), 'light');
+}
+
 function drawGeometry(pdf: Pdf, geometry: ChartGeometry): void {
   pdf.path(geometry.bandPath).fill(TINTS.success);
-  if (geometry.gapPath)
-    pdf.save().fillOpacity(0.18).path(geometry.gapPath).fill(COLORS.neutral).restore();
+  for (const { sensorId, shadePath, barPath } of geometry.gapMarks) {
+    pdf.save().fillOpacity(geometry.gapOpacity).path(shadePath).fill(COLORS.neutral).restore();
+    pdf.path(barPath).fill(getLineColor(geometry, sensorId));
+  }
   pdf
     .save()
     .lineWidth(0.5)
@@ -44,8 +59,8 @@ function drawGeometry(pdf: Pdf, geometry: ChartGeometry): void {
   if (geometry.stopPath) pdf.dash(3, {}).path(geometry.stopPath).stroke(COLORS.neutral).undash();
 
   pdf.lineWidth(1.5).lineJoin('round').lineCap('round');
-  for (const [index, { path }] of geometry.lines.entries()) {
-    if (path) pdf.path(path).stroke(getSensorColor(index, 'light'));
+  for (const { sensorId, path } of geometry.lines) {
+    if (path) pdf.path(path).stroke(getLineColor(geometry, sensorId));
   }
   if (geometry.outOfBandPath) pdf.path(geometry.outOfBandPath).fill(COLORS.danger);
 
@@ -56,21 +71,26 @@ function drawGeometry(pdf: Pdf, geometry: ChartGeometry): void {
   }
 }
 
-function drawLegend(pdf: Pdf, { record, t }: Report): void {
-  const items = [
+function drawLegend(pdf: Pdf, { t }: Report, geometry: ChartGeometry): void {
+  const items: LegendItem[] = [
     { label: t('targetRange'), path: SWATCH_PATHS.area, color: TINTS.success },
     { label: t('outOfRange'), path: SWATCH_PATHS.dot, color: COLORS.danger },
-    { label: t('noData'), path: SWATCH_PATHS.area, color: COLORS.border },
+    ...geometry.gapMarks.map(({ sensorId }) => ({
+      label: `${t('noData')} · ${sensorId}`,
+      path: SWATCH_PATHS.area,
+      color: COLORS.border,
+      underlineColor: getLineColor(geometry, sensorId),
+    })),
     { label: t('stop'), path: SWATCH_PATHS.dashes, color: COLORS.neutral },
-    ...record.series.map(({ sensorId }, index) => ({
+    ...geometry.lines.map(({ sensorId }) => ({
       label: sensorId,
       path: SWATCH_PATHS.line,
-      color: getSensorColor(index, 'light'),
+      color: getLineColor(geometry, sensorId),
     })),
   ];
 
   let x = MARGIN;
-  for (const { label, path, color } of items) {
+  for (const { label, path, color, underlineColor } of items) {
     const width = SWATCH_WIDTH + setTextStyle(pdf, 'caption').widthOfString(label);
     if (x + width > MARGIN + CONTENT_WIDTH) {
       x = MARGIN;
@@ -78,7 +98,9 @@ function drawLegend(pdf: Pdf, { record, t }: Report): void {
       if (!hasSpace(pdf, LEGEND_LINE_HEIGHT)) pdf.addPage();
     }
 
-    pdf.save().translate(x, pdf.y).path(path).fill(color).restore();
+    pdf.save().translate(x, pdf.y).path(path).fill(color);
+    if (underlineColor) pdf.path(SWATCH_PATHS.underline).fill(underlineColor);
+    pdf.restore();
     setTextStyle(pdf, 'caption').text(label, x + SWATCH_WIDTH, pdf.y, { lineBreak: false });
     x += width + SWATCH_WIDTH;
   }
@@ -102,5 +124,5 @@ export function drawChart(pdf: Pdf, report: Report): void {
   pdf.restore();
 
   pdf.y = top + CHART_HEIGHT;
-  drawLegend(pdf, report);
+  drawLegend(pdf, report, geometry);
 }
