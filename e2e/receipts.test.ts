@@ -34,6 +34,18 @@ test('a receipt can be shared before payment', async ({ page, stack }) => {
   await getButton(page, 'View E-Receipt').click();
   const file = await downloadSharedFile(page, 'Share');
 
-  expect(file.name).toBe(`receipt-${shipment.order.number}-1.jpg`);
-  expect(file.content.toString('hex', 0, 3)).toBe('ffd8ff');
+  expect(file.name).toBe(`${shipment.order.number}-receipt-1.pdf`);
+  expect(file.content.toString('ascii', 0, 4)).toBe('%PDF');
+});
+
+test('a consignee can share the receipt', async ({ page, stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  await uploadReceipt(shipment);
+  const params = { ...shipment.params, seq: 1 };
+  const { token } = await shipment.shipper.api.createTrackingLink({ params });
+  await page.goto(`/track/${token}`);
+
+  const file = await downloadSharedFile(page, 'Share');
+
+  expect(file.content.toString('ascii', 0, 4)).toBe('%PDF');
 });

@@ -28,10 +28,13 @@ async function getReport({ shipper, params }, language = 'en') {
   return readBody(await shipper.api.getTemperatureReport({ params, query: { language } }));
 }
 
-async function getReportText(shipment, language) {
-  const { text } = await extractText(new Uint8Array(await getReport(shipment, language)));
+async function readPdfText(pdf) {
+  const { text } = await extractText(new Uint8Array(pdf));
   return text.join(' ').replace(/\s+/g, ' ');
 }
+
+const getReportText = async (shipment, language) =>
+  readPdfText(await getReport(shipment, language));
 
 const createFinishedTrip = async (stack, ...batches) =>
   unloadShipment(await createShipmentWithReadings(stack, ...batches));
@@ -90,6 +93,17 @@ describe('the PDF report', () => {
     expect(text).toContain('Delivery Hangzhou · 冷链物流园 1 号库 2027-01-08 10:10');
     expect(text).toContain(shipment.order.plate);
     expect(text).toContain('Quick-frozen food');
+  });
+
+  test("names the sensor of a gap in the chart's legend", async ({ stack }) => {
+    const frontReadings = [0, 10, 20].map((minute) => [minute, -20]);
+    const rearReadings = [0, 20].map((minute) => [minute, -21, 'rear']);
+
+    const text = await getReportText(
+      await createFinishedTrip(stack, [...frontReadings, ...rearReadings]),
+    );
+
+    expect(text.match(/No data · \w+/g)).toEqual(['No data · rear']);
   });
 
   test('shows no price or phone number', async ({ stack }) => {
@@ -243,5 +257,51 @@ describe('the report', () => {
     const text = await getReportText(await createFinishedTrip(stack, [[0, -19], ...stuckReadings]));
 
     expect(text).toMatch(/record is incomplete.*Suspect probe: front/);
+  });
+});
+
+describe('the receipt PDF', () => {
+  const query = { language: 'en' };
+
+  async function signSecondStop(stack) {
+    const stops = [buildAddress(CITY_CODES.suzhou), buildAddress(CITY_CODES.nanjing)];
+    const shipment = await createUnloadedShipment(stack, { stops, reference: 'PO-12' });
+    await uploadReceipt(shipment, { seq: 2, signer: '收货仓管', notes: '12 cartons damaged' });
+    return {
+      api: shipment.shipper.api,
+      order: shipment.order,
+      params: { ...shipment.params, seq: 2 },
+    };
+  }
+
+  test('has the order, stop, signer, time, notes and photo', async ({ stack }) => {
+    const { api, order, params } = await signSecondStop(stack);
+
+    const pdf = await readBody(await api.getReceiptPdf({ params, query }));
+
+    const text = await readPdfText(pdf);
+    expect(text).toContain(`Order ${order.number}`);
+    expect(text).toContain('Exception notes 12 cartons damaged');
+    expect(text).toContain('Reference PO-12 Stop 2 Nanjing · 冷链物流园 1 号库');
+    expect(text).toContain('Signed by 收货仓管 Signed at 2027-01-08 10:00');
+    expect(pdf.includes('/DCTDecode')).toBe(true);
+  });
+
+  test("omits the street, the reference and other stops from a consignee's copy", async ({
+    stack,
+  }) => {
+    const { api, params } = await signSecondStop(stack);
+    const consignee = stack.createClient((await api.createTrackingLink({ params })).token);
+
+    const text = await readPdfText(await readBody(await consignee.getTrackedReceiptPdf({ query })));
+
+    expect(text).toContain('12 cartons damaged');
+    expect(text).not.toMatch(/冷链物流园|PO-12|Suzhou/);
+  });
+
+  test('is not found for a stop without a receipt', async ({ stack }) => {
+    const { api, params } = await signSecondStop(stack);
+
+    await expectErrorCode(api.getReceiptPdf({ params: { ...params, seq: 1 }, query }), 'not_found');
   });
 });

@@ -19,8 +19,10 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
     ENDPOINTS.listInvoiceOrdersForOperations,
   ],
   file: [
+    ENDPOINTS.getReceiptPdf,
     ENDPOINTS.getStatementWorkbook,
     ENDPOINTS.getTemperatureReport,
+    ENDPOINTS.getTrackedReceiptPdf,
     ENDPOINTS.issueInvoice,
     ENDPOINTS.uploadReceipt,
   ],

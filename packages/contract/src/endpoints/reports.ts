@@ -2,7 +2,7 @@ import { LANGUAGES } from '@coldchain/domain';
 
 import type { EndpointTable } from '../endpoint';
 import { allowMissing, defineEnum, defineObject } from '../schema';
-import { orderParamsSchema } from './orders';
+import { orderParamsSchema, stopParamsSchema } from './orders';
 
 export const DEFAULT_REPORT_LANGUAGE = 'zh';
 
@@ -22,6 +22,10 @@ export function getReportFileName(orderNumber: string, extension: 'csv' | 'pdf')
   return `${orderNumber}-temperature.${extension}`;
 }
 
+export function getReceiptFileName(orderNumber: string, stopSeq: number): string {
+  return `${orderNumber}-receipt-${stopSeq}.pdf`;
+}
+
 export const reportEndpoints = {
   getTemperatureCsv: {
     ...reportEndpoint,
@@ -33,6 +37,22 @@ export const reportEndpoints = {
     ...reportEndpoint,
     summary: 'Download the temperature report of an order that has been picked up',
     path: '/v1/orders/:orderId/report.pdf',
+    produces: ['application/pdf'],
+  },
+  getReceiptPdf: {
+    ...reportEndpoint,
+    summary: "Download a stop's receipt as one document, with its signer, time, notes and photo",
+    path: '/v1/orders/:orderId/stops/:seq/receipt.pdf',
+    params: stopParamsSchema,
+    produces: ['application/pdf'],
+  },
+  getTrackedReceiptPdf: {
+    summary: "Download the receipt of the link's stop as one document",
+    method: 'GET',
+    path: '/v1/tracking/receipt.pdf',
+    access: 'tracking',
+    query: reportEndpoint.query,
+    maxRequestsPerMinute: reportEndpoint.maxRequestsPerMinute,
     produces: ['application/pdf'],
   },
 } as const satisfies EndpointTable;

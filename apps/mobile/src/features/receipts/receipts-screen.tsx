@@ -1,5 +1,4 @@
 import type { Order, Receipt, Stop } from '@coldchain/contract';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 
@@ -9,10 +8,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { ShareFileButton } from '../../ui/share-file-button';
 import { useOrder } from '../orders/queries';
 import { useReceiptImage, useReceipts } from './queries';
 import { ReceiptCard } from './receipt-card';
+import { ShareReceiptButton } from './share-receipt-button';
 import { useReceiptStrings } from './strings';
 
 interface StopReceiptProps {
@@ -25,8 +24,8 @@ function StopReceipt({ order, stop: { seq, address }, receipt }: StopReceiptProp
   const t = useReceiptStrings();
   const { formatRegion, formatStop } = useFormat();
   const api = useApi();
-  const fetchImage = (): Promise<Response> =>
-    api.getReceiptImage({ params: { orderId: order.id, seq } });
+  const params = { orderId: order.id, seq };
+  const fetchImage = (): Promise<Response> => api.getReceiptImage({ params });
   const imageQuery = useReceiptImage([order.id, seq], fetchImage);
 
   return (
@@ -35,12 +34,10 @@ function StopReceipt({ order, stop: { seq, address }, receipt }: StopReceiptProp
       receipt={receipt}
       imageQuery={imageQuery}
     >
-      <ShareFileButton
-        variant="tinted"
-        icon={Share2}
-        label={t('share')}
-        fileName={t('fileName', { number: order.number, seq })}
-        fetchFile={fetchImage}
+      <ShareReceiptButton
+        orderNumber={order.number}
+        stopSeq={seq}
+        fetchPdf={(query) => api.getReceiptPdf({ params, query })}
       />
     </ReceiptCard>
   );

@@ -15,7 +15,6 @@ export const useReceiptStrings = defineStrings({
   notes: { en: 'Exception notes', zh: '异常备注' },
   noNotes: { en: 'None', zh: '无' },
   share: { en: 'Share', zh: '分享回单' },
-  fileName: { en: 'receipt-{{number}}-{{seq}}.jpg', zh: '回单-{{number}}-{{seq}}.jpg' },
   empty: { en: 'No receipts yet', zh: '暂无回单' },
   emptyHint: {
     en: 'A receipt appears here as soon as its stop is signed for.',

@@ -16,6 +16,7 @@ import { RouteMap } from '../map/route-map';
 import { useOrderText } from '../orders/order-text';
 import { useReceiptImage } from '../receipts/queries';
 import { ReceiptCard } from '../receipts/receipt-card';
+import { ShareReceiptButton } from '../receipts/share-receipt-button';
 import { useReceiptStrings } from '../receipts/strings';
 import { CurrentTemperature } from '../temperature/current-temperature';
 import { StatisticsCard } from '../temperature/statistics-card';
@@ -109,11 +110,24 @@ function PendingReceipt(): ReactNode {
   );
 }
 
-function DeliveryReceipt({ token, receipt }: { token: string; receipt: Receipt }): ReactNode {
+function DeliveryReceipt({
+  token,
+  delivery,
+  receipt,
+}: DeliveryProps & { receipt: Receipt }): ReactNode {
   const receiptStrings = useReceiptStrings();
-  const imageQuery = useReceiptImage([token], useTrackingApi(token).getTrackedReceiptImage);
+  const api = useTrackingApi(token);
+  const imageQuery = useReceiptImage([token], api.getTrackedReceiptImage);
 
-  return <ReceiptCard title={receiptStrings('title')} receipt={receipt} imageQuery={imageQuery} />;
+  return (
+    <ReceiptCard title={receiptStrings('title')} receipt={receipt} imageQuery={imageQuery}>
+      <ShareReceiptButton
+        orderNumber={delivery.orderNumber}
+        stopSeq={receipt.stopSeq}
+        fetchPdf={(query) => api.getTrackedReceiptPdf({ query })}
+      />
+    </ReceiptCard>
+  );
 }
 
 /** The page that a consignee opens, with no account. */
@@ -141,7 +155,9 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
               {delivery.status !== 'cancelled' && (
                 <DeliveryTemperature token={token} delivery={delivery} />
               )}
-              {delivery.receipt && <DeliveryReceipt token={token} receipt={delivery.receipt} />}
+              {delivery.receipt && (
+                <DeliveryReceipt token={token} delivery={delivery} receipt={delivery.receipt} />
+              )}
               {!delivery.receipt && delivery.unloadedAt !== null && <PendingReceipt />}
             </>
           )}

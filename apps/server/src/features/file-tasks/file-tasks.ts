@@ -4,6 +4,7 @@ import { serveTasks } from '../../platform/heavy-work/serve-tasks';
 const FILE_TASKS = {
   countPdfPages: async () => (await import('../invoices/count-pdf-pages')).countPdfPages,
   normalizeImage: async () => (await import('../receipts/normalize-image')).normalizeImage,
+  renderReceipt: async () => (await import('../reports/pdf/render-receipt')).renderReceipt,
   renderReport: async () => (await import('../reports/pdf/render-report')).renderReport,
   writeWorkbook: async () => (await import('../statements/write-workbook')).writeWorkbook,
 };

@@ -38,17 +38,25 @@ export function listReceiptsWithImages(
     .execute();
 }
 
-export async function getReceiptImage(
+export function getReceiptWithImage(
   { db }: Context,
   orderId: string,
   stopSeq: number,
-): Promise<FileReply> {
-  const { image } = await db
+): Promise<ReceiptWithImage> {
+  return db
     .selectFrom('receipts')
-    .select('image')
+    .select([...RECEIPT_COLUMNS, 'image'])
     .where((eb) => eb.and({ orderId, stopSeq }))
     .executeTakeFirstOrThrow(
       () => new ApiError('not_found', `No receipt found for stop ${stopSeq} of order ${orderId}`),
     );
+}
+
+export async function getReceiptImage(
+  context: Context,
+  orderId: string,
+  stopSeq: number,
+): Promise<FileReply> {
+  const { image } = await getReceiptWithImage(context, orderId, stopSeq);
   return { contentType: RECEIPT_CONTENT_TYPE, content: image };
 }

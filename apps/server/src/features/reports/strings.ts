@@ -90,6 +90,9 @@ const STRINGS = {
   },
 
   receipts: { en: 'Signed receipts', zh: '电子回单' },
+  receiptTitle: { en: 'E-Receipt', zh: '电子回单' },
+  receiptDetails: { en: 'Details', zh: '签收信息' },
+  receiptPhoto: { en: 'Signed receipt', zh: '签收回单图片' },
   signer: { en: 'Signed by', zh: '签收人' },
   signedAt: { en: 'Signed at', zh: '签收时间' },
   receiptNotes: { en: 'Exception notes', zh: '异常备注' },

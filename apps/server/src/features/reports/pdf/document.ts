@@ -28,6 +28,7 @@ export const TINTS = {
   warning: '#FFF1D6',
   danger: '#FDEAE9',
 };
+export type Tone = keyof typeof TINTS;
 
 const TEXT_STYLES = {
   title: { font: 'bold', size: 20, color: COLORS.onBrand },
@@ -39,6 +40,7 @@ const TEXT_STYLES = {
 export type TextStyle = keyof typeof TEXT_STYLES;
 
 const HEADING_HEIGHT = 36;
+const NOTICE_PADDING = 8;
 
 function resolveFontPath(weight: string): string {
   const specifier = `@expo-google-fonts/noto-sans-sc/${weight}/NotoSansSC_${weight}.ttf`;
@@ -73,4 +75,19 @@ export function drawHeading(pdf: Pdf, text: string, minContentHeight: number): v
 
   drawParagraph(pdf, 'heading', text);
   pdf.y += 5;
+}
+
+export function drawNotice(pdf: Pdf, tone: Tone, title: string, detail: string): void {
+  const top = pdf.y + NOTICE_PADDING;
+  const textX = MARGIN + 1.5 * NOTICE_PADDING;
+  const options = { width: CONTENT_WIDTH - 3 * NOTICE_PADDING };
+  const height =
+    setTextStyle(pdf, 'heading').heightOfString(title, options) +
+    setTextStyle(pdf, 'body').heightOfString(detail, options) +
+    2 * NOTICE_PADDING;
+
+  pdf.roundedRect(MARGIN, top, CONTENT_WIDTH, height, 4).fill(TINTS[tone]);
+  setTextStyle(pdf, 'heading', COLORS[tone]).text(title, textX, top + NOTICE_PADDING, options);
+  setTextStyle(pdf, 'body').text(detail, options);
+  pdf.y = top + height;
 }

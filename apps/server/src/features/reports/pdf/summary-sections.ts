@@ -13,22 +13,9 @@ import filter from 'lodash/filter';
 import map from 'lodash/map';
 import sumBy from 'lodash/sumBy';
 
-import {
-  COLORS,
-  CONTENT_WIDTH,
-  drawHeading,
-  MARGIN,
-  setTextStyle,
-  TINTS,
-  type Pdf,
-} from './document';
+import { drawHeading, drawNotice, type Pdf, type Tone } from './document';
 import { formatMinute, MISSING_VALUE, type Report } from './report';
 import { drawRow, drawTable, layOutRow } from './table';
-
-type Tone = keyof typeof TINTS;
-
-const TITLE_BAR_HEIGHT = 88;
-const NOTICE_PADDING = 8;
 
 const VERDICT_TONES: Record<RecordVerdict, Tone> = {
   in_band: 'success',
@@ -36,38 +23,6 @@ const VERDICT_TONES: Record<RecordVerdict, Tone> = {
   incomplete: 'warning',
   no_readings: 'warning',
 };
-
-export function drawTitleBar(pdf: Pdf, { order, generatedAt, t }: Report): void {
-  const rightAligned = { width: CONTENT_WIDTH, align: 'right' } as const;
-
-  pdf.rect(0, 0, pdf.page.width, TITLE_BAR_HEIGHT).fill(COLORS.brand);
-  setTextStyle(pdf, 'title').text(t('title'), MARGIN, 40);
-  setTextStyle(pdf, 'heading', COLORS.onBrand).text(
-    t('order', { number: order.number }),
-    MARGIN,
-    49,
-    rightAligned,
-  );
-  setTextStyle(pdf, 'body', COLORS.onBrandMuted)
-    .text(t('appName'), MARGIN, 26)
-    .text(t('generatedAt', { time: formatMinute(generatedAt) }), MARGIN, 26, rightAligned);
-  pdf.y = TITLE_BAR_HEIGHT + NOTICE_PADDING;
-}
-
-function drawNotice(pdf: Pdf, tone: Tone, title: string, detail: string): void {
-  const top = pdf.y + NOTICE_PADDING;
-  const textX = MARGIN + 1.5 * NOTICE_PADDING;
-  const options = { width: CONTENT_WIDTH - 3 * NOTICE_PADDING };
-  const height =
-    setTextStyle(pdf, 'heading').heightOfString(title, options) +
-    setTextStyle(pdf, 'body').heightOfString(detail, options) +
-    2 * NOTICE_PADDING;
-
-  pdf.roundedRect(MARGIN, top, CONTENT_WIDTH, height, 4).fill(TINTS[tone]);
-  setTextStyle(pdf, 'heading', COLORS[tone]).text(title, textX, top + NOTICE_PADDING, options);
-  setTextStyle(pdf, 'body').text(detail, options);
-  pdf.y = top + height;
-}
 
 export function drawVerdict(pdf: Pdf, { order, record, excursions, t }: Report): void {
   if (!order.unloadedAt) {
