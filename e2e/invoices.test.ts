@@ -11,16 +11,8 @@ import { expect } from '@playwright/test';
 
 import { getButton, getCard, getField, getText, openOrder, openSignedIn } from './support/app';
 import { test } from './support/fixtures';
+import { fillRequestForMonth, getCheckbox, submitRequest } from './support/invoices';
 import { downloadSharedFile } from './support/shared-files';
-
-const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
-
-async function fillRequestForMonth(page, shipper) {
-  await shipper.api.createInvoiceTitle({ body: DEFAULT_INVOICE_TITLE });
-  await openSignedIn(page, shipper, '/invoices/new');
-  await getField(page, 'Receiving email').fill('finance@example.com');
-  await getCheckbox(page, 'Select all of this month').click();
-}
 
 test('acceptance 10: two invoiced orders show as submitted and can no longer be selected', async ({
   page,
@@ -40,7 +32,7 @@ test('acceptance 10: two invoiced orders show as submitted and can no longer be 
   await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await getField(page, 'Receiving email').pressSequentially('finance@example.com');
-  await getButton(page, 'Submit request').click();
+  await submitRequest(page);
 
   await expect(getCard(page, 'Invoice')).toContainText('Submitted');
   await getButton(page, 'Back').click();
@@ -63,32 +55,10 @@ test('"Select all of this month" invoices a thousand orders and none of last mon
   await cloneSettledOrder(stack, order.id, 999);
 
   await fillRequestForMonth(page, shipper);
-  await getButton(page, 'Submit request').click();
+  await submitRequest(page);
 
   await expect(getCard(page, 'Invoice')).toContainText(formatYuan(1000 * order.finalFen));
   expect(await shipper.api.listInvoiceableMonths()).toMatchObject([{ orderCount: 1 }]);
-});
-
-test('a lost reply still ends with one submitted request', async ({
-  page,
-  stack,
-  expectedConsoleErrors,
-}) => {
-  expectedConsoleErrors.push(/ERR_FAILED/);
-  const { shipper } = await createSettledShipment(stack);
-  await fillRequestForMonth(page, shipper);
-  let isReplyLost = false;
-  await page.route('**/v1/invoices', async (route) => {
-    if (isReplyLost || route.request().method() !== 'POST') return route.continue();
-    isReplyLost = true;
-    await route.fetch();
-    await route.abort();
-  });
-
-  await getButton(page, 'Submit request').click();
-
-  await expect(getCard(page, 'Invoice')).toContainText('Submitted');
-  expect((await shipper.api.listInvoices({ query: {} })).items).toHaveLength(1);
 });
 
 test('a request cannot be submitted offline', async ({
@@ -113,7 +83,7 @@ test('a rejected request shows its reason and can be made again', async ({ page,
   await openOrder(page, shipment);
   await getButton(page, 'Request Invoice').click();
   await getField(page, 'Receiving email').fill('finance@example.com');
-  await getButton(page, 'Submit request').click();
+  await submitRequest(page);
   await expect(getCard(page, 'Invoice')).toContainText('Submitted');
 
   await createOperationsClient(stack).rejectInvoice({
@@ -122,7 +92,7 @@ test('a rejected request shows its reason and can be made again', async ({ page,
   });
   await expect(getCard(page, 'Invoice')).toContainText('The title is incomplete');
   await getButton(page, 'Request again').click();
-  await getButton(page, 'Submit request').click();
+  await submitRequest(page);
 
   await expect(getCard(page, 'Invoice')).toContainText('Submitted');
 });

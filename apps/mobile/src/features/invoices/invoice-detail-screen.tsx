@@ -4,26 +4,19 @@ import type { ReactNode } from 'react';
 
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { Card, TouchableCard } from '../../ui/card';
-import { Column, Divider, Row } from '../../ui/layout';
+import { Divider, Row } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
-import { Caption, Heading, Text } from '../../ui/text';
+import { Heading } from '../../ui/text';
 import { InvoiceOrderLines, InvoiceOrderList } from './invoice-order-list';
 import { InvoiceSummary } from './invoice-summary';
 import { OpenPdfButton } from './open-pdf-button';
 import { useInvoice, useInvoiceOrders } from './queries';
+import { LabeledValue, RecipientLines } from './recipient-lines';
 import { useInvoiceStrings } from './strings';
-
-function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Column>
-      <Caption>{label}</Caption>
-      <Text selectable>{value}</Text>
-    </Column>
-  );
-}
 
 function InvoiceDetailsCard({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useInvoiceStrings();
@@ -36,25 +29,44 @@ function InvoiceDetailsCard({ invoice }: { invoice: Invoice }): ReactNode {
         <Banner tone="danger" title={t('rejectionReason')} detail={invoice.rejectionReason} />
       )}
       <Divider />
-      <LabeledValue label={t('title')} value={invoice.title} />
-      <LabeledValue label={t('taxId')} value={invoice.taxId} />
-      <LabeledValue label={t('email')} value={invoice.email} />
+      <RecipientLines title={invoice.title} taxId={invoice.taxId} email={invoice.email} />
       <LabeledValue label={t('requestedOn')} value={formatChinaDate(invoice.createdAt)} />
     </Card>
   );
 }
 
-function ResolvedInvoiceAction({ invoice }: { invoice: Invoice }): ReactNode {
+/** Offers a new request until all of the rejected one's orders are in other requests. */
+function RejectedInvoiceAction({ invoiceId }: { invoiceId: string }): ReactNode {
   const t = useInvoiceStrings();
   const navigation = useAppNavigation();
-  if (invoice.state === 'issued') return <OpenPdfButton invoice={invoice} />;
+  const { data: orders } = useInvoiceOrders(invoiceId);
+  const newInvoiceId = orders?.every((order) => order.invoiceId) && orders[0]?.invoiceId;
+
+  if (newInvoiceId && newInvoiceId !== invoiceId) {
+    return (
+      <>
+        <Banner tone="neutral" title={t('requestedAgain')} />
+        <Button
+          variant="tinted"
+          label={t('viewNewRequest')}
+          onPress={() => navigation.push('InvoiceDetail', { invoiceId: newInvoiceId })}
+        />
+      </>
+    );
+  }
 
   return (
     <SubmitButton
       label={t('requestAgain')}
-      onPress={() => navigation.replace('RepeatInvoice', { invoiceId: invoice.id })}
+      disabled={!orders}
+      onPress={() => navigation.replace('RepeatInvoice', { invoiceId })}
     />
   );
+}
+
+function ResolvedInvoiceAction({ invoice }: { invoice: Invoice }): ReactNode {
+  if (invoice.state === 'issued') return <OpenPdfButton invoice={invoice} />;
+  return <RejectedInvoiceAction invoiceId={invoice.id} />;
 }
 
 export function InvoiceDetailScreen({

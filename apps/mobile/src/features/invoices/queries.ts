@@ -1,22 +1,9 @@
-import {
-  NetworkError,
-  type Invoice,
-  type InvoiceableMonth,
-  type InvoiceOrder,
-  type InvoiceRequest,
-} from '@coldchain/contract';
+import type { Invoice, InvoiceableMonth, InvoiceOrder } from '@coldchain/contract';
 import type { Month } from '@coldchain/domain';
-import {
-  useMutation,
-  useQueries,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
-import { getOrdersKey, refreshQueries } from '../../api/query-cache';
+import { getOrdersKey } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 
 export function useInvoices(): PagedQuery<Invoice> {
@@ -34,13 +21,12 @@ export function useInvoice(invoiceId: string): UseQueryResult<Invoice> {
   });
 }
 
-/** An invoice's orders never change. */
+/** Not under the orders key, because the list is large and only an `invoice` event changes it. */
 export function useInvoiceOrders(invoiceId: string): UseQueryResult<InvoiceOrder[]> {
   const api = useApi();
   return useQuery({
     queryKey: ['invoice-orders', invoiceId],
     queryFn: () => api.listInvoiceOrders({ params: { invoiceId } }),
-    staleTime: 'static',
     meta: { isTransient: true },
   });
 }
@@ -62,17 +48,5 @@ export function useInvoiceableOrders(months: Month[]): UseQueryResult<InvoiceOrd
       queryFn: () => api.listInvoiceableOrders({ query: { month } }),
       meta: { isTransient: true },
     })),
-  });
-}
-
-export function useRequestInvoice(): UseMutationResult<Invoice, Error, InvoiceRequest> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: (body) => api.requestInvoice({ body }),
-    // If only the reply was lost, the repeat returns the request that the first attempt made.
-    retry: (failureCount, error) => failureCount === 0 && error instanceof NetworkError,
-    onSettled: () => void refreshQueries(queryClient),
   });
 }

@@ -10,6 +10,8 @@ export const useInvoiceStrings = defineStrings({
   viewInvoice: { en: 'View Invoice', zh: '查看发票' },
   request: { en: 'Request Invoice', zh: '申请开票' },
   requestAgain: { en: 'Request again', zh: '重新申请' },
+  requestedAgain: { en: 'These orders have been requested again.', zh: '这些运单已重新申请开票。' },
+  viewNewRequest: { en: 'View new request', zh: '查看新申请' },
   noInvoices: { en: 'No invoices yet', zh: '暂无发票' },
   invoiceableHint: {
     en: 'An order can be invoiced once it is paid.',
@@ -36,13 +38,42 @@ export const useInvoiceStrings = defineStrings({
   selection: { en: 'Selected orders', zh: '已选运单' },
   selectedCount: { en: '{{count, number}} selected', zh: '已选 {{count, number}} 单' },
   nothingToInvoice: { en: 'No orders to invoice', zh: '暂无可开票的运单' },
-  titleRequired: { en: 'Add an invoice title', zh: '请添加发票抬头' },
+  titleRequired: { en: 'Choose or add an invoice title', zh: '请选择或添加发票抬头' },
   ordersRequired: { en: 'Select at least one order', zh: '请至少选择一个运单' },
   orderLimit: {
     en: 'One invoice holds up to {{limit, number}} orders. Request the rest afterwards.',
     zh: '每张发票最多包含 {{limit, number}} 个运单，其余请另行申请。',
   },
   submit: { en: 'Submit request', zh: '提交申请' },
+  ordersLeftOut: {
+    en: '{{count, number}} selected orders are no longer available to invoice, and are left out.',
+    zh: '所选运单中有 {{count, number}} 个已不可开票，不计入本次申请。',
+  },
+  ordersLeftOut_one: {
+    en: '1 selected order is no longer available to invoice, and is left out.',
+    zh: '所选运单中有 1 个已不可开票，不计入本次申请。',
+  },
+
+  confirmTitle: { en: 'Check the invoice details', zh: '请核对开票信息' },
+  amountOfOrders: {
+    en: 'Amount for {{count, number}} orders',
+    zh: '开票金额（{{count, number}} 个运单）',
+  },
+  amountOfOrders_one: { en: 'Amount for 1 order', zh: '开票金额（1 个运单）' },
+  confirm: { en: 'Confirm and submit', zh: '确认提交' },
+  keepEditing: { en: 'Keep editing', zh: '返回修改' },
+  titleChanged: {
+    en: 'Not submitted: this title was edited or deleted on another device. Go back and check it.',
+    zh: '未提交：该抬头已在其他设备上修改或删除，请返回核对。',
+  },
+  ordersChanged: {
+    en: 'Not submitted: one of these orders is already in another request. Go back and check the rest.',
+    zh: '未提交：有运单已在其他开票申请中，请返回核对。',
+  },
+  notReceived: {
+    en: 'The request did not arrive. Submit it again.',
+    zh: '申请未送达，请重新提交。',
+  },
 
   titles: { en: 'Invoice titles', zh: '发票抬头' },
   noTitles: { en: 'No invoice titles', zh: '暂无发票抬头' },

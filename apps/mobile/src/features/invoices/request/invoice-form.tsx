@@ -1,10 +1,14 @@
 import { MAX_ORDERS_PER_INVOICE, type Invoice, type InvoiceOrder } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
 import type { FlashListRef } from '@shopify/flash-list';
+import { useQueryClient } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy';
 import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
+import { refreshQueries } from '../../../api/query-cache';
 import { useAppNavigation } from '../../../navigation/routes';
+import { Banner } from '../../../ui/banner';
 import { ChoiceCard } from '../../../ui/choice-card';
 import { useDiscardGuard } from '../../../ui/discard-guard';
 import { Row } from '../../../ui/layout';
@@ -13,11 +17,12 @@ import { SubmitButton } from '../../../ui/submit-button';
 import { FieldError, Heading, Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { InvoiceOrderLines, InvoiceOrderList } from '../invoice-order-list';
-import { useRequestInvoice } from '../queries';
 import { useInvoiceStrings } from '../strings';
+import { ConfirmRequestDialog } from './confirm-request-dialog';
 import { MonthPicker } from './month-picker';
 import { useOrderSelection, type InitialSelection } from './order-selection';
 import { useRecipient } from './recipient';
+import type { InvoiceDraft } from './submit-request';
 import { TitlePicker } from './title-picker';
 
 function findSelectionProblem(orders: InvoiceOrder[]): 'ordersRequired' | 'orderLimit' | null {
@@ -36,38 +41,50 @@ function SelectionTotal({ orders }: { orders: InvoiceOrder[] }): ReactNode {
   );
 }
 
-export function InvoiceForm(initialSelection: InitialSelection): ReactNode {
+interface InvoiceFormProps extends InitialSelection {
+  /** The request that this one repeats. */
+  rejectedInvoice?: Invoice;
+}
+
+export function InvoiceForm({ rejectedInvoice, ...initialSelection }: InvoiceFormProps): ReactNode {
   const t = useInvoiceStrings();
   const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
   const listRef = useRef<FlashListRef<InvoiceOrder>>(null);
   const [showErrors, setShowErrors] = useState(false);
-  const { titleId, email, emailInput, hasTypedEmail, setTitleId, setEmailInput } = useRecipient();
+  // A snapshot, so that no refetch changes what the shipper is confirming.
+  const [draft, setDraft] = useState<InvoiceDraft | null>(null);
+  const { title, email, emailInput, hasTypedEmail, setTitleId, setEmailInput } =
+    useRecipient(rejectedInvoice);
   const selection = useOrderSelection(initialSelection);
   const selectionProblem = findSelectionProblem(selection.selectedOrders);
-  const mutation = useRequestInvoice();
   const { discardDialog, allowLeaving } = useDiscardGuard(hasTypedEmail);
 
-  function showInvoice({ id: invoiceId }: Invoice): void {
-    allowLeaving();
-    navigation.replace('InvoiceDetail', { invoiceId });
-  }
-
-  function submitRequest(): void {
-    if (!titleId || !email) listRef.current?.scrollToTop({ animated: true });
-    if (!titleId || !email || selectionProblem) return setShowErrors(true);
+  function openConfirmation(): void {
+    if (!title || !email) listRef.current?.scrollToTop({ animated: true });
+    if (!title || !email || selectionProblem) return setShowErrors(true);
 
     setShowErrors(false);
-    mutation.mutate(
-      { titleId, email, orderIds: selection.selectedOrders.map(({ id }) => id) },
-      { onSuccess: showInvoice },
-    );
+    Keyboard.dismiss();
+    setDraft({ title, email, orders: selection.selectedOrders });
+  }
+
+  function closeConfirmation(): void {
+    setDraft(null);
+    void refreshQueries(queryClient);
+  }
+
+  function showInvoice({ id: invoiceId }: Invoice): void {
+    closeConfirmation();
+    allowLeaving();
+    navigation.replace('InvoiceDetail', { invoiceId });
   }
 
   const header = (
     <>
       <Heading>{t('title')}</Heading>
-      <TitlePicker titleId={titleId} onChange={setTitleId} />
-      <FieldError>{showErrors && !titleId && t('titleRequired')}</FieldError>
+      <TitlePicker titleId={title?.id} onChange={setTitleId} />
+      <FieldError>{showErrors && !title && t('titleRequired')}</FieldError>
       <TextField
         label={t('email')}
         inputMode="email"
@@ -85,16 +102,14 @@ export function InvoiceForm(initialSelection: InitialSelection): ReactNode {
 
   const footer = (
     <>
+      {!draft && selection.unavailableCount > 0 && (
+        <Banner tone="warning" title={t('ordersLeftOut', { count: selection.unavailableCount })} />
+      )}
       <SelectionTotal orders={selection.selectedOrders} />
       <FieldError>
         {showErrors && selectionProblem && t(selectionProblem, { limit: MAX_ORDERS_PER_INVOICE })}
       </FieldError>
-      <SubmitButton
-        label={t('submit')}
-        mutation={mutation}
-        disabled={!selection.isLoaded}
-        onPress={submitRequest}
-      />
+      <SubmitButton label={t('submit')} disabled={!selection.isLoaded} onPress={openConfirmation} />
     </>
   );
 
@@ -114,6 +129,9 @@ export function InvoiceForm(initialSelection: InitialSelection): ReactNode {
           </ChoiceCard>
         )}
       />
+      {draft && (
+        <ConfirmRequestDialog draft={draft} onSubmitted={showInvoice} onClose={closeConfirmation} />
+      )}
       {discardDialog}
     </Screen>
   );

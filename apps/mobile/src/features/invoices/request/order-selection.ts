@@ -22,6 +22,8 @@ export interface OrderSelection {
   selectedOrders: InvoiceOrder[];
   /** False while `selectedOrders` may lack the orders of a month that has not loaded. */
   isLoaded: boolean;
+  /** How many selected orders the server does not offer, and so are not in `selectedOrders`. */
+  unavailableCount: number;
   isSelected: (order: InvoiceOrder) => boolean;
   showMonth: (month: Month) => void;
   /** Deselects `orders` if all of them are selected, and otherwise selects them all. */
@@ -36,6 +38,8 @@ export function useOrderSelection(initial: InitialSelection): OrderSelection {
   const month = months.find((candidate) => candidate === chosenMonth) ?? months[0];
   const queries = useInvoiceableOrders(compact(uniq([month, ...monthsByOrderId.values()])));
   const isSelected = ({ id }: InvoiceOrder): boolean => monthsByOrderId.has(id);
+  const selectedOrders = queries.flatMap(({ data = [] }) => data.filter(isSelected));
+  const isLoaded = queries.every(({ data }) => data !== undefined);
 
   function toggleOrders(orders: InvoiceOrder[]): void {
     const areAllSelected = orders.every(isSelected);
@@ -51,8 +55,9 @@ export function useOrderSelection(initial: InitialSelection): OrderSelection {
   return {
     month,
     ordersQuery: month === undefined ? undefined : queries[0],
-    selectedOrders: queries.flatMap(({ data = [] }) => data.filter(isSelected)),
-    isLoaded: queries.every(({ data }) => data !== undefined),
+    selectedOrders,
+    isLoaded,
+    unavailableCount: isLoaded ? monthsByOrderId.size - selectedOrders.length : 0,
     isSelected,
     showMonth,
     toggleOrders,

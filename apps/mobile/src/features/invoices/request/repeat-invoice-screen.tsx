@@ -4,26 +4,33 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryPlaceholder } from '../../../ui/query-view';
 import { Screen } from '../../../ui/screen';
-import { useInvoiceOrders } from '../queries';
+import { useInvoice, useInvoiceOrders } from '../queries';
 import { useInvoiceStrings } from '../strings';
 import { InvoiceForm } from './invoice-form';
 
-/** A new request that starts with the orders of a rejected one. */
+/** A new request that starts with the title, email and orders of a rejected one. */
 export function RepeatInvoiceScreen({ route }: ScreenProps<'RepeatInvoice'>): ReactNode {
   const t = useInvoiceStrings();
-  const query = useInvoiceOrders(route.params.invoiceId);
+  const invoiceQuery = useInvoice(route.params.invoiceId);
+  const ordersQuery = useInvoiceOrders(route.params.invoiceId);
 
-  if (!query.data) {
+  if (!invoiceQuery.data || !ordersQuery.data) {
     return (
       <Screen title={t('request')}>
-        <QueryPlaceholder query={query} />
+        <QueryPlaceholder query={invoiceQuery.data ? ordersQuery : invoiceQuery} />
       </Screen>
     );
   }
 
   const monthsByOrderId = new Map(
-    query.data.map(({ id, settledAt }) => [id, getChinaMonth(settledAt)]),
+    ordersQuery.data.map(({ id, settledAt }) => [id, getChinaMonth(settledAt)]),
   );
   const [newestMonth] = monthsByOrderId.values();
-  return <InvoiceForm month={newestMonth} monthsByOrderId={monthsByOrderId} />;
+  return (
+    <InvoiceForm
+      rejectedInvoice={invoiceQuery.data}
+      month={newestMonth}
+      monthsByOrderId={monthsByOrderId}
+    />
+  );
 }
