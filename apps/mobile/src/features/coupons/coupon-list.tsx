@@ -6,15 +6,27 @@ import { Card } from '../../ui/card';
 import { ChipGrid } from '../../ui/chip-grid';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
-import { QueryView } from '../../ui/query-view';
+import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { CouponTerms } from './coupon-terms';
-import { useCoupons } from './queries';
+import { useCoupons, useGift } from './queries';
 import { useCouponStrings } from './strings';
+
+function NoCouponsState({ state }: { state: CouponState }): ReactNode {
+  const t = useCouponStrings();
+  const giftQuery = useGift();
+  if (state !== 'available') return <EmptyState icon={Ticket} title={t(`${state}Empty`)} />;
+  if (!giftQuery.data) return <QueryPlaceholder query={giftQuery} />;
+
+  const isGiftUnclaimed = giftQuery.data.length > 0;
+  return <EmptyState icon={Ticket} title={t(isGiftUnclaimed ? 'claimFirst' : 'availableEmpty')} />;
+}
 
 export function CouponList(): ReactNode {
   const t = useCouponStrings();
   const query = useCoupons();
   const [selectedState, setSelectedState] = useState<CouponState>('available');
+  // A cached empty list is no evidence that the shipper has no coupons.
+  const isEmptyAfterError = query.isError && query.data?.length === 0;
 
   return (
     <>
@@ -24,10 +36,10 @@ export function CouponList(): ReactNode {
         value={selectedState}
         onChange={setSelectedState}
       />
-      <QueryView query={query}>
+      <QueryView query={isEmptyAfterError ? { ...query, data: undefined } : query}>
         {(allCoupons) => {
           const coupons = allCoupons.filter(({ state }) => state === selectedState);
-          if (coupons.length === 0) return <EmptyState icon={Ticket} title={t('noCoupons')} />;
+          if (coupons.length === 0) return <NoCouponsState state={selectedState} />;
 
           return (
             <Column role="list" aria-label={t(selectedState)} gap="md">

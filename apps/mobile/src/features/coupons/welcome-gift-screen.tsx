@@ -11,22 +11,42 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
+import { useShowToast } from '../../ui/toast';
 import { useFinishSignIn } from '../sign-in/finish-sign-in';
 import { CouponTerms } from './coupon-terms';
-import { useClaimGift, useGift } from './queries';
+import { isWelcomeCoupon, useClaimGift, useCoupons, useGift } from './queries';
 import { useCouponStrings } from './strings';
+
+function NoGiftState({ onContinue }: { onContinue: () => void }): ReactNode {
+  const t = useCouponStrings();
+  const isClaimed = useCoupons().data?.some(isWelcomeCoupon);
+
+  return (
+    <EmptyState
+      icon={Gift}
+      title={t(isClaimed ? 'giftInWallet' : 'noGift')}
+      action={{ label: t('continue'), onPress: onContinue }}
+    />
+  );
+}
 
 export function WelcomeGiftScreen({ route }: ScreenProps<'WelcomeGift'>): ReactNode {
   const t = useCouponStrings();
   const query = useGift();
   const claimGift = useClaimGift();
   const finishSignIn = useFinishSignIn(route.params);
+  const showToast = useShowToast();
+
+  function handleClaimed(): void {
+    showToast({ tone: 'success', title: t('giftInWallet') });
+    finishSignIn();
+  }
 
   const claimButton = (
     <SubmitButton
       label={t('claim')}
       mutation={claimGift}
-      onPress={() => claimGift.mutate(undefined, { onSuccess: finishSignIn })}
+      onPress={() => claimGift.mutate(undefined, { onSuccess: handleClaimed })}
     />
   );
 
@@ -35,11 +55,7 @@ export function WelcomeGiftScreen({ route }: ScreenProps<'WelcomeGift'>): ReactN
       <QueryView query={query}>
         {(gift) =>
           gift.length === 0 ? (
-            <EmptyState
-              icon={Gift}
-              title={t('noGift')}
-              action={{ label: t('continue'), onPress: finishSignIn }}
-            />
+            <NoGiftState onContinue={finishSignIn} />
           ) : (
             <>
               <HeroCard>

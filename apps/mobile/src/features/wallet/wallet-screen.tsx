@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getOrdersKey, refreshQueries } from '../../api/query-cache';
+import { refreshQueries } from '../../api/query-cache';
 import { useIsSignedIn } from '../../api/session';
 import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
@@ -17,11 +17,7 @@ export function WalletScreen(): ReactNode {
   const isSignedIn = useIsSignedIn();
 
   return (
-    <Screen
-      isRoot
-      title={t('wallet')}
-      onRefresh={() => refreshQueries(queryClient, getOrdersKey())}
-    >
+    <Screen isRoot title={t('wallet')} onRefresh={() => refreshQueries(queryClient)}>
       {isSignedIn ? (
         <>
           <WalletOverview />
