@@ -40,3 +40,18 @@ test('an account with an unpaid order cannot be deleted', async ({
 
   await expect(getText(page, 'Finish, pay or cancel your open orders first')).toBeVisible();
 });
+
+test('the deletion dialog reopens without its earlier refusal', async ({
+  page,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(/status of 409/);
+  await requestDeletion(page, (await createUnloadedShipment(stack)).shipper);
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Delete account').click();
+
+  await expect(page.getByRole('dialog')).not.toContainText('Finish, pay or cancel');
+});

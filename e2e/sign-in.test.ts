@@ -1,7 +1,15 @@
 import { MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { expectHeading, getButton, openTab, seedStorage, submitSignIn } from './support/app';
+import {
+  expectHeading,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  seedStorage,
+  submitSignIn,
+} from './support/app';
 import { test } from './support/fixtures';
 
 const PHONE = '13800000000';
@@ -25,4 +33,17 @@ test('acceptance 1: a new user claims the gift, and signing in again grants no m
   await expectHeading(page, 'Cold Chain Freight');
   await openTab(page, 'Wallet');
   await expect(availableCoupons).toHaveCount(3);
+});
+
+test('correcting the number withdraws Code sent and its countdown', async ({ page }) => {
+  await page.goto('/sign-in');
+  await getField(page, 'Phone number').fill(PHONE);
+  await page.getByRole('checkbox', { name: 'I have read and agree' }).check();
+  await getButton(page, 'Send code').click();
+  await expect(getText(page, 'Code sent to 138 0000 0000')).toBeVisible();
+
+  await getField(page, 'Phone number').fill('13800000001');
+
+  await expect(getText(page, 'Code sent')).toBeHidden();
+  await expect(getButton(page, 'Send code')).toBeEnabled();
 });

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeScreen } from '../features/home/home-screen';
 import { MeScreen } from '../features/me/me-screen';
+import { useSyncProfileLanguage } from '../features/me/profile-language';
 import { OrdersScreen } from '../features/order-list/orders-screen';
 import { WalletScreen } from '../features/wallet/wallet-screen';
 import { defineStrings } from '../i18n/define-strings';
@@ -37,6 +38,7 @@ export function TabNavigator(): ReactNode {
   const t = useStrings();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  useSyncProfileLanguage();
 
   return (
     <Tab.Navigator

@@ -12,6 +12,13 @@ export const languageChoiceAtom = createStoredAtom<Language | null>(
   null,
 );
 
+/** Whether the profile still lacks the choice. Null if it was never compared with a profile. */
+export const isLanguageUnsavedAtom = createStoredAtom<boolean | null>(
+  deviceStorage,
+  'language-unsaved-v1',
+  null,
+);
+
 const languageAtom = atom(
   (get): Language =>
     get(languageChoiceAtom) ?? (getLocales()[0].languageCode === 'zh' ? 'zh' : 'en'),

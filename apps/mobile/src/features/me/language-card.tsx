@@ -1,8 +1,8 @@
 import type { Language } from '@coldchain/domain';
-import { useAtom } from 'jotai';
+import { useAtom, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 
-import { languageChoiceAtom } from '../../i18n/language';
+import { isLanguageUnsavedAtom, languageChoiceAtom } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { ChipGrid } from '../../ui/chip-grid';
 import { useMeStrings } from './strings';
@@ -10,6 +10,12 @@ import { useMeStrings } from './strings';
 export function LanguageCard(): ReactNode {
   const t = useMeStrings();
   const [languageChoice, setLanguageChoice] = useAtom(languageChoiceAtom);
+  const setIsLanguageUnsaved = useSetAtom(isLanguageUnsavedAtom);
+
+  function chooseLanguage(choice: Language | null): void {
+    setIsLanguageUnsaved(true);
+    setLanguageChoice(choice);
+  }
 
   return (
     <Card title={t('language')}>
@@ -21,7 +27,7 @@ export function LanguageCard(): ReactNode {
           { value: 'en', label: 'English' },
         ]}
         value={languageChoice}
-        onChange={setLanguageChoice}
+        onChange={chooseLanguage}
       />
     </Card>
   );

@@ -16,7 +16,6 @@ import { SignInPrompt } from '../sign-in/require-sign-in';
 import { LanguageCard } from './language-card';
 import { NotificationsCard } from './notifications-card';
 import { ProfileCard } from './profile-card';
-import { useSyncProfileLanguage } from './profile-language';
 import { ACCOUNT_KEY, useAlertSettings, useProfile } from './queries';
 import { SignOutButton } from './sign-out-button';
 import { SmsCard } from './sms-card';
@@ -49,7 +48,6 @@ function AccountSections(): ReactNode {
   const profileQuery = useProfile();
   const settingsQuery = useAlertSettings();
   const settings = settingsQuery.data;
-  useSyncProfileLanguage();
 
   return (
     <>

@@ -2,7 +2,6 @@ import { companyNameField, parseValue, type User } from '@coldchain/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 
-import { useApi } from '../../api/services';
 import { useCommonStrings } from '../../i18n/common-strings';
 import { IconButton } from '../../ui/button';
 import { HeroCard } from '../../ui/card';
@@ -12,7 +11,7 @@ import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { formatPhone } from './format-phone';
-import { useAccountMutation } from './queries';
+import { useUpdateProfile } from './queries';
 import { useMeStrings } from './strings';
 
 function CompanyNameDialog({
@@ -24,13 +23,13 @@ function CompanyNameDialog({
 }): ReactNode {
   const t = useMeStrings();
   const common = useCommonStrings();
-  const updateProfile = useAccountMutation('profile', useApi().updateProfile);
+  const updateProfile = useUpdateProfile();
   const [input, setInput] = useState(profile.companyName ?? '');
   const companyName = parseValue(companyNameField, input.trim() || null);
   const isValid = companyName !== undefined;
 
   function handleSave(): void {
-    if (isValid) updateProfile.mutate({ body: { companyName } }, { onSuccess: onClose });
+    if (isValid) updateProfile.mutate({ companyName }, { onSuccess: onClose });
   }
 
   return (

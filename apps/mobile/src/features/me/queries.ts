@@ -1,4 +1,4 @@
-import type { AlertSettings, User } from '@coldchain/contract';
+import type { AlertSettings, ApiClient, ProfileChanges, User } from '@coldchain/contract';
 import {
   useMutation,
   useQuery,
@@ -7,9 +7,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useStore } from 'jotai';
+import isMatch from 'lodash/isMatch';
 
+import { resolveOutcome } from '../../api/outcome';
 import { useApi } from '../../api/services';
-import { userIdAtom } from '../../api/session';
+import { useIsSignedIn, userIdAtom } from '../../api/session';
 
 interface AccountResources {
   profile: User;
@@ -20,7 +22,11 @@ export const ACCOUNT_KEY = ['account'];
 
 export function useProfile(): UseQueryResult<User> {
   const api = useApi();
-  return useQuery({ queryKey: [...ACCOUNT_KEY, 'profile'], queryFn: () => api.getProfile() });
+  return useQuery({
+    queryKey: [...ACCOUNT_KEY, 'profile'],
+    queryFn: () => api.getProfile(),
+    enabled: useIsSignedIn(),
+  });
 }
 
 export function useAlertSettings(): UseQueryResult<AlertSettings> {
@@ -31,20 +37,42 @@ export function useAlertSettings(): UseQueryResult<AlertSettings> {
   });
 }
 
-/** A mutation whose reply is the changed `resource`. Requests for one resource run in order. */
-export function useAccountMutation<Resource extends keyof AccountResources, Input = void>(
+function fetchResource<Resource extends keyof AccountResources>(
+  api: ApiClient,
   resource: Resource,
-  sendRequest: (input: Input) => Promise<AccountResources[Resource]>,
-): UseMutationResult<AccountResources[Resource], Error, Input> {
+): Promise<AccountResources[Resource]> {
+  const fetchers: { [Name in keyof AccountResources]: () => Promise<AccountResources[Name]> } = {
+    profile: api.getProfile,
+    alertSettings: api.getAlertSettings,
+  };
+  return fetchers[resource]();
+}
+
+/**
+ * A mutation whose input is the fields that `sendRequest` changes in `resource`. After a lost reply,
+ * it succeeds if the server holds those values. Requests for one resource run in order.
+ */
+export function useAccountMutation<
+  Resource extends keyof AccountResources,
+  Changes extends Partial<AccountResources[Resource]>,
+>(
+  resource: Resource,
+  sendRequest: (changes: Changes) => Promise<AccountResources[Resource]>,
+): UseMutationResult<AccountResources[Resource], Error, Changes> {
+  const api = useApi();
   const queryClient = useQueryClient();
   const store = useStore();
   const queryKey = [...ACCOUNT_KEY, resource];
 
   return useMutation({
     scope: { id: resource },
-    mutationFn: sendRequest,
+    mutationFn: (changes: Changes) =>
+      resolveOutcome(sendRequest(changes), async () => {
+        const current = await fetchResource(api, resource);
+        return isMatch(current, changes) ? current : undefined;
+      }),
     onMutate: () => store.get(userIdAtom),
-    async onSuccess(reply, _input, requestUserId) {
+    async onSuccess(reply, _changes, requestUserId) {
       // A reply that arrives after sign-out must not put the account's data back in the cache.
       if (requestUserId !== store.get(userIdAtom)) return;
 
@@ -52,4 +80,9 @@ export function useAccountMutation<Resource extends keyof AccountResources, Inpu
       queryClient.setQueryData(queryKey, reply);
     },
   });
+}
+
+export function useUpdateProfile(): UseMutationResult<User, Error, ProfileChanges> {
+  const api = useApi();
+  return useAccountMutation('profile', (body: ProfileChanges) => api.updateProfile({ body }));
 }

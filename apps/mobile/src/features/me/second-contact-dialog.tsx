@@ -1,5 +1,4 @@
 import { mobilePhoneField, parseValue, smsCodeField } from '@coldchain/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
 import { useApi } from '../../api/services';
@@ -7,6 +6,7 @@ import { Dialog } from '../../ui/dialog';
 import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { useCodeSender } from '../sign-in/code-request';
 import { SmsCodeField } from '../sign-in/sms-code-field';
 import { useSignInStrings } from '../sign-in/strings';
 import { useAccountMutation, useProfile } from './queries';
@@ -17,8 +17,6 @@ export function SecondContactDialog({ onClose }: { onClose: () => void }): React
   const signInStrings = useSignInStrings();
   const api = useApi();
   const { data: profile } = useProfile();
-  const sendCode = useMutation({ mutationFn: api.sendSecondContactCode });
-  const confirmContact = useAccountMutation('alertSettings', api.confirmSecondContact);
 
   const [phoneInput, setPhoneInput] = useState('');
   const [codeInput, setCodeInput] = useState('');
@@ -27,16 +25,25 @@ export function SecondContactDialog({ onClose }: { onClose: () => void }): React
   const phone = parsedPhone === profile?.phone ? undefined : parsedPhone;
   const phoneError = parsedPhone ? t('contactIsSelf') : signInStrings('phoneInvalid');
   const code = parseValue(smsCodeField, codeInput);
-  const { error } = lastAction === 'confirm' ? confirmContact : sendCode;
+
+  const { codeRequest, sendCode } = useCodeSender(phone, api.sendSecondContactCode);
+  const confirmContact = useAccountMutation(
+    'alertSettings',
+    (changes: { secondContactPhone: string }) =>
+      api.confirmSecondContact({ body: { phone: changes.secondContactPhone, code: codeInput } }),
+  );
+  const confirmError =
+    confirmContact.variables?.secondContactPhone === phone ? confirmContact.error : null;
+  const error = lastAction === 'confirm' ? confirmError : codeRequest?.error;
 
   function handleSendCode(): void {
     setLastAction('sendCode');
-    if (phone) sendCode.mutate({ body: { phone } });
+    sendCode();
   }
 
   function handleConfirm(): void {
     setLastAction('confirm');
-    if (phone && code) confirmContact.mutate({ body: { phone, code } }, { onSuccess: onClose });
+    if (phone && code) confirmContact.mutate({ secondContactPhone: phone }, { onSuccess: onClose });
   }
 
   return (
@@ -54,7 +61,7 @@ export function SecondContactDialog({ onClose }: { onClose: () => void }): React
         value={codeInput}
         onChangeText={setCodeInput}
         error={lastAction === 'confirm' && !code && signInStrings('codeInvalid')}
-        sendMutation={sendCode}
+        codeRequest={codeRequest}
         onSend={handleSendCode}
         onSubmit={handleConfirm}
       />

@@ -18,19 +18,20 @@ interface SettingSwitchProps {
 export function SettingSwitch({ settings, name, ...labelProps }: SettingSwitchProps): ReactNode {
   const api = useApi();
   const isOnline = useIsOnline();
-  const saveValue = useAccountMutation('alertSettings', (value: boolean) =>
-    api.updateAlertSettings({ body: { [name]: value } }),
+  const saveValue = useAccountMutation('alertSettings', (body: AlertSettingsChanges) =>
+    api.updateAlertSettings({ body }),
   );
+  const requestedValue = saveValue.variables?.[name] ?? settings[name];
 
   return (
     <>
       <SwitchRow
         {...labelProps}
-        value={saveValue.isPending ? saveValue.variables : settings[name]}
+        value={saveValue.isPending ? requestedValue : settings[name]}
         disabled={!isOnline}
-        onChange={(value) => saveValue.mutate(value)}
+        onChange={(value) => saveValue.mutate({ [name]: value })}
       />
-      <ErrorBanner error={saveValue.error} />
+      {requestedValue !== settings[name] && <ErrorBanner error={saveValue.error} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useCommonStrings } from '../../i18n/common-strings';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { Text } from '../../ui/text';
+import { AccountLine } from './account-line';
 import { useSignOut } from './sign-out';
 import { useMeStrings } from './strings';
 
@@ -25,6 +26,7 @@ export function SignOutButton(): ReactNode {
       />
       {isConfirming && (
         <Dialog title={t('signOutTitle')} onClose={closeDialog}>
+          <AccountLine />
           <Text color="neutral">{t('signOutMessage')}</Text>
           <Button tone="danger" label={t('signOut')} onPress={signOut} />
           <Button variant="plain" label={common('cancel')} onPress={closeDialog} />

@@ -35,9 +35,31 @@ function AddContactRow(): ReactNode {
   );
 }
 
+function RemoveContactDialog({
+  phone,
+  onClose,
+}: {
+  phone: string;
+  onClose: () => void;
+}): ReactNode {
+  const t = useMeStrings();
+  const api = useApi();
+  const removeContact = useAccountMutation('alertSettings', () => api.removeSecondContact());
+
+  return (
+    <ConfirmDialog
+      title={t('removeContact')}
+      message={t('removeContactMessage', { phone: formatPhone(phone) })}
+      confirmLabel={t('remove')}
+      mutation={removeContact}
+      onConfirm={() => removeContact.mutate({ secondContactPhone: null })}
+      onClose={onClose}
+    />
+  );
+}
+
 function ContactRow({ phone }: { phone: string }): ReactNode {
   const t = useMeStrings();
-  const removeContact = useAccountMutation('alertSettings', useApi().removeSecondContact);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -52,16 +74,7 @@ function ContactRow({ phone }: { phone: string }): ReactNode {
         color="neutral"
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('removeContact')}
-          message={t('removeContactMessage', { phone: formatPhone(phone) })}
-          confirmLabel={t('remove')}
-          mutation={removeContact}
-          onConfirm={() => removeContact.mutate()}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <RemoveContactDialog phone={phone} onClose={() => setIsConfirming(false)} />}
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import { defineStrings } from '../../i18n/define-strings';
 
 export const useMeStrings = defineStrings({
   title: { en: 'Me', zh: '我的' },
+  account: { en: 'Account {{phone}}', zh: '账号 {{phone}}' },
   companyName: { en: 'Company name', zh: '公司名称' },
   noCompanyName: { en: 'No company name yet', zh: '未填写公司名称' },
   editCompanyName: { en: 'Edit company name', zh: '修改公司名称' },
@@ -17,7 +18,7 @@ export const useMeStrings = defineStrings({
     en: 'The inbox keeps every message, even those turned off here.',
     zh: '关闭后不再提醒，消息仍保留在消息中心。',
   },
-  temperature: { en: 'Temperature alerts', zh: '温度报警' },
+  temperature: { en: 'Temperature alerts', zh: '温度告警' },
   matching: { en: 'Truck matching', zh: '找车进展' },
   unloading: { en: 'Deliveries', zh: '卸货送达' },
   invoices: { en: 'Invoice results', zh: '开票结果' },
@@ -27,29 +28,29 @@ export const useMeStrings = defineStrings({
   },
   openSettings: { en: 'Open settings', zh: '去设置' },
 
-  sms: { en: 'Alerts by text message', zh: '短信报警' },
-  smsToggle: { en: 'Text unanswered alerts', zh: '未确认的报警发短信' },
+  sms: { en: 'Alerts by text message', zh: '短信告警' },
+  smsToggle: { en: 'Text unanswered alerts', zh: '未确认的告警发短信' },
   smsOnDetail: {
     en: 'Sent if an alert is not acknowledged within {{minutes}} minutes.',
-    zh: '报警 {{minutes}} 分钟内未确认即发送。',
+    zh: '告警 {{minutes}} 分钟内未确认即发送。',
   },
   smsOffWarning: {
     en: 'While the app is closed, alerts reach nobody',
-    zh: '应用关闭期间，没有人会收到报警',
+    zh: '应用关闭期间，没有人会收到告警',
   },
   secondContact: { en: 'Second contact', zh: '第二联系人' },
   addContact: { en: 'Add a second contact', zh: '添加第二联系人' },
-  addContactDetail: { en: 'Gets the same texts as you', zh: '与您同时收到报警短信' },
+  addContactDetail: { en: 'Gets the same texts as you', zh: '与您同时收到告警短信' },
   contactIntro: {
     en: 'We send a code to their phone. Ask them for it to confirm that they agree.',
-    zh: '验证码将发送到对方手机，请向对方索取，以确认其同意接收报警。',
+    zh: '验证码将发送到对方手机，请向对方索取，以确认其同意接收告警。',
   },
   contactIsSelf: { en: 'Enter a number other than your own', zh: '请输入您本人以外的手机号' },
   confirmContact: { en: 'Confirm contact', zh: '确认添加' },
   removeContact: { en: 'Remove second contact', zh: '移除第二联系人' },
   removeContactMessage: {
     en: '{{phone}} will no longer get your alerts.',
-    zh: '{{phone}} 将不再收到您的报警短信。',
+    zh: '{{phone}} 将不再收到您的告警短信。',
   },
   remove: { en: 'Remove', zh: '移除' },
 

@@ -1,18 +1,18 @@
 import { defineStrings } from '../../i18n/define-strings';
 
 export const usePrivacyStrings = defineStrings({
-  title: { en: 'Privacy notice', zh: '隐私说明' },
-  consent: { en: 'I have read and agree to the privacy notice', zh: '我已阅读并同意隐私说明' },
+  title: { en: 'Privacy notice', zh: '隐私政策' },
+  consent: { en: 'I have read and agree to the privacy notice', zh: '我已阅读并同意隐私政策' },
   consentRequired: {
     en: 'Agree to the privacy notice to continue',
-    zh: '请先阅读并同意《隐私说明》',
+    zh: '请先阅读并同意《隐私政策》',
   },
   read: { en: 'Read', zh: '查看' },
 
   collected: { en: 'What we collect', zh: '我们收集的信息' },
   collectedText: {
     en: 'Your phone number, to sign you in and send alerts. The company name, addresses, contacts and invoice details that you enter. Your orders and payments. Your location only when you ask to use it as the pickup address.',
-    zh: '手机号，用于登录和发送报警。您填写的公司名称、地址、联系人和开票信息。您的运单和支付记录。仅在您主动使用当前位置填写装货地址时获取位置。',
+    zh: '手机号，用于登录和发送告警。您填写的公司名称、地址、联系人和开票信息。您的运单和支付记录。仅在您主动使用当前位置填写装货地址时获取位置。',
   },
   shared: { en: 'Who receives it', zh: '信息的接收方' },
   sharedText: {
@@ -27,6 +27,8 @@ export const usePrivacyStrings = defineStrings({
 
   deleteAccount: { en: 'Delete account', zh: '注销账号' },
   deleteTitle: { en: 'Delete your account?', zh: '确定注销账号？' },
+  deleted: { en: 'Your account was deleted.', zh: '账号已注销。' },
+  deletedNamed: { en: 'Account {{phone}} was deleted.', zh: '账号 {{phone}} 已注销。' },
   deleteMessage: {
     en: 'Your personal data is erased, and you lose your coupons and access to past orders, reports and invoices. Download what you need first. This cannot be undone.',
     zh: '注销后将删除您的个人信息，优惠券作废，历史运单、报告和发票均无法再查看，请先下载所需文件。此操作不可恢复。',

@@ -10,10 +10,11 @@ import { useSetAtom } from 'jotai';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useState, type ReactNode } from 'react';
 
+import { retryAfterLostReply } from '../../api/idempotent-request';
 import { useApi } from '../../api/services';
 import { sessionAtom } from '../../api/session';
 import { useCommonStrings } from '../../i18n/common-strings';
-import { useLanguage } from '../../i18n/language';
+import { isLanguageUnsavedAtom, useLanguage } from '../../i18n/language';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -23,12 +24,23 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { ConsentCheckbox } from '../privacy/consent-checkbox';
+import { useCodeSender } from './code-request';
 import { useFinishSignIn } from './finish-sign-in';
 import { SmsCodeField } from './sms-code-field';
 import { useSignInStrings } from './strings';
 
-function SignInError({ error }: { error: unknown }): ReactNode {
+function SignInError({
+  error,
+  wasReplyLost,
+}: {
+  error: unknown;
+  wasReplyLost: boolean;
+}): ReactNode {
   const t = useSignInStrings();
+  if (wasReplyLost && hasErrorCode(error, 'code_expired')) {
+    return <Banner tone="danger" title={t('codeConsumed')} />;
+  }
+
   const isUnavailable =
     error instanceof NetworkError || hasErrorCode(error, 'unavailable', 'internal');
 
@@ -45,28 +57,40 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const api = useApi();
   const language = useLanguage();
   const setSession = useSetAtom(sessionAtom);
+  const setIsLanguageUnsaved = useSetAtom(isLanguageUnsavedAtom);
   const finishSignIn = useFinishSignIn(route.params);
 
   const [phoneInput, setPhoneInput] = useState('');
   const [codeInput, setCodeInput] = useState('');
   const [privacyConsent, setPrivacyConsent] = useState(false);
   const [lastAction, setLastAction] = useState<'sendCode' | 'signIn'>();
+  const [unansweredCode, setUnansweredCode] = useState<string>();
   const phone = parseValue(mobilePhoneField, phoneInput);
   const code = parseValue(smsCodeField, codeInput);
 
-  const sendCode = useMutation({ mutationFn: api.sendSignInCode });
+  const { codeRequest, sendCode } = useCodeSender(phone, api.sendSignInCode);
   const signIn = useMutation({
-    mutationFn: api.signIn,
+    mutationFn: (request: Parameters<typeof api.signIn>[0]) =>
+      retryAfterLostReply(() =>
+        api.signIn(request).catch((error: unknown) => {
+          if (error instanceof NetworkError) setUnansweredCode(request.body.code);
+          throw error;
+        }),
+      ),
     onSuccess({ token, expiresAt, user, isNewUser }) {
+      setIsLanguageUnsaved(isNewUser);
       setSession({ token, expiresAt, userId: user.id });
-      if (isNewUser && !user.giftClaimed) navigation.replace('WelcomeGift', route.params);
+      // An attempt whose reply was lost may have created the account.
+      const mayBeNewUser = isNewUser || unansweredCode !== undefined;
+      if (mayBeNewUser && !user.giftClaimed) navigation.replace('WelcomeGift', route.params);
       else finishSignIn();
     },
   });
+  const signInError = signIn.variables?.body.phone === phone ? signIn.error : null;
 
   function handleSendCode(): void {
     setLastAction('sendCode');
-    if (phone && privacyConsent) sendCode.mutate({ body: { phone } });
+    if (privacyConsent) sendCode();
   }
 
   function handleSignIn(): void {
@@ -81,7 +105,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       title={t('signIn')}
       footer={
         <>
-          <SignInError error={lastAction === 'signIn' ? signIn.error : sendCode.error} />
+          <SignInError
+            error={lastAction === 'signIn' ? signInError : codeRequest?.error}
+            wasReplyLost={signIn.variables?.body.code === unansweredCode}
+          />
           <Button label={t('signIn')} isLoading={signIn.isPending} onPress={handleSignIn} />
         </>
       }
@@ -111,7 +138,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           value={codeInput}
           onChangeText={setCodeInput}
           error={lastAction === 'signIn' && !code && t('codeInvalid')}
-          sendMutation={sendCode}
+          codeRequest={codeRequest}
           onSend={handleSendCode}
           onSubmit={handleSignIn}
         />

@@ -1,16 +1,19 @@
+import { NetworkError } from '@coldchain/contract';
 import { SECOND } from '@coldchain/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/text-field';
+import { formatPhone } from '../me/format-phone';
+import type { CodeRequest } from './code-request';
 import { useSignInStrings } from './strings';
 
 interface SmsCodeFieldProps {
   value: string;
   onChangeText: (value: string) => void;
   error?: string | false;
-  /** The state of the mutation that `onSend` starts. */
-  sendMutation: { isPending: boolean; submittedAt: number; data?: { resendAfterSeconds: number } };
+  /** The request that `onSend` started. */
+  codeRequest: CodeRequest | undefined;
   onSend: () => void;
   onSubmit: () => void;
 }
@@ -30,22 +33,27 @@ function useRemainingSeconds(startedAtMs: number, durationSeconds: number): numb
 }
 
 export function SmsCodeField({
-  sendMutation,
+  codeRequest,
   onSend,
   onSubmit,
   ...fieldProps
 }: SmsCodeFieldProps): ReactNode {
   const t = useSignInStrings();
   const seconds = useRemainingSeconds(
-    sendMutation.submittedAt,
-    sendMutation.data?.resendAfterSeconds ?? 0,
+    codeRequest?.submittedAt ?? 0,
+    codeRequest?.data?.resendAfterSeconds ?? 0,
   );
+
+  function describeRequest({ phone, data, error }: CodeRequest): string | undefined {
+    if (data) return t('codeSent', { phone: formatPhone(phone) });
+    return error instanceof NetworkError ? t('codeMayArrive') : undefined;
+  }
 
   return (
     <TextField
       {...fieldProps}
       label={t('code')}
-      hint={sendMutation.data && t('codeSent')}
+      hint={codeRequest && describeRequest(codeRequest)}
       inputMode="numeric"
       autoComplete="one-time-code"
       onSubmitEditing={onSubmit}
@@ -54,7 +62,7 @@ export function SmsCodeField({
           variant="plain"
           label={seconds > 0 ? t('resendIn', { seconds }) : t('sendCode')}
           disabled={seconds > 0}
-          isLoading={sendMutation.isPending}
+          isLoading={codeRequest?.isPending}
           onPress={onSend}
         />
       }

@@ -1,0 +1,59 @@
+import { hasErrorCode, type ApiClient } from '@coldchain/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useSetAtom } from 'jotai';
+import { RESET } from 'jotai/utils';
+import type { ReactNode } from 'react';
+
+import { resolveOutcome } from '../../api/outcome';
+import { useApi } from '../../api/services';
+import { sessionAtom } from '../../api/session';
+import { ConfirmActions, Dialog } from '../../ui/dialog';
+import { useShowToast } from '../../ui/toast';
+import { AccountLine } from '../me/account-line';
+import { formatPhone } from '../me/format-phone';
+import { useProfile } from '../me/queries';
+import { usePrivacyStrings } from './strings';
+
+/** A deletion revokes the account's sessions, so a rejected token shows that it took effect. */
+async function findDeletion(api: ApiClient): Promise<'deleted' | undefined> {
+  try {
+    await api.getProfile();
+    return undefined;
+  } catch (error) {
+    if (hasErrorCode(error, 'unauthorized')) return 'deleted';
+    throw error;
+  }
+}
+
+/** Owns its mutation, so that it never reopens with an earlier refusal. */
+export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const t = usePrivacyStrings();
+  const api = useApi();
+  const showToast = useShowToast();
+  const setSession = useSetAtom(sessionAtom);
+  const { data: profile } = useProfile();
+
+  const deleteAccount = useMutation({
+    mutationFn: () => resolveOutcome<unknown>(api.deleteAccount(), () => findDeletion(api)),
+    // The socket can end the session, and so clear `profile`, before the reply arrives.
+    onMutate: () => profile?.phone,
+    onSuccess(_reply, _input, phone) {
+      setSession(RESET);
+      const title = phone ? t('deletedNamed', { phone: formatPhone(phone) }) : t('deleted');
+      showToast({ tone: 'success', title });
+    },
+  });
+
+  return (
+    <Dialog title={t('deleteTitle')} onClose={onClose}>
+      <AccountLine />
+      <ConfirmActions
+        message={t('deleteMessage')}
+        confirmLabel={t('deleteAccount')}
+        mutation={deleteAccount}
+        onConfirm={() => deleteAccount.mutate()}
+        onClose={onClose}
+      />
+    </Dialog>
+  );
+}
