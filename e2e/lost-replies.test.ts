@@ -115,6 +115,7 @@ test('a revocation whose reply is lost is confirmed', async ({ page, stack }) =>
 
   await getButton(page, 'Tracking link').click();
   await getButton(page, 'Revoke link').click();
+  await expect(page.getByRole('dialog')).toContainText(shipment.order.number);
   await getButton(page, 'Revoke link').click();
 
   await expect(getText(page, 'was revoked')).toBeVisible();

@@ -16,11 +16,23 @@ import { QueryView } from '../../ui/query-view';
 import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
+import { useOrder } from '../orders/queries';
 import { useTrackingStrings } from './strings';
 
 interface StopKey {
   orderId: string;
   seq: number;
+}
+
+/** Names the order and the stop that a link is for. */
+function StopLine({ orderId, seq }: StopKey): ReactNode {
+  const { formatRegion, formatStop } = useFormat();
+  const { data: order } = useOrder(orderId);
+  const stop = order?.stops.find((candidate) => candidate.seq === seq);
+  if (!order || !stop) return null;
+
+  const parts = [order.number, formatStop(seq, order.stops.length), formatRegion(stop.address)];
+  return <Text bold>{parts.join(' · ')}</Text>;
 }
 
 function LinkDetails({ link, onRevoke }: { link: TrackingLink; onRevoke: () => void }): ReactNode {
@@ -83,6 +95,7 @@ function TrackingLinkDialog({
   if (isConfirming) {
     return (
       <Dialog title={t('revokeTitle')} onClose={onClose}>
+        <StopLine {...params} />
         <ConfirmActions
           message={t('revokeMessage')}
           confirmLabel={t('revoke')}
@@ -95,7 +108,8 @@ function TrackingLinkDialog({
   }
 
   return (
-    <Dialog title={t('stopLink', { seq })} onClose={onClose}>
+    <Dialog title={t('link')} onClose={onClose}>
+      <StopLine {...params} />
       <Text color="neutral">{t('explanation')}</Text>
       <QueryView query={query}>
         {(link) =>
