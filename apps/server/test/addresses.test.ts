@@ -123,3 +123,22 @@ test.for([
 
   await expectErrorCode(otherShipper.api[endpointName]({ params, body }), 'not_found');
 });
+
+test('an entry keeps its ten latest previous versions, newest first', async ({ stack }) => {
+  const { api, params } = await signInWithAddress(stack);
+
+  for (const door of range(12)) {
+    await api.updateAddress({ params, body: buildEntry({ text: `Door ${door}` }) });
+  }
+
+  const [{ previousVersions }] = await api.listAddresses();
+  expect(previousVersions).toMatchObject(range(10, 0).map((door) => ({ text: `Door ${door}` })));
+});
+
+test('a new label adds no previous version', async ({ stack }) => {
+  const { api, params } = await signInWithAddress(stack);
+
+  const entry = await api.updateAddress({ params, body: buildEntry({ label: 'Old store' }) });
+
+  expect(entry).not.toHaveProperty('previousVersions');
+});

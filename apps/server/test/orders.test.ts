@@ -108,3 +108,24 @@ test('repeating trip steps adds nothing to the timeline', async ({ stack }) => {
     'unloaded',
   ]);
 });
+
+test('lookUpOrder finds an order by its requestId once it is booked', async ({ stack }) => {
+  const shipper = await signInShipper(stack);
+  const body = await buildOrderRequest(stack, shipper);
+  const query = { requestId: body.requestId };
+  expect(await shipper.api.lookUpOrder({ query })).toEqual({ order: null });
+
+  const { id } = await shipper.api.bookOrder({ body });
+
+  expect(await shipper.api.lookUpOrder({ query })).toMatchObject({ order: { id } });
+});
+
+test("lookUpOrder does not find another shipper's order", async ({ stack }) => {
+  const shipper = await signInShipper(stack);
+  const body = await buildOrderRequest(stack, shipper);
+  await shipper.api.bookOrder({ body });
+
+  const { api } = await signInShipper(stack);
+
+  expect(await api.lookUpOrder({ query: { requestId: body.requestId } })).toEqual({ order: null });
+});

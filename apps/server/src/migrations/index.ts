@@ -23,6 +23,7 @@ import { MAP_CALLS } from './0023-map-calls';
 import { ADDRESS_PHONES } from './0024-address-phones';
 import { INCREMENTAL_DETECTION } from './0025-incremental-detection';
 import { LANGUAGE_CHOICE } from './0026-language-choice';
+import { ADDRESS_VERSIONS } from './0027-address-versions';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -51,4 +52,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0024-address-phones': ADDRESS_PHONES,
   '0025-incremental-detection': INCREMENTAL_DETECTION,
   '0026-language-choice': LANGUAGE_CHOICE,
+  '0027-address-versions': ADDRESS_VERSIONS,
 };

@@ -2,7 +2,7 @@ import { MAX_PASTED_TEXT_LENGTH, MAX_SAVED_ADDRESSES } from '@coldchain/domain';
 
 import type { EndpointTable } from '../endpoint';
 import { defineText, idField, stringField } from '../fields';
-import { allowNull, defineList, defineObject, type Infer } from '../schema';
+import { allowMissing, allowNull, defineList, defineObject, type Infer } from '../schema';
 import { addressFields, definePlaceInput, regionNameFields } from './places';
 
 export const labeledAddressFields = { ...addressFields, label: defineText(20).allow('') };
@@ -14,6 +14,9 @@ const savedAddressSchema = defineObject({
   id: idField,
   ...labeledAddressFields,
   ...regionNameFields,
+  previousVersions: allowMissing(
+    defineList(defineObject(addressFields)).description('What edits have replaced, newest first'),
+  ),
 });
 export type SavedAddress = Infer<typeof savedAddressSchema>;
 

@@ -93,6 +93,14 @@ export const orderEndpoints = {
     body: orderRequestSchema,
     reply: orderSchema,
   },
+  lookUpOrder: {
+    summary: 'Find the order that a submission created. `order` is null if there is none yet.',
+    method: 'GET',
+    path: '/v1/order-lookup',
+    access: 'shipper',
+    query: defineObject({ requestId: idField }),
+    reply: defineObject({ order: allowNull(orderSchema) }),
+  },
   getOrder: {
     summary: 'Get an order',
     method: 'GET',

@@ -1,16 +1,19 @@
 import {
+  addressFields,
   ApiError,
   labeledAddressFields,
   type LabeledAddress,
   type SavedAddress,
 } from '@coldchain/contract';
-import { getRegionNames, MAX_SAVED_ADDRESSES, resolvePlace } from '@coldchain/domain';
-import type { Generated, Selectable } from 'kysely';
+import { getRegionNames, MAX_SAVED_ADDRESSES, resolvePlace, type Address } from '@coldchain/domain';
+import type { ColumnType, Generated, Selectable } from 'kysely';
 import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type ShipperContext } from '../../platform/context';
 import { pickFields } from '../../platform/database/rows';
 import { getConfig } from '../config/platform-config';
+
+const MAX_PREVIOUS_VERSIONS = 10;
 
 interface AddressColumns extends Omit<LabeledAddress, 'contactExtension' | 'otherPhones'> {
   contactExtension: string | null;
@@ -21,6 +24,7 @@ interface AddressesTable extends AddressColumns {
   id: Generated<string>;
   seq: Generated<number>;
   userId: string;
+  previousVersions: ColumnType<Address[], never, string>;
 }
 
 declare module '../../platform/database/tables' {
@@ -36,6 +40,7 @@ function toSavedAddress(row: Selectable<AddressesTable>): SavedAddress {
     contactExtension: row.contactExtension ?? undefined,
     otherPhones: row.otherPhones ?? undefined,
     ...getRegionNames(row.cityCode),
+    ...(row.previousVersions.length > 0 && { previousVersions: row.previousVersions }),
   };
 }
 
@@ -92,18 +97,36 @@ export async function createAddress(
   });
 }
 
+/** The `previousVersions` of `row` once `address` replaces it. A new label is not a new version. */
+function listReplacedVersions(row: Selectable<AddressesTable>, address: AddressColumns): Address[] {
+  if (isMatch(row, pickFields(address, addressFields))) return row.previousVersions;
+
+  const version = pickFields(toSavedAddress(row), addressFields);
+  return [version, ...row.previousVersions].slice(0, MAX_PREVIOUS_VERSIONS);
+}
+
 export async function updateAddress(
   context: ShipperContext,
   addressId: string,
   input: LabeledAddress,
 ): Promise<SavedAddress> {
-  const row = await context.db
-    .updateTable('addresses')
-    .set(await resolveAddress(context, input))
-    .where('id', '=', addressId)
-    .returningAll()
-    .executeTakeFirstOrThrow(() => createNotFoundError(addressId));
-  return toSavedAddress(row);
+  const address = await resolveAddress(context, input);
+
+  return runInTransaction(context, async ({ db }) => {
+    const oldRow = await db
+      .selectFrom('addresses')
+      .selectAll()
+      .where('id', '=', addressId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => createNotFoundError(addressId));
+    const row = await db
+      .updateTable('addresses')
+      .set({ ...address, previousVersions: JSON.stringify(listReplacedVersions(oldRow, address)) })
+      .where('id', '=', addressId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toSavedAddress(row);
+  });
 }
 
 export async function deleteAddress({ db }: ShipperContext, addressId: string): Promise<void> {

@@ -25,7 +25,7 @@ import { publishOrderChange } from './write-order';
 type PricedRequest = OrderRequest &
   Pick<OrderRow, 'distanceKm' | 'durationSec' | 'distanceEstimated' | 'priceLines'>;
 
-function findByRequestId(
+export function findByRequestId(
   { db, userId }: ShipperContext,
   requestId: string,
 ): Promise<OrderRow | undefined> {

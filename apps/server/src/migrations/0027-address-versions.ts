@@ -1,0 +1,3 @@
+export const ADDRESS_VERSIONS = /* sql */ `
+  alter table addresses add column previous_versions jsonb not null default '[]';
+`;
