@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ChipScroller } from './chip-scroller';
 import { Row } from './layout';
 import { Text } from './text';
 import { RADII, SPACING, useTheme } from './theme';
@@ -24,23 +25,29 @@ export function ChipGroup<Value>({
   scrollable,
 }: ChipGroupProps<Value>): ReactNode {
   const { colors, tints } = useTheme();
+  const selectedChipRef = useRef<View>(null);
+  const selectedLabel = options.find((option) => option.value === value)?.label;
 
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scrollable}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, { backgroundColor: isSelected ? colors.primary : tints.neutral }]}
-          >
-            <Text bold={isSelected} color={isSelected ? 'onTone' : 'text'}>
-              {option.label}
-            </Text>
-          </Touchable>
+          <View key={option.label} ref={isSelected ? selectedChipRef : null} collapsable={false}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.chip,
+                { backgroundColor: isSelected ? colors.primary : tints.neutral },
+              ]}
+            >
+              <Text bold={isSelected} color={isSelected ? 'onTone' : 'text'}>
+                {option.label}
+              </Text>
+            </Touchable>
+          </View>
         );
       })}
     </Row>
@@ -48,18 +55,12 @@ export function ChipGroup<Value>({
   if (!scrollable) return chips;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
+    <ChipScroller selectedChipRef={selectedChipRef} selectedLabel={selectedLabel}>
       {chips}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
   chip: { alignItems: 'center', paddingHorizontal: SPACING.md, borderRadius: RADII.control },
-  scroller: { flexGrow: 0, flexShrink: 0 },
 });

@@ -60,7 +60,6 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const [initialState] = useState(() => createFormState(initialAddress, markets));
   const [state, setState] = useState(initialState);
   const [pastedText, setPastedText] = useState('');
-  const [parseCount, setParseCount] = useState(0);
   const [shouldSaveToBook, setShouldSaveToBook] = useState(usage === 'address_book');
   const [failedAttemptCount, setFailedAttemptCount] = useState(0);
 
@@ -95,7 +94,6 @@ export function AddressForm(props: AddressFormProps): ReactNode {
 
   function applyParsed(parsed: ParsedAddress): void {
     setState((current) => applyParsedAddress(current, parsed, { marketsOnly }));
-    setParseCount((count) => count + 1);
   }
 
   function closeWithAddress(address: Address): void {
@@ -165,8 +163,6 @@ export function AddressForm(props: AddressFormProps): ReactNode {
       )}
       {place ? (
         <SelectedPlace
-          // Remounting brings a pasted district's chip into view.
-          key={parseCount}
           place={place}
           shortcuts={shortcuts}
           onSelect={choosePlace}

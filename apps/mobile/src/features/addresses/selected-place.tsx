@@ -1,6 +1,5 @@
 import { findMarket, getCenterPlace, getCity, type Place } from '@coldchain/domain';
-import sortBy from 'lodash/sortBy';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
 import { useFormat } from '../../i18n/format';
@@ -34,9 +33,6 @@ export function SelectedPlace({
   const { districts, province } = getCity(place.cityCode);
   const title = market ? market[nameField] : formatRegion(place);
   const subtitle = market ? describeMarket(market) : province[nameField];
-  // The initial district comes first so that it is visible. Later choices do not move the chips.
-  const [initialDistrictCode] = useState(place.districtCode);
-  const sortedDistricts = sortBy(districts, ({ code }) => code !== initialDistrictCode);
 
   return (
     <Card>
@@ -51,7 +47,7 @@ export function SelectedPlace({
         <ChipGroup
           scrollable
           label={t('district')}
-          options={sortedDistricts.map((district) => ({
+          options={districts.map((district) => ({
             value: district.code,
             label: district[nameField],
           }))}

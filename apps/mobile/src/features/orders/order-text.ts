@@ -2,7 +2,6 @@ import type { Order } from '@coldchain/contract';
 import {
   DAY,
   formatBandLimits,
-  formatClockTime,
   formatNumber,
   getElapsedMs,
   type PickupWindow,
@@ -12,6 +11,7 @@ import {
 import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
 import { useOrderStrings } from './strings';
+import { formatWindowEnd } from './window-text';
 
 interface OrderText {
   formatBand: (band: TempBand) => string;
@@ -40,9 +40,11 @@ export function useOrderText(): OrderText {
     formatService: ({ serviceType, vehicleLengthM: lengthM }) =>
       lengthM ? `${terms(serviceType)} · ${t('vehicleLength', { lengthM })}` : terms(serviceType),
     formatWindow({ windowStart, windowEnd }) {
-      const formatEnd =
-        getElapsedMs(windowStart, windowEnd) < DAY ? formatClockTime : formatDateTime;
-      return `${formatDateTime(windowStart)}–${formatEnd(windowEnd)}`;
+      const isWithinDay = getElapsedMs(windowStart, windowEnd) < DAY;
+      const end = isWithinDay
+        ? formatWindowEnd({ windowStart, windowEnd })
+        : formatDateTime(windowEnd);
+      return `${formatDateTime(windowStart)}–${end}`;
     },
   };
 }

@@ -1,10 +1,8 @@
 import {
   addMs,
   DAY,
-  formatChinaDate,
   formatClockTime,
   HOUR,
-  parseChinaDate,
   type Instant,
   type PickupWindow,
 } from '@coldchain/domain';
@@ -18,6 +16,7 @@ import { ChipGrid } from '../../ui/chip-grid';
 import { ChipGroup } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
 import { Caption } from '../../ui/text';
+import { formatWindowEnd, getDayStart } from './window-text';
 
 const DAY_COUNT = 30;
 const SLOT_DURATION = 3 * HOUR;
@@ -29,8 +28,6 @@ const useStrings = defineStrings({
   tomorrow: { en: 'Tomorrow', zh: '明天' },
 });
 
-const getDayStart = (instant: Instant): Instant => parseChinaDate(formatChinaDate(instant));
-
 function listFutureSlotStarts(dayStart: Instant, now: Instant): Instant[] {
   const slotStarts = times(DAY / SLOT_DURATION, (index) => addMs(dayStart, index * SLOT_DURATION));
   return slotStarts.filter((start) => start > now);
@@ -41,8 +38,8 @@ const toWindow = (windowStart: Instant): PickupWindow => ({
   windowEnd: addMs(windowStart, SLOT_DURATION),
 });
 
-function formatSlot({ windowStart, windowEnd }: PickupWindow): string {
-  return `${formatClockTime(windowStart)}–${formatClockTime(windowEnd).replace('00:00', '24:00')}`;
+function formatSlot(window: PickupWindow): string {
+  return `${formatClockTime(window.windowStart)}–${formatWindowEnd(window)}`;
 }
 
 interface WindowPickerProps {
