@@ -44,6 +44,19 @@ test('selecting a place keeps a typed street', () => {
   expect(selectPlace(state, EXACT_PLACE, '菜仓路21号').inputs.text).toBe('Gate 3');
 });
 
+test.each([
+  ['directly', openAddress()],
+  ['after Change', clearPlace(openAddress())],
+])('a pin chosen %s keeps the street of a reopened address', (_, state) => {
+  expect(selectPlace(state, EXACT_PLACE, '鲜运路7号').inputs.text).toBe('菜仓路21号');
+});
+
+test('a search result replaces the street of a reopened address', () => {
+  const state = selectNamedPlace(clearPlace(openAddress()), EXACT_PLACE, '鲜运路7号');
+
+  expect(state.inputs.text).toBe('鲜运路7号');
+});
+
 test('selecting a market puts its name before a typed street', () => {
   const state = selectNamedPlace(setInput(EMPTY_STATE, 'text', '3-105'), MARKET_PLACE, MARKET.name);
 

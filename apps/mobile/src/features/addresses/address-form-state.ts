@@ -24,6 +24,8 @@ export interface AddressFormState {
   searchInput: string;
   /** The user typed or pasted `inputs.text`, so choosing a place must not overwrite it. */
   isStreetEdited: boolean;
+  /** The street that the form opened with, outside a market. Only a search result replaces it. */
+  storedStreet: string | null;
   /** `place` applies while the street contains this text. Empty if it applies to any street. */
   placeKey: string;
 }
@@ -46,7 +48,13 @@ export function createFormState(
   const inputs = { text, contactName, contactPhone, otherPhones, label };
   const market = findMarket(address, markets);
   const placeKey = market && text.includes(market.name) ? market.name : getPlaceKey(text);
-  return { place: address, inputs, searchInput: '', isStreetEdited: false, placeKey };
+  const storedStreet = address && !market ? text : null;
+  return { place: address, inputs, searchInput: '', isStreetEdited: false, storedStreet, placeKey };
+}
+
+/** Whether the street is the user's own text, from this form or from an earlier one. */
+function hasUserStreet({ isStreetEdited, inputs, storedStreet }: AddressFormState): boolean {
+  return isStreetEdited || inputs.text === storedStreet;
 }
 
 export function setInput(
@@ -68,7 +76,7 @@ export function selectPlace(
   place: Place,
   placeText?: string,
 ): AddressFormState {
-  const text = placeText && !state.isStreetEdited ? placeText : state.inputs.text;
+  const text = placeText && !hasUserStreet(state) ? placeText : state.inputs.text;
   return { ...state, place, inputs: { ...state.inputs, text }, searchInput: '', placeKey: '' };
 }
 
@@ -78,7 +86,8 @@ export function selectNamedPlace(
   place: Place,
   placeText: string,
 ): AddressFormState {
-  const selected = selectPlace(state, place, placeText);
+  const storedStreet = placeText ? null : state.storedStreet;
+  const selected = selectPlace({ ...state, storedStreet }, place, placeText);
   const { text } = selected.inputs;
   const isMarket = place.marketId !== null;
   if (isMarket && text.includes(placeText)) return { ...selected, placeKey: placeText };
@@ -91,7 +100,7 @@ export function selectNamedPlace(
 
 /** Also clears a street address that came with the place. */
 export function clearPlace(state: AddressFormState): AddressFormState {
-  const text = state.isStreetEdited || state.place?.approximate ? state.inputs.text : '';
+  const text = hasUserStreet(state) || state.place?.approximate ? state.inputs.text : '';
   return { ...state, place: null, inputs: { ...state.inputs, text }, placeKey: '' };
 }
 
