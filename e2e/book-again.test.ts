@@ -1,4 +1,10 @@
-import { bookOrder, createSettledShipment, signInShipper } from '@coldchain/dev-server';
+import {
+  bookOrder,
+  buildAddress,
+  CITY_CODES,
+  createSettledShipment,
+  signInShipper,
+} from '@coldchain/dev-server';
 import { expect } from '@playwright/test';
 import pick from 'lodash/pick';
 
@@ -108,4 +114,59 @@ test('an unedited copy is replaced without a question', async ({ page, stack }) 
   await pressFrequentRoute(page);
 
   await expectHeading(page, 'Book again');
+});
+
+test('Submit leads to the missing appointment number', async ({ page, stack }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const shipper = await signInShipper(stack);
+  const warehouseDelivery = { name: 'North depot', appointmentNo: 'A-1' };
+  await bookOrder(stack, shipper, { warehouseDelivery });
+  await openSignedIn(page, shipper);
+  await pressFrequentRoute(page);
+  await chooseLastSlot(page);
+
+  await getButton(page, 'Submit').click();
+
+  await expect(getText(page, 'Enter the appointment number')).toBeInViewport({ ratio: 1 });
+});
+
+test('the last slot ends at 24:00 in the summary', async ({ page }) => {
+  await openDraft(page, { path: '/book-again' });
+
+  await chooseLastSlot(page);
+
+  await expect(getButton(page, /^Pickup time/)).toContainText('21:00–24:00');
+});
+
+test.describe('after a saved address was corrected', () => {
+  const ADDRESS = buildAddress(CITY_CODES.hangzhou);
+  const CORRECTION = { text: '鲜运路7号', contactName: '收货处', contactPhone: '10000000007' };
+  let shipper;
+
+  test.beforeEach(async ({ stack }) => {
+    shipper = await signInShipper(stack);
+    const body = { ...ADDRESS, label: '' };
+    const { id: addressId } = await shipper.api.createAddress({ body });
+    await bookOrder(stack, shipper, { stops: [ADDRESS] });
+    await shipper.api.updateAddress({ params: { addressId }, body: { ...body, ...CORRECTION } });
+  });
+
+  test('Book again offers the corrected address', async ({ page }) => {
+    await openSignedIn(page, shipper);
+    await pressFrequentRoute(page);
+
+    await getButton(page, 'Use the corrected address').click();
+    await chooseLastSlot(page);
+
+    expect(await submitOrder(page, shipper)).toMatchObject({ stops: [{ address: CORRECTION }] });
+  });
+
+  test('a resumed draft keeps its address until the offer is accepted', async ({ page }) => {
+    await openDraft(page, { shipper, path: '/' });
+
+    await getButton(page, 'Continue your draft').click();
+
+    await expect(getButton(page, 'Use the corrected address')).toBeVisible();
+    expect(await submitOrder(page, shipper)).toMatchObject({ stops: [{ address: ADDRESS }] });
+  });
 });

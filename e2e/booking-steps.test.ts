@@ -2,7 +2,7 @@ import { signInShipper } from '@coldchain/dev-server';
 import { HOUR } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { expectHeading, getButton, getField, getText } from './support/app';
+import { expectHeading, getButton, getChoice, getField, getText } from './support/app';
 import {
   buildStops,
   goToNextStep,
@@ -92,6 +92,45 @@ test('the three extras are booked with a price line each', async ({ page, stack 
   });
 });
 
+for (const [step, nextTitle] of [
+  ['route', 'Goods'],
+  ['coupon', 'Quote summary'],
+]) {
+  test(`a double tap on Next at the ${step} step advances one step`, async ({ page, stack }) => {
+    await openDraft(page, { shipper: await signInShipper(stack), path: `/book/${step}` });
+    await expect(getText(page, /^¥[\d,.]+$/)).toBeVisible();
+    const orderRequests = recordRequests(page, '/v1/orders');
+
+    await getButton(page, 'Next').dblclick({ delay: 40 });
+
+    await expectHeading(page, nextTitle);
+    expect(orderRequests).toEqual([]);
+  });
+}
+
+test('a double tap on Done does not submit', async ({ page, stack }) => {
+  await openDraft(page, { shipper: await signInShipper(stack) });
+  await expect(getButton(page, 'Submit')).toBeEnabled();
+  await getButton(page, /^Goods/).click();
+  const orderRequests = recordRequests(page, '/v1/orders');
+
+  await getButton(page, 'Done').dblclick({ delay: 40 });
+
+  await expect(getButton(page, 'Submit')).toBeEnabled();
+  expect(orderRequests).toEqual([]);
+});
+
+test("the chosen day's chip is on screen when its step reopens", async ({ page }) => {
+  const lastDay = page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').last();
+  await page.goto('/book/window');
+  await lastDay.click();
+  await getChoice(page, '09:00–12:00').click();
+
+  await page.reload();
+
+  await expect(lastDay).toBeInViewport({ ratio: 0.99 });
+});
+
 test.describe('with three stops', () => {
   const getStops = (page) => getButton(page, /^Stop \d/);
 
@@ -104,6 +143,20 @@ test.describe('with three stops', () => {
     await getButton(page, 'Move stop 1 down').click();
 
     await expect(getStops(page)).toContainText(['Beijing', 'Suzhou', 'Nanjing']);
+  });
+
+  test("a double tap on a stop's Remove button removes one stop", async ({ page }) => {
+    await getButton(page, 'Remove stop 1').dblclick({ delay: 40 });
+
+    await expect(getStops(page)).toContainText(['Nanjing', 'Beijing']);
+  });
+
+  test('Undo puts a removed stop back in its place', async ({ page }) => {
+    await getButton(page, 'Remove stop 2').click();
+
+    await getButton(page, 'Undo').click();
+
+    await expect(getStops(page)).toContainText(['Suzhou', 'Nanjing', 'Beijing']);
   });
 
   test('dragging a handle reorders the stops', async ({ page }) => {

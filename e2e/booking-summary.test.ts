@@ -11,6 +11,7 @@ import { expect } from '@playwright/test';
 import { getButton, getCard, getChoice, getText } from './support/app';
 import { buildStops, openDraft, setLegDistance, submitOrder } from './support/booking';
 import { test } from './support/fixtures';
+import { FAILED_REQUEST_PATTERN } from './support/network';
 
 const DETOUR_STOPS = buildStops('beijing', 'suzhou', 'nanjing');
 
@@ -40,6 +41,49 @@ test('a coupon that does not apply is disabled and says why', async ({ page, sta
   await expect(getChoice(page, /^¥300.00.*¥6,804.00 below the minimum/)).toBeDisabled();
   await expect(getChoice(page, /^¥100.00.*Used on another order/)).toBeDisabled();
   await expect(getChoice(page, /^¥20.00/)).toBeChecked();
+});
+
+test('the coupon step shows a failed request as an error', async ({
+  page,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
+  await page.route('**/v1/coupons', (route) => route.abort());
+
+  await openDraft(page, { shipper: await signInShipper(stack), path: '/book/coupon' });
+
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getText(page, 'No coupons')).toBeHidden();
+});
+
+test('the coupon step offers the unclaimed gift', async ({ page, stack }) => {
+  setLegDistance(stack, 200);
+  await openDraft(page, { shipper: await signInShipper(stack), path: '/book/coupon' });
+
+  await getButton(page, 'Welcome gift').click();
+  await getButton(page, 'Claim').click();
+
+  await expect(getChoice(page, /^¥100.00/)).toBeChecked();
+});
+
+test('the summary shows markets, streets, contacts, declared value and warehouse', async ({
+  page,
+}) => {
+  const [market] = DEFAULT_CONFIG.markets;
+  const pickup = buildAddress(market.cityCode, { ...getMarketPlace(market), text: '东区3-105' });
+  const warehouse = {
+    hasWarehouseDelivery: true,
+    warehouseName: 'North depot',
+    appointmentNo: 'A-1',
+  };
+
+  await openDraft(page, { pickup, declaredValueYuan: '20万', ...warehouse });
+
+  await expect(getButton(page, /^Pickup and drop-off/)).toContainText(
+    new RegExp(`${market.english}.*东区3-105.*仓库值班 10000000000.*Hangzhou.*冷链物流园`),
+  );
+  await expect(getButton(page, /^Extra services/)).toContainText(/¥200,000.00.*North depot · A-1/s);
 });
 
 test('one tap switches to the consolidated line at the price shown', async ({ page, stack }) => {

@@ -7,7 +7,7 @@ afterEach(() => expect(listConsoleErrors()).toEqual([]));
 const findText = (text) => screen.findAllByText(text, { exact: false });
 
 async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test.each([

@@ -5,8 +5,10 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { userIdAtom } from '../api/session';
+import { SubmissionWatcher } from '../features/booking/submission-watcher';
 import { usePendingRevocations } from '../features/me/sign-out';
 import { MessageNotifier } from '../features/notifications/message-notifier';
+import { SessionExpiryDialog } from '../features/sign-in/session-expiry-dialog';
 import { NotificationBanners } from '../platform/notifications/notifications';
 import { MAX_CONTENT_WIDTH, useTheme } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
@@ -35,6 +37,7 @@ export function AppRoot(): ReactNode {
         <NavigationContainer linking={LINKING} theme={navigationTheme}>
           <RootNavigator />
           {userId !== undefined && <MessageNotifier key={userId} />}
+          {userId === undefined ? <SessionExpiryDialog /> : <SubmissionWatcher />}
         </NavigationContainer>
         <ToastHost />
       </View>

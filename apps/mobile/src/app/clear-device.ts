@@ -4,7 +4,9 @@ import { RESET } from 'jotai/utils';
 
 import { deleteStoredCache } from '../api/query-cache';
 import { userIdAtom } from '../api/session';
+import { earlierOrderAtom } from '../features/booking/complete-submission';
 import { draftAtom } from '../features/booking/draft';
+import { restoreDraftAtom } from '../features/booking/suspended-drafts';
 import { lastMessageSeqAtom } from '../features/notifications/message-cursor';
 import { notifications } from '../platform/notifications/notifications';
 import { deleteSharedFiles } from '../platform/share-file';
@@ -26,6 +28,15 @@ export function clearDeviceOnSignOut(
     deleteSharedFiles();
     void notifications.cancelAllNotifications();
     store.set(draftAtom, RESET);
+    store.set(earlierOrderAtom, null);
     store.set(lastMessageSeqAtom, RESET);
+  });
+}
+
+/** Gives an account that signs in the draft that its expired session left. */
+export function restoreDraftOnSignIn(store: ReturnType<typeof createStore>): void {
+  store.sub(userIdAtom, () => {
+    const userId = store.get(userIdAtom);
+    if (userId !== undefined) store.set(restoreDraftAtom, userId);
   });
 }

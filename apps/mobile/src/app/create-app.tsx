@@ -1,7 +1,6 @@
 import { createApiClient } from '@coldchain/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createStore, Provider as StoreProvider } from 'jotai';
-import { RESET } from 'jotai/utils';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,11 +11,12 @@ import { createQueryClient } from '../api/query-cache';
 import { persistQueryCache } from '../api/query-persistence';
 import { syncServerTimeAtom } from '../api/server-clock';
 import { ServicesContext } from '../api/services';
-import { sessionAtom, tokenAtom } from '../api/session';
+import { tokenAtom } from '../api/session';
 import { MapViewContext, type MapViewProps } from '../features/map/map-view';
+import { expireSessionAtom } from '../features/sign-in/session-expiry';
 import { resolveApiUrl } from '../platform/api-url';
 import { AppRoot } from './app-root';
-import { clearDeviceOnSignOut } from './clear-device';
+import { clearDeviceOnSignOut, restoreDraftOnSignIn } from './clear-device';
 
 interface AppDependencies {
   apiUrl: string | undefined;
@@ -34,7 +34,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
     getToken: () => store.get(tokenAtom),
     onServerTime: (serverTime) => store.set(syncServerTimeAtom, serverTime),
     onUnauthorized(rejectedToken) {
-      if (rejectedToken === store.get(tokenAtom)) store.set(sessionAtom, RESET);
+      if (rejectedToken === store.get(tokenAtom)) store.set(expireSessionAtom);
     },
   });
   const services = { apiUrl, api, liveClient: new LiveClient(apiUrl) };
@@ -42,6 +42,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   watchConnectivity();
   persistQueryCache(queryClient);
   clearDeviceOnSignOut(store, queryClient);
+  restoreDraftOnSignIn(store);
 
   return function App() {
     return (

@@ -1,7 +1,6 @@
 import { MINUTE } from '@coldchain/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
-import { RESET } from 'jotai/utils';
 import { useEffect, useMemo } from 'react';
 
 import { isLivePausedAtom, useIsOnline } from '../api/connectivity';
@@ -9,7 +8,8 @@ import { getOrderKey, getOrdersKey, refreshQueries } from '../api/query-cache';
 import { createRefreshQueue } from '../api/refresh-queue';
 import { syncServerTimeAtom } from '../api/server-clock';
 import { useLiveEvents, useServices } from '../api/services';
-import { isSessionExpiredAtom, sessionAtom, tokenAtom } from '../api/session';
+import { isSessionExpiredAtom, tokenAtom } from '../api/session';
+import { expireSessionAtom } from '../features/sign-in/session-expiry';
 
 const POLL_INTERVAL_MS = MINUTE;
 
@@ -19,7 +19,7 @@ export function useLiveUpdates(): void {
   const queryClient = useQueryClient();
   const token = useAtomValue(tokenAtom);
   const isOnline = useIsOnline();
-  const setSession = useSetAtom(sessionAtom);
+  const expireSession = useSetAtom(expireSessionAtom);
   const syncServerTime = useSetAtom(syncServerTimeAtom);
   const [isPaused, setIsPaused] = useAtom(isLivePausedAtom);
   const isSessionExpired = useAtomValue(isSessionExpiredAtom);
@@ -41,8 +41,8 @@ export function useLiveUpdates(): void {
 
   // A reachable server rejects an expired token itself, and its clock is the reliable one.
   useEffect(() => {
-    if (isSessionExpired && (isPaused || !isOnline)) setSession(RESET);
-  }, [isSessionExpired, isPaused, isOnline, setSession]);
+    if (isSessionExpired && (isPaused || !isOnline)) expireSession();
+  }, [isSessionExpired, isPaused, isOnline, expireSession]);
 
   useLiveEvents((event) => {
     switch (event.type) {
@@ -60,7 +60,7 @@ export function useLiveUpdates(): void {
       case 'disconnected':
         return setIsPaused(true);
       case 'unauthorized':
-        return setSession(RESET);
+        return expireSession();
     }
   });
 }

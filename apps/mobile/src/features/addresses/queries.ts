@@ -11,9 +11,12 @@ const ADDRESSES_KEY = ['addresses'];
 const SEARCH_DEBOUNCE_MS = 300;
 const MIN_SEARCH_LENGTH = 2;
 
-export function useSavedAddresses(): UseQueryResult<SavedAddress[]> {
+export function useSavedAddresses(options?: {
+  refetchOnMount: 'always';
+}): UseQueryResult<SavedAddress[]> {
   const api = useApi();
   return useQuery({
+    ...options,
     queryKey: ADDRESSES_KEY,
     queryFn: () => api.listAddresses(),
     enabled: useIsSignedIn(),

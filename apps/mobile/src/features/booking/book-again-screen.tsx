@@ -1,57 +1,45 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { Card, HeroCard } from '../../ui/card';
+import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';
-import { Caption, Text } from '../../ui/text';
-import { WindowPicker } from '../orders/window-picker';
-import { useDraft, useUpdateDraft } from './draft';
+import { useDraft } from './draft';
 import { useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
-import { useStepSummaries } from './step-summaries';
 import { SummaryStep } from './steps/summary-step';
 import { WarehouseField } from './steps/warehouse-field';
+import { WindowStep } from './steps/window-step';
 import { useBookingStrings } from './strings';
 import { SubmitOrderButton } from './submit-order-button';
 
-/** The fields that a copied order lacks, above its summary. */
+/** The summary of a copied order, with the fields that the copy lacks. */
 export function BookAgainScreen(): ReactNode {
   const t = useBookingStrings();
   const { hasWarehouseDelivery, warehouseName, appointmentNo } = useDraft();
   const values = useDraftValues();
-  const summaries = useStepSummaries(values);
-  const updateDraft = useUpdateDraft();
+  const [failedAttemptCount, setFailedAttemptCount] = useState(0);
+  const showErrors = failedAttemptCount > 0;
+  const hasMissingField = !values.window || values.warehouseDelivery === undefined;
+  const countFailedAttempt = (): void => setFailedAttemptCount(failedAttemptCount + 1);
 
   return (
     <Screen
       title={t('bookAgain')}
+      failedAttemptCount={failedAttemptCount}
       footer={
         <>
           <RunningPrice />
-          <SubmitOrderButton />
+          <SubmitOrderButton onMissingField={hasMissingField ? countFailedAttempt : undefined} />
         </>
       }
     >
-      {summaries.route !== undefined && (
-        <HeroCard>
-          <Text size="title" color="onBrand">
-            {summaries.route}
-          </Text>
-          <Caption color="onBrandMuted">{summaries.service}</Caption>
-          <Caption color="onBrandMuted">{summaries.goods}</Caption>
-        </HeroCard>
-      )}
-      <Card title={t('window')}>
-        <WindowPicker
-          value={values.window ?? null}
-          onChange={(window) => updateDraft({ window })}
-        />
-      </Card>
-      {hasWarehouseDelivery && (
-        <Card title={warehouseName}>
-          <WarehouseField name="appointmentNo" showErrors={appointmentNo !== ''} />
-        </Card>
-      )}
-      <SummaryStep values={values} />
+      <SummaryStep values={values}>
+        {hasWarehouseDelivery && (
+          <Card title={warehouseName}>
+            <WarehouseField name="appointmentNo" showErrors={showErrors || appointmentNo !== ''} />
+          </Card>
+        )}
+        <WindowStep title={t('window')} values={values} showErrors={showErrors} />
+      </SummaryStep>
     </Screen>
   );
 }

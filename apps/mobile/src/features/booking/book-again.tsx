@@ -1,14 +1,18 @@
 import type { Order } from '@coldchain/contract';
-import { useStore } from 'jotai';
-import { useState, type ReactNode } from 'react';
+import { useAtomValue, useStore } from 'jotai';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { defineStrings } from '../../i18n/define-strings';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
+import { useIsWithinDoubleTap } from '../../ui/double-tap';
 import { Text } from '../../ui/text';
 import { copyOrderToDraft } from './copy-order';
-import { draftAtom, hasUserInput } from './draft';
+import { draftAtom, hasUserInput, replaceDraftAtom } from './draft';
+import { useResumeDraft } from './resume-draft';
+import { useBookingStrings } from './strings';
+import { useIsSubmissionUnconfirmed } from './submission';
 
 const useStrings = defineStrings({
   title: { en: 'Replace your draft?', zh: '替换当前草稿？' },
@@ -18,7 +22,48 @@ const useStrings = defineStrings({
   },
   replace: { en: 'Replace draft', zh: '替换草稿' },
   open: { en: 'Open draft', zh: '查看草稿' },
+  continue: { en: 'Continue', zh: '继续下单' },
 });
+
+interface ReplaceDraftDialogProps {
+  onReplace: () => void;
+  onClose: () => void;
+}
+
+function ReplaceDraftDialog({ onReplace, onClose }: ReplaceDraftDialogProps): ReactNode {
+  const t = useStrings();
+  const bookingStrings = useBookingStrings();
+  const resumeDraft = useResumeDraft();
+  const isUnconfirmed = useIsSubmissionUnconfirmed();
+  const isInert = useIsWithinDoubleTap();
+  const hasDraft = hasUserInput(useAtomValue(draftAtom));
+
+  // The draft is cleared if its submission turns out to have created an order.
+  useEffect(() => {
+    if (!hasDraft) onClose();
+  }, [hasDraft, onClose]);
+
+  function openDraft(): void {
+    onClose();
+    resumeDraft();
+  }
+
+  if (isUnconfirmed) {
+    return (
+      <Dialog title={bookingStrings('unconfirmed')} onClose={onClose}>
+        <Text color="neutral">{bookingStrings('unconfirmedDetail')}</Text>
+        <Button label={t('continue')} isInert={isInert} onPress={onReplace} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog title={t('title')} onClose={onClose}>
+      <Text color="neutral">{t('message')}</Text>
+      <Button tone="danger" label={t('replace')} isInert={isInert} onPress={onReplace} />
+      <Button variant="plain" label={t('open')} isInert={isInert} onPress={openDraft} />
+    </Dialog>
+  );
+}
 
 interface BookAgain {
   bookAgain: (order: Order) => void;
@@ -27,7 +72,6 @@ interface BookAgain {
 }
 
 export function useBookAgain(): BookAgain {
-  const t = useStrings();
   const navigation = useAppNavigation();
   const store = useStore();
   const [unconfirmedOrder, setUnconfirmedOrder] = useState<Order | null>(null);
@@ -35,13 +79,8 @@ export function useBookAgain(): BookAgain {
 
   function replaceDraft(order: Order): void {
     closeDialog();
-    store.set(draftAtom, copyOrderToDraft(order));
+    store.set(replaceDraftAtom, copyOrderToDraft(order));
     navigation.navigate('BookAgain');
-  }
-
-  function openDraft(): void {
-    closeDialog();
-    navigation.navigate('NewOrder', { step: 'summary' });
   }
 
   function bookAgain(order: Order): void {
@@ -50,11 +89,7 @@ export function useBookAgain(): BookAgain {
   }
 
   const confirmDialog = unconfirmedOrder && (
-    <Dialog title={t('title')} onClose={closeDialog}>
-      <Text color="neutral">{t('message')}</Text>
-      <Button tone="danger" label={t('replace')} onPress={() => replaceDraft(unconfirmedOrder)} />
-      <Button variant="plain" label={t('open')} onPress={openDraft} />
-    </Dialog>
+    <ReplaceDraftDialog onReplace={() => replaceDraft(unconfirmedOrder)} onClose={closeDialog} />
   );
   return { bookAgain, confirmDialog };
 }

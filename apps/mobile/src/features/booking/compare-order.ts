@@ -1,63 +1,43 @@
-import {
-  goodsFields,
-  pricingFields,
-  windowFields,
-  type Order,
-  type OrderRequest,
-} from '@coldchain/contract';
-import { normalizePhone, type Address } from '@coldchain/domain';
+import { goodsFields, pricingFields, type Order } from '@coldchain/contract';
+import type { PlatformConfig } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 
+import { isSameAddress } from '../addresses/compare-address';
 import type { Draft } from './draft';
+import { parseDraft, toOrderValues } from './draft-validation';
 
-const COMPARED_FIELDS = [
-  'reference',
-  ...Object.keys({ ...pricingFields, ...goodsFields, ...windowFields }),
-];
+const COMPARED_FIELDS = ['reference', ...Object.keys({ ...pricingFields, ...goodsFields })];
 
-/** Normalizes text as the server does, and omits the fields that `resolvePlace` can overwrite. */
-function toExpectedAddress(address: Address): Partial<Address> {
-  const isMarket = address.marketId !== null;
-
-  return {
-    cityCode: address.cityCode,
-    text: address.text.trim(),
-    contactName: address.contactName.trim(),
-    contactPhone: normalizePhone(address.contactPhone),
-    ...(!isMarket && pick(address, address.approximate ? ['districtCode'] : ['lat', 'lng'])),
-  };
+export interface BookedSubmission {
+  requestId: string;
+  order: Order;
+  /** Differs from the draft's choice if that did not apply. Unknown if a lookup found `order`. */
+  submittedCouponId?: string | null;
 }
 
-function isAddressAsRequested(address: Address | undefined, requested: Address): boolean {
-  return (
-    address !== undefined &&
-    isMatch(address, toExpectedAddress(requested)) &&
-    address.contactExtension === requested.contactExtension &&
-    address.otherPhones === requested.otherPhones
-  );
-}
-
-/**
- * False if `order` was created by an earlier submission with the same `requestId`, and the user
- * has edited the draft since.
- */
-export function isOrderAsRequested(
-  order: Order,
-  request: OrderRequest,
-  couponChoice: Draft['couponChoice'],
+/** Whether `order`, which was created with `draft.requestId`, has everything that `draft` has. */
+export function isOrderAsDrafted(
+  { order, submittedCouponId }: BookedSubmission,
+  draft: Draft,
+  config: PlatformConfig,
 ): boolean {
-  // The earlier order uses up its coupon, which changes `request.couponId` without an edit.
+  if (draft.submissionKind === 'original') return true;
+
+  const values = toOrderValues(parseDraft(draft, config, order.createdAt));
+  if (!values) return false;
+
   const hasChosenCoupon =
-    !couponChoice || [couponChoice.couponId, request.couponId].includes(order.couponId);
-  const hasRequestedStops =
-    order.stops.length === request.stops.length &&
-    request.stops.every((stop, index) => isAddressAsRequested(order.stops[index]?.address, stop));
+    !draft.couponChoice ||
+    [draft.couponChoice.couponId, submittedCouponId].includes(order.couponId);
+  const hasDraftedStops =
+    order.stops.length === draft.stops.length &&
+    draft.stops.every((stop, index) => isSameAddress(order.stops[index]?.address, stop));
 
   return (
     hasChosenCoupon &&
-    hasRequestedStops &&
-    isAddressAsRequested(order.pickup, request.pickup) &&
-    isMatch(order, pick(request, COMPARED_FIELDS))
+    hasDraftedStops &&
+    isSameAddress(order.pickup, values.pickup) &&
+    isMatch(order, { ...pick(values, COMPARED_FIELDS), ...values.window })
   );
 }

@@ -1,17 +1,16 @@
-import type { NamedAddress, Order } from '@coldchain/contract';
-import { toYuanDecimal, type Address } from '@coldchain/domain';
+import type { Order } from '@coldchain/contract';
+import { toYuanDecimal } from '@coldchain/domain';
 import { randomUUID } from 'expo-crypto';
-import omit from 'lodash/omit';
 
 import type { Draft } from './draft';
-
-const toAddress = (address: NamedAddress): Address => omit(address, 'city', 'province');
+import { toAddress } from './draft-addresses';
 
 /** Copies everything except the window, the appointment, the coupon and the request id. */
 export function copyOrderToDraft(order: Order): Draft {
   return {
     requestId: null,
     isUneditedCopy: true,
+    furthestStep: 'summary',
     serviceType: order.serviceType,
     pickup: toAddress(order.pickup),
     stops: order.stops.map(({ address }) => ({ ...toAddress(address), key: randomUUID() })),

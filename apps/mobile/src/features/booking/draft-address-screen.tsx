@@ -1,18 +1,11 @@
 import type { Address } from '@coldchain/domain';
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { AddressForm } from '../addresses/address-form';
-import { useDraft, useUpdateDraft, type Draft } from './draft';
+import { useDraft, useUpdateDraft } from './draft';
+import { assignAddress } from './draft-addresses';
 import { useBookingStrings } from './strings';
-
-function assignAddress({ stops }: Draft, slot: string, address: Address): Partial<Draft> {
-  if (slot === 'pickup') return { pickup: address };
-  if (!stops.some(({ key }) => key === slot))
-    return { stops: [...stops, { ...address, key: randomUUID() }] };
-  return { stops: stops.map((stop) => (stop.key === slot ? { ...address, key: slot } : stop)) };
-}
 
 export function DraftAddressScreen({ navigation, route }: ScreenProps<'DraftAddress'>): ReactNode {
   const { slot } = route.params;

@@ -27,6 +27,7 @@ import {
 import { useConfig } from '../../api/config';
 import { useServerTime } from '../../api/server-clock';
 import { useDraft, type Draft } from './draft';
+import { isStepBefore, STEP_NAMES, type StepName } from './step-names';
 
 export type OrderValues = QuoteRequest &
   Pick<OrderRequest, 'pickup' | 'stops' | 'goodsCategory' | 'pieces' | 'reference'> & {
@@ -45,17 +46,21 @@ const FIELDS_BY_STEP = {
   extras: ['receiptReturn', 'declaredValueFen', 'warehouseDelivery'],
   coupon: [],
   summary: [],
-} satisfies Record<string, (keyof OrderValues)[]>;
-
-export type StepName = keyof typeof FIELDS_BY_STEP;
+} satisfies Record<StepName, (keyof OrderValues)[]>;
 
 export function listSteps({ serviceType }: DraftValues): StepName[] {
-  const steps = Object.keys(FIELDS_BY_STEP) as StepName[];
-  return steps.filter((step) => step !== 'vehicle' || serviceType === 'dedicated');
+  return STEP_NAMES.filter((step) => step !== 'vehicle' || serviceType === 'dedicated');
 }
 
 export function isStepComplete(step: StepName, values: DraftValues): boolean {
   return FIELDS_BY_STEP[step].every((field) => values[field] !== undefined);
+}
+
+/** `furthestStep`, or an earlier step that is incomplete. */
+export function findResumeStep(values: DraftValues, furthestStep: StepName = 'summary'): StepName {
+  const isPassed = (step: StepName): boolean =>
+    isStepBefore(step, furthestStep) && isStepComplete(step, values);
+  return listSteps(values).find((step) => !isPassed(step)) ?? 'summary';
 }
 
 export function findDraftRouteProblem(

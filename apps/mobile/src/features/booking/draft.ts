@@ -10,10 +10,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { atom, useSetAtom, useStore } from 'jotai';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
+import omit from 'lodash/omit';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { deviceStorage } from '../../platform/storage';
 import { createStoredAtom } from '../../platform/stored-atom';
+import { isStepBefore, type StepName } from './step-names';
 
 export interface DraftStop extends Address {
   key: string;
@@ -21,10 +23,14 @@ export interface DraftStop extends Address {
 
 /** An order being entered. Text fields hold what the user typed, valid or not. */
 export interface Draft {
-  /** Assigned at the first submission and reused for retries, so that they create one order. */
+  /** Assigned at the first submission, and reused until its order is found, so that there is one. */
   requestId: string | null;
   /** True from "Book again" until the first edit. Discarding such a draft loses no input. */
   isUneditedCopy: boolean;
+  /** Set from a submission until the next edit. `revised` reuses `requestId` for other content. */
+  submissionKind?: 'original' | 'revised';
+  /** The last step that Next has opened. Going back does not change it. */
+  furthestStep?: StepName;
   serviceType: ServiceType;
   pickup: Address | null;
   stops: DraftStop[];
@@ -70,15 +76,40 @@ const EMPTY_DRAFT: Draft = {
 
 export const draftAtom = createStoredAtom(deviceStorage, 'draft-v1', EMPTY_DRAFT);
 
+export const requestIdAtom = atom((get) => get(draftAtom).requestId);
+
 const updateDraftAtom = atom(null, (get, set, changes: Partial<Draft>) =>
-  set(draftAtom, { ...get(draftAtom), ...changes, isUneditedCopy: false }),
+  set(draftAtom, {
+    ...get(draftAtom),
+    ...changes,
+    isUneditedCopy: false,
+    submissionKind: undefined,
+  }),
 );
 
-/** Whether the user has entered anything besides the service type. */
+/** Keeps `requestId`, because its submission may still turn out to have created an order. */
+export const replaceDraftAtom = atom(null, (get, set, draft: Draft) =>
+  set(draftAtom, { ...draft, requestId: get(requestIdAtom) }),
+);
+
+export const clearDraftAtom = atom(null, (_get, set) => set(replaceDraftAtom, EMPTY_DRAFT));
+
+export const recordStepAtom = atom(null, (get, set, step: StepName) => {
+  const draft = get(draftAtom);
+  if (isStepBefore(draft.furthestStep ?? 'service', step)) {
+    set(draftAtom, { ...draft, furthestStep: step });
+  }
+});
+
+const EMPTY_INPUTS = omit(EMPTY_DRAFT, 'requestId', 'isUneditedCopy', 'serviceType');
+
+/** Whether `draft` has no input besides the service type. */
+export function isDraftEmpty(draft: Draft): boolean {
+  return isEqual(draft, { ...draft, ...EMPTY_INPUTS });
+}
+
 export function hasUserInput(draft: Draft): boolean {
-  return (
-    !draft.isUneditedCopy && !isEqual(draft, { ...EMPTY_DRAFT, serviceType: draft.serviceType })
-  );
+  return !draft.isUneditedCopy && !isDraftEmpty(draft);
 }
 
 /** Subscribes only while the screen is focused, so typing does not render the steps below it. */

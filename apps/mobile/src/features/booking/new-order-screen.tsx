@@ -1,12 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
+import { useIsWithinDoubleTap } from '../../ui/double-tap';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
-import { isStepComplete, listSteps, useDraftValues, type StepName } from './draft-validation';
+import { recordStepAtom } from './draft';
+import { isStepComplete, listSteps, useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
+import type { StepName } from './step-names';
 import { CouponStep } from './steps/coupon-step';
 import { ExtrasStep } from './steps/extras-step';
 import { GoodsStep } from './steps/goods-step';
@@ -46,6 +51,9 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
   const t = useBookingStrings();
   const values = useDraftValues();
   const [failedAttemptCount, setFailedAttemptCount] = useState(0);
+  const recordStep = useSetAtom(recordStepAtom);
+  const isFocused = useIsFocused();
+  const isWithinDoubleTap = useIsWithinDoubleTap(String(isFocused));
 
   const steps = listSteps(values);
   const step = steps.includes(route.params.step) ? route.params.step : 'service';
@@ -54,10 +62,15 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
   const isFromSummary = route.params.from === 'summary';
   const Step = STEP_COMPONENTS[step];
 
+  function openStep(targetStep: StepName): void {
+    recordStep(targetStep);
+    navigation.push('NewOrder', { step: targetStep });
+  }
+
   function goForward(): void {
     if (!isStepComplete(step, values)) setFailedAttemptCount(failedAttemptCount + 1);
     else if (isFromSummary) goBack();
-    else if (nextStep) navigation.push('NewOrder', { step: nextStep });
+    else if (nextStep) openStep(nextStep);
   }
 
   // After a reload or a deep link, the earlier steps are not in the stack.
@@ -80,7 +93,11 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
         <>
           <RunningPrice />
           {nextStep ? (
-            <Button label={t(isFromSummary ? 'done' : 'next')} onPress={goForward} />
+            <Button
+              label={t(isFromSummary ? 'done' : 'next')}
+              isInert={!isFocused || isWithinDoubleTap}
+              onPress={goForward}
+            />
           ) : (
             <SubmitOrderButton />
           )}

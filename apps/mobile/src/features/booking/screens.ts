@@ -1,8 +1,8 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
 import { BookAgainScreen } from './book-again-screen';
 import { DraftAddressScreen } from './draft-address-screen';
-import type { StepName } from './draft-validation';
 import { NewOrderScreen } from './new-order-screen';
+import type { StepName } from './step-names';
 
 declare module '../../navigation/routes' {
   interface Routes {

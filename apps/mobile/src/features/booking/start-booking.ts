@@ -1,9 +1,8 @@
 import type { ServiceType } from '@coldchain/domain';
 import { useStore } from 'jotai';
-import { RESET } from 'jotai/utils';
 
 import { useAppNavigation } from '../../navigation/routes';
-import { draftAtom, hasUserInput, useUpdateDraft } from './draft';
+import { clearDraftAtom, draftAtom, hasUserInput, useUpdateDraft } from './draft';
 
 /** Returns a function that opens New Order, optionally with a service preset. User input is kept. */
 export function useStartBooking(): (serviceType?: ServiceType) => void {
@@ -12,7 +11,7 @@ export function useStartBooking(): (serviceType?: ServiceType) => void {
   const updateDraft = useUpdateDraft();
 
   return (serviceType) => {
-    if (!hasUserInput(store.get(draftAtom))) store.set(draftAtom, RESET);
+    if (!hasUserInput(store.get(draftAtom))) store.set(clearDraftAtom);
     if (serviceType) updateDraft({ serviceType });
     navigation.navigate('NewOrder', { step: 'service' });
   };

@@ -1,24 +1,46 @@
 import { formatYuan } from '@coldchain/domain';
 import compact from 'lodash/compact';
 
-import { useFormat } from '../../i18n/format';
+import { defineStrings } from '../../i18n/define-strings';
 import { useTerms } from '../../i18n/terms';
+import { useCoupons, useGift } from '../coupons/queries';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
+import { useDraft } from './draft';
 import { useDraftPrice } from './draft-price';
-import type { DraftValues, StepName } from './draft-validation';
+import type { DraftValues } from './draft-validation';
+import type { StepName } from './step-names';
 import { useBookingStrings } from './strings';
 
-/** The summary text of each step. A step without valid input has none. */
+const useStrings = defineStrings({
+  declaredValue: { en: 'Declared value {{amount}}', zh: '声明价值 {{amount}}' },
+  couponsFailed: { en: 'Could not load your coupons', zh: '优惠券加载失败' },
+  giftUnclaimed: { en: 'Your welcome gift is waiting', zh: '新人礼包尚未领取' },
+});
+
+function useCouponSummary(): string | undefined {
+  const t = useStrings();
+  const bookingStrings = useBookingStrings();
+  const { data: price } = useDraftPrice();
+  const { isLoadingError } = useCoupons();
+  const { data: gift = [] } = useGift();
+
+  if (price?.coupon) return formatYuan(price.coupon.valueFen);
+  if (isLoadingError) return t('couponsFailed');
+  if (gift.length > 0) return t('giftUnclaimed');
+  return price && bookingStrings('none');
+}
+
+/** The summary text of each step except the route. A step without valid input has none. */
 export function useStepSummaries(values: DraftValues): Partial<Record<StepName, string>> {
-  const t = useBookingStrings();
+  const t = useStrings();
+  const bookingStrings = useBookingStrings();
   const terms = useTerms();
   const orderStrings = useOrderStrings();
-  const { formatRoute } = useFormat();
   const { formatBand, formatLoad, formatWindow } = useOrderText();
-  const coupon = useDraftPrice().data?.coupon;
-  const { pickup, stops, goodsCategory, tempBand, weightKg, volumeM3, pieces, vehicleLengthM } =
-    values;
+  const couponSummary = useCouponSummary();
+  const { hasWarehouseDelivery, warehouseName, appointmentNo } = useDraft();
+  const { goodsCategory, tempBand, weightKg, volumeM3, pieces, vehicleLengthM } = values;
 
   const categoryAndBand = compact([
     goodsCategory && terms(goodsCategory),
@@ -31,19 +53,19 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
   ]);
   const extras = compact([
     values.receiptReturn && terms('receipt_return'),
-    values.declaredValueFen && terms('insurance'),
-    values.warehouseDelivery !== null && terms('warehouse_delivery'),
+    values.declaredValueFen && t('declaredValue', { amount: formatYuan(values.declaredValueFen) }),
+    hasWarehouseDelivery &&
+      compact([terms('warehouse_delivery'), warehouseName, appointmentNo]).join(' · '),
   ]);
 
   return {
     service: values.serviceType && terms(values.serviceType),
-    route: pickup && stops && formatRoute([pickup, ...stops].map(({ cityCode }) => cityCode)),
     goods: goodsLines.join('\n'),
     vehicle: vehicleLengthM
       ? orderStrings('vehicleLength', { lengthM: vehicleLengthM })
       : undefined,
     window: values.window && formatWindow(values.window),
-    extras: extras.join(' · ') || t('none'),
-    coupon: coupon ? formatYuan(coupon.valueFen) : t('none'),
+    extras: extras.join('\n') || bookingStrings('none'),
+    coupon: couponSummary,
   };
 }

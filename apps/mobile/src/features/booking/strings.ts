@@ -20,6 +20,16 @@ export const useBookingStrings = defineStrings({
     en: 'Nothing to pay now. You pay when the goods are unloaded.',
     zh: '现在无需付款，卸货后再结算。',
   },
+  booked: { en: 'Order {{number}} was submitted', zh: '运单 {{number}} 已提交' },
+  notBooked: {
+    en: 'This order was not booked. Submit it again.',
+    zh: '本单未提交成功，请重新提交。',
+  },
+  unconfirmed: { en: 'Your last order is not confirmed yet', zh: '上一单的提交结果待确认' },
+  unconfirmedDetail: {
+    en: 'The order may have gone through. The app checks as soon as it reaches the server.',
+    zh: '运单可能已经生成，连上服务器后将自动核实。',
+  },
   pickupAddress: { en: 'Pickup address', zh: '装货地址' },
   dropoffAddress: { en: 'Drop-off address', zh: '卸货地址' },
 });

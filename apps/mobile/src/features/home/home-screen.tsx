@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { DraftCard } from '../booking/draft-card';
 import { GiftLink } from '../coupons/gift-link';
 import { GuestGiftLink } from '../coupons/guest-gift-link';
 import { InboxButton } from '../notifications/inbox-button';
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => refreshQueries(queryClient)}
     >
       {isSignedIn && <AttentionTiles />}
+      <DraftCard />
       <ServiceCards />
       {isSignedIn ? (
         <>

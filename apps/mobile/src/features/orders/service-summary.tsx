@@ -15,7 +15,7 @@ export const SERVICE_ICONS = { dedicated: Truck, consolidated: Boxes, market: St
 export const useServiceDescriptions = defineStrings({
   dedicated: {
     en: 'A whole truck for full loads. Anywhere in China, up to 5 stops.',
-    zh: '整车直达，全国可发，一趟最多 5 个卸货点',
+    zh: '整车直达，全国可发，一趟最多 5 个卸货地',
   },
   consolidated: {
     en: 'Scheduled shared trucks for small, frequent batches.',

@@ -7,7 +7,6 @@ export const useOrderStrings = defineStrings({
   toPay: { en: 'To pay', zh: '待支付' },
   needsAction: { en: 'Needs you', zh: '待处理' },
   pickup: { en: 'Pickup', zh: '装货地' },
-  stop: { en: 'Stop {{seq}}', zh: '卸货地 {{seq}}' },
   via: { en: '{{count}} stops · via {{cities}}', zh: '{{count}} 个卸货地 · 途经 {{cities}}' },
   listSeparator: { en: ', ', zh: '、' },
   vehicleLength: { en: '{{lengthM}} m', zh: '{{lengthM}} 米' },

@@ -1,17 +1,17 @@
 import { hasErrorCode, type ApiClient } from '@coldchain/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useSetAtom } from 'jotai';
-import { RESET } from 'jotai/utils';
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 
 import { resolveOutcome } from '../../api/outcome';
 import { useApi } from '../../api/services';
-import { sessionAtom } from '../../api/session';
+import { userIdAtom } from '../../api/session';
 import { ConfirmActions, Dialog } from '../../ui/dialog';
 import { useShowToast } from '../../ui/toast';
 import { AccountLine } from '../me/account-line';
 import { formatPhone } from '../me/format-phone';
 import { useProfile } from '../me/queries';
+import { endDeletedSessionAtom } from '../sign-in/session-expiry';
 import { usePrivacyStrings } from './strings';
 
 /** A deletion revokes the account's sessions, so a rejected token shows that it took effect. */
@@ -30,15 +30,16 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const t = usePrivacyStrings();
   const api = useApi();
   const showToast = useShowToast();
-  const setSession = useSetAtom(sessionAtom);
+  const userId = useAtomValue(userIdAtom);
+  const endDeletedSession = useSetAtom(endDeletedSessionAtom);
   const { data: profile } = useProfile();
 
   const deleteAccount = useMutation({
     mutationFn: () => resolveOutcome<unknown>(api.deleteAccount(), () => findDeletion(api)),
-    // The socket can end the session, and so clear `profile`, before the reply arrives.
-    onMutate: () => profile?.phone,
-    onSuccess(_reply, _input, phone) {
-      setSession(RESET);
+    // The socket can end the session, and so clear both values, before the reply arrives.
+    onMutate: () => ({ deletedUserId: userId, phone: profile?.phone }),
+    onSuccess(_reply, _input, { deletedUserId, phone }) {
+      if (deletedUserId) endDeletedSession(deletedUserId);
       const title = phone ? t('deletedNamed', { phone: formatPhone(phone) }) : t('deleted');
       showToast({ tone: 'success', title });
     },

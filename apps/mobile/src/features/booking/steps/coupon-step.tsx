@@ -9,15 +9,17 @@ import { defineStrings } from '../../../i18n/define-strings';
 import { ChoiceCard } from '../../../ui/choice-card';
 import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';
-import { QueryView } from '../../../ui/query-view';
+import { QueryPlaceholder, QueryView } from '../../../ui/query-view';
 import { Text } from '../../../ui/text';
 import { CouponTerms } from '../../coupons/coupon-terms';
-import { useCoupons } from '../../coupons/queries';
+import { GiftLink } from '../../coupons/gift-link';
+import { useCoupons, useGift } from '../../coupons/queries';
 import { useCouponStrings } from '../../coupons/strings';
 import { useUpdateDraft } from '../draft';
 import { useDraftPrice, type DraftPrice } from '../draft-price';
 
 const useStrings = defineStrings({
+  guestTitle: { en: 'Coupons apply after you sign in', zh: '登录后可使用优惠券' },
   guestHint: {
     en: 'You sign in when you submit. New accounts get welcome coupons.',
     zh: '提交时登录，新用户可领取新人优惠券。',
@@ -74,21 +76,22 @@ export function CouponStep(): ReactNode {
   const t = useStrings();
   const couponStrings = useCouponStrings();
   const isSignedIn = useIsSignedIn();
-  const { data: coupons = [] } = useCoupons();
+  const couponsQuery = useCoupons();
+  const giftQuery = useGift();
   const priceQuery = useDraftPrice();
+  const { data: coupons = [] } = couponsQuery;
 
-  if (coupons.length === 0) {
+  if (!isSignedIn)
+    return <EmptyState icon={Ticket} title={t('guestTitle')} detail={t('guestHint')} />;
+  if (coupons.length > 0) {
     return (
-      <EmptyState
-        icon={Ticket}
-        title={couponStrings('noCoupons')}
-        detail={isSignedIn ? undefined : t('guestHint')}
-      />
+      <QueryView query={priceQuery}>
+        {(price) => <CouponChoices coupons={coupons} price={price} />}
+      </QueryView>
     );
   }
-  return (
-    <QueryView query={priceQuery}>
-      {(price) => <CouponChoices coupons={coupons} price={price} />}
-    </QueryView>
-  );
+  if (!couponsQuery.isSuccess) return <QueryPlaceholder query={couponsQuery} />;
+  if (!giftQuery.isSuccess) return <QueryPlaceholder query={giftQuery} />;
+  if (giftQuery.data.length > 0) return <GiftLink />;
+  return <EmptyState icon={Ticket} title={couponStrings('noCoupons')} />;
 }

@@ -16,7 +16,7 @@ const useStrings = defineStrings({
     en: '{{fee}} · The signed paper receipt is sent back to you',
     zh: '{{fee}} · 签收后的纸质回单寄回给您',
   },
-  declaredValue: { en: 'Declared value (optional)', zh: '保价金额（选填）' },
+  declaredValue: { en: 'Declared value (optional)', zh: '声明价值（选填）' },
   declaredValueHint: {
     en: 'Insurance costs {{percent}}% of the declared value',
     zh: '保价费为声明价值的 {{percent}}%',

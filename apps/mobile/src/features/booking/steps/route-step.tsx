@@ -1,7 +1,7 @@
 import { MAX_STOPS } from '@coldchain/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
@@ -9,14 +9,17 @@ import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Card, TouchableCard } from '../../../ui/card';
+import { useIsWithinDoubleTap } from '../../../ui/double-tap';
 import { Column } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
 import { FieldError } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
-import { AddressLines } from '../../orders/address-lines';
 import { useOrderStrings } from '../../orders/strings';
 import { useDraft, useUpdateDraft, type DraftStop } from '../draft';
 import { findDraftRouteProblem } from '../draft-validation';
+import { AddressOffers } from './address-offers';
+import { DraftAddressLines } from './draft-address-lines';
+import { RemovedStopBar } from './removed-stop-bar';
 import { RouteProblemBanner } from './route-problem-banner';
 import type { StepProps } from './step-props';
 import { StopCard } from './stop-card';
@@ -28,6 +31,11 @@ const useStrings = defineStrings({
   stopRequired: { en: 'Add at least one drop-off stop', zh: '请至少添加一个卸货地址' },
 });
 
+interface StopRemoval {
+  stop: DraftStop;
+  index: number;
+}
+
 export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactNode {
   const t = useStrings();
   const orderStrings = useOrderStrings();
@@ -37,6 +45,10 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
   const routeProblem = findDraftRouteProblem(draft, useConfig());
   const updateDraft = useUpdateDraft();
   const listRef = useRef<FlatList<DraftStop>>(null);
+  const [removals, setRemovals] = useState<StopRemoval[]>([]);
+  const lastRemoval = removals.at(-1);
+  // A removal moves another control under the finger.
+  const isInert = useIsWithinDoubleTap(removals.length) && lastRemoval !== undefined;
 
   // Whenever the list is long enough to scroll, the step's error is in its header.
   useEffect(() => {
@@ -47,12 +59,23 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
   const moveStop = (from: number, to: number): void =>
     updateDraft({ stops: reorderItems(stops, from, to) });
 
+  function removeStop(removal: StopRemoval): void {
+    updateDraft({ stops: stops.filter((stop) => stop !== removal.stop) });
+    setRemovals([...removals, removal]);
+  }
+
+  function undoRemoval({ stop, index }: StopRemoval): void {
+    updateDraft({ stops: [...stops.slice(0, index), stop, ...stops.slice(index)] });
+    setRemovals(removals.slice(0, -1));
+  }
+
   const header = (
     <Column gap="md" style={styles.header}>
       {routeProblem && <RouteProblemBanner problem={routeProblem} />}
+      <AddressOffers />
       {pickup ? (
         <TouchableCard onPress={() => editAddress('pickup')}>
-          <AddressLines label={orderStrings('pickup')} address={pickup} />
+          <DraftAddressLines label={orderStrings('pickup')} address={pickup} />
         </TouchableCard>
       ) : (
         <Card>
@@ -71,29 +94,35 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
   );
 
   return (
-    <ReorderableList
-      ref={listRef}
-      data={stops}
-      keyExtractor={({ key }) => key}
-      onReorder={({ from, to }) => moveStop(from, to)}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
-      ListFooterComponent={stops.length < MAX_STOPS[serviceType] ? footer : null}
-      renderItem={({ item, index }) => (
-        <StopCard
-          stop={item}
-          seq={index + 1}
-          stopCount={stops.length}
-          onEdit={() => editAddress(item.key)}
-          onMove={(offset) => moveStop(index, index + offset)}
-          onRemove={() => updateDraft({ stops: stops.filter((stop) => stop !== item) })}
-        />
+    <Column fill style={isInert && styles.inert}>
+      <ReorderableList
+        ref={listRef}
+        data={stops}
+        keyExtractor={({ key }) => key}
+        onReorder={({ from, to }) => moveStop(from, to)}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListFooterComponent={stops.length < MAX_STOPS[serviceType] ? footer : null}
+        renderItem={({ item, index }) => (
+          <StopCard
+            stop={item}
+            seq={index + 1}
+            stopCount={stops.length}
+            onEdit={() => editAddress(item.key)}
+            onMove={(offset) => moveStop(index, index + offset)}
+            onRemove={() => removeStop({ stop: item, index })}
+          />
+        )}
+      />
+      {lastRemoval && stops.length < MAX_STOPS.dedicated && (
+        <RemovedStopBar stop={lastRemoval.stop} onUndo={() => undoRemoval(lastRemoval)} />
       )}
-    />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  inert: { pointerEvents: 'box-only' },
   header: { marginBottom: SPACING.md },
 });

@@ -8,13 +8,13 @@ import { StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { defineStrings } from '../../../i18n/define-strings';
+import { useFormat } from '../../../i18n/format';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Column } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
-import { AddressLines } from '../../orders/address-lines';
-import { useOrderStrings } from '../../orders/strings';
+import { DraftAddressLines } from './draft-address-lines';
 
 const useStrings = defineStrings({
   drag: { en: 'Drag stop {{seq}}', zh: '拖动卸货地 {{seq}}' },
@@ -41,7 +41,7 @@ export function StopCard({
   onRemove,
 }: StopCardProps): ReactNode {
   const t = useStrings();
-  const orderStrings = useOrderStrings();
+  const { formatStop } = useFormat();
   const startDrag = useReorderableDrag();
   const isReorderable = stopCount > 1;
 
@@ -57,7 +57,7 @@ export function StopCard({
         />
       )}
       <Touchable onPress={onEdit} style={styles.address}>
-        <AddressLines label={orderStrings('stop', { seq })} address={stop} />
+        <DraftAddressLines label={formatStop(seq, stopCount)} address={stop} />
       </Touchable>
       {isReorderable && (
         <>

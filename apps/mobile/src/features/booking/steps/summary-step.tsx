@@ -14,10 +14,13 @@ import { PriceBreakdown } from '../../orders/price-breakdown';
 import { useDraft } from '../draft';
 import { useDraftPrice, useQuoteRequest } from '../draft-price';
 import { findDraftRouteProblem, isStepComplete, listSteps } from '../draft-validation';
+import type { StepName } from '../step-names';
 import { useStepSummaries } from '../step-summaries';
 import { useBookingStrings } from '../strings';
+import { AddressOffers } from './address-offers';
 import { AlternativeServices } from './alternative-services';
 import { RouteProblemBanner } from './route-problem-banner';
+import { RouteSummary } from './route-summary';
 import { ShorterRouteOffer } from './shorter-route-offer';
 import type { StepProps } from './step-props';
 
@@ -26,7 +29,12 @@ const useStrings = defineStrings({
   incomplete: { en: 'Still needed: {{steps}}', zh: '请先完善：{{steps}}' },
 });
 
-export function SummaryStep({ values }: Pick<StepProps, 'values'>): ReactNode {
+interface SummaryStepProps extends Pick<StepProps, 'values'> {
+  /** Fields to fill in, shown below the addresses. */
+  children?: ReactNode;
+}
+
+export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
   const t = useStrings();
   const bookingStrings = useBookingStrings();
   const navigation = useAppNavigation();
@@ -38,6 +46,8 @@ export function SummaryStep({ values }: Pick<StepProps, 'values'>): ReactNode {
   const summaries = useStepSummaries(values);
   const steps = listSteps(values).filter((step) => step !== 'summary');
   const incompleteSteps = steps.filter((step) => !isStepComplete(step, values));
+  const rowSteps = steps.filter((step) => step !== 'route');
+  const editStep = (step: StepName): void => navigation.push('NewOrder', { step, from: 'summary' });
 
   return (
     <>
@@ -50,7 +60,22 @@ export function SummaryStep({ values }: Pick<StepProps, 'values'>): ReactNode {
           })}
         />
       )}
+      <AddressOffers />
+      <RouteSummary onPress={() => editStep('route')} />
       <ShorterRouteOffer />
+      {children}
+      <Card>
+        {rowSteps.map((step, index) => (
+          <Fragment key={step}>
+            {index > 0 && <Divider />}
+            <LinkRow
+              label={bookingStrings(step)}
+              detail={summaries[step]}
+              onPress={() => editStep(step)}
+            />
+          </Fragment>
+        ))}
+      </Card>
       {quoteRequest && !routeProblem && (
         <QueryView query={priceQuery}>
           {({ priceLines }) => (
@@ -62,18 +87,6 @@ export function SummaryStep({ values }: Pick<StepProps, 'values'>): ReactNode {
         </QueryView>
       )}
       {quoteRequest && <AlternativeServices shipment={quoteRequest} />}
-      <Card>
-        {steps.map((step, index) => (
-          <Fragment key={step}>
-            {index > 0 && <Divider />}
-            <LinkRow
-              label={bookingStrings(step)}
-              detail={summaries[step]}
-              onPress={() => navigation.push('NewOrder', { step, from: 'summary' })}
-            />
-          </Fragment>
-        ))}
-      </Card>
     </>
   );
 }

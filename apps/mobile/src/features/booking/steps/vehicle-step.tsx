@@ -1,10 +1,11 @@
-import { findOverload, formatNumber, isBookable } from '@coldchain/domain';
+import { findOverload, isBookable } from '@coldchain/domain';
 import sortBy from 'lodash/sortBy';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 
 import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
+import { useFormat } from '../../../i18n/format';
 import { ChoiceCard } from '../../../ui/choice-card';
 import { IconTile } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
@@ -15,8 +16,8 @@ import type { StepProps } from './step-props';
 
 const useStrings = defineStrings({
   capacity: {
-    en: 'Up to {{weight}} kg · {{volume}} m³',
-    zh: '载重 {{weight}} 公斤 · {{volume}} 方',
+    en: 'Up to {{weight}} · {{volume}} m³',
+    zh: '载重 {{weight}} · {{volume}} 方',
   },
   weight: { en: 'Your load is too heavy', zh: '货物超出载重' },
   volume: { en: 'Your load is too bulky', zh: '货物超出容积' },
@@ -29,6 +30,7 @@ const useStrings = defineStrings({
 export function VehicleStep({ values }: StepProps): ReactNode {
   const t = useStrings();
   const orderStrings = useOrderStrings();
+  const { formatWeight } = useFormat();
   const { rates } = useConfig();
   const updateDraft = useUpdateDraft();
   const load = { weightKg: values.weightKg ?? 0, volumeM3: values.volumeM3 ?? 0 };
@@ -50,7 +52,7 @@ export function VehicleStep({ values }: StepProps): ReactNode {
           <Text bold color={isEnabled ? 'text' : 'neutral'}>
             {orderStrings('vehicleLength', { lengthM })}
           </Text>
-          <Caption>{t('capacity', { weight: formatNumber(payloadKg), volume: volumeM3 })}</Caption>
+          <Caption>{t('capacity', { weight: formatWeight(payloadKg), volume: volumeM3 })}</Caption>
           {overload && (
             <Caption bold color="warning">
               {t(isEnabled ? 'splitAdvice' : overload)}

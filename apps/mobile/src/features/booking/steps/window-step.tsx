@@ -11,12 +11,16 @@ const useStrings = defineStrings({
   required: { en: 'Choose a pickup time', zh: '请选择提货时段' },
 });
 
-export function WindowStep({ values, showErrors }: StepProps): ReactNode {
+interface WindowStepProps extends Pick<StepProps, 'values' | 'showErrors'> {
+  title?: string;
+}
+
+export function WindowStep({ title, values, showErrors }: WindowStepProps): ReactNode {
   const t = useStrings();
   const updateDraft = useUpdateDraft();
 
   return (
-    <Card>
+    <Card title={title}>
       <WindowPicker value={values.window ?? null} onChange={(window) => updateDraft({ window })} />
       <FieldError>{showErrors && !values.window && t('required')}</FieldError>
     </Card>
