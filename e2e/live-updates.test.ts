@@ -2,9 +2,9 @@ import { createMatchedShipment } from '@coldchain/dev-server';
 import { MINUTE, SECOND } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { expectHeading, getText, openOrder } from './support/app';
+import { expectHeading, getButton, getText, openOrder, openSignedIn } from './support/app';
 import { test } from './support/fixtures';
-import { interceptSocket, recordRequests } from './support/network';
+import { FAILED_REQUEST_PATTERN, interceptSocket, recordRequests } from './support/network';
 
 async function openOrderAndDropSocket(page, stack) {
   const shipment = await createMatchedShipment(stack);
@@ -49,4 +49,27 @@ test('the socket reconnects and the app catches up', async ({ page, stack }) => 
 
   await expectHeading(page, 'Picked up');
   await expect(getText(page, 'Live updates paused')).toBeHidden();
+});
+
+test('a malformed order id in the URL does not close the socket', async ({
+  page,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
+  const { shipper, carrier, params } = await createMatchedShipment(stack);
+  const firstSocket = page.waitForEvent('websocket').then(async (socket) => {
+    await socket.waitForEvent('framereceived');
+    return socket;
+  });
+  await openSignedIn(page, shipper, '/orders/abc');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  const socket = await firstSocket;
+
+  await Promise.all([
+    socket.waitForEvent('framereceived', ({ payload }) => payload.includes(params.orderId)),
+    carrier.api.recordPickup({ params }),
+  ]);
+
+  expect(socket.isClosed()).toBe(false);
 });

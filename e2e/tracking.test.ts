@@ -11,6 +11,7 @@ import { expect } from '@playwright/test';
 
 import { expectHeading, getButton, getCard, getText, openOrder } from './support/app';
 import { test } from './support/fixtures';
+import { blockApiRequests, FAILED_REQUEST_PATTERN } from './support/network';
 
 async function openTrackingPage(page, { shipper, params }) {
   const { token } = await shipper.api.createTrackingLink({ params: { ...params, seq: 1 } });
@@ -82,4 +83,23 @@ test('an arrival estimate from an old position is marked', async ({ page, stack 
   await openOrder(page, shipment);
 
   await expect(getCard(page, 'Route')).toContainText(/Delivery about.*No position since/);
+});
+
+test('an unreachable server is not shown as an offline sensor', async ({
+  page,
+  context,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
+  const shipment = await createShipmentInTransit(stack);
+  await reportReadings(stack, shipment, [[0, -20]]);
+  await context.clock.install();
+  await openTrackingPage(page, shipment);
+  await expect(getCard(page, 'Temperature')).toContainText('−20.0°C');
+  await blockApiRequests(page);
+
+  await context.clock.fastForward(20 * MINUTE);
+
+  await expect(getCard(page, 'Temperature')).toContainText('No connection');
 });

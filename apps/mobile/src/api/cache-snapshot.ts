@@ -3,11 +3,17 @@ import {
   type DehydratedState,
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
 import orderBy from 'lodash/orderBy';
 
-/** In JSON characters. An order with its related queries takes about 4,000. */
-export const MAX_SNAPSHOT_LENGTH = 500_000;
+import { isOrderKey } from './query-cache';
+
+/**
+ * In JSON characters. Each partition has its own limit, so that no other query evicts an opened order.
+ * An order takes about 2,300, and a list entry 350.
+ */
+export const MAX_PARTITION_LENGTHS = { orders: 350_000, lists: 250_000, other: 400_000 };
 const MAX_STORED_PAGES = 3;
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -23,7 +29,12 @@ function truncatePages(data: unknown): unknown {
   };
 }
 
-/** The queries to store: pinned ones, then the most recently updated, within the size limit. */
+function getPartition(queryKey: QueryKey, data: unknown): keyof typeof MAX_PARTITION_LENGTHS {
+  if (isOrderKey(queryKey)) return 'orders';
+  return isInfiniteData(data) ? 'lists' : 'other';
+}
+
+/** The queries to store: pinned ones, then the most recently updated, within the size limits. */
 export function createCacheSnapshot(queryClient: QueryClient): DehydratedState {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
@@ -36,11 +47,12 @@ export function createCacheSnapshot(queryClient: QueryClient): DehydratedState {
   );
 
   const snapshot: DehydratedState = { queries: [], mutations: [] };
-  let remainingLength = MAX_SNAPSHOT_LENGTH;
+  const remainingLengths = { ...MAX_PARTITION_LENGTHS };
   for (const query of queriesByPriority) {
     const { length } = JSON.stringify(query);
-    if (length > remainingLength) continue;
-    remainingLength -= length;
+    const partition = getPartition(query.queryKey, query.state.data);
+    if (length > remainingLengths[partition]) continue;
+    remainingLengths[partition] -= length;
     snapshot.queries.push(query);
   }
   return snapshot;

@@ -2,6 +2,8 @@ import {
   LIVE_CLOSE_CODES,
   LIVE_HEARTBEAT_INTERVAL_MS,
   LIVE_PATH,
+  liveCommandSchema,
+  parseValue,
   type LiveCommand,
   type LiveEvent,
 } from '@coldchain/contract';
@@ -80,7 +82,8 @@ export class LiveClient {
   }
 
   private handleEvent(event: LiveEvent): void {
-    if (event.type === 'ready') this.failureCount = 0;
+    // Not on `ready`: a socket that closes right after it must back off too.
+    if (event.type === 'clock') this.failureCount = 0;
     this.resetIdleTimeout();
     this.emitEvent(event);
   }
@@ -103,7 +106,9 @@ export class LiveClient {
     this.timer = setTimeout(() => this.handleClose(), IDLE_TIMEOUT_MS);
   }
 
+  /** Skips an invalid `command`, such as one with an id from a mistyped URL: it would close the socket. */
   private sendCommand(command: LiveCommand): void {
+    if (!parseValue(liveCommandSchema, command)) return;
     if (this.socket?.readyState === WebSocket.OPEN) this.socket.send(JSON.stringify(command));
   }
 

@@ -1,4 +1,5 @@
 import type { Page } from '@coldchain/contract';
+import type { Instant } from '@coldchain/domain';
 import {
   useInfiniteQuery,
   useQueryClient,
@@ -7,69 +8,65 @@ import {
   type QueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useStore } from 'jotai';
+import { useMemo } from 'react';
 
-/** The number of pages below the visible one that can be loaded. */
+import { clockOffsetMsAtom, toServerTime } from './server-clock';
+
+/** The number of pages that stay loaded below the visible one. */
 const LOOKAHEAD_PAGE_COUNT = 2;
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]> & {
-  /** `PagedList` reports the index of the item at the top of its viewport. */
-  setFirstVisibleIndex: (itemIndex: number) => void;
+export interface FetchedPage<Item> extends Page<Item> {
+  /** By the server's clock. The first release stored pages without it. */
+  fetchedAt?: Instant;
+}
+
+export type PagedQuery<Item> = Omit<UseInfiniteQueryResult, 'data'> & {
+  data: Item[] | undefined;
+  /** When the oldest item was fetched. `dataUpdatedAt` advances with each further page. */
+  fetchedAt: Instant | undefined;
+  /** Removes the pages far below the item, so that a refetch does not request them. */
+  dropPagesBelow: (itemId: string) => void;
 };
 
-interface CachedPage<Item> extends Page<Item> {
-  /** The last refetch skipped this page. */
-  isStale?: boolean;
-}
-
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap(({ items }) => items);
-}
-
-/**
- * An infinite query for `PagedList`. A refetch requests at most three pages, however many are
- * loaded: it skips those above the viewport until they are visible again, and drops those far below.
- */
-export function usePagedQuery<Item>(
+/** An infinite query for `PagedList`. A refetch requests every loaded page, in order. */
+export function usePagedQuery<Item extends { id: string }>(
   queryKey: QueryKey,
   fetchPage: (cursor: number | undefined) => Promise<Page<Item>>,
   options?: Pick<QueryOptions, 'gcTime' | 'meta'>,
 ): PagedQuery<Item> {
   const queryClient = useQueryClient();
-  const [visiblePageIndex, setVisiblePageIndex] = useState(0);
-  const getCachedData = (): InfiniteData<CachedPage<Item>> =>
-    queryClient.getQueryData(queryKey) ?? { pages: [], pageParams: [] };
-
-  async function loadPage(cursor: number | null): Promise<CachedPage<Item>> {
-    const { pages, pageParams } = getCachedData();
-    const pageIndex = pageParams.indexOf(cursor);
-    const cachedPage = pages[pageIndex];
-    const isAboveViewport = pageIndex < Math.min(visiblePageIndex, pages.length - 1);
-
-    if (cachedPage && isAboveViewport) return { ...cachedPage, isStale: true };
-    return fetchPage(cursor ?? undefined);
-  }
-
-  function setFirstVisibleIndex(itemIndex: number): void {
-    const pageSize = getCachedData().pages[0]?.items.length;
-    setVisiblePageIndex(pageSize ? Math.floor(itemIndex / pageSize) : 0);
-  }
+  const store = useStore();
 
   const query = useInfiniteQuery({
     ...options,
     queryKey,
-    queryFn: ({ pageParam }) => loadPage(pageParam),
+    queryFn: async ({ pageParam }): Promise<FetchedPage<Item>> => ({
+      ...(await fetchPage(pageParam ?? undefined)),
+      fetchedAt: toServerTime(Date.now(), store.get(clockOffsetMsAtom)),
+    }),
     initialPageParam: null as number | null,
-    getNextPageParam: ({ nextCursor }, pages) =>
-      pages.length <= visiblePageIndex + LOOKAHEAD_PAGE_COUNT ? nextCursor : null,
-    select: flattenPages<Item>,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
   });
+  const pages = query.data?.pages;
+  const data = useMemo(() => pages?.flatMap(({ items }) => items), [pages]);
 
-  const { refetch, fetchStatus, isError } = query;
-  const isVisiblePageStale = getCachedData().pages[visiblePageIndex]?.isStale;
-  useEffect(() => {
-    if (isVisiblePageStale && fetchStatus === 'idle' && !isError) void refetch();
-  }, [isVisiblePageStale, fetchStatus, isError, refetch]);
+  function dropPagesBelow(itemId: string): void {
+    if (!pages) return;
+    const pageIndex = pages.findIndex(({ items }) => items.some(({ id }) => id === itemId));
+    const pageCount = pageIndex + 1 + LOOKAHEAD_PAGE_COUNT;
+    if (pageIndex === -1 || pages.length <= pageCount) return;
 
-  return { ...query, setFirstVisibleIndex };
+    queryClient.setQueryData<InfiniteData<unknown>>(
+      queryKey,
+      (cached) =>
+        cached && {
+          pages: cached.pages.slice(0, pageCount),
+          pageParams: cached.pageParams.slice(0, pageCount),
+        },
+      { updatedAt: query.dataUpdatedAt },
+    );
+  }
+
+  return { ...query, data, fetchedAt: pages?.[0]?.fetchedAt, dropPagesBelow };
 }

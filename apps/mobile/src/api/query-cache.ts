@@ -2,6 +2,7 @@ import { ApiError, hasErrorCode } from '@coldchain/contract';
 import { DAY, MINUTE, SECOND } from '@coldchain/domain';
 import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
+import { deleteStoredImages } from '../platform/image-store';
 import { deviceStorage } from '../platform/storage';
 import { mayHaveSucceeded } from './outcome';
 
@@ -29,6 +30,11 @@ export const TRANSIENT_QUERY_OPTIONS = { gcTime: MINUTE, meta: { isTransient: tr
 /** A query with this key is refetched whenever the order changes. */
 export function getOrderKey(orderId: string, ...parts: unknown[]): QueryKey {
   return ['order', orderId, ...parts];
+}
+
+/** Whether `queryKey` is that of an order itself, and not of one of its parts. */
+export function isOrderKey(queryKey: QueryKey): boolean {
+  return queryKey[0] === 'order' && queryKey.length === 2;
 }
 
 /** A query with this key is refetched whenever any of the shipper's orders changes. */
@@ -72,4 +78,5 @@ export function createQueryClient(): QueryClient {
 
 export function deleteStoredCache(): void {
   deviceStorage.removeItem(STORED_CACHE_KEY);
+  deleteStoredImages();
 }

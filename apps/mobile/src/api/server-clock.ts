@@ -5,7 +5,12 @@ const TICK_INTERVAL_MS = 15 * SECOND;
 /** Smaller differences are network delay, and are not worth a render. */
 const MIN_CORRECTION_MS = 5 * SECOND;
 
-const offsetMsAtom = atom(0);
+/** The server's clock minus the device's. Null until the server has sent its time. */
+export const clockOffsetMsAtom = atom<number | null>(null);
+
+export function toServerTime(deviceTimeMs: number, clockOffsetMs: number | null): Instant {
+  return toInstant(deviceTimeMs + (clockOffsetMs ?? 0));
+}
 
 const tickAtom = atom(0);
 tickAtom.onMount = (setTick) => {
@@ -17,12 +22,15 @@ tickAtom.onMount = (setTick) => {
 
 export const serverTimeAtom = atom((get) => {
   get(tickAtom);
-  return toInstant(Date.now() + get(offsetMsAtom));
+  return toServerTime(Date.now(), get(clockOffsetMsAtom));
 });
 
 export const syncServerTimeAtom = atom(null, (get, set, serverTime: Instant) => {
   const offsetMs = Date.parse(serverTime) - Date.now();
-  if (Math.abs(offsetMs - get(offsetMsAtom)) > MIN_CORRECTION_MS) set(offsetMsAtom, offsetMs);
+  const previousOffsetMs = get(clockOffsetMsAtom);
+  if (previousOffsetMs === null || Math.abs(offsetMs - previousOffsetMs) > MIN_CORRECTION_MS) {
+    set(clockOffsetMsAtom, offsetMs);
+  }
 });
 
 /** The time by the server's clock, whatever the device's says. Updates every 15 seconds. */

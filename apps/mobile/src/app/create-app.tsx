@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { watchConnectivity } from '../api/connectivity';
+import { serverStateAtom, watchConnectivity } from '../api/connectivity';
 import { LiveClient } from '../api/live-client';
 import { createQueryClient } from '../api/query-cache';
 import { persistQueryCache } from '../api/query-persistence';
@@ -32,7 +32,10 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   const api = createApiClient({
     baseUrl: apiUrl,
     getToken: () => store.get(tokenAtom),
-    onServerTime: (serverTime) => store.set(syncServerTimeAtom, serverTime),
+    onServerTime(serverTime) {
+      store.set(syncServerTimeAtom, serverTime);
+      store.set(serverStateAtom, 'reachable');
+    },
     onUnauthorized(rejectedToken) {
       if (rejectedToken === store.get(tokenAtom)) store.set(expireSessionAtom);
     },
@@ -40,7 +43,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   const services = { apiUrl, api, liveClient: new LiveClient(apiUrl) };
 
   watchConnectivity();
-  persistQueryCache(queryClient);
+  persistQueryCache(queryClient, store);
   clearDeviceOnSignOut(store, queryClient);
   restoreDraftOnSignIn(store);
 

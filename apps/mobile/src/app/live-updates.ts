@@ -3,9 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useMemo } from 'react';
 
-import { isLivePausedAtom, useIsOnline } from '../api/connectivity';
+import { isLivePausedAtom, useHasNetwork } from '../api/connectivity';
 import { getOrderKey, getOrdersKey, refreshQueries } from '../api/query-cache';
 import { createRefreshQueue } from '../api/refresh-queue';
+import { useServerCheck } from '../api/server-check';
 import { syncServerTimeAtom } from '../api/server-clock';
 import { useLiveEvents, useServices } from '../api/services';
 import { isSessionExpiredAtom, tokenAtom } from '../api/session';
@@ -18,20 +19,21 @@ export function useLiveUpdates(): void {
   const { liveClient } = useServices();
   const queryClient = useQueryClient();
   const token = useAtomValue(tokenAtom);
-  const isOnline = useIsOnline();
+  const hasNetwork = useHasNetwork();
   const expireSession = useSetAtom(expireSessionAtom);
   const syncServerTime = useSetAtom(syncServerTimeAtom);
   const [isPaused, setIsPaused] = useAtom(isLivePausedAtom);
   const isSessionExpired = useAtomValue(isSessionExpiredAtom);
   const queueRefresh = useMemo(() => createRefreshQueue(queryClient), [queryClient]);
+  useServerCheck();
 
   useEffect(() => {
-    if (isOnline) liveClient.setToken(token);
+    if (hasNetwork) liveClient.setToken(token);
     return () => {
       liveClient.setToken(undefined);
       setIsPaused(false);
     };
-  }, [liveClient, token, isOnline, setIsPaused]);
+  }, [liveClient, token, hasNetwork, setIsPaused]);
 
   useEffect(() => {
     if (!isPaused) return;
@@ -41,8 +43,8 @@ export function useLiveUpdates(): void {
 
   // A reachable server rejects an expired token itself, and its clock is the reliable one.
   useEffect(() => {
-    if (isSessionExpired && (isPaused || !isOnline)) expireSession();
-  }, [isSessionExpired, isPaused, isOnline, expireSession]);
+    if (isSessionExpired && (isPaused || !hasNetwork)) expireSession();
+  }, [isSessionExpired, isPaused, hasNetwork, expireSession]);
 
   useLiveEvents((event) => {
     switch (event.type) {

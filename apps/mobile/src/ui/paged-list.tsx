@@ -1,23 +1,25 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { Activity, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../api/connectivity';
 import type { PagedQuery } from '../api/paged-query';
 import { useCommonStrings } from '../i18n/common-strings';
 import { Button } from './button';
 import { Column } from './layout';
+import { useListPosition } from './list-position';
 import { QueryPlaceholder, StaleDataBanner } from './query-view';
 import { useRefreshControl } from './refresh-control';
 import { SPACING } from './theme';
-
-/** By default an item is reported only after 250 ms, so a fast scroll would report none. */
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactNode;
   emptyState: ReactElement;
   header?: ReactNode;
+  /** Says what is missing from the list while offline. */
+  offlineNote?: string;
 }
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
@@ -35,6 +37,9 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
 function useNextPageRequest(query: PagedQuery<{ id: string }>): () => void {
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
   const [requestedAtItemCount, setRequestedAtItemCount] = useState<number>();
+  if (data && requestedAtItemCount !== undefined && data.length > requestedAtItemCount) {
+    setRequestedAtItemCount(undefined);
+  }
   const shouldFetch =
     requestedAtItemCount === data?.length && hasNextPage && fetchStatus === 'idle' && !isError;
 
@@ -51,34 +56,44 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  offlineNote,
 }: PagedListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
   const requestNextPage = useNextPageRequest(query);
+  const isOnline = useIsOnline();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const recordPosition = useListPosition(listRef, (itemId) => {
+    if (isOnline && !query.isError) query.dropPagesBelow(itemId);
+  });
+  const hasFetchTime = query.fetchedAt !== undefined || query.dataUpdatedAt > 0;
+  const isKnownEmpty = query.data !== undefined && !(isOnline && query.isError);
+  // On web a covered screen has `display: none`, where FlashList would measure every item as empty.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
 
   return (
-    <FlashList
-      data={query.data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems: [first] }) => {
-        if (first) query.setFirstVisibleIndex(first.index ?? 0);
-      }}
-      onEndReached={requestNextPage}
-      onEndReachedThreshold={2}
-      ListHeaderComponent={
-        <Column gap="md">
-          <StaleDataBanner query={query} />
-          {header}
-        </Column>
-      }
-      ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} />}
-      ListFooterComponent={<NextPageStatus query={query} />}
-    />
+    <Activity mode={isHidden ? 'hidden' : 'visible'}>
+      <FlashList
+        ref={listRef}
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        onScroll={recordPosition}
+        onEndReached={requestNextPage}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <Column gap="md">
+            {hasFetchTime && <StaleDataBanner query={query} offlineNote={offlineNote} />}
+            {header}
+          </Column>
+        }
+        ListEmptyComponent={isKnownEmpty ? emptyState : <QueryPlaceholder query={query} />}
+        ListFooterComponent={<NextPageStatus query={query} />}
+      />
+    </Activity>
   );
 }
 

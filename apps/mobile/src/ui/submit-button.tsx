@@ -1,10 +1,11 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 
-import { useIsOnline } from '../api/connectivity';
+import { useHasNetwork, useIsOnline } from '../api/connectivity';
 import { useCommonStrings } from '../i18n/common-strings';
 import { Banner, ErrorBanner } from './banner';
 import { Button, type ButtonProps } from './button';
+import { useConnectionStrings } from './connection-strings';
 import { useIsWithinDoubleTap } from './double-tap';
 import { Column } from './layout';
 
@@ -23,6 +24,8 @@ export function SubmitButton({
   ...props
 }: ButtonProps & { mutation?: MutationState }): ReactNode {
   const t = useCommonStrings();
+  const connectionStrings = useConnectionStrings();
+  const hasNetwork = useHasNetwork();
   const isOnline = useIsOnline();
   const isInert = useIsWithinDoubleTap();
   const reportPending = use(PendingRequestContext);
@@ -36,10 +39,13 @@ export function SubmitButton({
 
   return (
     <Column gap="sm">
-      {isOnline ? (
-        <ErrorBanner error={mutation?.error} />
-      ) : (
-        <Banner tone="warning" icon={WifiOff} title={t('offlineAction')} />
+      <ErrorBanner error={mutation?.error} />
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon={WifiOff}
+          title={hasNetwork ? connectionStrings('reconnecting') : t('offlineAction')}
+        />
       )}
       <Button {...props} isLoading={isPending} isInert={isInert} disabled={disabled || !isOnline} />
     </Column>

@@ -30,8 +30,9 @@ import { matchNoticeField, orderStatusField, referenceField } from './orders';
 import { serviceTypeField, tempBandField } from './quotes';
 
 export const MAX_ORDER_SEARCH_LENGTH = 60;
+export const MAX_OVERVIEW_ORDERS = 3;
 
-const orderSummarySchema = defineObject({
+const orderSummaryFields = {
   id: idField,
   number: stringField,
   reference: referenceField,
@@ -45,8 +46,10 @@ const orderSummarySchema = defineObject({
   windowStart: instantField,
   pickedUpAt: allowNull(instantField),
   createdAt: instantField,
-});
+};
+const orderSummarySchema = defineObject(orderSummaryFields);
 export type OrderSummary = Infer<typeof orderSummarySchema>;
+export const ORDER_SUMMARY_FIELDS = Object.keys(orderSummaryFields) as (keyof OrderSummary)[];
 
 const pickupDateField = stringField
   .custom((text: string, helpers) =>
@@ -60,7 +63,7 @@ const orderListQuerySchema = defineObject({
   filter: allowMissing(defineEnum([...ORDER_FILTERS, ...ATTENTION_FILTERS])),
   search: allowMissing(
     defineText(MAX_ORDER_SEARCH_LENGTH).description(
-      'A city, or part of a number, reference, contact name, contact phone or plate',
+      'A route (上海到西安), or words that each name a city or district, or are part of a number, reference, street, contact, driver or plate. Exact matches come first.',
     ),
   ),
   fromDate: allowMissing(pickupDateField),

@@ -57,6 +57,7 @@ function AttentionTile({
 /** One tile per attention filter that has orders. */
 export function AttentionTiles(): ReactNode {
   const t = useHomeStrings();
+  const listStrings = useOrderListStrings();
   const query = useOrderOverview();
   if (!query.data) return null;
 
@@ -64,7 +65,7 @@ export function AttentionTiles(): ReactNode {
   const filters = ATTENTION_FILTERS.filter((filter) => counts[filter] > 0);
   return (
     <>
-      <StaleDataBanner query={query} />
+      <StaleDataBanner query={query} offlineNote={listStrings('partial')} />
       {filters.length > 0 && (
         <Row role="group" aria-label={t('attention')} wrap>
           {filters.map((filter) => (

@@ -2,8 +2,10 @@ import type { OrderListQuery } from '@coldchain/contract';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Package from 'lucide-react-native/icons/package';
 import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
+import { useIsOnline } from '../../api/connectivity';
 import { defineStrings } from '../../i18n/define-strings';
 import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
@@ -17,19 +19,24 @@ const useEmptyStrings = defineStrings({
   active: { en: 'No active shipments', zh: '暂无进行中的运单' },
   completed: { en: 'No completed shipments', zh: '暂无已完成的运单' },
   cancelled: { en: 'No cancelled shipments', zh: '暂无已取消的运单' },
-  alerts: { en: 'No alerts to acknowledge', zh: '没有待确认的报警' },
+  alerts: { en: 'No alerts to acknowledge', zh: '没有待处理的温度告警' },
   unmatched: { en: 'No unmatched shipments', zh: '没有无人接单的运单' },
   unpaid: { en: 'Nothing to pay', zh: '没有待支付的运单' },
   search: { en: 'No results for “{{search}}”', zh: '未找到“{{search}}”' },
   searchHint: {
-    en: 'Try an order number, your reference, a city, a contact’s name or phone, or a plate.',
-    zh: '可搜索运单号、自定义单号、城市、联系人姓名或电话、车牌号。',
+    en: 'Try an order number, your reference, a place or route, a contact, a driver or a plate.',
+    zh: '可搜索运单号、自定义单号、地点或线路、联系人、司机、车牌号。',
   },
   filteredHint: {
     en: 'Only the selected status and dates were searched.',
     zh: '仅在所选状态和日期内查找。',
   },
   dates: { en: 'No pickups on these dates', zh: '所选日期内没有运单' },
+  offline: { en: 'No match among the orders on this device', zh: '本机没有符合的运单' },
+  offlineHint: {
+    en: 'There is no connection. All your orders are searched when it returns.',
+    zh: '当前无法连接，恢复后将自动查找全部运单。',
+  },
   book: { en: 'Book', zh: '去下单' },
 });
 
@@ -43,9 +50,12 @@ function EmptyOrderList({ query, onShowAll }: OrderListProps): ReactNode {
   const t = useEmptyStrings();
   const listStrings = useOrderListStrings();
   const startBooking = useStartBooking();
+  const isOnline = useIsOnline();
   const { filter = 'all', search, fromDate } = query;
   const showAllAction = { label: listStrings('showAll'), onPress: onShowAll };
 
+  if (!isOnline)
+    return <EmptyState icon={WifiOff} title={t('offline')} detail={t('offlineHint')} />;
   if (search) {
     const detail = t(filter === 'all' && !fromDate ? 'searchHint' : 'filteredHint');
     return (
@@ -70,10 +80,13 @@ function EmptyOrderList({ query, onShowAll }: OrderListProps): ReactNode {
 }
 
 export function OrderList(props: OrderListProps): ReactNode {
+  const t = useOrderListStrings();
+
   return (
     <PagedList
       query={useOrderList(props.query)}
       renderItem={(order) => <ShipmentCard order={order} />}
+      offlineNote={t('partial')}
       emptyState={<EmptyOrderList {...props} />}
     />
   );

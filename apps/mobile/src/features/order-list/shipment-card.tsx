@@ -7,7 +7,6 @@ import {
   PROGRESS_STATUSES,
   type Instant,
 } from '@coldchain/domain';
-import compact from 'lodash/compact';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
 
@@ -68,11 +67,10 @@ export const ShipmentCard = memo(function ShipmentCard({
     <TouchableCard onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
       <Column gap="xs">
         <Row spread>
-          <Caption numberOfLines={1}>
-            {compact([order.number, order.reference]).join(' · ')}
-          </Caption>
+          <Caption>{order.number}</Caption>
           <StatusBadge order={order} />
         </Row>
+        {order.reference !== null && <Caption>{order.reference}</Caption>}
         <RouteTitle size="title" cityCodes={order.cityCodes} />
         <Caption>{`${formatDateTime(order.windowStart)} · ${terms(order.serviceType)}`}</Caption>
       </Column>

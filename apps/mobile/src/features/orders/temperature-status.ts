@@ -11,10 +11,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { use } from 'react';
 
-import { isLivePausedAtom, useIsOnline } from '../../api/connectivity';
+import { isLivePausedAtom, serverStateAtom, useHasNetwork } from '../../api/connectivity';
 import { useServerTime } from '../../api/server-clock';
 import type { BadgeProps } from '../../ui/badge';
+import { HasFetchFailedContext } from '../../ui/query-view';
 import { useOrderStrings } from './strings';
 
 const APPEARANCES = {
@@ -32,17 +34,24 @@ export interface TemperatureStatus extends BadgeProps {
   reading: Reading | null;
 }
 
+function useIsReceivingReadings(): boolean {
+  const hasNetwork = useHasNetwork();
+  const serverState = useAtomValue(serverStateAtom);
+  const isLivePaused = useAtomValue(isLivePausedAtom);
+  const hasFetchFailed = use(HasFetchFailedContext);
+  return hasNetwork && serverState === 'reachable' && !isLivePaused && !hasFetchFailed;
+}
+
 export function useTemperatureStatus(
   conditions: SensorConditions,
   trip: { tempBand: TempBand; pickedUpAt: Instant },
 ): TemperatureStatus {
   const t = useOrderStrings();
-  const isOnline = useIsOnline();
-  const isLivePaused = useAtomValue(isLivePausedAtom);
+  const isReceivingReadings = useIsReceivingReadings();
   const { state, reading } = getCurrentTemperature(conditions, trip, useServerTime());
 
   // Without a connection, old readings say nothing about the sensors.
   const isMissingReadings = state === 'offline' || state === 'partly_offline';
-  const displayState = isMissingReadings && (!isOnline || isLivePaused) ? 'disconnected' : state;
+  const displayState = isMissingReadings && !isReceivingReadings ? 'disconnected' : state;
   return { ...APPEARANCES[displayState], label: t(displayState), reading };
 }

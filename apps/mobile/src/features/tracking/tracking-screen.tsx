@@ -14,7 +14,7 @@ import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText } from '../arrivals/arrival-text';
 import { RouteMap } from '../map/route-map';
 import { useOrderText } from '../orders/order-text';
-import { useReceiptImage } from '../receipts/queries';
+import { useTrackedReceiptImage } from '../receipts/queries';
 import { ReceiptCard } from '../receipts/receipt-card';
 import { ShareReceiptButton } from '../receipts/share-receipt-button';
 import { useReceiptStrings } from '../receipts/strings';
@@ -117,7 +117,7 @@ function DeliveryReceipt({
 }: DeliveryProps & { receipt: Receipt }): ReactNode {
   const receiptStrings = useReceiptStrings();
   const api = useTrackingApi(token);
-  const imageQuery = useReceiptImage([token], api.getTrackedReceiptImage);
+  const imageQuery = useTrackedReceiptImage(token, api.getTrackedReceiptImage);
 
   return (
     <ReceiptCard title={receiptStrings('title')} receipt={receipt} imageQuery={imageQuery}>
