@@ -24,6 +24,7 @@ import { ADDRESS_PHONES } from './0024-address-phones';
 import { INCREMENTAL_DETECTION } from './0025-incremental-detection';
 import { LANGUAGE_CHOICE } from './0026-language-choice';
 import { ADDRESS_VERSIONS } from './0027-address-versions';
+import { MATCH_PROGRESS } from './0028-match-progress';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -53,4 +54,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0025-incremental-detection': INCREMENTAL_DETECTION,
   '0026-language-choice': LANGUAGE_CHOICE,
   '0027-address-versions': ADDRESS_VERSIONS,
+  '0028-match-progress': MATCH_PROGRESS,
 };

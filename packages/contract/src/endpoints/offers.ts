@@ -1,6 +1,7 @@
 import type { EndpointTable } from '../endpoint';
 import {
   cityCodeField,
+  countField,
   definePage,
   idField,
   instantField,
@@ -8,6 +9,7 @@ import {
   pageQueryFields,
 } from '../fields';
 import { defineList, defineObject, type Infer } from '../schema';
+import { orderParamsSchema } from './orders';
 import { haulFields, tripSchema } from './trips';
 
 export const offerFields = {
@@ -25,7 +27,18 @@ export type Offer = Infer<typeof offerSchema>;
 
 const offerParamsSchema = defineObject({ offerId: idField });
 
+const matchProgressSchema = defineObject({ openOfferCount: countField });
+export type MatchProgress = Infer<typeof matchProgressSchema>;
+
 export const offerEndpoints = {
+  getMatchProgress: {
+    summary: "Count an order's offers that carriers can still accept",
+    method: 'GET',
+    path: '/v1/orders/:orderId/match-progress',
+    access: 'shipper',
+    params: orderParamsSchema,
+    reply: matchProgressSchema,
+  },
   listOffers: {
     summary: "List the open offers to the carrier's vehicles",
     method: 'GET',

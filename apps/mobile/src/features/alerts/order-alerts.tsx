@@ -8,21 +8,16 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { CallDriverButton } from '../orders/call-driver-button';
 import { AcknowledgeDialog } from './acknowledge-dialog';
 import { AlertList } from './alert-list';
 import { isAlertOpen, useOrderAlerts } from './queries';
 import { useAlertStrings } from './strings';
 
-function OpenAlertsCard({
-  orderId,
-  alerts,
-}: {
-  orderId: string;
-  alerts: AlertRecord[];
-}): ReactNode {
+function OpenAlertsCard({ order, alerts }: { order: Order; alerts: AlertRecord[] }): ReactNode {
   const t = useAlertStrings();
   const { tints } = useTheme();
   const title = t('openCount', { count: alerts.length });
@@ -48,12 +43,15 @@ function OpenAlertsCard({
             <Heading color="danger">{title}</Heading>
           </Row>
           <AlertList alerts={alerts} collapsedCount={3} />
-          <Button tone="danger" label={t('acknowledge')} onPress={openDialog} />
+          <Column>
+            <CallDriverButton tone="danger" order={order} />
+            <Button variant="plain" tone="danger" label={t('acknowledge')} onPress={openDialog} />
+          </Column>
         </Card>
       )}
       {selectedIds && (
         <AcknowledgeDialog
-          orderId={orderId}
+          orderId={order.id}
           alertIds={selectedIds}
           initialNote={draftNote}
           onClose={closeDialog}
@@ -103,10 +101,6 @@ export function OpenAlerts({ order }: { order: Order }): ReactNode {
   }
 
   return (
-    <OpenAlertsCard
-      key={order.id}
-      orderId={order.id}
-      alerts={alerts.filter(isAlertOpen).reverse()}
-    />
+    <OpenAlertsCard key={order.id} order={order} alerts={alerts.filter(isAlertOpen).reverse()} />
   );
 }

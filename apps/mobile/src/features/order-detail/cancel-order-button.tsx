@@ -5,6 +5,7 @@ import { useApi } from '../../api/services';
 import { useFormat } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/dialog';
+import { listCityCodes } from '../orders/order-text';
 import { useOrderMutation } from '../orders/queries';
 import { useOrderDetailStrings } from './strings';
 
@@ -13,8 +14,8 @@ function CancelOrderDialog({ order, onClose }: { order: Order; onClose: () => vo
   const t = useOrderDetailStrings();
   const api = useApi();
   const { formatRoute } = useFormat();
-  const { id: orderId, number, pickup, stops } = order;
-  const route = formatRoute([pickup.cityCode, ...stops.map(({ address }) => address.cityCode)]);
+  const { id: orderId, number } = order;
+  const route = formatRoute(listCityCodes(order));
 
   const cancelOrder = useOrderMutation(orderId, {
     sendRequest: () => api.cancelOrder({ params: { orderId } }),

@@ -1,14 +1,12 @@
 import type { Order } from '@coldchain/contract';
-import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 
-import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { CallDriverButton } from '../orders/call-driver-button';
 import { useOrderDetailStrings } from './strings';
 
 export function DriverCard({ order }: { order: Order }): ReactNode {
@@ -22,12 +20,7 @@ export function DriverCard({ order }: { order: Order }): ReactNode {
           <Text bold>{order.plate}</Text>
           <Caption selectable>{`${order.driverName} · ${order.driverPhone}`}</Caption>
         </Column>
-        <IconButton
-          label={t('callDriver')}
-          icon={Phone}
-          color="primary"
-          onPress={() => void Linking.openURL(`tel:${order.driverPhone}`)}
-        />
+        <CallDriverButton isIconOnly order={order} />
       </Row>
     </Card>
   );

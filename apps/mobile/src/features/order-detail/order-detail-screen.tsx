@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { Caption } from '../../ui/text';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { BookAgainButton } from '../booking/book-again-button';
 import { InvoiceButton } from '../invoices/invoice-button';
@@ -19,6 +20,7 @@ import { PayAction } from '../payments/pay-action';
 import { ReceiptButton } from '../receipts/receipt-button';
 import { CancelOrderButton } from './cancel-order-button';
 import { DriverCard } from './driver-card';
+import { LatePickupBanner } from './late-pickup-banner';
 import { MatchNoticeBanner } from './match-notice-banner';
 import { RouteCard } from './route-card';
 import { ShipmentDetailsCard } from './shipment-details-card';
@@ -30,19 +32,17 @@ import { TimelineCard } from './timeline-card';
 function OrderSections({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const actions = listOrderActions(order);
+  const isMonitored = actions.includes('viewTemperature');
 
   return (
     <>
-      <StatusCard order={order} />
-      {actions.includes('viewTemperature') && (
-        <>
-          <OpenAlerts order={order} />
-          <AcknowledgedAlerts order={order} collapsedCount={1} />
-        </>
-      )}
+      {isMonitored && <OpenAlerts order={order} />}
       {order.matchNotice && <MatchNoticeBanner order={order} notice={order.matchNotice} />}
+      <LatePickupBanner order={order} />
+      <StatusCard order={order} />
+      {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}
-      {actions.includes('viewTemperature') && <TemperatureCard order={order} />}
+      {isMonitored && <TemperatureCard order={order} />}
       {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
       {actions.includes('viewReceipt') && <ReceiptButton order={order} />}
       {order.status === 'settled' && <InvoiceButton order={order} />}
@@ -69,6 +69,13 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
     <Screen
       title={t('title')}
       headerAction={order && <BookAgainButton order={order} />}
+      subheader={
+        order && (
+          <Caption bold selectable>
+            {t('number', { number: order.number })}
+          </Caption>
+        )
+      }
       onRefresh={() => refreshQueries(queryClient, getOrderKey(orderId))}
       footer={order && listOrderActions(order).includes('pay') && <PayAction order={order} />}
     >

@@ -16,7 +16,6 @@ export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
 
   return (
     <Card title={t('shipment')}>
-      <ValueRow label={t('number')} value={order.number} />
       {reference !== null && <ValueRow label={t('reference')} value={reference} />}
       <ValueRow label={t('service')} value={formatService(order)} />
       <ValueRow

@@ -7,14 +7,16 @@ import { HeroCard } from '../../ui/card';
 import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
 import { listCityCodes } from '../orders/order-text';
-import { useOrderDetailStrings } from './strings';
+import { useStatusText } from './status-text';
 
 export function StatusCard({ order }: { order: Order }): ReactNode {
-  const t = useOrderDetailStrings();
   const terms = useTerms();
-  const { formatRegion, formatRoute } = useFormat();
-  const [nextEstimate] = useArrivalEstimates(order);
-  const nextStop = order.stops.find(({ unloadedAt }) => unloadedAt === null);
+  const { formatRoute } = useFormat();
+  const currentStop = order.stops.find(({ unloadedAt }) => unloadedAt === null);
+  const statusText = useStatusText(order, currentStop);
+  const estimate = useArrivalEstimates(order).find(({ stopSeq }) => stopSeq === currentStop?.seq);
+  // `statusText` names a stop only in transit.
+  const isStopEvident = order.status === 'in_transit' || order.stops.length === 1;
 
   return (
     <HeroCard>
@@ -24,10 +26,8 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
       <Heading aria-live="polite" size="display" color="onBrand">
         {terms(order.status)}
       </Heading>
-      <Text color="onBrandMuted">
-        {t(order.status, { city: nextStop ? formatRegion(nextStop.address) : '' })}
-      </Text>
-      {nextEstimate && <ArrivalText isOnBrand estimate={nextEstimate} />}
+      <Text color="onBrandMuted">{statusText}</Text>
+      {estimate && isStopEvident && <ArrivalText isOnBrand estimate={estimate} />}
     </HeroCard>
   );
 }

@@ -2,16 +2,12 @@ import { defineStrings } from '../../i18n/define-strings';
 
 export const useOrderDetailStrings = defineStrings({
   title: { en: 'Order detail', zh: '运单详情' },
-  pending_match: { en: 'Offering your load to nearby carriers.', zh: '正在为您联系附近的冷藏车。' },
-  matched: { en: 'The driver is heading to pickup.', zh: '司机正前往装货地。' },
-  picked_up: {
-    en: 'Loaded. The temperature is being recorded.',
-    zh: '货物已装车，温度全程记录中。',
+  number: { en: 'Order {{number}}', zh: '运单号 {{number}}' },
+  latePickup: { en: 'Pickup is late', zh: '提货已超时' },
+  latePickupDetail: {
+    en: 'The window ended at {{time}}, and no pickup has been recorded.',
+    zh: '提货时间已于 {{time}} 结束，尚无装货记录。',
   },
-  in_transit: { en: 'Next stop: {{city}}', zh: '下一站：{{city}}' },
-  unloaded: { en: 'Delivered. The freight is due.', zh: '货物已送达，请支付运费。' },
-  settled: { en: 'Delivered and paid in full.', zh: '货物已送达，运费已结清。' },
-  cancelled: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
 
   temperature: { en: 'Temperature', zh: '车厢温度' },
   target: { en: 'Target: {{band}}', zh: '目标：{{band}}' },
@@ -19,7 +15,6 @@ export const useOrderDetailStrings = defineStrings({
   viewTemperature: { en: 'View Temperature', zh: '查看温度' },
 
   driver: { en: 'Driver and vehicle', zh: '司机与车辆' },
-  callDriver: { en: 'Call driver', zh: '联系司机' },
   route: { en: 'Route', zh: '路线' },
   arrivedAt: { en: 'Arrived {{time}}', zh: '{{time}} 到达' },
   unloadedAt: { en: 'Unloaded {{time}}', zh: '{{time}} 卸货完成' },
@@ -27,7 +22,6 @@ export const useOrderDetailStrings = defineStrings({
   price: { en: 'Price', zh: '费用明细' },
 
   shipment: { en: 'Shipment', zh: '运单信息' },
-  number: { en: 'Order number', zh: '运单号' },
   reference: { en: 'Your reference', zh: '自定义单号' },
   service: { en: 'Service', zh: '服务' },
   goods: { en: 'Goods', zh: '货物' },

@@ -1,0 +1,57 @@
+import type { Order, Stop } from '@coldchain/contract';
+
+import { defineStrings } from '../../i18n/define-strings';
+import { useFormat } from '../../i18n/format';
+import { useOrderText } from '../orders/order-text';
+import { useOpenOfferCount } from './queries';
+
+const useStrings = defineStrings({
+  pending_match: { en: 'Waiting for a carrier.', zh: '等待司机接单。' },
+  offers: {
+    en: 'Offered to {{count}} trucks. Waiting for an answer.',
+    zh: '已向 {{count}} 辆车派单，等待司机答复。',
+  },
+  offers_one: {
+    en: 'Offered to 1 truck. Waiting for an answer.',
+    zh: '已向 1 辆车派单，等待司机答复。',
+  },
+  noOffers: {
+    en: 'No offer is out right now. We keep searching.',
+    zh: '当前暂未派单，仍在为您找车。',
+  },
+  searchStopped: { en: 'The search has stopped.', zh: '已暂停找车。' },
+  matched: { en: 'Pickup is booked for {{window}}.', zh: '约定 {{window}} 提货' },
+  picked_up: { en: 'Loaded and waiting to depart.', zh: '货物已装车，等待发车。' },
+  in_transit: { en: 'On the way to {{place}}', zh: '下一站：{{place}}' },
+  atStop: { en: 'At {{place}} since {{time}}', zh: '已到{{place}}\n{{time}} 到达' },
+  unloaded: { en: 'Delivered. The freight is due.', zh: '货物已送达，请支付运费。' },
+  settled: { en: 'Delivered and paid in full.', zh: '货物已送达，运费已结清。' },
+  cancelled: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
+});
+
+/** The sentence below the status. `currentStop` is the first stop that is not unloaded. */
+export function useStatusText(order: Order, currentStop: Stop | undefined): string {
+  const t = useStrings();
+  const { formatDateTime, formatRegion, formatStop } = useFormat();
+  const { formatWindow } = useOrderText();
+  const offerCount = useOpenOfferCount(order);
+  const { status, stops, matchNotice } = order;
+
+  function describeSearch(): string {
+    if (matchNotice === 'window_passed') return t('searchStopped');
+    if (offerCount === undefined) return t('pending_match');
+    return offerCount === 0 ? t('noOffers') : t('offers', { count: offerCount });
+  }
+
+  function describeStop({ seq, address, arrivedAt }: Stop): string {
+    const region = formatRegion(address);
+    const place = stops.length > 1 ? `${formatStop(seq, stops.length)} · ${region}` : region;
+    return arrivedAt
+      ? t('atStop', { place, time: formatDateTime(arrivedAt) })
+      : t('in_transit', { place });
+  }
+
+  if (status === 'pending_match') return describeSearch();
+  if (status === 'matched') return t('matched', { window: formatWindow(order) });
+  return status === 'in_transit' && currentStop ? describeStop(currentStop) : t(status);
+}
