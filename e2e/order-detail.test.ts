@@ -81,3 +81,13 @@ test("15 minutes without a reading, by the server's clock, shows Sensor offline"
 
   await expect(getText(page, 'Sensor offline')).toBeVisible();
 });
+
+test('a cancelled order offers no tracking link', async ({ page, stack }) => {
+  const shipment = await createMatchedShipment(stack);
+  await openOrder(page, shipment);
+  await expect(getButton(page, 'Tracking link')).toBeVisible();
+
+  await shipment.shipper.api.cancelOrder({ params: shipment.params });
+
+  await expect(getButton(page, 'Tracking link')).toHaveCount(0);
+});

@@ -69,7 +69,9 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
               stop={stop}
               estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}
             />
-            <TrackingLinkButton orderId={order.id} seq={stop.seq} />
+            {order.status !== 'cancelled' && (
+              <TrackingLinkButton orderId={order.id} seq={stop.seq} />
+            )}
           </Milestone>
         ))}
       </Column>
