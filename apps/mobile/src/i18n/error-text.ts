@@ -68,7 +68,7 @@ export const useErrorStrings = defineStrings({
     en: "This order is below the coupon's minimum.",
     zh: '运单金额未达到优惠券使用门槛。',
   },
-  too_many_stops: { en: 'This service allows one drop-off stop', zh: '该服务仅支持一个卸货点' },
+  too_many_stops: { en: 'This service allows one drop-off stop', zh: '该服务仅支持一个卸货地' },
   city_not_served: { en: 'Pickup not available in this city', zh: '该城市暂不支持提货' },
   market_required: {
     en: 'The market line runs between listed markets',
