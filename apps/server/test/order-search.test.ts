@@ -5,12 +5,20 @@ import {
   createMatchedShipment,
   signInShipper,
 } from '@coldchain/dev-server';
+import { parseOrderSearch, rankOrder } from '@coldchain/domain';
 import fc from 'fast-check';
+import sortBy from 'lodash/sortBy';
 import { expect } from 'vitest';
 
 import { expectErrorCode, test } from './support/fixtures';
+import { getReleasedShipment, upgradeTest } from './support/released-database';
 
 const XIAN = '610100';
+const KUNSHAN_ADDRESS = buildAddress(CITY_CODES.suzhou, {
+  districtCode: '320583',
+  lat: 31.385,
+  lng: 120.981,
+});
 
 async function listOrderIds(shipper, query) {
   return (await shipper.api.listOrders({ query })).items.map(({ id }) => id);
@@ -51,6 +59,9 @@ test.for([
     },
     ['西安', '西安市', 'xian', "XI'AN", 'lasa', 'Lhasa', 'lha'],
   ],
+  ['district', { stops: [KUNSHAN_ADDRESS] }, ['昆山', '昆山市', 'Kunshan', 'kunsh', '上海到昆山']],
+  ['street', { stops: [buildAddress(XIAN, { text: '朱宏路 88 号' })] }, ['朱宏路', '朱宏路88号']],
+  ['two words', { stops: [buildAddress(XIAN)] }, ['上海 西安', '西安，上海', 'xian 物流园']],
   [
     'contact name',
     { pickup: buildAddress(XIAN, { contactName: '冷库 Gate B' }) },
@@ -73,6 +84,98 @@ test('search finds an order by the plate of its vehicle', async ({ stack }) => {
   await bookOrder(stack, shipper);
 
   await expectOnlyMatch(shipper, order, [order.plate, order.plate.replace('沪D', '沪d·')]);
+});
+
+test('search finds an order by its driver', async ({ stack }) => {
+  const { shipper, order } = await createMatchedShipment(stack);
+  await bookOrder(stack, shipper);
+
+  await expectOnlyMatch(shipper, order, [order.driverName, order.driverPhone]);
+});
+
+test('a route does not match the opposite direction', async ({ stack }) => {
+  const shipper = await createShipperWithOrder(stack);
+  await bookOrder(stack, shipper, {
+    pickup: buildAddress(XIAN),
+    stops: [buildAddress(CITY_CODES.shanghai)],
+  });
+  const order = await bookOrder(stack, shipper, { stops: [buildAddress(XIAN)] });
+
+  await expectOnlyMatch(shipper, order, [
+    '上海到西安',
+    '从上海至西安',
+    '上海 → 西安',
+    '上海-西安',
+    "Shanghai to Xi'an",
+  ]);
+});
+
+test('exact matches come first, across pages', async ({ stack }) => {
+  const shipper = await signInShipper(stack);
+  for (const reference of ['PO-12', 'PO-120', 'po 12', 'PO-129']) {
+    await bookOrder(stack, shipper, { reference });
+  }
+
+  const references = [];
+  let cursor;
+  do {
+    const page = await shipper.api.listOrders({ query: { search: 'PO-12', limit: 1, cursor } });
+    references.push(...page.items.map(({ reference }) => reference));
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+
+  expect(references).toEqual(['po 12', 'PO-12', 'PO-129', 'PO-120']);
+});
+
+test('the server and rankOrder return the same orders in the same sequence', async ({ stack }) => {
+  const { shipper, order: matchedOrder } = await createMatchedShipment(stack);
+  const orders = [matchedOrder];
+  for (const overrides of [
+    {
+      reference: 'PO-12',
+      stops: [buildAddress(XIAN, { text: '朱宏路（北）88 号' }), KUNSHAN_ADDRESS],
+    },
+    { reference: 'ＰＯ·129', pickup: KUNSHAN_ADDRESS, stops: [buildAddress(CITY_CODES.shanghai)] },
+    { reference: '上海到西安', pickup: buildAddress(XIAN, { otherPhones: '029-8812 3456' }) },
+  ]) {
+    orders.unshift(await bookOrder(stack, shipper, overrides));
+  }
+  const { number, plate, driverName, driverPhone } = matchedOrder;
+  const word = fc.constantFrom(
+    ...[number, plate, driverName, driverPhone],
+    ...'上海 西安 昆山 杭州 苏州 xian kunsh PO po 12 129 朱宏路 (北) 88 仓库值班 +86 029 % 张 .'.split(
+      ' ',
+    ),
+  );
+  const separator = fc.constantFrom('', ' ', '-', '，', '到', '至', ' to ', '·');
+  const textArbitrary = fc
+    .tuple(word, fc.array(fc.tuple(separator, word), { maxLength: 2 }))
+    .map((parts) => parts.flat(2).join(''));
+
+  await fc.assert(
+    fc.asyncProperty(textArbitrary, async (text) => {
+      const search = parseOrderSearch(text);
+      const ranks = orders.map((order) => {
+        const addresses = [order.pickup, ...order.stops.map(({ address }) => address)];
+        return { id: order.id, rank: rankOrder({ ...order, addresses }, search) };
+      });
+      const matches = sortBy(
+        ranks.filter(({ rank }) => rank !== null),
+        ({ rank }) => -rank,
+      );
+
+      expect(await listOrderIds(shipper, { search: text })).toEqual(matches.map(({ id }) => id));
+    }),
+    { numRuns: 300, examples: [['PO-12'], ['上海到西安'], ['昆山至上海']] },
+  );
+});
+
+upgradeTest('search finds a released order by its driver and street', async ({ stack }) => {
+  const { shipper, order } = await getReleasedShipment(stack, 'underWay');
+
+  for (const search of [order.driverName, order.pickup.text]) {
+    expect(await listOrderIds(shipper, { search }), search).toContain(order.id);
+  }
 });
 
 test('a search of punctuation only matches nothing', async ({ stack }) => {

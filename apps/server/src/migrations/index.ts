@@ -25,6 +25,7 @@ import { INCREMENTAL_DETECTION } from './0025-incremental-detection';
 import { LANGUAGE_CHOICE } from './0026-language-choice';
 import { ADDRESS_VERSIONS } from './0027-address-versions';
 import { MATCH_PROGRESS } from './0028-match-progress';
+import { ORDER_SEARCH_FIELDS } from './0029-order-search-fields';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -55,4 +56,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0026-language-choice': LANGUAGE_CHOICE,
   '0027-address-versions': ADDRESS_VERSIONS,
   '0028-match-progress': MATCH_PROGRESS,
+  '0029-order-search-fields': ORDER_SEARCH_FIELDS,
 };

@@ -1,36 +1,41 @@
 import {
-  DEFAULT_PAGE_SIZE,
+  ORDER_SUMMARY_FIELDS,
   type OrderListQuery,
   type OrderSummary,
   type Page,
 } from '@coldchain/contract';
+import { parseOrderSearch } from '@coldchain/domain';
 import { sql } from 'kysely';
+import pick from 'lodash/pick';
 
 import type { ShipperContext } from '../../platform/context';
-import type { JsonText } from '../../platform/http/routes';
+import { fetchPage, mapPage } from '../../platform/database/rows';
 import { listPredicates } from './order-predicates';
+import { getSearchRank, matchesSearch } from './search-expressions';
 
-/** The most frequent read, so the reply passes from PostgreSQL to the client without being parsed. */
+/** Exceeds every `seq`, so that one number sorts by rank and then by `seq`, and serves as the cursor. */
+const RANK_WEIGHT = 10 ** 15;
+
 export async function listOrders(
   { db, userId }: ShipperContext,
   query: OrderListQuery,
-): Promise<JsonText<Page<OrderSummary>>> {
-  const { cursor = Number.MAX_SAFE_INTEGER, limit = DEFAULT_PAGE_SIZE } = query;
-  const predicates = [sql`user_id = ${userId} and seq < ${cursor}`, ...listPredicates(query)];
-  // With a parameter here, PostgreSQL would plan the statement again on every call.
-  const pageSize = sql.lit(limit);
+): Promise<Page<OrderSummary>> {
+  const search = query.search ? parseOrderSearch(query.search) : undefined;
+  const orders = db
+    .selectFrom('orders')
+    .select(ORDER_SUMMARY_FIELDS)
+    .where('userId', '=', userId)
+    .where((builder) => builder.and(listPredicates(query)));
+  const matches = search
+    ? orders
+        .where(matchesSearch(search))
+        .select(sql<number>`${getSearchRank(search)} * ${sql.lit(RANK_WEIGHT)} + seq`.as('seq'))
+    : orders.select('seq');
 
-  const { rows } = await sql<{ page: string }>`
-    select json_build_object(
-      'items', coalesce((array_agg(summary))[:${pageSize}], '{}'),
-      'nextCursor', case when count(*) > ${pageSize} then (array_agg(seq))[${pageSize}] end
-    )::text as page
-    from (
-      select seq, summary from orders
-      where ${sql.join(predicates, sql` and `)}
-      order by seq desc
-      limit ${pageSize} + 1
-    ) as newest
-  `.execute(db);
-  return String(rows[0]?.page);
+  const page = await fetchPage(
+    db.selectFrom(matches.as('matches')).selectAll(),
+    { table: 'matches', direction: 'desc' },
+    query,
+  );
+  return mapPage(page, (row) => pick(row, ORDER_SUMMARY_FIELDS));
 }

@@ -1,11 +1,15 @@
-import type { OrderOverview, OrderSummary } from '@coldchain/contract';
+import {
+  MAX_OVERVIEW_ORDERS,
+  ORDER_SUMMARY_FIELDS,
+  type OrderOverview,
+  type OrderSummary,
+} from '@coldchain/contract';
 import { ATTENTION_FILTERS } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { ShipperContext } from '../../platform/context';
 import { PREDICATES_BY_FILTER } from './order-predicates';
 
-const MAX_ACTIVE_ORDERS = 3;
 const COUNTED_FILTERS = ['active', ...ATTENTION_FILTERS] as const;
 
 function countOrders({ db, userId }: ShipperContext): Promise<OrderOverview['counts']> {
@@ -17,10 +21,10 @@ function countOrders({ db, userId }: ShipperContext): Promise<OrderOverview['cou
   return db.selectNoFrom(counts).executeTakeFirstOrThrow();
 }
 
-async function listMostUrgentOrders(context: ShipperContext): Promise<OrderSummary[]> {
-  const rows = await context.db
+function listMostUrgentOrders(context: ShipperContext): Promise<OrderSummary[]> {
+  return context.db
     .selectFrom('orders')
-    .select('summary')
+    .select(ORDER_SUMMARY_FIELDS)
     .where('userId', '=', context.userId)
     .where(PREDICATES_BY_FILTER.active)
     .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')
@@ -28,9 +32,8 @@ async function listMostUrgentOrders(context: ShipperContext): Promise<OrderSumma
     .orderBy(PREDICATES_BY_FILTER.unpaid, 'desc')
     .orderBy('hasException', 'desc')
     .orderBy('seq', 'desc')
-    .limit(MAX_ACTIVE_ORDERS)
+    .limit(MAX_OVERVIEW_ORDERS)
     .execute();
-  return rows.map(({ summary }) => summary);
 }
 
 export async function getOrderOverview(context: ShipperContext): Promise<OrderOverview> {

@@ -2,8 +2,6 @@ import type { OrderListQuery } from '@coldchain/contract';
 import {
   addMs,
   DAY,
-  findCityCodesByName,
-  normalizePhone,
   parseChinaDate,
   STATUSES_BY_FILTER,
   type OrderStatus,
@@ -27,26 +25,12 @@ export const PREDICATES_BY_FILTER = {
   unpaid: hasStatus(['unloaded']),
 };
 
-/** Unlike `like`, `strpos` has no wildcards. A `text` of separators only matches nothing. */
-function containsText(text: string): Predicate {
-  return sql`strpos(search_keys, (select nullif(to_search_key(${text}), ''))) > 0`;
-}
-
-function matchesSearch(search: string): Predicate {
-  return sql`(
-    ${containsText(search)}
-    or ${containsText(normalizePhone(search))}
-    or city_codes && ${findCityCodesByName(search)}
-  )`;
-}
-
-/** Empty for the plain list. */
+/** The predicates for the filter and dates of `query`. */
 export function listPredicates(query: OrderListQuery): Predicate[] {
-  const { filter = 'all', search, fromDate, toDate } = query;
+  const { filter = 'all', fromDate, toDate } = query;
 
   return compact([
     filter !== 'all' && PREDICATES_BY_FILTER[filter],
-    search && matchesSearch(search),
     fromDate && sql<boolean>`window_start >= ${parseChinaDate(fromDate)}`,
     toDate && sql<boolean>`window_start < ${addMs(parseChinaDate(toDate), DAY)}`,
   ]);

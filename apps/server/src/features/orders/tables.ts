@@ -1,4 +1,4 @@
-import type { Order, OrderSummary } from '@coldchain/contract';
+import type { Order } from '@coldchain/contract';
 import type { Instant } from '@coldchain/domain';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
@@ -9,7 +9,6 @@ interface OrdersTable extends Omit<Order, GeneratedField | JsonArrayField> {
   userId: string;
   seq: Generated<number>;
   number: Generated<string>;
-  summary: Generated<OrderSummary>;
   requestId: string;
   hasException: Generated<boolean>;
   receiptCount: Generated<number>;

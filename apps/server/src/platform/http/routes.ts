@@ -11,9 +11,6 @@ export interface FileReply {
   fileName?: string;
 }
 
-/** A `Value` that is already serialized. A handler can return it in place of its reply. */
-export type JsonText<Value> = string & { readonly parsed?: Value };
-
 export interface RequestOrigin {
   clientAddress: string;
 }
@@ -22,7 +19,7 @@ type Handlers<Table extends EndpointTable> = {
   [Name in keyof Table]: (
     context: ContextFor<Table[Name]['access']>,
     input: EndpointInput<Table[Name]> & RequestOrigin,
-  ) => Promise<EndpointReply<Table[Name], FileReply> | JsonText<EndpointReply<Table[Name], never>>>;
+  ) => Promise<EndpointReply<Table[Name], FileReply>>;
 };
 
 export interface Route {
