@@ -17,9 +17,11 @@ import {
   getChoice,
   getText,
   openOrder,
+  openSignedIn,
   openTab,
 } from './support/app';
 import { test } from './support/fixtures';
+import { FAILED_REQUEST_PATTERN } from './support/network';
 
 async function openUnmatchedOrder(page, stack, elapsedMs) {
   await registerVehicle(await createCarrier(stack));
@@ -90,4 +92,16 @@ test('a cancelled order offers no tracking link', async ({ page, stack }) => {
   await shipment.shipper.api.cancelOrder({ params: shipment.params });
 
   await expect(getButton(page, 'Tracking link')).toHaveCount(0);
+});
+
+test('a malformed order id is reported as not found', async ({
+  page,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
+
+  await openSignedIn(page, await signInShipper(stack), '/orders/abc');
+
+  await expect(getText(page, 'This does not exist')).toBeVisible();
 });

@@ -46,6 +46,8 @@ export interface ErrorDetails {
   totalFen?: Fen;
   /** With `limit_reached`, if a booking exceeds the limit on open orders. */
   maxOpenOrders?: number;
+  /** With `invalid_request`, if a path parameter such as `orderId` is malformed. */
+  isPathInvalid?: boolean;
 }
 
 export interface ErrorBody {

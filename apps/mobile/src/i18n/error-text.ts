@@ -115,7 +115,8 @@ export function useErrorText(): (error: unknown) => string {
     if (!(error instanceof ApiError))
       return t(error instanceof NetworkError ? 'network' : 'internal');
 
-    const { retryAfterSeconds = 0, totalFen = 0, maxOpenOrders } = error.details;
+    const { retryAfterSeconds = 0, totalFen = 0, maxOpenOrders, isPathInvalid } = error.details;
+    if (isPathInvalid) return t('not_found');
     if (maxOpenOrders) return t('orderLimitReached', { limit: formatNumber(maxOpenOrders) });
 
     return t(error.code, { wait: formatDuration(retryAfterSeconds), total: formatYuan(totalFen) });

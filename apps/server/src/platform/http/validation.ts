@@ -11,9 +11,10 @@ function validatePart(request: FastifyRequest, part: RequestPart, schema?: Schem
   if (!schema) return undefined;
 
   const result = schema.validate(request[part]);
-  if (result.error)
-    throw new ApiError('invalid_request', `Invalid ${part}: ${result.error.message}`);
-  return result.value;
+  if (!result.error) return result.value;
+
+  const details = part === 'params' ? { isPathInvalid: true } : {};
+  throw new ApiError('invalid_request', `Invalid ${part}: ${result.error.message}`, details);
 }
 
 function createBinaryBodyParser(contentTypes: readonly string[]): BodyParser {
