@@ -170,3 +170,14 @@ test.describe('after a saved address was corrected', () => {
     expect(await submitOrder(page, shipper)).toMatchObject({ stops: [{ address: ADDRESS }] });
   });
 });
+
+test('the confirmation names the draft that Book again replaces', async ({ page, stack }) => {
+  const shipper = await signInShipper(stack);
+  const order = await bookOrder(stack, shipper);
+  const pickup = buildAddress(CITY_CODES.beijing);
+  await openDraft(page, { shipper, pickup, path: `/orders/${order.id}` });
+
+  await getButton(page, 'Book again').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Beijing → Hangzhou');
+});

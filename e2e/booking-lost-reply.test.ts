@@ -1,4 +1,4 @@
-import { signInShipper } from '@coldchain/dev-server';
+import { bookOrder, signInShipper } from '@coldchain/dev-server';
 import { expect } from '@playwright/test';
 
 import { expectHeading, getButton, getCard, getChoice, getField, getText } from './support/app';
@@ -43,6 +43,24 @@ test('a request that never arrived is reported as not booked after a restart', a
 
   await expect(getText(page, 'This order was not booked')).toBeVisible();
   expect(await listOrders(shipper)).toEqual([]);
+});
+
+test('a refused submission is not called unconfirmed while lookups fail', async ({
+  page,
+  stack,
+}) => {
+  await expect(getCard(page, 'Price')).toContainText('−¥');
+  await page.route('**/v1/orders', async (route) => {
+    await bookOrder(stack, shipper, { couponId: route.request().postDataJSON().couponId });
+    await route.fallback();
+  });
+  await getButton(page, 'Submit').click();
+  await expect(getText(page, 'That coupon is already used')).toBeVisible();
+  await blockLookups(page);
+
+  await page.goto('/');
+
+  await expect(getButton(page, 'Continue your draft')).toBeVisible();
 });
 
 test.describe('after a lost reply and a failed lookup', () => {
@@ -101,6 +119,14 @@ test.describe('after a lost reply and a failed lookup', () => {
 
     await expect(getText(page, 'Your last order is not confirmed yet')).toBeVisible();
     await expect(getText(page, 'draft')).toBeHidden();
+  });
+
+  test('Book again says that it discards the unconfirmed input', async ({ page }) => {
+    await page.goto('/');
+
+    await pressFrequentRoute(page);
+
+    await expect(page.getByRole('dialog')).toContainText('Continuing discards what you entered');
   });
 
   test('Book again creates no second order without saying so', async ({ page }) => {

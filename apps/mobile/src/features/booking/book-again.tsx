@@ -10,6 +10,7 @@ import { useIsWithinDoubleTap } from '../../ui/double-tap';
 import { Text } from '../../ui/text';
 import { copyOrderToDraft } from './copy-order';
 import { draftAtom, hasUserInput, replaceDraftAtom } from './draft';
+import { useDraftSubject } from './draft-subject';
 import { useResumeDraft } from './resume-draft';
 import { useBookingStrings } from './strings';
 import { useIsSubmissionUnconfirmed } from './submission';
@@ -22,6 +23,10 @@ const useStrings = defineStrings({
   },
   replace: { en: 'Replace draft', zh: '替换草稿' },
   open: { en: 'Open draft', zh: '查看草稿' },
+  unconfirmedLoss: {
+    en: 'Continuing discards what you entered for it. If it was not booked, you will have to enter it again.',
+    zh: '继续下单将清除上一单已填写的内容；如上一单未提交成功，需重新填写。',
+  },
   continue: { en: 'Continue', zh: '继续下单' },
 });
 
@@ -36,7 +41,9 @@ function ReplaceDraftDialog({ onReplace, onClose }: ReplaceDraftDialogProps): Re
   const resumeDraft = useResumeDraft();
   const isUnconfirmed = useIsSubmissionUnconfirmed();
   const isInert = useIsWithinDoubleTap();
-  const hasDraft = hasUserInput(useAtomValue(draftAtom));
+  const draft = useAtomValue(draftAtom);
+  const subject = useDraftSubject(draft);
+  const hasDraft = hasUserInput(draft);
 
   // The draft is cleared if its submission turns out to have created an order.
   useEffect(() => {
@@ -52,12 +59,14 @@ function ReplaceDraftDialog({ onReplace, onClose }: ReplaceDraftDialogProps): Re
     return (
       <Dialog title={bookingStrings('unconfirmed')} onClose={onClose}>
         <Text color="neutral">{bookingStrings('unconfirmedDetail')}</Text>
-        <Button label={t('continue')} isInert={isInert} onPress={onReplace} />
+        <Text color="neutral">{t('unconfirmedLoss')}</Text>
+        <Button tone="danger" label={t('continue')} isInert={isInert} onPress={onReplace} />
       </Dialog>
     );
   }
   return (
     <Dialog title={t('title')} onClose={onClose}>
+      <Text bold>{subject}</Text>
       <Text color="neutral">{t('message')}</Text>
       <Button tone="danger" label={t('replace')} isInert={isInert} onPress={onReplace} />
       <Button variant="plain" label={t('open')} isInert={isInert} onPress={openDraft} />

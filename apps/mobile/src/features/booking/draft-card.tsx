@@ -1,12 +1,9 @@
 import { useSetAtom } from 'jotai';
-import compact from 'lodash/compact';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import { defineStrings } from '../../i18n/define-strings';
-import { useFormat } from '../../i18n/format';
-import { useTerms } from '../../i18n/terms';
 import { Banner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -15,6 +12,7 @@ import { Column, Row } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
 import { clearDraftAtom, hasUserInput, useDraft } from './draft';
+import { useDraftSubject } from './draft-subject';
 import { findResumeStep, useDraftValues } from './draft-validation';
 import { useResumeDraft } from './resume-draft';
 import { useBookingStrings } from './strings';
@@ -32,9 +30,8 @@ const useStrings = defineStrings({
 export function DraftCard(): ReactNode {
   const t = useStrings();
   const bookingStrings = useBookingStrings();
-  const terms = useTerms();
-  const { formatCity } = useFormat();
   const draft = useDraft();
+  const subject = useDraftSubject(draft);
   const step = findResumeStep(useDraftValues(), draft.furthestStep);
   const isUnconfirmed = useIsSubmissionUnconfirmed();
   const resumeDraft = useResumeDraft();
@@ -57,11 +54,6 @@ export function DraftCard(): ReactNode {
     );
   }
   if (!hasUserInput(draft)) return null;
-
-  const cities = compact([draft.pickup, ...draft.stops]).map(({ cityCode }) =>
-    formatCity(cityCode),
-  );
-  const subject = compact([cities.join(' → '), terms(draft.serviceType)]).join(' · ');
 
   return (
     <Card>

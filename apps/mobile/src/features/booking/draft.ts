@@ -23,7 +23,7 @@ export interface DraftStop extends Address {
 
 /** An order being entered. Text fields hold what the user typed, valid or not. */
 export interface Draft {
-  /** Assigned at the first submission, and reused until its order is found, so that there is one. */
+  /** Reused from the first submission until it is refused or its order is found, so that there is one. */
   requestId: string | null;
   /** True from "Book again" until the first edit. Discarding such a draft loses no input. */
   isUneditedCopy: boolean;
@@ -77,6 +77,10 @@ const EMPTY_DRAFT: Draft = {
 export const draftAtom = createStoredAtom(deviceStorage, 'draft-v1', EMPTY_DRAFT);
 
 export const requestIdAtom = atom((get) => get(draftAtom).requestId);
+
+export const releaseRequestIdAtom = atom(null, (get, set, requestId: string) => {
+  if (get(requestIdAtom) === requestId) set(draftAtom, { ...get(draftAtom), requestId: null });
+});
 
 const updateDraftAtom = atom(null, (get, set, changes: Partial<Draft>) =>
   set(draftAtom, {

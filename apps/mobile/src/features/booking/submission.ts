@@ -12,13 +12,13 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useAtomValue, useStore } from 'jotai';
 
-import { resolveOutcome } from '../../api/outcome';
+import { mayHaveSucceeded, resolveOutcome } from '../../api/outcome';
 import { getOrdersKey, refreshQueries, TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { useIsSignedIn } from '../../api/session';
 import type { BookedSubmission } from './compare-order';
 import { useCompleteSubmission } from './complete-submission';
-import { draftAtom, requestIdAtom } from './draft';
+import { draftAtom, releaseRequestIdAtom, requestIdAtom } from './draft';
 
 const SUBMISSION_KEY = getOrdersKey('submission');
 const LOOKUP_RETRY_INTERVAL_MS = 5 * SECOND;
@@ -56,17 +56,21 @@ export function useSubmitOrder(): UseMutationResult<BookedSubmission, Error, Ord
   const queryClient = useQueryClient();
 
   async function sendSubmission(requestId: string, fields: OrderFields): Promise<BookedSubmission> {
+    const isRepeat = store.get(requestIdAtom) === requestId;
     store.set(draftAtom, (draft) => ({
       ...draft,
       requestId,
       isUneditedCopy: false,
-      submissionKind:
-        draft.requestId === requestId ? (draft.submissionKind ?? 'revised') : 'original',
+      submissionKind: isRepeat ? (draft.submissionKind ?? 'revised') : 'original',
     }));
     const order = await resolveOutcome(
       api.bookOrder({ body: { requestId, ...fields } }),
       async () => (await api.lookUpOrder({ query: { requestId } })).order ?? undefined,
-    );
+    ).catch((error: unknown) => {
+      // The only request with this `requestId` was refused, so there is no order to look up.
+      if (!isRepeat && !mayHaveSucceeded(error)) store.set(releaseRequestIdAtom, requestId);
+      throw error;
+    });
     return { requestId, order, submittedCouponId: fields.couponId };
   }
 

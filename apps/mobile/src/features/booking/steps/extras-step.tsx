@@ -14,7 +14,7 @@ import { WarehouseField } from './warehouse-field';
 const useStrings = defineStrings({
   receiptReturn: {
     en: '{{fee}} · The signed paper receipt is sent back to you',
-    zh: '{{fee}} · 签收后的纸质回单寄回给您',
+    zh: '{{fee}} · 签收后寄回给您',
   },
   declaredValue: { en: 'Declared value (optional)', zh: '声明价值（选填）' },
   declaredValueHint: {
