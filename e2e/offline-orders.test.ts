@@ -64,6 +64,20 @@ test.describe('after an order on the second page was opened and the server becam
     await blockServer(page);
   });
 
+  test('Home counts it as unpaid without a cached overview', async ({ page }) => {
+    await page.goto('/health');
+    await page.evaluate(() => {
+      const cache = JSON.parse(localStorage.getItem('query-cache-v1'));
+      cache.queries = cache.queries.filter(({ queryKey }) => !queryKey.includes('overview'));
+      localStorage.setItem('query-cache-v1', JSON.stringify(cache));
+    });
+
+    await page.goto('/');
+
+    await expect(getButton(page, /^1 To pay$/)).toBeVisible();
+    await expect(getText(page, PARTIAL_NOTE)).toBeVisible();
+  });
+
   test('acceptance 11: a search by plate leads to it after a restart', async ({ page }) => {
     await page.goto('/orders');
 
