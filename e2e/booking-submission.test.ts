@@ -2,7 +2,7 @@ import { createOperationsClient, generatePhone, signInShipper } from '@coldchain
 import { DEFAULT_CONFIG } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { expectHeading, getButton, getCard, getField, getText, submitSignIn } from './support/app';
+import { expectHeading, getButton, getCard, getText, submitSignIn } from './support/app';
 import { listOrders, openDraft, setLegDistance } from './support/booking';
 import { test } from './support/fixtures';
 

@@ -46,6 +46,14 @@ test('the overview lists three active orders, problems first', async ({ stack })
   expect(map(activeOrders, 'id')).toEqual([orderIds.alerts, orderIds.unmatched, orderIds.unpaid]);
 });
 
+test('the overview says which of its orders has an open alert', async ({ stack }) => {
+  const { api } = await createProblemOrders(stack);
+
+  const { activeOrders } = await api.getOrderOverview();
+
+  expect(map(activeOrders, 'hasOpenAlert')).toEqual([true, false, false]);
+});
+
 test('each attention filter lists only its orders', async ({ stack }) => {
   const { api, orderIds } = await createProblemOrders(stack);
 

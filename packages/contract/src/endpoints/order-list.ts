@@ -83,7 +83,9 @@ const orderOverviewSchema = defineObject({
     unmatched: countField,
     unpaid: countField,
   }).description('The number of orders that each `filter` of the order list selects'),
-  activeOrders: defineList(orderSummarySchema).description('Up to three, problems first'),
+  activeOrders: defineList(
+    defineObject({ ...orderSummaryFields, hasOpenAlert: allowMissing(booleanField) }),
+  ).description('Up to three, problems first'),
 });
 export type OrderOverview = Infer<typeof orderOverviewSchema>;
 

@@ -1,8 +1,9 @@
 import type { GiftCoupon } from '@coldchain/contract';
-import { formatChinaDate, formatYuan } from '@coldchain/domain';
+import { formatYuan } from '@coldchain/domain';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
+import { useFormat } from '../../i18n/format';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
@@ -17,6 +18,7 @@ interface CouponTermsProps {
 
 export function CouponTerms({ coupon, isUsable = true, reason }: CouponTermsProps): ReactNode {
   const t = useCouponStrings();
+  const { formatDay } = useFormat();
   const tone = isUsable ? 'primary' : 'neutral';
 
   return (
@@ -27,7 +29,7 @@ export function CouponTerms({ coupon, isUsable = true, reason }: CouponTermsProp
           {formatYuan(coupon.valueFen)}
         </Text>
         <Caption>{t('minimum', { amount: formatYuan(coupon.minOrderFen) })}</Caption>
-        <Caption>{t('expiry', { date: formatChinaDate(coupon.expiresAt) })}</Caption>
+        <Caption>{t('expiry', { date: formatDay(coupon.expiresAt) })}</Caption>
         {reason !== undefined && (
           <Caption bold color="warning">
             {reason}

@@ -63,14 +63,11 @@ function listRecords(queryKey: QueryKey, data: unknown, fetchedAt: Instant): Ord
   }
 
   if (partialMatchKey(queryKey, ORDER_OVERVIEW_KEY)) {
-    const { activeOrders, counts } = data as OrderOverview;
-    // The overview lists the orders with an open alert first. If a settled order has one too, this
-    // marks one order too many, which is safer than omitting one.
-    return activeOrders.map((summary, index) => ({
+    return (data as OrderOverview).activeOrders.map(({ hasOpenAlert, ...summary }) => ({
       id: summary.id,
       fetchedAt,
       summary,
-      hasOpenAlert: index < counts.alerts,
+      hasOpenAlert,
     }));
   }
 

@@ -21,7 +21,6 @@ interface StopReceiptProps {
 }
 
 function StopReceipt({ order, stop: { seq, address }, receipt }: StopReceiptProps): ReactNode {
-  const t = useReceiptStrings();
   const { formatRegion, formatStop } = useFormat();
   const api = useApi();
   const params = { orderId: order.id, seq };

@@ -1,9 +1,4 @@
-import {
-  MAX_OVERVIEW_ORDERS,
-  ORDER_SUMMARY_FIELDS,
-  type OrderOverview,
-  type OrderSummary,
-} from '@coldchain/contract';
+import { MAX_OVERVIEW_ORDERS, ORDER_SUMMARY_FIELDS, type OrderOverview } from '@coldchain/contract';
 import { ATTENTION_FILTERS } from '@coldchain/domain';
 import { sql } from 'kysely';
 
@@ -21,10 +16,10 @@ function countOrders({ db, userId }: ShipperContext): Promise<OrderOverview['cou
   return db.selectNoFrom(counts).executeTakeFirstOrThrow();
 }
 
-function listMostUrgentOrders(context: ShipperContext): Promise<OrderSummary[]> {
+function listMostUrgentOrders(context: ShipperContext): Promise<OrderOverview['activeOrders']> {
   return context.db
     .selectFrom('orders')
-    .select(ORDER_SUMMARY_FIELDS)
+    .select([...ORDER_SUMMARY_FIELDS, PREDICATES_BY_FILTER.alerts.as('hasOpenAlert')])
     .where('userId', '=', context.userId)
     .where(PREDICATES_BY_FILTER.active)
     .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')
