@@ -33,6 +33,11 @@ export class LiveClient {
   /** Connects with `token`, replacing any current connection. Undefined disconnects. */
   setToken(token: string | undefined): void {
     this.token = token;
+    this.reconnectSocket();
+  }
+
+  /** Replaces the socket without delay, even if its `readyState` is `OPEN`. */
+  reconnectSocket(): void {
     this.failureCount = 0;
     this.closeSocket();
     this.openSocket();
@@ -75,6 +80,7 @@ export class LiveClient {
     clearTimeout(this.timer);
     if (!this.socket) return;
 
+    this.socket.onopen = null;
     this.socket.onmessage = null;
     this.socket.onclose = null;
     this.socket.close();

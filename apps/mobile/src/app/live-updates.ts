@@ -1,9 +1,11 @@
 import { MINUTE } from '@coldchain/domain';
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import noop from 'lodash/noop';
 import { useEffect, useMemo } from 'react';
 
 import { isLivePausedAtom, useHasNetwork } from '../api/connectivity';
+import { addForegroundListener } from '../api/foreground';
 import { getOrderKey, getOrdersKey, refreshQueries } from '../api/query-cache';
 import { createRefreshQueue } from '../api/refresh-queue';
 import { useServerCheck } from '../api/server-check';
@@ -13,6 +15,25 @@ import { isSessionExpiredAtom, tokenAtom } from '../api/session';
 import { expireSessionAtom } from '../features/sign-in/session-expiry';
 
 const POLL_INTERVAL_MS = MINUTE;
+
+/** In the background, timers pause and the OS can drop the socket without a `close` event. */
+function useReconnectOnForeground(): void {
+  const { api, liveClient } = useServices();
+  const queryClient = useQueryClient();
+  const isPaused = useAtomValue(isLivePausedAtom);
+
+  useEffect(
+    () =>
+      addForegroundListener(() => {
+        // A response overrides a stale offline state. `useServerCheck` reports an outage.
+        api.getConfig().then(() => onlineManager.setOnline(true), noop);
+        // The `ready` event of the new socket refetches every query.
+        liveClient.reconnectSocket();
+        if (isPaused) void refreshQueries(queryClient);
+      }),
+    [api, liveClient, queryClient, isPaused],
+  );
+}
 
 /** Keeps the query cache current: through the socket, or by polling while the socket is down. */
 export function useLiveUpdates(): void {
@@ -26,6 +47,7 @@ export function useLiveUpdates(): void {
   const isSessionExpired = useAtomValue(isSessionExpiredAtom);
   const queueRefresh = useMemo(() => createRefreshQueue(queryClient), [queryClient]);
   useServerCheck();
+  useReconnectOnForeground();
 
   useEffect(() => {
     if (hasNetwork) liveClient.setToken(token);
