@@ -13,6 +13,7 @@ export class ReusedContext {
     this.#browser = browser;
   }
 
+  /** The page's device has agreed to the privacy prompt. */
   async openPage(options) {
     if (!isEqual(options, this.#options)) {
       await this.discard();
@@ -20,6 +21,8 @@ export class ReusedContext {
       this.#options = options;
       await (await this.#context.newPage()).goto('/health');
     }
+    const [idlePage] = this.#context.pages();
+    await idlePage.evaluate(() => localStorage.setItem('privacy-consent-v1', '"agreed"'));
     return this.#context.newPage();
   }
 

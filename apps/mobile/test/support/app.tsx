@@ -2,7 +2,7 @@ import { configure, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createApp } from '../../src';
-import { secureStorage } from '../../src/platform/storage';
+import { deviceStorage, secureStorage } from '../../src/platform/storage';
 
 export const testServer = JSON.parse(process.env.TEST_SERVER);
 
@@ -22,8 +22,9 @@ export function listConsoleErrors() {
 }
 
 /** Renders the whole app, as if `coldchain://${path}` had launched it. */
-export function launchApp(path = '', { isSignedIn = true } = {}) {
+export function launchApp(path = '', { isSignedIn = true, consent = 'agreed' } = {}) {
   if (isSignedIn) secureStorage.setItem('session-v1', JSON.stringify(testServer.session));
+  deviceStorage.setItem('privacy-consent-v1', JSON.stringify(consent));
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`coldchain://${path}`);
 
   const App = createApp({ apiUrl: testServer.apiUrl, MapView: null });
