@@ -22,6 +22,7 @@ function defineProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: [
       '<rootDir>/test/support/native-modules.ts',
+      '<rootDir>/test/support/networking.ts',
       '<rootDir>/test/support/runtime.ts',
     ],
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },

@@ -21,6 +21,8 @@ export type ApiClient = { [Name in keyof Endpoints]: ClientMethod<Endpoints[Name
 
 export interface ClientOptions {
   baseUrl: string;
+  /** Replaces the global `fetch` for endpoints that respond with a file. */
+  fetchFile?: (url: string, request: RequestInit) => Promise<Response>;
   getToken?: () => string | undefined;
   onServerTime?: (now: Instant) => void;
   onUnauthorized?: (rejectedToken: string) => void;
@@ -75,13 +77,15 @@ async function sendRequest(
 ): Promise<unknown> {
   const sendsToken = endpoint.access !== 'guest' || endpoint.acceptsShipperToken;
   const token = sendsToken ? options.getToken?.() : undefined;
+  const { fetchFile = fetch } = options;
+  const fetchResponse = endpoint.produces ? fetchFile : fetch;
   const controller = new AbortController();
   const timeoutMs =
     endpoint.produces || endpoint.consumes ? FILE_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   const timer = setTimeout(() => controller.abort(), timeoutMs);
 
   try {
-    const response = await fetch(options.baseUrl + buildPath(endpoint, input), {
+    const response = await fetchResponse(options.baseUrl + buildPath(endpoint, input), {
       ...buildRequest(endpoint, input, token),
       signal: controller.signal,
     });

@@ -1,10 +1,10 @@
-import { createApiClient } from '@coldchain/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createStore, Provider as StoreProvider } from 'jotai';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { createAppClient } from '../api/app-client';
 import { serverStateAtom, watchConnectivity } from '../api/connectivity';
 import { LiveClient } from '../api/live-client';
 import { createQueryClient } from '../api/query-cache';
@@ -29,7 +29,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   const queryClient = createQueryClient();
   const apiUrl = resolveApiUrl(dependencies.apiUrl);
 
-  const api = createApiClient({
+  const api = createAppClient({
     baseUrl: apiUrl,
     getToken: () => store.get(tokenAtom),
     onServerTime(serverTime) {

@@ -1,14 +1,10 @@
-import {
-  createApiClient,
-  hasErrorCode,
-  type ApiClient,
-  type TrackedDelivery,
-} from '@coldchain/contract';
+import { hasErrorCode, type ApiClient, type TrackedDelivery } from '@coldchain/contract';
 import { MINUTE, SECOND, type TemperatureRecord } from '@coldchain/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
 import { useMemo } from 'react';
 
+import { createAppClient } from '../../api/app-client';
 import { syncServerTimeAtom } from '../../api/server-clock';
 import { useServices } from '../../api/services';
 
@@ -21,7 +17,7 @@ export function useTrackingApi(token: string): ApiClient {
 
   return useMemo(
     () =>
-      createApiClient({ baseUrl: apiUrl, getToken: () => encodeURIComponent(token), onServerTime }),
+      createAppClient({ baseUrl: apiUrl, getToken: () => encodeURIComponent(token), onServerTime }),
     [apiUrl, token, onServerTime],
   );
 }
