@@ -1,4 +1,4 @@
-import type { WritableAtom } from 'jotai';
+import { atom, type WritableAtom } from 'jotai';
 import { atomWithStorage, createJSONStorage, type RESET } from 'jotai/utils';
 
 /** Synchronous, so that the first render already has the session, language and draft. */
@@ -20,10 +20,14 @@ export function createStoredAtom<Value>(
   key: string,
   initialValue: Value,
 ): StoredAtom<Value> {
-  return atomWithStorage(
-    key,
-    initialValue,
-    createJSONStorage<Value>(() => storage),
-    { getOnInit: true },
+  const jsonStorage = createJSONStorage<Value>(() => storage);
+  // Created per store, so that `storage` is read at first use and not when the module loads.
+  const valueAtomAtom = atom(() =>
+    atomWithStorage(key, initialValue, jsonStorage, { getOnInit: true }),
+  );
+
+  return atom(
+    (get) => get(get(valueAtomAtom)),
+    (get, set, update) => set(get(valueAtomAtom), update),
   );
 }
