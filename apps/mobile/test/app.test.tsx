@@ -1,14 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchApp, listBareStrings, listConsoleErrors, testServer } from './support/app';
+import { fillField, findText, pressButton } from './support/controls';
 
 afterEach(() => expect(listConsoleErrors()).toEqual([]));
-
-const findText = (text) => screen.findAllByText(text, { exact: false });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 test.each([
   ['', 'In transit'],
@@ -20,7 +15,7 @@ test.each([
   ['addresses/new', 'Contact phone'],
   ['invoices/new', 'Submit request'],
   ['statement', 'Net paid'],
-  ['orders/:inTransit', 'Out of range'],
+  ['orders/:inTransit', 'left the safe range'],
   ['orders/:inTransit/temperature', '−12.0'],
   ['orders/:unloaded/pay', 'Continue to payment'],
   ['orders/:settled', 'Request Invoice'],
@@ -39,8 +34,8 @@ test('a guest goes from Home to the address form, and joi rejects a short phone 
   await pressButton(/^Dedicated vehicle/);
   await pressButton('Next');
   await pressButton('Add pickup address');
-  await userEvent.paste(await screen.findByLabelText('Contact phone'), '138');
+  await fillField('Contact phone', '138');
   await pressButton('Save');
 
-  expect((await findText('Enter an 11-digit phone number'))[0]).toBeOnTheScreen();
+  expect(await findText('Enter an 11-digit phone number')).toBeOnTheScreen();
 });

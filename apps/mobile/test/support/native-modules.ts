@@ -5,6 +5,8 @@ import { setUpTests } from 'react-native-reanimated';
 const mockSecureValues = new Map();
 const mockStoredValues = new Map();
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   getItem: jest.fn((key) => mockSecureValues.get(key) ?? null),
@@ -20,8 +22,8 @@ jest.mock('expo-sqlite/kv-store', () => ({
 }));
 
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
 
 jest.mock('@react-native-community/geolocation', () => ({

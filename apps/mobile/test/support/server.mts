@@ -4,12 +4,19 @@ import {
   createSettledShipment,
   createShipmentInTransit,
   createUnloadedShipment,
-  reportReadings,
   signInShipper,
 } from '@coldchain/dev-server';
 
-const stack = await createScratchStack();
+import { defineScenarios, raiseAlert, toStoredSession } from './scenarios.mjs';
+
+// Each test signs in a new shipper from the same address.
+const stack = await createScratchStack({ settings: { smsCodesPerAddressHour: 1000 } });
 process.once('disconnect', () => stack.close());
+
+const scenarios = defineScenarios(stack);
+stack.server.http.post('/test/scenarios/:name', async ({ params, body }) => ({
+  result: await scenarios[params.name](...body),
+}));
 await stack.listen();
 stack.server.worker.start();
 
@@ -18,14 +25,11 @@ await shipper.api.claimGift();
 const settled = await createSettledShipment(stack, { shipper });
 const unloaded = await createUnloadedShipment(stack, { shipper });
 const inTransit = await createShipmentInTransit(stack, { shipper });
-await reportReadings(stack, inTransit, [
-  [0, -12],
-  [11, -12],
-]);
+await raiseAlert(stack, inTransit);
 
 process.send({
   apiUrl: stack.getUrl(),
-  session: { token: shipper.token, expiresAt: shipper.expiresAt, userId: shipper.user.id },
+  session: toStoredSession(shipper),
   orderIds: {
     settled: settled.order.id,
     unloaded: unloaded.order.id,
