@@ -6,6 +6,7 @@ import { MINUTE } from '@coldchain/domain';
 import { fetch as expoFetch } from 'expo/fetch';
 
 import { createAppClient } from '../src/api/app-client';
+import { fetchFile as fetchFileInBrowser } from '../src/platform/fetch-file.web';
 
 const CONTENT = Buffer.from('\uFEFF温度,-18');
 const server = createServer();
@@ -75,4 +76,12 @@ test.each([
   jest.advanceTimersByTime(MINUTE);
 
   await expect(reply).rejects.toBeInstanceOf(NetworkError);
+});
+
+test("the web app's fetchFile rejects if reading the body fails", async () => {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+  fetchSpy.mockResolvedValueOnce({ blob: () => Promise.reject(new Error('aborted')) });
+
+  await expect(fetchFileInBrowser('/file', {})).rejects.toThrow('aborted');
+  fetchSpy.mockRestore();
 });

@@ -33,13 +33,23 @@ export interface SmsSender {
 
 export interface GatewayPayment {
   providerRef: string;
-  /** The provider's checkout page. */
+  /** The provider's checkout page, which returns the payer to the web app. */
   payUrl: string;
+  expiresAt: Instant;
+}
+
+export interface Checkout {
+  providerRef: string;
+  orderId: string;
+  amountFen: Fen;
+  createdAt: Instant;
   expiresAt: Instant;
 }
 
 export interface PaymentGateway {
   createPayment(orderId: string, amountFen: Fen): Promise<GatewayPayment>;
+  /** A second URL of `checkout`, which returns the payer to the phone app. Creates no payment. */
+  buildAppPayUrl(checkout: Checkout): Promise<string>;
   /** Resolves with `declined` for a refusal. Rejects only if the status is unknown. */
   confirm(providerRef: string): Promise<GatewayStatus>;
   /**

@@ -42,6 +42,7 @@ test('only these endpoints are open to guests', () => {
   expect(listEndpointNames(({ access }) => access === 'guest').sort()).toEqual([
     'createQuote',
     'getConfig',
+    'getPaymentReturnPage',
     'parseAddress',
     'receivePaymentCallback',
     'reverseGeocode',

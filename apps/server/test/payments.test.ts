@@ -48,6 +48,22 @@ test('starting again returns the pending payment', async ({ stack }) => {
   expect(await shipper.api.startPayment({ params })).toEqual(payment);
 });
 
+test("the return page accepts the gateway's query parameters", async ({ stack }) => {
+  const { order } = await startPayment(stack);
+
+  const { body } = await stack.server.http.inject(
+    `/v1/orders/${order.id}/payment-return?out_trade_no=1&sign=abc`,
+  );
+
+  expect(body).toContain(`href="coldchain://orders/${order.id}"`);
+});
+
+test('the return page refuses an orderId that contains markup', async ({ stack }) => {
+  const reply = stack.createClient().getPaymentReturnPage({ params: { orderId: '"><b>' } });
+
+  await expectErrorCode(reply, 'invalid_request');
+});
+
 test('an order cannot be paid before unloading', async ({ stack }) => {
   const { shipper, params } = await createShipmentInTransit(stack);
 

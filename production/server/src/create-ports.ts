@@ -1,4 +1,4 @@
-import { paymentEndpoints } from '@coldchain/contract';
+import { buildPath, paymentEndpoints } from '@coldchain/contract';
 import { toInstant } from '@coldchain/domain';
 import type { Clock, PaymentGateway, Ports, SmsSender } from '@coldchain/server';
 
@@ -38,6 +38,9 @@ function createPaymentGateway(environment: Environment): PaymentGateway {
     alipayPublicKey: environment.ALIPAY_PUBLIC_KEY,
     callbackUrl: environment.PUBLIC_URL + paymentEndpoints.receivePaymentCallback.path,
     getReturnUrl: (orderId) => `${environment.PUBLIC_URL}/orders/${orderId}`,
+    getAppReturnUrl: (orderId) =>
+      environment.PUBLIC_URL +
+      buildPath(paymentEndpoints.getPaymentReturnPage, { params: { orderId } }),
     clock: systemClock,
   });
 }

@@ -25,6 +25,7 @@ function createGateway(alipay, overrides = {}) {
     alipayPublicKey: ALIPAY_KEYS.publicKey,
     callbackUrl: 'https://freight.example/v1/payment-callbacks',
     getReturnUrl: (orderId) => `https://freight.example/orders/${orderId}`,
+    getAppReturnUrl: (orderId) => `https://freight.example/app/${orderId}`,
     clock: { now: () => '2027-01-31T15:45:00.000Z' },
     ...overrides,
     baseUrl: alipay.url,
@@ -51,6 +52,26 @@ describe('parseYuanDecimal', () => {
 
   test.for(['', '1.005', '-1.00', '1e3', '1,000.00'])('rejects "%s"', (text) => {
     expect(() => parseYuanDecimal(text)).toThrow('is not a yuan decimal');
+  });
+});
+
+test('the app URL of a checkout differs only in where it returns the payer', async ({
+  gateway,
+  payment,
+}) => {
+  const appPayUrl = await gateway.buildAppPayUrl({
+    ...payment,
+    orderId: 'order-1',
+    amountFen: AMOUNT_FEN,
+    createdAt: '2027-01-31T15:45:00.000Z',
+  });
+
+  expect({ ...parsePayUrl(appPayUrl), sign: null, biz_content: null }).toEqual({
+    ...parsePayUrl(payment.payUrl),
+    sign: null,
+    biz_content: null,
+    return_url: 'https://freight.example/app/order-1',
+    quit_url: 'https://freight.example/app/order-1',
   });
 });
 

@@ -1,11 +1,13 @@
-/** Browsers allow a new tab only during the press, so it opens before `payUrl` is known. */
-export async function openCheckout(payUrl: Promise<string>): Promise<void> {
+import type { StartedPayment } from '@coldchain/contract';
+
+/** Browsers allow a new tab only during the press, so it opens before `payment` resolves. */
+export async function openCheckout(payment: Promise<StartedPayment>): Promise<void> {
   const tab = window.open();
-  if (!tab) return location.assign(await payUrl);
+  if (!tab) return location.assign((await payment).payUrl);
 
   try {
     tab.opener = null;
-    tab.location.replace(await payUrl);
+    tab.location.replace((await payment).payUrl);
   } catch (error) {
     tab.close();
     throw error;

@@ -32,7 +32,13 @@ const server = await createServer({
     geocoder: createRemotePort('geocoder', ['searchPlaces', 'reverseGeocode']),
     distanceProvider: createRemotePort('distanceProvider', ['measureLeg']),
     paymentGateway: {
-      ...createRemotePort('paymentGateway', ['createPayment', 'confirm', 'close', 'refund']),
+      ...createRemotePort('paymentGateway', [
+        'createPayment',
+        'buildAppPayUrl',
+        'confirm',
+        'close',
+        'refund',
+      ]),
       verifyCallback: ({ providerRef }) => providerRef ?? null,
     },
   },

@@ -47,6 +47,10 @@ export function createManualPaymentGateway(
     return store.set('payments', ledger);
   }
 
+  function buildPayUrl(query: Record<string, string>): string {
+    return `${getServerUrl()}/dev/checkout?${new URLSearchParams(query).toString()}`;
+  }
+
   return {
     async createPayment(orderId, amountFen) {
       const providerRef = randomUUID();
@@ -59,9 +63,11 @@ export function createManualPaymentGateway(
       });
       await store.set('payments', ledger);
 
-      const payUrl = `${getServerUrl()}/dev/checkout?providerRef=${providerRef}`;
+      const payUrl = buildPayUrl({ providerRef });
       return { providerRef, payUrl, expiresAt: addMs(clock.now(), CHECKOUT_LIFETIME) };
     },
+    buildAppPayUrl: ({ providerRef }) =>
+      Promise.resolve(buildPayUrl({ returnTo: 'app', providerRef })),
     confirm: (providerRef) => Promise.resolve(getEntry(providerRef).status),
     async close(providerRef) {
       const { hasPayer, status } = getEntry(providerRef);

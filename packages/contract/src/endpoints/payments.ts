@@ -30,6 +30,14 @@ export const paymentFields = {
 const paymentSchema = defineObject(paymentFields);
 export type Payment = Infer<typeof paymentSchema>;
 
+const startedPaymentSchema = defineObject({
+  ...paymentFields,
+  appPayUrl: stringField.description(
+    'The same checkout as `payUrl`, but it returns the payer to the phone app',
+  ),
+});
+export type StartedPayment = Infer<typeof startedPaymentSchema>;
+
 export const paymentEndpoints = {
   startPayment: {
     summary:
@@ -38,7 +46,7 @@ export const paymentEndpoints = {
     path: '/v1/orders/:orderId/payments',
     access: 'shipper',
     params: orderParamsSchema,
-    reply: paymentSchema,
+    reply: startedPaymentSchema,
   },
   confirmPayment: {
     summary: 'Query the gateway for the result of a payment, and settle the order if it is paid',
@@ -55,6 +63,14 @@ export const paymentEndpoints = {
     access: 'shipper',
     query: defineObject({ orderId: allowMissing(idField), ...pageQueryFields }),
     reply: definePage(paymentSchema),
+  },
+  getPaymentReturnPage: {
+    summary: 'Get the page that opens an order in the phone app after its checkout',
+    method: 'GET',
+    path: '/v1/orders/:orderId/payment-return',
+    access: 'guest',
+    params: orderParamsSchema,
+    produces: ['text/html'],
   },
   receivePaymentCallback: {
     summary: "Receive the payment gateway's signed callback",

@@ -11,7 +11,7 @@ import {
   type GatewayStatus,
   type Instant,
 } from '@coldchain/domain';
-import type { Clock, GatewayPayment, PaymentGateway } from '@coldchain/server';
+import type { Checkout, Clock, GatewayPayment, PaymentGateway } from '@coldchain/server';
 import { AlipaySdk } from 'alipay-sdk';
 
 import {
@@ -36,6 +36,8 @@ export interface AlipayOptions {
   callbackUrl: string;
   /** The page that opens when the payer finishes or leaves the checkout. */
   getReturnUrl: (orderId: string) => string;
+  /** The same for a checkout that the phone app opens. */
+  getAppReturnUrl: (orderId: string) => string;
   clock: Clock;
 }
 
@@ -106,26 +108,19 @@ export class AlipayGateway implements PaymentGateway {
 
   /** Only signs a URL. Alipay creates the trade after the payer opens it. */
   createPayment(orderId: string, amountFen: Fen): Promise<GatewayPayment> {
-    const { clock, callbackUrl, getReturnUrl } = this.options;
     const providerRef = randomUUID().replaceAll('-', '');
-    const now = clock.now();
-    const expiresAt = addMs(now, PAYMENT_LIFETIME);
+    const createdAt = this.options.clock.now();
+    const expiresAt = addMs(createdAt, PAYMENT_LIFETIME);
 
-    const payUrl = this.sdk.pageExecute('alipay.trade.wap.pay', 'GET', {
-      // The SDK's default timestamp is in the time zone of the process.
-      timestamp: formatChinaTime(now),
-      notifyUrl: callbackUrl,
-      returnUrl: getReturnUrl(orderId),
-      bizContent: {
-        out_trade_no: providerRef,
-        total_amount: toYuanDecimal(amountFen),
-        subject: PAYMENT_SUBJECT,
-        product_code: 'QUICK_WAP_WAY',
-        quit_url: getReturnUrl(orderId),
-        time_expire: formatChinaTime(expiresAt),
-      },
-    });
+    const checkout = { providerRef, orderId, amountFen, createdAt, expiresAt };
+    const payUrl = this.signPayUrl(checkout, this.options.getReturnUrl(orderId));
     return Promise.resolve({ providerRef, payUrl, expiresAt });
+  }
+
+  /** Both URLs have one `out_trade_no`, which Alipay collects at most once. */
+  buildAppPayUrl(checkout: Checkout): Promise<string> {
+    const returnUrl = this.options.getAppReturnUrl(checkout.orderId);
+    return Promise.resolve(this.signPayUrl(checkout, returnUrl));
   }
 
   async confirm(providerRef: string): Promise<GatewayStatus> {
@@ -170,6 +165,23 @@ export class AlipayGateway implements PaymentGateway {
       fields.sign_type === 'RSA2' &&
       this.sdk.checkNotifySignV2(fields);
     return isValid ? (fields.out_trade_no ?? null) : null;
+  }
+
+  private signPayUrl(checkout: Checkout, returnUrl: string): string {
+    return this.sdk.pageExecute('alipay.trade.wap.pay', 'GET', {
+      // The SDK's default timestamp is in the time zone of the process.
+      timestamp: formatChinaTime(checkout.createdAt),
+      notifyUrl: this.options.callbackUrl,
+      returnUrl,
+      bizContent: {
+        out_trade_no: checkout.providerRef,
+        total_amount: toYuanDecimal(checkout.amountFen),
+        subject: PAYMENT_SUBJECT,
+        product_code: 'QUICK_WAP_WAY',
+        quit_url: returnUrl,
+        time_expire: formatChinaTime(checkout.expiresAt),
+      },
+    });
   }
 
   private async findTrade(providerRef: string): Promise<Trade | undefined> {

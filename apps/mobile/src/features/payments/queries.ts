@@ -49,7 +49,7 @@ export function useCheckout(orderId: string): UseMutationResult<void, Error, voi
     mutationFn() {
       // An order has at most one pending payment, and nothing is charged before its checkout opens.
       const payment = retryAfterLostReply(() => api.startPayment({ params: { orderId } }));
-      return openCheckout(payment.then(({ payUrl }) => payUrl));
+      return openCheckout(payment);
     },
     // After a timeout the payment may exist anyway, so the order is queried in every case.
     onSettled: () => void refreshQueries(queryClient, getOrderKey(orderId)),

@@ -14,9 +14,23 @@
       <button id="approve" class="primary">Approve · 确认支付</button>
       <button id="decline">Decline · 支付失败</button>
       <button id="bind-payer">Insufficient balance · 余额不足</button>
+      <button id="cancel">Cancel · 取消支付</button>
     </p>
     <script type="module">
-      const providerRef = new URLSearchParams(location.search).get('providerRef');
+      const query = new URLSearchParams(location.search);
+      const providerRef = query.get('providerRef');
+
+      async function fetchPayment() {
+        const payments = await (await fetch('/dev/payments')).json();
+        return payments.find((payment) => payment.providerRef === providerRef);
+      }
+
+      async function leaveCheckout() {
+        if (query.get('returnTo') !== 'app') return window.close();
+
+        const { orderId } = await fetchPayment();
+        location.replace(`/v1/orders/${orderId}/payment-return`);
+      }
 
       async function submitResult(path, fields) {
         const response = await fetch(path, {
@@ -27,7 +41,7 @@
         document.querySelector('#actions').textContent = response.ok
           ? 'Return to the app. 请返回应用。'
           : (await response.json()).error.message;
-        if (response.ok) window.close();
+        if (response.ok) await leaveCheckout();
       }
 
       document.querySelector('#approve').onclick = () =>
@@ -35,9 +49,9 @@
       document.querySelector('#decline').onclick = () =>
         submitResult('/dev/payments', { isApproved: false });
       document.querySelector('#bind-payer').onclick = () => submitResult('/dev/payers');
+      document.querySelector('#cancel').onclick = leaveCheckout;
 
-      const payments = await (await fetch('/dev/payments')).json();
-      const { amountFen } = payments.find((payment) => payment.providerRef === providerRef);
+      const { amountFen } = await fetchPayment();
       document.querySelector('#amount').textContent = `¥${(amountFen / 100).toFixed(2)}`;
     </script>
   </body>
