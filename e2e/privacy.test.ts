@@ -10,13 +10,13 @@ async function requestDeletion(page, shipper) {
   await getButton(page.getByRole('dialog'), 'Delete account').click();
 }
 
-test('no code is sent before the user agrees to the privacy notice', async ({ page, stack }) => {
+test('no code is sent before the user agrees to the privacy policy', async ({ page, stack }) => {
   await page.goto('/sign-in');
   await getField(page, 'Phone number').fill('13800000000');
 
   await getButton(page, 'Send code').click();
 
-  await expect(page.getByRole('alert')).toContainText('Agree to the privacy notice');
+  await expect(page.getByRole('alert')).toContainText('Agree to the privacy policy');
   expect(stack.smsSender.outbox).toEqual([]);
 });
 

@@ -100,12 +100,35 @@ test('a removed listener gets no press', async () => {
 });
 
 test.each([
-  ['DENIED', true],
-  ['NOT_DETERMINED', false],
-  ['AUTHORIZED', false],
-])('with status %s, isPermissionDenied is %s', async (status, expected) => {
+  ['DENIED', 'denied'],
+  ['NOT_DETERMINED', 'undetermined'],
+  ['AUTHORIZED', 'granted'],
+])('with status %s, getPermissionStatus returns %s', async (status, expected) => {
   const settings = { authorizationStatus: AuthorizationStatus[status] };
   jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce(settings);
 
-  expect(await notifications.isPermissionDenied()).toBe(expected);
+  expect(await notifications.getPermissionStatus()).toBe(expected);
+});
+
+test.each(['DENIED', 'AUTHORIZED'])('with status %s, no purpose is shown', async (status) => {
+  const settings = { authorizationStatus: AuthorizationStatus[status] };
+  jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce(settings);
+  const confirmPurpose = jest.fn();
+
+  await notifications.requestPermission(confirmPurpose);
+
+  expect(confirmPurpose).not.toHaveBeenCalled();
+});
+
+test('a notification that arrives during the permission request is shown after it', async () => {
+  const settings = { authorizationStatus: AuthorizationStatus.NOT_DETERMINED };
+  jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce(settings);
+  jest.mocked(notifee.requestPermission).mockClear();
+  void notifications.requestPermission(
+    () => new Promise((resolve) => setImmediate(() => resolve(true))),
+  );
+
+  await showNotification();
+
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -4,6 +4,7 @@ import set from 'lodash/set';
 import { expect } from 'vitest';
 
 import { expectErrorCode, test } from './support/fixtures';
+import { OPERATOR } from './support/operator';
 import { upgradeTest } from './support/released-database';
 
 const RATES = { ...DEFAULT_CONFIG.rates, receiptReturnFen: 2500 };
@@ -77,4 +78,23 @@ upgradeTest('a stored override becomes the first version', async ({ stack }) => 
   expect(await listVersions(stack)).toMatchObject([
     { seq: 1, sections: { rates: { receiptReturnFen: 2500 }, campaign: null } },
   ]);
+});
+
+test('a guest reads the operator that operations set', async ({ stack }) => {
+  await setOverride(stack, { operator: OPERATOR });
+
+  expect((await stack.createClient().getConfig()).operator).toEqual(OPERATOR);
+});
+
+test.for(Object.keys(OPERATOR))(
+  'an operator with a blank %s is refused',
+  async (field, { stack }) => {
+    const operator = { ...OPERATOR, [field]: ' ' };
+
+    await expectErrorCode(setOverride(stack, { operator }), 'invalid_request');
+  },
+);
+
+upgradeTest('operator is null under a stored override that lacks it', async ({ stack }) => {
+  expect((await stack.createClient().getConfig()).operator).toBeNull();
 });

@@ -1,15 +1,24 @@
 import { DEFAULT_CONFIG, type PlatformConfig } from '@coldchain/domain';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from './services';
 
-/** The server's config, else the last cached one, else the bundled default. */
-export function useConfig(): PlatformConfig {
+/** A config that an earlier release cached lacks the sections added since. */
+function addMissingSections(config: Partial<PlatformConfig>): PlatformConfig {
+  return { ...DEFAULT_CONFIG, ...config };
+}
+
+export function useConfigQuery(): UseQueryResult<PlatformConfig> {
   const api = useApi();
-  const { data = DEFAULT_CONFIG } = useQuery({
+  return useQuery({
     queryKey: ['config'],
     queryFn: () => api.getConfig(),
+    select: addMissingSections,
     meta: { isPinned: true },
   });
-  return data;
+}
+
+/** The server's config, else the last cached one, else the bundled default. */
+export function useConfig(): PlatformConfig {
+  return useConfigQuery().data ?? DEFAULT_CONFIG;
 }

@@ -10,6 +10,7 @@ import { HomeScreen } from '../features/home/home-screen';
 import { MeScreen } from '../features/me/me-screen';
 import { useSyncProfileLanguage } from '../features/me/profile-language';
 import { OrdersScreen } from '../features/order-list/orders-screen';
+import { FirstRunPrompt } from '../features/privacy/consent-prompt';
 import { WalletScreen } from '../features/wallet/wallet-screen';
 import { defineStrings } from '../i18n/define-strings';
 import type { TabParams } from '../navigation/routes';
@@ -41,30 +42,33 @@ export function TabNavigator(): ReactNode {
   useSyncProfileLanguage();
 
   return (
-    <Tab.Navigator
-      backBehavior="fullHistory"
-      screenOptions={{
-        headerShown: false,
-        tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: colors.neutral,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TEXT_SIZES.caption,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-      }}
-    >
-      {TABS.map(({ name, component, icon }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            tabBarLabel: t(name),
-            tabBarIcon: ({ focused }) => (
-              <Icon icon={icon} size={24} color={focused ? 'primary' : 'neutral'} />
-            ),
-          }}
-        />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        backBehavior="fullHistory"
+        screenOptions={{
+          headerShown: false,
+          tabBarAllowFontScaling: false,
+          tabBarInactiveTintColor: colors.neutral,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: TEXT_SIZES.caption,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        }}
+      >
+        {TABS.map(({ name, component, icon }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              tabBarLabel: t(name),
+              tabBarIcon: ({ focused }) => (
+                <Icon icon={icon} size={24} color={focused ? 'primary' : 'neutral'} />
+              ),
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+      <FirstRunPrompt />
+    </>
   );
 }

@@ -22,6 +22,7 @@ import {
   type Infer,
   type Schema,
 } from '../schema';
+import { emailField } from './invoices';
 import { districtCodeField, marketIdField } from './places';
 import { vehicleLengthField, volumeField, weightField } from './quotes';
 
@@ -78,11 +79,20 @@ const marketsSchema = defineList(
   .max(1000)
   .unique('id');
 
+const operatorSchema = defineObject({
+  name: defineText(100),
+  phone: defineText(30).description('Shown as written, so a landline or a 400 number fits'),
+  email: emailField,
+  address: defineText(200),
+  icpFilingNumber: defineText(50),
+});
+
 export const platformConfigSchema: Schema<PlatformConfig> = defineObject({
   campaign: campaignSchema,
   rates: ratesSchema,
   coverage: coverageSchema,
   markets: marketsSchema,
+  operator: allowNull(operatorSchema),
 });
 
 const configOverrideSchema = defineObject({
@@ -90,6 +100,7 @@ const configOverrideSchema = defineObject({
   rates: allowMissing(allowNull(ratesSchema)),
   coverage: allowMissing(allowNull(coverageSchema)),
   markets: allowMissing(allowNull(marketsSchema)),
+  operator: allowMissing(allowNull(operatorSchema)),
 }).description('A section that is null has its bundled default');
 export type ConfigOverride = Infer<typeof configOverrideSchema>;
 
@@ -102,7 +113,7 @@ export type ConfigVersion = Infer<typeof configVersionSchema>;
 
 export const configEndpoints = {
   getConfig: {
-    summary: 'Get the campaign, rates, coverage and market directory in force',
+    summary: 'Get the campaign, rates, coverage, market directory and operator in force',
     method: 'GET',
     path: '/v1/config',
     access: 'guest',

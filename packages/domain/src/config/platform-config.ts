@@ -5,6 +5,15 @@ import coverage from './coverage.json';
 import markets from './markets.json';
 import tariff from './tariff.json';
 
+/** The company that runs the platform, as the privacy policy and the user agreement name it. */
+interface Operator {
+  name: string;
+  phone: string;
+  email: string;
+  address: string;
+  icpFilingNumber: string;
+}
+
 /** What an operator can change without a release. */
 export interface PlatformConfig {
   campaign: Campaign;
@@ -12,7 +21,9 @@ export interface PlatformConfig {
   /** The consolidated line's cities, by code. */
   coverage: { pickupCities: string[]; deliveryCities: string[] };
   markets: Market[];
+  /** Null until operations sets it. */
+  operator: Operator | null;
 }
 
 /** JSON has no literal types; the contract's tests validate these files against the schema. */
-export const DEFAULT_CONFIG = { ...tariff, coverage, markets } as PlatformConfig;
+export const DEFAULT_CONFIG = { ...tariff, coverage, markets, operator: null } as PlatformConfig;

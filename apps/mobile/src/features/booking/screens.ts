@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireConsent } from '../privacy/consent-prompt';
 import { BookAgainScreen } from './book-again-screen';
 import { DraftAddressScreen } from './draft-address-screen';
 import { NewOrderScreen } from './new-order-screen';
@@ -15,7 +16,7 @@ declare module '../../navigation/routes' {
 }
 
 export const BOOKING_SCREENS: ScreenDefinitions = {
-  NewOrder: { component: NewOrderScreen, linking: 'book/:step' },
-  BookAgain: { component: BookAgainScreen, linking: 'book-again' },
-  DraftAddress: { component: DraftAddressScreen, linking: 'book/route/:slot' },
+  NewOrder: { component: requireConsent(NewOrderScreen), linking: 'book/:step' },
+  BookAgain: { component: requireConsent(BookAgainScreen), linking: 'book-again' },
+  DraftAddress: { component: requireConsent(DraftAddressScreen), linking: 'book/route/:slot' },
 };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { RADII, useTheme } from '../../ui/theme';
+import { useHasConsent } from '../privacy/consent';
 import { MapViewContext, type MapViewProps } from './map-view';
 import { useMapStrings } from './strings';
 
@@ -27,6 +28,8 @@ export function MapFrame({
   const backgroundColor = useTheme().tints.neutral;
   const { MapView } = use(MapViewContext);
   const [hasFailed, setHasFailed] = useState(false);
+  const hasConsent = useHasConsent();
+  const [isRequested, setIsRequested] = useState(false);
 
   if (!MapView || hasFailed) {
     return (
@@ -34,6 +37,15 @@ export function MapFrame({
         {hasFailed && (
           <Button variant="plain" label={t('reload')} onPress={() => setHasFailed(false)} />
         )}
+      </Banner>
+    );
+  }
+
+  // The map runs a third party's script, and a consignee has not seen the privacy prompt.
+  if (!hasConsent && !isRequested) {
+    return (
+      <Banner tone="neutral" title={t('providerTitle')} detail={t('providerDetail')}>
+        <Button variant="plain" label={t('showMap')} onPress={() => setIsRequested(true)} />
       </Banner>
     );
   }

@@ -7,6 +7,12 @@ export const useMapStrings = defineStrings({
     en: 'The map is unavailable. The addresses are below.',
     zh: '地图暂不可用，请查看下方文字地址。',
   },
+  providerTitle: { en: 'The map comes from Baidu Maps', zh: '地图由百度地图提供' },
+  providerDetail: {
+    en: 'Showing it gives Baidu your IP address, browser details and the route’s coordinates.',
+    zh: '显示地图时，百度会获得您的 IP 地址、浏览器信息和线路坐标。',
+  },
+  showMap: { en: 'Show map', zh: '显示地图' },
   reload: { en: 'Reload map', zh: '重新加载地图' },
   vehicleNearCity: { en: 'Last seen near {{city}}', zh: '车辆最后位于{{city}}附近' },
   vehicleAwayFromCity: {

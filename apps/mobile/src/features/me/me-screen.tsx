@@ -11,6 +11,7 @@ import { Column, Divider } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { IcpFilingLink } from '../privacy/icp-filing-link';
 import { PrivacyCard } from '../privacy/privacy-card';
 import { SignInPrompt } from '../sign-in/require-sign-in';
 import { LanguageCard } from './language-card';
@@ -71,6 +72,7 @@ export function MeScreen(): ReactNode {
       <LanguageCard />
       <PrivacyCard />
       {isSignedIn && <SignOutButton />}
+      <IcpFilingLink />
     </Screen>
   );
 }

@@ -22,11 +22,6 @@ export const useMeStrings = defineStrings({
   matching: { en: 'Truck matching', zh: '找车进展' },
   unloading: { en: 'Deliveries', zh: '卸货送达' },
   invoices: { en: 'Invoice results', zh: '开票结果' },
-  permissionDenied: {
-    en: 'This phone blocks notifications from the app',
-    zh: '手机系统已关闭本应用的通知',
-  },
-  openSettings: { en: 'Open settings', zh: '去设置' },
 
   sms: { en: 'Alerts by text message', zh: '短信告警' },
   smsToggle: { en: 'Text unanswered alerts', zh: '未确认的告警发短信' },

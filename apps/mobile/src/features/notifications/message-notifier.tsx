@@ -10,6 +10,7 @@ import type { MessageLink } from '../../platform/notifications/types';
 import { useMessageText } from './message-text';
 import { useNewMessages } from './new-messages';
 import { toMessageLink, useOpenMessage } from './open-message';
+import { PermissionPrompt } from './permission';
 import { INBOX_KEY } from './queries';
 import { useMessageStrings } from './strings';
 
@@ -62,14 +63,11 @@ export function MessageNotifier(): ReactNode {
     else navigation.navigate('Inbox');
   });
 
-  useEffect(() => {
-    void notifications.requestPermission();
-    return notifications.addPressListener((link) => handlePress(link));
-  }, []);
+  useEffect(() => notifications.addPressListener((link) => handlePress(link)), []);
 
   useNewMessages((messages) => {
     showMessages(messages);
     void refreshQueries(queryClient, INBOX_KEY);
   });
-  return null;
+  return <PermissionPrompt />;
 }

@@ -1,29 +1,62 @@
 import { defineStrings } from '../../i18n/define-strings';
 
 export const usePrivacyStrings = defineStrings({
-  title: { en: 'Privacy notice', zh: '隐私政策' },
-  consent: { en: 'I have read and agree to the privacy notice', zh: '我已阅读并同意隐私政策' },
+  policy: { en: 'Privacy policy', zh: '隐私政策' },
+  agreement: { en: 'User agreement', zh: '用户协议' },
+  consent: {
+    en: 'I have read and agree to the privacy policy and the user agreement',
+    zh: '我已阅读并同意《隐私政策》和《用户协议》',
+  },
   consentRequired: {
-    en: 'Agree to the privacy notice to continue',
-    zh: '请先阅读并同意《隐私政策》',
+    en: 'Agree to the privacy policy and the user agreement to continue',
+    zh: '请先阅读并同意《隐私政策》和《用户协议》',
   },
-  read: { en: 'Read', zh: '查看' },
 
-  collected: { en: 'What we collect', zh: '我们收集的信息' },
-  collectedText: {
-    en: 'Your phone number, to sign you in and send alerts. The company name, addresses, contacts and invoice details that you enter. Your orders and payments. Your location only when you ask to use it as the pickup address.',
-    zh: '手机号，用于登录和发送告警。您填写的公司名称、地址、联系人和开票信息。您的运单和支付记录。仅在您主动使用当前位置填写装货地址时获取位置。',
+  promptTitle: { en: 'Your privacy', zh: '个人信息保护提示' },
+  consentNeeded: { en: 'Booking and signing in need your consent', zh: '下单和登录前需要您的同意' },
+  summaryData: {
+    en: 'We use your phone number, addresses and contacts to carry your orders and send alerts.',
+    zh: '我们使用您的手机号、地址和联系人来完成运输并发送告警。',
   },
-  shared: { en: 'Who receives it', zh: '信息的接收方' },
-  sharedText: {
-    en: 'The carrier that accepts an order gets its addresses and contacts. Alibaba Cloud sends our text messages, Alipay takes payments, and Baidu Maps receives searched places and coordinates. There is no advertising or analytics.',
-    zh: '接单的承运商会获得该运单的地址和联系人。短信由阿里云发送，支付由支付宝处理，搜索的地点和坐标会提供给百度地图。本应用不含广告或统计分析。',
+  summaryRecipients: {
+    en: 'Carriers, Baidu Maps, Alipay and Alibaba Cloud get what they need for transport, maps, payments and texts.',
+    zh: '承运商、百度地图、支付宝和阿里云会获得运输、地图、支付和短信所需的信息。',
   },
-  retained: { en: 'Deleting your account', zh: '注销账号' },
-  retainedText: {
-    en: 'You can delete your account in Me once no order is open or unpaid. That erases your phone number, addresses, contacts, invoice titles and messages. Payments, invoices, signed receipts and temperature records are kept for accounting and food safety.',
-    zh: '没有进行中或未支付的运单时，可在“我的”中注销账号。注销后将删除您的手机号、地址、联系人、发票抬头和消息。支付记录、发票、电子回单和温度记录因财务及食品安全需要予以保留。',
+  summaryPermissions: {
+    en: 'Location and notifications are optional. We ask for each separately.',
+    zh: '位置和通知权限会另行询问，您可以拒绝。',
   },
+  summaryChoice: {
+    en: 'Agreeing accepts the two documents below. If you decline, you can still browse services and coverage.',
+    zh: '同意即表示您接受以下两份文件。不同意仍可浏览服务和覆盖范围。',
+  },
+  agree: { en: 'Agree and continue', zh: '同意并继续' },
+  decline: { en: 'Decline and browse', zh: '不同意，仅浏览' },
+
+  withdraw: { en: 'Withdraw consent', zh: '撤回同意' },
+  withdrawTitle: { en: 'Withdraw your consent?', zh: '确定撤回同意？' },
+  withdrawMessage: {
+    en: 'You can still browse services and coverage. To book or sign in, you will need to agree again.',
+    zh: '撤回后仍可浏览服务和覆盖范围，下单或登录需重新同意。',
+  },
+  withdrawAccountMessage: {
+    en: 'This device signs out, discards your draft and shows no more notifications. Open orders and alerts by text message continue. To erase your data, delete the account instead.',
+    zh: '本机将退出登录、清除草稿，且不再显示通知。进行中的运单和短信告警不受影响。如需删除个人信息，请注销账号。',
+  },
+
+  operator: { en: 'Operator and contact', zh: '运营方及联系方式' },
+  operatorName: {
+    en: '{{name}} (“we”) runs this service.',
+    zh: '本服务由{{name}}（“我们”）运营。',
+  },
+  operatorPhone: { en: 'Phone', zh: '电话' },
+  operatorEmail: { en: 'Email', zh: '邮箱' },
+  operatorAddress: { en: 'Address', zh: '地址' },
+  operatorUnset: {
+    en: 'The operator has not published its name and contact details yet.',
+    zh: '运营方尚未公布名称和联系方式。',
+  },
+  icpFiling: { en: 'ICP filing: {{number}}', zh: 'ICP 备案号：{{number}}' },
 
   deleteAccount: { en: 'Delete account', zh: '注销账号' },
   deleteTitle: { en: 'Delete your account?', zh: '确定注销账号？' },

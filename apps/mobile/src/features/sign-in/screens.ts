@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireConsent } from '../privacy/consent-prompt';
 import { SignInScreen } from './sign-in-screen';
 
 declare module '../../navigation/routes' {
@@ -9,5 +10,5 @@ declare module '../../navigation/routes' {
 }
 
 export const SIGN_IN_SCREENS: ScreenDefinitions = {
-  SignIn: { component: SignInScreen, linking: 'sign-in' },
+  SignIn: { component: requireConsent(SignInScreen), linking: 'sign-in' },
 };

@@ -1,6 +1,5 @@
 import escape from 'lodash/escape';
 import noop from 'lodash/noop';
-import once from 'lodash/once';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import notifee, {
@@ -12,9 +11,16 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 
-import type { LocalNotification, MessageLink, Notifications, PressListener } from './types';
+import type {
+  LocalNotification,
+  MessageLink,
+  Notifications,
+  PermissionStatus,
+  PressListener,
+} from './types';
 
 const pressListeners = new Set<PressListener>();
+let permissionRequest = Promise.resolve();
 
 function encodeLink({ seq, orderId, invoiceId }: MessageLink): Notification['data'] {
   return { seq: String(seq), orderId, ...(invoiceId !== undefined && { invoiceId }) };
@@ -36,15 +42,28 @@ function handleEvent({ type, detail }: Event): void {
 // The library requires the background handler to be registered at load time, outside React.
 notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
 
-/** Never rejects, because a failed prompt must not block later notifications. */
-const requestPermission = once(() => notifee.requestPermission().then(noop, noop));
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+function requestPermission(confirmPurpose: () => Promise<boolean>): Promise<void> {
+  permissionRequest = getPermissionStatus()
+    .then(async (status) => {
+      if (status === 'undetermined' && (await confirmPurpose())) await notifee.requestPermission();
+    })
+    // A failed prompt must not block later notifications.
+    .catch(noop);
+  return permissionRequest;
+}
 
 async function showNotification(notification: LocalNotification): Promise<void> {
   const { id, title, isUrgent, channelName, link } = notification;
   // Android parses the body as HTML, and it can contain a carrier's sensor id.
   const body = Platform.OS === 'android' ? escape(notification.body) : notification.body;
 
-  await requestPermission();
+  await permissionRequest;
   const channelId = await notifee.createChannel({
     id: isUrgent ? 'alerts' : 'updates',
     name: channelName,
@@ -79,14 +98,9 @@ function addPressListener(listener: PressListener): () => void {
   };
 }
 
-async function isPermissionDenied(): Promise<boolean> {
-  const { authorizationStatus } = await notifee.getNotificationSettings();
-  return authorizationStatus === AuthorizationStatus.DENIED;
-}
-
 export const notifications: Notifications = {
   requestPermission,
-  isPermissionDenied,
+  getPermissionStatus,
   openSystemSettings: () => Linking.openSettings(),
   showNotification,
   cancelNotification: (id) => notifee.cancelNotification(id),

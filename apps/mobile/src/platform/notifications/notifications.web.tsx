@@ -27,7 +27,7 @@ function handlePress({ id, link }: LocalNotification): void {
 /** Banners are part of the page, so they need no permission. */
 export const notifications: Notifications = {
   requestPermission: () => Promise.resolve(),
-  isPermissionDenied: () => Promise.resolve(false),
+  getPermissionStatus: () => Promise.resolve('granted'),
   openSystemSettings: () => Promise.resolve(),
   showNotification: (notification) => Promise.resolve(addBanner(notification)),
   cancelNotification: (id) => Promise.resolve(removeBanner(id)),

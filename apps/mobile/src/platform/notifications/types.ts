@@ -19,10 +19,16 @@ export interface LocalNotification {
 
 export type PressListener = (link: MessageLink | null) => void;
 
+/** The system shows its prompt only while the status is `undetermined`. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
 export interface Notifications {
-  /** Shows the system prompt, at most once per launch. */
-  requestPermission(): Promise<void>;
-  isPermissionDenied(): Promise<boolean>;
+  /**
+   * If the system would prompt, calls `confirmPurpose` first and prompts only if it resolves to true.
+   * `showNotification` waits for the answer. Never rejects.
+   */
+  requestPermission(confirmPurpose: () => Promise<boolean>): Promise<void>;
+  getPermissionStatus(): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;

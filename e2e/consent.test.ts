@@ -1,0 +1,154 @@
+import {
+  createOperationsClient,
+  createShipmentInTransit,
+  signInShipper,
+} from '@coldchain/dev-server';
+import { expect } from '@playwright/test';
+
+import { OPERATOR } from '../apps/server/test/support/operator';
+import {
+  expectHeading,
+  getButton,
+  getCard,
+  getField,
+  getText,
+  openSignedIn,
+  openTab,
+  seedStorage,
+} from './support/app';
+import { test } from './support/fixtures';
+
+const getPrompt = (page) => page.getByRole('dialog', { name: 'Your privacy' });
+const setOperator = (stack) =>
+  createOperationsClient(stack).setConfigOverride({ body: { operator: OPERATOR } });
+
+async function pressAndConfirm(page, name) {
+  await getButton(page, name).click();
+  await getButton(page.getByRole('dialog'), name).click();
+  await expect(getText(page, 'Sign in to continue')).toBeVisible();
+}
+
+test.beforeEach(({ page }) => seedStorage(page, { 'privacy-consent-v1': null }));
+
+test('a guest who declines browses coverage, and the app requests only the config', async ({
+  page,
+  baseURL,
+}) => {
+  const urls = new Set();
+  page.on('request', (request) => urls.add(request.url()));
+  page.on('websocket', (socket) => urls.add(socket.url()));
+  await page.goto('/');
+
+  await getButton(getPrompt(page), 'Decline and browse').click();
+  await getButton(page, /coverage/i).click();
+
+  await expect(page).toHaveURL('/coverage');
+  const dataUrls = [...urls].filter((url) => url.includes('/v1/') || !url.startsWith(baseURL));
+  expect(dataUrls).toEqual([`${baseURL}/v1/config`]);
+});
+
+for (const answer of ['Agree and continue', 'Decline and browse']) {
+  test(`the prompt does not return after "${answer}"`, async ({ page }) => {
+    await page.goto('/');
+    await getButton(getPrompt(page), answer).click();
+
+    await page.reload();
+
+    await expect(getButton(page, /^Dedicated vehicle/)).toBeVisible();
+    await expect(getPrompt(page)).toBeHidden();
+  });
+}
+
+test('the prompt returns after the user has read a document', async ({ page }) => {
+  await page.goto('/');
+  await getButton(getPrompt(page), 'User agreement').click();
+  await expectHeading(page, 'User agreement');
+
+  await getButton(page, 'Back').click();
+
+  await expect(getPrompt(page)).toBeVisible();
+});
+
+for (const [path, field] of [
+  ['/sign-in', 'Phone number'],
+  ['/book/route/pickup', 'Contact phone'],
+]) {
+  test(`${path} shows its form only after consent`, async ({ page }) => {
+    await page.goto(path);
+    await expectHeading(page, 'Your privacy');
+    await expect(getField(page, field)).toBeHidden();
+
+    await getButton(page, 'Agree and continue').click();
+
+    await expect(getField(page, field)).toBeVisible();
+  });
+}
+
+test('a session without a stored answer counts as consent, also after sign-out', async ({
+  page,
+  stack,
+}) => {
+  await openSignedIn(page, await signInShipper(stack), '/me');
+
+  await pressAndConfirm(page, 'Sign out');
+  await page.goto('/sign-in');
+
+  await expect(getField(page, 'Phone number')).toBeVisible();
+});
+
+test('withdrawing consent signs out, and sign-in asks for it again', async ({ page, stack }) => {
+  await openSignedIn(page, await signInShipper(stack), '/me');
+
+  await pressAndConfirm(page, 'Withdraw consent');
+  await page.goto('/sign-in');
+
+  await expectHeading(page, 'Your privacy');
+});
+
+test('a tracking page has no prompt, and loads the map only on request', async ({
+  page,
+  stack,
+}) => {
+  const { shipper, params } = await createShipmentInTransit(stack);
+  const { token } = await shipper.api.createTrackingLink({ params: { ...params, seq: 1 } });
+  await page.goto(`/track/${token}`);
+  await expect(getButton(page, 'Show map')).toBeVisible();
+  await expect(getPrompt(page)).toBeHidden();
+  await expect(getCard(page, 'Route map')).toBeHidden();
+
+  await getButton(page, 'Show map').click();
+
+  await expect(getCard(page, 'Route map')).toBeVisible();
+});
+
+for (const path of ['/privacy', '/user-agreement']) {
+  test(`${path} names the operator and its contact`, async ({ page, stack }) => {
+    await setOperator(stack);
+
+    await page.goto(path);
+
+    for (const value of Object.values(OPERATOR)) await expect(getText(page, value)).toBeVisible();
+  });
+}
+
+test('the policy says so while the operator is unset', async ({ page }) => {
+  await page.goto('/privacy');
+
+  await expect(getText(page, 'The operator has not published')).toBeVisible();
+});
+
+test("the ICP filing number in a guest's Me opens the ministry's lookup", async ({
+  page,
+  stack,
+}) => {
+  await setOperator(stack);
+  await page.addInitScript(() => {
+    window.open = (url) => void (window.openedUrl = url);
+  });
+  await page.goto('/me');
+  await getButton(page, 'Decline and browse').click();
+
+  await page.getByRole('link', { name: OPERATOR.icpFilingNumber }).click();
+
+  expect(await page.evaluate(() => window.openedUrl)).toBe('https://beian.miit.gov.cn/');
+});
