@@ -3,7 +3,9 @@ import {
   createShipmentInTransit,
   signInShipper,
 } from '@coldchain/dev-server';
+import { DEFAULT_CONFIG } from '@coldchain/domain';
 import { expect } from '@playwright/test';
+import omit from 'lodash/omit';
 
 import { OPERATOR } from '../apps/server/test/support/operator';
 import {
@@ -17,6 +19,7 @@ import {
   seedStorage,
 } from './support/app';
 import { test } from './support/fixtures';
+import { blockApiRequests, FAILED_REQUEST_PATTERN } from './support/network';
 
 const getPrompt = (page) => page.getByRole('dialog', { name: 'Your privacy' });
 const setOperator = (stack) =>
@@ -151,4 +154,21 @@ test("the ICP filing number in a guest's Me opens the ministry's lookup", async 
   await page.getByRole('link', { name: OPERATOR.icpFilingNumber }).click();
 
   expect(await page.evaluate(() => window.openedUrl)).toBe('https://beian.miit.gov.cn/');
+});
+
+test('the policy opens offline with a cached config that lacks operator', async ({
+  page,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
+  await page.route('**/v1/config', (route) =>
+    route.fulfill({ json: omit(DEFAULT_CONFIG, 'operator') }),
+  );
+  await page.goto('/privacy');
+  await page.waitForFunction(() => localStorage['query-cache-v1']?.includes('pickupCities'));
+  await blockApiRequests(page);
+
+  await page.reload();
+
+  await expect(getText(page, 'The operator has not published')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 export { createServer, type Server, type ServerOptions } from './create-server';
+export { getConfig } from './features/config/platform-config';
 export { ProviderBusyError } from './features/places/provider-busy-error';
 export { updateVacancies } from './features/matching/vacancies';
 export { REJECTED_ROW_TOPIC } from './features/telemetry/ingest-pipeline';

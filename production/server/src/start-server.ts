@@ -1,4 +1,4 @@
-import { createServer, type ServerOptions } from '@coldchain/server';
+import { createServer, getConfig, type ServerOptions } from '@coldchain/server';
 
 import type { Environment } from './environment/environment';
 import { registerReadinessRoute } from './http/readiness';
@@ -37,6 +37,12 @@ export async function startServer(
   registerRequestLog(server.http);
   registerReadinessRoute(server);
   const metricsServer = createMetricsServer(server);
+
+  if (!(await getConfig(server.context)).operator) {
+    server.context.log.warn(
+      'Config section operator is not set: the app shows no operator, contact or ICP filing number',
+    );
+  }
 
   const metricsUrl =
     METRICS_PORT === undefined

@@ -155,3 +155,13 @@ test('shuts down cleanly although a socket has stopped responding', async ({ ser
   expect(await server.stop()).toBe(0);
   socket.terminate();
 });
+
+test('warns at startup while the operator is not set', async ({ spawnProcess }) => {
+  const server = await waitForStartup(spawnProcess());
+
+  const entry = await server.waitForLogEntry(
+    'Config section operator is not set: the app shows no operator, contact or ICP filing number',
+  );
+
+  expect(entry.level).toBe('warn');
+});

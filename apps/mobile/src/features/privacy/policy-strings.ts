@@ -17,13 +17,13 @@ export const usePolicyStrings = defineStrings({
   },
   permissions: { en: 'Permissions', zh: '系统权限' },
   permissionsText: {
-    en: 'Location: read once each time you ask to use it as the pickup address, and never in the background.\n\nNotifications: for temperature alerts and order updates.\n\nYou can refuse either, or turn it off in the system settings, and still book.',
-    zh: '位置：仅在您主动使用当前位置填写装货地址时获取一次，不会在后台获取。\n\n通知：用于温度告警和运单动态。\n\n您可以拒绝授权或在系统设置中关闭，不影响下单。',
+    en: 'Location: read once each time you ask to use it as the pickup address, and never in the background.\n\nNotifications: for temperature alerts and order updates.\n\nYou can refuse either, or turn it off in the system settings, and still book.\n\nThe clipboard is read only when you ask to paste an address.',
+    zh: '位置：仅在您主动使用当前位置填写装货地址时获取一次，不会在后台获取。\n\n通知：用于温度告警和运单动态。\n\n您可以拒绝授权或在系统设置中关闭，不影响下单。\n\n仅在您主动粘贴地址时读取剪贴板。',
   },
   shared: { en: 'Who receives it', zh: '信息的接收方' },
   sharedText: {
-    en: 'Carriers that are offered an order see its route and goods. The one that accepts gets its addresses and contacts.\n\nAlibaba Cloud sends our text messages, and gets the phone number and the message.\n\nAlipay takes payments, and gets the order number and the amount.\n\nBaidu Maps gets searched places and coordinates. Its map script runs on your device, so Baidu also sees your IP address and browser details when a map is shown.\n\nAnyone with a tracking link that you share can follow that delivery.\n\nWe add no advertising or analytics.',
-    zh: '收到派单的承运商可看到线路和货物信息，接单的承运商会获得该运单的地址和联系人。\n\n阿里云负责发送短信，会获得手机号和短信内容。\n\n支付宝负责处理支付，会获得运单号和金额。\n\n百度地图会获得搜索的地点和坐标。其地图脚本在您的设备上运行，因此显示地图时还会获得您的 IP 地址和浏览器信息。\n\n持有您所分享链接的人可查看对应的配送进度。\n\n我们未加入广告或统计分析。',
+    en: 'Carriers that are offered an order see its route and goods. The one that accepts gets its addresses and contacts.\n\nAlibaba Cloud sends our text messages, and gets the phone number and the message.\n\nAlipay takes payments, and gets a payment reference and the amount.\n\nBaidu Maps gets searched places and coordinates. Its map script runs on your device, so Baidu also sees your IP address and browser details when a map is shown.\n\nAnyone with a tracking link that you share can follow that delivery.\n\nWe add no advertising or analytics.',
+    zh: '收到派单的承运商可看到线路和货物信息，接单的承运商会获得该运单的地址和联系人。\n\n阿里云负责发送短信，会获得手机号和短信内容。\n\n支付宝负责处理支付，会获得支付单号和金额。\n\n百度地图会获得搜索的地点和坐标。其地图脚本在您的设备上运行，因此显示地图时还会获得您的 IP 地址和浏览器信息。\n\n持有您所分享链接的人可查看对应的配送进度。\n\n我们未加入广告或统计分析。',
   },
   stored: { en: 'What stays on your device', zh: '保存在设备上的信息' },
   storedText: {

@@ -28,7 +28,7 @@ export const usePrivacyStrings = defineStrings({
   },
   summaryChoice: {
     en: 'Agreeing accepts the two documents below. If you decline, you can still browse services and coverage.',
-    zh: '同意即表示您接受以下两份文件。不同意仍可浏览服务和覆盖范围。',
+    zh: '同意即表示您接受以下两份文件。不同意仍可浏览服务介绍和服务范围。',
   },
   agree: { en: 'Agree and continue', zh: '同意并继续' },
   decline: { en: 'Decline and browse', zh: '不同意，仅浏览' },
@@ -37,7 +37,7 @@ export const usePrivacyStrings = defineStrings({
   withdrawTitle: { en: 'Withdraw your consent?', zh: '确定撤回同意？' },
   withdrawMessage: {
     en: 'You can still browse services and coverage. To book or sign in, you will need to agree again.',
-    zh: '撤回后仍可浏览服务和覆盖范围，下单或登录需重新同意。',
+    zh: '撤回后仍可浏览服务介绍和服务范围，下单或登录需重新同意。',
   },
   withdrawAccountMessage: {
     en: 'This device signs out, discards your draft and shows no more notifications. Open orders and alerts by text message continue. To erase your data, delete the account instead.',
