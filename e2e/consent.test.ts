@@ -161,14 +161,25 @@ test('the policy opens offline with a cached config that lacks operator', async 
   expectedConsoleErrors,
 }) => {
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
-  await page.route('**/v1/config', (route) =>
-    route.fulfill({ json: omit(DEFAULT_CONFIG, 'operator') }),
-  );
-  await page.goto('/privacy');
-  await page.waitForFunction(() => localStorage['query-cache-v1']?.includes('pickupCities'));
+  const state = { data: omit(DEFAULT_CONFIG, 'operator'), dataUpdatedAt: 1, status: 'success' };
+  const queries = [{ queryKey: ['config'], queryHash: '["config"]', state }];
+  await seedStorage(page, { 'query-cache-v1': { queries } });
   await blockApiRequests(page);
 
-  await page.reload();
+  await page.goto('/privacy');
 
   await expect(getText(page, 'The operator has not published')).toBeVisible();
+});
+
+test('"Not now" in the location purpose dialog leaves the search, with no error', async ({
+  page,
+}) => {
+  await page.goto('/book/route/pickup');
+  await getButton(page, 'Agree and continue').click();
+  await getButton(page, 'Use my location').click();
+
+  await getButton(page.getByRole('dialog', { name: 'Location permission' }), 'Not now').click();
+
+  await expect(getButton(page, 'Use my location')).toBeEnabled();
+  await expect(getText(page, 'Search for the city instead')).toBeHidden();
 });

@@ -1,9 +1,15 @@
-import { requestForegroundPermissionsAsync } from 'expo-location';
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { Platform } from 'react-native';
 
-import { getDeviceLocation, LocationDeniedError } from '../src/features/addresses/device-location';
+import {
+  getDeviceLocation,
+  LocationDeniedError,
+  willPromptForLocation,
+} from '../src/features/addresses/device-location';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 
@@ -12,3 +18,17 @@ test('a denied permission rejects with LocationDeniedError', async () => {
 
   await expect(getDeviceLocation()).rejects.toBeInstanceOf(LocationDeniedError);
 });
+
+test.each([
+  ['undetermined', true, true],
+  ['granted', true, false],
+  ['denied', false, false],
+  ['denied', true, Platform.OS === 'android'],
+])(
+  'with status %s and canAskAgain %s, willPromptForLocation is %s',
+  async (status, canAskAgain, expected) => {
+    getForegroundPermissionsAsync.mockResolvedValue({ status, canAskAgain });
+
+    expect(await willPromptForLocation()).toBe(expected);
+  },
+);

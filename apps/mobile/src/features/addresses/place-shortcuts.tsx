@@ -11,7 +11,8 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { PickOnMapButton } from '../map/pick-on-map-button';
-import { getDeviceLocation, LocationDeniedError } from './device-location';
+import { usePurposeDialog } from '../privacy/purpose-dialog';
+import { getDeviceLocation, LocationDeniedError, willPromptForLocation } from './device-location';
 
 /** Beijing. The map opens here until a place is chosen. */
 const DEFAULT_MAP_CENTER = getCity('110100').center;
@@ -41,17 +42,21 @@ interface PlaceShortcutsProps {
 export function PlaceShortcuts({ place, canLocate, onSelect }: PlaceShortcutsProps): ReactNode {
   const t = useStrings();
   const api = useApi();
+  const { confirmPurpose, purposeDialog } = usePurposeDialog('location');
   const locating = useMutation({ mutationFn: findDevicePlace });
 
-  async function findDevicePlace(): Promise<PlaceSuggestion> {
+  /** Returns null if the user dismisses the purpose dialog. */
+  async function findDevicePlace(): Promise<PlaceSuggestion | null> {
+    if ((await willPromptForLocation()) && !(await confirmPurpose())) return null;
+
     const point = await getDeviceLocation();
     const reply = await api.reverseGeocode({ query: { ...point, datum: 'wgs84' } });
     if (!reply.place) throw new Error('reverseGeocode found no place at the device location');
     return reply.place;
   }
 
-  function selectSuggestion(suggestion: PlaceSuggestion): void {
-    onSelect(suggestion, suggestion.text);
+  function selectSuggestion(suggestion: PlaceSuggestion | null): void {
+    if (suggestion) onSelect(suggestion, suggestion.text);
   }
 
   return (
@@ -77,6 +82,7 @@ export function PlaceShortcuts({ place, canLocate, onSelect }: PlaceShortcutsPro
           title={t(locating.error instanceof LocationDeniedError ? 'denied' : 'failed')}
         />
       )}
+      {purposeDialog}
     </>
   );
 }

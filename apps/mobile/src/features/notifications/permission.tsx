@@ -1,18 +1,16 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useAtom } from 'jotai';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { defineStrings } from '../../i18n/define-strings';
 import { notifications } from '../../platform/notifications/notifications';
 import { deviceStorage } from '../../platform/storage';
-import { createStoredAtom } from '../../platform/stored-atom';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { usePurposeDialog } from '../privacy/purpose-dialog';
 
 const PERMISSION_KEY = ['notification-permission'];
 
-const wasAskedAtom = createStoredAtom(deviceStorage, 'notification-permission-asked-v1', false);
+const WAS_ASKED_STORAGE_KEY = 'notification-permission-asked-v1';
 
 const useStrings = defineStrings({
   denied: { en: 'This phone blocks notifications from the app', zh: '手机系统已关闭本应用的通知' },
@@ -37,11 +35,11 @@ function usePermissionRequest(): {
 
 /** Asks once per installation. After a refusal, only `PermissionBanner` offers it again. */
 export function PermissionPrompt(): ReactNode {
-  const [wasAsked, setWasAsked] = useAtom(wasAskedAtom);
   const { requestPermission, purposeDialog } = usePermissionRequest();
 
   const requestPermissionOnce = useEffectEvent(() => {
-    if (!wasAsked) void requestPermission().then(() => setWasAsked(true));
+    if (deviceStorage.getItem(WAS_ASKED_STORAGE_KEY) !== null) return;
+    void requestPermission().then(() => deviceStorage.setItem(WAS_ASKED_STORAGE_KEY, 'true'));
   });
   useEffect(() => requestPermissionOnce(), []);
 
