@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import {
   getDeviceLocation,
   LocationDeniedError,
-  willPromptForLocation,
+  needsPurposeDialog,
 } from '../src/features/addresses/device-location';
 
 jest.mock('expo-location', () => ({
@@ -20,15 +20,15 @@ test('a denied permission rejects with LocationDeniedError', async () => {
 });
 
 test.each([
-  ['undetermined', true, true],
+  ['undetermined', true, Platform.OS === 'android'],
   ['granted', true, false],
   ['denied', false, false],
   ['denied', true, Platform.OS === 'android'],
 ])(
-  'with status %s and canAskAgain %s, willPromptForLocation is %s',
+  'with status %s and canAskAgain %s, needsPurposeDialog is %s',
   async (status, canAskAgain, expected) => {
     getForegroundPermissionsAsync.mockResolvedValue({ status, canAskAgain });
 
-    expect(await willPromptForLocation()).toBe(expected);
+    expect(await needsPurposeDialog()).toBe(expected);
   },
 );

@@ -12,7 +12,7 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { PickOnMapButton } from '../map/pick-on-map-button';
 import { usePurposeDialog } from '../privacy/purpose-dialog';
-import { getDeviceLocation, LocationDeniedError, willPromptForLocation } from './device-location';
+import { getDeviceLocation, LocationDeniedError, needsPurposeDialog } from './device-location';
 
 /** Beijing. The map opens here until a place is chosen. */
 const DEFAULT_MAP_CENTER = getCity('110100').center;
@@ -47,7 +47,7 @@ export function PlaceShortcuts({ place, canLocate, onSelect }: PlaceShortcutsPro
 
   /** Returns null if the user dismisses the purpose dialog. */
   async function findDevicePlace(): Promise<PlaceSuggestion | null> {
-    if ((await willPromptForLocation()) && !(await confirmPurpose())) return null;
+    if ((await needsPurposeDialog()) && !(await confirmPurpose())) return null;
 
     const point = await getDeviceLocation();
     const reply = await api.reverseGeocode({ query: { ...point, datum: 'wgs84' } });
