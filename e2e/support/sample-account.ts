@@ -78,6 +78,7 @@ export async function createSampleAccount(stack) {
     'me',
     'sign-in',
     'privacy',
+    'user-agreement',
     'coverage',
     'inbox',
     'addresses',

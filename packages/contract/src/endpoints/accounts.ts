@@ -75,7 +75,7 @@ export const accountEndpoints = {
     body: defineObject({
       phone: mobilePhoneField,
       code: smsCodeField,
-      privacyConsent: booleanField.valid(true).description('The user agreed to the privacy notice'),
+      privacyConsent: booleanField.valid(true).description('The user agreed to the privacy policy'),
       language: allowMissing(languageField.description('Applies only to a new account')),
     }),
     reply: sessionSchema,
