@@ -1,11 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
 
 import { launchApp } from './support/app';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './support/controls';
 
 beforeEach(() => {
   const settings = { authorizationStatus: AuthorizationStatus.NOT_DETERMINED };
