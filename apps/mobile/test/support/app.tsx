@@ -31,9 +31,9 @@ export function listConsoleErrors() {
     .filter((message) => !message.includes('not wrapped in act'));
 }
 
-/** A cold start on the stored data: from the icon, from a link to `path`, or from `notification`. */
-export function startApp({ path, notification } = {}) {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `coldchain://${path}` : null);
+/** A cold start on the stored data: from the icon, from the link `url`, or from `notification`. */
+export function startApp({ url = null, notification } = {}) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   jest
     .mocked(notifee.getInitialNotification)
     .mockResolvedValue(notification ? { notification } : null);
@@ -52,7 +52,7 @@ export function launchApp(path = '', options = {}) {
   const { isSignedIn = true, session = testServer.session, consent = 'agreed' } = options;
   if (isSignedIn) secureStorage.setItem('session-v1', JSON.stringify(session));
   deviceStorage.setItem('privacy-consent-v1', JSON.stringify(consent));
-  startApp({ path });
+  startApp({ url: `coldchain://${path}` });
 }
 
 /** Waits until the WebSocket is ready and no query is fetching. */

@@ -1,4 +1,5 @@
 /** Sequences of user input that span several screens. */
+import { waitUntilSynced } from './app';
 import { fillField, findHeading, findText, pressButton, pressControl } from './controls';
 import { findOpenedUrl } from './device';
 import { setAppState } from './native-events';
@@ -55,6 +56,8 @@ export async function openCheckout() {
   await pressButton(/^Pay ¥/);
   await pressButton('Continue to payment');
   const payUrl = new URL(await findOpenedUrl());
+  await findHeading('Unloaded');
+  await waitUntilSynced();
   await setAppState('background');
   return payUrl.searchParams.get('providerRef');
 }
