@@ -40,13 +40,16 @@ test('takes an order from sign-in to settlement', async ({ spawnProcess, aliyun,
   expect(order).toMatchObject({ distanceKm: 176.3, distanceEstimated: false });
   await deliverOrder(carrier, order);
 
-  const { payUrl } = await shipper.api.startPayment({ params });
+  const { payUrl, appPayUrl } = await shipper.api.startPayment({ params });
   expect(parsePayUrl(payUrl)).toMatchObject({
     // 176.3 km × ¥5.20 × 1.15
     total_amount: '1054.27',
     notify_url: 'https://freight.example/v1/payment-callbacks',
     return_url: `https://freight.example/orders/${order.id}`,
   });
+  expect(parsePayUrl(appPayUrl).return_url).toBe(
+    `https://freight.example/v1/orders/${order.id}/payment-return`,
+  );
 
   alipay.submitCheckout(payUrl);
   expect(await sendCallback(server, payUrl)).toBe('success');
