@@ -136,3 +136,18 @@ test('a live event of an unknown type keeps the socket open', async () => {
 
   expect(sockets[0].close).not.toHaveBeenCalled();
 });
+
+test('a listener that throws does not keep an event from the next one', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const liveClient = new LiveClient('http://localhost');
+  const nextListener = jest.fn();
+  liveClient.addListener(() => {
+    throw new Error('Listener failed');
+  });
+  liveClient.addListener(nextListener);
+  liveClient.setToken('token');
+
+  await emitLiveEvent({ type: 'message' });
+
+  expect(nextListener).toHaveBeenCalledWith({ type: 'message' });
+});

@@ -119,6 +119,13 @@ export class LiveClient {
   }
 
   private emitEvent(event: LiveClientEvent): void {
-    for (const listener of this.listeners) listener(event);
+    for (const listener of this.listeners) {
+      try {
+        listener(event);
+      } catch (error) {
+        // An uncaught error would skip the other listeners, and ends a release build.
+        console.error(`A listener failed on a live event of type ${event.type}`, error);
+      }
+    }
   }
 }

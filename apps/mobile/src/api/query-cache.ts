@@ -51,6 +51,18 @@ export async function refreshQueries(
   await queryClient.invalidateQueries({ queryKey });
 }
 
+/**
+ * Refetches the active queries and clears the inactive ones. Orders other than `orderId` stay
+ * cached, for use offline.
+ */
+export async function replaceCachedData(queryClient: QueryClient, orderId?: string): Promise<void> {
+  await queryClient.resetQueries({
+    type: 'inactive',
+    predicate: ({ queryKey: [scope, id] }) => scope !== 'order' || id === orderId,
+  });
+  await refreshQueries(queryClient);
+}
+
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     mutationCache: new MutationCache({

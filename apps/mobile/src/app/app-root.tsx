@@ -12,6 +12,7 @@ import { SessionExpiryDialog } from '../features/sign-in/session-expiry-dialog';
 import { NotificationBanners } from '../platform/notifications/notifications';
 import { MAX_CONTENT_WIDTH, useTheme } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
+import { AppBoundary, SilentBoundary } from './error-boundaries';
 import { useLiveUpdates } from './live-updates';
 import { LINKING, RootNavigator } from './root-navigator';
 
@@ -33,13 +34,23 @@ export function AppRoot(): ReactNode {
     <View style={[styles.window, { backgroundColor: colors.border }]}>
       <StatusBar style="auto" />
       <View style={styles.column}>
-        <NotificationBanners />
+        <SilentBoundary>
+          <NotificationBanners />
+        </SilentBoundary>
         <NavigationContainer linking={LINKING} theme={navigationTheme}>
-          <RootNavigator />
-          {userId !== undefined && <MessageNotifier key={userId} />}
-          {userId === undefined ? <SessionExpiryDialog /> : <SubmissionWatcher />}
+          <AppBoundary>
+            <RootNavigator />
+          </AppBoundary>
+          <SilentBoundary>
+            {userId !== undefined && <MessageNotifier key={userId} />}
+          </SilentBoundary>
+          <SilentBoundary>
+            {userId === undefined ? <SessionExpiryDialog /> : <SubmissionWatcher />}
+          </SilentBoundary>
         </NavigationContainer>
-        <ToastHost />
+        <SilentBoundary>
+          <ToastHost />
+        </SilentBoundary>
       </View>
     </View>
   );

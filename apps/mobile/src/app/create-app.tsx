@@ -17,6 +17,7 @@ import { expireSessionAtom } from '../features/sign-in/session-expiry';
 import { resolveApiUrl } from '../platform/api-url';
 import { AppRoot } from './app-root';
 import { clearDeviceOnSignOut, restoreDraftOnSignIn } from './clear-device';
+import { AppBoundary } from './error-boundaries';
 
 interface AppDependencies {
   apiUrl: string | undefined;
@@ -55,7 +56,9 @@ export function createApp(dependencies: AppDependencies): ComponentType {
             <MapViewContext value={dependencies}>
               <GestureHandlerRootView>
                 <SafeAreaProvider>
-                  <AppRoot />
+                  <AppBoundary>
+                    <AppRoot />
+                  </AppBoundary>
                 </SafeAreaProvider>
               </GestureHandlerRootView>
             </MapViewContext>

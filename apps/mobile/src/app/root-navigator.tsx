@@ -1,7 +1,7 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions, ParamListBase, Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import mapValues from 'lodash/mapValues';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { ADDRESS_SCREENS } from '../features/addresses/screens';
 import { BOOKING_SCREENS } from '../features/booking/screens';
@@ -18,7 +18,8 @@ import { TEMPERATURE_SCREENS } from '../features/temperature/screens';
 import { TRACKING_SCREENS } from '../features/tracking/screens';
 import { WALLET_SCREENS } from '../features/wallet/screens';
 import type { ScreenDefinitions } from '../navigation/routes';
-import { getLinkAction, renderKeyedScreen } from '../navigation/subjects';
+import { findSubjectId, getLinkAction } from '../navigation/subjects';
+import { ScreenBoundary } from './error-boundaries';
 import { TabNavigator } from './tab-navigator';
 
 const SCREENS: ScreenDefinitions = {
@@ -50,9 +51,26 @@ export const LINKING: LinkingOptions<ParamListBase> = {
 
 const Stack = createNativeStackNavigator();
 
+/** The key remounts a screen whose subject changes, so that no dialog, input or error carries over. */
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: Route<string>;
+  children: ReactElement;
+}): ReactElement {
+  const subjectId = findSubjectId(route.params);
+
+  return (
+    <ScreenBoundary key={subjectId} subjectId={subjectId} isRoot={route.name === 'Tabs'}>
+      {children}
+    </ScreenBoundary>
+  );
+}
+
 export function RootNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderKeyedScreen}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       {Object.entries(SCREENS).map(([name, { component }]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

@@ -14,10 +14,12 @@ import { FirstRunPrompt } from '../features/privacy/consent-prompt';
 import { WalletScreen } from '../features/wallet/wallet-screen';
 import { defineStrings } from '../i18n/define-strings';
 import type { TabParams } from '../navigation/routes';
+import { useLabelScale } from '../ui/font-scale';
 import { Icon } from '../ui/icon';
 import { TEXT_SIZES, useTheme } from '../ui/theme';
+import { ScreenBoundary } from './error-boundaries';
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT_WITHOUT_LABEL = 42;
 
 const TABS = [
   { name: 'Home', component: HomeScreen, icon: House },
@@ -39,19 +41,25 @@ export function TabNavigator(): ReactNode {
   const t = useStrings();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const labelScale = useLabelScale();
+  const { fontSize, lineHeight } = TEXT_SIZES.caption;
   useSyncProfileLanguage();
 
   return (
     <>
       <Tab.Navigator
         backBehavior="fullHistory"
+        screenLayout={({ children }) => <ScreenBoundary isRoot>{children}</ScreenBoundary>}
         screenOptions={{
           headerShown: false,
           tabBarAllowFontScaling: false,
           tabBarInactiveTintColor: colors.neutral,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: TEXT_SIZES.caption,
-          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+          tabBarLabelStyle: {
+            fontSize: fontSize * labelScale,
+            lineHeight: lineHeight * labelScale,
+          },
+          tabBarStyle: { height: TAB_BAR_HEIGHT_WITHOUT_LABEL + lineHeight * labelScale + bottom },
         }}
       >
         {TABS.map(({ name, component, icon }) => (

@@ -12,7 +12,7 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   detail?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; isLoading?: boolean; onPress: () => void };
 }
 
 export function EmptyState({ icon, title, detail, action }: EmptyStateProps): ReactNode {

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../navigation/routes';
 import { IconButton } from './button';
 import { FormScrollView } from './form-scroll-view';
 import { Column, Row } from './layout';
+import { PinnedFooter, PinnedSubheader } from './pinned-bars';
 import { useRefreshControl } from './refresh-control';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
@@ -71,11 +72,7 @@ export function Screen(props: ScreenProps): ReactNode {
       style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
     >
       <Header {...props} />
-      {subheader ? (
-        <Column gap="sm" style={styles.subheader}>
-          {subheader}
-        </Column>
-      ) : null}
+      {subheader ? <PinnedSubheader>{subheader}</PinnedSubheader> : null}
 
       {scrollable ? (
         <FormScrollView
@@ -89,13 +86,8 @@ export function Screen(props: ScreenProps): ReactNode {
         <Column fill>{children}</Column>
       )}
 
-      <Column style={{ backgroundColor: footerColor, paddingBottom: isRoot ? 0 : insets.bottom }}>
-        {footer ? (
-          <Column gap="sm" style={[styles.footer, { borderColor: colors.border }]}>
-            {footer}
-          </Column>
-        ) : null}
-      </Column>
+      {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
+      {!isRoot && <Column style={{ backgroundColor: footerColor, height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );
 }
@@ -104,10 +96,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACING.xs },
   rootHeader: { paddingLeft: SPACING.lg },
-  subheader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
 });

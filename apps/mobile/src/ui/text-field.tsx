@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { MAX_FONT_SCALES } from './font-scale';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Caption, FieldError, Text } from './text';
@@ -52,6 +53,7 @@ export function TextField({
           {...props}
           aria-label={label}
           aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           placeholderTextColor={colors.neutral}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

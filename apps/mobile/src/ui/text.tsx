@@ -1,7 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useAnnouncement } from './announcement';
+import { MAX_FONT_SCALES } from './font-scale';
 import { useErrorRef } from './form-scroll-view';
 import { TEXT_SIZES, useTheme, type ColorName } from './theme';
 
@@ -18,6 +24,7 @@ export function Text({
   color = 'text',
   bold,
   centered,
+  numberOfLines,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -26,6 +33,9 @@ export function Text({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
+      // Larger text needs more lines for the same words.
+      numberOfLines={numberOfLines && numberOfLines * Math.ceil(PixelRatio.getFontScale())}
       {...props}
       style={[
         styles.text,

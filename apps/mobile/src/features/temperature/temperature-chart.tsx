@@ -17,6 +17,7 @@ import Svg from 'react-native-svg';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { Badge } from '../../ui/badge';
+import { useLabelScale } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -98,7 +99,9 @@ export function TemperatureChart({
   const language = useLanguage();
   const { colors } = useTheme();
   const getColor = useSensorColors(record);
-  const [width, setWidth] = useState<number>();
+  // SVG text ignores the system's font size, so the whole chart is scaled through its `viewBox`.
+  const scale = useLabelScale();
+  const [width, setWidth] = useState(0);
   const [touchedPoint, setTouchedPoint] = useState<ChartPoint>();
 
   const series = useMemo(
@@ -110,16 +113,16 @@ export function TemperatureChart({
       width
         ? buildChartGeometry(
             { ...record, series },
-            { width, height: CHART_HEIGHT, stops, language },
+            { width: width / scale, height: CHART_HEIGHT, stops, language },
           )
         : undefined,
-    [record, series, width, stops, language],
+    [record, series, width, scale, stops, language],
   );
 
   const point = touchedPoint && geometry?.locatePoint(touchedPoint);
   const isOutside = point !== undefined && isOutOfBand(point.celsius, record.tempBand);
-  const gesture = createReadGesture((touch) =>
-    setTouchedPoint(findNearestPoint(geometry?.points ?? [], touch)),
+  const gesture = createReadGesture(({ x, y }) =>
+    setTouchedPoint(findNearestPoint(geometry?.points ?? [], { x: x / scale, y: y / scale })),
   );
   const label = t('chartLabel', {
     count: sumBy(series, ({ statistics }) => statistics.outOfBandCount),
@@ -139,9 +142,14 @@ export function TemperatureChart({
       </Column>
 
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View accessible role="img" aria-label={label} style={styles.plot}>
+        <View accessible role="img" aria-label={label} style={{ height: CHART_HEIGHT * scale }}>
           {geometry && (
-            <Svg width={width} height={CHART_HEIGHT} style={styles.canvas}>
+            <Svg
+              width={width}
+              height={CHART_HEIGHT * scale}
+              viewBox={`0 0 ${width / scale} ${CHART_HEIGHT}`}
+              style={styles.canvas}
+            >
               <ChartPlot record={record} geometry={geometry} />
               {point && (
                 <ChartCursor
@@ -162,6 +170,5 @@ export function TemperatureChart({
 
 const styles = StyleSheet.create({
   readout: { minHeight: 46, justifyContent: 'space-between' },
-  plot: { height: CHART_HEIGHT },
   canvas: { pointerEvents: 'none' },
 });

@@ -1,16 +1,10 @@
 /** A route's subject is the order, invoice, address or tracking link that its screen acts on. */
-import {
-  getActionFromState,
-  StackActions,
-  type NavigationAction,
-  type Route,
-} from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import { getActionFromState, StackActions, type NavigationAction } from '@react-navigation/native';
 
 /** `orderId`, `invoiceId` and the like, or a tracking link's `token`. */
 const SUBJECT_PARAM_PATTERN = /Id$|^token$/;
 
-function findSubjectId(params: object = {}): string | undefined {
+export function findSubjectId(params: object = {}): string | undefined {
   const entry = Object.entries(params).find(([name]) => SUBJECT_PARAM_PATTERN.test(name));
   return entry && String(entry[1]);
 }
@@ -24,14 +18,3 @@ export const getLinkAction: typeof getActionFromState = (state, config) => {
   const action: NavigationAction = StackActions.push(route.name, route.params);
   return action as ReturnType<typeof getActionFromState>;
 };
-
-/** Remounts a screen whose subject changes, as by `popTo`, so that no dialog or input carries over. */
-export function renderKeyedScreen({
-  route,
-  children,
-}: {
-  route: Route<string>;
-  children: ReactElement;
-}): ReactElement {
-  return <Fragment key={findSubjectId(route.params)}>{children}</Fragment>;
-}
