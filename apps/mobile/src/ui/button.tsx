@@ -50,7 +50,7 @@ export function Button({
   );
 }
 
-interface IconButtonProps extends TouchableProps {
+interface IconButtonProps extends TouchableProps, Pick<ButtonProps, 'isInert'> {
   /** Read by screen readers. */
   label: string;
   icon: LucideIcon;
@@ -61,11 +61,17 @@ export function IconButton({
   label,
   icon,
   color = 'text',
+  isInert,
   style,
   ...props
 }: IconButtonProps): ReactNode {
   return (
-    <Touchable {...props} aria-label={label} style={[styles.iconButton, style]}>
+    <Touchable
+      {...props}
+      disabled={props.disabled || isInert}
+      aria-label={label}
+      style={[styles.iconButton, style]}
+    >
       <Icon icon={icon} color={props.disabled ? 'border' : color} size={22} />
     </Touchable>
   );

@@ -1,36 +1,40 @@
 import { useIsFocused } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 
 import { useCommonStrings } from '../i18n/common-strings';
-import { Button, IconButton } from './button';
-import { Column, Row } from './layout';
+import { Button } from './button';
+import { DiscardActions, useDiscardStrings } from './discard-actions';
 import { CONTENT_STYLE } from './screen';
+import { Sheet } from './sheet';
 import { PendingRequestContext, SubmitButton, type MutationState } from './submit-button';
-import { Heading, Text } from './text';
-import { MAX_CONTENT_WIDTH, RADII, SPACING, useTheme } from './theme';
+import { Text } from './text';
 
 interface DialogProps {
   title: string;
+  /** Makes the dialog ask before it closes. */
+  hasChanges?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /**
  * A bottom sheet that shows while it is mounted and its screen is on top. It cannot be closed while
- * its request is on its way.
+ * its request is pending.
  */
-export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
-  const t = useCommonStrings();
-  const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+export function Dialog({ title, hasChanges, onClose, children }: DialogProps): ReactNode {
+  const discardStrings = useDiscardStrings();
   const isScreenFocused = useIsFocused();
   const [isPending, setIsPending] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const currentTitle = isConfirmingDiscard ? discardStrings('title') : title;
 
   function requestClose(): void {
-    if (!isPending) onClose();
+    if (isPending) return;
+
+    Keyboard.dismiss();
+    if (hasChanges) setIsConfirmingDiscard(true);
+    else onClose();
   }
 
   return (
@@ -39,20 +43,26 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       transparent
       statusBarTranslucent
       animationType="fade"
-      aria-label={title}
+      aria-label={currentTitle}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Column style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: bottom }]}>
-          <Row spread style={styles.header}>
-            <Heading size="title">{title}</Heading>
-            <IconButton label={t('close')} icon={X} disabled={isPending} onPress={onClose} />
-          </Row>
-          <ScrollView contentContainerStyle={CONTENT_STYLE} keyboardShouldPersistTaps="handled">
-            <PendingRequestContext value={setIsPending}>{children}</PendingRequestContext>
+      <Sheet title={currentTitle} isClosable={!isPending} onRequestClose={requestClose}>
+        {isConfirmingDiscard && (
+          <ScrollView contentContainerStyle={CONTENT_STYLE}>
+            <DiscardActions
+              onDiscard={onClose}
+              onKeepEditing={() => setIsConfirmingDiscard(false)}
+            />
           </ScrollView>
-        </Column>
-      </KeyboardAvoidingView>
+        )}
+        <ScrollView
+          style={isConfirmingDiscard && styles.hidden}
+          contentContainerStyle={CONTENT_STYLE}
+          keyboardShouldPersistTaps="handled"
+        >
+          <PendingRequestContext value={setIsPending}>{children}</PendingRequestContext>
+        </ScrollView>
+      </Sheet>
     </Modal>
   );
 }
@@ -98,19 +108,4 @@ export function ConfirmDialog({
   );
 }
 
-const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    backgroundColor: 'rgba(4, 10, 20, 0.6)',
-  },
-  sheet: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '90%',
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  header: { padding: SPACING.sm, paddingBottom: 0, paddingLeft: SPACING.lg },
-});
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,18 +1,9 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 
-import { defineStrings } from '../i18n/define-strings';
 import { useAppNavigation } from '../navigation/routes';
-import { Button } from './button';
 import { Dialog } from './dialog';
-import { Text } from './text';
-
-const useStrings = defineStrings({
-  title: { en: 'Discard your changes?', zh: '放弃修改？' },
-  message: { en: 'What you entered has not been saved.', zh: '已填写的内容尚未保存。' },
-  discard: { en: 'Discard', zh: '放弃' },
-  keepEditing: { en: 'Keep editing', zh: '继续编辑' },
-});
+import { DiscardActions, useDiscardStrings } from './discard-actions';
 
 interface DiscardGuard {
   /** Must be rendered by the screen. */
@@ -23,7 +14,7 @@ interface DiscardGuard {
 
 /** Asks before the screen closes while `hasChanges` is true, by any button or gesture. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
-  const t = useStrings();
+  const t = useDiscardStrings();
   const navigation = useAppNavigation();
   const isLeavingAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -48,9 +39,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
 
   const discardDialog = blockedAction && (
     <Dialog title={t('title')} onClose={closeDialog}>
-      <Text color="neutral">{t('message')}</Text>
-      <Button tone="danger" label={t('discard')} onPress={() => discardChanges(blockedAction)} />
-      <Button variant="plain" label={t('keepEditing')} onPress={closeDialog} />
+      <DiscardActions onDiscard={() => discardChanges(blockedAction)} onKeepEditing={closeDialog} />
     </Dialog>
   );
   return { discardDialog, allowLeaving };

@@ -9,7 +9,6 @@ import { useState, type ReactNode } from 'react';
 
 import { useCommonStrings } from '../../i18n/common-strings';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { SubmitButton } from '../../ui/submit-button';
 import { TextField } from '../../ui/text-field';
@@ -30,7 +29,6 @@ export function TitleDialog({ savedTitle, onSaved, onClose }: TitleDialogProps):
   const [titleInput, setTitleInput] = useState(initialTitle);
   const [taxIdInput, setTaxIdInput] = useState(initialTaxId);
   const [showErrors, setShowErrors] = useState(false);
-  const [showDiscardPrompt, setShowDiscardPrompt] = useState(false);
   const mutation = useSaveInvoiceTitle(savedTitle?.id);
 
   const title = parseValue(invoiceTitleFields.title, titleInput);
@@ -45,13 +43,9 @@ export function TitleDialog({ savedTitle, onSaved, onClose }: TitleDialogProps):
   return (
     <Dialog
       title={t(savedTitle ? 'editTitle' : 'addTitle')}
-      onClose={hasChanges ? () => setShowDiscardPrompt(true) : onClose}
+      hasChanges={hasChanges}
+      onClose={onClose}
     >
-      {showDiscardPrompt && (
-        <Banner tone="warning" title={t('discardPrompt')}>
-          <Button tone="danger" label={t('discard')} onPress={onClose} />
-        </Banner>
-      )}
       <TextField
         label={t('title')}
         hint={t('titleHint')}

@@ -33,7 +33,11 @@ function CompanyNameDialog({
   }
 
   return (
-    <Dialog title={t('editCompanyName')} onClose={onClose}>
+    <Dialog
+      title={t('editCompanyName')}
+      hasChanges={input !== (profile.companyName ?? '')}
+      onClose={onClose}
+    >
       <TextField
         label={t('companyName')}
         value={input}

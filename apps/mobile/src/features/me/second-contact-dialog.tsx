@@ -47,7 +47,11 @@ export function SecondContactDialog({ onClose }: { onClose: () => void }): React
   }
 
   return (
-    <Dialog title={t('addContact')} onClose={onClose}>
+    <Dialog
+      title={t('addContact')}
+      hasChanges={phoneInput !== '' || codeInput !== ''}
+      onClose={onClose}
+    >
       <Text color="neutral">{t('contactIntro')}</Text>
       <TextField
         label={signInStrings('phone')}

@@ -41,7 +41,7 @@ export function RaiseDialog({ order, onClose }: { order: Order; onClose: () => v
   }));
 
   return (
-    <Dialog title={t('raise')} onClose={onClose}>
+    <Dialog title={t('raise')} hasChanges={amountInput !== ''} onClose={onClose}>
       <ChipGroup
         label={t('raise')}
         options={suggestions}
