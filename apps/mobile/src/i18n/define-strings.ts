@@ -9,7 +9,14 @@ import { useLanguage } from './language';
 /** A `key_one` entry is the singular of `key`, chosen by the `count` value. */
 type Strings = Record<string, Record<Language, string>>;
 
-export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+/** A newer server can send a value that has no string. `[key, fallbackKey]` names the text for it. */
+export type Translate<Key> = (
+  key: Key | [key: Key, fallbackKey: Key],
+  values?: Record<string, string | number>,
+) => string;
+
+/** The text of an unknown key that has no fallback key. */
+const UNKNOWN_KEY_TEXT = { en: 'Other', zh: '其他' };
 
 const i18n = createInstance();
 void i18n.init({
@@ -29,6 +36,10 @@ export function defineStrings<Group extends Strings>(
 
   return function useStrings() {
     const lng = useLanguage();
-    return useMemo(() => (key: string, values) => i18n.t(key, { ...values, lng, ns }), [lng]);
+    return useMemo(
+      () => (key: string | string[], values) =>
+        i18n.t(key, { ...values, lng, ns, defaultValue: UNKNOWN_KEY_TEXT[lng] }),
+      [lng],
+    );
   };
 }

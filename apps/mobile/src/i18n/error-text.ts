@@ -119,6 +119,9 @@ export function useErrorText(): (error: unknown) => string {
     if (isPathInvalid) return t('not_found');
     if (maxOpenOrders) return t('orderLimitReached', { limit: formatNumber(maxOpenOrders) });
 
-    return t(error.code, { wait: formatDuration(retryAfterSeconds), total: formatYuan(totalFen) });
+    return t([error.code, 'internal'], {
+      wait: formatDuration(retryAfterSeconds),
+      total: formatYuan(totalFen),
+    });
   };
 }

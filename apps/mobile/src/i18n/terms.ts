@@ -2,4 +2,11 @@ import { TERMS } from '@coldchain/domain';
 
 import { defineStrings } from './define-strings';
 
-export const useTerms = defineStrings(TERMS);
+/** For the status of an order, payment or invoice from a newer server. */
+export const UNKNOWN_STATUS = { en: 'Status updated', zh: '状态已更新' };
+
+export const useTerms = defineStrings({
+  ...TERMS,
+  unknownStatus: UNKNOWN_STATUS,
+  unknownPriceLine: { en: 'Other item', zh: '其他项目' },
+});

@@ -1,5 +1,5 @@
 /** Display formats shared by the app and the documents that the server renders. */
-import { getCity } from '../places/cities';
+import { getCity, isCityCode } from '../places/cities';
 import type { Place } from '../places/place';
 import { listPeaks, type Peaks } from '../temperature/peaks';
 import { formatChinaTime, type Instant } from '../time';
@@ -24,6 +24,9 @@ const STOP_NAMES = {
   en: { only: 'Delivery', numbered: 'Stop' },
   zh: { only: '卸货地', numbered: '卸货地' },
 };
+
+/** For a city code from a newer server. */
+const UNKNOWN_CITY_NAMES = { en: 'Other city', zh: '其他城市' };
 
 /** Dates and times are China Standard Time. */
 export interface Formatter {
@@ -118,6 +121,7 @@ export function createFormatter(language: Language, currentYear?: number): Forma
   }
 
   function formatCity(cityCode: string): string {
+    if (!isCityCode(cityCode)) return UNKNOWN_CITY_NAMES[language];
     return getCity(cityCode)[isChinese ? 'short' : 'english'];
   }
 
@@ -130,6 +134,8 @@ export function createFormatter(language: Language, currentYear?: number): Forma
     formatDuration: (seconds) => formatDuration(seconds, language),
     formatRoute: (cityCodes) => cityCodes.map(formatCity).join(' → '),
     formatRegion({ cityCode, districtCode }) {
+      if (!isCityCode(cityCode)) return UNKNOWN_CITY_NAMES[language];
+
       const district = getCity(cityCode).districts.find(({ code }) => code === districtCode);
       const city = formatCity(cityCode);
       return district ? `${city} · ${isChinese ? district.name : district.english}` : city;

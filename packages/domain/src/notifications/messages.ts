@@ -23,12 +23,17 @@ interface NotifiableMessage {
   seq: number;
   type: keyof typeof TOPIC_BY_MESSAGE_TYPE;
   orderId: string;
+  details?: { alert?: unknown };
   muted: boolean;
   readAt: Instant | null;
 }
 
-export function isUrgentMessage({ type }: Pick<NotifiableMessage, 'type'>): boolean {
-  return type === 'temperature_alert';
+/** A message with an alert is urgent also if its type is from a newer server. */
+export function isUrgentMessage({
+  type,
+  details,
+}: Pick<NotifiableMessage, 'type' | 'details'>): boolean {
+  return type === 'temperature_alert' || Boolean(details?.alert);
 }
 
 /** An order has one notification per message type, so its newest alert replaces the earlier one. */

@@ -19,12 +19,14 @@ const TRANSITIONS: Record<OrderStatus, readonly OrderStatus[]> = {
   cancelled: [],
 };
 
+/** False if `from` is a status from a newer server. */
 export function canTransition(from: OrderStatus, to: OrderStatus): boolean {
-  return TRANSITIONS[from].includes(to);
+  return from in TRANSITIONS && TRANSITIONS[from].includes(to);
 }
 
+/** A status from a newer server counts as active. */
 export function isActive(status: OrderStatus): boolean {
-  return TRANSITIONS[status].length > 0;
+  return status !== 'settled' && status !== 'cancelled';
 }
 
 export function isOnBoard(status: OrderStatus): boolean {

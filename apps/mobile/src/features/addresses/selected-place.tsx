@@ -1,4 +1,4 @@
-import { findMarket, getCenterPlace, getCity, type Place } from '@coldchain/domain';
+import { findMarket, getCenterPlace, getCity, isCityCode, type Place } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
@@ -30,9 +30,10 @@ export function SelectedPlace({
   const nameField = useNameField();
   const describeMarket = useMarketText();
   const market = findMarket(place, useConfig().markets);
-  const { districts, province } = getCity(place.cityCode);
+  const city = isCityCode(place.cityCode) ? getCity(place.cityCode) : undefined;
+  const districts = city?.districts ?? [];
   const title = market ? market[nameField] : formatRegion(place);
-  const subtitle = market ? describeMarket(market) : province[nameField];
+  const subtitle = market ? describeMarket(market) : city?.province[nameField];
 
   return (
     <Card>

@@ -9,7 +9,8 @@ export function useAlertText(): (alert: Alert) => string {
   const { formatDateTime } = useFormat();
 
   return ({ kind, sensorId, celsius, since, late }) => {
-    const description = t(kind === 'silence' && sensorId !== null ? 'sensorSilence' : kind, {
+    const key = kind === 'silence' && sensorId !== null ? 'sensorSilence' : kind;
+    const description = t([key, 'unknownKind'], {
       sensor: sensorId ?? '',
       celsius: celsius === null ? '' : formatCelsius(celsius),
       time: formatDateTime(since),

@@ -5,6 +5,10 @@ export const useAlertStrings = defineStrings({
     en: 'Sensor “{{sensor}}” left the safe range at {{time}} and reached {{celsius}}.',
     zh: '探头 {{sensor}} 于 {{time}} 超出温区，达到 {{celsius}}。',
   },
+  unknownKind: {
+    en: 'This shipment has an alert. Check it now.',
+    zh: '该运单有告警，请立即查看。',
+  },
   worsening: {
     en: 'Getting worse: sensor “{{sensor}}” reached {{celsius}} by {{time}}.',
     zh: '温度继续恶化：截至 {{time}}，探头 {{sensor}} 已达 {{celsius}}。',

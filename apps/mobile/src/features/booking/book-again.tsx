@@ -8,7 +8,8 @@ import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { useIsWithinDoubleTap } from '../../ui/double-tap';
 import { Text } from '../../ui/text';
-import { copyOrderToDraft } from './copy-order';
+import { useShowToast } from '../../ui/toast';
+import { canCopyOrder, copyOrderToDraft } from './copy-order';
 import { draftAtom, hasUserInput, replaceDraftAtom } from './draft';
 import { useDraftSubject } from './draft-subject';
 import { useResumeDraft } from './resume-draft';
@@ -27,6 +28,7 @@ const useStrings = defineStrings({
     en: 'Continuing discards what you entered for it. If it was not booked, you will have to enter it again.',
     zh: '继续下单将清除上一单已填写的内容；如上一单未提交成功，需重新填写。',
   },
+  updateRequired: { en: 'Update the app to book this order again.', zh: '请更新应用后再来一单。' },
   continue: { en: 'Continue', zh: '继续下单' },
 });
 
@@ -82,6 +84,8 @@ interface BookAgain {
 
 export function useBookAgain(): BookAgain {
   const navigation = useAppNavigation();
+  const t = useStrings();
+  const showToast = useShowToast();
   const store = useStore();
   const [unconfirmedOrder, setUnconfirmedOrder] = useState<Order | null>(null);
   const closeDialog = (): void => setUnconfirmedOrder(null);
@@ -93,7 +97,8 @@ export function useBookAgain(): BookAgain {
   }
 
   function bookAgain(order: Order): void {
-    if (hasUserInput(store.get(draftAtom))) setUnconfirmedOrder(order);
+    if (!canCopyOrder(order)) showToast({ tone: 'warning', title: t('updateRequired') });
+    else if (hasUserInput(store.get(draftAtom))) setUnconfirmedOrder(order);
     else replaceDraft(order);
   }
 

@@ -55,7 +55,7 @@ export function EarlierOrderDialog({
       <Text color="neutral">{t(`${outcome}Message`, { number: order.number })}</Text>
       <Banner
         tone="primary"
-        title={`${formatRoute(listCityCodes(order))} · ${terms(order.status)}`}
+        title={`${formatRoute(listCityCodes(order))} · ${terms([order.status, 'unknownStatus'])}`}
         detail={[formatWindow(order), formatLoad(order), formatYuan(order.quoteFen)].join('\n')}
       />
       <Button label={t('view')} onPress={viewOrder} />

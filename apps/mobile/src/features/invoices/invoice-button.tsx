@@ -39,7 +39,7 @@ function InvoiceLink({ order, invoiceId }: { order: Order; invoiceId: string }):
       <LinkRow
         icon={ReceiptText}
         label={t('viewInvoice')}
-        detail={invoice && t(invoice.state)}
+        detail={invoice && t([invoice.state, 'unknownStatus'])}
         onPress={() => navigation.navigate('InvoiceDetail', { invoiceId })}
       />
       {invoice?.state === 'issued' && <OpenPdfButton variant="tinted" invoice={invoice} />}

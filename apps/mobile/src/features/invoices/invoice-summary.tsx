@@ -19,11 +19,12 @@ const BADGES: Record<InvoiceState, Omit<BadgeProps, 'label'>> = {
 /** The amount and the state. */
 export function InvoiceSummary({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useInvoiceStrings();
+  const badge = invoice.state in BADGES ? BADGES[invoice.state] : ({ tone: 'neutral' } as const);
 
   return (
     <Row spread wrap>
       <Text size="title">{formatYuan(invoice.amountFen)}</Text>
-      <Badge {...BADGES[invoice.state]} label={t(invoice.state)} />
+      <Badge {...badge} label={t([invoice.state, 'unknownStatus'])} />
     </Row>
   );
 }

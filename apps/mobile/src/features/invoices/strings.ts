@@ -1,6 +1,7 @@
 import { INVOICE_STATE_TERMS } from '@coldchain/domain';
 
 import { defineStrings } from '../../i18n/define-strings';
+import { UNKNOWN_STATUS } from '../../i18n/terms';
 
 export const useInvoiceStrings = defineStrings({
   ...INVOICE_STATE_TERMS,
@@ -99,6 +100,5 @@ export const useInvoiceStrings = defineStrings({
     en: 'It may contain a typo. If it matches the business licence, you can still save it.',
     zh: '税号可能输入有误。如与营业执照一致，可直接保存。',
   },
-  discardPrompt: { en: 'This title is not saved', zh: '抬头尚未保存' },
-  discard: { en: 'Discard changes', zh: '放弃修改' },
+  unknownStatus: UNKNOWN_STATUS,
 });

@@ -1,5 +1,6 @@
 import type { Message, MessageType } from '@coldchain/contract';
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -48,8 +49,8 @@ export function MessageCard({ message, onOpen, onMarkRead }: MessageCardProps): 
     <View>
       <TouchableCard onPress={onOpen} style={styles.card}>
         <Row style={styles.titleRow}>
-          <Icon {...ICONS[message.type]} />
-          <Text bold={isUnread}>{t(message.type)}</Text>
+          {message.type in ICONS ? <Icon {...ICONS[message.type]} /> : <Icon icon={Bell} />}
+          <Text bold={isUnread}>{t([message.type, 'unknownType'])}</Text>
           {isUnread && (
             <View
               role="img"

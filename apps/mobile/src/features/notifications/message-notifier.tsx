@@ -25,7 +25,7 @@ function useShowMessages(): (messages: Message[]) => void {
 
     void notifications.showNotification({
       id: getNotificationId(message),
-      title: t(type),
+      title: t([type, 'unknownType']),
       body: `${orderNumber} · ${describeMessage(message)}`,
       isUrgent,
       channelName: t(isUrgent ? 'alertsChannel' : 'updatesChannel'),

@@ -13,7 +13,12 @@ export function useMessageText(): (message: Message) => string {
 
   return ({ type, details: { alert, matchNotice, refund } }) => {
     if (alert) return describeAlert(alert);
-    if (refund) return t(`${refund.reason}Refund`, { amount: formatYuan(refund.amountFen) });
-    return matchNotice ? matchStrings(matchNotice) : t(`${type}Body`);
+    if (refund)
+      return t([`${refund.reason}Refund`, 'unknownTypeBody'], {
+        amount: formatYuan(refund.amountFen),
+      });
+    return matchNotice
+      ? matchStrings([matchNotice, 'unknownNotice'])
+      : t([`${type}Body`, 'unknownTypeBody']);
   };
 }

@@ -3,6 +3,8 @@ import { defineStrings } from '../../i18n/define-strings';
 export const useMessageStrings = defineStrings({
   matched: { en: 'Truck found', zh: '司机已接单' },
   matchedBody: { en: 'A carrier has accepted your order.', zh: '承运方已接单，可查看司机和车辆。' },
+  unknownType: { en: 'Order update', zh: '运单动态' },
+  unknownTypeBody: { en: 'Open the order for details.', zh: '请打开运单查看详情。' },
   unmatched: { en: 'No truck yet', zh: '暂未找到车辆' },
   unmatchedBody: { en: 'Open the order to see your options.', zh: '请打开运单选择处理方式。' },
   temperature_alert: { en: 'Temperature alert', zh: '温度告警' },

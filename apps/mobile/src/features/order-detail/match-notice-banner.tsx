@@ -23,7 +23,11 @@ export function MatchNoticeBanner({
   const ActionDialog = action === 'raise' ? RaiseDialog : RescheduleDialog;
 
   return (
-    <Banner tone="warning" title={t(notice)} detail={t(`${notice}Detail`)}>
+    <Banner
+      tone="warning"
+      title={t([notice, 'unknownNotice'])}
+      detail={t([`${notice}Detail`, 'unknownNoticeDetail'])}
+    >
       <Column>
         {action && <Button label={t(action)} onPress={() => setIsDialogOpen(true)} />}
         <CancelOrderButton order={order} />

@@ -6,6 +6,8 @@ export const useMatchStrings = defineStrings({
     en: 'It has been two hours. Offer more and we ask every carrier again, or cancel for free.',
     zh: '已等待两小时。加价后将重新通知司机，也可以免费取消。',
   },
+  unknownNotice: { en: 'This order needs your attention', zh: '该运单需要您处理' },
+  unknownNoticeDetail: { en: 'Update the app to see the details.', zh: '请更新应用后查看详情。' },
   no_capable_truck: { en: 'No registered truck can carry this load', zh: '暂无车辆能承运这批货物' },
   no_capable_truckDetail: {
     en: 'A higher offer will not help. Cancel and split it into smaller loads.',

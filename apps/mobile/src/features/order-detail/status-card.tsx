@@ -24,7 +24,7 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
         {formatRoute(listCityCodes(order))}
       </Caption>
       <Heading aria-live="polite" size="display" color="onBrand">
-        {terms(order.status)}
+        {terms([order.status, 'unknownStatus'])}
       </Heading>
       <Text color="onBrandMuted">{statusText}</Text>
       {estimate && isStopEvident && <ArrivalText isOnBrand estimate={estimate} />}

@@ -26,6 +26,7 @@ const useStrings = defineStrings({
   atStop: { en: 'At {{place}} since {{time}}', zh: '已到{{place}}\n{{time}} 到达' },
   unloaded: { en: 'Delivered. The freight is due.', zh: '货物已送达，请支付运费。' },
   settled: { en: 'Delivered and paid in full.', zh: '货物已送达，运费已结清。' },
+  unknownStatus: { en: 'Update the app to see the details.', zh: '请更新应用后查看详情。' },
   cancelled: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
 });
 
@@ -53,5 +54,7 @@ export function useStatusText(order: Order, currentStop: Stop | undefined): stri
 
   if (status === 'pending_match') return describeSearch();
   if (status === 'matched') return t('matched', { window: formatWindow(order) });
-  return status === 'in_transit' && currentStop ? describeStop(currentStop) : t(status);
+  return status === 'in_transit' && currentStop
+    ? describeStop(currentStop)
+    : t([status, 'unknownStatus']);
 }

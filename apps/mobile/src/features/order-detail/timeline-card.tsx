@@ -1,5 +1,6 @@
 import type { Order } from '@coldchain/contract';
 import { PROGRESS_STATUSES } from '@coldchain/domain';
+import union from 'lodash/union';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
@@ -14,8 +15,9 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const terms = useTerms();
   const { formatDateTime } = useFormat();
+  const reachedStatuses = order.timeline.map(({ status }) => status);
   const statuses =
-    order.status === 'cancelled' ? order.timeline.map(({ status }) => status) : PROGRESS_STATUSES;
+    order.status === 'cancelled' ? reachedStatuses : union(reachedStatuses, PROGRESS_STATUSES);
 
   return (
     <Card title={t('timeline')}>
@@ -30,7 +32,7 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
             >
               <Row spread>
                 <Text bold={status === order.status} color={entry ? 'text' : 'neutral'}>
-                  {terms(status)}
+                  {terms([status, 'unknownStatus'])}
                 </Text>
                 {entry && <Caption>{formatDateTime(entry.at)}</Caption>}
               </Row>

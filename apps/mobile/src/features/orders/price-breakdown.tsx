@@ -14,7 +14,11 @@ export function PriceBreakdown({ lines }: { lines: PriceLine[] }): ReactNode {
   return (
     <Column gap="sm">
       {lines.map(({ kind, amountFen }, index) => (
-        <ValueRow key={index} label={terms(kind)} value={formatYuan(amountFen)} />
+        <ValueRow
+          key={index}
+          label={terms([kind, 'unknownPriceLine'])}
+          value={formatYuan(amountFen)}
+        />
       ))}
       <Divider />
       <Row spread>

@@ -22,5 +22,10 @@ export function StatusBadge({
 
   if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
   if (order.matchNotice) return <Badge tone="warning" label={t('needsAction')} />;
-  return <Badge tone={FINAL_STATUS_TONES[order.status] ?? 'primary'} label={terms(order.status)} />;
+  return (
+    <Badge
+      tone={FINAL_STATUS_TONES[order.status] ?? 'primary'}
+      label={terms([order.status, 'unknownStatus'])}
+    />
+  );
 }

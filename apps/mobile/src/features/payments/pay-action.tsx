@@ -22,7 +22,7 @@ export function PayAction({ order }: { order: Order }): ReactNode {
       {payment?.state === 'created' && (
         <Banner tone="warning" title={t('pending')} detail={t('pendingHint')} />
       )}
-      {payment?.failure && <Banner tone="danger" title={t(payment.failure)} />}
+      {payment?.failure && <Banner tone="danger" title={t([payment.failure, 'declined'])} />}
       <SubmitButton
         label={payment?.failure ? `${common('retry')} · ${amount}` : t('pay', { amount })}
         onPress={() => navigation.navigate('Payment', { orderId: order.id })}

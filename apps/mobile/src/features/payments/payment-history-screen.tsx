@@ -4,6 +4,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 
 import { defineStrings } from '../../i18n/define-strings';
+import { UNKNOWN_STATUS } from '../../i18n/terms';
 import { useAppNavigation } from '../../navigation/routes';
 import { Badge } from '../../ui/badge';
 import { TouchableCard } from '../../ui/card';
@@ -35,6 +36,7 @@ const useStrings = defineStrings({
   paid: { en: 'Paid', zh: '已支付' },
   failed: { en: 'Failed', zh: '未成功' },
   closed: { en: 'Closed', zh: '已关闭' },
+  unknownStatus: UNKNOWN_STATUS,
   refunding: { en: 'Refund on its way', zh: '退款中' },
   refunded: { en: 'Refunded', zh: '已退款' },
   refundedOn: { en: 'Returned on {{date}}', zh: '已于 {{date}} 退回' },
@@ -59,14 +61,19 @@ function PaymentCard({ payment }: { payment: Payment }): ReactNode {
         <Text size="title" color={state === 'paid' ? 'text' : 'neutral'}>
           {formatYuan(payment.paidFen ?? payment.amountFen)}
         </Text>
-        <Badge tone={TONES[state]} label={t(state)} />
+        <Badge
+          tone={state in TONES ? TONES[state] : 'neutral'}
+          label={t([state, 'unknownStatus'])}
+        />
       </Row>
       <Column gap="xs">
         <Row spread wrap>
           <Caption>{paymentStrings('order', { number: orderNumber })}</Caption>
           <Caption>{`${formatChinaDate(time)} ${formatClockTime(time)}`}</Caption>
         </Row>
-        {failure !== null && <Caption color="text">{paymentStrings(failure)}</Caption>}
+        {failure !== null && (
+          <Caption color="text">{paymentStrings([failure, 'declined'])}</Caption>
+        )}
         {refundedAt !== null && (
           <Caption color="text">{t('refundedOn', { date: formatChinaDate(refundedAt) })}</Caption>
         )}

@@ -49,7 +49,7 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
 
   function getStatusLabel(): string {
     if (status === 'pending_match' || status === 'matched') return t('awaitingPickup');
-    return arrivedAt && !unloadedAt ? t('arrived') : terms(status);
+    return arrivedAt && !unloadedAt ? t('arrived') : terms([status, 'unknownStatus']);
   }
 
   return (

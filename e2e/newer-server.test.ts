@@ -1,0 +1,75 @@
+/** Phones update late, so the app must show values that it does not know. */
+import { createSettledShipment, createShipmentInTransit } from '@coldchain/dev-server';
+import { expect } from '@playwright/test';
+
+import { getButton, getText, openOrder, openSignedIn } from './support/app';
+import { test } from './support/fixtures';
+import { reportExcursion } from './support/notifications';
+
+/** Replaces the JSON string `knownValue` in every response to a GET request. */
+function replaceValue(page, knownValue, unknownValue = 'future_value') {
+  return page.route('**/v1/**', async (route) => {
+    if (route.request().method() !== 'GET') return route.fallback();
+
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(
+      new RegExp(`"${knownValue}"(?!:)`, 'g'),
+      `"${unknownValue}"`,
+    );
+    return route.fulfill({ response, body });
+  });
+}
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
+for (const [name, knownValue, path, expectedText] of [
+  ['status in an order', 'settled', '/orders/:id', 'Status updated'],
+  ['status in the list', 'settled', '/orders', 'Status updated'],
+  ['price line', 'freight', '/orders/:id', 'Other item'],
+  ['service type', 'dedicated', '/orders', / · Other$/],
+  ['payment state', 'paid', '/payments', 'Status updated'],
+]) {
+  test(`an unknown ${name} shows as generic text`, async ({ page, stack }) => {
+    const { shipper, order } = await createSettledShipment(stack);
+    await replaceValue(page, knownValue);
+
+    await openSignedIn(page, shipper, path.replace(':id', order.id));
+
+    await expect(getText(page, expectedText).first()).toBeVisible();
+    await expect(getText(page, 'future_value')).toHaveCount(0);
+  });
+}
+
+test('an unknown city code shows as generic text', async ({ page, stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await replaceValue(page, shipment.order.pickup.cityCode, '999900');
+
+  await openOrder(page, shipment);
+
+  await expect(getText(page, 'Other city').first()).toBeVisible();
+});
+
+test('Book again asks for an update if the service type is unknown', async ({ page, stack }) => {
+  const shipment = await createSettledShipment(stack);
+  await replaceValue(page, 'dedicated');
+  await openOrder(page, shipment);
+
+  await getButton(page, 'Book again').click();
+
+  await expect(getText(page, 'Update the app to book this order again.')).toBeVisible();
+});
+
+for (const [name, knownValue, expectedText] of [
+  ['alert kind', 'excursion', 'This shipment has an alert. Check it now.'],
+  ['message type', 'matched', 'Open the order for details.'],
+]) {
+  test(`an unknown ${name} shows as generic text in the inbox`, async ({ page, stack }) => {
+    const shipment = await createShipmentInTransit(stack);
+    await reportExcursion(stack, shipment);
+    await replaceValue(page, knownValue);
+
+    await openSignedIn(page, shipment.shipper, '/inbox');
+
+    await expect(getText(page, expectedText).first()).toBeVisible();
+  });
+}
