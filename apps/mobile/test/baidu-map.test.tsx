@@ -8,6 +8,7 @@ import page from '../src/features/map/baidu/page.json';
 import { MapViewContext } from '../src/features/map/map-view';
 import { PickOnMapButton } from '../src/features/map/pick-on-map-button';
 import { RouteMap } from '../src/features/map/route-map';
+import { deviceStorage } from '../src/platform/storage';
 import { postMessageToPage } from './support/web-view';
 
 const API_KEY = 'test-key';
@@ -35,6 +36,7 @@ function emitPageEvent(event) {
   fireEvent(getWebView(), 'message', { nativeEvent: { data: JSON.stringify(event) } });
 }
 
+beforeEach(() => deviceStorage.setItem('privacy-consent-v1', JSON.stringify('agreed')));
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
