@@ -10,7 +10,8 @@ import * as rootNavigator from '../src/app/root-navigator';
 import * as submissionWatcher from '../src/features/booking/submission-watcher';
 import * as profileCard from '../src/features/me/profile-card';
 import { deviceStorage } from '../src/platform/storage';
-import { launchApp, testServer } from './support/app';
+import { launchApp } from './support/app';
+import { testServer } from './support/test-server';
 
 let componentSpy;
 afterEach(() => {

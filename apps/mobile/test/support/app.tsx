@@ -9,8 +9,6 @@ import { setAppState } from './native-events';
 import { getProxyUrl, isLiveSocketReady } from './network-proxy';
 import { runScenario, testServer } from './test-server';
 
-export { testServer };
-
 configure({ asyncUtilTimeout: 20_000 });
 
 // An app never shuts down, so its cache timers outlive a test and would keep Jest from exiting.
