@@ -48,4 +48,18 @@ export default defineConfig(
     files: ['apps/mobile/src/**', '*/phone/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },
+  {
+    files: ['apps/mobile/src/**', '*/phone/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'apps/mobile/src/api/app-client.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@coldchain/contract',
+          importNames: ['createApiClient'],
+          message: 'Use `createAppClient`, which rejects a partial download.',
+        },
+      ],
+    },
+  },
 );
