@@ -45,6 +45,21 @@ test.each([
   );
 });
 
+test('an unanswered purpose dialog blocks no alert once the permission is granted', async () => {
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValueOnce({ authorizationStatus: AuthorizationStatus.NOT_DETERMINED })
+    .mockResolvedValueOnce({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
+  let answerPurpose;
+  const answer = new Promise((resolve) => (answerPurpose = resolve));
+  void notifications.requestPermission(() => answer);
+
+  const { id } = await showNotification({ id: 'alert-2' });
+  answerPurpose(false);
+
+  expect(id).toBe('alert-2');
+});
+
 test('the small icon is a resource that the app config generates', async () => {
   const [, options] = appConfig.expo.plugins.find(([name]) => name === 'react-native-notify-kit');
 
@@ -122,7 +137,7 @@ test.each(['DENIED', 'AUTHORIZED'])('with status %s, no purpose is shown', async
 
 test('a notification that arrives during the permission request is shown after it', async () => {
   const settings = { authorizationStatus: AuthorizationStatus.NOT_DETERMINED };
-  jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce(settings);
+  jest.mocked(notifee.getNotificationSettings).mockResolvedValue(settings);
   jest.mocked(notifee.requestPermission).mockClear();
   void notifications.requestPermission(
     () => new Promise((resolve) => setImmediate(() => resolve(true))),

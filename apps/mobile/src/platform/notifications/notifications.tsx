@@ -63,7 +63,8 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   // Android parses the body as HTML, and it can contain a carrier's sensor id.
   const body = Platform.OS === 'android' ? escape(notification.body) : notification.body;
 
-  await permissionRequest;
+  // A request stays pending if the user leaves its dialog and grants the permission in the settings.
+  if ((await getPermissionStatus()) !== 'granted') await permissionRequest;
   const channelId = await notifee.createChannel({
     id: isUrgent ? 'alerts' : 'updates',
     name: channelName,

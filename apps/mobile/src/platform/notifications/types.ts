@@ -25,7 +25,7 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 export interface Notifications {
   /**
    * If the system would prompt, calls `confirmPurpose` first and prompts only if it resolves to true.
-   * `showNotification` waits for the answer. Never rejects.
+   * Without the permission, `showNotification` waits for the answer. Never rejects.
    */
   requestPermission(confirmPurpose: () => Promise<boolean>): Promise<void>;
   getPermissionStatus(): Promise<PermissionStatus>;
