@@ -62,6 +62,17 @@ for (const answer of ['Agree and continue', 'Decline and browse']) {
   });
 }
 
+test('a tap on the backdrop or Escape does not answer the prompt', async ({ page }) => {
+  await page.goto('/');
+  await getButton(getPrompt(page), 'Decline and browse').click({ trial: true });
+
+  await page.mouse.click(100, 20);
+  await page.keyboard.press('Escape');
+  await page.reload();
+
+  await expect(getPrompt(page)).toBeVisible();
+});
+
 test('the prompt returns after the user has read a document', async ({ page }) => {
   await page.goto('/');
   await getButton(getPrompt(page), 'User agreement').click();

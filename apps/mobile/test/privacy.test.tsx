@@ -30,6 +30,14 @@ test('the purpose of notifications is shown before the system prompt', async () 
   await waitFor(() => expect(notifee.requestPermission).toHaveBeenCalledTimes(1));
 });
 
+test('only its two buttons answer the purpose of notifications', async () => {
+  launchApp('coverage');
+  await screen.findByText(/uses notifications for temperature alerts/);
+
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  expect(screen.getByTestId('sheet-backdrop').props.onStartShouldSetResponder()).toBe(false);
+});
+
 test('after "Not now", the next launch offers notifications only in Me', async () => {
   launchApp('coverage');
   await pressButton('Not now');

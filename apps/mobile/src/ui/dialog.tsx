@@ -14,7 +14,8 @@ interface DialogProps {
   title: string;
   /** Makes the dialog ask before it closes. */
   hasChanges?: boolean;
-  onClose: () => void;
+  /** Omit it for a question that only the dialog's own buttons may answer. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
@@ -30,7 +31,7 @@ export function Dialog({ title, hasChanges, onClose, children }: DialogProps): R
   const currentTitle = isConfirmingDiscard ? discardStrings('title') : title;
 
   function requestClose(): void {
-    if (isPending) return;
+    if (isPending || !onClose) return;
 
     Keyboard.dismiss();
     if (hasChanges) setIsConfirmingDiscard(true);
@@ -46,8 +47,13 @@ export function Dialog({ title, hasChanges, onClose, children }: DialogProps): R
       aria-label={currentTitle}
       onRequestClose={requestClose}
     >
-      <Sheet title={currentTitle} isClosable={!isPending} onRequestClose={requestClose}>
-        {isConfirmingDiscard && (
+      <Sheet
+        title={currentTitle}
+        hasCloseControls={onClose !== undefined}
+        isClosable={onClose !== undefined && !isPending}
+        onRequestClose={requestClose}
+      >
+        {isConfirmingDiscard && onClose && (
           <ScrollView contentContainerStyle={CONTENT_STYLE}>
             <DiscardActions
               onDiscard={onClose}

@@ -19,6 +19,8 @@ const SWIPE_CLOSE_VELOCITY = 800;
 
 interface SheetProps {
   title: string;
+  /** Shows the drag handle and the close button. */
+  hasCloseControls: boolean;
   isClosable: boolean;
   /** Called for the close button, a tap on the backdrop, and a swipe down from the header. */
   onRequestClose: () => void;
@@ -26,7 +28,8 @@ interface SheetProps {
 }
 
 /** The layout and gestures of a bottom sheet. It fills a `Modal`. */
-export function Sheet({ title, isClosable, onRequestClose, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, hasCloseControls, isClosable, onRequestClose, children } = props;
   const t = useCommonStrings();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -82,16 +85,20 @@ export function Sheet({ title, isClosable, onRequestClose, children }: SheetProp
         >
           <GestureDetector gesture={swipe}>
             <View collapsable={false}>
-              <View style={[styles.dragHandle, { backgroundColor: colors.outline }]} />
+              <View
+                style={[styles.dragHandle, hasCloseControls && { backgroundColor: colors.outline }]}
+              />
               <Row spread style={styles.header}>
                 <Heading size="title">{title}</Heading>
-                <IconButton
-                  label={t('close')}
-                  icon={X}
-                  disabled={!isClosable}
-                  isInert={isInert}
-                  onPress={onRequestClose}
-                />
+                {hasCloseControls && (
+                  <IconButton
+                    label={t('close')}
+                    icon={X}
+                    disabled={!isClosable}
+                    isInert={isInert}
+                    onPress={onRequestClose}
+                  />
+                )}
               </Row>
             </View>
           </GestureDetector>
@@ -119,5 +126,5 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
     borderRadius: RADII.pill,
   },
-  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  header: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
 });

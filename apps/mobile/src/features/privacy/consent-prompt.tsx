@@ -59,7 +59,6 @@ export function FirstRunPrompt(): ReactNode {
   const t = usePrivacyStrings();
   const isSignedIn = useIsSignedIn();
   const [consent, setConsent] = useAtom(consentAtom);
-  const declineConsent = (): void => setConsent('declined');
 
   // The first release stored a session without `consent`, which must outlast that session.
   useEffect(() => {
@@ -69,9 +68,9 @@ export function FirstRunPrompt(): ReactNode {
   if (isSignedIn || consent !== null) return null;
 
   return (
-    <Dialog title={t('promptTitle')} onClose={declineConsent}>
+    <Dialog title={t('promptTitle')}>
       <ConsentSummary />
-      <ConsentActions onDecline={declineConsent} />
+      <ConsentActions onDecline={() => setConsent('declined')} />
     </Dialog>
   );
 }

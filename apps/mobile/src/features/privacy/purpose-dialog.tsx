@@ -40,8 +40,10 @@ export function usePurposeDialog(permission: 'location' | 'notifications'): Purp
     setRequest(undefined);
   }
 
+  // The app asks about notifications once, so a stray tap must not turn off the alerts.
+  const onClose = permission === 'notifications' ? undefined : (): void => resolveRequest(false);
   const purposeDialog = request && (
-    <Dialog title={t(permission)} onClose={() => resolveRequest(false)}>
+    <Dialog title={t(permission)} onClose={onClose}>
       <Text color="neutral">{t(`${permission}Purpose`)}</Text>
       <Button label={t('continue')} onPress={() => resolveRequest(true)} />
       <Button variant="plain" label={t('notNow')} onPress={() => resolveRequest(false)} />
