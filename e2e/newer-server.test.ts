@@ -49,15 +49,45 @@ test('an unknown city code shows as generic text', async ({ page, stack }) => {
   await expect(getText(page, 'Other city').first()).toBeVisible();
 });
 
-test('Book again asks for an update if the service type is unknown', async ({ page, stack }) => {
-  const shipment = await createSettledShipment(stack);
-  await replaceValue(page, 'dedicated');
-  await openOrder(page, shipment);
+for (const path of ['/', '/orders', '/orders/:id']) {
+  test(`${path} does not call a reading in range if the band is unknown`, async ({
+    page,
+    stack,
+  }) => {
+    const shipment = await createShipmentInTransit(stack);
+    await reportExcursion(stack, shipment);
+    await replaceValue(page, 'frozen');
 
-  await getButton(page, 'Book again').click();
+    await openSignedIn(page, shipment.shipper, path.replace(':id', shipment.order.id));
 
-  await expect(getText(page, 'Update the app to book this order again.')).toBeVisible();
+    await expect(getText(page, 'Update the app to check').first()).toBeVisible();
+  });
+}
+
+test('the chart of an unknown band has no target range', async ({ page, stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportExcursion(stack, shipment);
+  await replaceValue(page, 'frozen');
+
+  await openSignedIn(page, shipment.shipper, `/orders/${shipment.order.id}/temperature`);
+
+  await expect(page.getByTestId('band')).toHaveAttribute('d', '');
 });
+
+for (const [name, knownValue] of [
+  ['service type', 'dedicated'],
+  ['band', 'frozen'],
+]) {
+  test(`Book again asks for an update if the ${name} is unknown`, async ({ page, stack }) => {
+    const shipment = await createSettledShipment(stack);
+    await replaceValue(page, knownValue);
+    await openOrder(page, shipment);
+
+    await getButton(page, 'Book again').click();
+
+    await expect(getText(page, 'Update the app to book this order again.')).toBeVisible();
+  });
+}
 
 for (const [name, knownValue, expectedText] of [
   ['alert kind', 'excursion', 'This shipment has an alert. Check it now.'],

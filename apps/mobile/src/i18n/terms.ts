@@ -8,5 +8,6 @@ export const UNKNOWN_STATUS = { en: 'Status updated', zh: '状态已更新' };
 export const useTerms = defineStrings({
   ...TERMS,
   unknownStatus: UNKNOWN_STATUS,
+  unknownBand: { en: 'Other temperature range', zh: '其他温区' },
   unknownPriceLine: { en: 'Other item', zh: '其他项目' },
 });

@@ -4,7 +4,7 @@ import { line } from 'd3-shape';
 import minBy from 'lodash/minBy';
 
 import type { Language } from '../formatting/formatter';
-import { BAND_LIMITS, isOutOfBand, type TempBand } from '../temperature/bands';
+import { getBandLimits, isOutOfBand, type TempBand } from '../temperature/bands';
 import { isInRange, MINUTE, toInstant } from '../time';
 import { buildBoxPath, type Box } from './box';
 import { buildGapMarks, computeGapLanesHeight, type GapMarks } from './chart-gaps';
@@ -72,7 +72,9 @@ function buildSegmentPath(points: ChartPoint[]): string {
 }
 
 function buildBandPath(tempBand: TempBand, plot: Box, scaleY: Scale): string {
-  const { min, max } = BAND_LIMITS[tempBand];
+  const { min, max } = getBandLimits(tempBand);
+  if (!Number.isFinite(max)) return '';
+
   const bottom = Number.isFinite(min) ? scaleY(min) : plot.bottom;
   return buildBoxPath({ ...plot, top: scaleY(max), bottom });
 }
@@ -80,7 +82,7 @@ function buildBandPath(tempBand: TempBand, plot: Box, scaleY: Scale): string {
 /** The domain holds every reading and the band's finite edges. */
 function createValueScale({ tempBand, series }: TemperatureRecord, plot: Box): Scale {
   const values = [
-    ...Object.values(BAND_LIMITS[tempBand]).filter(Number.isFinite),
+    ...Object.values(getBandLimits(tempBand)).filter(Number.isFinite),
     ...series.flatMap(({ segments }) => segments.flat()).map(({ celsius }) => celsius),
   ];
   return scaleLinear(

@@ -9,6 +9,15 @@ export const BAND_LIMITS: Record<TempBand, { min: number; max: number }> = {
   fresh: { min: 5, max: 10 },
 };
 
+export function isTempBand(value: string): boolean {
+  return TEMP_BANDS.some((band) => band === value);
+}
+
+/** A band from a newer server has no limits here, so no reading counts as outside it. */
+export function getBandLimits(band: TempBand): { min: number; max: number } {
+  return isTempBand(band) ? BAND_LIMITS[band] : { min: -Infinity, max: Infinity };
+}
+
 /** Failed probes report values such as 85, −127 or 3276.7, which no load can have. */
 export const MAX_PLAUSIBLE_CELSIUS = 70;
 
@@ -18,7 +27,7 @@ export function isProbeFault(celsius: number): boolean {
 
 /** Degrees outside the band, on either side. Inside, it is minus the margin to the nearer edge. */
 export function computeDeviation(celsius: number, band: TempBand): number {
-  const { min, max } = BAND_LIMITS[band];
+  const { min, max } = getBandLimits(band);
   return Math.max(celsius - max, min - celsius);
 }
 

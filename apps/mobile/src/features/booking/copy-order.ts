@@ -1,14 +1,18 @@
 import type { Order } from '@coldchain/contract';
-import { isCityCode, SERVICE_TYPES, toYuanDecimal } from '@coldchain/domain';
+import { isCityCode, isTempBand, SERVICE_TYPES, toYuanDecimal } from '@coldchain/domain';
 import { randomUUID } from 'expo-crypto';
 
 import { listCityCodes } from '../orders/order-text';
 import type { Draft } from './draft';
 import { toAddress } from './draft-addresses';
 
-/** False if `order` has a service type or a city that only a newer version of the app knows. */
+/** False if `order` has a service type, band or city that only a newer version of the app knows. */
 export function canCopyOrder(order: Order): boolean {
-  return SERVICE_TYPES.includes(order.serviceType) && listCityCodes(order).every(isCityCode);
+  return (
+    SERVICE_TYPES.includes(order.serviceType) &&
+    isTempBand(order.tempBand) &&
+    listCityCodes(order).every(isCityCode)
+  );
 }
 
 /** Copies everything except the window, the appointment, the coupon and the request id. */

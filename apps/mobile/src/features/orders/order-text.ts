@@ -4,6 +4,7 @@ import {
   formatBandLimits,
   formatNumber,
   getElapsedMs,
+  isTempBand,
   type PickupWindow,
   type TempBand,
 } from '@coldchain/domain';
@@ -32,7 +33,8 @@ export function useOrderText(): OrderText {
   const { formatDateTime, formatWeight } = useFormat();
 
   return {
-    formatBand: (band) => `${terms(band)} ${formatBandLimits(band)}`,
+    formatBand: (band) =>
+      isTempBand(band) ? `${terms(band)} ${formatBandLimits(band)}` : terms('unknownBand'),
     formatDistance: ({ distanceKm, distanceEstimated }) =>
       t(distanceEstimated ? 'estimatedDistance' : 'distance', { km: formatNumber(distanceKm) }),
     formatLoad: ({ weightKg, volumeM3, pieces }) =>

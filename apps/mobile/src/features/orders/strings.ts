@@ -28,5 +28,6 @@ export const useOrderStrings = defineStrings({
   partly_offline: { en: 'Not all sensors reporting', zh: '部分探头无数据' },
   suspect_probe: RECORD_TERMS.suspectProbe,
   waiting: { en: 'No readings yet', zh: '暂无温度数据' },
+  unknown_band: { en: 'Update the app to check', zh: '请更新应用后核对' },
   disconnected: { en: 'No connection', zh: '连接已断开' },
 });

@@ -1,5 +1,6 @@
 import {
   getCurrentTemperature,
+  isTempBand,
   type Instant,
   type Reading,
   type SensorConditions,
@@ -27,6 +28,7 @@ const APPEARANCES = {
   suspect_probe: { tone: 'warning', icon: TriangleAlert },
   waiting: { tone: 'neutral', icon: Thermometer },
   disconnected: { tone: 'neutral', icon: WifiOff },
+  unknown_band: { tone: 'warning', icon: Thermometer },
 } as const;
 
 export interface TemperatureStatus extends BadgeProps {
@@ -49,6 +51,11 @@ export function useTemperatureStatus(
   const t = useOrderStrings();
   const isReceivingReadings = useIsReceivingReadings();
   const { state, reading } = getCurrentTemperature(conditions, trip, useServerTime());
+
+  // Without the band's limits, the app cannot tell that a reading is in range.
+  if (state === 'in_band' && !isTempBand(trip.tempBand)) {
+    return { ...APPEARANCES.unknown_band, label: t('unknown_band'), reading };
+  }
 
   // Without a connection, old readings say nothing about the sensors.
   const isMissingReadings = state === 'offline' || state === 'partly_offline';

@@ -1,4 +1,9 @@
-import { formatBandLimits, type ChartGeometry, type TemperatureRecord } from '@coldchain/domain';
+import {
+  formatBandLimits,
+  isTempBand,
+  type ChartGeometry,
+  type TemperatureRecord,
+} from '@coldchain/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +27,9 @@ export function ChartLegend({ record, geometry }: ChartLegendProps): ReactNode {
   const items = [
     {
       path: geometry.bandPath,
-      label: `${t('targetRange')} ${formatBandLimits(record.tempBand)}`,
+      label: isTempBand(record.tempBand)
+        ? `${t('targetRange')} ${formatBandLimits(record.tempBand)}`
+        : '',
       style: [styles.area, { backgroundColor: tints.success, borderColor: colors.success }],
     },
     {
