@@ -1,11 +1,6 @@
 import { bookOrder, buildAddress, signInShipper } from '@coldchain/dev-server';
-import {
-  computeHaversineKm,
-  DEFAULT_CONFIG,
-  formatNumber,
-  formatYuan,
-  getMarketPlace,
-} from '@coldchain/domain';
+import { computeHaversineKm, DEFAULT_CONFIG, formatYuan, getMarketPlace } from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
 import { expect } from '@playwright/test';
 
 import { getButton, getCard, getChoice, getText } from './support/app';

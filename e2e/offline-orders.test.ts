@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildOrderRequest, createUnloadedShipment, uploadReceipt } from '@coldchain/dev-server';
-import { addMs, formatClockTime, HOUR, toInstant } from '@coldchain/domain';
+import { addMs, HOUR, toInstant } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 import { expect } from '@playwright/test';
 import times from 'lodash/times';
 

@@ -9,7 +9,8 @@ import {
   reportPosition,
   signInShipper,
 } from '@coldchain/dev-server';
-import { addMs, createFormatter, DAY, HOUR, getChinaYear, MINUTE } from '@coldchain/domain';
+import { addMs, DAY, HOUR, MINUTE } from '@coldchain/domain';
+import { createFormatter, getChinaYear } from '@coldchain/presentation';
 import { expect } from '@playwright/test';
 
 import { getButton, getCard, getText, openOrder } from './support/app';

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { createShipmentInTransit, reportReadings, unloadShipment } from '@coldchain/dev-server';
-import { addMs, formatClockTime, MINUTE } from '@coldchain/domain';
+import { addMs, MINUTE } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 import { expect } from '@playwright/test';
 import range from 'lodash/range';
 

@@ -1,8 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
 import { createFeatures } from './features';
-import { registerLiveSocket } from './features/live/live-socket';
-import { ENDPOINTS_BY_WORKLOAD } from './features/workloads';
 import type { Context, Settings } from './platform/context';
 import { connectDatabase } from './platform/database/connect';
 import { migrateDatabase } from './platform/database/migrate';
@@ -13,6 +11,8 @@ import { createHttpServer, type HttpOptions } from './platform/http/http-server'
 import { registerRoutes } from './platform/http/register-routes';
 import { createWorker, type Worker } from './platform/jobs/worker';
 import type { Ports } from './ports';
+import { registerLiveSocket } from './views/live/live-socket';
+import { ENDPOINTS_BY_WORKLOAD } from './workloads';
 
 export interface ServerOptions extends HttpOptions {
   ports: Ports;

@@ -1,8 +1,8 @@
 import type { Instant, Reading } from '@coldchain/domain';
 import Joi from 'joi';
 
-import type { Message } from './endpoints/messages';
-import type { Position } from './endpoints/telemetry';
+import type { Position } from './endpoints/monitoring/telemetry';
+import type { Message } from './endpoints/notifications/messages';
 import type { ErrorCode } from './errors';
 import { idField, stringField } from './fields';
 import { defineEnum, defineObject, type Infer, type Schema } from './schema';

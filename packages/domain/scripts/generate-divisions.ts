@@ -1,10 +1,10 @@
-/** Writes src/places/divisions.json. docs/divisions.md has the sources and the method. */
+/** Writes src/booking/places/divisions.json. docs/divisions.md has the sources and the method. */
 import { writeFileSync } from 'node:fs';
 
 import { areaList } from '@vant/area-data';
 import minBy from 'lodash/minBy';
 
-import { computeHaversineKm, toBd09, type Point } from '../src/places/geometry';
+import { computeHaversineKm, toBd09, type Point } from '../src/common/geometry';
 import corrections from './division-corrections.json';
 import { getDivisionNames, type DivisionNames } from './division-names';
 import { findPoints } from './gazetteer';
@@ -101,6 +101,6 @@ const serializeRows = (rows: object[]): string =>
   rows.map((row) => JSON.stringify(row)).join(',\n');
 
 writeFileSync(
-  new URL('../src/places/divisions.json', import.meta.url),
+  new URL('../src/booking/places/divisions.json', import.meta.url),
   `{"license":${JSON.stringify(LICENSE)},\n"provinces":[\n${serializeRows(provinces)}\n],"cities":[\n${serializeRows(cities)}\n]}\n`,
 );

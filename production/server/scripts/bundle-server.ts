@@ -6,7 +6,7 @@ import { build, type Plugin } from 'esbuild';
 import { assertNoDevelopmentSources } from './check-sources';
 import { REPOSITORY_ROOT } from './paths';
 
-const FILE_TASKS_ENTRY_POINT = './apps/server/src/features/file-tasks/file-tasks.ts';
+const FILE_TASKS_ENTRY_POINT = './apps/server/src/file-tasks/file-tasks.ts';
 const BARE_SPECIFIER_PATTERN = /^[^./]/;
 const NESTED_RESOLUTION = Symbol('nested resolution');
 

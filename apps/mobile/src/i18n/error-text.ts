@@ -1,5 +1,6 @@
 import { ApiError, NetworkError, type ErrorCode } from '@coldchain/contract';
-import { formatNumber, formatYuan, type Language } from '@coldchain/domain';
+import { formatYuan, type Language } from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
 
 import { UnknownOutcomeError } from '../api/outcome';
 import { defineStrings } from './define-strings';

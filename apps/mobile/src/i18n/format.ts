@@ -1,4 +1,4 @@
-import { createFormatter, getChinaYear, type Formatter } from '@coldchain/domain';
+import { createFormatter, getChinaYear, type Formatter } from '@coldchain/presentation';
 import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 

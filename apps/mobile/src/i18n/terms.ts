@@ -1,4 +1,4 @@
-import { TERMS } from '@coldchain/domain';
+import { TERMS } from '@coldchain/presentation';
 
 import { defineStrings } from './define-strings';
 

@@ -4,7 +4,7 @@ import { buildOrderRequest, signInShipper } from '@coldchain/dev-server';
 import { MAX_OFFERS_PER_VEHICLE, MAX_OFFERS_PER_VEHICLE_AND_SHIPPER } from '@coldchain/domain';
 import times from 'lodash/times';
 
-import { matchingTasks } from '../../src/features/matching/tasks';
+import { matchingTasks } from '../../src/modules/dispatch/matching/tasks';
 
 export const listOffers = async ({ api }) =>
   (await api.listOffers({ query: { limit: 100 } })).items;

@@ -1,5 +1,6 @@
 import type { Stop, Trip } from '@coldchain/contract';
-import { formatChinaTime, formatNumber, TERMS } from '@coldchain/domain';
+import { formatChinaTime } from '@coldchain/domain';
+import { formatNumber, TERMS } from '@coldchain/presentation';
 import escapeMarkup from 'lodash/escape';
 import truncate from 'lodash/truncate';
 import sharp, { type OverlayOptions } from 'sharp';

@@ -1,6 +1,6 @@
-import type { Market } from '../places/place';
-import type { Campaign } from '../pricing/coupons';
-import type { Rates } from '../pricing/quote';
+import type { Market } from '../booking/places/place';
+import type { Campaign } from '../booking/pricing/coupons';
+import type { Rates } from '../booking/pricing/quote';
 import coverage from './coverage.json';
 import markets from './markets.json';
 import tariff from './tariff.json';

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
-import type { Instant } from '../time';
+import type { Instant } from '../common/time';
 
 export const NOTIFICATION_TOPICS = ['temperature', 'matching', 'unloading', 'invoices'] as const;
 type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];

@@ -1,4 +1,5 @@
-import { formatCelsius, type Alert } from '@coldchain/domain';
+import type { Alert } from '@coldchain/domain';
+import { formatCelsius } from '@coldchain/presentation';
 
 import { useFormat } from '../../i18n/format';
 import { useAlertStrings } from './strings';

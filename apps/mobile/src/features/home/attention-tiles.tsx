@@ -1,4 +1,5 @@
-import { ATTENTION_FILTERS, formatNumber, type AttentionFilter } from '@coldchain/domain';
+import { ATTENTION_FILTERS, type AttentionFilter } from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';

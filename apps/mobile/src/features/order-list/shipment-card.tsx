@@ -1,12 +1,12 @@
 import type { OrderSummary } from '@coldchain/contract';
 import {
-  formatCelsius,
   formatYuan,
   isActive,
   isOnBoard,
   PROGRESS_STATUSES,
   type Instant,
 } from '@coldchain/domain';
+import { formatCelsius } from '@coldchain/presentation';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
 

@@ -2,12 +2,12 @@ import type { Order } from '@coldchain/contract';
 import {
   DAY,
   formatBandLimits,
-  formatNumber,
   getElapsedMs,
   isTempBand,
   type PickupWindow,
   type TempBand,
 } from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
 
 import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';

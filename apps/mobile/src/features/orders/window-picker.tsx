@@ -1,11 +1,5 @@
-import {
-  addMs,
-  DAY,
-  formatClockTime,
-  HOUR,
-  type Instant,
-  type PickupWindow,
-} from '@coldchain/domain';
+import { addMs, DAY, HOUR, type Instant, type PickupWindow } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 import times from 'lodash/times';
 import { useState, type ReactNode } from 'react';
 

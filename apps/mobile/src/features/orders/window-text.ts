@@ -1,10 +1,10 @@
 import {
   formatChinaDate,
-  formatClockTime,
   parseChinaDate,
   type Instant,
   type PickupWindow,
 } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 
 export function getDayStart(instant: Instant): Instant {
   return parseChinaDate(formatChinaDate(instant));

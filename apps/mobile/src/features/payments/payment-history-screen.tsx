@@ -1,5 +1,6 @@
 import type { Payment } from '@coldchain/contract';
-import { formatChinaDate, formatClockTime, formatYuan, getRefundDueFen } from '@coldchain/domain';
+import { formatChinaDate, formatYuan, getRefundDueFen } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,6 @@
 import type { Receipt } from '@coldchain/contract';
-import { formatChinaDate, formatClockTime } from '@coldchain/domain';
+import { formatChinaDate } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 

@@ -1,9 +1,5 @@
-import {
-  formatBandLimits,
-  isTempBand,
-  type ChartGeometry,
-  type TemperatureRecord,
-} from '@coldchain/domain';
+import { formatBandLimits, isTempBand, type TemperatureRecord } from '@coldchain/domain';
+import type { ChartGeometry } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

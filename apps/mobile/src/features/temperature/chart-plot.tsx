@@ -1,9 +1,5 @@
-import {
-  CHART_FONT_SIZE,
-  type ChartGeometry,
-  type ChartPoint,
-  type TemperatureRecord,
-} from '@coldchain/domain';
+import type { TemperatureRecord } from '@coldchain/domain';
+import { CHART_FONT_SIZE, type ChartGeometry, type ChartPoint } from '@coldchain/presentation';
 import { memo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';

@@ -1,9 +1,5 @@
-import {
-  formatCelsius,
-  type Instant,
-  type SensorConditions,
-  type TempBand,
-} from '@coldchain/domain';
+import type { Instant, SensorConditions, TempBand } from '@coldchain/domain';
+import { formatCelsius } from '@coldchain/presentation';
 import filter from 'lodash/filter';
 import map from 'lodash/map';
 import union from 'lodash/union';

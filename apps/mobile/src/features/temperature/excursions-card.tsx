@@ -1,5 +1,5 @@
 import type { ExcursionEntry, ExcursionHistory } from '@coldchain/contract';
-import { formatPeaks } from '@coldchain/domain';
+import { formatPeaks } from '@coldchain/presentation';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { Fragment, useState, type ReactNode } from 'react';
 

@@ -1,4 +1,5 @@
-import { getSensorColor, type TemperatureRecord } from '@coldchain/domain';
+import type { TemperatureRecord } from '@coldchain/domain';
+import { getSensorColor } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,11 +1,10 @@
 import {
-  formatCelsius,
-  formatNumber,
   isOutOfBand,
   type SensorStatistics,
   type TempBand,
   type TemperatureRecord,
 } from '@coldchain/domain';
+import { formatCelsius, formatNumber } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';

@@ -1,4 +1,4 @@
-import { RECORD_TERMS } from '@coldchain/domain';
+import { RECORD_TERMS } from '@coldchain/presentation';
 
 import { defineStrings } from '../../i18n/define-strings';
 

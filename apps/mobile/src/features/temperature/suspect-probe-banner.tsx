@@ -1,4 +1,5 @@
-import { formatCelsius, getRangeSeconds, type TemperatureRecord } from '@coldchain/domain';
+import { getRangeSeconds, type TemperatureRecord } from '@coldchain/domain';
+import { formatCelsius } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';

@@ -1,13 +1,11 @@
+import { isOutOfBand, toInstant, type TemperatureRecord } from '@coldchain/domain';
 import {
   buildChartGeometry,
   findNearestPoint,
   formatCelsius,
-  isOutOfBand,
-  toInstant,
   type ChartPoint,
   type ChartStop,
-  type TemperatureRecord,
-} from '@coldchain/domain';
+} from '@coldchain/presentation';
 import sumBy from 'lodash/sumBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

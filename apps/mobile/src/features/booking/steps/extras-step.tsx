@@ -1,4 +1,5 @@
-import { formatNumber, formatYuan } from '@coldchain/domain';
+import { formatYuan } from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 
 import { useConfig } from '../../../api/config';

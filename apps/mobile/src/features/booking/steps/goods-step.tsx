@@ -1,5 +1,6 @@
 import { MAX_PIECES, MAX_VOLUME_M3 } from '@coldchain/contract';
-import { formatNumber, GOODS_CATEGORIES, MAX_WEIGHT_KG, TEMP_BANDS } from '@coldchain/domain';
+import { GOODS_CATEGORIES, MAX_WEIGHT_KG, TEMP_BANDS } from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 
 import { defineStrings } from '../../../i18n/define-strings';

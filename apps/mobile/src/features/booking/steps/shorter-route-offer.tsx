@@ -1,4 +1,5 @@
-import { findShorterStopOrder, formatNumber, formatYuan } from '@coldchain/domain';
+import { findShorterStopOrder, formatYuan } from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, type ReactNode } from 'react';
 

@@ -1,0 +1,16 @@
+/** The entry point of the subprocess that reads and writes files. */
+import { serveTasks } from '../platform/heavy-work/serve-tasks';
+
+const FILE_TASKS = {
+  countPdfPages: async () =>
+    (await import('../modules/billing/invoices/count-pdf-pages')).countPdfPages,
+  normalizeImage: async () =>
+    (await import('../modules/dispatch/receipts/normalize-image')).normalizeImage,
+  renderReceipt: async () => (await import('../views/reports/pdf/render-receipt')).renderReceipt,
+  renderReport: async () => (await import('../views/reports/pdf/render-report')).renderReport,
+  writeWorkbook: async () =>
+    (await import('../modules/billing/statements/write-workbook')).writeWorkbook,
+};
+export type FileTasks = typeof FILE_TASKS;
+
+serveTasks(FILE_TASKS);

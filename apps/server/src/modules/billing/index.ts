@@ -1,0 +1,3 @@
+export { invoicesFeature } from './invoices/feature';
+export { paymentsFeature } from './payments/feature';
+export { statementsFeature } from './statements/feature';

@@ -1,0 +1,40 @@
+import type { Context } from '../../../platform/context';
+import { isAnyOf } from '../../../platform/database/rows';
+import type { OrderRow } from '../../booking';
+
+const LOCKED_ORDER_COLUMNS = [
+  'id',
+  'userId',
+  'number',
+  'status',
+  'matchNotice',
+  'finalFen',
+  'receiptCount',
+  'invoiceId',
+] as const;
+
+export type LockedOrder = Pick<OrderRow, (typeof LOCKED_ORDER_COLUMNS)[number]>;
+
+/** Locks in id order, so that transactions with overlapping `orderIds` cannot deadlock. */
+export function lockOrders({ db }: Context, orderIds: readonly string[]): Promise<LockedOrder[]> {
+  return db
+    .selectFrom('orders')
+    .select(LOCKED_ORDER_COLUMNS)
+    .where(isAnyOf('id', orderIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** The orders must be locked in `transaction`. A null `invoiceId` releases them. */
+export async function assignOrders(
+  transaction: Context,
+  orderIds: readonly string[],
+  invoiceId: string | null,
+): Promise<void> {
+  await transaction.db
+    .updateTable('orders')
+    .set({ invoiceId, updatedAt: transaction.clock.now() })
+    .where(isAnyOf('id', orderIds))
+    .execute();
+}

@@ -1,0 +1,20 @@
+import { statementEndpoints } from '@coldchain/contract';
+import { computeStatementTotals } from '@coldchain/domain';
+
+import { runFileTask } from '../../../file-tasks/run-file-task';
+import type { Feature } from '../../../platform/feature';
+import { defineRoutes } from '../../../platform/http/routes';
+import { loadStatement } from './load-statement';
+
+export const statementsFeature: Feature = {
+  routes: defineRoutes(statementEndpoints, {
+    async getStatementTotals(context, { params }) {
+      const { rows } = await loadStatement(context, params.month);
+      return computeStatementTotals(rows);
+    },
+    async getStatementWorkbook(context, { params, query }) {
+      const statement = await loadStatement(context, params.month);
+      return runFileTask('writeWorkbook', statement, query.language);
+    },
+  }),
+};

@@ -1,0 +1,81 @@
+import { XLSX_CONTENT_TYPE } from '@coldchain/contract';
+import {
+  PRICE_LINE_KINDS,
+  sumPriceLines,
+  sumPriceLinesOfKind,
+  type Language,
+  type LedgerEntry,
+} from '@coldchain/domain';
+import { createFormatter, type Formatter } from '@coldchain/presentation';
+import writeExcelFile from 'write-excel-file/node';
+
+import type { FileReply } from '../../../platform/http/routes';
+import { buildSheet, type SheetColumn } from './build-sheet';
+import type { DetailedRow, Statement } from './load-statement';
+import { getStrings, type Strings } from './strings';
+
+function describeInvoiceState({ order }: DetailedRow, t: Strings): string {
+  if (order.invoiceState) return t[order.invoiceState];
+
+  const isInvoiceable = order.settledAt !== null && sumPriceLines(order.priceLines) > 0;
+  return isInvoiceable ? t.notRequested : t.notInvoiceable;
+}
+
+function listOrderColumns(t: Strings, { formatRoute }: Formatter): SheetColumn<DetailedRow>[] {
+  const priceLineColumns = PRICE_LINE_KINDS.map((kind): SheetColumn<DetailedRow> => ({
+    header: t[kind],
+    type: 'amount',
+    getValue: (row) => sumPriceLinesOfKind(row.priceLines, kind),
+  }));
+
+  return [
+    { header: t.orderNumber, type: 'text', width: 12, getValue: (row) => row.order.number },
+    { header: t.reference, type: 'text', width: 20, getValue: (row) => row.order.reference },
+    { header: t.service, type: 'text', width: 18, getValue: (row) => t[row.order.serviceType] },
+    {
+      header: t.route,
+      type: 'text',
+      width: 30,
+      getValue: (row) => formatRoute(row.order.cityCodes),
+    },
+    { header: t.plate, type: 'text', width: 12, getValue: (row) => row.order.plate },
+    { header: t.settledAt, type: 'time', getValue: (row) => row.order.settledAt },
+    ...priceLineColumns,
+    { header: t.price, type: 'amount', getValue: (row) => sumPriceLines(row.priceLines) },
+    { header: t.paid, type: 'amount', getValue: (row) => row.paidFen },
+    { header: t.refunded, type: 'amount', getValue: (row) => row.refundedFen },
+    { header: t.net, type: 'amount', getValue: (row) => row.netFen },
+    {
+      header: t.invoiceState,
+      type: 'text',
+      width: 18,
+      getValue: (row) => describeInvoiceState(row, t),
+    },
+    { header: t.invoiceTitle, type: 'text', width: 34, getValue: (row) => row.order.invoiceTitle },
+  ];
+}
+
+function listLedgerColumns(t: Strings): SheetColumn<LedgerEntry>[] {
+  return [
+    { header: t.orderNumber, type: 'text', width: 12, getValue: (entry) => entry.orderNumber },
+    { header: t.time, type: 'time', getValue: (entry) => entry.at },
+    { header: t.kind, type: 'text', width: 10, getValue: (entry) => t[entry.kind] },
+    { header: t.providerRef, type: 'text', width: 40, getValue: (entry) => entry.providerRef },
+    { header: t.amount, type: 'amount', getValue: (entry) => entry.amountFen },
+  ];
+}
+
+export async function writeWorkbook(
+  { month, rows, entries }: Statement,
+  language: Language,
+): Promise<FileReply> {
+  const t = getStrings(language);
+  const orderColumns = listOrderColumns(t, createFormatter(language));
+  const ledgerColumns = listLedgerColumns(t);
+
+  const content = await writeExcelFile([
+    buildSheet({ name: `${t.ordersSheet} ${month}`, totalLabel: t.total }, orderColumns, rows),
+    buildSheet({ name: `${t.ledgerSheet} ${month}`, totalLabel: t.total }, ledgerColumns, entries),
+  ]).toBuffer();
+  return { contentType: XLSX_CONTENT_TYPE, content, fileName: `statement-${month}.xlsx` };
+}

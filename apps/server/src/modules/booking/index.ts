@@ -1,0 +1,33 @@
+export { addressesFeature } from './addresses/feature';
+export { configFeature } from './config/feature';
+export { couponsFeature } from './coupons/feature';
+export { frequentRoutesFeature } from './frequent-routes/feature';
+export { createOrdersFeature } from './orders/feature';
+export {
+  FILL_VACANCY_JOB,
+  MATCH_ORDER_JOB,
+  scheduleOrderJobs,
+  scheduleVacancyJobs,
+  START_MATCHING_JOB,
+} from './orders/matching-jobs';
+export {
+  createOrderNotFoundError,
+  getOrderRow,
+  getStop,
+  IS_ASSIGNED,
+  lockOrder,
+} from './orders/read-order';
+export type { OrderRow } from './orders/tables';
+export {
+  assertActionAllowed,
+  flagExceptions,
+  getTripEndTopic,
+  ORDER_STATUS_TOPIC,
+  publishOrderChange,
+  transitionOrder,
+  updateOrder,
+} from './orders/write-order';
+export { createPlacesFeature } from './places/feature';
+export { createMapService, type MapService } from './places/map-service';
+export { createQuotesFeature } from './quotes/feature';
+export { createQuoteService } from './quotes/quote-service';

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+
+import { ApiError, type OrderRequest } from '@coldchain/contract';
+import {
+  applyCoupon,
+  findCouponProblem,
+  getRegionNames,
+  MAX_OPEN_ORDERS,
+  sumPriceLines,
+  type PriceLine,
+} from '@coldchain/domain';
+import { sql } from 'kysely';
+import omit from 'lodash/omit';
+
+import type { ShipperContext } from '../../../platform/context';
+import { runInExclusiveTransaction } from '../../../platform/exclusive-transaction';
+import { lockActiveAccount } from '../../identity';
+import { assignCoupon, lockCoupon } from '../coupons/coupons';
+import type { QuoteService } from '../quotes/quote-service';
+import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
+import { assertValidWindow } from './pickup-window';
+import type { OrderRow } from './tables';
+import { publishOrderChange } from './write-order';
+
+type PricedRequest = OrderRequest &
+  Pick<OrderRow, 'distanceKm' | 'durationSec' | 'distanceEstimated' | 'priceLines'>;
+
+export function findByRequestId(
+  { db, userId }: ShipperContext,
+  requestId: string,
+): Promise<OrderRow | undefined> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where((eb) => eb.and({ userId, requestId }))
+    .executeTakeFirst();
+}
+
+async function assertBelowOrderLimit({ db, userId }: ShipperContext): Promise<void> {
+  const { orderCount } = await db
+    .selectFrom('orders')
+    .select((eb) => eb.fn.countAll<number>().as('orderCount'))
+    .where('userId', '=', userId)
+    .where(sql<boolean>`status not in ('settled', 'cancelled')`)
+    .executeTakeFirstOrThrow();
+  if (orderCount < MAX_OPEN_ORDERS) return;
+
+  const message = `At most ${MAX_OPEN_ORDERS} orders can be open (neither settled nor cancelled)`;
+  throw new ApiError('limit_reached', message, { maxOpenOrders: MAX_OPEN_ORDERS });
+}
+
+async function applyRequestedCoupon(
+  transaction: ShipperContext,
+  charges: PriceLine[],
+  couponId: string | null,
+): Promise<PriceLine[]> {
+  if (couponId === null) return charges;
+
+  const coupon = await lockCoupon(transaction, couponId);
+  const problem = findCouponProblem(coupon, sumPriceLines(charges));
+  if (problem) throw new ApiError(problem, `Coupon ${couponId} cannot be applied to this order`);
+  return applyCoupon(charges, coupon);
+}
+
+function assertExpectedTotal(priceLines: PriceLine[], expectedTotalFen: number): void {
+  const totalFen = sumPriceLines(priceLines);
+  if (totalFen === expectedTotalFen) return;
+
+  const message = `The total is ${totalFen} fen, but expectedTotalFen is ${expectedTotalFen}`;
+  throw new ApiError('price_changed', message, { totalFen });
+}
+
+function insertOrder(
+  { db, clock, userId }: ShipperContext,
+  request: PricedRequest,
+): Promise<OrderRow> {
+  const now = clock.now();
+  const stops: OrderRow['stops'] = request.stops.map((address, index) => ({
+    seq: index + 1,
+    address: { ...address, ...getRegionNames(address.cityCode) },
+    arrivedAt: null,
+    unloadedAt: null,
+  }));
+
+  return db
+    .insertInto('orders')
+    .values({
+      ...omit(request, 'expectedTotalFen'),
+      id: randomUUID(),
+      userId,
+      status: 'pending_match',
+      vehicleLengthM: request.serviceType === 'dedicated' ? request.vehicleLengthM : null,
+      cityCodes: [request.pickup, ...request.stops].map(({ cityCode }) => cityCode),
+      pickup: { ...request.pickup, ...getRegionNames(request.pickup.cityCode) },
+      stops: JSON.stringify(stops),
+      priceLines: JSON.stringify(request.priceLines),
+      quoteFen: sumPriceLines(request.priceLines),
+      timeline: JSON.stringify([{ status: 'pending_match', at: now }]),
+      matchStartedAt: now,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Idempotent on `request.requestId`, even if the window or the price has changed since. */
+export async function bookOrder(
+  context: ShipperContext,
+  quotes: QuoteService,
+  request: OrderRequest,
+): Promise<OrderRow> {
+  const { requestId, couponId } = request;
+  const earlierOrder = await findByRequestId(context, requestId);
+  if (earlierOrder) return earlierOrder;
+
+  assertValidWindow(context, request);
+  const { quote, pickup, stops } = await quotes.quoteOrder(context, request);
+
+  // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.
+  return runInExclusiveTransaction(context, `orders of ${context.userId}`, async (transaction) => {
+    await lockActiveAccount(transaction);
+
+    const concurrentOrder = await findByRequestId(transaction, requestId);
+    if (concurrentOrder) return concurrentOrder;
+    await assertBelowOrderLimit(transaction);
+
+    const priceLines = await applyRequestedCoupon(transaction, quote.priceLines, couponId);
+    assertExpectedTotal(priceLines, request.expectedTotalFen);
+
+    const order = await insertOrder(transaction, {
+      ...request,
+      ...quote,
+      pickup,
+      stops,
+      priceLines,
+    });
+    if (couponId) await assignCoupon(transaction, couponId, order.id);
+    await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
+    await publishOrderChange(transaction, order);
+    return order;
+  });
+}

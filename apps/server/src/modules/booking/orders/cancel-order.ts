@@ -1,0 +1,19 @@
+import { runInTransaction, type ShipperContext } from '../../../platform/context';
+import { assignCoupon } from '../coupons/coupons';
+import { MATCH_ORDER_JOB, scheduleOrderJobs } from './matching-jobs';
+import { lockOrder } from './read-order';
+import type { OrderRow } from './tables';
+import { transitionOrder } from './write-order';
+
+export function cancelOrder(context: ShipperContext, orderId: string): Promise<OrderRow> {
+  return runInTransaction(context, async (transaction) => {
+    const order = await lockOrder(transaction, orderId);
+    if (order.status === 'cancelled') return order;
+
+    const cancelledOrder = await transitionOrder(transaction, order, 'cancelled');
+    if (order.couponId) await assignCoupon(transaction, order.couponId, null);
+    // The job withdraws any open offers, and frees the vehicle.
+    await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
+    return cancelledOrder;
+  });
+}

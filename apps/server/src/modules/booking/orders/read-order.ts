@@ -1,0 +1,42 @@
+import { ApiError, orderFields, type Order, type Stop } from '@coldchain/contract';
+import { sql } from 'kysely';
+
+import type { Context } from '../../../platform/context';
+import { pickFields } from '../../../platform/database/rows';
+import type { OrderRow } from './tables';
+
+/** Orders that occupy a vehicle. Literal values let the planner use the partial indexes. */
+export const IS_ASSIGNED = sql<boolean>`orders.status in ('matched', 'picked_up', 'in_transit')`;
+
+export function createOrderNotFoundError(orderId: string): ApiError {
+  return new ApiError('not_found', `Order ${orderId} not found`);
+}
+
+/** With a shipper's context, row-level security makes another shipper's order `not_found`. */
+export function getOrderRow({ db }: Context, orderId: string): Promise<OrderRow> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', orderId)
+    .executeTakeFirstOrThrow(() => createOrderNotFoundError(orderId));
+}
+
+/** Every change to an order starts here, so concurrent changes run one after another. */
+export function lockOrder({ db }: Context, orderId: string): Promise<OrderRow> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', orderId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createOrderNotFoundError(orderId));
+}
+
+export function toOrder(row: OrderRow): Order {
+  return pickFields(row, orderFields);
+}
+
+export function getStop(order: OrderRow, seq: number): Stop {
+  const stop = order.stops[seq - 1];
+  if (!stop) throw new ApiError('not_found', `Order ${order.id} has no stop ${seq}`);
+  return stop;
+}

@@ -1,0 +1,114 @@
+import { ApiError } from '@coldchain/contract';
+import {
+  canTransition,
+  hasTripEnded,
+  listOrderActions,
+  type Instant,
+  type OrderAction,
+  type OrderStatus,
+} from '@coldchain/domain';
+
+import type { Context } from '../../../platform/context';
+import { isAnyOf } from '../../../platform/database/rows';
+import { publishEvents, publishShipperEvents } from '../../../platform/events/publish';
+import { scheduleVacancyJobs } from './matching-jobs';
+import type { OrderRow } from './tables';
+
+export type OrderChanges = Partial<Omit<OrderRow, 'status' | 'timeline'>>;
+
+/** An event on this topic ends the subscriptions to the order's telemetry. */
+export function getTripEndTopic(orderId: string): string {
+  return `trip-end:${orderId}`;
+}
+
+/** The payload is the id of an order whose status has changed. */
+export const ORDER_STATUS_TOPIC = 'order-status';
+
+/** Tells the shippers' open apps to reload `orders`. */
+export function publishOrderChange(
+  { db }: Context,
+  ...orders: Pick<OrderRow, 'id' | 'userId'>[]
+): Promise<void> {
+  return publishShipperEvents(
+    db,
+    orders.map(({ id, userId }) => ({ userId, event: { type: 'order', orderId: id } })),
+  );
+}
+
+async function publishStatusChange(
+  { db, bus }: Context,
+  orderId: string,
+  status: OrderStatus,
+): Promise<void> {
+  const event = { topic: ORDER_STATUS_TOPIC, payload: orderId };
+  const tripEndEvent = { topic: getTripEndTopic(orderId), payload: status };
+
+  await publishEvents(db, hasTripEnded(status) ? [event, tripEndEvent] : [event]);
+  // The carrier's next upload can reach this process before the notification does.
+  bus.dispatch(event);
+}
+
+async function saveOrder(
+  transaction: Context,
+  order: OrderRow,
+  changes: Partial<OrderRow>,
+): Promise<OrderRow> {
+  const { stops, priceLines, timeline } = changes;
+  await publishOrderChange(transaction, order);
+
+  return transaction.db
+    .updateTable('orders')
+    .set({
+      ...changes,
+      stops: stops && JSON.stringify(stops),
+      priceLines: priceLines && JSON.stringify(priceLines),
+      timeline: timeline && JSON.stringify(timeline),
+      updatedAt: transaction.clock.now(),
+    })
+    .where('id', '=', order.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Changes anything but the status. `order` must be locked in `transaction`. */
+export const updateOrder: (
+  transaction: Context,
+  order: OrderRow,
+  changes: OrderChanges,
+) => Promise<OrderRow> = saveOrder;
+
+/** The only writer of an order's status. `order` must be locked in `transaction`. */
+export async function transitionOrder(
+  transaction: Context,
+  order: OrderRow,
+  status: OrderStatus,
+  changes: OrderChanges = {},
+  occurredAt: Instant = transaction.clock.now(),
+): Promise<OrderRow> {
+  if (!canTransition(order.status, status)) {
+    throw new ApiError('conflict', `Order status cannot change from ${order.status} to ${status}`);
+  }
+  await publishStatusChange(transaction, order.id, status);
+  if (order.vehicleId && !hasTripEnded(order.status)) {
+    await scheduleVacancyJobs(transaction, order, [order.vehicleId]);
+  }
+
+  const timeline = [...order.timeline, { status, at: occurredAt }];
+  return saveOrder(transaction, order, { ...changes, status, timeline, matchNotice: null });
+}
+
+/** Sets the exception flag, which is permanent. The orders must be locked in `transaction`. */
+export async function flagExceptions(transaction: Context, orderIds: string[]): Promise<void> {
+  await transaction.db
+    .updateTable('orders')
+    .set({ hasException: true, updatedAt: transaction.clock.now() })
+    .where(isAnyOf('id', orderIds))
+    .where('hasException', '=', false)
+    .execute();
+}
+
+export function assertActionAllowed(order: OrderRow, action: OrderAction): void {
+  if (!listOrderActions(order).includes(action)) {
+    throw new ApiError('conflict', `Action ${action} is not allowed on this ${order.status} order`);
+  }
+}

@@ -1,0 +1,92 @@
+import type { OrderRequest, Quote, QuoteRequest } from '@coldchain/contract';
+import {
+  applyCoupon,
+  computeCharges,
+  resolveRoute,
+  sumPriceLines,
+  type Leg,
+  type PlatformConfig,
+} from '@coldchain/domain';
+
+import type { Context, ShipperContext } from '../../../platform/context';
+import { getConfig } from '../config/platform-config';
+import { listCoupons } from '../coupons/coupons';
+import type { MapCaller } from '../places/map-budget';
+import type { MapService } from '../places/map-service';
+import { measureRoute } from './measure-route';
+import { listQuotedDistances, saveQuotedDistance } from './quoted-distances';
+import { assertServiceLimits } from './validate-shipment';
+
+/** Both methods price before any coupon. */
+export interface QuoteService {
+  quoteShipment(caller: MapCaller, request: QuoteRequest): Promise<Quote>;
+  /**
+   * Uses the distance of a recent quote if that gives `request.expectedTotalFen`, and otherwise
+   * measures the route. Also returns the addresses with server-side coordinates.
+   */
+  quoteOrder(
+    shipper: ShipperContext,
+    request: OrderRequest,
+  ): Promise<{ quote: Quote } & Pick<OrderRequest, 'pickup' | 'stops'>>;
+}
+
+function toQuote(shipment: QuoteRequest, distance: Leg, { rates }: PlatformConfig): Quote {
+  const { distanceKm, durationSec, estimated } = distance;
+  const priceLines = computeCharges({ ...shipment, distanceKm }, rates);
+  return { distanceKm, durationSec, distanceEstimated: estimated, priceLines };
+}
+
+async function findExpectedQuote(
+  shipper: ShipperContext,
+  quotes: Quote[],
+  { couponId, expectedTotalFen }: OrderRequest,
+): Promise<Quote | undefined> {
+  const coupons = couponId === null ? [] : await listCoupons(shipper);
+  const coupon = coupons.find(({ id }) => id === couponId) ?? null;
+
+  return quotes.find(
+    ({ priceLines }) => sumPriceLines(applyCoupon(priceLines, coupon)) === expectedTotalFen,
+  );
+}
+
+export function createQuoteService(context: Context, maps: MapService): QuoteService {
+  async function resolveShipment<Request extends QuoteRequest>(
+    caller: MapCaller,
+    request: Request,
+    config: PlatformConfig,
+  ): Promise<Request> {
+    const shipment = resolveRoute(request, config.markets);
+    await assertServiceLimits(maps, caller, shipment, config);
+    return shipment;
+  }
+
+  async function createQuote(
+    caller: MapCaller,
+    shipment: QuoteRequest,
+    config: PlatformConfig,
+  ): Promise<Quote> {
+    const { distance, isBinding } = await measureRoute(maps, caller, shipment);
+    if (isBinding) await saveQuotedDistance(context, shipment, distance);
+    return toQuote(shipment, distance, config);
+  }
+
+  return {
+    async quoteShipment(caller, request) {
+      const config = await getConfig(context);
+      return createQuote(caller, await resolveShipment(caller, request, config), config);
+    },
+
+    async quoteOrder(shipper, request) {
+      const caller: MapCaller = { kind: 'shipper', id: shipper.userId };
+      const config = await getConfig(context);
+      const shipment = await resolveShipment(caller, request, config);
+
+      const distances = await listQuotedDistances(context, shipment);
+      const recentQuotes = distances.map((distance) => toQuote(shipment, distance, config));
+      const quote =
+        (await findExpectedQuote(shipper, recentQuotes, request)) ??
+        (await createQuote(caller, shipment, config));
+      return { quote, pickup: shipment.pickup, stops: shipment.stops };
+    },
+  };
+}

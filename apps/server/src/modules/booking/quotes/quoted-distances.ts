@@ -1,0 +1,44 @@
+/** The distances that quotes have stated for a route, which every process honors at booking. */
+import { createHash } from 'node:crypto';
+
+import { addMs, DAY, type Instant, type Leg, type Route } from '@coldchain/domain';
+
+import type { Context } from '../../../platform/context';
+
+declare module '../../../platform/database/tables' {
+  interface Tables {
+    quotedDistances: Leg & { routeHash: string; expiresAt: Instant };
+  }
+}
+
+const QUOTE_LIFETIME = DAY;
+
+function hashRoute({ pickup, stops }: Route): string {
+  const points = [pickup, ...stops].map(({ lat, lng, approximate }) => [lat, lng, approximate]);
+  return createHash('sha256').update(JSON.stringify(points)).digest('base64url');
+}
+
+export async function saveQuotedDistance(
+  { db, clock }: Context,
+  route: Route,
+  distance: Leg,
+): Promise<void> {
+  const row = { ...distance, expiresAt: addMs(clock.now(), QUOTE_LIFETIME) };
+
+  await db
+    .insertInto('quotedDistances')
+    .values({ ...row, routeHash: hashRoute(route) })
+    .onConflict((conflict) => conflict.columns(['routeHash', 'distanceKm']).doUpdateSet(row))
+    .execute();
+}
+
+/** The most recently quoted comes first. */
+export function listQuotedDistances({ db, clock }: Context, route: Route): Promise<Leg[]> {
+  return db
+    .selectFrom('quotedDistances')
+    .select(['distanceKm', 'durationSec', 'estimated'])
+    .where('routeHash', '=', hashRoute(route))
+    .where('expiresAt', '>', clock.now())
+    .orderBy('expiresAt', 'desc')
+    .execute();
+}

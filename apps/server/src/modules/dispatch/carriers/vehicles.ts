@@ -1,0 +1,137 @@
+import {
+  ApiError,
+  type Page,
+  type PageQuery,
+  type Vehicle,
+  type VehicleRequest,
+} from '@coldchain/contract';
+import { hasGpsFix, MAX_VEHICLES_PER_CARRIER, toBd09, type Point } from '@coldchain/domain';
+import { sql } from 'kysely';
+import omit from 'lodash/omit';
+
+import { runInTransaction, type CarrierContext, type Context } from '../../../platform/context';
+import { fetchPage, mapPage } from '../../../platform/database/rows';
+import { runInExclusiveTransaction } from '../../../platform/exclusive-transaction';
+import { updateVacancies } from '../matching/vacancies';
+import type { VehicleRow } from './tables';
+
+type VehicleLocation = VehicleRequest['location'];
+
+const IS_UNMERGED = sql<boolean>`merged_into_id is null`;
+const PLATE_KEY = sql<string>`to_plate_key(plate)`;
+
+function toVehicle(row: VehicleRow): Vehicle {
+  return omit(row, 'seq', 'carrierId', 'mergedIntoId');
+}
+
+function toStoredPoint(location: VehicleLocation): Point {
+  if (!hasGpsFix(location)) throw new ApiError('invalid_request', 'location must not be (0, 0)');
+  return toBd09(location, location.datum);
+}
+
+async function isPlateRegistered({ db }: Context, plate: string): Promise<boolean> {
+  const vehicle = await db
+    .selectFrom('vehicles')
+    .select('id')
+    .where(PLATE_KEY, '=', sql<string>`to_plate_key(${plate})`)
+    .where(IS_UNMERGED)
+    .executeTakeFirst();
+  return vehicle !== undefined;
+}
+
+async function assertBelowVehicleLimit({ db, carrierId }: CarrierContext): Promise<void> {
+  const { vehicleCount } = await db
+    .selectFrom('vehicles')
+    .select((eb) => eb.fn.countAll<number>().as('vehicleCount'))
+    .where('carrierId', '=', carrierId)
+    .where(IS_UNMERGED)
+    .executeTakeFirstOrThrow();
+  if (vehicleCount < MAX_VEHICLES_PER_CARRIER) return;
+
+  const message = `At most ${MAX_VEHICLES_PER_CARRIER} vehicles can be registered`;
+  throw new ApiError('limit_reached', message);
+}
+
+export function registerVehicle(
+  context: CarrierContext,
+  { location, ...request }: VehicleRequest,
+): Promise<Vehicle> {
+  const { carrierId } = context;
+  const fields = { ...request, ...toStoredPoint(location) };
+
+  return runInExclusiveTransaction(context, `vehicles of ${carrierId}`, async (transaction) => {
+    const isKnownPlate = await isPlateRegistered(transaction, request.plate);
+    if (!isKnownPlate) await assertBelowVehicleLimit(transaction);
+
+    const row = await transaction.db
+      .insertInto('vehicles')
+      .values({ ...fields, carrierId })
+      .onConflict((conflict) =>
+        conflict
+          .expression(PLATE_KEY)
+          .where(IS_UNMERGED)
+          .doUpdateSet(fields)
+          .where('vehicles.carrierId', '=', carrierId),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow(
+        () => new ApiError('conflict', `Plate ${request.plate} is registered to another carrier`),
+      );
+    await updateVacancies(transaction, [row.id]);
+    return toVehicle(row);
+  });
+}
+
+export async function listVehicles(
+  { db, carrierId }: CarrierContext,
+  pageQuery: PageQuery,
+): Promise<Page<Vehicle>> {
+  const query = db
+    .selectFrom('vehicles')
+    .selectAll()
+    .where('carrierId', '=', carrierId)
+    .where(IS_UNMERGED);
+  return mapPage(
+    await fetchPage(query, { table: 'vehicles', direction: 'asc' }, pageQuery),
+    toVehicle,
+  );
+}
+
+/** The id of the vehicle that `vehicleId` was merged into, or else `vehicleId`. */
+async function resolveVehicleId({ db }: Context, vehicleId: string): Promise<string> {
+  const vehicle = await db
+    .selectFrom('vehicles')
+    .select('mergedIntoId')
+    .where('id', '=', vehicleId)
+    .executeTakeFirst();
+  return vehicle?.mergedIntoId ?? vehicleId;
+}
+
+export function setVehicleAvailability(
+  context: CarrierContext,
+  vehicleId: string,
+  { available, location }: { available: boolean; location?: VehicleLocation },
+): Promise<Vehicle> {
+  return runInTransaction(context, async (transaction) => {
+    const { db, carrierId } = transaction;
+    const id = await resolveVehicleId(transaction, vehicleId);
+    const row = await db
+      .updateTable('vehicles')
+      .set({ available, ...(location && toStoredPoint(location)) })
+      .where((eb) => eb.and({ id, carrierId }))
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new ApiError('not_found', `Vehicle ${vehicleId} not found`));
+    await updateVacancies(transaction, [id]);
+    return toVehicle(row);
+  });
+}
+
+export async function moveVehicle(
+  transaction: Context,
+  vehicleId: string,
+  { lat, lng }: Point,
+): Promise<void> {
+  const { db } = transaction;
+  await db.updateTable('vehicles').set({ lat, lng }).where('id', '=', vehicleId).execute();
+  await updateVacancies(transaction, [vehicleId]);
+}

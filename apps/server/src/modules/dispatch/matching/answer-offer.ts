@@ -1,0 +1,102 @@
+import { ApiError } from '@coldchain/contract';
+import { canCarryOrder } from '@coldchain/domain';
+import { sql } from 'kysely';
+
+import { runInTransaction, type CarrierContext } from '../../../platform/context';
+import {
+  lockOrder,
+  MATCH_ORDER_JOB,
+  scheduleOrderJobs,
+  transitionOrder,
+  type OrderRow,
+} from '../../booking';
+import { sendMessage } from '../../notifications';
+import { stopMatching } from './refresh-offers';
+import { IS_OPEN_OFFER, type OfferRow } from './tables';
+import { lockVehicles, updateVacancies, type VehicleState } from './vacancies';
+import { closeOffers } from './write-offers';
+
+/** The order's lock guards its offers, so the offer is read again once that lock is held. */
+async function lockOffer(
+  transaction: CarrierContext,
+  offerId: string,
+): Promise<{ offer: OfferRow; order: OrderRow }> {
+  const query = transaction.db
+    .selectFrom('offers')
+    .selectAll()
+    .where((eb) => eb.and({ id: offerId, carrierId: transaction.carrierId }));
+
+  const { orderId } = await query.executeTakeFirstOrThrow(
+    () => new ApiError('not_found', `Offer ${offerId} not found`),
+  );
+  const order = await lockOrder(transaction, orderId);
+  return { order, offer: await query.executeTakeFirstOrThrow() };
+}
+
+/** The vehicle's lock stops concurrent acceptances from overloading it. */
+async function lockEligibleVehicle(
+  transaction: CarrierContext,
+  vehicleId: string,
+  order: OrderRow,
+): Promise<VehicleState> {
+  const [vehicle] = await lockVehicles(transaction, [vehicleId]);
+  if (vehicle && canCarryOrder(vehicle, order)) return vehicle;
+  throw new ApiError('offer_closed', `Vehicle ${vehicleId} can no longer carry this order`);
+}
+
+/** Lets other orders that were offered to the vehicle move on without waiting for the timeout. */
+async function rematchOrdersOfferedTo(
+  transaction: CarrierContext,
+  vehicleId: string,
+): Promise<void> {
+  const orders = await transaction.db
+    .selectFrom('offers')
+    .innerJoin('orders', 'orders.id', 'offers.orderId')
+    .select(['orders.id', 'orders.userId'])
+    .where('offers.vehicleId', '=', vehicleId)
+    .where(IS_OPEN_OFFER)
+    .execute();
+  await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, orders);
+}
+
+/** Idempotent: accepting an accepted offer again returns the order, unless it is now cancelled. */
+export function acceptOffer(context: CarrierContext, offerId: string): Promise<OrderRow> {
+  return runInTransaction(context, async (transaction) => {
+    const { offer, order } = await lockOffer(transaction, offerId);
+    if (offer.state === 'accepted' && order.status !== 'cancelled') return order;
+
+    const now = transaction.clock.now();
+    const isOpen = offer.state === 'open' && offer.expiresAt > now && order.windowEnd > now;
+    if (!isOpen || order.status !== 'pending_match') {
+      throw new ApiError(
+        'offer_closed',
+        `Offer ${offerId} is closed; order status is ${order.status}`,
+      );
+    }
+
+    const { vehicleId } = offer;
+    const vehicle = await lockEligibleVehicle(transaction, vehicleId, order);
+    await closeOffers(transaction, order, 'accepted', sql`id = ${offerId}`);
+    await stopMatching(transaction, order);
+    await rematchOrdersOfferedTo(transaction, vehicleId);
+
+    const { carrierId, driverName, driverPhone, plate } = vehicle;
+    const assignment = { vehicleId, carrierId, driverName, driverPhone, plate };
+    const matchedOrder = await transitionOrder(transaction, order, 'matched', assignment);
+    await updateVacancies(transaction, [vehicleId]);
+    await sendMessage(transaction, order, 'matched');
+    return matchedOrder;
+  });
+}
+
+export function declineOffer(context: CarrierContext, offerId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { offer, order } = await lockOffer(transaction, offerId);
+    if (offer.state === 'accepted')
+      throw new ApiError('conflict', `Offer ${offerId} is already accepted`);
+    if (offer.state !== 'open') return;
+
+    await closeOffers(transaction, order, 'declined', sql`id = ${offerId}`);
+    await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
+  });
+}

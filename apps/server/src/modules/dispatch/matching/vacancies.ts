@@ -1,0 +1,84 @@
+import {
+  computeVacancy,
+  isAtOfferLimit,
+  listShippersAtOfferLimit,
+  type MatchVehicle,
+  type VehicleOffers,
+} from '@coldchain/domain';
+import { sql } from 'kysely';
+import compact from 'lodash/compact';
+import map from 'lodash/map';
+
+import type { Context } from '../../../platform/context';
+import { isAnyOf } from '../../../platform/database/rows';
+import { IS_ASSIGNED } from '../../booking';
+import type { VehicleRow } from '../carriers/tables';
+import { replaceRows } from './replace-rows';
+import { IS_OPEN_OFFER, type VacancyRow } from './tables';
+
+export type VehicleState = VehicleRow & MatchVehicle & VehicleOffers;
+
+const ACTIVE_ORDERS = sql<MatchVehicle['activeOrders']>`to_json(array(
+  select json_build_object(
+    'serviceType', service_type, 'vehicleLengthM', vehicle_length_m, 'cityCodes', city_codes,
+    'tempBand', temp_band, 'weightKg', weight_kg, 'volumeM3', orders.volume_m3,
+    'windowStart', to_instant(window_start), 'windowEnd', to_instant(window_end),
+    'departed', status = 'in_transit'
+  )
+  from orders where orders.vehicle_id = vehicles.id and ${IS_ASSIGNED}
+))`.as('activeOrders');
+
+const OFFER_USER_IDS = sql<string[]>`array(
+  select (select user_id from orders where orders.id = offers.order_id)
+  from offers where offers.vehicle_id = vehicles.id and ${IS_OPEN_OFFER}
+)`.as('offerUserIds');
+
+export function loadVehicles({ db }: Context, vehicleIds: string[]): Promise<VehicleState[]> {
+  return db
+    .selectFrom('vehicles')
+    .selectAll()
+    .select([ACTIVE_ORDERS, OFFER_USER_IDS])
+    .where(isAnyOf('id', vehicleIds))
+    .execute();
+}
+
+/**
+ * A vehicle's lock guards its load, its number of offers and its vacancy. To prevent deadlocks, a
+ * transaction locks its order first, and then all its vehicles in one call.
+ */
+export async function lockVehicles(
+  transaction: Context,
+  vehicleIds: string[],
+): Promise<VehicleState[]> {
+  await transaction.db
+    .selectFrom('vehicles')
+    .select('id')
+    .where(isAnyOf('id', vehicleIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+  // Only a second statement sees the rows that committed while the first waited for a lock.
+  return loadVehicles(transaction, vehicleIds);
+}
+
+export function toVacancyRow(vehicle: VehicleState): VacancyRow | null {
+  const vacancy = computeVacancy(vehicle);
+  if (!vacancy || isAtOfferLimit(vehicle)) return null;
+
+  const { id: vehicleId, lat, lng } = vehicle;
+  return { ...vacancy, vehicleId, lat, lng, excludedUserIds: listShippersAtOfferLimit(vehicle) };
+}
+
+/** `vehicles` must be locked in `transaction`. Resolves with true if a vacancy is new or changed. */
+export function saveVacancies(transaction: Context, vehicles: VehicleState[]): Promise<boolean> {
+  const rows = compact(vehicles.map(toVacancyRow));
+  return replaceRows(transaction, 'vacancies', isAnyOf('vehicleId', map(vehicles, 'id')), rows);
+}
+
+export async function updateVacancies(
+  transaction: Context,
+  vehicleIds: string[],
+): Promise<boolean> {
+  return saveVacancies(transaction, await lockVehicles(transaction, vehicleIds));
+}

@@ -1,0 +1,64 @@
+import { computeMaxRadiusKm, getVacancyRequirements, MAX_OPEN_OFFERS } from '@coldchain/domain';
+import { sql } from 'kysely';
+import map from 'lodash/map';
+
+import type { Context } from '../../../platform/context';
+import { toRecordSet } from '../../../platform/database/rows';
+import type { OrderRow } from '../../booking';
+import { replaceRows } from './replace-rows';
+import { PICKUP_DISTANCE_KM, VACANCY_MATCHES_SEARCH } from './search-predicate';
+import type { OfferRow, VehicleSearch } from './tables';
+import { toVacancyRow, type VehicleState } from './vacancies';
+
+/** `roundOffers` are the offers of the order's match round that were not withdrawn. */
+export function buildVehicleSearch(order: OrderRow, roundOffers: OfferRow[]): VehicleSearch {
+  const openOffers = roundOffers.filter(({ state }) => state === 'open');
+
+  return {
+    ...getVacancyRequirements(order),
+    orderId: order.id,
+    orderSeq: order.seq,
+    userId: order.userId,
+    lat: order.pickup.lat,
+    lng: order.pickup.lng,
+    maxRadiusKm: computeMaxRadiusKm(map(openOffers, 'pickupDistanceKm')),
+    excludedVehicleIds: map(roundOffers, 'vehicleId').sort(),
+    vehicleCount: MAX_OPEN_OFFERS - openOffers.length,
+  };
+}
+
+/** The order must be locked in `transaction`. */
+export async function saveVehicleSearch(
+  transaction: Context,
+  search: VehicleSearch,
+): Promise<void> {
+  const rows = search.vehicleCount > 0 ? [search] : [];
+  await replaceRows(transaction, 'vehicleSearches', sql`order_id = ${search.orderId}`, rows);
+}
+
+export async function deleteVehicleSearch({ db }: Context, orderId: string): Promise<void> {
+  await db.deleteFrom('vehicleSearches').where('orderId', '=', orderId).execute();
+}
+
+/**
+ * The waiting order that `vehicle` is offered next: from the shipper with the fewest open offers to
+ * it, and then the one whose pickup window ends first.
+ */
+export async function findWaitingOrderId(
+  { db }: Context,
+  vehicle: VehicleState,
+): Promise<string | undefined> {
+  const vacancy = toVacancyRow(vehicle);
+  if (!vacancy) return undefined;
+
+  const { rows } = await sql<{ orderId: string }>`
+    select order_id
+    from (select * from ${toRecordSet('vacancies', [vacancy])} limit 1) as vacancy
+    join vehicle_searches as search
+      on ${VACANCY_MATCHES_SEARCH} and ${PICKUP_DISTANCE_KM} <= max_radius_km
+    order by cardinality(array_positions(${vehicle.offerUserIds}::uuid[], user_id)),
+      search.window_end, order_seq
+    limit 1
+  `.execute(db);
+  return rows[0]?.orderId;
+}

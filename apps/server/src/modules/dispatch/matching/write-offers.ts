@@ -1,0 +1,83 @@
+/** Each function here needs its `order` locked in `transaction`. */
+import {
+  addMs,
+  canReceiveOffer,
+  computeHaversineKm,
+  OFFER_TIMEOUT,
+  rankVehicles,
+} from '@coldchain/domain';
+import { sql, type RawBuilder } from 'kysely';
+import map from 'lodash/map';
+import partition from 'lodash/partition';
+
+import type { Context } from '../../../platform/context';
+import {
+  MATCH_ORDER_JOB,
+  scheduleOrderJobs,
+  scheduleVacancyJobs,
+  type OrderRow,
+} from '../../booking';
+import { IS_OPEN_OFFER, type OfferRow } from './tables';
+import { lockVehicles, saveVacancies, type VehicleState } from './vacancies';
+
+async function insertOffers(
+  transaction: Context,
+  order: OrderRow,
+  vehicles: VehicleState[],
+): Promise<OfferRow[]> {
+  if (vehicles.length === 0) return [];
+
+  const expiresAt = addMs(transaction.clock.now(), OFFER_TIMEOUT);
+  await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order], expiresAt);
+
+  return transaction.db
+    .insertInto('offers')
+    .values(
+      rankVehicles(vehicles, order.pickup).map((vehicle) => ({
+        orderId: order.id,
+        matchRound: order.matchRound,
+        carrierId: vehicle.carrierId,
+        vehicleId: vehicle.id,
+        pickupDistanceKm: computeHaversineKm(vehicle, order.pickup),
+        state: 'open',
+        expiresAt,
+      })),
+    )
+    .returningAll()
+    .execute();
+}
+
+/** Skips a vehicle that a concurrent change made ineligible, and then schedules another search. */
+export async function createOffers(
+  transaction: Context,
+  order: OrderRow,
+  vehicleIds: string[],
+): Promise<OfferRow[]> {
+  if (vehicleIds.length === 0) return [];
+
+  const vehicles = await lockVehicles(transaction, vehicleIds);
+  const [eligible, skipped] = partition(vehicles, (vehicle) => canReceiveOffer(vehicle, order));
+  if (skipped.length > 0) await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
+
+  for (const { offerUserIds } of eligible) offerUserIds.push(order.userId);
+  await saveVacancies(transaction, vehicles);
+  return insertOffers(transaction, order, eligible);
+}
+
+/** Closes those open offers of `order` that match `predicate`. */
+export async function closeOffers(
+  transaction: Context,
+  order: OrderRow,
+  state: Exclude<OfferRow['state'], 'open'>,
+  predicate: RawBuilder<boolean> = sql`true`,
+): Promise<void> {
+  const offers = await transaction.db
+    .updateTable('offers')
+    .set({ state })
+    .where('orderId', '=', order.id)
+    .where(IS_OPEN_OFFER)
+    .where(predicate)
+    .returning('vehicleId')
+    .execute();
+  await scheduleVacancyJobs(transaction, order, map(offers, 'vehicleId'));
+}

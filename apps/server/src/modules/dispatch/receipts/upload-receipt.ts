@@ -1,0 +1,94 @@
+import { createHash } from 'node:crypto';
+
+import { ApiError, type Receipt, type ReceiptDetails } from '@coldchain/contract';
+import { addMs, MAX_CLOCK_SKEW, type Instant } from '@coldchain/domain';
+
+import { runFileTask } from '../../../file-tasks/run-file-task';
+import { runInTransaction, type CarrierContext } from '../../../platform/context';
+import { getOrderRow, getStop, lockOrder, updateOrder, type OrderRow } from '../../booking';
+import { assertCarrierOwnsOrder } from '../trips/read-trips';
+import { RECEIPT_COLUMNS } from './read-receipts';
+
+interface ReceiptUpload extends ReceiptDetails {
+  orderId: string;
+  seq: number;
+  body: Uint8Array;
+  contentType: string;
+}
+
+function assertSignable(order: OrderRow, { seq, signedAt }: ReceiptUpload, now: Instant): void {
+  if (getStop(order, seq).arrivedAt === null || order.pickedUpAt === null) {
+    throw new ApiError('conflict', `Arrival at stop ${seq} must be recorded before its receipt`);
+  }
+
+  const earliest = addMs(order.pickedUpAt, -MAX_CLOCK_SKEW);
+  const latest = addMs(now, MAX_CLOCK_SKEW);
+  if (signedAt && (signedAt < earliest || signedAt > latest)) {
+    throw new ApiError('invalid_request', `signedAt must be between ${earliest} and ${latest}`);
+  }
+}
+
+function hashBody({ body }: ReceiptUpload): string {
+  return createHash('sha256').update(body).digest('hex');
+}
+
+/** Returns the stop's receipt if `upload` repeats it. Throws `conflict` if it has another one. */
+async function findRepeatedReceipt(
+  { db }: CarrierContext,
+  upload: ReceiptUpload,
+): Promise<Receipt | undefined> {
+  const row = await db
+    .selectFrom('receipts')
+    .select([...RECEIPT_COLUMNS, 'uploadSha256'])
+    .where((eb) => eb.and({ orderId: upload.orderId, stopSeq: upload.seq }))
+    .executeTakeFirst();
+  if (!row) return undefined;
+
+  const { uploadSha256, ...receipt } = row;
+  const { signer, notes = null, signedAt = receipt.signedAt } = upload;
+  const isRepeat =
+    uploadSha256 === hashBody(upload) &&
+    receipt.signer === signer &&
+    receipt.notes === notes &&
+    receipt.signedAt === signedAt;
+  if (!isRepeat) {
+    throw new ApiError('conflict', `Stop ${upload.seq} already has a different signed receipt`);
+  }
+  return receipt;
+}
+
+export async function uploadReceipt(
+  context: CarrierContext,
+  upload: ReceiptUpload,
+): Promise<Receipt> {
+  const uploadedAt = context.clock.now();
+  const order = await getOrderRow(context, upload.orderId);
+  assertCarrierOwnsOrder(context, order);
+  assertSignable(order, upload, uploadedAt);
+
+  // Decoding is slow, so it runs before the lock. Neither check above can become false later.
+  const storedImage = await runFileTask('normalizeImage', upload.body, upload.contentType);
+
+  return runInTransaction(context, async (transaction) => {
+    const lockedOrder = await lockOrder(transaction, order.id);
+    const repeatedReceipt = await findRepeatedReceipt(transaction, upload);
+    if (repeatedReceipt) return repeatedReceipt;
+
+    await updateOrder(transaction, lockedOrder, { receiptCount: lockedOrder.receiptCount + 1 });
+    return transaction.db
+      .insertInto('receipts')
+      .values({
+        ...storedImage,
+        userId: order.userId,
+        orderId: order.id,
+        stopSeq: upload.seq,
+        signer: upload.signer,
+        signedAt: upload.signedAt ?? uploadedAt,
+        notes: upload.notes,
+        uploadedAt,
+        uploadSha256: hashBody(upload),
+      })
+      .returning(RECEIPT_COLUMNS)
+      .executeTakeFirstOrThrow();
+  });
+}

@@ -1,0 +1,33 @@
+import { tripFields, type Page, type PageQuery, type Trip } from '@coldchain/contract';
+import { computeOfferedFen } from '@coldchain/domain';
+
+import type { CarrierContext } from '../../../platform/context';
+import { fetchPage, mapPage, pickFields } from '../../../platform/database/rows';
+import { createOrderNotFoundError, getOrderRow, IS_ASSIGNED, type OrderRow } from '../../booking';
+
+export function toTrip(order: OrderRow): Trip {
+  return pickFields({ ...order, offeredFen: computeOfferedFen(order.priceLines) }, tripFields);
+}
+
+/** Another carrier's order is indistinguishable from one that does not exist. */
+export function assertCarrierOwnsOrder({ carrierId }: CarrierContext, order: OrderRow): void {
+  if (order.carrierId !== carrierId) throw createOrderNotFoundError(order.id);
+}
+
+export async function getTrip(context: CarrierContext, orderId: string): Promise<Trip> {
+  const order = await getOrderRow(context, orderId);
+  assertCarrierOwnsOrder(context, order);
+  return toTrip(order);
+}
+
+export async function listTrips(
+  { db, carrierId }: CarrierContext,
+  pageQuery: PageQuery,
+): Promise<Page<Trip>> {
+  const query = db
+    .selectFrom('orders')
+    .selectAll()
+    .where('carrierId', '=', carrierId)
+    .where(IS_ASSIGNED);
+  return mapPage(await fetchPage(query, { table: 'orders', direction: 'asc' }, pageQuery), toTrip);
+}

@@ -1,0 +1,28 @@
+import { addMs, HOUR, MAX_SMS_ALERT_AGE } from '@coldchain/domain';
+
+import type { Task } from '../../../platform/jobs/task';
+
+/** The subject is a phone number, so each recipient succeeds, fails and is retried separately. */
+export const SEND_ALERT_SMS_JOB = 'send-alert-sms';
+/** The same for alerts that are not out of band, so that their backlog delays no excursion. */
+export const SEND_SENSOR_ALERT_SMS_JOB = 'send-sensor-alert-sms';
+/** The subject is the id of an SMS. */
+export const CHECK_SMS_DELIVERY_JOB = 'check-sms-delivery';
+
+export function getSendJobKind(isOutOfBand: boolean): string {
+  return isOutOfBand ? SEND_ALERT_SMS_JOB : SEND_SENSOR_ALERT_SMS_JOB;
+}
+
+/** Such a job holds a phone number, and has nothing left to send after `MAX_SMS_ALERT_AGE`. */
+export const deleteAbandonedSmsJobsTask: Task = {
+  name: 'delete-abandoned-sms-jobs',
+  intervalMs: HOUR,
+  async runNext({ db, clock }) {
+    await db
+      .deleteFrom('abandonedJobs')
+      .where('kind', 'in', [SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB, CHECK_SMS_DELIVERY_JOB])
+      .where('abandonedAt', '<', addMs(clock.now(), -MAX_SMS_ALERT_AGE))
+      .execute();
+    return false;
+  },
+};

@@ -1,0 +1,126 @@
+import {
+  addMs,
+  DAY,
+  MAX_SMS_ALERT_AGE,
+  MAX_SMS_PER_ALERT,
+  type AlertSmsState,
+  type SentSmsAlert,
+  type SmsAlert,
+} from '@coldchain/domain';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import map from 'lodash/map';
+import uniq from 'lodash/uniq';
+
+import type { Context } from '../../../platform/context';
+import { isAnyOf } from '../../../platform/database/rows';
+import type { Tables } from '../../../platform/database/tables';
+import { listEndedSilenceIds, type SilenceAlert } from './ended-silences';
+import { selectRecipients } from './recipients';
+
+type AlertQuery = SelectQueryBuilder<Tables, 'alerts', object>;
+
+function selectOpenAlerts(context: Context, phone: string): AlertQuery {
+  const { db, clock } = context;
+  const userIds = db
+    .selectFrom(selectRecipients(context))
+    .select('userId')
+    .where('phone', '=', phone);
+
+  return db
+    .selectFrom('alerts')
+    .where('alerts.userId', 'in', userIds)
+    .where('alerts.acknowledgedAt', 'is', null)
+    .where('alerts.raisedAt', '>', addMs(clock.now(), -MAX_SMS_ALERT_AGE));
+}
+
+function listSilences(alerts: AlertQuery): Promise<SilenceAlert[]> {
+  return alerts
+    .innerJoin('orders', 'orders.id', 'alerts.orderId')
+    .select(['alerts.id', 'since', 'orderId', 'pickedUpAt', 'unloadedAt'])
+    .where('kind', '=', 'silence')
+    .$narrowType<{ pickedUpAt: NotNull }>()
+    .execute();
+}
+
+async function countAlerts(alerts: AlertQuery): Promise<number> {
+  const { count } = await alerts
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+function listUnreportedAlerts(
+  context: Context,
+  phone: string,
+  alerts: AlertQuery,
+): Promise<SmsAlert[]> {
+  const finishedIds = context.db
+    .selectFrom('alertSms')
+    .innerJoin('alertDeliveries', 'alertDeliveries.smsId', 'alertSms.id')
+    .select('alertDeliveries.alertId')
+    .where('alertSms.phone', '=', phone)
+    .groupBy('alertDeliveries.alertId')
+    .having(sql<boolean>`bool_or(status <> 'failed') or count(*) >= ${MAX_SMS_PER_ALERT}`);
+
+  return alerts
+    .leftJoin(finishedIds.as('finished'), 'finished.alertId', 'alerts.id')
+    .innerJoin('orders', 'orders.id', 'alerts.orderId')
+    .select(['alerts.id', 'alerts.kind', 'alerts.celsius', 'alerts.since', 'alerts.late'])
+    .select(['alerts.raisedAt', 'orders.number as orderNumber', 'orders.tempBand'])
+    .select((eb) =>
+      eb
+        .exists(
+          eb
+            .selectFrom('alertedExcursions')
+            .whereRef('alertedExcursions.orderId', '=', 'alerts.orderId')
+            .whereRef('alertedExcursions.alertId', '=', 'alerts.id')
+            .where('alertedExcursions.ongoing', 'is', true),
+        )
+        .$castTo<boolean>()
+        .as('hasOngoingExcursion'),
+    )
+    .where('finished.alertId', 'is', null)
+    .orderBy('alerts.seq')
+    .execute();
+}
+
+function listSentAlerts(
+  { db, clock }: Context,
+  phone: string,
+  unreportedAlerts: SmsAlert[],
+): Promise<SentSmsAlert[]> {
+  return db
+    .selectFrom('alertSms')
+    .innerJoin('alertDeliveries', 'alertDeliveries.smsId', 'alertSms.id')
+    .innerJoin('alerts', 'alerts.id', 'alertDeliveries.alertId')
+    .innerJoin('orders', 'orders.id', 'alerts.orderId')
+    .select(['alerts.id', 'alerts.kind', 'alerts.celsius'])
+    .select(['orders.number as orderNumber', 'alertSms.sentAt'])
+    .where('alertSms.phone', '=', phone)
+    .where((eb) =>
+      eb('alertSms.sentAt', '>', addMs(clock.now(), -DAY)).or(
+        isAnyOf('alerts.id', map(unreportedAlerts, 'id')),
+      ),
+    )
+    .where(isAnyOf('orders.number', uniq(map(unreportedAlerts, 'orderNumber'))))
+    .execute();
+}
+
+export async function loadAlertSmsState(context: Context, phone: string): Promise<AlertSmsState> {
+  const openAlerts = selectOpenAlerts(context, phone);
+  const endedIds = await listEndedSilenceIds(context, await listSilences(openAlerts));
+  const alerts = openAlerts.where((eb) => eb.not(isAnyOf('alerts.id', endedIds)));
+
+  const [openAlertCount, unreportedAlerts, sentSms] = await Promise.all([
+    countAlerts(alerts),
+    listUnreportedAlerts(context, phone, alerts),
+    context.db
+      .selectFrom('alertSms')
+      .select(['sentAt', 'isOutOfBand'])
+      .where('phone', '=', phone)
+      .execute(),
+  ]);
+
+  const sentAlerts = await listSentAlerts(context, phone, unreportedAlerts);
+  return { openAlertCount, unreportedAlerts, sentAlerts, sentSms };
+}

@@ -1,0 +1,56 @@
+import { alertSettingsEndpoints } from '@coldchain/contract';
+
+import type { Context } from '../../../platform/context';
+import type { Feature } from '../../../platform/feature';
+import { defineRoutes } from '../../../platform/http/routes';
+import { defineExpiryTask } from '../../../platform/jobs/expired-rows';
+import { defineLeasedJob } from '../../../platform/jobs/leased-jobs';
+import type { Task } from '../../../platform/jobs/task';
+import {
+  confirmSecondContact,
+  getAlertSettings,
+  sendSecondContactCode,
+  updateAlertSettings,
+} from '../../notifications';
+import {
+  CHECK_SMS_DELIVERY_JOB,
+  deleteAbandonedSmsJobsTask,
+  SEND_ALERT_SMS_JOB,
+  SEND_SENSOR_ALERT_SMS_JOB,
+} from './alert-sms-jobs';
+import { checkSmsDelivery } from './check-sms-delivery';
+import { sendAlertSms } from './send-alert-sms';
+
+/** For each kind of job. */
+const MAX_CONCURRENT_CALLS = 20;
+
+function defineSendJob(kind: string, limits: { maxConnections: number }): Task {
+  return defineLeasedJob(kind, (context, phone) => sendAlertSms(context, phone, kind), {
+    ...limits,
+    concurrency: MAX_CONCURRENT_CALLS,
+  });
+}
+
+export function createAlertDeliveryFeature(serverContext: Context): Feature {
+  return {
+    routes: defineRoutes(alertSettingsEndpoints, {
+      getAlertSettings: (context) => getAlertSettings(context, context.userId),
+      updateAlertSettings: (context, { body }) => updateAlertSettings(context, body),
+      sendSecondContactCode: (context, { body, clientAddress }) =>
+        sendSecondContactCode(context, serverContext, { ...body, clientAddress }),
+      confirmSecondContact: (context, { body }) =>
+        confirmSecondContact(context, serverContext, body),
+      removeSecondContact: (context) => updateAlertSettings(context, { secondContactPhone: null }),
+    }),
+    tasks: [
+      defineSendJob(SEND_ALERT_SMS_JOB, { maxConnections: 2 }),
+      defineSendJob(SEND_SENSOR_ALERT_SMS_JOB, { maxConnections: 1 }),
+      defineLeasedJob(CHECK_SMS_DELIVERY_JOB, checkSmsDelivery, {
+        maxConnections: 1,
+        concurrency: MAX_CONCURRENT_CALLS,
+      }),
+      defineExpiryTask('alertSms'),
+      deleteAbandonedSmsJobsTask,
+    ],
+  };
+}

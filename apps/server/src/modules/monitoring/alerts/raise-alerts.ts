@@ -1,0 +1,53 @@
+import { ACKNOWLEDGEMENT_TIMEOUT, addMs, type Alert } from '@coldchain/domain';
+import { sql } from 'kysely';
+import map from 'lodash/map';
+import uniqBy from 'lodash/uniqBy';
+
+import type { Context } from '../../../platform/context';
+import { toRecordSet } from '../../../platform/database/rows';
+import { flagExceptions, publishOrderChange } from '../../booking';
+import { sendMessages, type OutgoingMessage } from '../../notifications';
+import { scheduleAlertSms } from '../alert-delivery/recipients';
+
+export interface OrderAlert {
+  order: OutgoingMessage['order'];
+  alert: Alert;
+}
+
+async function insertAlerts({ db, clock }: Context, alerts: OrderAlert[]): Promise<void> {
+  const columns = sql`id, user_id, order_id, kind, sensor_id, celsius, since, late, raised_at`;
+  const rows = alerts.map(({ order, alert }) => ({
+    ...alert,
+    userId: order.userId,
+    orderId: order.id,
+    raisedAt: clock.now(),
+  }));
+
+  await sql`
+    insert into alerts (${columns}) select ${columns} from ${toRecordSet('alerts', rows)}
+  `.execute(db);
+}
+
+/** The orders must be locked in `transaction`. The number of statements does not grow with `alerts`. */
+export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): Promise<void> {
+  if (alerts.length === 0) return;
+
+  const orders = uniqBy(map(alerts, 'order'), 'id');
+  const excursionAlerts = alerts.filter(({ alert }) => alert.kind === 'excursion');
+
+  await insertAlerts(transaction, alerts);
+  await flagExceptions(
+    transaction,
+    excursionAlerts.map(({ order }) => order.id),
+  );
+  await publishOrderChange(transaction, ...orders);
+  await scheduleAlertSms(
+    transaction,
+    map(orders, 'userId'),
+    addMs(transaction.clock.now(), ACKNOWLEDGEMENT_TIMEOUT),
+  );
+  await sendMessages(
+    transaction,
+    alerts.map(({ order, alert }) => ({ order, type: 'temperature_alert', details: { alert } })),
+  );
+}

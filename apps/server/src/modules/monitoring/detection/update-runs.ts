@@ -1,0 +1,80 @@
+import { findRuns, findSplitRuns, type Reading } from '@coldchain/domain';
+import difference from 'lodash/difference';
+import partition from 'lodash/partition';
+import union from 'lodash/union';
+
+import type { Context } from '../../../platform/context';
+import { loadKeyReadings, type LoadedChange } from './load-changes';
+import { replaceRuns } from './replace-runs';
+import { scheduleOfflineChecks } from './sensor-checks';
+import { syncAlerts, type RunUpdate } from './sync-alerts';
+import type { RunRow } from './tables';
+
+/** The stored runs that lose readings, to a late in-band reading or to the unloading. */
+export function findShortenedRuns({ runs, readings, order }: LoadedChange): RunRow[] {
+  const { tempBand, unloadedAt } = order;
+  return union(
+    findSplitRuns(runs, readings, tempBand),
+    runs.filter(({ lastAt, recoveredAt }) => unloadedAt && unloadedAt < (recoveredAt ?? lastAt)),
+  );
+}
+
+/** What is left of `run` on either side of the loaded readings. */
+async function loadRemainingReadings(
+  context: Context,
+  change: LoadedChange,
+  { startedAt, lastAt, recoveredAt }: RunRow,
+): Promise<Reading[]> {
+  const ranges = [
+    { from: startedAt, to: lastAt < change.from ? lastAt : change.from },
+    { from: change.to, to: recoveredAt ?? lastAt },
+  ];
+  const parts = ranges
+    .filter(({ from, to }) => from <= to)
+    .map((range) => loadKeyReadings(context, change, range));
+  return (await Promise.all(parts)).flat();
+}
+
+async function computeUpdate(context: Context, change: LoadedChange): Promise<RunUpdate> {
+  const { sensorKey, order, runs: oldRuns, resumeAt, to } = change;
+  const shortenedRuns = findShortenedRuns(change);
+  const readings = [...change.readings];
+  for (const run of shortenedRuns)
+    readings.push(...(await loadRemainingReadings(context, change, run)));
+
+  // No run may be joined across the readings between `resumeAt` and `to`, which are not loaded yet.
+  const [laterReadings, earlierReadings] = partition(
+    readings,
+    ({ at }) => resumeAt !== null && resumeAt < to && to <= at,
+  );
+  const newRuns = [
+    ...findRuns(earlierReadings, order.tempBand, difference(oldRuns, shortenedRuns)),
+    ...findRuns(laterReadings, order.tempBand),
+  ].map((run) => ({
+    ...run,
+    sensorKey,
+    userId: order.userId,
+    orderId: order.id,
+    endedAt: run.recoveredAt ?? order.unloadedAt,
+  }));
+  return { order, oldRuns, newRuns };
+}
+
+function listOpenedRuns({ oldRuns, newRuns }: RunUpdate): RunRow[] {
+  const isOpen = ({ endedAt }: RunRow): boolean => endedAt === null;
+  return oldRuns.some(isOpen) ? [] : newRuns.filter(isOpen);
+}
+
+/** Makes the stored runs match the readings of `changes`, and raises the alerts that they call for. */
+export async function updateRuns(transaction: Context, changes: LoadedChange[]): Promise<void> {
+  const updates: RunUpdate[] = [];
+  for (const change of changes) updates.push(await computeUpdate(transaction, change));
+
+  await replaceRuns(
+    transaction,
+    updates.flatMap(({ oldRuns }) => oldRuns),
+    updates.flatMap(({ newRuns }) => newRuns),
+  );
+  await scheduleOfflineChecks(transaction, updates.flatMap(listOpenedRuns));
+  await syncAlerts(transaction, updates);
+}

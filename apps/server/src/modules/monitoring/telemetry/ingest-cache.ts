@@ -1,0 +1,99 @@
+/** Per-process cache of what ingest needs to know about an order. */
+import { isOnBoard, type TempBand } from '@coldchain/domain';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import type { Context } from '../../../platform/context';
+import { toUuidBytes } from '../../../platform/database/binary-arrays';
+import { isAnyOf } from '../../../platform/database/rows';
+import { ORDER_STATUS_TOPIC } from '../../booking';
+
+const MAX_CACHED_ORDERS = 100_000;
+
+/** An order that a carrier has accepted. */
+export interface CachedOrder {
+  id: string;
+  seq: number;
+  userIdBytes: Uint8Array;
+  carrierId: string | null;
+  tempBand: TempBand;
+  isOnBoard: boolean;
+  createdAtMs: number;
+  /** Infinity until pickup. */
+  pickedUpAtMs: number;
+  /** The time of the last unloading or the cancellation. Infinity until then. */
+  endedAtMs: number;
+  keysBySensorId: Map<string, number>;
+}
+
+/** Resolves with the accepted orders among `orderIds`, each at the index of its id. */
+export type OrderLookup = (
+  orderIds: (string | undefined)[],
+) => Promise<(CachedOrder | undefined)[]>;
+
+async function loadOrders({ db }: Context, orderIds: string[]): Promise<CachedOrder[]> {
+  const rows = await db
+    .selectFrom('orders')
+    .select(['id', 'seq', 'userId', 'carrierId', 'tempBand', 'status'])
+    .select(['createdAt', 'updatedAt', 'pickedUpAt', 'unloadedAt'])
+    .where(isAnyOf('id', orderIds))
+    .where('carrierId', 'is not', null)
+    .execute();
+
+  return rows.map((row) => {
+    const { id, seq, carrierId, tempBand, status, pickedUpAt } = row;
+    const endedAt = status === 'cancelled' ? row.updatedAt : row.unloadedAt;
+    return {
+      id,
+      seq,
+      userIdBytes: toUuidBytes(row.userId),
+      carrierId,
+      tempBand,
+      isOnBoard: isOnBoard(status),
+      createdAtMs: Date.parse(row.createdAt),
+      pickedUpAtMs: pickedUpAt ? Date.parse(pickedUpAt) : Infinity,
+      endedAtMs: endedAt ? Date.parse(endedAt) : Infinity,
+      keysBySensorId: new Map(),
+    };
+  });
+}
+
+/** A change of status evicts an order in every process. Nothing is cached while that could be missed. */
+export function createOrderLookup(context: Context): OrderLookup {
+  const { bus } = context;
+  const cachedOrders = new Map<string, CachedOrder>();
+  /** For each load in progress, the ids whose result it may still cache. */
+  const activeLoads = new Set<Set<string>>();
+
+  bus.subscribe(ORDER_STATUS_TOPIC, (orderId) => {
+    for (const collection of [cachedOrders, ...activeLoads]) collection.delete(orderId);
+  });
+  bus.onDisconnect(() => {
+    for (const collection of [cachedOrders, ...activeLoads]) collection.clear();
+  });
+
+  async function loadAndCache(orderIds: string[]): Promise<Map<string, CachedOrder>> {
+    const cacheableIds = new Set(bus.isConnected() ? orderIds : []);
+    activeLoads.add(cacheableIds);
+    const orders = await loadOrders(context, orderIds).finally(() =>
+      activeLoads.delete(cacheableIds),
+    );
+
+    // Evicts the oldest entries. Tracking recency would cost a write on every row ingested.
+    for (const orderId of cachedOrders.keys()) {
+      if (cachedOrders.size < MAX_CACHED_ORDERS) break;
+      cachedOrders.delete(orderId);
+    }
+    for (const order of orders) if (cacheableIds.has(order.id)) cachedOrders.set(order.id, order);
+    return new Map(orders.map((order) => [order.id, order]));
+  }
+
+  return async (orderIds) => {
+    const orders = orderIds.map((orderId = '') => cachedOrders.get(orderId));
+    const uncachedIds = uniq(compact(orderIds.filter((_, index) => !orders[index])));
+    if (uncachedIds.length === 0) return orders;
+
+    const loadedOrders = await loadAndCache(uncachedIds);
+    return orderIds.map((orderId = '', index) => orders[index] ?? loadedOrders.get(orderId));
+  };
+}

@@ -1,0 +1,119 @@
+import { ApiError, type TemperatureRecordQuery } from '@coldchain/contract';
+import {
+  buildSensorSeries,
+  clampRange,
+  computeBucketMs,
+  isSuspectPlateau,
+  type SensorSeries,
+  type TempBand,
+  type TemperatureRecord,
+  type TimeRange,
+} from '@coldchain/domain';
+import { sql } from 'kysely';
+import chunk from 'lodash/chunk';
+
+import type { Context } from '../../../platform/context';
+import type { OrderRow } from '../../booking';
+import { findPlateaus } from '../telemetry/find-plateaus';
+import { IS_VALID_READING } from '../telemetry/reading-predicates';
+import type { RecordSensor } from '../telemetry/record-sensors';
+import { getMonitoredSensors } from './monitored-sensors';
+import { loadReadingSlices } from './reading-slices';
+
+/** Limits the database connections that one request holds. */
+const MAX_CONCURRENT_SENSORS = 3;
+
+interface SeriesOptions {
+  tempBand: TempBand;
+  monitoringWindow: TimeRange;
+  range: TimeRange;
+  bucketMs: number;
+}
+
+/** Extends `range` on each side to the next valid reading, or else to the end of `monitoringWindow`. */
+async function findOuterRange(
+  { db }: Context,
+  sensorKey: number,
+  { monitoringWindow, range }: SeriesOptions,
+): Promise<TimeRange> {
+  const validReadings = db
+    .selectFrom('readings')
+    .select('at')
+    .where('sensorKey', '=', sensorKey)
+    .where((eb) => eb.between('at', monitoringWindow.from, monitoringWindow.to))
+    .where(IS_VALID_READING)
+    .limit(1);
+
+  const { previousAt, nextAt } = await db
+    .selectNoFrom([
+      validReadings.where('at', '<', range.from).orderBy('at', 'desc').as('previousAt'),
+      validReadings.where('at', '>', range.to).orderBy('at').as('nextAt'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { from: previousAt ?? monitoringWindow.from, to: nextAt ?? monitoringWindow.to };
+}
+
+/** The total duration of the sensor's runs, each clipped to `range`. */
+async function sumOutOfBandSeconds(
+  { db }: Context,
+  sensorKey: number,
+  { from, to }: TimeRange,
+): Promise<number> {
+  const duration = sql`sum(least(last_at, ${to}) - greatest(started_at, ${from}))`;
+
+  const { seconds } = await db
+    .selectFrom('runs')
+    .select(sql<number | null>`date_part('epoch', ${duration})`.as('seconds'))
+    .where('sensorKey', '=', sensorKey)
+    .where('startedAt', '<=', to)
+    .where('lastAt', '>=', from)
+    .executeTakeFirstOrThrow();
+  return seconds ?? 0;
+}
+
+async function loadSensorSeries(
+  context: Context,
+  sensor: RecordSensor,
+  options: SeriesOptions,
+): Promise<SensorSeries> {
+  const { key: sensorKey, sensorId } = sensor;
+  const { tempBand, monitoringWindow, range, bucketMs } = options;
+  const slices = await loadReadingSlices(context, { ...options, sensorKey });
+  const outerRange = await findOuterRange(context, sensorKey, options);
+  const outOfBandSeconds = await sumOutOfBandSeconds(context, sensorKey, range);
+  const plateaus = await findPlateaus(context, [{ sensor, from: monitoringWindow.from }]);
+  const suspectPeriods = plateaus.filter((plateau) => isSuspectPlateau(plateau, tempBand));
+
+  return buildSensorSeries(
+    { ...slices, sensorId, outerRange, outOfBandSeconds, suspectPeriods },
+    range,
+    bucketMs,
+  );
+}
+
+/** `query` defaults to every sensor and the whole monitoring window. */
+export async function getTemperatureRecord(
+  context: Context,
+  order: OrderRow,
+  query: TemperatureRecordQuery = {},
+): Promise<TemperatureRecord> {
+  if (query.from && query.to && query.from > query.to) {
+    throw new ApiError('invalid_request', `from (${query.from}) is after to (${query.to})`);
+  }
+
+  const { tempBand } = order;
+  const { sensors, monitoringWindow } = await getMonitoredSensors(context, order);
+  const selectedSensors = sensors.filter(
+    ({ sensorId }) => query.sensorId === undefined || sensorId === query.sensorId,
+  );
+  const range = clampRange(query, monitoringWindow);
+  const bucketMs = computeBucketMs(range, selectedSensors.length);
+  const loadSeries = (sensor: RecordSensor): Promise<SensorSeries> =>
+    loadSensorSeries(context, sensor, { tempBand, monitoringWindow, range, bucketMs });
+
+  const series: SensorSeries[] = [];
+  for (const batch of chunk(selectedSensors, MAX_CONCURRENT_SENSORS)) {
+    series.push(...(await Promise.all(batch.map(loadSeries))));
+  }
+  return { tempBand, range, series };
+}

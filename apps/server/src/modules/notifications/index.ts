@@ -1,0 +1,5 @@
+export { messagesFeature } from './messages/feature';
+export { markAlertMessagesRead } from './messages/inbox';
+export { sendMessage, sendMessages, type OutgoingMessage } from './messages/messages';
+export { getAlertSettings, updateAlertSettings } from './settings/alert-settings';
+export { confirmSecondContact, sendSecondContactCode } from './settings/second-contact';

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AlertSettings, Message, MessageType } from '@coldchain/contract';
+import { TOPIC_BY_MESSAGE_TYPE } from '@coldchain/domain';
+import { sql } from 'kysely';
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
+
+import type { Context } from '../../../platform/context';
+import { isAnyOf, toRecordSet } from '../../../platform/database/rows';
+import type { Tables } from '../../../platform/database/tables';
+import { publishShipperEvents } from '../../../platform/events/publish';
+
+declare module '../../../platform/database/tables' {
+  interface Tables {
+    messages: Message & { userId: string };
+    messageCounters: { userId: string; lastSeq: number };
+  }
+}
+
+export interface OutgoingMessage {
+  order: { id: string; userId: string; number: string };
+  type: MessageType;
+  details: Message['details'];
+}
+
+/**
+ * Reserves `countsByUserId` numbers, and returns each shipper's number before them. The counter rows
+ * stay locked until commit, so a shipper's messages commit in `seq` order.
+ */
+async function allocateSeqs(
+  { db }: Context,
+  countsByUserId: Record<string, number>,
+): Promise<Map<string, number>> {
+  // Inserting in key order prevents deadlocks between concurrent batches.
+  const { rows } = await sql<Tables['messageCounters']>`
+    insert into message_counters (user_id, last_seq)
+    select key::uuid, value::integer from json_each_text(${JSON.stringify(countsByUserId)})
+    order by key
+    on conflict (user_id) do update set last_seq = message_counters.last_seq + excluded.last_seq
+    returning user_id, last_seq
+  `.execute(db);
+  return new Map(
+    rows.map(({ userId, lastSeq }) => [userId, lastSeq - (countsByUserId[userId] ?? 0)]),
+  );
+}
+
+function isMuted(type: MessageType, settings: AlertSettings | undefined): boolean {
+  const topic = TOPIC_BY_MESSAGE_TYPE[type];
+  return topic !== null && settings?.[`${topic}Enabled`] === false;
+}
+
+/** Stores each message for its order's shipper, and pushes it when `transaction` commits. */
+export async function sendMessages(
+  transaction: Context,
+  outgoingMessages: OutgoingMessage[],
+): Promise<void> {
+  const { db, clock } = transaction;
+  const messagesByUserId = groupBy(outgoingMessages, ({ order }) => order.userId);
+  const settings = await db
+    .selectFrom('alertSettings')
+    .selectAll()
+    .where(isAnyOf('userId', Object.keys(messagesByUserId)))
+    .execute();
+  const settingsByUserId = keyBy(settings, 'userId');
+  const previousSeqs = await allocateSeqs(transaction, mapValues(messagesByUserId, 'length'));
+
+  const rows = Object.entries(messagesByUserId).flatMap(([userId, messages]) =>
+    messages.map(({ order, type, details }, index): Tables['messages'] => ({
+      userId,
+      id: randomUUID(),
+      seq: (previousSeqs.get(userId) ?? 0) + index + 1,
+      type,
+      orderId: order.id,
+      orderNumber: order.number,
+      createdAt: clock.now(),
+      readAt: null,
+      muted: isMuted(type, settingsByUserId[userId]),
+      details,
+    })),
+  );
+
+  await sql`insert into messages select * from ${toRecordSet('messages', rows)}`.execute(db);
+  await publishShipperEvents(
+    db,
+    rows.map(({ userId, ...message }) => ({ userId, event: { type: 'message', message } })),
+  );
+}
+
+export function sendMessage(
+  transaction: Context,
+  order: OutgoingMessage['order'],
+  type: MessageType,
+  details: Message['details'] = {},
+): Promise<void> {
+  return sendMessages(transaction, [{ order, type, details }]);
+}

@@ -1,0 +1,44 @@
+/** Codes and rate limits are outside a shipper's rows, so these use cases take `serverContext`. */
+import { ApiError, type AlertSettings } from '@coldchain/contract';
+import { DAY, HOUR } from '@coldchain/domain';
+
+import type { Context, ShipperContext } from '../../../platform/context';
+import type { RateLimit } from '../../../platform/rate-limit';
+import { consumeSmsCode, getProfile, sendSmsCode } from '../../identity';
+import { updateAlertSettings } from './alert-settings';
+
+/** Below the limits per number, so that a shipper cannot exhaust a contact's sign-in codes. */
+const CODE_LIMITS_PER_SHIPPER: RateLimit[] = [
+  { maxCount: 4, windowMs: HOUR },
+  { maxCount: 6, windowMs: DAY },
+];
+
+/** Includes `userId`, so that a code is valid only for the shipper who requested it. */
+function getCodePurpose({ userId }: ShipperContext): string {
+  return `second_contact ${userId}`;
+}
+
+export async function sendSecondContactCode(
+  context: ShipperContext,
+  serverContext: Context,
+  { phone, clientAddress }: { phone: string; clientAddress: string },
+): Promise<{ resendAfterSeconds: number }> {
+  const profile = await getProfile(context);
+  if (phone === profile.phone) {
+    throw new ApiError('invalid_request', "phone must differ from the shipper's own number");
+  }
+
+  const purpose = getCodePurpose(context);
+  return sendSmsCode(serverContext, { phone, purpose }, clientAddress, {
+    [`sms-code ${purpose}`]: CODE_LIMITS_PER_SHIPPER,
+  });
+}
+
+export async function confirmSecondContact(
+  context: ShipperContext,
+  serverContext: Context,
+  { phone, code }: { phone: string; code: string },
+): Promise<AlertSettings> {
+  await consumeSmsCode(serverContext, { phone, purpose: getCodePurpose(context) }, code);
+  return updateAlertSettings(context, { secondContactPhone: phone });
+}

@@ -1,0 +1,42 @@
+import { createFormatter } from '@coldchain/presentation';
+
+import { createTranslator } from '../strings';
+import { drawExcursions, drawOtherAlerts } from './alert-sections';
+import { drawChart } from './chart-section';
+import { CONTENT_WIDTH, drawHeading, drawParagraph, setTextStyle, type Pdf } from './document';
+import { drawReceipts } from './receipts-section';
+import { drawFaults, drawGaps, drawStatistics, drawSuspectPeriods } from './record-sections';
+import { renderDocument } from './render-document';
+import type { Report, ReportData } from './report';
+import { drawRoute, drawShipment, drawVerdict } from './summary-sections';
+
+function drawDefinitions(pdf: Pdf, { t }: Report): void {
+  const text = t('definitionsText');
+  const height = setTextStyle(pdf, 'caption').heightOfString(text, { width: CONTENT_WIDTH });
+  drawHeading(pdf, t('definitions'), height);
+  drawParagraph(pdf, 'caption', text);
+}
+
+const SECTIONS: ((pdf: Pdf, report: Report) => void)[] = [
+  drawVerdict,
+  drawShipment,
+  drawRoute,
+  drawChart,
+  drawStatistics,
+  drawExcursions,
+  drawOtherAlerts,
+  drawGaps,
+  drawFaults,
+  drawSuspectPeriods,
+  drawDefinitions,
+  drawReceipts,
+];
+
+export function renderReport(data: ReportData): Promise<Buffer> {
+  const t = createTranslator(data.language);
+  const report = { ...data, t, formatter: createFormatter(data.language) };
+
+  return renderDocument({ ...report, title: t('title') }, (pdf) => {
+    for (const drawSection of SECTIONS) drawSection(pdf, report);
+  });
+}

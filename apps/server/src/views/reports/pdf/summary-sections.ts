@@ -1,0 +1,99 @@
+import {
+  formatBandLimits,
+  getRangeSeconds,
+  getRecordVerdict,
+  hasMissingData,
+  type Address,
+  type RecordVerdict,
+  type SensorStatistics,
+} from '@coldchain/domain';
+import { formatNumber } from '@coldchain/presentation';
+import compact from 'lodash/compact';
+import filter from 'lodash/filter';
+import map from 'lodash/map';
+import sumBy from 'lodash/sumBy';
+
+import { drawHeading, drawNotice, type Pdf, type Tone } from './document';
+import { formatMinute, MISSING_VALUE, type Report } from './report';
+import { drawRow, drawTable, layOutRow } from './table';
+
+const VERDICT_TONES: Record<RecordVerdict, Tone> = {
+  in_band: 'success',
+  out_of_band: 'danger',
+  incomplete: 'warning',
+  no_readings: 'warning',
+};
+
+export function drawVerdict(pdf: Pdf, { order, record, excursions, t }: Report): void {
+  if (!order.unloadedAt) {
+    const detail = t('underWayDetail', { time: formatMinute(record.range.to) });
+    drawNotice(pdf, 'primary', t('underWay'), detail);
+  }
+
+  const formatTotal = (field: keyof SensorStatistics): string =>
+    formatNumber(sumBy(record.series, ({ statistics }) => statistics[field] ?? 0));
+  const counts = t('counts', {
+    readingCount: formatTotal('readingCount'),
+    outOfBandCount: formatTotal('outOfBandCount'),
+    excursionCount: formatNumber(excursions.currentCount),
+    gapCount: formatTotal('gapCount'),
+    faultCount: formatTotal('faultCount'),
+  });
+  const suspectSensorIds = map(filter(record.series, 'suspectPeriods'), 'sensorId');
+  const details = compact([
+    record.series.length > 0 && counts,
+    suspectSensorIds.length > 0 && t('suspectSensors', { sensors: suspectSensorIds.join(', ') }),
+    hasMissingData(record) && t('unknownTemperature'),
+  ]);
+
+  const verdict = getRecordVerdict(record);
+  drawNotice(pdf, VERDICT_TONES[verdict], t(verdict), details.join('\n'));
+}
+
+export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report): void {
+  const { tempBand, vehicleLengthM: lengthM } = order;
+  const vehicle = compact([order.plate, lengthM && t('vehicleLength', { lengthM })]).join(' · ');
+  const load = t('loadValue', {
+    weight: formatter.formatWeight(order.weightKg),
+    volume: formatNumber(order.volumeM3),
+    pieces: formatNumber(order.pieces),
+  });
+  const band = `${t(tempBand)} ${formatBandLimits(tempBand)}`;
+  const monitoredTime = formatter.formatDuration(getRangeSeconds(record.range));
+
+  const fieldColumns = [{ weight: 3, style: 'caption' }, { weight: 7 }] as const;
+  const rows = [
+    [t('goods'), t(order.goodsCategory), t('service'), t(order.serviceType)],
+    [t('load'), load, t('vehicle'), vehicle],
+    [t('targetRange'), band, t('driver'), order.driverName ?? MISSING_VALUE],
+    [t('monitoredTime'), monitoredTime, t('reference'), order.reference ?? MISSING_VALUE],
+  ].map((texts) => layOutRow(pdf, [...fieldColumns, ...fieldColumns], texts));
+
+  drawHeading(pdf, t('shipment'), sumBy(rows, 'height'));
+  for (const row of rows) drawRow(pdf, row);
+}
+
+export function drawRoute(pdf: Pdf, report: Report): void {
+  const { order, t, formatter } = report;
+  const formatAddress = (address: Address): string =>
+    `${formatter.formatRegion(address)} · ${address.text}`;
+
+  drawTable(pdf, report, {
+    title: t('route'),
+    columns: [
+      { header: t('location'), weight: 15, style: 'strong' },
+      { header: t('address'), weight: 49 },
+      { header: t('arrivedAt'), weight: 18 },
+      { header: t('handledAt'), weight: 18 },
+    ],
+    rows: [
+      [t('pickup'), formatAddress(order.pickup), MISSING_VALUE, formatMinute(order.pickedUpAt)],
+      ...order.stops.map(({ seq, address, arrivedAt, unloadedAt }) => [
+        formatter.formatStop(seq, order.stops.length),
+        formatAddress(address),
+        formatMinute(arrivedAt),
+        formatMinute(unloadedAt),
+      ]),
+    ],
+  });
+}

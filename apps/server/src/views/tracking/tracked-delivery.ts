@@ -1,0 +1,72 @@
+import {
+  arrivalFields,
+  destinationFields,
+  type Conditions,
+  type TrackedDelivery,
+} from '@coldchain/contract';
+import { isOnBoard, type TemperatureRecord } from '@coldchain/domain';
+
+import { getOrderRow, getStop, type OrderRow } from '../../modules/booking';
+import { listReceipts } from '../../modules/dispatch';
+import {
+  getConditions,
+  getTemperatureRecord,
+  type ArrivalEstimator,
+  type TrackingContext,
+} from '../../modules/monitoring';
+import { pickFields } from '../../platform/database/rows';
+import { isAtOtherAddress } from './position-visibility';
+
+/** The position is withheld at the pickup and at other stops, where it would reveal an address. */
+async function getVisibleConditions(
+  context: TrackingContext,
+  order: OrderRow,
+): Promise<Conditions> {
+  const isDelivered = getStop(order, context.stopSeq).unloadedAt !== null;
+  if (!isOnBoard(order.status) || isDelivered) return { latestReadings: [], position: null };
+
+  const { position, ...sensorConditions } = await getConditions(context, order.id);
+  const isPositionVisible =
+    position !== null &&
+    order.status === 'in_transit' &&
+    !isAtOtherAddress(order, context.stopSeq, position);
+  return { ...sensorConditions, position: isPositionVisible ? position : null };
+}
+
+export async function getTrackedDelivery(
+  context: TrackingContext,
+  estimateOrderArrivals: ArrivalEstimator,
+): Promise<TrackedDelivery> {
+  const order = await getOrderRow(context, context.orderId);
+  const { seq, address, arrivedAt, unloadedAt } = getStop(order, context.stopSeq);
+
+  const [conditions, estimates, receipts] = await Promise.all([
+    getVisibleConditions(context, order),
+    arrivedAt ? [] : estimateOrderArrivals(context, order),
+    listReceipts(context, order.id),
+  ]);
+  const estimate = estimates.find(({ stopSeq }) => stopSeq === seq);
+
+  return {
+    orderNumber: order.number,
+    status: unloadedAt ? 'unloaded' : order.status,
+    destination: pickFields(address, destinationFields),
+    plate: order.status === 'cancelled' ? null : order.plate,
+    pickedUpAt: order.pickedUpAt,
+    arrivedAt,
+    unloadedAt,
+    arrival: estimate ? pickFields(estimate, arrivalFields) : null,
+    tempBand: order.tempBand,
+    ...conditions,
+    receipt: receipts.find(({ stopSeq }) => stopSeq === seq) ?? null,
+  };
+}
+
+/** For a consignee, the monitoring window ends when their own stop is unloaded. */
+export async function getTrackedTemperature(context: TrackingContext): Promise<TemperatureRecord> {
+  const order = await getOrderRow(context, context.orderId);
+  return getTemperatureRecord(context, {
+    ...order,
+    unloadedAt: getStop(order, context.stopSeq).unloadedAt,
+  });
+}

@@ -1,0 +1,29 @@
+import { ENDPOINTS } from '@coldchain/contract';
+
+import type { EndpointsByWorkload } from './platform/http/workload-scheduler';
+
+/** The endpoints whose cost grows with a user's data. Their requests wait in a queue. */
+export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
+  query: [
+    ENDPOINTS.getExcursionHistory,
+    ENDPOINTS.getInvoicePdf,
+    ENDPOINTS.getReceiptImage,
+    ENDPOINTS.getStatementTotals,
+    ENDPOINTS.getTemperatureCsv,
+    ENDPOINTS.getTemperatureRecord,
+    ENDPOINTS.getTrackedReceiptImage,
+    ENDPOINTS.getTrackedTemperature,
+    ENDPOINTS.listInvoiceableMonths,
+    ENDPOINTS.listInvoiceableOrders,
+    ENDPOINTS.listInvoiceOrders,
+    ENDPOINTS.listInvoiceOrdersForOperations,
+  ],
+  file: [
+    ENDPOINTS.getReceiptPdf,
+    ENDPOINTS.getStatementWorkbook,
+    ENDPOINTS.getTemperatureReport,
+    ENDPOINTS.getTrackedReceiptPdf,
+    ENDPOINTS.issueInvoice,
+    ENDPOINTS.uploadReceipt,
+  ],
+};

@@ -1,0 +1,184 @@
+/** The SQL searches over `vacancies` and `vehicle_searches` agree with the domain's rules. */
+import {
+  CITY_CODES,
+  createCarrier,
+  createMatchedShipment,
+  createShipmentInTransit,
+  registerVehicle,
+  signInShipper,
+} from '@coldchain/dev-server';
+import {
+  addMs,
+  canReceiveOffer,
+  computeHaversineKm,
+  HOUR,
+  rankVehicles,
+  SEARCH_RADII_KM,
+  TEMP_BANDS,
+  VEHICLE_LENGTHS_M,
+} from '@coldchain/domain';
+import fc from 'fast-check';
+import map from 'lodash/map';
+import uniq from 'lodash/uniq';
+import { expect } from 'vitest';
+
+import { getOrderRow } from '../../src/modules/booking/orders/read-order';
+import { findBestVehicleIds } from '../../src/modules/dispatch/matching/find-vehicles';
+import { loadVehicles } from '../../src/modules/dispatch/matching/vacancies';
+import {
+  buildVehicleSearch,
+  findWaitingOrderId,
+  saveVehicleSearch,
+} from '../../src/modules/dispatch/matching/vehicle-searches';
+import { queryRows } from '../support/database';
+import { sharedStackTest, START_TIME } from '../support/fixtures';
+import { bookOrders, fillOfferSlots } from '../support/offers';
+
+const IDLE_VEHICLE_COUNT = 200;
+const LOADED_VEHICLE_COUNT = 16;
+
+/** Within `maxDegrees` of Shanghai in each direction. */
+function definePoint(maxDegrees) {
+  const offset = fc
+    .noBias(fc.integer({ min: -1e6, max: 1e6 }))
+    .map((value) => (value / 1e6) * maxDegrees);
+  return fc.record({
+    lat: offset.map((degrees) => 31.2 + degrees),
+    lng: offset.map((degrees) => 121.5 + degrees),
+  });
+}
+
+const point = fc.oneof(...[0, 0.6, 3, 11].map(definePoint));
+
+const vehicleFields = fc.record({
+  lengthM: fc.constantFrom(...VEHICLE_LENGTHS_M),
+  coldestBand: fc.constantFrom(...TEMP_BANDS),
+  payloadKg: fc.constantFrom(1200, 8000, 30_000),
+  volumeM3: fc.constantFrom(16, 35, 90),
+  available: fc.constantFrom(true, true, false),
+  location: point.map((location) => ({ ...location, datum: 'bd09' })),
+});
+
+/** The default shipment's window is hours 1 to 8. */
+const pickupWindow = fc.constantFrom([1, 8], [2, 3], [3, 9], [8, 9]).map(([start, end]) => ({
+  windowStart: addMs(START_TIME, start * HOUR),
+  windowEnd: addMs(START_TIME, end * HOUR),
+}));
+
+const orderFields = fc
+  .record({
+    vehicleLengthM: fc.option(fc.constantFrom(...VEHICLE_LENGTHS_M), { freq: 2 }),
+    tempBand: fc.constantFrom('frozen', 'frozen', ...TEMP_BANDS),
+    weightKg: fc.constantFrom(1200, 4000, 4001, 30_000),
+    volumeM3: fc.constantFrom(16, 20, 20.1, 90),
+    pickup: point,
+    window: pickupWindow,
+    stopCityCode: fc.constantFrom(CITY_CODES.hangzhou, CITY_CODES.hangzhou, CITY_CODES.nanjing),
+  })
+  .map(({ window, stopCityCode, ...fields }) => ({
+    ...fields,
+    ...window,
+    serviceType: fields.vehicleLengthM ? 'dedicated' : 'consolidated',
+    cityCodes: [CITY_CODES.shanghai, stopCityCode],
+  }));
+
+/** Leaves available vehicles that are half full: mostly shared, but also dedicated or departed. */
+async function registerLoadedVehicles(stack, shipper) {
+  const shipments = [
+    await createMatchedShipment(stack, { shipper }),
+    await createShipmentInTransit(stack, { shipper, serviceType: 'consolidated' }),
+  ];
+  for (const window of fc.sample(pickupWindow, LOADED_VEHICLE_COUNT - shipments.length)) {
+    const options = { shipper, serviceType: 'consolidated', ...window };
+    shipments.push(await createMatchedShipment(stack, options));
+  }
+
+  for (const { carrier, order } of shipments)
+    await registerVehicle(carrier, { plate: order.plate });
+  return shipments[0].order.id;
+}
+
+const test = sharedStackTest.extend({
+  /** Some of the `vehicles` are at the limit of offers, for one shipper or for all. */
+  fleet: [
+    async ({ stack }, use) => {
+      const { context } = stack.server;
+      const shipper = await signInShipper(stack);
+      const baseOrder = await getOrderRow(context, await registerLoadedVehicles(stack, shipper));
+      const carrier = await createCarrier(stack);
+      for (const fields of fc.sample(vehicleFields, IDLE_VEHICLE_COUNT))
+        await registerVehicle(carrier, fields);
+      await fillOfferSlots(stack);
+      await bookOrders(stack, shipper, 25);
+      await stack.server.worker.drain();
+      const vehicleIds = map(await queryRows(stack, 'select id from vehicles'), 'id');
+      const vehicles = await loadVehicles(context, vehicleIds);
+
+      const orderSearch = fc
+        .record({
+          fields: orderFields,
+          userId: fc.constantFrom(...uniq(vehicles.flatMap(({ offerUserIds }) => offerUserIds))),
+          maxRadiusKm: fc.constantFrom(...SEARCH_RADII_KM),
+          excludedVehicleIds: fc.subarray(vehicleIds, { maxLength: 50 }),
+          vehicleCount: fc.integer({ min: 1, max: 3 }),
+        })
+        .map(({ fields, userId, ...overrides }) => {
+          const order = { ...baseOrder, ...fields, userId };
+          return { order, search: { ...buildVehicleSearch(order, []), ...overrides } };
+        });
+      await use({ vehicles, orderSearch });
+    },
+    { scope: 'file' },
+  ],
+});
+
+function isCandidate(vehicle, { order, search }, radiusKm = search.maxRadiusKm) {
+  return (
+    canReceiveOffer(vehicle, order) &&
+    !search.excludedVehicleIds.includes(vehicle.id) &&
+    computeHaversineKm(vehicle, order.pickup) <= Math.min(radiusKm, search.maxRadiusKm)
+  );
+}
+
+test('an order finds the best-ranked candidates of the smallest radius', async ({
+  stack,
+  fleet: { vehicles, orderSearch },
+}) => {
+  await fc.assert(
+    fc.asyncProperty(orderSearch, async ({ order, search }) => {
+      const candidates = SEARCH_RADII_KM.map((radiusKm) =>
+        vehicles.filter((vehicle) => isCandidate(vehicle, { order, search }, radiusKm)),
+      ).find(({ length }) => length > 0);
+      const expected = rankVehicles(candidates ?? [], order.pickup).slice(0, search.vehicleCount);
+
+      expect(await findBestVehicleIds(stack.server.context, search)).toEqual(map(expected, 'id'));
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('a vehicle finds a waiting order exactly if it is a candidate', async ({
+  stack,
+  fleet: { vehicles, orderSearch },
+}) => {
+  const { context } = stack.server;
+  const vehiclesInUse = vehicles.filter(
+    ({ activeOrders, offerUserIds }) => activeOrders.length + offerUserIds.length > 0,
+  );
+  const anyVehicle = fc.oneof(fc.constantFrom(...vehicles), {
+    arbitrary: fc.constantFrom(...vehiclesInUse),
+    weight: 3,
+  });
+  await queryRows(stack, 'delete from vehicle_searches');
+
+  await fc.assert(
+    fc.asyncProperty(orderSearch, anyVehicle, async ({ order, search }, vehicle) => {
+      await saveVehicleSearch(context, search);
+
+      const orderId = await findWaitingOrderId(context, vehicle);
+
+      expect(orderId).toBe(isCandidate(vehicle, { order, search }) ? order.id : undefined);
+    }),
+    { numRuns: 1500 },
+  );
+});

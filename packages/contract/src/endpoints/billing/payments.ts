@@ -1,0 +1,83 @@
+import { PAYMENT_FAILURES, PAYMENT_STATES } from '@coldchain/domain';
+
+import type { EndpointTable } from '../../endpoint';
+import {
+  definePage,
+  fenField,
+  idField,
+  instantField,
+  pageQueryFields,
+  stringField,
+} from '../../fields';
+import { allowMissing, allowNull, defineEnum, defineObject, type Infer } from '../../schema';
+import { orderParamsSchema } from '../booking/orders';
+
+export const paymentFields = {
+  id: idField,
+  orderId: idField,
+  orderNumber: stringField,
+  state: defineEnum(PAYMENT_STATES),
+  failure: allowNull(defineEnum(PAYMENT_FAILURES)),
+  amountFen: fenField.description('The amount requested'),
+  paidFen: allowNull(fenField.description('The amount that the gateway collected')),
+  providerRef: stringField,
+  payUrl: stringField,
+  createdAt: instantField,
+  paidAt: allowNull(instantField),
+  refundedAt: allowNull(instantField),
+};
+
+const paymentSchema = defineObject(paymentFields);
+export type Payment = Infer<typeof paymentSchema>;
+
+const startedPaymentSchema = defineObject({
+  ...paymentFields,
+  appPayUrl: stringField.description(
+    'The same checkout as `payUrl`, but it returns the payer to the phone app',
+  ),
+});
+export type StartedPayment = Infer<typeof startedPaymentSchema>;
+
+export const paymentEndpoints = {
+  startPayment: {
+    summary:
+      'Start paying an unloaded order. Returns the pending payment, or replaces it if an account has failed to pay it.',
+    method: 'POST',
+    path: '/v1/orders/:orderId/payments',
+    access: 'shipper',
+    params: orderParamsSchema,
+    reply: startedPaymentSchema,
+  },
+  confirmPayment: {
+    summary: 'Query the gateway for the result of a payment, and settle the order if it is paid',
+    method: 'POST',
+    path: '/v1/payments/:paymentId/confirm',
+    access: 'shipper',
+    params: defineObject({ paymentId: idField }),
+    reply: paymentSchema,
+  },
+  listPayments: {
+    summary: "List the shipper's payments, newest first",
+    method: 'GET',
+    path: '/v1/payments',
+    access: 'shipper',
+    query: defineObject({ orderId: allowMissing(idField), ...pageQueryFields }),
+    reply: definePage(paymentSchema),
+  },
+  getPaymentReturnPage: {
+    summary: 'Get the page that opens an order in the phone app after its checkout',
+    method: 'GET',
+    path: '/v1/orders/:orderId/payment-return',
+    access: 'guest',
+    params: orderParamsSchema,
+    produces: ['text/html'],
+  },
+  receivePaymentCallback: {
+    summary: "Receive the payment gateway's signed callback",
+    method: 'POST',
+    path: '/v1/payment-callbacks',
+    access: 'guest',
+    consumes: ['application/x-www-form-urlencoded'],
+    produces: ['text/plain'],
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,50 @@
+import { LANGUAGES, MONTH_PATTERN, type Month, type StatementTotals } from '@coldchain/domain';
+
+import type { EndpointTable } from '../../endpoint';
+import { countField, fenField, stringField } from '../../fields';
+import { defineEnum, defineObject, type Schema } from '../../schema';
+import { quoteFields } from '../booking/quotes';
+
+export const XLSX_CONTENT_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+export const monthField: Schema<Month> = stringField
+  .pattern(MONTH_PATTERN, 'YYYY-MM')
+  .description('A month in China Standard Time, such as 2027-02');
+
+/** A sum over many orders, which can exceed the maximum of one amount. */
+export const totalFenField = fenField.max(Number.MAX_SAFE_INTEGER);
+
+const monthParamsSchema = defineObject({ month: monthField });
+
+const statementTotalsSchema: Schema<StatementTotals> = defineObject({
+  orderCount: countField,
+  priceLines: quoteFields.priceLines,
+  paidFen: totalFenField,
+  refundedFen: totalFenField,
+  netFen: totalFenField.min(Number.MIN_SAFE_INTEGER).description('Paid minus refunded'),
+  invoiceIssuedFen: totalFenField,
+  invoiceSubmittedFen: totalFenField,
+  uninvoicedFen: totalFenField,
+});
+
+export const statementEndpoints = {
+  getStatementTotals: {
+    summary: "Get the totals of a month's payments, refunds and settled orders",
+    method: 'GET',
+    path: '/v1/statements/:month',
+    access: 'shipper',
+    params: monthParamsSchema,
+    reply: statementTotalsSchema,
+  },
+  getStatementWorkbook: {
+    summary: "Get a month's statement as an .xlsx file",
+    method: 'GET',
+    path: '/v1/statements/:month/workbook',
+    access: 'shipper',
+    params: monthParamsSchema,
+    query: defineObject({ language: defineEnum(LANGUAGES) }),
+    produces: [XLSX_CONTENT_TYPE],
+    maxRequestsPerMinute: 30,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,138 @@
+import { GOODS_CATEGORIES, MATCH_NOTICES, MAX_STOPS, ORDER_STATUSES } from '@coldchain/domain';
+
+import type { EndpointTable } from '../../endpoint';
+import {
+  booleanField,
+  countField,
+  defineText,
+  fenField,
+  idField,
+  instantField,
+  stringField,
+} from '../../fields';
+import { allowNull, defineEnum, defineList, defineObject, type Infer } from '../../schema';
+import { addressInputSchema, namedAddressSchema } from './places';
+import { defineStopList, pricingFields, quoteFields } from './quotes';
+
+export const MAX_PIECES = 1_000_000;
+
+export const orderStatusField = defineEnum(ORDER_STATUSES);
+export const matchNoticeField = defineEnum(MATCH_NOTICES);
+export const referenceField = allowNull(defineText(60));
+/** Stops are numbered from 1 in delivery order. */
+export const stopSeqField = countField.min(1).max(MAX_STOPS.dedicated);
+
+export const windowFields = { windowStart: instantField, windowEnd: instantField };
+export const goodsFields = {
+  goodsCategory: defineEnum(GOODS_CATEGORIES),
+  pieces: countField.min(1).max(MAX_PIECES),
+};
+
+export const orderParamsSchema = defineObject({ orderId: idField });
+export const stopParamsSchema = defineObject({ orderId: idField, seq: stopSeqField });
+
+const orderRequestSchema = defineObject({
+  requestId: idField.description('Chosen by the client. A repeat returns the first order.'),
+  ...pricingFields,
+  ...goodsFields,
+  ...windowFields,
+  pickup: addressInputSchema,
+  stops: defineStopList(addressInputSchema),
+  reference: referenceField,
+  couponId: allowNull(idField),
+  expectedTotalFen: fenField.description('The price that the shipper saw, net of the coupon'),
+});
+export type OrderRequest = Infer<typeof orderRequestSchema>;
+
+export const stopSchema = defineObject({
+  seq: stopSeqField,
+  address: namedAddressSchema,
+  arrivedAt: allowNull(instantField),
+  unloadedAt: allowNull(instantField),
+});
+export type Stop = Infer<typeof stopSchema>;
+
+export const orderFields = {
+  id: idField,
+  number: stringField,
+  reference: referenceField,
+  status: orderStatusField,
+  matchNotice: allowNull(matchNoticeField),
+  hasException: booleanField,
+  ...pricingFields,
+  ...goodsFields,
+  ...windowFields,
+  pickup: namedAddressSchema,
+  stops: defineList(stopSchema),
+  ...quoteFields,
+  couponId: allowNull(idField),
+  quoteFen: fenField.description('The sum of `priceLines`: net of the coupon, with raises'),
+  finalFen: allowNull(fenField),
+  carrierId: allowNull(idField),
+  driverName: allowNull(stringField),
+  driverPhone: allowNull(stringField),
+  plate: allowNull(stringField),
+  receiptCount: countField,
+  invoiceId: allowNull(idField),
+  timeline: defineList(defineObject({ status: orderStatusField, at: instantField })),
+  pickedUpAt: allowNull(instantField),
+  unloadedAt: allowNull(instantField),
+  createdAt: instantField,
+  updatedAt: instantField,
+};
+
+const orderSchema = defineObject(orderFields);
+export type Order = Infer<typeof orderSchema>;
+
+export const orderEndpoints = {
+  bookOrder: {
+    summary: 'Submit an order',
+    method: 'POST',
+    path: '/v1/orders',
+    access: 'shipper',
+    body: orderRequestSchema,
+    reply: orderSchema,
+  },
+  lookUpOrder: {
+    summary: 'Find the order that a submission created. `order` is null if there is none yet.',
+    method: 'GET',
+    path: '/v1/order-lookup',
+    access: 'shipper',
+    query: defineObject({ requestId: idField }),
+    reply: defineObject({ order: allowNull(orderSchema) }),
+  },
+  getOrder: {
+    summary: 'Get an order',
+    method: 'GET',
+    path: '/v1/orders/:orderId',
+    access: 'shipper',
+    params: orderParamsSchema,
+    reply: orderSchema,
+  },
+  cancelOrder: {
+    summary: 'Cancel an order before pickup and release its coupon',
+    method: 'POST',
+    path: '/v1/orders/:orderId/cancel',
+    access: 'shipper',
+    params: orderParamsSchema,
+    reply: orderSchema,
+  },
+  raiseOffer: {
+    summary: 'Offer carriers more for an order that is unmatched after two hours',
+    method: 'POST',
+    path: '/v1/orders/:orderId/raises',
+    access: 'shipper',
+    params: orderParamsSchema,
+    body: defineObject({ amountFen: fenField.min(1) }),
+    reply: orderSchema,
+  },
+  rescheduleOrder: {
+    summary: 'Set a new pickup window for an order whose window passed unmatched',
+    method: 'PUT',
+    path: '/v1/orders/:orderId/window',
+    access: 'shipper',
+    params: orderParamsSchema,
+    body: defineObject(windowFields),
+    reply: orderSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,77 @@
+import {
+  MAX_STOPS,
+  MAX_WEIGHT_KG,
+  PRICE_LINE_KINDS,
+  SERVICE_TYPES,
+  TEMP_BANDS,
+  VEHICLE_LENGTHS_M,
+} from '@coldchain/domain';
+
+import type { EndpointTable } from '../../endpoint';
+import { booleanField, countField, defineText, fenField, numberField } from '../../fields';
+import {
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+  type Schema,
+} from '../../schema';
+import { placeInputSchema } from './places';
+
+export const MAX_VOLUME_M3 = 1000;
+
+export const serviceTypeField = defineEnum(SERVICE_TYPES);
+export const tempBandField = defineEnum(TEMP_BANDS);
+export const vehicleLengthField = defineEnum(VEHICLE_LENGTHS_M);
+export const weightField = numberField.greater(0).max(MAX_WEIGHT_KG);
+export const volumeField = numberField.greater(0).max(MAX_VOLUME_M3);
+export const warehouseFields = { name: defineText(100), appointmentNo: defineText(60) };
+
+export const loadFields = { tempBand: tempBandField, weightKg: weightField, volumeM3: volumeField };
+
+/** Everything besides the route that the price depends on. */
+export const pricingFields = {
+  serviceType: serviceTypeField,
+  ...loadFields,
+  vehicleLengthM: allowNull(vehicleLengthField),
+  declaredValueFen: allowNull(fenField),
+  receiptReturn: booleanField,
+  warehouseDelivery: allowNull(defineObject(warehouseFields)),
+};
+
+export const quoteFields = {
+  distanceKm: numberField,
+  durationSec: countField,
+  distanceEstimated: booleanField,
+  priceLines: defineList(
+    defineObject({ kind: defineEnum(PRICE_LINE_KINDS), amountFen: numberField.integer() }),
+  ),
+};
+
+export function defineStopList<Stop>(stop: Schema<Stop>): Schema<Stop[]> {
+  return defineList(stop).min(1).max(MAX_STOPS.dedicated);
+}
+
+const quoteRequestSchema = defineObject({
+  ...pricingFields,
+  pickup: placeInputSchema,
+  stops: defineStopList(placeInputSchema),
+});
+export type QuoteRequest = Infer<typeof quoteRequestSchema>;
+
+const quoteSchema = defineObject(quoteFields);
+export type Quote = Infer<typeof quoteSchema>;
+
+export const quoteEndpoints = {
+  createQuote: {
+    summary: 'Price a shipment, before any coupon',
+    method: 'POST',
+    path: '/v1/quotes',
+    access: 'guest',
+    acceptsShipperToken: true,
+    maxRequestsPerMinute: 300,
+    body: quoteRequestSchema,
+    reply: quoteSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,99 @@
+import type { EndpointTable } from '../../endpoint';
+import {
+  definePage,
+  fenField,
+  idField,
+  instantField,
+  numberField,
+  pageQueryFields,
+  stringField,
+} from '../../fields';
+import { allowNull, defineList, defineObject, type Infer } from '../../schema';
+import {
+  goodsFields,
+  orderParamsSchema,
+  orderStatusField,
+  stopParamsSchema,
+  stopSchema,
+  windowFields,
+} from '../booking/orders';
+import { namedAddressSchema } from '../booking/places';
+import { loadFields, pricingFields, serviceTypeField } from '../booking/quotes';
+
+/** What a carrier sees of an order before accepting it. */
+export const haulFields = {
+  serviceType: serviceTypeField,
+  ...loadFields,
+  ...goodsFields,
+  ...windowFields,
+  distanceKm: numberField,
+  offeredFen: fenField.description('The freight line plus any raises'),
+};
+
+export const tripFields = {
+  id: idField.description('The order id'),
+  number: stringField,
+  status: orderStatusField,
+  vehicleId: allowNull(idField),
+  ...haulFields,
+  receiptReturn: pricingFields.receiptReturn,
+  warehouseDelivery: pricingFields.warehouseDelivery,
+  pickup: namedAddressSchema,
+  stops: defineList(stopSchema),
+  updatedAt: instantField,
+};
+
+/** An accepted order as its carrier sees it. */
+export const tripSchema = defineObject(tripFields);
+export type Trip = Infer<typeof tripSchema>;
+
+export const tripEndpoints = {
+  listTrips: {
+    summary: "List the carrier's orders that are accepted and not yet unloaded",
+    method: 'GET',
+    path: '/v1/carrier/orders',
+    access: 'carrier',
+    query: defineObject(pageQueryFields),
+    reply: definePage(tripSchema),
+  },
+  getTrip: {
+    summary: "Get one of the carrier's orders",
+    method: 'GET',
+    path: '/v1/carrier/orders/:orderId',
+    access: 'carrier',
+    params: orderParamsSchema,
+    reply: tripSchema,
+  },
+  recordPickup: {
+    summary: 'Record that the goods are loaded. Temperature monitoring starts.',
+    method: 'POST',
+    path: '/v1/carrier/orders/:orderId/pickup',
+    access: 'carrier',
+    params: orderParamsSchema,
+    reply: tripSchema,
+  },
+  recordDeparture: {
+    summary: 'Record that the vehicle has left the pickup address',
+    method: 'POST',
+    path: '/v1/carrier/orders/:orderId/depart',
+    access: 'carrier',
+    params: orderParamsSchema,
+    reply: tripSchema,
+  },
+  recordArrival: {
+    summary: 'Record arrival at the next stop',
+    method: 'POST',
+    path: '/v1/carrier/orders/:orderId/stops/:seq/arrive',
+    access: 'carrier',
+    params: stopParamsSchema,
+    reply: tripSchema,
+  },
+  recordUnloading: {
+    summary: 'Record that a stop is unloaded. The last stop fixes the price and requests payment.',
+    method: 'POST',
+    path: '/v1/carrier/orders/:orderId/stops/:seq/unload',
+    access: 'carrier',
+    params: stopParamsSchema,
+    reply: tripSchema,
+  },
+} as const satisfies EndpointTable;

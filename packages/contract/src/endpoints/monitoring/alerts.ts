@@ -1,0 +1,75 @@
+import { ALERT_KINDS, type Alert } from '@coldchain/domain';
+
+import type { EndpointTable } from '../../endpoint';
+import {
+  booleanField,
+  defineText,
+  idField,
+  instantField,
+  numberField,
+  stringField,
+} from '../../fields';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+  type Schema,
+} from '../../schema';
+import { orderParamsSchema } from '../booking/orders';
+import { sensorIdField } from './telemetry';
+
+export const MAX_ACKNOWLEDGEMENT_NOTE_LENGTH = 200;
+export const MAX_ALERTS_PER_ACKNOWLEDGEMENT = 500;
+
+const alertFields = {
+  id: idField,
+  kind: defineEnum(ALERT_KINDS),
+  sensorId: allowNull(sensorIdField),
+  celsius: allowNull(numberField),
+  since: instantField,
+  late: booleanField.description('Detected from readings that arrived late'),
+};
+
+export const alertSchema: Schema<Alert> = defineObject(alertFields);
+
+const alertRecordSchema = defineObject({
+  ...alertFields,
+  raisedAt: instantField,
+  acknowledgedAt: allowNull(instantField),
+  acknowledgementNote: allowNull(stringField),
+});
+export type AlertRecord = Infer<typeof alertRecordSchema>;
+
+export const acknowledgementRequestSchema = defineObject({
+  alertIds: defineList(idField).min(1).max(MAX_ALERTS_PER_ACKNOWLEDGEMENT),
+  note: allowMissing(
+    defineText(MAX_ACKNOWLEDGEMENT_NOTE_LENGTH)
+      .replace(/\s+/g, ' ')
+      .empty(['', null])
+      .description('The action taken. Line breaks become spaces.'),
+  ),
+});
+export type AcknowledgementRequest = Infer<typeof acknowledgementRequestSchema>;
+
+export const alertEndpoints = {
+  listOrderAlerts: {
+    summary: "List an order's alerts, oldest first",
+    method: 'GET',
+    path: '/v1/orders/:orderId/alerts',
+    access: 'shipper',
+    params: orderParamsSchema,
+    reply: defineList(alertRecordSchema),
+  },
+  acknowledgeAlerts: {
+    summary: "Acknowledge alerts permanently, and list the order's alerts",
+    method: 'POST',
+    path: '/v1/orders/:orderId/alerts/acknowledgements',
+    access: 'shipper',
+    params: orderParamsSchema,
+    body: acknowledgementRequestSchema,
+    reply: defineList(alertRecordSchema),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,127 @@
+import { SENSOR_PROBLEM_KINDS, type Reading } from '@coldchain/domain';
+import Joi from 'joi';
+
+import type { EndpointTable } from '../../endpoint';
+import {
+  countField,
+  idField,
+  instantField,
+  numberField,
+  pointFields,
+  SINGLE_LINE_PATTERN,
+  stringField,
+} from '../../fields';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+  type Schema,
+} from '../../schema';
+import { orderParamsSchema } from '../booking/orders';
+import { datumField } from '../booking/places';
+
+export const MAX_BATCH_ROWS = 1000;
+export const MAX_SENSORS_PER_ORDER = 32;
+
+const MAX_BATCH_BYTES = 512 * 1024;
+
+export const sensorIdField = stringField.max(64).pattern(SINGLE_LINE_PATTERN, 'single-line text');
+
+const readingSchema: Schema<Reading> = defineObject({
+  sensorId: sensorIdField,
+  at: instantField,
+  celsius: numberField,
+});
+
+export const positionSchema = defineObject({ at: instantField, ...pointFields });
+export type Position = Infer<typeof positionSchema>;
+
+/** The server checks rows with the JSON Schema form of these, which converts no value. */
+export const readingInputSchema = defineObject({
+  orderId: idField,
+  sensorId: sensorIdField,
+  at: instantField,
+  celsius: numberField.unsafe(),
+}).strict();
+export type ReadingInput = Infer<typeof readingInputSchema>;
+
+export const positionInputSchema = defineObject({
+  orderId: idField,
+  at: instantField,
+  ...pointFields,
+  datum: datumField,
+}).strict();
+export type PositionInput = Infer<typeof positionInputSchema>;
+
+const uncheckedRowsField = Joi.array().min(1).max(MAX_BATCH_ROWS).required();
+
+const rejectionCodeField = defineEnum([
+  'invalid_row',
+  'unknown_order',
+  'invalid_time',
+  'future_time',
+  'stale_time',
+  'trip_ended',
+  'too_many_sensors',
+  'no_fix',
+  'conflict',
+]);
+export type RejectionCode = Infer<typeof rejectionCodeField>;
+
+const ingestResultSchema = defineObject({
+  acceptedCount: countField.description('Rows durably stored, including exact repeats'),
+  rejected: defineList(
+    defineObject({
+      index: countField,
+      code: rejectionCodeField,
+      message: allowMissing(stringField).description('What is wrong with an `invalid_row`'),
+    }),
+  ),
+});
+export type IngestResult = Infer<typeof ingestResultSchema>;
+
+export const conditionsFields = {
+  latestReadings: defineList(readingSchema),
+  sensorProblems: allowMissing(
+    defineList(defineObject({ sensorId: sensorIdField, kind: defineEnum(SENSOR_PROBLEM_KINDS) })),
+  ).description('Sensors that have no valid reading, or a suspect one. Omitted if none.'),
+  position: allowNull(positionSchema),
+};
+const conditionsSchema = defineObject(conditionsFields);
+export type Conditions = Infer<typeof conditionsSchema>;
+
+export const telemetryEndpoints = {
+  ingestReadings: {
+    summary: 'Store one or more temperature readings. A rejected row does not affect the others.',
+    method: 'POST',
+    path: '/v1/carrier/readings',
+    access: 'carrier',
+    maxBodyBytes: MAX_BATCH_BYTES,
+    isHighVolume: true,
+    body: defineObject({ readings: defineList(readingInputSchema).min(1).max(MAX_BATCH_ROWS) }),
+    envelope: defineObject({ readings: uncheckedRowsField }),
+    reply: ingestResultSchema,
+  },
+  ingestPositions: {
+    summary: 'Store one or more positions. A rejected row does not affect the others.',
+    method: 'POST',
+    path: '/v1/carrier/positions',
+    access: 'carrier',
+    maxBodyBytes: MAX_BATCH_BYTES,
+    isHighVolume: true,
+    body: defineObject({ positions: defineList(positionInputSchema).min(1).max(MAX_BATCH_ROWS) }),
+    envelope: defineObject({ positions: uncheckedRowsField }),
+    reply: ingestResultSchema,
+  },
+  getConditions: {
+    summary: "Get an order's latest position and each sensor's latest valid reading",
+    method: 'GET',
+    path: '/v1/orders/:orderId/conditions',
+    access: 'shipper',
+    params: orderParamsSchema,
+    reply: conditionsSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,97 @@
+import { REFUND_REASONS } from '@coldchain/domain';
+
+import type { EndpointTable } from '../../endpoint';
+import {
+  booleanField,
+  countField,
+  definePage,
+  fenField,
+  idField,
+  instantField,
+  pageQueryFields,
+  stringField,
+} from '../../fields';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../../schema';
+import { matchNoticeField } from '../booking/orders';
+import { alertSchema } from '../monitoring/alerts';
+
+export const MESSAGE_TYPES = [
+  'matched',
+  'unmatched',
+  'temperature_alert',
+  'unloaded',
+  'invoice_issued',
+  'invoice_rejected',
+  'refunded',
+] as const;
+export type MessageType = (typeof MESSAGE_TYPES)[number];
+
+export const MAX_MESSAGES_PER_REQUEST = 100;
+export const MAX_UNREAD_COUNT = 100;
+
+const messageSchema = defineObject({
+  id: idField,
+  seq: countField.description("Counts the shipper's messages from 1, without gaps"),
+  type: defineEnum(MESSAGE_TYPES),
+  orderId: idField,
+  orderNumber: stringField,
+  createdAt: instantField,
+  readAt: allowNull(instantField),
+  muted: booleanField.description('Its topic was turned off, so no notification is shown'),
+  details: defineObject({
+    alert: allowMissing(alertSchema),
+    matchNotice: allowMissing(matchNoticeField),
+    invoiceId: allowMissing(idField),
+    refund: allowMissing(defineObject({ amountFen: fenField, reason: defineEnum(REFUND_REASONS) })),
+  }),
+});
+export type Message = Infer<typeof messageSchema>;
+
+const inboxSummarySchema = defineObject({
+  unreadCount: countField.description(`Counts up to ${MAX_UNREAD_COUNT}`),
+  lastSeq: countField.description('0 if there are no messages'),
+});
+export type InboxSummary = Infer<typeof inboxSummarySchema>;
+
+const messageRangeSchema = defineObject({ firstSeq: countField, lastSeq: countField });
+export type MessageRange = Infer<typeof messageRangeSchema>;
+
+export const messageEndpoints = {
+  listMessagesAfter: {
+    summary: `List up to ${MAX_MESSAGES_PER_REQUEST} messages after a sequence number, oldest first`,
+    method: 'GET',
+    path: '/v1/messages',
+    access: 'shipper',
+    query: defineObject({ afterSeq: countField }),
+    reply: defineList(messageSchema),
+  },
+  listInbox: {
+    summary: "List the shipper's messages, newest first",
+    method: 'GET',
+    path: '/v1/inbox',
+    access: 'shipper',
+    query: defineObject(pageQueryFields),
+    reply: definePage(messageSchema),
+  },
+  getInboxSummary: {
+    summary: 'Get the unread count and the newest sequence number',
+    method: 'GET',
+    path: '/v1/inbox/summary',
+    access: 'shipper',
+    reply: inboxSummarySchema,
+  },
+  markMessagesRead: {
+    summary: 'Mark the messages from firstSeq to lastSeq, inclusive, as read',
+    method: 'POST',
+    path: '/v1/inbox/read',
+    access: 'shipper',
+    body: messageRangeSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,108 @@
+import {
+  ATTENTION_FILTERS,
+  isCalendarDate,
+  ORDER_FILTERS,
+  type DateRange,
+} from '@coldchain/domain';
+
+import type { EndpointTable } from '../../endpoint';
+import {
+  booleanField,
+  cityCodeField,
+  countField,
+  definePage,
+  defineText,
+  fenField,
+  idField,
+  instantField,
+  pageQueryFields,
+  stringField,
+} from '../../fields';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../../schema';
+import { matchNoticeField, orderStatusField, referenceField } from '../booking/orders';
+import { serviceTypeField, tempBandField } from '../booking/quotes';
+
+export const MAX_ORDER_SEARCH_LENGTH = 60;
+export const MAX_OVERVIEW_ORDERS = 3;
+
+const orderSummaryFields = {
+  id: idField,
+  number: stringField,
+  reference: referenceField,
+  status: orderStatusField,
+  matchNotice: allowNull(matchNoticeField),
+  hasException: booleanField,
+  serviceType: serviceTypeField,
+  tempBand: tempBandField,
+  cityCodes: defineList(cityCodeField).description("The pickup's city, then each stop's"),
+  quoteFen: fenField,
+  windowStart: instantField,
+  pickedUpAt: allowNull(instantField),
+  createdAt: instantField,
+};
+const orderSummarySchema = defineObject(orderSummaryFields);
+export type OrderSummary = Infer<typeof orderSummarySchema>;
+export const ORDER_SUMMARY_FIELDS = Object.keys(orderSummaryFields) as (keyof OrderSummary)[];
+
+const pickupDateField = stringField
+  .custom((text: string, helpers) =>
+    isCalendarDate(text)
+      ? text
+      : helpers.message({ custom: '{{#label}} must be a date in YYYY-MM-DD format' }),
+  )
+  .description('Inclusive bound on the date of `windowStart` in China, as YYYY-MM-DD');
+
+const orderListQuerySchema = defineObject({
+  filter: allowMissing(defineEnum([...ORDER_FILTERS, ...ATTENTION_FILTERS])),
+  search: allowMissing(
+    defineText(MAX_ORDER_SEARCH_LENGTH).description(
+      'A route (上海到西安), or words that each name a city or district, or are part of a number, reference, street, contact, driver or plate. Exact matches come first.',
+    ),
+  ),
+  fromDate: allowMissing(pickupDateField),
+  toDate: allowMissing(pickupDateField),
+  ...pageQueryFields,
+}).custom((query: Partial<DateRange>, helpers) =>
+  query.fromDate && query.toDate && query.fromDate > query.toDate
+    ? helpers.message({ custom: 'fromDate must not be after toDate' })
+    : query,
+);
+export type OrderListQuery = Infer<typeof orderListQuerySchema>;
+
+const orderOverviewSchema = defineObject({
+  counts: defineObject({
+    active: countField,
+    alerts: countField,
+    unmatched: countField,
+    unpaid: countField,
+  }).description('The number of orders that each `filter` of the order list selects'),
+  activeOrders: defineList(
+    defineObject({ ...orderSummaryFields, hasOpenAlert: allowMissing(booleanField) }),
+  ).description('Up to three, problems first'),
+});
+export type OrderOverview = Infer<typeof orderOverviewSchema>;
+
+export const orderListEndpoints = {
+  listOrders: {
+    summary: "List or search the shipper's orders, newest first",
+    method: 'GET',
+    path: '/v1/orders',
+    access: 'shipper',
+    query: orderListQuerySchema,
+    reply: definePage(orderSummarySchema),
+  },
+  getOrderOverview: {
+    summary: 'Count the orders that need attention, and list the most urgent active ones',
+    method: 'GET',
+    path: '/v1/order-overview',
+    access: 'shipper',
+    reply: orderOverviewSchema,
+  },
+} as const satisfies EndpointTable;

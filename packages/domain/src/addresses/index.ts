@@ -1,4 +1,0 @@
-export * from './coverage';
-export * from './limits';
-export * from './region-names';
-export * from './search';

@@ -1,0 +1,78 @@
+import clamp from 'lodash/clamp';
+
+import type { Fen } from '../common/money';
+import { addMs, DAY, getElapsedMs, HOUR, SECOND, type Instant } from '../common/time';
+
+export const PAYMENT_STATES = ['created', 'paid', 'failed', 'refunded'] as const;
+export const REFUND_REASONS = ['wrong_amount', 'duplicate'] as const;
+export const PAYMENT_FAILURES = ['declined', 'expired', 'superseded', ...REFUND_REASONS] as const;
+
+/** A payment's status at the gateway. `paidAt` is missing if the gateway states no time. */
+export type GatewayStatus =
+  | { state: 'pending' }
+  | { state: 'declined' }
+  | { state: 'paid'; amountFen: Fen; paidAt?: Instant };
+
+interface PaymentProgress {
+  state: (typeof PAYMENT_STATES)[number];
+  failure: (typeof PAYMENT_FAILURES)[number] | null;
+  amountFen: Fen;
+  paidFen: Fen | null;
+  paidAt: Instant | null;
+  createdAt: Instant;
+  expiresAt: Instant;
+}
+
+/** Gateways can report a success after a decline or after expiry, so polling outlasts both. */
+const LATE_SUCCESS_WINDOW = DAY;
+const MIN_POLL_INTERVAL = 3 * SECOND;
+const MAX_POLL_INTERVAL = HOUR;
+
+/** The fields that `status` changes, or null if it changes nothing. */
+export function resolvePayment(
+  payment: PaymentProgress,
+  status: GatewayStatus,
+  { isOrderSettled, now }: { isOrderSettled: boolean; now: Instant },
+): Partial<PaymentProgress> | null {
+  if (payment.paidFen !== null) return null;
+
+  if (status.state === 'paid') {
+    const collected = { paidFen: status.amountFen, paidAt: status.paidAt ?? now };
+    if (status.amountFen !== payment.amountFen) {
+      return { ...collected, state: 'failed', failure: 'wrong_amount' };
+    }
+    if (isOrderSettled) return { ...collected, state: 'failed', failure: 'duplicate' };
+    return { ...collected, state: 'paid', failure: null };
+  }
+
+  if (payment.state !== 'created') return null;
+  if (status.state === 'declined') return { state: 'failed', failure: 'declined' };
+  return payment.expiresAt <= now ? { state: 'failed', failure: 'expired' } : null;
+}
+
+/** Money that the gateway collected but that did not settle the order. */
+export function getRefundDueFen({
+  state,
+  paidFen,
+}: Pick<PaymentProgress, 'state' | 'paidFen'>): Fen {
+  return state === 'failed' ? (paidFen ?? 0) : 0;
+}
+
+/** Why the money that `getRefundDueFen` counts did not settle the order. */
+export function getRefundReason({
+  failure,
+}: Pick<PaymentProgress, 'failure'>): (typeof REFUND_REASONS)[number] {
+  return failure === 'wrong_amount' ? failure : 'duplicate';
+}
+
+/** When to query the gateway again, or null if the result is final. The interval grows with age. */
+export function computeNextPollTime(payment: PaymentProgress, now: Instant): Instant | null {
+  if (payment.paidFen !== null || addMs(payment.expiresAt, LATE_SUCCESS_WINDOW) < now) return null;
+
+  const ageMs = getElapsedMs(payment.createdAt, now);
+  const pollAt = addMs(now, clamp(Math.round(ageMs / 4), MIN_POLL_INTERVAL, MAX_POLL_INTERVAL));
+
+  // An expired payment blocks a new attempt until a poll marks it as failed.
+  const expiresBeforePoll = now < payment.expiresAt && payment.expiresAt < pollAt;
+  return expiresBeforePoll ? payment.expiresAt : pollAt;
+}

@@ -1,4 +1,0 @@
-export * from './alternative-services';
-export * from './date-ranges';
-export * from './order-search';
-export * from './stop-order';

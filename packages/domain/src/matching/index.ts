@@ -1,4 +1,0 @@
-export * from './limits';
-export * from './match-progress';
-export * from './ranking';
-export * from './vacancy';

@@ -1,0 +1,223 @@
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import without from 'lodash/without';
+
+import { computeDeviation, isSameSide, type TempBand } from '../common/bands';
+import type { Instant } from '../common/time';
+import { isDetectedLate, listAlertGroup, type Alert } from './alerts';
+import { listPeaks, mergePeaks, type Peaks } from './peaks';
+import type { Excursion } from './runs';
+
+/**
+ * The permanent record of an excursion that has alerted. Late readings can merge or split
+ * excursions, so they have no stable id; overlap with this record is what prevents a second alert.
+ */
+export interface AlertedExcursion extends Required<Peaks> {
+  id: string;
+  alertId: string;
+  sensorId: string;
+  startedAt: Instant;
+  lastAt: Instant;
+  ongoing: boolean;
+  /** The extremes of the temperatures that the shipper has been alerted to, then the latest one. */
+  alertedTemperatures: number[];
+  /** Detected from late readings. This can differ from `late` of an alert that it shares. */
+  late: boolean;
+  /** When late readings split the excursion. */
+  revisedAt: Instant | null;
+}
+
+type RaisedAlert = Alert & { acknowledgedAt?: Instant | null };
+
+export interface AlertHistory {
+  alerts: RaisedAlert[];
+  alertedExcursions: AlertedExcursion[];
+}
+
+interface AlertOptions {
+  band: TempBand;
+  now: Instant;
+  createId: () => string;
+}
+
+type Span = Pick<Excursion, 'sensorId' | 'startedAt' | 'lastAt'>;
+
+const WORSENING_STEP_MILLIDEGREES = 3000;
+
+function areSpansOverlapping(first: Span, second: Span): boolean {
+  return (
+    first.sensorId === second.sensorId &&
+    first.startedAt <= second.lastAt &&
+    second.startedAt <= first.lastAt
+  );
+}
+
+function containsSpan(outer: Span, inner: Span): boolean {
+  return (
+    outer.sensorId === inner.sensorId &&
+    outer.startedAt <= inner.startedAt &&
+    inner.lastAt <= outer.lastAt
+  );
+}
+
+/** Whether `celsius` is on the side of `alertedCelsius` and less than one step worse. */
+function isCoveredBy(celsius: number, alertedCelsius: number | null, band: TempBand): boolean {
+  if (alertedCelsius === null || !isSameSide(celsius, alertedCelsius, band)) return false;
+
+  const difference = computeDeviation(celsius, band) - computeDeviation(alertedCelsius, band);
+  return Math.round(difference * 1000) < WORSENING_STEP_MILLIDEGREES;
+}
+
+/** An acknowledgement says nothing about an excursion that had not begun. */
+function isAcknowledgedBefore(alert: RaisedAlert | undefined, { startedAt }: Span): boolean {
+  return Boolean(alert?.acknowledgedAt && alert.acknowledgedAt <= startedAt);
+}
+
+/** The peak on the side of the last reading comes last. */
+function listPeaksInOrder(excursion: Excursion, band: TempBand): number[] {
+  return sortBy(listPeaks(excursion), (peak) => isSameSide(peak, excursion.lastCelsius, band));
+}
+
+/** An alert can stand for a sensor's next excursion only until it is acknowledged. */
+function findSharedAlert(
+  alerts: RaisedAlert[],
+  excursion: Excursion,
+  celsius: number,
+  band: TempBand,
+): RaisedAlert | undefined {
+  return listAlertGroup(alerts, { kind: 'excursion', since: excursion.startedAt }).find(
+    (alert) =>
+      isSameSide(celsius, alert.celsius ?? celsius, band) &&
+      !isAcknowledgedBefore(alert, excursion) &&
+      !(alert.acknowledgedAt && alert.sensorId === excursion.sensorId),
+  );
+}
+
+/** Appends a record of `excursion` to `history`, and an alert unless it shares one. */
+function addRecord(
+  history: AlertHistory,
+  excursion: Excursion,
+  { band, now, createId }: AlertOptions,
+): AlertedExcursion {
+  const { sensorId, startedAt, lastAt, peakCelsius, oppositePeakCelsius } = excursion;
+  const [celsius = peakCelsius] = listPeaksInOrder(excursion, band);
+  const late = isDetectedLate(excursion.confirmedAt, now);
+
+  let alert = findSharedAlert(history.alerts, excursion, celsius, band);
+  if (!alert) {
+    alert = { id: createId(), kind: 'excursion', sensorId, celsius, since: startedAt, late };
+    history.alerts.push(alert);
+  }
+
+  // An acknowledged alert covers only what it said, so that an open door cannot hide a breakdown.
+  const alertedCelsius = (alert.acknowledgedAt ? alert.celsius : null) ?? celsius;
+  const record: AlertedExcursion = {
+    id: createId(),
+    alertId: alert.id,
+    sensorId,
+    startedAt,
+    lastAt,
+    ongoing: true,
+    peakCelsius,
+    oppositePeakCelsius,
+    alertedTemperatures: [alertedCelsius],
+    late,
+    revisedAt: null,
+  };
+  history.alertedExcursions.push(record);
+  return record;
+}
+
+/** A crossing of the band always alerts again. A worse peak does while the excursion is open. */
+function listTemperaturesToAlert(
+  { alertedTemperatures, ongoing, lastAt }: AlertedExcursion,
+  excursion: Excursion,
+  band: TempBand,
+): number[] {
+  const isKnown = ongoing || excursion.recoveredAt === null ? isCoveredBy : isSameSide;
+  const peaks = listPeaksInOrder(excursion, band).filter(
+    (peak) => !alertedTemperatures.some((celsius) => isKnown(peak, celsius, band)),
+  );
+
+  const { lastCelsius } = excursion;
+  const lastAlertedCelsius = [...alertedTemperatures, ...peaks].at(-1) ?? lastCelsius;
+  const hasCrossedBack =
+    excursion.lastAt > lastAt && !isSameSide(lastCelsius, lastAlertedCelsius, band);
+  return hasCrossedBack ? [...peaks, lastCelsius] : peaks;
+}
+
+/** Appends nothing if another sensor has just raised an equivalent alert. */
+function addWorseningAlert(
+  { alerts }: AlertHistory,
+  excursion: Excursion,
+  celsius: number,
+  { band, now, createId }: AlertOptions,
+): void {
+  const { sensorId, lastAt: since } = excursion;
+  const isShared = listAlertGroup(alerts, { kind: 'worsening', since }).some(
+    (alert) => isCoveredBy(celsius, alert.celsius, band) && !isAcknowledgedBefore(alert, excursion),
+  );
+  if (isShared) return;
+
+  const late = isDetectedLate(since, now);
+  alerts.push({ id: createId(), kind: 'worsening', sensorId, celsius, since, late });
+}
+
+function extendRecord(record: AlertedExcursion, excursion: Excursion, band: TempBand): void {
+  Object.assign(record, mergePeaks(record, excursion, band));
+  if (excursion.startedAt < record.startedAt) record.startedAt = excursion.startedAt;
+  if (excursion.lastAt >= record.lastAt) {
+    record.lastAt = excursion.lastAt;
+    record.ongoing = excursion.recoveredAt === null;
+  }
+}
+
+/** Keeps the list short for a probe that crosses the band at every reading. */
+function keepExtremesAndLast(temperatures: number[]): number[] {
+  const extremes = uniq([Math.min(...temperatures), Math.max(...temperatures)]);
+  const last = temperatures.slice(-1);
+  return [...without(extremes, ...last), ...last];
+}
+
+function findRecord(
+  { alerts, alertedExcursions }: AlertHistory,
+  excursion: Excursion,
+): AlertedExcursion | undefined {
+  return alertedExcursions
+    .filter((record) => areSpansOverlapping(record, excursion))
+    .find(({ alertId }) => {
+      const alert = alerts.find(({ id }) => id === alertId);
+      return !isAcknowledgedBefore(alert, excursion);
+    });
+}
+
+/**
+ * Returns `stored` with its entries at their indexes and new ones appended. `stored` may be a part of
+ * an order's history, if `excursions` has every current excursion that overlaps its unrevised records.
+ */
+export function updateAlertHistory(
+  stored: AlertHistory,
+  excursions: readonly Excursion[],
+  options: AlertOptions,
+): AlertHistory {
+  const history: AlertHistory = {
+    alerts: [...stored.alerts],
+    alertedExcursions: stored.alertedExcursions.map((record) => {
+      const isIntact = excursions.some((excursion) => containsSpan(excursion, record));
+      return { ...record, revisedAt: record.revisedAt ?? (isIntact ? null : options.now) };
+    }),
+  };
+
+  for (const excursion of sortBy(excursions, 'startedAt')) {
+    const record = findRecord(history, excursion) ?? addRecord(history, excursion, options);
+    const temperatures = listTemperaturesToAlert(record, excursion, options.band);
+
+    for (const celsius of temperatures) addWorseningAlert(history, excursion, celsius, options);
+    record.alertedTemperatures = keepExtremesAndLast([
+      ...record.alertedTemperatures,
+      ...temperatures,
+    ]);
+    extendRecord(record, excursion, options.band);
+  }
+  return history;
+}
