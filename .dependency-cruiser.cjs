@@ -1,7 +1,20 @@
-const FEATURES = 'apps/server/src/features';
+const SERVER = 'apps/server/src';
+/** Each imports only those before it. */
+const MODULES = ['identity', 'notifications', 'booking', 'dispatch', 'monitoring', 'billing'];
+const MODULE_ROOTS = [`${SERVER}/modules`, 'packages/domain/src'];
 
 function forbidImports(name, from, to) {
   return { name, severity: 'error', from: { path: from }, to: { path: to } };
+}
+
+function listModuleOrderRules(root) {
+  return MODULES.slice(0, -1).map((name, index) =>
+    forbidImports(
+      'module-order',
+      `^${root}/${name}/`,
+      `^${root}/(${MODULES.slice(index + 1).join('|')})/`,
+    ),
+  );
 }
 
 module.exports = {
@@ -25,15 +38,38 @@ module.exports = {
     forbidImports('only-entry-points-choose-adapters', '^(apps|packages)/', '^production/'),
     forbidImports('product-has-no-stand-ins', '^(apps|packages|production)/', '^(dev|e2e|bench)/'),
     forbidImports(
-      'platform-is-below-features',
-      '^apps/(server/src/platform|mobile/src/(api|i18n|platform|ui))/',
+      'app-platform-is-below-features',
+      '^apps/mobile/src/(api|i18n|platform|ui)/',
       '/src/features/',
     ),
     forbidImports(
-      'orders-is-below-its-dependents',
-      `^${FEATURES}/orders/`,
-      `^${FEATURES}/(?!(orders|quotes|coupons|config|accounts)/)`,
+      'presentation-is-above-the-rules',
+      '^packages/(domain|contract)',
+      '^packages/presentation',
     ),
+    forbidImports(
+      'common-is-below-modules',
+      '^packages/domain/src/common/',
+      '^packages/domain/src/(?!common/)',
+    ),
+    forbidImports(
+      'platform-is-below-modules',
+      `^${SERVER}/platform/`,
+      `^${SERVER}/(modules|workflows|views)/`,
+    ),
+    forbidImports(
+      'modules-are-below-workflows-and-views',
+      `^${SERVER}/modules/`,
+      `^${SERVER}/(workflows|views)/`,
+    ),
+    forbidImports('workflows-are-below-views', `^${SERVER}/workflows/`, `^${SERVER}/views/`),
+    ...MODULE_ROOTS.flatMap(listModuleOrderRules),
+    {
+      name: 'modules-are-imported-through-their-index',
+      severity: 'error',
+      from: { path: `^${SERVER}/(modules/[^/]+|workflows|views)/` },
+      to: { path: `^${SERVER}/modules/[^/]+/(?!index\\.ts)`, pathNot: `^${SERVER}/$1/` },
+    },
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

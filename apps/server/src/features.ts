@@ -10,12 +10,7 @@ import {
   createQuotesFeature,
   frequentRoutesFeature,
 } from './modules/booking';
-import {
-  createCarriersFeature,
-  matchingFeature,
-  receiptsFeature,
-  tripsFeature,
-} from './modules/dispatch';
+import { createCarriersFeature, matchingFeature, receiptsFeature } from './modules/dispatch';
 import { createAccountsFeature } from './modules/identity';
 import {
   alertsFeature,
@@ -29,11 +24,13 @@ import {
 import { messagesFeature } from './modules/notifications';
 import type { Context } from './platform/context';
 import type { Feature } from './platform/feature';
-import { abandonedJobsFeature } from './platform/jobs/feature';
+import { createMaintenanceFeature } from './platform/jobs/maintenance-feature';
 import { orderListFeature } from './views/order-list/feature';
 import { reportsFeature } from './views/reports/feature';
 import { createTrackingFeature } from './views/tracking/feature';
 import { createAccountDeletionFeature } from './workflows/account-deletion/feature';
+import { createAlertSettingsFeature } from './workflows/alert-settings/feature';
+import { tripsFeature } from './workflows/trips/feature';
 
 /** Features that keep per-process state, such as a cache, are created from `context`. */
 export function createFeatures(context: Context): Feature[] {
@@ -42,33 +39,38 @@ export function createFeatures(context: Context): Feature[] {
   // A cache of its own, because legs from moving vehicles would evict those of quotes.
   const estimateOrderArrivals = createArrivalEstimator(createMapService(context));
 
-  return [
-    createAccountDeletionFeature(context),
-    createAccountsFeature(context),
-    createAlertDeliveryFeature(context),
-    createArrivalsFeature(estimateOrderArrivals),
-    createCarriersFeature(context),
-    createOrdersFeature(quotes),
-    createPlacesFeature(maps),
-    createQuotesFeature(quotes),
-    createTelemetryFeature(context),
-    createTrackingFeature(context, estimateOrderArrivals),
-    abandonedJobsFeature,
-    addressesFeature,
-    alertsFeature,
-    configFeature,
-    couponsFeature,
-    detectionFeature,
-    frequentRoutesFeature,
-    invoicesFeature,
-    matchingFeature,
-    messagesFeature,
-    orderListFeature,
-    paymentsFeature,
-    receiptsFeature,
-    reportsFeature,
-    statementsFeature,
-    temperatureFeature,
-    tripsFeature,
-  ];
+  return Object.values({
+    platform: [createMaintenanceFeature()],
+    identity: [createAccountsFeature(context)],
+    notifications: [messagesFeature],
+    booking: [
+      addressesFeature,
+      configFeature,
+      couponsFeature,
+      frequentRoutesFeature,
+      createOrdersFeature(quotes),
+      createPlacesFeature(maps),
+      createQuotesFeature(quotes),
+    ],
+    dispatch: [createCarriersFeature(context), matchingFeature, receiptsFeature],
+    monitoring: [
+      alertsFeature,
+      detectionFeature,
+      temperatureFeature,
+      createAlertDeliveryFeature(),
+      createArrivalsFeature(estimateOrderArrivals),
+      createTelemetryFeature(context),
+    ],
+    billing: [invoicesFeature, paymentsFeature, statementsFeature],
+    workflows: [
+      createAccountDeletionFeature(context),
+      createAlertSettingsFeature(context),
+      tripsFeature,
+    ],
+    views: [
+      orderListFeature,
+      reportsFeature,
+      createTrackingFeature(context, estimateOrderArrivals),
+    ],
+  }).flat();
 }

@@ -91,7 +91,7 @@ async function killUnderLoad(cluster) {
   ]);
 
   return {
-    userId: shipper.user.id,
+    accountId: shipper.user.id,
     readingTimes: readings.acknowledged,
     orderIds: orders.acknowledged,
     paymentIds: results.flatMap(({ value }) => value?.id ?? []),
@@ -131,8 +131,8 @@ loadTest('payments that SIGKILL interrupted settle without the app', async ({ st
 
   const orders = await queryRows(
     stack,
-    `select id from orders where user_id = $1 and status = 'settled'`,
-    [crash.userId],
+    `select id from orders where account_id = $1 and status = 'settled'`,
+    [crash.accountId],
   );
   expect(orders).toHaveLength(PAYMENT_COUNT);
 });

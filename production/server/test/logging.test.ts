@@ -40,7 +40,7 @@ describe('redaction', () => {
 
   test.for([
     'Order 3f2b8c1e-7a4d-4e9b-b6c5-0d1e2f3a4b5c not found',
-    'violates constraint "alerted_excursions_user_id_order_id_fkey"',
+    'violates constraint "alerted_excursions_account_id_order_id_fkey"',
     'Aliyun SMS refused verification_code with isv.BUSINESS_LIMIT_CONTROL',
   ])('leaves "%s" unchanged', (message) => {
     expect(writeLogEntry(message).msg).toBe(message);

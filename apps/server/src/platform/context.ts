@@ -31,6 +31,8 @@ export interface Context extends Ports {
 
 /** `db` is restricted to the shipper's rows. */
 export interface ShipperContext extends Context {
+  accountId: string;
+  /** The member who acts. */
   userId: string;
   session: { tokenHash: string; expiresAt: Instant };
 }

@@ -13,12 +13,6 @@ import { sql } from 'kysely';
 import type { Context } from './context';
 import { createRateLimitError } from './rate-limit';
 
-declare module './database/tables' {
-  interface Tables {
-    dailyCounts: { key: string; expiresAt: Instant; hitCount: number };
-  }
-}
-
 function getDayEnd(instant: Instant): Instant {
   return addMs(parseChinaDate(formatChinaDate(instant)), DAY);
 }

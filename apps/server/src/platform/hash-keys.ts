@@ -6,25 +6,13 @@
 import { hkdfSync } from 'node:crypto';
 
 import { generalDecrypt, GeneralEncrypt, type GeneralJWE } from 'jose';
-import type { Generated, Selectable } from 'kysely';
 
 import type { Context, Settings } from './context';
 import { generateToken } from './credentials';
 import { lockUntilCommit } from './database/locks';
+import type { Row } from './database/tables';
 
 const ENCRYPTION_KEY_BYTES = 32;
-
-interface HashKeysTable {
-  seq: Generated<number>;
-  /** Null stands for `settings.secret`, which a migration cannot read. */
-  jwe: GeneralJWE | null;
-}
-
-declare module './database/tables' {
-  interface Tables {
-    hashKeys: HashKeysTable;
-  }
-}
 
 type StartupContext = Pick<Context, 'db' | 'settings' | 'log'>;
 
@@ -54,7 +42,7 @@ function decryptHashKey(jwe: GeneralJWE, encryptionKey: Uint8Array): Promise<str
 /** Encrypts the key again if a setting has changed. Resolves with undefined if both have. */
 async function readHashKey(
   { db, settings }: StartupContext,
-  { seq, jwe }: Selectable<HashKeysTable>,
+  { seq, jwe }: Row<'hashKeys'>,
 ): Promise<string | undefined> {
   const results = jwe
     ? await Promise.all(deriveEncryptionKeys(settings).map((key) => decryptHashKey(jwe, key)))

@@ -5,12 +5,6 @@ import sortBy from 'lodash/sortBy';
 
 import { runInTransaction, type Context } from './context';
 
-declare module './database/tables' {
-  interface Tables {
-    rateLimits: { key: string; hitTimesMs: number[]; expiresAt: Instant };
-  }
-}
-
 export interface RateLimit {
   maxCount: number;
   windowMs: number;

@@ -99,7 +99,7 @@ test('a shipper cannot declare a market', async ({ stack }) => {
 test('concurrent saves cannot exceed the limit', async ({ stack }) => {
   const { api, user } = await signInShipper(stack);
   const saveAddress = (label) => api.createAddress({ body: buildEntry({ label }) });
-  const rows = range(MAX_SAVED_ADDRESSES - 1).map(() => buildEntry({ userId: user.id }));
+  const rows = range(MAX_SAVED_ADDRESSES - 1).map(() => buildEntry({ accountId: user.id }));
   await stack.server.context.db.insertInto('addresses').values(rows).execute();
 
   const results = await Promise.allSettled(['A', 'B', 'C'].map(saveAddress));

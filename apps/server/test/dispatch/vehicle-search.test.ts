@@ -117,13 +117,15 @@ const test = sharedStackTest.extend({
       const orderSearch = fc
         .record({
           fields: orderFields,
-          userId: fc.constantFrom(...uniq(vehicles.flatMap(({ offerUserIds }) => offerUserIds))),
+          accountId: fc.constantFrom(
+            ...uniq(vehicles.flatMap(({ offerAccountIds }) => offerAccountIds)),
+          ),
           maxRadiusKm: fc.constantFrom(...SEARCH_RADII_KM),
           excludedVehicleIds: fc.subarray(vehicleIds, { maxLength: 50 }),
           vehicleCount: fc.integer({ min: 1, max: 3 }),
         })
-        .map(({ fields, userId, ...overrides }) => {
-          const order = { ...baseOrder, ...fields, userId };
+        .map(({ fields, accountId, ...overrides }) => {
+          const order = { ...baseOrder, ...fields, accountId };
           return { order, search: { ...buildVehicleSearch(order, []), ...overrides } };
         });
       await use({ vehicles, orderSearch });
@@ -163,7 +165,7 @@ test('a vehicle finds a waiting order exactly if it is a candidate', async ({
 }) => {
   const { context } = stack.server;
   const vehiclesInUse = vehicles.filter(
-    ({ activeOrders, offerUserIds }) => activeOrders.length + offerUserIds.length > 0,
+    ({ activeOrders, offerAccountIds }) => activeOrders.length + offerAccountIds.length > 0,
   );
   const anyVehicle = fc.oneof(fc.constantFrom(...vehicles), {
     arbitrary: fc.constantFrom(...vehiclesInUse),

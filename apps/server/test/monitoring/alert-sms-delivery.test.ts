@@ -217,8 +217,8 @@ describe('while the provider has not replied', () => {
     const copyTable = (table, overrides, predicate = 'true') =>
       copyRows(stack, { table, predicate, copyCount: 50 }, overrides);
     await copyTable('users', { id, phone });
-    await copyTable('orders', { id, user_id: id, vehicle_id: 'null' });
-    await copyTable('alerts', { id, user_id: id, order_id: id });
+    await copyTable('orders', { id, account_id: id, vehicle_id: 'null' });
+    await copyTable('alerts', { id, account_id: id, order_id: id });
     await copyTable(
       'jobs',
       { subject_id: phone, run_at: `run_at + interval '1 second'` },

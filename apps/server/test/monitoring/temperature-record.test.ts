@@ -119,8 +119,8 @@ describe('the temperature record', () => {
   test('keeps one −12 °C reading among 200,000', async ({ stack }) => {
     const shipment = await createShipmentWithReadings(stack, [[1234, -12]]);
     await sql`
-      insert into readings (sensor_key, at, celsius, received_at, user_id)
-      select key, ${START_TIME}::timestamptz + seconds * interval '1 second', -20 + sin(seconds), now(), user_id
+      insert into readings (sensor_key, at, celsius, received_at, account_id)
+      select key, ${START_TIME}::timestamptz + seconds * interval '1 second', -20 + sin(seconds), now(), account_id
       from sensors, generate_series(1, 200000) as seconds
       on conflict do nothing
     `.execute(stack.server.context.db);

@@ -176,8 +176,8 @@ describe('an unread CSV', () => {
     await stack.advanceTime(DAY);
     await queryRows(
       stack,
-      `insert into readings (sensor_key, at, celsius, received_at, user_id)
-       select sensor_key, at + n * interval '1 s', celsius, received_at, user_id
+      `insert into readings (sensor_key, at, celsius, received_at, account_id)
+       select sensor_key, at + n * interval '1 s', celsius, received_at, account_id
        from readings, generate_series(1, 80000) as n`,
     );
 

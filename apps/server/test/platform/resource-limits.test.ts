@@ -76,15 +76,15 @@ describe('a socket', () => {
     onTestFinished(() => socket.terminate());
     socket.pause();
     return {
-      userId: user.id,
+      accountId: user.id,
       socket,
       serverSocket: [...stack.server.http.websocketServer.clients].at(-1),
     };
   }
 
   test('that stops reading events is disconnected', async ({ stack }) => {
-    const { userId, serverSocket } = await connectPausedClient(stack);
-    const event = { topic: userId, payload: JSON.stringify('x'.repeat(7000)) };
+    const { accountId, serverSocket } = await connectPausedClient(stack);
+    const event = { topic: accountId, payload: JSON.stringify('x'.repeat(7000)) };
 
     // 70 MB exceeds the buffers of the operating system.
     times(10_000, () => stack.server.context.bus.dispatch(event));

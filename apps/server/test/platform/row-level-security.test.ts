@@ -40,8 +40,8 @@ function listReachableTables(stack) {
   );
 }
 
-async function listTablesWithVisibleRows(stack, userId) {
-  const db = stack.server.context.getShipperDb(userId);
+async function listTablesWithVisibleRows(stack, accountId) {
+  const db = stack.server.context.getShipperDb(accountId);
   const names = [];
   for (const { name, privileges } of await listReachableTables(stack)) {
     if (!privileges.includes('select')) continue;
@@ -149,7 +149,7 @@ describe.for([
     const result = await db
       .updateTable('orders')
       .set({ quoteFen: 0 })
-      .where('userId', '=', shipperId)
+      .where('accountId', '=', shipperId)
       .executeTakeFirst();
 
     expect(result.numUpdatedRows).toBe(0n);
@@ -163,7 +163,7 @@ describe.for([
     const db = roleStack.server.context.getShipperDb(shipperId);
 
     await expect(
-      db.updateTable('coupons').set({ userId: otherShipperId }).execute(),
+      db.updateTable('coupons').set({ accountId: otherShipperId }).execute(),
     ).rejects.toMatchObject(INSUFFICIENT_PRIVILEGE);
   });
 

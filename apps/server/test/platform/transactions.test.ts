@@ -6,7 +6,7 @@ import { holdLocks, queryRows, waitForBlockedQueries } from '../support/database
 import { getOutcome, sharedStackTest } from '../support/fixtures';
 
 const CHARACTER_NOT_IN_REPERTOIRE = '22021';
-const INVALID_USER_ID = '\0';
+const INVALID_ACCOUNT_ID = '\0';
 
 const test = sharedStackTest.extend({ db: ({ stack }, use) => use(stack.server.context.db) });
 
@@ -60,7 +60,7 @@ test("a shipper's query does not run if entering the shipper's scope fails", asy
   db,
 }) => {
   await sql`create table notes (text text)`.execute(db);
-  const shipperDb = stack.server.context.getShipperDb(INVALID_USER_ID);
+  const shipperDb = stack.server.context.getShipperDb(INVALID_ACCOUNT_ID);
 
   const insertion = sql`insert into notes values (${'unscoped'})`.execute(shipperDb);
 
@@ -71,7 +71,7 @@ test("a shipper's query does not run if entering the shipper's scope fails", asy
 test('a connection stays usable after the scope of a query without parameters fails', async ({
   stack,
 }) => {
-  const shipperDb = stack.server.context.getShipperDb(INVALID_USER_ID);
+  const shipperDb = stack.server.context.getShipperDb(INVALID_ACCOUNT_ID);
   await sql`select 1`.execute(shipperDb).catch(noop);
 
   expect(await queryRows(stack, 'select 1 as value')).toEqual([{ value: 1 }]);

@@ -15,7 +15,7 @@ import {
 import { MINUTE } from '@coldchain/domain';
 import { describe, expect } from 'vitest';
 
-import { POSITION_BATCH_SIZE } from '../../src/workflows/account-deletion/erase-locations';
+import { POSITION_BATCH_SIZE } from '../../src/modules/monitoring/erase-account';
 import { listAllRows, queryRows } from '../support/database';
 import { test } from '../support/fixtures';
 import { RELEASED_STATE, upgradeTest } from '../support/released-database';

@@ -10,26 +10,26 @@ export const MAX_OFFERS_PER_VEHICLE_AND_SHIPPER = 10;
 
 export interface VehicleOffers {
   /** The shipper of each open offer to the vehicle. */
-  offerUserIds: string[];
+  offerAccountIds: string[];
 }
 
-export function isAtOfferLimit({ offerUserIds }: VehicleOffers): boolean {
-  return offerUserIds.length >= MAX_OFFERS_PER_VEHICLE;
+export function isAtOfferLimit({ offerAccountIds }: VehicleOffers): boolean {
+  return offerAccountIds.length >= MAX_OFFERS_PER_VEHICLE;
 }
 
-export function listShippersAtOfferLimit({ offerUserIds }: VehicleOffers): string[] {
-  return Object.entries(countBy(offerUserIds))
+export function listShippersAtOfferLimit({ offerAccountIds }: VehicleOffers): string[] {
+  return Object.entries(countBy(offerAccountIds))
     .filter(([, offerCount]) => offerCount >= MAX_OFFERS_PER_VEHICLE_AND_SHIPPER)
-    .map(([userId]) => userId);
+    .map(([accountId]) => accountId);
 }
 
 export function canReceiveOffer(
   vehicle: MatchVehicle & VehicleOffers,
-  order: MatchOrder & { userId: string },
+  order: MatchOrder & { accountId: string },
 ): boolean {
   return (
     canCarryOrder(vehicle, order) &&
     !isAtOfferLimit(vehicle) &&
-    !listShippersAtOfferLimit(vehicle).includes(order.userId)
+    !listShippersAtOfferLimit(vehicle).includes(order.accountId)
   );
 }

@@ -1,6 +1,7 @@
 export { addressesFeature } from './addresses/feature';
 export { configFeature } from './config/feature';
 export { couponsFeature } from './coupons/feature';
+export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';
 export { createOrdersFeature } from './orders/feature';
 export {
@@ -24,6 +25,7 @@ export {
   getTripEndTopic,
   ORDER_STATUS_TOPIC,
   publishOrderChange,
+  setOrdersInvoice,
   transitionOrder,
   updateOrder,
 } from './orders/write-order';

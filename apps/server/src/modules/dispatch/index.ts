@@ -1,7 +1,7 @@
 export { createCarriersFeature } from './carriers/feature';
 export { moveVehicle } from './carriers/vehicles';
+export { eraseDispatchData } from './erase-account';
 export { matchingFeature } from './matching/feature';
-export { lockVehicles } from './matching/vacancies';
 export { receiptsFeature } from './receipts/feature';
 export {
   getReceiptImage,
@@ -10,4 +10,4 @@ export {
   listReceiptsWithImages,
 } from './receipts/read-receipts';
 export type { ReceiptWithImage } from './receipts/tables';
-export { tripsFeature } from './trips/feature';
+export { assertCarrierOwnsOrder, getTrip, listTrips, toTrip } from './trips/read-trips';

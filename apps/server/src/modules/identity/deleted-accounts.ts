@@ -4,8 +4,9 @@ import { ApiError } from '@coldchain/contract';
 import type { Context, ShipperContext } from '../../platform/context';
 import { hashWithKey } from '../../platform/credentials';
 import { isAnyOf } from '../../platform/database/rows';
+import { revokeAllSessions } from './sessions';
 
-export function hashPhone(hashKey: string, phone: string): string {
+function hashPhone(hashKey: string, phone: string): string {
   return hashWithKey(hashKey, `deleted-account ${phone}`);
 }
 
@@ -53,4 +54,22 @@ export async function isAccountDeleted({ db }: Context, userId: string): Promise
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   return deletedAt !== null;
+}
+
+export async function eraseIdentityData({ db }: Context, userId: string): Promise<void> {
+  await db.updateTable('users').set({ companyName: null }).where('id', '=', userId).execute();
+}
+
+export async function markAccountDeleted(
+  transaction: Context,
+  userId: string,
+  phone: string,
+): Promise<void> {
+  const { db, clock, hashKeys } = transaction;
+  await revokeAllSessions(transaction, userId);
+  await db
+    .updateTable('users')
+    .set({ phone: hashPhone(hashKeys.current, phone), deletedAt: clock.now() })
+    .where('id', '=', userId)
+    .execute();
 }

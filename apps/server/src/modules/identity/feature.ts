@@ -20,11 +20,6 @@ export function createAccountsFeature(serverContext: Context): Feature {
       getProfile,
       updateProfile: (context, { body }) => updateProfile(context, body),
     }),
-    tasks: [
-      defineExpiryTask('smsCodes'),
-      defineExpiryTask('dailyCounts'),
-      defineExpiryTask('sessions'),
-      defineExpiryTask('rateLimits'),
-    ],
+    tasks: [defineExpiryTask('smsCodes'), defineExpiryTask('sessions')],
   };
 }

@@ -82,6 +82,15 @@ export function createSessionAuthenticator(context: Context): Authenticators['sh
 
     const { userId } = session;
     // V8 builds a new hidden class on every call if a property is added after the spread.
-    return { userId, session, ...context, db: context.getShipperDb(userId) };
+    return { accountId: userId, userId, session, ...context, db: context.getShipperDb(userId) };
   };
+}
+
+export async function revokeAllSessions(transaction: Context, userId: string): Promise<void> {
+  const sessions = await transaction.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .returning('tokenHash')
+    .execute();
+  for (const { tokenHash } of sessions) await publishRevocation(transaction, tokenHash);
 }

@@ -1,13 +1,13 @@
 export { SEND_ALERT_SMS_JOB } from './alert-delivery/alert-sms-jobs';
 export { createAlertDeliveryFeature } from './alert-delivery/feature';
 export { scheduleRecipientJobs } from './alert-delivery/recipients';
-export { ALERT_SETTINGS_COLUMNS } from './alert-delivery/tables';
 export { alertsFeature } from './alerts/feature';
 export { listOrderAlerts } from './alerts/list-alerts';
 export { createArrivalEstimator, type ArrivalEstimator } from './arrivals/arrival-estimator';
 export { createArrivalsFeature } from './arrivals/feature';
 export { detectionFeature } from './detection/feature';
 export { applyMonitoringEdge } from './detection/monitoring-window';
+export { eraseMonitoringData, erasePositionsTask } from './erase-account';
 export { getConditions, listRecentPositions } from './telemetry/conditions';
 export { createTelemetryFeature } from './telemetry/feature';
 export { registerSubscription } from './telemetry/live-telemetry';
@@ -17,6 +17,7 @@ export { getMonitoredSensors } from './temperature/monitored-sensors';
 export { getTemperatureRecord } from './temperature/temperature-record';
 export { createLinkAuthenticator, type TrackingContext } from './tracking-links/link-authenticator';
 export {
+  createLinkExpiryTask,
   createTrackingLink,
   listTrackingLinks,
   revokeTrackingLink,

@@ -1,5 +1,6 @@
+export { eraseNotificationData } from './erase-account';
 export { messagesFeature } from './messages/feature';
 export { markAlertMessagesRead } from './messages/inbox';
 export { sendMessage, sendMessages, type OutgoingMessage } from './messages/messages';
 export { getAlertSettings, updateAlertSettings } from './settings/alert-settings';
-export { confirmSecondContact, sendSecondContactCode } from './settings/second-contact';
+export { consumeSecondContactCode, sendSecondContactCode } from './settings/second-contact';

@@ -1,5 +1,5 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@coldchain/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import mapKeys from 'lodash/mapKeys';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
@@ -49,7 +49,7 @@ export function isAnyOf(column: string, values: readonly unknown[]): RawBuilder<
 /** `rows` as a FROM item. One JSON parameter is far cheaper to build than a long VALUES list. */
 export function toRecordSet<Table extends keyof Tables>(
   table: Table,
-  rows: readonly Partial<Tables[Table]>[],
+  rows: readonly Partial<Selectable<Tables[Table]>>[],
 ): RawBuilder<unknown> {
   const records = rows.map((row) => mapKeys(row, (_, key) => toColumnName(key)));
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;

@@ -1,26 +1,7 @@
-import type { Instant } from '@coldchain/domain';
-import type { Generated, Kysely } from 'kysely';
+import type { Kysely, Selectable } from 'kysely';
 
-/** Each feature adds its tables to this interface by module augmentation. */
-export interface Tables {
-  jobs: {
-    id: Generated<number>;
-    kind: string;
-    subjectId: string;
-    tenantId: string | null;
-    runAt: Instant;
-    failureCount: Generated<number>;
-    firstFailedAt: Instant | null;
-    /** A leased job is in progress, and `runAt` is the end of its lease. */
-    isLeased: Generated<boolean>;
-  };
-  abandonedJobs: {
-    seq: Generated<number>;
-    kind: string;
-    subjectId: string;
-    failureCount: number;
-    abandonedAt: Instant;
-  };
-}
+import type { DB } from './generated-tables';
 
+export type Tables = DB;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type Database = Kysely<Tables>;

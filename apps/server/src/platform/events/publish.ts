@@ -61,10 +61,10 @@ export async function publishEvents(
 /** The topic of a shipper's events is the user id. */
 export function publishShipperEvents(
   db: Database,
-  events: readonly { userId: string; event: ShipperEvent }[],
+  events: readonly { accountId: string; event: ShipperEvent }[],
 ): Promise<void> {
   return publishEvents(
     db,
-    events.map(({ userId, event }) => ({ topic: userId, payload: JSON.stringify(event) })),
+    events.map(({ accountId, event }) => ({ topic: accountId, payload: JSON.stringify(event) })),
   );
 }

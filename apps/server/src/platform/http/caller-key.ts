@@ -5,6 +5,6 @@ import { getClientAddress } from './client-address';
 
 /** The shipper or carrier that an authenticated request counts against, or else its client address. */
 export function getCallerKey(request: FastifyRequest): string {
-  const { userId, carrierId }: Partial<ShipperContext & CarrierContext> = request.callerContext;
-  return userId ?? carrierId ?? getClientAddress(request);
+  const { accountId, carrierId }: Partial<ShipperContext & CarrierContext> = request.callerContext;
+  return accountId ?? carrierId ?? getClientAddress(request);
 }

@@ -4,10 +4,11 @@ import {
   type Page,
   type PageQuery,
 } from '@coldchain/contract';
+import type { Instant } from '@coldchain/domain';
 import map from 'lodash/map';
 
 import { runInTransaction, type Context } from '../context';
-import { fetchPage, mapPage, pickFields } from '../database/rows';
+import { fetchPage, isAnyOf, mapPage, pickFields } from '../database/rows';
 import { scheduleJobs } from './jobs';
 
 export async function listAbandonedJobs(
@@ -30,4 +31,20 @@ export function retryAbandonedJobs(context: Context, kind: string): Promise<{ jo
     await scheduleJobs(transaction, kind, map(jobs, 'subjectId'));
     return { jobCount: jobs.length };
   });
+}
+
+export async function deleteAbandonedJobsOf({ db }: Context, subjectIds: string[]): Promise<void> {
+  await db.deleteFrom('abandonedJobs').where(isAnyOf('subjectId', subjectIds)).execute();
+}
+
+export async function deleteJobsAbandonedBefore(
+  { db }: Context,
+  kinds: string[],
+  before: Instant,
+): Promise<void> {
+  await db
+    .deleteFrom('abandonedJobs')
+    .where(isAnyOf('kind', kinds))
+    .where('abandonedAt', '<', before)
+    .execute();
 }

@@ -114,14 +114,14 @@ export class LiveConnection {
     );
 
     this.shipper = await authenticateToken(this.authenticators, 'shipper', token);
-    if (bus.countSubscribers(this.shipper.userId) >= MAX_SOCKETS_PER_SHIPPER) {
+    if (bus.countSubscribers(this.shipper.accountId) >= MAX_SOCKETS_PER_SHIPPER) {
       throw new ApiError(
         'limit_reached',
         `The shipper has ${MAX_SOCKETS_PER_SHIPPER} open sockets`,
       );
     }
 
-    this.sessionSubscriptions.push(bus.subscribe(this.shipper.userId, this.sendPayload));
+    this.sessionSubscriptions.push(bus.subscribe(this.shipper.accountId, this.sendPayload));
     this.onAuthenticated();
     this.sendEvent({ type: 'ready', now: clock.now() });
   }

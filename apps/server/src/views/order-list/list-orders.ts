@@ -17,14 +17,14 @@ import { getSearchRank, matchesSearch } from './search-expressions';
 const RANK_WEIGHT = 10 ** 15;
 
 export async function listOrders(
-  { db, userId }: ShipperContext,
+  { db, accountId }: ShipperContext,
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
   const search = query.search ? parseOrderSearch(query.search) : undefined;
   const orders = db
     .selectFrom('orders')
     .select(ORDER_SUMMARY_FIELDS)
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .where((builder) => builder.and(listPredicates(query)));
   const matches = search
     ? orders

@@ -7,10 +7,10 @@ import { PREDICATES_BY_FILTER } from './order-predicates';
 
 const COUNTED_FILTERS = ['active', ...ATTENTION_FILTERS] as const;
 
-function countOrders({ db, userId }: ShipperContext): Promise<OrderOverview['counts']> {
+function countOrders({ db, accountId }: ShipperContext): Promise<OrderOverview['counts']> {
   const counts = COUNTED_FILTERS.map((filter) =>
     sql<number>`(
-      select count(*) from orders where user_id = ${userId} and ${PREDICATES_BY_FILTER[filter]}
+      select count(*) from orders where account_id = ${accountId} and ${PREDICATES_BY_FILTER[filter]}
     )`.as(filter),
   );
   return db.selectNoFrom(counts).executeTakeFirstOrThrow();
@@ -20,7 +20,7 @@ function listMostUrgentOrders(context: ShipperContext): Promise<OrderOverview['a
   return context.db
     .selectFrom('orders')
     .select([...ORDER_SUMMARY_FIELDS, PREDICATES_BY_FILTER.alerts.as('hasOpenAlert')])
-    .where('userId', '=', context.userId)
+    .where('accountId', '=', context.accountId)
     .where(PREDICATES_BY_FILTER.active)
     .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')
     .orderBy(PREDICATES_BY_FILTER.unmatched, 'desc')

@@ -3,6 +3,7 @@ import { trackingEndpoints } from '@coldchain/contract';
 import { getReceiptImage } from '../../modules/dispatch';
 import {
   createLinkAuthenticator,
+  createLinkExpiryTask,
   createTrackingLink,
   listTrackingLinks,
   revokeTrackingLink,
@@ -11,7 +12,6 @@ import {
 import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
-import { defineExpiryTask } from '../../platform/jobs/expired-rows';
 import { getTrackedDelivery, getTrackedTemperature } from './tracked-delivery';
 
 export function createTrackingFeature(
@@ -31,6 +31,6 @@ export function createTrackingFeature(
       getTrackedReceiptImage: (context) =>
         getReceiptImage(context, context.orderId, context.stopSeq),
     }),
-    tasks: [defineExpiryTask('trackingLinks')],
+    tasks: [createLinkExpiryTask()],
   };
 }

@@ -40,14 +40,17 @@ function selectInvoiceOrders(db: Database): PaidOrdersQuery<InvoiceOrder> {
     .orderBy('orders.seq', 'desc');
 }
 
-export function listInvoiceableMonths({ db, userId }: ShipperContext): Promise<InvoiceableMonth[]> {
+export function listInvoiceableMonths({
+  db,
+  accountId,
+}: ShipperContext): Promise<InvoiceableMonth[]> {
   return joinPaidOrders(db)
     .select(({ fn }) => [
       SETTLED_MONTH.as('month'),
       fn.countAll<number>().as('orderCount'),
       sql<Fen>`sum(payments.amount_fen)::bigint`.as('amountFen'),
     ])
-    .where('orders.userId', '=', userId)
+    .where('orders.accountId', '=', accountId)
     .where(IS_INVOICEABLE)
     .groupBy('month')
     .orderBy('month', 'desc')
@@ -56,14 +59,14 @@ export function listInvoiceableMonths({ db, userId }: ShipperContext): Promise<I
 }
 
 export function listInvoiceableOrders(
-  { db, userId }: ShipperContext,
+  { db, accountId }: ShipperContext,
   month: Month,
 ): Promise<InvoiceOrder[]> {
   const { start, end } = getMonthRange(month);
 
   return selectInvoiceOrders(db)
     .where(IS_INVOICEABLE)
-    .where('orders.userId', '=', userId)
+    .where('orders.accountId', '=', accountId)
     .where('payments.paidAt', '>=', start)
     .where('payments.paidAt', '<', end)
     .limit(MAX_ORDERS_PER_INVOICE)

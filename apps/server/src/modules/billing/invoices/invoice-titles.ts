@@ -13,11 +13,11 @@ function createTitleNotFoundError(titleId: string): ApiError {
   return new ApiError('not_found', `Invoice title ${titleId} not found`);
 }
 
-export function listInvoiceTitles({ db, userId }: ShipperContext): Promise<InvoiceTitle[]> {
+export function listInvoiceTitles({ db, accountId }: ShipperContext): Promise<InvoiceTitle[]> {
   return db
     .selectFrom('invoiceTitles')
     .select(TITLE_COLUMNS)
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .orderBy('seq', 'desc')
     .execute();
 }
@@ -35,9 +35,14 @@ export function createInvoiceTitle(
   input: InvoiceTitleInput,
 ): Promise<InvoiceTitle> {
   return runInTransaction(context, async (transaction) => {
-    const { db, userId } = transaction;
+    const { db, accountId } = transaction;
     // The lock on the user serializes the duplicate check and the count.
-    await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', accountId)
+      .forNoKeyUpdate()
+      .execute();
 
     const titles = await listInvoiceTitles(transaction);
     const duplicate = titles.find(
@@ -50,7 +55,7 @@ export function createInvoiceTitle(
 
     return db
       .insertInto('invoiceTitles')
-      .values({ ...input, userId })
+      .values({ ...input, accountId })
       .returning(TITLE_COLUMNS)
       .executeTakeFirstOrThrow();
   });

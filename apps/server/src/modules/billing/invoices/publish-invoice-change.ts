@@ -1,6 +1,6 @@
 import type { Context } from '../../../platform/context';
 import { publishShipperEvents } from '../../../platform/events/publish';
-import type { LockedOrder } from './assign-orders';
+import type { LockedOrder } from './lock-orders';
 
 /** Only `firstOrder` gets an `order` event, because an invoice can hold thousands of orders. */
 export function publishInvoiceChange(
@@ -8,10 +8,10 @@ export function publishInvoiceChange(
   invoiceId: string,
   firstOrder: LockedOrder,
 ): Promise<void> {
-  const { id: orderId, userId } = firstOrder;
+  const { id: orderId, accountId } = firstOrder;
 
   return publishShipperEvents(db, [
-    { userId, event: { type: 'order', orderId } },
-    { userId, event: { type: 'invoice', invoiceId } },
+    { accountId, event: { type: 'order', orderId } },
+    { accountId, event: { type: 'invoice', invoiceId } },
   ]);
 }

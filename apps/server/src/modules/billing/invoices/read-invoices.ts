@@ -31,13 +31,13 @@ export function getInvoice({ db }: Context, invoiceId: string): Promise<Invoice>
 }
 
 export async function listInvoices(
-  { db, userId }: ShipperContext,
+  { db, accountId }: ShipperContext,
   pageQuery: PageQuery,
 ): Promise<Page<Invoice>> {
   const query = db
     .selectFrom('invoices')
     .select(['seq', ...INVOICE_COLUMNS])
-    .where('userId', '=', userId);
+    .where('accountId', '=', accountId);
   const page = await fetchPage(query, { table: 'invoices', direction: 'desc' }, pageQuery);
   return mapPage(page, toInvoice);
 }

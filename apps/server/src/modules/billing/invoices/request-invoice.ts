@@ -9,8 +9,9 @@ import isMatch from 'lodash/isMatch';
 import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
+import { setOrdersInvoice } from '../../booking';
 import { lockActiveAccount } from '../../identity';
-import { assignOrders, lockOrders, type LockedOrder } from './assign-orders';
+import { lockOrders, type LockedOrder } from './lock-orders';
 import { getInvoiceTitle } from './invoice-titles';
 import { publishInvoiceChange } from './publish-invoice-change';
 import { getInvoice, toInvoice } from './read-invoices';
@@ -73,7 +74,7 @@ export function requestInvoice(
       .insertInto('invoices')
       .values({
         ...recipient,
-        userId: transaction.userId,
+        accountId: transaction.accountId,
         state: 'submitted',
         orderIds,
         amountFen: sumBy(orders, 'finalFen'),
@@ -82,7 +83,7 @@ export function requestInvoice(
       .returningAll()
       .executeTakeFirstOrThrow();
 
-    await assignOrders(transaction, orderIds, invoice.id);
+    await setOrdersInvoice(transaction, orderIds, invoice.id);
     await publishInvoiceChange(transaction, invoice.id, firstOrder);
     return toInvoice(invoice);
   });

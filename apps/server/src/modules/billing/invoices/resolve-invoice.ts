@@ -2,9 +2,10 @@
 import { ApiError, type Invoice } from '@coldchain/contract';
 
 import { runInTransaction, type Context } from '../../../platform/context';
+import { setOrdersInvoice } from '../../booking';
 import { isAccountDeleted } from '../../identity';
 import { sendMessage } from '../../notifications';
-import { assignOrders, lockOrders } from './assign-orders';
+import { lockOrders } from './lock-orders';
 import { publishInvoiceChange } from './publish-invoice-change';
 import { createInvoiceNotFoundError, toInvoice } from './read-invoices';
 import type { InvoiceRow } from './tables';
@@ -41,10 +42,11 @@ function resolveInvoice(
 
     const [firstOrder] = await lockOrders(transaction, invoice.orderIds);
     if (!firstOrder) throw new Error(`Invoice ${invoiceId} has no orders`);
-    if (resolution.state === 'rejected') await assignOrders(transaction, invoice.orderIds, null);
+    if (resolution.state === 'rejected')
+      await setOrdersInvoice(transaction, invoice.orderIds, null);
 
     // A deletion locks the orders too, so this result holds until the commit.
-    const isDeleted = await isAccountDeleted(transaction, invoice.userId);
+    const isDeleted = await isAccountDeleted(transaction, invoice.accountId);
     const changes = {
       ...resolution,
       resolvedAt: transaction.clock.now(),

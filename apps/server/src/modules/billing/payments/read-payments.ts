@@ -23,13 +23,13 @@ export function getPaymentRow({ db }: Context, paymentId: string): Promise<Payme
 }
 
 export async function listPayments(
-  { db, userId }: ShipperContext,
+  { db, accountId }: ShipperContext,
   { orderId, ...pageQuery }: PageQuery & { orderId?: string },
 ): Promise<Page<Payment>> {
   const query = db
     .selectFrom('payments')
     .selectAll()
-    .where((eb) => eb.and({ userId, orderId }));
+    .where((eb) => eb.and({ accountId, orderId }));
   return mapPage(
     await fetchPage(query, { table: 'payments', direction: 'desc' }, pageQuery),
     toPayment,

@@ -34,7 +34,7 @@ async function refundPayment(transaction: Context, paymentId: string): Promise<v
     .where('id', '=', payment.id)
     .execute();
 
-  const order = { id: payment.orderId, userId: payment.userId, number: payment.orderNumber };
+  const order = { id: payment.orderId, accountId: payment.accountId, number: payment.orderNumber };
   const refund = { amountFen: refundFen, reason: getRefundReason(payment) };
   await publishOrderChange(transaction, order);
   await sendMessage(transaction, order, 'refunded', { refund });

@@ -66,7 +66,7 @@ export async function startPayment(context: ShipperContext, orderId: string): Pr
       .insertInto('payments')
       .values({
         ...gatewayPayment,
-        userId: order.userId,
+        accountId: order.accountId,
         orderId,
         orderNumber: order.number,
         amountFen,

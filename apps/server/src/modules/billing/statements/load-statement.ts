@@ -42,12 +42,15 @@ function assertWithinLimit(rowCount: number, month: Month): void {
   }
 }
 
-async function loadEntries({ db, userId }: ShipperContext, month: Month): Promise<LedgerEntry[]> {
+async function loadEntries(
+  { db, accountId }: ShipperContext,
+  month: Month,
+): Promise<LedgerEntry[]> {
   const { start, end } = getMonthRange(month);
   const payments = await db
     .selectFrom('payments')
     .select(['orderId', 'orderNumber', 'providerRef', 'paidFen', 'paidAt', 'refundedAt'])
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .where((eb) =>
       eb.or([
         eb('paidAt', '>=', start).and('paidAt', '<', end),
@@ -61,12 +64,15 @@ async function loadEntries({ db, userId }: ShipperContext, month: Month): Promis
   return listLedgerEntries(month, payments);
 }
 
-async function listFreeOrderIds({ db, userId }: ShipperContext, month: Month): Promise<string[]> {
+async function listFreeOrderIds(
+  { db, accountId }: ShipperContext,
+  month: Month,
+): Promise<string[]> {
   const { start, end } = getMonthRange(month);
   const orders = await db
     .selectFrom('orders')
     .select('id')
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .where('finalFen', '=', sql.lit(0))
     .where('unloadedAt', '>=', start)
     .where('unloadedAt', '<', end)

@@ -6,12 +6,12 @@ import {
   type SavedAddress,
 } from '@coldchain/contract';
 import { getRegionNames, MAX_SAVED_ADDRESSES, resolvePlace, type Address } from '@coldchain/domain';
-import type { ColumnType, Generated, Selectable } from 'kysely';
 import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
 import { pickFields } from '../../../platform/database/rows';
 import { getConfig } from '../config/platform-config';
+import type { Row } from '../../../platform/database/tables';
 
 const MAX_PREVIOUS_VERSIONS = 10;
 
@@ -20,20 +20,7 @@ interface AddressColumns extends Omit<LabeledAddress, 'contactExtension' | 'othe
   otherPhones: string | null;
 }
 
-interface AddressesTable extends AddressColumns {
-  id: Generated<string>;
-  seq: Generated<number>;
-  userId: string;
-  previousVersions: ColumnType<Address[], never, string>;
-}
-
-declare module '../../../platform/database/tables' {
-  interface Tables {
-    addresses: AddressesTable;
-  }
-}
-
-function toSavedAddress(row: Selectable<AddressesTable>): SavedAddress {
+function toSavedAddress(row: Row<'addresses'>): SavedAddress {
   return {
     id: row.id,
     ...pickFields(row, labeledAddressFields),
@@ -57,11 +44,11 @@ async function resolveAddress(
   return { ...resolvePlace(input, markets), contactExtension, otherPhones };
 }
 
-function listAddressRows({ db, userId }: ShipperContext): Promise<Selectable<AddressesTable>[]> {
+function listAddressRows({ db, accountId }: ShipperContext): Promise<Row<'addresses'>[]> {
   return db
     .selectFrom('addresses')
     .selectAll()
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .orderBy('seq', 'desc')
     .execute();
 }
@@ -77,9 +64,14 @@ export async function createAddress(
   const address = await resolveAddress(context, input);
 
   return runInTransaction(context, async (transaction) => {
-    const { db, userId } = transaction;
+    const { db, accountId } = transaction;
     // The lock serializes the shipper's inserts, so the duplicate and limit checks cannot race.
-    await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', accountId)
+      .forNoKeyUpdate()
+      .execute();
 
     const savedRows = await listAddressRows(transaction);
     const duplicate = savedRows.find((savedRow) => isMatch(savedRow, address));
@@ -90,7 +82,7 @@ export async function createAddress(
 
     const row = await db
       .insertInto('addresses')
-      .values({ ...address, userId })
+      .values({ ...address, accountId })
       .returningAll()
       .executeTakeFirstOrThrow();
     return toSavedAddress(row);
@@ -98,7 +90,7 @@ export async function createAddress(
 }
 
 /** The `previousVersions` of `row` once `address` replaces it. A new label is not a new version. */
-function listReplacedVersions(row: Selectable<AddressesTable>, address: AddressColumns): Address[] {
+function listReplacedVersions(row: Row<'addresses'>, address: AddressColumns): Address[] {
   if (isMatch(row, pickFields(address, addressFields))) return row.previousVersions;
 
   const version = pickFields(toSavedAddress(row), addressFields);

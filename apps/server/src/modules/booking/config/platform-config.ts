@@ -9,11 +9,9 @@ import {
   DEFAULT_CONFIG,
   getMarketPlace,
   isConsistentPlace,
-  type Instant,
   type Market,
   type PlatformConfig,
 } from '@coldchain/domain';
-import type { Generated } from 'kysely';
 import isEqual from 'lodash/isEqual';
 import isNull from 'lodash/isNull';
 import mapValues from 'lodash/mapValues';
@@ -22,16 +20,6 @@ import omitBy from 'lodash/omitBy';
 import { runInTransaction, type Context } from '../../../platform/context';
 import { lockUntilCommit } from '../../../platform/database/locks';
 import { fetchPage, mapPage } from '../../../platform/database/rows';
-
-declare module '../../../platform/database/tables' {
-  interface Tables {
-    configVersions: {
-      seq: Generated<number>;
-      sections: Partial<PlatformConfig>;
-      createdAt: Instant;
-    };
-  }
-}
 
 const REVERTED_SECTIONS: ConfigOverride = mapValues(DEFAULT_CONFIG, () => null);
 

@@ -1,32 +1,19 @@
 import { ApiError, type Coupon } from '@coldchain/contract';
 import { getCouponState, type Instant } from '@coldchain/domain';
-import type { Generated, Selectable } from 'kysely';
 
 import type { ShipperContext } from '../../../platform/context';
+import type { Row } from '../../../platform/database/tables';
 
-interface CouponsTable extends Omit<Coupon, 'id' | 'state'> {
-  id: Generated<string>;
-  userId: string;
-  /** The order that uses the coupon. */
-  orderId: string | null;
-}
-
-declare module '../../../platform/database/tables' {
-  interface Tables {
-    coupons: CouponsTable;
-  }
-}
-
-function toCoupon(row: Selectable<CouponsTable>, now: Instant): Coupon {
+function toCoupon(row: Row<'coupons'>, now: Instant): Coupon {
   const { id, valueFen, minOrderFen, expiresAt, source } = row;
   return { id, valueFen, minOrderFen, expiresAt, source, state: getCouponState(row, now) };
 }
 
-export async function listCoupons({ db, clock, userId }: ShipperContext): Promise<Coupon[]> {
+export async function listCoupons({ db, clock, accountId }: ShipperContext): Promise<Coupon[]> {
   const rows = await db
     .selectFrom('coupons')
     .selectAll()
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .orderBy('valueFen')
     .orderBy('id')
     .execute();

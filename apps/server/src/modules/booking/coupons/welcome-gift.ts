@@ -2,7 +2,7 @@ import { ApiError, type Coupon, type GiftCoupon } from '@coldchain/contract';
 import { computeCouponExpiry } from '@coldchain/domain';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
-import { getProfile } from '../../identity';
+import { getProfile, markGiftClaimed } from '../../identity';
 import { getConfig } from '../config/platform-config';
 import { listCoupons } from './coupons';
 
@@ -21,23 +21,16 @@ export async function getGift(context: ShipperContext): Promise<GiftCoupon[]> {
 
 export function claimGift(context: ShipperContext): Promise<Coupon[]> {
   return runInTransaction(context, async (transaction) => {
-    const { db, userId } = transaction;
+    const { db, accountId } = transaction;
     const gift = await getGift(transaction);
 
-    // Of concurrent claims, only one update finds giftClaimed still false.
-    const { numUpdatedRows } = await db
-      .updateTable('users')
-      .set({ giftClaimed: true })
-      .where('id', '=', userId)
-      .where('giftClaimed', '=', false)
-      .executeTakeFirstOrThrow();
-    if (gift.length === 0 || numUpdatedRows === 0n) {
+    if (gift.length === 0 || !(await markGiftClaimed(transaction))) {
       throw new ApiError('gift_unavailable', 'The gift is already claimed or the campaign is off');
     }
 
     await db
       .insertInto('coupons')
-      .values(gift.map((terms) => ({ ...terms, userId, source: 'welcome' })))
+      .values(gift.map((terms) => ({ ...terms, accountId, source: 'welcome' })))
       .execute();
     return listCoupons(transaction);
   });

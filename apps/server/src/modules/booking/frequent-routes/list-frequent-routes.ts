@@ -9,12 +9,15 @@ const RECENT_ORDER_COUNT = 200;
 const MAX_ROUTES = 3;
 
 /** Orders share a route if they have the same service and the same addresses in the same order. */
-export async function listFrequentRoutes({ db, userId }: ShipperContext): Promise<FrequentRoute[]> {
+export async function listFrequentRoutes({
+  db,
+  accountId,
+}: ShipperContext): Promise<FrequentRoute[]> {
   const { rows } = await sql<OrderRow & { orderCount: number }>`
     with recent_orders as (
       select seq, status, service_type, city_codes, pickup, stops
       from orders
-      where user_id = ${userId}
+      where account_id = ${accountId}
       order by seq desc
       limit ${sql.lit(RECENT_ORDER_COUNT)}
     ), routes as (
@@ -28,7 +31,7 @@ export async function listFrequentRoutes({ db, userId }: ShipperContext): Promis
     )
     select orders.*, order_count
     from routes
-    join orders on orders.user_id = ${userId} and orders.seq = latest_seq
+    join orders on orders.account_id = ${accountId} and orders.seq = latest_seq
     order by order_count desc, latest_seq desc
   `.execute(db);
 

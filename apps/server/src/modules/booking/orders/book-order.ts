@@ -26,21 +26,21 @@ type PricedRequest = OrderRequest &
   Pick<OrderRow, 'distanceKm' | 'durationSec' | 'distanceEstimated' | 'priceLines'>;
 
 export function findByRequestId(
-  { db, userId }: ShipperContext,
+  { db, accountId }: ShipperContext,
   requestId: string,
 ): Promise<OrderRow | undefined> {
   return db
     .selectFrom('orders')
     .selectAll()
-    .where((eb) => eb.and({ userId, requestId }))
+    .where((eb) => eb.and({ accountId, requestId }))
     .executeTakeFirst();
 }
 
-async function assertBelowOrderLimit({ db, userId }: ShipperContext): Promise<void> {
+async function assertBelowOrderLimit({ db, accountId }: ShipperContext): Promise<void> {
   const { orderCount } = await db
     .selectFrom('orders')
     .select((eb) => eb.fn.countAll<number>().as('orderCount'))
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .where(sql<boolean>`status not in ('settled', 'cancelled')`)
     .executeTakeFirstOrThrow();
   if (orderCount < MAX_OPEN_ORDERS) return;
@@ -71,7 +71,7 @@ function assertExpectedTotal(priceLines: PriceLine[], expectedTotalFen: number):
 }
 
 function insertOrder(
-  { db, clock, userId }: ShipperContext,
+  { db, clock, accountId }: ShipperContext,
   request: PricedRequest,
 ): Promise<OrderRow> {
   const now = clock.now();
@@ -87,7 +87,7 @@ function insertOrder(
     .values({
       ...omit(request, 'expectedTotalFen'),
       id: randomUUID(),
-      userId,
+      accountId,
       status: 'pending_match',
       vehicleLengthM: request.serviceType === 'dedicated' ? request.vehicleLengthM : null,
       cityCodes: [request.pickup, ...request.stops].map(({ cityCode }) => cityCode),
@@ -118,26 +118,30 @@ export async function bookOrder(
   const { quote, pickup, stops } = await quotes.quoteOrder(context, request);
 
   // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.
-  return runInExclusiveTransaction(context, `orders of ${context.userId}`, async (transaction) => {
-    await lockActiveAccount(transaction);
+  return runInExclusiveTransaction(
+    context,
+    `orders of ${context.accountId}`,
+    async (transaction) => {
+      await lockActiveAccount(transaction);
 
-    const concurrentOrder = await findByRequestId(transaction, requestId);
-    if (concurrentOrder) return concurrentOrder;
-    await assertBelowOrderLimit(transaction);
+      const concurrentOrder = await findByRequestId(transaction, requestId);
+      if (concurrentOrder) return concurrentOrder;
+      await assertBelowOrderLimit(transaction);
 
-    const priceLines = await applyRequestedCoupon(transaction, quote.priceLines, couponId);
-    assertExpectedTotal(priceLines, request.expectedTotalFen);
+      const priceLines = await applyRequestedCoupon(transaction, quote.priceLines, couponId);
+      assertExpectedTotal(priceLines, request.expectedTotalFen);
 
-    const order = await insertOrder(transaction, {
-      ...request,
-      ...quote,
-      pickup,
-      stops,
-      priceLines,
-    });
-    if (couponId) await assignCoupon(transaction, couponId, order.id);
-    await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
-    await publishOrderChange(transaction, order);
-    return order;
-  });
+      const order = await insertOrder(transaction, {
+        ...request,
+        ...quote,
+        pickup,
+        stops,
+        priceLines,
+      });
+      if (couponId) await assignCoupon(transaction, couponId, order.id);
+      await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
+      await publishOrderChange(transaction, order);
+      return order;
+    },
+  );
 }

@@ -15,10 +15,10 @@ export const FILL_VACANCY_JOB = 'fill-vacancy';
 export function scheduleOrderJobs(
   transaction: Context,
   kind: string,
-  orders: readonly Pick<OrderRow, 'id' | 'userId'>[],
+  orders: readonly Pick<OrderRow, 'id' | 'accountId'>[],
   runAt?: Instant,
 ): Promise<void> {
-  const jobs = orders.map(({ id, userId }) => ({ subjectId: id, tenantId: userId }));
+  const jobs = orders.map(({ id, accountId }) => ({ subjectId: id, tenantId: accountId }));
   return scheduleTenantJobs(transaction, kind, jobs, runAt);
 }
 
@@ -28,6 +28,6 @@ export function scheduleVacancyJobs(
   order: OrderRow,
   vehicleIds: readonly string[],
 ): Promise<void> {
-  const jobs = vehicleIds.map((subjectId) => ({ subjectId, tenantId: order.userId }));
+  const jobs = vehicleIds.map((subjectId) => ({ subjectId, tenantId: order.accountId }));
   return scheduleTenantJobs(transaction, FILL_VACANCY_JOB, jobs);
 }

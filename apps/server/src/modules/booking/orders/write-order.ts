@@ -27,11 +27,11 @@ export const ORDER_STATUS_TOPIC = 'order-status';
 /** Tells the shippers' open apps to reload `orders`. */
 export function publishOrderChange(
   { db }: Context,
-  ...orders: Pick<OrderRow, 'id' | 'userId'>[]
+  ...orders: Pick<OrderRow, 'id' | 'accountId'>[]
 ): Promise<void> {
   return publishShipperEvents(
     db,
-    orders.map(({ id, userId }) => ({ userId, event: { type: 'order', orderId: id } })),
+    orders.map(({ id, accountId }) => ({ accountId, event: { type: 'order', orderId: id } })),
   );
 }
 
@@ -111,4 +111,17 @@ export function assertActionAllowed(order: OrderRow, action: OrderAction): void 
   if (!listOrderActions(order).includes(action)) {
     throw new ApiError('conflict', `Action ${action} is not allowed on this ${order.status} order`);
   }
+}
+
+/** The orders must be locked in `transaction`. A null `invoiceId` releases them. */
+export async function setOrdersInvoice(
+  transaction: Context,
+  orderIds: readonly string[],
+  invoiceId: string | null,
+): Promise<void> {
+  await transaction.db
+    .updateTable('orders')
+    .set({ invoiceId, updatedAt: transaction.clock.now() })
+    .where(isAnyOf('id', orderIds))
+    .execute();
 }

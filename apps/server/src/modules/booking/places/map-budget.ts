@@ -20,8 +20,8 @@ export interface MapCaller {
 export class SharedQuotaError extends ApiError {}
 
 export function getMapCaller(context: Context | ShipperContext, clientAddress: string): MapCaller {
-  return 'userId' in context
-    ? { kind: 'shipper', id: context.userId }
+  return 'accountId' in context
+    ? { kind: 'shipper', id: context.accountId }
     : { kind: 'guest', id: clientAddress };
 }
 

@@ -77,7 +77,7 @@ export function createQuoteService(context: Context, maps: MapService): QuoteSer
     },
 
     async quoteOrder(shipper, request) {
-      const caller: MapCaller = { kind: 'shipper', id: shipper.userId };
+      const caller: MapCaller = { kind: 'shipper', id: shipper.accountId };
       const config = await getConfig(context);
       const shipment = await resolveShipment(caller, request, config);
 

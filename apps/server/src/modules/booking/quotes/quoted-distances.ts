@@ -1,15 +1,9 @@
 /** The distances that quotes have stated for a route, which every process honors at booking. */
 import { createHash } from 'node:crypto';
 
-import { addMs, DAY, type Instant, type Leg, type Route } from '@coldchain/domain';
+import { addMs, DAY, type Leg, type Route } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-
-declare module '../../../platform/database/tables' {
-  interface Tables {
-    quotedDistances: Leg & { routeHash: string; expiresAt: Instant };
-  }
-}
 
 const QUOTE_LIFETIME = DAY;
 

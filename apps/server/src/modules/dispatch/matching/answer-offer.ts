@@ -52,7 +52,7 @@ async function rematchOrdersOfferedTo(
   const orders = await transaction.db
     .selectFrom('offers')
     .innerJoin('orders', 'orders.id', 'offers.orderId')
-    .select(['orders.id', 'orders.userId'])
+    .select(['orders.id', 'orders.accountId'])
     .where('offers.vehicleId', '=', vehicleId)
     .where(IS_OPEN_OFFER)
     .execute();

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
-import type { Tables } from '../../../platform/database/tables';
+import type { Row, Tables } from '../../../platform/database/tables';
 
 /**
  * Replaces the rows of `table` that match `predicate` with `rows`, and writes no unchanged row. The
@@ -13,7 +13,7 @@ export async function replaceRows<Table extends keyof Tables>(
   { db }: Context,
   table: Table,
   predicate: RawBuilder<boolean>,
-  rows: readonly Tables[Table][],
+  rows: readonly Row<Table>[],
 ): Promise<boolean> {
   const target = sql.table(table);
 

@@ -17,5 +17,5 @@ export const VACANCY_MATCHES_SEARCH = sql<boolean>`
   and vacancy.payload_kg >= search.weight_kg and vacancy.volume_m3 >= search.volume_m3
   and vacancy.window_start < search.window_end and vacancy.window_end > search.window_start
   and vacancy.vehicle_id <> all(search.excluded_vehicle_ids)
-  and search.user_id <> all(vacancy.excluded_user_ids)
+  and search.account_id <> all(vacancy.excluded_account_ids)
 `;

@@ -28,16 +28,16 @@ const ACTIVE_ORDERS = sql<MatchVehicle['activeOrders']>`to_json(array(
   from orders where orders.vehicle_id = vehicles.id and ${IS_ASSIGNED}
 ))`.as('activeOrders');
 
-const OFFER_USER_IDS = sql<string[]>`array(
-  select (select user_id from orders where orders.id = offers.order_id)
+const OFFER_ACCOUNT_IDS = sql<string[]>`array(
+  select (select account_id from orders where orders.id = offers.order_id)
   from offers where offers.vehicle_id = vehicles.id and ${IS_OPEN_OFFER}
-)`.as('offerUserIds');
+)`.as('offerAccountIds');
 
 export function loadVehicles({ db }: Context, vehicleIds: string[]): Promise<VehicleState[]> {
   return db
     .selectFrom('vehicles')
     .selectAll()
-    .select([ACTIVE_ORDERS, OFFER_USER_IDS])
+    .select([ACTIVE_ORDERS, OFFER_ACCOUNT_IDS])
     .where(isAnyOf('id', vehicleIds))
     .execute();
 }
@@ -67,7 +67,7 @@ export function toVacancyRow(vehicle: VehicleState): VacancyRow | null {
   if (!vacancy || isAtOfferLimit(vehicle)) return null;
 
   const { id: vehicleId, lat, lng } = vehicle;
-  return { ...vacancy, vehicleId, lat, lng, excludedUserIds: listShippersAtOfferLimit(vehicle) };
+  return { ...vacancy, vehicleId, lat, lng, excludedAccountIds: listShippersAtOfferLimit(vehicle) };
 }
 
 /** `vehicles` must be locked in `transaction`. Resolves with true if a vacancy is new or changed. */

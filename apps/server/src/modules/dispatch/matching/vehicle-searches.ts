@@ -18,7 +18,7 @@ export function buildVehicleSearch(order: OrderRow, roundOffers: OfferRow[]): Ve
     ...getVacancyRequirements(order),
     orderId: order.id,
     orderSeq: order.seq,
-    userId: order.userId,
+    accountId: order.accountId,
     lat: order.pickup.lat,
     lng: order.pickup.lng,
     maxRadiusKm: computeMaxRadiusKm(map(openOffers, 'pickupDistanceKm')),
@@ -56,7 +56,7 @@ export async function findWaitingOrderId(
     from (select * from ${toRecordSet('vacancies', [vacancy])} limit 1) as vacancy
     join vehicle_searches as search
       on ${VACANCY_MATCHES_SEARCH} and ${PICKUP_DISTANCE_KM} <= max_radius_km
-    order by cardinality(array_positions(${vehicle.offerUserIds}::uuid[], user_id)),
+    order by cardinality(array_positions(${vehicle.offerAccountIds}::uuid[], account_id)),
       search.window_end, order_seq
     limit 1
   `.execute(db);

@@ -59,7 +59,7 @@ export async function createOffers(
   const [eligible, skipped] = partition(vehicles, (vehicle) => canReceiveOffer(vehicle, order));
   if (skipped.length > 0) await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
 
-  for (const { offerUserIds } of eligible) offerUserIds.push(order.userId);
+  for (const { offerAccountIds } of eligible) offerAccountIds.push(order.accountId);
   await saveVacancies(transaction, vehicles);
   return insertOffers(transaction, order, eligible);
 }

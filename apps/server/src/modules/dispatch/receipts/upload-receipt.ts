@@ -79,7 +79,7 @@ export async function uploadReceipt(
       .insertInto('receipts')
       .values({
         ...storedImage,
-        userId: order.userId,
+        accountId: order.accountId,
         orderId: order.id,
         stopSeq: upload.seq,
         signer: upload.signer,

@@ -1,5 +1,6 @@
 import { addMs, HOUR, MAX_SMS_ALERT_AGE } from '@coldchain/domain';
 
+import { deleteJobsAbandonedBefore } from '../../../platform/jobs/abandoned-jobs';
 import type { Task } from '../../../platform/jobs/task';
 
 /** The subject is a phone number, so each recipient succeeds, fails and is retried separately. */
@@ -17,12 +18,9 @@ export function getSendJobKind(isOutOfBand: boolean): string {
 export const deleteAbandonedSmsJobsTask: Task = {
   name: 'delete-abandoned-sms-jobs',
   intervalMs: HOUR,
-  async runNext({ db, clock }) {
-    await db
-      .deleteFrom('abandonedJobs')
-      .where('kind', 'in', [SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB, CHECK_SMS_DELIVERY_JOB])
-      .where('abandonedAt', '<', addMs(clock.now(), -MAX_SMS_ALERT_AGE))
-      .execute();
+  async runNext(context) {
+    const kinds = [SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB, CHECK_SMS_DELIVERY_JOB];
+    await deleteJobsAbandonedBefore(context, kinds, addMs(context.clock.now(), -MAX_SMS_ALERT_AGE));
     return false;
   },
 };

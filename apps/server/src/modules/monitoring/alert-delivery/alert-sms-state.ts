@@ -21,14 +21,14 @@ type AlertQuery = SelectQueryBuilder<Tables, 'alerts', object>;
 
 function selectOpenAlerts(context: Context, phone: string): AlertQuery {
   const { db, clock } = context;
-  const userIds = db
+  const accountIds = db
     .selectFrom(selectRecipients(context))
-    .select('userId')
+    .select('accountId')
     .where('phone', '=', phone);
 
   return db
     .selectFrom('alerts')
-    .where('alerts.userId', 'in', userIds)
+    .where('alerts.accountId', 'in', accountIds)
     .where('alerts.acknowledgedAt', 'is', null)
     .where('alerts.raisedAt', '>', addMs(clock.now(), -MAX_SMS_ALERT_AGE));
 }

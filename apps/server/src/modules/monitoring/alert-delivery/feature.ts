@@ -1,17 +1,7 @@
-import { alertSettingsEndpoints } from '@coldchain/contract';
-
-import type { Context } from '../../../platform/context';
 import type { Feature } from '../../../platform/feature';
-import { defineRoutes } from '../../../platform/http/routes';
 import { defineExpiryTask } from '../../../platform/jobs/expired-rows';
 import { defineLeasedJob } from '../../../platform/jobs/leased-jobs';
 import type { Task } from '../../../platform/jobs/task';
-import {
-  confirmSecondContact,
-  getAlertSettings,
-  sendSecondContactCode,
-  updateAlertSettings,
-} from '../../notifications';
 import {
   CHECK_SMS_DELIVERY_JOB,
   deleteAbandonedSmsJobsTask,
@@ -31,17 +21,8 @@ function defineSendJob(kind: string, limits: { maxConnections: number }): Task {
   });
 }
 
-export function createAlertDeliveryFeature(serverContext: Context): Feature {
+export function createAlertDeliveryFeature(): Feature {
   return {
-    routes: defineRoutes(alertSettingsEndpoints, {
-      getAlertSettings: (context) => getAlertSettings(context, context.userId),
-      updateAlertSettings: (context, { body }) => updateAlertSettings(context, body),
-      sendSecondContactCode: (context, { body, clientAddress }) =>
-        sendSecondContactCode(context, serverContext, { ...body, clientAddress }),
-      confirmSecondContact: (context, { body }) =>
-        confirmSecondContact(context, serverContext, body),
-      removeSecondContact: (context) => updateAlertSettings(context, { secondContactPhone: null }),
-    }),
     tasks: [
       defineSendJob(SEND_ALERT_SMS_JOB, { maxConnections: 2 }),
       defineSendJob(SEND_SENSOR_ALERT_SMS_JOB, { maxConnections: 1 }),

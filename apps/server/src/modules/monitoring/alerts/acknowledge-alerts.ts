@@ -29,7 +29,7 @@ export function acknowledgeAlerts(
   request: AcknowledgementRequest,
 ): Promise<AlertRecord[]> {
   return runInTransaction(context, async (transaction) => {
-    const { db, clock, userId } = transaction;
+    const { db, clock, accountId } = transaction;
 
     await db
       .updateTable('alerts')
@@ -42,7 +42,7 @@ export function acknowledgeAlerts(
     assertRequestApplied(alerts, request);
 
     await markAlertMessagesRead(transaction, orderId, request.alertIds);
-    await publishOrderChange(transaction, { id: orderId, userId });
+    await publishOrderChange(transaction, { id: orderId, accountId });
     return alerts;
   });
 }

@@ -15,10 +15,10 @@ export interface OrderAlert {
 }
 
 async function insertAlerts({ db, clock }: Context, alerts: OrderAlert[]): Promise<void> {
-  const columns = sql`id, user_id, order_id, kind, sensor_id, celsius, since, late, raised_at`;
+  const columns = sql`id, account_id, order_id, kind, sensor_id, celsius, since, late, raised_at`;
   const rows = alerts.map(({ order, alert }) => ({
     ...alert,
-    userId: order.userId,
+    accountId: order.accountId,
     orderId: order.id,
     raisedAt: clock.now(),
   }));
@@ -43,7 +43,7 @@ export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): P
   await publishOrderChange(transaction, ...orders);
   await scheduleAlertSms(
     transaction,
-    map(orders, 'userId'),
+    map(orders, 'accountId'),
     addMs(transaction.clock.now(), ACKNOWLEDGEMENT_TIMEOUT),
   );
   await sendMessages(

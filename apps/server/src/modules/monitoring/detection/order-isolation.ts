@@ -12,7 +12,14 @@ const BATCH_LOCK_TIMEOUT_MS = 500;
 const BATCH_STATEMENT_TIMEOUT_MS = 3000;
 const LOCKED_ORDER_RETRY_DELAY_MS = 20;
 
-const ORDER_COLUMNS = ['id', 'userId', 'number', 'tempBand', 'pickedUpAt', 'unloadedAt'] as const;
+const ORDER_COLUMNS = [
+  'id',
+  'accountId',
+  'number',
+  'tempBand',
+  'pickedUpAt',
+  'unloadedAt',
+] as const;
 
 /** The order's lock guards its runs and alerts, and keeps its monitoring window from changing. */
 export type LockedOrder = Pick<OrderRow, (typeof ORDER_COLUMNS)[number]>;

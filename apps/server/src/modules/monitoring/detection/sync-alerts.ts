@@ -74,7 +74,7 @@ export async function syncAlerts(transaction: Context, updates: RunUpdate[]): Pr
   const changedRecords: RecordRow[] = [];
 
   for (const order of uniq(map(updates, 'order'))) {
-    const { id: orderId, userId, tempBand } = order;
+    const { id: orderId, accountId, tempBand } = order;
     const stored = {
       alerts: alertsByOrderId[orderId] ?? [],
       alertedExcursions: recordsByOrderId[orderId] ?? [],
@@ -86,7 +86,7 @@ export async function syncAlerts(transaction: Context, updates: RunUpdate[]): Pr
       newAlerts.push({ order, alert });
     for (const [index, record] of updated.alertedExcursions.entries()) {
       if (!isEqual(record, stored.alertedExcursions[index])) {
-        changedRecords.push({ ...record, userId, orderId });
+        changedRecords.push({ ...record, accountId, orderId });
       }
     }
   }

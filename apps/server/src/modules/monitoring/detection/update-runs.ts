@@ -53,7 +53,7 @@ async function computeUpdate(context: Context, change: LoadedChange): Promise<Ru
   ].map((run) => ({
     ...run,
     sensorKey,
-    userId: order.userId,
+    accountId: order.accountId,
     orderId: order.id,
     endedAt: run.recoveredAt ?? order.unloadedAt,
   }));

@@ -14,7 +14,7 @@ const MAX_CACHED_ORDERS = 100_000;
 export interface CachedOrder {
   id: string;
   seq: number;
-  userIdBytes: Uint8Array;
+  accountIdBytes: Uint8Array;
   carrierId: string | null;
   tempBand: TempBand;
   isOnBoard: boolean;
@@ -34,7 +34,7 @@ export type OrderLookup = (
 async function loadOrders({ db }: Context, orderIds: string[]): Promise<CachedOrder[]> {
   const rows = await db
     .selectFrom('orders')
-    .select(['id', 'seq', 'userId', 'carrierId', 'tempBand', 'status'])
+    .select(['id', 'seq', 'accountId', 'carrierId', 'tempBand', 'status'])
     .select(['createdAt', 'updatedAt', 'pickedUpAt', 'unloadedAt'])
     .where(isAnyOf('id', orderIds))
     .where('carrierId', 'is not', null)
@@ -46,7 +46,7 @@ async function loadOrders({ db }: Context, orderIds: string[]): Promise<CachedOr
     return {
       id,
       seq,
-      userIdBytes: toUuidBytes(row.userId),
+      accountIdBytes: toUuidBytes(row.accountId),
       carrierId,
       tempBand,
       isOnBoard: isOnBoard(status),

@@ -35,12 +35,12 @@ export interface TelemetryPublisher {
 
 /** Makes other processes publish the order's telemetry. Returns a function that undoes it. */
 export async function registerSubscription(
-  { db, bus, log, userId, session }: ShipperContext,
+  { db, bus, log, accountId, session }: ShipperContext,
   orderSeq: number,
 ): Promise<() => void> {
   const { id } = await db
     .insertInto('telemetrySubscriptions')
-    .values({ userId, orderSeq, processId: bus.processId, expiresAt: session.expiresAt })
+    .values({ accountId, orderSeq, processId: bus.processId, expiresAt: session.expiresAt })
     .returning('id')
     .executeTakeFirstOrThrow();
 

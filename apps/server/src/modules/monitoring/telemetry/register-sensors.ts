@@ -43,16 +43,16 @@ async function insertSensors({ db }: Context, sensors: ReportedSensor[]): Promis
   await lockUntilCommit(db, 'sensor registration');
 
   await sql`
-    insert into sensors (user_id, order_id, sensor_id)
-    select user_id, order_id, sensor_id
+    insert into sensors (account_id, order_id, sensor_id)
+    select account_id, order_id, sensor_id
     from (
-      select user_id, order_id, sensor_id,
+      select account_id, order_id, sensor_id,
         row_number() over (partition by order_id order by row_index) as new_count
       from unnest(
-        ${encodeUuids(sensors, ({ order }) => order.userIdBytes)}::uuid[],
+        ${encodeUuids(sensors, ({ order }) => order.accountIdBytes)}::uuid[],
         ${sensors.map(({ order }) => order.id)}::uuid[],
         ${sensors.map(({ sensorId }) => sensorId)}::text[]
-      ) with ordinality as input (user_id, order_id, sensor_id, row_index)
+      ) with ordinality as input (account_id, order_id, sensor_id, row_index)
       where (
         select key from sensors where order_id = input.order_id and sensor_id = input.sensor_id
       ) is null
@@ -64,7 +64,7 @@ async function insertSensors({ db }: Context, sensors: ReportedSensor[]): Promis
 
 /** A sensor with no valid reading causes no live event, so the apps reload its order instead. */
 async function markSensorsHeard(transaction: Context, sensors: ReportedSensor[]): Promise<void> {
-  const { rows: orders } = await sql<{ id: string; userId: string }>`
+  const { rows: orders } = await sql<{ id: string; accountId: string }>`
     update sensors set heard_at = ${transaction.clock.now()}
     from unnest(
       ${sensors.map(({ order }) => order.id)}::uuid[],
@@ -72,7 +72,7 @@ async function markSensorsHeard(transaction: Context, sensors: ReportedSensor[])
     ) as heard (order_id, sensor_id)
     where (sensors.order_id, sensors.sensor_id) = (heard.order_id, heard.sensor_id)
       and heard_at is null
-    returning sensors.order_id as id, user_id
+    returning sensors.order_id as id, account_id
   `.execute(transaction.db);
 
   await publishOrderChange(transaction, ...uniqBy(orders, 'id'));

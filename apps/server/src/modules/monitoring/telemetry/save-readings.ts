@@ -31,12 +31,12 @@ async function insertReadings({ db, clock }: Context, readings: KeyedReading[]):
         ${encodeBooleans(validReadings, ({ row }) => isOutOfBand(row.input.celsius, row.order.tempBand))}
       )
     )
-    insert into readings (sensor_key, at, celsius, user_id, received_at)
+    insert into readings (sensor_key, at, celsius, account_id, received_at)
     select
       unnest(${encodeBigints(readings, ({ sensorKey }) => sensorKey)}::bigint[]),
       to_timestamp(unnest(${encodeDoubles(readings, ({ row }) => row.timeMs)}::float8[]) / 1000),
       unnest(${encodeDoubles(readings, ({ row }) => row.input.celsius)}::float8[]),
-      unnest(${encodeUuids(readings, ({ row }) => row.order.userIdBytes)}::uuid[]),
+      unnest(${encodeUuids(readings, ({ row }) => row.order.accountIdBytes)}::uuid[]),
       ${clock.now()}
   `.execute(db);
 }

@@ -20,7 +20,7 @@ async function listErasedOrderIds({ db }: IngestContext, orders: CachedOrder[]):
 
   const rows = await db
     .selectFrom('orders')
-    .innerJoin('users', 'users.id', 'orders.userId')
+    .innerJoin('users', 'users.id', 'orders.accountId')
     .select('orders.id')
     .where(isAnyOf('orders.id', map(endedOrders, 'id')))
     .where('users.deletedAt', 'is not', null)
@@ -48,13 +48,13 @@ async function storePositions(
 
   // Inserting in key order prevents deadlocks between concurrent groups.
   await sql`
-    insert into positions (order_seq, at, lat, lng, user_id)
+    insert into positions (order_seq, at, lat, lng, account_id)
     select
       unnest(${encodeBigints(positions, ({ order }) => order.seq)}::bigint[]) as order_seq,
       to_timestamp(unnest(${encodeDoubles(positions, ({ timeMs }) => timeMs)}::float8[]) / 1000) as at,
       unnest(${encodeDoubles(positions, ({ lat }) => lat)}::float8[]),
       unnest(${encodeDoubles(positions, ({ lng }) => lng)}::float8[]),
-      unnest(${encodeUuids(positions, ({ order }) => order.userIdBytes)}::uuid[])
+      unnest(${encodeUuids(positions, ({ order }) => order.accountIdBytes)}::uuid[])
     order by order_seq, at
     on conflict do nothing
   `.execute(context.db);

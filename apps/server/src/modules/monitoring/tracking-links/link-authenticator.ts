@@ -24,7 +24,7 @@ export function createLinkAuthenticator(context: Context): Authenticators['track
       .executeTakeFirst();
     if (!link) return undefined;
 
-    const { userId, orderId, stopSeq } = link;
-    return { ...context, db: context.getShipperDb(userId), orderId, stopSeq };
+    const { accountId, orderId, stopSeq } = link;
+    return { ...context, db: context.getShipperDb(accountId), orderId, stopSeq };
   };
 }

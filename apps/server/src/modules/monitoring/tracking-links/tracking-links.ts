@@ -1,29 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import type { TrackingLink } from '@coldchain/contract';
-import { addMs, DAY, type Instant } from '@coldchain/domain';
+import { addMs, DAY } from '@coldchain/domain';
 
 import { runInTransaction, type Context, type ShipperContext } from '../../../platform/context';
 import { hashToken, hashWithKey } from '../../../platform/credentials';
 import { getOrderRow, getStop, lockOrder } from '../../booking';
+import type { Row } from '../../../platform/database/tables';
+import { defineExpiryTask } from '../../../platform/jobs/expired-rows';
+import type { Task } from '../../../platform/jobs/task';
 
 /** Counted from the end of the pickup window, or from now if that is later. */
 const LINK_LIFETIME = 14 * DAY;
 
-interface LinkRow {
-  id: string;
-  userId: string;
-  orderId: string;
-  stopSeq: number;
-  tokenHash: string;
-  expiresAt: Instant;
-}
-
-declare module '../../../platform/database/tables' {
-  interface Tables {
-    trackingLinks: LinkRow;
-  }
-}
+type LinkRow = Row<'trackingLinks'>;
 
 /** Deriving the token lets the shipper see it again, although the database holds only its hash. */
 function deriveToken(hashKey: string, linkId: string): string {
@@ -41,11 +31,11 @@ export async function listTrackingLinks(
   context: ShipperContext,
   orderId: string,
 ): Promise<TrackingLink[]> {
-  const { userId } = await getOrderRow(context, orderId);
+  const { accountId } = await getOrderRow(context, orderId);
   const rows = await context.db
     .selectFrom('trackingLinks')
     .selectAll()
-    .where((eb) => eb.and({ userId, orderId }))
+    .where((eb) => eb.and({ accountId, orderId }))
     .where('expiresAt', '>', context.clock.now())
     .execute();
 
@@ -60,10 +50,10 @@ export async function revokeTrackingLink(
   orderId: string,
   stopSeq: number,
 ): Promise<void> {
-  const { userId } = await getOrderRow(context, orderId);
+  const { accountId } = await getOrderRow(context, orderId);
   await context.db
     .deleteFrom('trackingLinks')
-    .where((eb) => eb.and({ userId, orderId, stopSeq }))
+    .where((eb) => eb.and({ accountId, orderId, stopSeq }))
     .execute();
 }
 
@@ -86,7 +76,7 @@ export function createTrackingLink(
     const now = transaction.clock.now();
     const row: LinkRow = {
       id,
-      userId: order.userId,
+      accountId: order.accountId,
       orderId,
       stopSeq,
       tokenHash: hashToken(token),
@@ -97,4 +87,8 @@ export function createTrackingLink(
     await transaction.db.insertInto('trackingLinks').values(row).execute();
     return { stopSeq, expiresAt: row.expiresAt, token };
   });
+}
+
+export function createLinkExpiryTask(): Task {
+  return defineExpiryTask('trackingLinks');
 }

@@ -15,7 +15,7 @@ import type { Tables } from '../../../platform/database/tables';
 
 function selectMessages({
   db,
-  userId,
+  accountId,
 }: ShipperContext): SelectQueryBuilder<Tables, 'messages', Message> {
   return db
     .selectFrom('messages')
@@ -30,7 +30,7 @@ function selectMessages({
       'muted',
       'details',
     ])
-    .where('userId', '=', userId);
+    .where('accountId', '=', accountId);
 }
 
 export function listMessagesAfter(context: ShipperContext, afterSeq: number): Promise<Message[]> {
@@ -45,8 +45,8 @@ export function listInbox(context: ShipperContext, query: PageQuery): Promise<Pa
   return fetchPage(selectMessages(context), { table: 'messages', direction: 'desc' }, query);
 }
 
-export async function getInboxSummary({ db, userId }: ShipperContext): Promise<InboxSummary> {
-  const messages = db.selectFrom('messages').select('seq').where('userId', '=', userId);
+export async function getInboxSummary({ db, accountId }: ShipperContext): Promise<InboxSummary> {
+  const messages = db.selectFrom('messages').select('seq').where('accountId', '=', accountId);
   const [unreadRows, lastRow] = await Promise.all([
     messages.where('readAt', 'is', null).limit(MAX_UNREAD_COUNT).execute(),
     messages.orderBy('seq', 'desc').limit(1).executeTakeFirst(),
@@ -55,13 +55,13 @@ export async function getInboxSummary({ db, userId }: ShipperContext): Promise<I
 }
 
 export async function markMessagesRead(
-  { db, clock, userId }: ShipperContext,
+  { db, clock, accountId }: ShipperContext,
   { firstSeq, lastSeq }: MessageRange,
 ): Promise<void> {
   await db
     .updateTable('messages')
     .set({ readAt: clock.now() })
-    .where('userId', '=', userId)
+    .where('accountId', '=', accountId)
     .where('readAt', 'is', null)
     .where((eb) => eb.between('seq', firstSeq, lastSeq))
     .execute();

@@ -9,40 +9,36 @@ import mapValues from 'lodash/mapValues';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf, toRecordSet } from '../../../platform/database/rows';
-import type { Tables } from '../../../platform/database/tables';
+import type { Row } from '../../../platform/database/tables';
 import { publishShipperEvents } from '../../../platform/events/publish';
 
-declare module '../../../platform/database/tables' {
-  interface Tables {
-    messages: Message & { userId: string };
-    messageCounters: { userId: string; lastSeq: number };
-  }
-}
-
 export interface OutgoingMessage {
-  order: { id: string; userId: string; number: string };
+  order: { id: string; accountId: string; number: string };
   type: MessageType;
   details: Message['details'];
 }
 
 /**
- * Reserves `countsByUserId` numbers, and returns each shipper's number before them. The counter rows
+ * Reserves `countsByAccountId` numbers, and returns each shipper's number before them. The counter rows
  * stay locked until commit, so a shipper's messages commit in `seq` order.
  */
 async function allocateSeqs(
   { db }: Context,
-  countsByUserId: Record<string, number>,
+  countsByAccountId: Record<string, number>,
 ): Promise<Map<string, number>> {
   // Inserting in key order prevents deadlocks between concurrent batches.
-  const { rows } = await sql<Tables['messageCounters']>`
-    insert into message_counters (user_id, last_seq)
-    select key::uuid, value::integer from json_each_text(${JSON.stringify(countsByUserId)})
+  const { rows } = await sql<Row<'messageCounters'>>`
+    insert into message_counters (account_id, last_seq)
+    select key::uuid, value::integer from json_each_text(${JSON.stringify(countsByAccountId)})
     order by key
-    on conflict (user_id) do update set last_seq = message_counters.last_seq + excluded.last_seq
-    returning user_id, last_seq
+    on conflict (account_id) do update set last_seq = message_counters.last_seq + excluded.last_seq
+    returning account_id, last_seq
   `.execute(db);
   return new Map(
-    rows.map(({ userId, lastSeq }) => [userId, lastSeq - (countsByUserId[userId] ?? 0)]),
+    rows.map(({ accountId, lastSeq }) => [
+      accountId,
+      lastSeq - (countsByAccountId[accountId] ?? 0),
+    ]),
   );
 }
 
@@ -57,26 +53,26 @@ export async function sendMessages(
   outgoingMessages: OutgoingMessage[],
 ): Promise<void> {
   const { db, clock } = transaction;
-  const messagesByUserId = groupBy(outgoingMessages, ({ order }) => order.userId);
+  const messagesByAccountId = groupBy(outgoingMessages, ({ order }) => order.accountId);
   const settings = await db
     .selectFrom('alertSettings')
     .selectAll()
-    .where(isAnyOf('userId', Object.keys(messagesByUserId)))
+    .where(isAnyOf('accountId', Object.keys(messagesByAccountId)))
     .execute();
-  const settingsByUserId = keyBy(settings, 'userId');
-  const previousSeqs = await allocateSeqs(transaction, mapValues(messagesByUserId, 'length'));
+  const settingsByAccountId = keyBy(settings, 'accountId');
+  const previousSeqs = await allocateSeqs(transaction, mapValues(messagesByAccountId, 'length'));
 
-  const rows = Object.entries(messagesByUserId).flatMap(([userId, messages]) =>
-    messages.map(({ order, type, details }, index): Tables['messages'] => ({
-      userId,
+  const rows = Object.entries(messagesByAccountId).flatMap(([accountId, messages]) =>
+    messages.map(({ order, type, details }, index): Row<'messages'> => ({
+      accountId,
       id: randomUUID(),
-      seq: (previousSeqs.get(userId) ?? 0) + index + 1,
+      seq: (previousSeqs.get(accountId) ?? 0) + index + 1,
       type,
       orderId: order.id,
       orderNumber: order.number,
       createdAt: clock.now(),
       readAt: null,
-      muted: isMuted(type, settingsByUserId[userId]),
+      muted: isMuted(type, settingsByAccountId[accountId]),
       details,
     })),
   );
@@ -84,7 +80,7 @@ export async function sendMessages(
   await sql`insert into messages select * from ${toRecordSet('messages', rows)}`.execute(db);
   await publishShipperEvents(
     db,
-    rows.map(({ userId, ...message }) => ({ userId, event: { type: 'message', message } })),
+    rows.map(({ accountId, ...message }) => ({ accountId, event: { type: 'message', message } })),
   );
 }
 

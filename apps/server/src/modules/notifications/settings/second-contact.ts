@@ -1,11 +1,10 @@
 /** Codes and rate limits are outside a shipper's rows, so these use cases take `serverContext`. */
-import { ApiError, type AlertSettings } from '@coldchain/contract';
+import { ApiError } from '@coldchain/contract';
 import { DAY, HOUR } from '@coldchain/domain';
 
 import type { Context, ShipperContext } from '../../../platform/context';
 import type { RateLimit } from '../../../platform/rate-limit';
 import { consumeSmsCode, getProfile, sendSmsCode } from '../../identity';
-import { updateAlertSettings } from './alert-settings';
 
 /** Below the limits per number, so that a shipper cannot exhaust a contact's sign-in codes. */
 const CODE_LIMITS_PER_SHIPPER: RateLimit[] = [
@@ -13,9 +12,9 @@ const CODE_LIMITS_PER_SHIPPER: RateLimit[] = [
   { maxCount: 6, windowMs: DAY },
 ];
 
-/** Includes `userId`, so that a code is valid only for the shipper who requested it. */
-function getCodePurpose({ userId }: ShipperContext): string {
-  return `second_contact ${userId}`;
+/** Includes `accountId`, so that a code is valid only for the shipper who requested it. */
+function getCodePurpose({ accountId }: ShipperContext): string {
+  return `second_contact ${accountId}`;
 }
 
 export async function sendSecondContactCode(
@@ -34,11 +33,10 @@ export async function sendSecondContactCode(
   });
 }
 
-export async function confirmSecondContact(
+export function consumeSecondContactCode(
   context: ShipperContext,
   serverContext: Context,
   { phone, code }: { phone: string; code: string },
-): Promise<AlertSettings> {
-  await consumeSmsCode(serverContext, { phone, purpose: getCodePurpose(context) }, code);
-  return updateAlertSettings(context, { secondContactPhone: phone });
+): Promise<void> {
+  return consumeSmsCode(serverContext, { phone, purpose: getCodePurpose(context) }, code);
 }

@@ -1,8 +1,8 @@
 import { tripEndpoints } from '@coldchain/contract';
 
-import type { Feature } from '../../../platform/feature';
-import { defineRoutes } from '../../../platform/http/routes';
-import { getTrip, listTrips } from './read-trips';
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { getTrip, listTrips } from '../../modules/dispatch';
 import { recordArrival, recordDeparture, recordPickup, recordUnloading } from './record-progress';
 
 export const tripsFeature: Feature = {

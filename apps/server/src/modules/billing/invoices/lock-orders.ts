@@ -4,7 +4,7 @@ import type { OrderRow } from '../../booking';
 
 const LOCKED_ORDER_COLUMNS = [
   'id',
-  'userId',
+  'accountId',
   'number',
   'status',
   'matchNotice',
@@ -23,18 +23,5 @@ export function lockOrders({ db }: Context, orderIds: readonly string[]): Promis
     .where(isAnyOf('id', orderIds))
     .orderBy('id')
     .forNoKeyUpdate()
-    .execute();
-}
-
-/** The orders must be locked in `transaction`. A null `invoiceId` releases them. */
-export async function assignOrders(
-  transaction: Context,
-  orderIds: readonly string[],
-  invoiceId: string | null,
-): Promise<void> {
-  await transaction.db
-    .updateTable('orders')
-    .set({ invoiceId, updatedAt: transaction.clock.now() })
-    .where(isAnyOf('id', orderIds))
     .execute();
 }

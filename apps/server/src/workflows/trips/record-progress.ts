@@ -1,12 +1,17 @@
 /** Each step is idempotent, so a carrier can retry after a lost response. */
 import { ApiError, type Stop, type Trip } from '@coldchain/contract';
 
-import { runInTransaction, type CarrierContext } from '../../../platform/context';
-import { getStop, lockOrder, transitionOrder, updateOrder, type OrderRow } from '../../booking';
-import { applyMonitoringEdge } from '../../monitoring';
-import { sendMessage } from '../../notifications';
-import { moveVehicle } from '../carriers/vehicles';
-import { assertCarrierOwnsOrder, toTrip } from './read-trips';
+import { runInTransaction, type CarrierContext } from '../../platform/context';
+import {
+  getStop,
+  lockOrder,
+  transitionOrder,
+  updateOrder,
+  type OrderRow,
+} from '../../modules/booking';
+import { applyMonitoringEdge } from '../../modules/monitoring';
+import { sendMessage } from '../../modules/notifications';
+import { assertCarrierOwnsOrder, moveVehicle, toTrip } from '../../modules/dispatch';
 
 function updateTrip(
   context: CarrierContext,

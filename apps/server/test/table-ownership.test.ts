@@ -1,0 +1,111 @@
+/** Imports cannot show who writes a table, so these tests read the statements in the source. */
+import { readdirSync, readFileSync } from 'node:fs';
+
+import camelCase from 'lodash/camelCase';
+import findKey from 'lodash/findKey';
+import { expect } from 'vitest';
+
+import { queryRows } from './support/database';
+import { sharedStackTest as test } from './support/fixtures';
+
+const TABLES_BY_OWNER = {
+  platform: ['abandonedJobs', 'dailyCounts', 'hashKeys', 'jobs', 'rateLimits'],
+
+  identity: ['sessions', 'smsCodes', 'users'],
+
+  notifications: ['alertSettings', 'messageCounters', 'messages'],
+
+  booking: ['addresses', 'configVersions', 'coupons', 'orders', 'quotedDistances'],
+
+  dispatch: [
+    'carrierKeys',
+    'carriers',
+    'offers',
+    'receipts',
+    'vacancies',
+    'vehicles',
+    'vehicleSearches',
+  ],
+
+  monitoring: [
+    'alertDeliveries',
+    'alertedExcursions',
+    'alerts',
+    'alertSms',
+    'detectionBacklog',
+    'detectionQueue',
+    'positions',
+    'readings',
+    'runs',
+    'sensorChecks',
+    'sensors',
+    'telemetrySubscriptions',
+    'trackingLinks',
+  ],
+
+  billing: ['invoices', 'invoiceTitles', 'payments'],
+};
+
+const SOURCE_URL = new URL('../src/', import.meta.url);
+/** These write the table that their caller names. */
+const GENERIC_WRITERS = [
+  'platform/jobs/expired-rows.ts',
+  'modules/dispatch/matching/replace-rows.ts',
+];
+const WRITE_PATTERNS = [
+  /\b(?:insertInto|updateTable|deleteFrom|mergeInto|defineExpiryTask)\(\s*'?(\w+)/g,
+  /\breplaceRows\(\s*\w+,\s*'?(\w+)/g,
+  /\b(?:insert into|delete from|merge into|truncate table)\s+(\S+)/g,
+  /\bupdate\s+(\S+)(?:\s+as\s+\w+)?\s+set\b/g,
+];
+
+function listWrittenTables(source) {
+  return WRITE_PATTERNS.flatMap((pattern) => [...source.matchAll(pattern)]).map(([, table]) =>
+    camelCase(table),
+  );
+}
+
+function listWrites() {
+  return readdirSync(SOURCE_URL, { recursive: true })
+    .filter(
+      (path) =>
+        path.endsWith('.ts') && !path.startsWith('migrations/') && !GENERIC_WRITERS.includes(path),
+    )
+    .flatMap((path) =>
+      listWrittenTables(readFileSync(new URL(path, SOURCE_URL), 'utf8')).map((table) => ({
+        path,
+        table,
+      })),
+    );
+}
+
+test('every table has exactly one owner', async ({ stack }) => {
+  const tables = await queryRows(
+    stack,
+    `select relname from pg_class
+    where relnamespace = current_schema()::regnamespace and relkind in ('r', 'p')
+      and not relispartition and relname !~ '^kysely_'`,
+  );
+
+  expect(Object.values(TABLES_BY_OWNER).flat().sort()).toEqual(
+    tables.map(({ relname }) => camelCase(relname)).sort(),
+  );
+});
+
+test('only its owner writes a table', () => {
+  const isOwnWrite = ({ path, table }) => {
+    const owner = findKey(TABLES_BY_OWNER, (tables) => tables.includes(table));
+    return path.replace('modules/', '').startsWith(`${owner}/`);
+  };
+
+  expect(listWrites().filter((write) => !isOwnWrite(write))).toEqual([]);
+});
+
+test.for([
+  "db.updateTable('alertSms').set({})",
+  'sql`insert into alert_sms (phone) values (1)`',
+  'sql`update alert_sms as sms\n set phone = 1`',
+  'sql`with deleted as (delete from alert_sms) select`',
+])('%s is recognized as a write', (source) => {
+  expect(listWrittenTables(source)).toEqual(['alertSms']);
+});
