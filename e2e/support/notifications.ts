@@ -1,4 +1,5 @@
 import { reportReadings } from '@coldchain/dev-server';
+import { expect } from '@playwright/test';
 
 import { openSignedIn, seedStorage } from './app';
 
@@ -13,10 +14,8 @@ export async function markMessagesShown(page, shipper) {
 
 /** Waits until the app has processed the messages up to `seq`, whether or not it showed them. */
 export function waitForMessageCursor(page, seq) {
-  return page.waitForFunction(
-    (expected) => localStorage['last-message-seq-v1'] === expected,
-    `${seq}`,
-  );
+  const readCursor = () => page.evaluate(() => localStorage['last-message-seq-v1']);
+  return expect.poll(readCursor).toBe(`${seq}`);
 }
 
 /** Opens the app and waits for its first sync, so that every later message counts as new. */

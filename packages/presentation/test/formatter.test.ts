@@ -50,3 +50,20 @@ test.each([
 ])('%d degrees is shown as %s', (celsius, expected) => {
   expect(formatCelsius(celsius)).toBe(expected);
 });
+
+test.each([
+  [59.6, '1 min'],
+  [24 * 3600, '1 d'],
+  [24 * 3600 + 59 * 60, '1 d 59 min'],
+  [26 * 3600 + 5 * 60, '1 d 2 h 5 min'],
+])('%d seconds are shown as %s', (seconds, expected) => {
+  expect(english.formatDuration(seconds)).toBe(expected);
+});
+
+test.each([
+  ['重庆 · 渝北区', '500100', '500112'],
+  ['南通 · 港闸区', '320600', '320611'],
+  ['烟台 · 长岛县', '370600', '370634'],
+])('the abolished district %s keeps its name', (expected, cityCode, districtCode) => {
+  expect(chinese.formatRegion({ cityCode, districtCode })).toBe(expected);
+});

@@ -17,7 +17,7 @@ const MAX_THROTTLE_DELAY_MS = 1000;
 export interface Worker {
   /** Polls every task until `stop` is called. */
   start(): void;
-  /** Runs every task until none has due work. Polling pauses meanwhile. */
+  /** Runs every task until none has due work. Polling pauses meanwhile, or it would never be idle. */
   drain(): Promise<void>;
   stop(): Promise<void>;
 }
