@@ -21,6 +21,7 @@ import { getConditions, ingestReadings } from '../support/temperature';
 test.for([
   ['future_time', { at: '2027-01-08T02:05:01Z' }],
   ['invalid_time', { at: '2027-01-08 10:00:00' }],
+  ['invalid_time', { at: `2027-01-08T02:00:00.${'0'.repeat(10_000)}Z` }],
   ['stale_time', { at: '2000-01-01T00:00:00Z' }],
   ['unknown_order', { orderId: '00000000-0000-0000-0000-000000000000' }],
   ['conflict', { celsius: -5 }],
