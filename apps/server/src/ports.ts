@@ -1,6 +1,6 @@
 /** The external services that an entry point passes to `createServer`. */
 import type { PlaceSuggestion } from '@coldchain/contract';
-import type { Fen, GatewayStatus, Instant, Leg, Point } from '@coldchain/domain';
+import type { Fen, GatewayStatus, Instant, Leg, PaymentProvider, Point } from '@coldchain/domain';
 
 export interface Clock {
   now(): Instant;
@@ -32,6 +32,7 @@ export interface SmsSender {
 }
 
 export interface GatewayPayment {
+  provider: PaymentProvider;
   providerRef: string;
   /** The provider's checkout page, which returns the payer to the web app. */
   payUrl: string;
@@ -58,10 +59,10 @@ export interface PaymentGateway {
    */
   close(providerRef: string): Promise<boolean>;
   /**
-   * Resolves with the time of the payout, if the gateway states it. Must be idempotent: the server
-   * repeats the call after any failure but a `PermanentError`.
+   * Resolves with the time of the payout, if the gateway states it. Must pay out once per `refundKey`:
+   * the server repeats the call after any failure but a `PermanentError`.
    */
-  refund(providerRef: string, amountFen: Fen): Promise<Instant | undefined>;
+  refund(providerRef: string, amountFen: Fen, refundKey: string): Promise<Instant | undefined>;
   /** Verifies the signature of a callback. Returns its `providerRef`, or null if it is invalid. */
   verifyCallback(fields: Record<string, string>): string | null;
 }

@@ -43,7 +43,7 @@ const TABLES_BY_OWNER = {
     'trackingLinks',
   ],
 
-  billing: ['invoices', 'invoiceTitles', 'payments'],
+  billing: ['allocations', 'charges', 'invoices', 'invoiceTitles', 'payments', 'refunds'],
 };
 
 const SOURCE_URL = new URL('../src/', import.meta.url);

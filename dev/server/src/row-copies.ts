@@ -36,7 +36,7 @@ export async function copyRows(
   );
 }
 
-/** Adds `copyCount` copies of a settled order and its payment. */
+/** Adds `copyCount` copies of an order that one payment settled, with its ledger rows. */
 export async function cloneSettledOrder(
   stack: Stack,
   orderId: string,
@@ -59,6 +59,13 @@ export async function cloneSettledOrder(
       order_number: `(select number from orders where id = ${id})`,
     },
   );
+  for (const table of ['charges', 'allocations']) {
+    await copyRows(
+      stack,
+      { table, predicate: `order_id = '${orderId}'`, copyCount },
+      { id, order_id: id, payment_id: id },
+    );
+  }
 }
 
 /** Matching sees a vehicle or an accepted order that was inserted in SQL only after this call. */

@@ -177,10 +177,25 @@ describe('refund', () => {
   test.beforeEach(({ alipay, payment }) => alipay.submitCheckout(payment.payUrl));
 
   test('pays out once when it is repeated', async ({ alipay, gateway, payment }) => {
-    await gateway.refund(payment.providerRef, AMOUNT_FEN);
-    await gateway.refund(payment.providerRef, AMOUNT_FEN);
+    await gateway.refund(payment.providerRef, AMOUNT_FEN, 'key1');
+    await gateway.refund(payment.providerRef, AMOUNT_FEN, 'key1');
 
     expect(alipay.listRefundAmounts(payment.providerRef)).toEqual(['10198.13']);
+  });
+
+  test('pays out once for each key', async ({ alipay, gateway, payment }) => {
+    await gateway.refund(payment.providerRef, 100, 'key1');
+    await gateway.refund(payment.providerRef, 100, 'key2');
+
+    expect(alipay.listRefundAmounts(payment.providerRef)).toEqual(['1.00', '1.00']);
+  });
+
+  test('is refused permanently beyond the amount paid', async ({ gateway, payment }) => {
+    await gateway.refund(payment.providerRef, 1, 'key1');
+
+    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN, 'key2')).rejects.toThrow(
+      PermanentError,
+    );
   });
 
   test('resolves when a completed refund is answered with an error', async ({
@@ -193,7 +208,9 @@ describe('refund', () => {
       return buildErrorReply('ACQ.SYSTEM_ERROR');
     });
 
-    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN)).resolves.toBeTypeOf('string');
+    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN, 'key1')).resolves.toBeTypeOf(
+      'string',
+    );
   });
 
   test('resolves with the time of the payout, also when it is repeated', async ({
@@ -202,9 +219,9 @@ describe('refund', () => {
     payment,
   }) => {
     alipay.setTime('2027-01-31 23:59:58');
-    const firstResult = await gateway.refund(payment.providerRef, AMOUNT_FEN);
+    const firstResult = await gateway.refund(payment.providerRef, AMOUNT_FEN, 'key1');
     alipay.setTime('2027-02-01 00:02:00');
-    const secondResult = await gateway.refund(payment.providerRef, AMOUNT_FEN);
+    const secondResult = await gateway.refund(payment.providerRef, AMOUNT_FEN, 'key1');
 
     expect(firstResult).toBe('2027-01-31T15:59:58.000Z');
     expect(secondResult).toBe(firstResult);
@@ -219,7 +236,7 @@ describe('refund', () => {
   ])('treats %s as permanent: %s', async ([code, isPermanent], { alipay, gateway, payment }) => {
     alipay.interceptNextRequest(() => buildErrorReply(code));
 
-    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN)).rejects.toSatisfy(
+    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN, 'key1')).rejects.toSatisfy(
       (error) => error instanceof PermanentError === isPermanent,
     );
   });
@@ -230,7 +247,7 @@ describe('refund', () => {
   ])('rejects on %s if no money moved', async ([message, reply], { alipay, gateway, payment }) => {
     alipay.interceptNextRequest(() => reply);
 
-    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN)).rejects.toThrow(message);
+    await expect(gateway.refund(payment.providerRef, AMOUNT_FEN, 'key1')).rejects.toThrow(message);
   });
 });
 

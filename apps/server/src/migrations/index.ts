@@ -27,6 +27,7 @@ import { ADDRESS_VERSIONS } from './0027-address-versions';
 import { MATCH_PROGRESS } from './0028-match-progress';
 import { ORDER_SEARCH_FIELDS } from './0029-order-search-fields';
 import { ACCOUNTS_AND_MEMBERS } from './0030-accounts';
+import { LEDGER } from './0032-ledger';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -59,4 +60,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0028-match-progress': MATCH_PROGRESS,
   '0029-order-search-fields': ORDER_SEARCH_FIELDS,
   '0030-accounts': ACCOUNTS_AND_MEMBERS,
+  '0032-ledger': LEDGER,
 };

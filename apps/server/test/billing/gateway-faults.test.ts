@@ -138,7 +138,11 @@ describe('the order settles once', () => {
 
     expect(await countSettlements(shipment)).toBe(1);
     expect(await listPaymentStates(shipment)).toEqual(['refunded', 'paid']);
-    expect(refund).toHaveBeenCalledExactlyOnceWith(payment.providerRef, payment.amountFen);
+    expect(refund).toHaveBeenCalledExactlyOnceWith(
+      payment.providerRef,
+      payment.amountFen,
+      expect.any(String),
+    );
   });
 });
 
@@ -186,7 +190,11 @@ describe('a payment of the wrong amount', () => {
       await stack.server.worker.drain();
 
       expect(await countSettlements(shipment)).toBe(0);
-      expect(refund).toHaveBeenCalledExactlyOnceWith(payment.providerRef, paidFen);
+      expect(refund).toHaveBeenCalledExactlyOnceWith(
+        payment.providerRef,
+        paidFen,
+        expect.any(String),
+      );
     },
   );
 

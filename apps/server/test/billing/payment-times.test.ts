@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { confirmPayment, paymentTest as test } from '../support/payments';
+import { confirmPayment, loseNextRefundReply, paymentTest as test } from '../support/payments';
 
 /** 31 January at 23:57 in China. */
 const GATEWAY_TIME = '2027-01-31T15:57:00.000Z';
@@ -44,8 +44,8 @@ test("a refund made in January and confirmed in February is in January's stateme
   await stack.clock.setTime(GATEWAY_TIME);
   await gateway.approvePayment(payment.providerRef, 123);
   await confirmPayment(shipment, payment);
-  // Stands for an attempt whose reply was lost.
-  await gateway.refund(payment.providerRef, 123);
+  loseNextRefundReply(stack);
+  await stack.server.worker.drain();
 
   await stack.clock.setTime(CONFIRMATION_TIME);
   await stack.server.worker.drain();

@@ -72,6 +72,7 @@ describe('a refund', () => {
     );
     await waitForBlockedQueries(stack, 2);
     await Promise.all([releaseLocks(), firstRun, secondRun]);
+    await stack.server.worker.drain();
 
     expect(refund).toHaveBeenCalledOnce();
   });

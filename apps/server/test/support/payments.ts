@@ -1,5 +1,9 @@
-import { createUnloadedShipment } from '@coldchain/dev-server';
+import { randomUUID } from 'node:crypto';
 
+import { createUnloadedShipment } from '@coldchain/dev-server';
+import { vi } from 'vitest';
+
+import { adjustCharge } from '../../src/modules/billing';
 import { test } from './fixtures';
 
 export const GATEWAY_ERROR = new Error('The gateway is down');
@@ -24,6 +28,19 @@ export function sendPaymentCallback(
   return server.createClient().receivePaymentCallback({
     contentType,
     body: Buffer.from(new URLSearchParams({ providerRef }).toString()),
+  });
+}
+
+export function adjustShipment(stack, { params }, amountFen, id = randomUUID()) {
+  return adjustCharge(stack.server.context, { ...params, id, amountFen, reason: 'Damaged goods' });
+}
+
+/** The gateway pays out the next refund, but the call rejects. */
+export function loseNextRefundReply({ server, paymentGateway }) {
+  server.http.log.level = 'silent';
+  vi.spyOn(paymentGateway, 'refund').mockImplementationOnce(async (...args) => {
+    await paymentGateway.refund(...args);
+    throw GATEWAY_ERROR;
   });
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { ApiError } from '@coldchain/contract';
 import { addMs, MINUTE, type Fen, type GatewayStatus, type Instant } from '@coldchain/domain';
-import type { Clock, PaymentGateway } from '@coldchain/server';
+import { PermanentError, type Clock, type PaymentGateway } from '@coldchain/server';
 
 import type { StateStore } from '../state-store';
 
@@ -16,7 +16,7 @@ interface LedgerEntry {
   hasPayer?: boolean;
   isClosed?: boolean;
   refundedFen: Fen;
-  refundedAt?: Instant;
+  refundTimesByKey?: Record<string, Instant>;
 }
 
 /** A gateway whose payments stay pending until they are approved or declined on demand. */
@@ -64,7 +64,12 @@ export function createManualPaymentGateway(
       await store.set('payments', ledger);
 
       const payUrl = buildPayUrl({ providerRef });
-      return { providerRef, payUrl, expiresAt: addMs(clock.now(), CHECKOUT_LIFETIME) };
+      return {
+        provider: 'alipay',
+        providerRef,
+        payUrl,
+        expiresAt: addMs(clock.now(), CHECKOUT_LIFETIME),
+      };
     },
     buildAppPayUrl: ({ providerRef }) =>
       Promise.resolve(buildPayUrl({ returnTo: 'app', providerRef })),
@@ -76,9 +81,18 @@ export function createManualPaymentGateway(
       await updateEntry(providerRef, { isClosed: true, status: { state: 'declined' } });
       return true;
     },
-    async refund(providerRef, refundedFen) {
-      const { refundedAt = clock.now() } = getEntry(providerRef);
-      await updateEntry(providerRef, { refundedFen, refundedAt });
+    async refund(providerRef, amountFen, refundKey) {
+      const { status, refundedFen, refundTimesByKey = {} } = getEntry(providerRef);
+      if (refundKey in refundTimesByKey) return refundTimesByKey[refundKey];
+      if (status.state !== 'paid' || refundedFen + amountFen > status.amountFen) {
+        throw new PermanentError(`amountFen ${amountFen} exceeds the balance of ${providerRef}`);
+      }
+
+      const refundedAt = clock.now();
+      await updateEntry(providerRef, {
+        refundedFen: refundedFen + amountFen,
+        refundTimesByKey: { ...refundTimesByKey, [refundKey]: refundedAt },
+      });
       return refundedAt;
     },
     verifyCallback: (fields) =>

@@ -4,8 +4,14 @@ import type { Fen } from '../common/money';
 import { addMs, DAY, getElapsedMs, HOUR, SECOND, type Instant } from '../common/time';
 
 export const PAYMENT_STATES = ['created', 'paid', 'failed', 'refunded'] as const;
-export const REFUND_REASONS = ['wrong_amount', 'duplicate'] as const;
-export const PAYMENT_FAILURES = ['declined', 'expired', 'superseded', ...REFUND_REASONS] as const;
+/** Why money that the gateway collected did not settle its order. */
+const SURPLUS_REASONS = ['wrong_amount', 'duplicate'] as const;
+export const REFUND_REASONS = [...SURPLUS_REASONS, 'adjustment'] as const;
+export const PAYMENT_FAILURES = ['declined', 'expired', 'superseded', ...SURPLUS_REASONS] as const;
+
+export type PaymentProvider = 'alipay';
+export type AllocationKind = 'settlement' | (typeof SURPLUS_REASONS)[number];
+export type RefundReason = (typeof REFUND_REASONS)[number];
 
 /** A payment's status at the gateway. `paidAt` is missing if the gateway states no time. */
 export type GatewayStatus =
@@ -32,13 +38,14 @@ const MAX_POLL_INTERVAL = HOUR;
 export function resolvePayment(
   payment: PaymentProgress,
   status: GatewayStatus,
-  { isOrderSettled, now }: { isOrderSettled: boolean; now: Instant },
+  { isOrderSettled, chargedFen, now }: { isOrderSettled: boolean; chargedFen: Fen; now: Instant },
 ): Partial<PaymentProgress> | null {
   if (payment.paidFen !== null) return null;
 
   if (status.state === 'paid') {
     const collected = { paidFen: status.amountFen, paidAt: status.paidAt ?? now };
-    if (status.amountFen !== payment.amountFen) {
+    const isAmountOutdated = !isOrderSettled && payment.amountFen !== chargedFen;
+    if (status.amountFen !== payment.amountFen || isAmountOutdated) {
       return { ...collected, state: 'failed', failure: 'wrong_amount' };
     }
     if (isOrderSettled) return { ...collected, state: 'failed', failure: 'duplicate' };
@@ -58,11 +65,9 @@ export function getRefundDueFen({
   return state === 'failed' ? (paidFen ?? 0) : 0;
 }
 
-/** Why the money that `getRefundDueFen` counts did not settle the order. */
-export function getRefundReason({
-  failure,
-}: Pick<PaymentProgress, 'failure'>): (typeof REFUND_REASONS)[number] {
-  return failure === 'wrong_amount' ? failure : 'duplicate';
+/** What becomes of the money of a payment that the gateway has collected. */
+export function getAllocationKind({ failure }: Pick<PaymentProgress, 'failure'>): AllocationKind {
+  return SURPLUS_REASONS.find((reason) => reason === failure) ?? 'settlement';
 }
 
 /** When to query the gateway again, or null if the result is final. The interval grows with age. */

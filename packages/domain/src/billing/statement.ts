@@ -9,13 +9,10 @@ import type { Instant } from '../common/time';
 import type { InvoiceState } from './invoice-state';
 import { getMonthRange, type Month } from './month';
 
-interface StatementPayment {
-  orderId: string;
-  orderNumber: string;
-  providerRef: string;
-  paidFen: Fen | null;
-  paidAt: Instant | null;
-  refundedAt: Instant | null;
+interface StatementAdjustment {
+  seq: number;
+  amountFen: Fen;
+  at: Instant;
 }
 
 export interface StatementOrder {
@@ -24,6 +21,9 @@ export interface StatementOrder {
   settledAt: Instant | null;
   /** Null if no open or issued invoice request holds the order. */
   invoiceState: InvoiceState | null;
+  /** That request covers the adjustments up to this `seq`. */
+  lastInvoicedSeq: number | null;
+  adjustments: StatementAdjustment[] | null;
 }
 
 export interface LedgerEntry {
@@ -32,7 +32,6 @@ export interface LedgerEntry {
   /** Negative for a refund. */
   amountFen: Fen;
   orderId: string;
-  orderNumber: string;
   providerRef: string;
 }
 
@@ -40,15 +39,19 @@ export interface StatementRow<Order extends StatementOrder = StatementOrder> {
   order: Order;
   /** Empty unless the order settled in this month, so that no price is counted in two months. */
   priceLines: PriceLine[];
+  adjustmentFen: Fen;
   paidFen: Fen;
   refundedFen: Fen;
   netFen: Fen;
+  /** What is or can be invoiced. 0 unless the order settled in this month. */
+  invoiceFen: Fen;
 }
 
 export interface StatementTotals {
   orderCount: number;
   /** One line per kind, for the orders that settled in the month. */
   priceLines: PriceLine[];
+  adjustmentFen: Fen;
   paidFen: Fen;
   refundedFen: Fen;
   netFen: Fen;
@@ -57,55 +60,41 @@ export interface StatementTotals {
   uninvoicedFen: Fen;
 }
 
-function toLedgerEntries(payment: StatementPayment): LedgerEntry[] {
-  const { orderId, orderNumber, providerRef, paidFen, paidAt, refundedAt } = payment;
-  if (paidFen === null || paidAt === null) return [];
-
-  const paymentEntry: LedgerEntry = {
-    orderId,
-    orderNumber,
-    providerRef,
-    kind: 'payment',
-    at: paidAt,
-    amountFen: paidFen,
-  };
-  if (refundedAt === null) return [paymentEntry];
-  return [paymentEntry, { ...paymentEntry, kind: 'refund', at: refundedAt, amountFen: -paidFen }];
-}
-
-/** The payments and refunds that fall in `month`, oldest first. */
-export function listLedgerEntries(
-  month: Month,
-  payments: readonly StatementPayment[],
-): LedgerEntry[] {
-  const { start, end } = getMonthRange(month);
-  const entries = payments.flatMap(toLedgerEntries).filter(({ at }) => at >= start && at < end);
-  return sortBy(entries, 'at');
-}
-
 function sumEntries(entries: readonly LedgerEntry[], kind: LedgerEntry['kind']): Fen {
   return sumBy(entries, (entry) => (entry.kind === kind ? Math.abs(entry.amountFen) : 0));
 }
 
-/** One row per order that settled in `month` or has one of its `entries`. */
+function computeInvoiceFen({ priceLines, adjustments, lastInvoicedSeq }: StatementOrder): Fen {
+  const covered = adjustments?.filter(({ seq }) => seq <= (lastInvoicedSeq ?? Infinity));
+  return sumPriceLines(priceLines) + sumBy(covered, 'amountFen');
+}
+
+/** One row per order that settled in `month`, or has an adjustment or one of `entries` in it. */
 export function buildStatementRows<Order extends StatementOrder>(
   month: Month,
   orders: readonly Order[],
   entries: readonly LedgerEntry[],
 ): StatementRow<Order>[] {
   const { start, end } = getMonthRange(month);
+  const isInMonth = (at: Instant): boolean => at >= start && at < end;
   const entriesByOrderId = groupBy(entries, 'orderId');
 
   return orders.flatMap((order) => {
     const orderEntries = entriesByOrderId[order.id] ?? [];
     const { settledAt } = order;
-    const isSettledInMonth = settledAt !== null && settledAt >= start && settledAt < end;
-    if (!isSettledInMonth && orderEntries.length === 0) return [];
+    const isSettledInMonth = settledAt !== null && isInMonth(settledAt);
+    // An adjustment made before the settlement counts together with the price.
+    const adjustmentFen = sumBy(order.adjustments, ({ at, amountFen }) =>
+      settledAt !== null && isInMonth(at > settledAt ? at : settledAt) ? amountFen : 0,
+    );
+    if (!isSettledInMonth && orderEntries.length === 0 && adjustmentFen === 0) return [];
 
     const paidFen = sumEntries(orderEntries, 'payment');
     const refundedFen = sumEntries(orderEntries, 'refund');
     const priceLines = isSettledInMonth ? order.priceLines : [];
-    return [{ order, priceLines, paidFen, refundedFen, netFen: paidFen - refundedFen }];
+    const netFen = paidFen - refundedFen;
+    const invoiceFen = isSettledInMonth ? computeInvoiceFen(order) : 0;
+    return [{ order, priceLines, adjustmentFen, paidFen, refundedFen, netFen, invoiceFen }];
   });
 }
 
@@ -115,7 +104,7 @@ export function sumPriceLinesOfKind(lines: readonly PriceLine[], kind: PriceLine
 
 function sumByInvoiceState(rows: readonly StatementRow[], state: InvoiceState | null): Fen {
   const matchingRows = rows.filter(({ order }) => order.invoiceState === state);
-  return sumBy(matchingRows, ({ priceLines }) => sumPriceLines(priceLines));
+  return sumBy(matchingRows, 'invoiceFen');
 }
 
 export function computeStatementTotals(rows: readonly StatementRow[]): StatementTotals {
@@ -128,6 +117,7 @@ export function computeStatementTotals(rows: readonly StatementRow[]): Statement
   return {
     orderCount: rows.length,
     priceLines: totalLines.filter(({ amountFen }) => amountFen !== 0),
+    adjustmentFen: sumBy(rows, 'adjustmentFen'),
     paidFen: sumBy(rows, 'paidFen'),
     refundedFen: sumBy(rows, 'refundedFen'),
     netFen: sumBy(rows, 'netFen'),

@@ -8,7 +8,7 @@ import {
   addMs,
   computeNextPollTime,
   DAY,
-  getRefundDueFen,
+  getAllocationKind,
   HOUR,
   MINUTE,
   resolvePayment,
@@ -52,6 +52,7 @@ function applyReports({ amountsFen, reports }) {
       { state, amountFen: amountsFen[index] },
       {
         isOrderSettled: payments.some((payment) => payment.state === 'paid'),
+        chargedFen: PRICE_FEN,
         now: addMs(CREATED_AT, reportIndex * 10 * MINUTE),
       },
     );
@@ -85,9 +86,11 @@ test('every collected fen either settles the order or is due as a refund', () =>
       const collectedAmounts = listCollectedAmounts(history);
       const settledFen = collectedAmounts.includes(PRICE_FEN) ? PRICE_FEN : 0;
 
-      expect(sumBy(applyReports(history), getRefundDueFen)).toBe(
-        sum(collectedAmounts) - settledFen,
+      const surplusPayments = applyReports(history).filter(
+        (payment) => getAllocationKind(payment) !== 'settlement',
       );
+
+      expect(sumBy(surplusPayments, 'paidFen')).toBe(sum(collectedAmounts) - settledFen);
     }),
     { numRuns: 1000 },
   );

@@ -10,7 +10,6 @@ import {
   DAY,
   getChinaMonth,
   getMonthRange,
-  listLedgerEntries,
   sumPriceLines,
   toInstant,
 } from '../../src';
@@ -50,6 +49,15 @@ const histories = fc.uniqueArray(settledOrders, { selector: ({ id }) => id }).ma
     ].map((payment) => ({ ...payment, orderId: order.id })),
   ),
 }));
+
+function listLedgerEntries(month, payments) {
+  return payments
+    .flatMap(({ orderId, paidFen, paidAt, refundedAt }) => [
+      { orderId, kind: 'payment', at: paidAt, amountFen: paidFen },
+      { orderId, kind: 'refund', at: refundedAt, amountFen: -paidFen },
+    ])
+    .filter(({ at }) => at !== null && getChinaMonth(at) === month);
+}
 
 function computeMonthlyTotals({ orders, payments }) {
   return MONTHS.map((month) =>

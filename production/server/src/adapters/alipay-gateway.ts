@@ -114,7 +114,7 @@ export class AlipayGateway implements PaymentGateway {
 
     const checkout = { providerRef, orderId, amountFen, createdAt, expiresAt };
     const payUrl = this.signPayUrl(checkout, this.options.getReturnUrl(orderId));
-    return Promise.resolve({ providerRef, payUrl, expiresAt });
+    return Promise.resolve({ provider: 'alipay', providerRef, payUrl, expiresAt });
   }
 
   /** Both URLs have one `out_trade_no`, which Alipay collects at most once. */
@@ -144,9 +144,13 @@ export class AlipayGateway implements PaymentGateway {
     }
   }
 
-  async refund(providerRef: string, amountFen: Fen): Promise<Instant | undefined> {
+  async refund(
+    providerRef: string,
+    amountFen: Fen,
+    refundKey: string,
+  ): Promise<Instant | undefined> {
     // Alipay pays out once per out_request_no, however often the request is repeated.
-    const key: RefundKey = { out_trade_no: providerRef, out_request_no: `${providerRef}_refund` };
+    const key: RefundKey = { out_trade_no: providerRef, out_request_no: refundKey };
 
     const refund = await this.requestRefund(key, amountFen).catch(async (error: unknown) => {
       // This attempt or an earlier one may have succeeded without a reply that says so.

@@ -3,6 +3,7 @@ import { generateKeyPairSync, randomUUID, sign, verify } from 'node:crypto';
 import { formatChinaTime } from '@coldchain/domain';
 import map from 'lodash/map';
 import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
 
 import { startLoopbackServer } from './loopback-server';
 
@@ -74,6 +75,8 @@ function hasValidSignature({ method, url, headers, body }) {
   );
 }
 
+const toFen = (yuanDecimal) => Math.round(Number(yuanDecimal) * 100);
+
 const HANDLERS_BY_OPERATION = {
   query: ({ refunds, ...trade }) => buildSignedReply(trade),
 
@@ -87,12 +90,14 @@ const HANDLERS_BY_OPERATION = {
   refund(trade, { out_request_no, refund_amount }, beijingTime) {
     if (trade.refunds.has(out_request_no)) return buildSignedReply({ fund_change: 'N' });
     if (trade.trade_status !== 'TRADE_SUCCESS') return buildErrorReply('ACQ.TRADE_STATUS_ERROR');
-    if (Number(refund_amount) > Number(trade.total_amount)) {
+    const amounts = [refund_amount, ...map([...trade.refunds.values()], 'refund_amount')];
+    const remainingFen = toFen(trade.total_amount) - sumBy(amounts, toFen);
+    if (remainingFen < 0) {
       return buildErrorReply('ACQ.REFUND_AMT_NOT_EQUAL_TOTAL');
     }
 
     trade.refunds.set(out_request_no, { refund_amount, gmt_refund_pay: beijingTime });
-    if (refund_amount === trade.total_amount) trade.trade_status = 'TRADE_CLOSED';
+    if (remainingFen === 0) trade.trade_status = 'TRADE_CLOSED';
     return buildSignedReply({ fund_change: 'Y', gmt_refund_pay: beijingTime });
   },
 

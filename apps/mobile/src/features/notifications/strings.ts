@@ -27,6 +27,10 @@ export const useMessageStrings = defineStrings({
     en: '{{amount}} was returned to the paying account, because it did not match the amount due.',
     zh: '因支付金额与应付金额不符，{{amount}} 已原路退回。',
   },
+  adjustmentRefund: {
+    en: '{{amount}} was returned to the paying account, because the price was reduced.',
+    zh: '因运费调减，{{amount}} 已原路退回。',
+  },
   duplicateRefund: {
     en: '{{amount}} was returned to the paying account, because the order was already paid.',
     zh: '因运单重复支付，{{amount}} 已原路退回。',

@@ -27,7 +27,10 @@ async function scheduleRetry({ db, clock }: Context, job: JobRow): Promise<void>
     .execute();
 }
 
-async function abandonJob({ db, clock }: Context, job: JobRow): Promise<void> {
+export async function abandonJob(
+  { db, clock }: Context,
+  job: Pick<JobRow, 'kind' | 'subjectId' | 'failureCount'>,
+): Promise<void> {
   const fields = { failureCount: job.failureCount + 1, abandonedAt: clock.now() };
 
   await db

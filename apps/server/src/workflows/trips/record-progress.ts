@@ -2,6 +2,7 @@
 import { ApiError, type Stop, type Trip } from '@coldchain/contract';
 
 import { runInTransaction, type CarrierContext } from '../../platform/context';
+import { chargeOrder } from '../../modules/billing';
 import {
   getStop,
   lockOrder,
@@ -52,6 +53,7 @@ async function completeDelivery(transaction: CarrierContext, order: OrderRow): P
     finalFen,
   });
   await applyMonitoringEdge(transaction, order.id, unloadedAt);
+  await chargeOrder(transaction, order, finalFen);
   await sendMessage(transaction, order, 'unloaded');
 
   return finalFen === 0 ? transitionOrder(transaction, unloadedOrder, 'settled') : unloadedOrder;

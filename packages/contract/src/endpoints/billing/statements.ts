@@ -20,6 +20,9 @@ const monthParamsSchema = defineObject({ month: monthField });
 const statementTotalsSchema: Schema<StatementTotals> = defineObject({
   orderCount: countField,
   priceLines: quoteFields.priceLines,
+  adjustmentFen: totalFenField
+    .min(Number.MIN_SAFE_INTEGER)
+    .description('Changes to prices after unloading, which `priceLines` leaves out'),
   paidFen: totalFenField,
   refundedFen: totalFenField,
   netFen: totalFenField.min(Number.MIN_SAFE_INTEGER).description('Paid minus refunded'),

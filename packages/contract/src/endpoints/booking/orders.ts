@@ -68,6 +68,7 @@ export const orderFields = {
   couponId: allowNull(idField),
   quoteFen: fenField.description('The sum of `priceLines`: net of the coupon, with raises'),
   finalFen: allowNull(fenField),
+  isInvoiceable: booleanField.description('Whether an invoice request can take the order'),
   carrierId: allowNull(idField),
   driverName: allowNull(stringField),
   driverPhone: allowNull(stringField),

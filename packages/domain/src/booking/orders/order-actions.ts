@@ -7,8 +7,7 @@ interface OrderState {
   matchNotice: MatchNotice | null;
   finalFen: Fen | null;
   receiptCount: number;
-  /** The open or issued invoice request that holds the order. */
-  invoiceId: string | null;
+  isInvoiceable: boolean;
 }
 
 const ACTION_PREDICATES = {
@@ -18,8 +17,7 @@ const ACTION_PREDICATES = {
   pay: ({ status }) => canTransition(status, 'settled'),
   viewTemperature: ({ status, finalFen }) => isOnBoard(status) || finalFen !== null,
   viewReceipt: ({ receiptCount }) => receiptCount > 0,
-  requestInvoice: ({ status, finalFen, invoiceId }) =>
-    status === 'settled' && finalFen !== 0 && invoiceId === null,
+  requestInvoice: ({ isInvoiceable }) => isInvoiceable,
 } satisfies Record<string, (order: OrderState) => boolean>;
 
 export type OrderAction = keyof typeof ACTION_PREDICATES;

@@ -5,38 +5,48 @@ import {
   type InvoiceOrder,
 } from '@coldchain/contract';
 import { getMonthRange, type Fen, type Month } from '@coldchain/domain';
-import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context, ShipperContext } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { Database, Tables } from '../../../platform/database/tables';
 import { createInvoiceNotFoundError } from './read-invoices';
 
-/** Literal values let the planner use the partial index. */
-const IS_INVOICEABLE = sql<boolean>`
-  orders.status = 'settled' and orders.final_fen > 0 and orders.invoice_id is null`;
+const SETTLED_MONTH = sql<Month>`to_char(allocations.paid_at at time zone 'Asia/Shanghai', 'YYYY-MM')`;
 
-const SETTLED_MONTH = sql<Month>`to_char(payments.paid_at at time zone 'Asia/Shanghai', 'YYYY-MM')`;
-
-type PaidOrdersQuery<Row> = SelectQueryBuilder<Tables, 'orders' | 'payments', Row>;
+type PaidOrdersQuery<Row> = SelectQueryBuilder<
+  Tables & { charged: { amountFen: Fen } },
+  'orders' | 'allocations' | 'charged',
+  Row
+>;
 
 /**
- * Joins each order to the one payment that settled it. `limit` makes that an index lookup: a plain
- * join is a quadratic nested loop when the planner underestimates the shipper's rows.
+ * Joins each order to its settlement, and to the total of its charges up to `lastChargeSeq`. Both are
+ * index lookups: a plain join is a quadratic nested loop when the planner underestimates the
+ * shipper's rows.
  */
-function joinPaidOrders(db: Database): PaidOrdersQuery<object> {
-  const paidPayment = sql<Tables['payments']>`(
-    select * from payments where order_id = orders.id and state = 'paid' limit 1
+function joinPaidOrders(
+  db: Database,
+  lastChargeSeq = Number.MAX_SAFE_INTEGER,
+): PaidOrdersQuery<object> {
+  const settlement = sql<Tables['allocations']>`(
+    select * from allocations where order_id = orders.id and kind = 'settlement' limit 1
   )`;
-  return db.selectFrom('orders').crossJoinLateral(paidPayment.as('payments'));
+  const charged = sql<{ amountFen: Fen }>`(
+    select sum(amount_fen)::bigint as amount_fen from charges
+    where order_id = allocations.order_id and seq <= ${lastChargeSeq}
+  )`;
+  return db
+    .selectFrom('orders')
+    .crossJoinLateral(settlement.as('allocations'))
+    .crossJoinLateral(charged.as('charged'));
 }
 
-function selectInvoiceOrders(db: Database): PaidOrdersQuery<InvoiceOrder> {
-  return joinPaidOrders(db)
+function selectInvoiceOrders(db: Database, lastChargeSeq?: number): PaidOrdersQuery<InvoiceOrder> {
+  return joinPaidOrders(db, lastChargeSeq)
     .select(['orders.id', 'orders.number', 'orders.reference', 'orders.cityCodes'])
-    .select(['payments.paidAt as settledAt', 'payments.amountFen', 'orders.invoiceId'])
-    .$narrowType<{ settledAt: NotNull }>()
-    .orderBy('payments.paidAt', 'desc')
+    .select(['allocations.paidAt as settledAt', 'charged.amountFen', 'orders.invoiceId'])
+    .orderBy('allocations.paidAt', 'desc')
     .orderBy('orders.seq', 'desc');
 }
 
@@ -48,10 +58,10 @@ export function listInvoiceableMonths({
     .select(({ fn }) => [
       SETTLED_MONTH.as('month'),
       fn.countAll<number>().as('orderCount'),
-      sql<Fen>`sum(payments.amount_fen)::bigint`.as('amountFen'),
+      sql<Fen>`sum(charged.amount_fen)::bigint`.as('amountFen'),
     ])
     .where('orders.accountId', '=', accountId)
-    .where(IS_INVOICEABLE)
+    .where((eb) => eb.ref('orders.isInvoiceable'))
     .groupBy('month')
     .orderBy('month', 'desc')
     .limit(MAX_INVOICEABLE_MONTHS)
@@ -65,10 +75,10 @@ export function listInvoiceableOrders(
   const { start, end } = getMonthRange(month);
 
   return selectInvoiceOrders(db)
-    .where(IS_INVOICEABLE)
+    .where((eb) => eb.ref('orders.isInvoiceable'))
     .where('orders.accountId', '=', accountId)
-    .where('payments.paidAt', '>=', start)
-    .where('payments.paidAt', '<', end)
+    .where('allocations.paidAt', '>=', start)
+    .where('allocations.paidAt', '<', end)
     .limit(MAX_ORDERS_PER_INVOICE)
     .execute();
 }
@@ -77,11 +87,11 @@ export async function listInvoiceOrders(
   { db }: Context,
   invoiceId: string,
 ): Promise<InvoiceOrder[]> {
-  const { orderIds } = await db
+  const { orderIds, lastChargeSeq } = await db
     .selectFrom('invoices')
-    .select('orderIds')
+    .select(['orderIds', 'lastChargeSeq'])
     .where('id', '=', invoiceId)
     .executeTakeFirstOrThrow(() => createInvoiceNotFoundError(invoiceId));
 
-  return selectInvoiceOrders(db).where(isAnyOf('orders.id', orderIds)).execute();
+  return selectInvoiceOrders(db, lastChargeSeq).where(isAnyOf('orders.id', orderIds)).execute();
 }

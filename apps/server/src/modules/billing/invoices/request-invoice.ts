@@ -4,13 +4,12 @@ import {
   type InvoiceRequest,
   type InvoiceTitleInput,
 } from '@coldchain/contract';
-import { listOrderActions } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
-import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
 import { setOrdersInvoice } from '../../booking';
 import { lockActiveAccount } from '../../identity';
+import { sumCharges } from '../charges/sum-charges';
 import { lockOrders, type LockedOrder } from './lock-orders';
 import { getInvoiceTitle } from './invoice-titles';
 import { publishInvoiceChange } from './publish-invoice-change';
@@ -32,7 +31,7 @@ async function findRepeatedInvoice(
 }
 
 function assertInvoiceable(order: LockedOrder): void {
-  if (!listOrderActions(order).includes('requestInvoice')) {
+  if (!order.isInvoiceable) {
     throw new ApiError(
       'order_not_invoiceable',
       `Order ${order.number} must be settled, above ¥0, and in no submitted or issued invoice`,
@@ -77,7 +76,7 @@ export function requestInvoice(
         accountId: transaction.accountId,
         state: 'submitted',
         orderIds,
-        amountFen: sumBy(orders, 'finalFen'),
+        ...(await sumCharges(transaction, orderIds)),
         createdAt: transaction.clock.now(),
       })
       .returningAll()

@@ -1,15 +1,12 @@
-import { getRefundDueFen, resolvePayment, type GatewayStatus } from '@coldchain/domain';
+import { getAllocationKind, resolvePayment, type GatewayStatus } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { callExternalService } from '../../../platform/external-call';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { lockOrder, publishOrderChange, transitionOrder, type OrderRow } from '../../booking';
+import { getChargedFen } from '../charges/sum-charges';
 import { getPaymentRow } from './read-payments';
-import {
-  markSuperseded,
-  RECONCILE_PAYMENT_JOB,
-  scheduleCheckoutClosing,
-} from './supersede-payment';
+import { RECONCILE_PAYMENT_JOB, supersedePendingPayment } from './supersede-payment';
 import type { PaymentRow } from './tables';
 
 export function fetchGatewayStatus(
@@ -21,15 +18,29 @@ export function fetchGatewayStatus(
   );
 }
 
-/** A late success can settle `order` while a newer payment is pending. */
-async function settleOrder(
+/** Assigns what the gateway collected to `order`. It either settles the order or is refunded. */
+async function allocatePayment(
   transaction: Context,
   order: OrderRow,
-  { paidAt }: PaymentRow,
+  payment: PaymentRow,
 ): Promise<void> {
-  await transitionOrder(transaction, order, 'settled', {}, paidAt ?? undefined);
-  await markSuperseded(transaction, { orderId: order.id, state: 'created' });
-  await scheduleCheckoutClosing(transaction, order.id);
+  const { id: paymentId, accountId, paidFen, paidAt } = payment;
+  if (!paidFen || !paidAt) return;
+
+  const kind = getAllocationKind(payment);
+  await transaction.db
+    .insertInto('allocations')
+    .values({ paymentId, orderId: order.id, accountId, kind, amountFen: paidFen, paidAt })
+    .execute();
+
+  if (kind === 'settlement') {
+    await transitionOrder(transaction, order, 'settled', {}, paidAt);
+    // A late success can settle the order while a newer payment is pending.
+    await supersedePendingPayment(transaction, order.id);
+  } else {
+    // The shipper's database role cannot write refunds.
+    await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [paymentId]);
+  }
 }
 
 /** The order's lock guards its payments, so the payment is read again once that lock is held. */
@@ -44,6 +55,7 @@ export function applyGatewayStatus(
 
     const changes = resolvePayment(currentPayment, status, {
       isOrderSettled: order.status === 'settled',
+      chargedFen: await getChargedFen(transaction, orderId),
       now: transaction.clock.now(),
     });
     if (!changes) return currentPayment;
@@ -52,8 +64,7 @@ export function applyGatewayStatus(
     await transaction.db.updateTable('payments').set(changes).where('id', '=', id).execute();
     await publishOrderChange(transaction, order);
 
-    if (payment.state === 'paid') await settleOrder(transaction, order, payment);
-    if (getRefundDueFen(payment) > 0) await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [id]);
+    await allocatePayment(transaction, order, payment);
     return payment;
   });
 }

@@ -3,6 +3,7 @@ import { paymentEndpoints } from '@coldchain/contract';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { defineJob } from '../../../platform/jobs/jobs';
+import { SEND_REFUND_JOB, sendRefund } from '../refunds/send-refund';
 import { confirmPayment } from './confirm-payment';
 import { listPayments, toPayment } from './read-payments';
 import { receiveCallback } from './receive-callback';
@@ -26,5 +27,8 @@ export const paymentsFeature: Feature = {
     getPaymentReturnPage: (_, { params }) => Promise.resolve(renderReturnPage(params.orderId)),
     receivePaymentCallback: (context, { body }) => receiveCallback(context, body),
   }),
-  tasks: [defineJob(RECONCILE_PAYMENT_JOB, reconcilePayment, MAX_CONCURRENT_GATEWAY_JOBS)],
+  tasks: [
+    defineJob(RECONCILE_PAYMENT_JOB, reconcilePayment, MAX_CONCURRENT_GATEWAY_JOBS),
+    defineJob(SEND_REFUND_JOB, sendRefund),
+  ],
 };

@@ -1,7 +1,10 @@
+import { ApiError } from '@coldchain/contract';
+
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
 import { callExternalService } from '../../../platform/external-call';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { assertActionAllowed, getOrderRow, lockOrder, publishOrderChange } from '../../booking';
+import { getChargedFen } from '../charges/sum-charges';
 import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
 import {
   closeCheckout,
@@ -52,7 +55,7 @@ export async function startPayment(context: ShipperContext, orderId: string): Pr
   if (pendingPayment) return pendingPayment;
 
   // A gateway payment that is not stored below is harmless: nobody receives its payUrl.
-  const amountFen = order.finalFen ?? order.quoteFen;
+  const amountFen = await getChargedFen(context, orderId);
   const gatewayPayment = await callExternalService(context, 'The payment gateway', () =>
     context.paymentGateway.createPayment(orderId, amountFen),
   );
@@ -61,6 +64,12 @@ export async function startPayment(context: ShipperContext, orderId: string): Pr
     assertActionAllowed(await lockOrder(transaction, orderId), 'pay');
     const concurrentPayment = await findPendingPayment(transaction, orderId);
     if (concurrentPayment) return concurrentPayment;
+    if ((await getChargedFen(transaction, orderId)) !== amountFen) {
+      throw new ApiError(
+        'conflict',
+        `The amount due for order ${orderId} has changed from ${amountFen} fen`,
+      );
+    }
 
     const payment = await transaction.db
       .insertInto('payments')

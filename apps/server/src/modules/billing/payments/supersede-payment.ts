@@ -44,3 +44,12 @@ export async function scheduleCheckoutClosing(
     payments.map(({ id }) => id),
   );
 }
+
+/** For when the amount due changes. The order must be locked in `transaction`. */
+export async function supersedePendingPayment(
+  transaction: Context,
+  orderId: string,
+): Promise<void> {
+  await markSuperseded(transaction, { orderId, state: 'created' });
+  await scheduleCheckoutClosing(transaction, orderId);
+}

@@ -2,7 +2,6 @@ import { ApiError } from '@coldchain/contract';
 import {
   buildStatementRows,
   getMonthRange,
-  listLedgerEntries,
   type LedgerEntry,
   type Month,
   type StatementOrder,
@@ -10,12 +9,14 @@ import {
 } from '@coldchain/domain';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk';
+import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
 import type { ShipperContext } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
+import { loadEntries } from './load-entries';
 
 /** Bounds the memory of one request. */
 const MAX_STATEMENT_ROWS = 20_000;
@@ -24,7 +25,7 @@ const ORDERS_PER_BATCH = 1000;
 
 type OrderDetails = Pick<
   OrderRow,
-  'seq' | 'number' | 'reference' | 'serviceType' | 'cityCodes' | 'plate'
+  'seq' | 'number' | 'reference' | 'serviceType' | 'cityCodes' | 'plate' | 'isInvoiceable'
 >;
 type DetailedOrder = StatementOrder & OrderDetails & { invoiceTitle: string | null };
 export type DetailedRow = StatementRow<DetailedOrder>;
@@ -42,33 +43,19 @@ function assertWithinLimit(rowCount: number, month: Month): void {
   }
 }
 
-async function loadEntries(
-  { db, accountId }: ShipperContext,
-  month: Month,
-): Promise<LedgerEntry[]> {
-  const { start, end } = getMonthRange(month);
-  const payments = await db
-    .selectFrom('payments')
-    .select(['orderId', 'orderNumber', 'providerRef', 'paidFen', 'paidAt', 'refundedAt'])
-    .where('accountId', '=', accountId)
-    .where((eb) =>
-      eb.or([
-        eb('paidAt', '>=', start).and('paidAt', '<', end),
-        eb('refundedAt', '>=', start).and('refundedAt', '<', end),
-      ]),
-    )
-    .limit(MAX_STATEMENT_ROWS + 1)
-    .execute();
-
-  assertWithinLimit(payments.length, month);
-  return listLedgerEntries(month, payments);
-}
-
-async function listFreeOrderIds(
+/** The orders that can have a row in `month` without a payment or a refund. */
+async function listFreeOrAdjustedOrderIds(
   { db, accountId }: ShipperContext,
   month: Month,
 ): Promise<string[]> {
   const { start, end } = getMonthRange(month);
+  const adjustedOrders = db
+    .selectFrom('charges')
+    .select('orderId as id')
+    .where('accountId', '=', accountId)
+    .where('originalChargeId', 'is not', null)
+    .where('createdAt', '>=', start)
+    .where('createdAt', '<', end);
   const orders = await db
     .selectFrom('orders')
     .select('id')
@@ -76,6 +63,7 @@ async function listFreeOrderIds(
     .where('finalFen', '=', sql.lit(0))
     .where('unloadedAt', '>=', start)
     .where('unloadedAt', '<', end)
+    .union(adjustedOrders)
     .limit(MAX_STATEMENT_ROWS + 1)
     .execute();
 
@@ -90,30 +78,45 @@ async function listFreeOrderIds(
 async function loadOrders({ db }: ShipperContext, orderIds: string[]): Promise<DetailedOrder[]> {
   const { rows } = await sql<DetailedOrder>`
     select orders.id, seq, number, reference, service_type, city_codes, plate, price_lines,
-      invoices.state as invoice_state, invoices.title as invoice_title,
-      -- An order that costs nothing settles at unloading, without a payment.
-      case when final_fen = 0 then unloaded_at else payments.paid_at end as settled_at
+      is_invoiceable, invoices.state as invoice_state, invoices.title as invoice_title,
+      invoices.last_charge_seq as last_invoiced_seq,
+      (
+        select json_agg(json_build_object('seq', seq, 'amountFen', amount_fen, 'at', to_instant(created_at)))
+        from charges where order_id = orders.id and original_charge_id is not null
+      ) as adjustments,
+      -- An order that costs nothing settles without a payment.
+      case
+        when final_fen = 0 then unloaded_at
+        when is_charge_waived and settlement.paid_at is null
+          then (select max(created_at) from charges where order_id = orders.id)
+        else settlement.paid_at
+      end as settled_at
     from unnest(${orderIds}::uuid[]) as requested (id)
     cross join lateral (select * from orders where id = requested.id limit 1) as orders
     left join lateral (
-      select paid_at from payments where order_id = orders.id and state = 'paid' limit 1
-    ) as payments on true
+      select paid_at from allocations where order_id = orders.id and kind = 'settlement' limit 1
+    ) as settlement on true
     left join lateral (
-      select state, title from invoices where id = orders.invoice_id limit 1
+      select state, title, last_charge_seq from invoices where id = orders.invoice_id limit 1
     ) as invoices on true
   `.execute(db);
   return rows;
 }
 
 export async function loadStatement(context: ShipperContext, month: Month): Promise<Statement> {
-  const entries = await loadEntries(context, month);
+  const entries = await loadEntries(context, month, MAX_STATEMENT_ROWS + 1);
+  for (const count of Object.values(countBy(entries, 'kind'))) assertWithinLimit(count, month);
   const entriesByOrderId = groupBy(entries, 'orderId');
-  const orderIds = union(Object.keys(entriesByOrderId), await listFreeOrderIds(context, month));
+  const orderIds = union(
+    Object.keys(entriesByOrderId),
+    await listFreeOrAdjustedOrderIds(context, month),
+  );
 
   const rows: DetailedRow[] = [];
   for (const batchIds of chunk(orderIds, ORDERS_PER_BATCH)) {
     const batchEntries = batchIds.flatMap((orderId) => entriesByOrderId[orderId] ?? []);
-    rows.push(...buildStatementRows(month, await loadOrders(context, batchIds), batchEntries));
+    const orders = await loadOrders(context, batchIds);
+    rows.push(...buildStatementRows(month, orders, batchEntries));
   }
   return { month, entries, rows: sortBy(rows, ({ order }) => order.seq) };
 }

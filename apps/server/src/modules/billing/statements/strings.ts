@@ -21,6 +21,7 @@ const STRINGS = {
   net: { en: 'Net paid', zh: '实付' },
   invoiceState: { en: 'Invoice', zh: '发票状态' },
   invoiceTitle: { en: 'Invoice title', zh: '发票抬头' },
+  adjustment: { en: 'Adjustment included in price', zh: '结算金额中的调整' },
   notRequested: { en: 'Not requested', zh: '未申请' },
   notInvoiceable: { en: 'Nothing to invoice', zh: '无需开票' },
 

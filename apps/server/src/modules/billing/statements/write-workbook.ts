@@ -16,9 +16,7 @@ import { getStrings, type Strings } from './strings';
 
 function describeInvoiceState({ order }: DetailedRow, t: Strings): string {
   if (order.invoiceState) return t[order.invoiceState];
-
-  const isInvoiceable = order.settledAt !== null && sumPriceLines(order.priceLines) > 0;
-  return isInvoiceable ? t.notRequested : t.notInvoiceable;
+  return order.isInvoiceable ? t.notRequested : t.notInvoiceable;
 }
 
 function listOrderColumns(t: Strings, { formatRoute }: Formatter): SheetColumn<DetailedRow>[] {
@@ -41,7 +39,11 @@ function listOrderColumns(t: Strings, { formatRoute }: Formatter): SheetColumn<D
     { header: t.plate, type: 'text', width: 12, getValue: (row) => row.order.plate },
     { header: t.settledAt, type: 'time', getValue: (row) => row.order.settledAt },
     ...priceLineColumns,
-    { header: t.price, type: 'amount', getValue: (row) => sumPriceLines(row.priceLines) },
+    {
+      header: t.price,
+      type: 'amount',
+      getValue: (row) => sumPriceLines(row.priceLines) + row.adjustmentFen,
+    },
     { header: t.paid, type: 'amount', getValue: (row) => row.paidFen },
     { header: t.refunded, type: 'amount', getValue: (row) => row.refundedFen },
     { header: t.net, type: 'amount', getValue: (row) => row.netFen },
@@ -55,9 +57,16 @@ function listOrderColumns(t: Strings, { formatRoute }: Formatter): SheetColumn<D
   ];
 }
 
-function listLedgerColumns(t: Strings): SheetColumn<LedgerEntry>[] {
+function listLedgerColumns(t: Strings, rows: DetailedRow[]): SheetColumn<LedgerEntry>[] {
+  const numbersByOrderId = new Map(rows.map(({ order }) => [order.id, order.number]));
+
   return [
-    { header: t.orderNumber, type: 'text', width: 12, getValue: (entry) => entry.orderNumber },
+    {
+      header: t.orderNumber,
+      type: 'text',
+      width: 12,
+      getValue: (entry) => numbersByOrderId.get(entry.orderId) ?? null,
+    },
     { header: t.time, type: 'time', getValue: (entry) => entry.at },
     { header: t.kind, type: 'text', width: 10, getValue: (entry) => t[entry.kind] },
     { header: t.providerRef, type: 'text', width: 40, getValue: (entry) => entry.providerRef },
@@ -71,7 +80,14 @@ export async function writeWorkbook(
 ): Promise<FileReply> {
   const t = getStrings(language);
   const orderColumns = listOrderColumns(t, createFormatter(language));
-  const ledgerColumns = listLedgerColumns(t);
+  if (rows.some(({ adjustmentFen }) => adjustmentFen !== 0)) {
+    orderColumns.push({
+      header: t.adjustment,
+      type: 'amount',
+      getValue: (row) => row.adjustmentFen,
+    });
+  }
+  const ledgerColumns = listLedgerColumns(t, rows);
 
   const content = await writeExcelFile([
     buildSheet({ name: `${t.ordersSheet} ${month}`, totalLabel: t.total }, orderColumns, rows),

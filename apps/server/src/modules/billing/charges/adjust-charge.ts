@@ -1,0 +1,75 @@
+import { ApiError } from '@coldchain/contract';
+import type { Fen } from '@coldchain/domain';
+import isMatch from 'lodash/isMatch';
+
+import { runInTransaction, type Context } from '../../../platform/context';
+import { isCheckViolation, isUniqueViolation } from '../../../platform/database/errors';
+import { lockOrder, transitionOrder, updateOrder } from '../../booking';
+import { supersedePendingPayment } from '../payments/supersede-payment';
+import { refundOrderCredit } from '../refunds/request-refunds';
+import { getChargedFen } from './sum-charges';
+
+interface Adjustment {
+  /** Chosen by the caller, so that a repeated call adjusts once. */
+  id: string;
+  orderId: string;
+  /** Negative for a reduction. */
+  amountFen: Fen;
+  reason: string;
+}
+
+/** Resolves with false if `adjustment` is already saved. */
+async function saveAdjustment({ db, clock }: Context, adjustment: Adjustment): Promise<boolean> {
+  const { id, orderId, amountFen } = adjustment;
+  const charges = await db
+    .selectFrom('charges')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .execute();
+  if (charges.some((charge) => isMatch(charge, adjustment))) return false;
+
+  const originalCharge = charges.find(({ originalChargeId }) => originalChargeId === null);
+  if (!originalCharge) throw new ApiError('conflict', `Order ${orderId} is not unloaded`);
+
+  try {
+    await db
+      .insertInto('charges')
+      .values({
+        ...adjustment,
+        accountId: originalCharge.accountId,
+        originalChargeId: originalCharge.id,
+        createdAt: clock.now(),
+      })
+      .execute();
+    return true;
+  } catch (error) {
+    if (isUniqueViolation(error)) {
+      throw new ApiError('conflict', `Adjustment ${id} exists with other values`);
+    }
+    if (!isCheckViolation(error)) throw error;
+    throw new ApiError(
+      'conflict',
+      `amountFen ${amountFen} must not be 0, take the charges below 0, or increase a settled order`,
+    );
+  }
+}
+
+/** Changes what an unloaded order costs. A reduction of a paid order is refunded. */
+export function adjustCharge(context: Context, adjustment: Adjustment): Promise<void> {
+  const { orderId } = adjustment;
+
+  return runInTransaction(context, async (transaction) => {
+    const lockedOrder = await lockOrder(transaction, orderId);
+    if (!(await saveAdjustment(transaction, adjustment))) return;
+
+    const isChargeWaived = (await getChargedFen(transaction, orderId)) === 0;
+    const order = await updateOrder(transaction, lockedOrder, { isChargeWaived });
+    if (order.status === 'settled') {
+      await refundOrderCredit(transaction, orderId);
+      return;
+    }
+
+    await supersedePendingPayment(transaction, orderId);
+    if (isChargeWaived) await transitionOrder(transaction, order, 'settled');
+  });
+}

@@ -1,0 +1,58 @@
+import type { Fen } from '@coldchain/domain';
+import { sql } from 'kysely';
+import map from 'lodash/map';
+
+import { runInTransaction, type Context } from '../../../platform/context';
+import { scheduleJobs } from '../../../platform/jobs/jobs';
+import { SEND_REFUND_JOB } from './send-refund';
+
+const REFUNDABLE_FEN = sql<Fen>`get_refundable_fen(allocations)`;
+
+/**
+ * Saves a refund for each allocation of the payment that holds more than it pays for. A job calls the
+ * gateway after the commit, so no money moves under a key that is not stored. Idempotent.
+ */
+export function requestRefunds(context: Context, paymentId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
+    await db
+      .selectFrom('payments')
+      .select('id')
+      .where('id', '=', paymentId)
+      .forNoKeyUpdate()
+      .execute();
+
+    const allocations = await db
+      .selectFrom('allocations')
+      .select(['accountId', 'paymentId', 'orderId', 'kind', REFUNDABLE_FEN.as('amountFen')])
+      .where('paymentId', '=', paymentId)
+      .where(REFUNDABLE_FEN, '>', 0)
+      .execute();
+    if (allocations.length === 0) return;
+
+    const refunds = await db
+      .insertInto('refunds')
+      .values(
+        allocations.map(({ kind, ...fields }) => ({
+          ...fields,
+          reason: kind === 'settlement' ? 'adjustment' : kind,
+          state: 'pending',
+          createdAt: clock.now(),
+        })),
+      )
+      .returning('id')
+      .execute();
+    await scheduleJobs(transaction, SEND_REFUND_JOB, map(refunds, 'id'));
+  });
+}
+
+/** Refunds what the order's settlement holds beyond its charges, also after a failed refund. */
+export async function refundOrderCredit(context: Context, orderId: string): Promise<void> {
+  const settlement = await context.db
+    .selectFrom('allocations')
+    .select('paymentId')
+    .where('orderId', '=', orderId)
+    .where('kind', '=', sql.lit('settlement'))
+    .executeTakeFirst();
+  if (settlement) await requestRefunds(context, settlement.paymentId);
+}
