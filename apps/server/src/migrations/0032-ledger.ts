@@ -22,7 +22,9 @@ export const LEDGER = /* sql */ `
 
   alter table payments add provider text not null default 'alipay', add unique (id, account_id, paid_at);
   alter table payments alter provider drop default;
-  drop index payments_user_id_paid_at_idx, payments_user_id_refunded_at_idx;
+  drop index payments_user_id_paid_at_idx, payments_user_id_refunded_at_idx, payments_order_id_seq_idx;
+  -- Without account_id here, a lookup by order and account can scan all payments of the account.
+  create index on payments (order_id, account_id, seq);
   revoke insert, update on payments from coldchain_shipper;
   grant update (state, failure, paid_fen, paid_at), insert (
     account_id, order_id, order_number, state, amount_fen, provider, provider_ref, pay_url,
@@ -41,7 +43,7 @@ export const LEDGER = /* sql */ `
     foreign key (payment_id, account_id, paid_at) references payments (id, account_id, paid_at)
   );
   create unique index on allocations (order_id) where kind = 'settlement';
-  create index on allocations (order_id);
+  create index on allocations (order_id, account_id);
   create index on allocations (account_id, paid_at, payment_id);
   -- The shipper's own request records what the gateway reports.
   call grant_shipper_access('allocations', 'select, insert', 'account_id');
