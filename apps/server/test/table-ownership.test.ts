@@ -11,7 +11,7 @@ import { sharedStackTest as test } from './support/fixtures';
 const TABLES_BY_OWNER = {
   platform: ['abandonedJobs', 'dailyCounts', 'hashKeys', 'jobs', 'rateLimits'],
 
-  identity: ['sessions', 'smsCodes', 'users'],
+  identity: ['accounts', 'members', 'sessions', 'smsCodes', 'users'],
 
   notifications: ['alertSettings', 'messageCounters', 'messages'],
 

@@ -9,3 +9,4 @@ export * from './scratch-stack';
 export * from './stack';
 export * from './state-store';
 export * from './telemetry-scenarios';
+export * from './shipper-copies';

@@ -1,6 +1,7 @@
 import {
   buildReadings,
   copyRows,
+  copyShipper,
   createOperationsClient,
   createShipmentInTransit,
   createStack,
@@ -216,7 +217,7 @@ describe('while the provider has not replied', () => {
     const phone = `'137' || lpad(n::text, 8, '0')`;
     const copyTable = (table, overrides, predicate = 'true') =>
       copyRows(stack, { table, predicate, copyCount: 50 }, overrides);
-    await copyTable('users', { id, phone });
+    await copyShipper(stack, { userId: shipment.shipper.user.id, copyCount: 50 }, { id, phone });
     await copyTable('orders', { id, account_id: id, vehicle_id: 'null' });
     await copyTable('alerts', { id, account_id: id, order_id: id });
     await copyTable(

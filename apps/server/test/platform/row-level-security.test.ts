@@ -24,7 +24,7 @@ function listReachableTables(stack) {
   return queryRows(
     stack,
     `select relname as name, privileges, relrowsecurity and coalesce((
-      select bool_and(concat(qual, with_check) like '%get_shipper_id()%')
+      select bool_and(concat(qual, with_check) ~ 'get_(account|shipper)_id')
       from pg_policies where tablename = relname and permissive = 'PERMISSIVE'
     ), false) as is_isolated
     from pg_class, lateral (

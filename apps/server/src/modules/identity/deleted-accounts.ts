@@ -1,7 +1,5 @@
-/** A deleted account keeps its row, with a keyed hash in place of the phone number. */
-import { ApiError } from '@coldchain/contract';
-
-import type { Context, ShipperContext } from '../../platform/context';
+/** A deleted account and its user keep their rows, with a keyed hash in place of the phone number. */
+import type { Context } from '../../platform/context';
 import { hashWithKey } from '../../platform/credentials';
 import { isAnyOf } from '../../platform/database/rows';
 import { revokeAllSessions } from './sessions';
@@ -11,7 +9,7 @@ function hashPhone(hashKey: string, phone: string): string {
 }
 
 /** Waits for a deletion in progress, so that later statements in the transaction see its result. */
-export async function lockAccountByPhone({ db }: Context, phone: string): Promise<void> {
+export async function lockUserByPhone({ db }: Context, phone: string): Promise<void> {
   await db
     .selectFrom('users')
     .select('id')
@@ -28,48 +26,41 @@ export async function hasDeletedAccountClaimedGift(
   const phoneHashes = context.hashKeys.all.map((hashKey) => hashPhone(hashKey, phone));
   const user = await context.db
     .selectFrom('users')
-    .select('id')
+    .innerJoin('accounts', 'accounts.id', 'users.id')
+    .select('users.id')
     .where(isAnyOf('phone', phoneHashes))
-    .where('deletedAt', 'is not', null)
+    .where('users.deletedAt', 'is not', null)
     .where('giftClaimed', '=', true)
     .executeTakeFirst();
   return user !== undefined;
 }
 
-/** Blocks deletion of the account until `transaction` ends. Throws if it is already deleted. */
-export async function lockActiveAccount({ db, userId }: ShipperContext): Promise<void> {
-  await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('deletedAt', 'is', null)
-    .forShare()
-    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The account is deleted'));
-}
-
-export async function isAccountDeleted({ db }: Context, userId: string): Promise<boolean> {
+export async function isAccountDeleted({ db }: Context, accountId: string): Promise<boolean> {
   const { deletedAt } = await db
-    .selectFrom('users')
+    .selectFrom('accounts')
     .select('deletedAt')
-    .where('id', '=', userId)
+    .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
   return deletedAt !== null;
 }
 
-export async function eraseIdentityData({ db }: Context, userId: string): Promise<void> {
-  await db.updateTable('users').set({ companyName: null }).where('id', '=', userId).execute();
+export async function eraseIdentityData({ db }: Context, accountId: string): Promise<void> {
+  await db.updateTable('accounts').set({ companyName: null }).where('id', '=', accountId).execute();
 }
 
+/** Also deletes the user whose own account `accountId` is. `phone` is her number. */
 export async function markAccountDeleted(
   transaction: Context,
-  userId: string,
+  accountId: string,
   phone: string,
 ): Promise<void> {
   const { db, clock, hashKeys } = transaction;
-  await revokeAllSessions(transaction, userId);
+  const deletedAt = clock.now();
+  await revokeAllSessions(transaction, accountId);
+  await db.updateTable('accounts').set({ deletedAt }).where('id', '=', accountId).execute();
   await db
     .updateTable('users')
-    .set({ phone: hashPhone(hashKeys.current, phone), deletedAt: clock.now() })
-    .where('id', '=', userId)
+    .set({ phone: hashPhone(hashKeys.current, phone), deletedAt })
+    .where('id', '=', accountId)
     .execute();
 }

@@ -1,11 +1,11 @@
 import type { ShipperContext } from '../../platform/context';
 
 /** Of concurrent claims, only one resolves with true. */
-export async function markGiftClaimed({ db, userId }: ShipperContext): Promise<boolean> {
+export async function markGiftClaimed({ db, accountId }: ShipperContext): Promise<boolean> {
   const { numUpdatedRows } = await db
-    .updateTable('users')
+    .updateTable('accounts')
     .set({ giftClaimed: true })
-    .where('id', '=', userId)
+    .where('id', '=', accountId)
     .where('giftClaimed', '=', false)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0n;

@@ -1,9 +1,5 @@
-export {
-  eraseIdentityData,
-  isAccountDeleted,
-  lockActiveAccount,
-  markAccountDeleted,
-} from './deleted-accounts';
+export { lockAccount, lockActiveAccount } from './accounts';
+export { eraseIdentityData, isAccountDeleted, markAccountDeleted } from './deleted-accounts';
 export { createAccountsFeature } from './feature';
 export { markGiftClaimed } from './gift-claim';
 export { getProfile } from './profile';

@@ -1,24 +1,45 @@
 import type { ProfileChanges, User } from '@coldchain/contract';
 
-import type { ShipperContext } from '../../platform/context';
-import { USER_COLUMNS } from './tables';
+import { runInTransaction, type ShipperContext } from '../../platform/context';
 
-export function getProfile({ db, userId }: ShipperContext): Promise<User> {
+/** A profile shows a user together with the account in which she acts. */
+export function getProfile({
+  db,
+  userId,
+  accountId,
+}: Pick<ShipperContext, 'db' | 'userId' | 'accountId'>): Promise<User> {
   return db
-    .selectFrom('users')
-    .select(USER_COLUMNS)
-    .where('id', '=', userId)
+    .selectFrom(['users', 'accounts'])
+    .select([
+      'users.id',
+      'phone',
+      'companyName',
+      'language',
+      'isLanguageChosen',
+      'giftClaimed',
+      'users.createdAt',
+    ])
+    .where('users.id', '=', userId)
+    .where('accounts.id', '=', accountId)
     .executeTakeFirstOrThrow();
 }
 
 export function updateProfile(
-  { db, userId }: ShipperContext,
-  changes: ProfileChanges,
+  context: ShipperContext,
+  { companyName, ...userChanges }: ProfileChanges,
 ): Promise<User> {
-  return db
-    .updateTable('users')
-    .set(changes.language ? { isLanguageChosen: true, ...changes } : changes)
-    .where('id', '=', userId)
-    .returning(USER_COLUMNS)
-    .executeTakeFirstOrThrow();
+  return runInTransaction(context, async (transaction) => {
+    const { db, userId, accountId } = transaction;
+    if (companyName !== undefined) {
+      await db.updateTable('accounts').set({ companyName }).where('id', '=', accountId).execute();
+    }
+    if (Object.keys(userChanges).length > 0) {
+      await db
+        .updateTable('users')
+        .set(userChanges.language ? { isLanguageChosen: true, ...userChanges } : userChanges)
+        .where('id', '=', userId)
+        .execute();
+    }
+    return getProfile(transaction);
+  });
 }

@@ -4,10 +4,11 @@ import type { Session } from '@coldchain/contract';
 import type { Language } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../platform/context';
-import { hasDeletedAccountClaimedGift, lockAccountByPhone } from './deleted-accounts';
+import { createOwnAccount } from './accounts';
+import { hasDeletedAccountClaimedGift, lockUserByPhone } from './deleted-accounts';
+import { getProfile } from './profile';
 import { createSession } from './sessions';
 import { consumeSmsCode, sendSmsCode } from './sms-codes';
-import { USER_COLUMNS } from './tables';
 
 const PURPOSE = 'sign_in';
 
@@ -28,20 +29,26 @@ export async function signIn(
   return runInTransaction(context, async (transaction) => {
     const newUserId = randomUUID();
     const now = context.clock.now();
-    await lockAccountByPhone(transaction, phone);
-    const giftClaimed = await hasDeletedAccountClaimedGift(transaction, phone);
+    await lockUserByPhone(transaction, phone);
     const signInFields = { privacyConsentAt: now };
 
-    const user = await transaction.db
+    const { id: userId } = await transaction.db
       .insertInto('users')
-      .values({ id: newUserId, phone, language, giftClaimed, createdAt: now, ...signInFields })
+      .values({ id: newUserId, phone, language, createdAt: now, ...signInFields })
       .onConflict((conflict) =>
         conflict.column('phone').where('deletedAt', 'is', null).doUpdateSet(signInFields),
       )
-      .returning(USER_COLUMNS)
+      .returning('id')
       .executeTakeFirstOrThrow();
 
-    const { token, expiresAt } = await createSession(transaction, user.id);
-    return { token, expiresAt, user, isNewUser: user.id === newUserId };
+    const isNewUser = userId === newUserId;
+    if (isNewUser) {
+      const giftClaimed = await hasDeletedAccountClaimedGift(transaction, phone);
+      await createOwnAccount(transaction, { userId, giftClaimed });
+    }
+
+    const user = await getProfile({ db: transaction.db, userId, accountId: userId });
+    const { token, expiresAt } = await createSession(transaction, userId);
+    return { token, expiresAt, user, isNewUser };
   });
 }

@@ -10,7 +10,8 @@ const STATEMENT_NAME = 'enter_shipper_scope';
 export async function prepareShipperScope(client: pg.ClientBase): Promise<void> {
   await client.query(`
     prepare ${STATEMENT_NAME} (text) as
-    select where set_config('role', 'coldchain_shipper', true) || set_config('jwt.sub', $1, true) = ''
+    select where set_config('role', 'coldchain_shipper', true) || set_config('jwt.sub', $1, true)
+      || set_config('coldchain.account_id', $1, true) = ''
   `);
 }
 

@@ -41,6 +41,8 @@ export function deleteAccount(context: Context, accountId: string): Promise<void
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     // Conflicts with `lockActiveAccount`, so no order can be booked between the check and the commit.
+    await db.selectFrom('accounts').select('id').where('id', '=', accountId).forUpdate().execute();
+    // Conflicts with signing in, so no session outlives the deletion.
     const user = await db
       .selectFrom('users')
       .select(['phone', 'deletedAt'])

@@ -6,6 +6,7 @@ import {
 } from '@coldchain/contract';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
+import { lockAccount } from '../../identity';
 
 const TITLE_COLUMNS = ['id', 'title', 'taxId'] as const;
 
@@ -36,13 +37,8 @@ export function createInvoiceTitle(
 ): Promise<InvoiceTitle> {
   return runInTransaction(context, async (transaction) => {
     const { db, accountId } = transaction;
-    // The lock on the user serializes the duplicate check and the count.
-    await db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', accountId)
-      .forNoKeyUpdate()
-      .execute();
+    // The lock serializes the duplicate check and the count.
+    await lockAccount(transaction);
 
     const titles = await listInvoiceTitles(transaction);
     const duplicate = titles.find(

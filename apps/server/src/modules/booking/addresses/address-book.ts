@@ -10,6 +10,7 @@ import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
 import { pickFields } from '../../../platform/database/rows';
+import { lockAccount } from '../../identity';
 import { getConfig } from '../config/platform-config';
 import type { Row } from '../../../platform/database/tables';
 
@@ -66,12 +67,7 @@ export async function createAddress(
   return runInTransaction(context, async (transaction) => {
     const { db, accountId } = transaction;
     // The lock serializes the shipper's inserts, so the duplicate and limit checks cannot race.
-    await db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', accountId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockAccount(transaction);
 
     const savedRows = await listAddressRows(transaction);
     const duplicate = savedRows.find((savedRow) => isMatch(savedRow, address));

@@ -16,10 +16,11 @@ import { SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB } from './alert-sms-jobs'
 export function selectRecipients({
   db,
 }: Context): AliasedExpression<{ accountId: string; phone: string }, 'recipients'> {
-  const shippers = db
-    .selectFrom('users')
-    .leftJoin('alertSettings', 'alertSettings.accountId', 'users.id')
-    .select(['users.id as accountId', 'users.phone'])
+  const members = db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .leftJoin('alertSettings', 'alertSettings.accountId', 'members.accountId')
+    .select(['members.accountId', 'users.phone'])
     .where('users.deletedAt', 'is', null)
     .where('smsEnabled', 'is not', false);
   const secondContacts = db
@@ -28,7 +29,7 @@ export function selectRecipients({
     .where('secondContactPhone', 'is not', null)
     .where('smsEnabled', 'is', true);
 
-  return shippers.unionAll(secondContacts).as('recipients');
+  return members.unionAll(secondContacts).as('recipients');
 }
 
 /** Schedules a job of `kind` for every recipient of `accountIds`. `runAt` defaults to now. */

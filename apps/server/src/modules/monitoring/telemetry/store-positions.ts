@@ -20,10 +20,10 @@ async function listErasedOrderIds({ db }: IngestContext, orders: CachedOrder[]):
 
   const rows = await db
     .selectFrom('orders')
-    .innerJoin('users', 'users.id', 'orders.accountId')
+    .innerJoin('accounts', 'accounts.id', 'orders.accountId')
     .select('orders.id')
     .where(isAnyOf('orders.id', map(endedOrders, 'id')))
-    .where('users.deletedAt', 'is not', null)
+    .where('accounts.deletedAt', 'is not', null)
     .execute();
   return map(rows, 'id');
 }

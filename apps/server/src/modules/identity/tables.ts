@@ -1,9 +1,0 @@
-export const USER_COLUMNS = [
-  'id',
-  'phone',
-  'companyName',
-  'language',
-  'isLanguageChosen',
-  'giftClaimed',
-  'createdAt',
-] as const;
