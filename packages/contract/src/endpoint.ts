@@ -25,8 +25,6 @@ export interface Endpoint {
   maxBodyBytes?: number;
   /** Per client address, across all server processes. */
   maxRequestsPerMinute?: number;
-  /** For uploads from carriers' devices. The reply has no headers for browsers, and success is not logged. */
-  isHighVolume?: boolean;
 }
 
 export type EndpointTable = Record<string, Endpoint>;

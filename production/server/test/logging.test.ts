@@ -79,12 +79,12 @@ describe('redaction', () => {
 });
 
 describe('request log', () => {
-  const TELEMETRY_ROUTE = { route: '/v1/carrier/readings', config: { isHighVolume: true } };
+  const TELEMETRY_ROUTE = { route: '/v1/carrier/readings' };
 
-  async function logRequest({ method = 'POST', route, url = route, statusCode, config }) {
+  async function logRequest({ method = 'POST', route, url = route, statusCode }) {
     const { log, entries } = createRecordingLogger();
     const http = fastify({ loggerInstance: log });
-    http.all(route, { config }, (_request, reply) => reply.code(statusCode).send());
+    http.all(route, (_request, reply) => reply.code(statusCode).send());
     registerRequestLog(http);
 
     await http.inject({ method, url });

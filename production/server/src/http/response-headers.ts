@@ -17,8 +17,8 @@ export function registerSecurityHeaders(http: FastifyInstance, publicUrl: string
     'x-content-type-options': 'nosniff',
   };
 
-  http.addHook('onRequest', (request, reply, done) => {
-    if (!request.routeOptions.config.isHighVolume) reply.headers(headers);
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
     done();
   });
 }

@@ -22,11 +22,6 @@ declare module 'fastify' {
   interface FastifyRequest {
     callerContext: Context;
   }
-  interface FastifyContextConfig {
-    isHighVolume?: boolean;
-    /** Read by @fastify/cors. */
-    cors?: false;
-  }
 }
 
 interface RoutingTable {
@@ -114,7 +109,6 @@ export function registerRoutes(
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
-      config: endpoint.isHighVolume ? { isHighVolume: true, cors: false } : {},
 
       // Runs before the body is read, so a rejected request costs little.
       async onRequest(request, reply) {
