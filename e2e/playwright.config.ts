@@ -2,31 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './support/browser';
 
-/** These start three unused renderer processes for each test. */
-const COSTLY_FEATURES = [
-  'SpareRendererForSitePerProcess',
-  'WebUIOmniboxAimPopup',
-  'WebUIOmniboxPopup',
-];
-
-/** Chromium reads only the last `--disable-features`, so this repeats the list of Playwright 1.64. */
-const PLAYWRIGHT_DISABLED_FEATURES = [
-  'AimEnabled',
-  'AvoidCorsURLLoaderRestartOnRedirect',
-  'AvoidUnnecessaryBeforeUnloadCheckSync',
-  'DestroyProfileOnBrowserClose',
-  'HttpsFirstBalancedModeAutoEnable',
-  'HttpsUpgrades',
-  'LensOverlay',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PaintHolding',
-  'PreconnectToSearch',
-  'SuppressFullscreenFromUnfocusedView',
-  'ThirdPartyStoragePartitioning',
-];
-
 /** Fewer processes, and no optimizing compiler, which costs more than it saves in a short test. */
 const LOW_OVERHEAD_ARGS = [
   '--process-per-site',
@@ -35,7 +10,6 @@ const LOW_OVERHEAD_ARGS = [
   '--js-flags=--no-opt --no-maglev --no-flush-bytecode',
 ];
 
-const disabledFeatures = [...COSTLY_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES];
 const { executablePath, args } = getLaunchOptions();
 
 export default defineConfig({
@@ -52,7 +26,7 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath,
-      args: [...args, ...LOW_OVERHEAD_ARGS, `--disable-features=${disabledFeatures.join()}`],
+      args: [...args, ...LOW_OVERHEAD_ARGS],
     },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
