@@ -26,6 +26,7 @@ import {
   pressNotification,
 } from './support/device';
 import { openLink, setAppState } from './support/native-events';
+import { stallLiveSockets } from './support/network-proxy';
 import { enterDedicatedOrder, openCheckout, submitSignIn } from './support/steps';
 import { createShipperClient, runScenario } from './support/test-server';
 
@@ -218,6 +219,7 @@ describe('invoices', () => {
     const session = await runScenario('signInShipper');
     launchApp('invoice-titles', { session });
     await waitUntilSynced();
+    stallLiveSockets();
     await createShipperClient(session).createInvoiceTitle({ body: INVOICE_TITLE });
 
     pullToRefresh();

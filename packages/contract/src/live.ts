@@ -34,11 +34,26 @@ export const liveCommandSchema: Schema<LiveCommand> = Joi.alternatives<LiveComma
   subscriptionSchema,
 ).required();
 
+/** A shipper's data other than her orders. A client ignores a name that it does not know. */
+export type LiveResource =
+  | 'addresses'
+  | 'alertSettings'
+  | 'coupons'
+  | 'frequentRoutes'
+  | 'inbox'
+  | 'invoiceableOrders'
+  | 'invoices'
+  | 'invoiceTitles'
+  | 'payments'
+  | 'profile'
+  | 'statements';
+
 /** Sent to every socket of the shipper. */
 export type ShipperEvent =
   | { type: 'order'; orderId: string }
   | { type: 'invoice'; invoiceId: string }
-  | { type: 'message'; message: Message };
+  | { type: 'message'; message: Message }
+  | { type: 'change'; resource: LiveResource };
 
 /** Sent to the sockets that subscribed to the order. A carrier's retry can repeat one. */
 export type TelemetryEvent =

@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '@coldchain/contract';
+import { ApiError, hasErrorCode, type LiveResource } from '@coldchain/contract';
 import { DAY, MINUTE, SECOND } from '@coldchain/domain';
 import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
@@ -27,9 +27,12 @@ const MAX_RETRIES = 1;
 /** For a query that is keyed by user input, such as a search. */
 export const TRANSIENT_QUERY_OPTIONS = { gcTime: MINUTE, meta: { isTransient: true } };
 
+/** The prefix of every key that `getOrderKey` returns. */
+export const ORDER_KEY_PREFIX = ['order'];
+
 /** A query with this key is refetched whenever the order changes. */
 export function getOrderKey(orderId: string, ...parts: unknown[]): QueryKey {
-  return ['order', orderId, ...parts];
+  return [...ORDER_KEY_PREFIX, orderId, ...parts];
 }
 
 /** Whether `queryKey` is that of an order itself, and not of one of its parts. */
@@ -40,6 +43,11 @@ export function isOrderKey(queryKey: QueryKey): boolean {
 /** A query with this key is refetched whenever any of the shipper's orders changes. */
 export function getOrdersKey(...parts: unknown[]): QueryKey {
   return ['orders', ...parts];
+}
+
+/** A query with this key is refetched on each `change` event for `resource`. */
+export function getResourceKey(resource: LiveResource, ...parts: unknown[]): QueryKey {
+  return [resource, ...parts];
 }
 
 /** Cancels first, because invalidation alone keeps an initial fetch that started before the change. */

@@ -10,6 +10,7 @@ import type { createStore } from 'jotai';
 import throttle from 'lodash/throttle';
 
 import { deviceStorage } from '../platform/storage';
+import { migrateStoredCache } from './cache-migration';
 import { createCacheSnapshot } from './cache-snapshot';
 import { deleteStoredCache, STORED_CACHE_KEY } from './query-cache';
 import { clockOffsetMsAtom } from './server-clock';
@@ -35,7 +36,7 @@ function restoreCache(queryClient: QueryClient, store: Store): void {
     if (!json) return;
 
     const storedCache = JSON.parse(json) as StoredCache;
-    hydrate(queryClient, storedCache);
+    hydrate(queryClient, migrateStoredCache(storedCache));
     store.set(clockOffsetMsAtom, storedCache.clockOffsetMs ?? null);
   } catch {
     // An unreadable cache must not keep the app from starting.

@@ -6,7 +6,13 @@ import { useEffect, useMemo } from 'react';
 
 import { isLivePausedAtom, useHasNetwork } from '../api/connectivity';
 import { addForegroundListener } from '../api/foreground';
-import { getOrderKey, getOrdersKey, refreshQueries } from '../api/query-cache';
+import {
+  getOrderKey,
+  getOrdersKey,
+  getResourceKey,
+  ORDER_KEY_PREFIX,
+  refreshQueries,
+} from '../api/query-cache';
 import { createRefreshQueue } from '../api/refresh-queue';
 import { useServerCheck } from '../api/server-check';
 import { syncServerTimeAtom } from '../api/server-clock';
@@ -80,7 +86,10 @@ export function useLiveUpdates(): void {
         queueRefresh(getOrderKey(event.orderId));
         return queueRefresh(getOrdersKey());
       case 'invoice':
-        return queueRefresh([]);
+        // The event does not list the invoice's orders.
+        return queueRefresh(ORDER_KEY_PREFIX);
+      case 'change':
+        return queueRefresh(getResourceKey(event.resource));
       case 'disconnected':
         return setIsPaused(true);
       case 'unauthorized':

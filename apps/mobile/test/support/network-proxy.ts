@@ -49,6 +49,11 @@ export const getProxyUrl = () => `http://127.0.0.1:${proxy.address().port}`;
 /** Whether the server has accepted the token of an open WebSocket. */
 export const isLiveSocketReady = () => readyLiveSockets.size > 0;
 
+/** Withholds the server's events from the open WebSockets. HTTP requests still work. */
+export function stallLiveSockets() {
+  for (const socket of readyLiveSockets) socket.cork();
+}
+
 /** Closes the app's connections, refuses new ones, and emits expo-network's event. */
 export async function disconnectNetwork() {
   isConnected = false;

@@ -28,6 +28,7 @@ import { MATCH_PROGRESS } from './0028-match-progress';
 import { ORDER_SEARCH_FIELDS } from './0029-order-search-fields';
 import { ACCOUNTS_AND_MEMBERS } from './0030-accounts';
 import { LEDGER } from './0032-ledger';
+import { CHANGE_EVENTS } from './0033-change-events';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -61,4 +62,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0029-order-search-fields': ORDER_SEARCH_FIELDS,
   '0030-accounts': ACCOUNTS_AND_MEMBERS,
   '0032-ledger': LEDGER,
+  '0033-change-events': CHANGE_EVENTS,
 };

@@ -4,10 +4,11 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 import { useDebounce } from 'use-debounce';
 
 import { useDeleteListEntry, useSaveListEntry } from '../../api/list-mutations';
+import { getResourceKey } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { useIsSignedIn } from '../../api/session';
 
-const ADDRESSES_KEY = ['addresses'];
+const ADDRESSES_KEY = getResourceKey('addresses');
 const SEARCH_DEBOUNCE_MS = 300;
 const MIN_SEARCH_LENGTH = 2;
 

@@ -10,7 +10,7 @@ import {
 } from '@tanstack/react-query';
 
 import { sendIdempotentRequest } from '../../api/idempotent-request';
-import { getOrderKey, getOrdersKey, refreshQueries } from '../../api/query-cache';
+import { getOrderKey, getOrdersKey, getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { notifications } from '../../platform/notifications/notifications';
 
@@ -40,6 +40,8 @@ export function useAcknowledgeAlerts(
     onSuccess(alerts) {
       queryClient.setQueryData(getAlertsKey(orderId), alerts);
       void refreshQueries(queryClient, getOrdersKey());
+      // Acknowledging an alert marks its message as read.
+      void refreshQueries(queryClient, getResourceKey('inbox'));
       if (!alerts.some(isAlertOpen)) {
         void notifications.cancelNotification(
           getNotificationId({ type: 'temperature_alert', orderId }),

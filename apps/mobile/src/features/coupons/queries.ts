@@ -9,13 +9,13 @@ import {
 } from '@tanstack/react-query';
 
 import { resolveOutcome } from '../../api/outcome';
-import { getOrdersKey, refreshQueries } from '../../api/query-cache';
+import { getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useServerTime } from '../../api/server-clock';
 import { useApi } from '../../api/services';
 import { useIsSignedIn } from '../../api/session';
 
-const GIFT_KEY = ['gift'];
-const COUPONS_KEY = getOrdersKey('coupons');
+const GIFT_KEY = getResourceKey('coupons', 'gift');
+const COUPONS_KEY = getResourceKey('coupons', 'list');
 
 export function isWelcomeCoupon({ source }: Coupon): boolean {
   return source === 'welcome';

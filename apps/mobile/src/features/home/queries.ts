@@ -11,7 +11,7 @@ import map from 'lodash/map';
 import mapValues from 'lodash/mapValues';
 import min from 'lodash/min';
 
-import { getOrdersKey } from '../../api/query-cache';
+import { getResourceKey } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import type { QueryState } from '../../ui/query-view';
 import { ORDER_OVERVIEW_KEY, type CachedOrder } from '../order-list/cached-orders';
@@ -49,7 +49,7 @@ export function useOrderOverview(): QueryState<OrderOverview> {
 export function useFrequentRoutes(): UseQueryResult<FrequentRoute[]> {
   const api = useApi();
   return useQuery({
-    queryKey: getOrdersKey('frequent-routes'),
+    queryKey: getResourceKey('frequentRoutes'),
     queryFn: () => api.listFrequentRoutes(),
   });
 }

@@ -3,12 +3,12 @@ import type { Month } from '@coldchain/domain';
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
-import { getOrdersKey } from '../../api/query-cache';
+import { getResourceKey } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 
 export function useInvoices(): PagedQuery<Invoice> {
   const api = useApi();
-  return usePagedQuery(getOrdersKey('invoices'), (cursor) =>
+  return usePagedQuery(getResourceKey('invoices', 'list'), (cursor) =>
     api.listInvoices({ query: { cursor } }),
   );
 }
@@ -16,16 +16,15 @@ export function useInvoices(): PagedQuery<Invoice> {
 export function useInvoice(invoiceId: string): UseQueryResult<Invoice> {
   const api = useApi();
   return useQuery({
-    queryKey: getOrdersKey('invoice', invoiceId),
+    queryKey: getResourceKey('invoices', 'detail', invoiceId),
     queryFn: () => api.getInvoice({ params: { invoiceId } }),
   });
 }
 
-/** Not under the orders key, because the list is large and only an `invoice` event changes it. */
 export function useInvoiceOrders(invoiceId: string): UseQueryResult<InvoiceOrder[]> {
   const api = useApi();
   return useQuery({
-    queryKey: ['invoice-orders', invoiceId],
+    queryKey: getResourceKey('invoices', 'orders', invoiceId),
     queryFn: () => api.listInvoiceOrders({ params: { invoiceId } }),
     meta: { isTransient: true },
   });
@@ -34,7 +33,7 @@ export function useInvoiceOrders(invoiceId: string): UseQueryResult<InvoiceOrder
 export function useInvoiceableMonths(): UseQueryResult<InvoiceableMonth[]> {
   const api = useApi();
   return useQuery({
-    queryKey: getOrdersKey('invoiceable-months'),
+    queryKey: getResourceKey('invoiceableOrders', 'months'),
     queryFn: () => api.listInvoiceableMonths(),
   });
 }
@@ -44,7 +43,7 @@ export function useInvoiceableOrders(months: Month[]): UseQueryResult<InvoiceOrd
   const api = useApi();
   return useQueries({
     queries: months.map((month) => ({
-      queryKey: getOrdersKey('invoiceable-orders', month),
+      queryKey: getResourceKey('invoiceableOrders', 'list', month),
       queryFn: () => api.listInvoiceableOrders({ query: { month } }),
       meta: { isTransient: true },
     })),

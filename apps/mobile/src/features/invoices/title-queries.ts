@@ -2,9 +2,10 @@ import type { InvoiceTitle, InvoiceTitleInput } from '@coldchain/contract';
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDeleteListEntry, useSaveListEntry } from '../../api/list-mutations';
+import { getResourceKey } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 
-const TITLES_KEY = ['invoice-titles'];
+const TITLES_KEY = getResourceKey('invoiceTitles');
 
 export function useInvoiceTitles(): UseQueryResult<InvoiceTitle[]> {
   const api = useApi();

@@ -17,7 +17,7 @@ import { SignInPrompt } from '../sign-in/require-sign-in';
 import { LanguageCard } from './language-card';
 import { NotificationsCard } from './notifications-card';
 import { ProfileCard } from './profile-card';
-import { ACCOUNT_KEY, useAlertSettings, useProfile } from './queries';
+import { useAlertSettings, useProfile } from './queries';
 import { SignOutButton } from './sign-out-button';
 import { SmsCard } from './sms-card';
 import { useMeStrings } from './strings';
@@ -67,7 +67,7 @@ export function MeScreen(): ReactNode {
   const isSignedIn = useIsSignedIn();
 
   return (
-    <Screen isRoot title={t('title')} onRefresh={() => refreshQueries(queryClient, ACCOUNT_KEY)}>
+    <Screen isRoot title={t('title')} onRefresh={() => refreshQueries(queryClient)}>
       {isSignedIn ? <AccountSections /> : <SignInPrompt />}
       <LanguageCard />
       <PrivacyCard />

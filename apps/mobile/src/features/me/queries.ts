@@ -10,6 +10,7 @@ import { useStore } from 'jotai';
 import isMatch from 'lodash/isMatch';
 
 import { resolveOutcome } from '../../api/outcome';
+import { getResourceKey } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { useIsSignedIn, userIdAtom } from '../../api/session';
 
@@ -18,12 +19,10 @@ interface AccountResources {
   alertSettings: AlertSettings;
 }
 
-export const ACCOUNT_KEY = ['account'];
-
 export function useProfile(): UseQueryResult<User> {
   const api = useApi();
   return useQuery({
-    queryKey: [...ACCOUNT_KEY, 'profile'],
+    queryKey: getResourceKey('profile'),
     queryFn: () => api.getProfile(),
     enabled: useIsSignedIn(),
   });
@@ -32,7 +31,7 @@ export function useProfile(): UseQueryResult<User> {
 export function useAlertSettings(): UseQueryResult<AlertSettings> {
   const api = useApi();
   return useQuery({
-    queryKey: [...ACCOUNT_KEY, 'alertSettings'],
+    queryKey: getResourceKey('alertSettings'),
     queryFn: () => api.getAlertSettings(),
   });
 }
@@ -62,7 +61,7 @@ export function useAccountMutation<
   const api = useApi();
   const queryClient = useQueryClient();
   const store = useStore();
-  const queryKey = [...ACCOUNT_KEY, resource];
+  const queryKey = getResourceKey(resource);
 
   return useMutation({
     scope: { id: resource },

@@ -7,11 +7,10 @@ import {
 } from '@tanstack/react-query';
 
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
-import { getOrdersKey, refreshQueries } from '../../api/query-cache';
+import { getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 
-/** Under the orders key, because acknowledging an order's alert marks its message as read. */
-export const INBOX_KEY = getOrdersKey('inbox');
+export const INBOX_KEY = getResourceKey('inbox');
 
 export function useInbox(): PagedQuery<Message> {
   const api = useApi();

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { resolveOutcome } from '../../api/outcome';
-import { getOrderKey, getOrdersKey, refreshQueries } from '../../api/query-cache';
+import { getOrderKey, getOrdersKey, getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { useShowToast } from '../../ui/toast';
 
@@ -29,6 +29,9 @@ export function useCacheOrder(): (order: Order) => void {
       cached && cached.updatedAt > order.updatedAt ? cached : order,
     );
     void refreshQueries(queryClient, getOrdersKey());
+    // Booking and cancelling change these too.
+    void refreshQueries(queryClient, getResourceKey('coupons'));
+    void refreshQueries(queryClient, getResourceKey('frequentRoutes'));
   };
 }
 

@@ -8,13 +8,13 @@ import {
 
 import { retryAfterLostReply } from '../../api/idempotent-request';
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
-import { getOrderKey, getOrdersKey, refreshQueries } from '../../api/query-cache';
+import { getOrderKey, getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { openCheckout } from '../../platform/checkout';
 
 export function usePayments(): PagedQuery<Payment> {
   const api = useApi();
-  return usePagedQuery(getOrdersKey('payments'), (cursor) =>
+  return usePagedQuery(getResourceKey('payments'), (cursor) =>
     api.listPayments({ query: { cursor } }),
   );
 }

@@ -1,7 +1,7 @@
 import { getChinaMonth, type Month, type StatementTotals } from '@coldchain/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getOrdersKey } from '../../api/query-cache';
+import { getResourceKey } from '../../api/query-cache';
 import { useServerTime } from '../../api/server-clock';
 import { useApi } from '../../api/services';
 
@@ -12,7 +12,7 @@ export function useCurrentMonth(): Month {
 export function useStatementTotals(month: Month): UseQueryResult<StatementTotals> {
   const api = useApi();
   return useQuery({
-    queryKey: getOrdersKey('statement', month),
+    queryKey: getResourceKey('statements', month),
     queryFn: () => api.getStatementTotals({ params: { month } }),
   });
 }

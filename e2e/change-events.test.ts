@@ -1,0 +1,57 @@
+import {
+  buildAddress,
+  CITY_CODES,
+  createMatchedShipment,
+  signInShipper,
+} from '@coldchain/dev-server';
+import { expect } from '@playwright/test';
+
+import { getButton, getText, openTab, waitUntilLoaded } from './support/app';
+import { test } from './support/fixtures';
+import { openSynced } from './support/notifications';
+
+/** Withholds `ready`, which refetches every query, so that only a later event can cause a request. */
+async function openConnected(page, shipper, path) {
+  let isReady = false;
+  await page.routeWebSocket('**/v1/live', (socket) => {
+    socket.connectToServer().onMessage((frame) => {
+      if (JSON.parse(frame).type === 'ready') isReady = true;
+      else socket.send(frame);
+    });
+  });
+  await openSynced(page, shipper, path);
+  await expect.poll(() => isReady).toBe(true);
+  await waitUntilLoaded(page);
+}
+
+test('an address saved on another device appears', async ({ page, stack }) => {
+  const shipper = await signInShipper(stack);
+  await openConnected(page, shipper, '/addresses');
+
+  await shipper.api.createAddress({ body: { ...buildAddress(CITY_CODES.suzhou), label: 'Depot' } });
+
+  await expect(getButton(page, /^Depot/)).toBeVisible();
+});
+
+test('a company name changed on another device appears', async ({ page, stack }) => {
+  const shipper = await signInShipper(stack);
+  await openConnected(page, shipper, '/me');
+
+  await shipper.api.updateProfile({ body: { companyName: 'Harbor Foods' } });
+
+  await expect(getText(page, 'Harbor Foods').first()).toBeVisible();
+});
+
+test("an order's change refetches none of the wallet's resources", async ({ page, stack }) => {
+  const { shipper, carrier, params } = await createMatchedShipment(stack);
+  await openConnected(page, shipper, '/wallet');
+  await openTab(page, 'Orders');
+  await expect(getButton(page, 'Shanghai → Hangzhou')).toContainText('Matched');
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
+
+  await carrier.api.recordPickup({ params });
+
+  await expect(getButton(page, 'Shanghai → Hangzhou')).toContainText('Picked up');
+  expect(urls.filter((url) => /coupon|gift|invoice|payment|statement/.test(url))).toEqual([]);
+});
