@@ -36,6 +36,11 @@ export const CHANGE_EVENTS = /* sql */ `
     execute function publish_change('invoiceableOrders', 'statements');
   create trigger change_event after insert or update on payments
     for each row execute function publish_change('payments', 'statements');
+  create trigger change_event after insert or update on refunds
+    for each row execute function publish_change('payments', 'statements');
+  create trigger adjustment_event after insert on charges
+    for each row when (new.original_charge_id is not null)
+    execute function publish_change('invoiceableOrders', 'statements');
   create trigger change_event after insert or update on invoices
     for each row execute function publish_change('invoiceableOrders', 'invoices');
   create trigger change_event after insert or update or delete on invoice_titles

@@ -18,6 +18,7 @@ import { EVENT_CHANNEL } from '../../src/platform/events/publish';
 import { queryRows } from '../support/database';
 import { sharedStackTest as test } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
+import { adjustShipment } from '../support/payments';
 
 const ADDRESS = { ...buildAddress(CITY_CODES.shanghai), label: 'Depot' };
 const TITLE = { title: '示例冷链食品有限公司', taxId: '91310112087994932F' };
@@ -118,6 +119,16 @@ test('a payment changes the payments, statements and invoiceable orders', async 
   const shipment = await createUnloadedShipment(stack);
 
   const changes = await recordChanges(stack, shipment.shipper, () => payShipment(stack, shipment));
+
+  expect(uniq(changes)).toEqual(['invoiceableOrders', 'payments', 'statements']);
+});
+
+test('an adjustment with a refund changes the same resources as a payment', async ({ stack }) => {
+  const shipment = await createSettledShipment(stack);
+
+  const changes = await recordChanges(stack, shipment.shipper, () =>
+    adjustShipment(stack, shipment, -100),
+  );
 
   expect(uniq(changes)).toEqual(['invoiceableOrders', 'payments', 'statements']);
 });
