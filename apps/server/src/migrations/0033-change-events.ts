@@ -1,20 +1,33 @@
 export const CHANGE_EVENTS = /* sql */ `
-  -- Sends the row's account a change event for each LiveResource among the trigger's arguments, in
-  -- the format of platform/events/publish.ts. PostgreSQL merges a transaction's equal notifications.
-  create function publish_change() returns trigger language plpgsql as $$
-  declare topic uuid; begin
-    if tg_table_name = 'users' then topic := new.id;
-    else topic := coalesce(new.account_id, old.account_id);
-    end if;
-
+  -- Sends a change event for each LiveResource in resources, in the format of
+  -- platform/events/publish.ts. PostgreSQL merges a transaction's equal notifications.
+  create function send_change_events(account_id uuid, resources text[]) returns void
+  language plpgsql as $$ begin
     perform pg_notify(
-      'coldchain_events', format(E'\\n%s {"type":"change","resource":"%s"}', topic, resource)
-    ) from unnest(tg_argv) as resource;
+      'coldchain_events', format(E'\\n%s {"type":"change","resource":"%s"}', account_id, resource)
+    ) from unnest(resources) as resource;
+  end $$;
+
+  -- The trigger's arguments name the resources.
+  create function publish_change() returns trigger language plpgsql as $$ begin
+    perform send_change_events(coalesce(new.account_id, old.account_id), tg_argv);
     return null;
   end $$;
 
+  -- new is a row of accounts or of users.
+  create function publish_profile_change() returns trigger language plpgsql as $$ begin
+    if tg_table_name = 'accounts' then
+      perform send_change_events(new.id, '{profile}');
+    else
+      perform send_change_events(account_id, '{profile}') from members where user_id = new.id;
+    end if;
+    return null;
+  end $$;
+
+  create trigger change_event after update on accounts
+    for each row when (old is distinct from new) execute function publish_profile_change();
   create trigger change_event after update on users
-    for each row when (old is distinct from new) execute function publish_change('profile');
+    for each row when (old is distinct from new) execute function publish_profile_change();
 
   create trigger change_event after insert or update on alert_settings
     for each row execute function publish_change('alertSettings');
