@@ -6,7 +6,7 @@ import {
 } from '@coldchain/dev-server';
 import { expect } from '@playwright/test';
 
-import { getButton, getText, openTab, waitUntilLoaded } from './support/app';
+import { getButton, getField, getText, openTab, waitUntilLoaded } from './support/app';
 import { test } from './support/fixtures';
 import { openSynced } from './support/notifications';
 
@@ -31,6 +31,22 @@ test('an address saved on another device appears', async ({ page, stack }) => {
   await shipper.api.createAddress({ body: { ...buildAddress(CITY_CODES.suzhou), label: 'Depot' } });
 
   await expect(getButton(page, /^Depot/)).toBeVisible();
+});
+
+test('an edit is saved after another device deletes the address', async ({ page, stack }) => {
+  const shipper = await signInShipper(stack);
+  const body = { ...buildAddress(CITY_CODES.suzhou), label: 'Depot' };
+  const { id: addressId } = await shipper.api.createAddress({ body });
+  await openConnected(page, shipper, '/addresses');
+  await getButton(page, /^Depot/).click();
+  await getField(page, 'Street address').fill('9 Canal Road');
+  const refetch = page.waitForResponse('**/v1/addresses');
+  await shipper.api.deleteAddress({ params: { addressId } });
+  await (await refetch).finished();
+
+  await getButton(page, /^Save$/).click();
+
+  await expect(getButton(page, /^Depot/)).toContainText('9 Canal Road');
 });
 
 test('a company name changed on another device appears', async ({ page, stack }) => {

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useErrorStrings } from '../../i18n/error-text';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,8 +28,11 @@ export function EditAddressScreen({ navigation, route }: ScreenProps<'EditAddres
   const errorStrings = useErrorStrings();
   const query = useSavedAddresses();
   const address = query.data?.find(({ id }) => id === route.params.addressId);
+  // If another device deletes the address, the form stays open and saves a new one.
+  const [openedAddress, setOpenedAddress] = useState(address);
+  if (address && !openedAddress) setOpenedAddress(address);
 
-  if (!address) {
+  if (!openedAddress) {
     return (
       <Screen title={t('editAddress')}>
         <QueryView query={query}>
@@ -43,8 +46,8 @@ export function EditAddressScreen({ navigation, route }: ScreenProps<'EditAddres
     <AddressForm
       title={t('editAddress')}
       usage="address_book"
-      initialAddress={address}
-      savedAddressId={address.id}
+      initialAddress={openedAddress}
+      savedAddressId={address?.id}
       onSave={() => navigation.popTo('AddressBook')}
     />
   );
