@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 
 import { createFeatures } from './features';
+import { SYSTEM_ACTOR } from './platform/actor';
 import type { Context, Settings } from './platform/context';
-import { connectDatabase } from './platform/database/connect';
+import { createDatabaseHandles, createPool } from './platform/database/connect';
 import { migrateDatabase } from './platform/database/migrate';
 import { createEventBus } from './platform/events/event-bus';
 import { mergeFeatures } from './platform/feature';
@@ -38,10 +39,21 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await migrateDatabase(settings.databaseUrl);
 
   const http = await createHttpServer(options, ports.clock);
-  const { db, getShipperDb } = connectDatabase(settings.databaseUrl, http.log, maxPoolSize);
+  const pool = createPool(settings.databaseUrl, http.log, maxPoolSize);
+  const handles = createDatabaseHandles(pool, ports.clock);
+  const db = handles.getOwnerDb(SYSTEM_ACTOR);
   const hashKeys = await loadHashKeys({ db, settings, log: http.log });
   const bus = await createEventBus(settings.databaseUrl, http.log);
-  const context: Context = { ...ports, settings, hashKeys, db, getShipperDb, bus, log: http.log };
+  const context: Context = {
+    ...ports,
+    ...handles,
+    settings,
+    hashKeys,
+    actor: SYSTEM_ACTOR,
+    db,
+    bus,
+    log: http.log,
+  };
 
   const { routes, tasks, authenticators, shutdownHooks } = mergeFeatures(createFeatures(context));
   registerRoutes(http, context, {

@@ -9,7 +9,7 @@ import { queryRows } from './support/database';
 import { sharedStackTest as test } from './support/fixtures';
 
 const TABLES_BY_OWNER = {
-  platform: ['abandonedJobs', 'dailyCounts', 'hashKeys', 'jobs', 'rateLimits'],
+  platform: ['abandonedJobs', 'auditEntries', 'dailyCounts', 'hashKeys', 'jobs', 'rateLimits'],
 
   identity: ['accounts', 'members', 'sessions', 'smsCodes', 'users'],
 

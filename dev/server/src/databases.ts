@@ -96,6 +96,7 @@ export async function resetScratchDatabase({ url }: ScratchDatabase): Promise<vo
         from pg_tables
         where schemaname = current_schema() and tablename !~ '^kysely_migration'
       );
+      delete from audit_entries; -- Those of the deletions above.
       perform setval(seqrelid, seqstart, false) from pg_sequence;
     end $$`,
   );

@@ -29,6 +29,7 @@ import { ORDER_SEARCH_FIELDS } from './0029-order-search-fields';
 import { ACCOUNTS_AND_MEMBERS } from './0030-accounts';
 import { LEDGER } from './0032-ledger';
 import { CHANGE_EVENTS } from './0033-change-events';
+import { AUDIT_LOG } from './0034-audit-log';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -63,4 +64,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0030-accounts': ACCOUNTS_AND_MEMBERS,
   '0032-ledger': LEDGER,
   '0033-change-events': CHANGE_EVENTS,
+  '0034-audit-log': AUDIT_LOG,
 };

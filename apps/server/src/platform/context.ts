@@ -3,6 +3,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Ports } from '../ports';
+import type { Actor } from './actor';
+import type { DatabaseHandles } from './database/connect';
 import type { Database } from './database/tables';
 import type { EventBus } from './events/event-bus';
 
@@ -18,13 +20,13 @@ export interface Settings {
 }
 
 /** The first argument of every use case. */
-export interface Context extends Ports {
+export interface Context extends Ports, DatabaseHandles {
   settings: Settings;
   /** A new long-lived hash uses `current`, and a stored one can have used any of `all`. */
   hashKeys: { current: string; all: string[] };
+  /** The audit log attributes every change through `db` to this actor. */
+  actor: Actor;
   db: Database;
-  /** Returns a database handle on which row-level security shows only the rows of `userId`. */
-  getShipperDb: (userId: string) => Database;
   bus: EventBus;
   log: FastifyBaseLogger;
 }
@@ -39,6 +41,11 @@ export interface ShipperContext extends Context {
 
 export interface CarrierContext extends Context {
   carrierId: string;
+}
+
+/** Returns a context in which `actor` reaches every row, outside any transaction of `context`. */
+export function createOwnerContext(context: Context, actor: Actor): Context {
+  return { ...context, actor, db: context.getOwnerDb(actor) };
 }
 
 /** Runs `work` with `db` bound to a transaction. Joins the current transaction if there is one. */

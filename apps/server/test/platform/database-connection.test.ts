@@ -28,3 +28,9 @@ test.for([
     { value },
   ]);
 });
+
+test('column names become camelCase, and the keys of a JSON value stay', async ({ stack }) => {
+  const rows = await queryRows(stack, `select '[{"rear_door": {"a_b": 1}}]'::jsonb as by_sensor`);
+
+  expect(rows).toEqual([{ bySensor: [{ rear_door: { a_b: 1 } }] }]);
+});

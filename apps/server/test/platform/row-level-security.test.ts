@@ -12,8 +12,9 @@ import {
 import { sql } from 'kysely';
 import map from 'lodash/map';
 import pg from 'pg';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 
+import { createDatabaseHandles, createPool } from '../../src/platform/database/connect';
 import { overrideConnection, queryRows } from '../support/database';
 import { getBaseTimeMs, sharedStackTest, startStack } from '../support/fixtures';
 
@@ -167,7 +168,23 @@ describe.for([
     ).rejects.toMatchObject(INSUFFICIENT_PRIVILEGE);
   });
 
-  test('the shipper role ends with its transaction, also after an error', async ({
+  test.for([
+    ['the owner', (handles) => handles.getOwnerDb({ kind: 'system' })],
+    ['a shipper', (handles, shipperId) => handles.getShipperDb(shipperId)],
+  ])(
+    'a connection without a scope sees no order after %s used it',
+    async ([, getDb], { roleStack, shipperId }) => {
+      const { settings, log, clock } = roleStack.server.context;
+      const pool = createPool(settings.databaseUrl, log, 1);
+      onTestFinished(() => pool.end());
+      const db = getDb(createDatabaseHandles(pool, clock), shipperId);
+
+      expect(await db.selectFrom('orders').select('id').execute()).toHaveLength(1);
+      expect((await pool.query('select id from orders')).rows).toEqual([]);
+    },
+  );
+
+  test("a shipper's scope ends with its transaction, also after an error", async ({
     roleStack,
     shipperId,
   }) => {

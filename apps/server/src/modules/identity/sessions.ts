@@ -82,7 +82,14 @@ export function createSessionAuthenticator(context: Context): Authenticators['sh
 
     const { userId } = session;
     // V8 builds a new hidden class on every call if a property is added after the spread.
-    return { accountId: userId, userId, session, ...context, db: context.getShipperDb(userId) };
+    return {
+      accountId: userId,
+      userId,
+      session,
+      ...context,
+      actor: { kind: 'member', id: userId },
+      db: context.getShipperDb(userId),
+    };
   };
 }
 

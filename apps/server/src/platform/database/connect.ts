@@ -1,12 +1,19 @@
 import type { Instant } from '@coldchain/domain';
 import type { FastifyBaseLogger } from 'fastify';
-import { Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from 'kysely';
-import noop from 'lodash/noop';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+} from 'kysely';
 import pg from 'pg';
 
-import { snakeCaseQueriesPlugin } from './camel-case';
-import { createPipelinedDriver } from './pipelined-driver';
-import { prepareShipperScope } from './shipper-scope';
+import type { Clock } from '../../ports';
+import type { Actor } from '../actor';
+import { watchConnection } from './errors';
+import { buildBeginSql, RESTRICT_SESSION_SQL, type Scope } from './scope';
+import { createScopedDriver } from './scoped-driver';
 import type { Database } from './tables';
 
 const DEFAULT_MAX_POOL_SIZE = 16;
@@ -23,6 +30,8 @@ type PoolConfig = Omit<pg.PoolConfig, 'onConnect'> & { onConnect: typeof initial
 
 /** Compilation is synchronous, so all database handles can share one compiler. */
 const queryCompiler = new PostgresQueryCompiler();
+/** Converts column names only. The keys of a JSON value are data. */
+const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
 /** In a UTC session, `2027-01-08 02:00:00.5+00` only needs reformatting, which is much faster. */
 function parseInstant(text: string): Instant {
@@ -48,16 +57,16 @@ async function initializeSession(client: pg.ClientBase): Promise<void> {
   await client.query(`
     set statement_timeout = ${STATEMENT_TIMEOUT_MS};
     set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
-    set jit = off
+    set jit = off;
+    ${RESTRICT_SESSION_SQL}
   `);
-  await prepareShipperScope(client);
 }
 
-function createDatabase(pool: pg.Pool, shipperId?: string): Database {
+function createDatabase(pool: pg.Pool, clock: Clock, scope: Scope): Database {
   return new Kysely({
-    plugins: [snakeCaseQueriesPlugin],
+    plugins: [camelCasePlugin],
     dialect: {
-      createDriver: () => createPipelinedDriver(pool, shipperId),
+      createDriver: () => createScopedDriver(pool, () => buildBeginSql(scope, clock.now())),
       createAdapter: () => new PostgresAdapter(),
       createIntrospector: (db) => new PostgresIntrospector(db),
       createQueryCompiler: () => queryCompiler,
@@ -65,11 +74,11 @@ function createDatabase(pool: pg.Pool, shipperId?: string): Database {
   });
 }
 
-export function connectDatabase(
+export function createPool(
   databaseUrl: string,
   log: FastifyBaseLogger,
   maxPoolSize = DEFAULT_MAX_POOL_SIZE,
-): { db: Database; getShipperDb: (userId: string) => Database } {
+): pg.Pool {
   const config: PoolConfig = {
     connectionString: databaseUrl,
     max: maxPoolSize,
@@ -83,7 +92,27 @@ export function connectDatabase(
   const pool = new pg.Pool(config);
   // An `error` event with no listener would end the process. The pool discards the client itself.
   pool.on('error', (error) => log.warn({ err: error }, 'Idle database connection lost'));
-  pool.on('connect', (client) => client.on('error', noop));
+  pool.on('connect', watchConnection);
+  return pool;
+}
 
-  return { db: createDatabase(pool), getShipperDb: (userId) => createDatabase(pool, userId) };
+export interface DatabaseHandles {
+  /** Returns a handle that reaches every row, and whose changes are attributed to `actor`. */
+  getOwnerDb: (actor: Actor) => Database;
+  /**
+   * Returns a handle that reaches the rows of `accountId` if `userId` is its member, and otherwise
+   * none of them. `accountId` defaults to the user's own account.
+   */
+  getShipperDb: (userId: string, accountId?: string) => Database;
+}
+
+export function createDatabaseHandles(pool: pg.Pool, clock: Clock): DatabaseHandles {
+  return {
+    getOwnerDb: (actor) => createDatabase(pool, clock, { access: 'owner', actor }),
+    getShipperDb: (userId, accountId = userId) =>
+      createDatabase(pool, clock, {
+        access: { userId, accountId },
+        actor: { kind: 'member', id: userId },
+      }),
+  };
 }

@@ -23,10 +23,23 @@ export function isCheckViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === CHECK_VIOLATION_SQLSTATE;
 }
 
-/** The driver reports a lost connection or a timeout as a plain `Error`. A subclass is a bug. */
-export function isTransientError(error: Error): boolean {
-  if (!(error instanceof pg.DatabaseError)) return error.name === 'Error';
-  return TRANSIENT_SQLSTATES.some((prefix) => error.code?.startsWith(prefix));
+export function hasTransientSqlstate(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    TRANSIENT_SQLSTATES.some((prefix) => error.code?.startsWith(prefix))
+  );
+}
+
+const failedClients = new WeakSet<pg.PoolClient>();
+
+/** Call once for each new `client`. An `error` event with no listener would end the process. */
+export function watchConnection(client: pg.PoolClient): void {
+  client.on('error', () => failedClients.add(client));
+}
+
+/** On `query_timeout`, the driver destroys the socket and rejects before it emits `error`. */
+export function isConnectionLost(client: pg.PoolClient): boolean {
+  return failedClients.has(client) || client.connection.stream.destroyed;
 }
 
 export function throwUnavailable(cause: unknown): never {

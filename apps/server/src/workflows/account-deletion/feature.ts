@@ -1,7 +1,7 @@
 import { accountDeletionEndpoints } from '@coldchain/contract';
 
 import { erasePositionsTask } from '../../modules/monitoring';
-import type { Context } from '../../platform/context';
+import { createOwnerContext, type Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
 import { defineJob } from '../../platform/jobs/jobs';
@@ -12,7 +12,8 @@ export function createAccountDeletionFeature(serverContext: Context): Feature {
   return {
     routes: defineRoutes(accountDeletionEndpoints, {
       // The shipper role may not delete messages or change invoices, so this uses `serverContext`.
-      deleteAccount: ({ accountId }) => deleteAccount(serverContext, accountId),
+      deleteAccount: ({ accountId, actor }) =>
+        deleteAccount(createOwnerContext(serverContext, actor), accountId),
     }),
     tasks: [
       defineJob(REPEAT_ERASURE_JOB, async (transaction, accountId) => {

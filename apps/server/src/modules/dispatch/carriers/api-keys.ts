@@ -1,6 +1,11 @@
 import { ApiError } from '@coldchain/contract';
 
-import { runInTransaction, type CarrierContext, type Context } from '../../../platform/context';
+import {
+  createOwnerContext,
+  runInTransaction,
+  type CarrierContext,
+  type Context,
+} from '../../../platform/context';
 import {
   cacheCredentials,
   generateToken,
@@ -44,6 +49,7 @@ export function revokeCarrierKey(
 
 export function createKeyAuthenticators(context: Context): Authenticators {
   const operationsKeyHash = hashToken(context.settings.operationsKey);
+  const operationsContext = createOwnerContext(context, { kind: 'operations' });
 
   async function findCarrierContext(keyHash: string): Promise<CarrierContext | undefined> {
     const key = await context.db
@@ -51,13 +57,18 @@ export function createKeyAuthenticators(context: Context): Authenticators {
       .select('carrierId')
       .where('keyHash', '=', keyHash)
       .executeTakeFirst();
-    return key && { ...context, carrierId: key.carrierId };
+    return (
+      key && {
+        ...createOwnerContext(context, { kind: 'carrier', id: key.carrierId }),
+        carrierId: key.carrierId,
+      }
+    );
   }
 
   return {
     carrier: cacheCredentials(context.bus, findCarrierContext),
     // Comparing hashes keeps the comparison time independent of the key.
     operations: (token) =>
-      Promise.resolve(hashToken(token) === operationsKeyHash ? context : undefined),
+      Promise.resolve(hashToken(token) === operationsKeyHash ? operationsContext : undefined),
   };
 }
