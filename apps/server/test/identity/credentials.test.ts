@@ -39,7 +39,7 @@ describe('the database holds only a hash of', () => {
 
     const rows = await queryRows(
       stack,
-      'select token_hash as hash, * from sessions where account_id = $1',
+      'select token_hash as hash, * from sessions where user_id = $1',
       [user.id],
     );
 
