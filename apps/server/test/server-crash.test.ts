@@ -188,5 +188,6 @@ test('a refund that SIGKILL interrupted is repeated with the same arguments', as
     expect(await listPaymentStates(shipment)).toEqual(['refunded']);
   });
 
-  expect(refund.mock.calls).toEqual(times(2, () => [providerRef, 1]));
+  const [{ gatewayKey }] = await queryRows(stack, 'select gateway_key from refunds');
+  expect(refund.mock.calls).toEqual(times(2, () => [providerRef, 1, gatewayKey]));
 });

@@ -1,4 +1,4 @@
-import { createUnloadedShipment, signInShipper } from '@coldchain/dev-server';
+import { createUnloadedShipment, payShipment, signInShipper } from '@coldchain/dev-server';
 import { MINUTE, sumPriceLines } from '@coldchain/domain';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
@@ -17,7 +17,8 @@ const defineStep = (kind, fields = {}) => fc.record({ kind: fc.constant(kind), .
 
 /** `checkoutAge` counts back from the newest checkout, so an older one is paid late or as a duplicate. */
 const steps = fc.oneof(
-  { weight: 2, arbitrary: defineStep('start') },
+  { weight: 1, arbitrary: defineStep('start') },
+  { weight: 2, arbitrary: defineStep('settle') },
   {
     weight: 3,
     arbitrary: defineStep('pay', {
@@ -27,7 +28,7 @@ const steps = fc.oneof(
   },
   { weight: 2, arbitrary: defineStep('declineAndRestart') },
   {
-    weight: 2,
+    weight: 5,
     arbitrary: defineStep('adjust', {
       percent: fc.oneof(fc.integer({ min: -40, max: 10 }), fc.constantFrom(-1, -100, -101)),
     }),
@@ -41,6 +42,7 @@ const listCheckouts = ({ stack, shipment }) =>
 
 const STEP_HANDLERS = {
   start: ({ shipment }) => getOutcome(startPayment(shipment)),
+  settle: ({ stack, shipment }) => getOutcome(payShipment(stack, shipment)),
   advanceTime: ({ stack }, { minutes }) => stack.advanceTime(minutes * MINUTE),
 
   async pay(run, { checkoutAge, differenceFen }) {
@@ -113,7 +115,7 @@ test("after any payments, adjustments and refunds, every balance equals the gate
 
   await fc.assert(
     fc.asyncProperty(
-      fc.array(steps, { minLength: 6, maxLength: 14 }),
+      fc.array(steps, { minLength: 8, maxLength: 14 }),
       fc.array(refundFaults, { maxLength: 4 }),
       checkHistory,
     ),
