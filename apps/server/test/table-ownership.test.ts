@@ -18,8 +18,10 @@ const TABLES_BY_OWNER = {
   booking: ['addresses', 'configVersions', 'coupons', 'orders', 'quotedDistances'],
 
   dispatch: [
+    'assignments',
     'carrierKeys',
     'carriers',
+    'handlingEvents',
     'offers',
     'receipts',
     'vacancies',

@@ -68,8 +68,22 @@ export async function cloneSettledOrder(
   }
 }
 
+/** An accepted order that was inserted in SQL can record a step only after this call. */
+export async function addMissingAssignments({ server }: Stack): Promise<void> {
+  await runStatement(
+    server.context.settings.databaseUrl,
+    `insert into assignments (account_id, order_id, carrier_id, vehicle_id, plate, started_at)
+     select account_id, id, carrier_id, vehicle_id, plate, created_at from orders
+     where status in ('matched', 'picked_up', 'in_transit')
+     on conflict do nothing;
+     analyze assignments`,
+  );
+}
+
 /** Matching sees a vehicle or an accepted order that was inserted in SQL only after this call. */
-export async function rebuildVacancies({ server: { context } }: Stack): Promise<void> {
+export async function rebuildVacancies(stack: Stack): Promise<void> {
+  const { context } = stack.server;
+  await addMissingAssignments(stack);
   const vehicles = await context.db.selectFrom('vehicles').select('id').execute();
 
   for (const vehicleIds of chunk(map(vehicles, 'id'), 1000)) {

@@ -31,8 +31,12 @@ export type EndpointTable = Record<string, Endpoint>;
 
 export const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
 
+type InputField<Part extends string, Value> = undefined extends Value
+  ? Partial<Record<Part, Value>>
+  : Record<Part, Value>;
+
 type InputPart<Target, Part extends string> =
-  Target extends Record<Part, infer Source> ? Record<Part, Infer<Source>> : unknown;
+  Target extends Record<Part, infer Source> ? InputField<Part, Infer<Source>> : unknown;
 
 export type EndpointInput<Target extends Endpoint> = InputPart<Target, 'params'> &
   InputPart<Target, 'query'> &

@@ -4,7 +4,7 @@ import type { Access, Endpoint } from './endpoint';
 import { ENDPOINTS } from './endpoints';
 import { HTTP_STATUS_BY_ERROR } from './errors';
 import { stringField } from './fields';
-import { defineEnum, defineObject, toJsonSchema, type Schema } from './schema';
+import { defineEnum, defineObject, isOptionalSchema, toJsonSchema, type Schema } from './schema';
 
 const CREDENTIALS: Record<Exclude<Access, 'guest'>, string> = {
   shipper: 'The JWT returned by `signIn`',
@@ -41,6 +41,7 @@ function listSecurityRequirements({ access, acceptsShipperToken }: Endpoint): ob
 
 function describeOperation(operationId: string, endpoint: Endpoint): object {
   const requestContent = describeContent(endpoint.body, endpoint.consumes);
+  const isBodyOptional = endpoint.body !== undefined && isOptionalSchema(endpoint.body);
   const responseContent = describeContent(endpoint.reply, endpoint.produces);
 
   return {
@@ -52,7 +53,7 @@ function describeOperation(operationId: string, endpoint: Endpoint): object {
       ...describeParameters('path', endpoint.params),
       ...describeParameters('query', endpoint.query),
     ],
-    requestBody: requestContent && { required: true, content: requestContent },
+    requestBody: requestContent && { required: !isBodyOptional, content: requestContent },
     responses: {
       [responseContent ? 200 : 204]: { description: 'Success', content: responseContent },
       default: { $ref: '#/components/responses/Error' },

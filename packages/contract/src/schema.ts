@@ -44,6 +44,10 @@ export function allowMissing<Value>(schema: Schema<Value>): Schema<Value | undef
   return schema.optional();
 }
 
+export function isOptionalSchema(schema: Schema): boolean {
+  return schema.validate(undefined).error === undefined;
+}
+
 /** Validates and normalizes `input`. Returns undefined if it is invalid. */
 export function parseValue<Value>(schema: Schema<Value>, input: unknown): Value | undefined {
   const result = schema.validate(input);

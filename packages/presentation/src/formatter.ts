@@ -33,6 +33,7 @@ const UNKNOWN_CITY_NAMES = { en: 'Other city', zh: '其他城市' };
 
 /** Dates and times are China Standard Time. */
 export interface Formatter {
+  language: Language;
   /** `8 Jan` or `1月8日`. Outside the current year, `8 Jan 2026` or `2026年1月8日`. */
   formatDay: (instant: Instant) => string;
   /** `8 Jan 14:30` or `1月8日 14:30`. */
@@ -129,6 +130,7 @@ export function createFormatter(language: Language, currentYear?: number): Forma
   }
 
   return {
+    language,
     formatDay,
     formatCity,
     formatStop,

@@ -5,5 +5,6 @@ export * from './charts/chart-labels';
 export * from './charts/sensor-colors';
 export * from './charts/time-ticks';
 export * from './formatter';
+export * from './late-steps';
 export * from './record-terms';
 export * from './terms';

@@ -17,5 +17,6 @@ export const RECORD_TERMS = {
   ongoing: { en: 'Ongoing', zh: '持续中' },
   notRecovered: { en: 'No recovery recorded', zh: '未记录到恢复' },
   foundLate: { en: 'Found from late data', zh: '由补传数据发现' },
+  reportedLate: { en: 'Reported late by the carrier', zh: '承运方事后补报' },
   notAcknowledged: { en: 'Not acknowledged', zh: '未确认' },
 };

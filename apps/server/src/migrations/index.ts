@@ -27,6 +27,7 @@ import { ADDRESS_VERSIONS } from './0027-address-versions';
 import { MATCH_PROGRESS } from './0028-match-progress';
 import { ORDER_SEARCH_FIELDS } from './0029-order-search-fields';
 import { ACCOUNTS_AND_MEMBERS } from './0030-accounts';
+import { ASSIGNMENTS_AND_EVENTS } from './0031-assignments';
 import { LEDGER } from './0032-ledger';
 import { CHANGE_EVENTS } from './0033-change-events';
 import { AUDIT_LOG } from './0034-audit-log';
@@ -62,6 +63,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0028-match-progress': MATCH_PROGRESS,
   '0029-order-search-fields': ORDER_SEARCH_FIELDS,
   '0030-accounts': ACCOUNTS_AND_MEMBERS,
+  '0031-assignments': ASSIGNMENTS_AND_EVENTS,
   '0032-ledger': LEDGER,
   '0033-change-events': CHANGE_EVENTS,
   '0034-audit-log': AUDIT_LOG,

@@ -1,6 +1,5 @@
 import { bookOrder, createCarrier, registerVehicle, signInShipper } from '@coldchain/dev-server';
 import { SECOND } from '@coldchain/domain';
-import compact from 'lodash/compact';
 import map from 'lodash/map';
 import { expect } from 'vitest';
 
@@ -8,7 +7,7 @@ import {
   FILL_VACANCY_JOB,
   START_MATCHING_JOB,
 } from '../../src/modules/booking/orders/matching-jobs';
-import { loadVehicles, toVacancyRow } from '../../src/modules/dispatch/matching/vacancies';
+import { loadVehicles, toVacancyRows } from '../../src/modules/dispatch/matching/vacancies';
 import { holdLocks, queryRows, waitForBlockedQueries } from '../support/database';
 import { test } from '../support/fixtures';
 import {
@@ -20,7 +19,12 @@ import {
 } from '../support/offers';
 import { upgradeTest } from '../support/released-database';
 
-const listVacancies = (stack) => queryRows(stack, 'select * from vacancies');
+/** Omits the vacancies before and after a booked period. */
+const listVacancies = (stack) =>
+  queryRows(
+    stack,
+    `select * from vacancies where free_from = 'epoch' and free_until > '9000-01-01'`,
+  );
 
 /** An available vehicle of 8,000 kg accepts a load of 4,000 kg. */
 async function loadVehicle(stack, serviceType) {
@@ -40,7 +44,7 @@ async function startTrip(stack, serviceType) {
   return shipment;
 }
 
-test('a vehicle with a dedicated load has no vacancy', async ({ stack }) => {
+test('a vehicle with a dedicated load has no vacancy during the trip', async ({ stack }) => {
   await loadVehicle(stack, 'dedicated');
 
   expect(await listVacancies(stack)).toEqual([]);
@@ -52,7 +56,7 @@ test('a vehicle with a shared load has its remaining capacity', async ({ stack }
   expect(await listVacancies(stack)).toMatchObject([{ payloadKg: 4000, volumeM3: 20 }]);
 });
 
-test('a vehicle that has departed has no vacancy', async ({ stack }) => {
+test('a vehicle that has departed has no vacancy during the trip', async ({ stack }) => {
   await startTrip(stack, 'consolidated');
 
   expect(await listVacancies(stack)).toEqual([]);
@@ -133,7 +137,7 @@ sharedLoadUpgradeTest('the migration gives each stored vehicle its vacancy', asy
 
   const vehicleIds = map(await queryRows(stack, 'select id from vehicles'), 'id');
   const vehicles = await loadVehicles(stack.server.context, vehicleIds);
-  const vacancies = await listVacancies(stack);
-  expect(new Set(vacancies)).toEqual(new Set(compact(vehicles.map(toVacancyRow))));
+  const vacancies = await queryRows(stack, 'select * from vacancies');
+  expect(new Set(vacancies)).toEqual(new Set(vehicles.flatMap(toVacancyRows)));
   expect(new Set(map(vacancies, 'payloadKg'))).toEqual(new Set([4000, 8000]));
 });

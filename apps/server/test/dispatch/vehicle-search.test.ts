@@ -12,6 +12,7 @@ import {
   canReceiveOffer,
   computeHaversineKm,
   HOUR,
+  projectVehicleLocation,
   rankVehicles,
   SEARCH_RADII_KM,
   TEMP_BANDS,
@@ -60,10 +61,12 @@ const vehicleFields = fc.record({
 });
 
 /** The default shipment's window is hours 1 to 8. */
-const pickupWindow = fc.constantFrom([1, 8], [2, 3], [3, 9], [8, 9]).map(([start, end]) => ({
-  windowStart: addMs(START_TIME, start * HOUR),
-  windowEnd: addMs(START_TIME, end * HOUR),
-}));
+const pickupWindow = fc
+  .constantFrom([1, 8], [2, 3], [3, 9], [8, 9], [14, 15], [20, 22], [21, 30], [40, 41])
+  .map(([start, end]) => ({
+    windowStart: addMs(START_TIME, start * HOUR),
+    windowEnd: addMs(START_TIME, end * HOUR),
+  }));
 
 const orderFields = fc
   .record({
@@ -72,6 +75,8 @@ const orderFields = fc
     weightKg: fc.constantFrom(1200, 4000, 4001, 30_000),
     volumeM3: fc.constantFrom(16, 20, 20.1, 90),
     pickup: point,
+    stops: point.map((address) => [{ address }]),
+    durationSec: fc.constantFrom(600, 10_800, 36_000),
     window: pickupWindow,
     stopCityCode: fc.constantFrom(CITY_CODES.hangzhou, CITY_CODES.hangzhou, CITY_CODES.nanjing),
   })
@@ -122,11 +127,13 @@ const test = sharedStackTest.extend({
           ),
           maxRadiusKm: fc.constantFrom(...SEARCH_RADII_KM),
           excludedVehicleIds: fc.subarray(vehicleIds, { maxLength: 50 }),
+          // At the later times, some of the loaded vehicles are overdue.
+          now: fc.constantFrom(0, 0, 6, 13).map((hours) => addMs(START_TIME, hours * HOUR)),
           vehicleCount: fc.integer({ min: 1, max: 3 }),
         })
-        .map(({ fields, accountId, ...overrides }) => {
+        .map(({ fields, accountId, now, ...overrides }) => {
           const order = { ...baseOrder, ...fields, accountId };
-          return { order, search: { ...buildVehicleSearch(order, []), ...overrides } };
+          return { order, now, search: { ...buildVehicleSearch(order, []), ...overrides } };
         });
       await use({ vehicles, orderSearch });
     },
@@ -134,26 +141,34 @@ const test = sharedStackTest.extend({
   ],
 });
 
-function isCandidate(vehicle, { order, search }, radiusKm = search.maxRadiusKm) {
+function isCandidate(vehicle, { order, search, now }) {
   return (
-    canReceiveOffer(vehicle, order) &&
+    canReceiveOffer(vehicle, order, now) &&
     !search.excludedVehicleIds.includes(vehicle.id) &&
-    computeHaversineKm(vehicle, order.pickup) <= Math.min(radiusKm, search.maxRadiusKm)
+    computeHaversineKm(projectVehicleLocation(vehicle, order, now), order.pickup) <=
+      search.maxRadiusKm
   );
 }
+
+const getContextAt = (stack, now) => ({ ...stack.server.context, clock: { now: () => now } });
 
 test('an order finds the best-ranked candidates of the smallest radius', async ({
   stack,
   fleet: { vehicles, orderSearch },
 }) => {
   await fc.assert(
-    fc.asyncProperty(orderSearch, async ({ order, search }) => {
-      const candidates = SEARCH_RADII_KM.map((radiusKm) =>
-        vehicles.filter((vehicle) => isCandidate(vehicle, { order, search }, radiusKm)),
+    fc.asyncProperty(orderSearch, async ({ order, search, now }) => {
+      const candidates = vehicles
+        .filter((vehicle) => isCandidate(vehicle, { order, search, now }))
+        .map((vehicle) => projectVehicleLocation(vehicle, order, now));
+      const nearest = SEARCH_RADII_KM.map((radiusKm) =>
+        candidates.filter((vehicle) => computeHaversineKm(vehicle, order.pickup) <= radiusKm),
       ).find(({ length }) => length > 0);
-      const expected = rankVehicles(candidates ?? [], order.pickup).slice(0, search.vehicleCount);
+      const expected = rankVehicles(nearest ?? [], order.pickup).slice(0, search.vehicleCount);
 
-      expect(await findBestVehicleIds(stack.server.context, search)).toEqual(map(expected, 'id'));
+      expect(await findBestVehicleIds(getContextAt(stack, now), search)).toEqual(
+        map(expected, 'id'),
+      );
     }),
     { numRuns: 500 },
   );
@@ -174,12 +189,12 @@ test('a vehicle finds a waiting order exactly if it is a candidate', async ({
   await queryRows(stack, 'delete from vehicle_searches');
 
   await fc.assert(
-    fc.asyncProperty(orderSearch, anyVehicle, async ({ order, search }, vehicle) => {
+    fc.asyncProperty(orderSearch, anyVehicle, async ({ order, search, now }, vehicle) => {
       await saveVehicleSearch(context, search);
 
-      const orderId = await findWaitingOrderId(context, vehicle);
+      const orderId = await findWaitingOrderId(getContextAt(stack, now), vehicle);
 
-      expect(orderId).toBe(isCandidate(vehicle, { order, search }) ? order.id : undefined);
+      expect(orderId).toBe(isCandidate(vehicle, { order, search, now }) ? order.id : undefined);
     }),
     { numRuns: 1500 },
   );

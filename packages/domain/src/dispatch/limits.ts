@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy';
 
+import type { Instant } from '../common/time';
 import { canCarryOrder, type MatchOrder, type MatchVehicle } from './vacancy';
 
 /** An order is open until it is settled or cancelled. */
@@ -26,9 +27,10 @@ export function listShippersAtOfferLimit({ offerAccountIds }: VehicleOffers): st
 export function canReceiveOffer(
   vehicle: MatchVehicle & VehicleOffers,
   order: MatchOrder & { accountId: string },
+  now: Instant,
 ): boolean {
   return (
-    canCarryOrder(vehicle, order) &&
+    canCarryOrder(vehicle, order, now) &&
     !isAtOfferLimit(vehicle) &&
     !listShippersAtOfferLimit(vehicle).includes(order.accountId)
   );

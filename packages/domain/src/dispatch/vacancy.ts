@@ -1,4 +1,4 @@
-/** A vehicle is eligible for an order if its vacancy meets the order's requirements. */
+/** A vehicle is eligible for an order if one of its vacancies meets the order's requirements. */
 import max from 'lodash/max';
 import min from 'lodash/min';
 import round from 'lodash/round';
@@ -14,6 +14,14 @@ import {
 import { findOverload, type Capacity } from '../booking/orders/vehicle-classes';
 import { listCapableBands, type TempBand } from '../common/bands';
 import type { Point } from '../common/geometry';
+import type { Instant } from '../common/time';
+import {
+  canTravelInTime,
+  estimateBookedPeriod,
+  listBookedPeriods,
+  type BookedPeriod,
+  type ScheduledOrder,
+} from './schedule';
 
 const EMPTY_VEHICLE_KEY = 'empty';
 const MIN_INSTANT = '1970-01-01T00:00:00.000Z';
@@ -22,7 +30,7 @@ const MAX_INSTANT = '9999-01-01T00:00:00.000Z';
 const CAPACITY_DECIMALS = 6;
 
 /** The order fields that matching reads. */
-export interface MatchOrder extends Load, PickupWindow {
+export interface MatchOrder extends Load, ScheduledOrder {
   serviceType: ServiceType;
   vehicleLengthM: number | null;
   /** The pickup's city, then each stop's. */
@@ -38,19 +46,38 @@ export interface MatchVehicle extends VehicleType, Capacity, Point {
   id: string;
   available: boolean;
   /** Accepted, and not yet unloaded. */
-  activeOrders: (MatchOrder & { departed: boolean })[];
+  activeOrders: MatchOrder[];
 }
 
 /** The capacity that a vehicle has left, for orders whose pickup window overlaps this window. */
-export interface Vacancy extends VehicleType, Capacity, PickupWindow {
-  /** The key of the vehicle's active orders, or `EMPTY_VEHICLE_KEY`. */
+interface SpareCapacity extends VehicleType, Capacity, PickupWindow {
+  /** The key of the orders that use the rest of the vehicle, or `EMPTY_VEHICLE_KEY`. */
   sharingKey: string;
 }
 
-export interface VacancyRequirements extends Pick<Load, 'weightKg' | 'volumeM3'>, PickupWindow {
+/** The time between two booked periods. `lat` and `lng` are where the vehicle is at `freeFrom`. */
+interface FreePeriod extends Point {
+  freeFrom: Instant;
+  freeUntil: Instant;
+  /** Where the vehicle must be at `freeUntil`. */
+  nextLat: number;
+  nextLng: number;
+  /** When an earlier order becomes overdue, so that `freeFrom` is unknown until its unloading. */
+  expiresAt: Instant;
+}
+
+export type Vacancy = SpareCapacity & FreePeriod;
+
+/** `lat` and `lng` are those of the pickup. */
+export interface VacancyRequirements
+  extends Pick<Load, 'weightKg' | 'volumeM3'>, PickupWindow, Point {
   minLengthM: number;
   coldestBands: TempBand[];
   sharingKeys: string[];
+  /** The estimated time and the place of the last unloading. */
+  endAt: Instant;
+  endLat: number;
+  endLng: number;
 }
 
 /** Orders with equal keys can share a vehicle. A dedicated order has none. */
@@ -58,26 +85,67 @@ function getSharingKey({ serviceType, tempBand, cityCodes }: MatchOrder): string
   return serviceType === 'dedicated' ? null : [tempBand, ...cityCodes].join(' ');
 }
 
-/** Null if the vehicle can take no order at all. */
-export function computeVacancy(vehicle: MatchVehicle): Vacancy | null {
-  const { lengthM, coldestBand, activeOrders } = vehicle;
-  const [sharingKey = EMPTY_VEHICLE_KEY, ...otherKeys] = uniq(activeOrders.map(getSharingKey));
-  const hasDeparted = activeOrders.some(({ departed }) => departed);
-  if (!vehicle.available || hasDeparted || sharingKey === null || otherKeys.length > 0) return null;
+/** Null if no order can share `vehicle` with `orders`. */
+function computeSpareCapacity(vehicle: MatchVehicle, orders: MatchOrder[]): SpareCapacity | null {
+  const { lengthM, coldestBand } = vehicle;
+  const [sharingKey = EMPTY_VEHICLE_KEY, ...otherKeys] = uniq(orders.map(getSharingKey));
+  const hasDeparted = orders.some(({ departedAt }) => departedAt);
+  if (hasDeparted || sharingKey === null || otherKeys.length > 0) return null;
 
   return {
     lengthM,
     coldestBand,
     sharingKey,
-    payloadKg: round(vehicle.payloadKg - sumBy(activeOrders, 'weightKg'), CAPACITY_DECIMALS),
-    volumeM3: round(vehicle.volumeM3 - sumBy(activeOrders, 'volumeM3'), CAPACITY_DECIMALS),
-    windowStart: max(activeOrders.map(({ windowStart }) => windowStart)) ?? MIN_INSTANT,
-    windowEnd: min(activeOrders.map(({ windowEnd }) => windowEnd)) ?? MAX_INSTANT,
+    payloadKg: round(vehicle.payloadKg - sumBy(orders, 'weightKg'), CAPACITY_DECIMALS),
+    volumeM3: round(vehicle.volumeM3 - sumBy(orders, 'volumeM3'), CAPACITY_DECIMALS),
+    windowStart: max(orders.map(({ windowStart }) => windowStart)) ?? MIN_INSTANT,
+    windowEnd: min(orders.map(({ windowEnd }) => windowEnd)) ?? MAX_INSTANT,
   };
+}
+
+function computeFreePeriod(
+  location: Point,
+  earlier: BookedPeriod[],
+  next?: BookedPeriod,
+): FreePeriod {
+  const from = earlier.at(-1)?.end ?? { ...location, at: MIN_INSTANT };
+  const until = next?.start ?? { ...from, at: MAX_INSTANT };
+
+  return {
+    lat: from.lat,
+    lng: from.lng,
+    freeFrom: from.at,
+    freeUntil: until.at,
+    nextLat: until.lat,
+    nextLng: until.lng,
+    expiresAt: earlier[0]?.end.at ?? MAX_INSTANT,
+  };
+}
+
+/** The whole vehicle before and after each booked period, and its spare capacity during each. */
+export function listVacancies(vehicle: MatchVehicle): Vacancy[] {
+  if (!vehicle.available) return [];
+
+  const periods = listBookedPeriods(vehicle.activeOrders);
+  const vacancies: Vacancy[] = [];
+  function addVacancy(orders: MatchOrder[], earlier: BookedPeriod[], next?: BookedPeriod): void {
+    const capacity = computeSpareCapacity(vehicle, orders);
+    if (capacity) vacancies.push({ ...capacity, ...computeFreePeriod(vehicle, earlier, next) });
+  }
+
+  for (const [index, period] of periods.entries()) {
+    const earlier = periods.slice(0, index);
+    const hasStarted = period.orders.some(({ pickedUpAt }) => pickedUpAt);
+    if (!hasStarted) addVacancy([], earlier, period);
+    addVacancy(period.orders, earlier, periods[index + 1]);
+  }
+  addVacancy([], periods);
+  return vacancies;
 }
 
 export function getVacancyRequirements(order: MatchOrder): VacancyRequirements {
   const sharingKey = getSharingKey(order);
+  const { start, end } = estimateBookedPeriod(order);
 
   return {
     minLengthM: order.vehicleLengthM ?? 0,
@@ -87,19 +155,47 @@ export function getVacancyRequirements(order: MatchOrder): VacancyRequirements {
     volumeM3: round(order.volumeM3, CAPACITY_DECIMALS),
     windowStart: order.windowStart,
     windowEnd: order.windowEnd,
+    lat: start.lat,
+    lng: start.lng,
+    endAt: end.at,
+    endLat: end.lat,
+    endLng: end.lng,
   };
 }
 
-export function canCarryOrder(vehicle: MatchVehicle, order: MatchOrder): boolean {
-  const vacancy = computeVacancy(vehicle);
+function containsPeriod(free: FreePeriod, { start, end }: BookedPeriod): boolean {
+  return (
+    canTravelInTime({ lat: free.lat, lng: free.lng, at: free.freeFrom }, start) &&
+    canTravelInTime(end, { lat: free.nextLat, lng: free.nextLng, at: free.freeUntil })
+  );
+}
+
+/** At most one of a vehicle's vacancies fits an order. */
+function findVacancy(vehicle: MatchVehicle, order: MatchOrder, now: Instant): Vacancy | undefined {
   const requirements = getVacancyRequirements(order);
 
-  return (
-    vacancy !== null &&
-    vacancy.lengthM >= requirements.minLengthM &&
-    requirements.coldestBands.includes(vacancy.coldestBand) &&
-    requirements.sharingKeys.includes(vacancy.sharingKey) &&
-    findOverload(vacancy, requirements) === null &&
-    areWindowsOverlapping(vacancy, requirements)
+  return listVacancies(vehicle).find(
+    (vacancy) =>
+      vacancy.lengthM >= requirements.minLengthM &&
+      requirements.coldestBands.includes(vacancy.coldestBand) &&
+      requirements.sharingKeys.includes(vacancy.sharingKey) &&
+      findOverload(vacancy, requirements) === null &&
+      areWindowsOverlapping(vacancy, requirements) &&
+      vacancy.expiresAt > now &&
+      containsPeriod(vacancy, estimateBookedPeriod(order)),
   );
+}
+
+export function canCarryOrder(vehicle: MatchVehicle, order: MatchOrder, now: Instant): boolean {
+  return findVacancy(vehicle, order, now) !== undefined;
+}
+
+/** Returns `vehicle` at the place from which it would drive to the pickup of `order`. */
+export function projectVehicleLocation<Vehicle extends MatchVehicle>(
+  vehicle: Vehicle,
+  order: MatchOrder,
+  now: Instant,
+): Vehicle {
+  const { lat, lng } = findVacancy(vehicle, order, now) ?? vehicle;
+  return { ...vehicle, lat, lng };
 }

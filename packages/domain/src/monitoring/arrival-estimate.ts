@@ -1,9 +1,8 @@
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, MINUTE, SECOND, toInstant, type Instant } from '../common/time';
+import { HANDLING_DURATION } from '../dispatch/schedule';
 import type { TimedPoint } from './position-filter';
 
-/** The time assumed for loading at the pickup and for unloading at each stop. */
-const HANDLING_DURATION = 30 * MINUTE;
 const POSITION_TIMEOUT = 15 * MINUTE;
 
 interface TripProgress {

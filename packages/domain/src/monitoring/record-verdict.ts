@@ -1,6 +1,8 @@
 import type { TemperatureRecord } from './temperature-record';
 
-export type RecordVerdict = 'no_readings' | 'out_of_band' | 'incomplete' | 'in_band';
+/** `in_band_as_reported` is true only if a backdated unloading time is. */
+export type RecordVerdict =
+  'no_readings' | 'out_of_band' | 'incomplete' | 'in_band_as_reported' | 'in_band';
 
 /** True unless there are sensors and each has valid readings, with no gap, fault or suspect period. */
 export function hasMissingData({ series }: TemperatureRecord): boolean {
@@ -20,5 +22,6 @@ export function getRecordVerdict(record: TemperatureRecord): RecordVerdict {
   const { series } = record;
   if (series.every(({ statistics }) => statistics.readingCount === 0)) return 'no_readings';
   if (series.some(({ statistics }) => statistics.outOfBandCount > 0)) return 'out_of_band';
-  return hasMissingData(record) ? 'incomplete' : 'in_band';
+  if (hasMissingData(record)) return 'incomplete';
+  return record.excludedReadings ? 'in_band_as_reported' : 'in_band';
 }

@@ -43,11 +43,20 @@ export interface SensorSeries {
   suspectPeriods?: SuspectPeriod[];
 }
 
+/** The out-of-band readings between an unloading and its late report, which do not count. */
+export interface ExcludedReadings extends TimeRange {
+  outOfBandCount: number;
+  /** The reading furthest from the band. */
+  peakCelsius: number;
+}
+
 export interface TemperatureRecord {
   tempBand: TempBand;
   /** The requested range, clamped to the monitoring window. */
   range: TimeRange;
   series: SensorSeries[];
+  /** Omitted if there is none. */
+  excludedReadings?: ExcludedReadings;
 }
 
 export function getRangeSeconds({ from, to }: TimeRange): number {

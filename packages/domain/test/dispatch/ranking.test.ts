@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { canCarryOrder, rankVehicles } from '../../src';
 
+const NOW = '2027-01-09T00:00:00.000Z';
 const PICKUP = { lat: 31, lng: 121 };
 
 const createOrder = (overrides = {}) => ({
@@ -14,7 +15,8 @@ const createOrder = (overrides = {}) => ({
   windowStart: '2027-01-09T00:00:00.000Z',
   windowEnd: '2027-01-09T04:00:00.000Z',
   pickup: PICKUP,
-  departed: false,
+  stops: [{ address: PICKUP }],
+  durationSec: 3600,
   ...overrides,
 });
 
@@ -51,11 +53,13 @@ test.each([
 ])('excludes a vehicle that %s', (_, overrides) => {
   const order = createOrder({ serviceType: 'dedicated', vehicleLengthM: 6.8 });
 
-  expect(canCarryOrder(createVehicle(overrides), order)).toBe(false);
+  expect(canCarryOrder(createVehicle(overrides), order, NOW)).toBe(false);
 });
 
 test('two loads that exactly fill a vehicle share it', () => {
-  expect(canCarryOrder(createVehicle({ activeOrders: [createOrder()] }), createOrder())).toBe(true);
+  expect(canCarryOrder(createVehicle({ activeOrders: [createOrder()] }), createOrder(), NOW)).toBe(
+    true,
+  );
 });
 
 test.each([
@@ -64,17 +68,17 @@ test.each([
   ['has another band', { tempBand: 'fresh' }],
   ['has a disjoint window', { windowEnd: '2027-01-09T00:00:00.000Z' }],
   ['leaves too little payload', { weightKg: 4001 }],
-  ['has departed', { departed: true }],
+  ['has departed', { pickedUpAt: NOW, departedAt: NOW }],
 ])('a vehicle is not shared with an order that %s', (_, overrides) => {
   const vehicle = createVehicle({ activeOrders: [createOrder(overrides)] });
 
-  expect(canCarryOrder(vehicle, createOrder())).toBe(false);
+  expect(canCarryOrder(vehicle, createOrder(), NOW)).toBe(false);
 });
 
 test('fractional loads that exactly fill a vehicle share it', () => {
   const vehicle = createVehicle({ volumeM3: 0.3, activeOrders: [createOrder({ volumeM3: 0.1 })] });
 
-  expect(canCarryOrder(vehicle, createOrder({ volumeM3: 0.2 }))).toBe(true);
+  expect(canCarryOrder(vehicle, createOrder({ volumeM3: 0.2 }), NOW)).toBe(true);
 });
 
 test.each([
@@ -83,7 +87,7 @@ test.each([
 ])('an order must match the %s of every load on the vehicle', (_, overrides) => {
   const activeOrders = [createOrder(), createOrder(overrides)];
 
-  expect(canCarryOrder(createVehicle({ payloadKg: 20_000, activeOrders }), createOrder())).toBe(
-    false,
-  );
+  expect(
+    canCarryOrder(createVehicle({ payloadKg: 20_000, activeOrders }), createOrder(), NOW),
+  ).toBe(false);
 });

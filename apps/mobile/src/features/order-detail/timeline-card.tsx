@@ -8,6 +8,7 @@ import { useTerms } from '../../i18n/terms';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { LateStepsBanner } from '../temperature/late-steps-banner';
 import { Milestone } from './milestone';
 import { useOrderDetailStrings } from './strings';
 
@@ -40,6 +41,7 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
           );
         })}
       </Column>
+      <LateStepsBanner lateSteps={order.lateSteps} stopCount={order.stops.length} />
     </Card>
   );
 }

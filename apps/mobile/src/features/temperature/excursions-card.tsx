@@ -56,7 +56,11 @@ function ExcursionDetails({
         )}
       </Row>
       {acknowledgementNote !== null && <Caption color="text">{acknowledgementNote}</Caption>}
-      {revisedAt !== null && <Caption>{t('revisedHint')}</Caption>}
+      {revisedAt !== null && (
+        <Caption>
+          {t(entry.revisionCause === 'unloading' ? 'revisedByUnloadingHint' : 'revisedHint')}
+        </Caption>
+      )}
     </Column>
   );
 }

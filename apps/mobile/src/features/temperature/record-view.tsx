@@ -11,6 +11,7 @@ import { useRefreshControl } from '../../ui/refresh-control';
 import { CONTENT_STYLE } from '../../ui/screen';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { ExcursionsCard } from './excursions-card';
+import { LateStepsBanner } from './late-steps-banner';
 import { useExcursionHistory, useTemperatureRecord } from './queries';
 import { RangePicker } from './range-picker';
 import { WHOLE_TRIP } from './range-selection';
@@ -33,7 +34,7 @@ export function RecordView({ order }: { order: Order }): ReactNode {
   const refreshControl = useRefreshControl(() =>
     Promise.all([recordQuery.refetch(), historyQuery.refetch()]),
   );
-  const hasNoSensors = recordQuery.data?.series.length === 0;
+  const isRecordEmpty = recordQuery.data?.series.length === 0 && !historyQuery.data?.revisedCount;
 
   function showExcursion(excursion: ExcursionEntry): void {
     setSelection({ kind: 'excursion', excursion });
@@ -49,10 +50,15 @@ export function RecordView({ order }: { order: Order }): ReactNode {
       refreshControl={refreshControl}
     >
       <OpenAlerts order={order} />
-      {!hasNoSensors && <RangePicker selection={selection} onChange={setSelection} />}
+      <LateStepsBanner
+        lateSteps={order.lateSteps}
+        stopCount={order.stops.length}
+        excludedReadings={recordQuery.data?.excludedReadings}
+      />
+      {!isRecordEmpty && <RangePicker selection={selection} onChange={setSelection} />}
       <QueryView query={recordQuery}>
         {(record) =>
-          hasNoSensors ? (
+          isRecordEmpty ? (
             <EmptyState icon={Thermometer} title={t('noReadings')} detail={t('noReadingsHint')} />
           ) : (
             <Column

@@ -43,6 +43,10 @@ export const useTemperatureStrings = defineStrings({
     en: 'Late readings split this excursion after it had alerted.',
     zh: '告警后补传的数据拆分了此次异常。',
   },
+  revisedByUnloadingHint: {
+    en: 'Readings after the unloading time that the carrier reported do not count.',
+    zh: '承运方所报卸货时间之后的读数不计入。',
+  },
   showAll: { en: 'Show all {{count}}', zh: '显示全部 {{count}} 条' },
   omitted: {
     en: 'Shorter excursions not listed: {{count}}',

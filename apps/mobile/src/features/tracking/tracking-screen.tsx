@@ -19,6 +19,7 @@ import { ReceiptCard } from '../receipts/receipt-card';
 import { ShareReceiptButton } from '../receipts/share-receipt-button';
 import { useReceiptStrings } from '../receipts/strings';
 import { CurrentTemperature } from '../temperature/current-temperature';
+import { LateStepsBanner } from '../temperature/late-steps-banner';
 import { StatisticsCard } from '../temperature/statistics-card';
 import { SuspectProbeBanner } from '../temperature/suspect-probe-banner';
 import { TemperatureChart } from '../temperature/temperature-chart';
@@ -92,6 +93,11 @@ function DeliveryTemperature({ token, delivery }: DeliveryProps): ReactNode {
           <TemperatureChart record={record} stops={NO_STOP_MARKS} />
         )}
       </Card>
+      <LateStepsBanner
+        lateSteps={delivery.lateSteps}
+        stopCount={1}
+        excludedReadings={record?.excludedReadings}
+      />
       {hasReadings && <SuspectProbeBanner record={record} />}
       {hasReadings && <StatisticsCard record={record} />}
       {!record && <QueryPlaceholder query={recordQuery} />}

@@ -1,5 +1,4 @@
 export { createCarriersFeature } from './carriers/feature';
-export { moveVehicle } from './carriers/vehicles';
 export { eraseDispatchData } from './erase-account';
 export { matchingFeature } from './matching/feature';
 export { receiptsFeature } from './receipts/feature';
@@ -10,4 +9,5 @@ export {
   listReceiptsWithImages,
 } from './receipts/read-receipts';
 export type { ReceiptWithImage } from './receipts/tables';
+export { recordHandlingEvent, type StepReport } from './trips/handling-events';
 export { assertCarrierOwnsOrder, getTrip, listTrips, toTrip } from './trips/read-trips';

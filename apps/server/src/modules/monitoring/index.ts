@@ -6,7 +6,7 @@ export { listOrderAlerts } from './alerts/list-alerts';
 export { createArrivalEstimator, type ArrivalEstimator } from './arrivals/arrival-estimator';
 export { createArrivalsFeature } from './arrivals/feature';
 export { detectionFeature } from './detection/feature';
-export { applyMonitoringEdge } from './detection/monitoring-window';
+export { applyMonitoringEdge, startMonitoring } from './detection/monitoring-window';
 export { eraseMonitoringData, erasePositionsTask } from './erase-account';
 export { getConditions, listRecentPositions } from './telemetry/conditions';
 export { createTelemetryFeature } from './telemetry/feature';

@@ -1,4 +1,4 @@
-import { ApiError, type Endpoint, type Schema } from '@coldchain/contract';
+import { ApiError, isOptionalSchema, type Endpoint, type Schema } from '@coldchain/contract';
 import type { FastifyRequest } from 'fastify';
 
 import { getClientAddress } from './client-address';
@@ -32,6 +32,8 @@ function createBinaryBodyParser(contentTypes: readonly string[]): BodyParser {
 function createJsonBodyParser(schema?: Schema): BodyParser {
   return (request) => {
     if (schema && Buffer.isBuffer(request.body)) {
+      // Many HTTP clients label a POST without a body as a form.
+      if (request.body.length === 0 && isOptionalSchema(schema)) return {};
       throw new ApiError('unsupported_media_type', 'Content-Type must be application/json');
     }
     return { body: validatePart(request, 'body', schema) };

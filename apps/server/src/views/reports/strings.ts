@@ -24,6 +24,10 @@ const STRINGS = {
     zh: '本报告仅涵盖装货至 {time} 的记录。',
   },
   in_band: { en: 'In range throughout the monitored period', zh: '监测期间温度正常' },
+  in_band_as_reported: {
+    en: 'In range until the unloading time that the carrier reported late',
+    zh: '截至承运方补报的卸货时间，温度正常',
+  },
   out_of_band: { en: 'The temperature left the target range', zh: '温度曾超出目标温区' },
   incomplete: { en: 'The temperature record is incomplete', zh: '温度记录不完整' },
   no_readings: { en: 'No valid temperature readings', zh: '没有有效的温度记录' },
@@ -73,6 +77,10 @@ const STRINGS = {
   revised: {
     en: 'Revised {time}: late readings split this excursion after it had alerted',
     zh: '已于 {time} 修订：告警后补传的数据拆分了此次异常',
+  },
+  revisedByUnloading: {
+    en: 'Revised {time}: readings after the reported unloading time do not count',
+    zh: '已于 {time} 修订：承运方所报卸货时间之后的读数不计入',
   },
   otherAlerts: { en: 'Other alerts', zh: '其他温度告警' },
   alertKind: { en: 'Alert', zh: '告警类型' },

@@ -52,6 +52,7 @@ export async function getTrackedDelivery(
     status: unloadedAt ? 'unloaded' : order.status,
     destination: pickFields(address, destinationFields),
     plate: order.status === 'cancelled' ? null : order.plate,
+    lateSteps: order.lateSteps.filter(({ kind, stopSeq }) => kind === 'pickup' || stopSeq === seq),
     pickedUpAt: order.pickedUpAt,
     arrivedAt,
     unloadedAt,
@@ -67,6 +68,7 @@ export async function getTrackedTemperature(context: TrackingContext): Promise<T
   const order = await getOrderRow(context, context.orderId);
   return getTemperatureRecord(context, {
     ...order,
+    lateSteps: order.lateSteps.filter(({ stopSeq }) => stopSeq === context.stopSeq),
     unloadedAt: getStop(order, context.stopSeq).unloadedAt,
   });
 }

@@ -1,4 +1,10 @@
-import { GOODS_CATEGORIES, MATCH_NOTICES, MAX_STOPS, ORDER_STATUSES } from '@coldchain/domain';
+import {
+  GOODS_CATEGORIES,
+  HANDLING_KINDS,
+  MATCH_NOTICES,
+  MAX_STOPS,
+  ORDER_STATUSES,
+} from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
 import {
@@ -10,7 +16,14 @@ import {
   instantField,
   stringField,
 } from '../../fields';
-import { allowNull, defineEnum, defineList, defineObject, type Infer } from '../../schema';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../../schema';
 import { addressInputSchema, namedAddressSchema } from './places';
 import { defineStopList, pricingFields, quoteFields } from './quotes';
 
@@ -52,6 +65,17 @@ export const stopSchema = defineObject({
 });
 export type Stop = Infer<typeof stopSchema>;
 
+export const lateStepsField = allowMissing(
+  defineList(
+    defineObject({
+      kind: defineEnum(HANDLING_KINDS),
+      stopSeq: allowNull(stopSeqField),
+      occurredAt: instantField,
+      recordedAt: instantField,
+    }),
+  ),
+).description('The steps that the carrier reported more than a minute after they occurred');
+
 export const orderFields = {
   id: idField,
   number: stringField,
@@ -76,6 +100,7 @@ export const orderFields = {
   receiptCount: countField,
   invoiceId: allowNull(idField),
   timeline: defineList(defineObject({ status: orderStatusField, at: instantField })),
+  lateSteps: lateStepsField,
   pickedUpAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),
   createdAt: instantField,

@@ -8,7 +8,7 @@ import {
   pageQueryFields,
   stringField,
 } from '../../fields';
-import { allowNull, defineList, defineObject, type Infer } from '../../schema';
+import { allowMissing, allowNull, defineList, defineObject, type Infer } from '../../schema';
 import {
   goodsFields,
   orderParamsSchema,
@@ -47,6 +47,14 @@ export const tripFields = {
 export const tripSchema = defineObject(tripFields);
 export type Trip = Infer<typeof tripSchema>;
 
+const stepReportSchema = allowMissing(
+  defineObject({
+    at: allowMissing(instantField.empty(null)).description(
+      'When the step occurred: not in the future, and not before the acceptance or the previous step. Defaults to now.',
+    ),
+  }).empty(null),
+);
+
 export const tripEndpoints = {
   listTrips: {
     summary: "List the carrier's orders that are accepted and not yet unloaded",
@@ -70,6 +78,7 @@ export const tripEndpoints = {
     path: '/v1/carrier/orders/:orderId/pickup',
     access: 'carrier',
     params: orderParamsSchema,
+    body: stepReportSchema,
     reply: tripSchema,
   },
   recordDeparture: {
@@ -78,6 +87,7 @@ export const tripEndpoints = {
     path: '/v1/carrier/orders/:orderId/depart',
     access: 'carrier',
     params: orderParamsSchema,
+    body: stepReportSchema,
     reply: tripSchema,
   },
   recordArrival: {
@@ -86,6 +96,7 @@ export const tripEndpoints = {
     path: '/v1/carrier/orders/:orderId/stops/:seq/arrive',
     access: 'carrier',
     params: stopParamsSchema,
+    body: stepReportSchema,
     reply: tripSchema,
   },
   recordUnloading: {
@@ -94,6 +105,7 @@ export const tripEndpoints = {
     path: '/v1/carrier/orders/:orderId/stops/:seq/unload',
     access: 'carrier',
     params: stopParamsSchema,
+    body: stepReportSchema,
     reply: tripSchema,
   },
 } as const satisfies EndpointTable;

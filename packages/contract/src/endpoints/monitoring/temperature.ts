@@ -53,6 +53,9 @@ export const temperatureRecordSchema: Schema<TemperatureRecord> = defineObject({
   tempBand: defineEnum(TEMP_BANDS),
   range: defineObject(timeRangeFields),
   series: defineList(sensorSeriesSchema),
+  excludedReadings: allowMissing(
+    defineObject({ ...timeRangeFields, outOfBandCount: countField, peakCelsius: numberField }),
+  ).description('Out-of-band readings between the unloading and its late report. Omitted if none.'),
 });
 
 const recordQuerySchema = defineObject({
@@ -80,7 +83,10 @@ export type ExcursionSummary = Infer<typeof excursionSummarySchema>;
 const excursionEntrySchema = defineObject({
   ...excursionFields,
   revisedAt: allowNull(instantField).description(
-    'When late readings split this excursion. If set, the entry is what alerted, not what is current.',
+    'When this excursion was revised. If set, the entry is what alerted, not what is current.',
+  ),
+  revisionCause: allowMissing(defineEnum(['late_readings', 'unloading'])).description(
+    'With `revisedAt`: late readings split the excursion, or it extends past the last unloading',
   ),
   late: booleanField.description('Detected from readings that arrived late'),
   acknowledgedAt: allowNull(instantField),

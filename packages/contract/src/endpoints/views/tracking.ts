@@ -3,6 +3,7 @@ import { cityCodeField, instantField, pointFields, stringField } from '../../fie
 import { allowNull, defineList, defineObject, type Infer } from '../../schema';
 import {
   orderParamsSchema,
+  lateStepsField,
   orderStatusField,
   stopParamsSchema,
   stopSeqField,
@@ -32,6 +33,7 @@ const trackedDeliverySchema = defineObject({
   status: orderStatusField.description('`unloaded` once this stop is unloaded; never `settled`'),
   destination: defineObject(destinationFields),
   plate: allowNull(stringField),
+  lateSteps: lateStepsField,
   pickedUpAt: allowNull(instantField),
   arrivedAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),

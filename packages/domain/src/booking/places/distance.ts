@@ -16,6 +16,8 @@ const ROAD_FACTOR = 1.3;
 const AVERAGE_SPEED_KMH = 60;
 const MIN_APPROXIMATE_LEG_KM = 20;
 
+export const SECONDS_PER_STRAIGHT_LINE_KM = (ROAD_FACTOR / AVERAGE_SPEED_KMH) * 3600;
+
 function createEstimatedLeg(distanceKm: number): Leg {
   const durationSec = Math.round((distanceKm / AVERAGE_SPEED_KMH) * 3600);
   return { distanceKm, durationSec, estimated: true };

@@ -53,7 +53,7 @@ async function saveOrder(
   order: OrderRow,
   changes: Partial<OrderRow>,
 ): Promise<OrderRow> {
-  const { stops, priceLines, timeline } = changes;
+  const { stops, priceLines, timeline, lateSteps } = changes;
   await publishOrderChange(transaction, order);
 
   return transaction.db
@@ -63,6 +63,7 @@ async function saveOrder(
       stops: stops && JSON.stringify(stops),
       priceLines: priceLines && JSON.stringify(priceLines),
       timeline: timeline && JSON.stringify(timeline),
+      lateSteps: lateSteps && JSON.stringify(lateSteps),
       updatedAt: transaction.clock.now(),
     })
     .where('id', '=', order.id)

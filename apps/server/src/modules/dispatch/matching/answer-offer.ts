@@ -3,14 +3,9 @@ import { canCarryOrder } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import { runInTransaction, type CarrierContext } from '../../../platform/context';
-import {
-  lockOrder,
-  MATCH_ORDER_JOB,
-  scheduleOrderJobs,
-  transitionOrder,
-  type OrderRow,
-} from '../../booking';
+import { lockOrder, MATCH_ORDER_JOB, scheduleOrderJobs, type OrderRow } from '../../booking';
 import { sendMessage } from '../../notifications';
+import { startAssignment } from '../trips/assignments';
 import { stopMatching } from './refresh-offers';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
 import { lockVehicles, updateVacancies, type VehicleState } from './vacancies';
@@ -33,14 +28,14 @@ async function lockOffer(
   return { order, offer: await query.executeTakeFirstOrThrow() };
 }
 
-/** The vehicle's lock stops concurrent acceptances from overloading it. */
+/** The vehicle's lock stops concurrent acceptances from overloading or double-booking it. */
 async function lockEligibleVehicle(
   transaction: CarrierContext,
   vehicleId: string,
   order: OrderRow,
 ): Promise<VehicleState> {
   const [vehicle] = await lockVehicles(transaction, [vehicleId]);
-  if (vehicle && canCarryOrder(vehicle, order)) return vehicle;
+  if (vehicle && canCarryOrder(vehicle, order, transaction.clock.now())) return vehicle;
   throw new ApiError('offer_closed', `Vehicle ${vehicleId} can no longer carry this order`);
 }
 
@@ -80,9 +75,7 @@ export function acceptOffer(context: CarrierContext, offerId: string): Promise<O
     await stopMatching(transaction, order);
     await rematchOrdersOfferedTo(transaction, vehicleId);
 
-    const { carrierId, driverName, driverPhone, plate } = vehicle;
-    const assignment = { vehicleId, carrierId, driverName, driverPhone, plate };
-    const matchedOrder = await transitionOrder(transaction, order, 'matched', assignment);
+    const matchedOrder = await startAssignment(transaction, order, vehicle);
     await updateVacancies(transaction, [vehicleId]);
     await sendMessage(transaction, order, 'matched');
     return matchedOrder;

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
-import { PICKUP_DISTANCE_KM, VACANCY_MATCHES_SEARCH } from './search-predicate';
+import { buildMatchPredicate, PICKUP_DISTANCE_KM } from './search-predicate';
 import type { VehicleSearch } from './tables';
 
 /**
@@ -17,7 +17,7 @@ import type { VehicleSearch } from './tables';
  * type is one index scan, and the query stops as soon as it has `search.vehicleCount` rows.
  */
 export async function findBestVehicleIds(
-  { db }: Context,
+  { db, clock }: Context,
   search: VehicleSearch,
 ): Promise<string[]> {
   const limit = sql.lit(search.vehicleCount);
@@ -48,7 +48,7 @@ export async function findBestVehicleIds(
           where vacancy.length_m = type.length_m and vacancy.coldest_band = type.coldest_band
             and vacancy.lat between search.lat - lat_span and search.lat + lat_span
             and vacancy.lng between search.lng - lng_span and search.lng + lng_span
-            and ${VACANCY_MATCHES_SEARCH}
+            and ${buildMatchPredicate(clock.now())}
             and distance_km > inner_km and distance_km <= outer_km
           order by distance_km, vehicle_id
           limit ${limit}

@@ -4,6 +4,7 @@ import min from 'lodash/min';
 import type { Context } from '../../../platform/context';
 import { updateOrder, type OrderRow } from '../../booking';
 import { sendMessage } from '../../notifications';
+import { endAssignment } from '../trips/assignments';
 import { findBestVehicleIds, hasCapableVehicle } from './find-vehicles';
 import { refreshOffers, stopMatching, type VehicleFinder } from './refresh-offers';
 
@@ -32,6 +33,7 @@ export async function matchOrder(
   const isPending = order.status === 'pending_match';
   if (!isPending || order.windowEnd <= now) {
     await stopMatching(transaction, order);
+    if (order.status === 'cancelled') await endAssignment(transaction, order, 'cancelled');
     if (isPending) await setMatchNotice(transaction, order, 'window_passed');
     return null;
   }

@@ -1,17 +1,17 @@
-import type { Point, Vacancy, VacancyRequirements } from '@coldchain/domain';
+import type { Vacancy, VacancyRequirements } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { Row } from '../../../platform/database/tables';
 
 /** Derived from a vehicle, its orders and its offers. A vehicle that can get no offer has no row. */
-export interface VacancyRow extends Vacancy, Point {
+export interface VacancyRow extends Vacancy {
   vehicleId: string;
   /** The shippers that have reached their limit of offers to this vehicle. */
   excludedAccountIds: string[];
 }
 
 /** What an order searches for, around its pickup. Stored while the order can have more offers. */
-export interface VehicleSearch extends VacancyRequirements, Point {
+export interface VehicleSearch extends VacancyRequirements {
   orderId: string;
   orderSeq: number;
   accountId: string;

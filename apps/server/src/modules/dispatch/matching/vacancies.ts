@@ -1,12 +1,11 @@
 import {
-  computeVacancy,
   isAtOfferLimit,
   listShippersAtOfferLimit,
+  listVacancies,
   type MatchVehicle,
   type VehicleOffers,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
-import compact from 'lodash/compact';
 import map from 'lodash/map';
 
 import type { Context } from '../../../platform/context';
@@ -18,14 +17,22 @@ import { IS_OPEN_OFFER, type VacancyRow } from './tables';
 
 export type VehicleState = VehicleRow & MatchVehicle & VehicleOffers;
 
+/** `IS_ASSIGNED` omits a cancelled order, whose assignment stays open until a job ends it. */
 const ACTIVE_ORDERS = sql<MatchVehicle['activeOrders']>`to_json(array(
   select json_build_object(
     'serviceType', service_type, 'vehicleLengthM', vehicle_length_m, 'cityCodes', city_codes,
     'tempBand', temp_band, 'weightKg', weight_kg, 'volumeM3', orders.volume_m3,
     'windowStart', to_instant(window_start), 'windowEnd', to_instant(window_end),
-    'departed', status = 'in_transit'
+    'pickup', pickup, 'stops', stops, 'durationSec', duration_sec,
+    'pickedUpAt', to_instant(picked_up_at),
+    'departedAt', (
+      select to_instant(occurred_at) from handling_events
+      where order_id = orders.id and kind = 'departure'
+    )
   )
-  from orders where orders.vehicle_id = vehicles.id and ${IS_ASSIGNED}
+  from assignments join orders on orders.id = assignments.order_id
+  where assignments.vehicle_id = vehicles.id and ended_at is null and ${IS_ASSIGNED}
+  order by orders.seq
 ))`.as('activeOrders');
 
 const OFFER_ACCOUNT_IDS = sql<string[]>`array(
@@ -43,7 +50,7 @@ export function loadVehicles({ db }: Context, vehicleIds: string[]): Promise<Veh
 }
 
 /**
- * A vehicle's lock guards its load, its number of offers and its vacancy. To prevent deadlocks, a
+ * A vehicle's lock guards its load, its number of offers and its vacancies. To prevent deadlocks, a
  * transaction locks its order first, and then all its vehicles in one call.
  */
 export async function lockVehicles(
@@ -62,17 +69,20 @@ export async function lockVehicles(
   return loadVehicles(transaction, vehicleIds);
 }
 
-export function toVacancyRow(vehicle: VehicleState): VacancyRow | null {
-  const vacancy = computeVacancy(vehicle);
-  if (!vacancy || isAtOfferLimit(vehicle)) return null;
+export function toVacancyRows(vehicle: VehicleState): VacancyRow[] {
+  if (isAtOfferLimit(vehicle)) return [];
 
-  const { id: vehicleId, lat, lng } = vehicle;
-  return { ...vacancy, vehicleId, lat, lng, excludedAccountIds: listShippersAtOfferLimit(vehicle) };
+  const excludedAccountIds = listShippersAtOfferLimit(vehicle);
+  return listVacancies(vehicle).map((vacancy) => ({
+    ...vacancy,
+    vehicleId: vehicle.id,
+    excludedAccountIds,
+  }));
 }
 
 /** `vehicles` must be locked in `transaction`. Resolves with true if a vacancy is new or changed. */
 export function saveVacancies(transaction: Context, vehicles: VehicleState[]): Promise<boolean> {
-  const rows = compact(vehicles.map(toVacancyRow));
+  const rows = vehicles.flatMap(toVacancyRows);
   return replaceRows(transaction, 'vacancies', isAnyOf('vehicleId', map(vehicles, 'id')), rows);
 }
 

@@ -6,9 +6,9 @@ import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
 import type { OrderRow } from '../../booking';
 import { replaceRows } from './replace-rows';
-import { PICKUP_DISTANCE_KM, VACANCY_MATCHES_SEARCH } from './search-predicate';
+import { buildMatchPredicate, PICKUP_DISTANCE_KM } from './search-predicate';
 import type { OfferRow, VehicleSearch } from './tables';
-import { toVacancyRow, type VehicleState } from './vacancies';
+import { toVacancyRows, type VehicleState } from './vacancies';
 
 /** `roundOffers` are the offers of the order's match round that were not withdrawn. */
 export function buildVehicleSearch(order: OrderRow, roundOffers: OfferRow[]): VehicleSearch {
@@ -19,8 +19,6 @@ export function buildVehicleSearch(order: OrderRow, roundOffers: OfferRow[]): Ve
     orderId: order.id,
     orderSeq: order.seq,
     accountId: order.accountId,
-    lat: order.pickup.lat,
-    lng: order.pickup.lng,
     maxRadiusKm: computeMaxRadiusKm(map(openOffers, 'pickupDistanceKm')),
     excludedVehicleIds: map(roundOffers, 'vehicleId').sort(),
     vehicleCount: MAX_OPEN_OFFERS - openOffers.length,
@@ -45,17 +43,19 @@ export async function deleteVehicleSearch({ db }: Context, orderId: string): Pro
  * it, and then the one whose pickup window ends first.
  */
 export async function findWaitingOrderId(
-  { db }: Context,
+  { db, clock }: Context,
   vehicle: VehicleState,
 ): Promise<string | undefined> {
-  const vacancy = toVacancyRow(vehicle);
-  if (!vacancy) return undefined;
+  const vacancies = toVacancyRows(vehicle);
+  if (vacancies.length === 0) return undefined;
 
   const { rows } = await sql<{ orderId: string }>`
     select order_id
-    from (select * from ${toRecordSet('vacancies', [vacancy])} limit 1) as vacancy
+    from (
+      select * from ${toRecordSet('vacancies', vacancies)} limit ${sql.lit(vacancies.length)}
+    ) as vacancy
     join vehicle_searches as search
-      on ${VACANCY_MATCHES_SEARCH} and ${PICKUP_DISTANCE_KM} <= max_radius_km
+      on ${buildMatchPredicate(clock.now())} and ${PICKUP_DISTANCE_KM} <= max_radius_km
     order by cardinality(array_positions(${vehicle.offerAccountIds}::uuid[], account_id)),
       search.window_end, order_seq
     limit 1

@@ -4,6 +4,7 @@ import {
   canReceiveOffer,
   computeHaversineKm,
   OFFER_TIMEOUT,
+  projectVehicleLocation,
   rankVehicles,
 } from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
@@ -27,13 +28,15 @@ async function insertOffers(
 ): Promise<OfferRow[]> {
   if (vehicles.length === 0) return [];
 
-  const expiresAt = addMs(transaction.clock.now(), OFFER_TIMEOUT);
+  const now = transaction.clock.now();
+  const projectedVehicles = vehicles.map((vehicle) => projectVehicleLocation(vehicle, order, now));
+  const expiresAt = addMs(now, OFFER_TIMEOUT);
   await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order], expiresAt);
 
   return transaction.db
     .insertInto('offers')
     .values(
-      rankVehicles(vehicles, order.pickup).map((vehicle) => ({
+      rankVehicles(projectedVehicles, order.pickup).map((vehicle) => ({
         orderId: order.id,
         matchRound: order.matchRound,
         carrierId: vehicle.carrierId,
@@ -56,7 +59,9 @@ export async function createOffers(
   if (vehicleIds.length === 0) return [];
 
   const vehicles = await lockVehicles(transaction, vehicleIds);
-  const [eligible, skipped] = partition(vehicles, (vehicle) => canReceiveOffer(vehicle, order));
+  const [eligible, skipped] = partition(vehicles, (vehicle) =>
+    canReceiveOffer(vehicle, order, transaction.clock.now()),
+  );
   if (skipped.length > 0) await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
 
   for (const { offerAccountIds } of eligible) offerAccountIds.push(order.accountId);

@@ -1,5 +1,6 @@
 /** Only readings measured between pickup and the last unloading count toward alerts. */
 import { addMs, MAX_CLOCK_SKEW, type Instant } from '@coldchain/domain';
+import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { addToBacklog } from './detection-backlog';
@@ -27,4 +28,22 @@ export async function applyMonitoringEdge(
     sensors.map(({ key }) => ({ ...range, sensorKey: key, orderId })),
   );
   await scheduleSensorChecks(transaction, [{ orderId, dueAt: edgeAt, changedFrom: edgeAt }]);
+}
+
+/**
+ * A sensor that uploaded between `pickedUpAt` and the report of the pickup was heard while goods
+ * were on board, whatever its clock said. The order must be locked in `transaction`.
+ */
+export async function startMonitoring(
+  transaction: Context,
+  orderId: string,
+  pickedUpAt: Instant,
+): Promise<void> {
+  await sql`
+    update sensors set heard_at = (
+      select min(received_at) from readings where sensor_key = key and received_at > ${pickedUpAt}
+    )
+    where order_id = ${orderId} and heard_at is null
+  `.execute(transaction.db);
+  await applyMonitoringEdge(transaction, orderId, pickedUpAt);
 }

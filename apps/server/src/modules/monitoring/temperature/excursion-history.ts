@@ -12,7 +12,15 @@ import type { OrderRow } from '../../booking';
 
 type HistoryRow = Omit<ExcursionEntry, 'seconds'> & Omit<ExcursionHistory, 'entries'>;
 
-/** The order's current excursions, and those that alerted and were then split by late readings. */
+function getRevisionCause(
+  { revisedAt, lastAt }: HistoryRow,
+  { unloadedAt }: OrderRow,
+): ExcursionEntry['revisionCause'] {
+  if (revisedAt === null) return undefined;
+  return unloadedAt !== null && unloadedAt < lastAt ? 'unloading' : 'late_readings';
+}
+
+/** The order's current excursions, and those that alerted and were then revised. */
 export async function getExcursionHistory(
   { db }: Context,
   order: OrderRow,
@@ -60,6 +68,7 @@ export async function getExcursionHistory(
   return {
     entries: rows.map((row) => ({
       ...omit(row, 'currentCount', 'revisedCount'),
+      revisionCause: getRevisionCause(row, order),
       seconds: getDurationSeconds(row),
     })),
     currentCount: rows[0]?.currentCount ?? 0,

@@ -17,6 +17,7 @@ import type { OrderRow } from '../../booking';
 import { findPlateaus } from '../telemetry/find-plateaus';
 import { IS_VALID_READING } from '../telemetry/reading-predicates';
 import type { RecordSensor } from '../telemetry/record-sensors';
+import { findExcludedReadings } from './excluded-readings';
 import { getMonitoredSensors } from './monitored-sensors';
 import { loadReadingSlices } from './reading-slices';
 
@@ -115,5 +116,5 @@ export async function getTemperatureRecord(
   for (const batch of chunk(selectedSensors, MAX_CONCURRENT_SENSORS)) {
     series.push(...(await Promise.all(batch.map(loadSeries))));
   }
-  return { tempBand, range, series };
+  return { tempBand, range, series, excludedReadings: await findExcludedReadings(context, order) };
 }

@@ -26,9 +26,10 @@ function formatAcknowledgement(
 function formatRemarks(entry: ExcursionEntry, report: Report): string {
   const { order, t } = report;
   const { recoveredAt, revisedAt } = entry;
+  const revisionKey = entry.revisionCause === 'unloading' ? 'revisedByUnloading' : 'revised';
 
   return compact([
-    revisedAt && t('revised', { time: formatMinute(revisedAt) }),
+    revisedAt && t(revisionKey, { time: formatMinute(revisedAt) }),
     !revisedAt && !recoveredAt && t(order.unloadedAt ? 'notRecovered' : 'ongoing'),
     formatAcknowledgement(entry, report),
   ]).join('\n');

@@ -8,7 +8,7 @@ import { drawReceipts } from './receipts-section';
 import { drawFaults, drawGaps, drawStatistics, drawSuspectPeriods } from './record-sections';
 import { renderDocument } from './render-document';
 import type { Report, ReportData } from './report';
-import { drawRoute, drawShipment, drawVerdict } from './summary-sections';
+import { drawLateSteps, drawRoute, drawShipment, drawVerdict } from './summary-sections';
 
 function drawDefinitions(pdf: Pdf, { t }: Report): void {
   const text = t('definitionsText');
@@ -19,6 +19,7 @@ function drawDefinitions(pdf: Pdf, { t }: Report): void {
 
 const SECTIONS: ((pdf: Pdf, report: Report) => void)[] = [
   drawVerdict,
+  drawLateSteps,
   drawShipment,
   drawRoute,
   drawChart,

@@ -7,7 +7,7 @@ import {
   type RecordVerdict,
   type SensorStatistics,
 } from '@coldchain/domain';
-import { formatNumber } from '@coldchain/presentation';
+import { describeExcludedReadings, describeLateStep, formatNumber } from '@coldchain/presentation';
 import compact from 'lodash/compact';
 import filter from 'lodash/filter';
 import map from 'lodash/map';
@@ -19,6 +19,7 @@ import { drawRow, drawTable, layOutRow } from './table';
 
 const VERDICT_TONES: Record<RecordVerdict, Tone> = {
   in_band: 'success',
+  in_band_as_reported: 'warning',
   out_of_band: 'danger',
   incomplete: 'warning',
   no_readings: 'warning',
@@ -48,6 +49,18 @@ export function drawVerdict(pdf: Pdf, { order, record, excursions, t }: Report):
 
   const verdict = getRecordVerdict(record);
   drawNotice(pdf, VERDICT_TONES[verdict], t(verdict), details.join('\n'));
+}
+
+/** Draws nothing if every step was reported on time. */
+export function drawLateSteps(pdf: Pdf, { order, record, language, t, formatter }: Report): void {
+  if (order.lateSteps.length === 0) return;
+
+  const { excludedReadings } = record;
+  const details = order.lateSteps.map((step) =>
+    describeLateStep(step, order.stops.length, formatter),
+  );
+  if (excludedReadings) details.push(describeExcludedReadings(excludedReadings, language));
+  drawNotice(pdf, excludedReadings ? 'warning' : 'primary', t('reportedLate'), details.join('\n'));
 }
 
 export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report): void {

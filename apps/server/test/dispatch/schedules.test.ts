@@ -1,0 +1,85 @@
+import { bookOrder, createCarrier, registerVehicle, signInShipper } from '@coldchain/dev-server';
+import { addMs, HOUR } from '@coldchain/domain';
+import map from 'lodash/map';
+import { expect } from 'vitest';
+
+import { test as baseTest } from '../support/fixtures';
+import { listOffers, toOfferParams } from '../support/offers';
+
+const NEXT_WEEK_HOURS = 7 * 24;
+
+const test = baseTest.extend({
+  /** Has one vehicle, in Shanghai. */
+  async carrier({ stack }, use) {
+    const carrier = await createCarrier(stack);
+    await registerVehicle(carrier);
+    await use(carrier);
+  },
+});
+
+/** From Shanghai to Hangzhou, which occupies a vehicle for almost six hours. */
+async function bookOrderIn(stack, hours) {
+  const windowStart = addMs(stack.clock.now(), hours * HOUR);
+  return bookOrder(stack, await signInShipper(stack), {
+    windowStart,
+    windowEnd: addMs(windowStart, HOUR),
+  });
+}
+
+async function acceptOrderIn(stack, carrier, hours) {
+  await bookOrderIn(stack, hours);
+  return carrier.api.acceptOffer(toOfferParams((await listOffers(carrier))[0]));
+}
+
+async function startTrip(stack, carrier) {
+  const params = { orderId: (await acceptOrderIn(stack, carrier, 1)).id };
+  await carrier.api.recordPickup({ params });
+  await carrier.api.recordDeparture({ params });
+  await stack.server.worker.drain();
+  return params;
+}
+
+test('a vehicle with a load for next week accepts one for today', async ({ stack, carrier }) => {
+  await acceptOrderIn(stack, carrier, NEXT_WEEK_HOURS);
+
+  expect(await acceptOrderIn(stack, carrier, 1)).toMatchObject({ status: 'matched' });
+});
+
+test('a vehicle gets no offer whose pickup it cannot reach in time', async ({ stack, carrier }) => {
+  await acceptOrderIn(stack, carrier, 1);
+
+  await bookOrderIn(stack, 8);
+
+  expect(await listOffers(carrier)).toEqual([]);
+});
+
+test('the pickup distance of a later offer is from the last stop', async ({ stack, carrier }) => {
+  await startTrip(stack, carrier);
+
+  await bookOrderIn(stack, 24);
+
+  expect((await listOffers(carrier))[0].pickupDistanceKm).toBeGreaterThan(150);
+});
+
+test('of overlapping loads accepted concurrently, one succeeds', async ({ stack, carrier }) => {
+  for (const hours of [1, 4, 8]) await bookOrderIn(stack, hours);
+  const offers = await listOffers(carrier);
+
+  const results = await Promise.allSettled(
+    offers.map((offer) => carrier.api.acceptOffer(toOfferParams(offer))),
+  );
+
+  expect(map(results, 'reason.code').sort()).toEqual(['offer_closed', 'offer_closed', undefined]);
+});
+
+test('an overdue vehicle gets an offer only after it unloads', async ({ stack, carrier }) => {
+  const params = await startTrip(stack, carrier);
+  await stack.advanceTime(12 * HOUR);
+  const order = await bookOrderIn(stack, 1);
+  expect(await listOffers(carrier)).toEqual([]);
+
+  await carrier.api.recordUnloading({ params: { ...params, seq: 1 } });
+  await stack.server.worker.drain();
+
+  expect(await listOffers(carrier)).toMatchObject([{ orderId: order.id }]);
+});

@@ -1,0 +1,67 @@
+/** When and where its orders occupy a vehicle. */
+import max from 'lodash/max';
+import sortBy from 'lodash/sortBy';
+
+import type { PickupWindow } from '../booking/orders/shipment';
+import { SECONDS_PER_STRAIGHT_LINE_KM } from '../booking/places/distance';
+import { computeHaversineKm, type Point } from '../common/geometry';
+import { addMs, getElapsedMs, MINUTE, SECOND, type Instant } from '../common/time';
+
+/** The time assumed for loading at the pickup and for unloading at each stop. */
+export const HANDLING_DURATION = 30 * MINUTE;
+
+export interface ScheduledOrder extends PickupWindow {
+  pickup: Point;
+  stops: { address: Point }[];
+  /** The driving time from the pickup to the last stop. */
+  durationSec: number;
+  pickedUpAt?: Instant | null;
+  departedAt?: Instant | null;
+}
+
+export interface SchedulePoint extends Point {
+  at: Instant;
+}
+
+export interface BookedPeriod {
+  start: SchedulePoint;
+  end: SchedulePoint;
+}
+
+/** Until the vehicle departs, loading is assumed to begin at the end of the pickup window. */
+export function estimateBookedPeriod(order: ScheduledOrder): BookedPeriod {
+  const { pickup, stops, windowStart, windowEnd, pickedUpAt, departedAt } = order;
+  const destination = stops.at(-1)?.address ?? pickup;
+  const loadedAt = addMs(windowEnd, HANDLING_DURATION);
+  const departureAt = departedAt ?? max([loadedAt, pickedUpAt]) ?? loadedAt;
+  const endAt = addMs(departureAt, order.durationSec * SECOND + stops.length * HANDLING_DURATION);
+
+  return {
+    start: { lat: pickup.lat, lng: pickup.lng, at: pickedUpAt ?? windowStart },
+    end: { lat: destination.lat, lng: destination.lng, at: endAt },
+  };
+}
+
+/** Merges the periods of `orders` that overlap. The earliest period is first. */
+export function listBookedPeriods<Order extends ScheduledOrder>(
+  orders: readonly Order[],
+): (BookedPeriod & { orders: Order[] })[] {
+  const periods = orders.map((order) => ({ ...estimateBookedPeriod(order), orders: [order] }));
+  const mergedPeriods: typeof periods = [];
+
+  for (const period of sortBy(periods, ({ start }) => start.at)) {
+    const previous = mergedPeriods.at(-1);
+    if (!previous || previous.end.at <= period.start.at) {
+      mergedPeriods.push(period);
+      continue;
+    }
+    previous.orders.push(...period.orders);
+    if (period.end.at > previous.end.at) previous.end = period.end;
+  }
+  return mergedPeriods;
+}
+
+export function canTravelInTime(from: SchedulePoint, to: SchedulePoint): boolean {
+  const travelSeconds = computeHaversineKm(from, to) * SECONDS_PER_STRAIGHT_LINE_KM;
+  return travelSeconds <= getElapsedMs(from.at, to.at) / SECOND;
+}
