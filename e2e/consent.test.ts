@@ -15,7 +15,6 @@ import {
   getField,
   getText,
   openSignedIn,
-  openTab,
   seedStorage,
 } from './support/app';
 import { test } from './support/fixtures';

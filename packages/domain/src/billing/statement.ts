@@ -1,6 +1,5 @@
 /** A statement is on a cash basis: an amount belongs to the month in which the money moved. */
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { PRICE_LINE_KINDS, sumPriceLines, type PriceLine } from '../booking/pricing/quote';

@@ -9,7 +9,6 @@ import {
   estimateStraightLineLeg,
   formatYuan,
   getCouponState,
-  listOrderActions,
   listSuggestedRaises,
   multiplyToFen,
   sumPriceLines,
