@@ -5,7 +5,7 @@ import { describe, expect, vi } from 'vitest';
 import { PermanentError } from '../../src';
 import { reconcilePayment } from '../../src/modules/billing/payments/reconcile-payment';
 import { runInTransaction } from '../../src/platform/context';
-import { holdLocks, waitForBlockedQueries } from '../support/database';
+import { holdLocks, queryRows, waitForBlockedQueries } from '../support/database';
 import {
   confirmPayment,
   GATEWAY_ERROR,
@@ -111,6 +111,19 @@ describe('the refund message', () => {
     await stack.server.worker.drain();
 
     expect(await listRefundMessages(shipment)).toMatchObject([{ muted: false }]);
+  });
+
+  test('is not stored for a deleted account', async ({ stack, gateway, shipment, payment }) => {
+    await stack.advanceTime(HOUR);
+    await payShipment(stack, shipment);
+    await shipment.shipper.api.deleteAccount();
+    await stack.advanceTime(HOUR);
+
+    await gateway.approvePayment(payment.providerRef);
+    await stack.advanceTime(HOUR);
+
+    expect(await queryRows(stack, 'select state from refunds')).toEqual([{ state: 'succeeded' }]);
+    expect(await queryRows(stack, 'select type from messages')).toEqual([]);
   });
 
   test('is not sent before the money has moved', async ({ stack, gateway, shipment, payment }) => {

@@ -6,6 +6,7 @@ import { callExternalService } from '../../../platform/external-call';
 import { abandonJob } from '../../../platform/jobs/job-failures';
 import { isPermanentError } from '../../../platform/permanent-error';
 import { getOrderRow, publishOrderChange } from '../../booking';
+import { isAccountDeleted } from '../../identity';
 import { sendMessage } from '../../notifications';
 import { getPaymentRow } from '../payments/read-payments';
 import { RECONCILE_PAYMENT_JOB } from '../payments/supersede-payment';
@@ -17,7 +18,7 @@ type RefundRow = Row<'refunds'>;
 
 async function recordRefundSuccess(
   transaction: Context,
-  { id, paymentId, orderId, amountFen, reason }: RefundRow,
+  { id, accountId, paymentId, orderId, amountFen, reason }: RefundRow,
   refundedAt: Instant,
 ): Promise<void> {
   const { db } = transaction;
@@ -32,6 +33,7 @@ async function recordRefundSuccess(
     .set({ state: 'refunded', refundedAt })
     .where((eb) => eb.and({ id: paymentId, state: 'failed' }))
     .execute();
+  if (await isAccountDeleted(transaction, accountId)) return;
 
   const order = await getOrderRow(transaction, orderId);
   await publishOrderChange(transaction, order);
