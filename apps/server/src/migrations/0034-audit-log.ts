@@ -24,10 +24,22 @@ export const AUDIT_LOG = /* sql */ `
     return result;
   end $$;
 
+  create function insert_audit_entry(
+    account_id uuid, table_name text, row_key text, operation text, updated_columns text[]
+  ) returns void language plpgsql as $$
+  declare audit jsonb := nullif(current_setting('coldchain.audit', true), ''); begin
+    insert into audit_entries (at, actor_kind, actor_id, account_id, table_name, row_key, operation, updated_columns)
+    values (
+      coalesce((audit ->> 'at')::timestamptz, now()),
+      coalesce(audit #>> '{actor,kind}', 'system'),
+      (audit #>> '{actor,id}')::uuid,
+      account_id, table_name, row_key, operation, updated_columns
+    );
+  end $$;
+
   -- Its arguments are the key columns, and whether the table has a bytea column.
   create function record_audit_entry() returns trigger language plpgsql security definer as $$
   declare
-    audit jsonb := nullif(current_setting('coldchain.audit', true), '');
     old_fields jsonb;
     fields jsonb;
     updated_columns text[];
@@ -41,11 +53,7 @@ export const AUDIT_LOG = /* sql */ `
       updated_columns := array(select key from jsonb_each(fields) where value <> old_fields -> key order by key);
     end if;
 
-    insert into audit_entries (at, actor_kind, actor_id, account_id, table_name, row_key, operation, updated_columns)
-    values (
-      coalesce((audit ->> 'at')::timestamptz, now()),
-      coalesce(audit #>> '{actor,kind}', 'system'),
-      (audit #>> '{actor,id}')::uuid,
+    perform insert_audit_entry(
       (fields ->> case tg_table_name when 'accounts' then 'id' else 'account_id' end)::uuid,
       tg_table_name,
       array_to_string(array(select fields ->> name from unnest(tg_argv[0]::text[]) as name), '/'),
@@ -54,8 +62,20 @@ export const AUDIT_LOG = /* sql */ `
     );
     return null;
   end $$;
+
+  -- One entry per account and statement, because a statement can mark a whole inbox as read.
+  create function record_inbox_audit_entry() returns trigger language plpgsql security definer as $$ begin
+    perform insert_audit_entry(account_id, 'messages', account_id::text, 'update', '{read_at}')
+    from updated_messages group by account_id;
+    return null;
+  end $$;
+  -- A message's insertion or deletion only results from another change, so it has no entry.
+  create trigger audit after update on messages referencing new table as updated_messages
+    for each statement execute function record_inbox_audit_entry();
+
   do $$ begin
     execute format('alter function record_audit_entry set search_path = %I, pg_temp', current_schema());
+    execute format('alter function record_inbox_audit_entry set search_path = %I, pg_temp', current_schema());
   end $$;
 
   -- key_columns defaults to the primary key, and must hold no personal data.
@@ -82,8 +102,10 @@ export const AUDIT_LOG = /* sql */ `
     for table_name in
       select oid from pg_class
       where relnamespace = current_schema()::regnamespace and relkind = 'r' and not relispartition
+        -- A detached partition would keep the trigger when it is attached again.
+        and relname !~ '^(readings|positions)_[0-9]'
         and relname !~ '^kysely_' and relname not in (
-          'abandoned_jobs', 'audit_entries',
+          'abandoned_jobs', 'audit_entries', 'messages',
           -- Queues, counters, caches and secrets.
           'daily_counts', 'hash_keys', 'jobs', 'message_counters', 'quoted_distances', 'rate_limits',
           'sms_codes', 'telemetry_subscriptions', 'vacancies', 'vehicle_searches',

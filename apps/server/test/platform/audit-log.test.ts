@@ -1,9 +1,37 @@
-import { bookOrder, signInShipper } from '@coldchain/dev-server';
+import { bookOrder, createSettledShipment, signInShipper } from '@coldchain/dev-server';
 import { DAY } from '@coldchain/domain';
-import { expect } from 'vitest';
+import map from 'lodash/map';
+import { describe, expect } from 'vitest';
 
 import { queryRows } from '../support/database';
 import { START_TIME, test } from '../support/fixtures';
+import { upgradeTest } from '../support/released-database';
+
+const AUDIT_EXEMPT_TABLES = [
+  'audit_entries',
+  // Queues, counters, caches and secrets.
+  'daily_counts',
+  'hash_keys',
+  'jobs',
+  'message_counters',
+  'quoted_distances',
+  'rate_limits',
+  'sms_codes',
+  'telemetry_subscriptions',
+  'vacancies',
+  'vehicle_searches',
+  // Telemetry, and what only the system derives from it.
+  'alert_deliveries',
+  'alert_sms',
+  'alerted_excursions',
+  'detection_backlog',
+  'detection_queue',
+  'positions',
+  'readings',
+  'runs',
+  'sensor_checks',
+  'sensors',
+];
 
 function listEntries(stack, tableName, rowKey) {
   return queryRows(
@@ -51,4 +79,56 @@ test('a change that is rolled back leaves no entry', async ({ stack }) => {
 
   expect(pendingEntries).toEqual([{ tableName: 'carriers' }]);
   expect(await queryRows(stack, 'select from audit_entries')).toEqual([]);
+});
+
+test('marking several messages as read is one entry', async ({ stack }) => {
+  const { api, user } = (await createSettledShipment(stack)).shipper;
+  const messages = await api.listMessagesAfter({ query: { afterSeq: 0 } });
+
+  await api.markMessagesRead({ body: { firstSeq: 1, lastSeq: messages.length } });
+
+  expect(messages.length).toBeGreaterThan(1);
+  expect(
+    await queryRows(stack, "select * from audit_entries where table_name = 'messages'"),
+  ).toMatchObject([{ actorId: user.id, accountId: user.id, updatedColumns: ['read_at'] }]);
+});
+
+test('every table is either audited or exempt', async ({ stack }) => {
+  const unauditedTables = await queryRows(
+    stack,
+    `select relname from pg_class
+    where relnamespace = current_schema()::regnamespace and relkind in ('r', 'p')
+      and not relispartition and relname !~ '^kysely_'
+      and oid not in (select tgrelid from pg_trigger where tgname = 'audit')`,
+  );
+
+  expect(new Set(map(unauditedTables, 'relname'))).toEqual(new Set(AUDIT_EXEMPT_TABLES));
+});
+
+describe('a partition that is detached during the upgrade', () => {
+  const detachedTest = upgradeTest.extend({
+    setupSql: `
+      alter table public.readings detach partition public.readings_2027_01;
+      alter table public.positions detach partition public.positions_2027_01;`,
+  });
+
+  detachedTest.for(['readings', 'positions'])(
+    'is not audited after it is attached to %s again',
+    async (table, { stack }) => {
+      await queryRows(
+        stack,
+        `alter table ${table} attach partition ${table}_2027_01
+        for values from ('2027-01-01 00:00Z') to ('2027-02-01 00:00Z')`,
+      );
+
+      const deletedRows = await queryRows(stack, `delete from ${table} returning at`);
+
+      expect(deletedRows).not.toEqual([]);
+      expect(
+        await queryRows(stack, 'select seq from audit_entries where table_name ^@ $1 limit 1', [
+          table,
+        ]),
+      ).toEqual([]);
+    },
+  );
 });
