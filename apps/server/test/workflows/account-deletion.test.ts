@@ -2,6 +2,7 @@ import {
   buildAddress,
   buildOrderRequest,
   CITY_CODES,
+  copyRows,
   createMatchedShipment,
   createOperationsClient,
   createSettledShipment,
@@ -226,4 +227,25 @@ describe("a deleted account's submitted invoice", () => {
 
     expect((await listAllRows(stack)).join()).not.toContain(INVOICE_EMAIL);
   });
+});
+
+test('deletion erases the contacts of more orders than one statement updates', async ({
+  stack,
+}) => {
+  const pickup = buildAddress(CITY_CODES.shanghai, CONTACT);
+  const { shipper } = await createSettledShipment(stack, { pickup });
+  await copyRows(
+    stack,
+    { table: 'orders', predicate: 'true', copyCount: 1000 },
+    { id: 'gen_random_uuid()', request_id: 'gen_random_uuid()', number: "'COPY' || n" },
+  );
+
+  await shipper.api.deleteAccount();
+
+  expect(
+    await queryRows(
+      stack,
+      "select pickup ->> 'contactPhone' as phone, count(*) from orders group by 1",
+    ),
+  ).toEqual([{ phone: '', count: 1001 }]);
 });

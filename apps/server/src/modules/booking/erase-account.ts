@@ -1,6 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
+import chunk from 'lodash/chunk';
+import map from 'lodash/map';
 
 import type { Context } from '../../platform/context';
+
+/** Keeps each statement far below the statement timeout. */
+const ORDERS_PER_STATEMENT = 1000;
 
 /** A field that is in neither of these two lists is removed. */
 const KEPT_ADDRESS_FIELDS = ['province', 'city', 'cityCode', 'districtCode', 'approximate'];
@@ -20,9 +25,7 @@ function buildErasedAddress(address: RawBuilder<unknown>): RawBuilder<unknown> {
   )`;
 }
 
-/** Keeps only the district of each order's addresses. The orders must be locked in `transaction`. */
-export async function eraseBookingData({ db }: Context, accountId: string): Promise<void> {
-  await db.deleteFrom('addresses').where('accountId', '=', accountId).execute();
+async function eraseOrderAddresses({ db }: Context, orderIds: string[]): Promise<void> {
   await sql`
     update orders set
       warehouse_delivery = null,
@@ -34,6 +37,21 @@ export async function eraseBookingData({ db }: Context, accountId: string): Prom
         )
         from jsonb_array_elements(stops) as stop
       )
-    where account_id = ${accountId}
+    where id = any(${orderIds})
   `.execute(db);
+}
+
+/** Keeps only the district of each order's addresses. The orders must be locked in `transaction`. */
+export async function eraseBookingData(transaction: Context, accountId: string): Promise<void> {
+  const { db } = transaction;
+  await db.deleteFrom('addresses').where('accountId', '=', accountId).execute();
+
+  const orders = await db
+    .selectFrom('orders')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .execute();
+  for (const orderIds of chunk(map(orders, 'id'), ORDERS_PER_STATEMENT)) {
+    await eraseOrderAddresses(transaction, orderIds);
+  }
 }
