@@ -31,3 +31,14 @@ test('the Temperature screen shows what a late unloading excluded', async ({ pag
   await expect(page.getByText('between the unloading and its report: 3, peak 5.0°C')).toBeVisible();
   await expect(page.getByText('Readings after the unloading time')).toBeVisible();
 });
+
+test('an open alert that a late unloading precedes is shown as revised', async ({
+  page,
+  stack,
+}) => {
+  await openOrder(page, await createLateUnloading(stack));
+
+  await expect(page.getByRole('group', { name: /alerts? needs? you/ })).toContainText(
+    'Revised: the carrier later reported',
+  );
+});

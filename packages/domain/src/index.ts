@@ -37,6 +37,7 @@ export * from './dispatch/schedule';
 export * from './dispatch/vacancy';
 export * from './identity/language';
 export * from './monitoring/alert-sms';
+export * from './monitoring/alert-revision';
 export * from './monitoring/alerts';
 export * from './monitoring/arrival-estimate';
 export * from './monitoring/excursion-alerts';

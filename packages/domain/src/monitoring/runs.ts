@@ -29,7 +29,7 @@ export interface Excursion extends Run {
   confirmedAt: Instant;
 }
 
-const EXCURSION_THRESHOLD = 10 * MINUTE;
+export const EXCURSION_THRESHOLD = 10 * MINUTE;
 
 export function isExcursion<Known extends Run>(run: Known): run is Known & Excursion {
   return run.confirmedAt !== null;

@@ -8,7 +8,7 @@ import { getGroupingRange, isDetectedLate, listAlertGroup, type Alert } from './
 import { getSuspectTime, type Plateau } from './plateaus';
 import { SENSOR_TIMEOUT } from './sensors';
 
-const SILENCE_TIMEOUT = HOUR;
+export const SILENCE_TIMEOUT = HOUR;
 /** How often a plateau is checked while its deciding reading is awaited. */
 const PLATEAU_POLL_INTERVAL = MINUTE;
 

@@ -1,4 +1,5 @@
 import type { AlertRecord } from '@coldchain/contract';
+import { isRevisedByUnloading, type Instant } from '@coldchain/domain';
 import { useState, type ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
@@ -8,30 +9,45 @@ import { Caption, Text } from '../../ui/text';
 import { useAlertText } from './alert-text';
 import { useAlertStrings } from './strings';
 
-function AlertItem({ alert }: { alert: AlertRecord }): ReactNode {
+interface AlertItemProps {
+  alert: AlertRecord;
+  unloadedAt: Instant | null;
+}
+
+function AlertItem({ alert, unloadedAt }: AlertItemProps): ReactNode {
   const t = useAlertStrings();
   const describeAlert = useAlertText();
   const { formatDateTime } = useFormat();
-  if (alert.acknowledgedAt === null) return <Text>{describeAlert(alert)}</Text>;
 
   return (
     <Column gap="xs">
-      <Caption color="text">{describeAlert(alert)}</Caption>
-      <Caption>
-        {t('acknowledgedAt', { time: formatDateTime(alert.acknowledgedAt) })}
-        {alert.acknowledgementNote !== null && ` · ${alert.acknowledgementNote}`}
-      </Caption>
+      {alert.acknowledgedAt === null ? (
+        <Text>{describeAlert(alert)}</Text>
+      ) : (
+        <Caption color="text">{describeAlert(alert)}</Caption>
+      )}
+      {unloadedAt !== null && isRevisedByUnloading(alert, unloadedAt) && (
+        <Caption color="text">{t('revised', { time: formatDateTime(unloadedAt) })}</Caption>
+      )}
+      {alert.acknowledgedAt !== null && (
+        <Caption>
+          {t('acknowledgedAt', { time: formatDateTime(alert.acknowledgedAt) })}
+          {alert.acknowledgementNote !== null && ` · ${alert.acknowledgementNote}`}
+        </Caption>
+      )}
     </Column>
   );
 }
 
 interface AlertListProps {
   alerts: AlertRecord[];
+  /** The time of the order's last unloading. */
+  unloadedAt: Instant | null;
   /** How many alerts are visible until the user expands the list. */
   collapsedCount: number;
 }
 
-export function AlertList({ alerts, collapsedCount }: AlertListProps): ReactNode {
+export function AlertList({ alerts, unloadedAt, collapsedCount }: AlertListProps): ReactNode {
   const t = useAlertStrings();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleAlerts = isExpanded ? alerts : alerts.slice(0, collapsedCount);
@@ -42,7 +58,7 @@ export function AlertList({ alerts, collapsedCount }: AlertListProps): ReactNode
         {visibleAlerts.map((alert, index) => (
           <Column key={alert.id} role="listitem" gap="sm">
             {index > 0 && <Divider />}
-            <AlertItem alert={alert} />
+            <AlertItem alert={alert} unloadedAt={unloadedAt} />
           </Column>
         ))}
       </Column>

@@ -42,7 +42,7 @@ function OpenAlertsCard({ order, alerts }: { order: Order; alerts: AlertRecord[]
             <Icon icon={TriangleAlert} color="danger" />
             <Heading color="danger">{title}</Heading>
           </Row>
-          <AlertList alerts={alerts} collapsedCount={3} />
+          <AlertList alerts={alerts} unloadedAt={order.unloadedAt} collapsedCount={3} />
           <Column>
             <CallDriverButton tone="danger" order={order} />
             <Button variant="plain" tone="danger" label={t('acknowledge')} onPress={openDialog} />
@@ -81,7 +81,7 @@ export function AcknowledgedAlerts({
         <Icon icon={CircleCheck} />
         <Heading>{title}</Heading>
       </Row>
-      <AlertList alerts={alerts} collapsedCount={collapsedCount} />
+      <AlertList alerts={alerts} unloadedAt={order.unloadedAt} collapsedCount={collapsedCount} />
     </Card>
   );
 }

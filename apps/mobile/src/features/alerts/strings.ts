@@ -33,6 +33,10 @@ export const useAlertStrings = defineStrings({
     en: '{{description}} Found from readings that arrived late.',
     zh: '{{description}}此告警来自延迟上传的数据。',
   },
+  revised: {
+    en: 'Revised: the carrier later reported that the goods were already unloaded at {{time}}.',
+    zh: '已修订：承运方事后补报，货物已于 {{time}} 卸货。',
+  },
 
   loadFailed: { en: 'Could not load the alerts', zh: '告警加载失败' },
   openCount: { en: '{{count}} alerts need you', zh: '{{count}} 条温度告警待确认' },
