@@ -1,6 +1,7 @@
 import {
   cloneSettledOrder,
   createSettledShipment,
+  createShipmentInTransit,
   createUnloadedShipment,
   DEFAULT_INVOICE_TITLE,
   payShipment,
@@ -124,6 +125,24 @@ test('an order that settled for ¥0 has a row', async ({ stack }) => {
     Paid: 0,
     Invoice: 'Nothing to invoice',
   });
+});
+
+test('a backdated unloading of a ¥0 order does not change an earlier month', async ({ stack }) => {
+  await stack.clock.setTime('2027-01-31T15:30:00.000Z');
+  const { shipper, carrier, params, order } = await createFreeShipment(
+    stack,
+    createShipmentInTransit,
+  );
+  const januarySheets = await getSheets(shipper);
+  await stack.advanceTime(HOUR);
+
+  await carrier.api.recordUnloading({
+    params: { ...params, seq: 1 },
+    body: { at: '2027-01-31T23:45:00+08:00' },
+  });
+
+  expect(await getSheets(shipper)).toEqual(januarySheets);
+  expect((await getSheets(shipper, { month: '2027-02' })).orders[0].Order).toBe(order.number);
 });
 
 test('references stay text', async ({ stack }) => {

@@ -36,7 +36,7 @@ export async function readWorkbook(file) {
 }
 
 /** A shipment whose coupon covers its whole price, so that it settles at unloading. */
-export async function createFreeShipment(stack) {
+export async function createFreeShipment(stack, createShipment = createUnloadedShipment) {
   const coupons = [{ valueFen: 10_000_000, minOrderFen: 0, validDays: 1 }];
   await createOperationsClient(stack).setConfigOverride({
     body: { campaign: { enabled: true, coupons } },
@@ -44,5 +44,5 @@ export async function createFreeShipment(stack) {
 
   const shipper = await signInShipper(stack);
   const [coupon] = await shipper.api.claimGift();
-  return createUnloadedShipment(stack, { shipper, couponId: coupon.id });
+  return createShipment(stack, { shipper, couponId: coupon.id });
 }
