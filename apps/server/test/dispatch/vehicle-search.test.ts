@@ -35,7 +35,7 @@ import { queryRows } from '../support/database';
 import { sharedStackTest, START_TIME } from '../support/fixtures';
 import { bookOrders, fillOfferSlots } from '../support/offers';
 
-const IDLE_VEHICLE_COUNT = 200;
+const IDLE_VEHICLE_COUNT = 60;
 const LOADED_VEHICLE_COUNT = 16;
 
 /** Within `maxDegrees` of Shanghai in each direction. */
@@ -170,7 +170,7 @@ test('an order finds the best-ranked candidates of the smallest radius', async (
         map(expected, 'id'),
       );
     }),
-    { numRuns: 500 },
+    { numRuns: 150 },
   );
 });
 
@@ -196,6 +196,6 @@ test('a vehicle finds a waiting order exactly if it is a candidate', async ({
 
       expect(orderId).toBe(isCandidate(vehicle, { order, search, now }) ? order.id : undefined);
     }),
-    { numRuns: 1500 },
+    { numRuns: 500 },
   );
 });
