@@ -3,7 +3,7 @@ import { addMs, HOUR } from '@coldchain/domain';
 import map from 'lodash/map';
 import { expect } from 'vitest';
 
-import { test as baseTest } from '../support/fixtures';
+import { expectErrorCode, test as baseTest } from '../support/fixtures';
 import { listOffers, toOfferParams } from '../support/offers';
 
 const NEXT_WEEK_HOURS = 7 * 24;
@@ -18,16 +18,17 @@ const test = baseTest.extend({
 });
 
 /** From Shanghai to Hangzhou, which occupies a vehicle for almost six hours. */
-async function bookOrderIn(stack, hours) {
+async function bookOrderIn(stack, hours, overrides = {}) {
   const windowStart = addMs(stack.clock.now(), hours * HOUR);
   return bookOrder(stack, await signInShipper(stack), {
     windowStart,
     windowEnd: addMs(windowStart, HOUR),
+    ...overrides,
   });
 }
 
-async function acceptOrderIn(stack, carrier, hours) {
-  await bookOrderIn(stack, hours);
+async function acceptOrderIn(stack, carrier, hours, overrides = {}) {
+  await bookOrderIn(stack, hours, overrides);
   return carrier.api.acceptOffer(toOfferParams((await listOffers(carrier))[0]));
 }
 
@@ -82,4 +83,43 @@ test('an overdue vehicle gets an offer only after it unloads', async ({ stack, c
   await stack.server.worker.drain();
 
   expect(await listOffers(carrier)).toMatchObject([{ orderId: order.id }]);
+});
+
+test('a pickup is a conflict until the previous load is unloaded', async ({ stack, carrier }) => {
+  const previousParams = await startTrip(stack, carrier);
+  const params = { orderId: (await acceptOrderIn(stack, carrier, 24)).id };
+
+  await expectErrorCode(carrier.api.recordPickup({ params }), 'conflict');
+  await carrier.api.recordUnloading({ params: { ...previousParams, seq: 1 } });
+
+  expect(await carrier.api.recordPickup({ params })).toMatchObject({ status: 'picked_up' });
+});
+
+test('a pickup with at can be reported before the previous unloading', async ({
+  stack,
+  carrier,
+}) => {
+  await startTrip(stack, carrier);
+  const params = { orderId: (await acceptOrderIn(stack, carrier, 24)).id };
+
+  const trip = await carrier.api.recordPickup({ params, body: { at: stack.clock.now() } });
+
+  expect(trip.status).toBe('picked_up');
+});
+
+test.for([
+  ['share the vehicle, both succeed', 1, [undefined, undefined]],
+  ['cannot share the vehicle, one succeeds', 24, ['conflict', undefined]],
+])('of two concurrent pickups that %s', async ([, hours, errorCodes], { stack, carrier }) => {
+  const load = { serviceType: 'consolidated', weightKg: 1000, volumeM3: 5 };
+  const trips = [
+    await acceptOrderIn(stack, carrier, 1, load),
+    await acceptOrderIn(stack, carrier, hours, load),
+  ];
+
+  const results = await Promise.allSettled(
+    trips.map(({ id }) => carrier.api.recordPickup({ params: { orderId: id } })),
+  );
+
+  expect(map(results, 'reason.code').sort()).toEqual(errorCodes);
 });

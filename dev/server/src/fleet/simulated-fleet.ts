@@ -1,5 +1,12 @@
-import { hasErrorCode, type ApiClient, type Trip } from '@coldchain/contract';
-import { addMs, MINUTE, OFFER_TIMEOUT, SECOND, type Instant } from '@coldchain/domain';
+import { hasErrorCode, type ApiClient, type Offer, type Trip } from '@coldchain/contract';
+import {
+  addMs,
+  areWindowsOverlapping,
+  MINUTE,
+  OFFER_TIMEOUT,
+  SECOND,
+  type Instant,
+} from '@coldchain/domain';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 
@@ -17,7 +24,7 @@ const ACCEPTANCE_DELAY = 3 * SECOND;
 /** Below the sensor timeout, so that skipping time does not make sensors look offline. */
 const MINUTES_PER_SKIP_STEP = 10;
 
-/** A carrier that accepts every offer and drives each trip. It uses only the keyed HTTP API. */
+/** A carrier that accepts offers and drives each trip. It uses only the keyed HTTP API. */
 export class SimulatedFleet {
   private tripsById = new Map<string, SimulatedTrip>();
 
@@ -61,8 +68,8 @@ export class SimulatedFleet {
   }
 
   async runTick(): Promise<void> {
-    if (this.getState().isAcceptingOffers) await this.acceptOffers();
     await this.reloadTrips();
+    if (this.getState().isAcceptingOffers) await this.answerOffers();
     await this.reportAllTelemetry([this.clock.now()]);
 
     for (const [orderId, simulated] of this.tripsById) {
@@ -74,14 +81,31 @@ export class SimulatedFleet {
     return this.store.get(`controls ${orderId}`) ?? {};
   }
 
-  private async acceptOffers(): Promise<void> {
+  private async answerOffers(): Promise<void> {
     const { items: offers } = await this.api.listOffers({ query: { limit: 100 } });
     const maxExpiresAt = addMs(this.clock.now(), OFFER_TIMEOUT - ACCEPTANCE_DELAY);
 
     for (const offer of offers.filter(({ expiresAt }) => expiresAt <= maxExpiresAt)) {
-      await this.api.acceptOffer({ params: { offerId: offer.id } }).catch((error: unknown) => {
+      await this.answerOffer(offer).catch((error: unknown) => {
         if (!hasErrorCode(error, 'offer_closed')) throw error;
       });
+    }
+  }
+
+  /** A simulated trip starts at once, so a vehicle declines a load for another time than its own. */
+  private async answerOffer(offer: Offer): Promise<void> {
+    const params = { offerId: offer.id };
+    const isVehicleBusy = [...this.tripsById.values()].some(
+      ({ trip }) =>
+        trip.vehicleId === offer.vehicleId &&
+        (trip.status === 'in_transit' || !areWindowsOverlapping(trip, offer)),
+    );
+
+    if (isVehicleBusy) {
+      await this.api.declineOffer({ params });
+    } else {
+      const trip = await this.api.acceptOffer({ params });
+      this.tripsById.set(trip.id, { trip, elapsedTicks: 0 });
     }
   }
 

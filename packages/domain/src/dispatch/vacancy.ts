@@ -80,9 +80,21 @@ export interface VacancyRequirements
   endLng: number;
 }
 
+type SharingFields = Pick<MatchOrder, 'serviceType' | 'tempBand' | 'cityCodes'> & PickupWindow;
+
 /** Orders with equal keys can share a vehicle. A dedicated order has none. */
-function getSharingKey({ serviceType, tempBand, cityCodes }: MatchOrder): string | null {
+function getSharingKey({ serviceType, tempBand, cityCodes }: SharingFields): string | null {
   return serviceType === 'dedicated' ? null : [tempBand, ...cityCodes].join(' ');
+}
+
+/** Ignores the capacity of the vehicle. */
+export function canShareVehicle(first: SharingFields, second: SharingFields): boolean {
+  const sharingKey = getSharingKey(first);
+  return (
+    sharingKey !== null &&
+    sharingKey === getSharingKey(second) &&
+    areWindowsOverlapping(first, second)
+  );
 }
 
 /** Null if no order can share `vehicle` with `orders`. */

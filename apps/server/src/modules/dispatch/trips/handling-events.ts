@@ -10,7 +10,7 @@ import {
 import type { Context } from '../../../platform/context';
 import { getStop, transitionOrder, updateOrder, type OrderRow } from '../../booking';
 import { moveVehicle } from '../carriers/vehicles';
-import { endAssignment, getOpenAssignment } from './assignments';
+import { assertVehicleCanLoad, endAssignment, getOpenAssignment } from './assignments';
 
 export interface StepReport extends HandlingStep {
   /** When the step occurred. Defaults to now. */
@@ -109,6 +109,9 @@ export async function recordHandlingEvent(
   const previousEvent = events.at(-1);
   if (previousEvent) assertNotBefore(at, previousEvent.occurredAt, previousEvent.kind);
   else assertNotBefore(at, assignment.startedAt, 'acceptance');
+
+  // A pickup with `at` can arrive before the unloading that preceded it, and must be monitored.
+  if (kind === 'pickup' && !at) await assertVehicleCanLoad(transaction, order, assignment);
 
   await transaction.db
     .insertInto('handlingEvents')
