@@ -63,7 +63,7 @@ test.for(['getStatementTotals', 'getStatementWorkbook'])(
   async (methodName, { stack }) => {
     const shipment = await createShipmentInTransit(stack);
     const input = { params: { month: '2027-01' }, query: { language: 'en' } };
-    const releaseLocks = await holdLocks(stack, 'lock table payments');
+    const releaseLocks = await holdLocks(stack, 'lock table allocations');
     const outcomes = countOutcomes(times(25, () => shipment.shipper.api[methodName](input)));
     await waitForBlockedQueries(stack, 1);
 
@@ -79,7 +79,7 @@ test.for(['getStatementTotals', 'getStatementWorkbook'])(
 test("a shipper's slow queries do not block another shipper's chart", async ({ stack }) => {
   const { shipper: busyShipper } = await createShipmentInTransit(stack);
   const { shipper, params } = await createShipmentInTransit(stack);
-  const releaseLocks = await holdLocks(stack, 'lock table payments');
+  const releaseLocks = await holdLocks(stack, 'lock table allocations');
   const slowRequests = times(5, () => busyShipper.api.listInvoiceableMonths());
   await waitForBlockedQueries(stack, 1);
 

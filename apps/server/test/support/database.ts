@@ -19,7 +19,8 @@ export async function holdLocks(stack, statement, values = []) {
   onTestFinished(() => client.end());
 
   await client.connect();
-  await client.query('begin');
+  // Without a timeout, the locks of a failed test would block its database's reset forever.
+  await client.query("begin; set local idle_in_transaction_session_timeout = '90s'");
   await client.query(statement, values);
   return () => client.end();
 }
