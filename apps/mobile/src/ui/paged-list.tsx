@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Activity, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../api/connectivity';
 import type { PagedQuery } from '../api/paged-query';
@@ -12,6 +11,7 @@ import { useListPosition } from './list-position';
 import { QueryPlaceholder, StaleDataBanner } from './query-view';
 import { useRefreshControl } from './refresh-control';
 import { SPACING } from './theme';
+import { VirtualList } from './virtual-list';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -67,33 +67,29 @@ export function PagedList<Item extends { id: string }>({
   });
   const hasFetchTime = query.fetchedAt !== undefined || query.dataUpdatedAt > 0;
   const isKnownEmpty = query.data !== undefined && !(isOnline && query.isError);
-  // On web a covered screen has `display: none`, where FlashList would measure every item as empty.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
 
   return (
-    <Activity mode={isHidden ? 'hidden' : 'visible'}>
-      <FlashList
-        ref={listRef}
-        data={query.data}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        onScroll={recordPosition}
-        onEndReached={requestNextPage}
-        onEndReachedThreshold={2}
-        ListHeaderComponent={
-          <Column gap="md">
-            {hasFetchTime && <StaleDataBanner query={query} offlineNote={offlineNote} />}
-            {header}
-          </Column>
-        }
-        ListEmptyComponent={isKnownEmpty ? emptyState : <QueryPlaceholder query={query} />}
-        ListFooterComponent={<NextPageStatus query={query} />}
-      />
-    </Activity>
+    <VirtualList
+      ref={listRef}
+      data={query.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      onScroll={recordPosition}
+      onEndReached={requestNextPage}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={
+        <Column gap="md">
+          {hasFetchTime && <StaleDataBanner query={query} offlineNote={offlineNote} />}
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={isKnownEmpty ? emptyState : <QueryPlaceholder query={query} />}
+      ListFooterComponent={<NextPageStatus query={query} />}
+    />
   );
 }
 

@@ -1,6 +1,5 @@
 import type { SavedAddress } from '@coldchain/contract';
 import { MAX_SAVED_ADDRESSES, searchSavedAddresses } from '@coldchain/domain';
-import { FlashList } from '@shopify/flash-list';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -24,6 +23,7 @@ import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { VirtualList } from '../../ui/virtual-list';
 import { CallContactButton } from './contact';
 import { useDeleteAddress, useSavedAddresses } from './queries';
 import { SavedAddressLines } from './saved-address-lines';
@@ -165,7 +165,7 @@ export function AddressBookScreen({ navigation }: ScreenProps<'AddressBook'>): R
       subheader={subheader}
       footer={footer}
     >
-      <FlashList
+      <VirtualList
         data={searchSavedAddresses(searchInput, addresses)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

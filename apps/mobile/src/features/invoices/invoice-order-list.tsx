@@ -1,6 +1,6 @@
 import type { InvoiceOrder } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import compact from 'lodash/compact';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { useFormat } from '../../i18n/format';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 
 export function InvoiceOrderLines({ order }: { order: InvoiceOrder }): ReactNode {
   const { formatDay, formatRoute } = useFormat();
@@ -43,7 +44,7 @@ export function InvoiceOrderList({
   renderOrder,
 }: InvoiceOrderListProps): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       ref={ref}
       data={orders}
       keyExtractor={({ id }) => id}
