@@ -54,6 +54,15 @@ test('the overview says which of its orders has an open alert', async ({ stack }
   expect(map(activeOrders, 'hasOpenAlert')).toEqual([true, false, false]);
 });
 
+test('the list and the overview give an order the same fields', async ({ stack }) => {
+  const { api } = await createProblemOrders(stack);
+  const [{ hasOpenAlert, ...summary }] = (await api.getOrderOverview()).activeOrders;
+
+  const { items } = await api.listOrders({ query: { filter: 'alerts' } });
+
+  expect(items).toEqual([summary]);
+});
+
 test('each attention filter lists only its orders', async ({ stack }) => {
   const { api, orderIds } = await createProblemOrders(stack);
 

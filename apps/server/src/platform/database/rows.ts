@@ -17,6 +17,19 @@ export function pickFields<Row extends object, Key extends keyof Row>(
   return pick(row, Object.keys(fields) as Key[]);
 }
 
+/** The columns `keys` as one JSON value, which the driver parses faster than separate columns. */
+export function buildJsonObject<Row>(
+  keys: (keyof Row & string)[],
+  { instantKeys }: { instantKeys: (keyof Row)[] },
+): RawBuilder<Row> {
+  const entries = keys.map((key) => {
+    const column = toColumnName(key);
+    const instant = `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return `'${key}', ${instantKeys.includes(key) ? instant : column}`;
+  });
+  return sql.raw(`json_build_object(${entries.join()})`);
+}
+
 /** Executes `query` with keyset pagination on the `seq` column of `table`. */
 export async function fetchPage<Schema, Name extends keyof Schema, Row extends { seq: number }>(
   query: SelectQueryBuilder<Schema, Name, Row>,

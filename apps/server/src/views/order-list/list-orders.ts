@@ -6,15 +6,18 @@ import {
 } from '@coldchain/contract';
 import { parseOrderSearch } from '@coldchain/domain';
 import { sql } from 'kysely';
-import pick from 'lodash/pick';
 
 import type { ShipperContext } from '../../platform/context';
-import { fetchPage, mapPage } from '../../platform/database/rows';
+import { buildJsonObject, fetchPage, mapPage } from '../../platform/database/rows';
 import { listPredicates } from './order-predicates';
 import { getSearchRank, matchesSearch } from './search-expressions';
 
 /** Exceeds every `seq`, so that one number sorts by rank and then by `seq`, and serves as the cursor. */
 const RANK_WEIGHT = 10 ** 15;
+
+const ORDER_SUMMARY = buildJsonObject<OrderSummary>(ORDER_SUMMARY_FIELDS, {
+  instantKeys: ['windowStart', 'pickedUpAt', 'createdAt'],
+});
 
 export async function listOrders(
   { db, accountId }: ShipperContext,
@@ -23,7 +26,7 @@ export async function listOrders(
   const search = query.search ? parseOrderSearch(query.search) : undefined;
   const orders = db
     .selectFrom('orders')
-    .select(ORDER_SUMMARY_FIELDS)
+    .select(ORDER_SUMMARY.as('summary'))
     .where('accountId', '=', accountId)
     .where((builder) => builder.and(listPredicates(query)));
   const matches = search
@@ -37,5 +40,5 @@ export async function listOrders(
     { table: 'matches', direction: 'desc' },
     query,
   );
-  return mapPage(page, (row) => pick(row, ORDER_SUMMARY_FIELDS));
+  return mapPage(page, ({ summary }) => summary);
 }
