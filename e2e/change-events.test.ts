@@ -49,6 +49,24 @@ test('an edit is saved after another device deletes the address', async ({ page,
   await expect(getButton(page, /^Depot/)).toContainText('9 Canal Road');
 });
 
+test('a covered address book shows the entries that were added meanwhile', async ({
+  page,
+  stack,
+}) => {
+  const shipper = await signInShipper(stack);
+  const address = buildAddress(CITY_CODES.suzhou);
+  await shipper.api.createAddress({ body: { ...address, label: 'Depot' } });
+  await openConnected(page, shipper, '/addresses');
+  await getButton(page, /^Depot/).click();
+  const refetch = page.waitForResponse('**/v1/addresses');
+  await shipper.api.createAddress({ body: { ...address, label: 'Port' } });
+  await (await refetch).finished();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^(Depot|Port)/)).toHaveCount(2);
+});
+
 test('a company name changed on another device appears', async ({ page, stack }) => {
   const shipper = await signInShipper(stack);
   await openConnected(page, shipper, '/me');
