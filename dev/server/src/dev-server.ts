@@ -4,35 +4,26 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import noop from 'lodash/noop';
 
 import { registerCheckoutRoutes } from './control/checkout-routes';
-import { registerControlRoutes, type Simulators } from './control/control-routes';
-import { connectFleetCarrier } from './fleet/seed-fleet';
-import { SimulatedFleet } from './fleet/simulated-fleet';
-import { SimulatedOperations } from './fleet/simulated-operations';
+import { registerControlRoutes, type Controls } from './control/control-routes';
+import type { Panel } from './control/panel';
+import { createPanels } from './control/panels';
+import { connectSimulation } from './control/simulation';
 import { registerMapPage } from './map-page';
-import { createOperationsClient } from './scenarios';
 import { createStack, type Stack, type StackOptions } from './stack';
 import { openDatabaseStore, type StateStore } from './state-store';
 
 const TICK_INTERVAL_MS = 1000;
 
-async function connectSimulators(stack: Stack, store: StateStore): Promise<Simulators> {
-  return {
-    fleet: new SimulatedFleet(await connectFleetCarrier(stack, store), stack.clock, store),
-    operations: new SimulatedOperations(createOperationsClient(stack), stack.clock, store),
-  };
+async function connectControls(stack: Stack, store: StateStore): Promise<Controls> {
+  const simulation = await connectSimulation(stack, store);
+  return { simulation, panels: createPanels(simulation) };
 }
 
-async function runSimulation(
-  { fleet, operations }: Simulators,
-  signal: AbortSignal,
-): Promise<void> {
+async function runSimulation(panels: Panel[], signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
-    await fleet
-      .runTick()
-      .catch((error: Error) => console.warn(`Simulated fleet: ${error.message}`));
-    await operations
-      .runTick()
-      .catch((error: Error) => console.warn(`Simulated operations: ${error.message}`));
+    for (const { title, runTick } of panels) {
+      await runTick?.().catch((error: Error) => console.warn(`${title}: ${error.message}`));
+    }
     await sleep(TICK_INTERVAL_MS, undefined, { signal }).catch(noop);
   }
 }
@@ -45,18 +36,18 @@ export async function startDevServer(
   const store = await openDatabaseStore(options.databaseUrl);
   const stack = await createStack({ ...options, store });
 
-  const simulatorsReady = once(stack.server.http.server, 'listening').then(() =>
-    connectSimulators(stack, store),
+  const controlsReady = once(stack.server.http.server, 'listening').then(() =>
+    connectControls(stack, store),
   );
   registerCheckoutRoutes(stack);
   registerMapPage(stack);
-  registerControlRoutes(stack, simulatorsReady);
+  registerControlRoutes(stack, controlsReady);
 
-  const [simulators] = await Promise.all([simulatorsReady, stack.listen(address)]);
+  const [{ panels }] = await Promise.all([controlsReady, stack.listen(address)]);
   stack.server.worker.start();
 
   const shutdown = new AbortController();
-  const simulation = runSimulation(simulators, shutdown.signal);
+  const simulation = runSimulation(panels, shutdown.signal);
 
   async function close(): Promise<void> {
     shutdown.abort();

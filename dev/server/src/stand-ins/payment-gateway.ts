@@ -8,7 +8,7 @@ import type { StateStore } from '../state-store';
 
 const CHECKOUT_LIFETIME = 30 * MINUTE;
 
-interface LedgerEntry {
+export interface LedgerEntry {
   providerRef: string;
   orderId: string;
   amountFen: Fen;

@@ -1,0 +1,18 @@
+import type { Panel } from '../panel';
+import type { Simulation } from '../simulation';
+import { createClockPanel } from './clock';
+import { createInvoicesPanel } from './invoices';
+import { createPaymentsPanel } from './payments';
+import { createSmsPanel } from './sms';
+import { createTripsPanel } from './trips';
+
+/** In the order of the page. */
+export function createPanels(simulation: Simulation): Panel[] {
+  return [
+    createSmsPanel(simulation),
+    createClockPanel(simulation),
+    createTripsPanel(simulation),
+    createPaymentsPanel(simulation),
+    createInvoicesPanel(simulation),
+  ];
+}

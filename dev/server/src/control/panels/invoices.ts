@@ -1,0 +1,24 @@
+import type { Panel } from '../panel';
+import type { Simulation } from '../simulation';
+
+export function createInvoicesPanel({ operations }: Simulation): Panel {
+  return {
+    title: 'Invoices',
+    hint: 'Simulated operations answer each request after a few seconds.',
+    listRows() {
+      const { isRejectingInvoices } = operations.getState();
+      const toggle = {
+        label: 'Reject invoices',
+        action: 'reject-invoices',
+        body: { isRejectingInvoices: !isRejectingInvoices },
+        isPressed: isRejectingInvoices,
+      };
+      return [{ buttons: [toggle] }];
+    },
+    actions: {
+      'reject-invoices': ({ isRejectingInvoices }: { isRejectingInvoices: boolean }) =>
+        operations.setRejectingInvoices(isRejectingInvoices),
+    },
+    runTick: () => operations.runTick(),
+  };
+}
