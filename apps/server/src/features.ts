@@ -10,7 +10,12 @@ import {
   createQuotesFeature,
   frequentRoutesFeature,
 } from './modules/booking';
-import { createCarriersFeature, matchingFeature, receiptsFeature } from './modules/dispatch';
+import {
+  createCarrierEventsFeature,
+  createCarriersFeature,
+  matchingFeature,
+  receiptsFeature,
+} from './modules/dispatch';
 import { createAccountsFeature } from './modules/identity';
 import {
   alertsFeature,
@@ -52,7 +57,12 @@ export function createFeatures(context: Context): Feature[] {
       createPlacesFeature(maps),
       createQuotesFeature(quotes),
     ],
-    dispatch: [createCarriersFeature(context), matchingFeature, receiptsFeature],
+    dispatch: [
+      createCarrierEventsFeature(),
+      createCarriersFeature(context),
+      matchingFeature,
+      receiptsFeature,
+    ],
     monitoring: [
       alertsFeature,
       detectionFeature,

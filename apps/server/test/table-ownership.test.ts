@@ -19,6 +19,7 @@ const TABLES_BY_OWNER = {
 
   dispatch: [
     'assignments',
+    'carrierEvents',
     'carrierKeys',
     'carriers',
     'handlingEvents',

@@ -62,6 +62,9 @@ export function defineText(maxLength: number): Joi.StringSchema {
   return stringField.trim().max(maxLength).pattern(SINGLE_LINE_PATTERN, 'single-line text');
 }
 
+export const MAX_REASON_LENGTH = 200;
+export const reasonField = defineText(MAX_REASON_LENGTH);
+
 export const DEFAULT_PAGE_SIZE = 20;
 
 export const pageQueryFields = {

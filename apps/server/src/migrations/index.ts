@@ -31,6 +31,7 @@ import { ASSIGNMENTS_AND_EVENTS } from './0031-assignments';
 import { LEDGER } from './0032-ledger';
 import { CHANGE_EVENTS } from './0033-change-events';
 import { AUDIT_LOG } from './0034-audit-log';
+import { CARRIER_EVENTS } from './0035-carrier-events';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -67,4 +68,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0032-ledger': LEDGER,
   '0033-change-events': CHANGE_EVENTS,
   '0034-audit-log': AUDIT_LOG,
+  '0035-carrier-events': CARRIER_EVENTS,
 };

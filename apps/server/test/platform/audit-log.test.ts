@@ -10,6 +10,7 @@ import { upgradeTest } from '../support/released-database';
 const AUDIT_EXEMPT_TABLES = [
   'audit_entries',
   // Queues, counters, caches and secrets.
+  'carrier_events',
   'daily_counts',
   'hash_keys',
   'jobs',

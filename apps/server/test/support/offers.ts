@@ -9,6 +9,12 @@ import { matchingTasks } from '../../src/modules/dispatch/matching/tasks';
 export const listOffers = async ({ api }) =>
   (await api.listOffers({ query: { limit: 100 } })).items;
 
+/** Lists all events, or those of `type`. */
+export async function listCarrierEvents({ api }, type) {
+  const { items } = await api.listCarrierEvents({ query: { limit: 100 } });
+  return items.filter((event) => !type || event.type === type);
+}
+
 export const toOfferParams = (offer) => ({ params: { offerId: offer.id } });
 
 export function runMatchingJob(stack, kind) {

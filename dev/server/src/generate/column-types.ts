@@ -5,6 +5,8 @@ export const COLUMN_TYPES: Record<string, string> = {
   'alerts.kind': 'AlertKind',
   'allocations.kind': 'AllocationKind',
   'assignments.end_reason': "'unloaded' | 'cancelled' | null",
+  'carrier_events.details': "CarrierEvent['details']",
+  'carrier_events.type': "CarrierEvent['type']",
   'config_versions.sections': 'Partial<PlatformConfig>',
   'coupons.source': "'welcome' | 'promo'",
   'handling_events.kind': 'HandlingKind',
@@ -38,7 +40,7 @@ export const COLUMN_TYPES: Record<string, string> = {
 
 /** The types that `COLUMN_TYPES` names, by the package that exports them. */
 export const TYPE_NAMES_BY_PACKAGE = {
-  '@coldchain/contract': ['Message', 'MessageType', 'Order', 'Payment'],
+  '@coldchain/contract': ['CarrierEvent', 'Message', 'MessageType', 'Order', 'Payment'],
   '@coldchain/domain': [
     'Address',
     'AlertKind',

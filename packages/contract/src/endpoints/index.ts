@@ -8,6 +8,7 @@ import { frequentRouteEndpoints } from './booking/frequent-routes';
 import { orderEndpoints } from './booking/orders';
 import { placeEndpoints } from './booking/places';
 import { quoteEndpoints } from './booking/quotes';
+import { carrierEventEndpoints } from './dispatch/carrier-events';
 import { carrierEndpoints } from './dispatch/carriers';
 import { offerEndpoints } from './dispatch/offers';
 import { receiptEndpoints } from './dispatch/receipts';
@@ -35,6 +36,7 @@ export const ENDPOINTS = {
   ...alertSettingsEndpoints,
   ...arrivalEndpoints,
   ...carrierEndpoints,
+  ...carrierEventEndpoints,
   ...configEndpoints,
   ...couponEndpoints,
   ...frequentRouteEndpoints,

@@ -1,3 +1,5 @@
+export { createCarrierEventsFeature } from './carrier-events/feature';
+export { publishCarrierEvents } from './carrier-events/publish-carrier-events';
 export { createCarriersFeature } from './carriers/feature';
 export { eraseDispatchData } from './erase-account';
 export { matchingFeature } from './matching/feature';

@@ -10,6 +10,7 @@ import {
   idField,
   instantField,
   pageQueryFields,
+  reasonField,
   stringField,
 } from '../../fields';
 import {
@@ -233,7 +234,7 @@ const operationsEndpoints = {
     path: '/v1/operations/invoices/:invoiceId/reject',
     access: 'operations',
     params: invoiceParamsSchema,
-    body: defineObject({ reason: defineText(200).description('Shown to the shipper') }),
+    body: defineObject({ reason: reasonField.description('Shown to the shipper') }),
     reply: invoiceSchema,
   },
 } as const;

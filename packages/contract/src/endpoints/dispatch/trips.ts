@@ -8,7 +8,14 @@ import {
   pageQueryFields,
   stringField,
 } from '../../fields';
-import { allowMissing, allowNull, defineList, defineObject, type Infer } from '../../schema';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../../schema';
 import {
   goodsFields,
   orderParamsSchema,
@@ -40,12 +47,22 @@ export const tripFields = {
   warehouseDelivery: pricingFields.warehouseDelivery,
   pickup: namedAddressSchema,
   stops: defineList(stopSchema),
+  pickedUpAt: allowNull(instantField),
+  unloadedAt: allowNull(instantField),
   updatedAt: instantField,
 };
 
 /** An accepted order as its carrier sees it. */
 export const tripSchema = defineObject(tripFields);
 export type Trip = Infer<typeof tripSchema>;
+
+const tripQuerySchema = defineObject({
+  ...pageQueryFields,
+  state: allowMissing(defineEnum(['active', 'finished'])).description(
+    '`active` (the default): not yet unloaded, oldest first. `finished`: unloaded or cancelled, newest first.',
+  ),
+});
+export type TripQuery = Infer<typeof tripQuerySchema>;
 
 const stepReportSchema = allowMissing(
   defineObject({
@@ -57,11 +74,11 @@ const stepReportSchema = allowMissing(
 
 export const tripEndpoints = {
   listTrips: {
-    summary: "List the carrier's orders that are accepted and not yet unloaded",
+    summary: "List the carrier's accepted orders",
     method: 'GET',
     path: '/v1/carrier/orders',
     access: 'carrier',
-    query: defineObject(pageQueryFields),
+    query: tripQuerySchema,
     reply: definePage(tripSchema),
   },
   getTrip: {

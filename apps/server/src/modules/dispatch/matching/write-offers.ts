@@ -18,8 +18,25 @@ import {
   scheduleVacancyJobs,
   type OrderRow,
 } from '../../booking';
+import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
 import { lockVehicles, saveVacancies, type VehicleState } from './vacancies';
+
+function publishOfferEvents(
+  transaction: Context,
+  type: 'offer_created' | 'offer_closed',
+  offers: OfferRow[],
+): Promise<void> {
+  return publishCarrierEvents(
+    transaction,
+    offers.map(({ id: offerId, orderId, carrierId, vehicleId }) => ({
+      type,
+      orderId,
+      carrierId,
+      details: { offerId, vehicleId },
+    })),
+  );
+}
 
 async function insertOffers(
   transaction: Context,
@@ -66,7 +83,10 @@ export async function createOffers(
 
   for (const { offerAccountIds } of eligible) offerAccountIds.push(order.accountId);
   await saveVacancies(transaction, vehicles);
-  return insertOffers(transaction, order, eligible);
+
+  const offers = await insertOffers(transaction, order, eligible);
+  await publishOfferEvents(transaction, 'offer_created', offers);
+  return offers;
 }
 
 /** Closes those open offers of `order` that match `predicate`. */
@@ -82,7 +102,11 @@ export async function closeOffers(
     .where('orderId', '=', order.id)
     .where(IS_OPEN_OFFER)
     .where(predicate)
-    .returning('vehicleId')
+    .returningAll()
     .execute();
+  // A carrier knows its own answers.
+  if (state === 'expired' || state === 'withdrawn') {
+    await publishOfferEvents(transaction, 'offer_closed', offers);
+  }
   await scheduleVacancyJobs(transaction, order, map(offers, 'vehicleId'));
 }

@@ -8,6 +8,7 @@ import { canShareVehicle } from '@coldchain/domain';
 import type { Context } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
 import { transitionOrder, type OrderRow } from '../../booking';
+import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
 import type { VehicleRow } from '../carriers/tables';
 import { lockVehicles } from '../matching/vacancies';
 
@@ -77,10 +78,16 @@ export async function endAssignment(
 ): Promise<void> {
   const endedAt = order.timeline.findLast(({ status }) => status === endReason)?.at;
 
-  await transaction.db
+  const assignment = await transaction.db
     .updateTable('assignments')
     .set({ endedAt, endReason })
     .where('orderId', '=', order.id)
     .where('endedAt', 'is', null)
-    .execute();
+    .returning('vehicleId')
+    .executeTakeFirst();
+  if (assignment && endReason === 'cancelled') {
+    await publishCarrierEvents(transaction, [
+      { type: 'order_cancelled', orderId: order.id, details: assignment },
+    ]);
+  }
 }

@@ -1,9 +1,13 @@
-import { tripFields, type Page, type PageQuery, type Trip } from '@coldchain/contract';
+import { tripFields, type Page, type Trip, type TripQuery } from '@coldchain/contract';
 import { computeOfferedFen } from '@coldchain/domain';
+import { sql } from 'kysely';
 
 import type { CarrierContext } from '../../../platform/context';
 import { fetchPage, mapPage, pickFields } from '../../../platform/database/rows';
 import { createOrderNotFoundError, getOrderRow, IS_ASSIGNED, type OrderRow } from '../../booking';
+
+/** Literal values let the planner use the partial index. */
+const IS_FINISHED = sql<boolean>`orders.status in ('unloaded', 'settled', 'cancelled')`;
 
 export function toTrip(order: OrderRow): Trip {
   return pickFields({ ...order, offeredFen: computeOfferedFen(order.priceLines) }, tripFields);
@@ -22,12 +26,13 @@ export async function getTrip(context: CarrierContext, orderId: string): Promise
 
 export async function listTrips(
   { db, carrierId }: CarrierContext,
-  pageQuery: PageQuery,
+  { state, ...pageQuery }: TripQuery,
 ): Promise<Page<Trip>> {
   const query = db
     .selectFrom('orders')
     .selectAll()
     .where('carrierId', '=', carrierId)
-    .where(IS_ASSIGNED);
-  return mapPage(await fetchPage(query, { table: 'orders', direction: 'asc' }, pageQuery), toTrip);
+    .where(state === 'finished' ? IS_FINISHED : IS_ASSIGNED);
+  const direction = state === 'finished' ? 'desc' : 'asc';
+  return mapPage(await fetchPage(query, { table: 'orders', direction }, pageQuery), toTrip);
 }

@@ -6,6 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
 import { flagExceptions, publishOrderChange } from '../../booking';
+import { publishCarrierEvents } from '../../dispatch';
 import { sendMessages, type OutgoingMessage } from '../../notifications';
 import { scheduleAlertSms } from '../alert-delivery/recipients';
 
@@ -45,6 +46,14 @@ export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): P
     transaction,
     map(orders, 'accountId'),
     addMs(transaction.clock.now(), ACKNOWLEDGEMENT_TIMEOUT),
+  );
+  await publishCarrierEvents(
+    transaction,
+    alerts.map(({ order, alert }) => ({
+      type: 'temperature_alert',
+      orderId: order.id,
+      details: { alert },
+    })),
   );
   await sendMessages(
     transaction,

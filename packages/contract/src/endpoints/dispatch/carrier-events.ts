@@ -1,0 +1,37 @@
+import type { EndpointTable } from '../../endpoint';
+import { booleanField, idField, instantField, numberField, pageQueryFields } from '../../fields';
+import { allowMissing, defineEnum, defineList, defineObject, type Infer } from '../../schema';
+import { alertSchema } from '../monitoring/alerts';
+
+export const carrierEventFields = {
+  seq: numberField.description('Increases along the feed, with gaps'),
+  type: defineEnum(['offer_created', 'offer_closed', 'order_cancelled', 'temperature_alert']),
+  orderId: idField,
+  createdAt: instantField,
+  details: defineObject({
+    offerId: allowMissing(idField),
+    vehicleId: allowMissing(idField),
+    alert: allowMissing(alertSchema),
+  }),
+};
+
+const carrierEventSchema = defineObject(carrierEventFields);
+export type CarrierEvent = Infer<typeof carrierEventSchema>;
+
+const carrierFeedSchema = defineObject({
+  items: defineList(carrierEventSchema),
+  nextCursor: numberField.description('Where to resume, also at the end of the feed'),
+  hasMore: booleanField.description('Whether to read again without waiting'),
+});
+export type CarrierFeed = Infer<typeof carrierFeedSchema>;
+
+export const carrierEventEndpoints = {
+  listCarrierEvents: {
+    summary: "List what happened to the carrier's offers and orders after a cursor, oldest first",
+    method: 'GET',
+    path: '/v1/carrier/events',
+    access: 'carrier',
+    query: defineObject(pageQueryFields),
+    reply: carrierFeedSchema,
+  },
+} as const satisfies EndpointTable;
