@@ -12,7 +12,7 @@ import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 import { expect } from 'vitest';
 
-import { expectErrorCode, test } from '../support/fixtures';
+import { expectErrorCode, isolatedTest as test } from '../support/fixtures';
 import { createFreeShipment } from '../support/paperwork';
 
 async function listInvoiceableIds({ api }, month = '2027-01') {

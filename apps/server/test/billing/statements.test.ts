@@ -11,7 +11,7 @@ import {
 import { HOUR } from '@coldchain/domain';
 import { expect } from 'vitest';
 
-import { test } from '../support/fixtures';
+import { isolatedTest as test } from '../support/fixtures';
 import { createFreeShipment, readWorkbook } from '../support/paperwork';
 
 function getTotals({ api }, month = '2027-01') {

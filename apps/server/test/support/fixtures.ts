@@ -34,21 +34,28 @@ export async function startStack(options = {}) {
   return stack;
 }
 
+async function provideStack(use, options) {
+  const stack = await createScratchStack({ getBaseTimeMs, ...options });
+  const violations = watchReplySchemas(stack.server.http);
+  await stack.listen();
+
+  await use(stack);
+
+  await stack.close();
+  expect(violations).toEqual([]);
+}
+
 /** Each test gets its own listening server and an empty database. Jobs run only when the test runs them. */
 export const test = baseTest.extend({
   reusedDatabase,
-
-  async stack({ reusedDatabase }, use) {
-    const stack = await createScratchStack({ getBaseTimeMs, reusedDatabase });
-    const violations = watchReplySchemas(stack.server.http);
-    await stack.listen();
-
-    await use(stack);
-
-    await stack.close();
-    expect(violations).toEqual([]);
-  },
+  stack: ({ reusedDatabase }, use) => provideStack(use, { reusedDatabase }),
 });
+
+/**
+ * Like `test`, on a new database. For a test that changes the schema or inserts thousands of rows: a
+ * reused database has the statistics of emptied tables, which make foreign key checks quadratic.
+ */
+export const isolatedTest = baseTest.extend({ stack: ({}, use) => provideStack(use) });
 
 /** The tests of one file share a stack, so each must use its own shippers and phone numbers. */
 export const sharedStackTest = baseTest.extend({
