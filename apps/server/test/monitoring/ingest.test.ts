@@ -14,7 +14,7 @@ import times from 'lodash/times';
 import { expect } from 'vitest';
 
 import { holdLocks, queryRows, waitForBlockedQueries } from '../support/database';
-import { START_TIME, test } from '../support/fixtures';
+import { isolatedTest, START_TIME, test } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
 import { getConditions, ingestReadings } from '../support/temperature';
 
@@ -71,7 +71,7 @@ test('a row measured over six hours after unloading is rejected', async ({ stack
   expect(rejected).toEqual([{ index: 1, code: 'trip_ended' }]);
 });
 
-test('a row for a month that was detached meanwhile is rejected alone', async ({ stack }) => {
+isolatedTest('a row for a month that was detached is rejected alone', async ({ stack }) => {
   await stack.clock.setTime('2031-05-31T23:59:00.000Z');
   const shipment = await createShipmentInTransit(stack);
   await ingestReadings(shipment, [[0, -20]]);
