@@ -30,6 +30,7 @@ export * from './common/money';
 export * from './common/time';
 export * from './common/typed-input';
 export * from './config/platform-config';
+export * from './dispatch/assignment-end';
 export * from './dispatch/handling-events';
 export * from './dispatch/limits';
 export * from './dispatch/ranking';

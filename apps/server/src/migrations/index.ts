@@ -32,6 +32,7 @@ import { LEDGER } from './0032-ledger';
 import { CHANGE_EVENTS } from './0033-change-events';
 import { AUDIT_LOG } from './0034-audit-log';
 import { CARRIER_EVENTS } from './0035-carrier-events';
+import { MISSED_PICKUPS } from './0036-missed-pickups';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -69,4 +70,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0033-change-events': CHANGE_EVENTS,
   '0034-audit-log': AUDIT_LOG,
   '0035-carrier-events': CARRIER_EVENTS,
+  '0036-missed-pickups': MISSED_PICKUPS,
 };
