@@ -46,7 +46,18 @@ const TABLES_BY_OWNER = {
     'trackingLinks',
   ],
 
-  billing: ['allocations', 'charges', 'invoices', 'invoiceTitles', 'payments', 'refunds'],
+  billing: [
+    'allocations',
+    'charges',
+    'claimEvents',
+    'claimEvidence',
+    'claimPhotos',
+    'claims',
+    'invoices',
+    'invoiceTitles',
+    'payments',
+    'refunds',
+  ],
 };
 
 const SOURCE_URL = new URL('../src/', import.meta.url);

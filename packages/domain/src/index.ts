@@ -1,3 +1,5 @@
+export * from './billing/claim-rules';
+export * from './billing/claim-state';
 export * from './billing/invoice-state';
 export * from './billing/month';
 export * from './billing/payment-rules';

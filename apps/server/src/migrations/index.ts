@@ -33,6 +33,7 @@ import { CHANGE_EVENTS } from './0033-change-events';
 import { AUDIT_LOG } from './0034-audit-log';
 import { CARRIER_EVENTS } from './0035-carrier-events';
 import { MISSED_PICKUPS } from './0036-missed-pickups';
+import { CLAIMS } from './0040-claims';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -71,4 +72,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0034-audit-log': AUDIT_LOG,
   '0035-carrier-events': CARRIER_EVENTS,
   '0036-missed-pickups': MISSED_PICKUPS,
+  '0040-claims': CLAIMS,
 };

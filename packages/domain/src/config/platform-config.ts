@@ -1,3 +1,4 @@
+import type { ClaimsConfig } from '../billing/claim-rules';
 import type { Market } from '../booking/places/place';
 import type { Campaign } from '../booking/pricing/coupons';
 import type { Rates } from '../booking/pricing/quote';
@@ -18,6 +19,7 @@ interface Operator {
 export interface PlatformConfig {
   campaign: Campaign;
   rates: Rates;
+  claims: ClaimsConfig;
   /** The consolidated line's cities, by code. */
   coverage: { pickupCities: string[]; deliveryCities: string[] };
   markets: Market[];

@@ -1,5 +1,6 @@
 export { addressesFeature } from './addresses/feature';
 export { configFeature } from './config/feature';
+export { getConfig } from './config/platform-config';
 export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';

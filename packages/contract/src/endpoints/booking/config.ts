@@ -60,6 +60,12 @@ const ratesSchema = defineObject({
   warehouseDeliveryFen: fenField,
 });
 
+const claimsSchema = defineObject({
+  windowDays: countField.min(1).max(365),
+  overdueHours: countField.min(1).max(720),
+  freightMultiple: numberField.min(1).max(100),
+});
+
 const coverageSchema = defineObject({
   pickupCities: defineList(cityCodeField).unique(),
   deliveryCities: defineList(cityCodeField).unique(),
@@ -90,6 +96,7 @@ const operatorSchema = defineObject({
 export const platformConfigSchema: Schema<PlatformConfig> = defineObject({
   campaign: campaignSchema,
   rates: ratesSchema,
+  claims: claimsSchema,
   coverage: coverageSchema,
   markets: marketsSchema,
   operator: allowNull(operatorSchema),
@@ -98,6 +105,7 @@ export const platformConfigSchema: Schema<PlatformConfig> = defineObject({
 const configOverrideSchema = defineObject({
   campaign: allowMissing(allowNull(campaignSchema)),
   rates: allowMissing(allowNull(ratesSchema)),
+  claims: allowMissing(allowNull(claimsSchema)),
   coverage: allowMissing(allowNull(coverageSchema)),
   markets: allowMissing(allowNull(marketsSchema)),
   operator: allowMissing(allowNull(operatorSchema)),

@@ -1,0 +1,117 @@
+import max from 'lodash/max';
+import sumBy from 'lodash/sumBy';
+
+import { isOnBoard, type OrderStatus } from '../booking/orders/order-status';
+import type { PriceLine } from '../booking/pricing/quote';
+import { computeOfferedFen } from '../booking/pricing/raises';
+import { multiplyToFen, type Fen } from '../common/money';
+import { addMs, DAY, HOUR, SECOND, type Instant } from '../common/time';
+import type { HandlingEvent } from '../dispatch/handling-events';
+import { HANDLING_DURATION } from '../dispatch/schedule';
+import { isClaimOpen, type ClaimState } from './claim-state';
+
+export const MAX_CLAIMS_PER_ORDER = 5;
+
+export interface ClaimsConfig {
+  /** For how long after the end of its trip an order can get a claim. */
+  windowDays: number;
+  /** By how much a trip must exceed its planned duration to be overdue. */
+  overdueHours: number;
+  /** Without a declared value, the limit is this multiple of the freight. */
+  freightMultiple: number;
+}
+
+interface PlannedTrip {
+  status: OrderStatus;
+  pickedUpAt: Instant | null;
+  durationSec: number;
+  stops: { unloadedAt: Instant | null }[];
+}
+
+interface LimitBasis {
+  declaredValueFen: Fen | null;
+  priceLines: PriceLine[];
+  claimFreightMultiple: number;
+}
+
+interface ClaimedTrip extends PlannedTrip {
+  unloadedAt: Instant | null;
+  receiptCount: number;
+  timeline: { status: OrderStatus; at: Instant }[];
+  lateSteps?: HandlingEvent[];
+}
+
+interface EarlierClaim {
+  state: ClaimState;
+  compensationFen: Fen;
+}
+
+export const CLAIM_PROBLEMS = [
+  'claim_open',
+  'not_delivered',
+  'window_closed',
+  'limit_used',
+  'too_many_claims',
+] as const;
+export type ClaimProblem = (typeof CLAIM_PROBLEMS)[number];
+
+/** The planned duration counts from the pickup: the driving time, and the handling at each stop. */
+export function isDeliveryOverdue(
+  { status, pickedUpAt, durationSec, stops }: PlannedTrip,
+  { overdueHours }: Pick<ClaimsConfig, 'overdueHours'>,
+  now: Instant,
+): boolean {
+  if (!isOnBoard(status) || pickedUpAt === null) return false;
+
+  const plannedMs = durationSec * SECOND + stops.length * HANDLING_DURATION;
+  return addMs(pickedUpAt, plannedMs + overdueHours * HOUR) <= now;
+}
+
+/** The most that all claims of one order can be compensated. */
+export function computeClaimLimitFen(order: LimitBasis): Fen {
+  const { declaredValueFen, priceLines, claimFreightMultiple } = order;
+  if (declaredValueFen) return declaredValueFen;
+  return multiplyToFen(computeOfferedFen(priceLines), claimFreightMultiple);
+}
+
+export function computeRemainingLimitFen(order: LimitBasis, claims: readonly EarlierClaim[]): Fen {
+  return Math.max(0, computeClaimLimitFen(order) - sumBy(claims, 'compensationFen'));
+}
+
+/** When the end was reported, so that a backdated unloading does not shorten the claim window. */
+function getTripEndReportedAt(trip: ClaimedTrip): Instant | undefined {
+  const { pickedUpAt, unloadedAt, timeline, lateSteps = [] } = trip;
+  if (pickedUpAt === null) return undefined;
+  if (unloadedAt === null) return timeline.find(({ status }) => status === 'cancelled')?.at;
+  return max([unloadedAt, ...lateSteps.map(({ recordedAt }) => recordedAt)]);
+}
+
+/** Null unless the goods were picked up and the trip has ended. */
+export function getClaimDeadline(trip: ClaimedTrip, { windowDays }: ClaimsConfig): Instant | null {
+  const endedAt = getTripEndReportedAt(trip);
+  return endedAt ? addMs(endedAt, windowDays * DAY) : null;
+}
+
+/** During a trip, the window opens with the first unloading or receipt, or when it is overdue. */
+export function isClaimWindowOpen(trip: ClaimedTrip, config: ClaimsConfig, now: Instant): boolean {
+  const deadline = getClaimDeadline(trip, config);
+  if (deadline) return now <= deadline;
+
+  const hasDelivery = trip.receiptCount > 0 || trip.stops.some(({ unloadedAt }) => unloadedAt);
+  return hasDelivery || isDeliveryOverdue(trip, config, now);
+}
+
+/** Why `order` cannot get a further claim at `now`, or null if it can. */
+export function findClaimProblem(
+  order: ClaimedTrip & LimitBasis,
+  claims: readonly EarlierClaim[],
+  config: ClaimsConfig,
+  now: Instant,
+): ClaimProblem | null {
+  if (claims.some(isClaimOpen)) return 'claim_open';
+  if (!isClaimWindowOpen(order, config, now)) {
+    return getClaimDeadline(order, config) ? 'window_closed' : 'not_delivered';
+  }
+  if (computeRemainingLimitFen(order, claims) === 0) return 'limit_used';
+  return claims.length >= MAX_CLAIMS_PER_ORDER ? 'too_many_claims' : null;
+}
