@@ -14,6 +14,7 @@ import {
   createCarrierEventsFeature,
   createCarriersFeature,
   matchingFeature,
+  paperReceiptsFeature,
   receiptsFeature,
 } from './modules/dispatch';
 import { createAccountsFeature } from './modules/identity';
@@ -61,6 +62,7 @@ export function createFeatures(context: Context): Feature[] {
       createCarrierEventsFeature(),
       createCarriersFeature(context),
       matchingFeature,
+      paperReceiptsFeature,
       receiptsFeature,
     ],
     monitoring: [

@@ -14,6 +14,7 @@ export * from './endpoints/booking/quotes';
 export * from './endpoints/dispatch/carrier-events';
 export * from './endpoints/dispatch/carriers';
 export * from './endpoints/dispatch/offers';
+export * from './endpoints/dispatch/paper-receipts';
 export * from './endpoints/dispatch/receipts';
 export * from './endpoints/dispatch/trips';
 export * from './endpoints/identity/accounts';

@@ -36,6 +36,7 @@ export * from './dispatch/assignment-end';
 export * from './dispatch/handling-events';
 export * from './dispatch/limits';
 export * from './dispatch/ranking';
+export * from './dispatch/receipt-outcome';
 export * from './dispatch/schedule';
 export * from './dispatch/vacancy';
 export * from './identity/language';

@@ -6,5 +6,6 @@ export * from './charts/sensor-colors';
 export * from './charts/time-ticks';
 export * from './formatter';
 export * from './late-steps';
+export * from './receipt-outcomes';
 export * from './record-terms';
 export * from './terms';

@@ -4,6 +4,7 @@ import {
   createUnloadedShipment,
   reportReadings,
   signInShipper,
+  uploadReceipt,
 } from '@coldchain/dev-server';
 import { ATTENTION_FILTERS, HOUR } from '@coldchain/domain';
 import map from 'lodash/map';
@@ -19,6 +20,8 @@ async function createProblemOrders(stack) {
     [0, -12],
     [11, -12],
   ]);
+  const shortShipment = await createUnloadedShipment(stack, { shipper });
+  await uploadReceipt(shortShipment, { outcome: 'short' });
   const { order: unpaid } = await createUnloadedShipment(stack, { shipper });
   const unmatched = await bookOrder(stack, shipper);
   await stack.advanceTime(2 * HOUR);
@@ -26,7 +29,12 @@ async function createProblemOrders(stack) {
 
   return {
     api: shipper.api,
-    orderIds: { alerts: warmShipment.order.id, unmatched: unmatched.id, unpaid: unpaid.id },
+    orderIds: {
+      alerts: warmShipment.order.id,
+      unmatched: unmatched.id,
+      deliveryExceptions: shortShipment.order.id,
+      unpaid: unpaid.id,
+    },
   };
 }
 
@@ -35,7 +43,7 @@ test('the overview counts the orders that need attention', async ({ stack }) => 
 
   const { counts } = await api.getOrderOverview();
 
-  expect(counts).toEqual({ active: 4, alerts: 1, unmatched: 1, unpaid: 1 });
+  expect(counts).toEqual({ active: 5, alerts: 1, unmatched: 1, deliveryExceptions: 1, unpaid: 2 });
 });
 
 test('the overview lists three active orders, problems first', async ({ stack }) => {
@@ -43,7 +51,11 @@ test('the overview lists three active orders, problems first', async ({ stack })
 
   const { activeOrders } = await api.getOrderOverview();
 
-  expect(map(activeOrders, 'id')).toEqual([orderIds.alerts, orderIds.unmatched, orderIds.unpaid]);
+  expect(map(activeOrders, 'id')).toEqual([
+    orderIds.alerts,
+    orderIds.unmatched,
+    orderIds.deliveryExceptions,
+  ]);
 });
 
 test('the overview says which of its orders has an open alert', async ({ stack }) => {
@@ -68,7 +80,8 @@ test('each attention filter lists only its orders', async ({ stack }) => {
 
   for (const filter of ATTENTION_FILTERS) {
     const { items } = await api.listOrders({ query: { filter } });
-    expect(map(items, 'id'), filter).toEqual([orderIds[filter]]);
+    const otherIds = filter === 'unpaid' ? [orderIds.deliveryExceptions] : [];
+    expect(map(items, 'id'), filter).toEqual([orderIds[filter], ...otherIds]);
   }
 });
 
@@ -77,7 +90,7 @@ test("the overview excludes another shipper's orders", async ({ stack }) => {
   const { api } = await signInShipper(stack);
 
   expect(await api.getOrderOverview()).toEqual({
-    counts: { active: 0, alerts: 0, unmatched: 0, unpaid: 0 },
+    counts: { active: 0, alerts: 0, unmatched: 0, deliveryExceptions: 0, unpaid: 0 },
     activeOrders: [],
   });
 });

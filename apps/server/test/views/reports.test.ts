@@ -281,7 +281,7 @@ describe('the receipt PDF', () => {
 
     const text = await readPdfText(pdf);
     expect(text).toContain(`Order ${order.number}`);
-    expect(text).toContain('Exception notes 12 cartons damaged');
+    expect(text).toContain('Exception noted: 12 cartons damaged');
     expect(text).toContain('Reference PO-12 Stop 2 Nanjing · 冷链物流园 1 号库');
     expect(text).toContain('Signed by 收货仓管 Signed at 2027-01-08 10:00');
     expect(pdf.includes('/DCTDecode')).toBe(true);

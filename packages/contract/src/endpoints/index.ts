@@ -11,6 +11,7 @@ import { quoteEndpoints } from './booking/quotes';
 import { carrierEventEndpoints } from './dispatch/carrier-events';
 import { carrierEndpoints } from './dispatch/carriers';
 import { offerEndpoints } from './dispatch/offers';
+import { paperReceiptEndpoints } from './dispatch/paper-receipts';
 import { receiptEndpoints } from './dispatch/receipts';
 import { tripEndpoints } from './dispatch/trips';
 import { accountEndpoints } from './identity/accounts';
@@ -45,6 +46,7 @@ export const ENDPOINTS = {
   ...offerEndpoints,
   ...orderEndpoints,
   ...orderListEndpoints,
+  ...paperReceiptEndpoints,
   ...paymentEndpoints,
   ...placeEndpoints,
   ...quoteEndpoints,

@@ -12,6 +12,8 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   unmatched: 'matching',
   temperature_alert: 'temperature',
   unloaded: 'unloading',
+  delivery_exception: null,
+  paper_receipt_mailed: 'unloading',
   invoice_issued: 'invoices',
   invoice_rejected: 'invoices',
   refunded: null,
@@ -46,7 +48,8 @@ export function getNotificationId({
 
 /**
  * Selects which of `messages`, given in `seq` order, get a notification each. Urgent messages take
- * precedence, then newer ones. `overflowCount` is the number left for a summary notification.
+ * precedence, then delivery exceptions, then newer ones. `overflowCount` is the number left for a
+ * summary notification.
  */
 export function selectMessagesToNotify<Message extends NotifiableMessage>(
   messages: readonly Message[],
@@ -54,7 +57,12 @@ export function selectMessagesToNotify<Message extends NotifiableMessage>(
   const notifiableMessages = messages.filter(({ muted, readAt }) => !muted && readAt === null);
   // `keyBy` keeps the last message for each key.
   const candidates = Object.values(keyBy(notifiableMessages, getNotificationId));
-  const selected = sortBy(candidates, isUrgentMessage, 'seq').slice(-MAX_NOTIFICATIONS_PER_BATCH);
+  const selected = sortBy(
+    candidates,
+    isUrgentMessage,
+    ({ type }) => type === 'delivery_exception',
+    'seq',
+  ).slice(-MAX_NOTIFICATIONS_PER_BATCH);
 
   return {
     selectedMessages: sortBy(selected, 'seq'),

@@ -1,6 +1,7 @@
 import { ATTENTION_FILTERS, type AttentionFilter } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import PackageX from 'lucide-react-native/icons/package-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ import { useHomeStrings } from './strings';
 const APPEARANCES = {
   alerts: { tone: 'danger', icon: TriangleAlert },
   unmatched: { tone: 'warning', icon: Hourglass },
+  deliveryExceptions: { tone: 'danger', icon: PackageX },
   unpaid: { tone: 'warning', icon: Wallet },
 } as const;
 

@@ -24,6 +24,7 @@ function buildOverview(orders: CachedOrder[]): OrderOverview {
   const lists = {
     alerts: listSummaries('alerts'),
     unmatched: listSummaries('unmatched'),
+    deliveryExceptions: listSummaries('deliveryExceptions'),
     unpaid: listSummaries('unpaid'),
     active: listSummaries('active'),
   };

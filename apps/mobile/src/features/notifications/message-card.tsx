@@ -4,8 +4,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
+import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import PackageX from 'lucide-react-native/icons/package-x';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -26,7 +28,9 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   matched: { icon: Truck, color: 'primary' },
   unmatched: { icon: Clock, color: 'warning' },
   temperature_alert: { icon: Thermometer, color: 'danger' },
-  unloaded: { icon: PackageCheck, color: 'success' },
+  unloaded: { icon: PackageOpen, color: 'primary' },
+  delivery_exception: { icon: PackageX, color: 'danger' },
+  paper_receipt_mailed: { icon: Mail, color: 'primary' },
   invoice_issued: { icon: FileCheck, color: 'success' },
   invoice_rejected: { icon: FileX, color: 'warning' },
   refunded: { icon: Undo2, color: 'primary' },

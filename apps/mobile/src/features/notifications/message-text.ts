@@ -1,6 +1,8 @@
 import type { Message } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
+import { describeFindings } from '@coldchain/presentation';
 
+import { useLanguage } from '../../i18n/language';
 import { useAlertText } from '../alerts/alert-text';
 import { useMatchStrings } from '../order-detail/match-strings';
 import { useMessageStrings } from './strings';
@@ -8,11 +10,18 @@ import { useMessageStrings } from './strings';
 /** Returns a function that gives the body of a message in the user's language. */
 export function useMessageText(): (message: Message) => string {
   const t = useMessageStrings();
+  const language = useLanguage();
   const matchStrings = useMatchStrings();
   const describeAlert = useAlertText();
 
-  return ({ type, details: { alert, matchNotice, refund } }) => {
+  return ({
+    type,
+    details: { alert, deliveryException, mailing, receipt, matchNotice, refund },
+  }) => {
     if (alert) return describeAlert(alert);
+    if (receipt) return describeFindings(receipt, language);
+    if (deliveryException) return t('unloadedWithException');
+    if (mailing) return t('paper_receipt_mailedBody', mailing);
     if (refund)
       return t([`${refund.reason}Refund`, 'unknownTypeBody'], {
         amount: formatYuan(refund.amountFen),

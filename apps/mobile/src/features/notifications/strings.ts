@@ -1,3 +1,5 @@
+import { OUTCOME_TERMS } from '@coldchain/presentation';
+
 import { defineStrings } from '../../i18n/define-strings';
 
 export const useMessageStrings = defineStrings({
@@ -9,10 +11,21 @@ export const useMessageStrings = defineStrings({
   unmatchedBody: { en: 'Open the order to see your options.', zh: '请打开运单选择处理方式。' },
   temperature_alert: { en: 'Temperature alert', zh: '温度告警' },
   temperature_alertBody: { en: 'Check this shipment now.', zh: '请立即查看该运单。' },
-  unloaded: { en: 'Goods delivered', zh: '货物已送达' },
+  unloaded: { en: 'Trip ended', zh: '运输已结束' },
   unloadedBody: {
     en: 'All stops are done and the freight is final.',
     zh: '已全部卸货，运费已确定。',
+  },
+  unloadedWithException: {
+    en: 'A receipt reports an exception. Check it before you pay.',
+    zh: '签收有异常，支付前请先核对回单。',
+  },
+  delivery_exception: OUTCOME_TERMS.deliveryException,
+  delivery_exceptionBody: { en: 'Open the order to see the receipt.', zh: '请打开运单查看回单。' },
+  paper_receipt_mailed: { en: 'Paper receipt mailed', zh: '纸质回单已寄出' },
+  paper_receipt_mailedBody: {
+    en: '{{courier}}, tracking number {{trackingNumber}}',
+    zh: '{{courier}}，快递单号 {{trackingNumber}}',
   },
   invoice_issued: { en: 'Invoice ready', zh: '发票已开具' },
   invoice_issuedBody: { en: 'Tap to get the PDF.', zh: '点击查看电子发票。' },

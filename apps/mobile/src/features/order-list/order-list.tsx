@@ -21,6 +21,10 @@ const useEmptyStrings = defineStrings({
   cancelled: { en: 'No cancelled shipments', zh: '暂无已取消的运单' },
   alerts: { en: 'No alerts to acknowledge', zh: '没有待处理的温度告警' },
   unmatched: { en: 'No unmatched shipments', zh: '没有无人接单的运单' },
+  deliveryExceptions: {
+    en: 'No unpaid order has a delivery exception',
+    zh: '待支付的运单均无签收异常',
+  },
   unpaid: { en: 'Nothing to pay', zh: '没有待支付的运单' },
   search: { en: 'No results for “{{search}}”', zh: '未找到“{{search}}”' },
   searchHint: {

@@ -21,11 +21,12 @@ interface FetchedList {
 const getSeq = ({ number }: OrderSummary): number => Number(number.replace(/\D/g, ''));
 
 function matchesFilter(
-  { summary: { status, matchNotice }, hasOpenAlert }: CachedOrder,
+  { summary: { status, deliveryException, matchNotice }, hasOpenAlert }: CachedOrder,
   { filter = 'all' }: OrderListQuery,
 ): boolean {
   if (filter === 'alerts') return hasOpenAlert;
   if (filter === 'unmatched') return status === 'pending_match' && matchNotice !== null;
+  if (filter === 'deliveryExceptions') return status === 'unloaded' && Boolean(deliveryException);
   if (filter === 'unpaid') return status === 'unloaded';
   return STATUSES_BY_FILTER[filter].includes(status);
 }

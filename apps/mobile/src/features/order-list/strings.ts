@@ -9,6 +9,7 @@ export const useOrderListStrings = defineStrings({
   cancelled: { en: 'Cancelled', zh: '已取消' },
   alerts: { en: 'Alerts', zh: '温度告警' },
   unmatched: { en: 'Unmatched', zh: '无人接单' },
+  deliveryExceptions: { en: 'Delivery exceptions', zh: '签收异常' },
   unpaid: { en: 'To pay', zh: '待支付' },
   showAll: { en: 'Show all orders', zh: '查看全部运单' },
   search: { en: 'Search orders', zh: '搜索运单' },

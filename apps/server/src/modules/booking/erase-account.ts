@@ -29,6 +29,8 @@ async function eraseOrderAddresses({ db }: Context, orderIds: string[]): Promise
   await sql`
     update orders set
       warehouse_delivery = null,
+      mailing_address = null,
+      paper_tracking_number = null,
       pickup = ${buildErasedAddress(sql`pickup`)},
       stops = (
         select jsonb_agg(

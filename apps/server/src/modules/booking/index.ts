@@ -12,12 +12,14 @@ export {
   scheduleVacancyJobs,
   START_MATCHING_JOB,
 } from './orders/matching-jobs';
+export { toPaperReceipt } from './orders/paper-receipt';
 export {
   createOrderNotFoundError,
   getOrderRow,
   getStop,
   IS_ASSIGNED,
   lockOrder,
+  toOrder,
 } from './orders/read-order';
 export type { OrderRow } from './orders/tables';
 export {

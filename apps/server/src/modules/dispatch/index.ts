@@ -3,6 +3,7 @@ export { publishCarrierEvents } from './carrier-events/publish-carrier-events';
 export { createCarriersFeature } from './carriers/feature';
 export { eraseDispatchData } from './erase-account';
 export { matchingFeature } from './matching/feature';
+export { paperReceiptsFeature } from './paper-receipts/feature';
 export { receiptsFeature } from './receipts/feature';
 export {
   getReceiptImage,

@@ -1,9 +1,10 @@
 import type { Language } from '@coldchain/domain';
-import { RECORD_TERMS, TERMS } from '@coldchain/presentation';
+import { OUTCOME_TERMS, RECORD_TERMS, TERMS } from '@coldchain/presentation';
 
 const STRINGS = {
   ...TERMS,
   ...RECORD_TERMS,
+  ...OUTCOME_TERMS,
 
   csvTime: { en: 'Time (China Standard Time)', zh: '时间（北京时间）' },
   csvCelsius: { en: 'Temperature (°C)', zh: '温度（°C）' },

@@ -24,7 +24,7 @@ async function completeDelivery(
   const unloadedOrder = await updateOrder(transaction, order, { finalFen });
   await applyMonitoringEdge(transaction, order.id, unloadedAt);
   await chargeOrder(transaction, order, finalFen);
-  await sendMessage(transaction, order, 'unloaded');
+  await sendMessage(transaction, order, 'unloaded', { deliveryException: order.deliveryException });
 
   return finalFen === 0 ? transitionOrder(transaction, unloadedOrder, 'settled') : unloadedOrder;
 }

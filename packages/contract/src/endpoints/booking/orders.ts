@@ -1,4 +1,5 @@
 import {
+  DELIVERY_EXCEPTIONS,
   GOODS_CATEGORIES,
   HANDLING_KINDS,
   MATCH_NOTICES,
@@ -31,6 +32,11 @@ export const MAX_PIECES = 1_000_000;
 
 export const orderStatusField = defineEnum(ORDER_STATUSES);
 export const matchNoticeField = defineEnum(MATCH_NOTICES);
+export const deliveryExceptionField = allowMissing(
+  allowNull(defineEnum(DELIVERY_EXCEPTIONS)),
+).description(
+  "The most severe outcome of the order's receipts. `noted` stands for exception notes alone.",
+);
 export const referenceField = allowNull(defineText(60));
 /** Stops are numbered from 1 in delivery order. */
 export const stopSeqField = countField.min(1).max(MAX_STOPS.dedicated);
@@ -51,6 +57,9 @@ const orderRequestSchema = defineObject({
   ...windowFields,
   pickup: addressInputSchema,
   stops: defineStopList(addressInputSchema),
+  mailingAddress: allowMissing(allowNull(addressInputSchema)).description(
+    'Where the paper receipt goes, with `receiptReturn`. Defaults to `pickup`.',
+  ),
   reference: referenceField,
   couponId: allowNull(idField),
   expectedTotalFen: fenField.description('The price that the shipper saw, net of the coupon'),
@@ -76,6 +85,20 @@ export const lateStepsField = allowMissing(
   ),
 ).description('The steps that the carrier reported more than a minute after they occurred');
 
+const paperReceiptSchema = defineObject({
+  state: defineEnum(['awaiting', 'mailed', 'received']),
+  address: namedAddressSchema,
+  courier: allowNull(stringField),
+  trackingNumber: allowNull(stringField),
+  mailedAt: allowNull(instantField),
+  receivedAt: allowNull(instantField),
+});
+export type PaperReceipt = Infer<typeof paperReceiptSchema>;
+
+export const paperReceiptField = allowMissing(allowNull(paperReceiptSchema)).description(
+  'Null without `receiptReturn`, and for a cancelled order',
+);
+
 export const orderFields = {
   id: idField,
   number: stringField,
@@ -98,6 +121,8 @@ export const orderFields = {
   driverPhone: allowNull(stringField),
   plate: allowNull(stringField),
   receiptCount: countField,
+  deliveryException: deliveryExceptionField,
+  paperReceipt: paperReceiptField,
   invoiceId: allowNull(idField),
   timeline: defineList(defineObject({ status: orderStatusField, at: instantField })),
   lateSteps: lateStepsField,
@@ -107,7 +132,7 @@ export const orderFields = {
   updatedAt: instantField,
 };
 
-const orderSchema = defineObject(orderFields);
+export const orderSchema = defineObject(orderFields);
 export type Order = Infer<typeof orderSchema>;
 
 export const orderEndpoints = {

@@ -5,7 +5,13 @@ import { alertSchema } from '../monitoring/alerts';
 
 export const carrierEventFields = {
   seq: numberField.description('Increases along the feed, with gaps'),
-  type: defineEnum(['offer_created', 'offer_closed', 'order_cancelled', 'temperature_alert']),
+  type: defineEnum([
+    'offer_created',
+    'offer_closed',
+    'order_cancelled',
+    'paper_receipt_changed',
+    'temperature_alert',
+  ]),
   orderId: idField,
   createdAt: instantField,
   details: defineObject({

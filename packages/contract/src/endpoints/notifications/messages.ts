@@ -19,7 +19,9 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
-import { matchNoticeField } from '../booking/orders';
+import { deliveryExceptionField, matchNoticeField } from '../booking/orders';
+import { mailingSchema } from '../dispatch/paper-receipts';
+import { receiptFindingsFields } from '../dispatch/receipts';
 import { alertSchema } from '../monitoring/alerts';
 
 export const MESSAGE_TYPES = [
@@ -27,6 +29,8 @@ export const MESSAGE_TYPES = [
   'unmatched',
   'temperature_alert',
   'unloaded',
+  'delivery_exception',
+  'paper_receipt_mailed',
   'invoice_issued',
   'invoice_rejected',
   'refunded',
@@ -48,6 +52,9 @@ const messageSchema = defineObject({
   details: defineObject({
     alert: allowMissing(alertSchema),
     matchNotice: allowMissing(matchNoticeField),
+    receipt: allowMissing(defineObject(receiptFindingsFields)),
+    deliveryException: deliveryExceptionField,
+    mailing: allowMissing(mailingSchema),
     invoiceId: allowMissing(idField),
     refund: allowMissing(defineObject({ amountFen: fenField, reason: defineEnum(REFUND_REASONS) })),
   }),

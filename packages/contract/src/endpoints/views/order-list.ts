@@ -26,7 +26,12 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
-import { matchNoticeField, orderStatusField, referenceField } from '../booking/orders';
+import {
+  deliveryExceptionField,
+  matchNoticeField,
+  orderStatusField,
+  referenceField,
+} from '../booking/orders';
 import { serviceTypeField, tempBandField } from '../booking/quotes';
 
 export const MAX_ORDER_SEARCH_LENGTH = 60;
@@ -39,6 +44,7 @@ const orderSummaryFields = {
   status: orderStatusField,
   matchNotice: allowNull(matchNoticeField),
   hasException: booleanField,
+  deliveryException: deliveryExceptionField,
   serviceType: serviceTypeField,
   tempBand: tempBandField,
   cityCodes: defineList(cityCodeField).description("The pickup's city, then each stop's"),
@@ -81,6 +87,7 @@ const orderOverviewSchema = defineObject({
     active: countField,
     alerts: countField,
     unmatched: countField,
+    deliveryExceptions: countField.description('Unpaid orders that have a `deliveryException`'),
     unpaid: countField,
   }).description('The number of orders that each `filter` of the order list selects'),
   activeOrders: defineList(

@@ -75,6 +75,7 @@ function insertOrder(
   request: PricedRequest,
 ): Promise<OrderRow> {
   const now = clock.now();
+  const mailingAddress = request.receiptReturn ? request.mailingAddress : null;
   const stops: OrderRow['stops'] = request.stops.map((address, index) => ({
     seq: index + 1,
     address: { ...address, ...getRegionNames(address.cityCode) },
@@ -92,6 +93,10 @@ function insertOrder(
       vehicleLengthM: request.serviceType === 'dedicated' ? request.vehicleLengthM : null,
       cityCodes: [request.pickup, ...request.stops].map(({ cityCode }) => cityCode),
       pickup: { ...request.pickup, ...getRegionNames(request.pickup.cityCode) },
+      mailingAddress: mailingAddress && {
+        ...mailingAddress,
+        ...getRegionNames(mailingAddress.cityCode),
+      },
       stops: JSON.stringify(stops),
       priceLines: JSON.stringify(request.priceLines),
       quoteFen: sumPriceLines(request.priceLines),

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { pickFields } from '../../../platform/database/rows';
+import { toPaperReceipt } from './paper-receipt';
 import type { OrderRow } from './tables';
 
 /** Orders that occupy a vehicle. Literal values let the planner use the partial indexes. */
@@ -32,7 +33,7 @@ export function lockOrder({ db }: Context, orderId: string): Promise<OrderRow> {
 }
 
 export function toOrder(row: OrderRow): Order {
-  return pickFields(row, orderFields);
+  return pickFields({ ...row, paperReceipt: toPaperReceipt(row) }, orderFields);
 }
 
 export function getStop(order: OrderRow, seq: number): Stop {

@@ -9,6 +9,8 @@ export const RECEIPT_COLUMNS = [
   'stopSeq',
   'signer',
   'signedAt',
+  'outcome',
+  'pieces',
   'notes',
   'imageWidth',
   'imageHeight',

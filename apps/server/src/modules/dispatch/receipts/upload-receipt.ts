@@ -1,11 +1,21 @@
 import { createHash } from 'node:crypto';
 
 import { ApiError, type Receipt, type ReceiptDetails } from '@coldchain/contract';
-import { addMs, MAX_CLOCK_SKEW, type Instant } from '@coldchain/domain';
+import {
+  addMs,
+  findDeliveryException,
+  findWorstException,
+  MAX_CLOCK_SKEW,
+  type Instant,
+  type ReceiptFindings,
+} from '@coldchain/domain';
+import isMatch from 'lodash/isMatch';
 
 import { runFileTask } from '../../../file-tasks/run-file-task';
 import { runInTransaction, type CarrierContext } from '../../../platform/context';
 import { getOrderRow, getStop, lockOrder, updateOrder, type OrderRow } from '../../booking';
+import { isAccountDeleted } from '../../identity';
+import { sendMessage } from '../../notifications';
 import { assertCarrierOwnsOrder } from '../trips/read-trips';
 import { RECEIPT_COLUMNS } from './read-receipts';
 
@@ -28,6 +38,16 @@ function assertSignable(order: OrderRow, { seq, signedAt }: ReceiptUpload, now: 
   }
 }
 
+function assertPiecesInOrder(order: OrderRow, { pieces = 0 }: ReceiptUpload): void {
+  if (pieces > order.pieces) {
+    throw new ApiError('invalid_request', `pieces (${pieces}) exceeds the order's ${order.pieces}`);
+  }
+}
+
+function toFindings({ outcome, pieces, notes }: ReceiptUpload): ReceiptFindings {
+  return { outcome: outcome ?? null, pieces: pieces ?? null, notes: notes ?? null };
+}
+
 function hashBody({ body }: ReceiptUpload): string {
   return createHash('sha256').update(body).digest('hex');
 }
@@ -45,12 +65,10 @@ async function findRepeatedReceipt(
   if (!row) return undefined;
 
   const { uploadSha256, ...receipt } = row;
-  const { signer, notes = null, signedAt = receipt.signedAt } = upload;
+  const { signer, signedAt = receipt.signedAt } = upload;
   const isRepeat =
     uploadSha256 === hashBody(upload) &&
-    receipt.signer === signer &&
-    receipt.notes === notes &&
-    receipt.signedAt === signedAt;
+    isMatch(receipt, { signer, signedAt, ...toFindings(upload) });
   if (!isRepeat) {
     throw new ApiError('conflict', `Stop ${upload.seq} already has a different signed receipt`);
   }
@@ -65,8 +83,9 @@ export async function uploadReceipt(
   const order = await getOrderRow(context, upload.orderId);
   assertCarrierOwnsOrder(context, order);
   assertSignable(order, upload, uploadedAt);
+  assertPiecesInOrder(order, upload);
 
-  // Decoding is slow, so it runs before the lock. Neither check above can become false later.
+  // Decoding is slow, so it runs before the lock. No check above can become false later.
   const storedImage = await runFileTask('normalizeImage', upload.body, upload.contentType);
 
   return runInTransaction(context, async (transaction) => {
@@ -74,17 +93,26 @@ export async function uploadReceipt(
     const repeatedReceipt = await findRepeatedReceipt(transaction, upload);
     if (repeatedReceipt) return repeatedReceipt;
 
-    await updateOrder(transaction, lockedOrder, { receiptCount: lockedOrder.receiptCount + 1 });
+    const findings = toFindings(upload);
+    const exception = findDeliveryException(findings);
+    await updateOrder(transaction, lockedOrder, {
+      receiptCount: lockedOrder.receiptCount + 1,
+      deliveryException: findWorstException([lockedOrder.deliveryException, exception]),
+    });
+    if (exception && !(await isAccountDeleted(transaction, order.accountId))) {
+      await sendMessage(transaction, order, 'delivery_exception', { receipt: findings });
+    }
+
     return transaction.db
       .insertInto('receipts')
       .values({
         ...storedImage,
+        ...findings,
         accountId: order.accountId,
         orderId: order.id,
         stopSeq: upload.seq,
         signer: upload.signer,
         signedAt: upload.signedAt ?? uploadedAt,
-        notes: upload.notes,
         uploadedAt,
         uploadSha256: hashBody(upload),
       })

@@ -4,13 +4,26 @@ import { sql } from 'kysely';
 
 import type { CarrierContext } from '../../../platform/context';
 import { fetchPage, mapPage, pickFields } from '../../../platform/database/rows';
-import { createOrderNotFoundError, getOrderRow, IS_ASSIGNED, type OrderRow } from '../../booking';
+import {
+  createOrderNotFoundError,
+  getOrderRow,
+  IS_ASSIGNED,
+  toPaperReceipt,
+  type OrderRow,
+} from '../../booking';
 
 /** Literal values let the planner use the partial index. */
 const IS_FINISHED = sql<boolean>`orders.status in ('unloaded', 'settled', 'cancelled')`;
 
 export function toTrip(order: OrderRow): Trip {
-  return pickFields({ ...order, offeredFen: computeOfferedFen(order.priceLines) }, tripFields);
+  return pickFields(
+    {
+      ...order,
+      offeredFen: computeOfferedFen(order.priceLines),
+      paperReceipt: toPaperReceipt(order),
+    },
+    tripFields,
+  );
 }
 
 /** Another carrier's order is indistinguishable from one that does not exist. */

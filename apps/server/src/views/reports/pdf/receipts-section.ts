@@ -1,10 +1,14 @@
 import type { Stop } from '@coldchain/contract';
+import { findDeliveryException } from '@coldchain/domain';
+import { describeFindings, describeOutcome } from '@coldchain/presentation';
+import truncate from 'lodash/truncate';
 
 import type { ReceiptWithImage } from '../../../modules/dispatch';
 import {
   COLORS,
   CONTENT_WIDTH,
   drawHeading,
+  drawNotice,
   drawParagraph,
   hasSpace,
   MARGIN,
@@ -17,6 +21,8 @@ const IMAGE_BOX = { width: 300, height: 320 };
 const DETAILS_WIDTH = CONTENT_WIDTH - IMAGE_BOX.width - 16;
 const MISSING_RECEIPT_HEIGHT = 30;
 const STOP_SPACING = 12;
+/** Keeps the notice for five stops on the first page. `drawReceipt` prints the whole notes. */
+const MAX_SUMMARY_LENGTH = 100;
 
 function fitImage({ imageWidth, imageHeight }: ReceiptWithImage): typeof IMAGE_BOX {
   const scale = Math.min(IMAGE_BOX.width / imageWidth, IMAGE_BOX.height / imageHeight);
@@ -24,7 +30,12 @@ function fitImage({ imageWidth, imageHeight }: ReceiptWithImage): typeof IMAGE_B
 }
 
 /** Draws the details on the left and the image on the right. */
-function drawReceipt(pdf: Pdf, { t }: Report, title: string, receipt: ReceiptWithImage): void {
+function drawReceipt(
+  pdf: Pdf,
+  { t, language }: Report,
+  title: string,
+  receipt: ReceiptWithImage,
+): void {
   const { page, y: top } = pdf;
   const size = fitImage(receipt);
   const imageX = MARGIN + CONTENT_WIDTH - IMAGE_BOX.width;
@@ -33,6 +44,7 @@ function drawReceipt(pdf: Pdf, { t }: Report, title: string, receipt: ReceiptWit
 
   const options = { width: DETAILS_WIDTH };
   const details = [
+    { label: t('outcome'), value: describeOutcome(receipt, language) },
     { label: t('signer'), value: receipt.signer },
     { label: t('signedAt'), value: formatMinute(receipt.signedAt) },
     { label: t('receiptNotes'), value: receipt.notes ?? MISSING_VALUE },
@@ -64,4 +76,14 @@ function drawStop(pdf: Pdf, report: Report, { seq, address }: Stop): void {
 
 export function drawReceipts(pdf: Pdf, report: Report): void {
   for (const stop of report.order.stops) drawStop(pdf, report, stop);
+}
+
+/** Draws nothing if no receipt has an exception. */
+export function drawDeliveryExceptions(pdf: Pdf, report: Report): void {
+  const { order, receipts, language, t, formatter } = report;
+  const lines = receipts.filter(findDeliveryException).map((receipt) => {
+    const summary = truncate(describeFindings(receipt, language), { length: MAX_SUMMARY_LENGTH });
+    return `${formatter.formatStop(receipt.stopSeq, order.stops.length)} · ${summary}`;
+  });
+  if (lines.length > 0) drawNotice(pdf, 'danger', t('deliveryException'), lines.join('\n'));
 }

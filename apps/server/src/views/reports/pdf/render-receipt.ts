@@ -1,5 +1,6 @@
 import type { Stop } from '@coldchain/contract';
-import { createFormatter } from '@coldchain/presentation';
+import { findDeliveryException } from '@coldchain/domain';
+import { createFormatter, describeFindings, describeOutcome } from '@coldchain/presentation';
 import compact from 'lodash/compact';
 
 import type { ReceiptWithImage } from '../../../modules/dispatch';
@@ -29,6 +30,7 @@ function drawDetails(pdf: Pdf, data: ReceiptData, t: Translate): void {
     [t('vehicle'), order.plate ?? MISSING_VALUE],
     [t('signer'), receipt.signer],
     [t('signedAt'), formatMinute(receipt.signedAt)],
+    [t('outcome'), describeOutcome(receipt, language)],
     receipt.notes === null && [t('receiptNotes'), t('noneRecorded')],
   ]);
 
@@ -39,14 +41,16 @@ function drawDetails(pdf: Pdf, data: ReceiptData, t: Translate): void {
 }
 
 export function renderReceipt(data: ReceiptData): Promise<Buffer> {
-  const { notes, image } = data.receipt;
-  const t = createTranslator(data.language);
+  const { receipt, language } = data;
+  const t = createTranslator(language);
 
   return renderDocument({ ...data, t, title: t('receiptTitle') }, (pdf) => {
-    if (notes !== null) drawNotice(pdf, 'warning', t('receiptNotes'), notes);
+    if (findDeliveryException(receipt)) {
+      drawNotice(pdf, 'danger', t('deliveryException'), describeFindings(receipt, language));
+    }
     drawDetails(pdf, data, t);
     drawHeading(pdf, t('receiptPhoto'), MIN_PHOTO_HEIGHT);
-    pdf.image(image, MARGIN, pdf.y, {
+    pdf.image(receipt.image, MARGIN, pdf.y, {
       fit: [CONTENT_WIDTH, pdf.page.maxY() - pdf.y],
       align: 'center',
     });

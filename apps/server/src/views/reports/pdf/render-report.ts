@@ -4,7 +4,7 @@ import { createTranslator } from '../strings';
 import { drawExcursions, drawOtherAlerts } from './alert-sections';
 import { drawChart } from './chart-section';
 import { CONTENT_WIDTH, drawHeading, drawParagraph, setTextStyle, type Pdf } from './document';
-import { drawReceipts } from './receipts-section';
+import { drawDeliveryExceptions, drawReceipts } from './receipts-section';
 import { drawFaults, drawGaps, drawStatistics, drawSuspectPeriods } from './record-sections';
 import { renderDocument } from './render-document';
 import type { Report, ReportData } from './report';
@@ -18,6 +18,7 @@ function drawDefinitions(pdf: Pdf, { t }: Report): void {
 }
 
 const SECTIONS: ((pdf: Pdf, report: Report) => void)[] = [
+  drawDeliveryExceptions,
   drawVerdict,
   drawLateSteps,
   drawShipment,
