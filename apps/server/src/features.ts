@@ -36,6 +36,7 @@ import { reportsFeature } from './views/reports/feature';
 import { createTrackingFeature } from './views/tracking/feature';
 import { createAccountDeletionFeature } from './workflows/account-deletion/feature';
 import { createAlertSettingsFeature } from './workflows/alert-settings/feature';
+import { pickupsFeature } from './workflows/pickups/feature';
 import { tripsFeature } from './workflows/trips/feature';
 
 /** Features that keep per-process state, such as a cache, are created from `context`. */
@@ -77,6 +78,7 @@ export function createFeatures(context: Context): Feature[] {
     workflows: [
       createAccountDeletionFeature(context),
       createAlertSettingsFeature(context),
+      pickupsFeature,
       tripsFeature,
     ],
     views: [

@@ -29,6 +29,7 @@ export * from './endpoints/views/order-list';
 export * from './endpoints/views/reports';
 export * from './endpoints/views/tracking';
 export * from './endpoints/workflows/account-deletion';
+export * from './endpoints/workflows/pickups';
 export * from './errors';
 export * from './fields';
 export * from './live';

@@ -35,6 +35,7 @@ export * from './config/platform-config';
 export * from './dispatch/assignment-end';
 export * from './dispatch/handling-events';
 export * from './dispatch/limits';
+export * from './dispatch/no-show';
 export * from './dispatch/ranking';
 export * from './dispatch/receipt-outcome';
 export * from './dispatch/schedule';

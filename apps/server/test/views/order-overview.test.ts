@@ -43,7 +43,14 @@ test('the overview counts the orders that need attention', async ({ stack }) => 
 
   const { counts } = await api.getOrderOverview();
 
-  expect(counts).toEqual({ active: 5, alerts: 1, unmatched: 1, deliveryExceptions: 1, unpaid: 2 });
+  expect(counts).toEqual({
+    active: 5,
+    alerts: 1,
+    noShow: 0,
+    unmatched: 1,
+    deliveryExceptions: 1,
+    unpaid: 2,
+  });
 });
 
 test('the overview lists three active orders, problems first', async ({ stack }) => {
@@ -90,7 +97,7 @@ test("the overview excludes another shipper's orders", async ({ stack }) => {
   const { api } = await signInShipper(stack);
 
   expect(await api.getOrderOverview()).toEqual({
-    counts: { active: 0, alerts: 0, unmatched: 0, deliveryExceptions: 0, unpaid: 0 },
+    counts: { active: 0, alerts: 0, noShow: 0, unmatched: 0, deliveryExceptions: 0, unpaid: 0 },
     activeOrders: [],
   });
 });

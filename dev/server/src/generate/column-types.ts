@@ -27,6 +27,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'orders.price_lines': 'JSONColumnType<PriceLine[]>',
   'orders.service_type': 'ServiceType',
   'orders.status': 'OrderStatus',
+  'orders.status_note': 'StatusNote | null',
   'orders.stops': "JSONColumnType<Order['stops']>",
   'orders.temp_band': 'TempBand',
   'orders.timeline': "JSONColumnType<Order['timeline']>",
@@ -46,7 +47,14 @@ export const COLUMN_TYPES: Record<string, string> = {
 
 /** The types that `COLUMN_TYPES` names, by the package that exports them. */
 export const TYPE_NAMES_BY_PACKAGE = {
-  '@coldchain/contract': ['CarrierEvent', 'Message', 'MessageType', 'Order', 'Payment'],
+  '@coldchain/contract': [
+    'CarrierEvent',
+    'Message',
+    'MessageType',
+    'Order',
+    'Payment',
+    'StatusNote',
+  ],
   '@coldchain/domain': [
     'Address',
     'AlertKind',

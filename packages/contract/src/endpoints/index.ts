@@ -26,6 +26,7 @@ import { orderListEndpoints } from './views/order-list';
 import { reportEndpoints } from './views/reports';
 import { trackingEndpoints } from './views/tracking';
 import { accountDeletionEndpoints } from './workflows/account-deletion';
+import { pickupEndpoints } from './workflows/pickups';
 
 /** The whole HTTP API. Routes, the typed client and the OpenAPI document derive from this table. */
 export const ENDPOINTS = {
@@ -48,6 +49,7 @@ export const ENDPOINTS = {
   ...orderListEndpoints,
   ...paperReceiptEndpoints,
   ...paymentEndpoints,
+  ...pickupEndpoints,
   ...placeEndpoints,
   ...quoteEndpoints,
   ...receiptEndpoints,

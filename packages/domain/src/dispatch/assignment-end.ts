@@ -1,9 +1,11 @@
+/** These return an order to matching before its pickup. */
+export const UNASSIGNMENT_REASONS = ['released', 'no_show', 'rematched'] as const;
+export type UnassignmentReason = (typeof UNASSIGNMENT_REASONS)[number];
+
 export const ASSIGNMENT_END_REASONS = [
   'unloaded',
   'cancelled',
-  'released',
-  'no_show',
-  'rematched',
+  ...UNASSIGNMENT_REASONS,
   'transferred',
   'closed',
 ] as const;

@@ -10,6 +10,10 @@ type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 export const TOPIC_BY_MESSAGE_TYPE = {
   matched: 'matching',
   unmatched: 'matching',
+  no_show: null,
+  released: null,
+  rematched: null,
+  cancelled: null,
   temperature_alert: 'temperature',
   unloaded: 'unloading',
   delivery_exception: null,

@@ -1,5 +1,6 @@
 import { ATTENTION_FILTERS, type AttentionFilter } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageX from 'lucide-react-native/icons/package-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -20,6 +21,7 @@ import { useHomeStrings } from './strings';
 
 const APPEARANCES = {
   alerts: { tone: 'danger', icon: TriangleAlert },
+  noShow: { tone: 'warning', icon: ClockAlert },
   unmatched: { tone: 'warning', icon: Hourglass },
   deliveryExceptions: { tone: 'danger', icon: PackageX },
   unpaid: { tone: 'warning', icon: Wallet },

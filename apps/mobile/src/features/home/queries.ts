@@ -23,6 +23,7 @@ function buildOverview(orders: CachedOrder[]): OrderOverview {
     map(selectOrders(orders, { filter }), 'summary');
   const lists = {
     alerts: listSummaries('alerts'),
+    noShow: listSummaries('noShow'),
     unmatched: listSummaries('unmatched'),
     deliveryExceptions: listSummaries('deliveryExceptions'),
     unpaid: listSummaries('unpaid'),

@@ -1,7 +1,9 @@
 import type { Message, MessageType } from '@coldchain/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Mail from 'lucide-react-native/icons/mail';
@@ -27,6 +29,10 @@ import { useMessageStrings } from './strings';
 const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   matched: { icon: Truck, color: 'primary' },
   unmatched: { icon: Clock, color: 'warning' },
+  no_show: { icon: ClockAlert, color: 'warning' },
+  released: { icon: Truck, color: 'warning' },
+  rematched: { icon: Truck, color: 'warning' },
+  cancelled: { icon: CircleX, color: 'warning' },
   temperature_alert: { icon: Thermometer, color: 'danger' },
   unloaded: { icon: PackageOpen, color: 'primary' },
   delivery_exception: { icon: PackageX, color: 'danger' },

@@ -16,9 +16,13 @@ export function useMessageText(): (message: Message) => string {
 
   return ({
     type,
-    details: { alert, deliveryException, mailing, receipt, matchNotice, refund },
+    details: { alert, deliveryException, mailing, receipt, matchNotice, statusNote, refund },
   }) => {
     if (alert) return describeAlert(alert);
+    if (statusNote) {
+      const { cause, reason } = statusNote;
+      return `${t([`${cause}Body`, 'unknownTypeBody'])}\n${t('statusReason', { reason })}`;
+    }
     if (receipt) return describeFindings(receipt, language);
     if (deliveryException) return t('unloadedWithException');
     if (mailing) return t('paper_receipt_mailedBody', mailing);
@@ -26,7 +30,7 @@ export function useMessageText(): (message: Message) => string {
       return t([`${refund.reason}Refund`, 'unknownTypeBody'], {
         amount: formatYuan(refund.amountFen),
       });
-    return matchNotice
+    return matchNotice && matchNotice !== 'no_show'
       ? matchStrings([matchNotice, 'unknownNotice'])
       : t([`${type}Body`, 'unknownTypeBody']);
   };

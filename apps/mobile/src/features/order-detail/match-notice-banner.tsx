@@ -15,7 +15,7 @@ export function MatchNoticeBanner({
   notice,
 }: {
   order: Order;
-  notice: MatchNotice;
+  notice: Exclude<MatchNotice, 'no_show'>;
 }): ReactNode {
   const t = useMatchStrings();
   const [isDialogOpen, setIsDialogOpen] = useState(false);

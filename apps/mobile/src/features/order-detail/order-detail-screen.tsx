@@ -20,8 +20,7 @@ import { PayAction } from '../payments/pay-action';
 import { ReceiptButton } from '../receipts/receipt-button';
 import { CancelOrderButton } from './cancel-order-button';
 import { DriverCard } from './driver-card';
-import { LatePickupBanner } from './late-pickup-banner';
-import { MatchNoticeBanner } from './match-notice-banner';
+import { PickupBanners } from './pickup-banners';
 import { RouteCard } from './route-card';
 import { ShipmentDetailsCard } from './shipment-details-card';
 import { StatusCard } from './status-card';
@@ -37,8 +36,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
   return (
     <>
       {isMonitored && <OpenAlerts order={order} />}
-      {order.matchNotice && <MatchNoticeBanner order={order} notice={order.matchNotice} />}
-      <LatePickupBanner order={order} />
+      <PickupBanners order={order} />
       <StatusCard order={order} />
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}

@@ -21,6 +21,7 @@ const useStrings = defineStrings({
   },
   searchStopped: { en: 'The search has stopped.', zh: '已暂停找车。' },
   matched: { en: 'Pickup is booked for {{window}}.', zh: '约定 {{window}} 提货' },
+  no_show: { en: 'Pickup was booked for {{window}}.', zh: '原定 {{window}} 提货' },
   picked_up: { en: 'Loaded and waiting to depart.', zh: '货物已装车，等待发车。' },
   in_transit: { en: 'On the way to {{place}}', zh: '下一站：{{place}}' },
   atStop: { en: 'At {{place}} since {{time}}', zh: '已到{{place}}\n{{time}} 到达' },
@@ -53,7 +54,9 @@ export function useStatusText(order: Order, currentStop: Stop | undefined): stri
   }
 
   if (status === 'pending_match') return describeSearch();
-  if (status === 'matched') return t('matched', { window: formatWindow(order) });
+  if (status === 'matched') {
+    return t(matchNotice === 'no_show' ? 'no_show' : 'matched', { window: formatWindow(order) });
+  }
   return status === 'in_transit' && currentStop
     ? describeStop(currentStop)
     : t([status, 'unknownStatus']);

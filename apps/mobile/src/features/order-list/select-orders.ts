@@ -25,6 +25,7 @@ function matchesFilter(
   { filter = 'all' }: OrderListQuery,
 ): boolean {
   if (filter === 'alerts') return hasOpenAlert;
+  if (filter === 'noShow') return matchNotice === 'no_show';
   if (filter === 'unmatched') return status === 'pending_match' && matchNotice !== null;
   if (filter === 'deliveryExceptions') return status === 'unloaded' && Boolean(deliveryException);
   if (filter === 'unpaid') return status === 'unloaded';

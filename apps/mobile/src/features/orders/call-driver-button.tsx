@@ -6,13 +6,17 @@ import { Linking } from 'react-native';
 import { Button, IconButton, type ButtonProps } from '../../ui/button';
 import { useOrderStrings } from './strings';
 
-interface CallDriverButtonProps extends Pick<ButtonProps, 'tone'> {
+interface CallDriverButtonProps extends Pick<ButtonProps, 'tone' | 'variant'> {
   order: Order;
   isIconOnly?: boolean;
 }
 
 /** Renders nothing if the order has no driver. */
-export function CallDriverButton({ order, isIconOnly, tone }: CallDriverButtonProps): ReactNode {
+export function CallDriverButton({
+  order,
+  isIconOnly,
+  ...appearance
+}: CallDriverButtonProps): ReactNode {
   const t = useOrderStrings();
   if (order.driverPhone === null) return null;
 
@@ -21,5 +25,9 @@ export function CallDriverButton({ order, isIconOnly, tone }: CallDriverButtonPr
     icon: Phone,
     onPress: (): void => void Linking.openURL(`tel:${order.driverPhone}`),
   };
-  return isIconOnly ? <IconButton {...props} color="primary" /> : <Button {...props} tone={tone} />;
+  return isIconOnly ? (
+    <IconButton {...props} color="primary" />
+  ) : (
+    <Button {...props} {...appearance} />
+  );
 }

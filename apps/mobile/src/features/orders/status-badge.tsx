@@ -21,6 +21,7 @@ export function StatusBadge({
   const terms = useTerms();
 
   if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
+  if (order.matchNotice === 'no_show') return <Badge tone="warning" label={t('noShow')} />;
   if (order.matchNotice) return <Badge tone="warning" label={t('needsAction')} />;
   return (
     <Badge

@@ -6,6 +6,7 @@ export const useOrderStrings = defineStrings({
   total: { en: 'Total', zh: '合计' },
   toPay: { en: 'To pay', zh: '待支付' },
   needsAction: { en: 'Needs you', zh: '待处理' },
+  noShow: { en: 'Pickup missed', zh: '超时未提货' },
   callDriver: { en: 'Call driver', zh: '联系司机' },
   pickup: { en: 'Pickup', zh: '装货地' },
   via: { en: '{{count}} stops · via {{cities}}', zh: '{{count}} 个卸货地 · 途经 {{cities}}' },

@@ -4,6 +4,7 @@ export { getConfig } from './config/platform-config';
 export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';
+export { cancelOrder } from './orders/cancel-order';
 export { createOrdersFeature } from './orders/feature';
 export {
   FILL_VACANCY_JOB,
@@ -13,6 +14,7 @@ export {
   START_MATCHING_JOB,
 } from './orders/matching-jobs';
 export { toPaperReceipt } from './orders/paper-receipt';
+export { assertValidWindow } from './orders/pickup-window';
 export {
   createOrderNotFoundError,
   getOrderRow,
@@ -21,6 +23,7 @@ export {
   lockOrder,
   toOrder,
 } from './orders/read-order';
+export { returnToMatching, startNextMatchRound } from './orders/restart-matching';
 export type { OrderRow } from './orders/tables';
 export {
   assertActionAllowed,
@@ -31,6 +34,7 @@ export {
   setOrdersInvoice,
   transitionOrder,
   updateOrder,
+  type OrderChanges,
 } from './orders/write-order';
 export { createPlacesFeature } from './places/feature';
 export { createMapService, type MapService } from './places/map-service';

@@ -13,4 +13,6 @@ export {
 } from './receipts/read-receipts';
 export type { ReceiptWithImage } from './receipts/tables';
 export { recordHandlingEvent, type StepReport } from './trips/handling-events';
+export { checkPickupTask, rescheduleAssignment } from './trips/no-shows';
 export { assertCarrierOwnsOrder, getTrip, listTrips, toTrip } from './trips/read-trips';
+export { isRepeatedUnassignment, unassignOrder, type Unassignment } from './trips/unassign-order';

@@ -2,7 +2,11 @@ import type { TelemetryEvent } from '@coldchain/contract';
 import { createPositionFilter, hasTripEnded } from '@coldchain/domain';
 
 import { getTripEndTopic } from '../../modules/booking';
-import { listRecentPositions, registerSubscription } from '../../modules/monitoring';
+import {
+  getTelemetryResetTopic,
+  listRecentPositions,
+  registerSubscription,
+} from '../../modules/monitoring';
 import type { ShipperContext } from '../../platform/context';
 
 /** Delivers an order's telemetry until the trip ends, when the vehicle serves other shippers. */
@@ -31,7 +35,12 @@ export class OrderSubscription {
     }
 
     this.addCleanup(await registerSubscription(shipper, order.seq));
-    const filterPosition = createPositionFilter(order, await listRecentPositions(shipper, order));
+    let filterPosition = createPositionFilter(order, await listRecentPositions(shipper, order));
+    this.addCleanup(
+      bus.subscribe(getTelemetryResetTopic(orderId), () => {
+        filterPosition = createPositionFilter(order, []);
+      }),
+    );
     this.addCleanup(
       bus.subscribe(orderId, (payload) => {
         const event = JSON.parse(payload) as TelemetryEvent;

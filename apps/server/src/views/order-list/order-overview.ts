@@ -23,6 +23,7 @@ function listMostUrgentOrders(context: ShipperContext): Promise<OrderOverview['a
     .where('accountId', '=', context.accountId)
     .where(PREDICATES_BY_FILTER.active)
     .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')
+    .orderBy(PREDICATES_BY_FILTER.noShow, 'desc')
     .orderBy(PREDICATES_BY_FILTER.unmatched, 'desc')
     .orderBy(PREDICATES_BY_FILTER.deliveryExceptions, 'desc')
     .orderBy(PREDICATES_BY_FILTER.unpaid, 'desc')

@@ -21,6 +21,7 @@ export const PREDICATES_BY_FILTER = {
   completed: hasStatus(STATUSES_BY_FILTER.completed),
   cancelled: hasStatus(STATUSES_BY_FILTER.cancelled),
   alerts: sql<boolean>`orders.id in (select order_id from alerts where acknowledged_at is null)`,
+  noShow: sql<boolean>`(${hasStatus(['matched'])} and match_notice = 'no_show')`,
   unmatched: sql<boolean>`(${hasStatus(['pending_match'])} and match_notice is not null)`,
   deliveryExceptions: sql<boolean>`(${hasStatus(['unloaded'])} and delivery_exception is not null)`,
   unpaid: hasStatus(['unloaded']),

@@ -99,11 +99,18 @@ export const paperReceiptField = allowMissing(allowNull(paperReceiptSchema)).des
   'Null without `receiptReturn`, and for a cancelled order',
 );
 
+export const statusNoteSchema = defineObject({
+  cause: defineEnum(['released', 'rematched', 'cancelled']),
+  reason: stringField,
+}).description('Why the carrier or operations gave the order its status');
+export type StatusNote = Infer<typeof statusNoteSchema>;
+
 export const orderFields = {
   id: idField,
   number: stringField,
   reference: referenceField,
   status: orderStatusField,
+  statusNote: allowMissing(allowNull(statusNoteSchema)),
   matchNotice: allowNull(matchNoticeField),
   hasException: booleanField,
   ...pricingFields,
@@ -175,15 +182,6 @@ export const orderEndpoints = {
     access: 'shipper',
     params: orderParamsSchema,
     body: defineObject({ amountFen: fenField.min(1) }),
-    reply: orderSchema,
-  },
-  rescheduleOrder: {
-    summary: 'Set a new pickup window for an order whose window passed unmatched',
-    method: 'PUT',
-    path: '/v1/orders/:orderId/window',
-    access: 'shipper',
-    params: orderParamsSchema,
-    body: defineObject(windowFields),
     reply: orderSchema,
   },
 } as const satisfies EndpointTable;

@@ -1,6 +1,9 @@
+import { UNASSIGNMENT_REASONS } from '@coldchain/domain';
+
 import type { EndpointTable } from '../../endpoint';
 import { booleanField, idField, instantField, numberField, pageQueryFields } from '../../fields';
 import { allowMissing, defineEnum, defineList, defineObject, type Infer } from '../../schema';
+import { windowFields } from '../booking/orders';
 import { alertSchema } from '../monitoring/alerts';
 
 export const carrierEventFields = {
@@ -9,6 +12,9 @@ export const carrierEventFields = {
     'offer_created',
     'offer_closed',
     'order_cancelled',
+    'order_unassigned',
+    'pickup_missed',
+    'pickup_rescheduled',
     'paper_receipt_changed',
     'temperature_alert',
   ]),
@@ -17,6 +23,8 @@ export const carrierEventFields = {
   details: defineObject({
     offerId: allowMissing(idField),
     vehicleId: allowMissing(idField),
+    endReason: allowMissing(defineEnum(UNASSIGNMENT_REASONS)),
+    window: allowMissing(defineObject(windowFields)),
     alert: allowMissing(alertSchema),
   }),
 };

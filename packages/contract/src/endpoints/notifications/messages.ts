@@ -19,7 +19,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
-import { deliveryExceptionField, matchNoticeField } from '../booking/orders';
+import { deliveryExceptionField, matchNoticeField, statusNoteSchema } from '../booking/orders';
 import { mailingSchema } from '../dispatch/paper-receipts';
 import { receiptFindingsFields } from '../dispatch/receipts';
 import { alertSchema } from '../monitoring/alerts';
@@ -27,6 +27,10 @@ import { alertSchema } from '../monitoring/alerts';
 export const MESSAGE_TYPES = [
   'matched',
   'unmatched',
+  'no_show',
+  'released',
+  'rematched',
+  'cancelled',
   'temperature_alert',
   'unloaded',
   'delivery_exception',
@@ -52,6 +56,7 @@ const messageSchema = defineObject({
   details: defineObject({
     alert: allowMissing(alertSchema),
     matchNotice: allowMissing(matchNoticeField),
+    statusNote: allowMissing(statusNoteSchema),
     receipt: allowMissing(defineObject(receiptFindingsFields)),
     deliveryException: deliveryExceptionField,
     mailing: allowMissing(mailingSchema),

@@ -86,6 +86,7 @@ const orderOverviewSchema = defineObject({
   counts: defineObject({
     active: countField,
     alerts: countField,
+    noShow: countField,
     unmatched: countField,
     deliveryExceptions: countField.description('Unpaid orders that have a `deliveryException`'),
     unpaid: countField,

@@ -7,8 +7,8 @@ export const OFFER_TIMEOUT = 10 * MINUTE;
 
 const MATCH_TIMEOUT = 2 * HOUR;
 
-/** Why an unmatched order needs the shipper. */
-export const MATCH_NOTICES = ['no_taker', 'no_capable_truck', 'window_passed'] as const;
+/** Why an order needs the shipper before pickup. Only a matched order has `no_show`. */
+export const MATCH_NOTICES = ['no_taker', 'no_capable_truck', 'window_passed', 'no_show'] as const;
 export type MatchNotice = (typeof MATCH_NOTICES)[number];
 
 /** When an unmatched order gets its notice. A raise or a new window resets `searchStartedAt`. */

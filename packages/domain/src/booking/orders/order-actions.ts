@@ -13,7 +13,8 @@ interface OrderState {
 const ACTION_PREDICATES = {
   cancel: ({ status }) => canTransition(status, 'cancelled'),
   raise: ({ matchNotice }) => matchNotice === 'no_taker',
-  reschedule: ({ matchNotice }) => matchNotice === 'window_passed',
+  reschedule: ({ matchNotice }) => matchNotice === 'window_passed' || matchNotice === 'no_show',
+  replaceVehicle: ({ matchNotice }) => matchNotice === 'no_show',
   pay: ({ status }) => canTransition(status, 'settled'),
   viewTemperature: ({ status, finalFen }) => isOnBoard(status) || finalFen !== null,
   viewReceipt: ({ receiptCount }) => receiptCount > 0,

@@ -7,7 +7,13 @@ import { CITIES, toSearchKey } from '../places/cities';
 import type { Address } from '../places/place';
 
 /** Filters for the orders that wait for the shipper, most urgent first. */
-export const ATTENTION_FILTERS = ['alerts', 'unmatched', 'deliveryExceptions', 'unpaid'] as const;
+export const ATTENTION_FILTERS = [
+  'alerts',
+  'noShow',
+  'unmatched',
+  'deliveryExceptions',
+  'unpaid',
+] as const;
 export type AttentionFilter = (typeof ATTENTION_FILTERS)[number];
 
 /** One character is more often a surname than the start of a city: 张 is not 张家口. */

@@ -11,7 +11,7 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 const TRANSITIONS: Record<OrderStatus, readonly OrderStatus[]> = {
   pending_match: ['matched', 'cancelled'],
-  matched: ['picked_up', 'cancelled'],
+  matched: ['picked_up', 'pending_match', 'cancelled'],
   picked_up: ['in_transit'],
   in_transit: ['unloaded'],
   unloaded: ['settled'],

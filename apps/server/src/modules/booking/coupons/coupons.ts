@@ -1,7 +1,7 @@
 import { ApiError, type Coupon } from '@coldchain/contract';
 import { getCouponState, type Instant } from '@coldchain/domain';
 
-import type { ShipperContext } from '../../../platform/context';
+import type { Context, ShipperContext } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
 
 function toCoupon(row: Row<'coupons'>, now: Instant): Coupon {
@@ -32,7 +32,7 @@ export async function lockCoupon({ db, clock }: ShipperContext, couponId: string
 
 /** Marks the coupon as used by `orderId`, or releases it if `orderId` is null. */
 export async function assignCoupon(
-  { db }: ShipperContext,
+  { db }: Context,
   couponId: string,
   orderId: string | null,
 ): Promise<void> {

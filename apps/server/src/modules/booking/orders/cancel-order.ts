@@ -1,11 +1,11 @@
-import { runInTransaction, type ShipperContext } from '../../../platform/context';
+import { runInTransaction, type Context } from '../../../platform/context';
 import { assignCoupon } from '../coupons/coupons';
 import { MATCH_ORDER_JOB, scheduleOrderJobs } from './matching-jobs';
 import { lockOrder } from './read-order';
 import type { OrderRow } from './tables';
 import { transitionOrder } from './write-order';
 
-export function cancelOrder(context: ShipperContext, orderId: string): Promise<OrderRow> {
+export function cancelOrder(context: Context, orderId: string): Promise<OrderRow> {
   return runInTransaction(context, async (transaction) => {
     const order = await lockOrder(transaction, orderId);
     if (order.status === 'cancelled') return order;

@@ -6,7 +6,7 @@ import type { QuoteService } from '../quotes/quote-service';
 import { bookOrder, findByRequestId } from './book-order';
 import { cancelOrder } from './cancel-order';
 import { getOrderRow, toOrder } from './read-order';
-import { raiseOffer, rescheduleOrder } from './restart-matching';
+import { raiseOffer } from './restart-matching';
 
 export function createOrdersFeature(quotes: QuoteService): Feature {
   return {
@@ -20,8 +20,6 @@ export function createOrdersFeature(quotes: QuoteService): Feature {
       cancelOrder: (context, { params }) => cancelOrder(context, params.orderId).then(toOrder),
       raiseOffer: (context, { params, body }) =>
         raiseOffer(context, params.orderId, body.amountFen).then(toOrder),
-      rescheduleOrder: (context, { params, body }) =>
-        rescheduleOrder(context, params.orderId, body).then(toOrder),
     }),
   };
 }

@@ -1,26 +1,47 @@
 import { ApiError } from '@coldchain/contract';
-import { getMaxRaiseFen, sumPriceLines, type Fen, type PickupWindow } from '@coldchain/domain';
+import { getMaxRaiseFen, sumPriceLines, type Fen } from '@coldchain/domain';
 
-import { runInTransaction, type ShipperContext } from '../../../platform/context';
+import { runInTransaction, type Context, type ShipperContext } from '../../../platform/context';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
-import { assertValidWindow } from './pickup-window';
 import { lockOrder } from './read-order';
 import type { OrderRow } from './tables';
-import { assertActionAllowed, updateOrder, type OrderChanges } from './write-order';
+import {
+  assertActionAllowed,
+  transitionOrder,
+  updateOrder,
+  type OrderChanges,
+} from './write-order';
 
-async function startNextMatchRound(
-  transaction: ShipperContext,
+/** `order` must be unmatched, and locked in `transaction`. */
+export async function startNextMatchRound(
+  transaction: Context,
   order: OrderRow,
   changes: OrderChanges,
 ): Promise<OrderRow> {
   await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
 
   return updateOrder(transaction, order, {
-    ...changes,
     matchRound: order.matchRound + 1,
     matchStartedAt: transaction.clock.now(),
     matchNotice: null,
+    ...changes,
   });
+}
+
+/** Clears the order's copy of its assignment. `order` must be locked in `transaction`. */
+export async function returnToMatching(
+  transaction: Context,
+  order: OrderRow,
+  changes: OrderChanges,
+): Promise<OrderRow> {
+  const pendingOrder = await transitionOrder(transaction, order, 'pending_match', {
+    carrierId: null,
+    vehicleId: null,
+    plate: null,
+    driverName: null,
+    driverPhone: null,
+  });
+  return startNextMatchRound(transaction, pendingOrder, changes);
 }
 
 /** A raise clears the notice that allows it, so a repeated request cannot raise twice. */
@@ -43,19 +64,5 @@ export function raiseOffer(
       priceLines,
       quoteFen: sumPriceLines(priceLines),
     });
-  });
-}
-
-export function rescheduleOrder(
-  context: ShipperContext,
-  orderId: string,
-  window: PickupWindow,
-): Promise<OrderRow> {
-  return runInTransaction(context, async (transaction) => {
-    const order = await lockOrder(transaction, orderId);
-    assertActionAllowed(order, 'reschedule');
-    assertValidWindow(transaction, window);
-
-    return startNextMatchRound(transaction, order, window);
   });
 }

@@ -94,8 +94,18 @@ export async function transitionOrder(
     await scheduleVacancyJobs(transaction, order, [order.vehicleId]);
   }
 
-  const timeline = [...order.timeline, { status, at: occurredAt }];
-  return saveOrder(transaction, order, { ...changes, status, timeline, matchNotice: null });
+  // A timeline has each status once. The assignments keep the history of a rematched order.
+  const timeline =
+    status === 'pending_match'
+      ? order.timeline.slice(0, 1)
+      : [...order.timeline, { status, at: occurredAt }];
+  return saveOrder(transaction, order, {
+    ...changes,
+    status,
+    timeline,
+    matchNotice: null,
+    statusNote: null,
+  });
 }
 
 /** Sets the exception flag, which is permanent. The orders must be locked in `transaction`. */

@@ -6,6 +6,7 @@ import { runInTransaction, type CarrierContext } from '../../../platform/context
 import { lockOrder, MATCH_ORDER_JOB, scheduleOrderJobs, type OrderRow } from '../../booking';
 import { sendMessage } from '../../notifications';
 import { startAssignment } from '../trips/assignments';
+import { schedulePickupCheck } from '../trips/no-shows';
 import { stopMatching } from './refresh-offers';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
 import { lockVehicles, updateVacancies, type VehicleState } from './vacancies';
@@ -77,6 +78,7 @@ export function acceptOffer(context: CarrierContext, offerId: string): Promise<O
 
     const matchedOrder = await startAssignment(transaction, order, vehicle);
     await updateVacancies(transaction, [vehicleId]);
+    await schedulePickupCheck(transaction, order);
     await sendMessage(transaction, order, 'matched');
     return matchedOrder;
   });

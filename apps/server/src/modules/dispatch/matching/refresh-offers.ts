@@ -4,6 +4,7 @@ import map from 'lodash/map';
 
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
+import { listFormerVehicleIds } from './former-vehicles';
 import { IS_OPEN_OFFER, type OfferRow, type VehicleSearch } from './tables';
 import { loadVehicles } from './vacancies';
 import { buildVehicleSearch, deleteVehicleSearch, saveVehicleSearch } from './vehicle-searches';
@@ -58,10 +59,11 @@ export async function refreshOffers(
     .where((eb) => eb.and({ orderId: order.id, matchRound: order.matchRound }))
     .where('state', '<>', 'withdrawn')
     .execute();
-  const search = buildVehicleSearch(order, earlierOffers);
+  const formerVehicleIds = await listFormerVehicleIds(transaction, order);
+  const search = buildVehicleSearch(order, earlierOffers, formerVehicleIds);
   const vehicleIds = search.vehicleCount > 0 ? await findVehicleIds(transaction, search) : [];
 
   const roundOffers = [...earlierOffers, ...(await createOffers(transaction, order, vehicleIds))];
-  await saveVehicleSearch(transaction, buildVehicleSearch(order, roundOffers));
+  await saveVehicleSearch(transaction, buildVehicleSearch(order, roundOffers, formerVehicleIds));
   return roundOffers.filter(({ state }) => state === 'open');
 }

@@ -16,7 +16,7 @@ export interface VehicleSearch extends VacancyRequirements {
   orderSeq: number;
   accountId: string;
   maxRadiusKm: number;
-  /** The vehicles that were already asked in this match round. */
+  /** The vehicles that were already asked in this match round, or have had the order. */
   excludedVehicleIds: string[];
   vehicleCount: number;
 }

@@ -2,7 +2,7 @@ import {
   isAtOfferLimit,
   listShippersAtOfferLimit,
   listVacancies,
-  type MatchVehicle,
+  type MatchOrder,
   type VehicleOffers,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
@@ -15,16 +15,18 @@ import type { VehicleRow } from '../carriers/tables';
 import { replaceRows } from './replace-rows';
 import { IS_OPEN_OFFER, type VacancyRow } from './tables';
 
-export type VehicleState = VehicleRow & MatchVehicle & VehicleOffers;
+export interface VehicleState extends VehicleRow, VehicleOffers {
+  activeOrders: (MatchOrder & { id: string })[];
+}
 
 /** `IS_ASSIGNED` omits a cancelled order, whose assignment stays open until a job ends it. */
-const ACTIVE_ORDERS = sql<MatchVehicle['activeOrders']>`to_json(array(
+const ACTIVE_ORDERS = sql<VehicleState['activeOrders']>`to_json(array(
   select json_build_object(
     'serviceType', service_type, 'vehicleLengthM', vehicle_length_m, 'cityCodes', city_codes,
     'tempBand', temp_band, 'weightKg', weight_kg, 'volumeM3', orders.volume_m3,
     'windowStart', to_instant(window_start), 'windowEnd', to_instant(window_end),
     'pickup', pickup, 'stops', stops, 'durationSec', duration_sec,
-    'pickedUpAt', to_instant(picked_up_at),
+    'id', orders.id, 'pickedUpAt', to_instant(picked_up_at),
     'departedAt', (
       select to_instant(occurred_at) from handling_events
       where order_id = orders.id and kind = 'departure'

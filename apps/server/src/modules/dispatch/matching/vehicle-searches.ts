@@ -11,7 +11,11 @@ import type { OfferRow, VehicleSearch } from './tables';
 import { toVacancyRows, type VehicleState } from './vacancies';
 
 /** `roundOffers` are the offers of the order's match round that were not withdrawn. */
-export function buildVehicleSearch(order: OrderRow, roundOffers: OfferRow[]): VehicleSearch {
+export function buildVehicleSearch(
+  order: OrderRow,
+  roundOffers: OfferRow[],
+  formerVehicleIds: string[] = [],
+): VehicleSearch {
   const openOffers = roundOffers.filter(({ state }) => state === 'open');
 
   return {
@@ -20,7 +24,7 @@ export function buildVehicleSearch(order: OrderRow, roundOffers: OfferRow[]): Ve
     orderSeq: order.seq,
     accountId: order.accountId,
     maxRadiusKm: computeMaxRadiusKm(map(openOffers, 'pickupDistanceKm')),
-    excludedVehicleIds: map(roundOffers, 'vehicleId').sort(),
+    excludedVehicleIds: [...map(roundOffers, 'vehicleId'), ...formerVehicleIds].sort(),
     vehicleCount: MAX_OPEN_OFFERS - openOffers.length,
   };
 }

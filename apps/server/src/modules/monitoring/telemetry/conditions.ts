@@ -12,15 +12,15 @@ import { getOrderRow, type OrderRow } from '../../booking';
 import { findPlateaus } from './find-plateaus';
 import { listRecordSensors, type RecordSensor } from './record-sensors';
 
-/** Positions reported after the last unloading or a cancellation are not part of the shipment. */
+/** Leaves out the positions of a former carrier, and those after the last unloading or a cancellation. */
 export async function listRecentPositions({ db }: Context, order: OrderRow): Promise<Position[]> {
-  if (order.status === 'cancelled') return [];
+  if (order.status === 'pending_match' || order.status === 'cancelled') return [];
 
   return db
     .selectFrom('positions')
     .select(['at', 'lat', 'lng'])
     .where('orderSeq', '=', order.seq)
-    .where('at', '>=', order.createdAt)
+    .where('at', '>=', order.matchStartedAt)
     .where('at', '<=', order.unloadedAt ?? 'infinity')
     .orderBy('at', 'desc')
     .limit(POSITION_HISTORY_LENGTH)

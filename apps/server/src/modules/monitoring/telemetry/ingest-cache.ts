@@ -84,7 +84,10 @@ export function createOrderLookup(context: Context): OrderLookup {
       if (cachedOrders.size < MAX_CACHED_ORDERS) break;
       cachedOrders.delete(orderId);
     }
-    for (const order of orders) if (cacheableIds.has(order.id)) cachedOrders.set(order.id, order);
+    // Until pickup the carrier can lose the order, and must not keep access until an eviction arrives.
+    for (const order of orders.filter(({ pickedUpAtMs }) => pickedUpAtMs < Infinity)) {
+      if (cacheableIds.has(order.id)) cachedOrders.set(order.id, order);
+    }
     return new Map(orders.map((order) => [order.id, order]));
   }
 
