@@ -1,14 +1,21 @@
-import { invoicesFeature, paymentsFeature, statementsFeature } from './modules/billing';
+import {
+  carrierPayablesFeature,
+  invoicesFeature,
+  ledgerFeature,
+  paymentRemindersFeature,
+  paymentsFeature,
+  statementsFeature,
+} from './modules/billing';
 import {
   addressesFeature,
   configFeature,
   couponsFeature,
   createMapService,
-  createOrdersFeature,
   createPlacesFeature,
   createQuoteService,
   createQuotesFeature,
   frequentRoutesFeature,
+  ordersFeature,
 } from './modules/booking';
 import {
   createCarrierEventsFeature,
@@ -35,7 +42,9 @@ import { orderListFeature } from './views/order-list/feature';
 import { reportsFeature } from './views/reports/feature';
 import { createTrackingFeature } from './views/tracking/feature';
 import { createAccountDeletionFeature } from './workflows/account-deletion/feature';
+import { accountStandingFeature } from './workflows/account-standing/feature';
 import { createAlertSettingsFeature } from './workflows/alert-settings/feature';
+import { createOrderSubmissionFeature } from './workflows/order-submission/feature';
 import { pickupsFeature } from './workflows/pickups/feature';
 import { tripsFeature } from './workflows/trips/feature';
 
@@ -55,7 +64,7 @@ export function createFeatures(context: Context): Feature[] {
       configFeature,
       couponsFeature,
       frequentRoutesFeature,
-      createOrdersFeature(quotes),
+      ordersFeature,
       createPlacesFeature(maps),
       createQuotesFeature(quotes),
     ],
@@ -74,10 +83,19 @@ export function createFeatures(context: Context): Feature[] {
       createArrivalsFeature(estimateOrderArrivals),
       createTelemetryFeature(context),
     ],
-    billing: [invoicesFeature, paymentsFeature, statementsFeature],
+    billing: [
+      carrierPayablesFeature,
+      invoicesFeature,
+      ledgerFeature,
+      paymentRemindersFeature,
+      paymentsFeature,
+      statementsFeature,
+    ],
     workflows: [
       createAccountDeletionFeature(context),
+      accountStandingFeature,
       createAlertSettingsFeature(context),
+      createOrderSubmissionFeature(quotes),
       pickupsFeature,
       tripsFeature,
     ],

@@ -5,6 +5,7 @@ import type { EndpointsByWorkload } from './platform/http/workload-scheduler';
 /** The endpoints whose cost grows with a user's data. Their requests wait in a queue. */
 export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
   query: [
+    ENDPOINTS.getCarrierPayables,
     ENDPOINTS.getExcursionHistory,
     ENDPOINTS.getInvoicePdf,
     ENDPOINTS.getReceiptImage,
@@ -19,6 +20,7 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
     ENDPOINTS.listInvoiceOrdersForOperations,
   ],
   file: [
+    ENDPOINTS.getCarrierPayablesWorkbook,
     ENDPOINTS.getReceiptPdf,
     ENDPOINTS.getStatementWorkbook,
     ENDPOINTS.getTemperatureReport,

@@ -15,7 +15,14 @@ const TABLES_BY_OWNER = {
 
   notifications: ['alertSettings', 'messageCounters', 'messages'],
 
-  booking: ['addresses', 'configVersions', 'coupons', 'orders', 'quotedDistances'],
+  booking: [
+    'addresses',
+    'configVersions',
+    'coupons',
+    'orders',
+    'quotedDistances',
+    'termExceptions',
+  ],
 
   dispatch: [
     'assignments',
@@ -55,6 +62,7 @@ const TABLES_BY_OWNER = {
     'claims',
     'invoices',
     'invoiceTitles',
+    'paymentReminders',
     'payments',
     'refunds',
   ],

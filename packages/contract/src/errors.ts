@@ -31,6 +31,8 @@ export const HTTP_STATUS_BY_ERROR = {
   window_in_past: 422,
   window_reversed: 422,
   window_too_far: 422,
+  declared_value_too_high: 422,
+  booking_paused: 422,
   price_changed: 409,
   raise_too_large: 422,
   offer_closed: 409,
@@ -44,6 +46,10 @@ export interface ErrorDetails {
   routeProblem?: RouteProblem;
   /** The current price, with `price_changed`. */
   totalFen?: Fen;
+  /** With `booking_paused`: what the account must pay first. */
+  overdueFen?: Fen;
+  /** With `declared_value_too_high`. */
+  maxDeclaredValueFen?: Fen;
   /** With `limit_reached`, if a booking exceeds the limit on open orders. */
   maxOpenOrders?: number;
   /** With `invalid_request`, if a path parameter such as `orderId` is malformed. */

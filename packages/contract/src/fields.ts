@@ -12,13 +12,14 @@ import { allowMissing, allowNull, defineList, defineObject, type Schema } from '
 /** Rejects control characters and lone surrogates, which PostgreSQL cannot store. */
 export const SINGLE_LINE_PATTERN = /^[^\p{Cc}\p{Cs}]*$/u;
 
-const MAX_AMOUNT_FEN = 10_000_000_000;
+export const MAX_AMOUNT_FEN = 10_000_000_000;
 
 export const stringField = Joi.string().required();
 export const numberField = Joi.number().required();
 export const booleanField = Joi.boolean().required();
 export const countField = numberField.integer().min(0).max(1_000_000_000);
 export const fenField = numberField.integer().min(0).max(MAX_AMOUNT_FEN);
+export const signedFenField = fenField.min(-MAX_AMOUNT_FEN);
 
 export const idField = stringField.pattern(/^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'UUID');
 

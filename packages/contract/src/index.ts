@@ -1,7 +1,9 @@
 export * from './client';
 export * from './endpoint';
 export * from './endpoints';
+export * from './endpoints/billing/carrier-payables';
 export * from './endpoints/billing/invoices';
+export * from './endpoints/billing/ledger';
 export * from './endpoints/billing/payments';
 export * from './endpoints/billing/statements';
 export * from './endpoints/booking/addresses';
@@ -29,6 +31,7 @@ export * from './endpoints/views/order-list';
 export * from './endpoints/views/reports';
 export * from './endpoints/views/tracking';
 export * from './endpoints/workflows/account-deletion';
+export * from './endpoints/workflows/account-standing';
 export * from './endpoints/workflows/pickups';
 export * from './errors';
 export * from './fields';

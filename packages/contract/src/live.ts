@@ -36,6 +36,7 @@ export const liveCommandSchema: Schema<LiveCommand> = Joi.alternatives<LiveComma
 
 /** A shipper's data other than her orders. A client ignores a name that it does not know. */
 export type LiveResource =
+  | 'accountStanding'
   | 'addresses'
   | 'alertSettings'
   | 'coupons'

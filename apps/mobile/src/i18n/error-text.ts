@@ -91,6 +91,14 @@ export const useErrorStrings = defineStrings({
     zh: '提货结束时间须晚于开始时间。',
   },
   window_too_far: { en: 'Choose a pickup time within 90 days.', zh: '请选择 90 天内的提货时间。' },
+  declared_value_too_high: {
+    en: 'You can declare at most {{maxDeclaredValue}}. For more, contact customer service.',
+    zh: '声明价值最高 {{maxDeclaredValue}}，如需提高请联系客服。',
+  },
+  booking_paused: {
+    en: 'Booking is paused until you pay the overdue {{overdue}}.',
+    zh: '下单已暂停，付清逾期运费 {{overdue}} 后即可恢复。',
+  },
   price_changed: {
     en: 'The price has changed to {{total}}. Check it and submit again.',
     zh: '价格已变为 {{total}}，请确认后重新提交。',
@@ -123,6 +131,8 @@ export function useErrorText(): (error: unknown) => string {
     return t([error.code, 'internal'], {
       wait: formatDuration(retryAfterSeconds),
       total: formatYuan(totalFen),
+      overdue: formatYuan(error.details.overdueFen ?? 0),
+      maxDeclaredValue: formatYuan(error.details.maxDeclaredValueFen ?? 0),
     });
   };
 }

@@ -8,6 +8,8 @@ const FILE_TASKS = {
     (await import('../modules/dispatch/receipts/normalize-image')).normalizeImage,
   renderReceipt: async () => (await import('../views/reports/pdf/render-receipt')).renderReceipt,
   renderReport: async () => (await import('../views/reports/pdf/render-report')).renderReport,
+  writePayablesWorkbook: async () =>
+    (await import('../modules/billing/payables/write-workbook')).writePayablesWorkbook,
   writeWorkbook: async () =>
     (await import('../modules/billing/statements/write-workbook')).writeWorkbook,
 };

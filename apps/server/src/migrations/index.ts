@@ -35,6 +35,7 @@ import { CARRIER_EVENTS } from './0035-carrier-events';
 import { MISSED_PICKUPS } from './0036-missed-pickups';
 import { DELIVERY_OUTCOMES } from './0039-delivery-outcomes';
 import { CLAIMS } from './0040-claims';
+import { BALANCES } from './0041-balances';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -75,4 +76,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0036-missed-pickups': MISSED_PICKUPS,
   '0039-delivery-outcomes': DELIVERY_OUTCOMES,
   '0040-claims': CLAIMS,
+  '0041-balances': BALANCES,
 };

@@ -1,11 +1,13 @@
+import { carrierPayableEndpoints } from './billing/carrier-payables';
 import { invoiceEndpoints } from './billing/invoices';
+import { ledgerEndpoints } from './billing/ledger';
 import { paymentEndpoints } from './billing/payments';
 import { statementEndpoints } from './billing/statements';
 import { addressEndpoints } from './booking/addresses';
 import { configEndpoints } from './booking/config';
 import { couponEndpoints } from './booking/coupons';
 import { frequentRouteEndpoints } from './booking/frequent-routes';
-import { orderEndpoints } from './booking/orders';
+import { orderEndpoints, orderSubmissionEndpoints } from './booking/orders';
 import { placeEndpoints } from './booking/places';
 import { quoteEndpoints } from './booking/quotes';
 import { carrierEventEndpoints } from './dispatch/carrier-events';
@@ -26,6 +28,7 @@ import { orderListEndpoints } from './views/order-list';
 import { reportEndpoints } from './views/reports';
 import { trackingEndpoints } from './views/tracking';
 import { accountDeletionEndpoints } from './workflows/account-deletion';
+import { accountStandingEndpoints } from './workflows/account-standing';
 import { pickupEndpoints } from './workflows/pickups';
 
 /** The whole HTTP API. Routes, the typed client and the OpenAPI document derive from this table. */
@@ -33,20 +36,24 @@ export const ENDPOINTS = {
   ...abandonedJobEndpoints,
   ...accountDeletionEndpoints,
   ...accountEndpoints,
+  ...accountStandingEndpoints,
   ...addressEndpoints,
   ...alertEndpoints,
   ...alertSettingsEndpoints,
   ...arrivalEndpoints,
   ...carrierEndpoints,
   ...carrierEventEndpoints,
+  ...carrierPayableEndpoints,
   ...configEndpoints,
   ...couponEndpoints,
   ...frequentRouteEndpoints,
   ...invoiceEndpoints,
+  ...ledgerEndpoints,
   ...messageEndpoints,
   ...offerEndpoints,
   ...orderEndpoints,
   ...orderListEndpoints,
+  ...orderSubmissionEndpoints,
   ...paperReceiptEndpoints,
   ...paymentEndpoints,
   ...pickupEndpoints,

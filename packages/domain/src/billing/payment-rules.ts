@@ -7,11 +7,13 @@ export const PAYMENT_STATES = ['created', 'paid', 'failed', 'refunded'] as const
 /** Why money that the gateway collected did not settle its order. */
 const SURPLUS_REASONS = ['wrong_amount', 'duplicate'] as const;
 export const REFUND_REASONS = [...SURPLUS_REASONS, 'adjustment'] as const;
+export const REFUND_STATES = ['pending', 'succeeded', 'failed'] as const;
 export const PAYMENT_FAILURES = ['declined', 'expired', 'superseded', ...SURPLUS_REASONS] as const;
 
 export type PaymentProvider = 'alipay';
 export type AllocationKind = 'settlement' | (typeof SURPLUS_REASONS)[number];
 export type RefundReason = (typeof REFUND_REASONS)[number];
+export type RefundState = (typeof REFUND_STATES)[number];
 
 /** A payment's status at the gateway. `paidAt` is missing if the gateway states no time. */
 export type GatewayStatus =

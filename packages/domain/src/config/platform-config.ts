@@ -2,6 +2,7 @@ import type { ClaimsConfig } from '../billing/claim-rules';
 import type { Market } from '../booking/places/place';
 import type { Campaign } from '../booking/pricing/coupons';
 import type { Rates } from '../booking/pricing/quote';
+import type { AccountTerms } from './account-terms';
 import coverage from './coverage.json';
 import markets from './markets.json';
 import tariff from './tariff.json';
@@ -20,6 +21,7 @@ export interface PlatformConfig {
   campaign: Campaign;
   rates: Rates;
   claims: ClaimsConfig;
+  accountTerms: AccountTerms;
   /** The consolidated line's cities, by code. */
   coverage: { pickupCities: string[]; deliveryCities: string[] };
   markets: Market[];

@@ -21,6 +21,9 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   invoice_issued: 'invoices',
   invoice_rejected: 'invoices',
   refunded: null,
+  price_adjusted: null,
+  payment_reminder: null,
+  booking_paused: null,
 } as const satisfies Record<string, NotificationTopic | null>;
 
 const MAX_NOTIFICATIONS_PER_BATCH = 5;

@@ -1,11 +1,13 @@
 import type { Message, MessageType } from '@coldchain/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
+import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -13,6 +15,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,6 +42,9 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   paper_receipt_mailed: { icon: Mail, color: 'primary' },
   invoice_issued: { icon: FileCheck, color: 'success' },
   invoice_rejected: { icon: FileX, color: 'warning' },
+  price_adjusted: { icon: JapaneseYen, color: 'primary' },
+  payment_reminder: { icon: Wallet, color: 'warning' },
+  booking_paused: { icon: CirclePause, color: 'warning' },
   refunded: { icon: Undo2, color: 'primary' },
 };
 

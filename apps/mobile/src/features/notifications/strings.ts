@@ -46,6 +46,15 @@ export const useMessageStrings = defineStrings({
     en: 'Tap to see the reason.',
     zh: '点击查看驳回原因。',
   },
+  price_adjusted: { en: 'Price adjusted', zh: '费用已调整' },
+  price_adjustedBody: { en: 'Open the order to see why.', zh: '请打开运单查看原因。' },
+  payment_reminder: { en: 'Freight is due', zh: '运费待支付' },
+  payment_reminderBody: { en: 'Open the order to pay.', zh: '请打开运单支付。' },
+  booking_paused: { en: 'Booking is paused', zh: '下单已暂停' },
+  booking_pausedBody: {
+    en: 'Pay the overdue freight to book again.',
+    zh: '付清逾期运费后即可下单。',
+  },
   refunded: { en: 'Refund sent', zh: '已退款' },
   refundedBody: { en: 'A payment was returned to the paying account.', zh: '款项已原路退回。' },
   wrong_amountRefund: {

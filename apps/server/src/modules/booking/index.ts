@@ -1,11 +1,13 @@
 export { addressesFeature } from './addresses/feature';
+export { getAccountTerms, listTermExceptions, saveTermExceptions } from './config/account-terms';
 export { configFeature } from './config/feature';
 export { getConfig } from './config/platform-config';
 export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';
+export { bookOrder, findByRequestId } from './orders/book-order';
 export { cancelOrder } from './orders/cancel-order';
-export { createOrdersFeature } from './orders/feature';
+export { ordersFeature } from './orders/feature';
 export {
   FILL_VACANCY_JOB,
   MATCH_ORDER_JOB,
@@ -39,4 +41,4 @@ export {
 export { createPlacesFeature } from './places/feature';
 export { createMapService, type MapService } from './places/map-service';
 export { createQuotesFeature } from './quotes/feature';
-export { createQuoteService } from './quotes/quote-service';
+export { createQuoteService, type QuoteService } from './quotes/quote-service';

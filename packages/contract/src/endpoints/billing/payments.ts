@@ -1,4 +1,4 @@
-import { PAYMENT_FAILURES, PAYMENT_STATES } from '@coldchain/domain';
+import { PAYMENT_FAILURES, PAYMENT_STATES, REFUND_REASONS, REFUND_STATES } from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
 import {
@@ -9,7 +9,14 @@ import {
   pageQueryFields,
   stringField,
 } from '../../fields';
-import { allowMissing, allowNull, defineEnum, defineObject, type Infer } from '../../schema';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../../schema';
 import { orderParamsSchema } from '../booking/orders';
 
 export const paymentFields = {
@@ -30,6 +37,31 @@ export const paymentFields = {
 const paymentSchema = defineObject(paymentFields);
 export type Payment = Infer<typeof paymentSchema>;
 
+const refundSchema = defineObject({
+  id: idField,
+  amountFen: fenField,
+  reason: defineEnum(REFUND_REASONS),
+  state: defineEnum(REFUND_STATES),
+  createdAt: instantField,
+  refundedAt: allowNull(instantField),
+});
+export type Refund = Infer<typeof refundSchema>;
+
+export const paymentRecordSchema = defineObject({
+  ...paymentFields,
+  refunds: allowMissing(defineList(refundSchema)),
+  failedRefundFen: allowMissing(
+    fenField.description('The part of the failed refunds that no later refund has replaced'),
+  ),
+});
+export type PaymentRecord = Infer<typeof paymentRecordSchema>;
+
+const paymentRequestSchema = defineObject({
+  expectedAmountFen: allowMissing(
+    fenField.description('The amount that the shipper saw. Another amount due is `price_changed`.'),
+  ),
+});
+
 const startedPaymentSchema = defineObject({
   ...paymentFields,
   appPayUrl: stringField.description(
@@ -46,6 +78,7 @@ export const paymentEndpoints = {
     path: '/v1/orders/:orderId/payments',
     access: 'shipper',
     params: orderParamsSchema,
+    body: allowMissing(paymentRequestSchema),
     reply: startedPaymentSchema,
   },
   confirmPayment: {
@@ -62,7 +95,7 @@ export const paymentEndpoints = {
     path: '/v1/payments',
     access: 'shipper',
     query: defineObject({ orderId: allowMissing(idField), ...pageQueryFields }),
-    reply: definePage(paymentSchema),
+    reply: definePage(paymentRecordSchema),
   },
   getPaymentReturnPage: {
     summary: 'Get the page that opens an order in the phone app after its checkout',

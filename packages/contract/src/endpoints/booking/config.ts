@@ -66,6 +66,15 @@ const claimsSchema = defineObject({
   freightMultiple: numberField.min(1).max(100),
 });
 
+const dayCountField = countField.min(1).max(365);
+
+export const accountTermsFields = {
+  reminderDays: defineList(dayCountField).max(10).unique(),
+  pauseAfterDays: allowNull(dayCountField).description('Null for never'),
+  maxDeclaredValueFen: fenField,
+};
+export const accountTermsSchema = defineObject(accountTermsFields);
+
 const coverageSchema = defineObject({
   pickupCities: defineList(cityCodeField).unique(),
   deliveryCities: defineList(cityCodeField).unique(),
@@ -97,6 +106,7 @@ export const platformConfigSchema: Schema<PlatformConfig> = defineObject({
   campaign: campaignSchema,
   rates: ratesSchema,
   claims: claimsSchema,
+  accountTerms: accountTermsSchema,
   coverage: coverageSchema,
   markets: marketsSchema,
   operator: allowNull(operatorSchema),
@@ -106,6 +116,7 @@ const configOverrideSchema = defineObject({
   campaign: allowMissing(allowNull(campaignSchema)),
   rates: allowMissing(allowNull(ratesSchema)),
   claims: allowMissing(allowNull(claimsSchema)),
+  accountTerms: allowMissing(allowNull(accountTermsSchema)),
   coverage: allowMissing(allowNull(coverageSchema)),
   markets: allowMissing(allowNull(marketsSchema)),
   operator: allowMissing(allowNull(operatorSchema)),

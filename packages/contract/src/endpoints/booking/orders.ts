@@ -105,6 +105,10 @@ export const statusNoteSchema = defineObject({
 }).description('Why the carrier or operations gave the order its status');
 export type StatusNote = Infer<typeof statusNoteSchema>;
 
+export const chargedFenField = allowMissing(allowNull(fenField)).description(
+  '`finalFen` with all adjustments. It is the amount due while the order is `unloaded`.',
+);
+
 export const orderFields = {
   id: idField,
   number: stringField,
@@ -122,6 +126,7 @@ export const orderFields = {
   couponId: allowNull(idField),
   quoteFen: fenField.description('The sum of `priceLines`: net of the coupon, with raises'),
   finalFen: allowNull(fenField),
+  chargedFen: chargedFenField,
   isInvoiceable: booleanField.description('Whether an invoice request can take the order'),
   carrierId: allowNull(idField),
   driverName: allowNull(stringField),
@@ -142,7 +147,7 @@ export const orderFields = {
 export const orderSchema = defineObject(orderFields);
 export type Order = Infer<typeof orderSchema>;
 
-export const orderEndpoints = {
+export const orderSubmissionEndpoints = {
   bookOrder: {
     summary: 'Submit an order',
     method: 'POST',
@@ -151,6 +156,9 @@ export const orderEndpoints = {
     body: orderRequestSchema,
     reply: orderSchema,
   },
+} as const satisfies EndpointTable;
+
+export const orderEndpoints = {
   lookUpOrder: {
     summary: 'Find the order that a submission created. `order` is null if there is none yet.',
     method: 'GET',

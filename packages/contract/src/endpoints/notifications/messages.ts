@@ -9,6 +9,7 @@ import {
   idField,
   instantField,
   pageQueryFields,
+  signedFenField,
   stringField,
 } from '../../fields';
 import {
@@ -19,6 +20,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
+import { totalFenField } from '../billing/statements';
 import { deliveryExceptionField, matchNoticeField, statusNoteSchema } from '../booking/orders';
 import { mailingSchema } from '../dispatch/paper-receipts';
 import { receiptFindingsFields } from '../dispatch/receipts';
@@ -38,6 +40,9 @@ export const MESSAGE_TYPES = [
   'invoice_issued',
   'invoice_rejected',
   'refunded',
+  'price_adjusted',
+  'payment_reminder',
+  'booking_paused',
 ] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
@@ -61,6 +66,16 @@ const messageSchema = defineObject({
     deliveryException: deliveryExceptionField,
     mailing: allowMissing(mailingSchema),
     invoiceId: allowMissing(idField),
+    adjustment: allowMissing(
+      defineObject({ amountFen: signedFenField, reason: stringField, chargedFen: fenField }),
+    ),
+    overdue: allowMissing(
+      defineObject({
+        orderCount: countField,
+        amountFen: totalFenField,
+        pausesAt: allowNull(instantField),
+      }).description('Covers the whole account. `orderId` is the oldest of these orders.'),
+    ),
     refund: allowMissing(defineObject({ amountFen: fenField, reason: defineEnum(REFUND_REASONS) })),
   }),
 });

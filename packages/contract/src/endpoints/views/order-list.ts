@@ -1,10 +1,6 @@
-import {
-  ATTENTION_FILTERS,
-  isCalendarDate,
-  ORDER_FILTERS,
-  type DateRange,
-} from '@coldchain/domain';
+import { ATTENTION_FILTERS, ORDER_FILTERS } from '@coldchain/domain';
 
+import { dateField, validateDateOrder } from '../../date-range';
 import type { EndpointTable } from '../../endpoint';
 import {
   booleanField,
@@ -27,6 +23,7 @@ import {
   type Infer,
 } from '../../schema';
 import {
+  chargedFenField,
   deliveryExceptionField,
   matchNoticeField,
   orderStatusField,
@@ -49,6 +46,7 @@ const orderSummaryFields = {
   tempBand: tempBandField,
   cityCodes: defineList(cityCodeField).description("The pickup's city, then each stop's"),
   quoteFen: fenField,
+  chargedFen: chargedFenField,
   windowStart: instantField,
   pickedUpAt: allowNull(instantField),
   createdAt: instantField,
@@ -57,13 +55,9 @@ const orderSummarySchema = defineObject(orderSummaryFields);
 export type OrderSummary = Infer<typeof orderSummarySchema>;
 export const ORDER_SUMMARY_FIELDS = Object.keys(orderSummaryFields) as (keyof OrderSummary)[];
 
-const pickupDateField = stringField
-  .custom((text: string, helpers) =>
-    isCalendarDate(text)
-      ? text
-      : helpers.message({ custom: '{{#label}} must be a date in YYYY-MM-DD format' }),
-  )
-  .description('Inclusive bound on the date of `windowStart` in China, as YYYY-MM-DD');
+const pickupDateField = dateField.description(
+  'Inclusive bound on the date of `windowStart` in China, as YYYY-MM-DD',
+);
 
 const orderListQuerySchema = defineObject({
   filter: allowMissing(defineEnum([...ORDER_FILTERS, ...ATTENTION_FILTERS])),
@@ -75,11 +69,7 @@ const orderListQuerySchema = defineObject({
   fromDate: allowMissing(pickupDateField),
   toDate: allowMissing(pickupDateField),
   ...pageQueryFields,
-}).custom((query: Partial<DateRange>, helpers) =>
-  query.fromDate && query.toDate && query.fromDate > query.toDate
-    ? helpers.message({ custom: 'fromDate must not be after toDate' })
-    : query,
-);
+}).custom(validateDateOrder);
 export type OrderListQuery = Infer<typeof orderListQuerySchema>;
 
 const orderOverviewSchema = defineObject({

@@ -18,6 +18,8 @@ export function listSuggestedRaises(
 }
 
 /** What carriers are offered: the freight and its raises, without extras or the coupon. */
+export const OFFERED_LINE_KINDS: PriceLine['kind'][] = ['freight', 'raise'];
+
 export function computeOfferedFen(lines: readonly PriceLine[]): Fen {
-  return sumPriceLines(lines.filter(({ kind }) => kind === 'freight' || kind === 'raise'));
+  return sumPriceLines(lines.filter(({ kind }) => OFFERED_LINE_KINDS.includes(kind)));
 }

@@ -1,10 +1,11 @@
-import { ApiError } from '@coldchain/contract';
+import { ApiError, MAX_AMOUNT_FEN } from '@coldchain/contract';
 import type { Fen } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { isCheckViolation, isUniqueViolation } from '../../../platform/database/errors';
-import { lockOrder, transitionOrder, updateOrder } from '../../booking';
+import { lockOrder, type OrderRow, transitionOrder, updateOrder } from '../../booking';
+import { scheduleInvoiceRejection } from '../invoices/reject-outdated-invoice';
 import { supersedePendingPayment } from '../payments/supersede-payment';
 import { refundOrderCredit } from '../refunds/request-refunds';
 import { getChargedFen } from './sum-charges';
@@ -54,22 +55,30 @@ async function saveAdjustment({ db, clock }: Context, adjustment: Adjustment): P
   }
 }
 
-/** Changes what an unloaded order costs. A reduction of a paid order is refunded. */
-export function adjustCharge(context: Context, adjustment: Adjustment): Promise<void> {
+/**
+ * Changes what an unloaded order costs. A reduction of a paid order is refunded. Resolves with the
+ * adjusted order, or with null for a repeat. The caller tells the shipper.
+ */
+export function adjustCharge(context: Context, adjustment: Adjustment): Promise<OrderRow | null> {
   const { orderId } = adjustment;
 
   return runInTransaction(context, async (transaction) => {
     const lockedOrder = await lockOrder(transaction, orderId);
-    if (!(await saveAdjustment(transaction, adjustment))) return;
+    if (!(await saveAdjustment(transaction, adjustment))) return null;
 
-    const isChargeWaived = (await getChargedFen(transaction, orderId)) === 0;
-    const order = await updateOrder(transaction, lockedOrder, { isChargeWaived });
+    const chargedFen = await getChargedFen(transaction, orderId);
+    if (chargedFen > MAX_AMOUNT_FEN) {
+      throw new ApiError('conflict', `The charges must total at most ${MAX_AMOUNT_FEN} fen`);
+    }
+
+    const order = await updateOrder(transaction, lockedOrder, { chargedFen });
     if (order.status === 'settled') {
       await refundOrderCredit(transaction, orderId);
-      return;
+      if (order.invoiceId) await scheduleInvoiceRejection(transaction, order.invoiceId);
+      return order;
     }
 
     await supersedePendingPayment(transaction, orderId);
-    if (isChargeWaived) await transitionOrder(transaction, order, 'settled');
+    return chargedFen === 0 ? transitionOrder(transaction, order, 'settled') : order;
   });
 }

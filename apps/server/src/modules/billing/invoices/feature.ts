@@ -2,6 +2,7 @@ import { invoiceEndpoints } from '@coldchain/contract';
 
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
+import { defineJob } from '../../../platform/jobs/jobs';
 import { listInvoiceableMonths, listInvoiceableOrders, listInvoiceOrders } from './invoice-orders';
 import {
   createInvoiceTitle,
@@ -10,6 +11,7 @@ import {
   updateInvoiceTitle,
 } from './invoice-titles';
 import { getInvoice, getInvoicePdf, listInvoices, listInvoicesByState } from './read-invoices';
+import { REJECT_OUTDATED_INVOICE_JOB, rejectOutdatedInvoice } from './reject-outdated-invoice';
 import { requestInvoice } from './request-invoice';
 import { issueInvoice, rejectInvoice } from './resolve-invoice';
 
@@ -36,4 +38,5 @@ export const invoicesFeature: Feature = {
     rejectInvoice: (context, { params, body }) =>
       rejectInvoice(context, params.invoiceId, body.reason),
   }),
+  tasks: [defineJob(REJECT_OUTDATED_INVOICE_JOB, rejectOutdatedInvoice)],
 };

@@ -13,7 +13,7 @@ import { assertValidPdf } from './validate-pdf';
 
 type Resolution = { state: 'issued'; pdf: Buffer } | { state: 'rejected'; rejectionReason: string };
 
-function lockInvoice({ db }: Context, invoiceId: string): Promise<InvoiceRow> {
+export function lockInvoice({ db }: Context, invoiceId: string): Promise<InvoiceRow> {
   return db
     .selectFrom('invoices')
     .selectAll()

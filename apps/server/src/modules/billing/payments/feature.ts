@@ -16,8 +16,8 @@ const MAX_CONCURRENT_GATEWAY_JOBS = 3;
 
 export const paymentsFeature: Feature = {
   routes: defineRoutes(paymentEndpoints, {
-    async startPayment(context, { params }) {
-      const payment = await startPayment(context, params.orderId);
+    async startPayment(context, { params, body }) {
+      const payment = await startPayment(context, params.orderId, body?.expectedAmountFen);
       const appPayUrl = await context.paymentGateway.buildAppPayUrl(payment);
       return { ...toPayment(payment), appPayUrl };
     },

@@ -1,4 +1,5 @@
 import { ApiError } from '@coldchain/contract';
+import type { Fen } from '@coldchain/domain';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
 import { callExternalService } from '../../../platform/external-call';
@@ -43,8 +44,19 @@ async function refreshPendingPayment(context: ShipperContext, payment: PaymentRo
   if (status) await applyGatewayStatus(context, payment, status);
 }
 
+function assertAmountDue(dueFen: Fen, expectedAmountFen: Fen = dueFen): void {
+  if (dueFen === expectedAmountFen) return;
+
+  const message = `The amount due is ${dueFen} fen, not ${expectedAmountFen}`;
+  throw new ApiError('price_changed', message, { totalFen: dueFen });
+}
+
 /** An order has at most one pending payment, so repeating this call cannot charge twice. */
-export async function startPayment(context: ShipperContext, orderId: string): Promise<PaymentRow> {
+export async function startPayment(
+  context: ShipperContext,
+  orderId: string,
+  expectedAmountFen?: Fen,
+): Promise<PaymentRow> {
   const earlierPayment = await findPendingPayment(context, orderId);
   if (earlierPayment) await refreshPendingPayment(context, earlierPayment);
 
@@ -52,24 +64,20 @@ export async function startPayment(context: ShipperContext, orderId: string): Pr
   assertActionAllowed(order, 'pay');
 
   const pendingPayment = await findPendingPayment(context, orderId);
+  const amountFen = pendingPayment?.amountFen ?? (await getChargedFen(context, orderId));
+  assertAmountDue(amountFen, expectedAmountFen);
   if (pendingPayment) return pendingPayment;
 
   // A gateway payment that is not stored below is harmless: nobody receives its payUrl.
-  const amountFen = await getChargedFen(context, orderId);
   const gatewayPayment = await callExternalService(context, 'The payment gateway', () =>
     context.paymentGateway.createPayment(orderId, amountFen),
   );
 
   return runInTransaction(context, async (transaction) => {
     assertActionAllowed(await lockOrder(transaction, orderId), 'pay');
+    assertAmountDue(await getChargedFen(transaction, orderId), amountFen);
     const concurrentPayment = await findPendingPayment(transaction, orderId);
     if (concurrentPayment) return concurrentPayment;
-    if ((await getChargedFen(transaction, orderId)) !== amountFen) {
-      throw new ApiError(
-        'conflict',
-        `The amount due for order ${orderId} has changed from ${amountFen} fen`,
-      );
-    }
 
     const payment = await transaction.db
       .insertInto('payments')

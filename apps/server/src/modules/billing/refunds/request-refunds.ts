@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import map from 'lodash/map';
 
 import { runInTransaction, type Context } from '../../../platform/context';
+import { deleteAbandonedJobsOf } from '../../../platform/jobs/abandoned-jobs';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
+import { publishOrderChange } from '../../booking';
 import { SEND_REFUND_JOB } from './send-refund';
 
 const REFUNDABLE_FEN = sql<Fen>`get_refundable_fen(allocations)`;
@@ -43,16 +45,25 @@ export function requestRefunds(context: Context, paymentId: string): Promise<voi
       .returning('id')
       .execute();
     await scheduleJobs(transaction, SEND_REFUND_JOB, map(refunds, 'id'));
+    await publishOrderChange(
+      transaction,
+      ...allocations.map(({ orderId, accountId }) => ({ id: orderId, accountId })),
+    );
   });
 }
 
-/** Refunds what the order's settlement holds beyond its charges, also after a failed refund. */
-export async function refundOrderCredit(context: Context, orderId: string): Promise<void> {
-  const settlement = await context.db
-    .selectFrom('allocations')
-    .select('paymentId')
-    .where('orderId', '=', orderId)
-    .where('kind', '=', sql.lit('settlement'))
-    .executeTakeFirst();
-  if (settlement) await requestRefunds(context, settlement.paymentId);
+/** Refunds what the order's payments hold beyond its charges, also after a failed refund. */
+export function refundOrderCredit(context: Context, orderId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const allocations = await transaction.db
+      .selectFrom('allocations')
+      .select('paymentId')
+      .where('orderId', '=', orderId)
+      .orderBy('paymentId')
+      .execute();
+    const paymentIds = map(allocations, 'paymentId');
+
+    await deleteAbandonedJobsOf(transaction, paymentIds);
+    for (const paymentId of paymentIds) await requestRefunds(transaction, paymentId);
+  });
 }

@@ -43,7 +43,7 @@ async function recordRefundSuccess(
 /** Operations see the abandoned job. Retrying it requests a new refund for the amount still owed. */
 async function recordRefundFailure(
   transaction: Context,
-  { id, paymentId }: RefundRow,
+  { id, accountId, paymentId, orderId }: RefundRow,
 ): Promise<void> {
   await transaction.db
     .updateTable('refunds')
@@ -55,6 +55,7 @@ async function recordRefundFailure(
     subjectId: paymentId,
     failureCount: 0,
   });
+  await publishOrderChange(transaction, { id: orderId, accountId });
 }
 
 /** Job handler. A refund whose outcome is unknown stays pending, and is sent again with its key. */

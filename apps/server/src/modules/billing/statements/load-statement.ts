@@ -2,7 +2,6 @@ import { ApiError } from '@coldchain/contract';
 import {
   buildStatementRows,
   getMonthRange,
-  type Instant,
   type LedgerEntry,
   type Month,
   type StatementOrder,
@@ -23,11 +22,6 @@ import { loadEntries } from './load-entries';
 const MAX_STATEMENT_ROWS = 20_000;
 /** Bounds the time for which one batch blocks the event loop. */
 const ORDERS_PER_BATCH = 1000;
-
-/** When the unloading was reported. Unlike `unloaded_at`, it cannot be backdated into a past month. */
-const CHARGED_AT = sql<Instant>`(
-  select created_at from charges where order_id = orders.id and original_charge_id is null
-)`;
 
 type OrderDetails = Pick<
   OrderRow,
@@ -67,8 +61,8 @@ async function listFreeOrAdjustedOrderIds(
     .select('id')
     .where('accountId', '=', accountId)
     .where('finalFen', '=', sql.lit(0))
-    .where(CHARGED_AT, '>=', start)
-    .where(CHARGED_AT, '<', end)
+    .where('chargedAt', '>=', start)
+    .where('chargedAt', '<', end)
     .union(adjustedOrders)
     .limit(MAX_STATEMENT_ROWS + 1)
     .execute();
@@ -92,8 +86,8 @@ async function loadOrders({ db }: ShipperContext, orderIds: string[]): Promise<D
       ) as adjustments,
       -- An order that costs nothing settles without a payment.
       case
-        when final_fen = 0 then ${CHARGED_AT}
-        when is_charge_waived and settlement.paid_at is null
+        when final_fen = 0 then charged_at
+        when charged_fen = 0 and settlement.paid_at is null
           then (select max(created_at) from charges where order_id = orders.id)
         else settlement.paid_at
       end as settled_at

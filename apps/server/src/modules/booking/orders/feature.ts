@@ -2,24 +2,20 @@ import { orderEndpoints } from '@coldchain/contract';
 
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
-import type { QuoteService } from '../quotes/quote-service';
-import { bookOrder, findByRequestId } from './book-order';
+import { findByRequestId } from './book-order';
 import { cancelOrder } from './cancel-order';
 import { getOrderRow, toOrder } from './read-order';
 import { raiseOffer } from './restart-matching';
 
-export function createOrdersFeature(quotes: QuoteService): Feature {
-  return {
-    routes: defineRoutes(orderEndpoints, {
-      bookOrder: (context, { body }) => bookOrder(context, quotes, body).then(toOrder),
-      async lookUpOrder(context, { query }) {
-        const row = await findByRequestId(context, query.requestId);
-        return { order: row ? toOrder(row) : null };
-      },
-      getOrder: (context, { params }) => getOrderRow(context, params.orderId).then(toOrder),
-      cancelOrder: (context, { params }) => cancelOrder(context, params.orderId).then(toOrder),
-      raiseOffer: (context, { params, body }) =>
-        raiseOffer(context, params.orderId, body.amountFen).then(toOrder),
-    }),
-  };
-}
+export const ordersFeature: Feature = {
+  routes: defineRoutes(orderEndpoints, {
+    async lookUpOrder(context, { query }) {
+      const row = await findByRequestId(context, query.requestId);
+      return { order: row ? toOrder(row) : null };
+    },
+    getOrder: (context, { params }) => getOrderRow(context, params.orderId).then(toOrder),
+    cancelOrder: (context, { params }) => cancelOrder(context, params.orderId).then(toOrder),
+    raiseOffer: (context, { params, body }) =>
+      raiseOffer(context, params.orderId, body.amountFen).then(toOrder),
+  }),
+};

@@ -13,6 +13,7 @@ import { getConfig } from '../config/platform-config';
 import { listCoupons } from '../coupons/coupons';
 import type { MapCaller } from '../places/map-budget';
 import type { MapService } from '../places/map-service';
+import { assertDeclaredValueAllowed } from './declared-value';
 import { measureRoute } from './measure-route';
 import { listQuotedDistances, saveQuotedDistance } from './quoted-distances';
 import { assertServiceLimits } from './validate-shipment';
@@ -55,6 +56,7 @@ export function createQuoteService(context: Context, maps: MapService): QuoteSer
     request: Request,
     config: PlatformConfig,
   ): Promise<Request> {
+    await assertDeclaredValueAllowed(context, caller, request, config);
     const shipment = resolveRoute(request, config.markets);
     await assertServiceLimits(maps, caller, shipment, config);
     return shipment;
