@@ -14,6 +14,7 @@ import {
   createPlacesFeature,
   createQuoteService,
   createQuotesFeature,
+  createRoutePlanner,
   frequentRoutesFeature,
   ordersFeature,
 } from './modules/booking';
@@ -44,6 +45,7 @@ import { createTrackingFeature } from './views/tracking/feature';
 import { createAccountDeletionFeature } from './workflows/account-deletion/feature';
 import { accountStandingFeature } from './workflows/account-standing/feature';
 import { createAlertSettingsFeature } from './workflows/alert-settings/feature';
+import { createOrderChangesFeature } from './workflows/order-changes/feature';
 import { createOrderSubmissionFeature } from './workflows/order-submission/feature';
 import { pickupsFeature } from './workflows/pickups/feature';
 import { tripsFeature } from './workflows/trips/feature';
@@ -95,6 +97,7 @@ export function createFeatures(context: Context): Feature[] {
       createAccountDeletionFeature(context),
       accountStandingFeature,
       createAlertSettingsFeature(context),
+      createOrderChangesFeature(createRoutePlanner(context, maps)),
       createOrderSubmissionFeature(quotes),
       pickupsFeature,
       tripsFeature,

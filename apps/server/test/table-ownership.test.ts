@@ -19,6 +19,8 @@ const TABLES_BY_OWNER = {
     'addresses',
     'configVersions',
     'coupons',
+    'orderChanges',
+    'orderRates',
     'orders',
     'quotedDistances',
     'termExceptions',

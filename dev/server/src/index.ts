@@ -1,3 +1,4 @@
+export * from './change-scenarios';
 export * from './control/checkout-routes';
 export * from './databases';
 export * from './dev-server';

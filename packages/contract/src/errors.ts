@@ -35,6 +35,9 @@ export const HTTP_STATUS_BY_ERROR = {
   booking_paused: 422,
   price_changed: 409,
   raise_too_large: 422,
+  change_pending: 409,
+  nothing_changed: 422,
+  too_many_changes: 422,
   offer_closed: 409,
   order_not_invoiceable: 409,
 } as const;

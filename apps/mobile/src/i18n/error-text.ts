@@ -104,6 +104,18 @@ export const useErrorStrings = defineStrings({
     zh: '价格已变为 {{total}}，请确认后重新提交。',
   },
   raise_too_large: { en: 'A raise cannot be more than the freight.', zh: '单次加价不能超过运费。' },
+  change_pending: {
+    en: 'Another change to this order is waiting. Answer or withdraw it first.',
+    zh: '本单还有一项变更待处理，请先答复或撤回。',
+  },
+  nothing_changed: {
+    en: 'The order already has this address. For a new name or phone, use Edit contact.',
+    zh: '地址与运单现有地址相同。如只需更换姓名或电话，请使用“修改联系人”。',
+  },
+  too_many_changes: {
+    en: 'This order has reached its limit of changes.',
+    zh: '本单的变更次数已达上限。',
+  },
   offer_closed: { en: 'This offer has closed.', zh: '该报价已失效。' },
   order_not_invoiceable: {
     en: 'One of these orders can no longer be invoiced.',

@@ -28,6 +28,7 @@ import { orderListEndpoints } from './views/order-list';
 import { reportEndpoints } from './views/reports';
 import { trackingEndpoints } from './views/tracking';
 import { accountDeletionEndpoints } from './workflows/account-deletion';
+import { orderChangeEndpoints } from './workflows/order-changes';
 import { accountStandingEndpoints } from './workflows/account-standing';
 import { pickupEndpoints } from './workflows/pickups';
 
@@ -51,6 +52,7 @@ export const ENDPOINTS = {
   ...ledgerEndpoints,
   ...messageEndpoints,
   ...offerEndpoints,
+  ...orderChangeEndpoints,
   ...orderEndpoints,
   ...orderListEndpoints,
   ...orderSubmissionEndpoints,

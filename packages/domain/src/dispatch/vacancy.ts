@@ -27,7 +27,7 @@ const EMPTY_VEHICLE_KEY = 'empty';
 const MIN_INSTANT = '1970-01-01T00:00:00.000Z';
 const MAX_INSTANT = '9999-01-01T00:00:00.000Z';
 /** Rounding to this many decimals lets loads fit that fill a vehicle exactly. */
-const CAPACITY_DECIMALS = 6;
+export const CAPACITY_DECIMALS = 6;
 
 /** The order fields that matching reads. */
 export interface MatchOrder extends Load, ScheduledOrder {
@@ -46,7 +46,7 @@ export interface MatchVehicle extends VehicleType, Capacity, Point {
   id: string;
   available: boolean;
   /** Accepted, and not yet unloaded. */
-  activeOrders: MatchOrder[];
+  activeOrders: (MatchOrder & { id: string })[];
 }
 
 /** The capacity that a vehicle has left, for orders whose pickup window overlaps this window. */

@@ -10,6 +10,11 @@ type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 export const TOPIC_BY_MESSAGE_TYPE = {
   matched: 'matching',
   unmatched: 'matching',
+  address_accepted: null,
+  address_declined: null,
+  address_lapsed: null,
+  weight_proposed: null,
+  weight_withdrawn: null,
   no_show: null,
   released: null,
   rematched: null,

@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageX from 'lucide-react-native/icons/package-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,6 +23,7 @@ import { useHomeStrings } from './strings';
 const APPEARANCES = {
   alerts: { tone: 'danger', icon: TriangleAlert },
   noShow: { tone: 'warning', icon: ClockAlert },
+  weightChanges: { tone: 'warning', icon: Weight },
   unmatched: { tone: 'warning', icon: Hourglass },
   deliveryExceptions: { tone: 'danger', icon: PackageX },
   unpaid: { tone: 'warning', icon: Wallet },

@@ -24,6 +24,7 @@ function buildOverview(orders: CachedOrder[]): OrderOverview {
   const lists = {
     alerts: listSummaries('alerts'),
     noShow: listSummaries('noShow'),
+    weightChanges: listSummaries('weightChanges'),
     unmatched: listSummaries('unmatched'),
     deliveryExceptions: listSummaries('deliveryExceptions'),
     unpaid: listSummaries('unpaid'),

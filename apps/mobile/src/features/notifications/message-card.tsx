@@ -10,12 +10,14 @@ import FileX from 'lucide-react-native/icons/file-x';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,6 +38,11 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   released: { icon: Truck, color: 'warning' },
   rematched: { icon: Truck, color: 'warning' },
   cancelled: { icon: CircleX, color: 'warning' },
+  address_accepted: { icon: MapPin, color: 'success' },
+  address_declined: { icon: MapPin, color: 'warning' },
+  address_lapsed: { icon: MapPin, color: 'warning' },
+  weight_proposed: { icon: Weight, color: 'warning' },
+  weight_withdrawn: { icon: Weight, color: 'primary' },
   temperature_alert: { icon: Thermometer, color: 'danger' },
   unloaded: { icon: PackageOpen, color: 'primary' },
   delivery_exception: { icon: PackageX, color: 'danger' },

@@ -21,6 +21,31 @@ export const useMessageStrings = defineStrings({
   cancelled: { en: 'We cancelled this order', zh: '平台已取消运单' },
   cancelledBody: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
   statusReason: { en: 'Reason: {{reason}}', zh: '原因：{{reason}}' },
+  address_accepted: { en: 'Address changed', zh: '地址已变更' },
+  address_acceptedBody: {
+    en: 'The new address and its price now apply.',
+    zh: '新地址及其价格已生效。',
+  },
+  address_declined: { en: 'New address declined', zh: '地址变更被拒绝' },
+  address_declinedBody: {
+    en: 'The carrier did not agree. The address and the price stay as they were.',
+    zh: '承运方未同意，地址和价格保持不变。',
+  },
+  address_lapsed: { en: 'Address not changed', zh: '地址变更已失效' },
+  address_lapsedBody: {
+    en: 'The carrier did not answer in time. The address and the price stay as they were.',
+    zh: '承运方未及时答复，地址和价格保持不变。',
+  },
+  weight_proposed: { en: 'Weight to confirm', zh: '重量待确认' },
+  weight_proposedBody: {
+    en: 'The carrier found a different weight. Open the order to agree or decline.',
+    zh: '承运方称得的重量与运单不符，请打开运单同意或拒绝。',
+  },
+  weight_withdrawn: { en: 'Weight change withdrawn', zh: '重量变更已撤回' },
+  weight_withdrawnBody: {
+    en: 'The weight and the price stay as they were.',
+    zh: '重量和价格保持不变。',
+  },
   temperature_alert: { en: 'Temperature alert', zh: '温度告警' },
   temperature_alertBody: { en: 'Check this shipment now.', zh: '请立即查看该运单。' },
   unloaded: { en: 'Trip ended', zh: '运输已结束' },

@@ -21,6 +21,7 @@ const useEmptyStrings = defineStrings({
   cancelled: { en: 'No cancelled shipments', zh: '暂无已取消的运单' },
   alerts: { en: 'No alerts to acknowledge', zh: '没有待处理的温度告警' },
   noShow: { en: 'No missed pickups', zh: '没有超时未提货的运单' },
+  weightChanges: { en: 'No weights to confirm', zh: '没有待确认重量的运单' },
   unmatched: { en: 'No unmatched shipments', zh: '没有无人接单的运单' },
   deliveryExceptions: {
     en: 'No unpaid order has a delivery exception',

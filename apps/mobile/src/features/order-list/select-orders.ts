@@ -21,11 +21,15 @@ interface FetchedList {
 const getSeq = ({ number }: OrderSummary): number => Number(number.replace(/\D/g, ''));
 
 function matchesFilter(
-  { summary: { status, deliveryException, matchNotice }, hasOpenAlert }: CachedOrder,
+  {
+    summary: { status, deliveryException, matchNotice, pendingChangeKind },
+    hasOpenAlert,
+  }: CachedOrder,
   { filter = 'all' }: OrderListQuery,
 ): boolean {
   if (filter === 'alerts') return hasOpenAlert;
   if (filter === 'noShow') return matchNotice === 'no_show';
+  if (filter === 'weightChanges') return pendingChangeKind === 'weight';
   if (filter === 'unmatched') return status === 'pending_match' && matchNotice !== null;
   if (filter === 'deliveryExceptions') return status === 'unloaded' && Boolean(deliveryException);
   if (filter === 'unpaid') return status === 'unloaded';

@@ -9,6 +9,7 @@ export const useOrderListStrings = defineStrings({
   cancelled: { en: 'Cancelled', zh: '已取消' },
   alerts: { en: 'Alerts', zh: '温度告警' },
   noShow: { en: 'Pickup missed', zh: '超时未提货' },
+  weightChanges: { en: 'Weight to confirm', zh: '重量待确认' },
   unmatched: { en: 'Unmatched', zh: '无人接单' },
   deliveryExceptions: { en: 'Delivery exceptions', zh: '签收异常' },
   unpaid: { en: 'To pay', zh: '待支付' },

@@ -15,13 +15,14 @@ const FINAL_STATUS_TONES: Partial<Record<OrderStatus, Tone>> = {
 export function StatusBadge({
   order,
 }: {
-  order: Pick<Order, 'status' | 'matchNotice'>;
+  order: Pick<Order, 'status' | 'matchNotice' | 'pendingChangeKind'>;
 }): ReactNode {
   const t = useOrderStrings();
   const terms = useTerms();
 
   if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
-  if (order.matchNotice === 'no_show') return <Badge tone="warning" label={t('noShow')} />;
+  if (order.pendingChangeKind === 'weight' || order.matchNotice === 'no_show')
+    return <Badge tone="warning" label={t('noShow')} />;
   if (order.matchNotice) return <Badge tone="warning" label={t('needsAction')} />;
   return (
     <Badge

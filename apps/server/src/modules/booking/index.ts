@@ -1,10 +1,23 @@
 export { addressesFeature } from './addresses/feature';
 export { getAccountTerms, listTermExceptions, saveTermExceptions } from './config/account-terms';
+export {
+  getOrderAddress,
+  haveSameContact,
+  haveSameCoordinates,
+  replaceAddress,
+  replaceContact,
+} from './changes/order-addresses';
+export { priceChange, priceWeightChange } from './changes/price-change';
+export { canApplyChange, listChanges } from './changes/read-changes';
+export { createRoutePlanner, type RoutePlanner } from './changes/route-planner';
+export type { ChangeRow } from './changes/tables';
+export { closeChange, createChange, getChangedFields } from './changes/write-changes';
 export { configFeature } from './config/feature';
 export { getConfig } from './config/platform-config';
 export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';
+export { assertExpectedTotal } from './orders/book-order';
 export { bookOrder, findByRequestId } from './orders/book-order';
 export { cancelOrder } from './orders/cancel-order';
 export { ordersFeature } from './orders/feature';
@@ -33,6 +46,7 @@ export {
   getTripEndTopic,
   ORDER_STATUS_TOPIC,
   publishOrderChange,
+  REVIEW_CHANGE_JOB,
   setOrdersInvoice,
   transitionOrder,
   updateOrder,

@@ -12,6 +12,7 @@ export {
   listReceiptsWithImages,
 } from './receipts/read-receipts';
 export type { ReceiptWithImage } from './receipts/tables';
+export { lockVehicleForChange } from './trips/changed-load';
 export { recordHandlingEvent, type StepReport } from './trips/handling-events';
 export { checkPickupTask, rescheduleAssignment } from './trips/no-shows';
 export { assertCarrierOwnsOrder, getTrip, listTrips, toTrip } from './trips/read-trips';

@@ -22,6 +22,7 @@ export const PREDICATES_BY_FILTER = {
   cancelled: hasStatus(STATUSES_BY_FILTER.cancelled),
   alerts: sql<boolean>`orders.id in (select order_id from alerts where acknowledged_at is null)`,
   noShow: sql<boolean>`(${hasStatus(['matched'])} and match_notice = 'no_show')`,
+  weightChanges: sql<boolean>`pending_change_kind = 'weight'`,
   unmatched: sql<boolean>`(${hasStatus(['pending_match'])} and match_notice is not null)`,
   deliveryExceptions: sql<boolean>`(${hasStatus(['unloaded'])} and delivery_exception is not null)`,
   unpaid: hasStatus(['unloaded']),

@@ -1,4 +1,5 @@
 import {
+  CHANGE_KINDS,
   DELIVERY_EXCEPTIONS,
   GOODS_CATEGORIES,
   HANDLING_KINDS,
@@ -36,6 +37,9 @@ export const deliveryExceptionField = allowMissing(
   allowNull(defineEnum(DELIVERY_EXCEPTIONS)),
 ).description(
   "The most severe outcome of the order's receipts. `noted` stands for exception notes alone.",
+);
+export const pendingChangeKindField = allowMissing(allowNull(defineEnum(CHANGE_KINDS))).description(
+  'A proposed `address` awaits the carrier, and a proposed `weight` the shipper',
 );
 export const referenceField = allowNull(defineText(60));
 /** Stops are numbered from 1 in delivery order. */
@@ -133,6 +137,8 @@ export const orderFields = {
   driverPhone: allowNull(stringField),
   plate: allowNull(stringField),
   receiptCount: countField,
+  changeCount: allowMissing(countField),
+  pendingChangeKind: pendingChangeKindField,
   deliveryException: deliveryExceptionField,
   paperReceipt: paperReceiptField,
   invoiceId: allowNull(idField),

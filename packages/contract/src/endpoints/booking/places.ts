@@ -40,14 +40,14 @@ const placeFields = {
   approximate: booleanField,
 };
 
-export const addressFields = {
-  ...placeFields,
-  text: defineText(200),
+export const contactFields = {
   contactName: defineText(40),
   contactPhone: phoneField,
   contactExtension: allowMissing(stringField.pattern(/^\d{1,6}$/, 'extension').empty([null, ''])),
   otherPhones: allowMissing(defineText(100).empty([null, ''])),
 };
+
+export const addressFields = { ...placeFields, text: defineText(200), ...contactFields };
 
 /** Drops unknown keys, so that any value that extends the schema, such as a reply, is accepted. */
 export function definePlaceInput<Value extends Place>(

@@ -2,8 +2,16 @@ import { UNASSIGNMENT_REASONS } from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
 import { booleanField, idField, instantField, numberField, pageQueryFields } from '../../fields';
-import { allowMissing, defineEnum, defineList, defineObject, type Infer } from '../../schema';
+import {
+  allowMissing,
+  allowNull,
+  defineEnum,
+  defineList,
+  defineObject,
+  type Infer,
+} from '../../schema';
 import { windowFields } from '../booking/orders';
+import { stopSeqField } from '../booking/orders';
 import { alertSchema } from '../monitoring/alerts';
 
 export const carrierEventFields = {
@@ -16,6 +24,12 @@ export const carrierEventFields = {
     'pickup_missed',
     'pickup_rescheduled',
     'paper_receipt_changed',
+    'contact_changed',
+    'change_proposed',
+    'change_accepted',
+    'change_declined',
+    'change_withdrawn',
+    'change_lapsed',
     'temperature_alert',
   ]),
   orderId: idField,
@@ -25,6 +39,8 @@ export const carrierEventFields = {
     vehicleId: allowMissing(idField),
     endReason: allowMissing(defineEnum(UNASSIGNMENT_REASONS)),
     window: allowMissing(defineObject(windowFields)),
+    changeId: allowMissing(idField),
+    stopSeq: allowMissing(allowNull(stopSeqField)).description('Null for the pickup'),
     alert: allowMissing(alertSchema),
   }),
 };

@@ -29,6 +29,11 @@ import { alertSchema } from '../monitoring/alerts';
 export const MESSAGE_TYPES = [
   'matched',
   'unmatched',
+  'address_accepted',
+  'address_declined',
+  'address_lapsed',
+  'weight_proposed',
+  'weight_withdrawn',
   'no_show',
   'released',
   'rematched',

@@ -27,6 +27,7 @@ import {
   deliveryExceptionField,
   matchNoticeField,
   orderStatusField,
+  pendingChangeKindField,
   referenceField,
 } from '../booking/orders';
 import { serviceTypeField, tempBandField } from '../booking/quotes';
@@ -41,6 +42,7 @@ const orderSummaryFields = {
   status: orderStatusField,
   matchNotice: allowNull(matchNoticeField),
   hasException: booleanField,
+  pendingChangeKind: pendingChangeKindField,
   deliveryException: deliveryExceptionField,
   serviceType: serviceTypeField,
   tempBand: tempBandField,
@@ -77,6 +79,7 @@ const orderOverviewSchema = defineObject({
     active: countField,
     alerts: countField,
     noShow: countField,
+    weightChanges: countField,
     unmatched: countField,
     deliveryExceptions: countField.description('Unpaid orders that have a `deliveryException`'),
     unpaid: countField,

@@ -10,6 +10,7 @@ import type { Address } from '../places/place';
 export const ATTENTION_FILTERS = [
   'alerts',
   'noShow',
+  'weightChanges',
   'unmatched',
   'deliveryExceptions',
   'unpaid',

@@ -17,11 +17,16 @@ export interface Route {
   stops: readonly PlaceInput[];
 }
 
+export interface RouteEnd {
+  end: 'pickup' | 'dropoff';
+  place: PlaceInput;
+}
+
 export type RouteProblem =
   | { code: 'too_many_stops' | 'same_place' }
   | {
       code: 'city_not_served' | 'market_required' | 'location_required';
-      end: 'pickup' | 'dropoff';
+      end: RouteEnd['end'];
       cityCode: string;
     };
 
@@ -33,10 +38,7 @@ export function resolveRoute<Input extends Route>(route: Input, markets: readonl
   };
 }
 
-export function listRouteEnds({
-  pickup,
-  stops,
-}: Omit<Route, 'serviceType'>): { end: 'pickup' | 'dropoff'; place: PlaceInput }[] {
+export function listRouteEnds({ pickup, stops }: Omit<Route, 'serviceType'>): RouteEnd[] {
   return [
     { end: 'pickup', place: pickup },
     ...stops.map((place) => ({ end: 'dropoff' as const, place })),
@@ -49,27 +51,39 @@ function isSamePlace(first: Place, second: Place): boolean {
   return areExact && computeHaversineKm(first, second) < SAME_PLACE_RADIUS_KM;
 }
 
+/** `place` must be resolved. */
+export function findEndProblem(
+  serviceType: ServiceType,
+  { end, place }: RouteEnd,
+  config: PlatformConfig,
+): RouteProblem | null {
+  const { cityCode, marketId } = place;
+  const servedCities = config.coverage[end === 'pickup' ? 'pickupCities' : 'deliveryCities'];
+  if (serviceType === 'consolidated' && !servedCities.includes(cityCode)) {
+    return { code: 'city_not_served', end, cityCode };
+  }
+  if (serviceType === 'market' && marketId === null) {
+    return { code: 'market_required', end, cityCode };
+  }
+  return hasKnownLocation(place) ? null : { code: 'location_required', end, cityCode };
+}
+
+export function findSamePlaceProblem({ pickup, stops }: Route): RouteProblem | null {
+  const staysAtPickup = stops.length > 0 && stops.every((stop) => isSamePlace(pickup, stop));
+  return staysAtPickup ? { code: 'same_place' } : null;
+}
+
 /** Why the service cannot run this route, naming the end at fault. */
 export function findRouteProblem(route: Route, config: PlatformConfig): RouteProblem | null {
   const { serviceType } = route;
   if (route.stops.length > MAX_STOPS[serviceType]) return { code: 'too_many_stops' };
 
-  const { pickup, stops } = resolveRoute(route, config.markets);
-
-  for (const { end, place } of listRouteEnds({ pickup, stops })) {
-    const { cityCode, marketId } = place;
-    const servedCities = config.coverage[end === 'pickup' ? 'pickupCities' : 'deliveryCities'];
-    if (serviceType === 'consolidated' && !servedCities.includes(cityCode)) {
-      return { code: 'city_not_served', end, cityCode };
-    }
-    if (serviceType === 'market' && marketId === null) {
-      return { code: 'market_required', end, cityCode };
-    }
-    if (!hasKnownLocation(place)) return { code: 'location_required', end, cityCode };
+  const resolvedRoute = resolveRoute(route, config.markets);
+  for (const end of listRouteEnds(resolvedRoute)) {
+    const problem = findEndProblem(serviceType, end, config);
+    if (problem) return problem;
   }
-
-  const staysAtPickup = stops.length > 0 && stops.every((stop) => isSamePlace(pickup, stop));
-  return staysAtPickup ? { code: 'same_place' } : null;
+  return findSamePlaceProblem(resolvedRoute);
 }
 
 export function findVehicleProblem(

@@ -22,6 +22,14 @@ export interface Address extends Place {
   otherPhones?: string;
 }
 
+export const CONTACT_KEYS = [
+  'contactName',
+  'contactPhone',
+  'contactExtension',
+  'otherPhones',
+] as const;
+export type Contact = Pick<Address, (typeof CONTACT_KEYS)[number]>;
+
 /** A place as a client submits it: with the street of its address, if it has one yet. */
 export type PlaceInput = Place & Partial<Pick<Address, 'text'>>;
 

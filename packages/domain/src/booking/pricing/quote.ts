@@ -49,7 +49,7 @@ export interface Priceable {
 
 const TONNES_PER_KG = 0.001;
 
-function computeFreightFen(shipment: Priceable, rates: Rates): Fen {
+export function computeFreightFen(shipment: Priceable, rates: Rates): Fen {
   const { serviceType, distanceKm } = shipment;
   const bandFactor = rates.bandFactor[shipment.tempBand];
 

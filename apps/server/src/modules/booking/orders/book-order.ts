@@ -15,6 +15,7 @@ import omit from 'lodash/omit';
 import type { ShipperContext } from '../../../platform/context';
 import { runInExclusiveTransaction } from '../../../platform/exclusive-transaction';
 import { lockActiveAccount } from '../../identity';
+import { saveOrderRates } from '../changes/order-rates';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import type { QuoteService } from '../quotes/quote-service';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
@@ -62,7 +63,7 @@ async function applyRequestedCoupon(
   return applyCoupon(charges, coupon);
 }
 
-function assertExpectedTotal(priceLines: PriceLine[], expectedTotalFen: number): void {
+export function assertExpectedTotal(priceLines: PriceLine[], expectedTotalFen: number): void {
   const totalFen = sumPriceLines(priceLines);
   if (totalFen === expectedTotalFen) return;
 
@@ -120,7 +121,7 @@ export async function bookOrder(
   if (earlierOrder) return earlierOrder;
 
   assertValidWindow(context, request);
-  const { quote, pickup, stops } = await quotes.quoteOrder(context, request);
+  const { quote, rates, pickup, stops } = await quotes.quoteOrder(context, request);
 
   // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.
   return runInExclusiveTransaction(
@@ -143,6 +144,7 @@ export async function bookOrder(
         stops,
         priceLines,
       });
+      await saveOrderRates(transaction, order, rates);
       if (couponId) await assignCoupon(transaction, couponId, order.id);
       await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
       await publishOrderChange(transaction, order);

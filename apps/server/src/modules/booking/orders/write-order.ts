@@ -11,6 +11,7 @@ import {
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import { publishEvents, publishShipperEvents } from '../../../platform/events/publish';
+import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { scheduleVacancyJobs } from './matching-jobs';
 import type { OrderRow } from './tables';
 
@@ -23,6 +24,9 @@ export function getTripEndTopic(orderId: string): string {
 
 /** The payload is the id of an order whose status has changed. */
 export const ORDER_STATUS_TOPIC = 'order-status';
+
+/** Follows each write to an order that has a pending change, which the write can outdate. */
+export const REVIEW_CHANGE_JOB = 'review-change';
 
 /** Tells the shippers' open apps to reload `orders`. */
 export function publishOrderChange(
@@ -55,6 +59,7 @@ async function saveOrder(
 ): Promise<OrderRow> {
   const { stops, priceLines, timeline, lateSteps } = changes;
   await publishOrderChange(transaction, order);
+  if (order.pendingChangeKind) await scheduleJobs(transaction, REVIEW_CHANGE_JOB, [order.id]);
 
   return transaction.db
     .updateTable('orders')

@@ -2,11 +2,11 @@ import {
   containsMarketName,
   findMarket,
   isNearMarket,
-  listRouteEnds,
   toSearchKey,
   type Market,
-  type Route,
+  type RouteEnd,
   type RouteProblem,
+  type ServiceType,
 } from '@coldchain/domain';
 
 import type { MapCaller } from '../places/map-budget';
@@ -32,16 +32,16 @@ async function isStreetOutsideMarket(
   return matches.length > 0 && !matches.some((place) => isNearMarket(place, market));
 }
 
-/** Finds an end of `route` that has a market's id and coordinates, but the street of another place. */
+/** Finds one of `ends` that has a market's id and coordinates, but the street of another place. */
 export async function findMarketStreetProblem(
   maps: MapService,
   caller: MapCaller,
-  route: Route,
+  serviceType: ServiceType,
+  ends: readonly RouteEnd[],
   markets: readonly Market[],
 ): Promise<RouteProblem | null> {
-  if (route.serviceType !== 'market') return null;
+  if (serviceType !== 'market') return null;
 
-  const ends = listRouteEnds(route);
   const areOutside = await Promise.all(
     ends.map(async ({ place }) => {
       const market = findMarket(place, markets);

@@ -6,6 +6,7 @@ import {
   sumPriceLines,
   type Leg,
   type PlatformConfig,
+  type Rates,
 } from '@coldchain/domain';
 
 import type { Context, ShipperContext } from '../../../platform/context';
@@ -23,12 +24,12 @@ export interface QuoteService {
   quoteShipment(caller: MapCaller, request: QuoteRequest): Promise<Quote>;
   /**
    * Uses the distance of a recent quote if that gives `request.expectedTotalFen`, and otherwise
-   * measures the route. Also returns the addresses with server-side coordinates.
+   * measures the route. Also returns the rates, and the addresses with server-side coordinates.
    */
   quoteOrder(
     shipper: ShipperContext,
     request: OrderRequest,
-  ): Promise<{ quote: Quote } & Pick<OrderRequest, 'pickup' | 'stops'>>;
+  ): Promise<{ quote: Quote; rates: Rates } & Pick<OrderRequest, 'pickup' | 'stops'>>;
 }
 
 function toQuote(shipment: QuoteRequest, distance: Leg, { rates }: PlatformConfig): Quote {
@@ -88,7 +89,7 @@ export function createQuoteService(context: Context, maps: MapService): QuoteSer
       const quote =
         (await findExpectedQuote(shipper, recentQuotes, request)) ??
         (await createQuote(caller, shipment, config));
-      return { quote, pickup: shipment.pickup, stops: shipment.stops };
+      return { quote, rates: config.rates, pickup: shipment.pickup, stops: shipment.stops };
     },
   };
 }

@@ -1,8 +1,13 @@
 import { ApiError, type QuoteRequest } from '@coldchain/contract';
 import {
+  findEndProblem,
   findRouteProblem,
+  findSamePlaceProblem,
   findVehicleProblem,
+  listRouteEnds,
   type PlatformConfig,
+  type Route,
+  type RouteEnd,
   type RouteProblem,
 } from '@coldchain/domain';
 
@@ -19,20 +24,39 @@ const ROUTE_PROBLEM_MESSAGES: Record<RouteProblem['code'], string> = {
   same_place: 'stops must include a place other than pickup',
 };
 
+function assertNoRouteProblem(routeProblem: RouteProblem | null): void {
+  if (!routeProblem) return;
+  throw new ApiError(routeProblem.code, ROUTE_PROBLEM_MESSAGES[routeProblem.code], {
+    routeProblem,
+  });
+}
+
+/** For a booked `route`, whose other ends stay valid although `config` may no longer serve them. */
+export async function assertEndIsServed(
+  maps: MapService,
+  caller: MapCaller,
+  route: Route,
+  end: RouteEnd,
+  config: PlatformConfig,
+): Promise<void> {
+  assertNoRouteProblem(
+    findEndProblem(route.serviceType, end, config) ??
+      findSamePlaceProblem(route) ??
+      (await findMarketStreetProblem(maps, caller, route.serviceType, [end], config.markets)),
+  );
+}
+
 export async function assertServiceLimits(
   maps: MapService,
   caller: MapCaller,
   shipment: QuoteRequest,
   config: PlatformConfig,
 ): Promise<void> {
-  const routeProblem =
+  const ends = listRouteEnds(shipment);
+  assertNoRouteProblem(
     findRouteProblem(shipment, config) ??
-    (await findMarketStreetProblem(maps, caller, shipment, config.markets));
-  if (routeProblem) {
-    throw new ApiError(routeProblem.code, ROUTE_PROBLEM_MESSAGES[routeProblem.code], {
-      routeProblem,
-    });
-  }
+      (await findMarketStreetProblem(maps, caller, shipment.serviceType, ends, config.markets)),
+  );
 
   const vehicleProblem = findVehicleProblem(shipment, config.rates.vehicles);
   if (vehicleProblem) {

@@ -63,7 +63,7 @@ export function acceptOffer(context: CarrierContext, offerId: string): Promise<O
 
     const now = transaction.clock.now();
     const isOpen = offer.state === 'open' && offer.expiresAt > now && order.windowEnd > now;
-    if (!isOpen || order.status !== 'pending_match') {
+    if (!isOpen || offer.matchRound !== order.matchRound || order.status !== 'pending_match') {
       throw new ApiError(
         'offer_closed',
         `Offer ${offerId} is closed; order status is ${order.status}`,

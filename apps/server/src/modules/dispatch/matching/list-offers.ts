@@ -19,6 +19,7 @@ export async function listOffers(
     .where('offers.carrierId', '=', carrierId)
     .where(IS_OPEN_OFFER)
     .where('expiresAt', '>', clock.now())
+    .whereRef('offers.matchRound', '=', 'orders.matchRound')
     .where('status', '=', 'pending_match');
   const page = await fetchPage(query, { table: 'offers', direction: 'asc' }, pageQuery);
 

@@ -19,11 +19,17 @@ export interface VehicleState extends VehicleRow, VehicleOffers {
   activeOrders: (MatchOrder & { id: string })[];
 }
 
+/** A vehicle keeps room for a proposed weight, so that accepting it cannot overload the vehicle. */
+const RESERVED_WEIGHT_KG = sql`greatest(weight_kg, (
+  select (proposed -> 'weightKg')::float8 from order_changes
+  where pending_change_kind = 'weight' and order_id = orders.id and state = 'proposed'
+))`;
+
 /** `IS_ASSIGNED` omits a cancelled order, whose assignment stays open until a job ends it. */
 const ACTIVE_ORDERS = sql<VehicleState['activeOrders']>`to_json(array(
   select json_build_object(
     'serviceType', service_type, 'vehicleLengthM', vehicle_length_m, 'cityCodes', city_codes,
-    'tempBand', temp_band, 'weightKg', weight_kg, 'volumeM3', orders.volume_m3,
+    'tempBand', temp_band, 'weightKg', ${RESERVED_WEIGHT_KG}, 'volumeM3', orders.volume_m3,
     'windowStart', to_instant(window_start), 'windowEnd', to_instant(window_end),
     'pickup', pickup, 'stops', stops, 'durationSec', duration_sec,
     'id', orders.id, 'pickedUpAt', to_instant(picked_up_at),

@@ -27,6 +27,7 @@ const MAX_CACHED_ORDERS = 20_000;
 /** The driving times from `origin` through the waypoints that were left at the time. */
 interface Measurement {
   origin: TimedPoint;
+  waypointsKey: string;
   expiresAt: Instant;
   durationsSec: Promise<number>[];
 }
@@ -48,8 +49,8 @@ export function createArrivalEstimator(maps: MapService): ArrivalEstimator {
   ): Measurement {
     const now = context.clock.now();
     const cached = measurements.get(orderId);
-    const isOnSameLeg =
-      cached?.durationsSec.length === points.length && isReachable(cached.origin, origin);
+    const waypointsKey = points.map(({ lat, lng }) => [lat, lng]).join();
+    const isOnSameLeg = cached?.waypointsKey === waypointsKey && isReachable(cached.origin, origin);
     if (isOnSameLeg && cached.expiresAt > now) return cached;
 
     const durationsSec = listLegEndpoints<Point>(origin, points).map(async ([from, to]) => {
@@ -60,6 +61,7 @@ export function createArrivalEstimator(maps: MapService): ArrivalEstimator {
     });
     const measurement = {
       origin,
+      waypointsKey,
       expiresAt: addMs(now, MEASUREMENT_LIFETIME),
       durationsSec,
     };

@@ -46,7 +46,7 @@ export async function listTrackingLinks(
 }
 
 export async function revokeTrackingLink(
-  context: ShipperContext,
+  context: Context,
   orderId: string,
   stopSeq: number,
 ): Promise<void> {

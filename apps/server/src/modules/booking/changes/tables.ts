@@ -1,0 +1,3 @@
+import type { Row } from '../../../platform/database/tables';
+
+export type ChangeRow = Row<'orderChanges'>;
