@@ -1,4 +1,5 @@
 import {
+  createClaimsFeature,
   carrierPayablesFeature,
   invoicesFeature,
   ledgerFeature,
@@ -40,6 +41,7 @@ import type { Context } from './platform/context';
 import type { Feature } from './platform/feature';
 import { createMaintenanceFeature } from './platform/jobs/maintenance-feature';
 import { orderListFeature } from './views/order-list/feature';
+import { exportReport } from './views/reports/export-report';
 import { reportsFeature } from './views/reports/feature';
 import { createTrackingFeature } from './views/tracking/feature';
 import { createAccountDeletionFeature } from './workflows/account-deletion/feature';
@@ -86,6 +88,7 @@ export function createFeatures(context: Context): Feature[] {
       createTelemetryFeature(context),
     ],
     billing: [
+      createClaimsFeature(exportReport),
       carrierPayablesFeature,
       invoicesFeature,
       ledgerFeature,

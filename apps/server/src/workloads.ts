@@ -6,6 +6,12 @@ import type { EndpointsByWorkload } from './platform/http/workload-scheduler';
 export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
   query: [
     ENDPOINTS.getCarrierPayables,
+    ENDPOINTS.getClaimPhoto,
+    ENDPOINTS.getClaimPhotoForOperations,
+    ENDPOINTS.getClaimPreview,
+    ENDPOINTS.getClaimReceiptImage,
+    ENDPOINTS.getClaimReport,
+    ENDPOINTS.getClaimReportForOperations,
     ENDPOINTS.getExcursionHistory,
     ENDPOINTS.getInvoicePdf,
     ENDPOINTS.getReceiptImage,
@@ -21,11 +27,13 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
   ],
   file: [
     ENDPOINTS.getCarrierPayablesWorkbook,
+    ENDPOINTS.fileClaim,
     ENDPOINTS.getReceiptPdf,
     ENDPOINTS.getStatementWorkbook,
     ENDPOINTS.getTemperatureReport,
     ENDPOINTS.getTrackedReceiptPdf,
     ENDPOINTS.issueInvoice,
+    ENDPOINTS.uploadClaimPhoto,
     ENDPOINTS.uploadReceipt,
   ],
 };

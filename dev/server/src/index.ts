@@ -1,4 +1,5 @@
 export * from './change-scenarios';
+export * from './claim-scenarios';
 export * from './control/checkout-routes';
 export * from './databases';
 export * from './dev-server';

@@ -15,6 +15,7 @@ export const HTTP_STATUS_BY_ERROR = {
   code_incorrect: 422,
   code_expired: 422,
   account_has_open_orders: 409,
+  account_has_open_claims: 409,
 
   gift_unavailable: 409,
   coupon_used: 409,
@@ -40,6 +41,7 @@ export const HTTP_STATUS_BY_ERROR = {
   too_many_changes: 422,
   offer_closed: 409,
   order_not_invoiceable: 409,
+  claim_too_large: 422,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR;

@@ -39,6 +39,7 @@ export type LiveResource =
   | 'accountStanding'
   | 'addresses'
   | 'alertSettings'
+  | 'claims'
   | 'coupons'
   | 'frequentRoutes'
   | 'inbox'

@@ -56,6 +56,11 @@ export const useErrorStrings = defineStrings({
     en: 'Finish, pay or cancel your open orders first.',
     zh: '请先完成、支付或取消进行中的运单。',
   },
+  account_has_open_claims: {
+    en: 'A claim is still under review or awaits its compensation.',
+    zh: '还有理赔正在审核或等待赔款。',
+  },
+  claim_too_large: { en: 'The amount is above the claim limit.', zh: '金额超过赔付上限。' },
   gift_unavailable: {
     en: 'The welcome gift is no longer available.',
     zh: '新人礼包已领取或活动已结束。',

@@ -81,9 +81,10 @@ export const CLAIMS = /* sql */ `
     -- Null once a claim event lists the photo.
     expires_at timestamptz,
     image bytea not null,
+    thumbnail bytea not null,
     foreign key (account_id, order_id) references orders (account_id, id)
   );
-  alter table claim_photos alter image set storage external;
+  alter table claim_photos alter image set storage external, alter thumbnail set storage external;
   create index on claim_photos (account_id, order_id);
   create index on claim_photos (expires_at) where expires_at is not null;
   call grant_shipper_access('claim_photos', 'select, insert, update (expires_at)');

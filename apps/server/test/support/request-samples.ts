@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { ENDPOINTS, toJsonSchema } from '@coldchain/contract';
 import {
   bookOrder,
+  buildClaimTransfer,
   buildInvoiceRequest,
   buildOrderRequest,
   createOperationsClient,
@@ -12,11 +13,13 @@ import {
   createUnloadedShipment,
   DEFAULT_INVOICE_TITLE,
   DEV_SETTINGS,
+  fileClaim,
   generatePhone,
   registerVehicle,
   reportReadings,
   requestInvoice,
   signInShipper,
+  uploadClaimPhoto,
   uploadReceipt,
 } from '@coldchain/dev-server';
 import { DEFAULT_CONFIG, formatChinaDate, HOUR } from '@coldchain/domain';
@@ -106,6 +109,14 @@ async function createTripSamples(stack, shipment) {
   };
 }
 
+async function createClaimSamples(shipment) {
+  const photoId = await uploadClaimPhoto(shipment);
+  const claim = await fileClaim(shipment, { photoIds: [photoId] });
+  const { payee, transferredAt } = buildClaimTransfer(claim.createdAt);
+
+  return { ...payee, transferredAt, claimId: claim.id, photoId, photoIds: [photoId] };
+}
+
 function getTimeSamples(now) {
   const date = formatChinaDate(now);
   return { at: now, to: now, signedAt: now, fromDate: date, toDate: date, month: date.slice(0, 7) };
@@ -145,6 +156,7 @@ export async function createRequestSamples(stack) {
     ...orderRequest.pickup,
     ...tripSamples,
     ...invoiceSamples,
+    ...(await createClaimSamples(shipment)),
     ...common,
     ...getTimeSamples(stack.clock.now()),
     addressId: address.id,

@@ -1,4 +1,5 @@
 import { carrierPayableEndpoints } from './billing/carrier-payables';
+import { claimEndpoints } from './billing/claims';
 import { invoiceEndpoints } from './billing/invoices';
 import { ledgerEndpoints } from './billing/ledger';
 import { paymentEndpoints } from './billing/payments';
@@ -45,6 +46,7 @@ export const ENDPOINTS = {
   ...carrierEndpoints,
   ...carrierEventEndpoints,
   ...carrierPayableEndpoints,
+  ...claimEndpoints,
   ...configEndpoints,
   ...couponEndpoints,
   ...frequentRouteEndpoints,

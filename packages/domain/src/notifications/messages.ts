@@ -26,6 +26,7 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   invoice_issued: 'invoices',
   invoice_rejected: 'invoices',
   refunded: null,
+  claim_updated: null,
   price_adjusted: null,
   payment_reminder: null,
   booking_paused: null,

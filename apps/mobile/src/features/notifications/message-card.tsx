@@ -13,6 +13,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import PackageX from 'lucide-react-native/icons/package-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -52,6 +53,7 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   price_adjusted: { icon: JapaneseYen, color: 'primary' },
   payment_reminder: { icon: Wallet, color: 'warning' },
   booking_paused: { icon: CirclePause, color: 'warning' },
+  claim_updated: { icon: ShieldCheck, color: 'primary' },
   refunded: { icon: Undo2, color: 'primary' },
 };
 

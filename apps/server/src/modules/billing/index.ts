@@ -1,5 +1,7 @@
 export { adjustCharge } from './charges/adjust-charge';
 export { chargeOrder } from './charges/charge-order';
+export { assertNoActiveClaims } from './claims/erase-claims';
+export { createClaimsFeature } from './claims/feature';
 export { HAS_OPEN_CLAIM } from './claims/open-claims';
 export { eraseBillingData } from './erase-account';
 export { invoicesFeature } from './invoices/feature';

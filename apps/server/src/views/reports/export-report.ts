@@ -16,7 +16,7 @@ export async function exportReport(
   context: Context,
   orderId: string,
   language: Language,
-): Promise<FileReply> {
+): Promise<FileReply & { content: Buffer }> {
   const order = await getOrderRow(context, orderId);
   if (!order.pickedUpAt) throw new ApiError('conflict', `Order ${orderId} has not been picked up`);
 

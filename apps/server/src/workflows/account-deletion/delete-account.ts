@@ -2,6 +2,7 @@ import { ApiError } from '@coldchain/contract';
 import { addMs, MINUTE, STATUSES_BY_FILTER } from '@coldchain/domain';
 import compact from 'lodash/compact';
 
+import { assertNoActiveClaims } from '../../modules/billing';
 import { markAccountDeleted } from '../../modules/identity';
 import { getAlertSettings } from '../../modules/notifications';
 import { runInTransaction, type Context } from '../../platform/context';
@@ -52,6 +53,7 @@ export function deleteAccount(context: Context, accountId: string): Promise<void
     if (user.deletedAt) return;
 
     await assertNoActiveOrders(transaction, accountId);
+    await assertNoActiveClaims(transaction, accountId);
     await deleteAbandonedSmsJobs(transaction, accountId, user.phone);
     await erasePersonalData(transaction, accountId);
     await scheduleJobs(

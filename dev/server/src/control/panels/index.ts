@@ -1,5 +1,6 @@
 import type { Panel } from '../panel';
 import type { Simulation } from '../simulation';
+import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
 import { createInvoicesPanel } from './invoices';
 import { createPaymentsPanel } from './payments';
@@ -14,5 +15,6 @@ export function createPanels(simulation: Simulation): Panel[] {
     createTripsPanel(simulation),
     createPaymentsPanel(simulation),
     createInvoicesPanel(simulation),
+    createClaimsPanel(simulation),
   ];
 }

@@ -35,7 +35,7 @@ const alertFields = {
 
 export const alertSchema: Schema<Alert> = defineObject(alertFields);
 
-const alertRecordSchema = defineObject({
+export const alertRecordSchema = defineObject({
   ...alertFields,
   raisedAt: instantField,
   acknowledgedAt: allowNull(instantField),

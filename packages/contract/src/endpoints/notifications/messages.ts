@@ -20,6 +20,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
+import { awardFields, claimStateField } from '../billing/claim-schemas';
 import { totalFenField } from '../billing/statements';
 import { deliveryExceptionField, matchNoticeField, statusNoteSchema } from '../booking/orders';
 import { mailingSchema } from '../dispatch/paper-receipts';
@@ -45,6 +46,7 @@ export const MESSAGE_TYPES = [
   'invoice_issued',
   'invoice_rejected',
   'refunded',
+  'claim_updated',
   'price_adjusted',
   'payment_reminder',
   'booking_paused',
@@ -71,6 +73,7 @@ const messageSchema = defineObject({
     deliveryException: deliveryExceptionField,
     mailing: allowMissing(mailingSchema),
     invoiceId: allowMissing(idField),
+    claim: allowMissing(defineObject({ id: idField, state: claimStateField, ...awardFields })),
     adjustment: allowMissing(
       defineObject({ amountFen: signedFenField, reason: stringField, chargedFen: fenField }),
     ),

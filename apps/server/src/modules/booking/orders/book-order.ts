@@ -16,6 +16,7 @@ import type { ShipperContext } from '../../../platform/context';
 import { runInExclusiveTransaction } from '../../../platform/exclusive-transaction';
 import { lockActiveAccount } from '../../identity';
 import { saveOrderRates } from '../changes/order-rates';
+import { getConfig } from '../config/platform-config';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import type { QuoteService } from '../quotes/quote-service';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
@@ -24,7 +25,10 @@ import type { OrderRow } from './tables';
 import { publishOrderChange } from './write-order';
 
 type PricedRequest = OrderRequest &
-  Pick<OrderRow, 'distanceKm' | 'durationSec' | 'distanceEstimated' | 'priceLines'>;
+  Pick<
+    OrderRow,
+    'claimFreightMultiple' | 'distanceKm' | 'durationSec' | 'distanceEstimated' | 'priceLines'
+  >;
 
 export function findByRequestId(
   { db, accountId }: ShipperContext,
@@ -137,12 +141,14 @@ export async function bookOrder(
       const priceLines = await applyRequestedCoupon(transaction, quote.priceLines, couponId);
       assertExpectedTotal(priceLines, request.expectedTotalFen);
 
+      const { claims } = await getConfig(transaction);
       const order = await insertOrder(transaction, {
         ...request,
         ...quote,
         pickup,
         stops,
         priceLines,
+        claimFreightMultiple: claims.freightMultiple,
       });
       await saveOrderRates(transaction, order, rates);
       if (couponId) await assignCoupon(transaction, couponId, order.id);

@@ -50,6 +50,7 @@ async function readValidHeader(upload: Uint8Array, contentType: string): Promise
 export async function normalizeImage(
   upload: Uint8Array,
   contentType: string,
+  maxSidePixels = MAX_STORED_SIDE_PIXELS,
 ): Promise<StoredImage> {
   if (upload.length === 0) throwDecodingError();
   const metadata = await readValidHeader(upload, contentType);
@@ -58,7 +59,7 @@ export async function normalizeImage(
   const warnings: string[] = [];
   const { data, info } = await sharp(upload, { failOn: 'error', autoOrient: true })
     .on('warning', (warning: string) => warnings.push(warning))
-    .resize(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS, {
+    .resize(maxSidePixels, maxSidePixels, {
       fit: 'inside',
       withoutEnlargement: true,
     })
