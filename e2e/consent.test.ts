@@ -1,13 +1,13 @@
 import {
   createOperationsClient,
   createShipmentInTransit,
+  SAMPLE_OPERATOR,
   signInShipper,
 } from '@coldchain/dev-server';
 import { DEFAULT_CONFIG } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 import omit from 'lodash/omit';
 
-import { OPERATOR } from '../apps/server/test/support/operator';
 import {
   expectHeading,
   getButton,
@@ -22,7 +22,7 @@ import { blockApiRequests, FAILED_REQUEST_PATTERN } from './support/network';
 
 const getPrompt = (page) => page.getByRole('dialog', { name: 'Your privacy' });
 const setOperator = (stack) =>
-  createOperationsClient(stack).setConfigOverride({ body: { operator: OPERATOR } });
+  createOperationsClient(stack).setConfigOverride({ body: { operator: SAMPLE_OPERATOR } });
 
 async function pressAndConfirm(page, name) {
   await getButton(page, name).click();
@@ -140,7 +140,8 @@ for (const path of ['/privacy', '/user-agreement']) {
 
     await page.goto(path);
 
-    for (const value of Object.values(OPERATOR)) await expect(getText(page, value)).toBeVisible();
+    for (const value of Object.values(SAMPLE_OPERATOR))
+      await expect(getText(page, value)).toBeVisible();
   });
 }
 
@@ -161,7 +162,7 @@ test("the ICP filing number in a guest's Me opens the ministry's lookup", async 
   await page.goto('/me');
   await getButton(page, 'Decline and browse').click();
 
-  await page.getByRole('link', { name: OPERATOR.icpFilingNumber }).click();
+  await page.getByRole('link', { name: SAMPLE_OPERATOR.icpFilingNumber }).click();
 
   expect(await page.evaluate(() => window.openedUrl)).toBe('https://beian.miit.gov.cn/');
 });

@@ -50,7 +50,7 @@ test('Retry replaces the cached data that made a screen fail', async () => {
   await openMalformedCachedOrder();
   await pressButton('Retry');
 
-  expect(await screen.findByText('Delivered and paid in full.')).toBeOnTheScreen();
+  expect(await screen.findByText('The freight is settled.')).toBeOnTheScreen();
 });
 
 test('Back leaves a screen that failed', async () => {

@@ -1,10 +1,11 @@
 import { ENDPOINTS } from '@coldchain/contract';
 import {
+  callPaperReceiptEndpoints,
   createOperationsClient,
   createScratchStack,
   createSettledShipment,
-  issueInvoice,
   generatePhone,
+  issueInvoice,
   requestInvoice,
   signInShipper,
 } from '@coldchain/dev-server';
@@ -96,6 +97,7 @@ async function callOperationsEndpoints(stack) {
 async function callEveryEndpoint(stack, entriesByEndpoint) {
   await callSessionEndpoints(stack);
   await callOperationsEndpoints(stack);
+  await callPaperReceiptEndpoints(stack, await signInShipper(stack));
   const { tokens, buildValidInput } = await createRequestSamples(stack);
 
   for (const name of MUTATING_ENDPOINTS.filter((candidate) => !entriesByEndpoint[candidate])) {

@@ -6,6 +6,7 @@ import { runCommand, UsageError } from './command';
 import { openDevDatabase } from './databases';
 import { startDevServer } from './dev-server';
 import { startExpo } from './expo-process';
+import { seedOperator } from './sample-operator';
 import type { SentSms } from './stand-ins/sms-sender';
 
 const INITIAL_PARENT_PID = process.ppid;
@@ -36,6 +37,7 @@ await runCommand(async () => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, shutDown);
   if (process.env.npm_lifecycle_event) watchParentExit(shutDown);
 
+  if (values.app) await seedOperator(devServer);
   const expo = values.app ? await startExpo(devServer.getUrl(), address.host) : undefined;
   expo?.child.on('exit', shutDown);
 

@@ -13,6 +13,8 @@ import type { Shipper } from './scenarios';
 /** A role ("warehouse receiver"), so that no specimen names a person. */
 export const DEFAULT_SIGNER = '仓库收货员';
 
+export const SAMPLE_MAILING = { courier: '示例快递', trackingNumber: 'SL0000000001' };
+
 export const DEFAULT_INVOICE_TITLE = { title: '示例冷链食品有限公司', taxId: '91310112087994932F' };
 
 /** Uploads a specimen receipt as the carrier. The truck must have arrived at stop `seq`. */

@@ -11,22 +11,27 @@ import {
   requestInvoice,
 } from '../src';
 import { SimulatedOperations } from '../src/fleet/simulated-operations';
+import { setNextReceipt } from '../src/fleet/simulated-receipts';
 import { completePhase } from '../src/fleet/simulated-trip';
 import { createMemoryStore } from '../src/state-store';
 
-test('the simulated carrier signs a receipt at each stop', async ({ stack }) => {
+test('the simulated carrier signs the chosen receipt once, and then intact ones', async ({
+  stack,
+}) => {
   const stops = [
     buildAddress(CITY_CODES.suzhou),
     buildAddress(CITY_CODES.nanjing, { text: `<A&B> ${'库'.repeat(60)}` }),
   ];
   const { shipper, carrier, params } = await createShipmentInTransit(stack, { stops });
   const simulated = { trip: await carrier.api.getTrip({ params }), elapsedTicks: 0 };
+  const store = createMemoryStore();
+  await setNextReceipt(store, 'short');
 
-  while (simulated.trip.status === 'in_transit') await completePhase(carrier.api, simulated);
+  while (simulated.trip.status === 'in_transit') await completePhase(carrier.api, simulated, store);
 
   expect(await shipper.api.listReceipts({ params })).toMatchObject([
-    { stopSeq: 1 },
-    { stopSeq: 2 },
+    { stopSeq: 1, outcome: 'short', pieces: 40 },
+    { stopSeq: 2, outcome: 'intact' },
   ]);
 });
 

@@ -20,7 +20,7 @@ export function describeOutcome(findings: ReceiptFindings, language: Language): 
   const { outcome, pieces } = findings;
   const key = findDeliveryException(findings) ?? outcome ?? 'unstated';
   const name = OUTCOME_TERMS[key in OUTCOME_TERMS ? key : 'deliveryException'][language];
-  if (!pieces) return name;
+  if (!pieces || key === 'noted') return name;
 
   const unit = { en: pieces === 1 ? 'piece' : 'pieces', zh: '件' }[language];
   return `${name} · ${formatNumber(pieces)} ${unit}`;

@@ -7,9 +7,11 @@ import { ADDRESS_SCREENS } from '../features/addresses/screens';
 import { BOOKING_SCREENS } from '../features/booking/screens';
 import { COUPON_SCREENS } from '../features/coupons/screens';
 import { COVERAGE_SCREENS } from '../features/coverage/screens';
+import { HELP_SCREENS } from '../features/help/screens';
 import { INVOICE_SCREENS } from '../features/invoices/screens';
 import { NOTIFICATION_SCREENS } from '../features/notifications/screens';
 import { ORDER_DETAIL_SCREENS } from '../features/order-detail/screens';
+import { PAPER_RECEIPT_SCREENS } from '../features/paper-receipt/screens';
 import { PAYMENT_SCREENS } from '../features/payments/screens';
 import { PRIVACY_SCREENS } from '../features/privacy/screens';
 import { RECEIPT_SCREENS } from '../features/receipts/screens';
@@ -31,9 +33,11 @@ const SCREENS: ScreenDefinitions = {
   ...BOOKING_SCREENS,
   ...COUPON_SCREENS,
   ...COVERAGE_SCREENS,
+  ...HELP_SCREENS,
   ...INVOICE_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...ORDER_DETAIL_SCREENS,
+  ...PAPER_RECEIPT_SCREENS,
   ...PAYMENT_SCREENS,
   ...PRIVACY_SCREENS,
   ...RECEIPT_SCREENS,

@@ -1,4 +1,4 @@
-import { TERMS } from '@coldchain/presentation';
+import { OUTCOME_TERMS, TERMS } from '@coldchain/presentation';
 
 import { defineStrings } from './define-strings';
 
@@ -7,6 +7,7 @@ export const UNKNOWN_STATUS = { en: 'Status updated', zh: '状态已更新' };
 
 export const useTerms = defineStrings({
   ...TERMS,
+  ...OUTCOME_TERMS,
   unknownStatus: UNKNOWN_STATUS,
   unknownBand: { en: 'Other temperature range', zh: '其他温区' },
   unknownPriceLine: { en: 'Other item', zh: '其他项目' },

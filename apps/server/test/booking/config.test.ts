@@ -1,10 +1,9 @@
-import { createOperationsClient } from '@coldchain/dev-server';
+import { createOperationsClient, SAMPLE_OPERATOR } from '@coldchain/dev-server';
 import { DEFAULT_CONFIG } from '@coldchain/domain';
 import set from 'lodash/set';
 import { expect } from 'vitest';
 
 import { expectErrorCode, test } from '../support/fixtures';
-import { OPERATOR } from '../support/operator';
 import { upgradeTest } from '../support/released-database';
 
 const RATES = { ...DEFAULT_CONFIG.rates, receiptReturnFen: 2500 };
@@ -81,15 +80,15 @@ upgradeTest('a stored override becomes the first version', async ({ stack }) => 
 });
 
 test('a guest reads the operator that operations set', async ({ stack }) => {
-  await setOverride(stack, { operator: OPERATOR });
+  await setOverride(stack, { operator: SAMPLE_OPERATOR });
 
-  expect((await stack.createClient().getConfig()).operator).toEqual(OPERATOR);
+  expect((await stack.createClient().getConfig()).operator).toEqual(SAMPLE_OPERATOR);
 });
 
-test.for(Object.keys(OPERATOR))(
+test.for(Object.keys(SAMPLE_OPERATOR))(
   'an operator with a blank %s is refused',
   async (field, { stack }) => {
-    const operator = { ...OPERATOR, [field]: ' ' };
+    const operator = { ...SAMPLE_OPERATOR, [field]: ' ' };
 
     await expectErrorCode(setOverride(stack, { operator }), 'invalid_request');
   },

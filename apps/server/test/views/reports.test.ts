@@ -260,6 +260,15 @@ describe('the report', () => {
   });
 });
 
+test('the report states a delivery exception before its temperature verdict', async ({ stack }) => {
+  const shipment = await createFinishedTrip(stack, [[0, -20]]);
+  await uploadReceipt(shipment, { outcome: 'refused', pieces: 40, notes: 'Thawed' });
+
+  expect(await getReportText(shipment)).toMatch(
+    /Goods refused · 40 pieces: Thawed.*In range throughout/,
+  );
+});
+
 describe('the receipt PDF', () => {
   const query = { language: 'en' };
 

@@ -55,7 +55,7 @@ export class SimulatedFleet {
 
   async advanceTrip(orderId: string): Promise<void> {
     const simulated = this.tripsById.get(orderId);
-    if (simulated) await completePhase(this.api, simulated);
+    if (simulated) await completePhase(this.api, simulated, this.store);
   }
 
   /** Moves the clock forward while the trucks stay put and report once per skipped minute. */
@@ -73,7 +73,7 @@ export class SimulatedFleet {
     await this.reportAllTelemetry([this.clock.now()]);
 
     for (const [orderId, simulated] of this.tripsById) {
-      if (!this.getControls(orderId).isHeld) await advanceOneTick(this.api, simulated);
+      if (!this.getControls(orderId).isHeld) await advanceOneTick(this.api, simulated, this.store);
     }
   }
 

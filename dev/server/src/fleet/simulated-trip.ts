@@ -11,6 +11,7 @@ import random from 'lodash/random';
 import range from 'lodash/range';
 import round from 'lodash/round';
 
+import type { StateStore } from '../state-store';
 import { getTripPhase, interpolatePosition } from './trip-phase';
 
 const NORMAL_OFFSET_CELSIUS = -2;
@@ -71,15 +72,23 @@ export async function reportTelemetry(
     await api.ingestReadings({ body: { readings } });
 }
 
-export async function completePhase(api: ApiClient, simulated: SimulatedTrip): Promise<void> {
-  await getTripPhase(simulated.trip).complete(api);
+export async function completePhase(
+  api: ApiClient,
+  simulated: SimulatedTrip,
+  store: StateStore,
+): Promise<void> {
+  await getTripPhase(simulated.trip).complete(api, store);
   simulated.elapsedTicks = 0;
   simulated.trip = await api.getTrip({ params: { orderId: simulated.trip.id } });
 }
 
-export async function advanceOneTick(api: ApiClient, simulated: SimulatedTrip): Promise<void> {
+export async function advanceOneTick(
+  api: ApiClient,
+  simulated: SimulatedTrip,
+  store: StateStore,
+): Promise<void> {
   simulated.elapsedTicks += 1;
   if (simulated.elapsedTicks >= getTripPhase(simulated.trip).durationTicks) {
-    await completePhase(api, simulated);
+    await completePhase(api, simulated, store);
   }
 }

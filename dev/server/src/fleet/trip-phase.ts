@@ -1,7 +1,8 @@
 import type { ApiClient, Trip } from '@coldchain/contract';
 import type { Point } from '@coldchain/domain';
 
-import { uploadReceipt } from '../paperwork-scenarios';
+import type { StateStore } from '../state-store';
+import { signReceipt } from './simulated-receipts';
 
 const APPROACH_TICKS = 8;
 const HANDLING_TICKS = 5;
@@ -13,7 +14,7 @@ interface TripPhase {
   from: Point;
   to: Point;
   durationTicks: number;
-  complete(api: ApiClient): Promise<unknown>;
+  complete(api: ApiClient, store: StateStore): Promise<unknown>;
 }
 
 export function getTripPhase(trip: Trip): TripPhase {
@@ -50,9 +51,9 @@ export function getTripPhase(trip: Trip): TripPhase {
     from: stop.address,
     to: stop.address,
     durationTicks: HANDLING_TICKS,
-    async complete(api) {
+    async complete(api, store) {
       // The receipt goes first: the last unloading ends the trip, so nothing after it is retried.
-      await uploadReceipt({ carrier: { api }, params: { orderId } }, { seq: stop.seq });
+      await signReceipt(api, store, trip, stop.seq);
       await api.recordUnloading({ params });
     },
   };

@@ -12,6 +12,12 @@ export function normalizePhone(input: string): string {
     .replace(/^(?:\+|00)?86(?=\d{11}$)/, '');
 }
 
+/** The first number in free text such as `400-000-0000 (9:00–18:00)`. */
+export function findDialNumber(text: string): string | undefined {
+  const textWithoutTimes = text.replace(/\d{1,2}[:：]\d{2}/g, '/');
+  return /[48]00\d{7}|\+?\d{5,}/.exec(normalizePhone(textWithoutTimes))?.[0];
+}
+
 const PHONE_WITH_EXTENSION =
   /^(.+?)(?:[-‐–—,;#*x([]+|\(?(?:转|转?分机号?|ext\.?):?)(\d{1,6})[#)\]]?$/i;
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import {
+  findDialNumber,
   normalizePhone,
   parseTimestamp,
   parseTypedNumber,
@@ -62,4 +63,15 @@ test.each([
   ['2027-01-08T08:00:00', NaN],
 ])('parseTimestamp(%j) is %d', (input, expected) => {
   expect(parseTimestamp(input)).toBe(expected);
+});
+
+test.for([
+  ['400-000-0000', '4000000000'],
+  ['400-000-0000-2', '4000000000'],
+  ['(021) 8000 0000 转 2', '02180000000'],
+  ['021-80000000（9:00–18:00）', '02180000000'],
+  ['24 小时热线 +86 21 8000 0000', '+862180000000'],
+  ['见官网', undefined],
+])('findDialNumber reads %s as %s', ([text, dialNumber]) => {
+  expect(findDialNumber(text)).toBe(dialNumber);
 });

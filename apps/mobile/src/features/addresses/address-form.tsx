@@ -1,5 +1,6 @@
 import { addressInputSchema, parseValue, type ParsedAddress } from '@coldchain/contract';
 import { findMarket, type Address, type Place } from '@coldchain/domain';
+import type { UseMutationResult } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
@@ -40,17 +41,27 @@ import { useAddressStrings } from './strings';
 
 interface AddressFormProps {
   title: string;
-  usage: 'pickup' | 'dropoff' | 'address_book';
+  usage: 'pickup' | 'dropoff' | 'mailing' | 'address_book';
   initialAddress: (Address & { label?: string }) | null;
   /** The entry of the address book that saving replaces. */
   savedAddressId?: string;
   marketsOnly?: boolean;
+  /** Sends the address to the server. `onSave` is called only after it succeeds. */
+  mutation?: UseMutationResult<unknown, Error, Address>;
   /** Must close the screen. */
   onSave: (address: Address) => void;
 }
 
 export function AddressForm(props: AddressFormProps): ReactNode {
-  const { title, usage, initialAddress, savedAddressId, marketsOnly = false, onSave } = props;
+  const {
+    title,
+    usage,
+    initialAddress,
+    savedAddressId,
+    marketsOnly = false,
+    mutation,
+    onSave,
+  } = props;
   const t = useAddressStrings();
   const common = useCommonStrings();
   const { markets } = useConfig();
@@ -101,6 +112,11 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     onSave(address);
   }
 
+  function submitAddress(address: Address): void {
+    if (mutation) mutation.mutate(address, { onSuccess: () => closeWithAddress(address) });
+    else closeWithAddress(address);
+  }
+
   function getFieldError(field: TextFieldName): string | false {
     const { contactPhone, otherPhones } = state.inputs;
     if (field === 'text' && isOutsideMarket) return t('textOutsideMarket');
@@ -116,11 +132,11 @@ export function AddressForm(props: AddressFormProps): ReactNode {
       setState(moveLandlineToOtherPhones);
       return setFailedAttemptCount(failedAttemptCount + 1);
     }
-    if (!savesToBook) return closeWithAddress(address);
+    if (!savesToBook) return submitAddress(address);
 
     saveToBook.mutate(
       { ...address, label: state.inputs.label },
-      { onSuccess: () => closeWithAddress(address) },
+      { onSuccess: () => submitAddress(address) },
     );
   }
 
@@ -144,11 +160,16 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const shortcuts = !marketsOnly && (
     <PlaceShortcuts place={place} canLocate={usage === 'pickup'} onSelect={choosePlace} />
   );
-  const footer = savesToBook ? (
-    <SubmitButton label={common('save')} mutation={saveToBook} onPress={submitForm} />
-  ) : (
-    <Button label={common('save')} onPress={submitForm} />
-  );
+  const request = {
+    isPending: saveToBook.isPending || Boolean(mutation?.isPending),
+    error: (savesToBook && saveToBook.error) || mutation?.error,
+  };
+  const footer =
+    savesToBook || mutation ? (
+      <SubmitButton label={common('save')} mutation={request} onPress={submitForm} />
+    ) : (
+      <Button label={common('save')} onPress={submitForm} />
+    );
 
   return (
     <Screen title={title} footer={footer} failedAttemptCount={failedAttemptCount}>
@@ -176,7 +197,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
           error={showErrors && t('placeRequired')}
           shortcuts={shortcuts}
           onSelect={chooseNamedPlace}
-          onSelectSaved={usage === 'address_book' ? undefined : closeWithAddress}
+          onSelectSaved={usage === 'address_book' ? undefined : submitAddress}
         />
       )}
       <Card>

@@ -1,7 +1,9 @@
 import type { Order } from '@coldchain/contract';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/button';
+import { SPACING } from '../../ui/theme';
 import { useBookAgain } from './book-again';
 import { useBookingStrings } from './strings';
 
@@ -11,8 +13,15 @@ export function BookAgainButton({ order }: { order: Order }): ReactNode {
 
   return (
     <>
-      <Button variant="plain" label={t('bookAgain')} onPress={() => bookAgain(order)} />
+      <Button
+        variant="plain"
+        label={t('bookAgain')}
+        style={styles.button}
+        onPress={() => bookAgain(order)}
+      />
       {confirmDialog}
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.xs } });

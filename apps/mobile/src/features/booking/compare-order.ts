@@ -33,10 +33,14 @@ export function isOrderAsDrafted(
   const hasDraftedStops =
     order.stops.length === draft.stops.length &&
     draft.stops.every((stop, index) => isSameAddress(order.stops[index]?.address, stop));
+  const hasDraftedMailingAddress =
+    !order.paperReceipt ||
+    isSameAddress(order.paperReceipt.address, values.mailingAddress ?? values.pickup);
 
   return (
     hasChosenCoupon &&
     hasDraftedStops &&
+    hasDraftedMailingAddress &&
     isSameAddress(order.pickup, values.pickup) &&
     isMatch(order, { ...pick(values, COMPARED_FIELDS), ...values.window })
   );

@@ -3,6 +3,7 @@ import { isCityCode, isTempBand, SERVICE_TYPES, toYuanDecimal } from '@coldchain
 import { randomUUID } from 'expo-crypto';
 
 import { listCityCodes } from '../orders/order-text';
+import { findSeparateMailingAddress } from '../paper-receipt/mailing-address';
 import type { Draft } from './draft';
 import { toAddress } from './draft-addresses';
 
@@ -17,6 +18,8 @@ export function canCopyOrder(order: Order): boolean {
 
 /** Copies everything except the window, the appointment, the coupon and the request id. */
 export function copyOrderToDraft(order: Order): Draft {
+  const mailingAddress = findSeparateMailingAddress(order);
+
   return {
     requestId: null,
     isUneditedCopy: true,
@@ -33,6 +36,7 @@ export function copyOrderToDraft(order: Order): Draft {
     vehicleLengthM: order.vehicleLengthM,
     window: null,
     receiptReturn: order.receiptReturn,
+    mailingAddress: mailingAddress && toAddress(mailingAddress),
     declaredValueYuan: order.declaredValueFen === null ? '' : toYuanDecimal(order.declaredValueFen),
     hasWarehouseDelivery: order.warehouseDelivery !== null,
     warehouseName: order.warehouseDelivery?.name ?? '',

@@ -47,7 +47,7 @@ export function useQuoteRequest(overrides?: Partial<Draft>): QuoteRequest | unde
   const values = parseDraft(draft, useConfig(), useServerTime());
 
   return requireAllFields<QuoteRequest>({
-    ...omit(values, 'goodsCategory', 'pieces', 'reference', 'window'),
+    ...omit(values, 'goodsCategory', 'pieces', 'reference', 'window', 'mailingAddress'),
     warehouseDelivery: draft.hasWarehouseDelivery ? UNSPECIFIED_WAREHOUSE : null,
   });
 }

@@ -30,7 +30,10 @@ import { useDraft, type Draft } from './draft';
 import { isStepBefore, STEP_NAMES, type StepName } from './step-names';
 
 export type OrderValues = QuoteRequest &
-  Pick<OrderRequest, 'pickup' | 'stops' | 'goodsCategory' | 'pieces' | 'reference'> & {
+  Pick<
+    OrderRequest,
+    'pickup' | 'stops' | 'goodsCategory' | 'pieces' | 'reference' | 'mailingAddress'
+  > & {
     window: PickupWindow;
   };
 
@@ -112,6 +115,7 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
     vehicleLengthM: selectVehicleLength(draft, load, config),
     window: window && !findWindowProblem(window, now) ? window : undefined,
     receiptReturn,
+    mailingAddress: receiptReturn ? (draft.mailingAddress ?? null) : null,
     declaredValueFen: declaredValueYuan.trim()
       ? parseValue(fenField, parseTypedYuan(declaredValueYuan))
       : null,

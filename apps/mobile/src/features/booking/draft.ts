@@ -44,6 +44,8 @@ export interface Draft {
   vehicleLengthM: VehicleLengthM | null;
   window: PickupWindow | null;
   receiptReturn: boolean;
+  /** Without it, the paper receipt goes to `pickup`. */
+  mailingAddress?: Address;
   declaredValueYuan: string;
   hasWarehouseDelivery: boolean;
   warehouseName: string;

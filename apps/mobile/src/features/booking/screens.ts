@@ -2,6 +2,7 @@ import type { ScreenDefinitions } from '../../navigation/routes';
 import { requireConsent } from '../privacy/consent-prompt';
 import { BookAgainScreen } from './book-again-screen';
 import { DraftAddressScreen } from './draft-address-screen';
+import { DraftMailingAddressScreen } from './draft-mailing-address-screen';
 import { NewOrderScreen } from './new-order-screen';
 import type { StepName } from './step-names';
 
@@ -12,6 +13,7 @@ declare module '../../navigation/routes' {
     BookAgain: undefined;
     /** `slot` is `pickup`, `new` or the key of a stop. */
     DraftAddress: { slot: string };
+    DraftMailingAddress: undefined;
   }
 }
 
@@ -19,4 +21,8 @@ export const BOOKING_SCREENS: ScreenDefinitions = {
   NewOrder: { component: requireConsent(NewOrderScreen), linking: 'book/:step' },
   BookAgain: { component: requireConsent(BookAgainScreen), linking: 'book-again' },
   DraftAddress: { component: requireConsent(DraftAddressScreen), linking: 'book/route/:slot' },
+  DraftMailingAddress: {
+    component: requireConsent(DraftMailingAddressScreen),
+    linking: 'book/extras/mailing-address',
+  },
 };

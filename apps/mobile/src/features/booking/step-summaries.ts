@@ -2,10 +2,12 @@ import { formatYuan } from '@coldchain/domain';
 import compact from 'lodash/compact';
 
 import { defineStrings } from '../../i18n/define-strings';
+import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
 import { useCoupons, useGift } from '../coupons/queries';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
+import { usePaperReceiptStrings } from '../paper-receipt/strings';
 import { useDraft } from './draft';
 import { useDraftPrice } from './draft-price';
 import type { DraftValues } from './draft-validation';
@@ -31,6 +33,15 @@ function useCouponSummary(): string | undefined {
   return price && bookingStrings('none');
 }
 
+function useMailingSummary({ mailingAddress: address }: DraftValues): string {
+  const t = usePaperReceiptStrings();
+  const { formatRegion } = useFormat();
+  if (!address) return t('toPickup');
+
+  const parts = [formatRegion(address), address.text, address.contactName, address.contactPhone];
+  return t('toAddress', { address: parts.join(' ') });
+}
+
 /** The summary text of each step except the route. A step without valid input has none. */
 export function useStepSummaries(values: DraftValues): Partial<Record<StepName, string>> {
   const t = useStrings();
@@ -39,6 +50,7 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
   const orderStrings = useOrderStrings();
   const { formatBand, formatLoad, formatWindow } = useOrderText();
   const couponSummary = useCouponSummary();
+  const mailingSummary = useMailingSummary(values);
   const { hasWarehouseDelivery, warehouseName, appointmentNo } = useDraft();
   const { goodsCategory, tempBand, weightKg, volumeM3, pieces, vehicleLengthM } = values;
 
@@ -52,7 +64,7 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
     values.reference,
   ]);
   const extras = compact([
-    values.receiptReturn && terms('receipt_return'),
+    values.receiptReturn && `${terms('receipt_return')} · ${mailingSummary}`,
     values.declaredValueFen && t('declaredValue', { amount: formatYuan(values.declaredValueFen) }),
     hasWarehouseDelivery &&
       compact([terms('warehouse_delivery'), warehouseName, appointmentNo]).join(' · '),

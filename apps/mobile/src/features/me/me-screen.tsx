@@ -11,6 +11,7 @@ import { Column, Divider } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { HelpLink } from '../help/help-links';
 import { IcpFilingLink } from '../privacy/icp-filing-link';
 import { PrivacyCard } from '../privacy/privacy-card';
 import { SignInPrompt } from '../sign-in/require-sign-in';
@@ -54,6 +55,7 @@ function AccountSections(): ReactNode {
     <>
       <QueryView query={profileQuery}>{(profile) => <ProfileCard profile={profile} />}</QueryView>
       <SavedDataLinks />
+      <HelpLink />
       {settings && <SmsCard settings={settings} />}
       {settings && <NotificationsCard settings={settings} />}
       {profileQuery.data && !settings && <QueryPlaceholder query={settingsQuery} />}
@@ -69,6 +71,7 @@ export function MeScreen(): ReactNode {
   return (
     <Screen isRoot title={t('title')} onRefresh={() => refreshQueries(queryClient)}>
       {isSignedIn ? <AccountSections /> : <SignInPrompt />}
+      {!isSignedIn && <HelpLink />}
       <LanguageCard />
       <PrivacyCard />
       {isSignedIn && <SignOutButton />}

@@ -1,5 +1,5 @@
 import type { Order } from '@coldchain/contract';
-import { listOrderActions } from '@coldchain/domain';
+import { isOnBoard, listOrderActions } from '@coldchain/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -11,14 +11,17 @@ import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { BookAgainButton } from '../booking/book-again-button';
+import { OrderHelpButton } from '../help/help-links';
 import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
 import { useLiveConditions } from '../orders/conditions';
 import { PriceBreakdown } from '../orders/price-breakdown';
 import { useOrder } from '../orders/queries';
+import { PaperReceiptCard } from '../paper-receipt/paper-receipt-card';
 import { PayAction } from '../payments/pay-action';
 import { ReceiptButton } from '../receipts/receipt-button';
 import { CancelOrderButton } from './cancel-order-button';
+import { DeliveryExceptionBanners } from './delivery-exception-banners';
 import { DriverCard } from './driver-card';
 import { PickupBanners } from './pickup-banners';
 import { RouteCard } from './route-card';
@@ -32,10 +35,14 @@ function OrderSections({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const actions = listOrderActions(order);
   const isMonitored = actions.includes('viewTemperature');
+  // An alert precedes a delivery exception only while there are goods left to save.
+  const hasGoodsOnBoard = isOnBoard(order.status);
 
   return (
     <>
+      {!hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
       {isMonitored && <OpenAlerts order={order} />}
+      {hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
       <PickupBanners order={order} />
       <StatusCard order={order} />
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
@@ -44,6 +51,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
       {actions.includes('viewReceipt') && <ReceiptButton order={order} />}
       {order.status === 'settled' && <InvoiceButton order={order} />}
+      <PaperReceiptCard order={order} />
       <RouteCard order={order} />
       <TimelineCard order={order} />
       <Card title={t('price')}>
@@ -66,7 +74,12 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
   return (
     <Screen
       title={t('title')}
-      headerAction={order && <BookAgainButton order={order} />}
+      headerAction={
+        <>
+          {order && <BookAgainButton order={order} />}
+          <OrderHelpButton orderId={orderId} />
+        </>
+      }
       subheader={
         order && (
           <Caption bold selectable>

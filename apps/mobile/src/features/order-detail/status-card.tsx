@@ -17,6 +17,7 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
   const estimate = useArrivalEstimates(order).find(({ stopSeq }) => stopSeq === currentStop?.seq);
   // `statusText` names a stop only in transit.
   const isStopEvident = order.status === 'in_transit' || order.stops.length === 1;
+  const hasEndedWithException = order.status === 'unloaded' && Boolean(order.deliveryException);
 
   return (
     <HeroCard>
@@ -24,7 +25,7 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
         {formatRoute(listCityCodes(order))}
       </Caption>
       <Heading aria-live="polite" size="display" color="onBrand">
-        {terms([order.status, 'unknownStatus'])}
+        {terms(hasEndedWithException ? 'deliveryException' : [order.status, 'unknownStatus'])}
       </Heading>
       <Text color="onBrandMuted">{statusText}</Text>
       {estimate && isStopEvident && <ArrivalText isOnBrand estimate={estimate} />}

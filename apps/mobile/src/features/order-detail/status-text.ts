@@ -25,8 +25,12 @@ const useStrings = defineStrings({
   picked_up: { en: 'Loaded and waiting to depart.', zh: '货物已装车，等待发车。' },
   in_transit: { en: 'On the way to {{place}}', zh: '下一站：{{place}}' },
   atStop: { en: 'At {{place}} since {{time}}', zh: '已到{{place}}\n{{time}} 到达' },
-  unloaded: { en: 'Delivered. The freight is due.', zh: '货物已送达，请支付运费。' },
-  settled: { en: 'Delivered and paid in full.', zh: '货物已送达，运费已结清。' },
+  unloaded: { en: 'The trip has ended. The freight is due.', zh: '运输已结束，请支付运费。' },
+  checkReceipt: {
+    en: 'The freight is unpaid. Check the receipt first.',
+    zh: '运费尚未支付，请先核对回单。',
+  },
+  settled: { en: 'The freight is settled.', zh: '运费已结清。' },
   unknownStatus: { en: 'Update the app to see the details.', zh: '请更新应用后查看详情。' },
   cancelled: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
 });
@@ -53,6 +57,7 @@ export function useStatusText(order: Order, currentStop: Stop | undefined): stri
       : t('in_transit', { place });
   }
 
+  if (status === 'unloaded' && order.deliveryException) return t('checkReceipt');
   if (status === 'pending_match') return describeSearch();
   if (status === 'matched') {
     return t(matchNotice === 'no_show' ? 'no_show' : 'matched', { window: formatWindow(order) });

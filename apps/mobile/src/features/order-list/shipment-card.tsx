@@ -8,6 +8,7 @@ import {
 } from '@coldchain/domain';
 import { formatCelsius } from '@coldchain/presentation';
 import Flag from 'lucide-react-native/icons/flag';
+import PackageX from 'lucide-react-native/icons/package-x';
 import { memo, type ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
@@ -82,8 +83,15 @@ export const ShipmentCard = memo(function ShipmentCard({
         />
       )}
 
-      {(isMonitored || order.hasException) && (
+      {(isMonitored || order.deliveryException || order.hasException) && (
         <Row wrap>
+          {order.deliveryException && (
+            <Badge
+              tone="danger"
+              icon={PackageX}
+              label={terms([order.deliveryException, 'deliveryException'])}
+            />
+          )}
           {isMonitored && <LiveTemperature order={order} pickedUpAt={pickedUpAt} />}
           {order.hasException && <Badge tone="danger" icon={Flag} label={t('exception')} />}
         </Row>

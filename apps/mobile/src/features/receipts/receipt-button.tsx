@@ -2,6 +2,7 @@ import type { Order } from '@coldchain/contract';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 
+import { useTerms } from '../../i18n/terms';
 import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
@@ -9,14 +10,18 @@ import { useReceiptStrings } from './strings';
 
 export function ReceiptButton({ order }: { order: Order }): ReactNode {
   const t = useReceiptStrings();
+  const terms = useTerms();
   const navigation = useAppNavigation();
+  const detail = order.deliveryException
+    ? terms([order.deliveryException, 'deliveryException'])
+    : t('signedCount', { signed: order.receiptCount, count: order.stops.length });
 
   return (
     <Card>
       <LinkRow
         icon={Signature}
         label={t('view')}
-        detail={t('signedCount', { signed: order.receiptCount, count: order.stops.length })}
+        detail={detail}
         onPress={() => navigation.navigate('Receipts', { orderId: order.id })}
       />
     </Card>

@@ -1,9 +1,11 @@
 import type { Receipt } from '@coldchain/contract';
-import { formatChinaDate } from '@coldchain/domain';
-import { formatClockTime } from '@coldchain/presentation';
+import { findDeliveryException, formatChinaDate } from '@coldchain/domain';
+import { describeOutcome, formatClockTime } from '@coldchain/presentation';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { useLanguage } from '../../i18n/language';
+import { useTerms } from '../../i18n/terms';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { QueryPlaceholder } from '../../ui/query-view';
@@ -22,10 +24,14 @@ interface ReceiptCardProps {
 
 export function ReceiptCard({ title, receipt, imageQuery, children }: ReceiptCardProps): ReactNode {
   const t = useReceiptStrings();
+  const terms = useTerms();
+  const outcome = describeOutcome(receipt, useLanguage());
+  const hasException = findDeliveryException(receipt) !== null;
   const { signer, signedAt, notes, imageWidth, imageHeight } = receipt;
 
   return (
     <Card title={title}>
+      {hasException && <Banner tone="danger" title={outcome} detail={notes ?? undefined} />}
       {imageQuery.data === undefined ? (
         <QueryPlaceholder query={imageQuery} />
       ) : (
@@ -36,11 +42,8 @@ export function ReceiptCard({ title, receipt, imageQuery, children }: ReceiptCar
         label={t('signedAt')}
         value={`${formatChinaDate(signedAt)} ${formatClockTime(signedAt)}`}
       />
-      {notes === null ? (
-        <ValueRow label={t('notes')} value={t('noNotes')} />
-      ) : (
-        <Banner tone="warning" title={t('notes')} detail={notes} />
-      )}
+      {!hasException && <ValueRow label={terms('outcome')} value={outcome} />}
+      {!hasException && <ValueRow label={t('notes')} value={t('noNotes')} />}
       {children}
     </Card>
   );

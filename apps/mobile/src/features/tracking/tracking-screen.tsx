@@ -1,5 +1,6 @@
 import { hasErrorCode, type Receipt, type TrackedDelivery } from '@coldchain/contract';
-import { hasTripEnded } from '@coldchain/domain';
+import { findDeliveryException, hasTripEnded } from '@coldchain/domain';
+import { describeFindings } from '@coldchain/presentation';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
@@ -36,7 +37,7 @@ interface DeliveryProps {
 function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode {
   const t = useTrackingStrings();
   const terms = useTerms();
-  const { formatDateTime, formatRegion } = useFormat();
+  const { language, formatDateTime, formatRegion } = useFormat();
   const {
     orderNumber: number,
     destination,
@@ -45,10 +46,14 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
     arrival,
     arrivedAt,
     unloadedAt,
+    receipt,
   } = delivery;
+  const exceptionText =
+    receipt && findDeliveryException(receipt) && describeFindings(receipt, language);
   const statusTime = unloadedAt ?? arrivedAt;
 
   function getStatusLabel(): string {
+    if (exceptionText) return terms('deliveryException');
     if (status === 'pending_match' || status === 'matched') return t('awaitingPickup');
     return arrivedAt && !unloadedAt ? t('arrived') : terms([status, 'unknownStatus']);
   }
@@ -61,6 +66,7 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
       <Heading aria-live="polite" size="display" color="onBrand">
         {getStatusLabel()}
       </Heading>
+      {exceptionText !== null && <Text color="onBrand">{exceptionText}</Text>}
       {status === 'cancelled' && <Text color="onBrand">{t('cancelledHint')}</Text>}
       {arrival && <ArrivalText isOnBrand estimate={arrival} />}
       {statusTime !== null && (

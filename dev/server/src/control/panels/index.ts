@@ -4,6 +4,7 @@ import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
 import { createInvoicesPanel } from './invoices';
 import { createPaymentsPanel } from './payments';
+import { createReceiptsPanel } from './receipts';
 import { createSmsPanel } from './sms';
 import { createTripsPanel } from './trips';
 
@@ -13,6 +14,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createSmsPanel(simulation),
     createClockPanel(simulation),
     createTripsPanel(simulation),
+    createReceiptsPanel(simulation),
     createPaymentsPanel(simulation),
     createInvoicesPanel(simulation),
     createClaimsPanel(simulation),

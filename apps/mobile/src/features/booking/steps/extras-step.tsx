@@ -9,6 +9,7 @@ import { Card } from '../../../ui/card';
 import { SwitchRow } from '../../../ui/rows';
 import { TextField } from '../../../ui/text-field';
 import { useDraft, useUpdateDraft } from '../draft';
+import { MailingAddressChoice } from './mailing-address-choice';
 import type { StepProps } from './step-props';
 import { WarehouseField } from './warehouse-field';
 
@@ -49,6 +50,7 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
           value={draft.receiptReturn}
           onChange={(receiptReturn) => updateDraft({ receiptReturn })}
         />
+        {draft.receiptReturn && <MailingAddressChoice />}
       </Card>
 
       <Card>

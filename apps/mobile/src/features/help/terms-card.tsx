@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { useConfig } from '../../api/config';
+import { defineStrings } from '../../i18n/define-strings';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { DocumentLinks } from '../privacy/document-links';
+
+const TOPICS = ['liability', 'claims', 'payment'] as const;
+
+const useStrings = defineStrings({
+  title: { en: 'Terms', zh: '服务条款' },
+  liability: { en: 'Liability', zh: '赔偿限额' },
+  liabilityText: {
+    en: 'Compensation is for the actual loss, up to the declared value. Without one, the limit for a new order is {{freightMultiple}} times the freight.',
+    zh: '按实际损失赔偿，已保价的以声明价值为限；未保价的，新运单以运费的 {{freightMultiple}} 倍为限。',
+  },
+  claims: { en: 'Claims', zh: '理赔时限' },
+  claimsText: {
+    en: 'File a claim from the order within {{windowDays}} days of unloading, or once the delivery is {{overdueHours}} hours overdue.',
+    zh: '卸货后 {{windowDays}} 天内，或超过计划时间 {{overdueHours}} 小时仍未送达时，可在运单详情页申请理赔。',
+  },
+  payment: { en: 'Payment', zh: '运费支付' },
+  paymentText: {
+    en: 'The freight is due at unloading.',
+    zh: '运费在卸货时支付。',
+  },
+});
+
+export function TermsCard(): ReactNode {
+  const t = useStrings();
+  const { claims } = useConfig();
+
+  return (
+    <Card title={t('title')}>
+      {TOPICS.map((topic) => (
+        <Column key={topic} gap="xs">
+          <Caption bold>{t(topic)}</Caption>
+          <Text>{t(`${topic}Text`, { ...claims })}</Text>
+        </Column>
+      ))}
+      <DocumentLinks />
+    </Card>
+  );
+}

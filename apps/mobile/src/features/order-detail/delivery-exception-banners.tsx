@@ -1,0 +1,74 @@
+import type { Order } from '@coldchain/contract';
+import { findDeliveryException } from '@coldchain/domain';
+import { describeOutcome } from '@coldchain/presentation';
+import type { ReactNode } from 'react';
+
+import { useFormat } from '../../i18n/format';
+import { useTerms } from '../../i18n/terms';
+import { useAppNavigation } from '../../navigation/routes';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { useHelpStrings } from '../help/strings';
+import { useReceipts } from '../receipts/queries';
+import { useReceiptStrings } from '../receipts/strings';
+
+interface Notice {
+  title: string;
+  detail?: string;
+}
+
+function useNotices({ id, stops, deliveryException }: Order): Notice[] {
+  const terms = useTerms();
+  const { language, formatStop } = useFormat();
+  const { data: receipts = [] } = useReceipts(id);
+  const notices = receipts.filter(findDeliveryException).map((receipt) => {
+    const stop = stops.length > 1 ? `${formatStop(receipt.stopSeq, stops.length)} · ` : '';
+    return { title: stop + describeOutcome(receipt, language), detail: receipt.notes ?? undefined };
+  });
+
+  // The order names its exception also while the receipts are not loaded.
+  return notices.length === 0 && deliveryException
+    ? [{ title: terms([deliveryException, 'deliveryException']) }]
+    : notices;
+}
+
+function ExceptionActions({ order }: { order: Order }): ReactNode {
+  const t = useReceiptStrings();
+  const helpStrings = useHelpStrings();
+  const navigation = useAppNavigation();
+  const params = { orderId: order.id };
+
+  return (
+    <Column>
+      <Button
+        tone="danger"
+        label={t('check')}
+        onPress={() => navigation.navigate('Receipts', params)}
+      />
+      <Button
+        variant="plain"
+        tone="danger"
+        label={helpStrings('getHelp')}
+        onPress={() => navigation.navigate('Help', params)}
+      />
+    </Column>
+  );
+}
+
+function ReceiptBanners({ order }: { order: Order }): ReactNode {
+  const notices = useNotices(order);
+
+  return notices.map((notice, index) => (
+    <Banner key={notice.title} tone="danger" {...notice}>
+      {index === notices.length - 1 && <ExceptionActions order={order} />}
+    </Banner>
+  ));
+}
+
+/** One banner per receipt with an exception. */
+export function DeliveryExceptionBanners({ order }: { order: Order }): ReactNode {
+  // An order that an earlier release cached has no `deliveryException`, so its receipts decide.
+  if (order.receiptCount === 0 || order.deliveryException === null) return null;
+  return <ReceiptBanners order={order} />;
+}

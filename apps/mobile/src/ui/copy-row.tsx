@@ -1,0 +1,42 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+
+import { defineStrings } from '../i18n/define-strings';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Caption, Text } from './text';
+import { useShowToast } from './toast';
+
+const useStrings = defineStrings({
+  copy: { en: 'Copy {{value}}', zh: '复制 {{value}}' },
+  copied: { en: 'Copied {{value}}', zh: '已复制 {{value}}' },
+  failed: { en: 'Could not copy. Select the text instead.', zh: '复制失败，请长按文字选择。' },
+});
+
+export function CopyRow({ label, value }: { label: string; value: string }): ReactNode {
+  const t = useStrings();
+  const showToast = useShowToast();
+
+  async function copyValue(): Promise<void> {
+    if (await setStringAsync(value)) showToast({ tone: 'success', title: t('copied', { value }) });
+    else showToast({ tone: 'warning', title: t('failed') });
+  }
+
+  return (
+    <Row>
+      <Column fill>
+        <Caption>{label}</Caption>
+        <Text bold selectable>
+          {value}
+        </Text>
+      </Column>
+      <IconButton
+        label={t('copy', { value })}
+        icon={Copy}
+        color="primary"
+        onPress={() => void copyValue()}
+      />
+    </Row>
+  );
+}
