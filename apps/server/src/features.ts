@@ -20,13 +20,14 @@ import {
   ordersFeature,
 } from './modules/booking';
 import {
+  carrierDirectoryFeature,
   createCarrierEventsFeature,
   createCarriersFeature,
   matchingFeature,
   paperReceiptsFeature,
   receiptsFeature,
 } from './modules/dispatch';
-import { createAccountsFeature } from './modules/identity';
+import { createAccountsFeature, createOperationsKeysFeature } from './modules/identity';
 import {
   alertsFeature,
   createAlertDeliveryFeature,
@@ -40,6 +41,7 @@ import { messagesFeature } from './modules/notifications';
 import type { Context } from './platform/context';
 import type { Feature } from './platform/feature';
 import { createMaintenanceFeature } from './platform/jobs/maintenance-feature';
+import { auditLogFeature } from './views/audit-log/feature';
 import { orderListFeature } from './views/order-list/feature';
 import { exportReport } from './views/reports/export-report';
 import { reportsFeature } from './views/reports/feature';
@@ -50,6 +52,7 @@ import { createAlertSettingsFeature } from './workflows/alert-settings/feature';
 import { createOrderChangesFeature } from './workflows/order-changes/feature';
 import { createOrderSubmissionFeature } from './workflows/order-submission/feature';
 import { pickupsFeature } from './workflows/pickups/feature';
+import { shipperDirectoryFeature } from './workflows/shipper-directory/feature';
 import { tripsFeature } from './workflows/trips/feature';
 
 /** Features that keep per-process state, such as a cache, are created from `context`. */
@@ -61,7 +64,7 @@ export function createFeatures(context: Context): Feature[] {
 
   return Object.values({
     platform: [createMaintenanceFeature()],
-    identity: [createAccountsFeature(context)],
+    identity: [createAccountsFeature(context), createOperationsKeysFeature(context)],
     notifications: [messagesFeature],
     booking: [
       addressesFeature,
@@ -73,6 +76,7 @@ export function createFeatures(context: Context): Feature[] {
       createQuotesFeature(quotes),
     ],
     dispatch: [
+      carrierDirectoryFeature,
       createCarrierEventsFeature(),
       createCarriersFeature(context),
       matchingFeature,
@@ -103,9 +107,11 @@ export function createFeatures(context: Context): Feature[] {
       createOrderChangesFeature(createRoutePlanner(context, maps)),
       createOrderSubmissionFeature(quotes),
       pickupsFeature,
+      shipperDirectoryFeature,
       tripsFeature,
     ],
     views: [
+      auditLogFeature,
       orderListFeature,
       reportsFeature,
       createTrackingFeature(context, estimateOrderArrivals),

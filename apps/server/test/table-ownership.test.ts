@@ -11,13 +11,14 @@ import { sharedStackTest as test } from './support/fixtures';
 const TABLES_BY_OWNER = {
   platform: ['abandonedJobs', 'auditEntries', 'dailyCounts', 'hashKeys', 'jobs', 'rateLimits'],
 
-  identity: ['accounts', 'members', 'sessions', 'smsCodes', 'users'],
+  identity: ['accounts', 'members', 'operationsKeys', 'sessions', 'smsCodes', 'users'],
 
   notifications: ['alertSettings', 'messageCounters', 'messages'],
 
   booking: [
     'addresses',
     'configVersions',
+    'couponGrants',
     'coupons',
     'orderChanges',
     'orderRates',

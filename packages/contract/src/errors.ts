@@ -3,6 +3,7 @@ import type { Fen, RouteProblem } from '@coldchain/domain';
 export const HTTP_STATUS_BY_ERROR = {
   invalid_request: 400,
   unauthorized: 401,
+  forbidden: 403,
   not_found: 404,
   conflict: 409,
   payload_too_large: 413,
@@ -15,6 +16,7 @@ export const HTTP_STATUS_BY_ERROR = {
   code_incorrect: 422,
   code_expired: 422,
   account_has_open_orders: 409,
+  account_suspended: 403,
   account_has_open_claims: 409,
 
   gift_unavailable: 409,
@@ -57,6 +59,8 @@ export interface ErrorDetails {
   maxDeclaredValueFen?: Fen;
   /** With `limit_reached`, if a booking exceeds the limit on open orders. */
   maxOpenOrders?: number;
+  /** With `account_suspended`. */
+  suspensionReason?: string;
   /** With `invalid_request`, if a path parameter such as `orderId` is malformed. */
   isPathInvalid?: boolean;
 }

@@ -9,7 +9,8 @@ import { defineEnum, defineObject, isOptionalSchema, toJsonSchema, type Schema }
 const CREDENTIALS: Record<Exclude<Access, 'guest'>, string> = {
   shipper: 'The JWT returned by `signIn`',
   carrier: 'A key returned by `createCarrierKey`',
-  operations: "The operations key from the server's settings",
+  operations:
+    "The operations key from the server's settings, or one returned by `createOperationsKey`",
   tracking: 'The token of a tracking link',
 };
 

@@ -47,6 +47,7 @@ export * from './dispatch/receipt-outcome';
 export * from './dispatch/schedule';
 export * from './dispatch/vacancy';
 export * from './identity/language';
+export * from './identity/suspension';
 export * from './monitoring/alert-sms';
 export * from './monitoring/alert-revision';
 export * from './monitoring/alerts';

@@ -20,6 +20,7 @@ export const useErrorStrings = defineStrings({
     zh: '部分信息有误，请检查后重试。',
   },
   unauthorized: { en: 'Please sign in again.', zh: '登录已失效，请重新登录。' },
+  forbidden: { en: 'You do not have permission to do this.', zh: '您没有执行此操作的权限。' },
   not_found: {
     en: 'This does not exist, or belongs to another account.',
     zh: '内容不存在，或属于其他账号。',
@@ -61,6 +62,10 @@ export const useErrorStrings = defineStrings({
     zh: '还有理赔正在审核或等待赔款。',
   },
   claim_too_large: { en: 'The amount is above the claim limit.', zh: '金额超过赔付上限。' },
+  account_suspended: {
+    en: 'Your account is suspended, so you cannot book. Reason: {{suspensionReason}}',
+    zh: '账号已被限制下单。原因：{{suspensionReason}}',
+  },
   gift_unavailable: {
     en: 'The welcome gift is no longer available.',
     zh: '新人礼包已领取或活动已结束。',
@@ -148,6 +153,7 @@ export function useErrorText(): (error: unknown) => string {
     return t([error.code, 'internal'], {
       wait: formatDuration(retryAfterSeconds),
       total: formatYuan(totalFen),
+      suspensionReason: error.details.suspensionReason ?? '',
       overdue: formatYuan(error.details.overdueFen ?? 0),
       maxDeclaredValue: formatYuan(error.details.maxDeclaredValueFen ?? 0),
     });

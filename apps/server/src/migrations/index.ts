@@ -37,6 +37,7 @@ import { ORDER_CHANGES } from './0038-order-changes';
 import { DELIVERY_OUTCOMES } from './0039-delivery-outcomes';
 import { CLAIMS } from './0040-claims';
 import { BALANCES } from './0041-balances';
+import { OPERATIONS } from './0042-operations';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -79,4 +80,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0039-delivery-outcomes': DELIVERY_OUTCOMES,
   '0040-claims': CLAIMS,
   '0041-balances': BALANCES,
+  '0042-operations': OPERATIONS,
 };

@@ -1,5 +1,14 @@
-/** Who makes a change. `id` is a user's or a carrier's. Jobs and guests' requests are `system`. */
+interface OperationsActor {
+  kind: 'operations';
+  /** Absent for the key from the settings. */
+  id?: string;
+  /** The name of the endpoint that was called. */
+  action?: string;
+  reason?: string;
+}
+
+/** Who makes a change. `id` is a user's, a carrier's or a key's. Jobs and guests are `system`. */
 export type Actor =
-  { kind: 'member' | 'carrier'; id: string } | { kind: 'operations' | 'system'; id?: never };
+  { kind: 'member' | 'carrier'; id: string } | OperationsActor | { kind: 'system'; id?: never };
 
 export const SYSTEM_ACTOR: Actor = { kind: 'system' };

@@ -1,12 +1,16 @@
 /** The columns whose TypeScript type is narrower than their SQL type shows. */
 export const COLUMN_TYPES: Record<string, string> = {
+  'accounts.suspension': 'Suspension | null',
   'addresses.previous_versions': 'JSONColumnType<Address[], never>',
   'alert_sms.status': "'sending' | 'accepted' | 'delivered' | 'failed'",
   'alerts.kind': 'AlertKind',
   'allocations.kind': 'AllocationKind',
   'assignments.end_reason': 'AssignmentEndReason | null',
+  'audit_entries.actor_kind': "AuditEntry['actorKind']",
+  'audit_entries.operation': "AuditEntry['operation']",
   'carrier_events.details': "CarrierEvent['details']",
   'carrier_events.type': "CarrierEvent['type']",
+  'carriers.suspension': 'Suspension | null',
   'claim_events.type': 'ClaimEventType',
   'claim_evidence.summary': 'EvidenceSummary',
   'claims.kind': 'ClaimKind',
@@ -57,6 +61,7 @@ export const COLUMN_TYPES: Record<string, string> = {
 /** The types that `COLUMN_TYPES` names, by the package that exports them. */
 export const TYPE_NAMES_BY_PACKAGE = {
   '@coldchain/contract': [
+    'AuditEntry',
     'CarrierEvent',
     'ChangeTerms',
     'EvidenceSummary',
@@ -66,6 +71,7 @@ export const TYPE_NAMES_BY_PACKAGE = {
     'Payee',
     'Payment',
     'StatusNote',
+    'Suspension',
   ],
   '@coldchain/domain': [
     'AccountTerms',

@@ -11,6 +11,7 @@ import { frequentRouteEndpoints } from './booking/frequent-routes';
 import { orderEndpoints, orderSubmissionEndpoints } from './booking/orders';
 import { placeEndpoints } from './booking/places';
 import { quoteEndpoints } from './booking/quotes';
+import { carrierDirectoryEndpoints } from './dispatch/carrier-directory';
 import { carrierEventEndpoints } from './dispatch/carrier-events';
 import { carrierEndpoints } from './dispatch/carriers';
 import { offerEndpoints } from './dispatch/offers';
@@ -18,6 +19,7 @@ import { paperReceiptEndpoints } from './dispatch/paper-receipts';
 import { receiptEndpoints } from './dispatch/receipts';
 import { tripEndpoints } from './dispatch/trips';
 import { accountEndpoints } from './identity/accounts';
+import { operationsKeyEndpoints } from './identity/operations-keys';
 import { alertEndpoints } from './monitoring/alerts';
 import { arrivalEndpoints } from './monitoring/arrivals';
 import { telemetryEndpoints } from './monitoring/telemetry';
@@ -25,6 +27,7 @@ import { temperatureEndpoints } from './monitoring/temperature';
 import { alertSettingsEndpoints } from './notifications/alert-settings';
 import { messageEndpoints } from './notifications/messages';
 import { abandonedJobEndpoints } from './platform/abandoned-jobs';
+import { auditLogEndpoints } from './views/audit-log';
 import { orderListEndpoints } from './views/order-list';
 import { reportEndpoints } from './views/reports';
 import { trackingEndpoints } from './views/tracking';
@@ -32,6 +35,7 @@ import { accountDeletionEndpoints } from './workflows/account-deletion';
 import { orderChangeEndpoints } from './workflows/order-changes';
 import { accountStandingEndpoints } from './workflows/account-standing';
 import { pickupEndpoints } from './workflows/pickups';
+import { shipperDirectoryEndpoints } from './workflows/shipper-directory';
 
 /** The whole HTTP API. Routes, the typed client and the OpenAPI document derive from this table. */
 export const ENDPOINTS = {
@@ -43,6 +47,8 @@ export const ENDPOINTS = {
   ...alertEndpoints,
   ...alertSettingsEndpoints,
   ...arrivalEndpoints,
+  ...auditLogEndpoints,
+  ...carrierDirectoryEndpoints,
   ...carrierEndpoints,
   ...carrierEventEndpoints,
   ...carrierPayableEndpoints,
@@ -54,6 +60,7 @@ export const ENDPOINTS = {
   ...ledgerEndpoints,
   ...messageEndpoints,
   ...offerEndpoints,
+  ...operationsKeyEndpoints,
   ...orderChangeEndpoints,
   ...orderEndpoints,
   ...orderListEndpoints,
@@ -65,6 +72,7 @@ export const ENDPOINTS = {
   ...quoteEndpoints,
   ...receiptEndpoints,
   ...reportEndpoints,
+  ...shipperDirectoryEndpoints,
   ...statementEndpoints,
   ...telemetryEndpoints,
   ...temperatureEndpoints,

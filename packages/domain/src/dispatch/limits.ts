@@ -12,6 +12,8 @@ export const MAX_OFFERS_PER_VEHICLE_AND_SHIPPER = 10;
 export interface VehicleOffers {
   /** The shipper of each open offer to the vehicle. */
   offerAccountIds: string[];
+  /** Its carrier is suspended or has no key. */
+  isCarrierInactive: boolean;
 }
 
 export function isAtOfferLimit({ offerAccountIds }: VehicleOffers): boolean {
@@ -31,6 +33,7 @@ export function canReceiveOffer(
 ): boolean {
   return (
     canCarryOrder(vehicle, order, now) &&
+    !vehicle.isCarrierInactive &&
     !isAtOfferLimit(vehicle) &&
     !listShippersAtOfferLimit(vehicle).includes(order.accountId)
   );

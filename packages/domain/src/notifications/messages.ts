@@ -30,6 +30,9 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   price_adjusted: null,
   payment_reminder: null,
   booking_paused: null,
+  coupon_granted: null,
+  account_suspended: null,
+  account_reinstated: null,
 } as const satisfies Record<string, NotificationTopic | null>;
 
 const MAX_NOTIFICATIONS_PER_BATCH = 5;
@@ -37,7 +40,7 @@ const MAX_NOTIFICATIONS_PER_BATCH = 5;
 interface NotifiableMessage {
   seq: number;
   type: keyof typeof TOPIC_BY_MESSAGE_TYPE;
-  orderId: string;
+  orderId: string | null;
   details?: { alert?: unknown };
   muted: boolean;
   readAt: Instant | null;
@@ -51,12 +54,16 @@ export function isUrgentMessage({
   return type === 'temperature_alert' || Boolean(details?.alert);
 }
 
-/** An order has one notification per message type, so its newest alert replaces the earlier one. */
+/**
+ * An order has one notification per message type, so its newest alert replaces the earlier one. A
+ * message without an order replaces none.
+ */
 export function getNotificationId({
   type,
   orderId,
-}: Pick<NotifiableMessage, 'type' | 'orderId'>): string {
-  return `${type}-${orderId}`;
+  seq,
+}: Pick<NotifiableMessage, 'type' | 'orderId'> & { seq?: number }): string {
+  return `${type}-${orderId ?? seq}`;
 }
 
 /**

@@ -1,13 +1,11 @@
 import type { GiftCoupon } from '@coldchain/contract';
-import { formatYuan } from '@coldchain/domain';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
-import { useFormat } from '../../i18n/format';
 import { IconTile } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import { useCouponStrings } from './strings';
+import { useCouponText } from './coupon-text';
 
 interface CouponTermsProps {
   coupon: GiftCoupon;
@@ -17,8 +15,8 @@ interface CouponTermsProps {
 }
 
 export function CouponTerms({ coupon, isUsable = true, reason }: CouponTermsProps): ReactNode {
-  const t = useCouponStrings();
-  const { formatDay } = useFormat();
+  const describeCoupon = useCouponText();
+  const { amount, minimum, expiry } = describeCoupon(coupon);
   const tone = isUsable ? 'primary' : 'neutral';
 
   return (
@@ -26,10 +24,10 @@ export function CouponTerms({ coupon, isUsable = true, reason }: CouponTermsProp
       <IconTile icon={Ticket} tone={tone} />
       <Column fill>
         <Text size="title" color={tone}>
-          {formatYuan(coupon.valueFen)}
+          {amount}
         </Text>
-        <Caption>{t('minimum', { amount: formatYuan(coupon.minOrderFen) })}</Caption>
-        <Caption>{t('expiry', { date: formatDay(coupon.expiresAt) })}</Caption>
+        <Caption>{minimum}</Caption>
+        <Caption>{expiry}</Caption>
         {reason !== undefined && (
           <Caption bold color="warning">
             {reason}

@@ -1,6 +1,7 @@
 import { defineStrings } from '../../i18n/define-strings';
 
 export const useCouponStrings = defineStrings({
+  coupons: { en: 'Coupons', zh: '优惠券' },
   gift: { en: 'Welcome gift', zh: '新人礼包' },
   giftIntro: { en: 'in coupons for your first shipments', zh: '新人专享运费券，下单即可抵扣' },
   giftWaiting: { en: '{{amount}} in coupons is waiting for you', zh: '{{amount}} 运费券待领取' },
@@ -17,6 +18,7 @@ export const useCouponStrings = defineStrings({
   claim: { en: 'Claim', zh: '立即领取' },
   continue: { en: 'Continue', zh: '继续' },
   minimum: { en: 'On orders of {{amount}} or more', zh: '满 {{amount}} 可用' },
+  noMinimum: { en: 'On any order', zh: '无门槛' },
   expiry: { en: 'Valid until {{date}}', zh: '有效期至 {{date}}' },
   noCoupons: { en: 'No coupons', zh: '暂无优惠券' },
   availableEmpty: { en: 'No coupons to use', zh: '暂无可使用的优惠券' },

@@ -1,5 +1,7 @@
 import type { Message, MessageType } from '@coldchain/contract';
+import compact from 'lodash/compact';
 import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -15,8 +17,10 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import PackageX from 'lucide-react-native/icons/package-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
@@ -29,7 +33,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { RADII, SPACING, useTheme, type Tone } from '../../ui/theme';
-import { useMessageText } from './message-text';
+import { getTitleKeys, useMessageText } from './message-text';
 import { useMessageStrings } from './strings';
 
 const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
@@ -55,6 +59,9 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   booking_paused: { icon: CirclePause, color: 'warning' },
   claim_updated: { icon: ShieldCheck, color: 'primary' },
   refunded: { icon: Undo2, color: 'primary' },
+  coupon_granted: { icon: Ticket, color: 'primary' },
+  account_suspended: { icon: Ban, color: 'danger' },
+  account_reinstated: { icon: UserCheck, color: 'success' },
 };
 
 interface MessageCardProps {
@@ -75,7 +82,7 @@ export function MessageCard({ message, onOpen, onMarkRead }: MessageCardProps): 
       <TouchableCard onPress={onOpen} style={styles.card}>
         <Row style={styles.titleRow}>
           {message.type in ICONS ? <Icon {...ICONS[message.type]} /> : <Icon icon={Bell} />}
-          <Text bold={isUnread}>{t([message.type, 'unknownType'])}</Text>
+          <Text bold={isUnread}>{t(getTitleKeys(message))}</Text>
           {isUnread && (
             <View
               role="img"
@@ -86,7 +93,7 @@ export function MessageCard({ message, onOpen, onMarkRead }: MessageCardProps): 
         </Row>
         <Text color={isUnread ? 'text' : 'neutral'}>{describeMessage(message)}</Text>
         <Caption>
-          {message.orderNumber} · {formatDateTime(message.createdAt)}
+          {compact([message.orderNumber, formatDateTime(message.createdAt)]).join(' · ')}
         </Caption>
       </TouchableCard>
       {isUnread && (

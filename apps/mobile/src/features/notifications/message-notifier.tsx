@@ -1,13 +1,14 @@
 import type { Message } from '@coldchain/contract';
 import { getNotificationId, isUrgentMessage, selectMessagesToNotify } from '@coldchain/domain';
 import { useQueryClient } from '@tanstack/react-query';
+import compact from 'lodash/compact';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { refreshQueries } from '../../api/query-cache';
 import { useAppNavigation } from '../../navigation/routes';
 import { notifications } from '../../platform/notifications/notifications';
 import type { MessageLink } from '../../platform/notifications/types';
-import { useMessageText } from './message-text';
+import { getTitleKeys, useMessageText } from './message-text';
 import { useNewMessages } from './new-messages';
 import { toMessageLink, useOpenMessage } from './open-message';
 import { PermissionPrompt } from './permission';
@@ -20,13 +21,12 @@ function useShowMessages(): (messages: Message[]) => void {
   const describeMessage = useMessageText();
 
   function showMessage(message: Message): void {
-    const { type, orderNumber } = message;
     const isUrgent = isUrgentMessage(message);
 
     void notifications.showNotification({
       id: getNotificationId(message),
-      title: t([type, 'unknownType']),
-      body: `${orderNumber} · ${describeMessage(message)}`,
+      title: t(getTitleKeys(message)),
+      body: compact([message.orderNumber, describeMessage(message)]).join(' · '),
       isUrgent,
       channelName: t(isUrgent ? 'alertsChannel' : 'updatesChannel'),
       link: toMessageLink(message),

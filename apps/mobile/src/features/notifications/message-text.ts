@@ -4,11 +4,29 @@ import { describeFindings } from '@coldchain/presentation';
 
 import { useLanguage } from '../../i18n/language';
 import { useAlertText } from '../alerts/alert-text';
+import { useCouponText } from '../coupons/coupon-text';
 import { useMatchStrings } from '../order-detail/match-strings';
 import { useMessageStrings } from './strings';
 
-/** Returns a function that gives the body of a message in the user's language. */
-export function useMessageText(): (message: Message) => string {
+/** The second key is for a type from a newer server. */
+export function getTitleKeys({
+  type,
+  orderId,
+}: Message): [Message['type'], 'unknownType' | 'unknownAccountType'] {
+  return [type, orderId ? 'unknownType' : 'unknownAccountType'];
+}
+
+function useAccountMessageText(): (message: Message) => string {
+  const t = useMessageStrings();
+  const describeCoupon = useCouponText();
+
+  return ({ type, details: { coupon, suspensionReason = '' } }) =>
+    coupon
+      ? t('coupon_grantedBody', describeCoupon(coupon))
+      : t([`${type}Body`, 'unknownAccountTypeBody'], { reason: suspensionReason });
+}
+
+function useOrderMessageText(): (message: Message) => string {
   const t = useMessageStrings();
   const language = useLanguage();
   const matchStrings = useMatchStrings();
@@ -34,4 +52,13 @@ export function useMessageText(): (message: Message) => string {
       ? matchStrings([matchNotice, 'unknownNotice'])
       : t([`${type}Body`, 'unknownTypeBody']);
   };
+}
+
+/** Returns a function that gives the body of a message in the user's language. */
+export function useMessageText(): (message: Message) => string {
+  const describeAccountMessage = useAccountMessageText();
+  const describeOrderMessage = useOrderMessageText();
+
+  return (message) =>
+    message.orderId ? describeOrderMessage(message) : describeAccountMessage(message);
 }

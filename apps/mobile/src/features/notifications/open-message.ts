@@ -1,28 +1,30 @@
 import type { Message } from '@coldchain/contract';
-import { StackActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
 
 import { useAppNavigation } from '../../navigation/routes';
 import type { MessageLink } from '../../platform/notifications/types';
 import { useMarkMessagesRead } from './queries';
 
 export function toMessageLink({ seq, orderId, details }: Message): MessageLink {
+  if (!orderId) return { seq, screen: details.coupon && 'Coupons' };
   return { seq, orderId, invoiceId: details.invoiceId };
 }
 
 /**
- * Returns a function that marks a message as read and opens its invoice, or else its order. It
- * pushes, because `navigate` would reuse a current screen of the same name.
+ * Returns a function that marks a message as read and opens its subject. It pushes an order's
+ * screens, because `navigate` would reuse a current screen of the same name.
  */
 export function useOpenMessage(): (link: MessageLink) => void {
   const navigation = useAppNavigation();
   const markRead = useMarkMessagesRead();
 
-  return ({ seq, orderId, invoiceId }) => {
+  return ({ seq, screen = 'Inbox', orderId, invoiceId }) => {
     // The second tap of a double tap in the inbox.
     if (!navigation.isFocused()) return;
 
     markRead.mutate({ firstSeq: seq, lastSeq: seq });
     if (invoiceId) navigation.dispatch(StackActions.push('InvoiceDetail', { invoiceId }));
-    else navigation.dispatch(StackActions.push('OrderDetail', { orderId }));
+    else if (orderId) navigation.dispatch(StackActions.push('OrderDetail', { orderId }));
+    else navigation.dispatch(CommonActions.navigate(screen));
   };
 }

@@ -96,6 +96,26 @@ export const useMessageStrings = defineStrings({
     en: '{{amount}} was returned to the paying account, because the order was already paid.',
     zh: '因运单重复支付，{{amount}} 已原路退回。',
   },
+  coupon_granted: { en: 'You have a new coupon', zh: '优惠券已到账' },
+  coupon_grantedBody: {
+    en: '{{amount}} off · {{minimum}} · {{expiry}}',
+    zh: '{{amount}} 优惠券，{{minimum}}，{{expiry}}',
+  },
+  account_suspended: { en: 'Account suspended', zh: '账号已被限制下单' },
+  account_suspendedBody: {
+    en: 'You cannot book, but your existing orders continue. Reason: {{reason}}',
+    zh: '暂时无法下单，已有运单不受影响。原因：{{reason}}',
+  },
+  account_reinstated: { en: 'Account reinstated', zh: '账号限制已解除' },
+  account_reinstatedBody: {
+    en: 'Your account is no longer suspended.',
+    zh: '您的账号已恢复正常。',
+  },
+  unknownAccountType: { en: 'Account update', zh: '账号通知' },
+  unknownAccountTypeBody: {
+    en: 'Update the app to read this message.',
+    zh: '请更新应用后查看此消息。',
+  },
 
   overflow: { en: '{{count}} more new messages', zh: '另有 {{count}} 条新消息' },
   overflow_one: { en: '1 more new message', zh: '另有 1 条新消息' },

@@ -37,7 +37,7 @@ export const usePolicyStrings = defineStrings({
   },
   retained: { en: 'How long we keep it', zh: '保存期限与注销账号' },
   retainedText: {
-    en: 'We keep your data while you have an account. You can delete the account in Me once no order is open or unpaid. That erases your phone number, addresses, contacts, invoice titles and messages. The number stays in our text message limits for three more days, and a one-way code of it prevents a second welcome gift. Orders, payments, invoices, signed receipts and temperature records are kept for accounting and food safety. Earlier backups are not changed.',
-    zh: '账号存续期间，我们会保存您的信息。没有进行中或未支付的运单时，可在“我的”中注销账号。注销后将删除您的手机号、地址、联系人、发票抬头和消息。手机号会在短信限额记录中再保留三天，其不可逆摘要用于防止重复领取新人礼包。运单、支付记录、发票、电子回单和温度记录因财务及食品安全需要予以保留。此前的备份不会更改。',
+    en: 'We keep your data while you have an account. You can delete the account in Me once no order is open or unpaid. That erases your phone number, addresses, contacts, invoice titles and messages. The number stays in our text message limits for three more days, and a one-way code of it prevents a second welcome gift and keeps a suspension in force. Orders, payments, invoices, signed receipts and temperature records are kept for accounting and food safety. Earlier backups are not changed.',
+    zh: '账号存续期间，我们会保存您的信息。没有进行中或未支付的运单时，可在“我的”中注销账号。注销后将删除您的手机号、地址、联系人、发票抬头和消息。手机号会在短信限额记录中再保留三天，其不可逆摘要用于防止重复领取新人礼包及规避账号限制。运单、支付记录、发票、电子回单和温度记录因财务及食品安全需要予以保留。此前的备份不会更改。',
   },
 });

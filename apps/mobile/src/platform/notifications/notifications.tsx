@@ -1,5 +1,6 @@
 import escape from 'lodash/escape';
 import noop from 'lodash/noop';
+import pickBy from 'lodash/pickBy';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import notifee, {
@@ -22,13 +23,13 @@ import type {
 const pressListeners = new Set<PressListener>();
 let permissionRequest = Promise.resolve();
 
-function encodeLink({ seq, orderId, invoiceId }: MessageLink): Notification['data'] {
-  return { seq: String(seq), orderId, ...(invoiceId !== undefined && { invoiceId }) };
+/** The library accepts no undefined value. */
+function encodeLink({ seq, ...fields }: MessageLink): Notification['data'] {
+  return { ...pickBy(fields), seq: String(seq) };
 }
 
-function decodeLink({ seq, orderId, invoiceId }: Notification['data'] = {}): MessageLink | null {
-  if (typeof orderId !== 'string') return null;
-  return { seq: Number(seq), orderId, ...(typeof invoiceId === 'string' && { invoiceId }) };
+function decodeLink({ seq, ...fields }: Notification['data'] = {}): MessageLink | null {
+  return seq === undefined ? null : { ...fields, seq: Number(seq) };
 }
 
 function emitPress({ data }: Notification): void {

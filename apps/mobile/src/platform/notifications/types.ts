@@ -1,7 +1,9 @@
 /** The message that a notification stands for. */
 export interface MessageLink {
   seq: number;
-  orderId: string;
+  orderId?: string;
+  /** The screen of a message without an order. Defaults to the inbox. */
+  screen?: 'Coupons';
   invoiceId?: string;
 }
 

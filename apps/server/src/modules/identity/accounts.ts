@@ -1,14 +1,20 @@
 import { ApiError } from '@coldchain/contract';
 
 import type { Context, ShipperContext } from '../../platform/context';
+import { getInheritedFields } from './deleted-accounts';
 
 /** Creates the account that has the id `userId`, with that user as its only member. */
 export async function createOwnAccount(
-  { db, clock }: Context,
-  { userId, giftClaimed }: { userId: string; giftClaimed: boolean },
+  transaction: Context,
+  { userId, phone }: { userId: string; phone: string },
 ): Promise<void> {
+  const { db, clock } = transaction;
   const now = clock.now();
-  await db.insertInto('accounts').values({ id: userId, giftClaimed, createdAt: now }).execute();
+  const inheritedFields = await getInheritedFields(transaction, phone);
+  await db
+    .insertInto('accounts')
+    .values({ id: userId, createdAt: now, ...inheritedFields })
+    .execute();
   await db.insertInto('members').values({ accountId: userId, userId, joinedAt: now }).execute();
 }
 

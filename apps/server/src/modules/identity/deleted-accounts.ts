@@ -2,6 +2,7 @@
 import type { Context } from '../../platform/context';
 import { hashWithKey } from '../../platform/credentials';
 import { isAnyOf } from '../../platform/database/rows';
+import type { Row } from '../../platform/database/tables';
 import { revokeAllSessions } from './sessions';
 
 function hashPhone(hashKey: string, phone: string): string {
@@ -19,20 +20,24 @@ export async function lockUserByPhone({ db }: Context, phone: string): Promise<v
     .execute();
 }
 
-export async function hasDeletedAccountClaimedGift(
-  context: Context,
+/** What a new account takes over from the deleted accounts of `phone`, so that deleting evades neither. */
+export async function getInheritedFields(
+  { db, hashKeys }: Context,
   phone: string,
-): Promise<boolean> {
-  const phoneHashes = context.hashKeys.all.map((hashKey) => hashPhone(hashKey, phone));
-  const user = await context.db
+): Promise<Pick<Row<'accounts'>, 'giftClaimed' | 'suspension'>> {
+  const phoneHashes = hashKeys.all.map((hashKey) => hashPhone(hashKey, phone));
+  const accounts = await db
     .selectFrom('users')
     .innerJoin('accounts', 'accounts.id', 'users.id')
-    .select('users.id')
+    .select(['giftClaimed', 'suspension'])
     .where(isAnyOf('phone', phoneHashes))
     .where('users.deletedAt', 'is not', null)
-    .where('giftClaimed', '=', true)
-    .executeTakeFirst();
-  return user !== undefined;
+    .orderBy('accounts.seq')
+    .execute();
+  return {
+    giftClaimed: accounts.some(({ giftClaimed }) => giftClaimed),
+    suspension: accounts.at(-1)?.suspension ?? null,
+  };
 }
 
 export async function isAccountDeleted({ db }: Context, accountId: string): Promise<boolean> {

@@ -17,6 +17,7 @@ export function getProfile({
       'language',
       'isLanguageChosen',
       'giftClaimed',
+      'suspension',
       'users.createdAt',
     ])
     .where('users.id', '=', userId)

@@ -5,7 +5,7 @@ import type { Language } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../platform/context';
 import { createOwnAccount } from './accounts';
-import { hasDeletedAccountClaimedGift, lockUserByPhone } from './deleted-accounts';
+import { lockUserByPhone } from './deleted-accounts';
 import { getProfile } from './profile';
 import { createSession } from './sessions';
 import { consumeSmsCode, sendSmsCode } from './sms-codes';
@@ -42,10 +42,7 @@ export async function signIn(
       .executeTakeFirstOrThrow();
 
     const isNewUser = userId === newUserId;
-    if (isNewUser) {
-      const giftClaimed = await hasDeletedAccountClaimedGift(transaction, phone);
-      await createOwnAccount(transaction, { userId, giftClaimed });
-    }
+    if (isNewUser) await createOwnAccount(transaction, { userId, phone });
 
     const user = await getProfile({ db: transaction.db, userId, accountId: userId });
     const { token, expiresAt } = await createSession(transaction, userId);

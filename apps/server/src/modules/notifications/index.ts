@@ -1,6 +1,11 @@
 export { eraseNotificationData } from './erase-account';
 export { messagesFeature } from './messages/feature';
 export { markAlertMessagesRead } from './messages/inbox';
-export { sendMessage, sendMessages, type OutgoingMessage } from './messages/messages';
+export {
+  sendMessage,
+  sendMessages,
+  type MessageOrder,
+  type OutgoingMessage,
+} from './messages/messages';
 export { getAlertSettings, updateAlertSettings } from './settings/alert-settings';
 export { consumeSecondContactCode, sendSecondContactCode } from './settings/second-contact';

@@ -45,8 +45,12 @@ export async function fetchPage<Schema, Name extends keyof Schema, Row extends {
     .orderBy(seq, direction)
     .limit(limit + 1)
     .execute();
+  return toPage(rows as Row[], limit);
+}
 
-  const items = rows.slice(0, limit) as Row[];
+/** `rows` must have been fetched with a limit of `limit + 1`. */
+export function toPage<Row extends { seq: number }>(rows: Row[], limit: number): Page<Row> {
+  const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.seq ?? null) : null };
 }
 
@@ -70,4 +74,9 @@ export function toRecordSet<Table extends keyof Tables>(
 
 export function toInterval(durationMs: number): RawBuilder<unknown> {
   return sql`${`${durationMs} milliseconds`}::interval`;
+}
+
+/** Whether `column` contains `text`, ignoring case, width and separators. `text` has no wildcards. */
+export function containsText(column: string, text: string): RawBuilder<boolean> {
+  return sql`strpos(to_search_key(${sql.ref(column)}), nullif(to_search_key(${text}), '')) > 0`;
 }

@@ -4,6 +4,7 @@ import { DEFAULT_MAX_BODY_BYTES, type Endpoint } from '@coldchain/contract';
 import { MINUTE } from '@coldchain/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { attributeChanges } from '../audit-log';
 import type { Context } from '../context';
 import { consumeRateLimit } from '../rate-limit';
 import { authenticateToken, type Authenticators } from './authentication';
@@ -100,7 +101,7 @@ export function registerRoutes(
   const admitUpload = createUploadLimit();
   const trackDownload = createDownloadLimit();
 
-  for (const { endpoint, handler } of routes) {
+  for (const { name, endpoint, handler } of routes) {
     const parseInput = createInputParser(endpoint);
     const limitBacklog = createBacklogLimit();
     const scheduler = schedulers.get(endpoint);
@@ -121,6 +122,7 @@ export function registerRoutes(
 
       async handler(request, reply) {
         const input = parseInput(request);
+        request.callerContext = attributeChanges(request.callerContext, name, input);
         const result = await limitBacklog(request, () =>
           scheduler
             ? scheduler.scheduleHandler(reply, (throttledContext) =>

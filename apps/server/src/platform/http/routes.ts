@@ -23,6 +23,7 @@ type Handlers<Table extends EndpointTable> = {
 };
 
 export interface Route {
+  name: string;
   endpoint: Endpoint;
   handler: (context: Context, input: RequestOrigin) => Promise<unknown>;
 }
@@ -35,6 +36,7 @@ export function defineRoutes<Table extends EndpointTable>(
   const handlersByName: Record<string, unknown> = handlers;
 
   return Object.entries(endpoints).map(([name, endpoint]) => ({
+    name,
     endpoint,
     handler: handlersByName[name] as Route['handler'],
   }));

@@ -1,5 +1,6 @@
 import { abandonedJobEndpoints } from '@coldchain/contract';
 
+import { auditExpiryTask } from '../audit-log';
 import type { Feature } from '../feature';
 import { defineRoutes } from '../http/routes';
 import { listAbandonedJobs, retryAbandonedJobs } from './abandoned-jobs';
@@ -11,6 +12,6 @@ export function createMaintenanceFeature(): Feature {
       listAbandonedJobs: (context, { query }) => listAbandonedJobs(context, query),
       retryAbandonedJobs: (context, { body }) => retryAbandonedJobs(context, body.kind),
     }),
-    tasks: [defineExpiryTask('dailyCounts'), defineExpiryTask('rateLimits')],
+    tasks: [auditExpiryTask, defineExpiryTask('dailyCounts'), defineExpiryTask('rateLimits')],
   };
 }

@@ -23,6 +23,7 @@ import {
   type Schema,
 } from '../../schema';
 import { emailField } from '../billing/invoices';
+import { couponTemplateFields } from './coupons';
 import { districtCodeField, marketIdField } from './places';
 import { vehicleLengthField, volumeField, weightField } from './quotes';
 
@@ -32,13 +33,7 @@ const lineRateSchema = defineObject({ fenPerTonneKm: rateField, minRatedKg: weig
 
 const campaignSchema = defineObject({
   enabled: booleanField,
-  coupons: defineList(
-    defineObject({
-      valueFen: fenField.min(1),
-      minOrderFen: fenField,
-      validDays: countField.min(1).max(3650),
-    }),
-  ).max(20),
+  coupons: defineList(defineObject(couponTemplateFields)).max(20),
 });
 
 const ratesSchema = defineObject({

@@ -11,6 +11,7 @@ import {
   stringField,
 } from '../../fields';
 import { allowMissing, allowNull, defineEnum, defineObject, type Infer } from '../../schema';
+import { suspensionField } from './suspension';
 
 export const SMS_CODE_LENGTH = 6;
 
@@ -31,6 +32,7 @@ const userSchema = defineObject({
   language: languageField,
   isLanguageChosen: booleanField.description('If false, each device keeps its own language'),
   giftClaimed: booleanField,
+  suspension: suspensionField.description('While it is set, the account cannot book'),
   createdAt: instantField,
 });
 export type User = Infer<typeof userSchema>;

@@ -22,6 +22,7 @@ import {
 } from '../../schema';
 import { awardFields, claimStateField } from '../billing/claim-schemas';
 import { totalFenField } from '../billing/statements';
+import { couponTermsFields } from '../booking/coupons';
 import { deliveryExceptionField, matchNoticeField, statusNoteSchema } from '../booking/orders';
 import { mailingSchema } from '../dispatch/paper-receipts';
 import { receiptFindingsFields } from '../dispatch/receipts';
@@ -50,6 +51,9 @@ export const MESSAGE_TYPES = [
   'price_adjusted',
   'payment_reminder',
   'booking_paused',
+  'coupon_granted',
+  'account_suspended',
+  'account_reinstated',
 ] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
@@ -60,8 +64,8 @@ const messageSchema = defineObject({
   id: idField,
   seq: countField.description("Counts the shipper's messages from 1, without gaps"),
   type: defineEnum(MESSAGE_TYPES),
-  orderId: idField,
-  orderNumber: stringField,
+  orderId: allowNull(idField).description('Null if the message is about the account'),
+  orderNumber: allowNull(stringField),
   createdAt: instantField,
   readAt: allowNull(instantField),
   muted: booleanField.description('Its topic was turned off, so no notification is shown'),
@@ -73,6 +77,8 @@ const messageSchema = defineObject({
     deliveryException: deliveryExceptionField,
     mailing: allowMissing(mailingSchema),
     invoiceId: allowMissing(idField),
+    coupon: allowMissing(defineObject(couponTermsFields)),
+    suspensionReason: allowMissing(stringField),
     claim: allowMissing(defineObject({ id: idField, state: claimStateField, ...awardFields })),
     adjustment: allowMissing(
       defineObject({ amountFen: signedFenField, reason: stringField, chargedFen: fenField }),

@@ -14,7 +14,7 @@ import omit from 'lodash/omit';
 
 import type { ShipperContext } from '../../../platform/context';
 import { runInExclusiveTransaction } from '../../../platform/exclusive-transaction';
-import { lockActiveAccount } from '../../identity';
+import { assertAccountNotSuspended, lockActiveAccount } from '../../identity';
 import { saveOrderRates } from '../changes/order-rates';
 import { getConfig } from '../config/platform-config';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
@@ -136,6 +136,7 @@ export async function bookOrder(
 
       const concurrentOrder = await findByRequestId(transaction, requestId);
       if (concurrentOrder) return concurrentOrder;
+      await assertAccountNotSuspended(transaction);
       await assertBelowOrderLimit(transaction);
 
       const priceLines = await applyRequestedCoupon(transaction, quote.priceLines, couponId);

@@ -1,11 +1,6 @@
 import { ApiError } from '@coldchain/contract';
 
-import {
-  createOwnerContext,
-  runInTransaction,
-  type CarrierContext,
-  type Context,
-} from '../../../platform/context';
+import { createOwnerContext, type CarrierContext, type Context } from '../../../platform/context';
 import {
   cacheCredentials,
   generateToken,
@@ -13,31 +8,28 @@ import {
   publishRevocation,
 } from '../../../platform/credentials';
 import type { Authenticators } from '../../../platform/http/authentication';
+import { changeCarrierActivity } from './carrier-activity';
 
-export async function createCarrierKey(
-  { db }: Context,
+export function createCarrierKey(
+  context: Context,
   carrierId: string,
 ): Promise<{ id: string; key: string }> {
-  await db
-    .selectFrom('carriers')
-    .select('id')
-    .where('id', '=', carrierId)
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Carrier ${carrierId} not found`));
-
-  const key = `carrier_${generateToken()}`;
-  const { id } = await db
-    .insertInto('carrierKeys')
-    .values({ carrierId, keyHash: hashToken(key) })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return { id, key };
+  return changeCarrierActivity(context, carrierId, async ({ db }) => {
+    const key = `carrier_${generateToken()}`;
+    const { id } = await db
+      .insertInto('carrierKeys')
+      .values({ carrierId, keyHash: hashToken(key) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return { id, key };
+  });
 }
 
 export function revokeCarrierKey(
   context: Context,
   { carrierId, keyId }: { carrierId: string; keyId: string },
 ): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
+  return changeCarrierActivity(context, carrierId, async (transaction) => {
     const { keyHash } = await transaction.db
       .deleteFrom('carrierKeys')
       .where((eb) => eb.and({ id: keyId, carrierId }))
@@ -47,10 +39,7 @@ export function revokeCarrierKey(
   });
 }
 
-export function createKeyAuthenticators(context: Context): Authenticators {
-  const operationsKeyHash = hashToken(context.settings.operationsKey);
-  const operationsContext = createOwnerContext(context, { kind: 'operations' });
-
+export function createCarrierAuthenticator(context: Context): Authenticators['carrier'] {
   async function findCarrierContext(keyHash: string): Promise<CarrierContext | undefined> {
     const key = await context.db
       .selectFrom('carrierKeys')
@@ -65,10 +54,5 @@ export function createKeyAuthenticators(context: Context): Authenticators {
     );
   }
 
-  return {
-    carrier: cacheCredentials(context.bus, findCarrierContext),
-    // Comparing hashes keeps the comparison time independent of the key.
-    operations: (token) =>
-      Promise.resolve(hashToken(token) === operationsKeyHash ? operationsContext : undefined),
-  };
+  return cacheCredentials(context.bus, findCarrierContext);
 }

@@ -1,17 +1,19 @@
-import { carrierEndpoints } from '@coldchain/contract';
+import { carrierDirectoryEndpoints, carrierEndpoints } from '@coldchain/contract';
 
 import type { Context } from '../../../platform/context';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
-import { createCarrierKey, createKeyAuthenticators, revokeCarrierKey } from './api-keys';
+import { createCarrierAuthenticator, createCarrierKey, revokeCarrierKey } from './api-keys';
+import { restoreVacanciesTask } from './carrier-activity';
+import { listCarriers, setCarrierSuspension } from './carrier-directory';
 import { listVehicles, registerVehicle, setVehicleAvailability } from './vehicles';
 
 export function createCarriersFeature(serverContext: Context): Feature {
   return {
-    authenticators: createKeyAuthenticators(serverContext),
+    authenticators: { carrier: createCarrierAuthenticator(serverContext) },
     routes: defineRoutes(carrierEndpoints, {
       createCarrier: ({ db }, { body }) =>
-        db.insertInto('carriers').values(body).returningAll().executeTakeFirstOrThrow(),
+        db.insertInto('carriers').values(body).returning(['id', 'name']).executeTakeFirstOrThrow(),
       createCarrierKey: (context, { params }) => createCarrierKey(context, params.carrierId),
       revokeCarrierKey: (context, { params }) => revokeCarrierKey(context, params),
       registerVehicle: (context, { body }) => registerVehicle(context, body),
@@ -21,3 +23,14 @@ export function createCarriersFeature(serverContext: Context): Feature {
     }),
   };
 }
+
+export const carrierDirectoryFeature: Feature = {
+  routes: defineRoutes(carrierDirectoryEndpoints, {
+    listCarriers: (context, { query }) => listCarriers(context, query),
+    suspendCarrier: (context, { params, body }) =>
+      setCarrierSuspension(context, params.carrierId, body.reason),
+    reinstateCarrier: (context, { params }) =>
+      setCarrierSuspension(context, params.carrierId, null),
+  }),
+  tasks: [restoreVacanciesTask],
+};

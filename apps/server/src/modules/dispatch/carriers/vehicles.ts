@@ -13,11 +13,10 @@ import { runInTransaction, type CarrierContext, type Context } from '../../../pl
 import { fetchPage, mapPage } from '../../../platform/database/rows';
 import { runInExclusiveTransaction } from '../../../platform/exclusive-transaction';
 import { updateVacancies } from '../matching/vacancies';
-import type { VehicleRow } from './tables';
+import { getFleetLockName, IS_UNMERGED, type VehicleRow } from './tables';
 
 type VehicleLocation = VehicleRequest['location'];
 
-const IS_UNMERGED = sql<boolean>`merged_into_id is null`;
 const PLATE_KEY = sql<string>`to_plate_key(plate)`;
 
 function toVehicle(row: VehicleRow): Vehicle {
@@ -59,7 +58,7 @@ export function registerVehicle(
   const { carrierId } = context;
   const fields = { ...request, ...toStoredPoint(location) };
 
-  return runInExclusiveTransaction(context, `vehicles of ${carrierId}`, async (transaction) => {
+  return runInExclusiveTransaction(context, getFleetLockName(carrierId), async (transaction) => {
     const isKnownPlate = await isPlateRegistered(transaction, request.plate);
     if (!isKnownPlate) await assertBelowVehicleLimit(transaction);
 

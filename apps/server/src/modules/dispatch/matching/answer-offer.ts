@@ -10,7 +10,7 @@ import { schedulePickupCheck } from '../trips/no-shows';
 import { stopMatching } from './refresh-offers';
 import { IS_OPEN_OFFER, type OfferRow } from './tables';
 import { lockVehicles, updateVacancies, type VehicleState } from './vacancies';
-import { closeOffers } from './write-offers';
+import { closeOffers, rematchOrdersOfferedTo } from './write-offers';
 
 /** The order's lock guards its offers, so the offer is read again once that lock is held. */
 async function lockOffer(
@@ -36,23 +36,11 @@ async function lockEligibleVehicle(
   order: OrderRow,
 ): Promise<VehicleState> {
   const [vehicle] = await lockVehicles(transaction, [vehicleId]);
+  if (vehicle?.isCarrierInactive) {
+    throw new ApiError('offer_closed', `Carrier ${vehicle.carrierId} is suspended`);
+  }
   if (vehicle && canCarryOrder(vehicle, order, transaction.clock.now())) return vehicle;
   throw new ApiError('offer_closed', `Vehicle ${vehicleId} can no longer carry this order`);
-}
-
-/** Lets other orders that were offered to the vehicle move on without waiting for the timeout. */
-async function rematchOrdersOfferedTo(
-  transaction: CarrierContext,
-  vehicleId: string,
-): Promise<void> {
-  const orders = await transaction.db
-    .selectFrom('offers')
-    .innerJoin('orders', 'orders.id', 'offers.orderId')
-    .select(['orders.id', 'orders.accountId'])
-    .where('offers.vehicleId', '=', vehicleId)
-    .where(IS_OPEN_OFFER)
-    .execute();
-  await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, orders);
 }
 
 /** Idempotent: accepting an accepted offer again returns the order, unless it is now cancelled. */
@@ -74,7 +62,7 @@ export function acceptOffer(context: CarrierContext, offerId: string): Promise<O
     const vehicle = await lockEligibleVehicle(transaction, vehicleId, order);
     await closeOffers(transaction, order, 'accepted', sql`id = ${offerId}`);
     await stopMatching(transaction, order);
-    await rematchOrdersOfferedTo(transaction, vehicleId);
+    await rematchOrdersOfferedTo(transaction, 'vehicleId', vehicleId);
 
     const matchedOrder = await startAssignment(transaction, order, vehicle);
     await updateVacancies(transaction, [vehicleId]);

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
+import { isCarrierInactive } from '../carriers/tables';
 import { buildMatchPredicate, PICKUP_DISTANCE_KM } from './search-predicate';
 import type { VehicleSearch } from './tables';
 
@@ -65,7 +66,7 @@ export async function findBestVehicleIds(
   return rows.filter(({ outerKm }) => outerKm === rows[0]?.outerKm).map((row) => row.vehicleId);
 }
 
-/** Whether any registered vehicle could carry `order`, ignoring location and availability. */
+/** Whether an active carrier's vehicle could carry `order`, ignoring location and availability. */
 export async function hasCapableVehicle({ db }: Context, order: MatchOrder): Promise<boolean> {
   const vehicle = await db
     .selectFrom('vehicles')
@@ -74,6 +75,7 @@ export async function hasCapableVehicle({ db }: Context, order: MatchOrder): Pro
     .where('coldestBand', 'in', listCapableBands(order.tempBand))
     .where('payloadKg', '>=', order.weightKg)
     .where('volumeM3', '>=', order.volumeM3)
+    .where((eb) => eb.not(isCarrierInactive('vehicles.carrierId')))
     .limit(1)
     .executeTakeFirst();
   return vehicle !== undefined;

@@ -33,7 +33,7 @@ async function closeStaleOffers(transaction: Context, order: OrderRow): Promise<
 
   const vehicles = await loadVehicles(transaction, map(offers, 'vehicleId'));
   const ineligibleIds = vehicles
-    .filter((vehicle) => !canCarryOrder(vehicle, order, clock.now()))
+    .filter((vehicle) => vehicle.isCarrierInactive || !canCarryOrder(vehicle, order, clock.now()))
     .map(({ id }) => id);
 
   await closeOffers(transaction, order, 'expired', sql`expires_at <= ${clock.now()}`);

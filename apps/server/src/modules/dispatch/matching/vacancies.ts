@@ -11,7 +11,7 @@ import map from 'lodash/map';
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import { IS_ASSIGNED } from '../../booking';
-import type { VehicleRow } from '../carriers/tables';
+import { IS_UNMERGED, isCarrierInactive, type VehicleRow } from '../carriers/tables';
 import { replaceRows } from './replace-rows';
 import { IS_OPEN_OFFER, type VacancyRow } from './tables';
 
@@ -48,11 +48,13 @@ const OFFER_ACCOUNT_IDS = sql<string[]>`array(
   from offers where offers.vehicle_id = vehicles.id and ${IS_OPEN_OFFER}
 )`.as('offerAccountIds');
 
+const IS_CARRIER_INACTIVE = isCarrierInactive('vehicles.carrierId').as('isCarrierInactive');
+
 export function loadVehicles({ db }: Context, vehicleIds: string[]): Promise<VehicleState[]> {
   return db
     .selectFrom('vehicles')
     .selectAll()
-    .select([ACTIVE_ORDERS, OFFER_ACCOUNT_IDS])
+    .select([ACTIVE_ORDERS, OFFER_ACCOUNT_IDS, IS_CARRIER_INACTIVE])
     .where(isAnyOf('id', vehicleIds))
     .execute();
 }
@@ -78,7 +80,7 @@ export async function lockVehicles(
 }
 
 export function toVacancyRows(vehicle: VehicleState): VacancyRow[] {
-  if (isAtOfferLimit(vehicle)) return [];
+  if (vehicle.isCarrierInactive || isAtOfferLimit(vehicle)) return [];
 
   const excludedAccountIds = listShippersAtOfferLimit(vehicle);
   return listVacancies(vehicle).map((vacancy) => ({
@@ -99,4 +101,16 @@ export async function updateVacancies(
   vehicleIds: string[],
 ): Promise<boolean> {
   return saveVacancies(transaction, await lockVehicles(transaction, vehicleIds));
+}
+
+/** Locks all vehicles of the carrier, in the order of `lockVehicles`, but does not load them. */
+export async function deleteCarrierVacancies({ db }: Context, carrierId: string): Promise<void> {
+  const vehicleIds = db
+    .selectFrom('vehicles')
+    .select('id')
+    .where('carrierId', '=', carrierId)
+    .where(IS_UNMERGED);
+
+  await vehicleIds.orderBy('id').forNoKeyUpdate().execute();
+  await db.deleteFrom('vacancies').where('vehicleId', 'in', vehicleIds).execute();
 }

@@ -1,4 +1,4 @@
-/** Each function here needs its `order` locked in `transaction`. */
+/** Each function here that takes an `order` needs it locked in `transaction`. */
 import {
   addMs,
   canReceiveOffer,
@@ -109,4 +109,21 @@ export async function closeOffers(
     await publishOfferEvents(transaction, 'offer_closed', offers);
   }
   await scheduleVacancyJobs(transaction, order, map(offers, 'vehicleId'));
+}
+
+/** Lets the orders that were offered to a vehicle or a carrier move on before the offers time out. */
+export async function rematchOrdersOfferedTo(
+  transaction: Context,
+  recipientColumn: 'vehicleId' | 'carrierId',
+  recipientId: string,
+): Promise<void> {
+  const orders = await transaction.db
+    .selectFrom('offers')
+    .innerJoin('orders', 'orders.id', 'offers.orderId')
+    .select(['orders.id', 'orders.accountId'])
+    .distinct()
+    .where(`offers.${recipientColumn}`, '=', recipientId)
+    .where(IS_OPEN_OFFER)
+    .execute();
+  await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, orders);
 }

@@ -7,11 +7,11 @@ import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
 import { flagExceptions, publishOrderChange } from '../../booking';
 import { publishCarrierEvents } from '../../dispatch';
-import { sendMessages, type OutgoingMessage } from '../../notifications';
+import { sendMessages, type MessageOrder } from '../../notifications';
 import { scheduleAlertSms } from '../alert-delivery/recipients';
 
 export interface OrderAlert {
-  order: OutgoingMessage['order'];
+  order: MessageOrder;
   alert: Alert;
 }
 

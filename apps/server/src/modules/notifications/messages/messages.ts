@@ -12,11 +12,15 @@ import { isAnyOf, toRecordSet } from '../../../platform/database/rows';
 import type { Row } from '../../../platform/database/tables';
 import { publishShipperEvents } from '../../../platform/events/publish';
 
-export interface OutgoingMessage {
-  order: { id: string; accountId: string; number: string };
-  type: MessageType;
-  details: Message['details'];
+export interface MessageOrder {
+  id: string;
+  accountId: string;
+  number: string;
 }
+
+/** A message is about an order, or else about the account itself. */
+export type OutgoingMessage = Pick<Message, 'type' | 'details'> &
+  ({ order: MessageOrder } | { order?: never; accountId: string });
 
 /**
  * Reserves `countsByAccountId` numbers, and returns each shipper's number before them. The counter rows
@@ -47,13 +51,17 @@ function isMuted(type: MessageType, settings: AlertSettings | undefined): boolea
   return topic !== null && settings?.[`${topic}Enabled`] === false;
 }
 
-/** Stores each message for its order's shipper, and pushes it when `transaction` commits. */
+/** Stores each message for its shipper, and pushes it when `transaction` commits. */
 export async function sendMessages(
   transaction: Context,
   outgoingMessages: OutgoingMessage[],
 ): Promise<void> {
+  if (outgoingMessages.length === 0) return;
+
   const { db, clock } = transaction;
-  const messagesByAccountId = groupBy(outgoingMessages, ({ order }) => order.accountId);
+  const messagesByAccountId = groupBy(outgoingMessages, (message) =>
+    message.order ? message.order.accountId : message.accountId,
+  );
   const settings = await db
     .selectFrom('alertSettings')
     .selectAll()
@@ -68,8 +76,8 @@ export async function sendMessages(
       id: randomUUID(),
       seq: (previousSeqs.get(accountId) ?? 0) + index + 1,
       type,
-      orderId: order.id,
-      orderNumber: order.number,
+      orderId: order?.id ?? null,
+      orderNumber: order?.number ?? null,
       createdAt: clock.now(),
       readAt: null,
       muted: isMuted(type, settingsByAccountId[accountId]),
@@ -86,7 +94,7 @@ export async function sendMessages(
 
 export function sendMessage(
   transaction: Context,
-  order: OutgoingMessage['order'],
+  order: MessageOrder,
   type: MessageType,
   details: Message['details'] = {},
 ): Promise<void> {

@@ -1,0 +1,16 @@
+import { shipperDirectoryEndpoints } from '@coldchain/contract';
+
+import { listAccounts } from '../../modules/identity';
+import type { Feature } from '../../platform/feature';
+import { defineRoutes } from '../../platform/http/routes';
+import { setAccountSuspension } from './set-account-suspension';
+
+export const shipperDirectoryFeature: Feature = {
+  routes: defineRoutes(shipperDirectoryEndpoints, {
+    listAccounts: (context, { query }) => listAccounts(context, query),
+    suspendAccount: (context, { params, body }) =>
+      setAccountSuspension(context, params.accountId, body.reason),
+    reinstateAccount: (context, { params }) =>
+      setAccountSuspension(context, params.accountId, null),
+  }),
+};

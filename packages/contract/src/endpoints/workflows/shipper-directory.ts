@@ -1,0 +1,56 @@
+import type { EndpointTable } from '../../endpoint';
+import {
+  definePage,
+  idField,
+  instantField,
+  phoneField,
+  reasonField,
+  stringField,
+} from '../../fields';
+import { allowMissing, allowNull, defineObject, type Infer } from '../../schema';
+import { companyNameField } from '../identity/accounts';
+import { directoryQueryFields, suspensionField } from '../identity/suspension';
+
+export const accountSummarySchema = defineObject({
+  id: idField,
+  phone: allowNull(stringField).description('Null if the account is deleted'),
+  companyName: companyNameField,
+  suspension: suspensionField,
+  createdAt: instantField,
+});
+export type AccountSummary = Infer<typeof accountSummarySchema>;
+
+const accountQuerySchema = defineObject({
+  phone: allowMissing(phoneField),
+  ...directoryQueryFields,
+});
+export type AccountQuery = Infer<typeof accountQuerySchema>;
+
+export const shipperDirectoryEndpoints = {
+  listAccounts: {
+    summary: "List or search the shippers' accounts that are not deleted, newest first",
+    method: 'GET',
+    path: '/v1/operations/accounts',
+    access: 'operations',
+    query: accountQuerySchema,
+    reply: definePage(accountSummarySchema),
+  },
+  suspendAccount: {
+    summary: 'Stop a shipper from booking. She sees the reason, and her open orders continue.',
+    method: 'POST',
+    path: '/v1/operations/accounts/:accountId/suspend',
+    access: 'operations',
+    params: defineObject({ accountId: idField }),
+    body: defineObject({ reason: reasonField }),
+    reply: accountSummarySchema,
+  },
+  reinstateAccount: {
+    summary: "End a shipper's suspension",
+    method: 'POST',
+    path: '/v1/operations/accounts/:accountId/reinstate',
+    access: 'operations',
+    params: defineObject({ accountId: idField }),
+    body: defineObject({ reason: reasonField }),
+    reply: accountSummarySchema,
+  },
+} as const satisfies EndpointTable;
