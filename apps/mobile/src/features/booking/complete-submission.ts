@@ -4,9 +4,9 @@ import { atom, useStore } from 'jotai';
 import { RESET } from 'jotai/utils';
 import { use } from 'react';
 
-import { useConfig } from '../../api/config';
 import { useShowToast } from '../../ui/toast';
 import { useCacheOrder } from '../orders/queries';
+import { useAccountConfig } from '../standing/queries';
 import { isOrderAsDrafted, type BookedSubmission } from './compare-order';
 import { draftAtom, isDraftEmpty } from './draft';
 import { useBookingStrings } from './strings';
@@ -27,7 +27,7 @@ export function useCompleteSubmission(): (submission: BookedSubmission) => void 
   const t = useBookingStrings();
   const rootNavigation = use(NavigationContainerRefContext);
   const store = useStore();
-  const config = useConfig();
+  const config = useAccountConfig();
   const cacheOrder = useCacheOrder();
   const showToast = useShowToast();
 

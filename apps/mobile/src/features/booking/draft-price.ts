@@ -9,11 +9,11 @@ import {
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import omit from 'lodash/omit';
 
-import { useConfig } from '../../api/config';
 import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
 import { useServerTime } from '../../api/server-clock';
 import { useApi } from '../../api/services';
 import { useCoupons } from '../coupons/queries';
+import { useAccountConfig } from '../standing/queries';
 import { useDraft, type Draft } from './draft';
 import { parseDraft, requireAllFields } from './draft-validation';
 
@@ -44,7 +44,7 @@ function selectCoupon(
 /** Undefined while a field that the price depends on is missing or invalid. */
 export function useQuoteRequest(overrides?: Partial<Draft>): QuoteRequest | undefined {
   const draft = { ...useDraft(), ...overrides };
-  const values = parseDraft(draft, useConfig(), useServerTime());
+  const values = parseDraft(draft, useAccountConfig(), useServerTime());
 
   return requireAllFields<QuoteRequest>({
     ...omit(values, 'goodsCategory', 'pieces', 'reference', 'window', 'mailingAddress'),

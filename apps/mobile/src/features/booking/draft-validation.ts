@@ -24,8 +24,8 @@ import {
   type VehicleLengthM,
 } from '@coldchain/domain';
 
-import { useConfig } from '../../api/config';
 import { useServerTime } from '../../api/server-clock';
+import { useAccountConfig } from '../standing/queries';
 import { useDraft, type Draft } from './draft';
 import { isStepBefore, STEP_NAMES, type StepName } from './step-names';
 
@@ -117,7 +117,10 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
     receiptReturn,
     mailingAddress: receiptReturn ? (draft.mailingAddress ?? null) : null,
     declaredValueFen: declaredValueYuan.trim()
-      ? parseValue(fenField, parseTypedYuan(declaredValueYuan))
+      ? parseValue(
+          fenField.max(config.accountTerms.maxDeclaredValueFen),
+          parseTypedYuan(declaredValueYuan),
+        )
       : null,
     warehouseDelivery: parseWarehouseDelivery(draft),
   };
@@ -134,5 +137,5 @@ export function toOrderValues(values: DraftValues): OrderValues | undefined {
 }
 
 export function useDraftValues(): DraftValues {
-  return parseDraft(useDraft(), useConfig(), useServerTime());
+  return parseDraft(useDraft(), useAccountConfig(), useServerTime());
 }

@@ -8,6 +8,7 @@ import { useIsWithinDoubleTap } from '../../ui/double-tap';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { BookingPauseBanner } from '../standing/booking-pause-banner';
 import { recordStepAtom } from './draft';
 import { isStepComplete, listSteps, useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
@@ -104,6 +105,7 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
         </>
       }
     >
+      {step === 'service' && <BookingPauseBanner />}
       <Step
         values={values}
         showErrors={failedAttemptCount > 0}

@@ -1,8 +1,8 @@
 import { useStore } from 'jotai';
 
-import { useConfig } from '../../api/config';
 import { serverTimeAtom } from '../../api/server-clock';
 import { useAppNavigation } from '../../navigation/routes';
+import { useAccountConfig } from '../standing/queries';
 import { draftAtom } from './draft';
 import { findResumeStep, parseDraft } from './draft-validation';
 
@@ -10,7 +10,7 @@ import { findResumeStep, parseDraft } from './draft-validation';
 export function useResumeDraft(): () => void {
   const navigation = useAppNavigation();
   const store = useStore();
-  const config = useConfig();
+  const config = useAccountConfig();
 
   return () => {
     const draft = store.get(draftAtom);

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@coldchain/contract';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { SubmitButton } from '../../ui/submit-button';
 import { useCoupons } from '../coupons/queries';
+import { BookingPauseBanner } from '../standing/booking-pause-banner';
+import { useAccountStanding } from '../standing/queries';
 import { useDraft } from './draft';
 import { useDraftPrice } from './draft-price';
 import { toOrderValues, useDraftValues } from './draft-validation';
@@ -29,9 +32,12 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
   const { isLoading: areCouponsLoading } = useCoupons();
   const { mutate, isPending, error } = useSubmitOrder();
   const isUnconfirmed = useIsSubmissionUnconfirmed();
+  const standing = useAccountStanding();
+  // These have their own banners.
+  const isErrorHidden =
+    error instanceof UnknownOutcomeError || hasErrorCode(error, 'booking_paused');
   // An error can name a price or a coupon, which no longer applies after an edit.
-  const currentError =
-    isUneditedSubmission && !(error instanceof UnknownOutcomeError) ? error : null;
+  const currentError = isUneditedSubmission && !isErrorHidden ? error : null;
 
   function submitOrder(): void {
     if (!isSignedIn) return navigation.navigate('SignIn', { returnTo: 'previous' });
@@ -46,6 +52,7 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
     });
   }
 
+  if (standing?.bookingPause) return <BookingPauseBanner />;
   return (
     <>
       {isUneditedSubmission && !isPending && !currentError && (

@@ -14,6 +14,7 @@ import { DraftCard } from '../booking/draft-card';
 import { GiftLink } from '../coupons/gift-link';
 import { GuestGiftLink } from '../coupons/guest-gift-link';
 import { InboxButton } from '../notifications/inbox-button';
+import { BookingPauseBanner } from '../standing/booking-pause-banner';
 import { ActiveShipments } from './active-shipments';
 import { AttentionTiles } from './attention-tiles';
 import { FrequentRoutes } from './frequent-routes';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => refreshQueries(queryClient)}
     >
       {isSignedIn && <AttentionTiles />}
+      <BookingPauseBanner />
       <DraftCard />
       <ServiceCards />
       {isSignedIn ? (

@@ -6,6 +6,7 @@ import { useLanguage } from '../../i18n/language';
 import { useAlertText } from '../alerts/alert-text';
 import { useCouponText } from '../coupons/coupon-text';
 import { useMatchStrings } from '../order-detail/match-strings';
+import { usePaymentMessageText } from '../payments/message-text';
 import { useMessageStrings } from './strings';
 
 /** The second key is for a type from a newer server. */
@@ -31,10 +32,21 @@ function useOrderMessageText(): (message: Message) => string {
   const language = useLanguage();
   const matchStrings = useMatchStrings();
   const describeAlert = useAlertText();
+  const { describeAdjustment, describeOverdue } = usePaymentMessageText();
 
   return ({
     type,
-    details: { alert, deliveryException, mailing, receipt, matchNotice, statusNote, refund },
+    details: {
+      adjustment,
+      alert,
+      overdue,
+      deliveryException,
+      mailing,
+      receipt,
+      matchNotice,
+      statusNote,
+      refund,
+    },
   }) => {
     if (alert) return describeAlert(alert);
     if (statusNote) {
@@ -44,6 +56,8 @@ function useOrderMessageText(): (message: Message) => string {
     if (receipt) return describeFindings(receipt, language);
     if (deliveryException) return t('unloadedWithException');
     if (mailing) return t('paper_receipt_mailedBody', mailing);
+    if (adjustment) return describeAdjustment(adjustment);
+    if (overdue) return describeOverdue(overdue, type);
     if (refund)
       return t([`${refund.reason}Refund`, 'unknownTypeBody'], {
         amount: formatYuan(refund.amountFen),

@@ -15,9 +15,9 @@ import { OrderHelpButton } from '../help/help-links';
 import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
 import { useLiveConditions } from '../orders/conditions';
-import { PriceBreakdown } from '../orders/price-breakdown';
 import { useOrder } from '../orders/queries';
 import { PaperReceiptCard } from '../paper-receipt/paper-receipt-card';
+import { OrderBalance, OrderPrice } from '../payments/order-price';
 import { PayAction } from '../payments/pay-action';
 import { ReceiptButton } from '../receipts/receipt-button';
 import { CancelOrderButton } from './cancel-order-button';
@@ -55,7 +55,8 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       <RouteCard order={order} />
       <TimelineCard order={order} />
       <Card title={t('price')}>
-        <PriceBreakdown lines={order.priceLines} />
+        <OrderPrice order={order} />
+        <OrderBalance order={order} />
       </Card>
       <ShipmentDetailsCard order={order} />
       {actions.includes('cancel') && !order.matchNotice && <CancelOrderButton order={order} />}

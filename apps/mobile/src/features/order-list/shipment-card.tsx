@@ -1,10 +1,11 @@
 import type { OrderSummary } from '@coldchain/contract';
 import {
   formatYuan,
+  getOrderPriceFen,
+  type Instant,
   isActive,
   isOnBoard,
   PROGRESS_STATUSES,
-  type Instant,
 } from '@coldchain/domain';
 import { formatCelsius } from '@coldchain/presentation';
 import Flag from 'lucide-react-native/icons/flag';
@@ -99,7 +100,7 @@ export const ShipmentCard = memo(function ShipmentCard({
 
       <Row spread wrap>
         <Caption>{formatBand(order.tempBand)}</Caption>
-        <Text bold>{formatYuan(order.quoteFen)}</Text>
+        <Text bold>{formatYuan(getOrderPriceFen(order))}</Text>
       </Row>
     </TouchableCard>
   );

@@ -4,6 +4,7 @@ import { defineStrings } from '../../i18n/define-strings';
 
 export const useOrderStrings = defineStrings({
   total: { en: 'Total', zh: '合计' },
+  adjustment: { en: 'Adjustment', zh: '费用调整' },
   toPay: { en: 'To pay', zh: '待支付' },
   needsAction: { en: 'Needs you', zh: '待处理' },
   noShow: { en: 'Pickup missed', zh: '超时未提货' },

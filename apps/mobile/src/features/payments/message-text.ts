@@ -1,4 +1,4 @@
-import type { Message } from '@coldchain/contract';
+import type { Message, MessageType } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
 
 import { defineStrings } from '../../i18n/define-strings';
@@ -28,24 +28,28 @@ const useStrings = defineStrings({
   },
 });
 
-/** Returns a function that gives the body of an adjustment or a reminder, and else undefined. */
-export function usePaymentMessageText(): (message: Message) => string | undefined {
+type Details = Required<Message['details']>;
+
+interface PaymentMessageText {
+  describeAdjustment: (adjustment: Details['adjustment']) => string;
+  describeOverdue: (overdue: Details['overdue'], type: MessageType) => string;
+}
+
+export function usePaymentMessageText(): PaymentMessageText {
   const t = useStrings();
   const { formatDateTime } = useFormat();
 
-  return ({ type, details: { adjustment, overdue } }) => {
-    if (adjustment) {
-      return t(adjustment.amountFen < 0 ? 'reduced' : 'increased', {
-        amount: formatYuan(Math.abs(adjustment.amountFen)),
-        total: formatYuan(adjustment.chargedFen),
-        reason: adjustment.reason,
-      });
-    }
-    if (!overdue) return undefined;
-
-    const { orderCount, amountFen, pausesAt } = overdue;
-    const unpaid = t('unpaid', { count: orderCount, amount: formatYuan(amountFen) });
-    if (type === 'booking_paused') return t('duringPause', { unpaid });
-    return pausesAt ? t('beforePause', { unpaid, time: formatDateTime(pausesAt) }) : unpaid;
+  return {
+    describeAdjustment: ({ amountFen, chargedFen, reason }) =>
+      t(amountFen < 0 ? 'reduced' : 'increased', {
+        amount: formatYuan(Math.abs(amountFen)),
+        total: formatYuan(chargedFen),
+        reason,
+      }),
+    describeOverdue({ orderCount, amountFen, pausesAt }, type) {
+      const unpaid = t('unpaid', { count: orderCount, amount: formatYuan(amountFen) });
+      if (type === 'booking_paused') return t('duringPause', { unpaid });
+      return pausesAt ? t('beforePause', { unpaid, time: formatDateTime(pausesAt) }) : unpaid;
+    },
   };
 }

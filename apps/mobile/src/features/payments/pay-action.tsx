@@ -1,5 +1,5 @@
 import type { Order } from '@coldchain/contract';
-import { formatYuan } from '@coldchain/domain';
+import { formatYuan, getOrderPriceFen } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
 import { useCommonStrings } from '../../i18n/common-strings';
@@ -15,16 +15,17 @@ export function PayAction({ order }: { order: Order }): ReactNode {
   const common = useCommonStrings();
   const navigation = useAppNavigation();
   const payment = useLatestPayment(order.id);
-  const amount = formatYuan(order.finalFen ?? order.quoteFen);
+  const amount = formatYuan(getOrderPriceFen(order));
+  const failure = payment?.failure === 'superseded' ? null : payment?.failure;
 
   return (
     <>
       {payment?.state === 'created' && (
         <Banner tone="warning" title={t('pending')} detail={t('pendingHint')} />
       )}
-      {payment?.failure && <Banner tone="danger" title={t([payment.failure, 'declined'])} />}
+      {failure && <Banner tone="danger" title={t([failure, 'declined'])} />}
       <SubmitButton
-        label={payment?.failure ? `${common('retry')} · ${amount}` : t('pay', { amount })}
+        label={failure ? `${common('retry')} · ${amount}` : t('pay', { amount })}
         onPress={() => navigation.navigate('Payment', { orderId: order.id })}
       />
     </>

@@ -1,4 +1,4 @@
-import type { Payment } from '@coldchain/contract';
+import type { PaymentRecord } from '@coldchain/contract';
 import { formatChinaDate, formatYuan, getRefundDueFen } from '@coldchain/domain';
 import { formatClockTime } from '@coldchain/presentation';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -16,9 +16,10 @@ import { Screen } from '../../ui/screen';
 import { Caption, Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { usePayments } from './queries';
+import { RefundRows } from './refund-rows';
 import { usePaymentStrings } from './strings';
 
-type DisplayState = Payment['state'] | 'refunding' | 'closed';
+type DisplayState = PaymentRecord['state'] | 'refunding' | 'refundFailed' | 'closed';
 
 const TONES: Record<DisplayState, Tone> = {
   created: 'warning',
@@ -26,6 +27,7 @@ const TONES: Record<DisplayState, Tone> = {
   failed: 'danger',
   closed: 'neutral',
   refunding: 'warning',
+  refundFailed: 'warning',
   refunded: 'neutral',
 };
 
@@ -39,16 +41,18 @@ const useStrings = defineStrings({
   closed: { en: 'Closed', zh: '已关闭' },
   unknownStatus: UNKNOWN_STATUS,
   refunding: { en: 'Refund on its way', zh: '退款中' },
+  refundFailed: { en: 'Refund failed', zh: '退款未成功' },
   refunded: { en: 'Refunded', zh: '已退款' },
   refundedOn: { en: 'Returned on {{date}}', zh: '已于 {{date}} 退回' },
 });
 
-function getDisplayState(payment: Payment): DisplayState {
+function getDisplayState(payment: PaymentRecord): DisplayState {
   if (payment.failure === 'superseded') return 'closed';
-  return getRefundDueFen(payment) > 0 ? 'refunding' : payment.state;
+  if (getRefundDueFen(payment) === 0) return payment.state;
+  return payment.failedRefundFen ? 'refundFailed' : 'refunding';
 }
 
-function PaymentCard({ payment }: { payment: Payment }): ReactNode {
+function PaymentCard({ payment }: { payment: PaymentRecord }): ReactNode {
   const t = useStrings();
   const paymentStrings = usePaymentStrings();
   const navigation = useAppNavigation();
@@ -79,6 +83,7 @@ function PaymentCard({ payment }: { payment: Payment }): ReactNode {
           <Caption color="text">{t('refundedOn', { date: formatChinaDate(refundedAt) })}</Caption>
         )}
       </Column>
+      {state === 'paid' && <RefundRows payments={[payment]} />}
     </TouchableCard>
   );
 }

@@ -1,4 +1,4 @@
-import { formatYuan, listOrderActions } from '@coldchain/domain';
+import { formatYuan, getOrderPriceFen, listOrderActions } from '@coldchain/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
@@ -9,8 +9,8 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Text } from '../../ui/text';
-import { PriceBreakdown } from '../orders/price-breakdown';
 import { useOrder } from '../orders/queries';
+import { OrderPrice } from './order-price';
 import { useCheckout } from './queries';
 import { usePaymentStrings } from './strings';
 
@@ -20,9 +20,10 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
   const query = useOrder(orderId);
   const checkout = useCheckout(orderId);
   const isPayable = query.data !== undefined && listOrderActions(query.data).includes('pay');
+  const dueFen = query.data ? getOrderPriceFen(query.data) : 0;
 
   function startCheckout(): void {
-    checkout.mutate(undefined, { onSuccess: () => navigation.popTo('OrderDetail', { orderId }) });
+    checkout.mutate(dueFen, { onSuccess: () => navigation.popTo('OrderDetail', { orderId }) });
   }
 
   return (
@@ -30,7 +31,13 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
       title={t('title')}
       footer={
         isPayable && (
-          <SubmitButton label={t('checkout')} mutation={checkout} onPress={startCheckout} />
+          <SubmitButton
+            // Remounting ignores a press just after the amount changed.
+            key={dueFen}
+            label={t('checkout')}
+            mutation={checkout}
+            onPress={startCheckout}
+          />
         )
       }
     >
@@ -43,12 +50,12 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
                   {t('amountDue')}
                 </Caption>
                 <Text size="display" color="onBrand">
-                  {formatYuan(order.finalFen ?? order.quoteFen)}
+                  {formatYuan(dueFen)}
                 </Text>
                 <Text color="onBrandMuted">{t('order', { number: order.number })}</Text>
               </HeroCard>
               <Card>
-                <PriceBreakdown lines={order.priceLines} />
+                <OrderPrice order={order} />
               </Card>
             </>
           ) : (

@@ -1,4 +1,5 @@
-import type { Payment } from '@coldchain/contract';
+import type { Ledger, Order, Payment, PaymentRecord } from '@coldchain/contract';
+import type { Fen } from '@coldchain/domain';
 import {
   useMutation,
   useQuery,
@@ -12,7 +13,7 @@ import { getOrderKey, getResourceKey, refreshQueries } from '../../api/query-cac
 import { useApi } from '../../api/services';
 import { openCheckout } from '../../platform/checkout';
 
-export function usePayments(): PagedQuery<Payment> {
+export function usePayments(): PagedQuery<PaymentRecord> {
   const api = useApi();
   return usePagedQuery(getResourceKey('payments'), (cursor) =>
     api.listPayments({ query: { cursor } }),
@@ -41,14 +42,27 @@ export function useLatestPayment(orderId: string): Payment | null | undefined {
   }).data;
 }
 
-export function useCheckout(orderId: string): UseMutationResult<void, Error, void> {
+export function useLedger({ id: orderId, finalFen }: Order): Ledger | undefined {
+  const api = useApi();
+
+  return useQuery({
+    queryKey: getOrderKey(orderId, 'ledger'),
+    queryFn: () => api.getLedger({ params: { orderId } }),
+    enabled: finalFen !== null,
+  }).data;
+}
+
+/** Takes the amount on screen. No checkout opens for another amount. */
+export function useCheckout(orderId: string): UseMutationResult<void, Error, Fen> {
   const api = useApi();
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn() {
+    mutationFn(expectedAmountFen) {
       // An order has at most one pending payment, and nothing is charged before its checkout opens.
-      const payment = retryAfterLostReply(() => api.startPayment({ params: { orderId } }));
+      const payment = retryAfterLostReply(() =>
+        api.startPayment({ params: { orderId }, body: { expectedAmountFen } }),
+      );
       return openCheckout(payment);
     },
     // After a timeout the payment may exist anyway, so the order is queried in every case.

@@ -3,6 +3,11 @@ import { defineStrings } from '../../i18n/define-strings';
 export const usePaymentStrings = defineStrings({
   title: { en: 'Payment', zh: '支付运费' },
   amountDue: { en: 'Amount due', zh: '应付金额' },
+  paid: { en: 'Paid', zh: '已支付' },
+  invoicedEarlier: {
+    en: 'The invoice has {{amount}}, the price before the adjustment. Customer service can correct it.',
+    zh: '发票金额为调整前的 {{amount}}，如需红冲重开请联系客服。',
+  },
   order: { en: 'Order {{number}}', zh: '运单 {{number}}' },
   pay: { en: 'Pay {{amount}}', zh: '支付 {{amount}}' },
   checkout: { en: 'Continue to payment', zh: '确认支付' },
@@ -15,8 +20,8 @@ export const usePaymentStrings = defineStrings({
   declined: { en: 'The payment failed.', zh: '支付失败。' },
   expired: { en: 'The payment timed out.', zh: '支付已超时。' },
   superseded: {
-    en: 'Another payment replaced this one. Nothing was charged.',
-    zh: '本次支付已被另一笔支付取代，未扣款。',
+    en: 'A new payment or a new price replaced this one. Nothing was charged.',
+    zh: '因重新支付或费用调整，本次支付已关闭，未扣款。',
   },
   wrong_amount: {
     en: 'The amount paid did not match, so it is refunded.',

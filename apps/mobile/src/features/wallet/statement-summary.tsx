@@ -44,6 +44,8 @@ export function StatementSummary({ month, totals }: StatementSummaryProps): Reac
     return <EmptyState icon={FileSpreadsheet} title={t('emptyMonth')} detail={t('basisHint')} />;
   }
 
+  const { priceLines, adjustmentFen } = totals;
+  const adjustments = adjustmentFen ? [{ amountFen: adjustmentFen }] : [];
   return (
     <>
       <HeroCard>
@@ -62,14 +64,12 @@ export function StatementSummary({ month, totals }: StatementSummaryProps): Reac
         <ValueRow label={t('refunded')} value={formatYuan(-totals.refundedFen)} />
         <Caption>{t('basisHint')}</Caption>
       </Card>
-      {totals.priceLines.length > 0 && (
-        <>
-          <Card title={t('charges')}>
-            <PriceBreakdown lines={totals.priceLines} />
-          </Card>
-          <InvoiceTotalsCard month={month} totals={totals} />
-        </>
+      {(priceLines.length > 0 || adjustments.length > 0) && (
+        <Card title={t('charges')}>
+          <PriceBreakdown lines={priceLines} adjustments={adjustments} />
+        </Card>
       )}
+      {priceLines.length > 0 && <InvoiceTotalsCard month={month} totals={totals} />}
     </>
   );
 }

@@ -1,13 +1,14 @@
-import { formatYuan } from '@coldchain/domain';
+import { formatYuan, parseTypedYuan } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 
-import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
+import { useErrorStrings } from '../../../i18n/error-text';
 import { useTerms } from '../../../i18n/terms';
 import { Card } from '../../../ui/card';
 import { SwitchRow } from '../../../ui/rows';
 import { TextField } from '../../../ui/text-field';
+import { useAccountConfig } from '../../standing/queries';
 import { useDraft, useUpdateDraft } from '../draft';
 import { MailingAddressChoice } from './mailing-address-choice';
 import type { StepProps } from './step-props';
@@ -24,8 +25,8 @@ const useStrings = defineStrings({
     zh: '保价费为声明价值的 {{percent}}%',
   },
   declaredValueInvalid: {
-    en: 'Enter an amount from ¥0 to ¥100,000,000, with up to two decimals',
-    zh: '请输入 0 至 1 亿元的金额，最多两位小数',
+    en: 'Enter an amount in yuan, with up to two decimals',
+    zh: '请输入金额，最多两位小数',
   },
   yuan: { en: 'CNY', zh: '元' },
   warehouse: {
@@ -37,9 +38,20 @@ const useStrings = defineStrings({
 export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
   const t = useStrings();
   const terms = useTerms();
-  const { rates } = useConfig();
+  const { rates, accountTerms } = useAccountConfig();
+  const errorStrings = useErrorStrings();
   const draft = useDraft();
   const updateDraft = useUpdateDraft();
+
+  function describeDeclaredValueProblem(): string | false {
+    const { maxDeclaredValueFen } = accountTerms;
+    if (parseTypedYuan(draft.declaredValueYuan) > maxDeclaredValueFen) {
+      return errorStrings('declared_value_too_high', {
+        maxDeclaredValue: formatYuan(maxDeclaredValueFen),
+      });
+    }
+    return showErrors && values.declaredValueFen === undefined && t('declaredValueInvalid');
+  }
 
   return (
     <>
@@ -61,7 +73,7 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
           inputMode="decimal"
           value={draft.declaredValueYuan}
           onChangeText={(declaredValueYuan) => updateDraft({ declaredValueYuan })}
-          error={showErrors && values.declaredValueFen === undefined && t('declaredValueInvalid')}
+          error={describeDeclaredValueProblem()}
         />
       </Card>
 

@@ -1,0 +1,45 @@
+import { formatYuan } from '@coldchain/domain';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import type { ReactNode } from 'react';
+
+import { defineStrings } from '../../i18n/define-strings';
+import { useAppNavigation } from '../../navigation/routes';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { useAccountStanding } from './queries';
+
+const useStrings = defineStrings({
+  title: { en: 'Booking is paused', zh: '下单已暂停' },
+  detail: {
+    en: '{{amount}} is overdue on {{count}} orders. You can book again as soon as it is paid.',
+    zh: '{{count}} 个运单共 {{amount}} 逾期未付，付清后立即恢复下单。',
+  },
+  detail_one: {
+    en: '{{amount}} is overdue. You can book again as soon as it is paid.',
+    zh: '运费 {{amount}} 逾期未付，付清后立即恢复下单。',
+  },
+  pay: { en: 'Pay order {{number}}', zh: '支付运单 {{number}}' },
+});
+
+/** Renders nothing unless booking is paused. */
+export function BookingPauseBanner(): ReactNode {
+  const t = useStrings();
+  const navigation = useAppNavigation();
+  const pause = useAccountStanding()?.bookingPause;
+  if (!pause) return null;
+
+  const { orderCount, amountFen, oldestOrder } = pause;
+  return (
+    <Banner
+      tone="warning"
+      icon={CirclePause}
+      title={t('title')}
+      detail={t('detail', { count: orderCount, amount: formatYuan(amountFen) })}
+    >
+      <Button
+        label={t('pay', { number: oldestOrder.number })}
+        onPress={() => navigation.navigate('Payment', { orderId: oldestOrder.id })}
+      />
+    </Banner>
+  );
+}
