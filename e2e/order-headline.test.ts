@@ -43,9 +43,9 @@ test('an order matched twenty days early states its window', async ({ page, stac
   await expect(getHeadline(page, 'Matched')).toContainText(`Pickup is booked for ${startText}`);
 });
 
-test('a pickup five hours after its window is late', async ({ page, stack }) => {
+test('a pickup 15 minutes after its window is late', async ({ page, stack }) => {
   const shipment = await createMatchedShipment(stack);
-  await stack.advanceTime(13 * HOUR);
+  await stack.advanceTime(8 * HOUR + 15 * MINUTE);
 
   await openOrder(page, shipment);
 

@@ -6,6 +6,7 @@ export * from './dev-server';
 export * from './map-page';
 export * from './paper-receipt-calls';
 export * from './paperwork-scenarios';
+export * from './pickup-scenarios';
 export * from './row-copies';
 export * from './sample-operator';
 export * from './scenarios';

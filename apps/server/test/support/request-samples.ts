@@ -28,6 +28,8 @@ import pick from 'lodash/pick';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
+import { createPickupSamples } from './pickups';
+
 /** The JSON Schema of `{ params, query, body }`. */
 export function getInputSchema(endpoint) {
   const properties = mapValues(pick(endpoint, 'params', 'query', 'body'), toJsonSchema);
@@ -50,6 +52,7 @@ function buildValidValue(schema, samples, name) {
 }
 
 async function createOrderSamples(stack, shipper, carrier) {
+  const pickupSamples = await createPickupSamples(stack, shipper, carrier);
   const lapsedOrder = await bookOrder(stack, shipper);
   await stack.advanceTime(6 * HOUR);
   const unmatchedOrder = await bookOrder(stack, shipper);
@@ -64,6 +67,7 @@ async function createOrderSamples(stack, shipper, carrier) {
   return {
     common: { paymentId: payment.id, vehicleId: vehicle.id, offerId: offers[0].id },
     byEndpoint: {
+      ...pickupSamples,
       cancelOrder: { orderId: cancellableOrder.id },
       raiseOffer: { orderId: unmatchedOrder.id },
       rescheduleOrder: { orderId: lapsedOrder.id },

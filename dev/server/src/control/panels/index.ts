@@ -5,6 +5,7 @@ import { createClockPanel } from './clock';
 import { createInvoicesPanel } from './invoices';
 import { createPaymentsPanel } from './payments';
 import { createReceiptsPanel } from './receipts';
+import { createPickupsPanel } from './pickups';
 import { createSmsPanel } from './sms';
 import { createTripsPanel } from './trips';
 
@@ -14,6 +15,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createSmsPanel(simulation),
     createClockPanel(simulation),
     createTripsPanel(simulation),
+    createPickupsPanel(simulation),
     createReceiptsPanel(simulation),
     createPaymentsPanel(simulation),
     createInvoicesPanel(simulation),
