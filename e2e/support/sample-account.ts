@@ -34,7 +34,7 @@ function buildTripReadings(minutes, peakWarmingCelsius) {
 
 async function createShipmentWithReceipts(stack, shipper) {
   const stops = [buildAddress(CITY_CODES.suzhou), buildAddress(CITY_CODES.nanjing)];
-  const shipment = await createSettledShipment(stack, { shipper, stops });
+  const shipment = await createSettledShipment(stack, { shipper, stops, receiptReturn: true });
   await uploadReceipt(shipment, { seq: 1, notes: '2 件外箱破损' });
   await uploadReceipt(shipment, { seq: 2 });
   return shipment;
@@ -79,6 +79,7 @@ export async function createSampleAccount(stack) {
     'sign-in',
     'privacy',
     'user-agreement',
+    'help',
     'coverage',
     'inbox',
     'addresses',
@@ -96,6 +97,7 @@ export async function createSampleAccount(stack) {
     order: `/orders/${inBandTrip.order.id}`,
     temperature: `/orders/${alertedTrip.order.id}/temperature`,
     payment: `/orders/${unloaded.order.id}/pay`,
+    'delivered-order': `/orders/${settled.order.id}`,
     receipt: `/orders/${settled.order.id}/receipts`,
     invoice: `/invoices/${invoice.id}`,
     'new-invoice': '/invoices/new',

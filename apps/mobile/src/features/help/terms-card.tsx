@@ -7,8 +7,6 @@ import { Column } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { DocumentLinks } from '../privacy/document-links';
 
-const TOPICS = ['liability', 'claims', 'payment'] as const;
-
 const useStrings = defineStrings({
   title: { en: 'Terms', zh: '服务条款' },
   liability: { en: 'Liability', zh: '赔偿限额' },
@@ -26,20 +24,37 @@ const useStrings = defineStrings({
     en: 'The freight is due at unloading.',
     zh: '运费在卸货时支付。',
   },
+  paymentWithPauseText: {
+    en: 'The freight is due at unloading. Booking is paused while an order without an open claim is unpaid for {{pauseAfterDays}} days or more.',
+    zh: '运费在卸货时支付。满 {{pauseAfterDays}} 天未支付将暂停下单，理赔处理中的运单除外。',
+  },
 });
+
+function Term({ title, text }: { title: string; text: string }): ReactNode {
+  return (
+    <Column gap="xs">
+      <Caption bold>{title}</Caption>
+      <Text>{text}</Text>
+    </Column>
+  );
+}
 
 export function TermsCard(): ReactNode {
   const t = useStrings();
-  const { claims } = useConfig();
+  const { claims, accountTerms } = useConfig();
+  const { freightMultiple, windowDays, overdueHours } = claims;
+  const { pauseAfterDays } = accountTerms;
 
   return (
     <Card title={t('title')}>
-      {TOPICS.map((topic) => (
-        <Column key={topic} gap="xs">
-          <Caption bold>{t(topic)}</Caption>
-          <Text>{t(`${topic}Text`, { ...claims })}</Text>
-        </Column>
-      ))}
+      <Term title={t('liability')} text={t('liabilityText', { freightMultiple })} />
+      <Term title={t('claims')} text={t('claimsText', { windowDays, overdueHours })} />
+      <Term
+        title={t('payment')}
+        text={
+          pauseAfterDays === null ? t('paymentText') : t('paymentWithPauseText', { pauseAfterDays })
+        }
+      />
       <DocumentLinks />
     </Card>
   );
