@@ -3,6 +3,7 @@ export * from './claim-scenarios';
 export * from './control/checkout-routes';
 export * from './databases';
 export * from './dev-server';
+export * from './ledger-scenarios';
 export * from './map-page';
 export * from './paper-receipt-calls';
 export * from './paperwork-scenarios';

@@ -27,6 +27,8 @@ export interface ManualPaymentGateway extends PaymentGateway {
   /** `paidFen` defaults to the amount requested. Rejects if the checkout is closed. */
   approvePayment(providerRef: string, paidFen?: Fen): Promise<void>;
   declinePayment(providerRef: string): Promise<void>;
+  isRefusingRefunds(): boolean;
+  setRefusingRefunds(isRefusing: boolean): Promise<void>;
 }
 
 export function createManualPaymentGateway(
@@ -35,6 +37,7 @@ export function createManualPaymentGateway(
   getServerUrl: () => string,
 ): ManualPaymentGateway {
   const ledger = store.get<LedgerEntry[]>('payments') ?? [];
+  const isRefusingRefunds = (): boolean => store.get('isRefusingRefunds') ?? false;
 
   function getEntry(providerRef: string): LedgerEntry {
     const entry = ledger.find((candidate) => candidate.providerRef === providerRef);
@@ -84,6 +87,7 @@ export function createManualPaymentGateway(
     async refund(providerRef, amountFen, refundKey) {
       const { status, refundedFen, refundTimesByKey = {} } = getEntry(providerRef);
       if (refundKey in refundTimesByKey) return refundTimesByKey[refundKey];
+      if (isRefusingRefunds()) throw new PermanentError(`Refund of ${providerRef} refused`);
       if (status.state !== 'paid' || refundedFen + amountFen > status.amountFen) {
         throw new PermanentError(`amountFen ${amountFen} exceeds the balance of ${providerRef}`);
       }
@@ -99,6 +103,8 @@ export function createManualPaymentGateway(
       ledger.find(({ providerRef }) => providerRef === fields.providerRef)?.providerRef ?? null,
 
     listEntries: () => ledger,
+    isRefusingRefunds,
+    setRefusingRefunds: (isRefusing) => store.set('isRefusingRefunds', isRefusing),
     bindPayer: (providerRef) => updateEntry(providerRef, { hasPayer: true }),
     async approvePayment(providerRef, amountFen = getEntry(providerRef).amountFen) {
       if (getEntry(providerRef).isClosed) {
