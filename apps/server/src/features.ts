@@ -53,6 +53,7 @@ import { createOrderChangesFeature } from './workflows/order-changes/feature';
 import { createOrderSubmissionFeature } from './workflows/order-submission/feature';
 import { pickupsFeature } from './workflows/pickups/feature';
 import { shipperDirectoryFeature } from './workflows/shipper-directory/feature';
+import { assignmentsFeature } from './workflows/trips/assignments-feature';
 import { tripsFeature } from './workflows/trips/feature';
 
 /** Features that keep per-process state, such as a cache, are created from `context`. */
@@ -108,6 +109,7 @@ export function createFeatures(context: Context): Feature[] {
       createOrderSubmissionFeature(quotes),
       pickupsFeature,
       shipperDirectoryFeature,
+      assignmentsFeature,
       tripsFeature,
     ],
     views: [

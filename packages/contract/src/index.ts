@@ -16,6 +16,7 @@ export * from './endpoints/booking/orders';
 export * from './endpoints/booking/places';
 export * from './endpoints/booking/quotes';
 export * from './endpoints/dispatch/carrier-directory';
+export * from './endpoints/dispatch/assignments';
 export * from './endpoints/dispatch/carrier-events';
 export * from './endpoints/dispatch/carriers';
 export * from './endpoints/dispatch/offers';

@@ -1,3 +1,4 @@
+export * from './assignment-terms';
 export * from './charts/box';
 export * from './charts/chart-gaps';
 export * from './charts/chart-geometry';

@@ -8,12 +8,14 @@ import {
 } from '@coldchain/domain';
 
 import { formatCelsius, formatNumber, type Formatter } from './formatter';
+import { RECORD_TERMS } from './record-terms';
 
 const STEP_NAMES: Record<HandlingKind, Record<Language, string>> = {
   pickup: { en: 'Pickup', zh: '装货' },
   departure: { en: 'Departure', zh: '发车' },
   arrival: { en: 'Arrival', zh: '到达' },
   unloading: { en: 'Unloading', zh: '卸货' },
+  transfer: RECORD_TERMS.transfer,
 };
 /** For a kind from a newer server. */
 const UNKNOWN_STEP_NAMES = { en: 'Step', zh: '操作' };

@@ -11,6 +11,7 @@ export const TERMS = {
   unloaded: { en: 'Unloaded', zh: '已卸货' },
   settled: { en: 'Settled', zh: '已结算' },
   cancelled: { en: 'Cancelled', zh: '已取消' },
+  lost: { en: 'Goods lost', zh: '货物丢失' },
 
   frozen: { en: 'Frozen', zh: '冷冻' },
   chilled: { en: 'Chilled', zh: '冷藏' },

@@ -33,6 +33,7 @@ import { CHANGE_EVENTS } from './0033-change-events';
 import { AUDIT_LOG } from './0034-audit-log';
 import { CARRIER_EVENTS } from './0035-carrier-events';
 import { MISSED_PICKUPS } from './0036-missed-pickups';
+import { TRANSFERS } from './0037-transfers';
 import { ORDER_CHANGES } from './0038-order-changes';
 import { DELIVERY_OUTCOMES } from './0039-delivery-outcomes';
 import { CLAIMS } from './0040-claims';
@@ -76,6 +77,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0034-audit-log': AUDIT_LOG,
   '0035-carrier-events': CARRIER_EVENTS,
   '0036-missed-pickups': MISSED_PICKUPS,
+  '0037-transfers': TRANSFERS,
   '0038-order-changes': ORDER_CHANGES,
   '0039-delivery-outcomes': DELIVERY_OUTCOMES,
   '0040-claims': CLAIMS,

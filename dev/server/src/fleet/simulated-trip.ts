@@ -23,6 +23,10 @@ export interface TripControls {
   isWarm?: boolean;
   isFrontSilent?: boolean;
   isRearSilent?: boolean;
+  /** When a truck that has broken down is replaced. */
+  rescueAt?: Instant | null;
+  /** Starts the id of each sensor of a spare truck. */
+  sensorPrefix?: string;
 }
 
 export interface SimulatedTrip {
@@ -44,7 +48,7 @@ function buildSensorReadings(trip: Trip, controls: TripControls, at: Instant): R
     .filter(({ isSilent }) => !isSilent)
     .map(({ sensorId, bias }) => ({
       orderId: trip.id,
-      sensorId,
+      sensorId: (controls.sensorPrefix ?? '') + sensorId,
       at,
       celsius: round(meanCelsius + bias + random(-0.15, 0.15), 1),
     }));

@@ -12,6 +12,7 @@ import { orderEndpoints, orderSubmissionEndpoints } from './booking/orders';
 import { placeEndpoints } from './booking/places';
 import { quoteEndpoints } from './booking/quotes';
 import { carrierDirectoryEndpoints } from './dispatch/carrier-directory';
+import { assignmentEndpoints } from './dispatch/assignments';
 import { carrierEventEndpoints } from './dispatch/carrier-events';
 import { carrierEndpoints } from './dispatch/carriers';
 import { offerEndpoints } from './dispatch/offers';
@@ -47,6 +48,7 @@ export const ENDPOINTS = {
   ...alertEndpoints,
   ...alertSettingsEndpoints,
   ...arrivalEndpoints,
+  ...assignmentEndpoints,
   ...auditLogEndpoints,
   ...carrierDirectoryEndpoints,
   ...carrierEndpoints,

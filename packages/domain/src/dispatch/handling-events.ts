@@ -1,11 +1,11 @@
 import { getElapsedMs, MINUTE, type Instant } from '../common/time';
 
-export const HANDLING_KINDS = ['pickup', 'departure', 'arrival', 'unloading'] as const;
+export const HANDLING_KINDS = ['pickup', 'departure', 'arrival', 'unloading', 'transfer'] as const;
 export type HandlingKind = (typeof HANDLING_KINDS)[number];
 
 export interface HandlingStep {
   kind: HandlingKind;
-  /** Null for the pickup and the departure. */
+  /** Null except for an arrival or an unloading. */
   stopSeq: number | null;
 }
 

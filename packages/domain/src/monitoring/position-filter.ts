@@ -30,6 +30,18 @@ export function isReachable(from: TimedPoint, to: TimedPoint): boolean {
   return computeHaversineKm(from, to) <= POSITION_TOLERANCE_KM + MAX_SPEED_KMH * hours;
 }
 
+/** After a transfer, only the new vehicle's positions count. Until it reports, loaded goods are where they were. */
+export function selectCurrentVehiclePositions<Position extends TimedPoint>(
+  positions: Position[],
+  { pickedUpAt, transferredAt }: Record<'pickedUpAt' | 'transferredAt', Instant | null>,
+): Position[] {
+  if (transferredAt === null) return positions;
+
+  const laterPositions = positions.filter(({ at }) => at > transferredAt);
+  const wasLoaded = pickedUpAt !== null && pickedUpAt <= transferredAt;
+  return laterPositions.length === 0 && wasLoaded ? positions : laterPositions;
+}
+
 /** The newest of `positions` that is not a jump. The pickup decides between two that disagree. */
 export function findLatestPlausiblePosition<Position extends TimedPoint>(
   positions: readonly Position[],

@@ -6,6 +6,7 @@ import { isOutOfBand, isSameSide, type TempBand } from '../common/bands';
 import { addMs, HOUR, isInRange, MINUTE, type Instant } from '../common/time';
 import { getGroupingRange, isDetectedLate, listAlertGroup, type Alert } from './alerts';
 import { getSuspectTime, type Plateau } from './plateaus';
+import { isSensorReplaced } from './sensor-absences';
 import { SENSOR_TIMEOUT } from './sensors';
 
 export const SILENCE_TIMEOUT = HOUR;
@@ -21,6 +22,8 @@ export interface SensorStatus {
   lastCelsius: number | null;
   /** When that reading arrived. */
   lastReceivedAt: Instant | null;
+  /** Set if it is an `OutgoingSensor`. */
+  leftAt?: Instant | null;
 }
 
 interface TripSensors {
@@ -41,6 +44,17 @@ type SensorTimeout = Omit<Alert, 'id' | 'late'> & {
 interface Finding {
   alert?: Omit<Alert, 'id'>;
   nextCheckAt?: Instant;
+}
+
+/** Whether `timeout` is that of a sensor which stayed with an earlier vehicle. */
+function isExcused({ sensorId }: SensorTimeout, { sensors }: TripSensors): boolean {
+  const leftAt = sensors.find((sensor) => sensor.sensorId === sensorId)?.leftAt;
+  if (sensorId === null || !leftAt) return false;
+
+  const latestReadings = sensors
+    .filter(({ lastCelsius }) => lastCelsius !== null)
+    .map((sensor) => ({ ...sensor, at: sensor.lastAt }));
+  return isSensorReplaced({ sensorId, leftAt }, latestReadings);
 }
 
 /** Sensors that stopped together with the last one have no timeout of their own. */
@@ -101,7 +115,8 @@ function checkTimeouts(trip: MonitoredTrip, now: Instant): Finding[] {
 
       const { kind, sensorId, celsius, since, timeoutMs } = timeout;
       const alert = { kind, sensorId, celsius, since, late: false };
-      return { alert, nextCheckAt: addMs(now, timeoutMs) };
+      const nextCheckAt = addMs(now, timeoutMs);
+      return isExcused(timeout, trip) ? { nextCheckAt } : { alert, nextCheckAt };
     }),
     // Any sensor can turn out to be the only one that stopped.
     ...trip.sensors.map(({ lastAt }) => ({ nextCheckAt: addMs(lastAt, SILENCE_TIMEOUT) })),
@@ -151,11 +166,13 @@ export function checkSensors(
   return { newAlerts, nextCheckAt: min(checkTimes.filter((at) => at > now)) ?? null };
 }
 
-/** Whether the goods are unloaded, or every sensor that fell silent around `since` is back. */
+/** Whether the goods are unloaded, or every sensor that fell silent around `since` is back or replaced. */
 export function hasSilenceEnded(trip: TripSensors, since: Instant): boolean {
   const group = getGroupingRange(since);
   return (
     trip.unloadedAt !== null ||
-    !listSilenceTimeouts(trip).some((timeout) => isInRange(timeout.since, group))
+    !listSilenceTimeouts(trip).some(
+      (timeout) => isInRange(timeout.since, group) && !isExcused(timeout, trip),
+    )
   );
 }

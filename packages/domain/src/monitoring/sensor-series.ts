@@ -40,6 +40,8 @@ interface SeriesInput {
   faultSlices: FaultPeriod[];
   /** Those of the whole trip. */
   suspectPeriods: SuspectPeriod[];
+  /** In these, the goods were on a vehicle that does not have the sensor. */
+  excusedPeriods: TimeRange[];
   outOfBandSeconds: number;
   /**
    * The range, extended on each side to the next valid reading or else to the end of the monitoring
@@ -57,15 +59,29 @@ export function computeBucketMs({ from, to }: TimeRange, sensorCount: number): n
   return Math.floor(getElapsedMs(from, to) / bucketCount) + 1;
 }
 
-function findGaps({ slices, outerRange }: SeriesInput, range: TimeRange): TimeRange[] {
+/** The periods of more than `SENSOR_TIMEOUT` without a valid reading. */
+function findSilences({ slices, outerRange }: SeriesInput): TimeRange[] {
   const startTimesMs = [Date.parse(outerRange.from), ...slices.map(({ last }) => last.timeMs)];
   const endMs = Date.parse(outerRange.to);
 
   return startTimesMs
     .map((fromMs, index) => ({ fromMs, toMs: slices[index]?.first.timeMs ?? endMs }))
     .filter(({ fromMs, toMs }) => toMs - fromMs > SENSOR_TIMEOUT)
-    .map(({ fromMs, toMs }) => clampRange({ from: toInstant(fromMs), to: toInstant(toMs) }, range))
-    .filter(({ from, to }) => from < to);
+    .map(({ fromMs, toMs }) => ({ from: toInstant(fromMs), to: toInstant(toMs) }));
+}
+
+/** The parts of `silences` outside `excusedPeriod` that still exceed `SENSOR_TIMEOUT`. */
+function subtractPeriod(silences: TimeRange[], excusedPeriod: TimeRange): TimeRange[] {
+  return silences
+    .flatMap((silence) => [
+      clampRange({ to: excusedPeriod.from }, silence),
+      clampRange({ from: excusedPeriod.to }, silence),
+    ])
+    .filter(({ from, to }) => getElapsedMs(from, to) > SENSOR_TIMEOUT);
+}
+
+function clampPeriods(periods: TimeRange[], range: TimeRange): TimeRange[] {
+  return periods.map((period) => clampRange(period, range)).filter(({ from, to }) => from < to);
 }
 
 function mergeFaultSlices(faultSlices: FaultPeriod[]): FaultPeriod[] {
@@ -126,15 +142,16 @@ export function buildSensorSeries(
   bucketMs: number,
 ): SensorSeries {
   const { sensorId, slices, outOfBandSeconds } = input;
-  const gaps = findGaps(input, range);
-  const listedGaps = selectLongestPeriods(gaps);
+  const outerSilences = findSilences(input);
+  const silences = clampPeriods(outerSilences, range);
+  const gaps = clampPeriods(input.excusedPeriods.reduce(subtractPeriod, outerSilences), range);
   const faultPeriods = mergeFaultSlices(input.faultSlices);
   const suspectPeriods = input.suspectPeriods
     .filter(({ from, to }) => from <= range.to && range.from <= to)
     .map((period) => ({ ...clampRange(period, range), celsius: period.celsius }));
 
   const fromMs = Date.parse(range.from);
-  const samples = thinSamples(slices, listedGaps, ({ first }) =>
+  const samples = thinSamples(slices, selectLongestPeriods(silences), ({ first }) =>
     Math.floor((first.timeMs - fromMs) / bucketMs),
   );
   const [min, max] = findExtremes(slices);
@@ -142,8 +159,8 @@ export function buildSensorSeries(
 
   return {
     sensorId,
-    segments: splitAtGaps(samples, gaps),
-    gaps: listedGaps,
+    segments: splitAtGaps(samples, silences),
+    gaps: selectLongestPeriods(gaps),
     faultPeriods: selectLongestPeriods(faultPeriods),
     ...(suspectPeriods.length > 0 && { suspectPeriods }),
     statistics: {

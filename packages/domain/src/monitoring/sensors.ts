@@ -6,6 +6,7 @@ import sortBy from 'lodash/sortBy';
 import { computeDeviation, isOutOfBand, type TempBand } from '../common/bands';
 import { addMs, MINUTE, type Instant } from '../common/time';
 import type { Reading } from './runs';
+import { isSensorReplaced, type OutgoingSensor } from './sensor-absences';
 
 /** A sensor with no valid reading for this long is offline, and its chart has a gap. */
 export const SENSOR_TIMEOUT = 15 * MINUTE;
@@ -35,6 +36,8 @@ export interface SensorConditions {
   latestReadings: Reading[];
   /** What `latestReadings` cannot show. Omitted if there is nothing. */
   sensorProblems?: { sensorId: string; kind: (typeof SENSOR_PROBLEM_KINDS)[number] }[];
+  /** Omitted if there is none. */
+  outgoingSensors?: OutgoingSensor[];
 }
 
 export interface CurrentTemperature {
@@ -44,15 +47,35 @@ export interface CurrentTemperature {
   reading: Reading | null;
 }
 
+/** A sensor that has measured since the transfer can be with the goods, so it counts while it is online. */
+function omitReplacedSensors(
+  { latestReadings, sensorProblems = [], outgoingSensors = [] }: SensorConditions,
+  now: Instant,
+): Required<Omit<SensorConditions, 'outgoingSensors'>> {
+  const isMeasuring = ({ sensorId, leftAt }: OutgoingSensor): boolean => {
+    const at = find(latestReadings, { sensorId })?.at ?? leftAt;
+    return at > leftAt && !isSensorOffline(at, now);
+  };
+  const replacedSensors = outgoingSensors.filter(
+    (sensor) => isSensorReplaced(sensor, latestReadings) && !isMeasuring(sensor),
+  );
+
+  return {
+    latestReadings: differenceBy(latestReadings, replacedSensors, 'sensorId'),
+    sensorProblems: differenceBy(sensorProblems, replacedSensors, 'sensorId'),
+  };
+}
+
 /**
  * The worst of the live sensors' latest readings, for goods that are on board. A suspect probe's
  * reading, which is always in band, counts only if there is no other.
  */
 export function getCurrentTemperature(
-  { latestReadings, sensorProblems = [] }: SensorConditions,
+  conditions: SensorConditions,
   trip: { tempBand: TempBand; pickedUpAt: Instant },
   now: Instant,
 ): CurrentTemperature {
+  const { latestReadings, sensorProblems } = omitReplacedSensors(conditions, now);
   const liveReadings = latestReadings.filter(({ at }) => !isSensorOffline(at, now));
   const suspectProbes = sensorProblems.filter(({ kind }) => kind === 'suspect_probe');
   const trustedReadings = differenceBy(liveReadings, suspectProbes, 'sensorId');
@@ -78,5 +101,5 @@ export function addReadings(conditions: SensorConditions, readings: Reading[]): 
       find(latestReadings, { sensorId })?.celsius ===
       find(conditions.latestReadings, { sensorId })?.celsius,
   );
-  return { latestReadings, sensorProblems };
+  return { ...conditions, latestReadings, sensorProblems };
 }

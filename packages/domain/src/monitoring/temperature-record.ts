@@ -57,6 +57,8 @@ export interface TemperatureRecord {
   series: SensorSeries[];
   /** Omitted if there is none. */
   excludedReadings?: ExcludedReadings;
+  /** When the goods changed vehicles within `range`. Omitted if the order was never transferred. */
+  transferTimes?: Instant[];
 }
 
 export function getRangeSeconds({ from, to }: TimeRange): number {

@@ -19,6 +19,7 @@ import { buildGapMarks, computeGapLanesHeight, type GapMarks } from './chart-gap
 import {
   buildStopMarks,
   buildTimeLabels,
+  buildTransferLabels,
   buildValueLabels,
   type ChartLabel,
   type ChartStop,
@@ -57,6 +58,7 @@ export interface ChartGeometry {
   /** Of one sensor's shade. The shades add up where gaps overlap. */
   gapOpacity: number;
   gridPath: string;
+  /** A vertical line at each stop and each transfer. */
   stopPath: string;
   outOfBandPath: string;
   lines: { sensorId: string; path: string }[];
@@ -109,7 +111,7 @@ export function buildChartGeometry(
   record: TemperatureRecord,
   { width, height, stops, language }: ChartOptions,
 ): ChartGeometry {
-  const { tempBand, range, series } = record;
+  const { tempBand, range, series, transferTimes = [] } = record;
   const frame = { ...MARGINS, right: width - MARGINS.right, bottom: height - MARGINS.bottom };
   const plot = { ...frame, bottom: frame.bottom - computeGapLanesHeight(series) };
   const fromMs = Date.parse(range.from);
@@ -122,6 +124,7 @@ export function buildChartGeometry(
   const gapMarks = buildGapMarks(series, plot, scaleX);
   const stopMarks = buildStopMarks(stops, range, scaleX);
   const numberedMarks = stops.length > 1 ? stopMarks : [];
+  const transferMarks = transferTimes.map((at) => ({ x: scaleX(Date.parse(at)) }));
 
   const toPoint = ({ timeMs, celsius }: Sample, sensorId: string): ChartPoint => ({
     sensorId,
@@ -145,7 +148,9 @@ export function buildChartGeometry(
     gridPath: valueTicks
       .map((celsius) => `M${plot.left},${scaleY(celsius)}H${plot.right}`)
       .join(''),
-    stopPath: stopMarks.map(({ x }) => `M${x},${plot.top - 4}V${plot.bottom}`).join(''),
+    stopPath: [...stopMarks, ...transferMarks]
+      .map(({ x }) => `M${x},${plot.top - 4}V${plot.bottom}`)
+      .join(''),
     outOfBandPath: points
       .filter(({ celsius }) => isOutOfBand(celsius, tempBand))
       .map((point) => buildCirclePath(point, OUT_OF_BAND_RADIUS))
@@ -158,6 +163,7 @@ export function buildChartGeometry(
       ...buildValueLabels(valueTicks, plot, scaleY),
       ...buildTimeLabels(timeTicks, frame, scaleX, language),
       ...gapMarks.flatMap(({ label }) => label ?? []),
+      ...buildTransferLabels(transferMarks, plot, language),
       ...numberedMarks.map(({ x, text }): ChartLabel => ({
         x,
         y: plot.top - 8,

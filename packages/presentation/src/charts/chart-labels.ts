@@ -8,10 +8,12 @@ import {
 import type { ScaleLinear } from 'd3-scale';
 
 import { formatClockTime, formatMonthDay } from '../formatter';
+import { RECORD_TERMS } from '../record-terms';
 import type { Box } from './box';
 
 export const CHART_FONT_SIZE = 11;
 const STOP_LABEL_WIDTH = 20;
+const TRANSFER_LABEL_WIDTH = 52;
 /** Keeps a day label, which is wider than a clock time, inside the chart's right margin. */
 const DAY_LABEL_INSET = 10;
 
@@ -85,4 +87,23 @@ export function buildStopMarks(
     else marks.push({ x, text: String(seq), firstSeq: seq });
   }
   return marks;
+}
+
+/** A label at the foot of each transfer's line, unless it would overlap the previous one. */
+export function buildTransferLabels(
+  marks: readonly { x: number }[],
+  plot: Box,
+  language: Language,
+): ChartLabel[] {
+  const text = RECORD_TERMS.transfer[language];
+  const labels: ChartLabel[] = [];
+
+  for (const mark of marks) {
+    const isNearAxis = mark.x - plot.left < TRANSFER_LABEL_WIDTH;
+    const x = isNearAxis ? mark.x + TRANSFER_LABEL_WIDTH / 2 : mark.x - 4;
+    if (x - (labels.at(-1)?.x ?? -Infinity) < 1.5 * TRANSFER_LABEL_WIDTH) continue;
+
+    labels.push({ text, x, y: plot.bottom - 5, anchor: isNearAxis ? 'middle' : 'end' });
+  }
+  return labels;
 }

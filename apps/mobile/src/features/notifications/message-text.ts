@@ -39,6 +39,8 @@ function useOrderMessageText(): (message: Message) => string {
     details: {
       adjustment,
       alert,
+      closure,
+      vehicle,
       overdue,
       deliveryException,
       mailing,
@@ -49,6 +51,11 @@ function useOrderMessageText(): (message: Message) => string {
     },
   }) => {
     if (alert) return describeAlert(alert);
+    if (vehicle) return t([`${type}Body`, 'unknownTypeBody'], vehicle);
+    if (closure) {
+      const amount = formatYuan(closure.chargeFen);
+      return t([`${closure.outcome}Closure`, 'closedBody'], { amount });
+    }
     if (statusNote) {
       const { cause, reason } = statusNote;
       return `${t([`${cause}Body`, 'unknownTypeBody'])}\n${t('statusReason', { reason })}`;

@@ -46,6 +46,26 @@ export const useMessageStrings = defineStrings({
     en: 'The weight and the price stay as they were.',
     zh: '重量和价格保持不变。',
   },
+  transferred: { en: 'Transferred to another truck', zh: '承运方已换车' },
+  transferredBody: {
+    en: 'Truck {{plate}} now has this order. The driver is {{driverName}}.',
+    zh: '本单改由 {{plate}} 承运，司机：{{driverName}}。',
+  },
+  driver_changed: { en: 'Driver details changed', zh: '司机信息已变更' },
+  driver_changedBody: {
+    en: '{{driverName}} drives {{plate}}. The order has the current phone number.',
+    zh: '{{plate}} 现由{{driverName}}驾驶，最新电话见运单。',
+  },
+  closed: { en: 'The platform closed this trip', zh: '平台已结束运输' },
+  closedBody: { en: 'The order is charged {{amount}}.', zh: '本单收费 {{amount}}。' },
+  deliveredClosure: {
+    en: 'We confirmed the unloading, which the carrier did not report. The order is charged {{amount}}.',
+    zh: '承运方未上报卸货，已由平台确认。本单收费 {{amount}}。',
+  },
+  lostClosure: {
+    en: 'Goods were lost. The order is charged {{amount}}. Open it to make a claim.',
+    zh: '货物丢失，本单收费 {{amount}}。请打开运单申请理赔。',
+  },
   temperature_alert: { en: 'Temperature alert', zh: '温度告警' },
   temperature_alertBody: { en: 'Check this shipment now.', zh: '请立即查看该运单。' },
   unloaded: { en: 'Trip ended', zh: '运输已结束' },

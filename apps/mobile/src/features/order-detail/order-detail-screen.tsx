@@ -10,6 +10,7 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
+import { ClosureBanner, TransferBanner } from '../assignments/trip-banners';
 import { BookAgainButton } from '../booking/book-again-button';
 import { OrderHelpButton } from '../help/help-links';
 import { InvoiceButton } from '../invoices/invoice-button';
@@ -41,9 +42,11 @@ function OrderSections({ order }: { order: Order }): ReactNode {
   return (
     <>
       {!hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
+      <ClosureBanner order={order} />
       {isMonitored && <OpenAlerts order={order} />}
       {hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
       <PickupBanners order={order} />
+      <TransferBanner order={order} />
       <StatusCard order={order} />
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}

@@ -17,7 +17,12 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
   const estimate = useArrivalEstimates(order).find(({ stopSeq }) => stopSeq === currentStop?.seq);
   // `statusText` names a stop only in transit.
   const isStopEvident = order.status === 'in_transit' || order.stops.length === 1;
-  const hasEndedWithException = order.status === 'unloaded' && Boolean(order.deliveryException);
+
+  function getHeading(): string {
+    if (order.closeOutcome === 'lost') return terms('lost');
+    if (order.status === 'unloaded' && order.deliveryException) return terms('deliveryException');
+    return terms([order.status, 'unknownStatus']);
+  }
 
   return (
     <HeroCard>
@@ -25,7 +30,7 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
         {formatRoute(listCityCodes(order))}
       </Caption>
       <Heading aria-live="polite" size="display" color="onBrand">
-        {terms(hasEndedWithException ? 'deliveryException' : [order.status, 'unknownStatus'])}
+        {getHeading()}
       </Heading>
       <Text color="onBrandMuted">{statusText}</Text>
       {estimate && isStopEvident && <ArrivalText isOnBrand estimate={estimate} />}

@@ -31,6 +31,8 @@ const useStrings = defineStrings({
     zh: '运费尚未支付，请先核对回单。',
   },
   settled: { en: 'The freight is settled.', zh: '运费已结清。' },
+  lostUnpaid: { en: 'The trip is closed. A charge is due.', zh: '运输已结束，尚有费用待支付。' },
+  lostSettled: { en: 'The trip is closed. Nothing is due.', zh: '运输已结束，没有待付费用。' },
   unknownStatus: { en: 'Update the app to see the details.', zh: '请更新应用后查看详情。' },
   cancelled: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
 });
@@ -58,6 +60,7 @@ export function useStatusText(order: Order, currentStop: Stop | undefined): stri
   }
 
   if (status === 'unloaded' && order.deliveryException) return t('checkReceipt');
+  if (order.closeOutcome === 'lost') return t(status === 'settled' ? 'lostSettled' : 'lostUnpaid');
   if (status === 'pending_match') return describeSearch();
   if (status === 'matched') {
     return t(matchNotice === 'no_show' ? 'no_show' : 'matched', { window: formatWindow(order) });

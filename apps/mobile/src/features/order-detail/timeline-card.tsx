@@ -8,6 +8,7 @@ import { useTerms } from '../../i18n/terms';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { AssignmentList } from '../assignments/assignment-list';
 import { LateStepsBanner } from '../temperature/late-steps-banner';
 import { Milestone } from './milestone';
 import { useOrderDetailStrings } from './strings';
@@ -25,6 +26,7 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
       <Column role="list">
         {statuses.map((status, index) => {
           const entry = order.timeline[index];
+          const isLoss = status === 'unloaded' && order.closeOutcome === 'lost';
           return (
             <Milestone
               key={status}
@@ -33,7 +35,7 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
             >
               <Row spread>
                 <Text bold={status === order.status} color={entry ? 'text' : 'neutral'}>
-                  {terms([status, 'unknownStatus'])}
+                  {terms([isLoss ? 'lost' : status, 'unknownStatus'])}
                 </Text>
                 {entry && <Caption>{formatDateTime(entry.at)}</Caption>}
               </Row>
@@ -41,6 +43,7 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
           );
         })}
       </Column>
+      <AssignmentList order={order} />
       <LateStepsBanner lateSteps={order.lateSteps} stopCount={order.stops.length} />
     </Card>
   );

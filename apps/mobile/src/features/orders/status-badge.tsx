@@ -15,15 +15,16 @@ const FINAL_STATUS_TONES: Partial<Record<OrderStatus, Tone>> = {
 export function StatusBadge({
   order,
 }: {
-  order: Pick<Order, 'status' | 'matchNotice' | 'pendingChangeKind'>;
+  order: Pick<Order, 'status' | 'matchNotice' | 'closeOutcome' | 'pendingChangeKind'>;
 }): ReactNode {
   const t = useOrderStrings();
   const terms = useTerms();
 
   if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
-  if (order.pendingChangeKind === 'weight' || order.matchNotice === 'no_show')
-    return <Badge tone="warning" label={t('noShow')} />;
-  if (order.matchNotice) return <Badge tone="warning" label={t('needsAction')} />;
+  if (order.closeOutcome === 'lost') return <Badge tone="danger" label={terms('lost')} />;
+  if (order.matchNotice === 'no_show') return <Badge tone="warning" label={t('noShow')} />;
+  if (order.matchNotice || order.pendingChangeKind === 'weight')
+    return <Badge tone="warning" label={t('needsAction')} />;
   return (
     <Badge
       tone={FINAL_STATUS_TONES[order.status] ?? 'primary'}

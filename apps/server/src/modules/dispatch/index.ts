@@ -14,7 +14,10 @@ export {
 } from './receipts/read-receipts';
 export type { ReceiptWithImage } from './receipts/tables';
 export { lockVehicleForChange } from './trips/changed-load';
+export { closeTrip } from './trips/close-trip';
 export { recordHandlingEvent, type StepReport } from './trips/handling-events';
 export { checkPickupTask, rescheduleAssignment } from './trips/no-shows';
+export { getStopPlate, listAssignments } from './trips/read-assignments';
 export { assertCarrierOwnsOrder, getTrip, listTrips, toTrip } from './trips/read-trips';
+export { recordTransfer } from './trips/record-transfer';
 export { isRepeatedUnassignment, unassignOrder, type Unassignment } from './trips/unassign-order';

@@ -11,6 +11,7 @@ export { eraseMonitoringData, erasePositionsTask } from './erase-account';
 export { findLatestPosition, getConditions, listRecentPositions } from './telemetry/conditions';
 export { createTelemetryFeature } from './telemetry/feature';
 export { registerSubscription } from './telemetry/live-telemetry';
+export { publishTransfer } from './telemetry/publish-transfer';
 export { getTelemetryResetTopic, resetTelemetry } from './telemetry/reset-telemetry';
 export { getExcursionHistory } from './temperature/excursion-history';
 export { temperatureFeature } from './temperature/feature';

@@ -2,7 +2,7 @@ import { getReceiptFileName } from '@coldchain/contract';
 
 import { runFileTask } from '../../file-tasks/run-file-task';
 import { getOrderRow, getStop } from '../../modules/booking';
-import { getReceiptWithImage } from '../../modules/dispatch';
+import { getReceiptWithImage, getStopPlate } from '../../modules/dispatch';
 import type { Context } from '../../platform/context';
 import type { FileReply } from '../../platform/http/routes';
 import type { ReceiptData } from './pdf/render-receipt';
@@ -15,7 +15,7 @@ export async function exportReceipt(
   const order = await getOrderRow(context, orderId);
   const content = await runFileTask('renderReceipt', {
     ...options,
-    order,
+    order: { ...order, plate: await getStopPlate(context, order, seq) },
     stop: getStop(order, seq),
     receipt: await getReceiptWithImage(context, orderId, seq),
     generatedAt: context.clock.now(),

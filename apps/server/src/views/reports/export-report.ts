@@ -3,7 +3,7 @@ import type { Language } from '@coldchain/domain';
 
 import { runFileTask } from '../../file-tasks/run-file-task';
 import { getOrderRow } from '../../modules/booking';
-import { listReceiptsWithImages } from '../../modules/dispatch';
+import { listAssignments, listReceiptsWithImages } from '../../modules/dispatch';
 import {
   getExcursionHistory,
   getTemperatureRecord,
@@ -22,6 +22,7 @@ export async function exportReport(
 
   const content = await runFileTask('renderReport', {
     order,
+    assignments: await listAssignments(context, order),
     record: await getTemperatureRecord(context, order),
     excursions: await getExcursionHistory(context, order),
     alerts: await listOrderAlerts(context, orderId),

@@ -56,6 +56,11 @@ const STRINGS = {
   vehicle: { en: 'Vehicle', zh: '车辆' },
   vehicleLength: { en: '{lengthM} m', zh: '{lengthM} 米' },
   driver: { en: 'Driver', zh: '司机' },
+  endReason: { en: 'How it ended', zh: '结束原因' },
+  closureDetail: {
+    en: 'Closed at {time}. Reason: {reason}',
+    zh: '处理时间：{time}。原因：{reason}',
+  },
   duration: { en: 'Duration', zh: '时长' },
   monitoredTime: { en: 'Monitored for', zh: '监测时长' },
   reference: { en: 'Reference', zh: '自定义单号' },

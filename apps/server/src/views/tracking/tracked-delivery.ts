@@ -2,12 +2,13 @@ import {
   arrivalFields,
   destinationFields,
   type Conditions,
+  type Stop,
   type TrackedDelivery,
 } from '@coldchain/contract';
-import { isOnBoard, type TemperatureRecord } from '@coldchain/domain';
+import { isOnBoard, type OrderStatus, type TemperatureRecord } from '@coldchain/domain';
 
 import { getOrderRow, getStop, type OrderRow } from '../../modules/booking';
-import { listReceipts } from '../../modules/dispatch';
+import { getStopPlate, listReceipts } from '../../modules/dispatch';
 import {
   getConditions,
   getTemperatureRecord,
@@ -33,12 +34,20 @@ async function getVisibleConditions(
   return { ...sensorConditions, position: isPositionVisible ? position : null };
 }
 
+/** A delivery whose goods were lost will not take place, like a cancelled one. */
+function getDeliveryStatus({ status, closeOutcome }: OrderRow, { unloadedAt }: Stop): OrderStatus {
+  if (unloadedAt) return 'unloaded';
+  return closeOutcome === 'lost' ? 'cancelled' : status;
+}
+
 export async function getTrackedDelivery(
   context: TrackingContext,
   estimateOrderArrivals: ArrivalEstimator,
 ): Promise<TrackedDelivery> {
   const order = await getOrderRow(context, context.orderId);
-  const { seq, address, arrivedAt, unloadedAt } = getStop(order, context.stopSeq);
+  const stop = getStop(order, context.stopSeq);
+  const { seq, address, arrivedAt, unloadedAt } = stop;
+  const status = getDeliveryStatus(order, stop);
 
   const [conditions, estimates, receipts] = await Promise.all([
     getVisibleConditions(context, order),
@@ -49,12 +58,12 @@ export async function getTrackedDelivery(
 
   return {
     orderNumber: order.number,
-    status: unloadedAt ? 'unloaded' : order.status,
+    status,
     destination: pickFields(address, destinationFields),
-    plate: order.status === 'cancelled' ? null : order.plate,
+    plate: status === 'cancelled' ? null : await getStopPlate(context, order, seq),
     lateSteps: order.lateSteps.filter(({ kind, stopSeq }) => kind === 'pickup' || stopSeq === seq),
     pickedUpAt: order.pickedUpAt,
-    arrivedAt,
+    arrivedAt: status === 'cancelled' ? null : arrivedAt,
     unloadedAt,
     arrival: estimate ? pickFields(estimate, arrivalFields) : null,
     tempBand: order.tempBand,
@@ -69,6 +78,6 @@ export async function getTrackedTemperature(context: TrackingContext): Promise<T
   return getTemperatureRecord(context, {
     ...order,
     lateSteps: order.lateSteps.filter(({ stopSeq }) => stopSeq === context.stopSeq),
-    unloadedAt: getStop(order, context.stopSeq).unloadedAt,
+    unloadedAt: getStop(order, context.stopSeq).unloadedAt ?? order.unloadedAt,
   });
 }

@@ -1,33 +1,16 @@
 import type { Trip } from '@coldchain/contract';
-import type { Instant } from '@coldchain/domain';
 
-import { chargeOrder } from '../../modules/billing';
-import { lockOrder, transitionOrder, updateOrder, type OrderRow } from '../../modules/booking';
+import { lockOrder } from '../../modules/booking';
 import {
   assertCarrierOwnsOrder,
   recordHandlingEvent,
   toTrip,
   type StepReport,
 } from '../../modules/dispatch';
-import { applyMonitoringEdge, startMonitoring } from '../../modules/monitoring';
+import { startMonitoring } from '../../modules/monitoring';
 import { sendMessage } from '../../modules/notifications';
 import { runInTransaction, type CarrierContext } from '../../platform/context';
-
-/** Fixes the final price. An order that costs nothing settles without a payment. */
-async function completeDelivery(
-  transaction: CarrierContext,
-  order: OrderRow,
-  unloadedAt: Instant,
-): Promise<OrderRow> {
-  const finalFen = order.quoteFen;
-
-  const unloadedOrder = await updateOrder(transaction, order, { finalFen });
-  await applyMonitoringEdge(transaction, order.id, unloadedAt);
-  await chargeOrder(transaction, order, finalFen);
-  await sendMessage(transaction, order, 'unloaded', { deliveryException: order.deliveryException });
-
-  return finalFen === 0 ? transitionOrder(transaction, unloadedOrder, 'settled') : unloadedOrder;
-}
+import { endTrip } from './end-trip';
 
 /** Idempotent, so a carrier can retry after a lost response. */
 export function recordTripStep(
@@ -45,6 +28,12 @@ export function recordTripStep(
     const { pickedUpAt, unloadedAt } = order;
     if (report.kind === 'pickup' && pickedUpAt)
       await startMonitoring(transaction, orderId, pickedUpAt);
-    return toTrip(unloadedAt ? await completeDelivery(transaction, order, unloadedAt) : order);
+    if (!unloadedAt) return toTrip(order);
+
+    const endedOrder = await endTrip(transaction, order);
+    await sendMessage(transaction, order, 'unloaded', {
+      deliveryException: order.deliveryException,
+    });
+    return toTrip(endedOrder);
   });
 }

@@ -1,5 +1,6 @@
 import type { Panel } from '../panel';
 import type { Simulation } from '../simulation';
+import { createBreakdownsPanel } from './breakdowns';
 import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
 import { createInvoicesPanel } from './invoices';
@@ -15,6 +16,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createSmsPanel(simulation),
     createClockPanel(simulation),
     createTripsPanel(simulation),
+    createBreakdownsPanel(simulation),
     createPickupsPanel(simulation),
     createReceiptsPanel(simulation),
     createPaymentsPanel(simulation),

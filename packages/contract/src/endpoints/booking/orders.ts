@@ -1,6 +1,7 @@
 import {
   CHANGE_KINDS,
   DELIVERY_EXCEPTIONS,
+  CLOSE_OUTCOMES,
   GOODS_CATEGORIES,
   HANDLING_KINDS,
   MATCH_NOTICES,
@@ -40,6 +41,10 @@ export const deliveryExceptionField = allowMissing(
 );
 export const pendingChangeKindField = allowMissing(allowNull(defineEnum(CHANGE_KINDS))).description(
   'A proposed `address` awaits the carrier, and a proposed `weight` the shipper',
+);
+export const closeOutcomeField = defineEnum(CLOSE_OUTCOMES);
+export const orderCloseOutcomeField = allowMissing(allowNull(closeOutcomeField)).description(
+  'Set if operations closed the trip. With `lost`, the status `unloaded` and `unloadedAt` mean only that the trip has ended.',
 );
 export const referenceField = allowNull(defineText(60));
 /** Stops are numbered from 1 in delivery order. */
@@ -144,6 +149,9 @@ export const orderFields = {
   invoiceId: allowNull(idField),
   timeline: defineList(defineObject({ status: orderStatusField, at: instantField })),
   lateSteps: lateStepsField,
+  closeOutcome: orderCloseOutcomeField,
+  closeReason: allowMissing(allowNull(stringField)),
+  closedAt: allowMissing(allowNull(instantField)),
   pickedUpAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),
   createdAt: instantField,

@@ -10,7 +10,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
-import { windowFields } from '../booking/orders';
+import { closeOutcomeField, windowFields } from '../booking/orders';
 import { stopSeqField } from '../booking/orders';
 import { alertSchema } from '../monitoring/alerts';
 
@@ -20,6 +20,8 @@ export const carrierEventFields = {
     'offer_created',
     'offer_closed',
     'order_cancelled',
+    'order_transferred',
+    'order_closed',
     'order_unassigned',
     'pickup_missed',
     'pickup_rescheduled',
@@ -41,6 +43,7 @@ export const carrierEventFields = {
     window: allowMissing(defineObject(windowFields)),
     changeId: allowMissing(idField),
     stopSeq: allowMissing(allowNull(stopSeqField)).description('Null for the pickup'),
+    closeOutcome: allowMissing(closeOutcomeField),
     alert: allowMissing(alertSchema),
   }),
 };

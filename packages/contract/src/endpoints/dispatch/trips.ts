@@ -18,6 +18,7 @@ import {
 } from '../../schema';
 import {
   goodsFields,
+  orderCloseOutcomeField,
   orderParamsSchema,
   orderStatusField,
   paperReceiptField,
@@ -43,6 +44,7 @@ export const tripFields = {
   id: idField.description('The order id'),
   number: stringField,
   status: orderStatusField,
+  closeOutcome: orderCloseOutcomeField,
   vehicleId: allowNull(idField),
   ...haulFields,
   receiptReturn: pricingFields.receiptReturn,

@@ -39,9 +39,14 @@ const readingSchema: Schema<Reading> = defineObject({
 export const positionSchema = defineObject({ at: instantField, ...pointFields });
 export type Position = Infer<typeof positionSchema>;
 
+const sourceVehicleField = allowMissing(idField).description(
+  'The vehicle that the device is fixed to. Omit it for a device that travels with the goods.',
+);
+
 /** The server checks rows with the JSON Schema form of these, which converts no value. */
 export const readingInputSchema = defineObject({
   orderId: idField,
+  vehicleId: sourceVehicleField,
   sensorId: sensorIdField,
   at: instantField,
   celsius: numberField.unsafe(),
@@ -50,6 +55,7 @@ export type ReadingInput = Infer<typeof readingInputSchema>;
 
 export const positionInputSchema = defineObject({
   orderId: idField,
+  vehicleId: sourceVehicleField,
   at: instantField,
   ...pointFields,
   datum: datumField,
@@ -65,6 +71,7 @@ const rejectionCodeField = defineEnum([
   'future_time',
   'stale_time',
   'trip_ended',
+  'other_vehicle',
   'too_many_sensors',
   'no_fix',
   'conflict',
@@ -88,6 +95,9 @@ export const conditionsFields = {
   sensorProblems: allowMissing(
     defineList(defineObject({ sensorId: sensorIdField, kind: defineEnum(SENSOR_PROBLEM_KINDS) })),
   ).description('Sensors that have no valid reading, or a suspect one. Omitted if none.'),
+  outgoingSensors: allowMissing(
+    defineList(defineObject({ sensorId: sensorIdField, leftAt: instantField })),
+  ).description('Sensors that may have stayed behind at the transfer `leftAt`. Omitted if none.'),
   position: allowNull(positionSchema),
 };
 const conditionsSchema = defineObject(conditionsFields);

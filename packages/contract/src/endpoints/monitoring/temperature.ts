@@ -53,6 +53,9 @@ export const temperatureRecordSchema: Schema<TemperatureRecord> = defineObject({
   tempBand: defineEnum(TEMP_BANDS),
   range: defineObject(timeRangeFields),
   series: defineList(sensorSeriesSchema),
+  transferTimes: allowMissing(defineList(instantField)).description(
+    'When the goods changed vehicles within `range`',
+  ),
   excludedReadings: allowMissing(
     defineObject({ ...timeRangeFields, outOfBandCount: countField, peakCelsius: numberField }),
   ).description('Out-of-band readings between the unloading and its late report. Omitted if none.'),

@@ -23,7 +23,12 @@ import {
 import { awardFields, claimStateField } from '../billing/claim-schemas';
 import { totalFenField } from '../billing/statements';
 import { couponTermsFields } from '../booking/coupons';
-import { deliveryExceptionField, matchNoticeField, statusNoteSchema } from '../booking/orders';
+import {
+  closeOutcomeField,
+  deliveryExceptionField,
+  matchNoticeField,
+  statusNoteSchema,
+} from '../booking/orders';
 import { mailingSchema } from '../dispatch/paper-receipts';
 import { receiptFindingsFields } from '../dispatch/receipts';
 import { alertSchema } from '../monitoring/alerts';
@@ -40,6 +45,9 @@ export const MESSAGE_TYPES = [
   'released',
   'rematched',
   'cancelled',
+  'transferred',
+  'driver_changed',
+  'closed',
   'temperature_alert',
   'unloaded',
   'delivery_exception',
@@ -76,6 +84,8 @@ const messageSchema = defineObject({
     receipt: allowMissing(defineObject(receiptFindingsFields)),
     deliveryException: deliveryExceptionField,
     mailing: allowMissing(mailingSchema),
+    vehicle: allowMissing(defineObject({ plate: stringField, driverName: stringField })),
+    closure: allowMissing(defineObject({ outcome: closeOutcomeField, chargeFen: fenField })),
     invoiceId: allowMissing(idField),
     coupon: allowMissing(defineObject(couponTermsFields)),
     suspensionReason: allowMissing(stringField),

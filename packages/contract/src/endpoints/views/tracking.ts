@@ -30,7 +30,9 @@ export const destinationFields = {
 
 const trackedDeliverySchema = defineObject({
   orderNumber: stringField,
-  status: orderStatusField.description('`unloaded` once this stop is unloaded; never `settled`'),
+  status: orderStatusField.description(
+    '`unloaded` once this stop is unloaded; `cancelled` also if its goods were lost; never `settled`',
+  ),
   destination: defineObject(destinationFields),
   plate: allowNull(stringField),
   lateSteps: lateStepsField,

@@ -12,7 +12,8 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 const TRANSITIONS: Record<OrderStatus, readonly OrderStatus[]> = {
   pending_match: ['matched', 'cancelled'],
   matched: ['picked_up', 'pending_match', 'cancelled'],
-  picked_up: ['in_transit'],
+  // Operations can close a trip whose departure was never reported.
+  picked_up: ['in_transit', 'unloaded'],
   in_transit: ['unloaded'],
   unloaded: ['settled'],
   settled: [],

@@ -7,9 +7,10 @@ function getPaperState({ paperMailedAt, paperReceivedAt }: OrderRow): PaperRecei
   return paperMailedAt ? 'mailed' : 'awaiting';
 }
 
-/** Null if `order` was booked without `receiptReturn`, or is cancelled. */
+/** Null if `order` was booked without `receiptReturn`, is cancelled, or was lost before any stop. */
 export function toPaperReceipt(order: OrderRow): PaperReceipt | null {
   if (!order.receiptReturn || order.status === 'cancelled') return null;
+  if (order.closeOutcome === 'lost' && !order.stops[0]?.arrivedAt) return null;
 
   return {
     state: getPaperState(order),

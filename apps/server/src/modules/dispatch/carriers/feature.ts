@@ -3,6 +3,7 @@ import { carrierDirectoryEndpoints, carrierEndpoints } from '@coldchain/contract
 import type { Context } from '../../../platform/context';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
+import { copyDriverToOpenOrders } from '../trips/copy-driver';
 import { createCarrierAuthenticator, createCarrierKey, revokeCarrierKey } from './api-keys';
 import { restoreVacanciesTask } from './carrier-activity';
 import { listCarriers, setCarrierSuspension } from './carrier-directory';
@@ -16,7 +17,11 @@ export function createCarriersFeature(serverContext: Context): Feature {
         db.insertInto('carriers').values(body).returning(['id', 'name']).executeTakeFirstOrThrow(),
       createCarrierKey: (context, { params }) => createCarrierKey(context, params.carrierId),
       revokeCarrierKey: (context, { params }) => revokeCarrierKey(context, params),
-      registerVehicle: (context, { body }) => registerVehicle(context, body),
+      async registerVehicle(context, { body }) {
+        const vehicle = await registerVehicle(context, body);
+        await copyDriverToOpenOrders(context, vehicle.id);
+        return vehicle;
+      },
       listVehicles: (context, { query }) => listVehicles(context, query),
       setVehicleAvailability: (context, { params, body }) =>
         setVehicleAvailability(context, params.vehicleId, body),

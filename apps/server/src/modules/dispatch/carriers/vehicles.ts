@@ -96,14 +96,22 @@ export async function listVehicles(
   );
 }
 
-/** The id of the vehicle that `vehicleId` was merged into, or else `vehicleId`. */
-async function resolveVehicleId({ db }: Context, vehicleId: string): Promise<string> {
-  const vehicle = await db
+/** The id of the carrier's vehicle that `vehicleId` was merged into, or else `vehicleId`. */
+export async function getOwnVehicleId(
+  { db, carrierId }: CarrierContext,
+  vehicleId: string,
+): Promise<string> {
+  const resolvedId = db
     .selectFrom('vehicles')
-    .select('mergedIntoId')
-    .where('id', '=', vehicleId)
-    .executeTakeFirst();
-  return vehicle?.mergedIntoId ?? vehicleId;
+    .select((eb) => eb.fn.coalesce('mergedIntoId', 'id').as('id'))
+    .where('id', '=', vehicleId);
+  const { id } = await db
+    .selectFrom('vehicles')
+    .select('id')
+    .where('id', '=', resolvedId)
+    .where('carrierId', '=', carrierId)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `Vehicle ${vehicleId} not found`));
+  return id;
 }
 
 export function setVehicleAvailability(
@@ -112,14 +120,13 @@ export function setVehicleAvailability(
   { available, location }: { available: boolean; location?: VehicleLocation },
 ): Promise<Vehicle> {
   return runInTransaction(context, async (transaction) => {
-    const { db, carrierId } = transaction;
-    const id = await resolveVehicleId(transaction, vehicleId);
-    const row = await db
+    const id = await getOwnVehicleId(transaction, vehicleId);
+    const row = await transaction.db
       .updateTable('vehicles')
       .set({ available, ...(location && toStoredPoint(location)) })
-      .where((eb) => eb.and({ id, carrierId }))
+      .where('id', '=', id)
       .returningAll()
-      .executeTakeFirstOrThrow(() => new ApiError('not_found', `Vehicle ${vehicleId} not found`));
+      .executeTakeFirstOrThrow();
     await updateVacancies(transaction, [id]);
     return toVehicle(row);
   });

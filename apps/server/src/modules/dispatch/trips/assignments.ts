@@ -1,33 +1,43 @@
 /**
- * An assignment gives an order to a vehicle, from the acceptance to the last unloading or the
- * cancellation. Each function here needs its `order` locked in `transaction`.
+ * An assignment gives an order to a vehicle from one time to another, and an order's assignments do
+ * not overlap. Each function here needs its `order` locked in `transaction`.
  */
 import { ApiError } from '@coldchain/contract';
-import { canShareVehicle } from '@coldchain/domain';
+import { canShareVehicle, type Instant } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
-import { transitionOrder, type OrderRow } from '../../booking';
+import { transitionOrder, type OrderChanges, type OrderRow } from '../../booking';
 import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
 import type { VehicleRow } from '../carriers/tables';
 import { lockVehicles } from '../matching/vacancies';
 
 type AssignmentRow = Row<'assignments'>;
 
-/** Returns the matched order, with its copy of the assignment. */
-export async function startAssignment(
+/** Returns the order's copy of the assignment. */
+export async function insertAssignment(
   transaction: Context,
   order: OrderRow,
   { id: vehicleId, carrierId, plate, driverName, driverPhone }: VehicleRow,
-): Promise<OrderRow> {
-  const startedAt = transaction.clock.now();
-  const vehicleFields = { vehicleId, carrierId, plate };
+  startedAt: Instant,
+): Promise<OrderChanges> {
+  const vehicleFields = { vehicleId, carrierId, plate, driverName };
 
   await transaction.db
     .insertInto('assignments')
     .values({ ...vehicleFields, accountId: order.accountId, orderId: order.id, startedAt })
     .execute();
-  const changes = { ...vehicleFields, driverName, driverPhone };
+  return { ...vehicleFields, driverPhone };
+}
+
+/** Returns the matched order. */
+export async function startAssignment(
+  transaction: Context,
+  order: OrderRow,
+  vehicle: VehicleRow,
+): Promise<OrderRow> {
+  const startedAt = transaction.clock.now();
+  const changes = await insertAssignment(transaction, order, vehicle, startedAt);
   return transitionOrder(transaction, order, 'matched', changes, startedAt);
 }
 
@@ -70,6 +80,21 @@ export async function assertVehicleCanLoad(
   }
 }
 
+/** Returns the ended assignment, or undefined if none was open. */
+export function endOpenAssignment(
+  transaction: Context,
+  order: OrderRow,
+  end: Partial<Pick<AssignmentRow, 'endedAt' | 'endReason' | 'endNote' | 'transferReportedAt'>>,
+): Promise<AssignmentRow | undefined> {
+  return transaction.db
+    .updateTable('assignments')
+    .set(end)
+    .where('orderId', '=', order.id)
+    .where('endedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+}
+
 /** Ends the open assignment, if any, at the time when `order` reached the status `endReason`. */
 export async function endAssignment(
   transaction: Context,
@@ -78,16 +103,10 @@ export async function endAssignment(
 ): Promise<void> {
   const endedAt = order.timeline.findLast(({ status }) => status === endReason)?.at;
 
-  const assignment = await transaction.db
-    .updateTable('assignments')
-    .set({ endedAt, endReason })
-    .where('orderId', '=', order.id)
-    .where('endedAt', 'is', null)
-    .returning('vehicleId')
-    .executeTakeFirst();
+  const assignment = await endOpenAssignment(transaction, order, { endedAt, endReason });
   if (assignment && endReason === 'cancelled') {
     await publishCarrierEvents(transaction, [
-      { type: 'order_cancelled', orderId: order.id, details: assignment },
+      { type: 'order_cancelled', orderId: order.id, details: { vehicleId: assignment.vehicleId } },
     ]);
   }
 }

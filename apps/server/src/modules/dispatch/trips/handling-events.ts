@@ -8,9 +8,12 @@ import {
 } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
+import type { Row } from '../../../platform/database/tables';
 import { getStop, transitionOrder, updateOrder, type OrderRow } from '../../booking';
 import { moveVehicle } from '../carriers/vehicles';
-import { assertVehicleCanLoad, endAssignment, getOpenAssignment } from './assignments';
+import { assertVehicleCanLoad, endAssignment } from './assignments';
+import { listTripAssignments } from './read-assignments';
+import { assertNotBefore, assertNotInFuture } from './step-times';
 
 export interface StepReport extends HandlingStep {
   /** When the step occurred. Defaults to now. */
@@ -40,10 +43,24 @@ function isRepeatedReport(events: HandlingEvent[], { kind, stopSeq, at }: StepRe
   );
 }
 
-function assertNotBefore(at: Instant | undefined, earliestAt: Instant, stepName: string): void {
-  if (at && at < earliestAt) {
-    throw new ApiError('invalid_request', `at (${at}) is before the ${stepName} (${earliestAt})`);
-  }
+/** Returns the order's `lateSteps`, with `event` if it is one. */
+export function appendLateStep({ lateSteps }: OrderRow, event: HandlingEvent): HandlingEvent[] {
+  return isReportedLate(event) ? [...lateSteps, event] : lateSteps;
+}
+
+/** A step that is reported after a transfer can have occurred before it, unless it ends the trip. */
+async function getStepAssignment(
+  transaction: Context,
+  updatedOrder: OrderRow,
+  at: Instant | undefined,
+): Promise<Row<'assignments'>> {
+  const assignments = await listTripAssignments(transaction, updatedOrder);
+  assertNotBefore(at, assignments[0]?.startedAt, 'acceptance');
+  if (updatedOrder.unloadedAt) assertNotBefore(at, assignments.at(-1)?.startedAt, 'transfer');
+
+  const assignment = assignments.findLast(({ startedAt }) => !at || startedAt <= at);
+  if (!assignment) throw new Error(`Order ${updatedOrder.id} has no open assignment`);
+  return assignment;
 }
 
 /** Stops are served in sequence, and only while the order is in transit. */
@@ -71,7 +88,7 @@ function copyEventToOrder(
   event: HandlingEvent,
 ): Promise<OrderRow> {
   const { kind, stopSeq, occurredAt: at } = event;
-  const lateSteps = isReportedLate(event) ? [...order.lateSteps, event] : order.lateSteps;
+  const lateSteps = appendLateStep(order, event);
 
   if (stopSeq === null) {
     return kind === 'pickup'
@@ -99,16 +116,13 @@ export async function recordHandlingEvent(
 
   const { kind, stopSeq, at } = report;
   const recordedAt = transaction.clock.now();
-  if (at && at > recordedAt) {
-    throw new ApiError('invalid_request', `at (${at}) is after the server's time (${recordedAt})`);
-  }
+  assertNotInFuture(at, recordedAt);
 
   const event = { kind, stopSeq, occurredAt: at ?? recordedAt, recordedAt };
   const updatedOrder = await copyEventToOrder(transaction, order, event);
-  const assignment = await getOpenAssignment(transaction, order);
   const previousEvent = events.at(-1);
   if (previousEvent) assertNotBefore(at, previousEvent.occurredAt, previousEvent.kind);
-  else assertNotBefore(at, assignment.startedAt, 'acceptance');
+  const assignment = await getStepAssignment(transaction, updatedOrder, at);
 
   // A pickup with `at` can arrive before the unloading that preceded it, and must be monitored.
   if (kind === 'pickup' && !at) await assertVehicleCanLoad(transaction, order, assignment);

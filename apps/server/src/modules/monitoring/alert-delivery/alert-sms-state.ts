@@ -36,7 +36,7 @@ function selectOpenAlerts(context: Context, phone: string): AlertQuery {
 function listSilences(alerts: AlertQuery): Promise<SilenceAlert[]> {
   return alerts
     .innerJoin('orders', 'orders.id', 'alerts.orderId')
-    .select(['alerts.id', 'since', 'orderId', 'pickedUpAt', 'unloadedAt'])
+    .select(['alerts.id', 'since', 'orderId', 'pickedUpAt', 'unloadedAt', 'transferredAt'])
     .where('kind', '=', 'silence')
     .$narrowType<{ pickedUpAt: NotNull }>()
     .execute();

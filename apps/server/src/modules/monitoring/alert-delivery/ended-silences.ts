@@ -12,6 +12,7 @@ export interface SilenceAlert {
   orderId: string;
   pickedUpAt: Instant;
   unloadedAt: Instant | null;
+  transferredAt: Instant | null;
 }
 
 export async function listEndedSilenceIds(

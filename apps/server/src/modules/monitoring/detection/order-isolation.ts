@@ -19,6 +19,7 @@ const ORDER_COLUMNS = [
   'tempBand',
   'pickedUpAt',
   'unloadedAt',
+  'transferredAt',
 ] as const;
 
 /** The order's lock guards its runs and alerts, and keeps its monitoring window from changing. */

@@ -11,6 +11,7 @@ import { Ajv2020, type ValidateFunction } from 'ajv/dist/2020';
 import get from 'lodash/get';
 
 import type { CachedOrder, OrderLookup } from './ingest-cache';
+import { isOutsideVehiclePeriods } from './vehicle-periods';
 
 /** Bounds the partitions that a device with a reset clock can create. */
 const MAX_AGE_BEFORE_ORDER = 7 * DAY;
@@ -21,6 +22,7 @@ const ajv = new Ajv2020();
 
 export interface TelemetryInput {
   orderId: string;
+  vehicleId?: string;
   at: string;
 }
 
@@ -53,10 +55,18 @@ export function rejectRow({ request, index }: AdmittedRow<unknown>, code: Reject
   request.rejected.push({ index, code });
 }
 
-function findTimeProblem(timeMs: number, order: CachedOrder, nowMs: number): RejectionCode | null {
+function findTimeProblem(
+  timeMs: number,
+  vehicleId: string | undefined,
+  order: CachedOrder,
+  nowMs: number,
+): RejectionCode | null {
   if (Number.isNaN(timeMs)) return 'invalid_time';
   if (timeMs > nowMs + MAX_CLOCK_SKEW) return 'future_time';
   if (timeMs > order.endedAtMs + MAX_AGE_AFTER_TRIP) return 'trip_ended';
+  if (vehicleId && isOutsideVehiclePeriods(order.vehiclePeriods ?? [], vehicleId, timeMs)) {
+    return 'other_vehicle';
+  }
   return timeMs < order.createdAtMs - MAX_AGE_BEFORE_ORDER ? 'stale_time' : null;
 }
 
@@ -92,7 +102,7 @@ export async function admitRows<Input extends TelemetryInput>(
     }
 
     const timeMs = input ? parseTimestamp(input.at) : Number.NaN;
-    const code = findTimeProblem(timeMs, order, nowMs);
+    const code = findTimeProblem(timeMs, input?.vehicleId, order, nowMs);
     if (input && code) request.rejected.push({ index, code });
 
     if (input && !code) admittedRows.push({ input, order, timeMs, request, index });

@@ -3,6 +3,7 @@ import {
   findLatestPlausiblePosition,
   isSuspectPlateau,
   POSITION_HISTORY_LENGTH,
+  selectCurrentVehiclePositions,
   type SensorConditions,
 } from '@coldchain/domain';
 import map from 'lodash/map';
@@ -16,7 +17,7 @@ import { listRecordSensors, type RecordSensor } from './record-sensors';
 export async function listRecentPositions({ db }: Context, order: OrderRow): Promise<Position[]> {
   if (order.status === 'pending_match' || order.status === 'cancelled') return [];
 
-  return db
+  const positions = await db
     .selectFrom('positions')
     .select(['at', 'lat', 'lng'])
     .where('orderSeq', '=', order.seq)
@@ -25,6 +26,7 @@ export async function listRecentPositions({ db }: Context, order: OrderRow): Pro
     .orderBy('at', 'desc')
     .limit(POSITION_HISTORY_LENGTH)
     .execute();
+  return selectCurrentVehiclePositions(positions, order);
 }
 
 export async function findLatestPosition(
@@ -63,18 +65,24 @@ async function listSuspectSensorIds(
 async function getSensorConditions(context: Context, order: OrderRow): Promise<SensorConditions> {
   const sensors = await listRecordSensors(context, [order]);
   const suspectSensorIds = await listSuspectSensorIds(context, order, sensors);
-  const conditions: Required<SensorConditions> = { latestReadings: [], sensorProblems: [] };
+  const { latestReadings, sensorProblems, outgoingSensors }: Required<SensorConditions> = {
+    latestReadings: [],
+    sensorProblems: [],
+    outgoingSensors: [],
+  };
 
-  for (const { sensorId, lastAt: at, lastCelsius: celsius } of sensors) {
-    if (celsius === null) conditions.sensorProblems.push({ sensorId, kind: 'no_reading' });
-    else conditions.latestReadings.push({ sensorId, at, celsius });
+  for (const { sensorId, lastAt: at, lastCelsius: celsius, leftAt } of sensors) {
+    if (celsius === null) sensorProblems.push({ sensorId, kind: 'no_reading' });
+    else latestReadings.push({ sensorId, at, celsius });
+    if (leftAt) outgoingSensors.push({ sensorId, leftAt });
   }
-  for (const sensorId of suspectSensorIds) {
-    conditions.sensorProblems.push({ sensorId, kind: 'suspect_probe' });
-  }
-  return conditions.sensorProblems.length > 0
-    ? conditions
-    : { latestReadings: conditions.latestReadings };
+  for (const sensorId of suspectSensorIds) sensorProblems.push({ sensorId, kind: 'suspect_probe' });
+
+  return {
+    latestReadings,
+    ...(sensorProblems.length > 0 && { sensorProblems }),
+    ...(outgoingSensors.length > 0 && { outgoingSensors }),
+  };
 }
 
 export async function getConditions(context: Context, orderId: string): Promise<Conditions> {

@@ -7,6 +7,7 @@ import type { Context } from '../../../platform/context';
 import { toUuidBytes } from '../../../platform/database/binary-arrays';
 import { isAnyOf } from '../../../platform/database/rows';
 import { ORDER_STATUS_TOPIC } from '../../booking';
+import { loadVehiclePeriods, type VehiclePeriod } from './vehicle-periods';
 
 const MAX_CACHED_ORDERS = 100_000;
 
@@ -23,6 +24,8 @@ export interface CachedOrder {
   pickedUpAtMs: number;
   /** The time of the last unloading or the cancellation. Infinity until then. */
   endedAtMs: number;
+  /** Omitted unless the order was transferred. */
+  vehiclePeriods?: VehiclePeriod[];
   keysBySensorId: Map<string, number>;
 }
 
@@ -31,14 +34,18 @@ export type OrderLookup = (
   orderIds: (string | undefined)[],
 ) => Promise<(CachedOrder | undefined)[]>;
 
-async function loadOrders({ db }: Context, orderIds: string[]): Promise<CachedOrder[]> {
-  const rows = await db
+async function loadOrders(context: Context, orderIds: string[]): Promise<CachedOrder[]> {
+  const rows = await context.db
     .selectFrom('orders')
     .select(['id', 'seq', 'accountId', 'carrierId', 'tempBand', 'status'])
-    .select(['createdAt', 'updatedAt', 'pickedUpAt', 'unloadedAt'])
+    .select(['createdAt', 'updatedAt', 'pickedUpAt', 'unloadedAt', 'transferredAt'])
     .where(isAnyOf('id', orderIds))
     .where('carrierId', 'is not', null)
     .execute();
+  const periodsByOrderId = await loadVehiclePeriods(
+    context,
+    rows.filter(({ transferredAt }) => transferredAt).map(({ id }) => id),
+  );
 
   return rows.map((row) => {
     const { id, seq, carrierId, tempBand, status, pickedUpAt } = row;
@@ -53,12 +60,13 @@ async function loadOrders({ db }: Context, orderIds: string[]): Promise<CachedOr
       createdAtMs: Date.parse(row.createdAt),
       pickedUpAtMs: pickedUpAt ? Date.parse(pickedUpAt) : Infinity,
       endedAtMs: endedAt ? Date.parse(endedAt) : Infinity,
+      vehiclePeriods: periodsByOrderId[id],
       keysBySensorId: new Map(),
     };
   });
 }
 
-/** A change of status evicts an order in every process. Nothing is cached while that could be missed. */
+/** A change of status or vehicle evicts an order in every process. Nothing is cached while that could be missed. */
 export function createOrderLookup(context: Context): OrderLookup {
   const { bus } = context;
   const cachedOrders = new Map<string, CachedOrder>();

@@ -3,11 +3,8 @@ import map from 'lodash/map';
 import max from 'lodash/max';
 
 import type { Context } from '../../../platform/context';
-import {
-  listRecordSensors,
-  type MonitoredOrder,
-  type RecordSensor,
-} from '../telemetry/record-sensors';
+import type { MonitoredOrder } from '../telemetry/monitored-order';
+import { listRecordSensors, type RecordSensor } from '../telemetry/record-sensors';
 
 export interface MonitoredSensors {
   /** Sorted by `sensorId`. Empty before pickup. */

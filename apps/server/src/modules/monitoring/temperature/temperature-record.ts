@@ -3,7 +3,9 @@ import {
   buildSensorSeries,
   clampRange,
   computeBucketMs,
+  isInRange,
   isSuspectPlateau,
+  type Instant,
   type SensorSeries,
   type TempBand,
   type TemperatureRecord,
@@ -14,19 +16,20 @@ import chunk from 'lodash/chunk';
 
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
+import { listAssignments } from '../../dispatch';
 import { findPlateaus } from '../telemetry/find-plateaus';
 import { IS_VALID_READING } from '../telemetry/reading-predicates';
 import type { RecordSensor } from '../telemetry/record-sensors';
 import { findExcludedReadings } from './excluded-readings';
-import { getMonitoredSensors } from './monitored-sensors';
+import { listExcusedPeriods } from './excused-periods';
+import { getMonitoredSensors, type MonitoredSensors } from './monitored-sensors';
 import { loadReadingSlices } from './reading-slices';
 
 /** Limits the database connections that one request holds. */
 const MAX_CONCURRENT_SENSORS = 3;
 
-interface SeriesOptions {
+interface SeriesOptions extends MonitoredSensors {
   tempBand: TempBand;
-  monitoringWindow: TimeRange;
   range: TimeRange;
   bucketMs: number;
 }
@@ -84,11 +87,24 @@ async function loadSensorSeries(
   const outOfBandSeconds = await sumOutOfBandSeconds(context, sensorKey, range);
   const plateaus = await findPlateaus(context, [{ sensor, from: monitoringWindow.from }]);
   const suspectPeriods = plateaus.filter((plateau) => isSuspectPlateau(plateau, tempBand));
+  const excusedPeriods = await listExcusedPeriods(context, sensor, options);
 
   return buildSensorSeries(
-    { ...slices, sensorId, outerRange, outOfBandSeconds, suspectPeriods },
+    { ...slices, sensorId, outerRange, outOfBandSeconds, suspectPeriods, excusedPeriods },
     range,
     bucketMs,
+  );
+}
+
+async function listTransferTimes(
+  context: Context,
+  order: OrderRow,
+  range: TimeRange,
+): Promise<Instant[] | undefined> {
+  if (order.transferredAt === null) return undefined;
+
+  return (await listAssignments(context, order)).flatMap(({ endReason, endedAt }) =>
+    endReason === 'transferred' && endedAt && isInRange(endedAt, range) ? [endedAt] : [],
   );
 }
 
@@ -110,11 +126,17 @@ export async function getTemperatureRecord(
   const range = clampRange(query, monitoringWindow);
   const bucketMs = computeBucketMs(range, selectedSensors.length);
   const loadSeries = (sensor: RecordSensor): Promise<SensorSeries> =>
-    loadSensorSeries(context, sensor, { tempBand, monitoringWindow, range, bucketMs });
+    loadSensorSeries(context, sensor, { tempBand, sensors, monitoringWindow, range, bucketMs });
 
   const series: SensorSeries[] = [];
   for (const batch of chunk(selectedSensors, MAX_CONCURRENT_SENSORS)) {
     series.push(...(await Promise.all(batch.map(loadSeries))));
   }
-  return { tempBand, range, series, excludedReadings: await findExcludedReadings(context, order) };
+  return {
+    tempBand,
+    range,
+    series,
+    excludedReadings: await findExcludedReadings(context, order),
+    transferTimes: await listTransferTimes(context, order, range),
+  };
 }

@@ -2,6 +2,7 @@ import { createFormatter } from '@coldchain/presentation';
 
 import { createTranslator } from '../strings';
 import { drawExcursions, drawOtherAlerts } from './alert-sections';
+import { drawAssignments, drawClosure } from './assignment-sections';
 import { drawChart } from './chart-section';
 import { CONTENT_WIDTH, drawHeading, drawParagraph, setTextStyle, type Pdf } from './document';
 import { drawDeliveryExceptions, drawReceipts } from './receipts-section';
@@ -18,10 +19,12 @@ function drawDefinitions(pdf: Pdf, { t }: Report): void {
 }
 
 const SECTIONS: ((pdf: Pdf, report: Report) => void)[] = [
+  drawClosure,
   drawDeliveryExceptions,
   drawVerdict,
   drawLateSteps,
   drawShipment,
+  drawAssignments,
   drawRoute,
   drawChart,
   drawStatistics,

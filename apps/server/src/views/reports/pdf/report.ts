@@ -1,4 +1,4 @@
-import type { AlertRecord, ExcursionHistory } from '@coldchain/contract';
+import type { AlertRecord, Assignment, ExcursionHistory } from '@coldchain/contract';
 import {
   formatChinaTime,
   type Instant,
@@ -14,6 +14,7 @@ import type { Translate } from '../strings';
 /** Plain data, because it is copied to the subprocess. */
 export interface ReportData {
   order: OrderRow;
+  assignments: Assignment[];
   record: TemperatureRecord;
   excursions: ExcursionHistory;
   alerts: AlertRecord[];

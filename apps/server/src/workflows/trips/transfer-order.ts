@@ -1,0 +1,22 @@
+import type { TransferRequest } from '@coldchain/contract';
+
+import { lockOrder, type OrderRow } from '../../modules/booking';
+import { assertCarrierOwnsOrder, recordTransfer } from '../../modules/dispatch';
+import { publishTransfer } from '../../modules/monitoring';
+import { runInTransaction, type CarrierContext } from '../../platform/context';
+
+/** Idempotent, so a carrier can retry after a lost response. */
+export function transferOrder(
+  context: CarrierContext,
+  orderId: string,
+  request: TransferRequest,
+): Promise<OrderRow> {
+  return runInTransaction(context, async (transaction) => {
+    const lockedOrder = await lockOrder(transaction, orderId);
+    assertCarrierOwnsOrder(transaction, lockedOrder);
+
+    const order = await recordTransfer(transaction, lockedOrder, request);
+    if (order) await publishTransfer(transaction, orderId);
+    return order ?? lockedOrder;
+  });
+}

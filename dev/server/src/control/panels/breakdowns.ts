@@ -1,0 +1,107 @@
+import type { ApiClient, Trip, Vehicle, VehicleRequest } from '@coldchain/contract';
+import { addMs, CLOSE_OUTCOMES, isOnBoard, SECOND, type CloseOutcome } from '@coldchain/domain';
+import omit from 'lodash/omit';
+import random from 'lodash/random';
+
+import type { Panel, PanelRow } from '../panel';
+import type { Simulation } from '../simulation';
+
+const RESCUE_DELAY = 15 * SECOND;
+const TRANSFER_REASON = '冷机故障。The refrigeration unit failed.';
+const CLOSE_REASONS: Record<CloseOutcome, string> = {
+  delivered: '收货人确认已收货。The consignee confirmed the delivery.',
+  lost: '车辆发生事故，货物全损。The load was destroyed in an accident.',
+};
+
+async function findVehicle(api: ApiClient, trip: Trip, cursor?: number): Promise<Vehicle> {
+  const { items, nextCursor } = await api.listVehicles({ query: { limit: 100, cursor } });
+  const vehicle = items.find(({ id }) => id === trip.vehicleId);
+  if (vehicle) return vehicle;
+  if (nextCursor === null) throw new Error(`Vehicle ${trip.vehicleId} is not in the fleet`);
+  return findVehicle(api, trip, nextCursor);
+}
+
+/** Registers the order's vehicle again, with a new driver and with `overrides`. */
+async function registerWithNewDriver(
+  api: ApiClient,
+  orderId: string,
+  overrides: Partial<VehicleRequest> = {},
+): Promise<Vehicle> {
+  const { lat, lng, ...vehicle } = await findVehicle(
+    api,
+    await api.getTrip({ params: { orderId } }),
+  );
+  const serial = random(10_000, 99_999);
+
+  return api.registerVehicle({
+    body: {
+      ...omit(vehicle, 'id'),
+      driverName: `模拟司机 ${serial}`,
+      driverPhone: `100000${serial}`,
+      location: { lat, lng, datum: 'bd09' },
+      ...overrides,
+    },
+  });
+}
+
+function buildTripRow({ id: orderId, number, status }: Trip): PanelRow {
+  const closeButtons = CLOSE_OUTCOMES.map((outcome) => ({
+    label: `Close as ${outcome}`,
+    action: 'close-order',
+    body: { orderId, outcome },
+  }));
+
+  return {
+    text: number,
+    buttons: [
+      { label: 'Break down', action: 'break-down', body: { orderId } },
+      { label: 'Change driver', action: 'change-driver', body: { orderId } },
+      ...(isOnBoard(status) ? closeButtons : []),
+    ],
+  };
+}
+
+export function createBreakdownsPanel(simulation: Simulation): Panel {
+  const { stack, fleet, carrierApi, operationsApi } = simulation;
+
+  async function transferToSpareVehicle(orderId: string): Promise<void> {
+    const serial = random(10_000, 99_999);
+    const { id: vehicleId } = await registerWithNewDriver(carrierApi, orderId, {
+      plate: `试S${serial}`,
+      available: false,
+    });
+    const body = { vehicleId, reason: TRANSFER_REASON };
+
+    // Cleared first, so that a refused transfer is not retried every tick.
+    await fleet.updateControls(orderId, { rescueAt: null, isHeld: false });
+    await carrierApi.transferOrder({ params: { orderId }, body });
+    await fleet.updateControls(orderId, { isWarm: false, sensorPrefix: `S${serial}-` });
+  }
+
+  return {
+    title: 'Breakdowns',
+    hint: 'A truck that breaks down stops and warms up. Its carrier transfers the load to a spare truck 15 seconds later; skip 11 minutes before that for an alert.',
+    listRows: () => fleet.getState().trips.map(buildTripRow),
+    actions: {
+      'break-down': ({ orderId }: { orderId: string }) =>
+        fleet.updateControls(orderId, {
+          isHeld: true,
+          isWarm: true,
+          rescueAt: addMs(stack.clock.now(), RESCUE_DELAY),
+        }),
+      'change-driver': ({ orderId }: { orderId: string }) =>
+        registerWithNewDriver(carrierApi, orderId),
+      'close-order': ({ orderId, outcome }: { orderId: string; outcome: CloseOutcome }) =>
+        operationsApi.closeOrder({
+          params: { orderId },
+          body: { outcome, reason: CLOSE_REASONS[outcome] },
+        }),
+    },
+    async runTick() {
+      for (const { id, controls } of fleet.getState().trips) {
+        const isRescueDue = controls.rescueAt && controls.rescueAt <= stack.clock.now();
+        if (isRescueDue) await transferToSpareVehicle(id);
+      }
+    },
+  };
+}
