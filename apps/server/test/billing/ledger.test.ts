@@ -16,6 +16,7 @@ import { describe, expect } from 'vitest';
 
 import { expectErrorCode } from '../support/fixtures';
 import { confirmPayment, paymentTest } from '../support/payments';
+import { listMessagesOfType } from '../support/pickups';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const test = paymentTest.extend({
@@ -24,11 +25,6 @@ const test = paymentTest.extend({
   params: ({ shipment }, use) => use(shipment.params),
   finalFen: ({ shipment }, use) => use(shipment.order.finalFen),
 });
-
-async function listAdjustmentMessages(api) {
-  const messages = await api.listMessagesAfter({ query: { afterSeq: 0 } });
-  return messages.filter(({ type }) => type === 'price_adjusted');
-}
 
 describe('an adjustment of an unpaid order', () => {
   test('changes the amount due in the ledger, the order and the list', async ({
@@ -47,7 +43,7 @@ describe('an adjustment of an unpaid order', () => {
 
   test('sends one message with its reason, also if repeated', async ({
     operations,
-    api,
+    shipment,
     params,
     finalFen,
   }) => {
@@ -56,7 +52,9 @@ describe('an adjustment of an unpaid order', () => {
     await Promise.all(times(3, () => adjustOrder(operations, change)));
 
     const adjustment = { amountFen: 500, reason: ADJUSTMENT_REASON, chargedFen: finalFen + 500 };
-    expect(await listAdjustmentMessages(api)).toMatchObject([{ details: { adjustment } }]);
+    expect(await listMessagesOfType(shipment, 'price_adjusted')).toMatchObject([
+      { details: { adjustment } },
+    ]);
   });
 
   test('cannot reuse a requestId with another amount', async ({ operations, params }) => {

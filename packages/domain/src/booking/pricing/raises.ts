@@ -1,6 +1,8 @@
 import { multiplyToFen, type Fen } from '../../common/money';
 import { sumPriceLines, type PriceLine } from './quote';
 
+export const OFFERED_LINE_KINDS: PriceLine['kind'][] = ['freight', 'raise'];
+
 const SUGGESTED_PERCENTS = [5, 10, 20];
 
 /** One raise is at most the freight line. */
@@ -18,8 +20,6 @@ export function listSuggestedRaises(
 }
 
 /** What carriers are offered: the freight and its raises, without extras or the coupon. */
-export const OFFERED_LINE_KINDS: PriceLine['kind'][] = ['freight', 'raise'];
-
 export function computeOfferedFen(lines: readonly PriceLine[]): Fen {
   return sumPriceLines(lines.filter(({ kind }) => OFFERED_LINE_KINDS.includes(kind)));
 }

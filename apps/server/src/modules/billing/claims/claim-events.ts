@@ -4,6 +4,7 @@ import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { lockOrder, publishOrderChange, type OrderRow } from '../../booking';
+import { schedulePaymentReminder } from '../overdue/send-reminder';
 import { attachPhotos } from './claim-photos';
 import { getClaim, getClaimRow, type ClaimRow } from './read-claims';
 
@@ -42,6 +43,8 @@ export async function recordClaimEvent(
     .insertInto('claimEvents')
     .values({ ...event, accountId, claimId, at: transaction.clock.now() })
     .execute();
+  // An open claim suspends the order's reminders.
+  await schedulePaymentReminder(transaction, accountId);
   await publishOrderChange(transaction, { id: orderId, accountId });
 }
 

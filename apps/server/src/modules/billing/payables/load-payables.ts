@@ -37,6 +37,7 @@ function selectTrips(
     .selectFrom('orders')
     .where('chargedAt', '>=', parseChinaDate(fromDate))
     .where('chargedAt', '<', addMs(parseChinaDate(toDate), DAY))
+    .where('closeOutcome', 'is distinct from', 'lost')
     .where((eb) => eb.and({ carrierId }));
 }
 
