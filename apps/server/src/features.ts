@@ -42,6 +42,7 @@ import type { Context } from './platform/context';
 import type { Feature } from './platform/feature';
 import { createMaintenanceFeature } from './platform/jobs/maintenance-feature';
 import { auditLogFeature } from './views/audit-log/feature';
+import { operationsOrdersFeature } from './views/operations-orders/feature';
 import { orderListFeature } from './views/order-list/feature';
 import { exportReport } from './views/reports/export-report';
 import { reportsFeature } from './views/reports/feature';
@@ -114,6 +115,7 @@ export function createFeatures(context: Context): Feature[] {
     ],
     views: [
       auditLogFeature,
+      operationsOrdersFeature,
       orderListFeature,
       reportsFeature,
       createTrackingFeature(context, estimateOrderArrivals),

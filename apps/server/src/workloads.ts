@@ -5,6 +5,7 @@ import type { EndpointsByWorkload } from './platform/http/workload-scheduler';
 /** The endpoints whose cost grows with a user's data. Their requests wait in a queue. */
 export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
   query: [
+    ENDPOINTS.countQueuedOrders,
     ENDPOINTS.getCarrierPayables,
     ENDPOINTS.getClaimPhoto,
     ENDPOINTS.getClaimPhotoForOperations,
@@ -20,14 +21,14 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
     ENDPOINTS.getTemperatureRecord,
     ENDPOINTS.getTrackedReceiptImage,
     ENDPOINTS.getTrackedTemperature,
-    ENDPOINTS.grantCoupons,
-    ENDPOINTS.listAccounts,
     ENDPOINTS.listAuditEntries,
     ENDPOINTS.listCarriers,
     ENDPOINTS.listInvoiceableMonths,
     ENDPOINTS.listInvoiceableOrders,
     ENDPOINTS.listInvoiceOrders,
     ENDPOINTS.listInvoiceOrdersForOperations,
+    ENDPOINTS.listOrdersForOperations,
+    ENDPOINTS.listShippers,
   ],
   file: [
     ENDPOINTS.getCarrierPayablesWorkbook,

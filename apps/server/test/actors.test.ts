@@ -1,5 +1,6 @@
 import { ENDPOINTS } from '@coldchain/contract';
 import {
+  callAdministrationEndpoints,
   callPaperReceiptEndpoints,
   createOperationsClient,
   createScratchStack,
@@ -97,6 +98,7 @@ async function callOperationsEndpoints(stack) {
 async function callEveryEndpoint(stack, entriesByEndpoint) {
   await callSessionEndpoints(stack);
   await callOperationsEndpoints(stack);
+  await callAdministrationEndpoints(stack, await createSettledShipment(stack));
   await callPaperReceiptEndpoints(stack, await signInShipper(stack));
   const { tokens, buildValidInput } = await createRequestSamples(stack);
 

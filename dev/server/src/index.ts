@@ -5,6 +5,7 @@ export * from './databases';
 export * from './dev-server';
 export * from './ledger-scenarios';
 export * from './map-page';
+export * from './operations-scenarios';
 export * from './paper-receipt-calls';
 export * from './paperwork-scenarios';
 export * from './pickup-scenarios';

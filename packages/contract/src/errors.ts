@@ -59,8 +59,6 @@ export interface ErrorDetails {
   maxDeclaredValueFen?: Fen;
   /** With `limit_reached`, if a booking exceeds the limit on open orders. */
   maxOpenOrders?: number;
-  /** With `account_suspended`. */
-  suspensionReason?: string;
   /** With `invalid_request`, if a path parameter such as `orderId` is malformed. */
   isPathInvalid?: boolean;
 }

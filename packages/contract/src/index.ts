@@ -34,6 +34,7 @@ export * from './endpoints/notifications/alert-settings';
 export * from './endpoints/notifications/messages';
 export * from './endpoints/platform/abandoned-jobs';
 export * from './endpoints/views/audit-log';
+export * from './endpoints/views/operations-orders';
 export * from './endpoints/views/order-list';
 export * from './endpoints/views/reports';
 export * from './endpoints/views/tracking';

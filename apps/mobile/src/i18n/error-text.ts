@@ -63,8 +63,8 @@ export const useErrorStrings = defineStrings({
   },
   claim_too_large: { en: 'The amount is above the claim limit.', zh: '金额超过赔付上限。' },
   account_suspended: {
-    en: 'Your account is suspended, so you cannot book. Reason: {{suspensionReason}}',
-    zh: '账号已被限制下单。原因：{{suspensionReason}}',
+    en: 'Your account is suspended, so you cannot book.',
+    zh: '账号已被限制下单。',
   },
   gift_unavailable: {
     en: 'The welcome gift is no longer available.',
@@ -153,7 +153,6 @@ export function useErrorText(): (error: unknown) => string {
     return t([error.code, 'internal'], {
       wait: formatDuration(retryAfterSeconds),
       total: formatYuan(totalFen),
-      suspensionReason: error.details.suspensionReason ?? '',
       overdue: formatYuan(error.details.overdueFen ?? 0),
       maxDeclaredValue: formatYuan(error.details.maxDeclaredValueFen ?? 0),
     });

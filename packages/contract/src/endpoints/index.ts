@@ -29,6 +29,7 @@ import { alertSettingsEndpoints } from './notifications/alert-settings';
 import { messageEndpoints } from './notifications/messages';
 import { abandonedJobEndpoints } from './platform/abandoned-jobs';
 import { auditLogEndpoints } from './views/audit-log';
+import { operationsOrderEndpoints } from './views/operations-orders';
 import { orderListEndpoints } from './views/order-list';
 import { reportEndpoints } from './views/reports';
 import { trackingEndpoints } from './views/tracking';
@@ -63,6 +64,7 @@ export const ENDPOINTS = {
   ...messageEndpoints,
   ...offerEndpoints,
   ...operationsKeyEndpoints,
+  ...operationsOrderEndpoints,
   ...orderChangeEndpoints,
   ...orderEndpoints,
   ...orderListEndpoints,

@@ -9,6 +9,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
+import { SuspensionBanner } from '../standing/suspension-banner';
 import { recordStepAtom } from './draft';
 import { isStepComplete, listSteps, useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
@@ -105,6 +106,7 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
         </>
       }
     >
+      {step === 'service' && <SuspensionBanner />}
       {step === 'service' && <BookingPauseBanner />}
       <Step
         values={values}

@@ -8,8 +8,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { SubmitButton } from '../../ui/submit-button';
 import { useCoupons } from '../coupons/queries';
+import { useProfile } from '../me/queries';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
 import { useAccountStanding } from '../standing/queries';
+import { SuspensionBanner } from '../standing/suspension-banner';
 import { useDraft } from './draft';
 import { useDraftPrice } from './draft-price';
 import { toOrderValues, useDraftValues } from './draft-validation';
@@ -33,9 +35,11 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
   const { mutate, isPending, error } = useSubmitOrder();
   const isUnconfirmed = useIsSubmissionUnconfirmed();
   const standing = useAccountStanding();
+  const { data: profile } = useProfile();
   // These have their own banners.
   const isErrorHidden =
-    error instanceof UnknownOutcomeError || hasErrorCode(error, 'booking_paused');
+    error instanceof UnknownOutcomeError ||
+    hasErrorCode(error, 'account_suspended', 'booking_paused');
   // An error can name a price or a coupon, which no longer applies after an edit.
   const currentError = isUneditedSubmission && !isErrorHidden ? error : null;
 
@@ -52,6 +56,7 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
     });
   }
 
+  if (profile?.suspension) return <SuspensionBanner />;
   if (standing?.bookingPause) return <BookingPauseBanner />;
   return (
     <>

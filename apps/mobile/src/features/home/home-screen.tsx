@@ -15,6 +15,7 @@ import { GiftLink } from '../coupons/gift-link';
 import { GuestGiftLink } from '../coupons/guest-gift-link';
 import { InboxButton } from '../notifications/inbox-button';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
+import { SuspensionBanner } from '../standing/suspension-banner';
 import { ActiveShipments } from './active-shipments';
 import { AttentionTiles } from './attention-tiles';
 import { FrequentRoutes } from './frequent-routes';
@@ -54,6 +55,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => refreshQueries(queryClient)}
     >
       {isSignedIn && <AttentionTiles />}
+      <SuspensionBanner />
       <BookingPauseBanner />
       <DraftCard />
       <ServiceCards />

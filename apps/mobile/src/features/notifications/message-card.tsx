@@ -63,7 +63,7 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   claim_updated: { icon: ShieldCheck, color: 'primary' },
   refunded: { icon: Undo2, color: 'primary' },
   coupon_granted: { icon: Ticket, color: 'primary' },
-  account_suspended: { icon: Ban, color: 'danger' },
+  account_suspended: { icon: Ban, color: 'warning' },
   account_reinstated: { icon: UserCheck, color: 'success' },
 };
 

@@ -1,6 +1,5 @@
 export { createCarrierEventsFeature } from './carrier-events/feature';
 export { publishCarrierEvents } from './carrier-events/publish-carrier-events';
-export { getCarrierSummary } from './carriers/carrier-directory';
 export { carrierDirectoryFeature, createCarriersFeature } from './carriers/feature';
 export { eraseDispatchData } from './erase-account';
 export { matchingFeature } from './matching/feature';

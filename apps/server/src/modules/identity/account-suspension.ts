@@ -19,6 +19,5 @@ export async function assertAccountNotSuspended({ db, accountId }: ShipperContex
     .executeTakeFirstOrThrow();
   if (!suspension) return;
 
-  const message = `The account is suspended: ${suspension.reason}`;
-  throw new ApiError('account_suspended', message, { suspensionReason: suspension.reason });
+  throw new ApiError('account_suspended', `The account is suspended: ${suspension.reason}`);
 }

@@ -13,6 +13,7 @@ export { createTelemetryFeature } from './telemetry/feature';
 export { registerSubscription } from './telemetry/live-telemetry';
 export { publishTransfer } from './telemetry/publish-transfer';
 export { getTelemetryResetTopic, resetTelemetry } from './telemetry/reset-telemetry';
+export { hasSilentSensor } from './telemetry/silent-orders';
 export { getExcursionHistory } from './temperature/excursion-history';
 export { temperatureFeature } from './temperature/feature';
 export { getMonitoredSensors } from './temperature/monitored-sensors';

@@ -10,10 +10,7 @@ import { sql } from 'kysely';
 import type { ShipperContext } from '../../platform/context';
 import { buildJsonObject, fetchPage, mapPage } from '../../platform/database/rows';
 import { listPredicates } from './order-predicates';
-import { getSearchRank, matchesSearch } from './search-expressions';
-
-/** Exceeds every `seq`, so that one number sorts by rank and then by `seq`, and serves as the cursor. */
-const RANK_WEIGHT = 10 ** 15;
+import { getSearchRank, matchesSearch, RANK_WEIGHT } from './search-expressions';
 
 const ORDER_SUMMARY = buildJsonObject<OrderSummary>(ORDER_SUMMARY_FIELDS, {
   instantKeys: ['windowStart', 'pickedUpAt', 'createdAt'],

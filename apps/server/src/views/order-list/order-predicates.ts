@@ -12,7 +12,7 @@ import compact from 'lodash/compact';
 type Predicate = RawBuilder<boolean>;
 
 /** Literal values let the planner use the partial indexes. */
-function hasStatus(statuses: readonly OrderStatus[]): Predicate {
+export function hasStatus(statuses: readonly OrderStatus[]): Predicate {
   return sql`orders.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 }
 

@@ -2,6 +2,9 @@
 import type { OrderSearch, SearchTerm } from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
 
+/** Exceeds every `seq`, so that one number sorts by rank and then by `seq`, and serves as the cursor. */
+export const RANK_WEIGHT = 10 ** 15;
+
 const REGION_CODES_BY_SCOPE = {
   any: sql`city_codes || district_codes`,
   pickup: sql`city_codes[:1] || district_codes[:1]`,
@@ -27,7 +30,12 @@ export function matchesSearch({ alternatives }: OrderSearch): RawBuilder<boolean
   return sql`(${sql.join(predicates, sql` or `)})`;
 }
 
+/** Whether a field equals one of `texts`. `orders_search_keys_idx` has this expression. */
+export function hasExactField(texts: string[]): RawBuilder<boolean> {
+  return sql`string_to_array(search_keys, chr(10)) && array[${sql.join(texts.map(toFieldKey))}]`;
+}
+
 /** 1 if a field equals `text`, else 0. */
 export function getSearchRank({ text }: OrderSearch): RawBuilder<number> {
-  return sql`(${toFieldKey(text)} = any(string_to_array(search_keys, chr(10))) is true)::integer`;
+  return sql`(${hasExactField([text])})::integer`;
 }

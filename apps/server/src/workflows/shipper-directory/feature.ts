@@ -7,10 +7,10 @@ import { setAccountSuspension } from './set-account-suspension';
 
 export const shipperDirectoryFeature: Feature = {
   routes: defineRoutes(shipperDirectoryEndpoints, {
-    listAccounts: (context, { query }) => listAccounts(context, query),
-    suspendAccount: (context, { params, body }) =>
+    listShippers: (context, { query }) => listAccounts(context, query),
+    suspendShipper: (context, { params, body }) =>
       setAccountSuspension(context, params.accountId, body.reason),
-    reinstateAccount: (context, { params }) =>
+    reinstateShipper: (context, { params }) =>
       setAccountSuspension(context, params.accountId, null),
   }),
 };

@@ -1,9 +1,11 @@
 import type { Panel } from '../panel';
 import type { Simulation } from '../simulation';
+import { createAuditLogPanel } from './audit-log';
 import { createBreakdownsPanel } from './breakdowns';
 import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
 import { createInvoicesPanel } from './invoices';
+import { createOperationsPanel } from './operations';
 import { createPaymentsPanel } from './payments';
 import { createReceiptsPanel } from './receipts';
 import { createPickupsPanel } from './pickups';
@@ -22,5 +24,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createPaymentsPanel(simulation),
     createInvoicesPanel(simulation),
     createClaimsPanel(simulation),
+    createOperationsPanel(simulation),
+    createAuditLogPanel(simulation),
   ];
 }

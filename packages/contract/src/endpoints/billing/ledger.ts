@@ -12,7 +12,7 @@ import { orderParamsSchema } from '../booking/orders';
 import { paymentRecordSchema } from './payments';
 import { totalFenField } from './statements';
 
-const ledgerSchema = defineObject({
+export const ledgerSchema = defineObject({
   finalFen: allowNull(fenField),
   adjustments: defineList(
     defineObject({

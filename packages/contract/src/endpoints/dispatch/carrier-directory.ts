@@ -3,7 +3,7 @@ import { countField, definePage, idField, reasonField, stringField } from '../..
 import { defineList, defineObject, type Infer } from '../../schema';
 import { directoryQueryFields, suspensionField } from '../identity/suspension';
 
-export const carrierSummarySchema = defineObject({
+const carrierSummarySchema = defineObject({
   id: idField,
   name: stringField,
   suspension: suspensionField,

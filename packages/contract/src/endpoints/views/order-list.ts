@@ -36,7 +36,7 @@ import { serviceTypeField, tempBandField } from '../booking/quotes';
 export const MAX_ORDER_SEARCH_LENGTH = 60;
 export const MAX_OVERVIEW_ORDERS = 3;
 
-const orderSummaryFields = {
+export const orderSummaryFields = {
   id: idField,
   number: stringField,
   reference: referenceField,
@@ -63,8 +63,7 @@ const pickupDateField = dateField.description(
   'Inclusive bound on the date of `windowStart` in China, as YYYY-MM-DD',
 );
 
-const orderListQuerySchema = defineObject({
-  filter: allowMissing(defineEnum([...ORDER_FILTERS, ...ATTENTION_FILTERS])),
+export const orderSearchFields = {
   search: allowMissing(
     defineText(MAX_ORDER_SEARCH_LENGTH).description(
       'A route (上海到西安), or words that each name a city or district, or are part of a number, reference, street, contact, driver or plate. Exact matches come first.',
@@ -73,6 +72,11 @@ const orderListQuerySchema = defineObject({
   fromDate: allowMissing(pickupDateField),
   toDate: allowMissing(pickupDateField),
   ...pageQueryFields,
+};
+
+const orderListQuerySchema = defineObject({
+  filter: allowMissing(defineEnum([...ORDER_FILTERS, ...ATTENTION_FILTERS])),
+  ...orderSearchFields,
 }).custom(validateDateOrder);
 export type OrderListQuery = Infer<typeof orderListQuerySchema>;
 

@@ -27,27 +27,27 @@ const accountQuerySchema = defineObject({
 export type AccountQuery = Infer<typeof accountQuerySchema>;
 
 export const shipperDirectoryEndpoints = {
-  listAccounts: {
+  listShippers: {
     summary: "List or search the shippers' accounts that are not deleted, newest first",
     method: 'GET',
-    path: '/v1/operations/accounts',
+    path: '/v1/operations/shippers',
     access: 'operations',
     query: accountQuerySchema,
     reply: definePage(accountSummarySchema),
   },
-  suspendAccount: {
+  suspendShipper: {
     summary: 'Stop a shipper from booking. She sees the reason, and her open orders continue.',
     method: 'POST',
-    path: '/v1/operations/accounts/:accountId/suspend',
+    path: '/v1/operations/shippers/:accountId/suspend',
     access: 'operations',
     params: defineObject({ accountId: idField }),
     body: defineObject({ reason: reasonField }),
     reply: accountSummarySchema,
   },
-  reinstateAccount: {
+  reinstateShipper: {
     summary: "End a shipper's suspension",
     method: 'POST',
-    path: '/v1/operations/accounts/:accountId/reinstate',
+    path: '/v1/operations/shippers/:accountId/reinstate',
     access: 'operations',
     params: defineObject({ accountId: idField }),
     body: defineObject({ reason: reasonField }),

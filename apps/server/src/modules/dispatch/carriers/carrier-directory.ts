@@ -40,14 +40,6 @@ export async function listCarriers(
   return mapPage(page, (row) => omit(row, 'seq'));
 }
 
-export async function getCarrierSummary(
-  context: Context,
-  carrierId: string,
-): Promise<CarrierSummary> {
-  const row = await selectCarriers(context).where('id', '=', carrierId).executeTakeFirstOrThrow();
-  return omit(row, 'seq');
-}
-
 /** Suspends the carrier for `reason`, or reinstates it if that is null. A repeat changes nothing. */
 export function setCarrierSuspension(
   context: Context,
@@ -56,10 +48,12 @@ export function setCarrierSuspension(
 ): Promise<CarrierSummary> {
   return changeCarrierActivity(context, carrierId, async (transaction) => {
     const { db, clock } = transaction;
-    const carrier = await getCarrierSummary(transaction, carrierId);
+    const carrier = await selectCarriers(transaction)
+      .where('id', '=', carrierId)
+      .executeTakeFirstOrThrow();
     const suspension = reviseSuspension(carrier.suspension, reason, clock.now());
 
     await db.updateTable('carriers').set({ suspension }).where('id', '=', carrierId).execute();
-    return { ...carrier, suspension };
+    return { ...omit(carrier, 'seq'), suspension };
   });
 }

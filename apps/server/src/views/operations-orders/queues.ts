@@ -1,0 +1,87 @@
+import { ORDER_QUEUES, type OrderQueue } from '@coldchain/contract';
+import {
+  ACTIVE_CLAIM_STATES,
+  addMs,
+  DAY,
+  HANDLING_DURATION,
+  HOUR,
+  isOnBoard,
+  ORDER_STATUSES,
+  type Instant,
+  type PlatformConfig,
+} from '@coldchain/domain';
+import { sql, type RawBuilder } from 'kysely';
+
+import { HAS_OPEN_CLAIM } from '../../modules/billing';
+import { getConfig } from '../../modules/booking';
+import { hasSilentSensor } from '../../modules/monitoring';
+import type { Context } from '../../platform/context';
+import { isAnyOf, toInterval } from '../../platform/database/rows';
+import { hasStatus, PREDICATES_BY_FILTER } from '../order-list/order-predicates';
+
+type Predicate = RawBuilder<boolean>;
+
+const IS_ON_BOARD = hasStatus(ORDER_STATUSES.filter(isOnBoard));
+
+const HAS_ACTIVE_CLAIM = sql<boolean>`exists (
+  select from claims
+  where claims.order_id = orders.id and ${isAnyOf('claims.state', ACTIVE_CLAIM_STATES)}
+)`;
+
+/** The SQL form of the domain's function of this name. */
+function isDeliveryOverdue({ claims }: PlatformConfig, now: Instant): Predicate {
+  return sql`(
+    ${IS_ON_BOARD}
+    and picked_up_at + duration_sec * interval '1 second'
+      + jsonb_array_length(stops) * ${toInterval(HANDLING_DURATION)}
+      <= ${addMs(now, -claims.overdueHours * HOUR)}
+  )`;
+}
+
+/** From the order's first reminder or its booking pause, by the terms of its account. */
+function isPaymentOverdue({ accountTerms }: PlatformConfig, now: Instant): Predicate {
+  const dayCount = sql`(
+    select min(day_count)
+    from coalesce((select exceptions from term_exceptions where account_id = orders.account_id), '{}')
+        as exceptions,
+      jsonb_to_record(${JSON.stringify(accountTerms)}::jsonb || exceptions)
+        as terms ("reminderDays" integer[], "pauseAfterDays" integer),
+      unnest(terms."reminderDays" || terms."pauseAfterDays") as day_count
+  )`;
+  return sql`(
+    ${PREDICATES_BY_FILTER.unpaid} and not ${HAS_OPEN_CLAIM}
+    and charged_at + ${dayCount} * ${toInterval(DAY)} <= ${now}
+  )`;
+}
+
+export async function getQueuePredicates(context: Context): Promise<Record<OrderQueue, Predicate>> {
+  const config = await getConfig(context);
+  const now = context.clock.now();
+
+  return {
+    unmatched: PREDICATES_BY_FILTER.unmatched,
+    latePickup: PREDICATES_BY_FILTER.noShow,
+    silent: sql`(${IS_ON_BOARD} and ${hasSilentSensor(now)})`,
+    overdueDelivery: isDeliveryOverdue(config, now),
+    overduePayment: isPaymentOverdue(config, now),
+    claims: HAS_ACTIVE_CLAIM,
+  };
+}
+
+export async function countQueuedOrders(context: Context): Promise<Record<OrderQueue, number>> {
+  const predicates = await getQueuePredicates(context);
+  const counts = ORDER_QUEUES.map((queue) =>
+    sql<number>`(select count(*) from orders where ${predicates[queue]})`.as(queue),
+  );
+  return context.db.selectNoFrom(counts).executeTakeFirstOrThrow();
+}
+
+export async function listOrderQueues(context: Context, orderId: string): Promise<OrderQueue[]> {
+  const predicates = await getQueuePredicates(context);
+  const memberships = await context.db
+    .selectFrom('orders')
+    .select(ORDER_QUEUES.map((queue) => predicates[queue].as(queue)))
+    .where('id', '=', orderId)
+    .executeTakeFirstOrThrow();
+  return ORDER_QUEUES.filter((queue) => memberships[queue]);
+}
