@@ -6,6 +6,7 @@ import {
   createCarrier,
   createMatchedShipment,
   createNoShowShipment,
+  createOperationsClient,
   createShipmentInTransit,
   reportPosition,
 } from '@coldchain/dev-server';
@@ -200,6 +201,15 @@ describe('a new window', () => {
 
   test('replaces a vehicle that is off duty', async ({ stack }) => {
     expect(await rescheduleOrder(stack, await createNoShowShipment(stack))).toMatchObject(REPLACED);
+  });
+
+  test('replaces the vehicle of a suspended carrier', async ({ stack, shipment }) => {
+    await createOperationsClient(stack).suspendCarrier({
+      params: { carrierId: shipment.carrier.id },
+      body: { reason: 'Repeated no-shows' },
+    });
+
+    expect(await rescheduleOrder(stack, shipment)).toMatchObject(REPLACED);
   });
 
   test('replaces a vehicle that is too far from the pickup', async ({ stack, shipment }) => {

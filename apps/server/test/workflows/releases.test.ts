@@ -10,7 +10,6 @@ import {
   createNoShowShipment,
   registerVehicle,
   reportPosition,
-  uploadReceipt,
 } from '@coldchain/dev-server';
 import { addMs, MINUTE } from '@coldchain/domain';
 import pick from 'lodash/pick';
@@ -21,6 +20,7 @@ import { queryRows } from '../support/database';
 import { expectErrorCode, START_TIME, test as serverTest } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
 import { listCarrierEvents, listOffers } from '../support/offers';
+import { createImage } from '../support/paperwork';
 import {
   getOrder,
   listMessagesOfType,
@@ -41,6 +41,15 @@ async function passToNewCarrier(stack, shipment) {
   await releaseShipment(shipment);
   await acceptWithNewVehicle(stack, carrier, shipment.params);
   return { ...shipment, carrier };
+}
+
+async function uploadReceipt({ carrier, params }) {
+  return carrier.api.uploadReceipt({
+    params: { ...params, seq: 1 },
+    query: { signer: '仓库收货员' },
+    body: await createImage().jpeg().toBuffer(),
+    contentType: 'image/jpeg',
+  });
 }
 
 const ingestReadings = (shipment, tuples) =>
@@ -157,6 +166,27 @@ describe("after the carrier's second vehicle has accepted a released order", () 
     await expectErrorCode(releaseShipment(shipment), 'conflict');
   });
 
+  secondVehicleTest('a row of the first is rejected', async ({ shipment, vehicleIds }) => {
+    const [reading] = buildReadings(shipment, [[1, -20]]);
+    const readings = Object.values(vehicleIds).map((vehicleId) => ({ ...reading, vehicleId }));
+
+    const { rejected } = await shipment.carrier.api.ingestReadings({ body: { readings } });
+
+    expect(rejected).toEqual([{ index: 0, code: 'other_vehicle' }]);
+  });
+
+  secondVehicleTest(
+    'the first can release it again after a transfer',
+    async ({ shipment, vehicleIds }) => {
+      const body = { vehicleId: vehicleIds.first, reason: REASON };
+      await shipment.carrier.api.transferOrder({ params: shipment.params, body });
+
+      await releaseShipment(shipment, body);
+
+      expect((await getOrder(shipment)).status).toBe('pending_match');
+    },
+  );
+
   secondVehicleTest('another reason releases it', async ({ shipment }) => {
     await releaseShipment(shipment, { reason: '司机生病' });
 
@@ -168,7 +198,7 @@ describe('the former carrier', () => {
   test.for([
     ['reading the trip', ({ carrier, params }) => carrier.api.getTrip({ params })],
     ['a pickup', ({ carrier, params }) => carrier.api.recordPickup({ params })],
-    ['a receipt', (shipment) => uploadReceipt(shipment)],
+    ['a receipt', uploadReceipt],
   ])('gets not_found for %s', async ([, sendRequest], { stack, shipment }) => {
     await passToNewCarrier(stack, shipment);
 

@@ -19,7 +19,7 @@ export function NoShowBanner({ order }: { order: Order }): ReactNode {
     <Banner
       tone="warning"
       title={t('title')}
-      detail={t('detail', { plate: order.plate ?? '', time: formatDateTime(order.windowEnd) })}
+      detail={t('detail', { time: formatDateTime(order.windowEnd) })}
     >
       <Column gap="sm">
         <Button label={t('replaceVehicle')} onPress={() => setAction('replaceVehicle')} />

@@ -3,8 +3,8 @@ import { defineStrings } from '../../i18n/define-strings';
 export const useNoShowStrings = defineStrings({
   title: { en: 'The truck missed its pickup', zh: '司机超时未提货' },
   detail: {
-    en: '{{plate}} was due by {{time}}, and no pickup has been recorded. None of these choices costs extra.',
-    zh: '{{plate}} 应于 {{time}} 前提货，至今没有装货记录。换车、改时间或取消均不另收费。',
+    en: 'The window ended at {{time}}, and no pickup has been recorded. None of these choices costs extra.',
+    zh: '提货时间已于 {{time}} 结束，至今没有装货记录。换车、改时间或取消均不另收费。',
   },
 
   replaceVehicle: { en: 'Find another truck', zh: '重新找车' },

@@ -40,6 +40,8 @@ export async function returnToMatching(
     plate: null,
     driverName: null,
     driverPhone: null,
+    transferredAt: null,
+    lateSteps: [],
   });
   return startNextMatchRound(transaction, pendingOrder, changes);
 }

@@ -52,7 +52,7 @@ export async function rescheduleAssignment(
   window: PickupWindow,
 ): Promise<OrderRow | null> {
   const [vehicle] = await lockVehicles(transaction, order.vehicleId ? [order.vehicleId] : []);
-  if (!vehicle) return null;
+  if (!vehicle || vehicle.isCarrierInactive) return null;
 
   const activeOrders = vehicle.activeOrders.filter(({ id }) => id !== order.id);
   const now = transaction.clock.now();

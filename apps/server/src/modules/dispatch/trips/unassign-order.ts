@@ -5,6 +5,7 @@ import type { UnassignmentReason } from '@coldchain/domain';
 import type { Context } from '../../../platform/context';
 import { returnToMatching, type OrderChanges, type OrderRow } from '../../booking';
 import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
+import { endOpenAssignment, getOpenAssignment } from './assignments';
 
 export interface Unassignment {
   endReason: UnassignmentReason;
@@ -21,6 +22,9 @@ export async function isRepeatedUnassignment(
   request: UnassignmentRequest & { endReason: UnassignmentReason; carrierId?: string },
 ): Promise<boolean> {
   const { endReason, reason, vehicleId, carrierId } = request;
+  // A transfer can return an order to a vehicle that released it.
+  if (vehicleId === order.vehicleId) return false;
+
   const isInScope = (row: Pick<OrderRow, 'carrierId'>): boolean =>
     carrierId ? row.carrierId === carrierId : row.carrierId !== null;
 
@@ -49,13 +53,8 @@ export async function unassignOrder(
   const { db, clock } = transaction;
   const pendingOrder = await returnToMatching(transaction, order, changes);
 
-  const { carrierId, vehicleId } = await db
-    .updateTable('assignments')
-    .set({ ...unassignment, endedAt: clock.now() })
-    .where('orderId', '=', order.id)
-    .where('endedAt', 'is', null)
-    .returning(['carrierId', 'vehicleId'])
-    .executeTakeFirstOrThrow();
+  const { carrierId, vehicleId } = await getOpenAssignment(transaction, order);
+  await endOpenAssignment(transaction, order, { ...unassignment, endedAt: clock.now() });
   // Repeating an accepted offer's acceptance would return the order.
   await db
     .updateTable('offers')

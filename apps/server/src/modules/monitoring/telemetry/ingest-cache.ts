@@ -24,7 +24,7 @@ export interface CachedOrder {
   pickedUpAtMs: number;
   /** The time of the last unloading or the cancellation. Infinity until then. */
   endedAtMs: number;
-  /** Omitted unless the order was transferred. */
+  /** Omitted if the order can have had only one vehicle. */
   vehiclePeriods?: VehiclePeriod[];
   keysBySensorId: Map<string, number>;
 }
@@ -37,14 +37,14 @@ export type OrderLookup = (
 async function loadOrders(context: Context, orderIds: string[]): Promise<CachedOrder[]> {
   const rows = await context.db
     .selectFrom('orders')
-    .select(['id', 'seq', 'accountId', 'carrierId', 'tempBand', 'status'])
+    .select(['id', 'seq', 'accountId', 'carrierId', 'tempBand', 'status', 'matchRound'])
     .select(['createdAt', 'updatedAt', 'pickedUpAt', 'unloadedAt', 'transferredAt'])
     .where(isAnyOf('id', orderIds))
     .where('carrierId', 'is not', null)
     .execute();
   const periodsByOrderId = await loadVehiclePeriods(
     context,
-    rows.filter(({ transferredAt }) => transferredAt).map(({ id }) => id),
+    rows.filter((row) => row.transferredAt !== null || row.matchRound > 1).map(({ id }) => id),
   );
 
   return rows.map((row) => {

@@ -1,5 +1,7 @@
 /** A row that names its vehicle belongs to an order only while that vehicle has the order. */
+import { UNASSIGNMENT_REASONS } from '@coldchain/domain';
 import groupBy from 'lodash/groupBy';
+import includes from 'lodash/includes';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
@@ -12,7 +14,7 @@ export interface VehiclePeriod {
 
 /**
  * The periods by order id. One ends when its transfer was reported, not when it is said to have
- * occurred, so that backdating a transfer excludes no reading.
+ * occurred, so that backdating a transfer excludes no reading. That of a removed vehicle is empty.
  */
 export async function loadVehiclePeriods(
   { db }: Context,
@@ -22,15 +24,17 @@ export async function loadVehiclePeriods(
 
   const assignments = await db
     .selectFrom('assignments')
-    .select(['orderId', 'vehicleId', 'startedAt', 'transferReportedAt'])
+    .select(['orderId', 'vehicleId', 'startedAt', 'endReason', 'transferReportedAt'])
     .where(isAnyOf('orderId', orderIds))
     .execute();
-  const periods = assignments.map(({ orderId, vehicleId, startedAt, transferReportedAt }) => ({
-    orderId,
-    vehicleId,
-    fromMs: Date.parse(startedAt),
-    toMs: transferReportedAt ? Date.parse(transferReportedAt) : Infinity,
-  }));
+  const periods = assignments.map(
+    ({ orderId, vehicleId, startedAt, endReason, transferReportedAt }) => ({
+      orderId,
+      vehicleId,
+      fromMs: includes(UNASSIGNMENT_REASONS, endReason) ? Infinity : Date.parse(startedAt),
+      toMs: transferReportedAt ? Date.parse(transferReportedAt) : Infinity,
+    }),
+  );
   return groupBy(periods, 'orderId');
 }
 
