@@ -25,6 +25,7 @@ const TELEMETRY_UPLOADS = ['ingestPositions', 'ingestReadings'];
 const ENDPOINTS_WITHOUT_CHANGES = [
   'createQuote',
   'parseAddress',
+  'quoteAddressChange',
   'receivePaymentCallback',
   'sendSecondContactCode',
   'sendSignInCode',

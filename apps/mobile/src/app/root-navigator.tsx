@@ -10,6 +10,7 @@ import { COVERAGE_SCREENS } from '../features/coverage/screens';
 import { HELP_SCREENS } from '../features/help/screens';
 import { INVOICE_SCREENS } from '../features/invoices/screens';
 import { NOTIFICATION_SCREENS } from '../features/notifications/screens';
+import { ORDER_CHANGE_SCREENS } from '../features/order-changes/screens';
 import { ORDER_DETAIL_SCREENS } from '../features/order-detail/screens';
 import { PAPER_RECEIPT_SCREENS } from '../features/paper-receipt/screens';
 import { PAYMENT_SCREENS } from '../features/payments/screens';
@@ -36,6 +37,7 @@ const SCREENS: ScreenDefinitions = {
   ...HELP_SCREENS,
   ...INVOICE_SCREENS,
   ...NOTIFICATION_SCREENS,
+  ...ORDER_CHANGE_SCREENS,
   ...ORDER_DETAIL_SCREENS,
   ...PAPER_RECEIPT_SCREENS,
   ...PAYMENT_SCREENS,

@@ -7,6 +7,7 @@ import {
   buildClaimTransfer,
   buildInvoiceRequest,
   buildOrderRequest,
+  callChangeEndpoints,
   createOperationsClient,
   createSettledShipment,
   createShipmentInTransit,
@@ -146,6 +147,7 @@ async function createPayloadsByContentType() {
 export async function createRequestSamples(stack) {
   const shipper = await signInShipper(stack);
   const shipment = await createShipmentInTransit(stack, { shipper });
+  const { changeId } = await callChangeEndpoints(shipment);
   const tripSamples = await createTripSamples(stack, shipment);
   const invoiceSamples = await createInvoiceSamples(stack, shipper);
   const { common, byEndpoint } = await createOrderSamples(stack, shipper, shipment.carrier);
@@ -163,6 +165,7 @@ export async function createRequestSamples(stack) {
     ...(await createClaimSamples(shipment)),
     ...common,
     ...getTimeSamples(stack.clock.now()),
+    changeId,
     addressId: address.id,
     phone: generatePhone(),
     code: '000000',

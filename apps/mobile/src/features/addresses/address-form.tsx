@@ -2,7 +2,7 @@ import { addressInputSchema, parseValue, type ParsedAddress } from '@coldchain/c
 import { findMarket, type Address, type Place } from '@coldchain/domain';
 import type { UseMutationResult } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
 import { useIsSignedIn } from '../../api/session';
@@ -13,7 +13,7 @@ import { useDiscardGuard } from '../../ui/discard-guard';
 import { SwitchRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
-import { TextField } from '../../ui/text-field';
+import { AddressField, ContactFields } from './address-fields';
 import {
   ADDRESS_TEXT_FIELDS,
   appendToStreet,
@@ -26,11 +26,9 @@ import {
   readPlace,
   selectNamedPlace,
   selectPlace,
-  setInput,
   type TextFieldName,
 } from './address-form-state';
 import { applyParsedAddress } from './apply-parsed-address';
-import { CallContactButton } from './contact';
 import { PasteCard } from './paste-card';
 import { PlaceSearch } from './place-search';
 import { PlaceShortcuts, type SelectPlace } from './place-shortcuts';
@@ -48,6 +46,11 @@ interface AddressFormProps {
   marketsOnly?: boolean;
   /** Sends the address to the server. `onSave` is called only after it succeeds. */
   mutation?: UseMutationResult<unknown, Error, Address>;
+  /** A dialog in which the user confirms the address. `onSave` is called only after that. */
+  review?: {
+    buttonLabel: string;
+    renderDialog: (address: Address, onConfirmed: () => void, onClose: () => void) => ReactNode;
+  };
   /** Must close the screen. */
   onSave: (address: Address) => void;
 }
@@ -60,6 +63,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     savedAddressId,
     marketsOnly = false,
     mutation,
+    review,
     onSave,
   } = props;
   const t = useAddressStrings();
@@ -73,6 +77,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const [pastedText, setPastedText] = useState('');
   const [shouldSaveToBook, setShouldSaveToBook] = useState(usage === 'address_book');
   const [failedAttemptCount, setFailedAttemptCount] = useState(0);
+  const [reviewedAddress, setReviewedAddress] = useState<Address | null>(null);
 
   const { discardDialog, allowLeaving } = useDiscardGuard(
     pastedText !== '' ||
@@ -86,6 +91,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const textFields: TextFieldName[] = [...ADDRESS_TEXT_FIELDS, 'otherPhones'];
   if (savesToBook) textFields.push('label');
   const showErrors = failedAttemptCount > 0;
+  const form = { state, showErrors, onChange: setState };
 
   const choosePlace: SelectPlace = (chosenPlace, placeText) =>
     setState((current) => selectPlace(current, chosenPlace, placeText));
@@ -113,22 +119,15 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   }
 
   function submitAddress(address: Address): void {
-    if (mutation) mutation.mutate(address, { onSuccess: () => closeWithAddress(address) });
+    if (review) setReviewedAddress(address);
+    else if (mutation) mutation.mutate(address, { onSuccess: () => closeWithAddress(address) });
     else closeWithAddress(address);
-  }
-
-  function getFieldError(field: TextFieldName): string | false {
-    const { contactPhone, otherPhones } = state.inputs;
-    if (field === 'text' && isOutsideMarket) return t('textOutsideMarket');
-    if (field === 'contactPhone' && contactPhone === '' && otherPhones !== '') {
-      return t('mainPhoneRequired');
-    }
-    return !isInputValid(state, field) && t(`${field}Invalid`);
   }
 
   function submitForm(): void {
     const address = parseValue(addressInputSchema, { ...readPlace(state), ...readInputs(state) });
-    if (!place || !address || textFields.some(getFieldError)) {
+    const areInputsValid = textFields.every((field) => isInputValid(state, field));
+    if (!place || !address || !areInputsValid || isOutsideMarket) {
       setState(moveLandlineToOtherPhones);
       return setFailedAttemptCount(failedAttemptCount + 1);
     }
@@ -137,21 +136,6 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     saveToBook.mutate(
       { ...address, label: state.inputs.label },
       { onSuccess: () => submitAddress(address) },
-    );
-  }
-
-  function renderTextField(
-    field: TextFieldName,
-    fieldProps?: Partial<ComponentProps<typeof TextField>>,
-  ): ReactNode {
-    return (
-      <TextField
-        {...fieldProps}
-        label={t(field)}
-        value={state.inputs[field]}
-        onChangeText={(value) => setState((current) => setInput(current, field, value))}
-        error={showErrors && getFieldError(field)}
-      />
     );
   }
 
@@ -168,7 +152,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     savesToBook || mutation ? (
       <SubmitButton label={common('save')} mutation={request} onPress={submitForm} />
     ) : (
-      <Button label={common('save')} onPress={submitForm} />
+      <Button label={review?.buttonLabel ?? common('save')} onPress={submitForm} />
     );
 
   return (
@@ -201,27 +185,25 @@ export function AddressForm(props: AddressFormProps): ReactNode {
         />
       )}
       <Card>
-        {renderTextField('text')}
+        <AddressField {...form} field="text" error={isOutsideMarket && t('textOutsideMarket')} />
         {place && isPlaceStale(state) && (
           <StalePlaceBanner
             market={market}
             onKeepPlace={() => chooseNamedPlace(place, market?.name)}
           />
         )}
-        {renderTextField('contactName')}
-        {renderTextField('contactPhone', {
-          inputMode: 'tel',
-          hint: t('contactPhoneHint'),
-          accessory: isInputValid(state, 'contactPhone') && (
-            <CallContactButton contact={readInputs(state)} />
-          ),
-        })}
-        {renderTextField('otherPhones')}
-        {isSignedIn && usage !== 'address_book' && (
+        <ContactFields {...form} />
+        {isSignedIn && usage !== 'address_book' && !review && (
           <SwitchRow label={t('saveToBook')} value={savesToBook} onChange={setShouldSaveToBook} />
         )}
-        {savesToBook && renderTextField('label')}
+        {savesToBook && <AddressField {...form} field="label" />}
       </Card>
+      {reviewedAddress &&
+        review?.renderDialog(
+          reviewedAddress,
+          () => closeWithAddress(reviewedAddress),
+          () => setReviewedAddress(null),
+        )}
       {discardDialog}
     </Screen>
   );

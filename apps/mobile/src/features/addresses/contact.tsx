@@ -1,4 +1,4 @@
-import type { Address } from '@coldchain/domain';
+import type { Contact } from '@coldchain/domain';
 import compact from 'lodash/compact';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -13,8 +13,6 @@ const useStrings = defineStrings({
   otherPhones: { en: 'Other phones: {{otherPhones}}', zh: '备用电话：{{otherPhones}}' },
   call: { en: 'Call {{name}}', zh: '致电{{name}}' },
 });
-
-type Contact = Pick<Address, 'contactName' | 'contactPhone' | 'contactExtension' | 'otherPhones'>;
 
 export function ContactLines({ contact }: { contact: Contact }): ReactNode {
   const t = useStrings();

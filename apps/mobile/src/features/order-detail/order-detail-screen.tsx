@@ -15,6 +15,8 @@ import { BookAgainButton } from '../booking/book-again-button';
 import { OrderHelpButton } from '../help/help-links';
 import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
+import { ChangeBanner } from '../order-changes/change-banner';
+import { ChangesCard } from '../order-changes/changes-card';
 import { useLiveConditions } from '../orders/conditions';
 import { useOrder } from '../orders/queries';
 import { PaperReceiptCard } from '../paper-receipt/paper-receipt-card';
@@ -47,6 +49,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       {hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
       <PickupBanners order={order} />
       <TransferBanner order={order} />
+      <ChangeBanner order={order} />
       <StatusCard order={order} />
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}
@@ -61,6 +64,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
         <OrderPrice order={order} />
         <OrderBalance order={order} />
       </Card>
+      <ChangesCard order={order} />
       <ShipmentDetailsCard order={order} />
       {actions.includes('cancel') && !order.matchNotice && <CancelOrderButton order={order} />}
     </>

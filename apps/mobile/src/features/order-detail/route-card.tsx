@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { CallContactButton } from '../addresses/contact';
 import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
+import { AddressActions } from '../order-changes/address-actions';
 import { AddressLines } from '../orders/address-lines';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
@@ -54,6 +55,7 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
       <Column role="list">
         <Milestone isReached={order.pickedUpAt !== null} isLast={false}>
           <CallableAddress label={orderStrings('pickup')} address={order.pickup} />
+          <AddressActions order={order} stopSeq={null} />
         </Milestone>
         {order.stops.map((stop) => (
           <Milestone
@@ -69,6 +71,7 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
               stop={stop}
               estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}
             />
+            <AddressActions order={order} stopSeq={stop.seq} />
             {order.status !== 'cancelled' && (
               <TrackingLinkButton orderId={order.id} seq={stop.seq} />
             )}

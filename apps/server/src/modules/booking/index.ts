@@ -2,7 +2,6 @@ export { addressesFeature } from './addresses/feature';
 export { getAccountTerms, listTermExceptions, saveTermExceptions } from './config/account-terms';
 export {
   getOrderAddress,
-  haveSameContact,
   haveSameCoordinates,
   replaceAddress,
   replaceContact,

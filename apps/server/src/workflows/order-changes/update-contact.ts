@@ -1,9 +1,8 @@
 import { ApiError, type ContactUpdate } from '@coldchain/contract';
-import { canEditContact } from '@coldchain/domain';
+import { canEditContact, haveSameContact } from '@coldchain/domain';
 
 import {
   getOrderAddress,
-  haveSameContact,
   lockOrder,
   replaceAddress,
   replaceContact,

@@ -2,6 +2,7 @@ import type { Panel } from '../panel';
 import type { Simulation } from '../simulation';
 import { createAuditLogPanel } from './audit-log';
 import { createBreakdownsPanel } from './breakdowns';
+import { createChangesPanel } from './changes';
 import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
 import { createInvoicesPanel } from './invoices';
@@ -20,6 +21,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createTripsPanel(simulation),
     createBreakdownsPanel(simulation),
     createPickupsPanel(simulation),
+    createChangesPanel(simulation),
     createReceiptsPanel(simulation),
     createPaymentsPanel(simulation),
     createInvoicesPanel(simulation),

@@ -60,7 +60,7 @@ const tripChangeSchema = defineObject({
 /** A change as the carrier sees it. */
 export type TripChange = Infer<typeof tripChangeSchema>;
 
-const contactUpdateSchema = defineObject({ stopSeq: targetSeqField, ...contactFields });
+export const contactUpdateSchema = defineObject({ stopSeq: targetSeqField, ...contactFields });
 export type ContactUpdate = Infer<typeof contactUpdateSchema>;
 
 const newAddressFields = { stopSeq: targetSeqField, address: addressInputSchema };

@@ -30,6 +30,10 @@ export const CONTACT_KEYS = [
 ] as const;
 export type Contact = Pick<Address, (typeof CONTACT_KEYS)[number]>;
 
+export function haveSameContact(first: Contact, second: Contact): boolean {
+  return CONTACT_KEYS.every((key) => first[key] === second[key]);
+}
+
 /** A place as a client submits it: with the street of its address, if it has one yet. */
 export type PlaceInput = Place & Partial<Pick<Address, 'text'>>;
 

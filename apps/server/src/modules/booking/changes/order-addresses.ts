@@ -34,10 +34,6 @@ export function replaceContact(address: NamedAddress, contact: Contact): NamedAd
   return { ...omit(address, CONTACT_KEYS), ...pick(contact, CONTACT_KEYS) };
 }
 
-export function haveSameContact(first: Contact, second: Contact): boolean {
-  return CONTACT_KEYS.every((key) => first[key] === second[key]);
-}
-
 export function haveSameCoordinates(first: OrderRoute, second: OrderRoute): boolean {
   const joinCoordinates = (route: OrderRoute): string =>
     listAddresses(route)

@@ -1,5 +1,5 @@
 /** Each function here needs its `order` locked in `transaction`. */
-import { hasCouponLine, sumPriceLines, type ChangeState } from '@coldchain/domain';
+import { hasCouponLine, haveSameContact, sumPriceLines, type ChangeState } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
 import { assignCoupon } from '../coupons/coupons';
@@ -7,12 +7,7 @@ import { scheduleVacancyJobs } from '../orders/matching-jobs';
 import { startNextMatchRound } from '../orders/restart-matching';
 import type { OrderRow } from '../orders/tables';
 import { updateOrder, type OrderChanges } from '../orders/write-order';
-import {
-  getOrderAddress,
-  haveSameContact,
-  replaceAddress,
-  replaceContact,
-} from './order-addresses';
+import { getOrderAddress, replaceAddress, replaceContact } from './order-addresses';
 import type { ChangeRow } from './tables';
 
 type Proposal = Pick<ChangeRow, 'requestId' | 'kind' | 'stopSeq' | 'previous' | 'proposed'>;

@@ -1,0 +1,17 @@
+import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireSignIn } from '../sign-in/require-sign-in';
+import { ChangeAddressScreen } from './change-address-screen';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    /** `slot` is `pickup` or the `seq` of a stop. */
+    ChangeAddress: { orderId: string; slot: string };
+  }
+}
+
+export const ORDER_CHANGE_SCREENS: ScreenDefinitions = {
+  ChangeAddress: {
+    component: requireSignIn(ChangeAddressScreen),
+    linking: 'orders/:orderId/address/:slot',
+  },
+};
