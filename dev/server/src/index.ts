@@ -16,4 +16,5 @@ export * from './scratch-stack';
 export * from './stack';
 export * from './state-store';
 export * from './telemetry-scenarios';
+export * from './transfer-scenarios';
 export * from './shipper-copies';
