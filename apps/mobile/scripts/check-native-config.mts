@@ -20,7 +20,12 @@ const { Manifest, Scheme } = configPlugins.AndroidConfig;
 /** A copy, because prebuild edits package.json. It is as deep as the original, for relative paths. */
 const PROJECT_DIRECTORY = resolve('../../dist/prebuild');
 const PROJECT_FILES = ['app.json', 'package.json', 'notification-icon.png'];
-const PURPOSE_KEYS = ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'];
+const PURPOSE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 function generateNativeProjects(): void {
   rmSync(PROJECT_DIRECTORY, { recursive: true, force: true });
@@ -103,6 +108,7 @@ await test('Android blocks the unused permissions that libraries declare', () =>
     'FOREGROUND_SERVICE',
     'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
     'SCHEDULE_EXACT_ALARM',
     'SYSTEM_ALERT_WINDOW',
     'USE_BIOMETRIC',

@@ -13,6 +13,8 @@ const SYNONYMS_BY_TERM = {
   导出温度记录: /(分享|导出) ?CSV/,
   隐私政策: /隐私(说明|声明|协议|条款)/,
   卸货地: /卸货点/,
+  理赔: /索赔/,
+  赔付上限: /赔[偿付]限额|最高赔/,
 };
 
 const stringTables = SOURCE_DIRECTORIES.flatMap((directory) =>

@@ -5,6 +5,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 
 import { ADDRESS_SCREENS } from '../features/addresses/screens';
 import { BOOKING_SCREENS } from '../features/booking/screens';
+import { CLAIM_SCREENS } from '../features/claims/screens';
 import { COUPON_SCREENS } from '../features/coupons/screens';
 import { COVERAGE_SCREENS } from '../features/coverage/screens';
 import { HELP_SCREENS } from '../features/help/screens';
@@ -32,6 +33,7 @@ const SCREENS: ScreenDefinitions = {
   },
   ...ADDRESS_SCREENS,
   ...BOOKING_SCREENS,
+  ...CLAIM_SCREENS,
   ...COUPON_SCREENS,
   ...COVERAGE_SCREENS,
   ...HELP_SCREENS,

@@ -1,3 +1,4 @@
+import map from 'lodash/map';
 import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
 
@@ -37,7 +38,6 @@ interface LimitBasis {
 interface ClaimedTrip extends PlannedTrip {
   unloadedAt: Instant | null;
   receiptCount: number;
-  timeline: { status: OrderStatus; at: Instant }[];
   lateSteps?: HandlingEvent[];
 }
 
@@ -78,18 +78,13 @@ export function computeRemainingLimitFen(order: LimitBasis, claims: readonly Ear
   return Math.max(0, computeClaimLimitFen(order) - sumBy(claims, 'compensationFen'));
 }
 
-/** When the end was reported, so that a backdated unloading does not shorten the claim window. */
-function getTripEndReportedAt(trip: ClaimedTrip): Instant | undefined {
-  const { pickedUpAt, unloadedAt, timeline, lateSteps = [] } = trip;
-  if (pickedUpAt === null) return undefined;
-  if (unloadedAt === null) return timeline.find(({ status }) => status === 'cancelled')?.at;
-  return max([unloadedAt, ...lateSteps.map(({ recordedAt }) => recordedAt)]);
-}
-
-/** Null unless the goods were picked up and the trip has ended. */
-export function getClaimDeadline(trip: ClaimedTrip, { windowDays }: ClaimsConfig): Instant | null {
-  const endedAt = getTripEndReportedAt(trip);
-  return endedAt ? addMs(endedAt, windowDays * DAY) : null;
+/** Counts from the unloading's report, so that backdating it does not shorten the window. */
+export function getClaimDeadline(
+  { unloadedAt, lateSteps = [] }: ClaimedTrip,
+  { windowDays }: ClaimsConfig,
+): Instant | null {
+  const reportedAt = unloadedAt && max([unloadedAt, ...map(lateSteps, 'recordedAt')]);
+  return reportedAt ? addMs(reportedAt, windowDays * DAY) : null;
 }
 
 /** During a trip, the window opens with the first unloading or receipt, or when it is overdue. */

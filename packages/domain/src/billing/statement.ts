@@ -57,6 +57,8 @@ export interface StatementTotals {
   invoiceIssuedFen: Fen;
   invoiceSubmittedFen: Fen;
   uninvoicedFen: Fen;
+  /** Part of no other total. A reply that the first release cached lacks it. */
+  compensationFen?: Fen;
 }
 
 function sumEntries(entries: readonly LedgerEntry[], kind: LedgerEntry['kind']): Fen {

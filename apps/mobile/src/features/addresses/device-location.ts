@@ -4,23 +4,16 @@ import {
   PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
-import { Platform } from 'react-native';
 
+import { promptsWithoutPurpose } from '../../platform/permission-prompt';
 import { readPosition } from '../../platform/position';
 
 export class LocationDeniedError extends Error {
   override readonly name = 'LocationDeniedError';
 }
 
-/** Whether `getDeviceLocation` would show a system prompt that states no purpose. */
 export async function needsPurposeDialog(): Promise<boolean> {
-  // The iOS prompt states the purpose itself, and Apple rejects a dismissible message before it.
-  if (Platform.OS === 'ios') return false;
-
-  const { status, canAskAgain } = await getForegroundPermissionsAsync();
-  // Only Android prompts again: after a first refusal, and when a one-time grant has expired.
-  if (status === PermissionStatus.DENIED) return Platform.OS === 'android' && canAskAgain;
-  return status === PermissionStatus.UNDETERMINED;
+  return promptsWithoutPurpose(await getForegroundPermissionsAsync());
 }
 
 /** Returns WGS-84 coordinates. */

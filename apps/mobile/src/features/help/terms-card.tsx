@@ -9,7 +9,7 @@ import { DocumentLinks } from '../privacy/document-links';
 
 const useStrings = defineStrings({
   title: { en: 'Terms', zh: '服务条款' },
-  liability: { en: 'Liability', zh: '赔偿限额' },
+  liability: { en: 'Liability', zh: '赔付上限' },
   liabilityText: {
     en: 'Compensation is for the actual loss, up to the declared value. Without one, the limit for a new order is {{freightMultiple}} times the freight.',
     zh: '按实际损失赔偿，已保价的以声明价值为限；未保价的，新运单以运费的 {{freightMultiple}} 倍为限。',

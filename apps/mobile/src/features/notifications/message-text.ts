@@ -4,6 +4,7 @@ import { describeFindings } from '@coldchain/presentation';
 
 import { useLanguage } from '../../i18n/language';
 import { useAlertText } from '../alerts/alert-text';
+import { useClaimMessageText } from '../claims/claim-message';
 import { useCouponText } from '../coupons/coupon-text';
 import { useMatchStrings } from '../order-detail/match-strings';
 import { usePaymentMessageText } from '../payments/message-text';
@@ -79,7 +80,10 @@ function useOrderMessageText(): (message: Message) => string {
 export function useMessageText(): (message: Message) => string {
   const describeAccountMessage = useAccountMessageText();
   const describeOrderMessage = useOrderMessageText();
+  const describeClaimUpdate = useClaimMessageText();
 
-  return (message) =>
-    message.orderId ? describeOrderMessage(message) : describeAccountMessage(message);
+  return (message) => {
+    if (message.details.claim) return describeClaimUpdate(message.details.claim);
+    return message.orderId ? describeOrderMessage(message) : describeAccountMessage(message);
+  };
 }

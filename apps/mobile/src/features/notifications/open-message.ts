@@ -7,7 +7,7 @@ import { useMarkMessagesRead } from './queries';
 
 export function toMessageLink({ seq, orderId, details }: Message): MessageLink {
   if (!orderId) return { seq, screen: details.coupon && 'Coupons' };
-  return { seq, orderId, invoiceId: details.invoiceId };
+  return { seq, orderId, invoiceId: details.invoiceId, claimId: details.claim?.id };
 }
 
 /**
@@ -18,12 +18,13 @@ export function useOpenMessage(): (link: MessageLink) => void {
   const navigation = useAppNavigation();
   const markRead = useMarkMessagesRead();
 
-  return ({ seq, screen = 'Inbox', orderId, invoiceId }) => {
+  return ({ seq, screen = 'Inbox', orderId, invoiceId, claimId }) => {
     // The second tap of a double tap in the inbox.
     if (!navigation.isFocused()) return;
 
     markRead.mutate({ firstSeq: seq, lastSeq: seq });
     if (invoiceId) navigation.dispatch(StackActions.push('InvoiceDetail', { invoiceId }));
+    else if (claimId) navigation.dispatch(StackActions.push('ClaimDetail', { claimId }));
     else if (orderId) navigation.dispatch(StackActions.push('OrderDetail', { orderId }));
     else navigation.dispatch(CommonActions.navigate(screen));
   };

@@ -101,7 +101,7 @@ export const useMessageStrings = defineStrings({
     zh: '付清逾期运费后即可下单。',
   },
   claim_updated: { en: 'Claim update', zh: '理赔进展' },
-  claim_updatedBody: { en: 'Open the claim for details.', zh: '请打开理赔查看详情。' },
+  claim_updatedBody: { en: 'Open the claim for details.', zh: '请打开理赔单查看详情。' },
   refunded: { en: 'Refund sent', zh: '已退款' },
   refundedBody: { en: 'A payment was returned to the paying account.', zh: '款项已原路退回。' },
   wrong_amountRefund: {

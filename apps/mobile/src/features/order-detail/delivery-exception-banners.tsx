@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { FileClaimButton } from '../claims/file-claim-button';
 import { useHelpStrings } from '../help/strings';
 import { useReceipts } from '../receipts/queries';
 import { useReceiptStrings } from '../receipts/strings';
@@ -41,7 +42,9 @@ function ExceptionActions({ order }: { order: Order }): ReactNode {
 
   return (
     <Column>
+      <FileClaimButton order={order} tone="danger" />
       <Button
+        variant="plain"
         tone="danger"
         label={t('check')}
         onPress={() => navigation.navigate('Receipts', params)}

@@ -12,6 +12,7 @@ import { Caption } from '../../ui/text';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { ClosureBanner, TransferBanner } from '../assignments/trip-banners';
 import { BookAgainButton } from '../booking/book-again-button';
+import { ActiveClaims, FinishedClaims } from '../claims/order-claims';
 import { OrderHelpButton } from '../help/help-links';
 import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
@@ -50,6 +51,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       <PickupBanners order={order} />
       <TransferBanner order={order} />
       <ChangeBanner order={order} />
+      <ActiveClaims order={order} />
       <StatusCard order={order} />
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}
@@ -57,6 +59,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
       {actions.includes('viewReceipt') && <ReceiptButton order={order} />}
       {order.status === 'settled' && <InvoiceButton order={order} />}
+      <FinishedClaims order={order} />
       <PaperReceiptCard order={order} />
       <RouteCard order={order} />
       <TimelineCard order={order} />

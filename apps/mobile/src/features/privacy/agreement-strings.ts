@@ -17,8 +17,8 @@ export const useAgreementStrings = defineStrings({
   },
   account: { en: 'Your account', zh: '您的账号' },
   accountText: {
-    en: 'Sign in with your own phone number, and keep its codes to yourself. You can delete the account in Me once no order is open or unpaid. The privacy policy says how we handle your data.',
-    zh: '请使用本人手机号登录，并妥善保管验证码。没有进行中或未支付的运单时，可在“我的”中注销账号。个人信息的处理方式见《隐私政策》。',
+    en: 'Sign in with your own phone number, and keep its codes to yourself. You can delete the account in Me once no order or claim is open or unpaid. The privacy policy says how we handle your data.',
+    zh: '请使用本人手机号登录，并妥善保管验证码。没有进行中或未支付的运单、也没有未完成的理赔时，可在“我的”中注销账号。个人信息的处理方式见《隐私政策》。',
   },
   orders: { en: 'Orders', zh: '下单与取消' },
   ordersText: {
@@ -37,7 +37,7 @@ export const useAgreementStrings = defineStrings({
   },
   disputes: { en: 'Complaints and disputes', zh: '投诉与争议' },
   disputesText: {
-    en: 'For loss, damage or a wrong charge, contact the operator above with the order number. The law of the People’s Republic of China applies, and this agreement limits none of your rights under it.',
-    zh: '如遇货损、货差或费用有误，请凭运单号联系上方的运营方。本协议适用中华人民共和国法律，不限制您依法享有的权利。',
+    en: 'For loss or damage, file a claim from the order, up to the claim limit shown before booking. For a wrong charge or a disputed decision, contact the operator above with the order number. The law of the People’s Republic of China applies, and this agreement limits none of your rights under it.',
+    zh: '如遇货损、货差，可在运单详情页申请理赔，以下单前显示的赔付上限为限。费用有误或对理赔结果有异议的，请凭运单号联系上方的运营方。本协议适用中华人民共和国法律，不限制您依法享有的权利。',
   },
 });

@@ -12,13 +12,13 @@ export const POLICY_SECTIONS = [
 export const usePolicyStrings = defineStrings({
   collected: { en: 'What we collect, and why', zh: '我们收集的信息及用途' },
   collectedText: {
-    en: 'Your phone number, to sign you in and send alerts, and a second alert contact’s number if you add one.\n\nThe company name, addresses, contacts, goods and invoice details that you enter, to price, carry and invoice your orders. Enter another person’s details only with their permission.\n\nYour orders, payments, receipts and temperature records, to show them to you and keep accounts.\n\nYour IP address and a log of requests, to limit abuse and find faults.',
-    zh: '手机号，用于登录和发送告警；如您添加第二联系人，还包括其手机号。\n\n您填写的公司名称、地址、联系人、货物和开票信息，用于报价、运输和开具发票。填写他人信息前，请先取得对方同意。\n\n您的运单、支付记录、电子回单和温度记录，用于向您展示及财务记账。\n\nIP 地址和请求日志，用于防止滥用和排查故障。',
+    en: 'Your phone number, to sign you in and send alerts, and a second alert contact’s number if you add one.\n\nThe company name, addresses, contacts, goods and invoice details that you enter, to price, carry and invoice your orders. Enter another person’s details only with their permission.\n\nYour orders, payments, receipts and temperature records, to show them to you and keep accounts.\n\nThe text, photos and bank account of a claim, to review and pay it. A photo’s location data is removed before it is stored.\n\nYour IP address and a log of requests, to limit abuse and find faults.',
+    zh: '手机号，用于登录和发送告警；如您添加第二联系人，还包括其手机号。\n\n您填写的公司名称、地址、联系人、货物和开票信息，用于报价、运输和开具发票。填写他人信息前，请先取得对方同意。\n\n您的运单、支付记录、电子回单和温度记录，用于向您展示及财务记账。\n\n理赔的说明、照片和收款账户，用于审核和支付赔款。照片中的位置信息会在保存前删除。\n\nIP 地址和请求日志，用于防止滥用和排查故障。',
   },
   permissions: { en: 'Permissions', zh: '系统权限' },
   permissionsText: {
-    en: 'Location: read once each time you ask to use it as the pickup address, and never in the background.\n\nNotifications: for temperature alerts and order updates.\n\nYou can refuse either, or turn it off in the system settings, and still book.\n\nThe clipboard is read only when you ask to paste an address.',
-    zh: '位置：仅在您主动使用当前位置填写装货地址时获取一次，不会在后台获取。\n\n通知：用于温度告警和运单动态。\n\n您可以拒绝授权或在系统设置中关闭，不影响下单。\n\n仅在您主动粘贴地址时读取剪贴板。',
+    en: 'Location: read once each time you ask to use it as the pickup address, and never in the background.\n\nNotifications: for temperature alerts and order updates.\n\nCamera: only when you take a photo for a claim. From your library, the app gets only the photos that you choose.\n\nYou can refuse any of these, or turn it off in the system settings, and still book.\n\nThe clipboard is read only when you ask to paste an address.',
+    zh: '位置：仅在您主动使用当前位置填写装货地址时获取一次，不会在后台获取。\n\n通知：用于温度告警和运单动态。\n\n相机：仅在您为理赔拍照时使用。从相册选择时，只会获取您选中的照片。\n\n您可以拒绝授权或在系统设置中关闭，不影响下单。\n\n仅在您主动粘贴地址时读取剪贴板。',
   },
   shared: { en: 'Who receives it', zh: '信息的接收方' },
   sharedText: {
@@ -37,7 +37,7 @@ export const usePolicyStrings = defineStrings({
   },
   retained: { en: 'How long we keep it', zh: '保存期限与注销账号' },
   retainedText: {
-    en: 'We keep your data while you have an account. You can delete the account in Me once no order is open or unpaid. That erases your phone number, addresses, contacts, invoice titles and messages. The number stays in our text message limits for three more days, and a one-way code of it prevents a second welcome gift and keeps a suspension in force. Orders, payments, invoices, signed receipts and temperature records are kept for accounting and food safety. Earlier backups are not changed.',
-    zh: '账号存续期间，我们会保存您的信息。没有进行中或未支付的运单时，可在“我的”中注销账号。注销后将删除您的手机号、地址、联系人、发票抬头和消息。手机号会在短信限额记录中再保留三天，其不可逆摘要用于防止重复领取新人礼包及规避账号限制。运单、支付记录、发票、电子回单和温度记录因财务及食品安全需要予以保留。此前的备份不会更改。',
+    en: 'We keep your data while you have an account. You can delete the account in Me once no order or claim is open or unpaid. That erases your phone number, addresses, contacts, invoice titles and messages, and the text, photos and bank account of each claim. The number stays in our text message limits for three more days, and a one-way code of it prevents a second welcome gift and keeps a suspension in force. Orders, payments, the amounts of claims, invoices, signed receipts and temperature records are kept for accounting and food safety. Earlier backups are not changed.',
+    zh: '账号存续期间，我们会保存您的信息。没有进行中或未支付的运单、也没有未完成的理赔时，可在“我的”中注销账号。注销后将删除您的手机号、地址、联系人、发票抬头和消息，以及理赔的说明、照片和收款账户。手机号会在短信限额记录中再保留三天，其不可逆摘要用于防止重复领取新人礼包及规避账号限制。运单、支付记录、理赔金额、发票、电子回单和温度记录因财务及食品安全需要予以保留。此前的备份不会更改。',
   },
 });

@@ -6,6 +6,11 @@ import { Dialog } from '../../ui/dialog';
 import { Text } from '../../ui/text';
 
 const useStrings = defineStrings({
+  camera: { en: 'Camera permission', zh: '相机权限使用说明' },
+  cameraPurpose: {
+    en: 'The app uses the camera only to photograph the goods for your claim. Without it, you can still choose photos that you have already taken.',
+    zh: '仅用于在申请理赔时拍摄货物照片。不授权也可以从相册选择照片。',
+  },
   location: { en: 'Location permission', zh: '位置权限使用说明' },
   locationPurpose: {
     en: 'The app reads your location once to fill in the pickup address, and Baidu Maps turns it into a street address. Without it, you can still search for the address.',
@@ -27,7 +32,9 @@ interface PurposeDialog {
 }
 
 /** States what `permission` is for, ahead of the system's prompt. */
-export function usePurposeDialog(permission: 'location' | 'notifications'): PurposeDialog {
+export function usePurposeDialog(
+  permission: 'camera' | 'location' | 'notifications',
+): PurposeDialog {
   const t = useStrings();
   const [request, setRequest] = useState<{ resolve: (isConfirmed: boolean) => void }>();
   const confirmPurpose = useCallback(

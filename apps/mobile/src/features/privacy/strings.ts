@@ -23,8 +23,8 @@ export const usePrivacyStrings = defineStrings({
     zh: '承运商、百度地图、支付宝和阿里云会获得运输、地图、支付和短信所需的信息。',
   },
   summaryPermissions: {
-    en: 'Location and notifications are optional. We ask for each separately.',
-    zh: '位置和通知权限会另行询问，您可以拒绝。',
+    en: 'Location, camera and notifications are optional. We ask for each separately.',
+    zh: '位置、相机和通知权限会另行询问，您可以拒绝。',
   },
   summaryChoice: {
     en: 'Agreeing accepts the two documents below. If you decline, you can still browse services and coverage.',

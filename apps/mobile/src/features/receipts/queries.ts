@@ -1,68 +1,13 @@
-import { RECEIPT_CONTENT_TYPE, type Receipt } from '@coldchain/contract';
-import { MINUTE } from '@coldchain/domain';
+import type { Receipt } from '@coldchain/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fromByteArray } from 'base64-js';
-import noop from 'lodash/noop';
 
 import { getOrderKey } from '../../api/query-cache';
 import { useApi } from '../../api/services';
-import { readStoredImage, storeImage } from '../../platform/image-store';
-
-const IMAGE_QUERY_OPTIONS = {
-  staleTime: 'static',
-  gcTime: 10 * MINUTE,
-  meta: { isTransient: true },
-} as const;
-
-/** Goes through the API client, so that the token stays in a header. */
-type FetchImage = () => Promise<Response>;
 
 export function useReceipts(orderId: string): UseQueryResult<Receipt[]> {
   const api = useApi();
   return useQuery({
     queryKey: getOrderKey(orderId, 'receipts'),
     queryFn: () => api.listReceipts({ params: { orderId } }),
-  });
-}
-
-async function downloadImage(fetchImage: FetchImage): Promise<Uint8Array<ArrayBuffer>> {
-  return new Uint8Array(await (await fetchImage()).arrayBuffer());
-}
-
-function toDataUri(bytes: Uint8Array): string {
-  return `data:${RECEIPT_CONTENT_TYPE};base64,${fromByteArray(bytes)}`;
-}
-
-/** A receipt's image as a data URI, stored on the device. A storage failure does not fail the query. */
-export function useReceiptImage(
-  receiptKey: [orderId: string, seq: number],
-  fetchImage: FetchImage,
-): UseQueryResult<string> {
-  return useQuery({
-    ...IMAGE_QUERY_OPTIONS,
-    queryKey: ['receipt-image', ...receiptKey],
-    networkMode: 'offlineFirst',
-    async queryFn({ signal }) {
-      const name = `receipt-${receiptKey.join('-')}`;
-      const storedBytes = await readStoredImage(name).catch(noop);
-      if (storedBytes) return toDataUri(storedBytes);
-
-      const bytes = await downloadImage(fetchImage);
-      // A sign-out during the download aborts the query.
-      if (!signal.aborted) await storeImage(name, bytes).catch(noop);
-      return toDataUri(bytes);
-    },
-  });
-}
-
-/** A consignee's link can be revoked, so this image is not stored. */
-export function useTrackedReceiptImage(
-  token: string,
-  fetchImage: FetchImage,
-): UseQueryResult<string> {
-  return useQuery({
-    ...IMAGE_QUERY_OPTIONS,
-    queryKey: ['receipt-image', token],
-    queryFn: async () => toDataUri(await downloadImage(fetchImage)),
   });
 }

@@ -16,7 +16,7 @@ import { useReceiptStrings } from './strings';
 interface ReceiptCardProps {
   title: string;
   receipt: Receipt;
-  /** From `useReceiptImage`. */
+  /** Its data is the image's URI. */
   imageQuery: UseQueryResult<string>;
   /** Actions, shown below the details. */
   children?: ReactNode;

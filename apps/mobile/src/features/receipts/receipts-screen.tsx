@@ -2,6 +2,7 @@ import type { Order, Receipt, Stop } from '@coldchain/contract';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 
+import { useStoredImage } from '../../api/image-queries';
 import { useApi } from '../../api/services';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,7 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { useOrder } from '../orders/queries';
-import { useReceiptImage, useReceipts } from './queries';
+import { useReceipts } from './queries';
 import { ReceiptCard } from './receipt-card';
 import { ShareReceiptButton } from './share-receipt-button';
 import { useReceiptStrings } from './strings';
@@ -25,7 +26,7 @@ function StopReceipt({ order, stop: { seq, address }, receipt }: StopReceiptProp
   const api = useApi();
   const params = { orderId: order.id, seq };
   const fetchImage = (): Promise<Response> => api.getReceiptImage({ params });
-  const imageQuery = useReceiptImage([order.id, seq], fetchImage);
+  const imageQuery = useStoredImage(`receipt-${order.id}-${seq}`, fetchImage);
 
   return (
     <ReceiptCard

@@ -4,6 +4,7 @@ import { describeFindings } from '@coldchain/presentation';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
+import { useTrackedImage } from '../../api/image-queries';
 import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,7 +16,6 @@ import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText } from '../arrivals/arrival-text';
 import { RouteMap } from '../map/route-map';
 import { useOrderText } from '../orders/order-text';
-import { useTrackedReceiptImage } from '../receipts/queries';
 import { ReceiptCard } from '../receipts/receipt-card';
 import { ShareReceiptButton } from '../receipts/share-receipt-button';
 import { useReceiptStrings } from '../receipts/strings';
@@ -129,7 +129,7 @@ function DeliveryReceipt({
 }: DeliveryProps & { receipt: Receipt }): ReactNode {
   const receiptStrings = useReceiptStrings();
   const api = useTrackingApi(token);
-  const imageQuery = useTrackedReceiptImage(token, api.getTrackedReceiptImage);
+  const imageQuery = useTrackedImage(token, api.getTrackedReceiptImage);
 
   return (
     <ReceiptCard title={receiptStrings('title')} receipt={receipt} imageQuery={imageQuery}>

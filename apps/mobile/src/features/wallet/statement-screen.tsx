@@ -17,7 +17,7 @@ import { ShareFileButton } from '../../ui/share-file-button';
 import { Heading } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useCurrentMonth, useStatementTotals } from './queries';
-import { StatementSummary } from './statement-summary';
+import { isStatementEmpty, StatementSummary } from './statement-summary';
 import { useWalletStrings } from './strings';
 
 export function StatementScreen({ navigation, route }: ScreenProps<'Statement'>): ReactNode {
@@ -62,7 +62,7 @@ export function StatementScreen({ navigation, route }: ScreenProps<'Statement'>)
     <Screen
       title={t('statement')}
       subheader={monthSwitcher}
-      footer={query.data?.orderCount ? shareButton : null}
+      footer={query.data && !isStatementEmpty(query.data) && shareButton}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

@@ -37,14 +37,18 @@ function InvoiceTotalsCard({ month, totals }: StatementSummaryProps): ReactNode 
   );
 }
 
+export function isStatementEmpty({ orderCount, compensationFen }: StatementTotals): boolean {
+  return orderCount === 0 && !compensationFen;
+}
+
 export function StatementSummary({ month, totals }: StatementSummaryProps): ReactNode {
   const t = useWalletStrings();
   const invoiceStrings = useInvoiceStrings();
-  if (totals.orderCount === 0) {
+  if (isStatementEmpty(totals)) {
     return <EmptyState icon={FileSpreadsheet} title={t('emptyMonth')} detail={t('basisHint')} />;
   }
 
-  const { priceLines, adjustmentFen } = totals;
+  const { priceLines, adjustmentFen, compensationFen = 0 } = totals;
   const adjustments = adjustmentFen ? [{ amountFen: adjustmentFen }] : [];
   return (
     <>
@@ -64,6 +68,12 @@ export function StatementSummary({ month, totals }: StatementSummaryProps): Reac
         <ValueRow label={t('refunded')} value={formatYuan(-totals.refundedFen)} />
         <Caption>{t('basisHint')}</Caption>
       </Card>
+      {compensationFen > 0 && (
+        <Card title={t('compensation')}>
+          <ValueRow label={t('transferred')} value={formatYuan(compensationFen)} />
+          <Caption>{t('compensationHint')}</Caption>
+        </Card>
+      )}
       {(priceLines.length > 0 || adjustments.length > 0) && (
         <Card title={t('charges')}>
           <PriceBreakdown lines={priceLines} adjustments={adjustments} />

@@ -6,6 +6,11 @@ export const useWalletStrings = defineStrings({
   Statement: { en: 'Statement', zh: '月度对账' },
   Invoices: { en: 'Invoices', zh: '发票' },
   PaymentHistory: { en: 'Payments', zh: '支付记录' },
+  Claims: { en: 'Claims', zh: '理赔' },
+  compensationReceived: {
+    en: 'Compensation received separately: {{amount}}',
+    zh: '另收到赔款 {{amount}}',
+  },
   coupons: { en: 'Coupons', zh: '优惠券' },
 
   statement: { en: 'Monthly statement', zh: '月度对账单' },
@@ -15,6 +20,12 @@ export const useWalletStrings = defineStrings({
   payments: { en: 'Payments and refunds', zh: '收支' },
   paid: { en: 'Paid', zh: '支付' },
   refunded: { en: 'Refunded', zh: '退款' },
+  compensation: { en: 'Compensation', zh: '赔款' },
+  transferred: { en: 'Sent to your bank account', zh: '已汇至收款账户' },
+  compensationHint: {
+    en: 'Not part of the net amount paid, or of any invoice.',
+    zh: '赔款不计入实付金额，也不影响开票金额。',
+  },
   charges: { en: 'Orders settled this month', zh: '本月结算费用' },
   share: { en: 'Share as Excel file', zh: '分享 Excel 对账单' },
   fileName: { en: 'statement-{{month}}.xlsx', zh: '对账单-{{month}}.xlsx' },

@@ -2,6 +2,7 @@ import { formatMonth, formatYuan } from '@coldchain/domain';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +21,7 @@ const LINKS = [
   { route: 'Statement', icon: FileSpreadsheet },
   { route: 'Invoices', icon: ReceiptText },
   { route: 'PaymentHistory', icon: CreditCard },
+  { route: 'Claims', icon: ShieldCheck },
 ] as const;
 
 export function WalletOverview(): ReactNode {
@@ -37,6 +39,11 @@ export function WalletOverview(): ReactNode {
       <Text size="display" color="onBrand">
         {totals ? formatYuan(totals.netFen) : '—'}
       </Text>
+      {totals?.compensationFen ? (
+        <Caption color="onBrandMuted">
+          {t('compensationReceived', { amount: formatYuan(totals.compensationFen) })}
+        </Caption>
+      ) : null}
       <Row wrap style={styles.links}>
         {LINKS.map(({ route, icon }) => (
           <Touchable key={route} style={styles.link} onPress={() => navigation.navigate(route)}>
@@ -55,7 +62,7 @@ const styles = StyleSheet.create({
   links: { marginTop: SPACING.sm },
   link: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '21%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

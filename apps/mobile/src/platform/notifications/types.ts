@@ -5,6 +5,7 @@ export interface MessageLink {
   /** The screen of a message without an order. Defaults to the inbox. */
   screen?: 'Coupons';
   invoiceId?: string;
+  claimId?: string;
 }
 
 export interface LocalNotification {

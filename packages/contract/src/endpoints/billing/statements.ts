@@ -29,6 +29,7 @@ const statementTotalsSchema: Schema<StatementTotals> = defineObject({
   invoiceIssuedFen: totalFenField,
   invoiceSubmittedFen: totalFenField,
   uninvoicedFen: totalFenField,
+  compensationFen: totalFenField.description('Transferred for claims, and in no other total'),
 });
 
 export const statementEndpoints = {

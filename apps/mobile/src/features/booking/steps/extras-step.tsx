@@ -8,8 +8,10 @@ import { useTerms } from '../../../i18n/terms';
 import { Card } from '../../../ui/card';
 import { SwitchRow } from '../../../ui/rows';
 import { TextField } from '../../../ui/text-field';
+import { QuotedClaimLimit } from '../../claims/claim-limit';
 import { useAccountConfig } from '../../standing/queries';
 import { useDraft, useUpdateDraft } from '../draft';
+import { useDraftPrice } from '../draft-price';
 import { MailingAddressChoice } from './mailing-address-choice';
 import type { StepProps } from './step-props';
 import { WarehouseField } from './warehouse-field';
@@ -42,6 +44,7 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
   const errorStrings = useErrorStrings();
   const draft = useDraft();
   const updateDraft = useUpdateDraft();
+  const priceLines = useDraftPrice().data?.priceLines;
 
   function describeDeclaredValueProblem(): string | false {
     const { maxDeclaredValueFen } = accountTerms;
@@ -75,6 +78,9 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
           onChangeText={(declaredValueYuan) => updateDraft({ declaredValueYuan })}
           error={describeDeclaredValueProblem()}
         />
+        {values.declaredValueFen !== undefined && (
+          <QuotedClaimLimit declaredValueFen={values.declaredValueFen} priceLines={priceLines} />
+        )}
       </Card>
 
       <Card>

@@ -10,6 +10,7 @@ import { Divider } from '../../../ui/layout';
 import { QueryView } from '../../../ui/query-view';
 import { LinkRow } from '../../../ui/rows';
 import { Caption } from '../../../ui/text';
+import { QuotedClaimLimit } from '../../claims/claim-limit';
 import { PriceBreakdown } from '../../orders/price-breakdown';
 import { useDraft } from '../draft';
 import { useDraftPrice, useQuoteRequest } from '../draft-price';
@@ -79,10 +80,18 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
       {quoteRequest && !routeProblem && (
         <QueryView query={priceQuery}>
           {({ priceLines }) => (
-            <Card title={t('price')}>
-              <PriceBreakdown lines={priceLines} />
-              <Caption>{bookingStrings('payLater')}</Caption>
-            </Card>
+            <>
+              <Card title={t('price')}>
+                <PriceBreakdown lines={priceLines} />
+                <Caption>{bookingStrings('payLater')}</Caption>
+              </Card>
+              <Card>
+                <QuotedClaimLimit
+                  declaredValueFen={quoteRequest.declaredValueFen}
+                  priceLines={priceLines}
+                />
+              </Card>
+            </>
           )}
         </QueryView>
       )}

@@ -1,5 +1,6 @@
 import { statementEndpoints } from '@coldchain/contract';
 import { computeStatementTotals } from '@coldchain/domain';
+import sumBy from 'lodash/sumBy';
 
 import { runFileTask } from '../../../file-tasks/run-file-task';
 import type { Feature } from '../../../platform/feature';
@@ -9,8 +10,9 @@ import { loadStatement } from './load-statement';
 export const statementsFeature: Feature = {
   routes: defineRoutes(statementEndpoints, {
     async getStatementTotals(context, { params }) {
-      const { rows } = await loadStatement(context, params.month);
-      return computeStatementTotals(rows);
+      const { rows, compensations } = await loadStatement(context, params.month);
+      const compensationFen = sumBy(compensations, 'compensationFen');
+      return { ...computeStatementTotals(rows), compensationFen };
     },
     async getStatementWorkbook(context, { params, query }) {
       const statement = await loadStatement(context, params.month);

@@ -16,6 +16,7 @@ import union from 'lodash/union';
 
 import type { ShipperContext } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
+import { loadCompensations, type Compensation } from './load-compensations';
 import { loadEntries } from './load-entries';
 
 /** Bounds the memory of one request. */
@@ -34,6 +35,7 @@ export interface Statement {
   month: Month;
   rows: DetailedRow[];
   entries: LedgerEntry[];
+  compensations: Compensation[];
 }
 
 /** A truncated statement would have wrong totals, so an oversized one is refused. */
@@ -106,6 +108,8 @@ async function loadOrders({ db }: ShipperContext, orderIds: string[]): Promise<D
 export async function loadStatement(context: ShipperContext, month: Month): Promise<Statement> {
   const entries = await loadEntries(context, month, MAX_STATEMENT_ROWS + 1);
   for (const count of Object.values(countBy(entries, 'kind'))) assertWithinLimit(count, month);
+  const compensations = await loadCompensations(context, month, MAX_STATEMENT_ROWS + 1);
+  assertWithinLimit(compensations.length, month);
   const entriesByOrderId = groupBy(entries, 'orderId');
   const orderIds = union(
     Object.keys(entriesByOrderId),
@@ -118,5 +122,5 @@ export async function loadStatement(context: ShipperContext, month: Month): Prom
     const orders = await loadOrders(context, batchIds);
     rows.push(...buildStatementRows(month, orders, batchEntries));
   }
-  return { month, entries, rows: sortBy(rows, ({ order }) => order.seq) };
+  return { month, entries, compensations, rows: sortBy(rows, ({ order }) => order.seq) };
 }

@@ -31,6 +31,10 @@ const STRINGS = {
   refund: { en: 'Refund', zh: '退款' },
   amount: { en: 'Amount', zh: '金额' },
   providerRef: { en: 'Payment reference', zh: '支付单号' },
+
+  compensation: { en: 'Compensation', zh: '赔款' },
+  claimNumber: { en: 'Claim', zh: '理赔单号' },
+  transferReference: { en: 'Transfer reference', zh: '汇款流水号' },
 };
 
 export type Strings = Record<keyof typeof STRINGS, string>;

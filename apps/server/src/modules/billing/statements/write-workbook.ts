@@ -11,6 +11,7 @@ import writeExcelFile from 'write-excel-file/node';
 
 import type { FileReply } from '../../../platform/http/routes';
 import { buildSheet, type SheetColumn } from './build-sheet';
+import type { Compensation } from './load-compensations';
 import type { DetailedRow, Statement } from './load-statement';
 import { getStrings, type Strings } from './strings';
 
@@ -74,8 +75,23 @@ function listLedgerColumns(t: Strings, rows: DetailedRow[]): SheetColumn<LedgerE
   ];
 }
 
+function listCompensationColumns(t: Strings): SheetColumn<Compensation>[] {
+  return [
+    { header: t.orderNumber, type: 'text', width: 12, getValue: (row) => row.orderNumber },
+    { header: t.claimNumber, type: 'text', width: 12, getValue: (row) => row.number },
+    { header: t.time, type: 'time', getValue: (row) => row.transferredAt },
+    {
+      header: t.transferReference,
+      type: 'text',
+      width: 40,
+      getValue: (row) => row.transferReference,
+    },
+    { header: t.compensation, type: 'amount', getValue: (row) => row.compensationFen },
+  ];
+}
+
 export async function writeWorkbook(
-  { month, rows, entries }: Statement,
+  { month, rows, entries, compensations }: Statement,
   language: Language,
 ): Promise<FileReply> {
   const t = getStrings(language);
@@ -89,9 +105,15 @@ export async function writeWorkbook(
   }
   const ledgerColumns = listLedgerColumns(t, rows);
 
-  const content = await writeExcelFile([
+  const sheets = [
     buildSheet({ name: `${t.ordersSheet} ${month}`, totalLabel: t.total }, orderColumns, rows),
     buildSheet({ name: `${t.ledgerSheet} ${month}`, totalLabel: t.total }, ledgerColumns, entries),
-  ]).toBuffer();
+  ];
+  if (compensations.length > 0) {
+    const labels = { name: `${t.compensation} ${month}`, totalLabel: t.total };
+    sheets.push(buildSheet(labels, listCompensationColumns(t), compensations));
+  }
+
+  const content = await writeExcelFile(sheets).toBuffer();
   return { contentType: XLSX_CONTENT_TYPE, content, fileName: `statement-${month}.xlsx` };
 }

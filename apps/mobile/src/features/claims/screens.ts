@@ -1,0 +1,22 @@
+import type { ScreenDefinitions } from '../../navigation/routes';
+import { requireSignIn } from '../sign-in/require-sign-in';
+import { ClaimsScreen } from './claims-screen';
+import { ClaimDetailScreen } from './detail/claim-detail-screen';
+import { AnswerScreen } from './form/answer-screen';
+import { NewClaimScreen } from './form/new-claim-screen';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Claims: undefined;
+    ClaimDetail: { claimId: string };
+    ClaimAnswer: { claimId: string };
+    NewClaim: { orderId: string };
+  }
+}
+
+export const CLAIM_SCREENS: ScreenDefinitions = {
+  Claims: { component: requireSignIn(ClaimsScreen), linking: 'claims' },
+  ClaimDetail: { component: requireSignIn(ClaimDetailScreen), linking: 'claims/:claimId' },
+  ClaimAnswer: { component: requireSignIn(AnswerScreen), linking: 'claims/:claimId/answer' },
+  NewClaim: { component: requireSignIn(NewClaimScreen), linking: 'orders/:orderId/claim' },
+};

@@ -1,0 +1,34 @@
+import { defineStrings } from '../../i18n/define-strings';
+import { UNKNOWN_STATUS } from '../../i18n/terms';
+
+export const useClaimStrings = defineStrings({
+  claims: { en: 'Claims', zh: '理赔' },
+  fileClaim: { en: 'File a claim', zh: '申请理赔' },
+  claimNumber: { en: 'Claim {{number}}', zh: '理赔单 {{number}}' },
+  orderNumber: { en: 'Order {{number}}', zh: '运单 {{number}}' },
+  limit: { en: 'Claim limit', zh: '赔付上限' },
+  amount: { en: 'Amount claimed', zh: '申请金额' },
+  kind: { en: 'What went wrong', zh: '理赔类型' },
+  compensation: { en: 'Compensation', zh: '赔款' },
+  freightReduction: { en: 'Freight reduced by', zh: '运费调减' },
+
+  temperature: { en: 'Thawed or spoiled', zh: '化冻变质' },
+  damage: { en: 'Damaged', zh: '货物受损' },
+  shortage: { en: 'Pieces missing', zh: '货物短少' },
+  delay: { en: 'Late', zh: '运输延误' },
+  loss: { en: 'Lost', zh: '货物丢失' },
+  other: { en: 'Other', zh: '其他' },
+
+  submitted: { en: 'Under review', zh: '审核中' },
+  information_requested: { en: 'Needs your answer', zh: '待补充材料' },
+  needsPayee: { en: 'Needs your bank account', zh: '待填收款账户' },
+  approved: { en: 'Awaiting transfer', zh: '待打款' },
+  completed: { en: 'Completed', zh: '理赔完成' },
+  rejected: { en: 'Rejected', zh: '已驳回' },
+  withdrawn: { en: 'Withdrawn', zh: '已撤回' },
+  unknownStatus: UNKNOWN_STATUS,
+
+  answer: { en: 'Answer', zh: '补充材料' },
+  payee: { en: 'Bank account', zh: '收款账户' },
+  photo: { en: 'Photo {{number}}', zh: '照片 {{number}}' },
+});
