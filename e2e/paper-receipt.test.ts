@@ -42,6 +42,7 @@ test('the mailing address changes on the order', async ({ page, stack }) => {
   await getButton(page, 'Change mailing address').click();
   await getField(page, 'Street address').fill('财务部 902 室');
   await getButton(page, /^Save$/).click();
+  await getButton(page, 'Use this address').click();
 
   await expectHeading(page, 'Order detail');
   await expect(getCard(page, 'Paper receipt')).toContainText('财务部 902 室');

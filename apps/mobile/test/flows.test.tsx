@@ -228,6 +228,16 @@ describe('invoices', () => {
   });
 });
 
+test("Help opens the dialer with the operator's number", async () => {
+  await runScenario('seedOperator');
+  await launchWithOrder('createSettledShipment');
+
+  await pressButton('Help and support');
+  await pressButton('Call customer service');
+
+  expect(await findOpenedUrl()).toBe('tel:4000000000');
+});
+
 test("Call driver opens the dialer with the driver's number", async () => {
   const { order } = await launchWithOrder('createShipmentInTransit');
 

@@ -18,6 +18,7 @@ export function defineScenarios(stack) {
   return {
     generatePhone: devServer.generatePhone,
     getLatestSmsCode: (phone) => stack.smsSender.getLatestCode(phone),
+    seedOperator: () => devServer.seedOperator(stack),
     signInShipper: async () => toStoredSession(await devServer.signInShipper(stack)),
     createShipmentInTransit: defineShipmentScenario(devServer.createShipmentInTransit),
     createUnloadedShipment: defineShipmentScenario(devServer.createUnloadedShipment),

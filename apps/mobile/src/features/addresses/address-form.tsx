@@ -1,6 +1,5 @@
 import { addressInputSchema, parseValue, type ParsedAddress } from '@coldchain/contract';
 import { findMarket, type Address, type Place } from '@coldchain/domain';
-import type { UseMutationResult } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
@@ -44,8 +43,6 @@ interface AddressFormProps {
   /** The entry of the address book that saving replaces. */
   savedAddressId?: string;
   marketsOnly?: boolean;
-  /** Sends the address to the server. `onSave` is called only after it succeeds. */
-  mutation?: UseMutationResult<unknown, Error, Address>;
   /** A dialog in which the user confirms the address. `onSave` is called only after that. */
   review?: {
     buttonLabel: string;
@@ -62,7 +59,6 @@ export function AddressForm(props: AddressFormProps): ReactNode {
     initialAddress,
     savedAddressId,
     marketsOnly = false,
-    mutation,
     review,
     onSave,
   } = props;
@@ -120,7 +116,6 @@ export function AddressForm(props: AddressFormProps): ReactNode {
 
   function submitAddress(address: Address): void {
     if (review) setReviewedAddress(address);
-    else if (mutation) mutation.mutate(address, { onSuccess: () => closeWithAddress(address) });
     else closeWithAddress(address);
   }
 
@@ -144,16 +139,11 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const shortcuts = !marketsOnly && (
     <PlaceShortcuts place={place} canLocate={usage === 'pickup'} onSelect={choosePlace} />
   );
-  const request = {
-    isPending: saveToBook.isPending || Boolean(mutation?.isPending),
-    error: (savesToBook && saveToBook.error) || mutation?.error,
-  };
-  const footer =
-    savesToBook || mutation ? (
-      <SubmitButton label={common('save')} mutation={request} onPress={submitForm} />
-    ) : (
-      <Button label={review?.buttonLabel ?? common('save')} onPress={submitForm} />
-    );
+  const footer = savesToBook ? (
+    <SubmitButton label={common('save')} mutation={saveToBook} onPress={submitForm} />
+  ) : (
+    <Button label={review?.buttonLabel ?? common('save')} onPress={submitForm} />
+  );
 
   return (
     <Screen title={title} footer={footer} failedAttemptCount={failedAttemptCount}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useConfig } from '../../api/config';
 import { defineStrings } from '../../i18n/define-strings';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { DocumentLinks } from '../privacy/document-links';
+import { useAccountConfig } from '../standing/queries';
 
 const useStrings = defineStrings({
   title: { en: 'Terms', zh: '服务条款' },
@@ -41,7 +41,7 @@ function Term({ title, text }: { title: string; text: string }): ReactNode {
 
 export function TermsCard(): ReactNode {
   const t = useStrings();
-  const { claims, accountTerms } = useConfig();
+  const { claims, accountTerms } = useAccountConfig();
   const { freightMultiple, windowDays, overdueHours } = claims;
   const { pauseAfterDays } = accountTerms;
 

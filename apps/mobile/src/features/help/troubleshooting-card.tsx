@@ -43,8 +43,8 @@ const useStrings = defineStrings({
   },
   change: { en: 'A contact, address or weight is wrong', zh: '联系人、地址或重量有误' },
   changeAdvice: {
-    en: 'Edit a contact on the order until its stop is unloaded. Another address or weight is repriced, and holds only when you and the carrier both agree.',
-    zh: '卸货前可在运单详情页修改联系人。变更地址或重量会重新计价，经您和承运方双方同意后生效。',
+    en: 'Edit a contact on the order until the goods are loaded or unloaded there. Another address or weight is repriced, and holds only when you and the carrier both agree.',
+    zh: '该地点装卸完成前，可在运单详情页修改联系人。变更地址或重量会重新计价，经您和承运方双方同意后生效。',
   },
   charge: { en: 'A charge looks wrong', zh: '费用或扣款有疑问' },
   chargeAdvice: {
@@ -83,7 +83,7 @@ export function TroubleshootingCard(): ReactNode {
 
   return (
     <Card title={t('title')}>
-      <Column gap="xs">
+      <Column gap="sm">
         {PROBLEMS.map((problem) => (
           <ProblemRow key={problem} problem={problem} />
         ))}

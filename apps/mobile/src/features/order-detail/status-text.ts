@@ -59,8 +59,8 @@ export function useStatusText(order: Order, currentStop: Stop | undefined): stri
       : t('in_transit', { place });
   }
 
-  if (status === 'unloaded' && order.deliveryException) return t('checkReceipt');
   if (order.closeOutcome === 'lost') return t(status === 'settled' ? 'lostSettled' : 'lostUnpaid');
+  if (status === 'unloaded' && order.deliveryException) return t('checkReceipt');
   if (status === 'pending_match') return describeSearch();
   if (status === 'matched') {
     return t(matchNotice === 'no_show' ? 'no_show' : 'matched', { window: formatWindow(order) });

@@ -15,11 +15,16 @@ const FINAL_STATUS_TONES: Partial<Record<OrderStatus, Tone>> = {
 export function StatusBadge({
   order,
 }: {
-  order: Pick<Order, 'status' | 'matchNotice' | 'closeOutcome' | 'pendingChangeKind'>;
+  order: Pick<
+    Order,
+    'status' | 'deliveryException' | 'matchNotice' | 'closeOutcome' | 'pendingChangeKind'
+  >;
 }): ReactNode {
   const t = useOrderStrings();
   const terms = useTerms();
 
+  if (order.status === 'unloaded' && order.deliveryException)
+    return <Badge tone="danger" label={terms('deliveryException')} />;
   if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
   if (order.closeOutcome === 'lost') return <Badge tone="danger" label={terms('lost')} />;
   if (order.matchNotice === 'no_show') return <Badge tone="warning" label={t('noShow')} />;

@@ -20,6 +20,8 @@ export const usePaperReceiptStrings = defineStrings({
   toAddress: { en: 'Mailed to {{address}}', zh: '寄往{{address}}' },
   changeAddress: { en: 'Change mailing address', zh: '修改收件地址' },
   resetAddress: { en: 'Use the pickup address', zh: '改为寄往装货地' },
+  confirmAddress: { en: 'Mail the paper receipt here?', zh: '将纸质回单寄往此地址？' },
+  useAddress: { en: 'Use this address', zh: '确认修改' },
   addressChanged: { en: 'The mailing address is changed.', zh: '回单收件地址已修改。' },
   changeTooLate: {
     en: 'The mailing address can no longer be changed. Go back to see the order’s latest state.',
