@@ -35,6 +35,8 @@ export async function acceptWithNewVehicle(
   { orderId }: Shipment['params'],
 ): Promise<Offer> {
   const { id: vehicleId } = await registerVehicle(carrier);
+  // A search in progress would schedule the next one from the new time.
+  await server.worker.drain();
   await clock.setTime(addMs(clock.now(), MINUTE));
   await server.worker.drain();
 
