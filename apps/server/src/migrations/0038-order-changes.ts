@@ -62,4 +62,11 @@ export const ORDER_CHANGES = /* sql */ `
     add column change_count integer not null default 0,
     add column pending_change_kind text;
   create index on orders (account_id, seq) where pending_change_kind = 'weight';
+
+  -- A frequent route is booked again from its latest order.
+  create trigger shipment_event after update of pickup, stops, weight_kg on orders
+    for each row when (
+      (old.pickup, jsonb_path_query_array(old.stops, '$[*].address'), old.weight_kg)
+        <> (new.pickup, jsonb_path_query_array(new.stops, '$[*].address'), new.weight_kg)
+    ) execute function publish_change('frequentRoutes');
 `;

@@ -38,7 +38,7 @@ export function AddressActions({
   }
 
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap gap="xs">
       {renderButton(t('editContact'), () => setIsEditingContact(true))}
       {canChangeAddress(order, stopSeq) &&
         !order.pendingChangeKind &&
@@ -55,7 +55,4 @@ export function AddressActions({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { columnGap: SPACING.xl, rowGap: 0 },
-  button: { paddingHorizontal: 0 },
-});
+const styles = StyleSheet.create({ button: { paddingHorizontal: 0, marginRight: SPACING.lg } });

@@ -40,6 +40,7 @@ function ChangeActions({ change, onClose }: ChangeActionsProps): ReactNode {
     (name: AnswerEndpoint) => api[name]({ params }),
     t('answerTooLate'),
   );
+  const isDeclining = answer.isPending && answer.variables === 'declineWeightChange';
   const sendAnswer = (name: AnswerEndpoint): void => answer.mutate(name, { onSuccess: onClose });
 
   if (change.kind === 'address') {
@@ -58,7 +59,8 @@ function ChangeActions({ change, onClose }: ChangeActionsProps): ReactNode {
       <Caption>{t('declineHint')}</Caption>
       <SubmitButton
         label={t('accept', { total: formatYuan(sumPriceLines(change.proposed.priceLines)) })}
-        mutation={answer}
+        mutation={{ isPending: answer.isPending && !isDeclining, error: answer.error }}
+        disabled={isDeclining}
         onPress={() => sendAnswer('acceptWeightChange')}
       />
       <Button
@@ -66,6 +68,7 @@ function ChangeActions({ change, onClose }: ChangeActionsProps): ReactNode {
         tone="danger"
         label={t('decline')}
         disabled={answer.isPending || !isOnline}
+        isLoading={isDeclining}
         isInert={isInert}
         onPress={() => sendAnswer('declineWeightChange')}
       />

@@ -5,7 +5,7 @@ import type { Context } from '../../../platform/context';
 import { scheduleTenantJobs } from '../../../platform/jobs/tenant-jobs';
 import type { OrderRow } from './tables';
 
-/** The first search after a booking, a raise or a new window. */
+/** The first search of a match round. */
 export const START_MATCHING_JOB = 'start-matching';
 /** Follows a carrier's answer, a cancellation or a deadline. */
 export const MATCH_ORDER_JOB = 'match-order';
