@@ -28,6 +28,7 @@ test.describe('in Chinese', () => {
     await expect(getText(page, `${shipment.order.number} · 回单注明异常：${NOTES}`)).toBeVisible();
     await expect(page.getByRole('alert').filter({ hasText: NOTES })).toBeInViewport();
     await expectHeading(page, '签收异常');
+    await expect(getButton(page, '申请理赔')).toBeInViewport();
     await expect(page.locator('body')).not.toContainText(/已送达|请支付运费|完好/);
   });
 });

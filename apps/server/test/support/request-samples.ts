@@ -19,6 +19,7 @@ import {
   registerVehicle,
   reportReadings,
   requestInvoice,
+  SAMPLE_MAILING,
   signInShipper,
   uploadClaimPhoto,
   uploadReceipt,
@@ -156,6 +157,7 @@ export async function createRequestSamples(stack) {
 
   const samples = {
     ...DEFAULT_CONFIG.rates,
+    ...SAMPLE_MAILING,
     pickupCities: [orderRequest.pickup.cityCode],
     deliveryCities: [orderRequest.pickup.cityCode],
     ...orderRequest,

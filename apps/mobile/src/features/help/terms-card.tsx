@@ -11,8 +11,8 @@ const useStrings = defineStrings({
   title: { en: 'Terms', zh: '服务条款' },
   liability: { en: 'Liability', zh: '赔付上限' },
   liabilityText: {
-    en: 'Compensation is for the actual loss, up to the declared value. Without one, the limit for a new order is {{freightMultiple}} times the freight.',
-    zh: '按实际损失赔偿，已保价的以声明价值为限；未保价的，新运单以运费的 {{freightMultiple}} 倍为限。',
+    en: 'Compensation is for the assessed loss, up to the declared value. Without one, the limit for a new order is {{freightMultiple}} times the freight.',
+    zh: '按核定的损失赔付，已保价的以声明价值为限；未保价的，新运单以运费的 {{freightMultiple}} 倍为限。',
   },
   claims: { en: 'Claims', zh: '理赔时限' },
   claimsText: {

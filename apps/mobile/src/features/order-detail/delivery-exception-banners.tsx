@@ -2,13 +2,14 @@ import type { Order } from '@coldchain/contract';
 import { findDeliveryException } from '@coldchain/domain';
 import { describeOutcome } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { FileClaimButton } from '../claims/file-claim-button';
 import { useHelpStrings } from '../help/strings';
 import { useReceipts } from '../receipts/queries';
@@ -42,19 +43,21 @@ function ExceptionActions({ order }: { order: Order }): ReactNode {
 
   return (
     <Column>
-      <FileClaimButton order={order} tone="danger" />
-      <Button
-        variant="plain"
-        tone="danger"
-        label={t('check')}
-        onPress={() => navigation.navigate('Receipts', params)}
-      />
-      <Button
-        variant="plain"
-        tone="danger"
-        label={helpStrings('getHelp')}
-        onPress={() => navigation.navigate('Help', params)}
-      />
+      <FileClaimButton order={order} />
+      <Row wrap style={styles.links}>
+        <Button
+          variant="plain"
+          tone="danger"
+          label={t('check')}
+          onPress={() => navigation.navigate('Receipts', params)}
+        />
+        <Button
+          variant="plain"
+          tone="danger"
+          label={helpStrings('getHelp')}
+          onPress={() => navigation.navigate('Help', params)}
+        />
+      </Row>
     </Column>
   );
 }
@@ -75,3 +78,5 @@ export function DeliveryExceptionBanners({ order }: { order: Order }): ReactNode
   if (order.receiptCount === 0 || order.deliveryException === null) return null;
   return <ReceiptBanners order={order} />;
 }
+
+const styles = StyleSheet.create({ links: { justifyContent: 'space-evenly', gap: 0 } });
