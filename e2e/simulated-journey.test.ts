@@ -1,4 +1,3 @@
-import { createScratchDatabase, startDevServer } from '@coldchain/dev-server';
 import { expect } from '@playwright/test';
 
 import {
@@ -10,23 +9,7 @@ import {
   submitSignIn,
 } from './support/app';
 import { enterDedicatedOrder } from './support/booking';
-import { WEB_DIRECTORY } from './support/browser';
-import { test as baseTest } from './support/fixtures';
-
-const test = baseTest.extend({
-  async stack({}, provide) {
-    const database = await createScratchDatabase();
-    const devServer = await startDevServer({
-      databaseUrl: database.url,
-      webDirectory: WEB_DIRECTORY,
-    });
-
-    await provide(devServer);
-
-    await devServer.close();
-    await database.drop();
-  },
-});
+import { devServerTest as test } from './support/fixtures';
 
 /** Presses Advance on the control page until the app shows `status`. */
 function advanceTripUntil(page, controlPage, status) {

@@ -1,4 +1,10 @@
-import { createScratchStack, registerCheckoutRoutes, registerMapPage } from '@coldchain/dev-server';
+import {
+  createScratchDatabase,
+  createScratchStack,
+  registerCheckoutRoutes,
+  registerMapPage,
+  startDevServer,
+} from '@coldchain/dev-server';
 import { expect, test as baseTest } from '@playwright/test';
 import getPort from 'get-port';
 
@@ -66,4 +72,20 @@ export const test = baseTest.extend({
     },
     { auto: true },
   ],
+});
+
+/** `stack` has the simulators and the control page. */
+export const devServerTest = test.extend({
+  async stack({}, provide) {
+    const database = await createScratchDatabase();
+    const devServer = await startDevServer({
+      databaseUrl: database.url,
+      webDirectory: WEB_DIRECTORY,
+    });
+
+    await provide(devServer);
+
+    await devServer.close();
+    await database.drop();
+  },
 });

@@ -55,6 +55,7 @@ function buildValidValue(schema, samples, name) {
 
 async function createOrderSamples(stack, shipper, carrier) {
   const pickupSamples = await createPickupSamples(stack, shipper, carrier);
+  const { params: closableParams } = await createShipmentInTransit(stack, { shipper });
   const lapsedOrder = await bookOrder(stack, shipper);
   await stack.advanceTime(6 * HOUR);
   const unmatchedOrder = await bookOrder(stack, shipper);
@@ -71,6 +72,7 @@ async function createOrderSamples(stack, shipper, carrier) {
     byEndpoint: {
       ...pickupSamples,
       cancelOrder: { orderId: cancellableOrder.id },
+      closeOrder: closableParams,
       raiseOffer: { orderId: unmatchedOrder.id },
       rescheduleOrder: { orderId: lapsedOrder.id },
       startPayment: unloadedParams,

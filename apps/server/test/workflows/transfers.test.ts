@@ -275,7 +275,7 @@ describe('at', () => {
     async ([minute, outcome], { stack }) => {
       const shipment = await createShipmentInTransit(stack);
       const otherShipment = await addLoadedShipment(stack, shipment);
-      await stack.advanceTime(20 * MINUTE);
+      await stack.clock.setTime(getTimeAtMinute(20));
       const vehicleId = await getVehicleId(await unloadShipment(otherShipment));
 
       expect(await getOutcome(transferShipment(shipment, vehicleId, minute))).toBe(outcome);

@@ -23,8 +23,6 @@ export interface TripControls {
   isWarm?: boolean;
   isFrontSilent?: boolean;
   isRearSilent?: boolean;
-  /** When a truck that has broken down is replaced. */
-  rescueAt?: Instant | null;
   /** Starts the id of each sensor of a spare truck. */
   sensorPrefix?: string;
 }

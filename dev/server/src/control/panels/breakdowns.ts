@@ -1,12 +1,12 @@
 import type { ApiClient, Trip, Vehicle, VehicleRequest } from '@coldchain/contract';
-import { addMs, CLOSE_OUTCOMES, isOnBoard, SECOND, type CloseOutcome } from '@coldchain/domain';
+import { CLOSE_OUTCOMES, isOnBoard, type CloseOutcome } from '@coldchain/domain';
 import omit from 'lodash/omit';
 import random from 'lodash/random';
 
 import type { Panel, PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 
-const RESCUE_DELAY = 15 * SECOND;
+const RESCUE_TICKS = 30;
 const TRANSFER_REASON = '冷机故障。The refrigeration unit failed.';
 const CLOSE_REASONS: Record<CloseOutcome, string> = {
   delivered: '收货人确认已收货。The consignee confirmed the delivery.',
@@ -44,7 +44,7 @@ async function registerWithNewDriver(
   });
 }
 
-function buildTripRow({ id: orderId, number, status }: Trip): PanelRow {
+function buildTripRow({ id: orderId, number, status }: Trip, isBrokenDown: boolean): PanelRow {
   const closeButtons = CLOSE_OUTCOMES.map((outcome) => ({
     label: `Close as ${outcome}`,
     action: 'close-order',
@@ -54,17 +54,20 @@ function buildTripRow({ id: orderId, number, status }: Trip): PanelRow {
   return {
     text: number,
     buttons: [
-      { label: 'Break down', action: 'break-down', body: { orderId } },
+      isBrokenDown
+        ? { label: 'Send spare truck', action: 'send-spare-truck', body: { orderId } }
+        : { label: 'Break down', action: 'break-down', body: { orderId } },
       { label: 'Change driver', action: 'change-driver', body: { orderId } },
       ...(isOnBoard(status) ? closeButtons : []),
     ],
   };
 }
 
-export function createBreakdownsPanel(simulation: Simulation): Panel {
-  const { stack, fleet, carrierApi, operationsApi } = simulation;
+export function createBreakdownsPanel({ fleet, carrierApi, operationsApi }: Simulation): Panel {
+  const remainingTicksByOrderId = new Map<string, number>();
 
   async function transferToSpareVehicle(orderId: string): Promise<void> {
+    remainingTicksByOrderId.delete(orderId);
     const serial = random(10_000, 99_999);
     const { id: vehicleId } = await registerWithNewDriver(carrierApi, orderId, {
       plate: `试S${serial}`,
@@ -72,23 +75,27 @@ export function createBreakdownsPanel(simulation: Simulation): Panel {
     });
     const body = { vehicleId, reason: TRANSFER_REASON };
 
-    // Cleared first, so that a refused transfer is not retried every tick.
-    await fleet.updateControls(orderId, { rescueAt: null, isHeld: false });
     await carrierApi.transferOrder({ params: { orderId }, body });
-    await fleet.updateControls(orderId, { isWarm: false, sensorPrefix: `S${serial}-` });
+    await fleet.updateControls(orderId, {
+      isHeld: false,
+      isWarm: false,
+      sensorPrefix: `S${serial}-`,
+    });
   }
 
   return {
     title: 'Breakdowns',
-    hint: 'A truck that breaks down stops and warms up. Its carrier transfers the load to a spare truck 15 seconds later; skip 11 minutes before that for an alert.',
-    listRows: () => fleet.getState().trips.map(buildTripRow),
+    hint: 'A truck that breaks down stops and warms up. Its carrier sends a spare truck after 30 seconds.',
+    listRows: () =>
+      fleet
+        .getState()
+        .trips.map((trip) => buildTripRow(trip, remainingTicksByOrderId.has(trip.id))),
     actions: {
-      'break-down': ({ orderId }: { orderId: string }) =>
-        fleet.updateControls(orderId, {
-          isHeld: true,
-          isWarm: true,
-          rescueAt: addMs(stack.clock.now(), RESCUE_DELAY),
-        }),
+      'break-down'({ orderId }: { orderId: string }) {
+        remainingTicksByOrderId.set(orderId, RESCUE_TICKS);
+        return fleet.updateControls(orderId, { isHeld: true, isWarm: true });
+      },
+      'send-spare-truck': ({ orderId }: { orderId: string }) => transferToSpareVehicle(orderId),
       'change-driver': ({ orderId }: { orderId: string }) =>
         registerWithNewDriver(carrierApi, orderId),
       'close-order': ({ orderId, outcome }: { orderId: string; outcome: CloseOutcome }) =>
@@ -98,9 +105,9 @@ export function createBreakdownsPanel(simulation: Simulation): Panel {
         }),
     },
     async runTick() {
-      for (const { id, controls } of fleet.getState().trips) {
-        const isRescueDue = controls.rescueAt && controls.rescueAt <= stack.clock.now();
-        if (isRescueDue) await transferToSpareVehicle(id);
+      for (const [orderId, remainingTicks] of remainingTicksByOrderId) {
+        if (remainingTicks > 0) remainingTicksByOrderId.set(orderId, remainingTicks - 1);
+        else await transferToSpareVehicle(orderId);
       }
     },
   };

@@ -16,8 +16,6 @@ const OFFERED_FEN = sql<Fen>`(
   select sum((line -> 'amountFen')::bigint)::bigint from jsonb_array_elements(price_lines) as line
   where line ->> 'kind' = any(${OFFERED_LINE_KINDS})
 )`;
-/** A trip whose goods were lost earns no more than operations charged for it. */
-const OWED_FEN = sql<Fen>`least(${OFFERED_FEN}, case close_outcome when 'lost' then close_charge_fen end)`;
 
 export interface PayableTrip extends Pick<
   OrderRow,
@@ -73,7 +71,7 @@ export async function sumPayables(
       'carriers.id',
       'carriers.name',
       fn.countAll<number>().as('tripCount'),
-      sql<Fen>`sum(${OWED_FEN})::bigint`.as('owedFen'),
+      sql<Fen>`sum(${OFFERED_FEN})::bigint`.as('owedFen'),
     ])
     .groupBy('carriers.id')
     .orderBy('carriers.name')
@@ -92,7 +90,7 @@ export async function listPayableTrips(
     .select(['number', 'plate', 'cityCodes', 'chargedAt'])
     .select(['carriers.id as carrierId', 'carriers.name as carrierName'])
     .select([
-      OWED_FEN.as('owedFen'),
+      OFFERED_FEN.as('owedFen'),
       sql<Fen>`charged_fen - final_fen`.as('adjustmentFen'),
       sql<Fen>`(
         select coalesce(sum(compensation_fen), 0)::bigint from claims where order_id = orders.id
