@@ -73,14 +73,16 @@ test("the operations page's example has the effects that the page describes", as
     const { order } = await createSettledShipment(stack, { shipper, reference });
     await requestInvoice(shipper, [order.id]);
   }
-  const { source } = await readExample('operations-api.md');
+  const { source, expectedLines } = await readExample('operations-api.md');
 
-  const [carrierKey] = await runExample(source, {
+  const [carrierKey, ...outputLines] = await runExample(source, {
     env: { API_URL: stack.getUrl(), OPERATIONS_KEY: DEV_SETTINGS.operationsKey },
     files: { 'invoice.pdf': await createPdf() },
   });
 
   const { items: invoices } = await shipper.api.listInvoices({ query: {} });
+  expect(outputLines).toEqual(['second: settled, 0 fen due', ...expectedLines]);
+  expect(await shipper.api.listCoupons()).toMatchObject([{ valueFen: 5000 }]);
   expect(invoices).toMatchObject([{ state: 'rejected' }, { state: 'issued' }]);
   expect((await shipper.api.getConfig()).rates.receiptReturnFen).toBe(2500);
   expect((await stack.createClient(carrierKey).listTrips({ query: {} })).items).toEqual([]);

@@ -14,6 +14,7 @@ import { expect } from 'vitest';
 import { test } from './support/cluster';
 import { countOutcomes, expectErrorCode, waitUntil } from './support/fixtures';
 import { connectLiveClient } from './support/live-client';
+import { createNamedKey, REASON } from './support/operations';
 
 test('a reading stored by one server reaches a socket on the other', async ({
   stack,
@@ -97,6 +98,19 @@ test('revocation on one server ends the key that the other has cached', async ({
     .revokeCarrierKey({ params: { carrierId, keyId } });
 
   await waitUntil(() => expectErrorCode(listOffers(), 'unauthorized'));
+});
+
+test('revocation on one server ends the operations key that the other has cached', async ({
+  stack,
+  servers: [first, second],
+}) => {
+  const { id: keyId, key } = await createNamedKey(stack);
+  const listKeys = () => second.createClient(key).listOperationsKeys({ query: {} });
+  await listKeys();
+
+  await first.createClient(key).revokeOperationsKey({ params: { keyId }, body: REASON });
+
+  await waitUntil(() => expectErrorCode(listKeys(), 'unauthorized'));
 });
 
 test('a code sent by one server signs in on the other', async ({

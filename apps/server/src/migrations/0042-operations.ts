@@ -115,8 +115,8 @@ const ORDER_INDEXES = /* sql */ `
   create index on orders (window_start);
   create index on orders (carrier_id, seq) where carrier_id is not null;
   -- The write that fills the pending list has to merge it, so the list is kept to 128 KiB.
-  create index orders_search_keys_idx on orders using gin (string_to_array(search_keys, chr(10)))
-    with (gin_pending_list_limit = 128);
+  create index orders_search_keys_idx on orders
+    using gin (string_to_array(search_keys, chr(10)), city_codes) with (gin_pending_list_limit = 128);
   create index on alerts (order_id) where kind = 'silence';
 `;
 

@@ -52,6 +52,7 @@ describe("among other shippers' orders", () => {
     ["shipper's phone", () => ({ search: '+86 138 0000 1234' })],
     ['plate', ({ order }) => ({ search: order.plate })],
     ['city', () => ({ search: 'nanjing' })],
+    ['city code', () => ({ cityCode: CITY_CODES.nanjing })],
     ['route', () => ({ search: '上海到南京' })],
     ['account', ({ shipper }) => ({ accountId: shipper.user.id })],
     ['carrier', ({ carrier }) => ({ carrierId: carrier.id })],

@@ -64,10 +64,11 @@ async function listOrderIds(
   context: Context,
   query: OperationsOrderQuery,
 ): Promise<Page<{ id: string }>> {
-  const { queue, status, accountId, carrierId, search } = query;
+  const { queue, status, accountId, carrierId, cityCode, search } = query;
   const predicates = compact([
     ...listPredicates(query),
     status && hasStatus([status]),
+    cityCode && sql<boolean>`city_codes @> ${[cityCode]}`,
     queue && (await getQueuePredicates(context))[queue],
   ]);
   const orders = context.db

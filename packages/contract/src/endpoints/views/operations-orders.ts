@@ -2,7 +2,14 @@ import { ASSIGNMENT_END_REASONS } from '@coldchain/domain';
 
 import { validateDateOrder } from '../../date-range';
 import type { EndpointTable } from '../../endpoint';
-import { countField, definePage, idField, instantField, stringField } from '../../fields';
+import {
+  cityCodeField,
+  countField,
+  definePage,
+  idField,
+  instantField,
+  stringField,
+} from '../../fields';
 import {
   allowMissing,
   allowNull,
@@ -39,6 +46,7 @@ const operationsOrderQuerySchema = defineObject({
   status: allowMissing(orderStatusField),
   accountId: allowMissing(idField),
   carrierId: allowMissing(idField),
+  cityCode: allowMissing(cityCodeField),
   ...orderSearchFields,
 }).custom(validateDateOrder);
 export type OperationsOrderQuery = Infer<typeof operationsOrderQuerySchema>;
