@@ -20,7 +20,7 @@ interface ClaimTransition {
   state: ClaimRow['state'];
   changes?: Partial<ClaimRow>;
   /** Runs in the transaction, after the claim is saved. It does not run for a repeat. */
-  applyEffects?: (transaction: Context, claim: Claim, order: OrderRow) => Promise<void>;
+  applyEffects?: (transaction: Context, claim: ClaimRow, order: OrderRow) => Promise<void>;
 }
 
 /** An order's row lock guards its claims too. */
@@ -80,15 +80,14 @@ export function transitionClaim(
       throw new ApiError('conflict', `Event ${event.type} is not allowed in state ${claim.state}`);
     }
 
-    await transaction.db
+    const savedClaim = await transaction.db
       .updateTable('claims')
       .set({ ...changes, state })
       .where('id', '=', claimId)
-      .execute();
-    await recordClaimEvent(transaction, claim, event);
-
-    const savedClaim = await getClaim(transaction, claimId);
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await recordClaimEvent(transaction, savedClaim, event);
     await applyEffects?.(transaction, savedClaim, order);
-    return savedClaim;
+    return getClaim(transaction, claimId);
   });
 }

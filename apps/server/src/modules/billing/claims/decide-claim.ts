@@ -14,9 +14,9 @@ import type { OrderRow } from '../../booking';
 import { sendMessage } from '../../notifications';
 import { adjustCharge } from '../charges/adjust-charge';
 import { transitionClaim } from './claim-events';
-import { getClaimRow } from './read-claims';
+import { getClaimRow, type ClaimRow } from './read-claims';
 
-function notifyShipper(transaction: Context, claim: Claim, order: OrderRow): Promise<void> {
+function notifyShipper(transaction: Context, claim: ClaimRow, order: OrderRow): Promise<void> {
   return sendMessage(transaction, order, 'claim_updated', {
     claim: pick(claim, 'id', 'state', 'freightReductionFen', 'compensationFen'),
   });
