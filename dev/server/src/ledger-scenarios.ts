@@ -5,7 +5,7 @@ import type { Fen } from '@coldchain/domain';
 
 export const ADJUSTMENT_REASON = '经协商调整。Agreed with the shipper.';
 
-interface LedgerChange {
+export interface LedgerChange {
   orderId: string;
   amountFen: Fen;
   requestId?: string;

@@ -189,10 +189,10 @@ describe('a pause', () => {
     expect(await getOutcome(bookOrder(stack, shipper))).toBe('ok');
   });
 
-  test.for([30, null])(
-    'ends with the exception pauseAfterDays %s',
-    async (pauseAfterDays, { stack, shipper, setExceptions }) => {
-      await setExceptions({ pauseAfterDays });
+  test.for([{ pauseAfterDays: 30 }, { pauseAfterDays: null }])(
+    'ends with the exception %j',
+    async (exceptions, { stack, shipper, setExceptions }) => {
+      await setExceptions(exceptions);
 
       expect(await getOutcome(bookOrder(stack, shipper))).toBe('ok');
     },
@@ -238,15 +238,12 @@ describe('exceptions', () => {
   });
 });
 
-upgradeTest(
-  'an order that the release left unpaid for weeks gets one message',
-  async ({ stack }) => {
-    const { shipper, order } = await getReleasedShipment(stack, 'paying');
+upgradeTest('the two orders that the release left unpaid get one message', async ({ stack }) => {
+  const { shipper, order } = await getReleasedShipment(stack, 'paying');
 
-    await stack.advanceTime(21 * DAY);
+  await stack.advanceTime(21 * DAY);
 
-    expect(await listReminders(shipper)).toMatchObject([
-      { type: 'booking_paused', amountFen: order.finalFen },
-    ]);
-  },
-);
+  expect(await listReminders(shipper)).toMatchObject([
+    { type: 'booking_paused', orderCount: 2, amountFen: 2 * order.finalFen },
+  ]);
+});

@@ -6,7 +6,9 @@ import { createChangesPanel } from './changes';
 import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
 import { createInvoicesPanel } from './invoices';
+import { createLedgerPanel } from './ledger';
 import { createOperationsPanel } from './operations';
+import { createOverduePanel } from './overdue';
 import { createPaymentsPanel } from './payments';
 import { createReceiptsPanel } from './receipts';
 import { createPickupsPanel } from './pickups';
@@ -24,6 +26,8 @@ export function createPanels(simulation: Simulation): Panel[] {
     createChangesPanel(simulation),
     createReceiptsPanel(simulation),
     createPaymentsPanel(simulation),
+    createLedgerPanel(simulation),
+    createOverduePanel(simulation),
     createInvoicesPanel(simulation),
     createClaimsPanel(simulation),
     createOperationsPanel(simulation),
