@@ -46,7 +46,7 @@ export interface MatchVehicle extends VehicleType, Capacity, Point {
   id: string;
   available: boolean;
   /** Accepted, and not yet unloaded. */
-  activeOrders: (MatchOrder & { id: string })[];
+  activeOrders: MatchOrder[];
 }
 
 /** The capacity that a vehicle has left, for orders whose pickup window overlaps this window. */
