@@ -4,6 +4,7 @@ import {
   createSettledShipment,
   createShipmentInTransit,
   createUnloadedShipment,
+  fileClaim,
   reportPosition,
   reportReadings,
   requestInvoice,
@@ -65,7 +66,7 @@ export async function createSampleAccount(stack) {
 
   const settled = await createShipmentWithReceipts(stack, shipper);
   const invoice = await requestInvoice(shipper, [settled.order.id]);
-  await createSettledShipment(stack, { shipper });
+  const claim = await fileClaim(await createSettledShipment(stack, { shipper }));
   const unloaded = await createUnloadedShipment(stack, { shipper });
 
   const { inBandTrip, alertedTrip } = await createTrips(stack, shipper);
@@ -85,6 +86,7 @@ export async function createSampleAccount(stack) {
     'addresses',
     'invoices',
     'invoice-titles',
+    'claims',
     'payments',
     'statement',
   ];
@@ -101,6 +103,8 @@ export async function createSampleAccount(stack) {
     receipt: `/orders/${settled.order.id}/receipts`,
     invoice: `/invoices/${invoice.id}`,
     'new-invoice': '/invoices/new',
+    claim: `/claims/${claim.id}`,
+    'new-claim': `/orders/${settled.order.id}/claim`,
     tracking: `/track/${token}`,
   };
   return { shipper, paths };

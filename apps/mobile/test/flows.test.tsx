@@ -1,6 +1,8 @@
 /** Each feature's main flow. They share a file because Jest loads the app once per file. */
 import { formatYuan } from '@coldchain/domain';
 import { screen } from '@testing-library/react-native';
+import { launchCameraAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import {
   launchApp,
@@ -16,6 +18,7 @@ import {
   findHeading,
   findText,
   pressButton,
+  pressControl,
   pullToRefresh,
 } from './support/controls';
 import {
@@ -244,4 +247,22 @@ test("Call driver opens the dialer with the driver's number", async () => {
   await pressButton('Call driver');
 
   expect(await findOpenedUrl()).toBe(`tel:${order.driverPhone}`);
+});
+
+test('a claim is filed with a photo from the camera', async () => {
+  const assets = [{ uri: 'file:///photo.heic', base64: await runScenario('drawPhotoBase64') }];
+  jest.mocked(launchCameraAsync).mockResolvedValue({ assets });
+  await launchWithOrder('createUnloadedShipment');
+  await pressButton(/^Claim for damage or loss/);
+  await pressControl('radio', 'Damaged');
+  await fillField('Amount claimed', '1200');
+  await fillField('Description', 'Crushed boxes');
+
+  await pressButton('Take photo');
+  // The iOS prompt states the purpose itself.
+  if (Platform.OS === 'android') await pressButton('Continue');
+  await findControl('button', 'Remove photo 1');
+  await pressButton('Submit claim');
+
+  expect(await findControl('button', 'Photo 1')).toBeOnTheScreen();
 });

@@ -30,10 +30,15 @@ export function fileClaim(
   return shipper.api.fileClaim({ params, body: buildClaimRequest(overrides) });
 }
 
-/** Uploads a blank photo, and returns its id. */
+export function drawBlankPhoto(): Promise<Buffer> {
+  return sharp({ create: { width: 800, height: 600, channels: 3, background: 'gray' } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Returns the photo's id. */
 export async function uploadClaimPhoto({ shipper, params }: Shipment): Promise<string> {
-  const photo = sharp({ create: { width: 800, height: 600, channels: 3, background: 'gray' } });
-  const body = new Uint8Array(await photo.jpeg().toBuffer());
+  const body = new Uint8Array(await drawBlankPhoto());
   return (await shipper.api.uploadClaimPhoto({ params, body, contentType: 'image/jpeg' })).id;
 }
 

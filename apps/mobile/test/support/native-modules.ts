@@ -31,6 +31,12 @@ jest.mock('@react-native-community/geolocation', () => ({
   getCurrentPosition: jest.fn(),
 }));
 
+jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
+  requestCameraPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  launchCameraAsync: jest.fn(),
+}));
+
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));

@@ -25,6 +25,7 @@ export function defineScenarios(stack) {
     createSettledShipment: defineShipmentScenario(devServer.createSettledShipment),
     uploadReceipt: (orderId, details) =>
       devServer.uploadReceipt(shipmentsByOrderId.get(orderId), details),
+    drawPhotoBase64: async () => (await devServer.drawBlankPhoto()).toString('base64'),
     raiseAlert: (orderId) => raiseAlert(stack, shipmentsByOrderId.get(orderId)),
     /** The gateway sends no callback for either, so the app must ask for the result. */
     approvePayment: (providerRef) => stack.paymentGateway.approvePayment(providerRef),

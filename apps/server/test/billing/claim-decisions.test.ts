@@ -106,6 +106,18 @@ test.for([-DAY, DAY])('a transfer dated %s ms from now is refused', async (offse
   await expectErrorCode(request, 'invalid_request');
 });
 
+test('an answer can be a photo alone', async ({ shipment, claim }) => {
+  const photoIds = [await uploadClaimPhoto(shipment)];
+
+  const { events } = await claim.answer({ text: ' ', photoIds });
+
+  expect(events.at(-1)).toMatchObject({ text: null, photoIds });
+});
+
+test('an empty answer is refused', async ({ claim }) => {
+  await expectErrorCode(claim.answer({ text: '' }), 'invalid_request');
+});
+
 test('a question allows an answer beyond the ten unrequested ones', async ({ claim }) => {
   await claim.ask();
 

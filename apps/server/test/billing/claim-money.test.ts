@@ -68,7 +68,13 @@ test('any award leaves the statement and the invoiceable amount equal', async ({
         });
       },
     ),
-    { numRuns: 8 },
+    {
+      numRuns: 5,
+      examples: [
+        [true, 100, 1],
+        [false, 100, 1],
+      ],
+    },
   );
 });
 

@@ -39,7 +39,7 @@ export function ClaimLines({ claim }: { claim: ClaimSummary }): ReactNode {
         <Text bold>{t('claimNumber', { number })}</Text>
         <Badge {...badge} label={t([state, 'unknownStatus'])} />
       </Row>
-      <ValueRow label={t('amount')} value={formatYuan(amountFen)} />
+      <ValueRow label={t('claimed')} value={formatYuan(amountFen)} />
       {compensationFen > 0 && (
         <ValueRow label={t('compensation')} value={formatYuan(compensationFen)} />
       )}

@@ -8,6 +8,7 @@ export const useClaimStrings = defineStrings({
   orderNumber: { en: 'Order {{number}}', zh: '运单 {{number}}' },
   limit: { en: 'Claim limit', zh: '赔付上限' },
   amount: { en: 'Amount claimed', zh: '申请金额' },
+  claimed: { en: 'Claimed', zh: '申请金额' },
   kind: { en: 'What went wrong', zh: '理赔类型' },
   compensation: { en: 'Compensation', zh: '赔款' },
   freightReduction: { en: 'Freight reduced by', zh: '运费调减' },

@@ -21,7 +21,7 @@ export const useWalletStrings = defineStrings({
   paid: { en: 'Paid', zh: '支付' },
   refunded: { en: 'Refunded', zh: '退款' },
   compensation: { en: 'Compensation', zh: '赔款' },
-  transferred: { en: 'Sent to your bank account', zh: '已汇至收款账户' },
+  transferred: { en: 'Transferred', zh: '已汇至收款账户' },
   compensationHint: {
     en: 'Not part of the net amount paid, or of any invoice.',
     zh: '赔款不计入实付金额，也不影响开票金额。',

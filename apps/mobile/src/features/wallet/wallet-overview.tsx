@@ -62,7 +62,8 @@ const styles = StyleSheet.create({
   links: { marginTop: SPACING.sm },
   link: {
     flexGrow: 1,
-    minWidth: '21%',
+    minWidth: '45%',
+    flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

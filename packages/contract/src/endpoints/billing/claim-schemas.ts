@@ -121,16 +121,23 @@ export type Claim = Infer<typeof claimSchema>;
 const requestIdField = idField.description('Chosen by the client, so that a repeat is harmless');
 const shownReasonField = reasonField.description('Shown to the shipper');
 
-const claimStatementFields = {
+const photoIdsField = defineList(idField).max(MAX_CLAIM_PHOTOS).unique();
+
+export const claimAnswerSchema = defineObject({
   requestId: requestIdField,
-  text: claimTextField,
-  photoIds: defineList(idField).max(MAX_CLAIM_PHOTOS).unique(),
-};
-export const claimStatementSchema = defineObject(claimStatementFields);
-export type ClaimStatement = Infer<typeof claimStatementSchema>;
+  text: allowMissing(claimTextField.empty('')),
+  photoIds: photoIdsField,
+}).custom((answer: { text?: string; photoIds: string[] }, helpers) =>
+  answer.text || answer.photoIds.length > 0
+    ? answer
+    : helpers.message({ custom: 'text and photoIds must not both be empty' }),
+);
+export type ClaimAnswer = Infer<typeof claimAnswerSchema>;
 
 export const claimRequestSchema = defineObject({
-  ...claimStatementFields,
+  requestId: requestIdField,
+  text: claimTextField,
+  photoIds: photoIdsField,
   kind: claimKindField,
   amountFen: fenField.min(1),
   language: allowMissing(defineEnum(LANGUAGES).description('Of the attached report')),

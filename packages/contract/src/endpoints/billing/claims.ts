@@ -4,6 +4,7 @@ import { allowMissing, defineEnum, defineObject, type Infer } from '../../schema
 import { orderParamsSchema, stopSeqField } from '../booking/orders';
 import { RECEIPT_CONTENT_TYPE, receiptEndpoints } from '../dispatch/receipts';
 import {
+  claimAnswerSchema,
   claimApprovalSchema,
   claimPreviewSchema,
   claimQuestionSchema,
@@ -11,7 +12,6 @@ import {
   claimRequestSchema,
   claimSchema,
   claimStateField,
-  claimStatementSchema,
   claimSummarySchema,
   claimTransferSchema,
   payeeSchema,
@@ -96,10 +96,10 @@ const shipperEndpoints = {
   },
   answerClaim: {
     ...claimAction,
-    summary: 'Add text and photos to an open claim, which returns it to `submitted`',
+    summary: 'Add text, photos or both to an open claim, which returns it to `submitted`',
     path: '/v1/claims/:claimId/answers',
     access: 'shipper',
-    body: claimStatementSchema,
+    body: claimAnswerSchema,
   },
   withdrawClaim: {
     ...claimAction,

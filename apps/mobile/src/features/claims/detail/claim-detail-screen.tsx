@@ -32,7 +32,7 @@ const useStrings = defineStrings({
     zh: '调减的运费从应付金额中扣除；如已支付，则原路退回。',
   },
   transferredAt: { en: 'Sent', zh: '汇款时间' },
-  transferReference: { en: 'Transfer reference', zh: '汇款流水号' },
+  transferReference: { en: 'Reference', zh: '汇款流水号' },
   openReport: { en: 'Open the report', zh: '查看温度报告' },
   openReceipts: { en: 'Open the receipts', zh: '查看电子回单' },
   addMore: { en: 'Add text or photos', zh: '补充说明或照片' },

@@ -14,13 +14,13 @@ import { TextField } from '../../../ui/text-field';
 import { useClaim } from '../queries';
 import { StateBanner } from '../state-banner';
 import { useClaimStrings } from '../strings';
+import { useFormSubmission } from './form-submission';
 import { PhotoField } from './photo-field';
 import { usePhotoUploads } from './photo-uploads';
-import { useStatementSubmission } from './statement-submission';
 
 const useStrings = defineStrings({
   text: { en: 'Your message', zh: '补充说明' },
-  textRequired: { en: 'Write a few words', zh: '请填写补充说明' },
+  textRequired: { en: 'Write a few words, or add a photo', zh: '请填写说明或添加照片' },
   send: { en: 'Send', zh: '提交' },
 });
 
@@ -33,12 +33,13 @@ function AnswerForm({ claim }: { claim: Claim }): ReactNode {
   const [failedAttemptCount, setFailedAttemptCount] = useState(0);
   const photoUploads = usePhotoUploads(claim.orderId);
   const params = { claimId: claim.id };
-  const submission = useStatementSubmission<{ text: string }>(photoUploads, (body) =>
+  const submission = useFormSubmission<{ text?: string }>(photoUploads, (body) =>
     api.answerClaim({ params, body }),
   );
   const hasChanges = textInput !== '' || photoUploads.uploads.length > 0;
   const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges);
   const text = parseValue(claimTextField, textInput);
+  const isValid = textInput.trim() === '' ? photoUploads.uploads.length > 0 : text !== undefined;
 
   function returnToClaim(): void {
     allowLeaving();
@@ -46,7 +47,7 @@ function AnswerForm({ claim }: { claim: Claim }): ReactNode {
   }
 
   function sendAnswer(): void {
-    if (text) submission.mutate({ text }, { onSuccess: returnToClaim });
+    if (isValid) submission.mutate({ text }, { onSuccess: returnToClaim });
     else setFailedAttemptCount(failedAttemptCount + 1);
   }
 
@@ -71,7 +72,7 @@ function AnswerForm({ claim }: { claim: Claim }): ReactNode {
           maxLength={MAX_CLAIM_TEXT_LENGTH}
           value={textInput}
           onChangeText={setTextInput}
-          error={failedAttemptCount > 0 && !text && t('textRequired')}
+          error={failedAttemptCount > 0 && !isValid && t('textRequired')}
         />
         <PhotoField photoUploads={photoUploads} />
       </Card>

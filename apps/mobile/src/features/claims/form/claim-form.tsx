@@ -29,10 +29,10 @@ import { ClaimLimit } from '../claim-limit';
 import { EvidenceCard } from '../evidence-card';
 import { useClaimStrings } from '../strings';
 import { AmountField, parseClaimAmount } from './amount-field';
+import { useFormSubmission } from './form-submission';
 import { PhotoField } from './photo-field';
 import { usePhotoUploads } from './photo-uploads';
 import { ProblemNotice } from './problem-notice';
-import { useStatementSubmission } from './statement-submission';
 
 const useStrings = defineStrings({
   compensated: { en: 'Less {{amount}} already approved', zh: '已扣除此前的赔款 {{amount}}' },
@@ -79,7 +79,7 @@ export function ClaimForm({ order, preview }: { order: Order; preview: ClaimPrev
   const [typedText, setTypedText] = useState<string>();
   const [failedAttemptCount, setFailedAttemptCount] = useState(0);
   const photoUploads = usePhotoUploads(order.id);
-  const submission = useStatementSubmission<FormFields>(photoUploads, (body) =>
+  const submission = useFormSubmission<FormFields>(photoUploads, (body) =>
     api.fileClaim({ params: { orderId: order.id }, body }),
   );
   const hasChanges = amountInput !== '' || Boolean(typedText) || photoUploads.uploads.length > 0;
@@ -112,6 +112,7 @@ export function ClaimForm({ order, preview }: { order: Order; preview: ClaimPrev
   return (
     <Screen
       title={claimStrings('fileClaim')}
+      subheader={<Caption bold>{claimStrings('orderNumber', { number: order.number })}</Caption>}
       failedAttemptCount={failedAttemptCount}
       footer={
         problemNotice || (

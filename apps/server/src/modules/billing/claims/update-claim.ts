@@ -1,5 +1,5 @@
 /** What the shipper can do with a claim that she has filed. */
-import { ApiError, type Claim, type ClaimStatement, type Payee } from '@coldchain/contract';
+import { ApiError, type Claim, type ClaimAnswer, type Payee } from '@coldchain/contract';
 import { countRemainingAnswers } from '@coldchain/domain';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
@@ -9,11 +9,11 @@ import { getClaim } from './read-claims';
 export function answerClaim(
   context: ShipperContext,
   claimId: string,
-  statement: ClaimStatement,
+  answer: ClaimAnswer,
 ): Promise<Claim> {
   return runInTransaction(context, async (transaction) => {
     const claim = await transitionClaim(transaction, claimId, {
-      event: { type: 'answered', ...statement },
+      event: { type: 'answered', ...answer },
       state: 'submitted',
     });
     if (countRemainingAnswers(claim.events) < 0) {

@@ -1,4 +1,4 @@
-import type { Claim, ClaimStatement } from '@coldchain/contract';
+import type { Claim, ClaimRequest } from '@coldchain/contract';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import memoize from 'lodash/memoize';
@@ -10,11 +10,11 @@ import type { PhotoUploads } from './photo-uploads';
 
 /**
  * Sends a form's `Fields` once its photos are uploaded. Equal content has the same `requestId`, so a
- * repeat is harmless, and an edit after a lost reply is not taken for one.
+ * repeat is harmless, and an edit after a lost reply does not count as a repeat.
  */
-export function useStatementSubmission<Fields extends Pick<ClaimStatement, 'text'>>(
+export function useFormSubmission<Fields extends object>(
   { getPhotoIds }: PhotoUploads,
-  sendRequest: (body: Fields & ClaimStatement) => Promise<Claim>,
+  sendRequest: (body: Fields & Pick<ClaimRequest, 'requestId' | 'photoIds'>) => Promise<Claim>,
 ): UseMutationResult<Claim, Error, Fields> {
   const [getRequestId] = useState(() => memoize<(json: string) => string>(() => randomUUID()));
 
