@@ -33,6 +33,7 @@ devServerTest('a spare truck takes over after a breakdown', async ({ page, conte
     /试S.*Since/,
   ]);
   await expect(getCard(page, 'Temperature')).toContainText('In range');
+  await expect(getCard(page, 'Temperature')).not.toContainText('Out of range');
 });
 
 test('a new driver appears on an open order', async ({ page, stack }) => {

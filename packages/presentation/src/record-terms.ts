@@ -5,6 +5,7 @@ export const RECORD_TERMS = {
   outOfRange: { en: 'Out of range', zh: '温度超标' },
   noData: { en: 'No data', zh: '无数据' },
   stop: { en: 'Stop', zh: '卸货地' },
+  stopOrTransfer: { en: 'Stop or transfer', zh: '卸货地或换车' },
   transfer: { en: 'Transfer', zh: '换车' },
   vehicles: { en: 'Trucks on this order', zh: '承运车辆' },
   statistics: { en: 'Statistics', zh: '温度统计' },

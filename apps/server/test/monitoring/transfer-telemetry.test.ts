@@ -31,6 +31,7 @@ import { START_TIME, test } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
 import {
   getConditions,
+  getHistory,
   getRecord,
   getTimeAtMinute,
   getVerdict,
@@ -105,6 +106,12 @@ describe('a warm probe that stays behind', () => {
 
   test('raises its excursion but no offline alert', async ({ stack }) => {
     expect(await listAlertKinds(await playBreakdown(stack, 51))).toEqual(['excursion']);
+  });
+
+  test('has an excursion that is no longer ongoing', async ({ stack }) => {
+    const { entries } = await getHistory(await playBreakdown(stack, 21));
+
+    expect(entries).toMatchObject([{ recoveredAt: null, isSensorReplaced: true }]);
   });
 
   test("leaves the current temperature with the new truck's first reading", async ({ stack }) => {

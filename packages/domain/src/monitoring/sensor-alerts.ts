@@ -46,8 +46,8 @@ interface Finding {
   nextCheckAt?: Instant;
 }
 
-/** Whether `timeout` is that of a sensor which stayed with an earlier vehicle. */
-function isExcused({ sensorId }: SensorTimeout, { sensors }: TripSensors): boolean {
+/** Whether `sensorId` stayed with an earlier vehicle, and another of `sensors` has replaced it. */
+export function hasReplacement(sensorId: string | null, sensors: readonly SensorStatus[]): boolean {
   const leftAt = sensors.find((sensor) => sensor.sensorId === sensorId)?.leftAt;
   if (sensorId === null || !leftAt) return false;
 
@@ -116,7 +116,7 @@ function checkTimeouts(trip: MonitoredTrip, now: Instant): Finding[] {
       const { kind, sensorId, celsius, since, timeoutMs } = timeout;
       const alert = { kind, sensorId, celsius, since, late: false };
       const nextCheckAt = addMs(now, timeoutMs);
-      return isExcused(timeout, trip) ? { nextCheckAt } : { alert, nextCheckAt };
+      return hasReplacement(sensorId, trip.sensors) ? { nextCheckAt } : { alert, nextCheckAt };
     }),
     // Any sensor can turn out to be the only one that stopped.
     ...trip.sensors.map(({ lastAt }) => ({ nextCheckAt: addMs(lastAt, SILENCE_TIMEOUT) })),
@@ -172,7 +172,8 @@ export function hasSilenceEnded(trip: TripSensors, since: Instant): boolean {
   return (
     trip.unloadedAt !== null ||
     !listSilenceTimeouts(trip).some(
-      (timeout) => isInRange(timeout.since, group) && !isExcused(timeout, trip),
+      (timeout) =>
+        isInRange(timeout.since, group) && !hasReplacement(timeout.sensorId, trip.sensors),
     )
   );
 }

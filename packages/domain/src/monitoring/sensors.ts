@@ -48,7 +48,7 @@ export interface CurrentTemperature {
 }
 
 /** A sensor that has measured since the transfer can be with the goods, so it counts while it is online. */
-function omitReplacedSensors(
+export function omitReplacedSensors(
   { latestReadings, sensorProblems = [], outgoingSensors = [] }: SensorConditions,
   now: Instant,
 ): Required<Omit<SensorConditions, 'outgoingSensors'>> {

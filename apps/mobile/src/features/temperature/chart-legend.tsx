@@ -40,7 +40,7 @@ export function ChartLegend({ record, geometry }: ChartLegendProps): ReactNode {
     })),
     {
       path: geometry.stopPath,
-      label: t('stop'),
+      label: t(record.transferTimes?.length ? 'stopOrTransfer' : 'stop'),
       style: [styles.mark, { backgroundColor: colors.neutral }],
     },
   ].filter(({ path }) => path !== '');

@@ -1,10 +1,16 @@
-import type { Instant, SensorConditions, TempBand } from '@coldchain/domain';
+import {
+  omitReplacedSensors,
+  type Instant,
+  type SensorConditions,
+  type TempBand,
+} from '@coldchain/domain';
 import { formatCelsius } from '@coldchain/presentation';
 import filter from 'lodash/filter';
 import map from 'lodash/map';
 import union from 'lodash/union';
 import type { ReactNode } from 'react';
 
+import { useServerTime } from '../../api/server-clock';
 import { useFormat } from '../../i18n/format';
 import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
@@ -47,10 +53,8 @@ export function CurrentTemperature({ conditions, trip }: CurrentTemperatureProps
   const t = useTemperatureStrings();
   const { formatDateTime } = useFormat();
   const { reading, ...badge } = useTemperatureStatus(conditions, trip);
-  const sensorIds = union(
-    map(conditions.latestReadings, 'sensorId'),
-    map(conditions.sensorProblems, 'sensorId'),
-  );
+  const { latestReadings, sensorProblems } = omitReplacedSensors(conditions, useServerTime());
+  const sensorIds = union(map(latestReadings, 'sensorId'), map(sensorProblems, 'sensorId'));
 
   return (
     <Column gap="xs">

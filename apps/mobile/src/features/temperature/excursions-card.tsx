@@ -43,7 +43,10 @@ function ExcursionDetails({
           <Badge tone="neutral" label={t('revised', { time: formatDateTime(revisedAt) })} />
         )}
         {!revisedAt && !recoveredAt && (
-          <Badge tone="danger" label={t(isUnloaded ? 'notRecovered' : 'ongoing')} />
+          <Badge
+            tone="danger"
+            label={t(isUnloaded || entry.isSensorReplaced ? 'notRecovered' : 'ongoing')}
+          />
         )}
         {entry.late && <Badge tone="neutral" label={t('foundLate')} />}
         {acknowledgedAt ? (

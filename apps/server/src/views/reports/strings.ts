@@ -114,6 +114,10 @@ const STRINGS = {
   noReceipt: { en: 'No signed receipt has been received.', zh: '尚未收到签收回单。' },
 
   definitions: { en: 'How to read this report', zh: '报告说明' },
+  transferDefinition: {
+    en: "A sensor that stopped or started within 30 minutes of a transfer counts as that truck's own, and has no gap while the goods were on another truck. Time in which no sensor measured is always a gap.",
+    zh: '在换车前后 30 分钟内停止或开始上报的探头视为该车的车载探头，货物不在该车期间不计数据中断。所有探头均无读数的时段仍记为数据中断。',
+  },
   definitionsText: {
     en: "Readings come from the carrier's sensors and count from pickup to the last unloading. The edges of the target range are inside it. Time out of range runs from the first to the last of a sensor's consecutive out-of-range readings, and is an excursion when it exceeds 10 minutes. A gap is more than 15 minutes without a valid reading. A value outside −70 to 70°C is a probe fault, and is left out of the chart and the statistics. A probe is suspect when it jumps by 2°C or more to a value inside the target range and repeats it exactly for two hours. The chart keeps the highest and lowest reading of each interval; the statistics use every valid reading.",
     zh: '读数来自承运方的探头，统计范围为装货至最后一次卸货，目标温区含边界值。超标时长按同一探头连续超标读数的首条至末条计算，超过 10 分钟记为一次温度异常。超过 15 分钟没有有效读数记为数据中断。−70 至 70°C 以外的数值视为探头故障，不计入曲线和统计。读数跳变 2°C 及以上至温区内某一数值，且连续两小时完全不变，视为探头疑似失灵。曲线保留每个时段的最高和最低读数，统计使用全部有效读数。',

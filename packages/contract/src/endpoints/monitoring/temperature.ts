@@ -91,6 +91,9 @@ const excursionEntrySchema = defineObject({
   revisionCause: allowMissing(defineEnum(['late_readings', 'unloading'])).description(
     'With `revisedAt`: late readings split the excursion, or it extends past the last unloading',
   ),
+  isSensorReplaced: allowMissing(booleanField).description(
+    'True if its sensor stayed with an earlier vehicle. Otherwise omitted.',
+  ),
   late: booleanField.description('Detected from readings that arrived late'),
   acknowledgedAt: allowNull(instantField),
   acknowledgementNote: allowNull(stringField),

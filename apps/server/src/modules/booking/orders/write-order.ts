@@ -22,7 +22,7 @@ export function getTripEndTopic(orderId: string): string {
   return `trip-end:${orderId}`;
 }
 
-/** The payload is the id of an order whose status has changed. */
+/** The payload is the id of an order whose status or vehicle has changed. */
 export const ORDER_STATUS_TOPIC = 'order-status';
 
 /** Follows each write to an order that has a pending change, which the write can outdate. */

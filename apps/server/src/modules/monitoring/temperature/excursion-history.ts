@@ -3,12 +3,13 @@ import {
   type ExcursionEntry,
   type ExcursionHistory,
 } from '@coldchain/contract';
-import { getDurationSeconds } from '@coldchain/domain';
+import { getDurationSeconds, hasReplacement } from '@coldchain/domain';
 import { sql } from 'kysely';
 import omit from 'lodash/omit';
 
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
+import { listRecordSensors } from '../telemetry/record-sensors';
 
 type HistoryRow = Omit<ExcursionEntry, 'seconds'> & Omit<ExcursionHistory, 'entries'>;
 
@@ -22,7 +23,7 @@ function getRevisionCause(
 
 /** The order's current excursions, and those that alerted and were then revised. */
 export async function getExcursionHistory(
-  { db }: Context,
+  context: Context,
   order: OrderRow,
 ): Promise<ExcursionHistory> {
   const { rows } = await sql<HistoryRow>`
@@ -63,12 +64,14 @@ export async function getExcursionHistory(
       limit 1
     ) as record on true
     order by listed.started_at, listed.sensor_id, listed.revised_at
-  `.execute(db);
+  `.execute(context.db);
+  const sensors = order.transferredAt ? await listRecordSensors(context, [order]) : [];
 
   return {
     entries: rows.map((row) => ({
       ...omit(row, 'currentCount', 'revisedCount'),
       revisionCause: getRevisionCause(row, order),
+      isSensorReplaced: hasReplacement(row.sensorId, sensors) || undefined,
       seconds: getDurationSeconds(row),
     })),
     currentCount: rows[0]?.currentCount ?? 0,

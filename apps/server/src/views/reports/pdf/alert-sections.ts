@@ -27,10 +27,11 @@ function formatRemarks(entry: ExcursionEntry, report: Report): string {
   const { order, t } = report;
   const { recoveredAt, revisedAt } = entry;
   const revisionKey = entry.revisionCause === 'unloading' ? 'revisedByUnloading' : 'revised';
+  const openKey = order.unloadedAt || entry.isSensorReplaced ? 'notRecovered' : 'ongoing';
 
   return compact([
     revisedAt && t(revisionKey, { time: formatMinute(revisedAt) }),
-    !revisedAt && !recoveredAt && t(order.unloadedAt ? 'notRecovered' : 'ongoing'),
+    !revisedAt && !recoveredAt && t(openKey),
     formatAcknowledgement(entry, report),
   ]).join('\n');
 }

@@ -71,7 +71,7 @@ function drawGeometry(pdf: Pdf, geometry: ChartGeometry): void {
   }
 }
 
-function drawLegend(pdf: Pdf, { t }: Report, geometry: ChartGeometry): void {
+function drawLegend(pdf: Pdf, { record, t }: Report, geometry: ChartGeometry): void {
   const items: LegendItem[] = [
     { label: t('targetRange'), path: SWATCH_PATHS.area, color: TINTS.success },
     { label: t('outOfRange'), path: SWATCH_PATHS.dot, color: COLORS.danger },
@@ -81,7 +81,11 @@ function drawLegend(pdf: Pdf, { t }: Report, geometry: ChartGeometry): void {
       color: COLORS.border,
       underlineColor: getLineColor(geometry, sensorId),
     })),
-    { label: t('stop'), path: SWATCH_PATHS.dashes, color: COLORS.neutral },
+    {
+      label: t(record.transferTimes?.length ? 'stopOrTransfer' : 'stop'),
+      path: SWATCH_PATHS.dashes,
+      color: COLORS.neutral,
+    },
     ...geometry.lines.map(({ sensorId }) => ({
       label: sensorId,
       path: SWATCH_PATHS.line,

@@ -11,8 +11,9 @@ import { renderDocument } from './render-document';
 import type { Report, ReportData } from './report';
 import { drawLateSteps, drawRoute, drawShipment, drawVerdict } from './summary-sections';
 
-function drawDefinitions(pdf: Pdf, { t }: Report): void {
-  const text = t('definitionsText');
+function drawDefinitions(pdf: Pdf, { record, t }: Report): void {
+  const transferText = record.transferTimes?.length ? `\n${t('transferDefinition')}` : '';
+  const text = t('definitionsText') + transferText;
   const height = setTextStyle(pdf, 'caption').heightOfString(text, { width: CONTENT_WIDTH });
   drawHeading(pdf, t('definitions'), height);
   drawParagraph(pdf, 'caption', text);
