@@ -51,3 +51,17 @@ describe('selectMessagesToNotify', () => {
     expect(overflowCount).toBe(5);
   });
 });
+
+test('a delivery exception is notified in preference to newer messages', () => {
+  const messages = ['delivery_exception', ...Array(9).fill('matched')].map((type, seq) => ({
+    seq,
+    type,
+    orderId: `order-${seq}`,
+    muted: false,
+    readAt: null,
+  }));
+
+  const { selectedMessages } = selectMessagesToNotify(messages);
+
+  expect(selectedMessages.map(({ seq }) => seq)).toEqual([0, 6, 7, 8, 9]);
+});
