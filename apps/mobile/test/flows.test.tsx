@@ -1,8 +1,8 @@
 /** Each feature's main flow. They share a file because Jest loads the app once per file. */
 import { formatYuan } from '@coldchain/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 
 import {
   launchApp,
@@ -264,5 +264,6 @@ test('a claim is filed with a photo from the camera', async () => {
   await findControl('button', 'Remove photo 1');
   await pressButton('Submit claim');
 
-  expect(await findControl('button', 'Photo 1')).toBeOnTheScreen();
+  const thumbnail = await findControl('button', 'Photo 1');
+  await waitFor(() => expect(thumbnail.findByType(Image).props.source.uri).toMatch(/^data:image/));
 });

@@ -12,7 +12,7 @@ export const DEFAULT_PAYEE: Payee = {
   accountNumber: '1000000000001234',
 };
 
-export function buildClaimRequest(overrides: Partial<ClaimRequest> = {}): ClaimRequest {
+function buildClaimRequest(overrides: Partial<ClaimRequest> = {}): ClaimRequest {
   return {
     requestId: randomUUID(),
     kind: 'temperature',

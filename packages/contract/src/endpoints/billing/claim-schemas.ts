@@ -108,7 +108,6 @@ const claimEventSchema = defineObject({
   photoIds: defineList(idField),
   at: instantField,
 });
-export type ClaimEvent = Infer<typeof claimEventSchema>;
 
 export const claimSchema = defineObject({
   ...claimSummaryFields,
