@@ -21,7 +21,7 @@ export function buildCouponGrant(
   };
 }
 
-/** Calls each endpoint for keys, suspensions, grants, orders and the audit log. `shipment` is kept as it is. */
+/** Calls each endpoint for keys, suspensions, grants, orders and the audit log. */
 export async function callAdministrationEndpoints(stack: Stack, shipment: Shipment): Promise<void> {
   const { carrier, order, params } = shipment;
   const operations = createOperationsClient(stack);

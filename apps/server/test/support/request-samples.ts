@@ -170,6 +170,8 @@ export async function createRequestSamples(stack) {
     ...common,
     ...getTimeSamples(stack.clock.now()),
     changeId,
+    accountId: shipper.user.id,
+    accountIds: [shipper.user.id],
     addressId: address.id,
     phone: generatePhone(),
     code: '000000',

@@ -70,7 +70,14 @@ export const addressInputSchema: Schema<Address> = definePlaceInput(defineObject
 /** The official Chinese names of `cityCode` and its province. */
 export const regionNameFields = { city: stringField, province: stringField };
 
-export const namedAddressSchema = defineObject({ ...addressFields, ...regionNameFields });
+/** The orders of a deleted account, which operations can read, have no street or contact. */
+export const namedAddressSchema = defineObject({
+  ...addressFields,
+  ...regionNameFields,
+  text: addressFields.text.allow(''),
+  contactName: addressFields.contactName.allow(''),
+  contactPhone: addressFields.contactPhone.allow(''),
+});
 export type NamedAddress = Infer<typeof namedAddressSchema>;
 
 const placeSuggestionSchema = defineObject({
