@@ -16,7 +16,7 @@ const useStrings = defineStrings({
   },
   detail_one: {
     en: '{{amount}} is overdue. You can book again as soon as it is paid.',
-    zh: '运费 {{amount}} 逾期未付，付清后立即恢复下单。',
+    zh: '1 个运单共 {{amount}} 逾期未付，付清后立即恢复下单。',
   },
   pay: { en: 'Pay order {{number}}', zh: '支付运单 {{number}}' },
 });
