@@ -86,6 +86,18 @@ test.each([
   expect(listener).toHaveBeenCalledWith(LINK);
 });
 
+test.each([[{ seq: 8, screen: 'Coupons' }], [{ seq: 9, screen: undefined }], [null]])(
+  'a press reports the link %j, which has no order',
+  async (link) => {
+    const { listener } = addPressListener();
+    const notification = await showNotification({ link });
+
+    emitForegroundEvent({ type: EventType.PRESS, detail: { notification } });
+
+    expect(listener).toHaveBeenCalledWith(link);
+  },
+);
+
 test('the press that launched the app is reported', async () => {
   const notification = await showNotification();
   jest.mocked(notifee.getInitialNotification).mockResolvedValueOnce({ notification });
