@@ -2,6 +2,7 @@ import {
   bookOrder,
   buildAddress,
   CITY_CODES,
+  copyRows,
   createMatchedShipment,
   createOperationsClient,
   createSettledShipment,
@@ -16,7 +17,8 @@ import { addMs, DAY, formatChinaDate, HOUR } from '@coldchain/domain';
 import map from 'lodash/map';
 import { describe, expect } from 'vitest';
 
-import { sharedStackTest, START_TIME, test } from '../support/fixtures';
+import { MAX_SCANNED_ORDERS } from '../../src/views/operations-orders/list-orders';
+import { isolatedTest, sharedStackTest, START_TIME, test } from '../support/fixtures';
 import { listAllItems } from '../support/operations';
 
 const listOrders = (stack, query) =>
@@ -82,6 +84,26 @@ test('pages list the exact matches and then the others, each once', async ({ sta
   const found = await listOrders(stack, { search: 'PO-1', limit: 2 });
 
   expect(map(found, 'id')).toEqual([4, 2, 0, 5, 3, 1].map((index) => orders[index].id));
+});
+
+isolatedTest('a partial match beyond the scan limit is on the next page', async ({ stack }) => {
+  const { listOrdersForOperations } = createOperationsClient(stack);
+  const { id } = await bookOrder(stack, await signInShipper(stack), { reference: 'PO-TUNA' });
+  await copyRows(
+    stack,
+    { table: 'orders', predicate: `id = '${id}'`, copyCount: MAX_SCANNED_ORDERS },
+    { id: 'gen_random_uuid()', request_id: 'gen_random_uuid()', reference: 'null' },
+  );
+
+  const { items, nextCursor } = await listOrdersForOperations({ query: { search: 'tuna' } });
+
+  expect(items).toEqual([]);
+  expect(
+    await listOrdersForOperations({ query: { search: 'tuna', cursor: nextCursor } }),
+  ).toMatchObject({
+    items: [{ id }],
+    nextCursor: null,
+  });
 });
 
 test("a deleted account's order shows no phone number", async ({ stack }) => {

@@ -20,6 +20,9 @@ import { getQueuePredicates } from './queues';
 
 type OrderIdQuery = SelectQueryBuilder<Tables, 'orders', { id: string }>;
 
+/** Bounds the time of one request. */
+export const MAX_SCANNED_ORDERS = 20_000;
+
 /** A caller often reads out an order number without its prefix. */
 function isExactMatch(context: Context, text: string): RawBuilder<boolean> {
   const phone = normalizePhone(text);
@@ -29,9 +32,31 @@ function isExactMatch(context: Context, text: string): RawBuilder<boolean> {
   )`;
 }
 
+/** One page covers at most `MAX_SCANNED_ORDERS` of `orders`, so it can be empty and have a cursor. */
+async function scanOrderIds(
+  orders: OrderIdQuery,
+  isMatch: RawBuilder<boolean>,
+  pageQuery: PageQuery,
+): Promise<Page<{ id: string }>> {
+  const oldestScannedOrder = await orders
+    .select('seq')
+    .where('seq', '<', pageQuery.cursor ?? RANK_WEIGHT)
+    .orderBy('seq', 'desc')
+    .offset(MAX_SCANNED_ORDERS - 1)
+    .limit(1)
+    .executeTakeFirst();
+  const matches = orders
+    .select('seq')
+    .where('seq', '>=', oldestScannedOrder?.seq ?? 0)
+    .where(isMatch);
+
+  const page = await fetchPage(matches, { table: 'orders', direction: 'desc' }, pageQuery);
+  return { ...page, nextCursor: page.nextCursor ?? oldestScannedOrder?.seq ?? null };
+}
+
 /**
- * Indexes find the exact matches, whereas finding the others can take a scan of all orders. So a page
- * ends with the last exact match, and looking up a number, plate or phone never waits for that scan.
+ * Indexes find the exact matches, whereas finding the others takes a scan. So a page ends with the
+ * last exact match, and looking up a number, plate or phone never waits for that scan.
  */
 async function searchOrderIds(
   context: Context,
@@ -53,11 +78,8 @@ async function searchOrderIds(
     if (items.length > 0) return { items, nextCursor: nextCursor ?? RANK_WEIGHT };
   }
 
-  const partialMatches = orders
-    .select('seq')
-    .where(matchesSearch(parseOrderSearch(text)))
-    .where(isExact, 'is not', true);
-  return fetchPage(partialMatches, { table: 'orders', direction: 'desc' }, pageQuery);
+  const isPartial = sql<boolean>`${matchesSearch(parseOrderSearch(text))} and ${isExact} is not true`;
+  return scanOrderIds(orders, isPartial, pageQuery);
 }
 
 async function listOrderIds(
