@@ -15,7 +15,7 @@ import { lockUntilCommit } from '../../../platform/database/locks';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { getAccountTerms } from '../../booking';
 import { sendMessage } from '../../notifications';
-import { listUnpaidOrders } from './unpaid-orders';
+import { selectUnpaidOrders } from './unpaid-orders';
 
 /** The subject is the account id. */
 export const PAYMENT_REMINDER_JOB = 'send-payment-reminder';
@@ -71,7 +71,7 @@ export async function sendDueReminder(
   await lockUntilCommit(db, `payment reminders of ${accountId}`);
   const now = clock.now();
   const terms = await getAccountTerms(transaction, accountId);
-  const orders = await listUnpaidOrders(transaction, accountId);
+  const orders = await selectUnpaidOrders(transaction, accountId).execute();
 
   if (!findBookingPause(orders, terms, now)) await resetPauseAnnouncement(transaction, accountId);
   if (orders.length === 0) return null;
