@@ -98,6 +98,17 @@ test('a carrier that has another key keeps its offer', async ({ stack }) => {
   expect(await listOpenOffers(stack)).toMatchObject([{ id }]);
 });
 
+test('a suspended carrier can read the reason', async ({ stack }) => {
+  const carrier = await createCarrier(stack);
+
+  await suspendCarrier(stack, carrier);
+
+  expect(await carrier.api.getCarrierProfile()).toMatchObject({
+    id: carrier.id,
+    suspension: { since: START_TIME, ...REASON },
+  });
+});
+
 test('a new key or vehicle brings a suspended carrier no offer', async ({ stack }) => {
   const carrier = await createCarrierWithVehicle(stack);
   await suspendCarrier(stack, carrier);

@@ -30,7 +30,7 @@ export const carrierDirectoryEndpoints = {
     path: '/v1/operations/carriers/:carrierId/suspend',
     access: 'operations',
     params: defineObject({ carrierId: idField }),
-    body: defineObject({ reason: reasonField }),
+    body: defineObject({ reason: reasonField.description('Shown to the carrier') }),
     reply: carrierSummarySchema,
   },
   reinstateCarrier: {
@@ -40,6 +40,13 @@ export const carrierDirectoryEndpoints = {
     access: 'operations',
     params: defineObject({ carrierId: idField }),
     body: defineObject({ reason: reasonField }),
+    reply: carrierSummarySchema,
+  },
+  getCarrierProfile: {
+    summary: "Get the carrier's name, keys and vehicle count, and whether and why it is suspended",
+    method: 'GET',
+    path: '/v1/carrier/profile',
+    access: 'carrier',
     reply: carrierSummarySchema,
   },
 } as const satisfies EndpointTable;

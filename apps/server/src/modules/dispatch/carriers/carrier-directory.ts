@@ -1,4 +1,3 @@
-/** Carriers as operations see them. */
 import type { CarrierQuery, CarrierSummary, Page } from '@coldchain/contract';
 import { reviseSuspension } from '@coldchain/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -40,6 +39,14 @@ export async function listCarriers(
   return mapPage(page, (row) => omit(row, 'seq'));
 }
 
+export async function getCarrierSummary(
+  context: Context,
+  carrierId: string,
+): Promise<CarrierSummary> {
+  const row = await selectCarriers(context).where('id', '=', carrierId).executeTakeFirstOrThrow();
+  return omit(row, 'seq');
+}
+
 /** Suspends the carrier for `reason`, or reinstates it if that is null. A repeat changes nothing. */
 export function setCarrierSuspension(
   context: Context,
@@ -48,12 +55,10 @@ export function setCarrierSuspension(
 ): Promise<CarrierSummary> {
   return changeCarrierActivity(context, carrierId, async (transaction) => {
     const { db, clock } = transaction;
-    const carrier = await selectCarriers(transaction)
-      .where('id', '=', carrierId)
-      .executeTakeFirstOrThrow();
+    const carrier = await getCarrierSummary(transaction, carrierId);
     const suspension = reviseSuspension(carrier.suspension, reason, clock.now());
 
     await db.updateTable('carriers').set({ suspension }).where('id', '=', carrierId).execute();
-    return { ...omit(carrier, 'seq'), suspension };
+    return { ...carrier, suspension };
   });
 }

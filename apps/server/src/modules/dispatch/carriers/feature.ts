@@ -6,7 +6,7 @@ import { defineRoutes } from '../../../platform/http/routes';
 import { copyDriverToOpenOrders } from '../trips/copy-driver';
 import { createCarrierAuthenticator, createCarrierKey, revokeCarrierKey } from './api-keys';
 import { restoreVacanciesTask } from './carrier-activity';
-import { listCarriers, setCarrierSuspension } from './carrier-directory';
+import { getCarrierSummary, listCarriers, setCarrierSuspension } from './carrier-directory';
 import { listVehicles, registerVehicle, setVehicleAvailability } from './vehicles';
 
 export function createCarriersFeature(serverContext: Context): Feature {
@@ -36,6 +36,7 @@ export const carrierDirectoryFeature: Feature = {
       setCarrierSuspension(context, params.carrierId, body.reason),
     reinstateCarrier: (context, { params }) =>
       setCarrierSuspension(context, params.carrierId, null),
+    getCarrierProfile: (context) => getCarrierSummary(context, context.carrierId),
   }),
   tasks: [restoreVacanciesTask],
 };
