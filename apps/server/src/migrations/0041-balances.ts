@@ -17,8 +17,11 @@ const ORDER_CHARGES = /* sql */ `
   create index on orders (account_id, id) where is_invoiceable;
   create index on orders (charged_at) where charged_at is not null;
   create index on orders (carrier_id, charged_at) where charged_at is not null;
+  drop index orders_user_id_unloaded_at_idx;
+  create index on orders (account_id, charged_at) where final_fen = 0;
 
   alter table refunds add seq bigint generated always as identity;
+  create index on refunds (order_id) where state = 'failed';
 `;
 
 const ACCOUNT_STANDING = /* sql */ `

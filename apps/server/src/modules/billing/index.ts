@@ -15,3 +15,4 @@ export { carrierPayablesFeature } from './payables/feature';
 export { paymentsFeature } from './payments/feature';
 export { refundOrderCredit } from './refunds/request-refunds';
 export { statementsFeature } from './statements/feature';
+export { HAS_FAILED_REFUND } from './refunds/request-refunds';

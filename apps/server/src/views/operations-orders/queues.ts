@@ -12,7 +12,7 @@ import {
 } from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
 
-import { HAS_OPEN_CLAIM } from '../../modules/billing';
+import { HAS_FAILED_REFUND, HAS_OPEN_CLAIM } from '../../modules/billing';
 import { getConfig } from '../../modules/booking';
 import { hasSilentSensor } from '../../modules/monitoring';
 import type { Context } from '../../platform/context';
@@ -65,6 +65,7 @@ export async function getQueuePredicates(context: Context): Promise<Record<Order
     overdueDelivery: isDeliveryOverdue(config, now),
     overduePayment: isPaymentOverdue(config, now),
     claims: HAS_ACTIVE_CLAIM,
+    failedRefund: HAS_FAILED_REFUND,
   };
 }
 

@@ -37,6 +37,7 @@ const queueCountFields = {
   overdueDelivery: countField,
   overduePayment: countField,
   claims: countField,
+  failedRefund: countField,
 };
 export type OrderQueue = keyof typeof queueCountFields;
 export const ORDER_QUEUES = Object.keys(queueCountFields) as OrderQueue[];

@@ -1,6 +1,7 @@
 import { ApiError, MAX_AMOUNT_FEN } from '@coldchain/contract';
 import type { Fen } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
+import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { isCheckViolation, isUniqueViolation } from '../../../platform/database/errors';
@@ -50,7 +51,7 @@ async function saveAdjustment({ db, clock }: Context, adjustment: Adjustment): P
     if (!isCheckViolation(error)) throw error;
     throw new ApiError(
       'conflict',
-      `amountFen ${amountFen} must not be 0, take the charges below 0, or increase a settled order`,
+      `An adjustment of ${amountFen} fen must not be 0, take chargedFen (${sumBy(charges, 'amountFen')}) below 0, or increase a settled order`,
     );
   }
 }

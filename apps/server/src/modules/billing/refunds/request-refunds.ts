@@ -10,6 +10,12 @@ import { SEND_REFUND_JOB } from './send-refund';
 
 const REFUNDABLE_FEN = sql<Fen>`get_refundable_fen(allocations)`;
 
+/** A predicate on `orders`: whether a refund failed, and no later one covers its amount. */
+export const HAS_FAILED_REFUND = sql<boolean>`exists (
+  select from refunds join allocations using (payment_id, order_id)
+  where order_id = orders.id and refunds.state = 'failed' and ${REFUNDABLE_FEN} > 0
+)`;
+
 /**
  * Saves a refund for each allocation of the payment that holds more than it pays for. A job calls the
  * gateway after the commit, so no money moves under a key that is not stored. Idempotent.
