@@ -9,6 +9,7 @@ import {
   createOperationsClient,
   createShipmentInTransit,
   reportPosition,
+  transferToSpareVehicle,
 } from '@coldchain/dev-server';
 import { addMs, DAY, HOUR, MINUTE } from '@coldchain/domain';
 import map from 'lodash/map';
@@ -195,6 +196,15 @@ describe('a new window', () => {
     await stack.advanceTime(4.5 * HOUR);
 
     expect(await listMessagesOfType(shipment, 'no_show')).toHaveLength(2);
+  });
+
+  test('keeps the off-duty spare that the order was transferred to', async ({
+    stack,
+    shipment,
+  }) => {
+    const { plate } = await transferToSpareVehicle(shipment);
+
+    expect(await rescheduleOrder(stack, shipment)).toMatchObject({ status: 'matched', plate });
   });
 
   const REPLACED = { status: 'pending_match', plate: null };

@@ -55,8 +55,10 @@ export async function rescheduleAssignment(
   if (!vehicle || vehicle.isCarrierInactive) return null;
 
   const activeOrders = vehicle.activeOrders.filter(({ id }) => id !== order.id);
-  const now = transaction.clock.now();
-  if (!canCarryOrder({ ...vehicle, activeOrders }, { ...order, ...window }, now)) return null;
+  // A spare vehicle serves a transferred order while it is off duty.
+  const available = vehicle.available || order.transferredAt !== null;
+  const candidate = { ...vehicle, activeOrders, available };
+  if (!canCarryOrder(candidate, { ...order, ...window }, transaction.clock.now())) return null;
 
   const rescheduledOrder = await updateOrder(transaction, order, { ...window, matchNotice: null });
   await updateVacancies(transaction, [vehicle.id]);
