@@ -3,6 +3,7 @@ import {
   buildAddress,
   buildAddressProposal,
   CITY_CODES,
+  closeShipment,
   createCarrier,
   createOperationsClient,
   createShipmentInTransit,
@@ -11,6 +12,7 @@ import {
   registerVehicle,
   reportPosition,
   signInShipper,
+  transferToSpareVehicle,
   unloadShipment,
 } from '@coldchain/dev-server';
 import {
@@ -198,6 +200,27 @@ describe('a proposed address', () => {
 
     expect((await getLatestChange(shipment)).state).toBe('lapsed');
     expect((await getLatestMessage(shipment)).type).toBe('matched');
+  });
+
+  test('lapses without a message when the goods are lost', async ({ stack }) => {
+    const shipment = await createShipmentInTransit(stack);
+    await proposeAddress(shipment, NANJING);
+
+    await closeShipment(stack, shipment, { outcome: 'lost' });
+    await stack.server.worker.drain();
+
+    expect((await getLatestChange(shipment)).state).toBe('lapsed');
+    expect((await getLatestMessage(shipment)).type).toBe('closed');
+  });
+
+  test('can be accepted after a transfer', async ({ stack }) => {
+    const shipment = await createChangeableShipment(stack);
+    const change = await proposeAddress(shipment, NANJING);
+
+    await transferToSpareVehicle(shipment);
+    await stack.server.worker.drain();
+
+    expect((await shipment.carrier.api.acceptAddressChange(change)).state).toBe('accepted');
   });
 
   test('applies when the carrier releases the order', async ({ stack }) => {

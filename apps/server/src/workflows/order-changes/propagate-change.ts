@@ -28,7 +28,8 @@ async function notifyParties(
   }
 
   const messageType = MESSAGE_TYPES[kind][state];
-  if (actorKind !== 'member' && messageType && order.status !== 'cancelled') {
+  const isOrderAborted = order.status === 'cancelled' || order.closeOutcome === 'lost';
+  if (actorKind !== 'member' && messageType && !isOrderAborted) {
     await sendMessage(transaction, order, messageType);
   }
 }
