@@ -9,6 +9,7 @@ import {
   fileClaim,
   payShipment,
   reportReadings,
+  signInShipper,
   unloadShipment,
   uploadReceipt,
 } from '@coldchain/dev-server';
@@ -102,6 +103,22 @@ describe('closing as lost', () => {
       'cancelled',
     ]);
   });
+
+  test.for([
+    [0, { ok: 1 }],
+    [100, { coupon_unavailable: 1 }],
+  ])(
+    'with chargeFen %i, booking with its coupon gives %j',
+    async ([chargeFen, outcomes], { stack }) => {
+      const shipper = await signInShipper(stack);
+      const [{ id: couponId }] = await shipper.api.claimGift();
+      const shipment = await createShipmentInTransit(stack, { shipper, couponId });
+
+      await closeShipment(stack, shipment, { ...LOST, chargeFen });
+
+      expect(await countOutcomes([bookOrder(stack, shipper, { couponId })])).toEqual(outcomes);
+    },
+  );
 
   test('is stated in the report', async ({ stack }) => {
     const text = await readReportText(await createClosedShipment(stack, LOST), 'zh');

@@ -13,6 +13,7 @@ export type { ChangeRow } from './changes/tables';
 export { closeChange, createChange, getChangedFields } from './changes/write-changes';
 export { configFeature } from './config/feature';
 export { getConfig } from './config/platform-config';
+export { assignCoupon } from './coupons/coupons';
 export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';

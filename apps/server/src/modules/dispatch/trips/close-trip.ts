@@ -2,7 +2,7 @@ import { ApiError, type CloseRequest } from '@coldchain/contract';
 import { isOnBoard, type Fen, type Instant } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import { getStop, transitionOrder, type OrderRow } from '../../booking';
+import { assignCoupon, getStop, transitionOrder, type OrderRow } from '../../booking';
 import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
 import { moveVehicle } from '../carriers/vehicles';
 import { endOpenAssignment, getOpenAssignment } from './assignments';
@@ -45,10 +45,14 @@ export async function closeTrip(
   const assignment = await getOpenAssignment(transaction, order);
   await assertAssignmentCanEndAt(transaction, assignment, at);
 
+  const returnedCouponId = !isDelivered && chargeFen === 0 ? order.couponId : null;
+  if (returnedCouponId) await assignCoupon(transaction, returnedCouponId, null);
+
   const closedAt = transaction.clock.now();
   const endedAt = at ?? closedAt;
   const changes = {
     ...(isDelivered && unloadRemainingStops(order, endedAt, closedAt)),
+    couponId: returnedCouponId ? null : order.couponId,
     unloadedAt: endedAt,
     closedAt,
     closeOutcome: outcome,
