@@ -9,7 +9,8 @@ export interface Clock {
 /** Providers in China send only pre-approved templates, so a message is a template and values. */
 export type Sms =
   | { template: 'verification_code'; params: { code: string } }
-  | { template: 'temperature_alert'; params: { orderNumbers: string; alertCount: string } };
+  | { template: 'temperature_alert'; params: { orderNumbers: string; alertCount: string } }
+  | { template: 'order_incident'; params: { orderNumber: string } };
 
 export interface SubmittedSms {
   /** The `smsId` that `send` was given. */
@@ -23,6 +24,8 @@ export interface SubmittedSms {
 export type SmsDeliveryStatus = 'pending' | 'delivered' | 'failed' | 'not_found';
 
 export interface SmsSender {
+  /** Whether `send` takes the template `order_incident`. */
+  hasIncidentTemplate?: boolean;
   /**
    * Resolves with `providerRef` once the provider has accepted the message. Rejects with
    * `PermanentError` if no retry can succeed, and with `UnknownOutcomeError` if no reply arrived.

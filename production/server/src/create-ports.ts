@@ -25,6 +25,10 @@ function createSmsSender(environment: Environment): SmsSender {
         signName: environment.ALIYUN_SMS_ALERT_SIGNATURE,
         templateCode: environment.ALIYUN_SMS_ALERT_TEMPLATE,
       },
+      order_incident: {
+        signName: environment.ALIYUN_SMS_ALERT_SIGNATURE,
+        templateCode: environment.ALIYUN_SMS_INCIDENT_TEMPLATE,
+      },
     },
   });
 }

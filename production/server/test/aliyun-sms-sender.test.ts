@@ -10,13 +10,14 @@ const ALERT_SMS = {
   template: 'temperature_alert',
   params: { orderNumbers: 'A1', alertCount: '2' },
 };
+const INCIDENT_SMS = { template: 'order_incident', params: { orderNumber: 'A1' } };
 
 function createSender(aliyun, overrides = {}) {
   const options = { ...ALIYUN_CREDENTIALS, templates: SMS_TEMPLATES, ...overrides };
   return createAliyunSmsSender({ ...options, baseUrl: aliyun.url });
 }
 
-test.for([CODE_SMS, ALERT_SMS])(
+test.for([CODE_SMS, ALERT_SMS, INCIDENT_SMS])(
   'sends $template with its own signature and template code',
   async (sms, { aliyun }) => {
     await createSender(aliyun).send(PHONE, sms);
@@ -24,6 +25,18 @@ test.for([CODE_SMS, ALERT_SMS])(
     expect(aliyun.sentMessages).toEqual([
       { phone: PHONE, ...SMS_TEMPLATES[sms.template], params: sms.params },
     ]);
+  },
+);
+
+test.for([
+  ['SMS_1003', true],
+  [undefined, false],
+])(
+  'with the incident template %s, hasIncidentTemplate is %s',
+  ([templateCode, expected], { aliyun }) => {
+    const templates = { ...SMS_TEMPLATES, order_incident: { templateCode } };
+
+    expect(createSender(aliyun, { templates }).hasIncidentTemplate).toBe(expected);
   },
 );
 
@@ -44,7 +57,10 @@ test.for([
 ])(
   'rejects for good on %s although the HTTP status is 200',
   async ([code, phone, change], { aliyun }) => {
-    const templates = { verification_code: { ...SMS_TEMPLATES.verification_code, ...change } };
+    const templates = {
+      ...SMS_TEMPLATES,
+      verification_code: { ...SMS_TEMPLATES.verification_code, ...change },
+    };
 
     await expect(createSender(aliyun, { templates }).send(phone, CODE_SMS)).rejects.toMatchObject({
       name: 'PermanentError',

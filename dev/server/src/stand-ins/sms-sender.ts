@@ -12,6 +12,7 @@ export function createRecordingSmsSender(onSend?: (sms: SentSms) => void): Recor
 
   return {
     outbox,
+    hasIncidentTemplate: true,
     send(phone, sms) {
       outbox.push({ ...sms, phone });
       onSend?.({ ...sms, phone });

@@ -14,6 +14,7 @@ const PROVIDER_WINDOW_HOURS = 24;
 const MAX_BURST_LIMIT = PROVIDER_MAX_COUNT - (PROVIDER_WINDOW_HOURS - 1);
 /** After this long without an SMS, any alert may trigger one. That uses half of the hourly refill. */
 const MAX_QUOTA_DELAY = 2 * HOUR;
+const INCIDENT_BURST_LIMIT = 4;
 
 interface SmsQuota {
   /** Counts all of the number's SMS. */
@@ -41,7 +42,7 @@ export interface CountedSms {
   isOutOfBand: boolean;
 }
 
-function listSendTimesMs(sentSms: readonly CountedSms[]): number[] {
+function listSendTimesMs(sentSms: readonly { sentAt: Instant }[]): number[] {
   return sortBy(sentSms.map(({ sentAt }) => Date.parse(sentAt)));
 }
 
@@ -66,4 +67,9 @@ export function computeQuotaTimes(sentSms: readonly CountedSms[]): Record<SmsPri
     );
     return toInstant(Math.min(resetMs, deadlineMs));
   });
+}
+
+/** The provider counts each template apart, so `sentSms` are only those about incidents. */
+export function computeIncidentQuotaTime(sentSms: readonly { sentAt: Instant }[]): Instant {
+  return toInstant(computeBurstResetMs(INCIDENT_BURST_LIMIT, listSendTimesMs(sentSms)));
 }

@@ -45,7 +45,7 @@ export interface AliyunSmsOptions {
   baseUrl: string;
   accessKeyId: string;
   accessKeySecret: string;
-  templates: Record<Sms['template'], { signName: string; templateCode: string }>;
+  templates: Record<Sms['template'], { signName: string; templateCode?: string }>;
 }
 
 /** A refusal arrives with HTTP 200, so the SDK does not throw. */
@@ -79,6 +79,8 @@ export function createAliyunSmsSender(options: AliyunSmsOptions): SmsSender {
   );
 
   return {
+    hasIncidentTemplate: options.templates.order_incident.templateCode !== undefined,
+
     async send(phone, { template, params }, smsId) {
       const request = new SendSmsRequest({
         ...options.templates[template],

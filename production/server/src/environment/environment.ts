@@ -38,6 +38,7 @@ export interface Environment {
   ALIYUN_SMS_CODE_TEMPLATE: string;
   ALIYUN_SMS_ALERT_SIGNATURE: string;
   ALIYUN_SMS_ALERT_TEMPLATE: string;
+  ALIYUN_SMS_INCIDENT_TEMPLATE?: string;
   ALIYUN_SMS_URL: string;
 
   ALIPAY_APP_ID: string;
@@ -105,6 +106,10 @@ export const environmentSchema = Joi.object<Environment>({
   ALIYUN_SMS_CODE_TEMPLATE: smsTemplate,
   ALIYUN_SMS_ALERT_SIGNATURE: optionalText.default(Joi.ref('ALIYUN_SMS_CODE_SIGNATURE')),
   ALIYUN_SMS_ALERT_TEMPLATE: requireDifferentFrom('ALIYUN_SMS_CODE_TEMPLATE', smsTemplate),
+  ALIYUN_SMS_INCIDENT_TEMPLATE: requireDifferentFrom(
+    'ALIYUN_SMS_ALERT_TEMPLATE',
+    smsTemplate.optional(),
+  ),
   ALIYUN_SMS_URL: optionalText.custom(parseOrigin).default('https://dysmsapi.aliyuncs.com'),
 
   ALIPAY_APP_ID: alipayId,

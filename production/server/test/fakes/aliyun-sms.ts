@@ -12,6 +12,7 @@ export const ALIYUN_CREDENTIALS = {
 export const SMS_TEMPLATES = {
   verification_code: { signName: '冷链登录', templateCode: 'SMS_1001' },
   temperature_alert: { signName: '冷链告警', templateCode: 'SMS_1002' },
+  order_incident: { signName: '冷链告警', templateCode: 'SMS_1003' },
 };
 
 const AUTHORIZATION_PATTERN =

@@ -1,6 +1,5 @@
 export { SEND_ALERT_SMS_JOB } from './alert-delivery/alert-sms-jobs';
 export { createAlertDeliveryFeature } from './alert-delivery/feature';
-export { scheduleRecipientJobs } from './alert-delivery/recipients';
 export { alertsFeature } from './alerts/feature';
 export { listOrderAlerts } from './alerts/list-alerts';
 export { createArrivalEstimator, type ArrivalEstimator } from './arrivals/arrival-estimator';

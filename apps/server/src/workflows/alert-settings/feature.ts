@@ -1,9 +1,10 @@
 import { alertSettingsEndpoints, type AlertSettings } from '@coldchain/contract';
 
-import { scheduleRecipientJobs, SEND_ALERT_SMS_JOB } from '../../modules/monitoring';
+import { SEND_ALERT_SMS_JOB } from '../../modules/monitoring';
 import {
   consumeSecondContactCode,
   getAlertSettings,
+  scheduleRecipientJobs,
   sendSecondContactCode,
   updateAlertSettings,
 } from '../../modules/notifications';

@@ -2,6 +2,8 @@ import { addMs, HOUR, MAX_SMS_ALERT_AGE } from '@coldchain/domain';
 
 import { deleteJobsAbandonedBefore } from '../../../platform/jobs/abandoned-jobs';
 import type { Task } from '../../../platform/jobs/task';
+import { SEND_INCIDENT_SMS_JOB } from '../../notifications';
+import type { AlertSmsRow } from './tables';
 
 /** The subject is a phone number, so each recipient succeeds, fails and is retried separately. */
 export const SEND_ALERT_SMS_JOB = 'send-alert-sms';
@@ -10,7 +12,8 @@ export const SEND_SENSOR_ALERT_SMS_JOB = 'send-sensor-alert-sms';
 /** The subject is the id of an SMS. */
 export const CHECK_SMS_DELIVERY_JOB = 'check-sms-delivery';
 
-export function getSendJobKind(isOutOfBand: boolean): string {
+export function getSendJobKind({ isIncident, isOutOfBand }: AlertSmsRow): string {
+  if (isIncident) return SEND_INCIDENT_SMS_JOB;
   return isOutOfBand ? SEND_ALERT_SMS_JOB : SEND_SENSOR_ALERT_SMS_JOB;
 }
 
@@ -19,7 +22,12 @@ export const deleteAbandonedSmsJobsTask: Task = {
   name: 'delete-abandoned-sms-jobs',
   intervalMs: HOUR,
   async runNext(context) {
-    const kinds = [SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB, CHECK_SMS_DELIVERY_JOB];
+    const kinds = [
+      SEND_ALERT_SMS_JOB,
+      SEND_SENSOR_ALERT_SMS_JOB,
+      SEND_INCIDENT_SMS_JOB,
+      CHECK_SMS_DELIVERY_JOB,
+    ];
     await deleteJobsAbandonedBefore(context, kinds, addMs(context.clock.now(), -MAX_SMS_ALERT_AGE));
     return false;
   },

@@ -1,26 +1,16 @@
-import { addMs, MAX_SMS_ALERT_AGE, type AlertSms } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import type { AlertSmsRow } from './tables';
 
-export async function insertAlertSms(
-  { db, clock }: Context,
-  phone: string,
-  { alertIds, isOutOfBand }: AlertSms,
-): Promise<number> {
-  const sentAt = clock.now();
-  const expiresAt = addMs(sentAt, MAX_SMS_ALERT_AGE);
-
-  const { id } = await db
-    .insertInto('alertSms')
-    .values({ phone, isOutOfBand, status: 'sending', sentAt, expiresAt })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+export async function insertAlertDeliveries(
+  { db }: Context,
+  smsId: number,
+  alertIds: string[],
+): Promise<void> {
   await sql`
-    insert into alert_deliveries (sms_id, alert_id) select ${id}, unnest(${alertIds}::uuid[])
+    insert into alert_deliveries (sms_id, alert_id) select ${smsId}, unnest(${alertIds}::uuid[])
   `.execute(db);
-  return id;
 }
 
 export function findAlertSms({ db }: Context, smsId: number): Promise<AlertSmsRow | undefined> {

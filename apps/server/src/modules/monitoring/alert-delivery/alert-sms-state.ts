@@ -14,21 +14,17 @@ import uniq from 'lodash/uniq';
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { Tables } from '../../../platform/database/tables';
+import { selectRecipientAccountIds } from '../../notifications';
 import { listEndedSilenceIds, type SilenceAlert } from './ended-silences';
-import { selectRecipients } from './recipients';
 
 type AlertQuery = SelectQueryBuilder<Tables, 'alerts', object>;
 
 function selectOpenAlerts(context: Context, phone: string): AlertQuery {
   const { db, clock } = context;
-  const accountIds = db
-    .selectFrom(selectRecipients(context))
-    .select('accountId')
-    .where('phone', '=', phone);
 
   return db
     .selectFrom('alerts')
-    .where('alerts.accountId', 'in', accountIds)
+    .where('alerts.accountId', 'in', selectRecipientAccountIds(context, phone))
     .where('alerts.acknowledgedAt', 'is', null)
     .where('alerts.raisedAt', '>', addMs(clock.now(), -MAX_SMS_ALERT_AGE));
 }
@@ -117,7 +113,7 @@ export async function loadAlertSmsState(context: Context, phone: string): Promis
     context.db
       .selectFrom('alertSms')
       .select(['sentAt', 'isOutOfBand'])
-      .where('phone', '=', phone)
+      .where((eb) => eb.and({ phone, isIncident: false }))
       .execute(),
   ]);
 

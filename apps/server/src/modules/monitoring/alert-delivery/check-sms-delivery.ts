@@ -32,8 +32,8 @@ async function queryDeliveryStatus(
   }
 }
 
-function scheduleResend(transaction: Context, { phone, isOutOfBand }: AlertSmsRow): Promise<void> {
-  return scheduleJobs(transaction, getSendJobKind(isOutOfBand), [phone]);
+function scheduleResend(transaction: Context, sms: AlertSmsRow): Promise<void> {
+  return scheduleJobs(transaction, getSendJobKind(sms), [sms.phone]);
 }
 
 /** Returns when to query again. */

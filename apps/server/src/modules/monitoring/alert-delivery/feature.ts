@@ -2,6 +2,7 @@ import type { Feature } from '../../../platform/feature';
 import { defineExpiryTask } from '../../../platform/jobs/expired-rows';
 import { defineLeasedJob } from '../../../platform/jobs/leased-jobs';
 import type { Task } from '../../../platform/jobs/task';
+import { SEND_INCIDENT_SMS_JOB } from '../../notifications';
 import {
   CHECK_SMS_DELIVERY_JOB,
   deleteAbandonedSmsJobsTask,
@@ -10,6 +11,7 @@ import {
 } from './alert-sms-jobs';
 import { checkSmsDelivery } from './check-sms-delivery';
 import { sendAlertSms } from './send-alert-sms';
+import { sendIncidentSms } from './send-incident-sms';
 
 /** For each kind of job. */
 const MAX_CONCURRENT_CALLS = 20;
@@ -26,6 +28,10 @@ export function createAlertDeliveryFeature(): Feature {
     tasks: [
       defineSendJob(SEND_ALERT_SMS_JOB, { maxConnections: 2 }),
       defineSendJob(SEND_SENSOR_ALERT_SMS_JOB, { maxConnections: 1 }),
+      defineLeasedJob(SEND_INCIDENT_SMS_JOB, sendIncidentSms, {
+        maxConnections: 1,
+        concurrency: MAX_CONCURRENT_CALLS,
+      }),
       defineLeasedJob(CHECK_SMS_DELIVERY_JOB, checkSmsDelivery, {
         maxConnections: 1,
         concurrency: MAX_CONCURRENT_CALLS,

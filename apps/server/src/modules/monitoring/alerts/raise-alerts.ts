@@ -8,7 +8,7 @@ import { toRecordSet } from '../../../platform/database/rows';
 import { flagExceptions, publishOrderChange } from '../../booking';
 import { publishCarrierEvents } from '../../dispatch';
 import { sendMessages, type MessageOrder } from '../../notifications';
-import { scheduleAlertSms } from '../alert-delivery/recipients';
+import { scheduleAlertSms } from '../alert-delivery/schedule-alert-sms';
 
 export interface OrderAlert {
   order: MessageOrder;

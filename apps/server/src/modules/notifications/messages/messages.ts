@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AlertSettings, Message, MessageType } from '@coldchain/contract';
-import { TOPIC_BY_MESSAGE_TYPE } from '@coldchain/domain';
+import {
+  addMs,
+  INCIDENT_MESSAGE_TYPES,
+  INCIDENT_SMS_DELAY,
+  TOPIC_BY_MESSAGE_TYPE,
+} from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
@@ -11,6 +16,10 @@ import type { Context } from '../../../platform/context';
 import { isAnyOf, toRecordSet } from '../../../platform/database/rows';
 import type { Row } from '../../../platform/database/tables';
 import { publishShipperEvents } from '../../../platform/events/publish';
+import { scheduleRecipientJobs } from '../settings/sms-recipients';
+
+/** The alert delivery feature handles this job. Its subject is a phone number. */
+export const SEND_INCIDENT_SMS_JOB = 'send-incident-sms';
 
 export interface MessageOrder {
   id: string;
@@ -86,6 +95,12 @@ export async function sendMessages(
   );
 
   await sql`insert into messages select * from ${toRecordSet('messages', rows)}`.execute(db);
+  await scheduleRecipientJobs(
+    transaction,
+    SEND_INCIDENT_SMS_JOB,
+    rows.filter(({ type }) => INCIDENT_MESSAGE_TYPES.includes(type)).map((row) => row.accountId),
+    addMs(clock.now(), INCIDENT_SMS_DELAY),
+  );
   await publishShipperEvents(
     db,
     rows.map(({ accountId, ...message }) => ({ accountId, event: { type: 'message', message } })),

@@ -1,19 +1,12 @@
-import {
-  ACKNOWLEDGEMENT_TIMEOUT,
-  addMs,
-  OUT_OF_BAND_ALERT_KINDS,
-  type Instant,
-} from '@coldchain/domain';
-import type { AliasedExpression } from 'kysely';
-import difference from 'lodash/difference';
+import type { Instant } from '@coldchain/domain';
+import type { AliasedExpression, Expression } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
-import { SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB } from './alert-sms-jobs';
 
 /** A subquery with one row for each number that gets the alerts of `accountId` by SMS. */
-export function selectRecipients({
+function selectRecipients({
   db,
 }: Context): AliasedExpression<{ accountId: string; phone: string }, 'recipients'> {
   const members = db
@@ -30,6 +23,15 @@ export function selectRecipients({
     .where('smsEnabled', 'is', true);
 
   return members.unionAll(secondContacts).as('recipients');
+}
+
+/** A subquery of the accounts whose SMS go to `phone`. */
+export function selectRecipientAccountIds(context: Context, phone: string): Expression<string> {
+  return context.db
+    .selectFrom(selectRecipients(context))
+    .select('accountId')
+    .where('phone', '=', phone)
+    .$asScalar();
 }
 
 /** Schedules a job of `kind` for every recipient of `accountIds`. `runAt` defaults to now. */
@@ -54,27 +56,4 @@ export async function scheduleRecipientJobs(
     recipients.map(({ phone }) => phone),
     runAt,
   );
-}
-
-/** Call in the transaction that has raised alerts for `accountIds`. */
-export async function scheduleAlertSms(
-  transaction: Context,
-  accountIds: string[],
-  runAt: Instant,
-): Promise<void> {
-  const { db, clock } = transaction;
-  const outOfBandAlerts = await db
-    .selectFrom('alerts')
-    .select('accountId')
-    .distinct()
-    .where(isAnyOf('accountId', accountIds))
-    .where(isAnyOf('kind', OUT_OF_BAND_ALERT_KINDS))
-    .where('acknowledgedAt', 'is', null)
-    .where('raisedAt', '>', addMs(clock.now(), -ACKNOWLEDGEMENT_TIMEOUT))
-    .execute();
-  const urgentAccountIds = outOfBandAlerts.map(({ accountId }) => accountId);
-  const otherAccountIds = difference(accountIds, urgentAccountIds);
-
-  await scheduleRecipientJobs(transaction, SEND_ALERT_SMS_JOB, urgentAccountIds, runAt);
-  await scheduleRecipientJobs(transaction, SEND_SENSOR_ALERT_SMS_JOB, otherAccountIds, runAt);
 }
