@@ -2,6 +2,7 @@ import {
   createMatchedShipment,
   createNoShowShipment,
   createUnloadedShipment,
+  proposeWeight,
   signInShipper,
 } from '@coldchain/dev-server';
 import { MINUTE } from '@coldchain/domain';
@@ -49,6 +50,24 @@ test.for([
   ['smsEnabled is false', (api) => api.updateAlertSettings({ body: { smsEnabled: false } })],
 ])('no SMS is sent if %s', async ([, sendRequest], { stack }) => {
   await sendRequest((await createNoShowShipment(stack)).shipper.api);
+
+  await advanceMinutes(stack, 5);
+
+  expect(listIncidentSms(stack)).toEqual([]);
+});
+
+test('no SMS is sent for a no-show that the shipper has answered', async ({ stack }) => {
+  const { shipper, params } = await createNoShowShipment(stack);
+  await shipper.api.cancelOrder({ params });
+
+  await advanceMinutes(stack, 5);
+
+  expect(listIncidentSms(stack)).toEqual([]);
+});
+
+test('no SMS is sent for a weight that the shipper has answered', async ({ stack }) => {
+  const shipment = await createMatchedShipment(stack);
+  await shipment.shipper.api.acceptWeightChange(await proposeWeight(shipment, 3000));
 
   await advanceMinutes(stack, 5);
 

@@ -106,7 +106,7 @@ describe('closing as lost', () => {
 
   test.for([
     [0, { ok: 1 }],
-    [100, { coupon_unavailable: 1 }],
+    [100, { coupon_used: 1 }],
   ])(
     'with chargeFen %i, booking with its coupon gives %j',
     async ([chargeFen, outcomes], { stack }) => {

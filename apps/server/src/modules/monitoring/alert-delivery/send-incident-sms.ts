@@ -6,7 +6,7 @@ import {
   type IncidentSmsState,
   type Instant,
 } from '@coldchain/domain';
-import { sql, type NotNull } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { lockUntilCommit } from '../../../platform/database/locks';
@@ -15,17 +15,25 @@ import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
 import { selectRecipientAccountIds } from '../../notifications';
 import { insertOutgoingSms, submitSms, type SmsPreparation } from './submit-sms';
 
+/** The shipper can answer these on the order without reading their message. */
+const IS_UNRESOLVED = sql<boolean>`case messages.type
+  when 'no_show' then orders.match_notice = 'no_show'
+  when 'weight_proposed' then orders.pending_change_kind = 'weight'
+  else true
+end`;
+
 async function loadIncidentSmsState(context: Context, phone: string): Promise<IncidentSmsState> {
   const { db, clock } = context;
   const unreadMessages = await db
     .selectFrom('messages')
-    .select(['orderNumber', 'createdAt'])
-    .where('accountId', 'in', selectRecipientAccountIds(context, phone))
-    .where('readAt', 'is', null)
-    .where('createdAt', '>', addMs(clock.now(), -MAX_SMS_INCIDENT_AGE))
-    .where(isAnyOf('type', INCIDENT_MESSAGE_TYPES))
-    .orderBy('createdAt')
-    .$narrowType<{ orderNumber: NotNull }>()
+    .innerJoin('orders', 'orders.id', 'messages.orderId')
+    .select(['orders.number as orderNumber', 'messages.createdAt'])
+    .where('messages.accountId', 'in', selectRecipientAccountIds(context, phone))
+    .where('messages.readAt', 'is', null)
+    .where('messages.createdAt', '>', addMs(clock.now(), -MAX_SMS_INCIDENT_AGE))
+    .where(isAnyOf('messages.type', INCIDENT_MESSAGE_TYPES))
+    .where(IS_UNRESOLVED)
+    .orderBy('messages.createdAt')
     .execute();
   const sentSms = await db
     .selectFrom('alertSms')
