@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import codegen from 'kysely-codegen';
+import noop from 'lodash/noop';
 import pg from 'pg';
 
 import { migrateDatabase } from '../../../../apps/server/src/platform/database/migrate';
@@ -16,6 +17,8 @@ const CUSTOM_IMPORTS = Object.fromEntries(
 export async function generateTableTypes(): Promise<string> {
   const database = await createScratchDatabase();
   const pool = new pg.Pool({ connectionString: database.url });
+  // `pool.end` resolves before its connection has closed, so `database.drop` can terminate that.
+  pool.on('error', noop);
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
   try {
