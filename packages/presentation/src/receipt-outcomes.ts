@@ -15,7 +15,7 @@ export const OUTCOME_TERMS = {
   deliveryException: { en: 'Delivery exception', zh: '签收异常' },
 };
 
-/** `Goods missing · 40 pieces`. A receipt with notes is never described as intact. */
+/** `Goods missing · 40 pieces`. A receipt with exception notes is never described as intact. */
 export function describeOutcome(findings: ReceiptFindings, language: Language): string {
   const { outcome, pieces } = findings;
   const key = findDeliveryException(findings) ?? outcome ?? 'unstated';

@@ -1,5 +1,9 @@
 export const CLAIMS = /* sql */ `
-  alter table orders add claim_freight_multiple double precision not null default 3;
+  alter table orders
+    add claim_freight_multiple double precision not null default 3,
+    add claim_state text;
+  create index on orders (account_id, seq)
+    where claim_state in ('submitted', 'information_requested', 'approved');
 
   create table claims (
     id uuid primary key default gen_random_uuid(),

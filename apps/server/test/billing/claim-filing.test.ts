@@ -67,6 +67,21 @@ describe('the limit and the window', () => {
     await expectErrorCode(fileClaim(shipment), 'conflict');
   });
 
+  test.for([
+    ['refused', null],
+    ['intact', 'window_closed'],
+  ])(
+    'a week after a late %s receipt, the problem is %s',
+    async ([outcome, problem], { stack, shipment }) => {
+      await stack.advanceTime(8 * DAY);
+      await uploadReceipt(shipment, { outcome });
+
+      await stack.advanceTime(7 * DAY);
+
+      expect((await getPreview(shipment)).problem).toBe(problem);
+    },
+  );
+
   test('a trip under way gets a claim only once it is overdue', async ({ stack }) => {
     const shipment = await createShipmentInTransit(stack);
     await expectErrorCode(fileClaim(shipment), 'conflict');

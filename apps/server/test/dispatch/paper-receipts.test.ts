@@ -1,6 +1,7 @@
 import {
   buildAddress,
   CITY_CODES,
+  closeShipment,
   createMatchedShipment,
   createOperationsClient,
   createShipmentInTransit,
@@ -26,6 +27,10 @@ const setAddress = ({ shipper, params }) => shipper.api.setMailingAddress({ para
 const confirmArrival = ({ shipper, params }) => shipper.api.confirmPaperReceipt({ params });
 const getPaperReceipt = async ({ shipper, params }) =>
   (await shipper.api.getOrder({ params })).paperReceipt;
+
+async function listUnmailedTrips({ carrier }) {
+  return (await carrier.api.listTrips({ query: { state: 'unmailed' } })).items;
+}
 
 async function listNotifiedMailings({ shipper }) {
   const messages = await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } });
@@ -155,6 +160,39 @@ test('deleting the account erases the mailing address and the tracking number', 
   const storedText = (await listAllRows(stack)).join();
   expect(storedText).not.toContain(OFFICE.text);
   expect(storedText).not.toContain(SAMPLE_MAILING.trackingNumber);
+});
+
+test('the carrier lists a receipt that it has yet to mail', async ({ stack }) => {
+  const shipment = await createShipment(stack);
+
+  expect(await listUnmailedTrips(shipment)).toMatchObject([{ id: shipment.order.id }]);
+});
+
+test.for([
+  ['its mailing', mailReceipt],
+  ['its arrival', confirmArrival],
+  ["the account's deletion", ({ shipper }) => shipper.api.deleteAccount()],
+])('a receipt is not listed as unmailed after %s', async ([, sendRequest], { stack }) => {
+  const shipment = await payShipment(stack, await createShipment(stack));
+
+  await sendRequest(shipment);
+
+  expect(await listUnmailedTrips(shipment)).toEqual([]);
+});
+
+test('goods that were lost before any stop leave no receipt to mail', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack, { receiptReturn: true });
+
+  await closeShipment(stack, shipment, { outcome: 'lost' });
+
+  expect(await listUnmailedTrips(shipment)).toEqual([]);
+});
+
+upgradeTest('an order that the release unloaded awaits no mailing', async ({ stack }) => {
+  const shipment = await getReleasedShipment(stack, 'invoiced');
+
+  expect(shipment.order.paperReceipt.state).toBe('untracked');
+  expect(await listUnmailedTrips(shipment)).toEqual([]);
 });
 
 upgradeTest('a released order with receiptReturn is mailed to its pickup', async ({ stack }) => {

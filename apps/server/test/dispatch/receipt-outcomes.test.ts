@@ -29,6 +29,7 @@ test.for([
   [{ outcome: 'short', pieces: 40 }, 'short'],
   [{ outcome: 'refused' }, 'refused'],
   [{ notes: THAWED_NOTES }, 'noted'],
+  [{ notes: '外箱完好，货物化冻' }, 'noted'],
   [{ outcome: 'intact', notes: THAWED_NOTES }, 'noted'],
 ])('a receipt with %j reports the exception %s', async ([findings, exception], { stack }) => {
   const shipment = await createUnloadedShipment(stack);
@@ -43,6 +44,8 @@ test.for([
 
 test.for([
   [{}, null],
+  [{ notes: '无异常。' }, null],
+  [{ outcome: 'intact', notes: 'N/A' }, 'intact'],
   [{ outcome: 'intact', pieces: 0, notes: ' ' }, 'intact'],
 ])('a receipt with %j reports no exception', async ([findings, outcome], { stack }) => {
   const shipment = await createUnloadedShipment(stack);
@@ -132,5 +135,12 @@ upgradeTest(
   async ({ stack }) => {
     expect(await getException(await getReleasedShipment(stack, 'invoiced'))).toBe('noted');
     expect(await getException(await getReleasedShipment(stack, 'refunded'))).toBeNull();
+  },
+);
+
+upgradeTest.extend({ setupSql: `update public.receipts set notes = '无'` })(
+  'released notes that deny an exception report none',
+  async ({ stack }) => {
+    expect(await getException(await getReleasedShipment(stack, 'invoiced'))).toBeNull();
   },
 );

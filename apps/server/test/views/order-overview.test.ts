@@ -50,6 +50,7 @@ test('the overview counts the orders that need attention', async ({ stack }) => 
     weightChanges: 0,
     unmatched: 1,
     deliveryExceptions: 1,
+    claims: 0,
     unpaid: 2,
   });
 });
@@ -105,6 +106,7 @@ test("the overview excludes another shipper's orders", async ({ stack }) => {
       weightChanges: 0,
       unmatched: 0,
       deliveryExceptions: 0,
+      claims: 0,
       unpaid: 0,
     },
     activeOrders: [],

@@ -29,6 +29,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'order_changes.proposed': 'ChangeTerms',
   'order_changes.state': 'ChangeState',
   'order_rates.rates': 'Rates',
+  'orders.claim_state': 'ClaimState | null',
   'orders.delivery_exception': 'DeliveryException | null',
   'orders.close_outcome': 'CloseOutcome | null',
   'orders.goods_category': 'GoodsCategory',

@@ -39,6 +39,7 @@ interface ClaimedTrip extends PlannedTrip {
   unloadedAt: Instant | null;
   receiptCount: number;
   lateSteps?: HandlingEvent[];
+  exceptionReportedAt?: Instant | null;
 }
 
 interface EarlierClaim {
@@ -78,12 +79,13 @@ export function computeRemainingLimitFen(order: LimitBasis, claims: readonly Ear
   return Math.max(0, computeClaimLimitFen(order) - sumBy(claims, 'compensationFen'));
 }
 
-/** Counts from the unloading's report, so that backdating it does not shorten the window. */
+/** Counts from the carrier's last report, so that a late step or receipt does not shorten the window. */
 export function getClaimDeadline(
-  { unloadedAt, lateSteps = [] }: ClaimedTrip,
+  { unloadedAt, exceptionReportedAt, lateSteps = [] }: ClaimedTrip,
   { windowDays }: ClaimsConfig,
 ): Instant | null {
-  const reportedAt = unloadedAt && max([unloadedAt, ...map(lateSteps, 'recordedAt')]);
+  const reportedAt =
+    unloadedAt && max([unloadedAt, exceptionReportedAt, ...map(lateSteps, 'recordedAt')]);
   return reportedAt ? addMs(reportedAt, windowDays * DAY) : null;
 }
 

@@ -29,12 +29,18 @@ export const CLAIM_EVENT_TYPES = Object.keys(STATES_BY_EVENT) as ClaimEventType[
 
 const MAX_UNREQUESTED_ANSWERS = 10;
 
-export function isClaimOpen({ state }: { state: ClaimState }): boolean {
+export function isClaimOpen({ state }: { state?: ClaimState | null }): boolean {
   return includes(OPEN_CLAIM_STATES, state);
 }
 
-export function isClaimActive({ state }: { state: ClaimState }): boolean {
+export function isClaimActive({ state }: { state?: ClaimState | null }): boolean {
   return includes(ACTIVE_CLAIM_STATES, state);
+}
+
+/** The state that stands for an order's `claims`, given newest first. */
+export function summarizeClaimStates(claims: readonly { state: ClaimState }[]): ClaimState | null {
+  const claim = claims.find(isClaimActive) ?? claims.find(({ state }) => state !== 'withdrawn');
+  return claim?.state ?? null;
 }
 
 export function canApplyClaimEvent(

@@ -14,12 +14,17 @@ export interface ReceiptFindings {
   notes: string | null;
 }
 
-export function findDeliveryException({
-  outcome,
-  notes,
-}: ReceiptFindings): DeliveryException | null {
+/** What people write in a form's notes box when nothing is wrong. */
+const NO_EXCEPTION_PATTERN = /^(无|无异常|正常|正常签收|完好|货物完好|none|n\/a|ok|-|\/)[。.]?$/i;
+
+export function hasExceptionNotes({ notes }: ReceiptFindings): boolean {
+  return notes !== null && !NO_EXCEPTION_PATTERN.test(notes);
+}
+
+export function findDeliveryException(findings: ReceiptFindings): DeliveryException | null {
+  const { outcome } = findings;
   if (outcome && outcome !== 'intact') return outcome;
-  return notes === null ? null : 'noted';
+  return hasExceptionNotes(findings) ? 'noted' : null;
 }
 
 export function findWorstException(

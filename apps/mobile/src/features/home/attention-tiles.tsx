@@ -3,6 +3,7 @@ import { formatNumber } from '@coldchain/presentation';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageX from 'lucide-react-native/icons/package-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Weight from 'lucide-react-native/icons/weight';
@@ -26,6 +27,7 @@ const APPEARANCES = {
   weightChanges: { tone: 'warning', icon: Weight },
   unmatched: { tone: 'warning', icon: Hourglass },
   deliveryExceptions: { tone: 'danger', icon: PackageX },
+  claims: { tone: 'primary', icon: ShieldCheck },
   unpaid: { tone: 'warning', icon: Wallet },
 } as const;
 

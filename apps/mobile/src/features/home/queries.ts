@@ -27,6 +27,7 @@ function buildOverview(orders: CachedOrder[]): OrderOverview {
     weightChanges: listSummaries('weightChanges'),
     unmatched: listSummaries('unmatched'),
     deliveryExceptions: listSummaries('deliveryExceptions'),
+    claims: listSummaries('claims'),
     unpaid: listSummaries('unpaid'),
     active: listSummaries('active'),
   };

@@ -27,6 +27,7 @@ const useEmptyStrings = defineStrings({
     en: 'No unpaid order has a delivery exception',
     zh: '待支付的运单均无签收异常',
   },
+  claims: { en: 'No claims in progress', zh: '没有理赔中的运单' },
   unpaid: { en: 'Nothing to pay', zh: '没有待支付的运单' },
   search: { en: 'No results for “{{search}}”', zh: '未找到“{{search}}”' },
   searchHint: {

@@ -2,6 +2,7 @@
 import type { OrderListQuery, OrderSummary } from '@coldchain/contract';
 import {
   formatChinaDate,
+  isClaimActive,
   parseOrderSearch,
   rankOrder,
   STATUSES_BY_FILTER,
@@ -22,7 +23,7 @@ const getSeq = ({ number }: OrderSummary): number => Number(number.replace(/\D/g
 
 function matchesFilter(
   {
-    summary: { status, deliveryException, matchNotice, pendingChangeKind },
+    summary: { status, claimState, deliveryException, matchNotice, pendingChangeKind },
     hasOpenAlert,
   }: CachedOrder,
   { filter = 'all' }: OrderListQuery,
@@ -31,7 +32,10 @@ function matchesFilter(
   if (filter === 'noShow') return matchNotice === 'no_show';
   if (filter === 'weightChanges') return pendingChangeKind === 'weight';
   if (filter === 'unmatched') return status === 'pending_match' && matchNotice !== null;
-  if (filter === 'deliveryExceptions') return status === 'unloaded' && Boolean(deliveryException);
+  if (filter === 'deliveryExceptions') {
+    return status === 'unloaded' && Boolean(deliveryException) && !claimState;
+  }
+  if (filter === 'claims') return isClaimActive({ state: claimState });
   if (filter === 'unpaid') return status === 'unloaded';
   return STATUSES_BY_FILTER[filter].includes(status);
 }

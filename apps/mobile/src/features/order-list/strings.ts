@@ -12,6 +12,7 @@ export const useOrderListStrings = defineStrings({
   weightChanges: { en: 'Weight to confirm', zh: '重量待确认' },
   unmatched: { en: 'Unmatched', zh: '无人接单' },
   deliveryExceptions: { en: 'Delivery exceptions', zh: '签收异常' },
+  claims: { en: 'Claims in progress', zh: '理赔中' },
   unpaid: { en: 'To pay', zh: '待支付' },
   showAll: { en: 'Show all orders', zh: '查看全部运单' },
   search: { en: 'Search orders', zh: '搜索运单' },

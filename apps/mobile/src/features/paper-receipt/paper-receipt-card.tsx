@@ -19,7 +19,7 @@ const TONES: Partial<Record<PaperReceipt['state'], Tone>> = {
   received: 'success',
 };
 
-/** Renders nothing if `order` has no paper receipt. */
+/** Renders nothing if `order` has no paper receipt, or its mailing is untracked. */
 export function PaperReceiptCard({ order }: { order: Order }): ReactNode {
   const t = usePaperReceiptStrings();
   const navigation = useAppNavigation();
@@ -27,6 +27,8 @@ export function PaperReceiptCard({ order }: { order: Order }): ReactNode {
   if (!order.paperReceipt) return null;
 
   const { state, address, courier, trackingNumber, mailedAt, receivedAt } = order.paperReceipt;
+  if (state === 'untracked') return null;
+
   return (
     <Card role="group" aria-label={t('title')}>
       <Row spread wrap>

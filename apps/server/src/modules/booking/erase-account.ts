@@ -30,6 +30,7 @@ async function eraseOrderAddresses({ db }: Context, orderIds: string[]): Promise
     update orders set
       warehouse_delivery = null,
       mailing_address = null,
+      is_mailing_tracked = false,
       paper_tracking_number = null,
       pickup = ${buildErasedAddress(sql`pickup`)},
       stops = (

@@ -28,7 +28,7 @@ export {
   scheduleVacancyJobs,
   START_MATCHING_JOB,
 } from './orders/matching-jobs';
-export { toPaperReceipt } from './orders/paper-receipt';
+export { IS_MAILING_DUE, toPaperReceipt } from './orders/paper-receipt';
 export { assertValidWindow } from './orders/pickup-window';
 export {
   createOrderNotFoundError,

@@ -1,6 +1,5 @@
 import { ORDER_QUEUES, type OrderQueue } from '@coldchain/contract';
 import {
-  ACTIVE_CLAIM_STATES,
   addMs,
   DAY,
   HANDLING_DURATION,
@@ -16,17 +15,12 @@ import { HAS_FAILED_REFUND, HAS_OPEN_CLAIM } from '../../modules/billing';
 import { getConfig } from '../../modules/booking';
 import { hasSilentSensor } from '../../modules/monitoring';
 import type { Context } from '../../platform/context';
-import { isAnyOf, toInterval } from '../../platform/database/rows';
+import { toInterval } from '../../platform/database/rows';
 import { hasStatus, PREDICATES_BY_FILTER } from '../order-list/order-predicates';
 
 type Predicate = RawBuilder<boolean>;
 
 const IS_ON_BOARD = hasStatus(ORDER_STATUSES.filter(isOnBoard));
-
-const HAS_ACTIVE_CLAIM = sql<boolean>`exists (
-  select from claims
-  where claims.order_id = orders.id and ${isAnyOf('claims.state', ACTIVE_CLAIM_STATES)}
-)`;
 
 /** The SQL form of the domain's function of this name. */
 function isDeliveryOverdue({ claims }: PlatformConfig, now: Instant): Predicate {
@@ -64,7 +58,7 @@ export async function getQueuePredicates(context: Context): Promise<Record<Order
     silent: sql`(${IS_ON_BOARD} and ${hasSilentSensor(now)})`,
     overdueDelivery: isDeliveryOverdue(config, now),
     overduePayment: isPaymentOverdue(config, now),
-    claims: HAS_ACTIVE_CLAIM,
+    claims: PREDICATES_BY_FILTER.claims,
     failedRefund: HAS_FAILED_REFUND,
   };
 }

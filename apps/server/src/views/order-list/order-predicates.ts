@@ -1,5 +1,6 @@
 import type { OrderListQuery } from '@coldchain/contract';
 import {
+  ACTIVE_CLAIM_STATES,
   addMs,
   DAY,
   parseChinaDate,
@@ -12,8 +13,12 @@ import compact from 'lodash/compact';
 type Predicate = RawBuilder<boolean>;
 
 /** Literal values let the planner use the partial indexes. */
+function matchesLiterals(column: string, values: readonly string[]): Predicate {
+  return sql`${sql.ref(column)} in (${sql.join(values.map((value) => sql.lit(value)))})`;
+}
+
 export function hasStatus(statuses: readonly OrderStatus[]): Predicate {
-  return sql`orders.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
+  return matchesLiterals('orders.status', statuses);
 }
 
 export const PREDICATES_BY_FILTER = {
@@ -24,7 +29,10 @@ export const PREDICATES_BY_FILTER = {
   noShow: sql<boolean>`(${hasStatus(['matched'])} and match_notice = 'no_show')`,
   weightChanges: sql<boolean>`pending_change_kind = 'weight'`,
   unmatched: sql<boolean>`(${hasStatus(['pending_match'])} and match_notice is not null)`,
-  deliveryExceptions: sql<boolean>`(${hasStatus(['unloaded'])} and delivery_exception is not null)`,
+  deliveryExceptions: sql<boolean>`(
+    ${hasStatus(['unloaded'])} and delivery_exception is not null and claim_state is null
+  )`,
+  claims: matchesLiterals('orders.claimState', ACTIVE_CLAIM_STATES),
   unpaid: hasStatus(['unloaded']),
 };
 

@@ -26,16 +26,15 @@ export function createReceiptsPanel({ carrierApi, store }: Simulation): Panel {
     hint: 'An unloaded order with Paper receipt return waits here to be mailed.',
     async listRows() {
       const { items: trips } = await carrierApi.listTrips({
-        query: { state: 'finished', limit: 100 },
+        query: { state: 'unmailed' },
       });
-      const unmailedTrips = trips.filter(({ paperReceipt }) => paperReceipt?.state === 'awaiting');
       const buttons = RECEIPT_LABELS.map(([nextReceipt, label]) => ({
         label,
         action: 'next-receipt',
         body: { nextReceipt },
         isPressed: nextReceipt === getNextReceipt(store),
       }));
-      return [{ text: 'Next receipt', buttons }, ...unmailedTrips.map(buildMailingRow)];
+      return [{ text: 'Next receipt', buttons }, ...trips.map(buildMailingRow)];
     },
     actions: {
       'next-receipt': ({ nextReceipt }: { nextReceipt: NextReceipt }) =>

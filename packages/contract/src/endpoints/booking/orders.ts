@@ -1,5 +1,6 @@
 import {
   CHANGE_KINDS,
+  CLAIM_STATES,
   DELIVERY_EXCEPTIONS,
   CLOSE_OUTCOMES,
   GOODS_CATEGORIES,
@@ -17,6 +18,7 @@ import {
   fenField,
   idField,
   instantField,
+  numberField,
   stringField,
 } from '../../fields';
 import {
@@ -38,6 +40,9 @@ export const deliveryExceptionField = allowMissing(
   allowNull(defineEnum(DELIVERY_EXCEPTIONS)),
 ).description(
   "The most severe outcome of the order's receipts. `noted` stands for exception notes alone.",
+);
+export const orderClaimStateField = allowMissing(allowNull(defineEnum(CLAIM_STATES))).description(
+  'Of the newest claim in progress, or else of the newest one that was decided',
 );
 export const pendingChangeKindField = allowMissing(allowNull(defineEnum(CHANGE_KINDS))).description(
   'A proposed `address` awaits the carrier, and a proposed `weight` the shipper',
@@ -95,7 +100,7 @@ export const lateStepsField = allowMissing(
 ).description('The steps that the carrier reported more than a minute after they occurred');
 
 const paperReceiptSchema = defineObject({
-  state: defineEnum(['awaiting', 'mailed', 'received']),
+  state: defineEnum(['awaiting', 'mailed', 'received', 'untracked']),
   address: namedAddressSchema,
   courier: allowNull(stringField),
   trackingNumber: allowNull(stringField),
@@ -145,6 +150,13 @@ export const orderFields = {
   changeCount: allowMissing(countField),
   pendingChangeKind: pendingChangeKindField,
   deliveryException: deliveryExceptionField,
+  exceptionReportedAt: allowMissing(allowNull(instantField)).description(
+    'When the latest receipt with an exception was uploaded',
+  ),
+  claimState: orderClaimStateField,
+  claimFreightMultiple: allowMissing(numberField).description(
+    'Without a declared value, claims are limited to this multiple of the freight',
+  ),
   paperReceipt: paperReceiptField,
   invoiceId: allowNull(idField),
   timeline: defineList(defineObject({ status: orderStatusField, at: instantField })),

@@ -64,8 +64,8 @@ export type Trip = Infer<typeof tripSchema>;
 
 const tripQuerySchema = defineObject({
   ...pageQueryFields,
-  state: allowMissing(defineEnum(['active', 'finished'])).description(
-    '`active` (the default): not yet unloaded, oldest first. `finished`: unloaded or cancelled, newest first.',
+  state: allowMissing(defineEnum(['active', 'finished', 'unmailed'])).description(
+    '`active` (the default): not yet unloaded, oldest first. `finished`: unloaded or cancelled, newest first. `unmailed`: unloaded, with a paper receipt to mail, oldest first.',
   ),
 });
 export type TripQuery = Infer<typeof tripQuerySchema>;

@@ -26,6 +26,7 @@ import {
   chargedFenField,
   deliveryExceptionField,
   matchNoticeField,
+  orderClaimStateField,
   orderCloseOutcomeField,
   orderStatusField,
   pendingChangeKindField,
@@ -46,6 +47,7 @@ export const orderSummaryFields = {
   hasException: booleanField,
   pendingChangeKind: pendingChangeKindField,
   deliveryException: deliveryExceptionField,
+  claimState: orderClaimStateField,
   serviceType: serviceTypeField,
   tempBand: tempBandField,
   cityCodes: defineList(cityCodeField).description("The pickup's city, then each stop's"),
@@ -87,7 +89,10 @@ const orderOverviewSchema = defineObject({
     noShow: countField,
     weightChanges: countField,
     unmatched: countField,
-    deliveryExceptions: countField.description('Unpaid orders that have a `deliveryException`'),
+    deliveryExceptions: countField.description(
+      'Unpaid orders that have a `deliveryException` and no claim',
+    ),
+    claims: countField.description('Orders with a claim that is open or awaits its transfer'),
     unpaid: countField,
   }).description('The number of orders that each `filter` of the order list selects'),
   activeOrders: defineList(

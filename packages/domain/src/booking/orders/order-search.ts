@@ -13,6 +13,7 @@ export const ATTENTION_FILTERS = [
   'weightChanges',
   'unmatched',
   'deliveryExceptions',
+  'claims',
   'unpaid',
 ] as const;
 export type AttentionFilter = (typeof ATTENTION_FILTERS)[number];

@@ -7,8 +7,7 @@ import {
   type ClaimRequest,
   type Order,
 } from '@coldchain/contract';
-import { CLAIM_KINDS, formatYuan, suggestClaimKind } from '@coldchain/domain';
-import compact from 'lodash/compact';
+import { CLAIM_KINDS, formatYuan, hasExceptionNotes, suggestClaimKind } from '@coldchain/domain';
 import map from 'lodash/map';
 import { useState, type ReactNode } from 'react';
 
@@ -65,7 +64,8 @@ function LimitCard({ preview }: { preview: ClaimPreview }): ReactNode {
 }
 
 function joinReceiptNotes({ evidence }: ClaimPreview): string {
-  return compact(map(evidence.receipts, 'notes')).join('\n').slice(0, MAX_CLAIM_TEXT_LENGTH);
+  const notes = map(evidence.receipts.filter(hasExceptionNotes), 'notes');
+  return notes.join('\n').slice(0, MAX_CLAIM_TEXT_LENGTH);
 }
 
 export function ClaimForm({ order, preview }: { order: Order; preview: ClaimPreview }): ReactNode {

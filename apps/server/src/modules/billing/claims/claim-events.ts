@@ -1,12 +1,12 @@
 import { ApiError, type Claim } from '@coldchain/contract';
-import { canApplyClaimEvent, type ClaimEventType } from '@coldchain/domain';
+import { canApplyClaimEvent, summarizeClaimStates, type ClaimEventType } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type Context } from '../../../platform/context';
-import { lockOrder, publishOrderChange, type OrderRow } from '../../booking';
+import { lockOrder, updateOrder, type OrderRow } from '../../booking';
 import { schedulePaymentReminder } from '../overdue/send-reminder';
 import { attachPhotos } from './claim-photos';
-import { getClaim, getClaimRow, type ClaimRow } from './read-claims';
+import { getClaim, getClaimRow, listOrderClaims, type ClaimRow } from './read-claims';
 
 interface NewClaimEvent {
   type: ClaimEventType;
@@ -33,8 +33,10 @@ export async function lockClaim(
   return { order, claim: await getClaimRow(transaction, claimId) };
 }
 
+/** `order` must be locked in `transaction`. */
 export async function recordClaimEvent(
   transaction: Context,
+  order: OrderRow,
   { id: claimId, accountId, orderId }: ClaimRow,
   event: NewClaimEvent,
 ): Promise<void> {
@@ -45,7 +47,9 @@ export async function recordClaimEvent(
     .execute();
   // An open claim suspends the order's reminders.
   await schedulePaymentReminder(transaction, accountId);
-  await publishOrderChange(transaction, { id: orderId, accountId });
+
+  const claimState = summarizeClaimStates(await listOrderClaims(transaction, orderId));
+  await updateOrder(transaction, order, { claimState });
 }
 
 /** An event without a `requestId` occurs once per claim, so its values identify it. */
@@ -86,7 +90,7 @@ export function transitionClaim(
       .where('id', '=', claimId)
       .returningAll()
       .executeTakeFirstOrThrow();
-    await recordClaimEvent(transaction, savedClaim, event);
+    await recordClaimEvent(transaction, order, savedClaim, event);
     await applyEffects?.(transaction, savedClaim, order);
     return getClaim(transaction, claimId);
   });

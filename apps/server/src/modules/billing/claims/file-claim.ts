@@ -87,7 +87,12 @@ export async function fileClaim(
       .insertInto('claimEvidence')
       .values({ accountId, claimId: claim.id, summary, report: report.content })
       .execute();
-    await recordClaimEvent(transaction, claim, { type: 'filed', requestId, text, photoIds });
+    await recordClaimEvent(transaction, lockedOrder, claim, {
+      type: 'filed',
+      requestId,
+      text,
+      photoIds,
+    });
     return getClaim(transaction, claim.id);
   });
 }

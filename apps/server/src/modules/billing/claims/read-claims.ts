@@ -22,8 +22,14 @@ export function getClaimRow({ db }: Context, claimId: string): Promise<ClaimRow>
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `Claim ${claimId} not found`));
 }
 
+/** Newest first. */
 export function listOrderClaims({ db }: Context, orderId: string): Promise<ClaimRow[]> {
-  return db.selectFrom('claims').selectAll().where('orderId', '=', orderId).execute();
+  return db
+    .selectFrom('claims')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .orderBy('seq', 'desc')
+    .execute();
 }
 
 export async function getClaim(context: Context, claimId: string): Promise<Claim> {

@@ -40,7 +40,7 @@ export function setMailingAddress(
     const { state, address: currentAddress } = getPaperReceipt(order);
     if (isEqual(currentAddress, mailingAddress)) return order;
     if (state !== 'awaiting') {
-      throw new ApiError('conflict', `The paper receipt of order ${orderId} is already ${state}`);
+      throw new ApiError('conflict', `The paper receipt of order ${orderId} is ${state}`);
     }
 
     await publishPaperReceiptChange(transaction, orderId);

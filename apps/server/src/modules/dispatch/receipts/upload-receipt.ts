@@ -98,6 +98,7 @@ export async function uploadReceipt(
     await updateOrder(transaction, lockedOrder, {
       receiptCount: lockedOrder.receiptCount + 1,
       deliveryException: findWorstException([lockedOrder.deliveryException, exception]),
+      exceptionReportedAt: exception ? uploadedAt : undefined,
     });
     if (exception && !(await isAccountDeleted(transaction, order.accountId))) {
       await sendMessage(transaction, order, 'delivery_exception', { receipt: findings });

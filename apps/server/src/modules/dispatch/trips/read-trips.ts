@@ -8,12 +8,19 @@ import {
   createOrderNotFoundError,
   getOrderRow,
   IS_ASSIGNED,
+  IS_MAILING_DUE,
   toPaperReceipt,
   type OrderRow,
 } from '../../booking';
 
 /** Literal values let the planner use the partial index. */
 const IS_FINISHED = sql<boolean>`orders.status in ('unloaded', 'settled', 'cancelled')`;
+
+const PREDICATES_BY_STATE = {
+  active: IS_ASSIGNED,
+  finished: IS_FINISHED,
+  unmailed: IS_MAILING_DUE,
+};
 
 export function toTrip(order: OrderRow): Trip {
   return pickFields(
@@ -39,13 +46,13 @@ export async function getTrip(context: CarrierContext, orderId: string): Promise
 
 export async function listTrips(
   { db, carrierId }: CarrierContext,
-  { state, ...pageQuery }: TripQuery,
+  { state = 'active', ...pageQuery }: TripQuery,
 ): Promise<Page<Trip>> {
   const query = db
     .selectFrom('orders')
     .selectAll()
     .where('carrierId', '=', carrierId)
-    .where(state === 'finished' ? IS_FINISHED : IS_ASSIGNED);
+    .where(PREDICATES_BY_STATE[state]);
   const direction = state === 'finished' ? 'desc' : 'asc';
   return mapPage(await fetchPage(query, { table: 'orders', direction }, pageQuery), toTrip);
 }

@@ -1,5 +1,5 @@
 import type { Stop } from '@coldchain/contract';
-import { findDeliveryException } from '@coldchain/domain';
+import { findDeliveryException, hasExceptionNotes } from '@coldchain/domain';
 import { createFormatter, describeFindings, describeOutcome } from '@coldchain/presentation';
 import compact from 'lodash/compact';
 
@@ -31,7 +31,7 @@ function drawDetails(pdf: Pdf, data: ReceiptData, t: Translate): void {
     [t('signer'), receipt.signer],
     [t('signedAt'), formatMinute(receipt.signedAt)],
     [t('outcome'), describeOutcome(receipt, language)],
-    receipt.notes === null && [t('receiptNotes'), t('noneRecorded')],
+    !hasExceptionNotes(receipt) && [t('receiptNotes'), t('noneRecorded')],
   ]);
 
   drawHeading(pdf, t('receiptDetails'), 0);
