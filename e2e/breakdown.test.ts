@@ -65,3 +65,19 @@ test('lost goods are never called delivered or unloaded', async ({ page, stack }
   await expectHeading(page, 'Goods lost');
   await expect(getText(page, /delivered|unloaded/i)).toHaveCount(0);
 });
+
+test('the timeline of a trip closed before departure omits In transit', async ({ page, stack }) => {
+  const shipment = await createMatchedShipment(stack);
+  await shipment.carrier.api.recordPickup({ params: shipment.params });
+  await closeShipment(stack, shipment, { outcome: 'delivered' });
+
+  await openOrder(page, shipment);
+
+  await expect(getCard(page, 'Timeline').getByRole('listitem')).toHaveText([
+    /Finding a truck/,
+    /Matched/,
+    /Picked up/,
+    /Unloaded/,
+    /Settled/,
+  ]);
+});

@@ -71,7 +71,7 @@ export const useChangeStrings = defineStrings({
   accepted: { en: 'Changed', zh: '已变更' },
   declined: { en: 'Declined', zh: '已拒绝' },
   withdrawn: { en: 'Withdrawn', zh: '已撤回' },
-  lapsed: { en: 'Not answered in time', zh: '已失效' },
+  lapsed: { en: 'No longer applies', zh: '已失效' },
   unknownState: UNKNOWN_STATUS,
 
   proposedDone: { en: 'Sent to the carrier.', zh: '已提交给承运方。' },

@@ -49,8 +49,8 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       {isMonitored && <OpenAlerts order={order} />}
       {hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
       <PickupBanners order={order} />
-      <TransferBanner order={order} />
       <ChangeBanner order={order} />
+      <TransferBanner order={order} />
       <ActiveClaims order={order} />
       <StatusCard order={order} />
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}

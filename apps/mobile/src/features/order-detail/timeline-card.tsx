@@ -1,6 +1,7 @@
 import type { Order } from '@coldchain/contract';
-import { PROGRESS_STATUSES } from '@coldchain/domain';
-import union from 'lodash/union';
+import { PROGRESS_STATUSES, type OrderStatus } from '@coldchain/domain';
+import some from 'lodash/some';
+import takeRightWhile from 'lodash/takeRightWhile';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
@@ -13,13 +14,17 @@ import { LateStepsBanner } from '../temperature/late-steps-banner';
 import { Milestone } from './milestone';
 import { useOrderDetailStrings } from './strings';
 
+/** Omits a status that the order has skipped, as a trip that is closed before its departure does. */
+function listRemainingStatuses({ status, timeline }: Order): OrderStatus[] {
+  if (status === 'cancelled') return [];
+  return takeRightWhile(PROGRESS_STATUSES, (next) => !some(timeline, { status: next }));
+}
+
 export function TimelineCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const terms = useTerms();
   const { formatDateTime } = useFormat();
-  const reachedStatuses = order.timeline.map(({ status }) => status);
-  const statuses =
-    order.status === 'cancelled' ? reachedStatuses : union(reachedStatuses, PROGRESS_STATUSES);
+  const statuses = [...order.timeline.map(({ status }) => status), ...listRemainingStatuses(order)];
 
   return (
     <Card title={t('timeline')}>
