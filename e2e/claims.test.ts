@@ -97,6 +97,60 @@ test('a claim for a thawed load goes through to its refund and transfer', async 
   await expect(getCard(page, 'Compensation')).toContainText('¥20,000.00');
 });
 
+test.describe('Order Detail of a refused load', () => {
+  const DECLARED_VALUE_FEN = 12_000_000;
+  const getPinnedButtons = (page) => page.getByTestId('pinned-footer').getByRole('button');
+  let shipment;
+
+  test.beforeEach(async ({ page, stack }) => {
+    shipment = await createShipmentInTransit(stack, { declaredValueFen: DECLARED_VALUE_FEN });
+    await reportExcursion(stack, shipment);
+    await uploadReceipt(await unloadShipment(shipment), { outcome: 'refused' });
+    await openScreen(page, shipment, `/orders/${shipment.order.id}`);
+  });
+
+  test('makes the claim its main action', async ({ page }) => {
+    await expect(getPinnedButtons(page)).toHaveText([/^Pay ¥/, 'File a claim']);
+    await expect(getCard(page, '1 alert needs you').getByRole('button')).toHaveText([
+      'Acknowledge',
+    ]);
+  });
+
+  test('leads from a question to its answer', async ({ page, stack }) => {
+    await createOperationsClient(stack).requestClaimInformation({
+      params: { claimId: (await fileClaim(shipment)).id },
+      body: { requestId: randomUUID(), reason: 'Send the purchase invoice' },
+    });
+    await expect(getText(page, 'The freight can wait')).toBeVisible();
+
+    await getButton(page, 'Answer our question').click();
+    await getField(page, 'Your message').fill('Here it is');
+    await getButton(page, 'Send').click();
+
+    await expect(getCard(page, 'History')).toContainText('Here it is');
+  });
+
+  test('offers no further claim once the limit is approved', async ({ page, stack }) => {
+    await createOperationsClient(stack).approveClaim({
+      params: { claimId: (await fileClaim(shipment, { amountFen: DECLARED_VALUE_FEN })).id },
+      body: { freightReductionFen: 0, compensationFen: DECLARED_VALUE_FEN, reason: 'Confirmed' },
+    });
+
+    await expect(getPinnedButtons(page)).toHaveText([/^Pay ¥/, 'Get your compensation']);
+    await expect(getButton(page, 'Claim for damage or loss')).toBeHidden();
+  });
+});
+
+test('Home leads to a paid order with an open claim', async ({ page, stack }) => {
+  const shipment = await payShipment(stack, await createUnloadedShipment(stack));
+  await fileClaim(shipment);
+  await openScreen(page, shipment, '/');
+
+  await getButton(page, 'Claims in progress').click();
+
+  await expect(getButton(page, shipment.order.number)).toContainText('Claim · Under review');
+});
+
 test.describe('the form', () => {
   let shipment;
 

@@ -42,7 +42,17 @@ test('both messages report a refusal that precedes the unloading', async ({ page
   await unloadShipment(shipment);
 
   await expect(getMessageBanner(page)).toContainText('Goods refused · 160 pieces');
-  await expect(getButton(page, 'Trip ended')).toContainText('A receipt reports an exception');
+  await expect(getButton(page, 'Goods unloaded')).toContainText('A receipt reports an exception');
+});
+
+test('goods are called delivered once their receipt is intact', async ({ page, stack }) => {
+  const shipment = await createUnloadedShipment(stack);
+  await openSynced(page, shipment.shipper, `/orders/${shipment.order.id}`);
+  await expect(getText(page, 'The carrier has yet to upload a receipt')).toBeVisible();
+
+  await uploadReceipt(shipment, { outcome: 'intact' });
+
+  await expect(getText(page, 'Delivered and signed for')).toBeVisible();
 });
 
 test('Home leads from an exception to its receipt', async ({ page, stack }) => {

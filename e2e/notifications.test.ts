@@ -66,7 +66,7 @@ test('an ordinary banner times out, and an alert stays', async ({ page, context,
   const shipment = await openWithShipment(page, stack);
   await reportExcursion(stack, shipment);
   await unloadShipment(shipment);
-  await expect(getMessageBanner(page)).toContainText('Trip ended');
+  await expect(getMessageBanner(page)).toContainText('Goods unloaded');
 
   await context.clock.fastForward(MINUTE / 2);
 
@@ -118,7 +118,7 @@ test('a message missed by a dropped socket shows after the reconnect', async ({ 
 
   unblockSocket();
 
-  await expect(getMessageBanner(page)).toContainText('Trip ended');
+  await expect(getMessageBanner(page)).toContainText('Goods unloaded');
 });
 
 test('a message arrives by polling while the socket is down', async ({ page, context, stack }) => {
@@ -153,7 +153,7 @@ test('opening a message lowers the unread count on Home', async ({ page, stack }
   await openSignedIn(page, shipper);
   await getButton(page, 'Inbox, 2 unread').click();
 
-  await getButton(page, 'Trip ended').click();
+  await getButton(page, 'Goods unloaded').click();
   await expectHeading(page, 'Unloaded');
   await getButton(page, 'Back').click();
   await expect(getUnreadMarks(page)).toHaveCount(1);

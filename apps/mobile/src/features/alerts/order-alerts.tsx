@@ -1,4 +1,5 @@
 import { MAX_ALERTS_PER_ACKNOWLEDGEMENT, type AlertRecord, type Order } from '@coldchain/contract';
+import { isOnBoard } from '@coldchain/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
@@ -44,7 +45,7 @@ function OpenAlertsCard({ order, alerts }: { order: Order; alerts: AlertRecord[]
           </Row>
           <AlertList alerts={alerts} unloadedAt={order.unloadedAt} collapsedCount={3} />
           <Column>
-            <CallDriverButton tone="danger" order={order} />
+            {isOnBoard(order.status) && <CallDriverButton tone="danger" order={order} />}
             <Button variant="plain" tone="danger" label={t('acknowledge')} onPress={openDialog} />
           </Column>
         </Card>

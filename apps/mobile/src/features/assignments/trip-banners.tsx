@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
 import { Banner } from '../../ui/banner';
-import { FileClaimButton } from '../claims/file-claim-button';
 import { useAssignments } from './queries';
 import { useAssignmentStrings } from './strings';
 
@@ -43,8 +42,6 @@ export function ClosureBanner({ order }: { order: Order }): ReactNode {
       tone={closeOutcome === 'lost' ? 'danger' : 'primary'}
       title={t([closeOutcome, 'unknownOutcome'])}
       detail={t('closureDetail', { time: formatDateTime(closedAt), reason: closeReason ?? '' })}
-    >
-      {closeOutcome === 'lost' && <FileClaimButton order={order} tone="danger" />}
-    </Banner>
+    />
   );
 }

@@ -27,7 +27,7 @@ const useStrings = defineStrings({
   noExcursions: { en: 'No excursion recorded', zh: '无超温记录' },
   excursions: {
     en: '{{count}} excursions. The longest lasted {{duration}} and reached {{peak}}.',
-    zh: '超温 {{count}} 次，最长一次 {{duration}}，达到 {{peak}}。',
+    zh: '超温 {{count}} 次，最长持续 {{duration}}，达到 {{peak}}。',
   },
   excursions_one: {
     en: '1 excursion. It lasted {{duration}} and reached {{peak}}.',

@@ -1,7 +1,6 @@
 /** The parts of Order Detail that concern claims. */
 import type { Order } from '@coldchain/contract';
-import { getClaimDeadline, isClaimActive, isDeliveryOverdue } from '@coldchain/domain';
-import reject from 'lodash/reject';
+import { getClaimDeadline, isDeliveryOverdue } from '@coldchain/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
@@ -14,7 +13,7 @@ import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
 import { ClaimCard } from './claim-card';
-import { FileClaimButton, useCanFileClaim } from './file-claim-button';
+import { useCanFileClaim } from './order-claim-actions';
 import { useOrderClaims } from './queries';
 
 const useStrings = defineStrings({
@@ -27,50 +26,37 @@ const useStrings = defineStrings({
   deadline: { en: 'Until {{time}}', zh: '{{time}} 前可申请' },
 });
 
-/** The claims that are not finished, and the notice of an overdue delivery. */
-export function ActiveClaims({ order }: { order: Order }): ReactNode {
+export function OverdueDeliveryBanner({ order }: { order: Order }): ReactNode {
   const t = useStrings();
   const isOverdue = isDeliveryOverdue(order, useConfig().claims, useServerTime());
-  const activeClaims = useOrderClaims(order).filter(isClaimActive);
-
-  return (
-    <>
-      {isOverdue && (
-        <Banner tone="warning" title={t('overdue')} detail={t('overdueDetail')}>
-          <FileClaimButton order={order} />
-        </Banner>
-      )}
-      {activeClaims.map((claim) => (
-        <ClaimCard key={claim.id} claim={claim} />
-      ))}
-    </>
-  );
+  const detail = order.claimState ? undefined : t('overdueDetail');
+  return isOverdue && <Banner tone="warning" title={t('overdue')} detail={detail} />;
 }
 
-/** The finished claims, and the way to a new one. */
-export function FinishedClaims({ order }: { order: Order }): ReactNode {
+/** Leaves out the withdrawn claims. */
+export function OrderClaimCards({ order }: { order: Order }): ReactNode {
+  return useOrderClaims(order)
+    .filter(({ state }) => state !== 'withdrawn')
+    .map((claim) => <ClaimCard key={claim.id} claim={claim} />);
+}
+
+/** Renders nothing if `order` cannot get a claim now. */
+export function NewClaimLink({ order }: { order: Order }): ReactNode {
   const t = useStrings();
   const navigation = useAppNavigation();
   const { formatDateTime } = useFormat();
   const canFileClaim = useCanFileClaim(order);
   const deadline = getClaimDeadline(order, useConfig().claims);
-  const finishedClaims = reject(useOrderClaims(order), isClaimActive);
+  if (!canFileClaim) return null;
 
   return (
-    <>
-      {finishedClaims.map((claim) => (
-        <ClaimCard key={claim.id} claim={claim} />
-      ))}
-      {canFileClaim && (
-        <Card>
-          <LinkRow
-            icon={ShieldCheck}
-            label={t('offer')}
-            detail={deadline ? t('deadline', { time: formatDateTime(deadline) }) : undefined}
-            onPress={() => navigation.navigate('NewClaim', { orderId: order.id })}
-          />
-        </Card>
-      )}
-    </>
+    <Card>
+      <LinkRow
+        icon={ShieldCheck}
+        label={t('offer')}
+        detail={deadline ? t('deadline', { time: formatDateTime(deadline) }) : undefined}
+        onPress={() => navigation.navigate('NewClaim', { orderId: order.id })}
+      />
+    </Card>
   );
 }

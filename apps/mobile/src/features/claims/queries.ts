@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
-import { getOrderKey, getResourceKey, refreshQueries } from '../../api/query-cache';
+import { getOrderKey, getOrdersKey, getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 
 export function useClaims(): PagedQuery<ClaimSummary> {
@@ -19,12 +19,13 @@ export function useClaims(): PagedQuery<ClaimSummary> {
 }
 
 /** Newest first. Empty until they have loaded. */
-export function useOrderClaims({ id: orderId, pickedUpAt }: Order): ClaimSummary[] {
+export function useOrderClaims(order: Order | undefined): ClaimSummary[] {
   const api = useApi();
+  const orderId = order?.id;
   const { data } = useQuery({
     queryKey: getResourceKey('claims', 'order', orderId),
     queryFn: () => api.listClaims({ query: { orderId } }),
-    enabled: pickedUpAt !== null,
+    enabled: Boolean(order?.pickedUpAt),
   });
   return data?.items ?? [];
 }
@@ -59,6 +60,8 @@ export function useClaimMutation<Input = void>(
     onSuccess(claim) {
       queryClient.setQueryData(getResourceKey('claims', 'detail', claim.id), claim);
       void refreshQueries(queryClient, getResourceKey('claims'));
+      void refreshQueries(queryClient, getOrderKey(claim.orderId));
+      void refreshQueries(queryClient, getOrdersKey());
     },
   });
 }

@@ -69,7 +69,7 @@ export function ServiceCards(): ReactNode {
   return (
     <>
       <DedicatedCard />
-      <Row gap="md" style={styles.lineCards}>
+      <Row wrap gap="md" style={styles.lineCards}>
         <LineCard serviceType="consolidated" />
         <LineCard serviceType="market" />
       </Row>
@@ -80,5 +80,11 @@ export function ServiceCards(): ReactNode {
 const styles = StyleSheet.create({
   dedicatedCard: { gap: SPACING.xs },
   lineCards: { alignItems: 'stretch' },
-  lineCard: { flex: 1, justifyContent: 'flex-start', gap: SPACING.xs, paddingRight: SPACING.sm },
+  lineCard: {
+    flexGrow: 1,
+    flexBasis: 150,
+    justifyContent: 'flex-start',
+    gap: SPACING.xs,
+    paddingRight: SPACING.sm,
+  },
 });

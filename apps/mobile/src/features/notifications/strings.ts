@@ -68,7 +68,7 @@ export const useMessageStrings = defineStrings({
   },
   temperature_alert: { en: 'Temperature alert', zh: '温度告警' },
   temperature_alertBody: { en: 'Check this shipment now.', zh: '请立即查看该运单。' },
-  unloaded: { en: 'Trip ended', zh: '运输已结束' },
+  unloaded: { en: 'Goods unloaded', zh: '卸货完成' },
   unloadedBody: {
     en: 'All stops are done and the freight is final.',
     zh: '已全部卸货，运费已确定。',

@@ -9,8 +9,8 @@ import { useTerms } from '../../i18n/terms';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
-import { FileClaimButton } from '../claims/file-claim-button';
+import { Row } from '../../ui/layout';
+import { SPACING } from '../../ui/theme';
 import { useHelpStrings } from '../help/strings';
 import { useReceipts } from '../receipts/queries';
 import { useReceiptStrings } from '../receipts/strings';
@@ -42,32 +42,33 @@ function ExceptionActions({ order }: { order: Order }): ReactNode {
   const params = { orderId: order.id };
 
   return (
-    <Column>
-      <FileClaimButton order={order} />
-      <Row wrap style={styles.links}>
-        <Button
-          variant="plain"
-          tone="danger"
-          label={t('check')}
-          onPress={() => navigation.navigate('Receipts', params)}
-        />
-        <Button
-          variant="plain"
-          tone="danger"
-          label={helpStrings('getHelp')}
-          onPress={() => navigation.navigate('Help', params)}
-        />
-      </Row>
-    </Column>
+    <Row wrap style={styles.links}>
+      <Button
+        variant="plain"
+        tone="danger"
+        label={t('check')}
+        style={styles.link}
+        onPress={() => navigation.navigate('Receipts', params)}
+      />
+      <Button
+        variant="plain"
+        tone="danger"
+        label={helpStrings('getHelp')}
+        style={styles.link}
+        onPress={() => navigation.navigate('Help', params)}
+      />
+    </Row>
   );
 }
 
 function ReceiptBanners({ order }: { order: Order }): ReactNode {
   const notices = useNotices(order);
+  // Once it is claimed, an exception only explains the claim's card.
+  const isClaimed = Boolean(order.claimState);
 
   return notices.map((notice, index) => (
-    <Banner key={notice.title} tone="danger" {...notice}>
-      {index === notices.length - 1 && <ExceptionActions order={order} />}
+    <Banner key={notice.title} tone={isClaimed ? 'neutral' : 'danger'} {...notice}>
+      {!isClaimed && index === notices.length - 1 && <ExceptionActions order={order} />}
     </Banner>
   ));
 }
@@ -79,4 +80,7 @@ export function DeliveryExceptionBanners({ order }: { order: Order }): ReactNode
   return <ReceiptBanners order={order} />;
 }
 
-const styles = StyleSheet.create({ links: { justifyContent: 'space-evenly', gap: 0 } });
+const styles = StyleSheet.create({
+  links: { justifyContent: 'space-evenly', gap: 0 },
+  link: { paddingHorizontal: SPACING.xs },
+});

@@ -12,7 +12,7 @@ import { Caption } from '../../ui/text';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { ClosureBanner, TransferBanner } from '../assignments/trip-banners';
 import { BookAgainButton } from '../booking/book-again-button';
-import { ActiveClaims, FinishedClaims } from '../claims/order-claims';
+import { NewClaimLink, OrderClaimCards, OverdueDeliveryBanner } from '../claims/order-claims';
 import { OrderHelpButton } from '../help/help-links';
 import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
@@ -22,11 +22,11 @@ import { useLiveConditions } from '../orders/conditions';
 import { useOrder } from '../orders/queries';
 import { PaperReceiptCard } from '../paper-receipt/paper-receipt-card';
 import { OrderBalance, OrderPrice } from '../payments/order-price';
-import { PayAction } from '../payments/pay-action';
 import { ReceiptButton } from '../receipts/receipt-button';
 import { CancelOrderButton } from './cancel-order-button';
 import { DeliveryExceptionBanners } from './delivery-exception-banners';
 import { DriverCard } from './driver-card';
+import { useOrderActions } from './order-actions';
 import { PickupBanners } from './pickup-banners';
 import { RouteCard } from './route-card';
 import { ShipmentDetailsCard } from './shipment-details-card';
@@ -35,23 +35,33 @@ import { useOrderDetailStrings } from './strings';
 import { TemperatureCard } from './temperature-card';
 import { TimelineCard } from './timeline-card';
 
+/** What went wrong with the delivery, and the claims for it. */
+function DeliveryProblems({ order }: { order: Order }): ReactNode {
+  return (
+    <>
+      <DeliveryExceptionBanners order={order} />
+      <ClosureBanner order={order} />
+      <OverdueDeliveryBanner order={order} />
+      <OrderClaimCards order={order} />
+    </>
+  );
+}
+
 function OrderSections({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const actions = listOrderActions(order);
   const isMonitored = actions.includes('viewTemperature');
-  // An alert precedes a delivery exception only while there are goods left to save.
+  // An alert precedes a delivery problem only while there are goods left to save.
   const hasGoodsOnBoard = isOnBoard(order.status);
 
   return (
     <>
-      {!hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
-      <ClosureBanner order={order} />
+      {!hasGoodsOnBoard && <DeliveryProblems order={order} />}
       {isMonitored && <OpenAlerts order={order} />}
-      {hasGoodsOnBoard && <DeliveryExceptionBanners order={order} />}
+      {hasGoodsOnBoard && <DeliveryProblems order={order} />}
       <PickupBanners order={order} />
       <ChangeBanner order={order} />
       <TransferBanner order={order} />
-      <ActiveClaims order={order} />
       <StatusCard order={order} />
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}
@@ -59,7 +69,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
       {actions.includes('viewReceipt') && <ReceiptButton order={order} />}
       {order.status === 'settled' && <InvoiceButton order={order} />}
-      <FinishedClaims order={order} />
+      <NewClaimLink order={order} />
       <PaperReceiptCard order={order} />
       <RouteCard order={order} />
       <TimelineCard order={order} />
@@ -80,6 +90,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
   const queryClient = useQueryClient();
   const query = useOrder(orderId);
   const order = query.data;
+  const actions = useOrderActions(order);
   useLiveConditions(orderId);
 
   return (
@@ -99,7 +110,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
         )
       }
       onRefresh={() => refreshQueries(queryClient, getOrderKey(orderId))}
-      footer={order && listOrderActions(order).includes('pay') && <PayAction order={order} />}
+      footer={actions}
     >
       <QueryView query={query}>{(loadedOrder) => <OrderSections order={loadedOrder} />}</QueryView>
     </Screen>

@@ -1,4 +1,5 @@
 import type { Order } from '@coldchain/contract';
+import { hasTripEnded, isClaimActive } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
@@ -6,11 +7,13 @@ import { useTerms } from '../../i18n/terms';
 import { HeroCard } from '../../ui/card';
 import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
+import { useClaimStrings } from '../claims/strings';
 import { listCityCodes } from '../orders/order-text';
 import { useStatusText } from './status-text';
 
 export function StatusCard({ order }: { order: Order }): ReactNode {
   const terms = useTerms();
+  const claimStrings = useClaimStrings();
   const { formatRoute } = useFormat();
   const currentStop = order.stops.find(({ unloadedAt }) => unloadedAt === null);
   const statusText = useStatusText(order, currentStop);
@@ -19,6 +22,9 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
   const isStopEvident = order.status === 'in_transit' || order.stops.length === 1;
 
   function getHeading(): string {
+    if (hasTripEnded(order.status) && isClaimActive({ state: order.claimState })) {
+      return claimStrings('inProgress');
+    }
     if (order.closeOutcome === 'lost') return terms('lost');
     if (order.status === 'unloaded' && order.deliveryException) return terms('deliveryException');
     return terms([order.status, 'unknownStatus']);

@@ -1,4 +1,5 @@
 import type { Order, Stop } from '@coldchain/contract';
+import { isClaimOpen } from '@coldchain/domain';
 
 import { defineStrings } from '../../i18n/define-strings';
 import { useFormat } from '../../i18n/format';
@@ -25,7 +26,19 @@ const useStrings = defineStrings({
   picked_up: { en: 'Loaded and waiting to depart.', zh: '货物已装车，等待发车。' },
   in_transit: { en: 'On the way to {{place}}', zh: '下一站：{{place}}' },
   atStop: { en: 'At {{place}} since {{time}}', zh: '已到{{place}}\n{{time}} 到达' },
-  unloaded: { en: 'The trip has ended. The freight is due.', zh: '运输已结束，请支付运费。' },
+  unloaded: { en: 'The freight is due.', zh: '运费待支付。' },
+  delivered: {
+    en: 'Delivered and signed for. The freight is due.',
+    zh: '货物已签收，请支付运费。',
+  },
+  awaitsReceipt: {
+    en: 'The freight is due. The carrier has yet to upload a receipt.',
+    zh: '运费待支付，回单待承运方上传。',
+  },
+  claimOpen: {
+    en: 'The freight can wait until your claim is decided.',
+    zh: '运费可等理赔有结果后再支付。',
+  },
   checkReceipt: {
     en: 'The freight is unpaid. Check the receipt first.',
     zh: '运费尚未支付，请先核对回单。',
@@ -59,8 +72,17 @@ export function useStatusText(order: Order, currentStop: Stop | undefined): stri
       : t('in_transit', { place });
   }
 
+  function describeUnpaidDelivery(): string {
+    if (order.claimState) return t('unloaded');
+    if (order.deliveryException) return t('checkReceipt');
+    if (order.receiptCount < stops.length) return t('awaitsReceipt');
+    // An order that an earlier release cached has no `deliveryException`.
+    return t(order.deliveryException === null ? 'delivered' : 'unloaded');
+  }
+
+  if (status === 'unloaded' && isClaimOpen({ state: order.claimState })) return t('claimOpen');
   if (order.closeOutcome === 'lost') return t(status === 'settled' ? 'lostSettled' : 'lostUnpaid');
-  if (status === 'unloaded' && order.deliveryException) return t('checkReceipt');
+  if (status === 'unloaded') return describeUnpaidDelivery();
   if (status === 'pending_match') return describeSearch();
   if (status === 'matched') {
     return t(matchNotice === 'no_show' ? 'no_show' : 'matched', { window: formatWindow(order) });

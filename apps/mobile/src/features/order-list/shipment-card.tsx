@@ -20,6 +20,7 @@ import { TouchableCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Caption, Text } from '../../ui/text';
+import { OrderClaimBadge } from '../claims/claim-badges';
 import { useLiveConditions, useSensorConditions } from '../orders/conditions';
 import { useOrderText } from '../orders/order-text';
 import { RouteTitle } from '../orders/route-title';
@@ -84,8 +85,9 @@ export const ShipmentCard = memo(function ShipmentCard({
         />
       )}
 
-      {(isMonitored || order.deliveryException || order.hasException) && (
+      {(isMonitored || order.deliveryException || order.hasException || order.claimState) && (
         <Row wrap>
+          {order.claimState && <OrderClaimBadge state={order.claimState} />}
           {order.deliveryException && (
             <Badge
               tone="danger"

@@ -5,12 +5,17 @@ import type { ReactNode } from 'react';
 import { useCommonStrings } from '../../i18n/common-strings';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
+import type { ButtonProps } from '../../ui/button';
 import { SubmitButton } from '../../ui/submit-button';
 import { useLatestPayment } from './queries';
 import { usePaymentStrings } from './strings';
 
+interface PayActionProps extends Pick<ButtonProps, 'variant'> {
+  order: Order;
+}
+
 /** The result of the order's latest payment, and the button that starts the next. */
-export function PayAction({ order }: { order: Order }): ReactNode {
+export function PayAction({ order, variant }: PayActionProps): ReactNode {
   const t = usePaymentStrings();
   const common = useCommonStrings();
   const navigation = useAppNavigation();
@@ -25,6 +30,7 @@ export function PayAction({ order }: { order: Order }): ReactNode {
       )}
       {failure && <Banner tone="danger" title={t([failure, 'declined'])} />}
       <SubmitButton
+        variant={variant}
         label={failure ? `${common('retry')} · ${amount}` : t('pay', { amount })}
         onPress={() => navigation.navigate('Payment', { orderId: order.id })}
       />
