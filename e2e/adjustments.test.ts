@@ -100,3 +100,19 @@ test('the order list, payment history and statement agree after two refunds', as
     `Adjustment−¥120.03Total${netAmount}`,
   );
 });
+
+test('the statement explains the difference that a failed refund leaves', async ({
+  page,
+  stack,
+}) => {
+  stack.server.http.log.level = 'silent';
+  const { shipper, params } = await createSettledShipment(stack);
+  await stack.paymentGateway.setRefusingRefunds(true);
+  await refundOrder(createOperationsClient(stack), { ...params, amountFen: 2002 });
+
+  await openSignedIn(page, shipper, '/statement');
+
+  await expect(getCard(page, 'Orders settled this month')).toContainText(
+    'Net paid is ¥20.02 higher',
+  );
+});

@@ -1,4 +1,4 @@
-import { formatYuan, type Month, type StatementTotals } from '@coldchain/domain';
+import { formatYuan, sumPriceLines, type Month, type StatementTotals } from '@coldchain/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 
@@ -35,6 +35,16 @@ function InvoiceTotalsCard({ month, totals }: StatementSummaryProps): ReactNode 
       )}
     </Card>
   );
+}
+
+/** Renders nothing if the month's net payments equal its charges. */
+function DifferenceCaption({ totals }: { totals: StatementTotals }): ReactNode {
+  const t = useWalletStrings();
+  const differenceFen = totals.netFen - sumPriceLines(totals.priceLines) - totals.adjustmentFen;
+  if (!differenceFen) return null;
+
+  const amount = formatYuan(Math.abs(differenceFen));
+  return <Caption>{t(differenceFen > 0 ? 'netPaidHigher' : 'netPaidLower', { amount })}</Caption>;
 }
 
 export function isStatementEmpty({ orderCount, compensationFen }: StatementTotals): boolean {
@@ -77,6 +87,7 @@ export function StatementSummary({ month, totals }: StatementSummaryProps): Reac
       {(priceLines.length > 0 || adjustments.length > 0) && (
         <Card title={t('charges')}>
           <PriceBreakdown lines={priceLines} adjustments={adjustments} />
+          <DifferenceCaption totals={totals} />
         </Card>
       )}
       {priceLines.length > 0 && <InvoiceTotalsCard month={month} totals={totals} />}

@@ -30,6 +30,14 @@ export const useWalletStrings = defineStrings({
   share: { en: 'Share as Excel file', zh: '分享 Excel 对账单' },
   fileName: { en: 'statement-{{month}}.xlsx', zh: '对账单-{{month}}.xlsx' },
   emptyMonth: { en: 'No payments this month', zh: '本月暂无收支' },
+  netPaidHigher: {
+    en: 'Net paid is {{amount}} higher, because a refund was not completed within the month.',
+    zh: '实付比合计多 {{amount}}，因有退款未在当月完成。',
+  },
+  netPaidLower: {
+    en: 'Net paid is {{amount}} lower, because of a refund that was due in an earlier month.',
+    zh: '实付比合计少 {{amount}}，因当月退还了往月应退的款项。',
+  },
   basisHint: {
     en: 'Payments and refunds count in the month they were made, in China time.',
     zh: '支付和退款按实际发生的月份（北京时间）入账。',
