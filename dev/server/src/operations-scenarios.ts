@@ -23,7 +23,7 @@ export function buildCouponGrant(
 
 /** Calls each endpoint for keys, suspensions, grants, orders and the audit log. */
 export async function callAdministrationEndpoints(stack: Stack, shipment: Shipment): Promise<void> {
-  const { carrier, order, params } = shipment;
+  const { carrier, params } = shipment;
   const operations = createOperationsClient(stack);
   const accountId = (await signInShipper(stack)).user.id;
   const body = { reason: 'Sample' };
@@ -43,7 +43,7 @@ export async function callAdministrationEndpoints(stack: Stack, shipment: Shipme
 
   await operations.countQueuedOrders();
   for (const queue of ORDER_QUEUES) await operations.listOrdersForOperations({ query: { queue } });
-  await operations.listOrdersForOperations({ query: { search: order.number } });
+  await operations.listOrdersForOperations({ query: { search: 'no such order' } });
   await operations.getOrderForOperations({ params });
   await operations.listAuditEntries({ query: params });
 }
