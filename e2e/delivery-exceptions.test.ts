@@ -63,7 +63,7 @@ test('Home leads from an exception to its receipt', async ({ page, stack }) => {
   await getButton(page, 'Delivery exceptions').click();
   await expectHeading(page, 'Orders');
   await getButton(page, 'Goods refused').click();
-  await getButton(page, 'Check the receipt').click();
+  await getButton(page, 'Check receipt').click();
 
   await expect(getCard(page, 'Delivery · Hangzhou')).toContainText(`160 pieces${NOTES}`);
 });

@@ -56,3 +56,14 @@ test('a claimed delivery exception counts only as a claim', async ({ shipment })
 
   expect(await getCounts(shipment)).toMatchObject({ deliveryExceptions: 0, claims: 1 });
 });
+
+test('an exception that follows a decided claim counts as unclaimed', async ({
+  shipment,
+  claim,
+}) => {
+  await claim.reject();
+
+  await uploadReceipt(shipment, { outcome: 'refused' });
+
+  expect((await getCounts(shipment)).deliveryExceptions).toBe(1);
+});

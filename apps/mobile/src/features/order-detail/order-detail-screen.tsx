@@ -1,7 +1,7 @@
 import type { Order } from '@coldchain/contract';
 import { isOnBoard, listOrderActions } from '@coldchain/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { getOrderKey, refreshQueries } from '../../api/query-cache';
 import type { ScreenProps } from '../../navigation/routes';
@@ -47,7 +47,7 @@ function DeliveryProblems({ order }: { order: Order }): ReactNode {
   );
 }
 
-function OrderSections({ order }: { order: Order }): ReactNode {
+const OrderSections = memo(function OrderSections({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const actions = listOrderActions(order);
   const isMonitored = actions.includes('viewTemperature');
@@ -82,7 +82,7 @@ function OrderSections({ order }: { order: Order }): ReactNode {
       {actions.includes('cancel') && !order.matchNotice && <CancelOrderButton order={order} />}
     </>
   );
-}
+});
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { orderId } = route.params;

@@ -17,13 +17,18 @@ export function StatusBadge({
 }: {
   order: Pick<
     Order,
-    'status' | 'deliveryException' | 'matchNotice' | 'closeOutcome' | 'pendingChangeKind'
+    | 'status'
+    | 'claimState'
+    | 'deliveryException'
+    | 'matchNotice'
+    | 'closeOutcome'
+    | 'pendingChangeKind'
   >;
 }): ReactNode {
   const t = useOrderStrings();
   const terms = useTerms();
 
-  if (order.status === 'unloaded' && order.deliveryException)
+  if (order.status === 'unloaded' && order.deliveryException && !order.claimState)
     return <Badge tone="danger" label={terms('deliveryException')} />;
   if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
   if (order.closeOutcome === 'lost') return <Badge tone="danger" label={terms('lost')} />;

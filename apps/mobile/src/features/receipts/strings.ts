@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/define-strings';
 export const useReceiptStrings = defineStrings({
   title: { en: 'E-Receipt', zh: '电子回单' },
   view: { en: 'View E-Receipt', zh: '查看电子回单' },
-  check: { en: 'Check the receipt', zh: '核对回单' },
+  check: { en: 'Check receipt', zh: '核对回单' },
   signedCount: {
     en: 'Signed at {{signed}} of {{count}} stops',
     zh: '已签收 {{signed}}/{{count}} 个卸货地',

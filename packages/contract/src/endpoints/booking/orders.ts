@@ -42,7 +42,7 @@ export const deliveryExceptionField = allowMissing(
   "The most severe outcome of the order's receipts. `noted` stands for exception notes alone.",
 );
 export const orderClaimStateField = allowMissing(allowNull(defineEnum(CLAIM_STATES))).description(
-  'Of the newest claim in progress, or else of the newest one that was decided',
+  'Of the newest claim in progress, or else of the newest one that was decided. A later exception clears a decided one.',
 );
 export const pendingChangeKindField = allowMissing(allowNull(defineEnum(CHANGE_KINDS))).description(
   'A proposed `address` awaits the carrier, and a proposed `weight` the shipper',

@@ -5,6 +5,7 @@ import {
   addMs,
   findDeliveryException,
   findWorstException,
+  isClaimActive,
   MAX_CLOCK_SKEW,
   type Instant,
   type ReceiptFindings,
@@ -95,10 +96,13 @@ export async function uploadReceipt(
 
     const findings = toFindings(upload);
     const exception = findDeliveryException(findings);
+    // A claim that is already decided does not cover a new exception.
+    const isUnclaimed = exception && !isClaimActive({ state: lockedOrder.claimState });
     await updateOrder(transaction, lockedOrder, {
       receiptCount: lockedOrder.receiptCount + 1,
       deliveryException: findWorstException([lockedOrder.deliveryException, exception]),
       exceptionReportedAt: exception ? uploadedAt : undefined,
+      claimState: isUnclaimed ? null : undefined,
     });
     if (exception && !(await isAccountDeleted(transaction, order.accountId))) {
       await sendMessage(transaction, order, 'delivery_exception', { receipt: findings });
