@@ -8,7 +8,7 @@ import { sendMessage } from '../../notifications';
 import { startAssignment } from '../trips/assignments';
 import { schedulePickupCheck } from '../trips/no-shows';
 import { stopMatching } from './refresh-offers';
-import { IS_OPEN_OFFER, type OfferRow } from './tables';
+import type { OfferRow } from './tables';
 import { lockVehicles, updateVacancies, type VehicleState } from './vacancies';
 import { closeOffers, rematchOrdersOfferedTo } from './write-offers';
 
