@@ -39,6 +39,7 @@ import { DELIVERY_OUTCOMES } from './0039-delivery-outcomes';
 import { CLAIMS } from './0040-claims';
 import { BALANCES } from './0041-balances';
 import { OPERATIONS } from './0042-operations';
+import { ARRIVALS } from './0044-arrivals';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -83,4 +84,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0040-claims': CLAIMS,
   '0041-balances': BALANCES,
   '0042-operations': OPERATIONS,
+  '0044-arrivals': ARRIVALS,
 };

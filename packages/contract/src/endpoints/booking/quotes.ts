@@ -10,6 +10,7 @@ import {
 import type { EndpointTable } from '../../endpoint';
 import { booleanField, countField, defineText, fenField, numberField } from '../../fields';
 import {
+  allowMissing,
   allowNull,
   defineEnum,
   defineList,
@@ -42,7 +43,10 @@ export const pricingFields = {
 
 export const quoteFields = {
   distanceKm: numberField,
-  durationSec: countField,
+  durationSec: countField.description("A truck's travel time, with rests and without handling"),
+  legDurationsSec: allowMissing(defineList(countField)).description(
+    'The part of `durationSec` that precedes each stop',
+  ),
   distanceEstimated: booleanField,
   priceLines: defineList(
     defineObject({ kind: defineEnum(PRICE_LINE_KINDS), amountFen: numberField.integer() }),

@@ -1,11 +1,22 @@
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
 import { computeHaversineKm, type Point } from '../../common/geometry';
 import type { Place } from './place';
+import { addRestTimeToLegs, computeTruckDrivingSec } from './truck-pace';
 
+/** `durationSec` is a car's driving time. */
 export interface Leg {
   distanceKm: number;
   durationSec: number;
+  estimated: boolean;
+}
+
+/** The durations are a truck's, with rests and without handling. */
+export interface RouteDistance {
+  distanceKm: number;
+  durationSec: number;
+  legDurationsSec: number[];
   estimated: boolean;
 }
 
@@ -45,12 +56,14 @@ export function listLegEndpoints<End>(pickup: End, stops: readonly End[]): [from
   return stops.map((stop, index) => [stops[index - 1] ?? pickup, stop]);
 }
 
-export function sumLegs(legs: readonly Leg[]): Leg {
+export function sumLegs(legs: readonly Leg[]): RouteDistance {
   const distanceMm = Math.round(sumBy(legs, 'distanceKm') * 1_000_000);
+  const legDurationsSec = addRestTimeToLegs(legs.map(computeTruckDrivingSec));
 
   return {
     distanceKm: Math.round(distanceMm / 100_000) / 10,
-    durationSec: Math.round(sumBy(legs, 'durationSec')),
+    durationSec: sum(legDurationsSec),
+    legDurationsSec,
     estimated: legs.some(({ estimated }) => estimated),
   };
 }

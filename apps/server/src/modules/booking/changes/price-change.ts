@@ -36,7 +36,7 @@ export async function priceChange(
   const previous: ChangeTerms = {
     address: changedTerms.address ? getOrderAddress(order, stopSeq) : null,
     ...pick(order, 'weightKg', 'vehicleLengthM', 'priceLines'),
-    ...pick(order, 'distanceKm', 'durationSec', 'distanceEstimated'),
+    ...pick(order, 'distanceKm', 'durationSec', 'legDurationsSec', 'distanceEstimated'),
   };
   const priceLines = repriceOrder(order, changedTerms, {
     rates: await getOrderRates(context, order),

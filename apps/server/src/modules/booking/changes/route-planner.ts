@@ -1,5 +1,5 @@
 import { ApiError, type ChangeTerms, type NewAddress } from '@coldchain/contract';
-import { getRegionNames, resolvePlace, type Leg, type Route } from '@coldchain/domain';
+import { getRegionNames, resolvePlace, type Route, type RouteDistance } from '@coldchain/domain';
 import map from 'lodash/map';
 
 import type { Context } from '../../../platform/context';
@@ -20,7 +20,7 @@ export type RoutePlanner = (
 
 export function createRoutePlanner(serverContext: Context, maps: MapService): RoutePlanner {
   /** Prefers the latest quoted distance, so that a proposal has the price of its quote in any process. */
-  async function getDistance(caller: MapCaller, route: Route): Promise<Leg> {
+  async function getDistance(caller: MapCaller, route: Route): Promise<RouteDistance> {
     const [quotedDistance] = await listQuotedDistances(serverContext, route);
     if (quotedDistance) return quotedDistance;
 
@@ -46,7 +46,7 @@ export function createRoutePlanner(serverContext: Context, maps: MapService): Ro
     await assertEndIsServed(maps, caller, route, { end, place: address }, config);
     if (isRouteUnchanged) return { address };
 
-    const { distanceKm, durationSec, estimated } = await getDistance(caller, route);
-    return { address, distanceKm, durationSec, distanceEstimated: estimated };
+    const { estimated, ...distance } = await getDistance(caller, route);
+    return { address, ...distance, distanceEstimated: estimated };
   };
 }

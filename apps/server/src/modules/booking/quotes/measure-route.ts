@@ -4,8 +4,8 @@ import {
   listLegEndpoints,
   sumLegs,
   toBillableLeg,
-  type Leg,
   type Route,
+  type RouteDistance,
 } from '@coldchain/domain';
 
 import { SharedQuotaError, type MapCaller } from '../places/map-budget';
@@ -13,7 +13,7 @@ import type { MapService } from '../places/map-service';
 import { ProviderBusyError } from '../places/provider-busy-error';
 
 interface Measurement {
-  distance: Leg;
+  distance: RouteDistance;
   /** False if a leg is estimated because guests have spent their quota, which a guest can cause. */
   isBinding: boolean;
 }

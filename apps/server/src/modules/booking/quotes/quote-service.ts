@@ -4,9 +4,9 @@ import {
   computeCharges,
   resolveRoute,
   sumPriceLines,
-  type Leg,
   type PlatformConfig,
   type Rates,
+  type RouteDistance,
 } from '@coldchain/domain';
 
 import type { Context, ShipperContext } from '../../../platform/context';
@@ -32,10 +32,14 @@ export interface QuoteService {
   ): Promise<{ quote: Quote; rates: Rates } & Pick<OrderRequest, 'pickup' | 'stops'>>;
 }
 
-function toQuote(shipment: QuoteRequest, distance: Leg, { rates }: PlatformConfig): Quote {
-  const { distanceKm, durationSec, estimated } = distance;
+function toQuote(
+  shipment: QuoteRequest,
+  distance: RouteDistance,
+  { rates }: PlatformConfig,
+): Quote {
+  const { distanceKm, durationSec, legDurationsSec, estimated } = distance;
   const priceLines = computeCharges({ ...shipment, distanceKm }, rates);
-  return { distanceKm, durationSec, distanceEstimated: estimated, priceLines };
+  return { distanceKm, durationSec, legDurationsSec, distanceEstimated: estimated, priceLines };
 }
 
 async function findExpectedQuote(

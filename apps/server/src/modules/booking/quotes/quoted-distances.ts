@@ -1,7 +1,7 @@
 /** The distances that quotes have stated for a route, which every process honors at booking. */
 import { createHash } from 'node:crypto';
 
-import { addMs, DAY, type Leg, type Route } from '@coldchain/domain';
+import { addMs, DAY, type Route, type RouteDistance } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
 
@@ -15,7 +15,7 @@ function hashRoute({ pickup, stops }: Route): string {
 export async function saveQuotedDistance(
   { db, clock }: Context,
   route: Route,
-  distance: Leg,
+  distance: RouteDistance,
 ): Promise<void> {
   const row = { ...distance, expiresAt: addMs(clock.now(), QUOTE_LIFETIME) };
 
@@ -27,10 +27,13 @@ export async function saveQuotedDistance(
 }
 
 /** The most recently quoted comes first. */
-export function listQuotedDistances({ db, clock }: Context, route: Route): Promise<Leg[]> {
+export function listQuotedDistances(
+  { db, clock }: Context,
+  route: Route,
+): Promise<RouteDistance[]> {
   return db
     .selectFrom('quotedDistances')
-    .select(['distanceKm', 'durationSec', 'estimated'])
+    .select(['distanceKm', 'durationSec', 'legDurationsSec', 'estimated'])
     .where('routeHash', '=', hashRoute(route))
     .where('expiresAt', '>', clock.now())
     .orderBy('expiresAt', 'desc')
