@@ -31,6 +31,7 @@ export const HTTP_STATUS_BY_ERROR = {
   same_place: 422,
   vehicle_required: 422,
   vehicle_too_small: 422,
+  volume_too_large: 422,
   window_in_past: 422,
   window_reversed: 422,
   window_too_far: 422,
@@ -57,6 +58,8 @@ export interface ErrorDetails {
   overdueFen?: Fen;
   /** With `declared_value_too_high`. */
   maxDeclaredValueFen?: Fen;
+  /** With `volume_too_large`. */
+  maxVolumeM3?: number;
   /** With `limit_reached`, if a booking exceeds the limit on open orders. */
   maxOpenOrders?: number;
   /** With `invalid_request`, if a path parameter such as `orderId` is malformed. */

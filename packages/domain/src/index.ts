@@ -32,6 +32,8 @@ export * from './booking/places/truck-pace';
 export * from './booking/pricing/coupons';
 export * from './booking/pricing/quote';
 export * from './booking/pricing/raises';
+export * from './booking/pricing/rated-weight';
+export * from './booking/pricing/rates';
 export * from './booking/pricing/reprice';
 export * from './common/bands';
 export * from './common/geometry';

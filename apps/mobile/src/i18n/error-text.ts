@@ -92,6 +92,10 @@ export const useErrorStrings = defineStrings({
     en: 'That vehicle is too small for the load.',
     zh: '该车型装不下这批货物。',
   },
+  volume_too_large: {
+    en: 'The largest truck holds {{maxVolume}} m³. Split the load into several orders.',
+    zh: '最大车型可装 {{maxVolume}} 方，请拆成多单发运。',
+  },
   window_in_past: {
     en: 'That pickup time has passed. Choose a later one.',
     zh: '该提货时间已过，请重新选择。',
@@ -155,6 +159,7 @@ export function useErrorText(): (error: unknown) => string {
       total: formatYuan(totalFen),
       overdue: formatYuan(error.details.overdueFen ?? 0),
       maxDeclaredValue: formatYuan(error.details.maxDeclaredValueFen ?? 0),
+      maxVolume: formatNumber(error.details.maxVolumeM3 ?? 0),
     });
   };
 }

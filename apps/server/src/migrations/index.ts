@@ -40,6 +40,7 @@ import { CLAIMS } from './0040-claims';
 import { BALANCES } from './0041-balances';
 import { OPERATIONS } from './0042-operations';
 import { ARRIVALS } from './0044-arrivals';
+import { WEIGHTS_AND_LENGTHS } from './0045-weights-and-lengths';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -85,4 +86,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0041-balances': BALANCES,
   '0042-operations': OPERATIONS,
   '0044-arrivals': ARRIVALS,
+  '0045-weights-and-lengths': WEIGHTS_AND_LENGTHS,
 };

@@ -1,7 +1,7 @@
 import type { ClaimsConfig } from '../billing/claim-rules';
 import type { Market } from '../booking/places/place';
 import type { Campaign } from '../booking/pricing/coupons';
-import type { Rates } from '../booking/pricing/quote';
+import type { Rates } from '../booking/pricing/rates';
 import type { AccountTerms } from './account-terms';
 import coverage from './coverage.json';
 import markets from './markets.json';

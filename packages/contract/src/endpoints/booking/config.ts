@@ -49,6 +49,16 @@ const ratesSchema = defineObject({
     .unique('lengthM'),
   consolidated: lineRateSchema,
   market: lineRateSchema,
+  volumetricKgPerM3: allowMissing(allowNull(numberField.min(1).max(1000))).description(
+    'Without it, both lines ignore the volume',
+  ),
+  minFreightFen: allowMissing(
+    defineObject({
+      dedicated: allowMissing(fenField),
+      consolidated: allowMissing(fenField),
+      market: allowMissing(fenField),
+    }),
+  ),
   bandFactor: defineObject({ frozen: factorField, chilled: factorField, fresh: factorField }),
   insuranceRate: numberField.min(0).max(1),
   receiptReturnFen: fenField,

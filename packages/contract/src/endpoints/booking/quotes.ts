@@ -18,6 +18,7 @@ import {
   type Infer,
   type Schema,
 } from '../../schema';
+import { freightBasisFields } from './freight-basis';
 import { placeInputSchema } from './places';
 
 export const MAX_VOLUME_M3 = 1000;
@@ -48,6 +49,7 @@ export const quoteFields = {
     'The part of `durationSec` that precedes each stop',
   ),
   distanceEstimated: booleanField,
+  ...freightBasisFields,
   priceLines: defineList(
     defineObject({ kind: defineEnum(PRICE_LINE_KINDS), amountFen: numberField.integer() }),
   ),
@@ -64,7 +66,18 @@ const quoteRequestSchema = defineObject({
 });
 export type QuoteRequest = Infer<typeof quoteRequestSchema>;
 
-const quoteSchema = defineObject(quoteFields);
+const splitAdviceSchema = defineObject({
+  loadCount: countField,
+  payloadKg: weightField,
+  volumeM3: volumeField,
+});
+
+const quoteSchema = defineObject({
+  ...quoteFields,
+  splitAdvice: allowMissing(allowNull(splitAdviceSchema)).description(
+    "Set if `weightKg` exceeds the largest class's payload. It can be booked, but few trucks carry it.",
+  ),
+});
 export type Quote = Infer<typeof quoteSchema>;
 
 export const quoteEndpoints = {

@@ -5,6 +5,7 @@ import type { Market, Place, PlaceInput } from '../places/place';
 import { hasKnownLocation, resolvePlace } from '../places/resolve-place';
 import { MAX_STOPS, type Load, type ServiceType } from './shipment';
 import {
+  getMaxCapacity,
   getVehicleClass,
   isBookable,
   type VehicleClass,
@@ -89,7 +90,8 @@ export function findRouteProblem(route: Route, config: PlatformConfig): RoutePro
 export function findVehicleProblem(
   shipment: Load & { serviceType: ServiceType; vehicleLengthM: VehicleLengthM | null },
   vehicles: readonly VehicleClass[],
-): 'vehicle_required' | 'vehicle_too_small' | null {
+): 'volume_too_large' | 'vehicle_required' | 'vehicle_too_small' | null {
+  if (shipment.volumeM3 > getMaxCapacity(vehicles).volumeM3) return 'volume_too_large';
   if (shipment.serviceType !== 'dedicated') return null;
   if (shipment.vehicleLengthM === null) return 'vehicle_required';
 

@@ -16,22 +16,47 @@ export interface VehicleClass extends Capacity {
   fenPerKm: number;
 }
 
-type Size = Pick<Load, 'weightKg' | 'volumeM3'>;
+export type LoadSize = Pick<Load, 'weightKg' | 'volumeM3'>;
 
-export function findOverload(capacity: Capacity, load: Size): 'weight' | 'volume' | null {
+export function findOverload(capacity: Capacity, load: LoadSize): 'weight' | 'volume' | null {
   if (load.weightKg > capacity.payloadKg) return 'weight';
   if (load.volumeM3 > capacity.volumeM3) return 'volume';
   return null;
 }
 
-/** The longest class can always be booked: some of its trucks carry more than is usual. */
-export function isBookable(vehicle: VehicleClass, load: Size): boolean {
+/** The greatest payload and the greatest volume among `vehicles`. */
+export function getMaxCapacity(vehicles: readonly VehicleClass[]): Capacity {
+  return {
+    payloadKg: Math.max(...vehicles.map(({ payloadKg }) => payloadKg)),
+    volumeM3: Math.max(...vehicles.map(({ volumeM3 }) => volumeM3)),
+  };
+}
+
+interface SplitAdvice extends Capacity {
+  /** The fewest loads of this capacity that hold the goods. */
+  loadCount: number;
+}
+
+/** Null if `load` is within `getMaxCapacity`. */
+export function findSplitAdvice(
+  vehicles: readonly VehicleClass[],
+  { weightKg, volumeM3 }: LoadSize,
+): SplitAdvice | null {
+  const capacity = getMaxCapacity(vehicles);
+  const loadCount = Math.ceil(
+    Math.max(weightKg / capacity.payloadKg, volumeM3 / capacity.volumeM3),
+  );
+  return loadCount > 1 ? { ...capacity, loadCount } : null;
+}
+
+/** The longest class can be booked at any weight: some of its trucks carry more than is usual. */
+export function isBookable(vehicle: VehicleClass, load: LoadSize): boolean {
   return vehicle.lengthM === MAX_LENGTH_M || findOverload(vehicle, load) === null;
 }
 
 export function findShortestBookableLength(
   vehicles: readonly VehicleClass[],
-  load: Size,
+  load: LoadSize,
 ): VehicleLengthM {
   const isBookableLength = (lengthM: VehicleLengthM): boolean =>
     isBookable(getVehicleClass(vehicles, lengthM), load);

@@ -3,23 +3,10 @@ import sumBy from 'lodash/sumBy';
 import type { TempBand } from '../../common/bands';
 import { multiplyToFen, type Fen } from '../../common/money';
 import type { ServiceType } from '../orders/shipment';
-import { getVehicleClass, type VehicleClass, type VehicleLengthM } from '../orders/vehicle-classes';
+import { getVehicleClass, type LoadSize, type VehicleLengthM } from '../orders/vehicle-classes';
 import { meetsMinimumOrder, type CouponTerms } from './coupons';
-
-interface LineRate {
-  fenPerTonneKm: number;
-  minRatedKg: number;
-}
-
-export interface Rates {
-  vehicles: VehicleClass[];
-  consolidated: LineRate;
-  market: LineRate;
-  bandFactor: Record<TempBand, number>;
-  insuranceRate: number;
-  receiptReturnFen: Fen;
-  warehouseDeliveryFen: Fen;
-}
+import { computeRatedWeight, type RatedWeight } from './rated-weight';
+import type { Rates } from './rates';
 
 export const PRICE_LINE_KINDS = [
   'freight',
@@ -36,20 +23,25 @@ export interface PriceLine {
   amountFen: Fen;
 }
 
-export interface Priceable {
+export interface Priceable extends LoadSize {
   serviceType: ServiceType;
   distanceKm: number;
   tempBand: TempBand;
-  weightKg: number;
   vehicleLengthM: VehicleLengthM | null;
   declaredValueFen: Fen | null;
   receiptReturn: boolean;
   warehouseDelivery: object | null;
 }
 
+/** Why the freight line has its amount. */
+interface FreightBasis {
+  ratedWeight: RatedWeight | null;
+  isMinFreight: boolean;
+}
+
 const TONNES_PER_KG = 0.001;
 
-export function computeFreightFen(shipment: Priceable, rates: Rates): Fen {
+function computeFormulaFen(shipment: Priceable, rates: Rates): Fen {
   const { serviceType, distanceKm } = shipment;
   const bandFactor = rates.bandFactor[shipment.tempBand];
 
@@ -58,9 +50,26 @@ export function computeFreightFen(shipment: Priceable, rates: Rates): Fen {
     return multiplyToFen(distanceKm, fenPerKm, bandFactor);
   }
 
-  const { fenPerTonneKm, minRatedKg } = rates[serviceType];
-  const ratedKg = Math.max(shipment.weightKg, minRatedKg);
-  return multiplyToFen(distanceKm, fenPerTonneKm, ratedKg, TONNES_PER_KG, bandFactor);
+  const { fenPerTonneKm } = rates[serviceType];
+  const { weightKg } = computeRatedWeight(serviceType, shipment, rates);
+  return multiplyToFen(distanceKm, fenPerTonneKm, weightKg, TONNES_PER_KG, bandFactor);
+}
+
+function getMinFreightFen({ serviceType }: Priceable, rates: Rates): Fen {
+  return rates.minFreightFen?.[serviceType] ?? 0;
+}
+
+export function computeFreightFen(shipment: Priceable, rates: Rates): Fen {
+  return Math.max(computeFormulaFen(shipment, rates), getMinFreightFen(shipment, rates));
+}
+
+export function computeFreightBasis(shipment: Priceable, rates: Rates): FreightBasis {
+  const { serviceType } = shipment;
+  return {
+    ratedWeight:
+      serviceType === 'dedicated' ? null : computeRatedWeight(serviceType, shipment, rates),
+    isMinFreight: computeFormulaFen(shipment, rates) < getMinFreightFen(shipment, rates),
+  };
 }
 
 export function sumPriceLines(lines: readonly PriceLine[]): Fen {

@@ -1,12 +1,7 @@
 import type { Fen } from '../../common/money';
 import type { CouponTerms } from './coupons';
-import {
-  applyCoupon,
-  computeFreightFen,
-  type Priceable,
-  type PriceLine,
-  type Rates,
-} from './quote';
+import { applyCoupon, computeFreightFen, type Priceable, type PriceLine } from './quote';
+import type { Rates } from './rates';
 
 type PriceableChanges = Partial<Pick<Priceable, 'distanceKm' | 'weightKg' | 'vehicleLengthM'>>;
 

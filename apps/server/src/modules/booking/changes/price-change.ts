@@ -1,5 +1,6 @@
 import type { ChangeQuote, ChangeTerms } from '@coldchain/contract';
 import {
+  computeFreightBasis,
   findShortestBookableLength,
   repriceOrder,
   type CouponTerms,
@@ -33,16 +34,19 @@ export async function priceChange(
   stopSeq: number | null,
   changedTerms: Partial<ChangeTerms>,
 ): Promise<ChangeQuote> {
+  const rates = await getOrderRates(context, order);
   const previous: ChangeTerms = {
     address: changedTerms.address ? getOrderAddress(order, stopSeq) : null,
     ...pick(order, 'weightKg', 'vehicleLengthM', 'priceLines'),
     ...pick(order, 'distanceKm', 'durationSec', 'legDurationsSec', 'distanceEstimated'),
+    ...computeFreightBasis(order, rates),
   };
   const priceLines = repriceOrder(order, changedTerms, {
-    rates: await getOrderRates(context, order),
+    rates,
     coupon: await findCouponTerms(context, order),
   });
-  return { previous, proposed: { ...previous, ...changedTerms, priceLines } };
+  const basis = computeFreightBasis({ ...order, ...changedTerms }, rates);
+  return { previous, proposed: { ...previous, ...changedTerms, ...basis, priceLines } };
 }
 
 /**

@@ -2,6 +2,8 @@ import type { OrderRequest, Quote, QuoteRequest } from '@coldchain/contract';
 import {
   applyCoupon,
   computeCharges,
+  computeFreightBasis,
+  findSplitAdvice,
   resolveRoute,
   sumPriceLines,
   type PlatformConfig,
@@ -38,8 +40,15 @@ function toQuote(
   { rates }: PlatformConfig,
 ): Quote {
   const { distanceKm, durationSec, legDurationsSec, estimated } = distance;
-  const priceLines = computeCharges({ ...shipment, distanceKm }, rates);
-  return { distanceKm, durationSec, legDurationsSec, distanceEstimated: estimated, priceLines };
+  const priceable = { ...shipment, distanceKm };
+  return {
+    distanceKm,
+    durationSec,
+    legDurationsSec,
+    distanceEstimated: estimated,
+    ...computeFreightBasis(priceable, rates),
+    priceLines: computeCharges(priceable, rates),
+  };
 }
 
 async function findExpectedQuote(
@@ -80,7 +89,12 @@ export function createQuoteService(context: Context, maps: MapService): QuoteSer
   return {
     async quoteShipment(caller, request) {
       const config = await getConfig(context);
-      return createQuote(caller, await resolveShipment(caller, request, config), config);
+      const quote = await createQuote(
+        caller,
+        await resolveShipment(caller, request, config),
+        config,
+      );
+      return { ...quote, splitAdvice: findSplitAdvice(config.rates.vehicles, request) };
     },
 
     async quoteOrder(shipper, request) {

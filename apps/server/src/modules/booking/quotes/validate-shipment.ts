@@ -4,6 +4,7 @@ import {
   findRouteProblem,
   findSamePlaceProblem,
   findVehicleProblem,
+  getMaxCapacity,
   listRouteEnds,
   type PlatformConfig,
   type Route,
@@ -59,6 +60,11 @@ export async function assertServiceLimits(
   );
 
   const vehicleProblem = findVehicleProblem(shipment, config.rates.vehicles);
+  if (vehicleProblem === 'volume_too_large') {
+    const maxVolumeM3 = getMaxCapacity(config.rates.vehicles).volumeM3;
+    const message = `volumeM3 is ${shipment.volumeM3}, but the largest vehicle holds ${maxVolumeM3}. Split the load.`;
+    throw new ApiError(vehicleProblem, message, { maxVolumeM3 });
+  }
   if (vehicleProblem) {
     throw new ApiError(
       vehicleProblem,
