@@ -18,6 +18,7 @@ import {
   createRoutePlanner,
   frequentRoutesFeature,
   ordersFeature,
+  timetableFeature,
 } from './modules/booking';
 import {
   carrierDirectoryFeature,
@@ -76,6 +77,7 @@ export function createFeatures(context: Context): Feature[] {
       ordersFeature,
       createPlacesFeature(maps),
       createQuotesFeature(quotes),
+      timetableFeature,
     ],
     dispatch: [
       carrierDirectoryFeature,

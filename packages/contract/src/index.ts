@@ -15,6 +15,7 @@ export * from './endpoints/booking/frequent-routes';
 export * from './endpoints/booking/orders';
 export * from './endpoints/booking/places';
 export * from './endpoints/booking/quotes';
+export * from './endpoints/booking/timetable';
 export * from './endpoints/dispatch/carrier-directory';
 export * from './endpoints/dispatch/assignments';
 export * from './endpoints/dispatch/carrier-events';

@@ -35,6 +35,8 @@ export * from './booking/pricing/raises';
 export * from './booking/pricing/rated-weight';
 export * from './booking/pricing/rates';
 export * from './booking/pricing/reprice';
+export * from './booking/timetable/departures';
+export * from './booking/timetable/timetable';
 export * from './common/bands';
 export * from './common/geometry';
 export * from './common/money';

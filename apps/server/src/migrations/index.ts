@@ -39,6 +39,7 @@ import { DELIVERY_OUTCOMES } from './0039-delivery-outcomes';
 import { CLAIMS } from './0040-claims';
 import { BALANCES } from './0041-balances';
 import { OPERATIONS } from './0042-operations';
+import { DEPARTURES } from './0043-departures';
 import { ARRIVALS } from './0044-arrivals';
 import { WEIGHTS_AND_LENGTHS } from './0045-weights-and-lengths';
 
@@ -85,6 +86,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0040-claims': CLAIMS,
   '0041-balances': BALANCES,
   '0042-operations': OPERATIONS,
+  '0043-departures': DEPARTURES,
   '0044-arrivals': ARRIVALS,
   '0045-weights-and-lengths': WEIGHTS_AND_LENGTHS,
 };

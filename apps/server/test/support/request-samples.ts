@@ -24,13 +24,15 @@ import {
   uploadClaimPhoto,
   uploadReceipt,
 } from '@coldchain/dev-server';
-import { DEFAULT_CONFIG, formatChinaDate, HOUR } from '@coldchain/domain';
+import { DEFAULT_CONFIG, formatChinaDate, HOUR, listDepartures } from '@coldchain/domain';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
 import { createPickupSamples } from './pickups';
+
+const SAMPLE_LANE = { serviceType: 'consolidated', from: '310100', to: '110100' };
 
 /** The JSON Schema of `{ params, query, body }`. */
 export function getInputSchema(endpoint) {
@@ -73,6 +75,7 @@ async function createOrderSamples(stack, shipper, carrier) {
       ...pickupSamples,
       cancelOrder: { orderId: cancellableOrder.id },
       closeOrder: closableParams,
+      listDepartures: SAMPLE_LANE,
       raiseOffer: { orderId: unmatchedOrder.id },
       rescheduleOrder: { orderId: lapsedOrder.id },
       startPayment: unloadedParams,
@@ -169,6 +172,8 @@ export async function createRequestSamples(stack) {
     ...(await createClaimSamples(shipment)),
     ...common,
     ...getTimeSamples(stack.clock.now()),
+    timetable: { ...DEFAULT_CONFIG.timetable, lanes: [{ ...SAMPLE_LANE, weekdays: [1] }] },
+    departure: listDepartures(DEFAULT_CONFIG, SAMPLE_LANE, stack.clock.now())[0],
     changeId,
     accountId: shipper.user.id,
     accountIds: [shipper.user.id],

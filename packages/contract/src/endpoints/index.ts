@@ -11,6 +11,7 @@ import { frequentRouteEndpoints } from './booking/frequent-routes';
 import { orderEndpoints, orderSubmissionEndpoints } from './booking/orders';
 import { placeEndpoints } from './booking/places';
 import { quoteEndpoints } from './booking/quotes';
+import { timetableEndpoints } from './booking/timetable';
 import { carrierDirectoryEndpoints } from './dispatch/carrier-directory';
 import { assignmentEndpoints } from './dispatch/assignments';
 import { carrierEventEndpoints } from './dispatch/carrier-events';
@@ -80,6 +81,7 @@ export const ENDPOINTS = {
   ...statementEndpoints,
   ...telemetryEndpoints,
   ...temperatureEndpoints,
+  ...timetableEndpoints,
   ...trackingEndpoints,
   ...tripEndpoints,
 };

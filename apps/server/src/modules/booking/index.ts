@@ -56,3 +56,4 @@ export { createPlacesFeature } from './places/feature';
 export { createMapService, type MapService } from './places/map-service';
 export { createQuotesFeature } from './quotes/feature';
 export { createQuoteService, type QuoteService } from './quotes/quote-service';
+export { timetableFeature } from './timetable/feature';

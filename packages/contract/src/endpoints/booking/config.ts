@@ -26,6 +26,7 @@ import { emailField } from '../billing/invoices';
 import { couponTemplateFields } from './coupons';
 import { districtCodeField, marketIdField } from './places';
 import { vehicleLengthField, volumeField, weightField } from './quotes';
+import { timetableSchema } from './timetable';
 
 const rateField = fenField.min(1).max(100_000);
 const factorField = numberField.greater(0).max(10);
@@ -114,6 +115,7 @@ export const platformConfigSchema: Schema<PlatformConfig> = defineObject({
   accountTerms: accountTermsSchema,
   coverage: coverageSchema,
   markets: marketsSchema,
+  timetable: timetableSchema,
   operator: allowNull(operatorSchema),
 });
 
@@ -124,6 +126,7 @@ const configOverrideSchema = defineObject({
   accountTerms: allowMissing(allowNull(accountTermsSchema)),
   coverage: allowMissing(allowNull(coverageSchema)),
   markets: allowMissing(allowNull(marketsSchema)),
+  timetable: allowMissing(allowNull(timetableSchema)),
   operator: allowMissing(allowNull(operatorSchema)),
 }).description('A section that is null has its bundled default');
 export type ConfigOverride = Infer<typeof configOverrideSchema>;
@@ -137,7 +140,7 @@ export type ConfigVersion = Infer<typeof configVersionSchema>;
 
 export const configEndpoints = {
   getConfig: {
-    summary: 'Get the campaign, rates, coverage, market directory and operator in force',
+    summary: 'Get the campaign, rates, coverage, market directory, timetable and operator in force',
     method: 'GET',
     path: '/v1/config',
     access: 'guest',

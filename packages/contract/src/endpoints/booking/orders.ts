@@ -31,6 +31,7 @@ import {
 } from '../../schema';
 import { addressInputSchema, namedAddressSchema } from './places';
 import { defineStopList, pricingFields, quoteFields } from './quotes';
+import { departureField } from './timetable';
 
 export const MAX_PIECES = 1_000_000;
 
@@ -134,6 +135,7 @@ export const orderFields = {
   ...pricingFields,
   ...goodsFields,
   ...windowFields,
+  departure: departureField,
   pickup: namedAddressSchema,
   stops: defineList(stopSchema),
   ...quoteFields,
