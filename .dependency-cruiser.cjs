@@ -1,4 +1,7 @@
 const SERVER = 'apps/server/src';
+const GESTURES = 'apps/mobile/src/ui/gestures';
+/** The lazy chunk, and the file that imports it on phones. */
+const OUTSIDE_FIRST_LOAD = `^${GESTURES}/(components/|gesture-layer\\.ts$)`;
 /** Each imports only those before it. */
 const MODULES = ['identity', 'notifications', 'booking', 'dispatch', 'monitoring', 'billing'];
 const MODULE_ROOTS = [`${SERVER}/modules`, 'packages/domain/src'];
@@ -42,6 +45,20 @@ module.exports = {
       '^apps/mobile/src/(api|i18n|platform|ui)/',
       '/src/features/',
     ),
+    {
+      name: 'web-loads-gesture-libraries-on-demand',
+      severity: 'error',
+      from: { pathNot: OUTSIDE_FIRST_LOAD },
+      to: {
+        path: 'node_modules/react-native-(gesture-handler|reanimated|reorderable-list|worklets)/',
+      },
+    },
+    {
+      name: 'web-loads-gesture-components-on-demand',
+      severity: 'error',
+      from: { pathNot: OUTSIDE_FIRST_LOAD },
+      to: { path: `^${GESTURES}/components/`, dynamic: false },
+    },
     forbidImports(
       'presentation-is-above-the-rules',
       '^packages/(domain|contract)',

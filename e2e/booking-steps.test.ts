@@ -160,6 +160,7 @@ test.describe('with three stops', () => {
   });
 
   test('dragging a handle reorders the stops', async ({ page }) => {
+    await expect(getButton(page, 'Drag stop 1')).toBeEnabled();
     await getButton(page, 'Drag stop 1').hover();
     const target = await getButton(page, 'Drag stop 3').boundingBox();
 

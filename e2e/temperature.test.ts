@@ -39,6 +39,7 @@ async function openChart(page, stack, readings) {
 /** Drags a finger from the center of the chart. Playwright's own touchscreen can only tap. */
 async function dragOnChart(page, { deltaX = 0, deltaY = 0 }) {
   await expect(page.getByTestId('band')).toBeVisible();
+  await expect(page.getByTestId('scrub-detector')).toBeVisible();
   const { x, y, width, height } = await getChart(page).boundingBox();
   const session = await page.context().newCDPSession(page);
 

@@ -1,14 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Keyboard, Modal } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Dialog } from '../src/ui/dialog';
 import { SubmitButton } from '../src/ui/submit-button';
 
 const onClose = jest.fn();
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+beforeEach(() => jest.useFakeTimers());
 
 const passDoubleTapInterval = () => act(() => jest.advanceTimersByTime(400));
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -18,8 +17,23 @@ function tapBackdrop() {
   if (props.onStartShouldSetResponder()) act(() => props.onResponderRelease());
 }
 
-function swipeDown(translationY, velocityY = 0) {
-  act(() => fireGestureHandler(getByGestureTestId('sheet-swipe'), [{ translationY, velocityY }]));
+function swipeDown(distance, durationMs = 1000) {
+  const { props } = screen.getByTestId('sheet-swipe-area');
+  const touchHistory = {
+    touchBank: [
+      { touchActive: true, previousPageY: 0, currentPageY: distance, currentTimeStamp: durationMs },
+    ],
+    numberActiveTouches: 1,
+    indexOfSingleActiveTouch: 0,
+    mostRecentTimeStamp: durationMs,
+  };
+  if (!props.onStartShouldSetResponder({ touchHistory })) return;
+
+  act(() => {
+    props.onResponderGrant({ touchHistory });
+    props.onResponderMove({ touchHistory });
+    props.onResponderRelease({ touchHistory });
+  });
 }
 
 function renderDialog({ isPending = false, hasChanges = false } = {}) {
@@ -32,11 +46,9 @@ function renderDialog({ isPending = false, hasChanges = false } = {}) {
   );
 }
 
-async function openDialog(props) {
+function openDialog(props) {
   renderDialog(props);
   passDoubleTapInterval();
-  // `GestureDetector` applies new props in an immediate.
-  await act(() => new Promise(setImmediate));
 }
 
 const TAPS = [
@@ -47,25 +59,25 @@ const TAPS = [
 describe.each([
   ...TAPS,
   ['a long swipe', () => swipeDown(120)],
-  ['a fast swipe', () => swipeDown(30, 1500)],
+  ['a fast swipe', () => swipeDown(30, 20)],
   ["Android's Back", () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')],
 ])('%s', (_name, requestClose) => {
-  test('closes the dialog', async () => {
-    await openDialog();
+  test('closes the dialog', () => {
+    openDialog();
     requestClose();
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  test('does nothing during a request', async () => {
-    await openDialog({ isPending: true });
+  test('does nothing during a request', () => {
+    openDialog({ isPending: true });
     requestClose();
 
     expect(onClose).not.toHaveBeenCalled();
   });
 
-  test('asks first if there are changes', async () => {
-    await openDialog({ hasChanges: true });
+  test('asks first if there are changes', () => {
+    openDialog({ hasChanges: true });
     requestClose();
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -80,16 +92,16 @@ test.each(TAPS)('%s ignores the second tap of a double tap', (_name, tap) => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('the backdrop ignores a tap just after the height of the sheet changes', async () => {
-  await openDialog();
+test('the backdrop ignores a tap just after the height of the sheet changes', () => {
+  openDialog();
   fireEvent(screen.getByTestId('sheet'), 'layout', { nativeEvent: { layout: { height: 200 } } });
   tapBackdrop();
 
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('with the keyboard open, the backdrop dismisses only the keyboard', async () => {
-  await openDialog();
+test('with the keyboard open, the backdrop dismisses only the keyboard', () => {
+  openDialog();
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   tapBackdrop();
@@ -98,22 +110,22 @@ test('with the keyboard open, the backdrop dismisses only the keyboard', async (
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('opening a dialog dismisses the keyboard', async () => {
+test('opening a dialog dismisses the keyboard', () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
-  await openDialog();
+  openDialog();
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
-test('a short, slow swipe keeps the dialog open', async () => {
-  await openDialog();
+test('a short, slow swipe keeps the dialog open', () => {
+  openDialog();
   swipeDown(30);
 
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('Discard closes a dialog that has changes', async () => {
-  await openDialog({ hasChanges: true });
+test('Discard closes a dialog that has changes', () => {
+  openDialog({ hasChanges: true });
   tapBackdrop();
   passDoubleTapInterval();
   pressButton('Discard');
@@ -121,8 +133,8 @@ test('Discard closes a dialog that has changes', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test('Keep editing shows the form again', async () => {
-  await openDialog({ hasChanges: true });
+test('Keep editing shows the form again', () => {
+  openDialog({ hasChanges: true });
   tapBackdrop();
   expect(screen.queryByText('Save')).toBeNull();
   pressButton('Keep editing');

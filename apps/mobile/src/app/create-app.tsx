@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createStore, Provider as StoreProvider } from 'jotai';
 import type { ComponentType } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createAppClient } from '../api/app-client';
@@ -15,6 +14,7 @@ import { tokenAtom } from '../api/session';
 import { MapViewContext, type MapViewProps } from '../features/map/map-view';
 import { expireSessionAtom } from '../features/sign-in/session-expiry';
 import { resolveApiUrl } from '../platform/api-url';
+import { GestureRoot } from '../ui/gestures/gesture-layer';
 import { AppRoot } from './app-root';
 import { clearDeviceOnSignOut, restoreDraftOnSignIn } from './clear-device';
 import { AppBoundary } from './error-boundaries';
@@ -54,13 +54,13 @@ export function createApp(dependencies: AppDependencies): ComponentType {
         <QueryClientProvider client={queryClient}>
           <ServicesContext value={services}>
             <MapViewContext value={dependencies}>
-              <GestureHandlerRootView>
+              <GestureRoot>
                 <SafeAreaProvider>
                   <AppBoundary>
                     <AppRoot />
                   </AppBoundary>
                 </SafeAreaProvider>
-              </GestureHandlerRootView>
+              </GestureRoot>
             </MapViewContext>
           </ServicesContext>
         </QueryClientProvider>

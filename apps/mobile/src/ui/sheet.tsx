@@ -1,21 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCommonStrings } from '../i18n/common-strings';
 import { IconButton } from './button';
 import { useIsWithinDoubleTap } from './double-tap';
+import { useSwipeDown } from './gestures/swipe-down';
 import { Row } from './layout';
 import { Heading } from './text';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from './theme';
-
-const SWIPE_ACTIVATION_DISTANCE = 10;
-const SWIPE_CLOSE_DISTANCE = 80;
-/** In points per second. */
-const SWIPE_CLOSE_VELOCITY = 800;
 
 interface SheetProps {
   title: string;
@@ -36,23 +30,10 @@ export function Sheet(props: SheetProps): ReactNode {
   const [height, setHeight] = useState(0);
   // When the height changes, the backdrop or the close button can replace the tapped control.
   const isInert = useIsWithinDoubleTap(height);
-  const offsetY = useSharedValue(0);
-  const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  const { offsetY, panHandlers } = useSwipeDown(isClosable, onRequestClose);
 
   // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
-
-  const swipe = Gesture.Pan()
-    .withTestId('sheet-swipe')
-    .runOnJS(true)
-    .enabled(isClosable)
-    .activeOffsetY(SWIPE_ACTIVATION_DISTANCE)
-    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }, isCompleted) => {
-      const isClosing = translationY > SWIPE_CLOSE_DISTANCE || velocityY > SWIPE_CLOSE_VELOCITY;
-      offsetY.set(withTiming(0));
-      if (isCompleted && isClosing) onRequestClose();
-    });
 
   function handleBackdropTap(): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
@@ -60,52 +41,47 @@ export function Sheet(props: SheetProps): ReactNode {
   }
 
   return (
-    // On Android a `Modal` is a separate window, outside the app's gesture root.
-    <GestureHandlerRootView>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.container, { paddingTop: top + MIN_TOUCH_SIZE }]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.container, { paddingTop: top + MIN_TOUCH_SIZE }]}
+    >
+      <View
+        testID="sheet-backdrop"
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        onStartShouldSetResponder={() => isClosable && !isInert}
+        onResponderRelease={handleBackdropTap}
+      />
+      <Animated.View
+        testID="sheet"
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.surface, paddingBottom: bottom },
+          { transform: [{ translateY: offsetY }] },
+        ]}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onAccessibilityEscape={onRequestClose}
       >
-        <View
-          testID="sheet-backdrop"
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-          onStartShouldSetResponder={() => isClosable && !isInert}
-          onResponderRelease={handleBackdropTap}
-        />
-        <Animated.View
-          testID="sheet"
-          style={[
-            styles.sheet,
-            { backgroundColor: colors.surface, paddingBottom: bottom },
-            swipeStyle,
-          ]}
-          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-          onAccessibilityEscape={onRequestClose}
-        >
-          <GestureDetector gesture={swipe}>
-            <View collapsable={false}>
-              <View
-                style={[styles.dragHandle, hasCloseControls && { backgroundColor: colors.outline }]}
+        <View testID="sheet-swipe-area" style={styles.swipeArea} {...panHandlers}>
+          <View
+            style={[styles.dragHandle, hasCloseControls && { backgroundColor: colors.outline }]}
+          />
+          <Row spread style={styles.header}>
+            <Heading size="title">{title}</Heading>
+            {hasCloseControls && (
+              <IconButton
+                label={t('close')}
+                icon={X}
+                disabled={!isClosable}
+                isInert={isInert}
+                onPress={onRequestClose}
               />
-              <Row spread style={styles.header}>
-                <Heading size="title">{title}</Heading>
-                {hasCloseControls && (
-                  <IconButton
-                    label={t('close')}
-                    icon={X}
-                    disabled={!isClosable}
-                    isInert={isInert}
-                    onPress={onRequestClose}
-                  />
-                )}
-              </Row>
-            </View>
-          </GestureDetector>
-          {children}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+            )}
+          </Row>
+        </View>
+        {children}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -119,6 +95,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
+  // Without these, a browser scrolls the page or selects the title during a swipe.
+  swipeArea: { touchAction: 'none', userSelect: 'none' },
   dragHandle: {
     alignSelf: 'center',
     width: 36,

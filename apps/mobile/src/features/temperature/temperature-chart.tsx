@@ -9,13 +9,13 @@ import {
 import sumBy from 'lodash/sumBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { Badge } from '../../ui/badge';
 import { useLabelScale } from '../../ui/font-scale';
+import { ScrubOverlay } from '../../ui/gestures/scrub-overlay';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -25,20 +25,6 @@ import { useSensorColors } from './sensor-color';
 import { useTemperatureStrings } from './strings';
 
 const CHART_HEIGHT = 250;
-const DRAG_THRESHOLD = 6;
-
-/** A tap or a horizontal drag. A vertical drag fails it, and so is left to the scroll view. */
-function createReadGesture(onTouch: (touch: { x: number; y: number }) => void): ComposedGesture {
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
-    .onUpdate(onTouch);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(onTouch);
-  const hold = Gesture.LongPress().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(onTouch);
-
-  return Gesture.Simultaneous(drag, tap, hold);
-}
 
 function PointReadout({ point, isOutside }: { point: ChartPoint; isOutside: boolean }): ReactNode {
   const t = useTemperatureStrings();
@@ -119,9 +105,6 @@ export function TemperatureChart({
 
   const point = touchedPoint && geometry?.locatePoint(touchedPoint);
   const isOutside = point !== undefined && isOutOfBand(point.celsius, record.tempBand);
-  const gesture = createReadGesture(({ x, y }) =>
-    setTouchedPoint(findNearestPoint(geometry?.points ?? [], { x: x / scale, y: y / scale })),
-  );
   const label = t('chartLabel', {
     count: sumBy(series, ({ statistics }) => statistics.outOfBandCount),
   });
@@ -139,27 +122,32 @@ export function TemperatureChart({
         )}
       </Column>
 
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View accessible role="img" aria-label={label} style={{ height: CHART_HEIGHT * scale }}>
-          {geometry && (
-            <Svg
-              width={width}
-              height={CHART_HEIGHT * scale}
-              viewBox={`0 0 ${width / scale} ${CHART_HEIGHT}`}
-              style={styles.canvas}
-            >
-              <ChartPlot record={record} geometry={geometry} />
-              {point && (
-                <ChartCursor
-                  plot={geometry.plot}
-                  point={point}
-                  color={isOutside ? colors.danger : getColor(point.sensorId)}
-                />
-              )}
-            </Svg>
-          )}
-        </View>
-      </GestureDetector>
+      <View accessible role="img" aria-label={label} style={{ height: CHART_HEIGHT * scale }}>
+        {geometry && (
+          <Svg
+            width={width}
+            height={CHART_HEIGHT * scale}
+            viewBox={`0 0 ${width / scale} ${CHART_HEIGHT}`}
+            style={styles.canvas}
+          >
+            <ChartPlot record={record} geometry={geometry} />
+            {point && (
+              <ChartCursor
+                plot={geometry.plot}
+                point={point}
+                color={isOutside ? colors.danger : getColor(point.sensorId)}
+              />
+            )}
+          </Svg>
+        )}
+        <ScrubOverlay
+          onScrub={({ x, y }) =>
+            setTouchedPoint(
+              findNearestPoint(geometry?.points ?? [], { x: x / scale, y: y / scale }),
+            )
+          }
+        />
+      </View>
 
       {geometry && <ChartLegend record={record} geometry={geometry} />}
     </Column>

@@ -3,13 +3,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
-import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Card, TouchableCard } from '../../../ui/card';
 import { useIsWithinDoubleTap } from '../../../ui/double-tap';
+import { SortableList } from '../../../ui/gestures/sortable-list';
 import { Column } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
 import { FieldError } from '../../../ui/text';
@@ -56,8 +56,13 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
   }, [failedAttemptCount]);
 
   const editAddress = (slot: string): void => navigation.navigate('DraftAddress', { slot });
-  const moveStop = (from: number, to: number): void =>
-    updateDraft({ stops: reorderItems(stops, from, to) });
+
+  function moveStop(from: number, to: number): void {
+    const reorderedStops = [...stops];
+    const movedStops = reorderedStops.splice(from, 1);
+    reorderedStops.splice(to, 0, ...movedStops);
+    updateDraft({ stops: reorderedStops });
+  }
 
   function removeStop(removal: StopRemoval): void {
     updateDraft({ stops: stops.filter((stop) => stop !== removal.stop) });
@@ -95,7 +100,7 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
 
   return (
     <Column fill style={isInert && styles.inert}>
-      <ReorderableList
+      <SortableList
         ref={listRef}
         data={stops}
         keyExtractor={({ key }) => key}
@@ -103,12 +108,13 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListFooterComponent={stops.length < MAX_STOPS[serviceType] ? footer : null}
-        renderItem={({ item, index }) => (
+        renderItem={({ item, index, startDrag }) => (
           <StopCard
             stop={item}
             seq={index + 1}
             stopCount={stops.length}
             onEdit={() => editAddress(item.key)}
+            onDragStart={startDrag}
             onMove={(offset) => moveStop(index, index + offset)}
             onRemove={() => removeStop({ stop: item, index })}
           />

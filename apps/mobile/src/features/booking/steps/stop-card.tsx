@@ -5,7 +5,6 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { defineStrings } from '../../../i18n/define-strings';
 import { useFormat } from '../../../i18n/format';
@@ -28,6 +27,8 @@ interface StopCardProps {
   seq: number;
   stopCount: number;
   onEdit: () => void;
+  /** Without it, the drag handle is disabled. */
+  onDragStart?: () => void;
   onMove: (offset: -1 | 1) => void;
   onRemove: () => void;
 }
@@ -37,12 +38,12 @@ export function StopCard({
   seq,
   stopCount,
   onEdit,
+  onDragStart,
   onMove,
   onRemove,
 }: StopCardProps): ReactNode {
   const t = useStrings();
   const { formatStop } = useFormat();
-  const startDrag = useReorderableDrag();
   const isReorderable = stopCount > 1;
 
   return (
@@ -52,7 +53,8 @@ export function StopCard({
           label={t('drag', { seq })}
           icon={GripVertical}
           color="outline"
-          onPressIn={startDrag}
+          disabled={!onDragStart}
+          onPressIn={onDragStart}
           style={styles.handle}
         />
       )}
