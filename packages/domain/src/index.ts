@@ -15,6 +15,7 @@ export * from './booking/addresses/search';
 export * from './booking/orders/alternative-services';
 export * from './booking/orders/arrival-forecast';
 export * from './booking/orders/date-ranges';
+export * from './booking/orders/driver-details';
 export * from './booking/orders/match-progress';
 export * from './booking/orders/order-actions';
 export * from './booking/orders/order-changes';

@@ -13,14 +13,14 @@ const MAX_VALUE_LENGTH = 28;
 
 type ReceiptOrder = Pick<
   Trip,
-  'number' | 'pickup' | 'goodsCategory' | 'tempBand' | 'pieces' | 'weightKg'
+  'number' | 'pickup' | 'goodsCategory' | 'goodsName' | 'tempBand' | 'pieces' | 'weightKg'
 >;
 
 function listRows(order: ReceiptOrder, stop: Stop): [label: string, value: string][] {
   return [
     ['发货地址', `${order.pickup.city} ${order.pickup.text}`],
     ['收货地址', `${stop.address.city} ${stop.address.text}`],
-    ['货物', `${TERMS[order.goodsCategory].zh}（${TERMS[order.tempBand].zh}）`],
+    ['货物', `${order.goodsName ?? TERMS[order.goodsCategory].zh}（${TERMS[order.tempBand].zh}）`],
     ['整单数量', `${formatNumber(order.pieces)} 件，${formatNumber(order.weightKg)} kg`],
     ['到达时间', stop.arrivedAt ? formatChinaTime(stop.arrivedAt) : '—'],
   ];

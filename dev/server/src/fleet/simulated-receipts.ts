@@ -16,14 +16,14 @@ export function setNextReceipt(store: StateStore, nextReceipt: NextReceipt): Pro
   return store.set('nextReceipt', nextReceipt);
 }
 
-function buildFindings(nextReceipt: NextReceipt, trip: Trip): Partial<ReceiptDetails> {
-  const pieces = Math.ceil(trip.pieces * AFFECTED_SHARE);
+function buildFindings(nextReceipt: NextReceipt, stopPieces: number): Partial<ReceiptDetails> {
+  const pieces = Math.ceil(stopPieces * AFFECTED_SHARE);
   const findings: Record<NextReceipt, Partial<ReceiptDetails>> = {
     intact: { outcome: 'intact' },
     noted: { notes: '外箱受潮' },
     short: { outcome: 'short', pieces },
     damaged: { outcome: 'damaged', pieces, notes: '外箱破损，部分化冻' },
-    refused: { outcome: 'refused', pieces: trip.pieces, notes: '全部化冻，拒收' },
+    refused: { outcome: 'refused', pieces: stopPieces, notes: '全部化冻，拒收' },
   };
   return findings[nextReceipt];
 }
@@ -35,7 +35,7 @@ export async function signReceipt(
   trip: Trip,
   seq: number,
 ): Promise<void> {
-  const findings = buildFindings(getNextReceipt(store), trip);
+  const findings = buildFindings(getNextReceipt(store), trip.stops[seq - 1]?.pieces ?? trip.pieces);
   try {
     await uploadReceipt({ carrier: { api }, params: { orderId: trip.id } }, { seq, ...findings });
     await setNextReceipt(store, 'intact');

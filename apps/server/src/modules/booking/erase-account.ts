@@ -29,6 +29,7 @@ async function eraseOrderAddresses({ db }: Context, orderIds: string[]): Promise
   await sql`
     update orders set
       warehouse_delivery = null,
+      driver_note = null,
       mailing_address = null,
       is_mailing_tracked = false,
       paper_tracking_number = null,

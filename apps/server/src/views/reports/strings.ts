@@ -52,6 +52,8 @@ const STRINGS = {
     en: '{weight} · {volume} m³ · {pieces} pcs',
     zh: '{weight} · {volume} 方 · {pieces} 件',
   },
+  bookedPieces: { en: 'Pieces booked', zh: '应收件数' },
+  piecesValue: { en: '{pieces} pcs', zh: '{pieces} 件' },
   service: { en: 'Service', zh: '服务' },
   vehicle: { en: 'Vehicle', zh: '车辆' },
   vehicleLength: { en: '{lengthM} m', zh: '{lengthM} 米' },

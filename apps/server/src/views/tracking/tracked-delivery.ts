@@ -5,7 +5,12 @@ import {
   type Stop,
   type TrackedDelivery,
 } from '@coldchain/contract';
-import { isOnBoard, type OrderStatus, type TemperatureRecord } from '@coldchain/domain';
+import {
+  findStopPieces,
+  isOnBoard,
+  type OrderStatus,
+  type TemperatureRecord,
+} from '@coldchain/domain';
 
 import { getOrderRow, getStop, type OrderRow } from '../../modules/booking';
 import { getStopPlate, listReceipts } from '../../modules/dispatch';
@@ -60,6 +65,8 @@ export async function getTrackedDelivery(
     orderNumber: order.number,
     status,
     destination: pickFields(address, destinationFields),
+    goodsName: order.goodsName,
+    pieces: findStopPieces(order, stop),
     plate: status === 'cancelled' ? null : await getStopPlate(context, order, seq),
     lateSteps: order.lateSteps.filter(({ kind, stopSeq }) => kind === 'pickup' || stopSeq === seq),
     pickedUpAt: order.pickedUpAt,

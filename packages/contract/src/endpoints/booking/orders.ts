@@ -29,11 +29,13 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
-import { addressInputSchema, namedAddressSchema } from './places';
+import { addressFields, addressInputSchema, definePlaceInput, namedAddressSchema } from './places';
 import { defineStopList, pricingFields, quoteFields } from './quotes';
 import { departureField } from './timetable';
 
 export const MAX_PIECES = 1_000_000;
+export const MAX_GOODS_NAME_LENGTH = 40;
+export const MAX_DRIVER_NOTE_LENGTH = 200;
 
 export const orderStatusField = defineEnum(ORDER_STATUSES);
 export const matchNoticeField = defineEnum(MATCH_NOTICES);
@@ -59,8 +61,15 @@ export const stopSeqField = countField.min(1).max(MAX_STOPS.dedicated);
 export const windowFields = { windowStart: instantField, windowEnd: instantField };
 export const goodsFields = {
   goodsCategory: defineEnum(GOODS_CATEGORIES),
+  goodsName: allowMissing(allowNull(defineText(MAX_GOODS_NAME_LENGTH).empty(''))),
   pieces: countField.min(1).max(MAX_PIECES),
 };
+export const driverNoteField = allowMissing(
+  allowNull(defineText(MAX_DRIVER_NOTE_LENGTH).replace(/\s+/g, ' ').empty('')),
+).description('A carrier sees it only after accepting the order. Line breaks become spaces.');
+const stopPiecesField = allowMissing(goodsFields.pieces.empty(null)).description(
+  "The pieces to unload at this stop. Either no stop has it, or all do and they add up to the order's `pieces`.",
+);
 
 export const orderParamsSchema = defineObject({ orderId: idField });
 export const stopParamsSchema = defineObject({ orderId: idField, seq: stopSeqField });
@@ -71,11 +80,14 @@ const orderRequestSchema = defineObject({
   ...goodsFields,
   ...windowFields,
   pickup: addressInputSchema,
-  stops: defineStopList(addressInputSchema),
+  stops: defineStopList(
+    definePlaceInput(defineObject({ ...addressFields, pieces: stopPiecesField })),
+  ),
   mailingAddress: allowMissing(allowNull(addressInputSchema)).description(
     'Where the paper receipt goes, with `receiptReturn`. Defaults to `pickup`.',
   ),
   reference: referenceField,
+  driverNote: driverNoteField,
   couponId: allowNull(idField),
   expectedTotalFen: fenField.description('The price that the shipper saw, net of the coupon'),
 });
@@ -84,6 +96,7 @@ export type OrderRequest = Infer<typeof orderRequestSchema>;
 export const stopSchema = defineObject({
   seq: stopSeqField,
   address: namedAddressSchema,
+  pieces: stopPiecesField,
   arrivedAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),
 });
@@ -128,6 +141,7 @@ export const orderFields = {
   id: idField,
   number: stringField,
   reference: referenceField,
+  driverNote: driverNoteField,
   status: orderStatusField,
   statusNote: allowMissing(allowNull(statusNoteSchema)),
   matchNotice: allowNull(matchNoticeField),

@@ -8,7 +8,14 @@ import {
 } from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
-import { booleanField, countField, defineText, fenField, numberField } from '../../fields';
+import {
+  booleanField,
+  countField,
+  defineText,
+  fenField,
+  instantField,
+  numberField,
+} from '../../fields';
 import {
   allowMissing,
   allowNull,
@@ -28,7 +35,11 @@ export const tempBandField = defineEnum(TEMP_BANDS);
 export const vehicleLengthField = defineEnum(VEHICLE_LENGTHS_M);
 export const weightField = numberField.greater(0).max(MAX_WEIGHT_KG);
 export const volumeField = numberField.greater(0).max(MAX_VOLUME_M3);
-export const warehouseFields = { name: defineText(100), appointmentNo: defineText(60) };
+export const warehouseFields = {
+  name: defineText(100),
+  appointmentNo: defineText(60),
+  appointmentAt: allowMissing(instantField.empty([null, ''])),
+};
 
 export const loadFields = { tempBand: tempBandField, weightKg: weightField, volumeM3: volumeField };
 

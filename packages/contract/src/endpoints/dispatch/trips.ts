@@ -17,6 +17,7 @@ import {
   type Infer,
 } from '../../schema';
 import {
+  driverNoteField,
   goodsFields,
   orderCloseOutcomeField,
   orderParamsSchema,
@@ -50,6 +51,7 @@ export const tripFields = {
   receiptReturn: pricingFields.receiptReturn,
   paperReceipt: paperReceiptField,
   warehouseDelivery: pricingFields.warehouseDelivery,
+  driverNote: driverNoteField,
   pickup: namedAddressSchema,
   stops: defineList(stopSchema),
   pendingChangeKind: pendingChangeKindField,

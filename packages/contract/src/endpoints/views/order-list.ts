@@ -68,7 +68,7 @@ const pickupDateField = dateField.description(
 export const orderSearchFields = {
   search: allowMissing(
     defineText(MAX_ORDER_SEARCH_LENGTH).description(
-      'A route (上海到西安), or words that each name a city or district, or are part of a number, reference, street, contact, driver or plate. Exact matches come first.',
+      'A route (上海到西安), or words that each name a city or district, or are part of a number, reference, `goodsName`, street, contact, driver or plate. Exact matches come first.',
     ),
   ),
   fromDate: allowMissing(pickupDateField),

@@ -1,7 +1,8 @@
 import type { EndpointTable } from '../../endpoint';
 import { cityCodeField, instantField, pointFields, stringField } from '../../fields';
-import { allowNull, defineList, defineObject, type Infer } from '../../schema';
+import { allowMissing, allowNull, defineList, defineObject, type Infer } from '../../schema';
 import {
+  goodsFields,
   orderParamsSchema,
   lateStepsField,
   orderStatusField,
@@ -34,6 +35,10 @@ const trackedDeliverySchema = defineObject({
     '`unloaded` once this stop is unloaded; `cancelled` also if its goods were lost; never `settled`',
   ),
   destination: defineObject(destinationFields),
+  goodsName: goodsFields.goodsName,
+  pieces: allowMissing(allowNull(goodsFields.pieces)).description(
+    'Of this stop. Null if the order has several stops and does not divide its pieces.',
+  ),
   plate: allowNull(stringField),
   lateSteps: lateStepsField,
   pickedUpAt: allowNull(instantField),

@@ -41,6 +41,7 @@ export interface OrderSearch {
 export interface SearchableOrder {
   number: string;
   reference: string | null;
+  goodsName?: string | null;
   plate?: string | null;
   driverName?: string | null;
   driverPhone?: string | null;
@@ -125,7 +126,7 @@ function toFieldKey(text: string): string {
 
 /** Equivalent to the column `orders.search_keys`. */
 function listFieldKeys(order: SearchableOrder): string[] {
-  const { number, reference, plate, driverName, driverPhone } = order;
+  const { number, reference, goodsName, plate, driverName, driverPhone } = order;
   const addressFields = order.addresses.flatMap(
     ({ text, contactName, contactPhone, otherPhones }) => [
       text,
@@ -134,7 +135,7 @@ function listFieldKeys(order: SearchableOrder): string[] {
       otherPhones,
     ],
   );
-  const fields = [number, reference, plate, driverName, driverPhone, ...addressFields];
+  const fields = [number, reference, goodsName, plate, driverName, driverPhone, ...addressFields];
   return compact(fields).map(toFieldKey);
 }
 

@@ -19,6 +19,7 @@ import { saveOrderRates } from '../changes/order-rates';
 import { getConfig } from '../config/platform-config';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import type { QuoteService } from '../quotes/quote-service';
+import { assertValidDriverDetails } from './driver-details';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
 import { assertValidWindow } from './pickup-window';
 import type { OrderRow } from './tables';
@@ -81,9 +82,10 @@ function insertOrder(
 ): Promise<OrderRow> {
   const now = clock.now();
   const mailingAddress = request.receiptReturn ? request.mailingAddress : null;
-  const stops: OrderRow['stops'] = request.stops.map((address, index) => ({
+  const stops: OrderRow['stops'] = request.stops.map(({ pieces, ...address }, index) => ({
     seq: index + 1,
     address: { ...address, ...getRegionNames(address.cityCode) },
+    pieces,
     arrivedAt: null,
     unloadedAt: null,
   }));
@@ -125,6 +127,7 @@ export async function bookOrder(
   if (earlierOrder) return earlierOrder;
 
   assertValidWindow(context, request);
+  assertValidDriverDetails(request);
   const { quote, rates, pickup, stops } = await quotes.quoteOrder(context, request);
 
   // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.

@@ -39,9 +39,13 @@ function assertSignable(order: OrderRow, { seq, signedAt }: ReceiptUpload, now: 
   }
 }
 
-function assertPiecesInOrder(order: OrderRow, { pieces = 0 }: ReceiptUpload): void {
-  if (pieces > order.pieces) {
-    throw new ApiError('invalid_request', `pieces (${pieces}) exceeds the order's ${order.pieces}`);
+function assertPiecesAtStop(order: OrderRow, { seq, pieces = 0 }: ReceiptUpload): void {
+  const maxPieces = getStop(order, seq).pieces ?? order.pieces;
+  if (pieces > maxPieces) {
+    throw new ApiError(
+      'invalid_request',
+      `pieces (${pieces}) exceeds the ${maxPieces} that stop ${seq} can have`,
+    );
   }
 }
 
@@ -84,7 +88,7 @@ export async function uploadReceipt(
   const order = await getOrderRow(context, upload.orderId);
   assertCarrierOwnsOrder(context, order);
   assertSignable(order, upload, uploadedAt);
-  assertPiecesInOrder(order, upload);
+  assertPiecesAtStop(order, upload);
 
   // Decoding is slow, so it runs before the lock. No check above can become false later.
   const storedImage = await runFileTask('normalizeImage', upload.body, upload.contentType);

@@ -1,6 +1,11 @@
 import type { Stop } from '@coldchain/contract';
-import { findDeliveryException, hasExceptionNotes } from '@coldchain/domain';
-import { createFormatter, describeFindings, describeOutcome } from '@coldchain/presentation';
+import { findDeliveryException, findStopPieces, hasExceptionNotes } from '@coldchain/domain';
+import {
+  createFormatter,
+  describeFindings,
+  describeOutcome,
+  formatNumber,
+} from '@coldchain/presentation';
 import compact from 'lodash/compact';
 
 import type { ReceiptWithImage } from '../../../modules/dispatch';
@@ -24,9 +29,12 @@ function drawDetails(pdf: Pdf, data: ReceiptData, t: Translate): void {
   const { formatRegion, formatStop } = createFormatter(language);
   const isForShipper = audience === 'shipper';
   const address = compact([formatRegion(stop.address), isForShipper && stop.address.text]);
+  const pieces = findStopPieces(order, stop);
   const rows = compact([
     isForShipper && order.reference !== null && [t('reference'), order.reference],
     [formatStop(stop.seq, order.stops.length), address.join(' · ')],
+    [t('goods'), order.goodsName ?? t(order.goodsCategory)],
+    pieces !== null && [t('bookedPieces'), t('piecesValue', { pieces: formatNumber(pieces) })],
     [t('vehicle'), order.plate ?? MISSING_VALUE],
     [t('signer'), receipt.signer],
     [t('signedAt'), formatMinute(receipt.signedAt)],

@@ -66,6 +66,7 @@ export function drawLateSteps(pdf: Pdf, { order, record, language, t, formatter 
 export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report): void {
   const { tempBand, vehicleLengthM: lengthM } = order;
   const vehicle = compact([order.plate, lengthM && t('vehicleLength', { lengthM })]).join(' · ');
+  const goods = compact([order.goodsName, t(order.goodsCategory)]).join(' · ');
   const load = t('loadValue', {
     weight: formatter.formatWeight(order.weightKg),
     volume: formatNumber(order.volumeM3),
@@ -76,7 +77,7 @@ export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report):
 
   const fieldColumns = [{ weight: 3, style: 'caption' }, { weight: 7 }] as const;
   const rows = [
-    [t('goods'), t(order.goodsCategory), t('service'), t(order.serviceType)],
+    [t('goods'), goods, t('service'), t(order.serviceType)],
     [t('load'), load, t('vehicle'), vehicle],
     [t('targetRange'), band, t('driver'), order.driverName ?? MISSING_VALUE],
     [t('monitoredTime'), monitoredTime, t('reference'), order.reference ?? MISSING_VALUE],
@@ -101,9 +102,12 @@ export function drawRoute(pdf: Pdf, report: Report): void {
     ],
     rows: [
       [t('pickup'), formatAddress(order.pickup), MISSING_VALUE, formatMinute(order.pickedUpAt)],
-      ...order.stops.map(({ seq, address, arrivedAt, unloadedAt }) => [
+      ...order.stops.map(({ seq, address, pieces, arrivedAt, unloadedAt }) => [
         formatter.formatStop(seq, order.stops.length),
-        formatAddress(address),
+        compact([
+          formatAddress(address),
+          pieces && t('piecesValue', { pieces: formatNumber(pieces) }),
+        ]).join(' · '),
         formatMinute(arrivedAt),
         formatMinute(unloadedAt),
       ]),
