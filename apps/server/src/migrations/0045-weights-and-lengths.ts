@@ -4,4 +4,17 @@ const FREIGHT_BASIS = /* sql */ `
     add column is_min_freight boolean not null default false;
 `;
 
-export const WEIGHTS_AND_LENGTHS = FREIGHT_BASIS;
+/** A search scans by class, so that its cost does not grow with the number of distinct lengths. */
+const VACANCY_CLASSES = /* sql */ `
+  drop index vacancies_search_idx;
+  alter table vacancies add column class_length_m double precision;
+  update vacancies set class_length_m = length_m;
+  alter table vacancies alter class_length_m set not null;
+
+  create index vacancies_search_idx on vacancies (
+    sharing_key, class_length_m, coldest_band, lat, lng, free_from, free_until, expires_at,
+    payload_kg, volume_m3, window_start, window_end, length_m
+  );
+`;
+
+export const WEIGHTS_AND_LENGTHS = FREIGHT_BASIS + VACANCY_CLASSES;

@@ -35,7 +35,7 @@ import { queryRows } from '../support/database';
 import { sharedStackTest, START_TIME } from '../support/fixtures';
 import { bookOrders, fillOfferSlots } from '../support/offers';
 
-const IDLE_VEHICLE_COUNT = 60;
+const IDLE_VEHICLE_COUNT = 80;
 const LOADED_VEHICLE_COUNT = 16;
 
 /** Within `maxDegrees` of Shanghai in each direction. */
@@ -52,7 +52,7 @@ function definePoint(maxDegrees) {
 const point = fc.oneof(...[0, 0.6, 3, 11].map(definePoint));
 
 const vehicleFields = fc.record({
-  lengthM: fc.constantFrom(...VEHICLE_LENGTHS_M),
+  lengthM: fc.constantFrom(...VEHICLE_LENGTHS_M, 3.2, 5.2, 6.2, 8.6, 17.5),
   coldestBand: fc.constantFrom(...TEMP_BANDS),
   payloadKg: fc.constantFrom(1200, 8000, 30_000),
   volumeM3: fc.constantFrom(16, 35, 90),

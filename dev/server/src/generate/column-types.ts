@@ -59,7 +59,6 @@ export const COLUMN_TYPES: Record<string, string> = {
   'users.language': 'Language',
   'vacancies.coldest_band': 'TempBand',
   'vehicles.coldest_band': 'TempBand',
-  'vehicles.length_m': 'VehicleLengthM',
 };
 
 /** The types that `COLUMN_TYPES` names, by the package that exports them. */

@@ -37,7 +37,7 @@ export interface MatchOrder extends Load, ScheduledOrder {
   cityCodes: string[];
 }
 
-export interface VehicleType {
+interface VehicleType {
   lengthM: number;
   coldestBand: TempBand;
 }

@@ -4,6 +4,7 @@ import {
   definePage,
   defineText,
   idField,
+  numberField,
   pageQueryFields,
   phoneField,
   pointFields,
@@ -11,13 +12,13 @@ import {
 } from '../../fields';
 import { allowMissing, defineObject, type Infer } from '../../schema';
 import { datumField } from '../booking/places';
-import { tempBandField, vehicleLengthField, volumeField, weightField } from '../booking/quotes';
+import { tempBandField, volumeField, weightField } from '../booking/quotes';
 
 const locationSchema = defineObject({ ...pointFields, datum: datumField });
 
 const vehicleFields = {
   plate: defineText(12).uppercase(),
-  lengthM: vehicleLengthField,
+  lengthM: numberField.min(2).max(18).description('The length of the body, in meters'),
   coldestBand: tempBandField,
   payloadKg: weightField,
   volumeM3: volumeField,

@@ -63,6 +63,12 @@ export function findShortestBookableLength(
   return VEHICLE_LENGTHS_M.find(isBookableLength) ?? MAX_LENGTH_M;
 }
 
+/** The longest class that a truck of `lengthM` reaches, or else the shortest class. */
+export function getClassLength(lengthM: number): VehicleLengthM {
+  const reachedLengths = VEHICLE_LENGTHS_M.filter((classLengthM) => classLengthM <= lengthM);
+  return reachedLengths.at(-1) ?? VEHICLE_LENGTHS_M[0];
+}
+
 export function getVehicleClass(
   vehicles: readonly VehicleClass[],
   lengthM: VehicleLengthM | null,

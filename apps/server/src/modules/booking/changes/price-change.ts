@@ -2,6 +2,7 @@ import type { ChangeQuote, ChangeTerms } from '@coldchain/contract';
 import {
   computeFreightBasis,
   findShortestBookableLength,
+  getClassLength,
   repriceOrder,
   type CouponTerms,
   type VehicleLengthM,
@@ -51,13 +52,13 @@ export async function priceChange(
 
 /**
  * A dedicated order is priced at the length that `weightKg` needs: at least the booked one, and at
- * most `assignedLengthM`, the length of its vehicle.
+ * most the class of `assignedLengthM`, the length of its vehicle.
  */
 export async function priceWeightChange(
   context: Context,
   order: OrderRow,
   weightKg: number,
-  assignedLengthM: VehicleLengthM,
+  assignedLengthM: number,
 ): Promise<ChangeQuote> {
   const firstChange = (await listChanges(context, order)).at(-1);
   const bookedLengthM = (firstChange?.previous ?? order).vehicleLengthM;
@@ -65,6 +66,7 @@ export async function priceWeightChange(
 
   const { vehicles } = await getOrderRates(context, order);
   const neededLengthM = findShortestBookableLength(vehicles, { ...order, weightKg });
-  const vehicleLengthM = clamp(neededLengthM, bookedLengthM, assignedLengthM) as VehicleLengthM;
+  const maxLengthM = getClassLength(assignedLengthM);
+  const vehicleLengthM = clamp(neededLengthM, bookedLengthM, maxLengthM) as VehicleLengthM;
   return priceChange(context, order, null, { weightKg, vehicleLengthM });
 }

@@ -1,8 +1,8 @@
 import {
   getDegreeSpans,
   listCapableBands,
-  listVehicleTypesByRank,
   SEARCH_RADII_KM,
+  VEHICLE_LENGTHS_M,
   type MatchOrder,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
@@ -14,15 +14,16 @@ import { buildMatchPredicate, PICKUP_DISTANCE_KM } from './search-predicate';
 import type { VehicleSearch } from './tables';
 
 /**
- * The best vehicles by `rankVehicles`, in the smallest radius that has any. Each radius and vehicle
- * type is one index scan, and the query stops as soon as it has `search.vehicleCount` rows.
+ * The best vehicles by `rankVehicles`, in the smallest radius that has any. Each radius, class and
+ * band is one index scan, and the query stops as soon as it has `search.vehicleCount` rows.
  */
 export async function findBestVehicleIds(
   { db, clock }: Context,
   search: VehicleSearch,
 ): Promise<string[]> {
   const limit = sql.lit(search.vehicleCount);
-  const types = listVehicleTypesByRank(search);
+  const classLengths = VEHICLE_LENGTHS_M.filter((lengthM) => lengthM >= search.minLengthM);
+  const bands = [...search.coldestBands].reverse();
   const rings = SEARCH_RADII_KM.map((outerKm, index) => ({
     innerKm: SEARCH_RADII_KM[index - 1] ?? -1,
     outerKm,
@@ -39,28 +40,32 @@ export async function findBestVehicleIds(
           as ("innerKm" float8, "outerKm" float8, "latSpan" float8, "lngSpan" float8)
       ) with ordinality as ring (inner_km, outer_km, lat_span, lng_span, ring_rank)
       cross join lateral (
-        select nearest.*, type_rank
-        from rows from (
-          json_to_recordset(${JSON.stringify(types)}) as ("lengthM" float8, "coldestBand" text)
-        ) with ordinality as type (length_m, coldest_band, type_rank)
+        select best_in_class.*, class_rank
+        from unnest(${classLengths}::float8[]) with ordinality as class (length_m, class_rank)
         cross join lateral (
-          select vehicle_id, distance_km
-          from vacancies as vacancy, lateral (select ${PICKUP_DISTANCE_KM} as distance_km) as distance
-          where vacancy.length_m = type.length_m and vacancy.coldest_band = type.coldest_band
-            and vacancy.lat between search.lat - lat_span and search.lat + lat_span
-            and vacancy.lng between search.lng - lng_span and search.lng + lng_span
-            and ${buildMatchPredicate(clock.now())}
-            and distance_km > inner_km and distance_km <= outer_km
-          order by distance_km, vehicle_id
+          select best_in_band.*, band_rank
+          from unnest(${bands}::text[]) with ordinality as band (name, band_rank)
+          cross join lateral (
+            select vehicle_id, vacancy.length_m, distance_km
+            from vacancies as vacancy, lateral (select ${PICKUP_DISTANCE_KM} as distance_km) as distance
+            where vacancy.class_length_m = class.length_m and vacancy.coldest_band = band.name
+              and vacancy.lat between search.lat - lat_span and search.lat + lat_span
+              and vacancy.lng between search.lng - lng_span and search.lng + lng_span
+              and ${buildMatchPredicate(clock.now())}
+              and distance_km > inner_km and distance_km <= outer_km
+            order by length_m, distance_km, vehicle_id
+            limit ${limit}
+          ) as best_in_band
+          order by length_m, band_rank, distance_km, vehicle_id
           limit ${limit}
-        ) as nearest
-        order by type_rank
+        ) as best_in_class
+        order by class_rank
         limit ${limit}
       ) as best_in_ring
       order by ring_rank
       limit ${limit}
     ) as best
-    order by outer_km, type_rank, distance_km, vehicle_id
+    order by outer_km, length_m, band_rank, distance_km, vehicle_id
   `.execute(db);
 
   return rows.filter(({ outerKm }) => outerKm === rows[0]?.outerKm).map((row) => row.vehicleId);

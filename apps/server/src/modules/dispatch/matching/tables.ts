@@ -6,6 +6,7 @@ import type { Row } from '../../../platform/database/tables';
 /** Derived from a vehicle, its orders and its offers. A vehicle that can get no offer has no row. */
 export interface VacancyRow extends Vacancy {
   vehicleId: string;
+  classLengthM: number;
   /** The shippers that have reached their limit of offers to this vehicle. */
   excludedAccountIds: string[];
 }

@@ -1,4 +1,5 @@
 import {
+  getClassLength,
   isAtOfferLimit,
   listShippersAtOfferLimit,
   listVacancies,
@@ -86,6 +87,7 @@ export function toVacancyRows(vehicle: VehicleState): VacancyRow[] {
   return listVacancies(vehicle).map((vacancy) => ({
     ...vacancy,
     vehicleId: vehicle.id,
+    classLengthM: getClassLength(vehicle.lengthM),
     excludedAccountIds,
   }));
 }
