@@ -9,4 +9,5 @@ export * from './formatter';
 export * from './late-steps';
 export * from './receipt-outcomes';
 export * from './record-terms';
+export * from './temp-target';
 export * from './terms';

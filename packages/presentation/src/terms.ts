@@ -16,6 +16,8 @@ export const TERMS = {
   frozen: { en: 'Frozen', zh: '冷冻' },
   chilled: { en: 'Chilled', zh: '冷藏' },
   fresh: { en: 'Fresh', zh: '保鲜' },
+  customRange: { en: 'Custom range', zh: '自定义温区' },
+  unknownBand: { en: 'Other temperature range', zh: '其他温区' },
 
   produce: { en: 'Farm produce', zh: '果蔬农产' },
   frozen_food: { en: 'Quick-frozen food', zh: '速冻食品' },

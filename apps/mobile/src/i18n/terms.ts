@@ -9,6 +9,5 @@ export const useTerms = defineStrings({
   ...TERMS,
   ...OUTCOME_TERMS,
   unknownStatus: UNKNOWN_STATUS,
-  unknownBand: { en: 'Other temperature range', zh: '其他温区' },
   unknownPriceLine: { en: 'Other item', zh: '其他项目' },
 });

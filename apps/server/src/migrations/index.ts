@@ -42,6 +42,7 @@ import { OPERATIONS } from './0042-operations';
 import { DEPARTURES } from './0043-departures';
 import { ARRIVALS } from './0044-arrivals';
 import { WEIGHTS_AND_LENGTHS } from './0045-weights-and-lengths';
+import { TEMP_RANGES } from './0046-temp-ranges';
 import { DRIVER_DETAILS } from './0047-driver-details';
 
 /** Applied in key order. A released migration never changes. */
@@ -90,5 +91,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0043-departures': DEPARTURES,
   '0044-arrivals': ARRIVALS,
   '0045-weights-and-lengths': WEIGHTS_AND_LENGTHS,
+  '0046-temp-ranges': TEMP_RANGES,
   '0047-driver-details': DRIVER_DETAILS,
 };

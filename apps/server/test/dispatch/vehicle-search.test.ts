@@ -34,6 +34,7 @@ import {
 import { queryRows } from '../support/database';
 import { sharedStackTest, START_TIME } from '../support/fixtures';
 import { bookOrders, fillOfferSlots } from '../support/offers';
+import { buildTempTarget, tempTargetArbitrary } from '../support/temp-targets';
 
 const IDLE_VEHICLE_COUNT = 80;
 const LOADED_VEHICLE_COUNT = 16;
@@ -68,10 +69,18 @@ const pickupWindow = fc
     windowEnd: addMs(START_TIME, end * HOUR),
   }));
 
+/** The third overlaps the second by exactly the narrowest range, and the fourth by less. */
+const frozenTarget = fc.constantFrom(
+  { tempBand: 'frozen', tempRange: null },
+  buildTempTarget(-25, -22.1),
+  buildTempTarget(-23.1, -19),
+  buildTempTarget(-23, -12),
+);
+
 const orderFields = fc
   .record({
     vehicleLengthM: fc.option(fc.constantFrom(...VEHICLE_LENGTHS_M), { freq: 2 }),
-    tempBand: fc.constantFrom('frozen', 'frozen', ...TEMP_BANDS),
+    target: fc.oneof(frozenTarget, frozenTarget, tempTargetArbitrary),
     weightKg: fc.constantFrom(1200, 4000, 4001, 30_000),
     volumeM3: fc.constantFrom(16, 20, 20.1, 90),
     pickup: point,
@@ -80,8 +89,9 @@ const orderFields = fc
     window: pickupWindow,
     stopCityCode: fc.constantFrom(CITY_CODES.hangzhou, CITY_CODES.hangzhou, CITY_CODES.nanjing),
   })
-  .map(({ window, stopCityCode, ...fields }) => ({
+  .map(({ target, window, stopCityCode, ...fields }) => ({
     ...fields,
+    ...target,
     ...window,
     serviceType: fields.vehicleLengthM ? 'dedicated' : 'consolidated',
     cityCodes: [CITY_CODES.shanghai, stopCityCode],
@@ -93,8 +103,9 @@ async function registerLoadedVehicles(stack, shipper) {
     await createMatchedShipment(stack, { shipper }),
     await createShipmentInTransit(stack, { shipper, serviceType: 'consolidated' }),
   ];
-  for (const window of fc.sample(pickupWindow, LOADED_VEHICLE_COUNT - shipments.length)) {
-    const options = { shipper, serviceType: 'consolidated', ...window };
+  const sharedLoad = fc.tuple(pickupWindow, frozenTarget);
+  for (const [window, target] of fc.sample(sharedLoad, LOADED_VEHICLE_COUNT - shipments.length)) {
+    const options = { shipper, serviceType: 'consolidated', ...window, ...target };
     shipments.push(await createMatchedShipment(stack, options));
   }
 

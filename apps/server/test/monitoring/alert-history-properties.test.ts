@@ -11,6 +11,7 @@ import { expect } from 'vitest';
 import { queryRows } from '../support/database';
 import { test } from '../support/fixtures';
 
+const FROZEN_LIMITS = { min: -Infinity, max: -18 };
 const MINUTES_BETWEEN_UPLOADS = 4;
 
 /** Mostly a warm load, whose excursions late in-band readings split. */
@@ -52,8 +53,8 @@ test('incremental detection records the same alerts as a full replay after each 
       for (const [index, reading] of readings.entries()) {
         await uploadReadings(stack, shipment.carrier, [reading]);
 
-        const runs = findRuns(sortBy(readings.slice(0, index + 1), 'at'), 'frozen');
-        const options = { band: 'frozen', now: stack.clock.now(), createId: randomUUID };
+        const runs = findRuns(sortBy(readings.slice(0, index + 1), 'at'), FROZEN_LIMITS);
+        const options = { limits: FROZEN_LIMITS, now: stack.clock.now(), createId: randomUUID };
         expected = updateAlertHistory(expected, runs.filter(isExcursion), options);
       }
 

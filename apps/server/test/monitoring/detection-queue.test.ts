@@ -1,5 +1,5 @@
 import { buildReadings, createShipmentInTransit, reportReadings } from '@coldchain/dev-server';
-import { findRuns, MINUTE } from '@coldchain/domain';
+import { findRuns, getTempLimits, MINUTE } from '@coldchain/domain';
 import fc from 'fast-check';
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
@@ -181,7 +181,10 @@ test('uploads larger than a step, in any order, give the runs of one pass', ({ s
       const runs = await queryRows(stack, 'select * from runs where order_id = $1', [
         shipment.order.id,
       ]);
-      const expectedRuns = findRuns(buildReadings(shipment, map(log, 'tuple')), 'chilled');
+      const expectedRuns = findRuns(
+        buildReadings(shipment, map(log, 'tuple')),
+        getTempLimits(shipment.order),
+      );
       expect(sortBy(runs, 'startedAt')).toMatchObject(
         expectedRuns.map((run) => ({ ...run, confirmedAt: run.confirmedAt && expect.any(String) })),
       );

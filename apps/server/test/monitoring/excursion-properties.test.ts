@@ -1,13 +1,15 @@
 import { buildReadings, createMatchedShipment, unloadShipment } from '@coldchain/dev-server';
-import { addMs, getElapsedMs, MINUTE } from '@coldchain/domain';
+import { addMs, getElapsedMs, getTempLimits, MINUTE } from '@coldchain/domain';
 import fc from 'fast-check';
 import map from 'lodash/map';
 import maxBy from 'lodash/maxBy';
+import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 import { expect } from 'vitest';
 
 import { test } from '../support/cluster';
 import { queryRows } from '../support/database';
+import { tempTargetArbitrary } from '../support/temp-targets';
 
 const SENSOR_IDS = ['door', 'front', 'rear'];
 /** Minutes count from pickup. */
@@ -18,25 +20,38 @@ const LAST_ROUND = 5;
 
 const upload = fc.record({ round: fc.nat(LAST_ROUND), serverIndex: fc.nat(1), sortKey: fc.nat() });
 
-/** Chilled cargo: band edges, warm and cold values of distinct severity, and probe faults. */
-const celsiusValue = fc.oneof(
-  { weight: 2, arbitrary: fc.constantFrom(0, 2, 4) },
-  { weight: 7, arbitrary: fc.constantFrom(4.1, 6, 9, 70, -0.2, -3) },
-  { weight: 1, arbitrary: fc.constantFrom(85, -127, 3276.7, 4294967294) },
-);
+/** The limits, warm and cold values of distinct severity, and probe faults. */
+function defineCelsius({ min, max }) {
+  const lowest = Math.max(min, -40);
+  const addOffsets = (celsius, offsets) => offsets.map((offset) => round(celsius + offset, 1));
+  const outerValues = [...addOffsets(max, [0.1, 2, 5]), 70, ...addOffsets(lowest, [-0.2, -3])];
 
-const readingLog = fc.uniqueArray(
-  fc.record({
-    sensorId: fc.constantFrom(...SENSOR_IDS),
-    minute: fc.integer({ min: -MAX_SKEW_MINUTES, max: UNLOADING_MINUTE + MAX_SKEW_MINUTES }),
-    celsius: celsiusValue,
-    uploads: fc.array(upload, { minLength: 1, maxLength: 2 }),
-  }),
-  { selector: ({ sensorId, minute }) => `${sensorId} ${minute}`, maxLength: 90, size: 'max' },
-);
+  return fc.oneof(
+    { weight: 2, arbitrary: fc.constantFrom(lowest, (lowest + max) / 2, max) },
+    { weight: 7, arbitrary: fc.constantFrom(...outerValues) },
+    { weight: 1, arbitrary: fc.constantFrom(85, -127, 3276.7, 4294967294) },
+  );
+}
+
+const defineReadingLog = (limits) =>
+  fc.uniqueArray(
+    fc.record({
+      sensorId: fc.constantFrom(...SENSOR_IDS),
+      minute: fc.integer({ min: -MAX_SKEW_MINUTES, max: UNLOADING_MINUTE + MAX_SKEW_MINUTES }),
+      celsius: defineCelsius(limits),
+      uploads: fc.array(upload, { minLength: 1, maxLength: 2 }),
+    }),
+    { selector: ({ sensorId, minute }) => `${sensorId} ${minute}`, maxLength: 90, size: 'max' },
+  );
+
+const tripArbitrary = tempTargetArbitrary.chain((target) => {
+  const limits = getTempLimits(target);
+  return defineReadingLog(limits).map((log) => ({ target, limits, log }));
+});
 
 /** The excursion rule, written without the domain package. */
-function computeExpectedExcursions(log) {
+function computeExpectedExcursions(log, { min, max }) {
+  const getDeviation = ({ celsius }) => Math.max(celsius - max, min - celsius);
   const excursions = [];
 
   for (const sensorId of SENSOR_IDS) {
@@ -45,13 +60,13 @@ function computeExpectedExcursions(log) {
       .filter(({ minute }) => minute >= 0 && minute <= UNLOADING_MINUTE);
     let run = [];
 
-    for (const reading of [...readings, { minute: null, celsius: 0 }]) {
-      if (reading.celsius < 0 || reading.celsius > 4) {
+    for (const reading of [...readings, { minute: null, celsius: max }]) {
+      if (reading.celsius < min || reading.celsius > max) {
         run.push(reading);
         continue;
       }
       if (run.length > 0 && run.at(-1).minute - run[0].minute > 10) {
-        const peakCelsius = maxBy(run, ({ celsius }) => Math.abs(celsius - 2)).celsius;
+        const peakCelsius = maxBy(run, getDeviation).celsius;
         const [startedAt, lastAt, recoveredAt] = map([run[0], run.at(-1), reading], 'minute');
         excursions.push({ sensorId, startedAt, lastAt, recoveredAt, peakCelsius });
       }
@@ -87,8 +102,8 @@ async function uploadRound(servers, shipment, log, round) {
   await Promise.all([...uploads, ...servers.map((server) => server.drainWorker())]);
 }
 
-async function runShipment(stack, servers, log) {
-  const shipment = await createMatchedShipment(stack, { tempBand: 'chilled' });
+async function runShipment(stack, servers, target, log) {
+  const shipment = await createMatchedShipment(stack, target);
   const { carrier, params } = shipment;
 
   await uploadRound(servers, shipment, log, 0);
@@ -124,13 +139,13 @@ test('any order, batching, repetition and split of uploads gives the same excurs
   servers,
 }) => {
   await fc.assert(
-    fc.asyncProperty(readingLog, async (log) => {
-      const shipment = await runShipment(stack, servers, log);
+    fc.asyncProperty(tripArbitrary, async ({ target, limits, log }) => {
+      const shipment = await runShipment(stack, servers, target, log);
 
       const excursions = await shipment.shipper.api.listExcursions({ params: shipment.params });
 
       expect(excursions.map((excursion) => convertToMinutes(shipment, excursion))).toMatchObject(
-        computeExpectedExcursions(log),
+        computeExpectedExcursions(log, limits),
       );
     }),
     { numRuns: 15, unbiased: true, endOnFailure: true },
@@ -142,8 +157,8 @@ test('every excursion is covered by an alert that the shipper was sent', async (
   servers,
 }) => {
   await fc.assert(
-    fc.asyncProperty(readingLog, async (log) => {
-      const shipment = await runShipment(stack, servers, log);
+    fc.asyncProperty(tripArbitrary, async ({ target, limits, log }) => {
+      const shipment = await runShipment(stack, servers, target, log);
 
       const rows = await queryRows(
         stack,
@@ -158,9 +173,9 @@ test('every excursion is covered by an alert that the shipper was sent', async (
           (span) =>
             span.sensorId === sensorId && span.startedAt <= startedAt && lastAt <= span.lastAt,
         );
-      expect(computeExpectedExcursions(log).filter((excursion) => !isAlerted(excursion))).toEqual(
-        [],
-      );
+      expect(
+        computeExpectedExcursions(log, limits).filter((excursion) => !isAlerted(excursion)),
+      ).toEqual([]);
     }),
     { numRuns: 10, unbiased: true, endOnFailure: true },
   );

@@ -3,6 +3,7 @@ import { createShipmentInTransit, reportReadings, signInShipper } from '@coldcha
 import {
   computeBucketMs,
   findRuns,
+  getTempLimits,
   isOutOfBand,
   isProbeFault,
   MINUTE,
@@ -15,36 +16,50 @@ import mapValues from 'lodash/mapValues';
 import max from 'lodash/max';
 import mean from 'lodash/mean';
 import min from 'lodash/min';
+import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 import { expect } from 'vitest';
 
 import { START_TIME, test } from '../support/fixtures';
+import { tempTargetArbitrary } from '../support/temp-targets';
 
-const BAND = 'chilled';
 const START_MS = Date.parse(START_TIME);
 
-const stepArbitrary = fc.record({
-  delayMs: fc.oneof(
-    { weight: 12, arbitrary: fc.constantFrom(1, 250, SECOND, 10 * SECOND, MINUTE) },
-    { weight: 1, arbitrary: fc.constantFrom(15 * MINUTE, 15 * MINUTE + 1, 40 * MINUTE) },
-  ),
-  celsius: fc.oneof(
-    { weight: 6, arbitrary: fc.integer({ min: -10, max: 50 }).map((tenths) => tenths / 10) },
-    { weight: 1, arbitrary: fc.constantFrom(85, -127, 70, -70, 4294967294) },
-  ),
-});
+const defineStep = (limits) =>
+  fc.record({
+    delayMs: fc.oneof(
+      { weight: 12, arbitrary: fc.constantFrom(1, 250, SECOND, 10 * SECOND, MINUTE) },
+      { weight: 1, arbitrary: fc.constantFrom(15 * MINUTE, 15 * MINUTE + 1, 40 * MINUTE) },
+    ),
+    celsius: fc.oneof(
+      {
+        weight: 6,
+        arbitrary: fc
+          .integer({ min: -60, max: 10 })
+          .map((tenths) => round(limits.max * 10 + tenths) / 10),
+      },
+      { weight: 1, arbitrary: fc.constantFrom(85, -127, 70, -70, 4294967294) },
+    ),
+  });
 
-const tripArbitrary = fc.record({
-  steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 400, size: 'max' }),
-  // The longest makes a bucket wider than a gap.
-  trailingSilenceMs: fc.constantFrom(0, 16 * MINUTE, 10_000 * MINUTE),
-  rangePercents: fc.oneof(fc.constant([0, 100]), fc.tuple(fc.nat(100), fc.nat(100))),
-});
+const tripArbitrary = tempTargetArbitrary.chain((target) =>
+  fc.record({
+    target: fc.constant(target),
+    steps: fc.array(defineStep(getTempLimits(target)), {
+      minLength: 1,
+      maxLength: 400,
+      size: 'max',
+    }),
+    // The longest makes a bucket wider than a gap.
+    trailingSilenceMs: fc.constantFrom(0, 16 * MINUTE, 10_000 * MINUTE),
+    rangePercents: fc.oneof(fc.constant([0, 100]), fc.tuple(fc.nat(100), fc.nat(100))),
+  }),
+);
 
 /** Uploads the trip's readings. Returns them with the record of the trip's range. */
-async function recordTrip(stack, shipper, { steps, trailingSilenceMs, rangePercents }) {
+async function recordTrip(stack, shipper, { target, steps, trailingSilenceMs, rangePercents }) {
   await stack.clock.setTime(START_TIME);
-  const shipment = await createShipmentInTransit(stack, { shipper, tempBand: BAND });
+  const shipment = await createShipmentInTransit(stack, { shipper, ...target });
 
   let timeMs = START_MS;
   const readings = steps.map(({ delayMs, celsius }) => ({ timeMs: (timeMs += delayMs), celsius }));
@@ -67,6 +82,7 @@ async function recordTrip(stack, shipper, { steps, trailingSilenceMs, rangePerce
   const isInRange = (reading) => fromMs <= reading.timeMs && reading.timeMs <= toMs;
   const validReadings = readings.filter(({ celsius }) => !isProbeFault(celsius));
   return {
+    limits: getTempLimits(target),
     series: series[0],
     range,
     fromMs,
@@ -97,10 +113,10 @@ function listExpectedGaps({ validReadings, endMs, fromMs, toMs }) {
     .filter((gap) => gap.fromMs < gap.toMs);
 }
 
-function computeOutOfBandMs({ validReadings, fromMs, toMs }) {
+function computeOutOfBandMs({ limits, validReadings, fromMs, toMs }) {
   const readings = validReadings.map(({ timeMs, celsius }) => ({ at: toInstant(timeMs), celsius }));
 
-  return sumBy(findRuns(readings, BAND), ({ startedAt, lastAt }) =>
+  return sumBy(findRuns(readings, limits), ({ startedAt, lastAt }) =>
     Math.max(0, Math.min(Date.parse(lastAt), toMs) - Math.max(Date.parse(startedAt), fromMs)),
   );
 }
@@ -115,7 +131,7 @@ test('the statistics equal those of every reading in the range', ({ stack }) =>
       minCelsius: min(temperatures) ?? null,
       maxCelsius: max(temperatures) ?? null,
       meanCelsius: temperatures.length > 0 ? expect.closeTo(mean(temperatures), 6) : null,
-      outOfBandCount: temperatures.filter((celsius) => isOutOfBand(celsius, BAND)).length,
+      outOfBandCount: temperatures.filter((celsius) => isOutOfBand(celsius, trip.limits)).length,
       outOfBandSeconds: expect.closeTo(computeOutOfBandMs(trip) / SECOND, 4),
       gapCount: gaps.length,
       noDataSeconds: expect.closeTo(sumBy(gaps, ({ fromMs, toMs }) => toMs - fromMs) / SECOND, 4),

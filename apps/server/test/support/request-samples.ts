@@ -175,6 +175,7 @@ export async function createRequestSamples(stack) {
     timetable: { ...DEFAULT_CONFIG.timetable, lanes: [{ ...SAMPLE_LANE, weekdays: [1] }] },
     departure: listDepartures(DEFAULT_CONFIG, SAMPLE_LANE, stack.clock.now())[0],
     changeId,
+    tempRange: { minCelsius: -25, maxCelsius: -22 },
     accountId: shipper.user.id,
     accountIds: [shipper.user.id],
     addressId: address.id,

@@ -1,6 +1,6 @@
 import type { Stop, Trip } from '@coldchain/contract';
 import { formatChinaTime } from '@coldchain/domain';
-import { formatNumber, TERMS } from '@coldchain/presentation';
+import { formatNumber, formatTempTarget, TERMS } from '@coldchain/presentation';
 import escapeMarkup from 'lodash/escape';
 import truncate from 'lodash/truncate';
 import sharp, { type OverlayOptions } from 'sharp';
@@ -13,14 +13,24 @@ const MAX_VALUE_LENGTH = 28;
 
 type ReceiptOrder = Pick<
   Trip,
-  'number' | 'pickup' | 'goodsCategory' | 'goodsName' | 'tempBand' | 'pieces' | 'weightKg'
+  | 'number'
+  | 'pickup'
+  | 'goodsCategory'
+  | 'goodsName'
+  | 'tempBand'
+  | 'tempRange'
+  | 'pieces'
+  | 'weightKg'
 >;
 
 function listRows(order: ReceiptOrder, stop: Stop): [label: string, value: string][] {
   return [
     ['发货地址', `${order.pickup.city} ${order.pickup.text}`],
     ['收货地址', `${stop.address.city} ${stop.address.text}`],
-    ['货物', `${order.goodsName ?? TERMS[order.goodsCategory].zh}（${TERMS[order.tempBand].zh}）`],
+    [
+      '货物',
+      `${order.goodsName ?? TERMS[order.goodsCategory].zh}（${formatTempTarget(order, 'zh')}）`,
+    ],
     ['整单数量', `${formatNumber(order.pieces)} 件，${formatNumber(order.weightKg)} kg`],
     ['到达时间', stop.arrivedAt ? formatChinaTime(stop.arrivedAt) : '—'],
   ];

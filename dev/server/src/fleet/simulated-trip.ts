@@ -1,7 +1,7 @@
 import type { ApiClient, ReadingInput, Trip } from '@coldchain/contract';
 import {
   addMs,
-  BAND_LIMITS,
+  getTempLimits,
   isOnBoard,
   MINUTE,
   POSITIONS_TO_CONFIRM_JUMP,
@@ -14,7 +14,7 @@ import round from 'lodash/round';
 import type { StateStore } from '../state-store';
 import { getTripPhase, interpolatePosition } from './trip-phase';
 
-const NORMAL_OFFSET_CELSIUS = -2;
+const MAX_MARGIN_CELSIUS = 2;
 const WARM_OFFSET_CELSIUS = 6;
 
 /** The switches that the control page sets for one trip. */
@@ -33,10 +33,13 @@ export interface SimulatedTrip {
   elapsedTicks: number;
 }
 
+/** A truck runs just below its upper limit, and varies less within a narrow range. */
 function buildSensorReadings(trip: Trip, controls: TripControls, at: Instant): ReadingInput[] {
-  const offset = controls.isWarm ? WARM_OFFSET_CELSIUS : NORMAL_OFFSET_CELSIUS;
+  const { min, max } = getTempLimits(trip);
+  const marginCelsius = Math.min(MAX_MARGIN_CELSIUS, (max - min) / 2);
+  const meanCelsius = controls.isWarm ? max + WARM_OFFSET_CELSIUS : max - marginCelsius;
+  const variationScale = marginCelsius / MAX_MARGIN_CELSIUS;
   const compressorCycle = 0.5 * Math.sin(Date.parse(at) / (3 * MINUTE));
-  const meanCelsius = BAND_LIMITS[trip.tempBand].max + offset + compressorCycle;
   const sensors = [
     { sensorId: 'front', bias: -0.4, isSilent: controls.isFrontSilent },
     { sensorId: 'rear', bias: 0.4, isSilent: controls.isRearSilent },
@@ -48,7 +51,10 @@ function buildSensorReadings(trip: Trip, controls: TripControls, at: Instant): R
       orderId: trip.id,
       sensorId: (controls.sensorPrefix ?? '') + sensorId,
       at,
-      celsius: round(meanCelsius + bias + random(-0.15, 0.15), 1),
+      celsius: round(
+        meanCelsius + variationScale * (compressorCycle + bias + random(-0.15, 0.15)),
+        1,
+      ),
     }));
 }
 

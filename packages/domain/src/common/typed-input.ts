@@ -51,3 +51,13 @@ export function parseTypedYuan(input: string): Fen {
   const fen = Math.sign(amount) * multiplyToFen(Math.abs(amount), fenPerUnit);
   return fen / fenPerUnit === amount ? fen : Number.NaN;
 }
+
+/** Parses `−22`, `－22`, `零下22`, `+2℃` or `13,5`. */
+export function parseTypedCelsius(input: string): number {
+  const text = stripSpacing(input)
+    .replace(/^\+/, '')
+    .replace(/^(?:[−‐–]|—+|零下|负)/, '-')
+    .replace(/(?:°C?|C|摄氏度|度)$/i, '')
+    .replace(/,(?=\d$)/, '.');
+  return parseTypedNumber(text);
+}

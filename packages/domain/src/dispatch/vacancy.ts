@@ -14,6 +14,7 @@ import {
 import { findOverload, type Capacity } from '../booking/orders/vehicle-classes';
 import { listCapableBands, type TempBand } from '../common/bands';
 import type { Point } from '../common/geometry';
+import type { TempTarget } from '../common/temp-limits';
 import type { Instant } from '../common/time';
 import {
   canTravelInTime,
@@ -22,6 +23,7 @@ import {
   type BookedPeriod,
   type ScheduledOrder,
 } from './schedule';
+import { computeSetpoints, haveCommonSetpoint, type Setpoints } from './setpoints';
 
 const EMPTY_VEHICLE_KEY = 'empty';
 const MIN_INSTANT = '1970-01-01T00:00:00.000Z';
@@ -30,7 +32,7 @@ const MAX_INSTANT = '9999-01-01T00:00:00.000Z';
 export const CAPACITY_DECIMALS = 6;
 
 /** The order fields that matching reads. */
-export interface MatchOrder extends Load, ScheduledOrder {
+export interface MatchOrder extends Load, TempTarget, ScheduledOrder {
   serviceType: ServiceType;
   vehicleLengthM: number | null;
   /** The pickup's city, then each stop's. */
@@ -50,7 +52,7 @@ export interface MatchVehicle extends VehicleType, Capacity, Point {
 }
 
 /** The capacity that a vehicle has left, for orders whose pickup window overlaps this window. */
-interface SpareCapacity extends VehicleType, Capacity, PickupWindow {
+interface SpareCapacity extends VehicleType, Capacity, Setpoints, PickupWindow {
   /** The key of the orders that use the rest of the vehicle, or `EMPTY_VEHICLE_KEY`. */
   sharingKey: string;
 }
@@ -70,7 +72,7 @@ export type Vacancy = SpareCapacity & FreePeriod;
 
 /** `lat` and `lng` are those of the pickup. */
 export interface VacancyRequirements
-  extends Pick<Load, 'weightKg' | 'volumeM3'>, PickupWindow, Point {
+  extends Pick<Load, 'weightKg' | 'volumeM3'>, Setpoints, PickupWindow, Point {
   minLengthM: number;
   coldestBands: TempBand[];
   sharingKeys: string[];
@@ -80,9 +82,9 @@ export interface VacancyRequirements
   endLng: number;
 }
 
-type SharingFields = Pick<MatchOrder, 'serviceType' | 'tempBand' | 'cityCodes'> & PickupWindow;
+type SharingFields = Pick<MatchOrder, 'serviceType' | 'cityCodes'> & TempTarget & PickupWindow;
 
-/** Orders with equal keys can share a vehicle. A dedicated order has none. */
+/** Only orders with equal keys can share a vehicle. A dedicated order has none. */
 function getSharingKey({ serviceType, tempBand, cityCodes }: SharingFields): string | null {
   return serviceType === 'dedicated' ? null : [tempBand, ...cityCodes].join(' ');
 }
@@ -93,6 +95,7 @@ export function canShareVehicle(first: SharingFields, second: SharingFields): bo
   return (
     sharingKey !== null &&
     sharingKey === getSharingKey(second) &&
+    haveCommonSetpoint(computeSetpoints([first]), computeSetpoints([second])) &&
     areWindowsOverlapping(first, second)
   );
 }
@@ -108,6 +111,7 @@ function computeSpareCapacity(vehicle: MatchVehicle, orders: MatchOrder[]): Spar
     lengthM,
     coldestBand,
     sharingKey,
+    ...computeSetpoints(orders),
     payloadKg: round(vehicle.payloadKg - sumBy(orders, 'weightKg'), CAPACITY_DECIMALS),
     volumeM3: round(vehicle.volumeM3 - sumBy(orders, 'volumeM3'), CAPACITY_DECIMALS),
     windowStart: max(orders.map(({ windowStart }) => windowStart)) ?? MIN_INSTANT,
@@ -163,6 +167,7 @@ export function getVacancyRequirements(order: MatchOrder): VacancyRequirements {
     minLengthM: order.vehicleLengthM ?? 0,
     coldestBands: listCapableBands(order.tempBand),
     sharingKeys: sharingKey === null ? [EMPTY_VEHICLE_KEY] : [EMPTY_VEHICLE_KEY, sharingKey],
+    ...computeSetpoints([order]),
     weightKg: round(order.weightKg, CAPACITY_DECIMALS),
     volumeM3: round(order.volumeM3, CAPACITY_DECIMALS),
     windowStart: order.windowStart,
@@ -191,6 +196,7 @@ function findVacancy(vehicle: MatchVehicle, order: MatchOrder, now: Instant): Va
       vacancy.lengthM >= requirements.minLengthM &&
       requirements.coldestBands.includes(vacancy.coldestBand) &&
       requirements.sharingKeys.includes(vacancy.sharingKey) &&
+      haveCommonSetpoint(vacancy, requirements) &&
       findOverload(vacancy, requirements) === null &&
       areWindowsOverlapping(vacancy, requirements) &&
       vacancy.expiresAt > now &&

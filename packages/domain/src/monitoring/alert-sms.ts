@@ -5,7 +5,7 @@ import min from 'lodash/min';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
-import { computeDeviation } from '../common/bands';
+import { computeDeviation, getTempLimits } from '../common/temp-limits';
 import { addMs, DAY, MINUTE, type Instant } from '../common/time';
 import {
   getEscalationTime,
@@ -86,7 +86,8 @@ export function composeAlertSms(state: AlertSmsState, now: Instant): AlertSms {
   const [namedAlert] = sortBy(
     alerts,
     ({ priority }) => SMS_PRIORITIES.indexOf(priority),
-    ({ celsius, tempBand }) => (celsius === null ? 0 : -computeDeviation(celsius, tempBand)),
+    (alert) =>
+      alert.celsius === null ? 0 : -computeDeviation(alert.celsius, getTempLimits(alert)),
   );
   if (!namedAlert) throw new Error('state.unreportedAlerts has no alert that is left to send');
 

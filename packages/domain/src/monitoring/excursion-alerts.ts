@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 
-import { computeDeviation, isSameSide, type TempBand } from '../common/bands';
+import { computeDeviation, isSameSide, type TempLimits } from '../common/temp-limits';
 import type { Instant } from '../common/time';
 import { isDetectedLate, listAlertGroup, type Alert } from './alerts';
 import { listPeaks, mergePeaks, type Peaks } from './peaks';
@@ -35,7 +35,7 @@ export interface AlertHistory {
 }
 
 interface AlertOptions {
-  band: TempBand;
+  limits: TempLimits;
   now: Instant;
   createId: () => string;
 }
@@ -61,10 +61,10 @@ function containsSpan(outer: Span, inner: Span): boolean {
 }
 
 /** Whether `celsius` is on the side of `alertedCelsius` and less than one step worse. */
-function isCoveredBy(celsius: number, alertedCelsius: number | null, band: TempBand): boolean {
-  if (alertedCelsius === null || !isSameSide(celsius, alertedCelsius, band)) return false;
+function isCoveredBy(celsius: number, alertedCelsius: number | null, limits: TempLimits): boolean {
+  if (alertedCelsius === null || !isSameSide(celsius, alertedCelsius, limits)) return false;
 
-  const difference = computeDeviation(celsius, band) - computeDeviation(alertedCelsius, band);
+  const difference = computeDeviation(celsius, limits) - computeDeviation(alertedCelsius, limits);
   return Math.round(difference * 1000) < WORSENING_STEP_MILLIDEGREES;
 }
 
@@ -74,8 +74,8 @@ function isAcknowledgedBefore(alert: RaisedAlert | undefined, { startedAt }: Spa
 }
 
 /** The peak on the side of the last reading comes last. */
-function listPeaksInOrder(excursion: Excursion, band: TempBand): number[] {
-  return sortBy(listPeaks(excursion), (peak) => isSameSide(peak, excursion.lastCelsius, band));
+function listPeaksInOrder(excursion: Excursion, limits: TempLimits): number[] {
+  return sortBy(listPeaks(excursion), (peak) => isSameSide(peak, excursion.lastCelsius, limits));
 }
 
 /** An alert can stand for a sensor's next excursion only until it is acknowledged. */
@@ -83,11 +83,11 @@ function findSharedAlert(
   alerts: RaisedAlert[],
   excursion: Excursion,
   celsius: number,
-  band: TempBand,
+  limits: TempLimits,
 ): RaisedAlert | undefined {
   return listAlertGroup(alerts, { kind: 'excursion', since: excursion.startedAt }).find(
     (alert) =>
-      isSameSide(celsius, alert.celsius ?? celsius, band) &&
+      isSameSide(celsius, alert.celsius ?? celsius, limits) &&
       !isAcknowledgedBefore(alert, excursion) &&
       !(alert.acknowledgedAt && alert.sensorId === excursion.sensorId),
   );
@@ -97,13 +97,13 @@ function findSharedAlert(
 function addRecord(
   history: AlertHistory,
   excursion: Excursion,
-  { band, now, createId }: AlertOptions,
+  { limits, now, createId }: AlertOptions,
 ): AlertedExcursion {
   const { sensorId, startedAt, lastAt, peakCelsius, oppositePeakCelsius } = excursion;
-  const [celsius = peakCelsius] = listPeaksInOrder(excursion, band);
+  const [celsius = peakCelsius] = listPeaksInOrder(excursion, limits);
   const late = isDetectedLate(excursion.confirmedAt, now);
 
-  let alert = findSharedAlert(history.alerts, excursion, celsius, band);
+  let alert = findSharedAlert(history.alerts, excursion, celsius, limits);
   if (!alert) {
     alert = { id: createId(), kind: 'excursion', sensorId, celsius, since: startedAt, late };
     history.alerts.push(alert);
@@ -132,17 +132,17 @@ function addRecord(
 function listTemperaturesToAlert(
   { alertedTemperatures, ongoing, lastAt }: AlertedExcursion,
   excursion: Excursion,
-  band: TempBand,
+  limits: TempLimits,
 ): number[] {
   const isKnown = ongoing || excursion.recoveredAt === null ? isCoveredBy : isSameSide;
-  const peaks = listPeaksInOrder(excursion, band).filter(
-    (peak) => !alertedTemperatures.some((celsius) => isKnown(peak, celsius, band)),
+  const peaks = listPeaksInOrder(excursion, limits).filter(
+    (peak) => !alertedTemperatures.some((celsius) => isKnown(peak, celsius, limits)),
   );
 
   const { lastCelsius } = excursion;
   const lastAlertedCelsius = [...alertedTemperatures, ...peaks].at(-1) ?? lastCelsius;
   const hasCrossedBack =
-    excursion.lastAt > lastAt && !isSameSide(lastCelsius, lastAlertedCelsius, band);
+    excursion.lastAt > lastAt && !isSameSide(lastCelsius, lastAlertedCelsius, limits);
   return hasCrossedBack ? [...peaks, lastCelsius] : peaks;
 }
 
@@ -151,11 +151,12 @@ function addWorseningAlert(
   { alerts }: AlertHistory,
   excursion: Excursion,
   celsius: number,
-  { band, now, createId }: AlertOptions,
+  { limits, now, createId }: AlertOptions,
 ): void {
   const { sensorId, lastAt: since } = excursion;
   const isShared = listAlertGroup(alerts, { kind: 'worsening', since }).some(
-    (alert) => isCoveredBy(celsius, alert.celsius, band) && !isAcknowledgedBefore(alert, excursion),
+    (alert) =>
+      isCoveredBy(celsius, alert.celsius, limits) && !isAcknowledgedBefore(alert, excursion),
   );
   if (isShared) return;
 
@@ -163,8 +164,8 @@ function addWorseningAlert(
   alerts.push({ id: createId(), kind: 'worsening', sensorId, celsius, since, late });
 }
 
-function extendRecord(record: AlertedExcursion, excursion: Excursion, band: TempBand): void {
-  Object.assign(record, mergePeaks(record, excursion, band));
+function extendRecord(record: AlertedExcursion, excursion: Excursion, limits: TempLimits): void {
+  Object.assign(record, mergePeaks(record, excursion, limits));
   if (excursion.startedAt < record.startedAt) record.startedAt = excursion.startedAt;
   if (excursion.lastAt >= record.lastAt) {
     record.lastAt = excursion.lastAt;
@@ -210,14 +211,14 @@ export function updateAlertHistory(
 
   for (const excursion of sortBy(excursions, 'startedAt')) {
     const record = findRecord(history, excursion) ?? addRecord(history, excursion, options);
-    const temperatures = listTemperaturesToAlert(record, excursion, options.band);
+    const temperatures = listTemperaturesToAlert(record, excursion, options.limits);
 
     for (const celsius of temperatures) addWorseningAlert(history, excursion, celsius, options);
     record.alertedTemperatures = keepExtremesAndLast([
       ...record.alertedTemperatures,
       ...temperatures,
     ]);
-    extendRecord(record, excursion, options.band);
+    extendRecord(record, excursion, options.limits);
   }
   return history;
 }

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 
-import { computeDeviation, isSameSide, type TempBand } from '../common/bands';
+import { computeDeviation, isSameSide, type TempLimits } from '../common/temp-limits';
 
 /** The extremes of some out-of-band readings. */
 export interface Peaks {
@@ -14,11 +14,11 @@ export function listPeaks({ peakCelsius, oppositePeakCelsius = null }: Peaks): n
   return oppositePeakCelsius === null ? [peakCelsius] : [peakCelsius, oppositePeakCelsius];
 }
 
-export function mergePeaks(first: Peaks, second: Peaks, band: TempBand): Required<Peaks> {
-  const getDeviation = (celsius: number): number => computeDeviation(celsius, band);
+export function mergePeaks(first: Peaks, second: Peaks, limits: TempLimits): Required<Peaks> {
+  const getDeviation = (celsius: number): number => computeDeviation(celsius, limits);
   const peaks = [...listPeaks(first), ...listPeaks(second)];
   const peakCelsius = maxBy(peaks, getDeviation) ?? first.peakCelsius;
-  const oppositePeaks = peaks.filter((celsius) => !isSameSide(celsius, peakCelsius, band));
+  const oppositePeaks = peaks.filter((celsius) => !isSameSide(celsius, peakCelsius, limits));
 
   return { peakCelsius, oppositePeakCelsius: maxBy(oppositePeaks, getDeviation) ?? null };
 }

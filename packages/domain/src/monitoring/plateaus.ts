@@ -1,4 +1,4 @@
-import { isOutOfBand, type TempBand } from '../common/bands';
+import { isOutOfBand, type TempLimits } from '../common/temp-limits';
 import { addMs, HOUR, type Instant, type TimeRange } from '../common/time';
 
 /** One sensor's consecutive valid readings of exactly one value. */
@@ -16,15 +16,15 @@ const MIN_SUSPECT_STEP_MILLIDEGREES = 2000;
  * A failed probe can jump to a default such as 0 and stay there. Returns the time that `plateau` must
  * reach to count as that, or null if it did not start with a step to an in-band value.
  */
-export function getSuspectTime(plateau: Plateau, band: TempBand): Instant | null {
+export function getSuspectTime(plateau: Plateau, limits: TempLimits): Instant | null {
   const { from, celsius, previousCelsius } = plateau;
   const stepMillidegrees = Math.round(Math.abs(celsius - previousCelsius) * 1000);
-  if (stepMillidegrees < MIN_SUSPECT_STEP_MILLIDEGREES || isOutOfBand(celsius, band)) return null;
+  if (stepMillidegrees < MIN_SUSPECT_STEP_MILLIDEGREES || isOutOfBand(celsius, limits)) return null;
 
   return addMs(from, SUSPECT_PLATEAU_DURATION);
 }
 
-export function isSuspectPlateau(plateau: Plateau, band: TempBand): boolean {
-  const suspectAt = getSuspectTime(plateau, band);
+export function isSuspectPlateau(plateau: Plateau, limits: TempLimits): boolean {
+  const suspectAt = getSuspectTime(plateau, limits);
   return suspectAt !== null && suspectAt <= plateau.to;
 }

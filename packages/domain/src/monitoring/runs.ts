@@ -3,7 +3,7 @@ import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 
-import { isOutOfBand, isProbeFault, type TempBand } from '../common/bands';
+import { isOutOfBand, isProbeFault, type TempLimits } from '../common/temp-limits';
 import { addMs, getElapsedMs, MINUTE, SECOND, type Instant } from '../common/time';
 import { mergePeaks, type Peaks } from './peaks';
 
@@ -56,7 +56,7 @@ function startRun({ sensorId, at, celsius }: Reading): Run {
 }
 
 /** `second` starts no earlier than `first`, and may lie inside it. */
-function joinRuns(first: Run, second: Run, band: TempBand): Run {
+function joinRuns(first: Run, second: Run, limits: TempLimits): Run {
   const { sensorId, startedAt } = first;
   const { lastAt, lastCelsius } = second.lastAt > first.lastAt ? second : first;
   const thresholdAt = addMs(startedAt, EXCURSION_THRESHOLD);
@@ -69,13 +69,13 @@ function joinRuns(first: Run, second: Run, band: TempBand): Run {
     lastCelsius,
     confirmedAt: min(knownTimes.filter((at) => at > thresholdAt)) ?? null,
     recoveredAt: null,
-    ...mergePeaks(first, second, band),
+    ...mergePeaks(first, second, limits),
   };
 }
 
-function listInBandTimes(readings: readonly Reading[], band: TempBand): Instant[] {
+function listInBandTimes(readings: readonly Reading[], limits: TempLimits): Instant[] {
   return readings
-    .filter(({ celsius }) => !isProbeFault(celsius) && !isOutOfBand(celsius, band))
+    .filter(({ celsius }) => !isProbeFault(celsius) && !isOutOfBand(celsius, limits))
     .map(({ at }) => at);
 }
 
@@ -83,9 +83,9 @@ function listInBandTimes(readings: readonly Reading[], band: TempBand): Instant[
 export function findSplitRuns<Known extends Run>(
   runs: readonly Known[],
   readings: readonly Reading[],
-  band: TempBand,
+  limits: TempLimits,
 ): Known[] {
-  const inBandTimes = listInBandTimes(readings, band);
+  const inBandTimes = listInBandTimes(readings, limits);
   return runs.filter(
     ({ startedAt, lastAt }) =>
       sortedIndex(inBandTimes, startedAt) < sortedIndex(inBandTimes, lastAt),
@@ -98,13 +98,13 @@ export function findSplitRuns<Known extends Run>(
  */
 export function findRuns(
   readings: readonly Reading[],
-  band: TempBand,
+  limits: TempLimits,
   knownRuns: readonly Run[] = [],
 ): Run[] {
-  const outOfBandReadings = readings.filter(({ celsius }) => isOutOfBand(celsius, band));
+  const outOfBandReadings = readings.filter(({ celsius }) => isOutOfBand(celsius, limits));
   const parts = sortBy([...knownRuns, ...outOfBandReadings.map(startRun)], 'startedAt');
   const recoveryTimes = [
-    ...listInBandTimes(readings, band),
+    ...listInBandTimes(readings, limits),
     ...compact(knownRuns.map(({ recoveredAt }) => recoveredAt)),
   ].sort();
 
@@ -113,7 +113,7 @@ export function findRuns(
   for (const part of parts) {
     const recoveredAt = recoveryTimes[sortedIndex(recoveryTimes, part.lastAt)] ?? null;
     const run = runsByRecovery.get(recoveredAt);
-    runsByRecovery.set(recoveredAt, run ? joinRuns(run, part, band) : part);
+    runsByRecovery.set(recoveredAt, run ? joinRuns(run, part, limits) : part);
   }
   return [...runsByRecovery].map(([recoveredAt, run]) => ({ ...run, recoveredAt }));
 }

@@ -2,7 +2,13 @@
 import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 
-import { isOutOfBand, isSameSide, type TempBand } from '../common/bands';
+import {
+  getTempLimits,
+  isOutOfBand,
+  isSameSide,
+  type TempLimits,
+  type TempTarget,
+} from '../common/temp-limits';
 import { addMs, HOUR, isInRange, MINUTE, type Instant } from '../common/time';
 import { getGroupingRange, isDetectedLate, listAlertGroup, type Alert } from './alerts';
 import { getSuspectTime, type Plateau } from './plateaus';
@@ -32,7 +38,7 @@ interface TripSensors {
   sensors: readonly SensorStatus[];
 }
 
-type MonitoredTrip = TripSensors & { tempBand: TempBand; alerts: readonly Alert[] };
+type MonitoredTrip = TripSensors & TempTarget & { alerts: readonly Alert[] };
 
 /** An alert that is raised `timeoutMs` after `since` unless a newer reading arrives first. */
 type SensorTimeout = Omit<Alert, 'id' | 'late'> & {
@@ -79,9 +85,11 @@ function listSilenceTimeouts({ pickedUpAt, sensors }: TripSensors): SensorTimeou
   }));
 }
 
-function listOfflineTimeouts({ tempBand, sensors }: MonitoredTrip): SensorTimeout[] {
-  return sensors
-    .filter(({ lastCelsius }) => lastCelsius !== null && isOutOfBand(lastCelsius, tempBand))
+function listOfflineTimeouts(trip: MonitoredTrip): SensorTimeout[] {
+  const limits = getTempLimits(trip);
+
+  return trip.sensors
+    .filter(({ lastCelsius }) => lastCelsius !== null && isOutOfBand(lastCelsius, limits))
     .map(({ sensorId, lastAt, lastCelsius, lastReceivedAt }) => ({
       kind: 'offline_out_of_band',
       sensorId,
@@ -125,7 +133,7 @@ function checkTimeouts(trip: MonitoredTrip, now: Instant): Finding[] {
 
 function checkPlateau(plateau: Plateau, trip: MonitoredTrip, now: Instant): Finding {
   const { sensorId, celsius, from: since, to } = plateau;
-  const suspectAt = getSuspectTime(plateau, trip.tempBand);
+  const suspectAt = getSuspectTime(plateau, getTempLimits(trip));
   if (suspectAt === null) return {};
 
   if (suspectAt <= to) {
@@ -138,10 +146,14 @@ function checkPlateau(plateau: Plateau, trip: MonitoredTrip, now: Instant): Find
   return { nextCheckAt: suspectAt > now ? suspectAt : addMs(now, PLATEAU_POLL_INTERVAL) };
 }
 
-function hasAlerted(alerts: readonly Alert[], alert: Omit<Alert, 'id'>, band: TempBand): boolean {
+function hasAlerted(
+  alerts: readonly Alert[],
+  alert: Omit<Alert, 'id'>,
+  limits: TempLimits,
+): boolean {
   const { celsius } = alert;
   return listAlertGroup(alerts, alert).some(
-    (other) => celsius === null || isSameSide(celsius, other.celsius ?? celsius, band),
+    (other) => celsius === null || isSameSide(celsius, other.celsius ?? celsius, limits),
   );
 }
 
@@ -157,7 +169,7 @@ export function checkSensors(
 
   const newAlerts: Alert[] = [];
   for (const { alert } of findings) {
-    if (alert && !hasAlerted([...trip.alerts, ...newAlerts], alert, trip.tempBand)) {
+    if (alert && !hasAlerted([...trip.alerts, ...newAlerts], alert, getTempLimits(trip))) {
       newAlerts.push({ ...alert, id: createId() });
     }
   }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
@@ -156,6 +157,7 @@ export function buildSensorSeries(
   );
   const [min, max] = findExtremes(slices);
   const readingCount = sumBy(slices, 'readingCount');
+  const meanCelsius = sumBy(slices, 'sumCelsius') / readingCount;
 
   return {
     sensorId,
@@ -167,7 +169,8 @@ export function buildSensorSeries(
       readingCount,
       minCelsius: min?.celsius ?? null,
       maxCelsius: max?.celsius ?? null,
-      meanCelsius: readingCount > 0 ? sumBy(slices, 'sumCelsius') / readingCount : null,
+      // A rounding error could put the mean of readings that are all on a limit outside it.
+      meanCelsius: min && max ? clamp(meanCelsius, min.celsius, max.celsius) : null,
       outOfBandCount: sumBy(slices, 'outOfBandCount'),
       outOfBandSeconds,
       gapCount: gaps.length,

@@ -3,7 +3,12 @@ import find from 'lodash/find';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
-import { computeDeviation, isOutOfBand, type TempBand } from '../common/bands';
+import {
+  computeDeviation,
+  getTempLimits,
+  isOutOfBand,
+  type TempTarget,
+} from '../common/temp-limits';
 import { addMs, MINUTE, type Instant } from '../common/time';
 import type { Reading } from './runs';
 import { isSensorReplaced, type OutgoingSensor } from './sensor-absences';
@@ -72,21 +77,22 @@ export function omitReplacedSensors(
  */
 export function getCurrentTemperature(
   conditions: SensorConditions,
-  trip: { tempBand: TempBand; pickedUpAt: Instant },
+  trip: TempTarget & { pickedUpAt: Instant },
   now: Instant,
 ): CurrentTemperature {
   const { latestReadings, sensorProblems } = omitReplacedSensors(conditions, now);
   const liveReadings = latestReadings.filter(({ at }) => !isSensorOffline(at, now));
   const suspectProbes = sensorProblems.filter(({ kind }) => kind === 'suspect_probe');
   const trustedReadings = differenceBy(liveReadings, suspectProbes, 'sensorId');
-  const getDeviation = ({ celsius }: Reading): number => computeDeviation(celsius, trip.tempBand);
+  const limits = getTempLimits(trip);
+  const getDeviation = ({ celsius }: Reading): number => computeDeviation(celsius, limits);
   const reading = maxBy(trustedReadings, getDeviation) ?? maxBy(liveReadings, getDeviation);
 
   if (!reading) {
     if (!isSensorOffline(trip.pickedUpAt, now)) return { state: 'waiting', reading: null };
     return { state: 'offline', reading: maxBy(latestReadings, 'at') ?? null };
   }
-  if (isOutOfBand(reading.celsius, trip.tempBand)) return { state: 'out_of_band', reading };
+  if (isOutOfBand(reading.celsius, limits)) return { state: 'out_of_band', reading };
   if (suspectProbes.length > 0) return { state: 'suspect_probe', reading };
 
   const isComplete = sensorProblems.length === 0 && liveReadings.length === latestReadings.length;

@@ -1,5 +1,5 @@
 /** Ranks an alert by what it adds to the SMS that a number has had about the same order. */
-import { BAND_LIMITS, type TempBand } from '../common/bands';
+import { getTempLimits, type TempTarget } from '../common/temp-limits';
 import { addMs, MINUTE, type Instant } from '../common/time';
 import type { Alert, AlertKind } from './alerts';
 
@@ -22,9 +22,9 @@ export const SMS_PRIORITIES = [
 ] as const;
 export type SmsPriority = (typeof SMS_PRIORITIES)[number];
 
-export interface SmsAlert extends Pick<Alert, 'id' | 'kind' | 'celsius' | 'since' | 'late'> {
+export interface SmsAlert
+  extends TempTarget, Pick<Alert, 'id' | 'kind' | 'celsius' | 'since' | 'late'> {
   orderNumber: string;
-  tempBand: TempBand;
   raisedAt: Instant;
   hasOngoingExcursion: boolean;
 }
@@ -43,10 +43,11 @@ export function getEscalationTime({ hasOngoingExcursion, since }: SmsAlert): Ins
 }
 
 /** True if no alert of `sentAlerts` was as far out on the same side of the band. */
-function isNewExtreme({ celsius, tempBand }: SmsAlert, sentAlerts: SentSmsAlert[]): boolean {
+function isNewExtreme(alert: SmsAlert, sentAlerts: SentSmsAlert[]): boolean {
+  const { celsius } = alert;
   if (celsius === null) return false;
 
-  const isAboveBand = celsius > BAND_LIMITS[tempBand].max;
+  const isAboveBand = celsius > getTempLimits(alert).max;
   return sentAlerts
     .flatMap((sent) => sent.celsius ?? [])
     .every((sentCelsius) => (isAboveBand ? celsius > sentCelsius : celsius < sentCelsius));

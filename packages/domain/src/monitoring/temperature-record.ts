@@ -1,4 +1,4 @@
-import type { TempBand } from '../common/bands';
+import type { TempTarget } from '../common/temp-limits';
 import { getElapsedMs, SECOND, type Instant, type TimeRange } from '../common/time';
 
 /** One reading of a known sensor. */
@@ -50,8 +50,7 @@ export interface ExcludedReadings extends TimeRange {
   peakCelsius: number;
 }
 
-export interface TemperatureRecord {
-  tempBand: TempBand;
+export interface TemperatureRecord extends TempTarget {
   /** The requested range, clamped to the monitoring window. */
   range: TimeRange;
   series: SensorSeries[];

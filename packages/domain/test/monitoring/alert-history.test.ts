@@ -22,7 +22,11 @@ function createExcursion(sensorId, startMinute, lastMinute, peakCelsius) {
 function buildHistory(...updates) {
   let history = { alerts: [], alertedExcursions: [] };
   for (const [minute, ...excursions] of updates) {
-    const options = { band: 'frozen', now: toTime(minute), createId: uniqueId };
+    const options = {
+      limits: { min: -Infinity, max: -18 },
+      now: toTime(minute),
+      createId: uniqueId,
+    };
     history = updateAlertHistory(history, excursions, options);
   }
   return history;
@@ -69,7 +73,7 @@ test('the record of an excursion that keeps crossing the band does not grow', ()
       oppositePeakCelsius: -4,
       lastCelsius: minute % 2 ? 10 : -4,
     };
-    const options = { band: 'chilled', now: toTime(minute), createId: uniqueId };
+    const options = { limits: { min: 0, max: 4 }, now: toTime(minute), createId: uniqueId };
     history = updateAlertHistory(history, [excursion], options);
   }
 

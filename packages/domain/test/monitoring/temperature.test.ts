@@ -6,6 +6,7 @@ import {
   addReadings,
   findRuns,
   getCurrentTemperature,
+  getTempLimits,
   isExcursion,
   isOutOfBand,
   isProbeFault,
@@ -13,6 +14,7 @@ import {
   parseTimestamp,
 } from '../../src';
 
+const FROZEN_LIMITS = { min: -Infinity, max: -18 };
 const START = '2027-01-08T02:00:00.000Z';
 const atMinute = (minute) => addMs(START, minute * MINUTE);
 const createReading = ([minute, celsius, sensorId = 'front']) => ({
@@ -20,7 +22,8 @@ const createReading = ([minute, celsius, sensorId = 'front']) => ({
   at: atMinute(minute),
   celsius,
 });
-const findExcursions = (rows) => findRuns(rows.map(createReading), 'frozen').filter(isExcursion);
+const findExcursions = (rows) =>
+  findRuns(rows.map(createReading), FROZEN_LIMITS).filter(isExcursion);
 
 test.each([
   ['frozen', -18, false],
@@ -32,8 +35,8 @@ test.each([
   ['fresh', 5, false],
   ['fresh', 10, false],
   ['fresh', 85, false],
-])('%s at %d °C is out of band: %s', (band, celsius, expected) => {
-  expect(isOutOfBand(celsius, band)).toBe(expected);
+])('%s at %d °C is out of band: %s', (tempBand, celsius, expected) => {
+  expect(isOutOfBand(celsius, getTempLimits({ tempBand, tempRange: null }))).toBe(expected);
 });
 
 test.each([
@@ -93,11 +96,11 @@ describe('excursions', () => {
     fc.assert(
       fc.property(series, fc.nat(40), (values, splitIndex) => {
         const readings = values.map((celsius, index) => createReading([index * 4, celsius]));
-        const head = findRuns(readings.slice(0, splitIndex), 'frozen');
+        const head = findRuns(readings.slice(0, splitIndex), FROZEN_LIMITS);
         const openRun = head.at(-1)?.recoveredAt === null ? head.pop() : undefined;
-        const tail = findRuns(readings.slice(splitIndex), 'frozen', openRun && [openRun]);
+        const tail = findRuns(readings.slice(splitIndex), FROZEN_LIMITS, openRun && [openRun]);
 
-        expect([...head, ...tail]).toEqual(findRuns(readings, 'frozen'));
+        expect([...head, ...tail]).toEqual(findRuns(readings, FROZEN_LIMITS));
       }),
     );
   });

@@ -1,14 +1,14 @@
 /** Lays out the temperature chart as SVG paths and labels, which the app and the PDF both draw. */
 import {
-  getBandLimits,
+  getTempLimits,
   isInRange,
   isOutOfBand,
   MINUTE,
   toInstant,
   type Language,
   type Sample,
-  type TempBand,
   type TemperatureRecord,
+  type TempLimits,
 } from '@coldchain/domain';
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
@@ -80,18 +80,21 @@ function buildSegmentPath(points: ChartPoint[]): string {
   return line()(points.map(({ x, y }) => [x, y])) ?? '';
 }
 
-function buildBandPath(tempBand: TempBand, plot: Box, scaleY: Scale): string {
-  const { min, max } = getBandLimits(tempBand);
+function buildBandPath({ min, max }: TempLimits, plot: Box, scaleY: Scale): string {
   if (!Number.isFinite(max)) return '';
 
   const bottom = Number.isFinite(min) ? scaleY(min) : plot.bottom;
   return buildBoxPath({ ...plot, top: scaleY(max), bottom });
 }
 
-/** The domain holds every reading and the band's finite edges. */
-function createValueScale({ tempBand, series }: TemperatureRecord, plot: Box): Scale {
+/** The domain holds every reading and the finite limits. */
+function createValueScale(
+  { series }: TemperatureRecord,
+  { min, max }: TempLimits,
+  plot: Box,
+): Scale {
   const values = [
-    ...Object.values(getBandLimits(tempBand)).filter(Number.isFinite),
+    ...[min, max].filter(Number.isFinite),
     ...series.flatMap(({ segments }) => segments.flat()).map(({ celsius }) => celsius),
   ];
   return scaleLinear(
@@ -111,13 +114,14 @@ export function buildChartGeometry(
   record: TemperatureRecord,
   { width, height, stops, language }: ChartOptions,
 ): ChartGeometry {
-  const { tempBand, range, series, transferTimes = [] } = record;
+  const { range, series, transferTimes = [] } = record;
+  const limits = getTempLimits(record);
   const frame = { ...MARGINS, right: width - MARGINS.right, bottom: height - MARGINS.bottom };
   const plot = { ...frame, bottom: frame.bottom - computeGapLanesHeight(series) };
   const fromMs = Date.parse(range.from);
   const toMs = Math.max(Date.parse(range.to), fromMs + MIN_TIME_SPAN_MS);
   const scaleX = scaleLinear([fromMs, toMs], [plot.left, plot.right]);
-  const scaleY = createValueScale(record, plot);
+  const scaleY = createValueScale(record, limits, plot);
 
   const valueTicks = scaleY.ticks(VALUE_TICK_COUNT).filter(Number.isInteger);
   const timeTicks = listTickTimesMs(fromMs, toMs, (plot.right - plot.left) / MIN_TIME_TICK_SPACING);
@@ -142,7 +146,7 @@ export function buildChartGeometry(
     points,
     locatePoint: (point) =>
       isInRecord(point, record) ? toPoint(point, point.sensorId) : undefined,
-    bandPath: buildBandPath(tempBand, plot, scaleY),
+    bandPath: buildBandPath(limits, plot, scaleY),
     gapMarks,
     gapOpacity: TOTAL_GAP_OPACITY / Math.max(gapMarks.length, 1),
     gridPath: valueTicks
@@ -152,7 +156,7 @@ export function buildChartGeometry(
       .map(({ x }) => `M${x},${plot.top - 4}V${plot.bottom}`)
       .join(''),
     outOfBandPath: points
-      .filter(({ celsius }) => isOutOfBand(celsius, tempBand))
+      .filter(({ celsius }) => isOutOfBand(celsius, limits))
       .map((point) => buildCirclePath(point, OUT_OF_BAND_RADIUS))
       .join(''),
     lines: series.map(({ sensorId, segments }) => ({

@@ -11,7 +11,7 @@ import { useOrderDetailStrings } from './strings';
 export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const terms = useTerms();
-  const { formatBand, formatLoad, formatService, formatWindow } = useOrderText();
+  const { formatTarget, formatLoad, formatService, formatWindow } = useOrderText();
   const { reference, declaredValueFen, warehouseDelivery } = order;
 
   return (
@@ -20,7 +20,7 @@ export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
       <ValueRow label={t('service')} value={formatService(order)} />
       <ValueRow
         label={t('goods')}
-        value={`${terms(order.goodsCategory)} · ${formatBand(order.tempBand)}`}
+        value={`${terms(order.goodsCategory)} · ${formatTarget(order)}`}
       />
       <ValueRow label={t('load')} value={formatLoad(order)} />
       <ValueRow label={t('window')} value={formatWindow(order)} />

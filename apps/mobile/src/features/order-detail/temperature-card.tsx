@@ -22,15 +22,15 @@ function LiveTemperature({ orderId, trip }: { orderId: string; trip: MonitoredTr
 export function TemperatureCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const navigation = useAppNavigation();
-  const { formatBand } = useOrderText();
-  const { id: orderId, tempBand, pickedUpAt } = order;
+  const { formatTarget } = useOrderText();
+  const { id: orderId, pickedUpAt } = order;
 
   return (
     <Card title={t('temperature')}>
       {isOnBoard(order.status) && pickedUpAt !== null && (
-        <LiveTemperature orderId={orderId} trip={{ tempBand, pickedUpAt }} />
+        <LiveTemperature orderId={orderId} trip={{ ...order, pickedUpAt }} />
       )}
-      <Text color="neutral">{t('target', { band: formatBand(tempBand) })}</Text>
+      <Text color="neutral">{t('target', { band: formatTarget(order) })}</Text>
       {order.hasException && <Banner tone="danger" title={t('exception')} />}
       <Button
         variant="tinted"

@@ -37,7 +37,7 @@ function LiveTemperature({
 }): ReactNode {
   useLiveConditions(order.id);
   const conditions = useSensorConditions(order.id);
-  const trip = { tempBand: order.tempBand, pickedUpAt };
+  const trip = { ...order, pickedUpAt };
   const { reading, label, tone, icon } = useTemperatureStatus(
     conditions ?? { latestReadings: [] },
     trip,
@@ -62,7 +62,7 @@ export const ShipmentCard = memo(function ShipmentCard({
   const terms = useTerms();
   const navigation = useAppNavigation();
   const { formatDateTime } = useFormat();
-  const { formatBand } = useOrderText();
+  const { formatTarget } = useOrderText();
   const { status, pickedUpAt } = order;
   const isMonitored = isOnBoard(status) && pickedUpAt !== null;
 
@@ -101,7 +101,7 @@ export const ShipmentCard = memo(function ShipmentCard({
       )}
 
       <Row spread wrap>
-        <Caption>{formatBand(order.tempBand)}</Caption>
+        <Caption>{formatTarget(order)}</Caption>
         <Text bold>{formatYuan(getOrderPriceFen(order))}</Text>
       </Row>
     </TouchableCard>

@@ -1,13 +1,12 @@
 import type { Order } from '@coldchain/contract';
 import {
   DAY,
-  formatBandLimits,
   getElapsedMs,
-  isTempBand,
   type PickupWindow,
   type TempBand,
+  type TempTarget,
 } from '@coldchain/domain';
-import { formatNumber } from '@coldchain/presentation';
+import { formatNumber, formatTempTarget } from '@coldchain/presentation';
 
 import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
@@ -15,7 +14,9 @@ import { useOrderStrings } from './strings';
 import { formatWindowEnd } from './window-text';
 
 interface OrderText {
+  /** For a choice of bands. An order can have its own range, so it takes `formatTarget`. */
   formatBand: (band: TempBand) => string;
+  formatTarget: (target: TempTarget) => string;
   formatDistance: (route: Pick<Order, 'distanceKm' | 'distanceEstimated'>) => string;
   formatLoad: (load: Pick<Order, 'weightKg' | 'volumeM3' | 'pieces'>) => string;
   formatService: (order: Pick<Order, 'serviceType' | 'vehicleLengthM'>) => string;
@@ -30,11 +31,11 @@ export function listCityCodes({ pickup, stops }: Pick<Order, 'pickup' | 'stops'>
 export function useOrderText(): OrderText {
   const t = useOrderStrings();
   const terms = useTerms();
-  const { formatDateTime, formatWeight } = useFormat();
+  const { formatDateTime, formatWeight, language } = useFormat();
 
   return {
-    formatBand: (band) =>
-      isTempBand(band) ? `${terms(band)} ${formatBandLimits(band)}` : terms('unknownBand'),
+    formatBand: (tempBand) => formatTempTarget({ tempBand, tempRange: null }, language),
+    formatTarget: (target) => formatTempTarget(target, language),
     formatDistance: ({ distanceKm, distanceEstimated }) =>
       t(distanceEstimated ? 'estimatedDistance' : 'distance', { km: formatNumber(distanceKm) }),
     formatLoad: ({ weightKg, volumeM3, pieces }) =>

@@ -1,10 +1,10 @@
 import {
   getCurrentTemperature,
-  isTempBand,
+  getTempLimits,
   type Instant,
   type Reading,
   type SensorConditions,
-  type TempBand,
+  type TempTarget,
 } from '@coldchain/domain';
 import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -46,14 +46,14 @@ function useIsReceivingReadings(): boolean {
 
 export function useTemperatureStatus(
   conditions: SensorConditions,
-  trip: { tempBand: TempBand; pickedUpAt: Instant },
+  trip: TempTarget & { pickedUpAt: Instant },
 ): TemperatureStatus {
   const t = useOrderStrings();
   const isReceivingReadings = useIsReceivingReadings();
   const { state, reading } = getCurrentTemperature(conditions, trip, useServerTime());
 
   // Without the band's limits, the app cannot tell that a reading is in range.
-  if (state === 'in_band' && !isTempBand(trip.tempBand)) {
+  if (state === 'in_band' && getTempLimits(trip).max === Infinity) {
     return { ...APPEARANCES.unknown_band, label: t('unknown_band'), reading };
   }
 

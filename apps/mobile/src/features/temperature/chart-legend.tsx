@@ -1,8 +1,9 @@
-import { formatBandLimits, isTempBand, type TemperatureRecord } from '@coldchain/domain';
-import type { ChartGeometry } from '@coldchain/presentation';
+import { getTempLimits, type TemperatureRecord } from '@coldchain/domain';
+import { formatTempLimits, type ChartGeometry } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '../../i18n/language';
 import { Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
@@ -17,15 +18,14 @@ interface ChartLegendProps {
 /** Explains the marks that `geometry` contains. */
 export function ChartLegend({ record, geometry }: ChartLegendProps): ReactNode {
   const t = useTemperatureStrings();
+  const language = useLanguage();
   const { colors, tints } = useTheme();
   const getColor = useSensorColors(record);
 
   const items = [
     {
       path: geometry.bandPath,
-      label: isTempBand(record.tempBand)
-        ? `${t('targetRange')} ${formatBandLimits(record.tempBand)}`
-        : '',
+      label: `${t('targetRange')} ${formatTempLimits(getTempLimits(record), language)}`,
       style: [styles.area, { backgroundColor: tints.success, borderColor: colors.success }],
     },
     {

@@ -2,7 +2,7 @@ import {
   omitReplacedSensors,
   type Instant,
   type SensorConditions,
-  type TempBand,
+  type TempTarget,
 } from '@coldchain/domain';
 import { formatCelsius } from '@coldchain/presentation';
 import filter from 'lodash/filter';
@@ -18,8 +18,7 @@ import { Caption, Text } from '../../ui/text';
 import { useTemperatureStatus } from '../orders/temperature-status';
 import { useTemperatureStrings } from './strings';
 
-export interface MonitoredTrip {
-  tempBand: TempBand;
+export interface MonitoredTrip extends TempTarget {
   pickedUpAt: Instant;
 }
 

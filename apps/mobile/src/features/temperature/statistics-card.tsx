@@ -1,8 +1,9 @@
 import {
+  getTempLimits,
   isOutOfBand,
   type SensorStatistics,
-  type TempBand,
   type TemperatureRecord,
+  type TempLimits,
 } from '@coldchain/domain';
 import { formatCelsius, formatNumber } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
@@ -20,11 +21,11 @@ const MISSING_VALUE = '—';
 interface TemperatureFigureProps {
   label: string;
   celsius: number | null;
-  tempBand: TempBand;
+  limits: TempLimits;
 }
 
-function TemperatureFigure({ label, celsius, tempBand }: TemperatureFigureProps): ReactNode {
-  const isOutside = celsius !== null && isOutOfBand(celsius, tempBand);
+function TemperatureFigure({ label, celsius, limits }: TemperatureFigureProps): ReactNode {
+  const isOutside = celsius !== null && isOutOfBand(celsius, limits);
 
   return (
     <Column>
@@ -56,10 +57,10 @@ function StatisticRow({ label, value, tone }: StatisticRowProps): ReactNode {
 
 function SensorFigures({
   statistics,
-  tempBand,
+  limits,
 }: {
   statistics: SensorStatistics;
-  tempBand: TempBand;
+  limits: TempLimits;
 }): ReactNode {
   const t = useTemperatureStrings();
   const { formatDuration } = useFormat();
@@ -68,17 +69,9 @@ function SensorFigures({
   return (
     <>
       <Row spread wrap>
-        <TemperatureFigure
-          label={t('minimum')}
-          celsius={statistics.minCelsius}
-          tempBand={tempBand}
-        />
-        <TemperatureFigure label={t('mean')} celsius={statistics.meanCelsius} tempBand={tempBand} />
-        <TemperatureFigure
-          label={t('maximum')}
-          celsius={statistics.maxCelsius}
-          tempBand={tempBand}
-        />
+        <TemperatureFigure label={t('minimum')} celsius={statistics.minCelsius} limits={limits} />
+        <TemperatureFigure label={t('mean')} celsius={statistics.meanCelsius} limits={limits} />
+        <TemperatureFigure label={t('maximum')} celsius={statistics.maxCelsius} limits={limits} />
       </Row>
       <Column gap="xs">
         {readingCount > 0 && (
@@ -131,7 +124,7 @@ export function StatisticsCard({ record, hiddenSensorIds }: StatisticsCardProps)
             <SensorSwatch color={getColor(sensorId)} />
             <Text>{sensorId}</Text>
           </Row>
-          <SensorFigures statistics={statistics} tempBand={record.tempBand} />
+          <SensorFigures statistics={statistics} limits={getTempLimits(record)} />
         </Column>
       ))}
     </Card>

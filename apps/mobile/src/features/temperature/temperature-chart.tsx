@@ -1,4 +1,4 @@
-import { isOutOfBand, toInstant, type TemperatureRecord } from '@coldchain/domain';
+import { getTempLimits, isOutOfBand, toInstant, type TemperatureRecord } from '@coldchain/domain';
 import {
   buildChartGeometry,
   findNearestPoint,
@@ -104,7 +104,7 @@ export function TemperatureChart({
   );
 
   const point = touchedPoint && geometry?.locatePoint(touchedPoint);
-  const isOutside = point !== undefined && isOutOfBand(point.celsius, record.tempBand);
+  const isOutside = point !== undefined && isOutOfBand(point.celsius, getTempLimits(record));
   const label = t('chartLabel', {
     count: sumBy(series, ({ statistics }) => statistics.outOfBandCount),
   });

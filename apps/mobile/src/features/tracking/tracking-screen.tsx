@@ -81,19 +81,19 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
 
 function DeliveryTemperature({ token, delivery }: DeliveryProps): ReactNode {
   const t = useTrackingStrings();
-  const { formatBand } = useOrderText();
+  const { formatTarget } = useOrderText();
   const recordQuery = useTrackedTemperature(token, delivery);
   const record = recordQuery.data;
   const hasReadings = record !== undefined && record.series.length > 0;
-  const { tempBand, pickedUpAt, unloadedAt } = delivery;
+  const { pickedUpAt, unloadedAt } = delivery;
 
   return (
     <>
       <Card title={t('temperature')}>
         {pickedUpAt !== null && unloadedAt === null && (
-          <CurrentTemperature conditions={delivery} trip={{ tempBand, pickedUpAt }} />
+          <CurrentTemperature conditions={delivery} trip={{ ...delivery, pickedUpAt }} />
         )}
-        <Text color="neutral">{formatBand(tempBand)}</Text>
+        <Text color="neutral">{formatTarget(delivery)}</Text>
         {pickedUpAt === null && <Caption>{t('temperaturePending')}</Caption>}
         {pickedUpAt !== null && record && (
           <TemperatureChart record={record} stops={NO_STOP_MARKS} />

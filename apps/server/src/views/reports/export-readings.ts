@@ -2,11 +2,12 @@ import { getReportFileName } from '@coldchain/contract';
 import {
   addMs,
   formatChinaTime,
+  getTempLimits,
   isOutOfBand,
   isProbeFault,
   type Language,
   type Reading,
-  type TempBand,
+  type TempLimits,
   type TimeRange,
 } from '@coldchain/domain';
 import { stringify, type Options } from 'csv-stringify/sync';
@@ -23,9 +24,12 @@ const READINGS_PER_PAGE = 500;
 /** `escape_formulas` applies to text only, so a negative temperature stays a number. */
 const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true };
 
-function classifyReading(celsius: number, band: TempBand): 'probeFault' | 'outOfRange' | 'inRange' {
+function classifyReading(
+  celsius: number,
+  limits: TempLimits,
+): 'probeFault' | 'outOfRange' | 'inRange' {
   if (isProbeFault(celsius)) return 'probeFault';
-  return isOutOfBand(celsius, band) ? 'outOfRange' : 'inRange';
+  return isOutOfBand(celsius, limits) ? 'outOfRange' : 'inRange';
 }
 
 /** Uses keyset pagination, so no database connection is held between pages. */
@@ -62,6 +66,7 @@ export async function exportReadings(
 ): Promise<FileReply> {
   const t = createTranslator(language);
   const order = await getOrderRow(context, orderId);
+  const limits = getTempLimits(order);
   const { sensors, monitoringWindow } = await getMonitoredSensors(context, order);
 
   async function* generateChunks(): AsyncGenerator<string> {
@@ -75,7 +80,7 @@ export async function exportReadings(
           formatChinaTime(at),
           sensorId,
           celsius,
-          t(classifyReading(celsius, order.tempBand)),
+          t(classifyReading(celsius, limits)),
         ]);
         yield stringify(rows, CSV_OPTIONS);
       }

@@ -74,6 +74,7 @@ export async function getTrackedDelivery(
     unloadedAt,
     arrival: estimate ? pickFields(estimate, arrivalFields) : null,
     tempBand: order.tempBand,
+    tempRange: order.tempRange,
     ...conditions,
     receipt: receipts.find(({ stopSeq }) => stopSeq === seq) ?? null,
   };

@@ -31,6 +31,7 @@ import {
 } from '../../schema';
 import { addressFields, addressInputSchema, definePlaceInput, namedAddressSchema } from './places';
 import { defineStopList, pricingFields, quoteFields } from './quotes';
+import { tempTargetFields } from './temp-target';
 import { departureField } from './timetable';
 
 export const MAX_PIECES = 1_000_000;
@@ -147,6 +148,7 @@ export const orderFields = {
   matchNotice: allowNull(matchNoticeField),
   hasException: booleanField,
   ...pricingFields,
+  ...tempTargetFields,
   ...goodsFields,
   ...windowFields,
   departure: departureField,

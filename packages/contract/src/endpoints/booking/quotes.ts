@@ -3,7 +3,6 @@ import {
   MAX_WEIGHT_KG,
   PRICE_LINE_KINDS,
   SERVICE_TYPES,
-  TEMP_BANDS,
   VEHICLE_LENGTHS_M,
 } from '@coldchain/domain';
 
@@ -27,11 +26,12 @@ import {
 } from '../../schema';
 import { freightBasisFields } from './freight-basis';
 import { placeInputSchema } from './places';
+import { tempTargetFields } from './temp-target';
 
 export const MAX_VOLUME_M3 = 1000;
 
 export const serviceTypeField = defineEnum(SERVICE_TYPES);
-export const tempBandField = defineEnum(TEMP_BANDS);
+export const tempBandField = tempTargetFields.tempBand;
 export const vehicleLengthField = defineEnum(VEHICLE_LENGTHS_M);
 export const weightField = numberField.greater(0).max(MAX_WEIGHT_KG);
 export const volumeField = numberField.greater(0).max(MAX_VOLUME_M3);
@@ -41,12 +41,13 @@ export const warehouseFields = {
   appointmentAt: allowMissing(instantField.empty([null, ''])),
 };
 
-export const loadFields = { tempBand: tempBandField, weightKg: weightField, volumeM3: volumeField };
+export const loadFields = { ...tempTargetFields, weightKg: weightField, volumeM3: volumeField };
 
 /** Everything besides the route that the price depends on. */
 export const pricingFields = {
   serviceType: serviceTypeField,
   ...loadFields,
+  tempRange: allowMissing(tempTargetFields.tempRange),
   vehicleLengthM: allowNull(vehicleLengthField),
   declaredValueFen: allowNull(fenField),
   receiptReturn: booleanField,

@@ -1,4 +1,4 @@
-import { TEMP_BANDS, type TemperatureRecord } from '@coldchain/domain';
+import type { TemperatureRecord } from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
 import { booleanField, countField, instantField, numberField, stringField } from '../../fields';
@@ -12,6 +12,7 @@ import {
   type Schema,
 } from '../../schema';
 import { orderParamsSchema } from '../booking/orders';
+import { tempTargetFields } from '../booking/temp-target';
 import { sensorIdField } from './telemetry';
 
 export const MAX_LISTED_EXCURSIONS = 10_000;
@@ -50,7 +51,7 @@ const sensorSeriesSchema = defineObject({
 });
 
 export const temperatureRecordSchema: Schema<TemperatureRecord> = defineObject({
-  tempBand: defineEnum(TEMP_BANDS),
+  ...tempTargetFields,
   range: defineObject(timeRangeFields),
   series: defineList(sensorSeriesSchema),
   transferTimes: allowMissing(defineList(instantField)).description(

@@ -32,7 +32,8 @@ import {
   pendingChangeKindField,
   referenceField,
 } from '../booking/orders';
-import { serviceTypeField, tempBandField } from '../booking/quotes';
+import { serviceTypeField } from '../booking/quotes';
+import { tempTargetFields } from '../booking/temp-target';
 
 export const MAX_ORDER_SEARCH_LENGTH = 60;
 export const MAX_OVERVIEW_ORDERS = 3;
@@ -49,7 +50,7 @@ export const orderSummaryFields = {
   deliveryException: deliveryExceptionField,
   claimState: orderClaimStateField,
   serviceType: serviceTypeField,
-  tempBand: tempBandField,
+  ...tempTargetFields,
   cityCodes: defineList(cityCodeField).description("The pickup's city, then each stop's"),
   quoteFen: fenField,
   chargedFen: chargedFenField,

@@ -10,7 +10,7 @@ import {
   stopSeqField,
 } from '../booking/orders';
 import { districtCodeField } from '../booking/places';
-import { tempBandField } from '../booking/quotes';
+import { tempTargetFields } from '../booking/temp-target';
 import { RECEIPT_CONTENT_TYPE, receiptSchema } from '../dispatch/receipts';
 import { arrivalEstimateSchema } from '../monitoring/arrivals';
 import { conditionsFields } from '../monitoring/telemetry';
@@ -45,7 +45,7 @@ const trackedDeliverySchema = defineObject({
   arrivedAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),
   arrival: allowNull(arrivalEstimateSchema),
-  tempBand: tempBandField,
+  ...tempTargetFields,
   ...conditionsFields,
   receipt: allowNull(receiptSchema),
 });

@@ -5,6 +5,7 @@ import {
   findSamePlaceProblem,
   findVehicleProblem,
   getMaxCapacity,
+  getBandForRange,
   listRouteEnds,
   type PlatformConfig,
   type Route,
@@ -32,6 +33,15 @@ function assertNoRouteProblem(routeProblem: RouteProblem | null): void {
   });
 }
 
+/** Correcting `tempBand` instead could hide a wrong sign in `tempRange`. */
+function assertBandMatchesRange({ tempBand, tempRange }: QuoteRequest): void {
+  const expectedBand = tempRange ? getBandForRange(tempRange) : tempBand;
+  if (tempBand === expectedBand) return;
+
+  const message = `tempBand must be ${expectedBand} for tempRange ${JSON.stringify(tempRange)}, but is ${tempBand}`;
+  throw new ApiError('invalid_request', message);
+}
+
 /** For a booked `route`, whose other ends stay valid although `config` may no longer serve them. */
 export async function assertEndIsServed(
   maps: MapService,
@@ -53,6 +63,8 @@ export async function assertServiceLimits(
   shipment: QuoteRequest,
   config: PlatformConfig,
 ): Promise<void> {
+  assertBandMatchesRange(shipment);
+
   const ends = listRouteEnds(shipment);
   assertNoRouteProblem(
     findRouteProblem(shipment, config) ??

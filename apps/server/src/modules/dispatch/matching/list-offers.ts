@@ -15,7 +15,15 @@ export async function listOffers(
     .innerJoin('orders', 'orders.id', 'offers.orderId')
     .selectAll('offers')
     .select(['serviceType', 'cityCodes', 'distanceKm', 'windowStart', 'windowEnd', 'priceLines'])
-    .select(['goodsCategory', 'goodsName', 'tempBand', 'weightKg', 'volumeM3', 'pieces'])
+    .select([
+      'goodsCategory',
+      'goodsName',
+      'tempBand',
+      'tempRange',
+      'weightKg',
+      'volumeM3',
+      'pieces',
+    ])
     .where('offers.carrierId', '=', carrierId)
     .where(IS_OPEN_OFFER)
     .where('expiresAt', '>', clock.now())

@@ -32,6 +32,8 @@ export function buildMatchPredicate(now: Instant): RawBuilder<boolean> {
     vacancy.length_m >= search.min_length_m
     and vacancy.coldest_band = any(search.coldest_bands)
     and vacancy.sharing_key = any(search.sharing_keys)
+    and greatest(vacancy.min_setpoint_celsius, search.min_setpoint_celsius)
+      <= least(vacancy.max_setpoint_celsius, search.max_setpoint_celsius)
     and vacancy.payload_kg >= search.weight_kg and vacancy.volume_m3 >= search.volume_m3
     and vacancy.window_start < search.window_end and vacancy.window_end > search.window_start
     and vacancy.vehicle_id <> all(search.excluded_vehicle_ids)

@@ -30,7 +30,8 @@ const RESERVED_WEIGHT_KG = sql`greatest(weight_kg, (
 const ACTIVE_ORDERS = sql<VehicleState['activeOrders']>`to_json(array(
   select json_build_object(
     'serviceType', service_type, 'vehicleLengthM', vehicle_length_m, 'cityCodes', city_codes,
-    'tempBand', temp_band, 'weightKg', ${RESERVED_WEIGHT_KG}, 'volumeM3', orders.volume_m3,
+    'tempBand', temp_band, 'tempRange', temp_range,
+    'weightKg', ${RESERVED_WEIGHT_KG}, 'volumeM3', orders.volume_m3,
     'windowStart', to_instant(window_start), 'windowEnd', to_instant(window_end),
     'pickup', pickup, 'stops', stops, 'durationSec', duration_sec,
     'id', orders.id, 'pickedUpAt', to_instant(picked_up_at),

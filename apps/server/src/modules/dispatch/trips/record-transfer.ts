@@ -59,7 +59,8 @@ async function assertVehicleWasFree(
   const earlierLoads = await db
     .selectFrom('assignments')
     .innerJoin('orders', 'orders.id', 'assignments.orderId')
-    .select(['endedAt', 'serviceType', 'tempBand', 'cityCodes', 'windowStart', 'windowEnd'])
+    .select(['endedAt', 'serviceType', 'cityCodes', 'windowStart', 'windowEnd'])
+    .select(['tempBand', 'tempRange'])
     .where('assignments.vehicleId', '=', vehicleId)
     .where('assignments.endedAt', '>', at)
     .whereRef('orders.pickedUpAt', '<=', 'assignments.endedAt')

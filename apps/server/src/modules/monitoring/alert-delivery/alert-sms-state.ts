@@ -62,7 +62,8 @@ function listUnreportedAlerts(
     .leftJoin(finishedIds.as('finished'), 'finished.alertId', 'alerts.id')
     .innerJoin('orders', 'orders.id', 'alerts.orderId')
     .select(['alerts.id', 'alerts.kind', 'alerts.celsius', 'alerts.since', 'alerts.late'])
-    .select(['alerts.raisedAt', 'orders.number as orderNumber', 'orders.tempBand'])
+    .select(['alerts.raisedAt', 'orders.number as orderNumber'])
+    .select(['orders.tempBand', 'orders.tempRange'])
     .select((eb) =>
       eb
         .exists(

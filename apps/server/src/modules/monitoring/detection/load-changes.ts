@@ -1,5 +1,5 @@
 /** Loads what a change can affect, which is bounded however long the sensor's history is. */
-import type { Instant, Reading, TimeRange } from '@coldchain/domain';
+import { getTempLimits, type Instant, type Reading, type TimeRange } from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
@@ -126,7 +126,7 @@ export async function loadKeyReadings(
       where sensor_key = ${sensorKey} and at between ${range.from} and ${range.to}
         and at between ${order.pickedUpAt} and ${order.unloadedAt ?? 'infinity'}
     ),
-    out_of_band as (select * from part where ${isReadingOutOfBand(order.tempBand)})
+    out_of_band as (select * from part where ${isReadingOutOfBand(getTempLimits(order))})
     (select * from out_of_band order by at limit 1)
     union (select * from out_of_band order by at desc limit 1)
     union (select * from out_of_band order by celsius, at limit 1)

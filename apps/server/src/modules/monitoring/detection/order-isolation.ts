@@ -17,6 +17,7 @@ const ORDER_COLUMNS = [
   'accountId',
   'number',
   'tempBand',
+  'tempRange',
   'pickedUpAt',
   'unloadedAt',
   'transferredAt',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { isExcursion, updateAlertHistory } from '@coldchain/domain';
+import { getTempLimits, isExcursion, updateAlertHistory } from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
@@ -74,12 +74,16 @@ export async function syncAlerts(transaction: Context, updates: RunUpdate[]): Pr
   const changedRecords: RecordRow[] = [];
 
   for (const order of uniq(map(updates, 'order'))) {
-    const { id: orderId, accountId, tempBand } = order;
+    const { id: orderId, accountId } = order;
     const stored = {
       alerts: alertsByOrderId[orderId] ?? [],
       alertedExcursions: recordsByOrderId[orderId] ?? [],
     };
-    const options = { band: tempBand, now: transaction.clock.now(), createId: randomUUID };
+    const options = {
+      limits: getTempLimits(order),
+      now: transaction.clock.now(),
+      createId: randomUUID,
+    };
     const updated = updateAlertHistory(stored, excursionsByOrderId[orderId] ?? [], options);
 
     for (const alert of updated.alerts.slice(stored.alerts.length))

@@ -1,4 +1,4 @@
-import { findRuns, findSplitRuns, type Reading } from '@coldchain/domain';
+import { findRuns, findSplitRuns, getTempLimits, type Reading } from '@coldchain/domain';
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import union from 'lodash/union';
@@ -12,9 +12,9 @@ import type { RunRow } from './tables';
 
 /** The stored runs that lose readings, to a late in-band reading or to the unloading. */
 export function findShortenedRuns({ runs, readings, order }: LoadedChange): RunRow[] {
-  const { tempBand, unloadedAt } = order;
+  const { unloadedAt } = order;
   return union(
-    findSplitRuns(runs, readings, tempBand),
+    findSplitRuns(runs, readings, getTempLimits(order)),
     runs.filter(({ lastAt, recoveredAt }) => unloadedAt && unloadedAt < (recoveredAt ?? lastAt)),
   );
 }
@@ -48,8 +48,8 @@ async function computeUpdate(context: Context, change: LoadedChange): Promise<Ru
     ({ at }) => resumeAt !== null && resumeAt < to && to <= at,
   );
   const newRuns = [
-    ...findRuns(earlierReadings, order.tempBand, difference(oldRuns, shortenedRuns)),
-    ...findRuns(laterReadings, order.tempBand),
+    ...findRuns(earlierReadings, getTempLimits(order), difference(oldRuns, shortenedRuns)),
+    ...findRuns(laterReadings, getTempLimits(order)),
   ].map((run) => ({
     ...run,
     sensorKey,

@@ -1,6 +1,7 @@
 import type { Conditions, Position } from '@coldchain/contract';
 import {
   findLatestPlausiblePosition,
+  getTempLimits,
   isSuspectPlateau,
   POSITION_HISTORY_LENGTH,
   selectCurrentVehiclePositions,
@@ -39,9 +40,10 @@ export async function findLatestPosition(
 /** The sensors whose latest reading is part of a suspect plateau. */
 async function listSuspectSensorIds(
   context: Context,
-  { id: orderId, tempBand, pickedUpAt }: OrderRow,
+  order: OrderRow,
   sensors: RecordSensor[],
 ): Promise<string[]> {
+  const { id: orderId, pickedUpAt } = order;
   const suspectAlert = await context.db
     .selectFrom('alerts')
     .select('id')
@@ -57,7 +59,7 @@ async function listSuspectSensorIds(
     sensors.some((sensor) => sensor.sensorId === sensorId && sensor.lastAt === to),
   );
   return map(
-    currentPlateaus.filter((plateau) => isSuspectPlateau(plateau, tempBand)),
+    currentPlateaus.filter((plateau) => isSuspectPlateau(plateau, getTempLimits(order))),
     'sensorId',
   );
 }

@@ -1,5 +1,5 @@
 /** Per-process cache of what ingest needs to know about an order. */
-import { isOnBoard, type TempBand } from '@coldchain/domain';
+import { getTempLimits, isOnBoard, type TempLimits } from '@coldchain/domain';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
@@ -17,7 +17,7 @@ export interface CachedOrder {
   seq: number;
   accountIdBytes: Uint8Array;
   carrierId: string | null;
-  tempBand: TempBand;
+  limits: TempLimits;
   isOnBoard: boolean;
   createdAtMs: number;
   /** Infinity until pickup. */
@@ -37,7 +37,8 @@ export type OrderLookup = (
 async function loadOrders(context: Context, orderIds: string[]): Promise<CachedOrder[]> {
   const rows = await context.db
     .selectFrom('orders')
-    .select(['id', 'seq', 'accountId', 'carrierId', 'tempBand', 'status', 'matchRound'])
+    .select(['id', 'seq', 'accountId', 'carrierId', 'status', 'matchRound'])
+    .select(['tempBand', 'tempRange'])
     .select(['createdAt', 'updatedAt', 'pickedUpAt', 'unloadedAt', 'transferredAt'])
     .where(isAnyOf('id', orderIds))
     .where('carrierId', 'is not', null)
@@ -48,14 +49,14 @@ async function loadOrders(context: Context, orderIds: string[]): Promise<CachedO
   );
 
   return rows.map((row) => {
-    const { id, seq, carrierId, tempBand, status, pickedUpAt } = row;
+    const { id, seq, carrierId, status, pickedUpAt } = row;
     const endedAt = status === 'cancelled' ? row.updatedAt : row.unloadedAt;
     return {
       id,
       seq,
       accountIdBytes: toUuidBytes(row.accountId),
       carrierId,
-      tempBand,
+      limits: getTempLimits(row),
       isOnBoard: isOnBoard(status),
       createdAtMs: Date.parse(row.createdAt),
       pickedUpAtMs: pickedUpAt ? Date.parse(pickedUpAt) : Infinity,

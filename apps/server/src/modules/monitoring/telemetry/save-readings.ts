@@ -28,7 +28,7 @@ async function insertReadings({ db, clock }: Context, readings: KeyedReading[]):
       values (
         ${encodeBigints(validReadings, ({ sensorKey }) => sensorKey)},
         ${encodeBigints(validReadings, ({ row }) => row.timeMs)},
-        ${encodeBooleans(validReadings, ({ row }) => isOutOfBand(row.input.celsius, row.order.tempBand))}
+        ${encodeBooleans(validReadings, ({ row }) => isOutOfBand(row.input.celsius, row.order.limits))}
       )
     )
     insert into readings (sensor_key, at, celsius, account_id, received_at)

@@ -3,7 +3,7 @@ import {
   type FaultPeriod,
   type Instant,
   type ReadingSlice,
-  type TempBand,
+  type TempLimits,
   type TimeRange,
 } from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
@@ -14,7 +14,7 @@ import { IS_VALID_READING, isReadingOutOfBand } from '../telemetry/reading-predi
 
 interface SliceQuery {
   sensorKey: number;
-  tempBand: TempBand;
+  limits: TempLimits;
   range: TimeRange;
   bucketMs: number;
 }
@@ -52,7 +52,7 @@ function toFaultSlice(row: SliceRow): FaultPeriod {
  */
 export async function loadReadingSlices(
   { db }: Context,
-  { sensorKey, tempBand, range, bucketMs }: SliceQuery,
+  { sensorKey, limits, range, bucketMs }: SliceQuery,
 ): Promise<{ slices: ReadingSlice[]; faultSlices: FaultPeriod[] }> {
   const bucket = toInterval(bucketMs);
 
@@ -89,7 +89,7 @@ export async function loadReadingSlices(
         min(celsius) filter (where is_valid) as min_celsius,
         max(celsius) filter (where is_valid) as max_celsius,
         sum(celsius) filter (where is_valid) as sum_celsius,
-        count(*) filter (where ${isReadingOutOfBand(tempBand)}) as out_of_band_count,
+        count(*) filter (where ${isReadingOutOfBand(limits)}) as out_of_band_count,
         array_agg(at) filter (where not is_valid) as fault_times,
         array_agg(celsius) filter (where not is_valid) as fault_values
       from (

@@ -3,12 +3,13 @@ import {
   buildSensorSeries,
   clampRange,
   computeBucketMs,
+  getTempLimits,
   isInRange,
   isSuspectPlateau,
   type Instant,
   type SensorSeries,
-  type TempBand,
   type TemperatureRecord,
+  type TempLimits,
   type TimeRange,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
@@ -29,7 +30,7 @@ import { loadReadingSlices } from './reading-slices';
 const MAX_CONCURRENT_SENSORS = 3;
 
 interface SeriesOptions extends MonitoredSensors {
-  tempBand: TempBand;
+  limits: TempLimits;
   range: TimeRange;
   bucketMs: number;
 }
@@ -81,12 +82,12 @@ async function loadSensorSeries(
   options: SeriesOptions,
 ): Promise<SensorSeries> {
   const { key: sensorKey, sensorId } = sensor;
-  const { tempBand, monitoringWindow, range, bucketMs } = options;
+  const { limits, monitoringWindow, range, bucketMs } = options;
   const slices = await loadReadingSlices(context, { ...options, sensorKey });
   const outerRange = await findOuterRange(context, sensorKey, options);
   const outOfBandSeconds = await sumOutOfBandSeconds(context, sensorKey, range);
   const plateaus = await findPlateaus(context, [{ sensor, from: monitoringWindow.from }]);
-  const suspectPeriods = plateaus.filter((plateau) => isSuspectPlateau(plateau, tempBand));
+  const suspectPeriods = plateaus.filter((plateau) => isSuspectPlateau(plateau, limits));
   const excusedPeriods = await listExcusedPeriods(context, sensor, options);
 
   return buildSensorSeries(
@@ -118,7 +119,7 @@ export async function getTemperatureRecord(
     throw new ApiError('invalid_request', `from (${query.from}) is after to (${query.to})`);
   }
 
-  const { tempBand } = order;
+  const limits = getTempLimits(order);
   const { sensors, monitoringWindow } = await getMonitoredSensors(context, order);
   const selectedSensors = sensors.filter(
     ({ sensorId }) => query.sensorId === undefined || sensorId === query.sensorId,
@@ -126,14 +127,15 @@ export async function getTemperatureRecord(
   const range = clampRange(query, monitoringWindow);
   const bucketMs = computeBucketMs(range, selectedSensors.length);
   const loadSeries = (sensor: RecordSensor): Promise<SensorSeries> =>
-    loadSensorSeries(context, sensor, { tempBand, sensors, monitoringWindow, range, bucketMs });
+    loadSensorSeries(context, sensor, { limits, sensors, monitoringWindow, range, bucketMs });
 
   const series: SensorSeries[] = [];
   for (const batch of chunk(selectedSensors, MAX_CONCURRENT_SENSORS)) {
     series.push(...(await Promise.all(batch.map(loadSeries))));
   }
   return {
-    tempBand,
+    tempBand: order.tempBand,
+    tempRange: order.tempRange,
     range,
     series,
     excludedReadings: await findExcludedReadings(context, order),

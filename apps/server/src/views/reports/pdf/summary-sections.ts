@@ -1,5 +1,4 @@
 import {
-  formatBandLimits,
   getRangeSeconds,
   getRecordVerdict,
   hasMissingData,
@@ -7,7 +6,12 @@ import {
   type RecordVerdict,
   type SensorStatistics,
 } from '@coldchain/domain';
-import { describeExcludedReadings, describeLateStep, formatNumber } from '@coldchain/presentation';
+import {
+  describeExcludedReadings,
+  describeLateStep,
+  formatNumber,
+  formatTempTarget,
+} from '@coldchain/presentation';
 import compact from 'lodash/compact';
 import filter from 'lodash/filter';
 import map from 'lodash/map';
@@ -64,7 +68,7 @@ export function drawLateSteps(pdf: Pdf, { order, record, language, t, formatter 
 }
 
 export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report): void {
-  const { tempBand, vehicleLengthM: lengthM } = order;
+  const { vehicleLengthM: lengthM } = order;
   const vehicle = compact([order.plate, lengthM && t('vehicleLength', { lengthM })]).join(' · ');
   const goods = compact([order.goodsName, t(order.goodsCategory)]).join(' · ');
   const load = t('loadValue', {
@@ -72,14 +76,14 @@ export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report):
     volume: formatNumber(order.volumeM3),
     pieces: formatNumber(order.pieces),
   });
-  const band = `${t(tempBand)} ${formatBandLimits(tempBand)}`;
+  const target = formatTempTarget(order, formatter.language);
   const monitoredTime = formatter.formatDuration(getRangeSeconds(record.range));
 
   const fieldColumns = [{ weight: 3, style: 'caption' }, { weight: 7 }] as const;
   const rows = [
     [t('goods'), goods, t('service'), t(order.serviceType)],
     [t('load'), load, t('vehicle'), vehicle],
-    [t('targetRange'), band, t('driver'), order.driverName ?? MISSING_VALUE],
+    [t('targetRange'), target, t('driver'), order.driverName ?? MISSING_VALUE],
     [t('monitoredTime'), monitoredTime, t('reference'), order.reference ?? MISSING_VALUE],
   ].map((texts) => layOutRow(pdf, [...fieldColumns, ...fieldColumns], texts));
 
