@@ -1,4 +1,4 @@
-import type { Fen, RouteProblem } from '@coldchain/domain';
+import type { Departure, Fen, RouteProblem } from '@coldchain/domain';
 
 export const HTTP_STATUS_BY_ERROR = {
   invalid_request: 400,
@@ -35,6 +35,8 @@ export const HTTP_STATUS_BY_ERROR = {
   window_in_past: 422,
   window_reversed: 422,
   window_too_far: 422,
+  no_departure: 422,
+  departure_unavailable: 422,
   declared_value_too_high: 422,
   booking_paused: 422,
   price_changed: 409,
@@ -54,6 +56,8 @@ export interface ErrorDetails {
   routeProblem?: RouteProblem;
   /** The current price, with `price_changed`. */
   totalFen?: Fen;
+  /** With `departure_unavailable`: the first departure that is open and fits the window. */
+  nextDeparture?: Departure;
   /** With `booking_paused`: what the account must pay first. */
   overdueFen?: Fen;
   /** With `declared_value_too_high`. */

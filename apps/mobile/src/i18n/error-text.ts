@@ -105,6 +105,14 @@ export const useErrorStrings = defineStrings({
     zh: '提货结束时间须晚于开始时间。',
   },
   window_too_far: { en: 'Choose a pickup time within 90 days.', zh: '请选择 90 天内的提货时间。' },
+  no_departure: {
+    en: 'This line has no departure on this route for now. Choose another service.',
+    zh: '该线路暂无班次，请改用其他服务。',
+  },
+  departure_unavailable: {
+    en: 'That departure has closed or changed. Check the one shown now and try again.',
+    zh: '该班次已截单或有调整，请核对最新班次后重试。',
+  },
   declared_value_too_high: {
     en: 'You can declare at most {{maxDeclaredValue}}. For more, contact customer service.',
     zh: '声明价值最高 {{maxDeclaredValue}}，如需提高请联系客服。',

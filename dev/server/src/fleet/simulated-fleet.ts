@@ -1,12 +1,5 @@
 import { hasErrorCode, type ApiClient, type Offer, type Trip } from '@coldchain/contract';
-import {
-  addMs,
-  areWindowsOverlapping,
-  MINUTE,
-  OFFER_TIMEOUT,
-  SECOND,
-  type Instant,
-} from '@coldchain/domain';
+import { addMs, MINUTE, OFFER_TIMEOUT, SECOND, type Instant } from '@coldchain/domain';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 
@@ -23,6 +16,10 @@ import {
 const ACCEPTANCE_DELAY = 3 * SECOND;
 /** Below the sensor timeout, so that skipping time does not make sensors look offline. */
 const MINUTES_PER_SKIP_STEP = 10;
+
+function haveSameDeparture({ departure }: Trip, offer: Offer): boolean {
+  return Boolean(departure) && departure?.departsAt === offer.departure?.departsAt;
+}
 
 /** A carrier that accepts offers and drives each trip. It uses only the keyed HTTP API. */
 export class SimulatedFleet {
@@ -98,7 +95,7 @@ export class SimulatedFleet {
     const isVehicleBusy = [...this.tripsById.values()].some(
       ({ trip }) =>
         trip.vehicleId === offer.vehicleId &&
-        (trip.status === 'in_transit' || !areWindowsOverlapping(trip, offer)),
+        (trip.status === 'in_transit' || !haveSameDeparture(trip, offer)),
     );
 
     if (isVehicleBusy) {

@@ -5,10 +5,11 @@ import sumBy from 'lodash/sumBy';
 import { isOnBoard, type OrderStatus } from '../booking/orders/order-status';
 import type { PriceLine } from '../booking/pricing/quote';
 import { computeOfferedFen } from '../booking/pricing/raises';
+import type { Departure } from '../booking/timetable/departures';
 import { multiplyToFen, type Fen } from '../common/money';
-import { addMs, DAY, HOUR, SECOND, type Instant } from '../common/time';
+import { addMs, DAY, HOUR, type Instant } from '../common/time';
 import type { HandlingEvent } from '../dispatch/handling-events';
-import { HANDLING_DURATION } from '../dispatch/schedule';
+import { estimateTripEnd } from '../dispatch/schedule';
 import { isClaimOpen, type ClaimState } from './claim-state';
 
 export const MAX_CLAIMS_PER_ORDER = 5;
@@ -26,6 +27,7 @@ interface PlannedTrip {
   status: OrderStatus;
   pickedUpAt: Instant | null;
   durationSec: number;
+  departure?: Departure | null;
   stops: { unloadedAt: Instant | null }[];
 }
 
@@ -56,16 +58,13 @@ export const CLAIM_PROBLEMS = [
 ] as const;
 export type ClaimProblem = (typeof CLAIM_PROBLEMS)[number];
 
-/** The planned duration counts from the pickup: the driving time, and the handling at each stop. */
 export function isDeliveryOverdue(
-  { status, pickedUpAt, durationSec, stops }: PlannedTrip,
+  trip: PlannedTrip,
   { overdueHours }: Pick<ClaimsConfig, 'overdueHours'>,
   now: Instant,
 ): boolean {
-  if (!isOnBoard(status) || pickedUpAt === null) return false;
-
-  const plannedMs = durationSec * SECOND + stops.length * HANDLING_DURATION;
-  return addMs(pickedUpAt, plannedMs + overdueHours * HOUR) <= now;
+  if (!isOnBoard(trip.status) || trip.pickedUpAt === null) return false;
+  return addMs(estimateTripEnd(trip, trip.pickedUpAt), overdueHours * HOUR) <= now;
 }
 
 /** The most that all claims of one order can be compensated. */

@@ -2,15 +2,15 @@
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
-import type { PickupWindow } from '../booking/orders/shipment';
 import { SECONDS_PER_STRAIGHT_LINE_KM } from '../booking/places/distance';
+import type { Departure, PickupPlan } from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, getElapsedMs, MINUTE, SECOND, type Instant } from '../common/time';
 
 /** The time assumed for loading at the pickup and for unloading at each stop. */
 export const HANDLING_DURATION = 30 * MINUTE;
 
-export interface ScheduledOrder extends PickupWindow {
+export interface ScheduledOrder extends PickupPlan {
   pickup: Point;
   stops: { address: Point }[];
   /** The driving time from the pickup to the last stop. */
@@ -28,13 +28,23 @@ export interface BookedPeriod {
   end: SchedulePoint;
 }
 
+/** The end of the last unloading. A line's vehicle waits for its departure, and takes its transit time. */
+export function estimateTripEnd(
+  trip: { durationSec: number; stops: readonly unknown[]; departure?: Departure | null },
+  readyAt: Instant,
+): Instant {
+  const { durationSec, stops, departure } = trip;
+  const drivenAt = addMs(max([readyAt, departure?.departsAt]) ?? readyAt, durationSec * SECOND);
+  const arrivesAt = max([drivenAt, departure?.arrivesAt]) ?? drivenAt;
+  return addMs(arrivesAt, stops.length * HANDLING_DURATION);
+}
+
 /** Until the vehicle departs, loading is assumed to begin at the end of the pickup window. */
 export function estimateBookedPeriod(order: ScheduledOrder): BookedPeriod {
   const { pickup, stops, windowStart, windowEnd, pickedUpAt, departedAt } = order;
   const destination = stops.at(-1)?.address ?? pickup;
   const loadedAt = addMs(windowEnd, HANDLING_DURATION);
-  const departureAt = departedAt ?? max([loadedAt, pickedUpAt]) ?? loadedAt;
-  const endAt = addMs(departureAt, order.durationSec * SECOND + stops.length * HANDLING_DURATION);
+  const endAt = estimateTripEnd(order, departedAt ?? max([loadedAt, pickedUpAt]) ?? loadedAt);
 
   return {
     start: { lat: pickup.lat, lng: pickup.lng, at: pickedUpAt ?? windowStart },

@@ -1,4 +1,5 @@
 /** A vehicle is eligible for an order if one of its vacancies meets the order's requirements. */
+import compact from 'lodash/compact';
 import max from 'lodash/max';
 import min from 'lodash/min';
 import round from 'lodash/round';
@@ -12,6 +13,7 @@ import {
   type ServiceType,
 } from '../booking/orders/shipment';
 import { findOverload, type Capacity } from '../booking/orders/vehicle-classes';
+import type { PickupPlan } from '../booking/timetable/departures';
 import { listCapableBands, type TempBand } from '../common/bands';
 import type { Point } from '../common/geometry';
 import type { TempTarget } from '../common/temp-limits';
@@ -82,11 +84,18 @@ export interface VacancyRequirements
   endLng: number;
 }
 
-type SharingFields = Pick<MatchOrder, 'serviceType' | 'cityCodes'> & TempTarget & PickupWindow;
+type SharingFields = Pick<MatchOrder, 'serviceType' | 'cityCodes'> & TempTarget & PickupPlan;
 
 /** Only orders with equal keys can share a vehicle. A dedicated order has none. */
-function getSharingKey({ serviceType, tempBand, cityCodes }: SharingFields): string | null {
-  return serviceType === 'dedicated' ? null : [tempBand, ...cityCodes].join(' ');
+function getSharingKey(order: SharingFields): string | null {
+  const { serviceType, tempBand, cityCodes, departure } = order;
+  if (serviceType === 'dedicated') return null;
+  return compact([tempBand, ...cityCodes, departure?.departsAt]).join(' ');
+}
+
+/** The period that the window of another order must overlap. On one departure, any window does. */
+function getSharingWindow(order: PickupPlan): PickupWindow {
+  return order.departure ? { windowStart: MIN_INSTANT, windowEnd: MAX_INSTANT } : order;
 }
 
 /** Ignores the capacity of the vehicle. */
@@ -96,7 +105,7 @@ export function canShareVehicle(first: SharingFields, second: SharingFields): bo
     sharingKey !== null &&
     sharingKey === getSharingKey(second) &&
     haveCommonSetpoint(computeSetpoints([first]), computeSetpoints([second])) &&
-    areWindowsOverlapping(first, second)
+    areWindowsOverlapping(getSharingWindow(first), second)
   );
 }
 
@@ -107,6 +116,7 @@ function computeSpareCapacity(vehicle: MatchVehicle, orders: MatchOrder[]): Spar
   const hasDeparted = orders.some(({ departedAt }) => departedAt);
   if (hasDeparted || sharingKey === null || otherKeys.length > 0) return null;
 
+  const windows = orders.map(getSharingWindow);
   return {
     lengthM,
     coldestBand,
@@ -114,8 +124,8 @@ function computeSpareCapacity(vehicle: MatchVehicle, orders: MatchOrder[]): Spar
     ...computeSetpoints(orders),
     payloadKg: round(vehicle.payloadKg - sumBy(orders, 'weightKg'), CAPACITY_DECIMALS),
     volumeM3: round(vehicle.volumeM3 - sumBy(orders, 'volumeM3'), CAPACITY_DECIMALS),
-    windowStart: max(orders.map(({ windowStart }) => windowStart)) ?? MIN_INSTANT,
-    windowEnd: min(orders.map(({ windowEnd }) => windowEnd)) ?? MAX_INSTANT,
+    windowStart: max(windows.map(({ windowStart }) => windowStart)) ?? MIN_INSTANT,
+    windowEnd: min(windows.map(({ windowEnd }) => windowEnd)) ?? MAX_INSTANT,
   };
 }
 

@@ -57,3 +57,4 @@ export { createMapService, type MapService } from './places/map-service';
 export { createQuotesFeature } from './quotes/feature';
 export { createQuoteService, type QuoteService } from './quotes/quote-service';
 export { timetableFeature } from './timetable/feature';
+export { selectDeparture } from './timetable/select-departure';

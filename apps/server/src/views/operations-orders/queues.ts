@@ -26,8 +26,11 @@ const IS_ON_BOARD = hasStatus(ORDER_STATUSES.filter(isOnBoard));
 function isDeliveryOverdue({ claims }: PlatformConfig, now: Instant): Predicate {
   return sql`(
     ${IS_ON_BOARD}
-    and picked_up_at + duration_sec * interval '1 second'
-      + jsonb_array_length(stops) * ${toInterval(HANDLING_DURATION)}
+    and greatest(
+      greatest(picked_up_at, (departure ->> 'departsAt')::timestamptz)
+        + duration_sec * interval '1 second',
+      (departure ->> 'arrivesAt')::timestamptz
+    ) + jsonb_array_length(stops) * ${toInterval(HANDLING_DURATION)}
       <= ${addMs(now, -claims.overdueHours * HOUR)}
   )`;
 }

@@ -98,8 +98,11 @@ export async function proposeAddressChange(
     if (concurrentChange) return concurrentChange;
 
     await assertCanProposeAddress(transaction, order, stopSeq);
-    if (!haveSameCoordinates(order, plannedOrder)) {
-      throw new ApiError('conflict', `The route of order ${orderId} changed during this request`);
+    if (!haveSameCoordinates(order, plannedOrder) || order.windowEnd !== plannedOrder.windowEnd) {
+      throw new ApiError(
+        'conflict',
+        `The route or window of order ${orderId} changed during this request`,
+      );
     }
     const quote = await priceChange(transaction, order, stopSeq, changedTerms);
     assertExpectedTotal(quote.proposed.priceLines, expectedTotalFen);

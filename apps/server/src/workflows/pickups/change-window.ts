@@ -1,10 +1,11 @@
-import { canTravelInTime, type PickupWindow } from '@coldchain/domain';
+import { canTravelInTime, type PickupPlan, type PickupWindow } from '@coldchain/domain';
 
 import {
   assertActionAllowed,
   assertValidWindow,
   getOrderRow,
   lockOrder,
+  selectDeparture,
   startNextMatchRound,
   type OrderRow,
 } from '../../modules/booking';
@@ -28,11 +29,11 @@ async function canReachPickup(
   return !position || canTravelInTime(position, { ...order.pickup, at: windowEnd });
 }
 
-/** `reschedule` keeps the order's vehicle if it can serve `window`. `replaceVehicle` never does. */
+/** `reschedule` keeps the order's vehicle if it can serve `request`. `replaceVehicle` never does. */
 export async function changeWindow(
   context: ShipperContext,
   orderId: string,
-  window: PickupWindow,
+  request: PickupPlan,
   action: 'reschedule' | 'replaceVehicle',
 ): Promise<OrderRow> {
   // The shipper role cannot write assignments, so it only proves that the order is hers.
@@ -41,13 +42,14 @@ export async function changeWindow(
   return runInTransaction(createOwnerContext(context, context.actor), async (transaction) => {
     const order = await lockOrder(transaction, orderId);
     assertActionAllowed(order, action);
-    assertValidWindow(transaction, window);
-    if (order.status === 'pending_match') return startNextMatchRound(transaction, order, window);
+    const plan = { ...request, departure: await selectDeparture(transaction, order, request) };
+    assertValidWindow(transaction, plan);
+    if (order.status === 'pending_match') return startNextMatchRound(transaction, order, plan);
 
-    if (action === 'reschedule' && (await canReachPickup(transaction, order, window))) {
-      const rescheduledOrder = await rescheduleAssignment(transaction, order, window);
+    if (action === 'reschedule' && (await canReachPickup(transaction, order, plan))) {
+      const rescheduledOrder = await rescheduleAssignment(transaction, order, plan);
       if (rescheduledOrder) return rescheduledOrder;
     }
-    return removeVehicle(transaction, order, { endReason: 'no_show' }, window);
+    return removeVehicle(transaction, order, { endReason: 'no_show' }, plan);
   });
 }

@@ -32,7 +32,7 @@ import {
 import { addressFields, addressInputSchema, definePlaceInput, namedAddressSchema } from './places';
 import { defineStopList, pricingFields, quoteFields } from './quotes';
 import { tempTargetFields } from './temp-target';
-import { departureField } from './timetable';
+import { departureField, requestedDepartureField } from './timetable';
 
 export const MAX_PIECES = 1_000_000;
 export const MAX_GOODS_NAME_LENGTH = 40;
@@ -80,6 +80,7 @@ const orderRequestSchema = defineObject({
   ...pricingFields,
   ...goodsFields,
   ...windowFields,
+  departure: requestedDepartureField,
   pickup: addressInputSchema,
   stops: defineStopList(
     definePlaceInput(defineObject({ ...addressFields, pieces: stopPiecesField })),

@@ -12,6 +12,7 @@ import {
 } from '../../schema';
 import { closeOutcomeField, windowFields } from '../booking/orders';
 import { stopSeqField } from '../booking/orders';
+import { departureField } from '../booking/timetable';
 import { alertSchema } from '../monitoring/alerts';
 
 export const carrierEventFields = {
@@ -41,6 +42,7 @@ export const carrierEventFields = {
     vehicleId: allowMissing(idField),
     endReason: allowMissing(defineEnum(UNASSIGNMENT_REASONS)),
     window: allowMissing(defineObject(windowFields)),
+    departure: departureField,
     changeId: allowMissing(idField),
     stopSeq: allowMissing(allowNull(stopSeqField)).description('Null for the pickup'),
     closeOutcome: allowMissing(closeOutcomeField),

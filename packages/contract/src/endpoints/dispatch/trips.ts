@@ -30,6 +30,7 @@ import {
 } from '../booking/orders';
 import { namedAddressSchema } from '../booking/places';
 import { loadFields, pricingFields, serviceTypeField } from '../booking/quotes';
+import { departureField } from '../booking/timetable';
 
 /** What a carrier sees of an order before accepting it. */
 export const haulFields = {
@@ -37,6 +38,7 @@ export const haulFields = {
   ...loadFields,
   ...goodsFields,
   ...windowFields,
+  departure: departureField,
   distanceKm: numberField,
   offeredFen: fenField.description('The freight line plus any raises'),
 };

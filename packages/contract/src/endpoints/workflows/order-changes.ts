@@ -13,6 +13,7 @@ import {
 import { orderParamsSchema, orderSchema, stopSeqField } from '../booking/orders';
 import { addressInputSchema, contactFields, namedAddressSchema } from '../booking/places';
 import { pricingFields, quoteFields, weightField } from '../booking/quotes';
+import { departureField } from '../booking/timetable';
 import { haulFields } from '../dispatch/trips';
 
 const targetSeqField = allowNull(stopSeqField).description('Null for the pickup');
@@ -24,6 +25,7 @@ const { priceLines: priceLinesField, ...distanceFields } = quoteFields;
 
 const termsFields = {
   address: allowNull(namedAddressSchema).description('Null in a change of weight'),
+  departure: departureField.description('Set if the address moves a line order to another lane'),
   weightKg: weightField,
   vehicleLengthM: pricingFields.vehicleLengthM,
   ...distanceFields,

@@ -2,6 +2,9 @@ import type { EndpointTable } from '../../endpoint';
 import { idField, reasonField } from '../../fields';
 import { allowMissing, defineObject, type Infer } from '../../schema';
 import { orderParamsSchema, orderSchema, windowFields } from '../booking/orders';
+import { requestedDepartureField } from '../booking/timetable';
+
+const pickupPlanSchema = defineObject({ ...windowFields, departure: requestedDepartureField });
 
 const shownReasonField = reasonField.description('Shown to the shipper as written');
 
@@ -21,7 +24,7 @@ export const pickupEndpoints = {
     path: '/v1/orders/:orderId/window',
     access: 'shipper',
     params: orderParamsSchema,
-    body: defineObject(windowFields),
+    body: pickupPlanSchema,
     reply: orderSchema,
   },
   replaceVehicle: {
@@ -30,7 +33,7 @@ export const pickupEndpoints = {
     path: '/v1/orders/:orderId/rematch',
     access: 'shipper',
     params: orderParamsSchema,
-    body: defineObject(windowFields),
+    body: pickupPlanSchema,
     reply: orderSchema,
   },
   releaseOrder: {

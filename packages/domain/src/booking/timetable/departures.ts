@@ -1,5 +1,3 @@
-import times from 'lodash/times';
-
 import {
   addMs,
   DAY,
@@ -10,6 +8,7 @@ import {
   type Instant,
 } from '../../common/time';
 import type { PlatformConfig } from '../../config/platform-config';
+import type { PickupWindow } from '../orders/shipment';
 import { getLaneSchedule, type Lane, type Timetable } from './timetable';
 
 const SEARCH_HORIZON_DAYS = 90;
@@ -24,6 +23,11 @@ export interface Departure {
   arrivesAt: Instant;
 }
 
+export interface PickupPlan extends PickupWindow {
+  /** Only a line has one. */
+  departure?: Departure | null;
+}
+
 const getIsoWeekday = (date: string): number => new Date(date).getUTCDay() || 7;
 
 function isClosed({ closedDates }: Timetable, instant: Instant): boolean {
@@ -36,25 +40,42 @@ export function listScheduledDepartures(
   timetable: Timetable,
   lane: Lane,
   earliestCutoffAt: Instant,
+  maxCount = Infinity,
 ): Departure[] {
   const { weekdays, cutoffTime, departureTime, transitHours } = getLaneSchedule(timetable, lane);
   const cutoffOffset = cutoffTime > departureTime ? -DAY : 0;
+  const departures: Departure[] = [];
 
-  function toDeparture(date: string): Departure {
+  for (let day = 0; day < SEARCH_HORIZON_DAYS && departures.length < maxCount; day += 1) {
+    const date = formatChinaDate(addMs(earliestCutoffAt, day * DAY));
+    if (!weekdays.includes(getIsoWeekday(date))) continue;
+
     const cutoffAt = addMs(parseChinaDate(`${date}T${cutoffTime}Z`), cutoffOffset);
     const departsAt = parseChinaDate(`${date}T${departureTime}Z`);
-    return { cutoffAt, departsAt, arrivesAt: addMs(departsAt, transitHours * HOUR) };
+    const isOpen = !isClosed(timetable, cutoffAt) && !isClosed(timetable, departsAt);
+    if (isOpen && cutoffAt >= earliestCutoffAt) {
+      departures.push({ cutoffAt, departsAt, arrivesAt: addMs(departsAt, transitHours * HOUR) });
+    }
   }
+  return departures;
+}
 
-  return times(SEARCH_HORIZON_DAYS, (day) => formatChinaDate(addMs(earliestCutoffAt, day * DAY)))
-    .filter((date) => weekdays.includes(getIsoWeekday(date)))
-    .map(toDeparture)
-    .filter(
-      ({ cutoffAt, departsAt }) =>
-        cutoffAt >= earliestCutoffAt &&
-        !isClosed(timetable, cutoffAt) &&
-        !isClosed(timetable, departsAt),
-    );
+/** The first departure that `window` fits, by ending at or before its cut-off. */
+export function findFirstDeparture(
+  timetable: Timetable,
+  lane: Lane,
+  window: PickupWindow,
+): Departure | undefined {
+  return listScheduledDepartures(timetable, lane, window.windowEnd, 1)[0];
+}
+
+/** For goods on board whose destination changes to that of `lane`. They arrive no earlier. */
+export function extendDeparture(timetable: Timetable, lane: Lane, departure: Departure): Departure {
+  const arrivesAt = addMs(
+    departure.departsAt,
+    getLaneSchedule(timetable, lane).transitHours * HOUR,
+  );
+  return arrivesAt > departure.arrivesAt ? { ...departure, arrivesAt } : departure;
 }
 
 function isLaneServed(
@@ -69,9 +90,7 @@ function isLaneServed(
 /** The next departures whose cut-off is after `now`. Empty if the line does not serve `lane`. */
 export function listDepartures(config: PlatformConfig, lane: Lane, now: Instant): Departure[] {
   if (!isLaneServed(config, lane)) return [];
-
-  const departures = listScheduledDepartures(config.timetable, lane, addMs(now, 1));
-  return departures.slice(0, MAX_LISTED_DEPARTURES);
+  return listScheduledDepartures(config.timetable, lane, addMs(now, 1), MAX_LISTED_DEPARTURES);
 }
 
 /** The departures that screens offer: those whose cut-off leaves time for a pickup. */

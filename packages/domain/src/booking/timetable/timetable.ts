@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 
 import type { DateRange } from '../orders/date-ranges';
 import type { ServiceType } from '../orders/shipment';
-import { getCity } from '../places/cities';
+import { getCity, isCityCode } from '../places/cities';
 import { estimateStraightLineLeg } from '../places/distance';
 
 export const LINE_SERVICE_TYPES = ['consolidated', 'market'] as const;
@@ -39,8 +39,11 @@ export interface Timetable extends Record<LineServiceType, DistanceTier[]> {
 
 /** `cityCodes` has the pickup's city, then each stop's. A dedicated vehicle has no lane. */
 export function getLane(serviceType: ServiceType, cityCodes: readonly string[]): Lane | null {
-  const [from, to] = cityCodes;
-  return serviceType !== 'dedicated' && from && to ? { serviceType, from, to } : null;
+  const lineType = LINE_SERVICE_TYPES.find((type) => type === serviceType);
+  const [from = '', to = ''] = cityCodes;
+  return lineType && isCityCode(from) && isCityCode(to)
+    ? { serviceType: lineType, from, to }
+    : null;
 }
 
 /** The distance is between the cities' centers, so that all orders of a lane have one schedule. */

@@ -38,6 +38,7 @@ export async function priceChange(
   const rates = await getOrderRates(context, order);
   const previous: ChangeTerms = {
     address: changedTerms.address ? getOrderAddress(order, stopSeq) : null,
+    ...(changedTerms.departure && { departure: order.departure }),
     ...pick(order, 'weightKg', 'vehicleLengthM', 'priceLines'),
     ...pick(order, 'distanceKm', 'durationSec', 'legDurationsSec', 'distanceEstimated'),
     ...computeFreightBasis(order, rates),

@@ -10,6 +10,7 @@ import type { MapService } from '../places/map-service';
 import { measureRoute } from '../quotes/measure-route';
 import { listQuotedDistances, saveQuotedDistance } from '../quotes/quoted-distances';
 import { assertEndIsServed } from '../quotes/validate-shipment';
+import { selectReroutedDeparture } from '../timetable/select-departure';
 import { getOrderAddress, haveSameCoordinates, replaceAddress } from './order-addresses';
 
 /** Resolves with the terms that the new address alters. Calls the map, so no lock may be held. */
@@ -33,7 +34,7 @@ export function createRoutePlanner(serverContext: Context, maps: MapService): Ro
     const config = await getConfig(serverContext);
     const previousAddress = getOrderAddress(order, stopSeq);
     const address = { ...resolvePlace(input, config.markets), ...getRegionNames(input.cityCode) };
-    const { pickup, stops } = replaceAddress(order, stopSeq, address);
+    const { pickup, stops, cityCodes } = replaceAddress(order, stopSeq, address);
 
     const isRouteUnchanged = haveSameCoordinates(order, { pickup, stops });
     if (isRouteUnchanged && address.text === previousAddress.text) {
@@ -44,9 +45,12 @@ export function createRoutePlanner(serverContext: Context, maps: MapService): Ro
     const route = { serviceType: order.serviceType, pickup, stops: map(stops, 'address') };
     const end = stopSeq === null ? 'pickup' : 'dropoff';
     await assertEndIsServed(maps, caller, route, { end, place: address }, config);
-    if (isRouteUnchanged) return { address };
+
+    const departure = selectReroutedDeparture(config.timetable, order, cityCodes);
+    const terms = departure ? { address, departure } : { address };
+    if (isRouteUnchanged) return terms;
 
     const { estimated, ...distance } = await getDistance(caller, route);
-    return { address, ...distance, distanceEstimated: estimated };
+    return { ...terms, ...distance, distanceEstimated: estimated };
   };
 }

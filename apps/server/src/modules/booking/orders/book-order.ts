@@ -19,6 +19,7 @@ import { saveOrderRates } from '../changes/order-rates';
 import { getConfig } from '../config/platform-config';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import type { QuoteService } from '../quotes/quote-service';
+import { selectDeparture } from '../timetable/select-departure';
 import { assertValidDriverDetails } from './driver-details';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
 import { assertValidWindow } from './pickup-window';
@@ -28,7 +29,12 @@ import { publishOrderChange } from './write-order';
 type PricedRequest = OrderRequest &
   Pick<
     OrderRow,
-    'claimFreightMultiple' | 'distanceKm' | 'durationSec' | 'distanceEstimated' | 'priceLines'
+    | 'cityCodes'
+    | 'claimFreightMultiple'
+    | 'distanceKm'
+    | 'durationSec'
+    | 'distanceEstimated'
+    | 'priceLines'
   >;
 
 export function findByRequestId(
@@ -98,7 +104,6 @@ function insertOrder(
       accountId,
       status: 'pending_match',
       vehicleLengthM: request.serviceType === 'dedicated' ? request.vehicleLengthM : null,
-      cityCodes: [request.pickup, ...request.stops].map(({ cityCode }) => cityCode),
       pickup: { ...request.pickup, ...getRegionNames(request.pickup.cityCode) },
       mailingAddress: mailingAddress && {
         ...mailingAddress,
@@ -126,6 +131,9 @@ export async function bookOrder(
   const earlierOrder = await findByRequestId(context, requestId);
   if (earlierOrder) return earlierOrder;
 
+  const cityCodes = [request.pickup, ...request.stops].map(({ cityCode }) => cityCode);
+  // This comes first, so that a missed cut-off is answered with the next departure.
+  const departure = await selectDeparture(context, { ...request, cityCodes }, request);
   assertValidWindow(context, request);
   assertValidDriverDetails(request);
   const { quote, rates, pickup, stops } = await quotes.quoteOrder(context, request);
@@ -151,6 +159,8 @@ export async function bookOrder(
         ...quote,
         pickup,
         stops,
+        cityCodes,
+        departure,
         priceLines,
         claimFreightMultiple: claims.freightMultiple,
       });

@@ -14,7 +14,15 @@ export async function listOffers(
     .selectFrom('offers')
     .innerJoin('orders', 'orders.id', 'offers.orderId')
     .selectAll('offers')
-    .select(['serviceType', 'cityCodes', 'distanceKm', 'windowStart', 'windowEnd', 'priceLines'])
+    .select([
+      'serviceType',
+      'cityCodes',
+      'distanceKm',
+      'windowStart',
+      'windowEnd',
+      'departure',
+      'priceLines',
+    ])
     .select([
       'goodsCategory',
       'goodsName',

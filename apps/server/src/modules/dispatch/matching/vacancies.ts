@@ -33,7 +33,7 @@ const ACTIVE_ORDERS = sql<VehicleState['activeOrders']>`to_json(array(
     'tempBand', temp_band, 'tempRange', temp_range,
     'weightKg', ${RESERVED_WEIGHT_KG}, 'volumeM3', orders.volume_m3,
     'windowStart', to_instant(window_start), 'windowEnd', to_instant(window_end),
-    'pickup', pickup, 'stops', stops, 'durationSec', duration_sec,
+    'pickup', pickup, 'stops', stops, 'durationSec', duration_sec, 'departure', departure,
     'id', orders.id, 'pickedUpAt', to_instant(picked_up_at),
     'departedAt', (
       select to_instant(occurred_at) from handling_events

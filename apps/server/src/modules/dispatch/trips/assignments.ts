@@ -63,7 +63,7 @@ export async function assertVehicleCanLoad(
   const ordersOnBoard = await transaction.db
     .selectFrom('assignments')
     .innerJoin('orders', 'orders.id', 'assignments.orderId')
-    .select(['orders.id', 'serviceType', 'cityCodes', 'windowStart', 'windowEnd'])
+    .select(['orders.id', 'serviceType', 'cityCodes', 'windowStart', 'windowEnd', 'departure'])
     .select(['tempBand', 'tempRange'])
     .where('assignments.vehicleId', '=', vehicleId)
     .where('assignments.carrierId', '=', carrierId)

@@ -2,7 +2,7 @@ import {
   canCarryOrder,
   computeNoShowDeadline,
   type Instant,
-  type PickupWindow,
+  type PickupPlan,
 } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
@@ -43,13 +43,13 @@ async function checkPickup(transaction: Context, orderId: string): Promise<Insta
 export const checkPickupTask = defineTenantJob(CHECK_PICKUP_JOB, checkPickup);
 
 /**
- * Books the vehicle of a matched `order`, which must be locked in `transaction`, for `window`.
+ * Books the vehicle of a matched `order`, which must be locked in `transaction`, for `plan`.
  * Returns null, and changes nothing, if the vehicle is not eligible at that time.
  */
 export async function rescheduleAssignment(
   transaction: Context,
   order: OrderRow,
-  window: PickupWindow,
+  plan: PickupPlan,
 ): Promise<OrderRow | null> {
   const [vehicle] = await lockVehicles(transaction, order.vehicleId ? [order.vehicleId] : []);
   if (!vehicle || vehicle.isCarrierInactive) return null;
@@ -58,14 +58,17 @@ export async function rescheduleAssignment(
   // A spare vehicle serves a transferred order while it is off duty.
   const available = vehicle.available || order.transferredAt !== null;
   const candidate = { ...vehicle, activeOrders, available };
-  if (!canCarryOrder(candidate, { ...order, ...window }, transaction.clock.now())) return null;
+  if (!canCarryOrder(candidate, { ...order, ...plan }, transaction.clock.now())) return null;
 
-  const rescheduledOrder = await updateOrder(transaction, order, { ...window, matchNotice: null });
+  const rescheduledOrder = await updateOrder(transaction, order, { ...plan, matchNotice: null });
   await updateVacancies(transaction, [vehicle.id]);
   await scheduleVacancyJobs(transaction, order, [vehicle.id]);
   await schedulePickupCheck(transaction, rescheduledOrder);
+
+  const { departure, ...window } = plan;
+  const details = { vehicleId: vehicle.id, window, departure: departure ?? undefined };
   await publishCarrierEvents(transaction, [
-    { type: 'pickup_rescheduled', orderId: order.id, details: { vehicleId: vehicle.id, window } },
+    { type: 'pickup_rescheduled', orderId: order.id, details },
   ]);
   return rescheduledOrder;
 }

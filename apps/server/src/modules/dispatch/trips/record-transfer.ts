@@ -59,7 +59,7 @@ async function assertVehicleWasFree(
   const earlierLoads = await db
     .selectFrom('assignments')
     .innerJoin('orders', 'orders.id', 'assignments.orderId')
-    .select(['endedAt', 'serviceType', 'cityCodes', 'windowStart', 'windowEnd'])
+    .select(['endedAt', 'serviceType', 'cityCodes', 'windowStart', 'windowEnd', 'departure'])
     .select(['tempBand', 'tempRange'])
     .where('assignments.vehicleId', '=', vehicleId)
     .where('assignments.endedAt', '>', at)
