@@ -13,6 +13,7 @@ import {
   findRouteProblem,
   findShortestBookableLength,
   findWindowProblem,
+  getMaxCapacity,
   getVehicleClass,
   isBookable,
   parseTypedNumber,
@@ -98,9 +99,10 @@ function parseWarehouseDelivery(draft: Draft): DraftValues['warehouseDelivery'] 
 
 export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): DraftValues {
   const { serviceType, stops, receiptReturn, reference, declaredValueYuan, window } = draft;
+  const maxVolumeM3 = getMaxCapacity(config.rates.vehicles).volumeM3;
   const load = {
     weightKg: parseValue(weightField, parseTypedNumber(draft.weightKg)),
-    volumeM3: parseValue(volumeField, parseTypedNumber(draft.volumeM3)),
+    volumeM3: parseValue(volumeField.max(maxVolumeM3), parseTypedNumber(draft.volumeM3)),
   };
 
   return {

@@ -11,6 +11,7 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { ValueRow } from '../../ui/rows';
 import { Caption, Text } from '../../ui/text';
 import { AddressLines } from '../orders/address-lines';
+import { MinFreightNote, RatedWeightRow } from '../orders/freight-basis';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
 import { formatTransition, useChangeText } from './change-text';
@@ -28,7 +29,7 @@ export function ChangeComparison({ quote }: { quote: ChangeQuote }): ReactNode {
 
   function renderRow(label: string, formatValue: (values: ChangeTerms) => string): ReactNode {
     const value = formatTransition(formatValue(previous), formatValue(proposed));
-    return <ValueRow key={label} label={label} value={value} />;
+    return <ValueRow label={label} value={value} />;
   }
 
   return (
@@ -44,12 +45,24 @@ export function ChangeComparison({ quote }: { quote: ChangeQuote }): ReactNode {
         renderRow(t('vehicleLength'), ({ vehicleLengthM }) =>
           orderStrings('vehicleLength', { lengthM: String(vehicleLengthM) }),
         )}
-      {renderRow(t('distance'), formatDistance)}
-      {uniq(map(previous.priceLines, 'kind')).map((kind) =>
-        renderRow(terms([kind, 'unknownPriceLine']), ({ priceLines }) =>
-          formatYuan(sumPriceLines(filter(priceLines, { kind }))),
-        ),
+      {previous.ratedWeight && proposed.ratedWeight && (
+        <RatedWeightRow
+          ratedWeight={proposed.ratedWeight}
+          value={formatTransition(
+            formatWeight(previous.ratedWeight.weightKg),
+            formatWeight(proposed.ratedWeight.weightKg),
+          )}
+        />
       )}
+      {renderRow(t('distance'), formatDistance)}
+      {uniq(map(previous.priceLines, 'kind')).map((kind) => (
+        <Column key={kind}>
+          {renderRow(terms([kind, 'unknownPriceLine']), ({ priceLines }) =>
+            formatYuan(sumPriceLines(filter(priceLines, { kind }))),
+          )}
+          {kind === 'freight' && proposed.isMinFreight && <MinFreightNote />}
+        </Column>
+      ))}
       <Divider />
       {renderRow(orderStrings('total'), ({ priceLines }) => formatYuan(sumPriceLines(priceLines)))}
       <Row spread wrap>

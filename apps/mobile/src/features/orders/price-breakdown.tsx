@@ -6,6 +6,7 @@ import { useTerms } from '../../i18n/terms';
 import { Column, Divider, Row } from '../../ui/layout';
 import { ValueRow } from '../../ui/rows';
 import { Caption, Text } from '../../ui/text';
+import { MinFreightNote, RatedWeightRow, type FreightBasis } from './freight-basis';
 import { useOrderStrings } from './strings';
 
 export interface PriceAdjustment {
@@ -15,21 +16,31 @@ export interface PriceAdjustment {
 
 interface PriceBreakdownProps {
   lines: PriceLine[];
+  basis?: FreightBasis;
   adjustments?: PriceAdjustment[];
 }
 
-export function PriceBreakdown({ lines, adjustments = [] }: PriceBreakdownProps): ReactNode {
+export function PriceBreakdown({
+  lines,
+  basis = {},
+  adjustments = [],
+}: PriceBreakdownProps): ReactNode {
   const t = useOrderStrings();
   const terms = useTerms();
 
   return (
     <Column gap="sm">
+      {basis.ratedWeight && (
+        <>
+          <RatedWeightRow ratedWeight={basis.ratedWeight} />
+          <Divider />
+        </>
+      )}
       {lines.map(({ kind, amountFen }, index) => (
-        <ValueRow
-          key={index}
-          label={terms([kind, 'unknownPriceLine'])}
-          value={formatYuan(amountFen)}
-        />
+        <Column key={index}>
+          <ValueRow label={terms([kind, 'unknownPriceLine'])} value={formatYuan(amountFen)} />
+          {kind === 'freight' && basis.isMinFreight && <MinFreightNote />}
+        </Column>
       ))}
       {adjustments.map(({ amountFen, reason }, index) => (
         <Column key={index}>

@@ -20,7 +20,7 @@ function listAdjustments(order: Order, ledger: Ledger | undefined): PriceAdjustm
 
 export function OrderPrice({ order }: { order: Order }): ReactNode {
   const adjustments = listAdjustments(order, useLedger(order));
-  return <PriceBreakdown lines={order.priceLines} adjustments={adjustments} />;
+  return <PriceBreakdown lines={order.priceLines} basis={order} adjustments={adjustments} />;
 }
 
 /** What has been paid and refunded, and what is due. */

@@ -1,5 +1,5 @@
-import { MAX_PIECES, MAX_VOLUME_M3 } from '@coldchain/contract';
-import { GOODS_CATEGORIES, MAX_WEIGHT_KG, TEMP_BANDS } from '@coldchain/domain';
+import { MAX_PIECES } from '@coldchain/contract';
+import { GOODS_CATEGORIES, TEMP_BANDS } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 
@@ -11,31 +11,14 @@ import { FieldError } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { useOrderText } from '../../orders/order-text';
 import { useDraft, useUpdateDraft } from '../draft';
+import { LoadSizeFields } from './load-size-fields';
 import type { StepProps } from './step-props';
-
-const QUANTITY_FIELDS = [
-  { name: 'weightKg', max: MAX_WEIGHT_KG, inputMode: 'decimal' },
-  { name: 'volumeM3', max: MAX_VOLUME_M3, inputMode: 'decimal' },
-  { name: 'pieces', max: MAX_PIECES, inputMode: 'numeric' },
-] as const;
 
 const useStrings = defineStrings({
   category: { en: 'Category', zh: '货物类别' },
   categoryRequired: { en: 'Choose a category', zh: '请选择货物类别' },
   band: { en: 'Temperature band', zh: '温区' },
   bandRequired: { en: 'Choose a temperature band', zh: '请选择温区' },
-  weightKg: { en: 'Weight', zh: '重量' },
-  weightKgUnit: { en: 'kg', zh: '公斤' },
-  weightKgInvalid: {
-    en: 'Weight must be a number above 0 and at most {{max}} kg',
-    zh: '重量须为大于 0 且不超过 {{max}} 公斤的数字',
-  },
-  volumeM3: { en: 'Volume', zh: '体积' },
-  volumeM3Unit: { en: 'm³', zh: '方' },
-  volumeM3Invalid: {
-    en: 'Volume must be a number above 0 and at most {{max}} m³',
-    zh: '体积须为大于 0 且不超过 {{max}} 方的数字',
-  },
   pieces: { en: 'Pieces', zh: '件数' },
   piecesUnit: { en: 'pcs', zh: '件' },
   piecesInvalid: { en: 'Enter a whole number from 1 to {{max}}', zh: '请输入 1 至 {{max}} 的整数' },
@@ -76,17 +59,17 @@ export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
       </Card>
 
       <Card>
-        {QUANTITY_FIELDS.map(({ name, max, inputMode }) => (
-          <TextField
-            key={name}
-            label={t(name)}
-            unit={t(`${name}Unit`)}
-            inputMode={inputMode}
-            value={draft[name]}
-            onChangeText={(text) => updateDraft({ [name]: text })}
-            error={showErrors && !values[name] && t(`${name}Invalid`, { max: formatNumber(max) })}
-          />
-        ))}
+        <LoadSizeFields values={values} showErrors={showErrors} />
+        <TextField
+          label={t('pieces')}
+          unit={t('piecesUnit')}
+          inputMode="numeric"
+          value={draft.pieces}
+          onChangeText={(pieces) => updateDraft({ pieces })}
+          error={
+            showErrors && !values.pieces && t('piecesInvalid', { max: formatNumber(MAX_PIECES) })
+          }
+        />
         <TextField
           label={t('reference')}
           value={draft.reference}

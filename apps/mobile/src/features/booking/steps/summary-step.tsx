@@ -23,6 +23,7 @@ import { AlternativeServices } from './alternative-services';
 import { RouteProblemBanner } from './route-problem-banner';
 import { RouteSummary } from './route-summary';
 import { ShorterRouteOffer } from './shorter-route-offer';
+import { SplitAdviceBanner } from './split-advice-banner';
 import type { StepProps } from './step-props';
 
 const useStrings = defineStrings({
@@ -61,6 +62,7 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
           })}
         />
       )}
+      <SplitAdviceBanner weightKg={values.weightKg} />
       <AddressOffers />
       <RouteSummary onPress={() => editStep('route')} />
       <ShorterRouteOffer />
@@ -79,16 +81,16 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
       </Card>
       {quoteRequest && !routeProblem && (
         <QueryView query={priceQuery}>
-          {({ priceLines }) => (
+          {(price) => (
             <>
               <Card title={t('price')}>
-                <PriceBreakdown lines={priceLines} />
+                <PriceBreakdown lines={price.priceLines} basis={price} />
                 <Caption>{bookingStrings('payLater')}</Caption>
               </Card>
               <Card>
                 <QuotedClaimLimit
                   declaredValueFen={quoteRequest.declaredValueFen}
-                  priceLines={priceLines}
+                  priceLines={price.priceLines}
                 />
               </Card>
             </>
