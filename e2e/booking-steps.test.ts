@@ -57,7 +57,12 @@ test('a refused Next scrolls up to the first of several errors', async ({ page }
 test('typing a weight requests one quote', async ({ page, context, stack }) => {
   setLegDistance(stack, 200);
   await context.clock.install();
-  await openDraft(page, { path: '/book/goods', serviceType: 'consolidated', weightKg: '' });
+  await openDraft(page, {
+    path: '/book/goods',
+    serviceType: 'consolidated',
+    weightKg: '',
+    volumeM3: '5',
+  });
   await getField(page, 'Weight').click();
   const quoteRequests = recordRequests(page, '/v1/quotes');
 

@@ -87,13 +87,13 @@ test('one tap switches to the consolidated line at the price shown', async ({ pa
   await openDraft(page, { shipper });
 
   await expect(getButton(page, 'Switch to')).toHaveText([
-    /Consolidated line.*¥920.00.*¥276.00 less/,
+    /Consolidated line.*¥1,148.85.*¥47.15 less/,
   ]);
   await getButton(page, 'Switch to').click();
 
   expect(await submitOrder(page, shipper)).toMatchObject({
     serviceType: 'consolidated',
-    quoteFen: 92_000,
+    quoteFen: 114_885,
   });
 });
 
@@ -109,7 +109,7 @@ test('a load between two markets is booked on the market line', async ({ page, s
 
   expect(await submitOrder(page, shipper)).toMatchObject({
     serviceType: 'market',
-    quoteFen: 50_600,
+    quoteFen: 63_187,
   });
 });
 

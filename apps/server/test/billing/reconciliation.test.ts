@@ -28,6 +28,7 @@ test('repriced, closed, adjusted and claimed orders total the same everywhere', 
     shipper,
     serviceType: 'consolidated',
     weightKg: 1000,
+    volumeM3: 2,
   });
   const { proposed } = await api.acceptWeightChange(await proposeWeight(repriced, 777));
   await unloadShipment(repriced);

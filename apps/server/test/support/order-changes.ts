@@ -2,6 +2,7 @@ import {
   buildAddress,
   CITY_CODES,
   createMatchedShipment,
+  proposeWeight,
   registerVehicle,
 } from '@coldchain/dev-server';
 
@@ -28,6 +29,11 @@ export async function createChangeableShipment(stack, orderOverrides = {}, vehic
 }
 
 export const getOrder = ({ shipper, params }) => shipper.api.getOrder({ params });
+
+export async function changeWeight(shipment, weightKg) {
+  await shipment.shipper.api.acceptWeightChange(await proposeWeight(shipment, weightKg));
+  return getOrder(shipment);
+}
 
 export const getLatestChange = async ({ shipper, params }) =>
   (await shipper.api.listOrderChanges({ params }))[0];

@@ -12,6 +12,7 @@ import { expect } from 'vitest';
 import { expectErrorCode, test } from '../support/fixtures';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
 import {
+  changeWeight,
   createChangeableShipment,
   getLatestChange,
   getLatestMessage,
@@ -20,11 +21,6 @@ import {
 } from '../support/order-changes';
 
 const LARGE_VEHICLE = { lengthM: 9.6, payloadKg: 20_000 };
-
-async function changeWeight(shipment, weightKg) {
-  await shipment.shipper.api.acceptWeightChange(await proposeWeight(shipment, weightKg));
-  return getOrder(shipment);
-}
 
 test('a proposed weight notifies the shipper and leaves the order as it is', async ({ stack }) => {
   const shipment = await createChangeableShipment(stack, SHARED_LOAD);

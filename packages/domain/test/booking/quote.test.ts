@@ -18,6 +18,7 @@ function computeLines(overrides, coupon = null) {
   const shipment = {
     serviceType: 'dedicated',
     weightKg: 1000,
+    volumeM3: 0.5,
     vehicleLengthM: null,
     declaredValueFen: null,
     receiptReturn: false,

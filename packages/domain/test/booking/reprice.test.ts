@@ -11,7 +11,7 @@ import {
   VEHICLE_LENGTHS_M,
 } from '../../src';
 
-const { rates } = DEFAULT_CONFIG;
+const rates = { ...DEFAULT_CONFIG.rates, minFreightFen: { market: 500_000 } };
 
 const changeableFields = {
   distanceKm: fc.integer({ min: 2, max: 50_000 }).map((tenths) => tenths / 10),
@@ -20,6 +20,7 @@ const changeableFields = {
 };
 const shipments = fc.record({
   ...changeableFields,
+  volumeM3: fc.integer({ min: 1, max: 900 }).map((tenths) => tenths / 10),
   serviceType: fc.constantFrom(...SERVICE_TYPES),
   tempBand: fc.constantFrom(...TEMP_BANDS),
   declaredValueFen: fc.option(fc.nat(100_000_000)),
