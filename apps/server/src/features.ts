@@ -76,7 +76,7 @@ export function createFeatures(context: Context): Feature[] {
       frequentRoutesFeature,
       ordersFeature,
       createPlacesFeature(maps),
-      createQuotesFeature(quotes),
+      createQuotesFeature(quotes, maps),
       timetableFeature,
     ],
     dispatch: [

@@ -32,6 +32,7 @@ export * from './booking/places/place';
 export * from './booking/places/resolve-place';
 export * from './booking/places/truck-pace';
 export * from './booking/pricing/coupons';
+export * from './booking/pricing/quick-price';
 export * from './booking/pricing/quote';
 export * from './booking/pricing/raises';
 export * from './booking/pricing/rated-weight';

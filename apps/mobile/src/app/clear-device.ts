@@ -8,6 +8,7 @@ import { earlierOrderAtom } from '../features/booking/complete-submission';
 import { draftAtom } from '../features/booking/draft';
 import { restoreDraftAtom } from '../features/booking/suspended-drafts';
 import { lastMessageSeqAtom } from '../features/notifications/message-cursor';
+import { quickPriceInputsAtom } from '../features/quick-price/inputs';
 import { notifications } from '../platform/notifications/notifications';
 import { deleteSharedFiles } from '../platform/share-file';
 
@@ -28,6 +29,7 @@ export function clearDeviceOnSignOut(
     deleteSharedFiles();
     void notifications.cancelAllNotifications();
     store.set(draftAtom, RESET);
+    store.set(quickPriceInputsAtom, RESET);
     store.set(earlierOrderAtom, null);
     store.set(lastMessageSeqAtom, RESET);
   });

@@ -16,6 +16,7 @@ import { ORDER_DETAIL_SCREENS } from '../features/order-detail/screens';
 import { PAPER_RECEIPT_SCREENS } from '../features/paper-receipt/screens';
 import { PAYMENT_SCREENS } from '../features/payments/screens';
 import { PRIVACY_SCREENS } from '../features/privacy/screens';
+import { QUICK_PRICE_SCREENS } from '../features/quick-price/screens';
 import { RECEIPT_SCREENS } from '../features/receipts/screens';
 import { SIGN_IN_SCREENS } from '../features/sign-in/screens';
 import { TEMPERATURE_SCREENS } from '../features/temperature/screens';
@@ -44,6 +45,7 @@ const SCREENS: ScreenDefinitions = {
   ...PAPER_RECEIPT_SCREENS,
   ...PAYMENT_SCREENS,
   ...PRIVACY_SCREENS,
+  ...QUICK_PRICE_SCREENS,
   ...RECEIPT_SCREENS,
   ...SIGN_IN_SCREENS,
   ...TEMPERATURE_SCREENS,

@@ -9,7 +9,10 @@ import { TextField } from './text-field';
 
 const useStrings = defineStrings({ clear: { en: 'Clear the search', zh: '清除搜索' } });
 
-interface SearchFieldProps extends Pick<TextInputProps, 'placeholder' | 'maxLength'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'maxLength' | 'autoFocus' | 'onSubmitEditing'
+> {
   /** Read by screen readers. */
   label: string;
   value: string;

@@ -1,5 +1,5 @@
 import { addressInputSchema, parseValue, type ParsedAddress } from '@coldchain/contract';
-import { findMarket, type Address, type Place } from '@coldchain/domain';
+import { findMarket, getCenterPlace, type Address, type Place } from '@coldchain/domain';
 import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
@@ -25,13 +25,14 @@ import {
   readPlace,
   selectNamedPlace,
   selectPlace,
+  type AddressFormState,
   type TextFieldName,
 } from './address-form-state';
 import { applyParsedAddress } from './apply-parsed-address';
 import { PasteCard } from './paste-card';
 import { PlaceSearch } from './place-search';
 import { PlaceShortcuts, type SelectPlace } from './place-shortcuts';
-import { useSaveAddress } from './queries';
+import { useSaveAddress, useSavedAddresses } from './queries';
 import { SelectedPlace } from './selected-place';
 import { StalePlaceBanner } from './stale-place-banner';
 import { useAddressStrings } from './strings';
@@ -40,6 +41,8 @@ interface AddressFormProps {
   title: string;
   usage: 'pickup' | 'dropoff' | 'mailing' | 'address_book';
   initialAddress: (Address & { label?: string }) | null;
+  /** Without `initialAddress`, the form starts in this city. */
+  initialCityCode?: string;
   /** The entry of the address book that saving replaces. */
   savedAddressId?: string;
   marketsOnly?: boolean;
@@ -52,11 +55,32 @@ interface AddressFormProps {
   onSave: (address: Address) => void;
 }
 
+/** Selects `initialCityCode`, unless there are markets or saved addresses in it to choose from. */
+function useInitialState({
+  initialAddress,
+  initialCityCode,
+  marketsOnly,
+}: AddressFormProps): AddressFormState {
+  const { markets } = useConfig();
+  const { data: addressBook = [] } = useSavedAddresses();
+
+  const [initialState] = useState(() => {
+    const state = createFormState(initialAddress, markets);
+    const hasChoices =
+      marketsOnly || addressBook.some(({ cityCode }) => cityCode === initialCityCode);
+    return initialCityCode && !hasChoices
+      ? selectPlace(state, getCenterPlace(initialCityCode))
+      : state;
+  });
+  return initialState;
+}
+
 export function AddressForm(props: AddressFormProps): ReactNode {
   const {
     title,
     usage,
     initialAddress,
+    initialCityCode,
     savedAddressId,
     marketsOnly = false,
     review,
@@ -68,7 +92,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const isSignedIn = useIsSignedIn();
   const saveToBook = useSaveAddress(savedAddressId);
 
-  const [initialState] = useState(() => createFormState(initialAddress, markets));
+  const initialState = useInitialState(props);
   const [state, setState] = useState(initialState);
   const [pastedText, setPastedText] = useState('');
   const [shouldSaveToBook, setShouldSaveToBook] = useState(usage === 'address_book');
@@ -166,6 +190,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
       ) : (
         <PlaceSearch
           input={state.searchInput}
+          defaultCityCode={initialCityCode}
           onChangeInput={changeSearchInput}
           marketsOnly={marketsOnly}
           error={showErrors && t('placeRequired')}

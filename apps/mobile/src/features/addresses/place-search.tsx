@@ -55,6 +55,8 @@ function SavedAddressRow({ entry, onSelect }: SavedAddressRowProps): ReactNode {
 
 interface PlaceSearchProps {
   input: string;
+  /** Its entries are listed while `input` is empty. */
+  defaultCityCode?: string;
   onChangeInput: (input: string) => void;
   marketsOnly: boolean;
   error: string | false;
@@ -76,11 +78,12 @@ export function PlaceSearch(props: PlaceSearchProps): ReactNode {
   const { suggestions, isSearching, hasFailed } = usePlaceSuggestions(marketsOnly ? '' : input);
 
   const hasInput = input.trim() !== '';
-  const savedAddresses = searchSavedAddresses(input, onSelectSaved ? addressBook : []).filter(
+  const query = !hasInput && props.defaultCityCode ? getCity(props.defaultCityCode).name : input;
+  const savedAddresses = searchSavedAddresses(query, onSelectSaved ? addressBook : []).filter(
     (address) => !marketsOnly || findMarket(address, directory),
   );
-  const regions = marketsOnly ? [] : searchRegions(input);
-  const markets = hasInput || marketsOnly ? searchMarkets(input, directory) : [];
+  const regions = marketsOnly ? [] : searchRegions(query);
+  const markets = query.trim() || marketsOnly ? searchMarkets(query, directory) : [];
   const hasResults = [savedAddresses, regions, markets, suggestions].some(
     ({ length }) => length > 0,
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { AddressForm } from '../addresses/address-form';
 import { useDraft, useUpdateDraft } from './draft';
-import { assignAddress } from './draft-addresses';
+import { assignAddress, findQuotedCityCode } from './draft-addresses';
 import { useBookingStrings } from './strings';
 
 export function DraftAddressScreen({ navigation, route }: ScreenProps<'DraftAddress'>): ReactNode {
@@ -25,6 +25,7 @@ export function DraftAddressScreen({ navigation, route }: ScreenProps<'DraftAddr
       initialAddress={
         isPickup ? draft.pickup : (draft.stops.find(({ key }) => key === slot) ?? null)
       }
+      initialCityCode={findQuotedCityCode(draft, slot)}
       usage={isPickup ? 'pickup' : 'dropoff'}
       marketsOnly={draft.serviceType === 'market'}
       onSave={saveAddress}

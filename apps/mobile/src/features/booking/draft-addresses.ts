@@ -29,6 +29,15 @@ export function assignAddress({ stops }: Draft, slot: string, source: Address): 
   return { stops: stops.map((stop) => (stop.key === slot ? { ...address, key: slot } : stop)) };
 }
 
+/** The quick price's city for `slot`, until that end of the route has an address. */
+export function findQuotedCityCode(
+  { quotedCities, pickup, stops }: Draft,
+  slot: string,
+): string | undefined {
+  if (slot === 'pickup') return pickup ? undefined : quotedCities?.from;
+  return stops.length > 0 ? undefined : quotedCities?.to;
+}
+
 /** The pickup, then each stop. */
 export function useDraftAddresses(): DraftAddress[] {
   const orderStrings = useOrderStrings();

@@ -1,5 +1,6 @@
 import type {
   Address,
+  CityPair,
   GoodsCategory,
   PickupWindow,
   ServiceType,
@@ -25,13 +26,15 @@ export interface DraftStop extends Address {
 export interface Draft {
   /** Reused from the first submission until it is refused or its order is found, so that there is one. */
   requestId: string | null;
-  /** True from "Book again" until the first edit. Discarding such a draft loses no input. */
+  /** True from "Book again" or a quick price until the first edit. Discarding such a draft loses no input. */
   isUneditedCopy: boolean;
   /** Set from a submission until the next edit. `revised` reuses `requestId` for other content. */
   submissionKind?: 'original' | 'revised';
   /** The last step that Next has opened. Going back does not change it. */
   furthestStep?: StepName;
   serviceType: ServiceType;
+  /** The cities of a quick price, in which the address forms start. */
+  quotedCities?: CityPair;
   pickup: Address | null;
   stops: DraftStop[];
   goodsCategory: GoodsCategory | null;
@@ -54,7 +57,7 @@ export interface Draft {
   couponChoice: { couponId: string | null } | null;
 }
 
-const EMPTY_DRAFT: Draft = {
+export const EMPTY_DRAFT: Draft = {
   requestId: null,
   isUneditedCopy: false,
   serviceType: 'dedicated',

@@ -79,7 +79,7 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
   function goBack(): void {
     const targetStep = isFromSummary ? 'summary' : previousStep;
     const routeBelow = navigation.getState().routes.at(-2)?.name;
-    const isStepBelow = routeBelow === 'NewOrder' || routeBelow === 'BookAgain';
+    const isStepBelow = ['NewOrder', 'BookAgain', 'QuickPrice'].includes(routeBelow ?? '');
     if (targetStep && !isStepBelow) navigation.replace('NewOrder', { step: targetStep });
     else navigation.goBack();
   }

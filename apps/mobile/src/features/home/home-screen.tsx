@@ -14,6 +14,7 @@ import { DraftCard } from '../booking/draft-card';
 import { GiftLink } from '../coupons/gift-link';
 import { GuestGiftLink } from '../coupons/guest-gift-link';
 import { InboxButton } from '../notifications/inbox-button';
+import { QuickPriceLink } from '../quick-price/quick-price-link';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
 import { SuspensionBanner } from '../standing/suspension-banner';
 import { ActiveShipments } from './active-shipments';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactNode {
       <SuspensionBanner />
       <BookingPauseBanner />
       <DraftCard />
+      <QuickPriceLink />
       <ServiceCards />
       {isSignedIn ? (
         <>

@@ -9,6 +9,7 @@ import {
 import type { EndpointTable } from '../../endpoint';
 import {
   booleanField,
+  cityCodeField,
   countField,
   defineText,
   fenField,
@@ -92,7 +93,23 @@ const quoteSchema = defineObject({
 });
 export type Quote = Infer<typeof quoteSchema>;
 
+const cityDistanceSchema = defineObject({
+  distanceKm: quoteFields.distanceKm,
+  durationSec: quoteFields.durationSec,
+});
+export type CityDistance = Infer<typeof cityDistanceSchema>;
+
 export const quoteEndpoints = {
+  getCityDistance: {
+    summary: 'Measure the road between the centers of two cities, as a quote would',
+    method: 'GET',
+    path: '/v1/city-distance',
+    access: 'guest',
+    acceptsShipperToken: true,
+    maxRequestsPerMinute: 120,
+    query: defineObject({ from: cityCodeField, to: cityCodeField }),
+    reply: cityDistanceSchema,
+  },
   createQuote: {
     summary: 'Price a shipment, before any coupon',
     method: 'POST',

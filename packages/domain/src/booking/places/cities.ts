@@ -98,9 +98,17 @@ function stripDivisionName(query: string, division: Division): string {
   return query.slice(divisionKey.length);
 }
 
+/** Without an apostrophe, a consonant between vowels starts a syllable: Ji-nan, but Xi'an. */
+const PINYIN_SYLLABLE = /(?:[zcs]h|[b-df-hj-np-tw-z])?[aeiouü]+(?:(?:ng|n|r)(?![aeiouü]))?/g;
+
+/** `bj` for Beijing. */
+const getInitials = memoize(({ pinyin }: City): string =>
+  toSearchKey(pinyin.toLowerCase().replace(PINYIN_SYLLABLE, (syllable) => syllable.charAt(0))),
+);
+
 const NAME_MATCHERS_BY_RANK: ((city: City, query: string) => boolean)[] = [
   (city, query) => getSearchKeys(city).includes(query),
-  (city, query) => hasKeyPrefix(city, query),
+  (city, query) => hasKeyPrefix(city, query) || getInitials(city) === query,
   (city, query) => hasKeyPrefix(city.province, query),
   (city, query) => hasKeyPrefix(city, stripDivisionName(query, city.province)),
 ];

@@ -6,6 +6,7 @@ import { StyleSheet, type FlatList } from 'react-native';
 
 import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
+import { useFormat } from '../../../i18n/format';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Card, TouchableCard } from '../../../ui/card';
 import { useIsWithinDoubleTap } from '../../../ui/double-tap';
@@ -16,6 +17,7 @@ import { FieldError } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { useOrderStrings } from '../../orders/strings';
 import { useDraft, useUpdateDraft, type DraftStop } from '../draft';
+import { findQuotedCityCode } from '../draft-addresses';
 import { findDraftRouteProblem } from '../draft-validation';
 import { AddressOffers } from './address-offers';
 import { DraftAddressLines } from './draft-address-lines';
@@ -39,6 +41,7 @@ interface StopRemoval {
 export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactNode {
   const t = useStrings();
   const orderStrings = useOrderStrings();
+  const { formatCity } = useFormat();
   const navigation = useAppNavigation();
   const draft = useDraft();
   const { serviceType, pickup, stops } = draft;
@@ -64,6 +67,11 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
     updateDraft({ stops: reorderedStops });
   }
 
+  function formatQuotedCity(slot: string): string | undefined {
+    const cityCode = findQuotedCityCode(draft, slot);
+    return cityCode && formatCity(cityCode);
+  }
+
   function removeStop(removal: StopRemoval): void {
     updateDraft({ stops: stops.filter((stop) => stop !== removal.stop) });
     setRemovals([...removals, removal]);
@@ -84,7 +92,12 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
         </TouchableCard>
       ) : (
         <Card>
-          <LinkRow icon={MapPin} label={t('addPickup')} onPress={() => editAddress('pickup')} />
+          <LinkRow
+            icon={MapPin}
+            label={t('addPickup')}
+            detail={formatQuotedCity('pickup')}
+            onPress={() => editAddress('pickup')}
+          />
           <FieldError>{showErrors && t('pickupRequired')}</FieldError>
         </Card>
       )}
@@ -93,7 +106,12 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
 
   const footer = (
     <Card>
-      <LinkRow icon={Plus} label={t('addStop')} onPress={() => editAddress('new')} />
+      <LinkRow
+        icon={Plus}
+        label={t('addStop')}
+        detail={formatQuotedCity('new')}
+        onPress={() => editAddress('new')}
+      />
       <FieldError>{showErrors && stops.length === 0 && t('stopRequired')}</FieldError>
     </Card>
   );
