@@ -39,6 +39,7 @@ export * from './booking/pricing/rated-weight';
 export * from './booking/pricing/rates';
 export * from './booking/pricing/reprice';
 export * from './booking/timetable/departures';
+export * from './booking/timetable/pickup-slots';
 export * from './booking/timetable/timetable';
 export * from './common/bands';
 export * from './common/geometry';

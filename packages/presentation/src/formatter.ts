@@ -1,5 +1,6 @@
 /** Display formats shared by the app and the documents that the server renders. */
 import {
+  formatChinaDate,
   formatChinaTime,
   getCity,
   isCityCode,
@@ -11,6 +12,10 @@ import {
 } from '@coldchain/domain';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const WEEKDAYS = {
+  en: 'Sun Mon Tue Wed Thu Fri Sat'.split(' '),
+  zh: '周日 周一 周二 周三 周四 周五 周六'.split(' '),
+};
 
 const DURATION_UNITS = {
   en: { day: 'd', hour: 'h', minute: 'min', second: 's' },
@@ -38,6 +43,8 @@ export interface Formatter {
   formatDay: (instant: Instant) => string;
   /** `8 Jan 14:30` or `1月8日 14:30`. */
   formatDateTime: (instant: Instant) => string;
+  /** `Tue` or `周二`. */
+  formatWeekday: (instant: Instant) => string;
   /** To the minute, such as `1 d 2 h 5 min`, or in seconds below one. */
   formatDuration: (seconds: number) => string;
   /** `999 kg`, or from 1,000 kg unrounded tonnes: `1.005 t`. */
@@ -136,6 +143,8 @@ export function createFormatter(language: Language, currentYear?: number): Forma
     formatStop,
     formatWeight: (weightKg) => formatWeight(weightKg, language),
     formatDateTime: (instant) => `${formatDay(instant)} ${formatClockTime(instant)}`,
+    formatWeekday: (instant) =>
+      WEEKDAYS[language][new Date(formatChinaDate(instant)).getUTCDay()] ?? '',
     formatDuration: (seconds) => formatDuration(seconds, language),
     formatRoute: (cityCodes) => cityCodes.map(formatCity).join(' → '),
     formatRegion({ cityCode, districtCode }) {

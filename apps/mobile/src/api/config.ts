@@ -3,6 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from './services';
 
+export const CONFIG_KEY = ['config'];
+
 /** A config that an earlier release cached lacks the sections added since. */
 function addMissingSections(config: Partial<PlatformConfig>): PlatformConfig {
   return { ...DEFAULT_CONFIG, ...config };
@@ -11,7 +13,7 @@ function addMissingSections(config: Partial<PlatformConfig>): PlatformConfig {
 export function useConfigQuery(): UseQueryResult<PlatformConfig> {
   const api = useApi();
   return useQuery({
-    queryKey: ['config'],
+    queryKey: CONFIG_KEY,
     queryFn: () => api.getConfig(),
     select: addMissingSections,
     meta: { isPinned: true },

@@ -13,13 +13,16 @@ import {
   findRouteProblem,
   findShortestBookableLength,
   findWindowProblem,
+  getLane,
   getMaxCapacity,
   getVehicleClass,
   isBookable,
   parseTypedNumber,
   parseTypedYuan,
+  planPickup,
   type Instant,
-  type PickupWindow,
+  type Lane,
+  type PickupPlan,
   type PlatformConfig,
   type RouteProblem,
   type VehicleLengthM,
@@ -35,7 +38,7 @@ export type OrderValues = QuoteRequest &
     OrderRequest,
     'pickup' | 'stops' | 'goodsCategory' | 'pieces' | 'reference' | 'mailingAddress'
   > & {
-    window: PickupWindow;
+    window: PickupPlan;
   };
 
 /** The parsed draft. A field is undefined while its input is missing or invalid. */
@@ -74,6 +77,19 @@ export function findDraftRouteProblem(
   return pickup && findRouteProblem({ serviceType, pickup, stops }, config);
 }
 
+/** Null for a dedicated vehicle, and while the route is incomplete. */
+export function getDraftLane({
+  serviceType,
+  pickup,
+  stops,
+}: Pick<DraftValues, 'serviceType' | 'pickup' | 'stops'>): Lane | null {
+  if (!serviceType || !pickup || !stops) return null;
+  return getLane(
+    serviceType,
+    [pickup, ...stops].map(({ cityCode }) => cityCode),
+  );
+}
+
 /** A chosen length that the load has outgrown is replaced by the shortest that fits. */
 function selectVehicleLength(
   { serviceType, vehicleLengthM }: Draft,
@@ -104,18 +120,24 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
     weightKg: parseValue(weightField, parseTypedNumber(draft.weightKg)),
     volumeM3: parseValue(volumeField.max(maxVolumeM3), parseTypedNumber(draft.volumeM3)),
   };
-
-  return {
+  const route = {
     serviceType,
     pickup: draft.pickup ?? undefined,
     stops: stops.length > 0 && !findDraftRouteProblem(draft, config) ? stops : undefined,
+  };
+
+  return {
+    ...route,
     goodsCategory: draft.goodsCategory ?? undefined,
     tempBand: draft.tempBand ?? undefined,
     ...load,
     pieces: parseValue(goodsFields.pieces, parseTypedNumber(draft.pieces)),
     reference: reference.trim() ? parseValue(referenceField, reference) : null,
     vehicleLengthM: selectVehicleLength(draft, load, config),
-    window: window && !findWindowProblem(window, now) ? window : undefined,
+    window:
+      window && !findWindowProblem(window, now)
+        ? planPickup(config.timetable, getDraftLane(route), window)
+        : undefined,
     receiptReturn,
     mailingAddress: receiptReturn ? (draft.mailingAddress ?? null) : null,
     declaredValueFen: declaredValueYuan.trim()

@@ -11,6 +11,7 @@ import { Caption } from '../../ui/text';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
 import { SuspensionBanner } from '../standing/suspension-banner';
 import { recordStepAtom } from './draft';
+import { DraftCutoffBanner } from './draft-cutoff-banner';
 import { isStepComplete, listSteps, useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
 import type { StepName } from './step-names';
@@ -108,6 +109,7 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
     >
       {step === 'service' && <SuspensionBanner />}
       {step === 'service' && <BookingPauseBanner />}
+      {step === 'window' && <DraftCutoffBanner />}
       <Step
         values={values}
         showErrors={failedAttemptCount > 0}

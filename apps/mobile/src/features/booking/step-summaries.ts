@@ -8,6 +8,7 @@ import { useCoupons, useGift } from '../coupons/queries';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
 import { usePaperReceiptStrings } from '../paper-receipt/strings';
+import { useDepartureText } from '../timetable/departure-text';
 import { useDraft } from './draft';
 import { useDraftPrice } from './draft-price';
 import type { DraftValues } from './draft-validation';
@@ -42,13 +43,23 @@ function useMailingSummary({ mailingAddress: address }: DraftValues): string {
   return t('toAddress', { address: parts.join(' ') });
 }
 
+function useWindowSummary({ window }: DraftValues): string | undefined {
+  const { formatWindow } = useOrderText();
+  const describeDeparture = useDepartureText();
+  if (!window?.departure) return window && formatWindow(window);
+
+  const { headline, times } = describeDeparture(window.departure);
+  return [formatWindow(window), headline, times].join('\n');
+}
+
 /** The summary text of each step except the route. A step without valid input has none. */
 export function useStepSummaries(values: DraftValues): Partial<Record<StepName, string>> {
   const t = useStrings();
   const bookingStrings = useBookingStrings();
   const terms = useTerms();
   const orderStrings = useOrderStrings();
-  const { formatBand, formatLoad, formatWindow } = useOrderText();
+  const { formatBand, formatLoad } = useOrderText();
+  const windowSummary = useWindowSummary(values);
   const couponSummary = useCouponSummary();
   const mailingSummary = useMailingSummary(values);
   const { hasWarehouseDelivery, warehouseName, appointmentNo } = useDraft();
@@ -76,7 +87,7 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
     vehicle: vehicleLengthM
       ? orderStrings('vehicleLength', { lengthM: vehicleLengthM })
       : undefined,
-    window: values.window && formatWindow(values.window),
+    window: windowSummary,
     extras: extras.join('\n') || bookingStrings('none'),
     coupon: couponSummary,
   };

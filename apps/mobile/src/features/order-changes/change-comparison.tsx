@@ -14,6 +14,7 @@ import { AddressLines } from '../orders/address-lines';
 import { MinFreightNote, RatedWeightRow } from '../orders/freight-basis';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
+import { useTimetableStrings } from '../timetable/strings';
 import { formatTransition, useChangeText } from './change-text';
 import { useChangeStrings } from './strings';
 
@@ -21,8 +22,9 @@ import { useChangeStrings } from './strings';
 export function ChangeComparison({ quote }: { quote: ChangeQuote }): ReactNode {
   const t = useChangeStrings();
   const orderStrings = useOrderStrings();
+  const timetableStrings = useTimetableStrings();
   const terms = useTerms();
-  const { formatWeight } = useFormat();
+  const { formatDateTime, formatWeight } = useFormat();
   const { formatDistance } = useOrderText();
   const { formatDifference } = useChangeText();
   const { previous, proposed } = quote;
@@ -54,6 +56,12 @@ export function ChangeComparison({ quote }: { quote: ChangeQuote }): ReactNode {
           )}
         />
       )}
+      {proposed.departure &&
+        (['departsAt', 'arrivesAt'] as const).map((key) =>
+          renderRow(timetableStrings(key), ({ departure }) =>
+            departure ? formatDateTime(departure[key]) : '',
+          ),
+        )}
       {renderRow(t('distance'), formatDistance)}
       {uniq(map(previous.priceLines, 'kind')).map((kind) => (
         <Column key={kind}>

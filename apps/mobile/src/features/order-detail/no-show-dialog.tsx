@@ -1,8 +1,14 @@
 import type { Order } from '@coldchain/contract';
-import { suggestEarliestWindow, type PickupWindow } from '@coldchain/domain';
+import {
+  planPickup,
+  suggestEarliestWindow,
+  type PickupPlan,
+  type PickupWindow,
+} from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 import { useState, type ReactNode } from 'react';
 
+import { useConfig } from '../../api/config';
 import { useServerTime } from '../../api/server-clock';
 import { useApi } from '../../api/services';
 import { ChoiceCard } from '../../ui/choice-card';
@@ -10,9 +16,9 @@ import { Dialog } from '../../ui/dialog';
 import { Column } from '../../ui/layout';
 import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Text } from '../../ui/text';
-import { useOrderText } from '../orders/order-text';
+import { getOrderLane, useOrderText } from '../orders/order-text';
 import { useOrderMutation } from '../orders/queries';
-import { WindowPicker } from '../orders/window-picker';
+import { PickupPicker } from '../timetable/pickup-picker';
 import { useMatchStrings } from './match-strings';
 import { useNoShowStrings } from './no-show-strings';
 
@@ -28,15 +34,18 @@ export function NoShowDialog({ order, action, onClose }: NoShowDialogProps): Rea
   const t = useNoShowStrings();
   const matchStrings = useMatchStrings();
   const api = useApi();
+  const { timetable } = useConfig();
+  const lane = getOrderLane(order);
   const { formatWindow } = useOrderText();
   const earliestWindow = suggestEarliestWindow(useServerTime());
-  const [isEarliest, setIsEarliest] = useState(true);
+  const [isEarliest, setIsEarliest] = useState(!lane);
   const [pickedWindow, setPickedWindow] = useState<PickupWindow | null>(null);
   const pickupWindow = isEarliest ? earliestWindow : pickedWindow;
+  const plan = pickupWindow && planPickup(timetable, lane, pickupWindow);
 
   const sendWindow = action === 'reschedule' ? api.rescheduleOrder : api.replaceVehicle;
   const changeWindow = useOrderMutation(order.id, {
-    sendRequest: (body: PickupWindow) => sendWindow({ params: { orderId: order.id }, body }),
+    sendRequest: (body: PickupPlan) => sendWindow({ params: { orderId: order.id }, body }),
     isApplied: isMatch,
     describeSuccess({ plate }) {
       if (action === 'replaceVehicle') return t('searchStarted');
@@ -48,26 +57,28 @@ export function NoShowDialog({ order, action, onClose }: NoShowDialogProps): Rea
   return (
     <Dialog title={t(action)} onClose={onClose}>
       <Text color="neutral">{t(`${action}Detail`, { plate: order.plate ?? '' })}</Text>
-      <Column role="radiogroup" aria-label={t('window')} gap="sm">
-        <Caption bold>{t('window')}</Caption>
-        <ChoiceCard isSelected={isEarliest} onPress={() => setIsEarliest(true)}>
-          <Column fill>
-            <Text bold>{t('earliest')}</Text>
-            <Caption>{formatWindow(earliestWindow)}</Caption>
-          </Column>
-        </ChoiceCard>
-        <ChoiceCard isSelected={!isEarliest} onPress={() => setIsEarliest(false)}>
-          <Column fill>
-            <Text bold>{t('later')}</Text>
-          </Column>
-        </ChoiceCard>
-      </Column>
-      {!isEarliest && <WindowPicker value={pickedWindow} onChange={setPickedWindow} />}
+      {!lane && (
+        <Column role="radiogroup" aria-label={t('window')} gap="sm">
+          <Caption bold>{t('window')}</Caption>
+          <ChoiceCard isSelected={isEarliest} onPress={() => setIsEarliest(true)}>
+            <Column fill>
+              <Text bold>{t('earliest')}</Text>
+              <Caption>{formatWindow(earliestWindow)}</Caption>
+            </Column>
+          </ChoiceCard>
+          <ChoiceCard isSelected={!isEarliest} onPress={() => setIsEarliest(false)}>
+            <Column fill>
+              <Text bold>{t('later')}</Text>
+            </Column>
+          </ChoiceCard>
+        </Column>
+      )}
+      {!isEarliest && <PickupPicker lane={lane} value={pickedWindow} onChange={setPickedWindow} />}
       <SubmitButton
         label={t(`${action}Confirm`)}
         mutation={changeWindow}
-        disabled={!pickupWindow}
-        onPress={() => pickupWindow && changeWindow.mutate(pickupWindow)}
+        disabled={!plan}
+        onPress={() => plan && changeWindow.mutate(plan)}
       />
     </Dialog>
   );

@@ -1,13 +1,15 @@
 import type { Order } from '@coldchain/contract';
-import type { PickupWindow } from '@coldchain/domain';
+import { planPickup, type PickupPlan, type PickupWindow } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 import { useState, type ReactNode } from 'react';
 
+import { useConfig } from '../../api/config';
 import { useApi } from '../../api/services';
 import { Dialog } from '../../ui/dialog';
 import { SubmitButton } from '../../ui/submit-button';
+import { getOrderLane } from '../orders/order-text';
 import { useOrderMutation } from '../orders/queries';
-import { WindowPicker } from '../orders/window-picker';
+import { PickupPicker } from '../timetable/pickup-picker';
 import { useMatchStrings } from './match-strings';
 
 export function RescheduleDialog({
@@ -19,23 +21,25 @@ export function RescheduleDialog({
 }): ReactNode {
   const t = useMatchStrings();
   const api = useApi();
+  const { timetable } = useConfig();
+  const lane = getOrderLane(order);
   const rescheduleOrder = useOrderMutation(order.id, {
-    sendRequest: (body: PickupWindow) =>
-      api.rescheduleOrder({ params: { orderId: order.id }, body }),
+    sendRequest: (body: PickupPlan) => api.rescheduleOrder({ params: { orderId: order.id }, body }),
     isApplied: isMatch,
     describeSuccess: () => t('rescheduleDone'),
     describeConflict: () => t('changeTooLate', { number: order.number }),
   });
   const [pickupWindow, setPickupWindow] = useState<PickupWindow | null>(null);
+  const plan = pickupWindow && planPickup(timetable, lane, pickupWindow);
 
   return (
     <Dialog title={t('reschedule')} onClose={onClose}>
-      <WindowPicker value={pickupWindow} onChange={setPickupWindow} />
+      <PickupPicker lane={lane} value={pickupWindow} onChange={setPickupWindow} />
       <SubmitButton
         label={t('confirmWindow')}
         mutation={rescheduleOrder}
-        disabled={!pickupWindow}
-        onPress={() => pickupWindow && rescheduleOrder.mutate(pickupWindow)}
+        disabled={!plan}
+        onPress={() => plan && rescheduleOrder.mutate(plan)}
       />
     </Dialog>
   );

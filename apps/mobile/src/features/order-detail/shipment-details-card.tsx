@@ -6,6 +6,7 @@ import { useTerms } from '../../i18n/terms';
 import { Card } from '../../ui/card';
 import { ValueRow } from '../../ui/rows';
 import { useOrderText } from '../orders/order-text';
+import { DepartureRows } from '../timetable/departure-rows';
 import { useOrderDetailStrings } from './strings';
 
 export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
@@ -24,6 +25,7 @@ export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
       />
       <ValueRow label={t('load')} value={formatLoad(order)} />
       <ValueRow label={t('window')} value={formatWindow(order)} />
+      {order.departure && <DepartureRows departure={order.departure} />}
       {declaredValueFen !== null && (
         <ValueRow label={t('declaredValue')} value={formatYuan(declaredValueFen)} />
       )}

@@ -2,6 +2,8 @@ import type { Order } from '@coldchain/contract';
 import {
   DAY,
   getElapsedMs,
+  getLane,
+  type Lane,
   type PickupWindow,
   type TempBand,
   type TempTarget,
@@ -26,6 +28,10 @@ interface OrderText {
 /** The pickup's city, then each stop's. */
 export function listCityCodes({ pickup, stops }: Pick<Order, 'pickup' | 'stops'>): string[] {
   return [pickup.cityCode, ...stops.map(({ address }) => address.cityCode)];
+}
+
+export function getOrderLane(order: Order): Lane | null {
+  return getLane(order.serviceType, listCityCodes(order));
 }
 
 export function useOrderText(): OrderText {

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { CONFIG_KEY } from '../../api/config';
 import { resolveOutcome } from '../../api/outcome';
 import { getOrderKey, getOrdersKey, getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
@@ -50,6 +51,7 @@ export function useOrderMutation<Input = void>(
   { sendRequest, isApplied, describeSuccess, describeConflict }: OrderChange<Input>,
 ): UseMutationResult<Order, Error, Input> {
   const api = useApi();
+  const queryClient = useQueryClient();
   const cacheOrder = useCacheOrder();
   const showToast = useShowToast();
 
@@ -62,6 +64,8 @@ export function useOrderMutation<Input = void>(
     onError(error) {
       if (hasErrorCode(error, 'conflict'))
         showToast({ tone: 'warning', title: describeConflict() });
+      if (hasErrorCode(error, 'departure_unavailable', 'no_departure'))
+        void refreshQueries(queryClient, CONFIG_KEY);
     },
     onSuccess(order) {
       showToast({ tone: 'success', title: describeSuccess(order) });

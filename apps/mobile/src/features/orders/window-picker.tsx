@@ -1,25 +1,20 @@
-import { addMs, DAY, HOUR, type Instant, type PickupWindow } from '@coldchain/domain';
-import { formatClockTime } from '@coldchain/presentation';
+import { addMs, DAY, SLOT_DURATION, type Instant, type PickupWindow } from '@coldchain/domain';
 import times from 'lodash/times';
 import { useState, type ReactNode } from 'react';
 
 import { useServerTime } from '../../api/server-clock';
 import { defineStrings } from '../../i18n/define-strings';
-import { useFormat } from '../../i18n/format';
 import { ChipGrid } from '../../ui/chip-grid';
 import { ChipGroup } from '../../ui/chip-group';
 import { Column } from '../../ui/layout';
 import { Caption } from '../../ui/text';
-import { formatWindowEnd, getDayStart } from './window-text';
+import { formatSlot, getDayStart, useDayLabel } from './window-text';
 
 const DAY_COUNT = 30;
-const SLOT_DURATION = 3 * HOUR;
 
 const useStrings = defineStrings({
   day: { en: 'Day', zh: '日期' },
   slot: { en: 'Time (China Standard Time)', zh: '时段（北京时间）' },
-  today: { en: 'Today', zh: '今天' },
-  tomorrow: { en: 'Tomorrow', zh: '明天' },
 });
 
 function listFutureSlotStarts(dayStart: Instant, now: Instant): Instant[] {
@@ -32,10 +27,6 @@ const toWindow = (windowStart: Instant): PickupWindow => ({
   windowEnd: addMs(windowStart, SLOT_DURATION),
 });
 
-function formatSlot(window: PickupWindow): string {
-  return `${formatClockTime(window.windowStart)}–${formatWindowEnd(window)}`;
-}
-
 interface WindowPickerProps {
   value: PickupWindow | null;
   /** Called with null when the day changes, until a slot is chosen. */
@@ -44,13 +35,13 @@ interface WindowPickerProps {
 
 export function WindowPicker({ value, onChange }: WindowPickerProps): ReactNode {
   const t = useStrings();
-  const { formatDay } = useFormat();
+  const formatDayLabel = useDayLabel();
   const now = useServerTime();
   const [chosenDay, setChosenDay] = useState<Instant>();
 
   const days = times(DAY_COUNT, (index) => {
     const dayStart = addMs(getDayStart(now), index * DAY);
-    return { value: dayStart, label: [t('today'), t('tomorrow')][index] ?? formatDay(dayStart) };
+    return { value: dayStart, label: formatDayLabel(dayStart) };
   }).filter((day) => listFutureSlotStarts(day.value, now).length > 0);
   const preferredDay = value ? getDayStart(value.windowStart) : chosenDay;
   const selectedDay = (days.find((day) => day.value === preferredDay) ?? days[0])?.value ?? now;

@@ -69,6 +69,18 @@ export function findFirstDeparture(
   return listScheduledDepartures(timetable, lane, window.windowEnd, 1)[0];
 }
 
+/** Adds the departure to the window of a line. Undefined if `lane` has none. */
+export function planPickup(
+  timetable: Timetable,
+  lane: Lane | null,
+  window: PickupWindow,
+): PickupPlan | undefined {
+  if (!lane) return window;
+
+  const departure = findFirstDeparture(timetable, lane, window);
+  return departure && { ...window, departure };
+}
+
 /** For goods on board whose destination changes to that of `lane`. They arrive no earlier. */
 export function extendDeparture(timetable: Timetable, lane: Lane, departure: Departure): Departure {
   const arrivesAt = addMs(
@@ -87,10 +99,14 @@ function isLaneServed(
     : [from, to].every((cityCode) => markets.some((market) => market.cityCode === cityCode));
 }
 
-/** The next departures whose cut-off is after `now`. Empty if the line does not serve `lane`. */
+/** The next departures whose cut-off is not before `now`. Empty if the line does not serve `lane`. */
 export function listDepartures(config: PlatformConfig, lane: Lane, now: Instant): Departure[] {
   if (!isLaneServed(config, lane)) return [];
-  return listScheduledDepartures(config.timetable, lane, addMs(now, 1), MAX_LISTED_DEPARTURES);
+  return listScheduledDepartures(config.timetable, lane, now, MAX_LISTED_DEPARTURES);
+}
+
+export function getEarliestBookableCutoff(now: Instant): Instant {
+  return addMs(now, MIN_PICKUP_NOTICE);
 }
 
 /** The departures that screens offer: those whose cut-off leaves time for a pickup. */
@@ -99,5 +115,5 @@ export function listBookableDepartures(
   lane: Lane,
   now: Instant,
 ): Departure[] {
-  return listDepartures(config, lane, addMs(now, MIN_PICKUP_NOTICE));
+  return listDepartures(config, lane, getEarliestBookableCutoff(now));
 }

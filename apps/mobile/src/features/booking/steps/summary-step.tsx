@@ -13,6 +13,7 @@ import { Caption } from '../../../ui/text';
 import { QuotedClaimLimit } from '../../claims/claim-limit';
 import { PriceBreakdown } from '../../orders/price-breakdown';
 import { useDraft } from '../draft';
+import { DraftCutoffBanner } from '../draft-cutoff-banner';
 import { useDraftPrice, useQuoteRequest } from '../draft-price';
 import { findDraftRouteProblem, isStepComplete, listSteps } from '../draft-validation';
 import type { StepName } from '../step-names';
@@ -54,6 +55,7 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
   return (
     <>
       {routeProblem && <RouteProblemBanner problem={routeProblem} />}
+      <DraftCutoffBanner onChoose={() => editStep('window')} />
       {incompleteSteps.length > 0 && (
         <Banner
           tone="warning"

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { defineStrings } from '../../../i18n/define-strings';
 import { Card } from '../../../ui/card';
 import { FieldError } from '../../../ui/text';
-import { WindowPicker } from '../../orders/window-picker';
+import { PickupPicker } from '../../timetable/pickup-picker';
 import { useUpdateDraft } from '../draft';
+import { getDraftLane } from '../draft-validation';
 import type { StepProps } from './step-props';
 
 const useStrings = defineStrings({
@@ -21,7 +22,11 @@ export function WindowStep({ title, values, showErrors }: WindowStepProps): Reac
 
   return (
     <Card title={title}>
-      <WindowPicker value={values.window ?? null} onChange={(window) => updateDraft({ window })} />
+      <PickupPicker
+        lane={getDraftLane(values)}
+        value={values.window ?? null}
+        onChange={(window) => updateDraft({ window })}
+      />
       <FieldError>{showErrors && !values.window && t('required')}</FieldError>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { timetableEndpoints } from '@coldchain/contract';
-import { listDepartures } from '@coldchain/domain';
+import { addMs, listDepartures } from '@coldchain/domain';
 
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
@@ -7,7 +7,8 @@ import { getConfig } from '../config/platform-config';
 
 export const timetableFeature: Feature = {
   routes: defineRoutes(timetableEndpoints, {
+    // No pickup window fits a cut-off at this very instant.
     listDepartures: async (context, { query }) =>
-      listDepartures(await getConfig(context), query, context.clock.now()),
+      listDepartures(await getConfig(context), query, addMs(context.clock.now(), 1)),
   }),
 };

@@ -1,0 +1,19 @@
+import type { Departure } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
+
+import { useFormat } from '../../i18n/format';
+import { useTimetableStrings } from './strings';
+
+/** Returns a function that describes a departure: by weekdays in `headline`, and by dates in `times`. */
+export function useDepartureText(): (departure: Departure) => Record<'headline' | 'times', string> {
+  const t = useTimetableStrings();
+  const { formatDateTime, formatWeekday } = useFormat();
+
+  return ({ cutoffAt, departsAt, arrivesAt }) => ({
+    headline: t('headline', {
+      cutoff: `${formatWeekday(cutoffAt)} ${formatClockTime(cutoffAt)}`,
+      arrivalDay: formatWeekday(arrivesAt),
+    }),
+    times: t('times', { departs: formatDateTime(departsAt), arrives: formatDateTime(arrivesAt) }),
+  });
+}
