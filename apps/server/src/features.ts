@@ -35,6 +35,7 @@ import {
   createArrivalEstimator,
   createArrivalsFeature,
   createTelemetryFeature,
+  createTravelTimeSource,
   detectionFeature,
   temperatureFeature,
 } from './modules/monitoring';
@@ -63,7 +64,7 @@ export function createFeatures(context: Context): Feature[] {
   const maps = createMapService(context);
   const quotes = createQuoteService(context, maps);
   // A cache of its own, because legs from moving vehicles would evict those of quotes.
-  const estimateOrderArrivals = createArrivalEstimator(createMapService(context));
+  const measureTravelTimes = createTravelTimeSource(context, createMapService(context));
 
   return Object.values({
     platform: [createMaintenanceFeature()],
@@ -92,7 +93,7 @@ export function createFeatures(context: Context): Feature[] {
       detectionFeature,
       temperatureFeature,
       createAlertDeliveryFeature(),
-      createArrivalsFeature(estimateOrderArrivals),
+      createArrivalsFeature(measureTravelTimes),
       createTelemetryFeature(context),
     ],
     billing: [
@@ -120,7 +121,7 @@ export function createFeatures(context: Context): Feature[] {
       operationsOrdersFeature,
       orderListFeature,
       reportsFeature,
-      createTrackingFeature(context, estimateOrderArrivals),
+      createTrackingFeature(context, createArrivalEstimator(measureTravelTimes)),
     ],
   }).flat();
 }

@@ -1,4 +1,4 @@
-import type { Departure, Fen, RouteProblem } from '@coldchain/domain';
+import type { Departure, Fen, Instant, RouteProblem } from '@coldchain/domain';
 
 export const HTTP_STATUS_BY_ERROR = {
   invalid_request: 400,
@@ -35,6 +35,7 @@ export const HTTP_STATUS_BY_ERROR = {
   window_in_past: 422,
   window_reversed: 422,
   window_too_far: 422,
+  latest_arrival_too_early: 422,
   no_departure: 422,
   departure_unavailable: 422,
   declared_value_too_high: 422,
@@ -58,6 +59,8 @@ export interface ErrorDetails {
   totalFen?: Fen;
   /** With `departure_unavailable`: the first departure that is open and fits the window. */
   nextDeparture?: Departure;
+  /** With `latest_arrival_too_early`. */
+  earliestArrivalAt?: Instant;
   /** With `booking_paused`: what the account must pay first. */
   overdueFen?: Fen;
   /** With `declared_value_too_high`. */

@@ -66,6 +66,7 @@ export * from './monitoring/alert-sms';
 export * from './monitoring/alert-revision';
 export * from './monitoring/alerts';
 export * from './monitoring/arrival-estimate';
+export * from './monitoring/arrival-risk';
 export * from './monitoring/excursion-alerts';
 export * from './monitoring/incident-sms';
 export * from './monitoring/peaks';

@@ -113,6 +113,10 @@ export const useErrorStrings = defineStrings({
     en: 'That departure has closed or changed. Check the one shown now and try again.',
     zh: '该班次已截单或有调整，请核对最新班次后重试。',
   },
+  latest_arrival_too_early: {
+    en: 'The load arrives {{earliestArrival}} at the earliest. Choose an earlier pickup or a later latest arrival.',
+    zh: '最早 {{earliestArrival}} 才能送达，请提前提货或推迟最晚送达时间。',
+  },
   declared_value_too_high: {
     en: 'You can declare at most {{maxDeclaredValue}}. For more, contact customer service.',
     zh: '声明价值最高 {{maxDeclaredValue}}，如需提高请联系客服。',
@@ -151,20 +155,27 @@ export const useErrorStrings = defineStrings({
 /** Returns a function that describes any error in the user's language. */
 export function useErrorText(): (error: unknown) => string {
   const t = useErrorStrings();
-  const { formatDuration } = useFormat();
+  const { formatDateTime, formatDuration } = useFormat();
 
   return (error) => {
     if (error instanceof UnknownOutcomeError) return t('unknownOutcome');
     if (!(error instanceof ApiError))
       return t(error instanceof NetworkError ? 'network' : 'internal');
 
-    const { retryAfterSeconds = 0, totalFen = 0, maxOpenOrders, isPathInvalid } = error.details;
+    const {
+      retryAfterSeconds = 0,
+      totalFen = 0,
+      maxOpenOrders,
+      isPathInvalid,
+      earliestArrivalAt,
+    } = error.details;
     if (isPathInvalid) return t('not_found');
     if (maxOpenOrders) return t('orderLimitReached', { limit: formatNumber(maxOpenOrders) });
 
     return t([error.code, 'internal'], {
       wait: formatDuration(retryAfterSeconds),
       total: formatYuan(totalFen),
+      earliestArrival: earliestArrivalAt ? formatDateTime(earliestArrivalAt) : '',
       overdue: formatYuan(error.details.overdueFen ?? 0),
       maxDeclaredValue: formatYuan(error.details.maxDeclaredValueFen ?? 0),
       maxVolume: formatNumber(error.details.maxVolumeM3 ?? 0),

@@ -42,7 +42,7 @@ const LATEST_ARRIVAL = /* sql */ `
   alter table orders
     add column latest_arrival_at timestamptz,
     add column arrival_warned_at timestamptz,
-    add column is_arrival_at_risk boolean not null default false;
+    add column arrival_risk text;
 `;
 
 export const ARRIVALS = TRUCK_PACE + LATEST_ARRIVAL;

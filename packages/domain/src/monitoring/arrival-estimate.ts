@@ -1,3 +1,5 @@
+import type { OrderStatus } from '../booking/orders/order-status';
+import type { Departure } from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, MINUTE, SECOND, toInstant, type Instant } from '../common/time';
 import { HANDLING_DURATION } from '../dispatch/schedule';
@@ -5,7 +7,9 @@ import type { TimedPoint } from './position-filter';
 
 const POSITION_TIMEOUT = 15 * MINUTE;
 
-interface TripProgress {
+export interface TripProgress {
+  status: OrderStatus;
+  departure?: Departure | null;
   pickup: Point;
   windowStart: Instant;
   pickedUpAt: Instant | null;
@@ -57,7 +61,13 @@ export function computeRemainingShare(origin: Point, position: Point, destinatio
   return remainingKm < totalKm ? remainingKm / totalKm : 1;
 }
 
-/** `legDurationsSec` holds the driving time to each of `listRemainingWaypoints(trip)`. */
+/** A line's load keeps to the timetable until its departure is due and its vehicle has left. */
+function getEarliestStopArrival({ status, departure }: TripProgress, now: Instant): Instant {
+  if (!departure || departure.arrivesAt < now) return now;
+  return status === 'in_transit' && departure.departsAt <= now ? now : departure.arrivesAt;
+}
+
+/** `legDurationsSec` holds the travel time to each of `listRemainingWaypoints(trip)`. */
 export function estimateArrivals(
   trip: TripProgress,
   legDurationsSec: readonly number[],
@@ -72,9 +82,9 @@ export function estimateArrivals(
   let departureMs = Math.max(Date.parse(positionAt), handlingEndMs);
 
   for (const [index, { stopSeq }] of listRemainingWaypoints(trip).entries()) {
-    const drivingMs = (legDurationsSec[index] ?? 0) * SECOND;
-    const earliestAt = stopSeq === null && trip.windowStart > now ? trip.windowStart : now;
-    const arrivalMs = Math.max(departureMs + drivingMs, Date.parse(earliestAt));
+    const travelMs = (legDurationsSec[index] ?? 0) * SECOND;
+    const earliestAt = stopSeq === null ? trip.windowStart : getEarliestStopArrival(trip, now);
+    const arrivalMs = Math.max(departureMs + travelMs, Date.parse(earliestAt), Date.parse(now));
 
     if (stopSeq !== null) arrivals.push({ stopSeq, arrivalAt: toInstant(arrivalMs) });
     departureMs = arrivalMs + HANDLING_DURATION;

@@ -4,6 +4,7 @@ import type { TOPIC_BY_MESSAGE_TYPE } from './messages';
 /** An incident is a message that cannot wait until the shipper next opens the app. */
 export const INCIDENT_MESSAGE_TYPES: (keyof typeof TOPIC_BY_MESSAGE_TYPE)[] = [
   'no_show',
+  'arrival_at_risk',
   'released',
   'rematched',
   'cancelled',

@@ -16,6 +16,7 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   weight_proposed: null,
   weight_withdrawn: null,
   no_show: null,
+  arrival_at_risk: null,
   released: null,
   rematched: null,
   cancelled: null,

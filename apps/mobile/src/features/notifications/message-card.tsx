@@ -40,6 +40,7 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   matched: { icon: Truck, color: 'primary' },
   unmatched: { icon: Clock, color: 'warning' },
   no_show: { icon: ClockAlert, color: 'warning' },
+  arrival_at_risk: { icon: ClockAlert, color: 'warning' },
   released: { icon: Truck, color: 'warning' },
   rematched: { icon: Truck, color: 'warning' },
   cancelled: { icon: CircleX, color: 'warning' },

@@ -4,6 +4,7 @@ import { describeFindings } from '@coldchain/presentation';
 
 import { useLanguage } from '../../i18n/language';
 import { useAlertText } from '../alerts/alert-text';
+import { useRiskText } from '../arrivals/risk-text';
 import { useClaimMessageText } from '../claims/claim-message';
 import { useCouponText } from '../coupons/coupon-text';
 import { useMatchStrings } from '../order-detail/match-strings';
@@ -81,9 +82,11 @@ export function useMessageText(): (message: Message) => string {
   const describeAccountMessage = useAccountMessageText();
   const describeOrderMessage = useOrderMessageText();
   const describeClaimUpdate = useClaimMessageText();
+  const describeRisk = useRiskText();
 
   return (message) => {
     if (message.details.claim) return describeClaimUpdate(message.details.claim);
+    if (message.details.arrival) return describeRisk(message.details.arrival);
     return message.orderId ? describeOrderMessage(message) : describeAccountMessage(message);
   };
 }

@@ -14,6 +14,23 @@ export const useMessageStrings = defineStrings({
     en: 'No pickup has been recorded. Take another truck, set a new time or cancel.',
     zh: '至今没有装货记录，您可以重新找车、改时间或取消。',
   },
+  arrival_at_risk: { en: 'Delivery may be late', zh: '可能无法按时送达' },
+  arrival_at_riskBody: {
+    en: 'It may miss your latest arrival, {{latest}}.',
+    zh: '可能无法在 {{latest}} 前送达。',
+  },
+  late_pickupRisk: {
+    en: 'The goods are not picked up yet, and may miss your latest arrival, {{latest}}.',
+    zh: '货物尚未提走，可能无法在 {{latest}} 前送达。',
+  },
+  no_positionRisk: {
+    en: 'The truck reports no position. If it is standing still, it will miss your latest arrival, {{latest}}.',
+    zh: '车辆没有上报定位，如果仍停在原地，将无法在 {{latest}} 前送达。',
+  },
+  delayRisk: {
+    en: 'The truck is behind schedule, and may miss your latest arrival, {{latest}}.',
+    zh: '车辆进度落后，可能无法在 {{latest}} 前送达。',
+  },
   released: { en: 'The carrier gave the order back', zh: '承运方已退单' },
   releasedBody: { en: 'The order is waiting for another truck.', zh: '运单已退回待接单。' },
   rematched: { en: 'We took the truck off this order', zh: '平台已撤下原车' },

@@ -21,6 +21,7 @@ export { assertExpectedTotal } from './orders/book-order';
 export { bookOrder, findByRequestId } from './orders/book-order';
 export { cancelOrder } from './orders/cancel-order';
 export { ordersFeature } from './orders/feature';
+export { changeLatestArrival } from './orders/latest-arrival';
 export {
   FILL_VACANCY_JOB,
   MATCH_ORDER_JOB,
@@ -42,6 +43,7 @@ export { returnToMatching, startNextMatchRound } from './orders/restart-matching
 export type { OrderRow } from './orders/tables';
 export {
   assertActionAllowed,
+  CHECK_ARRIVAL_JOB,
   flagExceptions,
   getTripEndTopic,
   ORDER_STATUS_TOPIC,

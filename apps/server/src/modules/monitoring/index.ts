@@ -4,6 +4,7 @@ export { alertsFeature } from './alerts/feature';
 export { listOrderAlerts } from './alerts/list-alerts';
 export { createArrivalEstimator, type ArrivalEstimator } from './arrivals/arrival-estimator';
 export { createArrivalsFeature } from './arrivals/feature';
+export { createTravelTimeSource } from './arrivals/travel-times';
 export { detectionFeature } from './detection/feature';
 export { applyMonitoringEdge, startMonitoring } from './detection/monitoring-window';
 export { eraseMonitoringData, erasePositionsTask } from './erase-account';

@@ -24,6 +24,7 @@ function listMostUrgentOrders(context: ShipperContext): Promise<OrderOverview['a
     .where(PREDICATES_BY_FILTER.active)
     .orderBy(PREDICATES_BY_FILTER.alerts, 'desc')
     .orderBy(PREDICATES_BY_FILTER.noShow, 'desc')
+    .orderBy(sql`arrival_risk is null`)
     .orderBy(PREDICATES_BY_FILTER.weightChanges, (direction) => direction.desc().nullsLast())
     .orderBy(PREDICATES_BY_FILTER.unmatched, 'desc')
     .orderBy(PREDICATES_BY_FILTER.deliveryExceptions, 'desc')

@@ -6,6 +6,7 @@ import {
   type TrackedDelivery,
 } from '@coldchain/contract';
 import {
+  findStopForecast,
   findStopPieces,
   isOnBoard,
   type OrderStatus,
@@ -73,6 +74,7 @@ export async function getTrackedDelivery(
     arrivedAt: status === 'cancelled' ? null : arrivedAt,
     unloadedAt,
     arrival: estimate ? pickFields(estimate, arrivalFields) : null,
+    forecast: estimate ? null : findStopForecast(order, stop, context.clock.now()),
     tempBand: order.tempBand,
     tempRange: order.tempRange,
     ...conditions,

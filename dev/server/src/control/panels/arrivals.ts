@@ -7,7 +7,9 @@ import type { Simulation } from '../simulation';
 const MINUTES_PER_SKIP = 60;
 
 function canBecomeLate({ status, stops, latestArrivalAt, arrivalRisk }: Trip): boolean {
-  return Boolean(latestArrivalAt) && !arrivalRisk && !hasTripEnded(status) && !stops.at(-1)?.arrivedAt;
+  return (
+    Boolean(latestArrivalAt) && !arrivalRisk && !hasTripEnded(status) && !stops.at(-1)?.arrivedAt
+  );
 }
 
 function buildTripRows(trip: Trip): PanelRow[] {

@@ -1,5 +1,6 @@
 import type { Panel } from '../panel';
 import type { Simulation } from '../simulation';
+import { createArrivalsPanel } from './arrivals';
 import { createAuditLogPanel } from './audit-log';
 import { createBreakdownsPanel } from './breakdowns';
 import { createChangesPanel } from './changes';
@@ -23,6 +24,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createTripsPanel(simulation),
     createBreakdownsPanel(simulation),
     createPickupsPanel(simulation),
+    createArrivalsPanel(simulation),
     createChangesPanel(simulation),
     createReceiptsPanel(simulation),
     createPaymentsPanel(simulation),

@@ -29,6 +29,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
+import { arrivalRiskField, latestArrivalField } from './latest-arrival';
 import { addressFields, addressInputSchema, definePlaceInput, namedAddressSchema } from './places';
 import { defineStopList, pricingFields, quoteFields } from './quotes';
 import { tempTargetFields } from './temp-target';
@@ -81,6 +82,7 @@ const orderRequestSchema = defineObject({
   ...goodsFields,
   ...windowFields,
   departure: requestedDepartureField,
+  latestArrivalAt: latestArrivalField,
   pickup: addressInputSchema,
   stops: defineStopList(
     definePlaceInput(defineObject({ ...addressFields, pieces: stopPiecesField })),
@@ -153,6 +155,8 @@ export const orderFields = {
   ...goodsFields,
   ...windowFields,
   departure: departureField,
+  latestArrivalAt: latestArrivalField,
+  arrivalRisk: arrivalRiskField,
   pickup: namedAddressSchema,
   stops: defineList(stopSchema),
   ...quoteFields,

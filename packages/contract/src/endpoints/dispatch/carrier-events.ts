@@ -10,6 +10,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
+import { arrivalWarningSchema } from '../booking/latest-arrival';
 import { closeOutcomeField, windowFields } from '../booking/orders';
 import { stopSeqField } from '../booking/orders';
 import { departureField } from '../booking/timetable';
@@ -26,6 +27,7 @@ export const carrierEventFields = {
     'order_unassigned',
     'pickup_missed',
     'pickup_rescheduled',
+    'arrival_at_risk',
     'paper_receipt_changed',
     'contact_changed',
     'change_proposed',
@@ -47,6 +49,7 @@ export const carrierEventFields = {
     stopSeq: allowMissing(allowNull(stopSeqField)).description('Null for the pickup'),
     closeOutcome: allowMissing(closeOutcomeField),
     alert: allowMissing(alertSchema),
+    arrival: allowMissing(arrivalWarningSchema),
   }),
 };
 

@@ -16,6 +16,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
+import { arrivalRiskField, latestArrivalField } from '../booking/latest-arrival';
 import {
   driverNoteField,
   goodsFields,
@@ -39,6 +40,7 @@ export const haulFields = {
   ...goodsFields,
   ...windowFields,
   departure: departureField,
+  latestArrivalAt: latestArrivalField,
   distanceKm: numberField,
   offeredFen: fenField.description('The freight line plus any raises'),
 };
@@ -56,6 +58,7 @@ export const tripFields = {
   driverNote: driverNoteField,
   pickup: namedAddressSchema,
   stops: defineList(stopSchema),
+  arrivalRisk: arrivalRiskField,
   pendingChangeKind: pendingChangeKindField,
   pickedUpAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),

@@ -23,6 +23,7 @@ import {
 import { awardFields, claimStateField } from '../billing/claim-schemas';
 import { totalFenField } from '../billing/statements';
 import { couponTermsFields } from '../booking/coupons';
+import { arrivalWarningSchema } from '../booking/latest-arrival';
 import {
   closeOutcomeField,
   deliveryExceptionField,
@@ -42,6 +43,7 @@ export const MESSAGE_TYPES = [
   'weight_proposed',
   'weight_withdrawn',
   'no_show',
+  'arrival_at_risk',
   'released',
   'rematched',
   'cancelled',
@@ -79,6 +81,7 @@ const messageSchema = defineObject({
   muted: booleanField.description('Its topic was turned off, so no notification is shown'),
   details: defineObject({
     alert: allowMissing(alertSchema),
+    arrival: allowMissing(arrivalWarningSchema),
     matchNotice: allowMissing(matchNoticeField),
     statusNote: allowMissing(statusNoteSchema),
     receipt: allowMissing(defineObject(receiptFindingsFields)),

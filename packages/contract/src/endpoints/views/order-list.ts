@@ -22,6 +22,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
+import { arrivalRiskField } from '../booking/latest-arrival';
 import {
   chargedFenField,
   deliveryExceptionField,
@@ -46,6 +47,7 @@ export const orderSummaryFields = {
   closeOutcome: orderCloseOutcomeField,
   matchNotice: allowNull(matchNoticeField),
   hasException: booleanField,
+  arrivalRisk: arrivalRiskField,
   pendingChangeKind: pendingChangeKindField,
   deliveryException: deliveryExceptionField,
   claimState: orderClaimStateField,

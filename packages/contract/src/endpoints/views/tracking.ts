@@ -45,6 +45,9 @@ const trackedDeliverySchema = defineObject({
   arrivedAt: allowNull(instantField),
   unloadedAt: allowNull(instantField),
   arrival: allowNull(arrivalEstimateSchema),
+  forecast: allowMissing(
+    allowNull(defineObject({ from: instantField, to: instantField })),
+  ).description('The arrival by the booking, until `arrival` has a position to start from'),
   ...tempTargetFields,
   ...conditionsFields,
   receipt: allowNull(receiptSchema),

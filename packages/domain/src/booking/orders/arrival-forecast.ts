@@ -1,8 +1,10 @@
 /** When a load arrives, by its booking alone. */
+import max from 'lodash/max';
 import sum from 'lodash/sum';
 
-import { addMs, SECOND, type Instant, type TimeRange } from '../../common/time';
+import { addMs, MINUTE, SECOND, type Instant, type TimeRange } from '../../common/time';
 import { HANDLING_DURATION } from '../../dispatch/schedule';
+import { hasTripEnded, type OrderStatus } from './order-status';
 import type { PickupWindow } from './shipment';
 
 export interface TripPlan extends PickupWindow {
@@ -12,6 +14,11 @@ export interface TripPlan extends PickupWindow {
   departure?: { arrivesAt: Instant } | null;
 }
 
+interface BookedTrip extends TripPlan {
+  status: OrderStatus;
+  pickedUpAt: Instant | null;
+}
+
 /** One range per stop: from loading at `windowStart` to loading at `windowEnd`. */
 export function forecastArrivals(plan: TripPlan): TimeRange[] {
   const { windowStart, windowEnd, legDurationsSec = [], departure } = plan;
@@ -19,7 +26,26 @@ export function forecastArrivals(plan: TripPlan): TimeRange[] {
 
   return legDurationsSec.map((_, index) => {
     const legCount = index + 1;
-    const tripMs = sum(legDurationsSec.slice(0, legCount)) * SECOND + legCount * HANDLING_DURATION;
+    const travelMs = sum(legDurationsSec.slice(0, legCount)) * SECOND;
+    const tripMs = Math.ceil(travelMs / MINUTE) * MINUTE + legCount * HANDLING_DURATION;
     return { from: addMs(windowStart, tripMs), to: addMs(windowEnd, tripMs) };
   });
+}
+
+/** From the pickup, or from what is left of the window. Null once events have outdated it. */
+export function findStopForecast(
+  trip: BookedTrip,
+  stop: { seq: number; arrivedAt: Instant | null },
+  now: Instant,
+): TimeRange | null {
+  const { status, pickedUpAt, windowStart, windowEnd } = trip;
+  if (hasTripEnded(status) || stop.arrivedAt || (!pickedUpAt && windowEnd < now)) return null;
+
+  const loadingAt = pickedUpAt && addMs(pickedUpAt, -HANDLING_DURATION);
+  const forecast = forecastArrivals({
+    ...trip,
+    windowStart: loadingAt ?? max([windowStart, now]) ?? now,
+    windowEnd: loadingAt ?? windowEnd,
+  })[stop.seq - 1];
+  return forecast && forecast.to > now ? forecast : null;
 }

@@ -14,6 +14,7 @@ import omit from 'lodash/omit';
 
 import type { ShipperContext } from '../../../platform/context';
 import { runInExclusiveTransaction } from '../../../platform/exclusive-transaction';
+import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { assertAccountNotSuspended, lockActiveAccount } from '../../identity';
 import { saveOrderRates } from '../changes/order-rates';
 import { getConfig } from '../config/platform-config';
@@ -21,10 +22,11 @@ import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import type { QuoteService } from '../quotes/quote-service';
 import { selectDeparture } from '../timetable/select-departure';
 import { assertValidDriverDetails } from './driver-details';
+import { assertLatestArrivalFeasible } from './latest-arrival';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
 import { assertValidWindow } from './pickup-window';
 import type { OrderRow } from './tables';
-import { publishOrderChange } from './write-order';
+import { CHECK_ARRIVAL_JOB, publishOrderChange } from './write-order';
 
 type PricedRequest = OrderRequest &
   Pick<
@@ -164,9 +166,11 @@ export async function bookOrder(
         priceLines,
         claimFreightMultiple: claims.freightMultiple,
       });
+      assertLatestArrivalFeasible(order);
       await saveOrderRates(transaction, order, rates);
       if (couponId) await assignCoupon(transaction, couponId, order.id);
       await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
+      if (order.latestArrivalAt) await scheduleJobs(transaction, CHECK_ARRIVAL_JOB, [order.id]);
       await publishOrderChange(transaction, order);
       return order;
     },

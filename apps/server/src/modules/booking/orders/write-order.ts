@@ -28,6 +28,9 @@ export const ORDER_STATUS_TOPIC = 'order-status';
 /** Follows each write to an order that has a pending change, which the write can outdate. */
 export const REVIEW_CHANGE_JOB = 'review-change';
 
+/** Follows the booking of an order that has a latest arrival, and each write to it. */
+export const CHECK_ARRIVAL_JOB = 'check-arrival';
+
 /** Tells the shippers' open apps to reload `orders`. */
 export function publishOrderChange(
   { db }: Context,
@@ -60,6 +63,9 @@ async function saveOrder(
   const { stops, priceLines, timeline, lateSteps } = changes;
   await publishOrderChange(transaction, order);
   if (order.pendingChangeKind) await scheduleJobs(transaction, REVIEW_CHANGE_JOB, [order.id]);
+  if ((changes.latestArrivalAt ?? order.latestArrivalAt) && !hasTripEnded(order.status)) {
+    await scheduleJobs(transaction, CHECK_ARRIVAL_JOB, [order.id]);
+  }
 
   return transaction.db
     .updateTable('orders')

@@ -20,6 +20,7 @@ export async function listOffers(
       'distanceKm',
       'windowStart',
       'windowEnd',
+      'latestArrivalAt',
       'departure',
       'priceLines',
     ])

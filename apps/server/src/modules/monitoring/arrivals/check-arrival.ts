@@ -61,7 +61,9 @@ async function saveArrivalRisk(
   const details = { arrival: { risk, latestArrivalAt, estimatedAt } };
   const arrivalWarnedAt = transaction.clock.now();
   await updateOrder(transaction, order, { arrivalRisk: risk, arrivalWarnedAt });
-  await publishCarrierEvents(transaction, [{ type: 'arrival_at_risk', orderId: order.id, details }]);
+  await publishCarrierEvents(transaction, [
+    { type: 'arrival_at_risk', orderId: order.id, details },
+  ]);
   await sendMessage(transaction, order, 'arrival_at_risk', details);
   return true;
 }
