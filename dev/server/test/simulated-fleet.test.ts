@@ -28,3 +28,19 @@ test.for([
   expect(map(fleet.getState().trips, 'status')).toEqual(statuses);
   expect(await listOffers(carrier)).toEqual([]);
 });
+
+test('a simulated vehicle unloads a line order without waiting for its departure', async ({
+  stack,
+}) => {
+  const carrier = await createCarrier(stack);
+  await registerVehicle(carrier);
+  const shipper = await signInShipper(stack);
+  const { id: orderId } = await bookOrder(stack, shipper, { serviceType: 'consolidated' });
+  await stack.advanceTime(5 * SECOND);
+  const fleet = new SimulatedFleet(carrier.api, stack.clock, createMemoryStore());
+
+  do await fleet.runTick();
+  while (fleet.getState().trips.length > 0);
+
+  expect((await shipper.api.getOrder({ params: { orderId } })).status).toBe('unloaded');
+});

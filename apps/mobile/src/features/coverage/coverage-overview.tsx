@@ -9,6 +9,7 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { useNameField } from '../addresses/place-text';
+import { DeparturesCard } from './departures-card';
 import { useCoverageStrings } from './strings';
 
 const CITY_LISTS = ['pickupCities', 'deliveryCities'] as const;
@@ -53,6 +54,7 @@ export function CoverageOverview({ coverage }: Pick<PlatformConfig, 'coverage'>)
       <Card title={t('pickupCities')}>
         <CityBadges cityCodes={coverage.pickupCities} tone="primary" />
       </Card>
+      <DeparturesCard />
       <Card title={t('deliveryCities')}>
         {groupCitiesByProvince(coverage.deliveryCities).map(({ province, cities }) => (
           <Column key={province.code} role="group" aria-label={province[nameField]} gap="sm">

@@ -1,12 +1,13 @@
 import { searchRegions, toSearchKey } from '@coldchain/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { CoverageOverview } from './coverage-overview';
+import { DeparturesCard } from './departures-card';
 import { RegionCard } from './region-card';
 import { useCoverageStrings } from './strings';
 
@@ -33,12 +34,11 @@ export function CoverageScreen(): ReactNode {
       }
     >
       {!isSearching && <CoverageOverview coverage={coverage} />}
-      {regions.map((region) => (
-        <RegionCard
-          key={region.districtCode ?? region.cityCode}
-          region={region}
-          coverage={coverage}
-        />
+      {regions.map((region, index) => (
+        <Fragment key={region.districtCode ?? region.cityCode}>
+          <RegionCard region={region} coverage={coverage} />
+          {index === 0 && <DeparturesCard destination={region.cityCode} />}
+        </Fragment>
       ))}
       {isSearching && regions.length === 0 && (
         <EmptyState icon={SearchX} title={t('noResults')} detail={t('noResultsDetail')} />

@@ -19,6 +19,10 @@ export const useCoverageStrings = defineStrings({
     zh: '冷链专车可在{{region}}提货和送达。',
   },
   bookDedicated: { en: 'Book a dedicated vehicle', zh: '预订冷链专车' },
+  nextDepartures: { en: 'Next departures', zh: '近期班次' },
+  from: { en: 'From', zh: '出发城市' },
+  to: { en: 'To (search for other cities)', zh: '到达城市（其他城市请搜索）' },
+  noDepartures: { en: 'No line runs {{route}}.', zh: '{{route}} 暂无班次。' },
   dataCredit: {
     en: 'Place data: GeoNames (CC BY 4.0) and the Countries States Cities Database (ODbL 1.0).',
     zh: '地名数据来源：GeoNames（CC BY 4.0）、Countries States Cities Database（ODbL 1.0）。',
