@@ -6,6 +6,7 @@ import { listCityCodes } from '../orders/order-text';
 import { findSeparateMailingAddress } from '../paper-receipt/mailing-address';
 import type { Draft } from './draft';
 import { toAddress } from './draft-addresses';
+import { toTypedTempRange } from './draft-temp-target';
 
 /** False if `order` has a service type, band or city that only a newer version of the app knows. */
 export function canCopyOrder(order: Order): boolean {
@@ -29,6 +30,7 @@ export function copyOrderToDraft(order: Order): Draft {
     stops: order.stops.map(({ address }) => ({ ...toAddress(address), key: randomUUID() })),
     goodsCategory: order.goodsCategory,
     tempBand: order.tempBand,
+    tempRange: order.tempRange ? toTypedTempRange(order) : undefined,
     weightKg: String(order.weightKg),
     volumeM3: String(order.volumeM3),
     pieces: String(order.pieces),

@@ -31,6 +31,7 @@ import {
 import { useServerTime } from '../../api/server-clock';
 import { useAccountConfig } from '../standing/queries';
 import { useDraft, type Draft } from './draft';
+import { parseTempTarget } from './draft-temp-target';
 import { isStepBefore, STEP_NAMES, type StepName } from './step-names';
 
 export type OrderValues = QuoteRequest &
@@ -116,6 +117,7 @@ function parseWarehouseDelivery(draft: Draft): DraftValues['warehouseDelivery'] 
 export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): DraftValues {
   const { serviceType, stops, receiptReturn, reference, declaredValueYuan, window } = draft;
   const maxVolumeM3 = getMaxCapacity(config.rates.vehicles).volumeM3;
+  const tempTarget = parseTempTarget(draft);
   const load = {
     weightKg: parseValue(weightField, parseTypedNumber(draft.weightKg)),
     volumeM3: parseValue(volumeField.max(maxVolumeM3), parseTypedNumber(draft.volumeM3)),
@@ -129,7 +131,8 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
   return {
     ...route,
     goodsCategory: draft.goodsCategory ?? undefined,
-    tempBand: draft.tempBand ?? undefined,
+    tempBand: tempTarget?.tempBand,
+    tempRange: tempTarget?.tempRange,
     ...load,
     pieces: parseValue(goodsFields.pieces, parseTypedNumber(draft.pieces)),
     reference: reference.trim() ? parseValue(referenceField, reference) : null,

@@ -5,6 +5,7 @@ import type {
   PickupWindow,
   ServiceType,
   TempBand,
+  TempRange,
   VehicleLengthM,
 } from '@coldchain/domain';
 import { useIsFocused } from '@react-navigation/native';
@@ -21,6 +22,8 @@ import { isStepBefore, type StepName } from './step-names';
 export interface DraftStop extends Address {
   key: string;
 }
+
+export type TypedTempRange = Record<keyof TempRange, string>;
 
 /** An order being entered. Text fields hold what the user typed, valid or not. */
 export interface Draft {
@@ -39,6 +42,8 @@ export interface Draft {
   stops: DraftStop[];
   goodsCategory: GoodsCategory | null;
   tempBand: TempBand | null;
+  /** Takes the place of `tempBand`. */
+  tempRange?: TypedTempRange;
   weightKg: string;
   volumeM3: string;
   pieces: string;

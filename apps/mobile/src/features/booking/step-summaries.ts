@@ -58,16 +58,24 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
   const bookingStrings = useBookingStrings();
   const terms = useTerms();
   const orderStrings = useOrderStrings();
-  const { formatBand, formatLoad } = useOrderText();
+  const { formatTarget, formatLoad } = useOrderText();
   const windowSummary = useWindowSummary(values);
   const couponSummary = useCouponSummary();
   const mailingSummary = useMailingSummary(values);
   const { hasWarehouseDelivery, warehouseName, appointmentNo } = useDraft();
-  const { goodsCategory, tempBand, weightKg, volumeM3, pieces, vehicleLengthM } = values;
+  const {
+    goodsCategory,
+    tempBand,
+    tempRange = null,
+    weightKg,
+    volumeM3,
+    pieces,
+    vehicleLengthM,
+  } = values;
 
   const categoryAndBand = compact([
     goodsCategory && terms(goodsCategory),
-    tempBand && formatBand(tempBand),
+    tempBand && formatTarget({ tempBand, tempRange }),
   ]);
   const goodsLines = compact([
     categoryAndBand.join(' · '),

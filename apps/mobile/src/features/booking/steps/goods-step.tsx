@@ -1,5 +1,5 @@
 import { MAX_PIECES } from '@coldchain/contract';
-import { GOODS_CATEGORIES, TEMP_BANDS } from '@coldchain/domain';
+import { GOODS_CATEGORIES } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
 import type { ReactNode } from 'react';
 
@@ -9,16 +9,14 @@ import { Card } from '../../../ui/card';
 import { ChipGroup } from '../../../ui/chip-group';
 import { FieldError } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { useOrderText } from '../../orders/order-text';
 import { useDraft, useUpdateDraft } from '../draft';
 import { LoadSizeFields } from './load-size-fields';
 import type { StepProps } from './step-props';
+import { TempTargetCard } from './temp-target-card';
 
 const useStrings = defineStrings({
   category: { en: 'Category', zh: '货物类别' },
   categoryRequired: { en: 'Choose a category', zh: '请选择货物类别' },
-  band: { en: 'Temperature band', zh: '温区' },
-  bandRequired: { en: 'Choose a temperature band', zh: '请选择温区' },
   pieces: { en: 'Pieces', zh: '件数' },
   piecesUnit: { en: 'pcs', zh: '件' },
   piecesInvalid: { en: 'Enter a whole number from 1 to {{max}}', zh: '请输入 1 至 {{max}} 的整数' },
@@ -32,7 +30,6 @@ const useStrings = defineStrings({
 export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
   const t = useStrings();
   const terms = useTerms();
-  const { formatBand } = useOrderText();
   const draft = useDraft();
   const updateDraft = useUpdateDraft();
 
@@ -48,15 +45,7 @@ export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
         <FieldError>{showErrors && !values.goodsCategory && t('categoryRequired')}</FieldError>
       </Card>
 
-      <Card title={t('band')}>
-        <ChipGroup
-          label={t('band')}
-          options={TEMP_BANDS.map((value) => ({ value, label: formatBand(value) }))}
-          value={draft.tempBand}
-          onChange={(tempBand) => updateDraft({ tempBand })}
-        />
-        <FieldError>{showErrors && !values.tempBand && t('bandRequired')}</FieldError>
-      </Card>
+      <TempTargetCard showErrors={showErrors} />
 
       <Card>
         <LoadSizeFields values={values} showErrors={showErrors} />
