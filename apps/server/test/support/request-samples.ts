@@ -75,6 +75,7 @@ async function createOrderSamples(stack, shipper, carrier) {
       ...pickupSamples,
       cancelOrder: { orderId: cancellableOrder.id },
       closeOrder: closableParams,
+      getCityDistance: SAMPLE_LANE,
       listDepartures: SAMPLE_LANE,
       raiseOffer: { orderId: unmatchedOrder.id },
       rescheduleOrder: { orderId: lapsedOrder.id },

@@ -1,13 +1,19 @@
 import { goodsFields, pricingFields, type Order } from '@coldchain/contract';
 import type { PlatformConfig } from '@coldchain/domain';
+import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
+import map from 'lodash/map';
 import pick from 'lodash/pick';
 
 import { isSameAddress } from '../addresses/compare-address';
 import type { Draft } from './draft';
 import { parseDraft, toOrderValues } from './draft-validation';
 
-const COMPARED_FIELDS = ['reference', ...Object.keys({ ...pricingFields, ...goodsFields })];
+const COMPARED_FIELDS = [
+  'reference',
+  'driverNote',
+  ...Object.keys({ ...pricingFields, ...goodsFields }),
+];
 
 export interface BookedSubmission {
   requestId: string;
@@ -31,7 +37,7 @@ export function isOrderAsDrafted(
     !draft.couponChoice ||
     [draft.couponChoice.couponId, submittedCouponId].includes(order.couponId);
   const hasDraftedStops =
-    order.stops.length === draft.stops.length &&
+    isEqual(map(order.stops, 'pieces'), map(values.stops, 'pieces')) &&
     draft.stops.every((stop, index) => isSameAddress(order.stops[index]?.address, stop));
   const hasDraftedMailingAddress =
     !order.paperReceipt ||
@@ -41,6 +47,7 @@ export function isOrderAsDrafted(
     hasChosenCoupon &&
     hasDraftedStops &&
     hasDraftedMailingAddress &&
+    isEqual(order.warehouseDelivery, values.warehouseDelivery) &&
     isSameAddress(order.pickup, values.pickup) &&
     isMatch(order, { ...pick(values, COMPARED_FIELDS), ...values.window })
   );

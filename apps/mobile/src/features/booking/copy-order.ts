@@ -20,6 +20,7 @@ export function canCopyOrder(order: Order): boolean {
 /** Copies everything except the window, the appointment, the coupon and the request id. */
 export function copyOrderToDraft(order: Order): Draft {
   const mailingAddress = findSeparateMailingAddress(order);
+  const keyedStops = order.stops.map((stop) => ({ ...stop, key: randomUUID() }));
 
   return {
     requestId: null,
@@ -27,13 +28,18 @@ export function copyOrderToDraft(order: Order): Draft {
     furthestStep: 'summary',
     serviceType: order.serviceType,
     pickup: toAddress(order.pickup),
-    stops: order.stops.map(({ address }) => ({ ...toAddress(address), key: randomUUID() })),
+    stops: keyedStops.map(({ address, key }) => ({ ...toAddress(address), key })),
     goodsCategory: order.goodsCategory,
     tempBand: order.tempBand,
     tempRange: order.tempRange ? toTypedTempRange(order) : undefined,
     weightKg: String(order.weightKg),
     volumeM3: String(order.volumeM3),
     pieces: String(order.pieces),
+    piecesByStopKey: Object.fromEntries(
+      keyedStops.map(({ key, pieces }) => [key, String(pieces ?? '')]),
+    ),
+    goodsName: order.goodsName ?? '',
+    driverNote: order.driverNote ?? '',
     reference: order.reference ?? '',
     vehicleLengthM: order.vehicleLengthM,
     window: null,

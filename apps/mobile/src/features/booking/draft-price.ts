@@ -1,4 +1,4 @@
-import type { Coupon, Quote, QuoteRequest } from '@coldchain/contract';
+import { pricingFields, type Coupon, type Quote, type QuoteRequest } from '@coldchain/contract';
 import {
   applyCoupon,
   findBestCoupon,
@@ -7,7 +7,7 @@ import {
   type Fen,
 } from '@coldchain/domain';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 
 import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
 import { useServerTime } from '../../api/server-clock';
@@ -16,6 +16,8 @@ import { useCoupons } from '../coupons/queries';
 import { useAccountConfig } from '../standing/queries';
 import { useDraft, type Draft } from './draft';
 import { parseDraft, requireAllFields } from './draft-validation';
+
+const PRICING_KEYS = Object.keys(pricingFields) as (keyof typeof pricingFields)[];
 
 /** The fee is the same for every warehouse, so a quote does not wait for these fields. */
 const UNSPECIFIED_WAREHOUSE = { name: 'unspecified', appointmentNo: 'unspecified' };
@@ -47,7 +49,7 @@ export function useQuoteRequest(overrides?: Partial<Draft>): QuoteRequest | unde
   const values = parseDraft(draft, useAccountConfig(), useServerTime());
 
   return requireAllFields<QuoteRequest>({
-    ...omit(values, 'goodsCategory', 'pieces', 'reference', 'window', 'mailingAddress'),
+    ...pick(values, 'pickup', 'stops', ...PRICING_KEYS),
     warehouseDelivery: draft.hasWarehouseDelivery ? UNSPECIFIED_WAREHOUSE : null,
   });
 }

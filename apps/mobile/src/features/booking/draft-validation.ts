@@ -1,6 +1,5 @@
 import {
   fenField,
-  goodsFields,
   parseValue,
   referenceField,
   volumeField,
@@ -32,9 +31,10 @@ import { useServerTime } from '../../api/server-clock';
 import { useAccountConfig } from '../standing/queries';
 import { useDraft, type Draft } from './draft';
 import { parseTempTarget } from './draft-temp-target';
+import { parseDriverDetails, parsePieces, type DriverDetails } from './driver-details';
 import { isStepBefore, STEP_NAMES, type StepName } from './step-names';
 
-export type OrderValues = QuoteRequest &
+export type OrderValues = Omit<QuoteRequest, 'stops'> &
   Pick<
     OrderRequest,
     'pickup' | 'stops' | 'goodsCategory' | 'pieces' | 'reference' | 'mailingAddress'
@@ -42,19 +42,31 @@ export type OrderValues = QuoteRequest &
     window: PickupPlan;
   };
 
-/** The parsed draft. A field is undefined while its input is missing or invalid. */
-export type DraftValues = { [Field in keyof OrderValues]: OrderValues[Field] | undefined };
+type ParsedDraft = OrderValues & DriverDetails;
+
+/** A field is undefined while its input is missing or invalid. */
+export type DraftValues = { [Field in keyof ParsedDraft]: ParsedDraft[Field] | undefined };
 
 const FIELDS_BY_STEP = {
   service: ['serviceType'],
   route: ['pickup', 'stops'],
-  goods: ['goodsCategory', 'tempBand', 'weightKg', 'volumeM3', 'pieces', 'reference'],
+  goods: [
+    'goodsCategory',
+    'tempBand',
+    'weightKg',
+    'volumeM3',
+    'pieces',
+    'stopPieces',
+    'goodsName',
+    'driverNote',
+    'reference',
+  ],
   vehicle: ['vehicleLengthM'],
   window: ['window'],
   extras: ['receiptReturn', 'declaredValueFen', 'warehouseDelivery'],
   coupon: [],
   summary: [],
-} satisfies Record<StepName, (keyof OrderValues)[]>;
+} satisfies Record<StepName, (keyof ParsedDraft)[]>;
 
 export function listSteps({ serviceType }: DraftValues): StepName[] {
   return STEP_NAMES.filter((step) => step !== 'vehicle' || serviceType === 'dedicated');
@@ -134,7 +146,8 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
     tempBand: tempTarget?.tempBand,
     tempRange: tempTarget?.tempRange,
     ...load,
-    pieces: parseValue(goodsFields.pieces, parseTypedNumber(draft.pieces)),
+    pieces: parsePieces(draft.pieces),
+    ...parseDriverDetails(draft),
     reference: reference.trim() ? parseValue(referenceField, reference) : null,
     vehicleLengthM: selectVehicleLength(draft, load, config),
     window:
@@ -160,7 +173,14 @@ export function requireAllFields<Values extends object>(values: {
 }
 
 export function toOrderValues(values: DraftValues): OrderValues | undefined {
-  return requireAllFields<OrderValues>(values);
+  const parsedDraft = requireAllFields<ParsedDraft>(values);
+  if (!parsedDraft) return undefined;
+
+  const { stops, stopPieces, ...fields } = parsedDraft;
+  return {
+    ...fields,
+    stops: stops.map((stop, index) => ({ ...stop, pieces: stopPieces?.[index] })),
+  };
 }
 
 export function useDraftValues(): DraftValues {

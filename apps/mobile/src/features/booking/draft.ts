@@ -47,6 +47,9 @@ export interface Draft {
   weightKg: string;
   volumeM3: string;
   pieces: string;
+  piecesByStopKey?: Record<string, string>;
+  goodsName?: string;
+  driverNote?: string;
   reference: string;
   /** Null selects the shortest vehicle that fits. */
   vehicleLengthM: VehicleLengthM | null;

@@ -17,6 +17,7 @@ import { useBookingStrings } from './strings';
 
 const useStrings = defineStrings({
   declaredValue: { en: 'Declared value {{amount}}', zh: '声明价值 {{amount}}' },
+  driverNote: { en: 'Note: {{note}}', zh: '备注：{{note}}' },
   couponsFailed: { en: 'Could not load your coupons', zh: '优惠券加载失败' },
   giftUnclaimed: { en: 'Your welcome gift is waiting', zh: '新人礼包尚未领取' },
 });
@@ -60,6 +61,7 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
   const orderStrings = useOrderStrings();
   const { formatTarget, formatLoad } = useOrderText();
   const windowSummary = useWindowSummary(values);
+  const { formatStop } = useFormat();
   const couponSummary = useCouponSummary();
   const mailingSummary = useMailingSummary(values);
   const { hasWarehouseDelivery, warehouseName, appointmentNo } = useDraft();
@@ -78,8 +80,14 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
     tempBand && formatTarget({ tempBand, tempRange }),
   ]);
   const goodsLines = compact([
+    values.goodsName,
     categoryAndBand.join(' · '),
     weightKg && volumeM3 && pieces && formatLoad({ weightKg, volumeM3, pieces }),
+    ...(values.stopPieces ?? []).map(
+      (count, index, { length }) =>
+        `${formatStop(index + 1, length)} · ${orderStrings('pieces', { count })}`,
+    ),
+    values.driverNote && t('driverNote', { note: values.driverNote }),
     values.reference,
   ]);
   const extras = compact([

@@ -67,6 +67,11 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
               label={formatStop(stop.seq, order.stops.length)}
               address={stop.address}
             />
+            {stop.pieces !== undefined && (
+              <Caption bold color="text">
+                {orderStrings('pieces', { count: stop.pieces })}
+              </Caption>
+            )}
             <StopProgress
               stop={stop}
               estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}

@@ -2,9 +2,12 @@ import type { Order } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
+import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
 import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
 import { ValueRow } from '../../ui/rows';
+import { Text } from '../../ui/text';
 import { useOrderText } from '../orders/order-text';
 import { DepartureRows } from '../timetable/departure-rows';
 import { useOrderDetailStrings } from './strings';
@@ -13,12 +16,14 @@ export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const terms = useTerms();
   const { formatTarget, formatLoad, formatService, formatWindow } = useOrderText();
-  const { reference, declaredValueFen, warehouseDelivery } = order;
+  const { formatDateTime } = useFormat();
+  const { goodsName, driverNote, reference, declaredValueFen, warehouseDelivery } = order;
 
   return (
     <Card title={t('shipment')}>
       {reference !== null && <ValueRow label={t('reference')} value={reference} />}
       <ValueRow label={t('service')} value={formatService(order)} />
+      {goodsName && <ValueRow label={t('goodsName')} value={goodsName} />}
       <ValueRow
         label={t('goods')}
         value={`${terms(order.goodsCategory)} · ${formatTarget(order)}`}
@@ -34,6 +39,18 @@ export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
           label={t('warehouse')}
           value={`${warehouseDelivery.name} · ${warehouseDelivery.appointmentNo}`}
         />
+      )}
+      {warehouseDelivery?.appointmentAt && (
+        <ValueRow
+          label={t('appointment')}
+          value={formatDateTime(warehouseDelivery.appointmentAt)}
+        />
+      )}
+      {driverNote && (
+        <Column gap="xs">
+          <Text color="neutral">{t('driverNote')}</Text>
+          <Text selectable>{driverNote}</Text>
+        </Column>
       )}
     </Card>
   );

@@ -15,6 +15,8 @@ export const useOrderStrings = defineStrings({
   vehicleLength: { en: '{{lengthM}} m', zh: '{{lengthM}} 米' },
   distance: { en: '{{km}} km', zh: '{{km}} 公里' },
   estimatedDistance: { en: '{{km}} km (estimated)', zh: '{{km}} 公里（预估）' },
+  pieces: { en: '{{count}} pieces', zh: '{{count}} 件' },
+  pieces_one: { en: '1 piece', zh: '1 件' },
   load: {
     en: '{{weight}} · {{volume}} m³ · {{count}} pieces',
     zh: '{{weight}} · {{volume}} 方 · {{count}} 件',

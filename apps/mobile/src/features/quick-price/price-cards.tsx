@@ -1,4 +1,10 @@
-import { formatYuan, type QuickPrice, type UnavailableService } from '@coldchain/domain';
+import {
+  formatYuan,
+  type Instant,
+  type QuickPrice,
+  type UnavailableService,
+} from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +18,7 @@ import { Column, Divider, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { SERVICE_ICONS } from '../orders/service-summary';
+import { useDayLabel } from '../orders/window-text';
 
 const useStrings = defineStrings({
   vehicle: { en: 'A whole {{lengthM}} m truck', zh: '{{lengthM}} 米整车直达' },
@@ -20,9 +27,10 @@ const useStrings = defineStrings({
   minFreight: { en: 'Minimum freight', zh: '最低运费' },
   cheapest: { en: 'Cheapest', zh: '最省' },
   fastest: { en: 'Fastest', zh: '最快' },
-  arrival: { en: 'Arrives about {{time}}', zh: '预计 {{time}} 送达' },
+  time: { en: '{{day}} ({{weekday}}) {{time}}', zh: '{{day}}（{{weekday}}）{{time}}' },
+  arrival: { en: 'Est. arrival: {{time}}', zh: '预计 {{time}} 送达' },
   pickupNow: { en: 'If picked up now', zh: '按现在提货推算' },
-  cutoff: { en: 'Cut-off {{time}}', zh: '{{time}} 截单' },
+  cutoff: { en: 'Cut-off: {{time}}', zh: '{{time}} 截单' },
   book: { en: 'Book', zh: '去下单' },
 
   no_pickup: { en: 'Does not pick up in {{city}}', zh: '暂未在{{city}}开通提货' },
@@ -45,7 +53,14 @@ interface PriceCardProps {
 export function PriceCard({ price, advantages, isInert, onPress }: PriceCardProps): ReactNode {
   const t = useStrings();
   const terms = useTerms();
-  const { formatDateTime, formatWeight } = useFormat();
+  const { formatWeekday, formatWeight } = useFormat();
+  const formatDayLabel = useDayLabel();
+  const formatTime = (instant: Instant): string =>
+    t('time', {
+      day: formatDayLabel(instant),
+      weekday: formatWeekday(instant),
+      time: formatClockTime(instant),
+    });
   const { serviceType, vehicleLengthM: lengthM, ratedWeight, departure, arrival } = price;
 
   return (
@@ -77,11 +92,11 @@ export function PriceCard({ price, advantages, isInert, onPress }: PriceCardProp
         <Column fill>
           {arrival && (
             <Caption bold color="text">
-              {t('arrival', { time: formatDateTime(arrival.to) })}
+              {t('arrival', { time: formatTime(arrival.to) })}
             </Caption>
           )}
           <Caption>
-            {departure ? t('cutoff', { time: formatDateTime(departure.cutoffAt) }) : t('pickupNow')}
+            {departure ? t('cutoff', { time: formatTime(departure.cutoffAt) }) : t('pickupNow')}
           </Caption>
         </Column>
         <Text bold color="primary">

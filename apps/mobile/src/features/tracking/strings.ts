@@ -4,8 +4,8 @@ export const useTrackingStrings = defineStrings({
   link: { en: 'Tracking link', zh: '跟踪链接' },
   stopLink: { en: 'Tracking link for stop {{seq}}', zh: '卸货地 {{seq}} 的跟踪链接' },
   explanation: {
-    en: 'Anyone with the link sees the truck’s position and temperature, and this stop’s status and receipt. They see no price, phone number or other stop.',
-    zh: '收货人无需登录即可查看本站的进度、车辆位置、温度和回单，看不到价格、电话和其他卸货地。',
+    en: 'Anyone with the link sees the truck’s position and temperature, the goods’ name, and this stop’s pieces, status and receipt. They see no price, phone number or other stop.',
+    zh: '收货人无需登录即可查看货物名称，以及本站的件数、进度、车辆位置、温度和回单，看不到价格、电话和其他卸货地。',
   },
   create: { en: 'Create link', zh: '生成链接' },
   share: { en: 'Share link', zh: '分享链接' },

@@ -1,6 +1,7 @@
 import { hasErrorCode, type Receipt, type TrackedDelivery } from '@coldchain/contract';
 import { findDeliveryException, hasTripEnded } from '@coldchain/domain';
 import { describeFindings } from '@coldchain/presentation';
+import compact from 'lodash/compact';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
@@ -16,6 +17,7 @@ import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText } from '../arrivals/arrival-text';
 import { RouteMap } from '../map/route-map';
 import { useOrderText } from '../orders/order-text';
+import { useOrderStrings } from '../orders/strings';
 import { ReceiptCard } from '../receipts/receipt-card';
 import { ShareReceiptButton } from '../receipts/share-receipt-button';
 import { useReceiptStrings } from '../receipts/strings';
@@ -37,6 +39,7 @@ interface DeliveryProps {
 function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode {
   const t = useTrackingStrings();
   const terms = useTerms();
+  const orderStrings = useOrderStrings();
   const { language, formatDateTime, formatRegion } = useFormat();
   const {
     orderNumber: number,
@@ -51,6 +54,10 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
   const exceptionText =
     receipt && findDeliveryException(receipt) && describeFindings(receipt, language);
   const statusTime = unloadedAt ?? arrivedAt;
+  const goods = compact([
+    delivery.goodsName,
+    delivery.pieces && orderStrings('pieces', { count: delivery.pieces }),
+  ]);
 
   function getStatusLabel(): string {
     if (exceptionText) return terms('deliveryException');
@@ -74,6 +81,7 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
           {formatDateTime(statusTime)}
         </Text>
       )}
+      {goods.length > 0 && <Text color="onBrandMuted">{goods.join(' · ')}</Text>}
       {plate !== null && <Text color="onBrandMuted">{t('vehicle', { plate })}</Text>}
     </HeroCard>
   );

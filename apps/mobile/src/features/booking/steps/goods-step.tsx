@@ -10,6 +10,7 @@ import { ChipGroup } from '../../../ui/chip-group';
 import { FieldError } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { useDraft, useUpdateDraft } from '../draft';
+import { DriverNoteField, GoodsNameField, StopPiecesCard } from './driver-fields';
 import { LoadSizeFields } from './load-size-fields';
 import type { StepProps } from './step-props';
 import { TempTargetCard } from './temp-target-card';
@@ -43,6 +44,7 @@ export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
           onChange={(goodsCategory) => updateDraft({ goodsCategory })}
         />
         <FieldError>{showErrors && !values.goodsCategory && t('categoryRequired')}</FieldError>
+        <GoodsNameField values={values} />
       </Card>
 
       <TempTargetCard showErrors={showErrors} />
@@ -59,6 +61,12 @@ export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
             showErrors && !values.pieces && t('piecesInvalid', { max: formatNumber(MAX_PIECES) })
           }
         />
+      </Card>
+
+      <StopPiecesCard values={values} showErrors={showErrors} />
+
+      <Card>
+        <DriverNoteField values={values} />
         <TextField
           label={t('reference')}
           value={draft.reference}

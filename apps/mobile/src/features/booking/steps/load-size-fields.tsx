@@ -2,7 +2,6 @@ import {
   computeRatedWeight,
   findSplitAdvice,
   getMaxCapacity,
-  MAX_WEIGHT_KG,
   parseTypedNumber,
 } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
@@ -12,17 +11,12 @@ import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
 import { TextField } from '../../../ui/text-field';
 import { RatedWeightRow } from '../../orders/freight-basis';
+import { WeightField } from '../../orders/weight-field';
 import { useDraft, useUpdateDraft } from '../draft';
 import { SplitAdviceBanner } from './split-advice-banner';
 import type { StepProps } from './step-props';
 
 const useStrings = defineStrings({
-  weightKg: { en: 'Weight', zh: '重量' },
-  weightKgUnit: { en: 'kg', zh: '公斤' },
-  weightKgInvalid: {
-    en: 'Weight must be a number above 0 and at most {{max}} kg',
-    zh: '重量须为大于 0 且不超过 {{max}} 公斤的数字',
-  },
   volumeM3: { en: 'Volume', zh: '体积' },
   volumeM3Unit: { en: 'm³', zh: '方' },
   volumeM3Invalid: {
@@ -58,15 +52,10 @@ export function LoadSizeFields({
 
   return (
     <>
-      <TextField
-        label={t('weightKg')}
-        unit={t('weightKgUnit')}
-        inputMode="decimal"
+      <WeightField
         value={draft.weightKg}
         onChangeText={(text) => updateDraft({ weightKg: text })}
-        error={
-          showErrors && !weightKg && t('weightKgInvalid', { max: formatNumber(MAX_WEIGHT_KG) })
-        }
+        hasError={showErrors && !weightKg}
       />
       <SplitAdviceBanner weightKg={weightKg} />
       <TextField
