@@ -29,7 +29,7 @@ import { freightBasisFields } from './freight-basis';
 import { placeInputSchema } from './places';
 import { tempTargetFields } from './temp-target';
 
-export const MAX_VOLUME_M3 = 1000;
+const MAX_VOLUME_M3 = 1000;
 
 export const serviceTypeField = defineEnum(SERVICE_TYPES);
 export const tempBandField = tempTargetFields.tempBand;
