@@ -13,6 +13,7 @@ export * from './booking/addresses/limits';
 export * from './booking/addresses/region-names';
 export * from './booking/addresses/search';
 export * from './booking/orders/alternative-services';
+export * from './booking/orders/arrival-advice';
 export * from './booking/orders/arrival-forecast';
 export * from './booking/orders/date-ranges';
 export * from './booking/orders/driver-details';

@@ -206,12 +206,13 @@ describe('after a warning', () => {
   });
 
   test('the shipper gets a text if she does not read it', async ({ stack }) => {
-    const sendSms = vi.spyOn(stack.smsSender, 'sendSms');
     await createWarnedShipment(stack);
 
     await stack.advanceTime(5 * MINUTE);
 
-    expect(JSON.stringify(sendSms.mock.calls)).toContain('order_incident');
+    expect(
+      stack.smsSender.outbox.filter(({ template }) => template === 'order_incident'),
+    ).toHaveLength(1);
   });
 
   test('the order leads Home', async ({ stack }) => {

@@ -16,7 +16,10 @@ const ROAD_POINT = { lat: 31.4, lng: 121 };
 /** Starts a two-stop trip whose legs take two hours each, with the vehicle at the pickup. */
 async function startTrip(stack) {
   const shipment = await createShipmentInTransit(stack, { stops: STOPS });
-  vi.spyOn(stack.distanceProvider, 'measureLeg').mockResolvedValue({ durationSec: 7200 });
+  vi.spyOn(stack.distanceProvider, 'measureLeg').mockResolvedValue({
+    distanceKm: 120,
+    durationSec: 7200,
+  });
   await reportPosition(stack, shipment, shipment.order.pickup);
   return shipment;
 }

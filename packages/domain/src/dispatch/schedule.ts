@@ -3,6 +3,7 @@ import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
 import { SECONDS_PER_STRAIGHT_LINE_KM } from '../booking/places/distance';
+import { addRestTime } from '../booking/places/truck-pace';
 import type { Departure, PickupPlan } from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, getElapsedMs, MINUTE, SECOND, type Instant } from '../common/time';
@@ -72,6 +73,6 @@ export function listBookedPeriods<Order extends ScheduledOrder>(
 }
 
 export function canTravelInTime(from: SchedulePoint, to: SchedulePoint): boolean {
-  const travelSeconds = computeHaversineKm(from, to) * SECONDS_PER_STRAIGHT_LINE_KM;
+  const travelSeconds = addRestTime(computeHaversineKm(from, to) * SECONDS_PER_STRAIGHT_LINE_KM);
   return travelSeconds <= getElapsedMs(from.at, to.at) / SECOND;
 }

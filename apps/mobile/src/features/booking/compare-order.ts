@@ -11,6 +11,7 @@ import { parseDraft, toOrderValues } from './draft-validation';
 
 const COMPARED_FIELDS = [
   'reference',
+  'latestArrivalAt',
   'driverNote',
   ...Object.keys({ ...pricingFields, ...goodsFields }),
 ];
@@ -42,13 +43,19 @@ export function isOrderAsDrafted(
   const hasDraftedMailingAddress =
     !order.paperReceipt ||
     isSameAddress(order.paperReceipt.address, values.mailingAddress ?? values.pickup);
+  // The window for `now` was computed shortly before `createdAt`, so it can be an earlier one.
+  const hasDraftedWindow =
+    draft.window === 'now'
+      ? order.windowStart <= values.window.windowStart
+      : isMatch(order, values.window);
 
   return (
     hasChosenCoupon &&
+    hasDraftedWindow &&
     hasDraftedStops &&
     hasDraftedMailingAddress &&
     isEqual(order.warehouseDelivery, values.warehouseDelivery) &&
     isSameAddress(order.pickup, values.pickup) &&
-    isMatch(order, { ...pick(values, COMPARED_FIELDS), ...values.window })
+    isMatch(order, pick(values, COMPARED_FIELDS))
   );
 }

@@ -17,7 +17,7 @@ export function canCopyOrder(order: Order): boolean {
   );
 }
 
-/** Copies everything except the window, the appointment, the coupon and the request id. */
+/** Copies everything except the window, the latest arrival, the appointment, the coupon and the request id. */
 export function copyOrderToDraft(order: Order): Draft {
   const mailingAddress = findSeparateMailingAddress(order);
   const keyedStops = order.stops.map((stop) => ({ ...stop, key: randomUUID() }));

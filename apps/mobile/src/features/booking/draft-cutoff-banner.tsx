@@ -19,7 +19,8 @@ export function DraftCutoffBanner({ onChoose }: { onChoose?: () => void }): Reac
   const { window } = useDraft();
   const values = useDraftValues();
   const lane = getDraftLane(values);
-  const departure = lane && window && findFirstDeparture(timetable, lane, window);
+  const departure =
+    lane && window && window !== 'now' && findFirstDeparture(timetable, lane, window);
   if (!departure || values.window) return null;
 
   return (

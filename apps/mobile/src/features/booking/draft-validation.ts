@@ -28,6 +28,7 @@ import {
 } from '@coldchain/domain';
 
 import { useServerTime } from '../../api/server-clock';
+import { resolvePickupChoice } from '../orders/pickup-choice';
 import { useAccountConfig } from '../standing/queries';
 import { useDraft, type Draft } from './draft';
 import { parseTempTarget } from './draft-temp-target';
@@ -40,6 +41,7 @@ export type OrderValues = Omit<QuoteRequest, 'stops'> &
     'pickup' | 'stops' | 'goodsCategory' | 'pieces' | 'reference' | 'mailingAddress'
   > & {
     window: PickupPlan;
+    latestArrivalAt: Instant | null;
   };
 
 type ParsedDraft = OrderValues & DriverDetails;
@@ -126,8 +128,20 @@ function parseWarehouseDelivery(draft: Draft): DraftValues['warehouseDelivery'] 
   return name && appointmentNo ? { name, appointmentNo } : undefined;
 }
 
+function parsePickupPlan(
+  draft: Draft,
+  lane: Lane | null,
+  { timetable }: PlatformConfig,
+  now: Instant,
+): PickupPlan | undefined {
+  const window = resolvePickupChoice(draft.window, lane, now);
+  return window && !findWindowProblem(window, now)
+    ? planPickup(timetable, lane, window)
+    : undefined;
+}
+
 export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): DraftValues {
-  const { serviceType, stops, receiptReturn, reference, declaredValueYuan, window } = draft;
+  const { serviceType, stops, receiptReturn, reference, declaredValueYuan } = draft;
   const maxVolumeM3 = getMaxCapacity(config.rates.vehicles).volumeM3;
   const tempTarget = parseTempTarget(draft);
   const load = {
@@ -150,10 +164,8 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
     ...parseDriverDetails(draft),
     reference: reference.trim() ? parseValue(referenceField, reference) : null,
     vehicleLengthM: selectVehicleLength(draft, load, config),
-    window:
-      window && !findWindowProblem(window, now)
-        ? planPickup(config.timetable, getDraftLane(route), window)
-        : undefined,
+    window: parsePickupPlan(draft, getDraftLane(route), config, now),
+    latestArrivalAt: draft.latestArrivalAt ?? null,
     receiptReturn,
     mailingAddress: receiptReturn ? (draft.mailingAddress ?? null) : null,
     declaredValueFen: declaredValueYuan.trim()

@@ -2,7 +2,7 @@ import type {
   Address,
   CityPair,
   GoodsCategory,
-  PickupWindow,
+  Instant,
   ServiceType,
   TempBand,
   TempRange,
@@ -17,6 +17,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { deviceStorage } from '../../platform/storage';
 import { createStoredAtom } from '../../platform/stored-atom';
+import type { PickupChoice } from '../orders/pickup-choice';
 import { isStepBefore, type StepName } from './step-names';
 
 export interface DraftStop extends Address {
@@ -53,7 +54,8 @@ export interface Draft {
   reference: string;
   /** Null selects the shortest vehicle that fits. */
   vehicleLengthM: VehicleLengthM | null;
-  window: PickupWindow | null;
+  window: PickupChoice;
+  latestArrivalAt?: Instant | null;
   receiptReturn: boolean;
   /** Without it, the paper receipt goes to `pickup`. */
   mailingAddress?: Address;

@@ -15,6 +15,7 @@ import { DraftCutoffBanner } from './draft-cutoff-banner';
 import { isStepComplete, listSteps, useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
 import type { StepName } from './step-names';
+import { ArrivalCard } from './steps/arrival-card';
 import { CouponStep } from './steps/coupon-step';
 import { ExtrasStep } from './steps/extras-step';
 import { GoodsStep } from './steps/goods-step';
@@ -115,6 +116,7 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
         showErrors={failedAttemptCount > 0}
         failedAttemptCount={failedAttemptCount}
       />
+      {step === 'window' && <ArrivalCard values={values} />}
     </Screen>
   );
 }

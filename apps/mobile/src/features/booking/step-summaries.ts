@@ -47,7 +47,11 @@ function useMailingSummary({ mailingAddress: address }: DraftValues): string {
 function useWindowSummary({ window }: DraftValues): string | undefined {
   const { formatWindow } = useOrderText();
   const describeDeparture = useDepartureText();
-  if (!window?.departure) return window && formatWindow(window);
+  const orderStrings = useOrderStrings();
+  const isPickupNow = useDraft().window === 'now';
+  if (!window) return undefined;
+  if (isPickupNow) return `${orderStrings('pickupNow')} · ${formatWindow(window)}`;
+  if (!window.departure) return formatWindow(window);
 
   const { headline, times } = describeDeparture(window.departure);
   return [formatWindow(window), headline, times].join('\n');

@@ -14,6 +14,7 @@ import { Dialog } from '../../ui/dialog';
 import { QueryPlaceholder } from '../../ui/query-view';
 import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Text } from '../../ui/text';
+import { LateAddressBanner } from '../arrivals/arrival-banners';
 import { useRouteProblemText } from '../orders/route-problem-text';
 import { ChangeComparison } from './change-comparison';
 import { useChangeText } from './change-text';
@@ -78,6 +79,7 @@ function AddressProposal({ order, newAddress, onProposed, onClose }: ProposalPro
   return (
     <>
       <ChangeComparison quote={quote} />
+      <LateAddressBanner order={order} quote={quote} />
       {newAddress.stopSeq !== null && <Caption>{t('linkRevoked')}</Caption>}
       <Banner tone="primary" title={t(needsCarrier ? 'needsCarrier' : 'appliesAtOnce')} />
       <SubmitButton

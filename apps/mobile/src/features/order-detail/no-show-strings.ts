@@ -20,10 +20,6 @@ export const useNoShowStrings = defineStrings({
   },
   rescheduleConfirm: { en: 'Confirm time', zh: '确认时间' },
 
-  window: { en: 'New pickup window', zh: '新的提货时间' },
-  earliest: { en: 'As soon as possible', zh: '尽快提货' },
-  later: { en: 'Another time', zh: '其他时间' },
-
   searchStarted: { en: 'We are looking for another truck.', zh: '正在为您重新找车。' },
   vehicleKept: {
     en: 'Pickup time changed. {{plate}} keeps the order.',

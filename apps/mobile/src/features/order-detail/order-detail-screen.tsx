@@ -10,6 +10,7 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
+import { ArrivalRiskBanner } from '../arrivals/arrival-banners';
 import { ClosureBanner, TransferBanner } from '../assignments/trip-banners';
 import { BookAgainButton } from '../booking/book-again-button';
 import { NewClaimLink, OrderClaimCards, OverdueDeliveryBanner } from '../claims/order-claims';
@@ -60,6 +61,7 @@ const OrderSections = memo(function OrderSections({ order }: { order: Order }): 
       {isMonitored && <OpenAlerts order={order} />}
       {hasGoodsOnBoard && <DeliveryProblems order={order} />}
       <PickupBanners order={order} />
+      <ArrivalRiskBanner order={order} />
       <ChangeBanner order={order} />
       <TransferBanner order={order} />
       <StatusCard order={order} />

@@ -1,16 +1,12 @@
-import type { Order } from '@coldchain/contract';
-import { planPickup, type PickupPlan, type PickupWindow } from '@coldchain/domain';
+import type { Order, PickupChange } from '@coldchain/contract';
 import isMatch from 'lodash/isMatch';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useConfig } from '../../api/config';
 import { useApi } from '../../api/services';
 import { Dialog } from '../../ui/dialog';
-import { SubmitButton } from '../../ui/submit-button';
-import { getOrderLane } from '../orders/order-text';
 import { useOrderMutation } from '../orders/queries';
-import { PickupPicker } from '../timetable/pickup-picker';
 import { useMatchStrings } from './match-strings';
+import { PickupChangeForm } from './pickup-change-form';
 
 export function RescheduleDialog({
   order,
@@ -21,26 +17,17 @@ export function RescheduleDialog({
 }): ReactNode {
   const t = useMatchStrings();
   const api = useApi();
-  const { timetable } = useConfig();
-  const lane = getOrderLane(order);
   const rescheduleOrder = useOrderMutation(order.id, {
-    sendRequest: (body: PickupPlan) => api.rescheduleOrder({ params: { orderId: order.id }, body }),
+    sendRequest: (body: PickupChange) =>
+      api.rescheduleOrder({ params: { orderId: order.id }, body }),
     isApplied: isMatch,
     describeSuccess: () => t('rescheduleDone'),
     describeConflict: () => t('changeTooLate', { number: order.number }),
   });
-  const [pickupWindow, setPickupWindow] = useState<PickupWindow | null>(null);
-  const plan = pickupWindow && planPickup(timetable, lane, pickupWindow);
 
   return (
     <Dialog title={t('reschedule')} onClose={onClose}>
-      <PickupPicker lane={lane} value={pickupWindow} onChange={setPickupWindow} />
-      <SubmitButton
-        label={t('confirmWindow')}
-        mutation={rescheduleOrder}
-        disabled={!plan}
-        onPress={() => plan && rescheduleOrder.mutate(plan)}
-      />
+      <PickupChangeForm order={order} submitLabel={t('confirmWindow')} mutation={rescheduleOrder} />
     </Dialog>
   );
 }

@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { CallContactButton } from '../addresses/contact';
 import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
+import { StopForecast } from '../arrivals/forecast-text';
 import { AddressActions } from '../order-changes/address-actions';
 import { AddressLines } from '../orders/address-lines';
 import { useOrderText } from '../orders/order-text';
@@ -16,19 +17,24 @@ import { TrackingLinkButton } from '../tracking/tracking-link-button';
 import { Milestone } from './milestone';
 import { useOrderDetailStrings } from './strings';
 
-function StopProgress({ stop, estimate }: { stop: Stop; estimate?: ArrivalEstimate }): ReactNode {
+interface StopProgressProps {
+  order: Order;
+  stop: Stop;
+  estimate?: ArrivalEstimate;
+}
+
+function StopProgress({ order, stop, estimate }: StopProgressProps): ReactNode {
   const t = useOrderDetailStrings();
   const { formatDateTime } = useFormat();
   const field = stop.unloadedAt ? 'unloadedAt' : 'arrivedAt';
   const time = stop[field];
   if (estimate) return <ArrivalText estimate={estimate} />;
+  if (!time) return <StopForecast order={order} stop={stop} />;
 
   return (
-    time && (
-      <Caption bold color="success">
-        {t(field, { time: formatDateTime(time) })}
-      </Caption>
-    )
+    <Caption bold color="success">
+      {t(field, { time: formatDateTime(time) })}
+    </Caption>
   );
 }
 
@@ -73,6 +79,7 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
               </Caption>
             )}
             <StopProgress
+              order={order}
               stop={stop}
               estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}
             />

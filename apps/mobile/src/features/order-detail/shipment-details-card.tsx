@@ -8,12 +8,14 @@ import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { ValueRow } from '../../ui/rows';
 import { Text } from '../../ui/text';
+import { useArrivalStrings } from '../arrivals/strings';
 import { useOrderText } from '../orders/order-text';
 import { DepartureRows } from '../timetable/departure-rows';
 import { useOrderDetailStrings } from './strings';
 
 export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
+  const arrivalStrings = useArrivalStrings();
   const terms = useTerms();
   const { formatTarget, formatLoad, formatService, formatWindow } = useOrderText();
   const { formatDateTime } = useFormat();
@@ -31,6 +33,12 @@ export function ShipmentDetailsCard({ order }: { order: Order }): ReactNode {
       <ValueRow label={t('load')} value={formatLoad(order)} />
       <ValueRow label={t('window')} value={formatWindow(order)} />
       {order.departure && <DepartureRows departure={order.departure} />}
+      {order.latestArrivalAt && (
+        <ValueRow
+          label={arrivalStrings('latestArrival')}
+          value={formatDateTime(order.latestArrivalAt)}
+        />
+      )}
       {declaredValueFen !== null && (
         <ValueRow label={t('declaredValue')} value={formatYuan(declaredValueFen)} />
       )}

@@ -7,6 +7,7 @@ import { useTerms } from '../../i18n/terms';
 import { HeroCard } from '../../ui/card';
 import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
+import { StopForecast } from '../arrivals/forecast-text';
 import { useClaimStrings } from '../claims/strings';
 import { listCityCodes } from '../orders/order-text';
 import { useStatusText } from './status-text';
@@ -40,6 +41,9 @@ export function StatusCard({ order }: { order: Order }): ReactNode {
       </Heading>
       <Text color="onBrandMuted">{statusText}</Text>
       {estimate && isStopEvident && <ArrivalText isOnBrand estimate={estimate} />}
+      {!estimate && currentStop && isStopEvident && (
+        <StopForecast isOnBrand order={order} stop={currentStop} />
+      )}
     </HeroCard>
   );
 }

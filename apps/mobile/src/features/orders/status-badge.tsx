@@ -18,6 +18,7 @@ export function StatusBadge({
   order: Pick<
     Order,
     | 'status'
+    | 'arrivalRisk'
     | 'claimState'
     | 'deliveryException'
     | 'matchNotice'
@@ -35,6 +36,7 @@ export function StatusBadge({
   if (order.matchNotice === 'no_show') return <Badge tone="warning" label={t('noShow')} />;
   if (order.matchNotice || order.pendingChangeKind === 'weight')
     return <Badge tone="warning" label={t('needsAction')} />;
+  if (order.arrivalRisk) return <Badge tone="warning" label={t('arrivalAtRisk')} />;
   return (
     <Badge
       tone={FINAL_STATUS_TONES[order.status] ?? 'primary'}

@@ -7,6 +7,12 @@ export const useOrderStrings = defineStrings({
   adjustment: { en: 'Adjustment', zh: '费用调整' },
   toPay: { en: 'To pay', zh: '待支付' },
   needsAction: { en: 'Needs you', zh: '待处理' },
+  pickupNow: { en: 'Pickup now', zh: '立即提货' },
+  pickupNowWindow: {
+    en: 'As soon as a truck can come, {{slot}}',
+    zh: '司机接单后尽快上门，{{slot}}',
+  },
+  arrivalAtRisk: { en: 'May be late', zh: '可能延误' },
   noShow: { en: 'Pickup missed', zh: '超时未提货' },
   callDriver: { en: 'Call driver', zh: '联系司机' },
   pickup: { en: 'Pickup', zh: '装货地' },

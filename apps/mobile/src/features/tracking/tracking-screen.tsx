@@ -15,6 +15,7 @@ import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Caption, Heading, Text } from '../../ui/text';
 import { ArrivalText } from '../arrivals/arrival-text';
+import { ForecastText } from '../arrivals/forecast-text';
 import { RouteMap } from '../map/route-map';
 import { useOrderText } from '../orders/order-text';
 import { useOrderStrings } from '../orders/strings';
@@ -76,6 +77,7 @@ function DeliveryStatus({ delivery }: { delivery: TrackedDelivery }): ReactNode 
       {exceptionText !== null && <Text color="onBrand">{exceptionText}</Text>}
       {status === 'cancelled' && <Text color="onBrand">{t('cancelledHint')}</Text>}
       {arrival && <ArrivalText isOnBrand estimate={arrival} />}
+      {delivery.forecast && <ForecastText isOnBrand forecast={delivery.forecast} />}
       {statusTime !== null && (
         <Text bold color="onBrand">
           {formatDateTime(statusTime)}

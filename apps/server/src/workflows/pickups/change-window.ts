@@ -1,8 +1,10 @@
+import type { PickupChange } from '@coldchain/contract';
 import { canTravelInTime, type PickupPlan, type PickupWindow } from '@coldchain/domain';
 
 import {
   assertActionAllowed,
   assertValidWindow,
+  changeLatestArrival,
   getOrderRow,
   lockOrder,
   selectDeparture,
@@ -19,6 +21,8 @@ import {
 } from '../../platform/context';
 import { removeVehicle } from './remove-vehicle';
 
+type WindowAction = 'reschedule' | 'replaceVehicle';
+
 /** True also if the vehicle has reported no position. */
 async function canReachPickup(
   context: Context,
@@ -29,12 +33,27 @@ async function canReachPickup(
   return !position || canTravelInTime(position, { ...order.pickup, at: windowEnd });
 }
 
-/** `reschedule` keeps the order's vehicle if it can serve `request`. `replaceVehicle` never does. */
+/** `reschedule` keeps the order's vehicle if it can serve `plan`. `replaceVehicle` never does. */
+async function applyPickupPlan(
+  transaction: Context,
+  order: OrderRow,
+  plan: Required<PickupPlan>,
+  action: WindowAction,
+): Promise<OrderRow> {
+  if (order.status === 'pending_match') return startNextMatchRound(transaction, order, plan);
+
+  if (action === 'reschedule' && (await canReachPickup(transaction, order, plan))) {
+    const rescheduledOrder = await rescheduleAssignment(transaction, order, plan);
+    if (rescheduledOrder) return rescheduledOrder;
+  }
+  return removeVehicle(transaction, order, { endReason: 'no_show' }, plan);
+}
+
 export async function changeWindow(
   context: ShipperContext,
   orderId: string,
-  request: PickupPlan,
-  action: 'reschedule' | 'replaceVehicle',
+  { latestArrivalAt, ...request }: PickupChange,
+  action: WindowAction,
 ): Promise<OrderRow> {
   // The shipper role cannot write assignments, so it only proves that the order is hers.
   await getOrderRow(context, orderId);
@@ -44,12 +63,8 @@ export async function changeWindow(
     assertActionAllowed(order, action);
     const plan = { ...request, departure: await selectDeparture(transaction, order, request) };
     assertValidWindow(transaction, plan);
-    if (order.status === 'pending_match') return startNextMatchRound(transaction, order, plan);
 
-    if (action === 'reschedule' && (await canReachPickup(transaction, order, plan))) {
-      const rescheduledOrder = await rescheduleAssignment(transaction, order, plan);
-      if (rescheduledOrder) return rescheduledOrder;
-    }
-    return removeVehicle(transaction, order, { endReason: 'no_show' }, plan);
+    const replannedOrder = await applyPickupPlan(transaction, order, plan, action);
+    return changeLatestArrival(transaction, replannedOrder, latestArrivalAt);
   });
 }

@@ -1,10 +1,16 @@
 import type { EndpointTable } from '../../endpoint';
 import { idField, reasonField } from '../../fields';
 import { allowMissing, defineObject, type Infer } from '../../schema';
+import { latestArrivalField } from '../booking/latest-arrival';
 import { orderParamsSchema, orderSchema, windowFields } from '../booking/orders';
 import { requestedDepartureField } from '../booking/timetable';
 
-const pickupPlanSchema = defineObject({ ...windowFields, departure: requestedDepartureField });
+const pickupChangeSchema = defineObject({
+  ...windowFields,
+  departure: requestedDepartureField,
+  latestArrivalAt: latestArrivalField.description("Defaults to the order's. Null removes it."),
+});
+export type PickupChange = Infer<typeof pickupChangeSchema>;
 
 const shownReasonField = reasonField.description('Shown to the shipper as written');
 
@@ -24,7 +30,7 @@ export const pickupEndpoints = {
     path: '/v1/orders/:orderId/window',
     access: 'shipper',
     params: orderParamsSchema,
-    body: pickupPlanSchema,
+    body: pickupChangeSchema,
     reply: orderSchema,
   },
   replaceVehicle: {
@@ -33,7 +39,7 @@ export const pickupEndpoints = {
     path: '/v1/orders/:orderId/rematch',
     access: 'shipper',
     params: orderParamsSchema,
-    body: pickupPlanSchema,
+    body: pickupChangeSchema,
     reply: orderSchema,
   },
   releaseOrder: {

@@ -21,6 +21,7 @@ import { useStepSummaries } from '../step-summaries';
 import { useBookingStrings } from '../strings';
 import { AddressOffers } from './address-offers';
 import { AlternativeServices } from './alternative-services';
+import { ArrivalCard } from './arrival-card';
 import { RouteProblemBanner } from './route-problem-banner';
 import { RouteSummary } from './route-summary';
 import { ShorterRouteOffer } from './shorter-route-offer';
@@ -69,6 +70,7 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
       <RouteSummary onPress={() => editStep('route')} />
       <ShorterRouteOffer />
       {children}
+      <ArrivalCard values={values} />
       <Card>
         {rowSteps.map((step, index) => (
           <Fragment key={step}>

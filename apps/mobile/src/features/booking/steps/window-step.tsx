@@ -4,7 +4,7 @@ import { defineStrings } from '../../../i18n/define-strings';
 import { Card } from '../../../ui/card';
 import { FieldError } from '../../../ui/text';
 import { PickupPicker } from '../../timetable/pickup-picker';
-import { useUpdateDraft } from '../draft';
+import { useDraft, useUpdateDraft } from '../draft';
 import { getDraftLane } from '../draft-validation';
 import type { StepProps } from './step-props';
 
@@ -18,13 +18,14 @@ interface WindowStepProps extends Pick<StepProps, 'values' | 'showErrors'> {
 
 export function WindowStep({ title, values, showErrors }: WindowStepProps): ReactNode {
   const t = useStrings();
+  const draft = useDraft();
   const updateDraft = useUpdateDraft();
 
   return (
     <Card title={title}>
       <PickupPicker
         lane={getDraftLane(values)}
-        value={values.window ?? null}
+        value={values.window ? draft.window : null}
         onChange={(window) => updateDraft({ window })}
       />
       <FieldError>{showErrors && !values.window && t('required')}</FieldError>

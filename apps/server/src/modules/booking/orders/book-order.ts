@@ -139,6 +139,7 @@ export async function bookOrder(
   assertValidWindow(context, request);
   assertValidDriverDetails(request);
   const { quote, rates, pickup, stops } = await quotes.quoteOrder(context, request);
+  assertLatestArrivalFeasible({ ...request, ...quote, departure }, request.latestArrivalAt);
 
   // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.
   return runInExclusiveTransaction(
@@ -166,7 +167,6 @@ export async function bookOrder(
         priceLines,
         claimFreightMultiple: claims.freightMultiple,
       });
-      assertLatestArrivalFeasible(order);
       await saveOrderRates(transaction, order, rates);
       if (couponId) await assignCoupon(transaction, couponId, order.id);
       await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);

@@ -1,13 +1,15 @@
 import { ApiError } from '@coldchain/contract';
-import { forecastArrivals } from '@coldchain/domain';
+import { forecastArrivals, type Instant, type TripPlan } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from './tables';
 import { updateOrder } from './write-order';
 
-export function assertLatestArrivalFeasible(order: OrderRow): void {
-  const { latestArrivalAt } = order;
-  const earliestArrivalAt = forecastArrivals(order).at(-1)?.from;
+export function assertLatestArrivalFeasible(
+  plan: TripPlan,
+  latestArrivalAt?: Instant | null,
+): void {
+  const earliestArrivalAt = forecastArrivals(plan).at(-1)?.from;
   if (!latestArrivalAt || !earliestArrivalAt || earliestArrivalAt <= latestArrivalAt) return;
 
   throw new ApiError(
@@ -25,7 +27,7 @@ export async function changeLatestArrival(
 ): Promise<OrderRow> {
   if (latestArrivalAt === order.latestArrivalAt) return order;
 
-  assertLatestArrivalFeasible({ ...order, latestArrivalAt });
+  assertLatestArrivalFeasible(order, latestArrivalAt);
   return updateOrder(transaction, order, {
     latestArrivalAt,
     arrivalRisk: null,

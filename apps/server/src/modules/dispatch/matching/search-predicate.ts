@@ -1,5 +1,11 @@
 /** SQL over two aliases: `vacancy`, a row of `vacancies`, and `search`, a row of `vehicle_searches`. */
-import { EARTH_RADIUS_KM, SECONDS_PER_STRAIGHT_LINE_KM, type Instant } from '@coldchain/domain';
+import {
+  DRIVING_SEC_PER_REST,
+  EARTH_RADIUS_KM,
+  REST_SEC,
+  SECONDS_PER_STRAIGHT_LINE_KM,
+  type Instant,
+} from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 /** The haversine formula. Each prefix, followed by `lat` or `lng`, names a column. */
@@ -14,15 +20,22 @@ function selectDistanceKm(fromPrefix: string, toPrefix: string): RawBuilder<numb
   )))`;
 }
 
+/** The travel time of the domain's `canTravelInTime`. */
+function selectTravelSec(distanceKm: RawBuilder<number>): RawBuilder<number> {
+  const drivingSec = sql`${distanceKm} * ${sql.lit(SECONDS_PER_STRAIGHT_LINE_KM)}`;
+  const restCount = sql`greatest(0, ceil(${drivingSec} / ${sql.lit(DRIVING_SEC_PER_REST)}) - 1)`;
+  return sql`${drivingSec} + ${restCount} * ${sql.lit(REST_SEC)}`;
+}
+
 export const PICKUP_DISTANCE_KM = selectDistanceKm('vacancy.', 'search.');
 const NEXT_PICKUP_DISTANCE_KM = selectDistanceKm('search.end_', 'vacancy.next_');
 
 /** The travel conditions imply the first two, which the index can evaluate. */
 const CONTAINS_PERIOD = sql<boolean>`
   vacancy.free_from <= search.window_start and vacancy.free_until >= search.end_at
-  and ${PICKUP_DISTANCE_KM} * ${sql.lit(SECONDS_PER_STRAIGHT_LINE_KM)}
+  and ${selectTravelSec(PICKUP_DISTANCE_KM)}
     <= date_part('epoch', search.window_start - vacancy.free_from)
-  and ${NEXT_PICKUP_DISTANCE_KM} * ${sql.lit(SECONDS_PER_STRAIGHT_LINE_KM)}
+  and ${selectTravelSec(NEXT_PICKUP_DISTANCE_KM)}
     <= date_part('epoch', vacancy.free_until - search.end_at)
 `;
 

@@ -1,0 +1,26 @@
+import { suggestEarliestWindow } from '@coldchain/domain';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+
+import { useServerTime } from '../../api/server-clock';
+import { ChoiceCard } from '../../ui/choice-card';
+import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { useOrderStrings } from './strings';
+import { formatSlot } from './window-text';
+
+export function PickupNowChoice(props: { isSelected: boolean; onPress: () => void }): ReactNode {
+  const t = useOrderStrings();
+  const window = suggestEarliestWindow(useServerTime());
+
+  return (
+    <ChoiceCard {...props}>
+      <Icon icon={Zap} color="primary" />
+      <Column fill>
+        <Text bold>{t('pickupNow')}</Text>
+        <Caption>{t('pickupNowWindow', { slot: formatSlot(window) })}</Caption>
+      </Column>
+    </ChoiceCard>
+  );
+}
