@@ -36,7 +36,7 @@ const defineStep = (limits) =>
         weight: 6,
         arbitrary: fc
           .integer({ min: -60, max: 10 })
-          .map((tenths) => round(limits.max * 10 + tenths) / 10),
+          .map((tenths) => (round(limits.max * 10) + tenths) / 10),
       },
       { weight: 1, arbitrary: fc.constantFrom(85, -127, 70, -70, 4294967294) },
     ),

@@ -26,10 +26,10 @@ const SIGNED_KEYBOARD_TYPE = Platform.OS === 'android' ? 'numeric' : 'numbers-an
 const useStrings = defineStrings({
   minCelsius: { en: 'Lowest', zh: '最低温度' },
   maxCelsius: { en: 'Highest', zh: '最高温度' },
-  noLimit: { en: 'No limit', zh: '不限' },
+  noLimit: { en: 'None', zh: '不限' },
   malformed: { en: 'Enter a number such as 13.5 or −22', zh: '请输入数字，如 13.5 或 −22' },
   unsupported: { en: 'Trucks can hold {{limits}}', zh: '车辆可控温范围为 {{limits}}' },
-  required: { en: 'Needed unless the highest is below 0°C', zh: '最高温度不低于 0°C 时必填' },
+  required: { en: 'Needed unless the highest is below 0°C', zh: '零上温区须填最低温度' },
   too_narrow: {
     en: 'Must be at least {{width}}°C above the lowest',
     zh: '须比最低温度至少高 {{width}}°C',
