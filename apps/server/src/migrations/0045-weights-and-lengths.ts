@@ -12,8 +12,8 @@ const VACANCY_CLASSES = /* sql */ `
   alter table vacancies alter class_length_m set not null;
 
   create index vacancies_search_idx on vacancies (
-    sharing_key, class_length_m, coldest_band, lat, lng, free_from, free_until, expires_at,
-    payload_kg, volume_m3, window_start, window_end, length_m
+    sharing_key, class_length_m, lat, lng, free_from, free_until, expires_at,
+    payload_kg, volume_m3, window_start, window_end, coldest_band
   );
 `;
 

@@ -14,8 +14,8 @@ import { buildMatchPredicate, PICKUP_DISTANCE_KM } from './search-predicate';
 import type { VehicleSearch } from './tables';
 
 /**
- * The best vehicles by `rankVehicles`, in the smallest radius that has any. Each radius, class and
- * band is one index scan, and the query stops as soon as it has `search.vehicleCount` rows.
+ * The best vehicles by `rankVehicles`, in the smallest radius that has any. Each radius and vehicle
+ * class is one index scan, and the query stops as soon as it has `search.vehicleCount` rows.
  */
 export async function findBestVehicleIds(
   { db, clock }: Context,
@@ -23,7 +23,6 @@ export async function findBestVehicleIds(
 ): Promise<string[]> {
   const limit = sql.lit(search.vehicleCount);
   const classLengths = VEHICLE_LENGTHS_M.filter((lengthM) => lengthM >= search.minLengthM);
-  const bands = [...search.coldestBands].reverse();
   const rings = SEARCH_RADII_KM.map((outerKm, index) => ({
     innerKm: SEARCH_RADII_KM[index - 1] ?? -1,
     outerKm,
@@ -43,19 +42,14 @@ export async function findBestVehicleIds(
         select best_in_class.*, class_rank
         from unnest(${classLengths}::float8[]) with ordinality as class (length_m, class_rank)
         cross join lateral (
-          select best_in_band.*, band_rank
-          from unnest(${bands}::text[]) with ordinality as band (name, band_rank)
-          cross join lateral (
-            select vehicle_id, vacancy.length_m, distance_km
-            from vacancies as vacancy, lateral (select ${PICKUP_DISTANCE_KM} as distance_km) as distance
-            where vacancy.class_length_m = class.length_m and vacancy.coldest_band = band.name
-              and vacancy.lat between search.lat - lat_span and search.lat + lat_span
-              and vacancy.lng between search.lng - lng_span and search.lng + lng_span
-              and ${buildMatchPredicate(clock.now())}
-              and distance_km > inner_km and distance_km <= outer_km
-            order by length_m, distance_km, vehicle_id
-            limit ${limit}
-          ) as best_in_band
+          select vehicle_id, vacancy.length_m, distance_km,
+            -array_position(search.coldest_bands, vacancy.coldest_band) as band_rank
+          from vacancies as vacancy, lateral (select ${PICKUP_DISTANCE_KM} as distance_km) as distance
+          where vacancy.class_length_m = class.length_m
+            and vacancy.lat between search.lat - lat_span and search.lat + lat_span
+            and vacancy.lng between search.lng - lng_span and search.lng + lng_span
+            and ${buildMatchPredicate(clock.now())}
+            and distance_km > inner_km and distance_km <= outer_km
           order by length_m, band_rank, distance_km, vehicle_id
           limit ${limit}
         ) as best_in_class
