@@ -39,15 +39,15 @@ export function LoadSizeFields({
   const draft = useDraft();
   const updateDraft = useUpdateDraft();
   const { weightKg, volumeM3 } = values;
+  const maxVolumeM3 = getMaxCapacity(rates.vehicles).volumeM3;
+  const typedLoad = { weightKg: weightKg ?? 0, volumeM3: parseTypedNumber(draft.volumeM3) };
+  const isVolumeTooLarge = typedLoad.volumeM3 > maxVolumeM3;
 
   function getVolumeError(): string | false {
-    if (volumeM3 !== undefined) return false;
-
-    const max = formatNumber(getMaxCapacity(rates.vehicles).volumeM3);
-    const typedLoad = { weightKg: 0, volumeM3: parseTypedNumber(draft.volumeM3) };
-    const advice = findSplitAdvice(rates.vehicles, typedLoad);
+    const max = formatNumber(maxVolumeM3);
+    const advice = isVolumeTooLarge && findSplitAdvice(rates.vehicles, typedLoad);
     if (advice) return t('volumeM3TooLarge', { max, loadCount: formatNumber(advice.loadCount) });
-    return showErrors && t('volumeM3Invalid', { max });
+    return showErrors && !volumeM3 && t('volumeM3Invalid', { max });
   }
 
   return (
@@ -57,7 +57,7 @@ export function LoadSizeFields({
         onChangeText={(text) => updateDraft({ weightKg: text })}
         hasError={showErrors && !weightKg}
       />
-      <SplitAdviceBanner weightKg={weightKg} />
+      {!isVolumeTooLarge && <SplitAdviceBanner weightKg={weightKg} />}
       <TextField
         label={t('volumeM3')}
         unit={t('volumeM3Unit')}
