@@ -1,4 +1,4 @@
-import { createShipmentInTransit, reportReadings } from '@coldchain/dev-server';
+import { createShipmentInTransit, reportReadings, signInShipper } from '@coldchain/dev-server';
 import { expect } from '@playwright/test';
 
 import { getButton, openSignedIn } from './support/app';
@@ -14,6 +14,23 @@ const openRouteStep = (page) =>
 test.beforeEach(async ({ page, expectedConsoleErrors }) => {
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
   await page.route(CHUNK_URL_PATTERN, (route) => route.abort());
+});
+
+test('offline, a sheet opens and closes', async ({
+  page,
+  context,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(/WebSocket connection/);
+  await openSignedIn(page, await signInShipper(stack), '/me');
+  await expect(getButton(page, 'Edit company name')).toBeVisible();
+  await context.setOffline(true);
+
+  await getButton(page, 'Edit company name').click();
+  await getButton(page, 'Close').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('without the chunk, the arrow buttons reorder the stops', async ({ page }) => {
