@@ -82,6 +82,8 @@ export async function createSampleAccount(stack) {
     'user-agreement',
     'help',
     'coverage',
+    'quick-price',
+    'quick-price/from',
     'inbox',
     'addresses',
     'invoices',

@@ -5,6 +5,7 @@ import { Screen } from '../../ui/screen';
 import { useDraft } from './draft';
 import { useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
+import { AppointmentTimeField } from './steps/appointment-time-field';
 import { SummaryStep } from './steps/summary-step';
 import { WarehouseField } from './steps/warehouse-field';
 import { WindowStep } from './steps/window-step';
@@ -36,6 +37,7 @@ export function BookAgainScreen(): ReactNode {
         {hasWarehouseDelivery && (
           <Card title={warehouseName}>
             <WarehouseField name="appointmentNo" showErrors={showErrors || appointmentNo !== ''} />
+            <AppointmentTimeField values={values} />
           </Card>
         )}
         <WindowStep title={t('window')} values={values} showErrors={showErrors} />

@@ -15,6 +15,7 @@ import {
   getLane,
   getMaxCapacity,
   getVehicleClass,
+  isAppointmentBeforePickup,
   isBookable,
   parseTypedNumber,
   parseTypedYuan,
@@ -120,12 +121,19 @@ function selectVehicleLength(
   return isChoiceBookable ? vehicleLengthM : findShortestBookableLength(rates.vehicles, load);
 }
 
-function parseWarehouseDelivery(draft: Draft): DraftValues['warehouseDelivery'] {
+function parseWarehouseDelivery(
+  draft: Draft,
+  window: PickupPlan | undefined,
+): DraftValues['warehouseDelivery'] {
   if (!draft.hasWarehouseDelivery) return null;
 
   const name = parseValue(warehouseFields.name, draft.warehouseName);
   const appointmentNo = parseValue(warehouseFields.appointmentNo, draft.appointmentNo);
-  return name && appointmentNo ? { name, appointmentNo } : undefined;
+  const { appointmentAt } = draft;
+  if (!name || !appointmentNo || (window && isAppointmentBeforePickup(appointmentAt, window))) {
+    return undefined;
+  }
+  return { name, appointmentNo, ...(appointmentAt && { appointmentAt }) };
 }
 
 function parsePickupPlan(
@@ -153,6 +161,7 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
     pickup: draft.pickup ?? undefined,
     stops: stops.length > 0 && !findDraftRouteProblem(draft, config) ? stops : undefined,
   };
+  const window = parsePickupPlan(draft, getDraftLane(route), config, now);
 
   return {
     ...route,
@@ -164,7 +173,7 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
     ...parseDriverDetails(draft),
     reference: reference.trim() ? parseValue(referenceField, reference) : null,
     vehicleLengthM: selectVehicleLength(draft, load, config),
-    window: parsePickupPlan(draft, getDraftLane(route), config, now),
+    window,
     latestArrivalAt: draft.latestArrivalAt ?? null,
     receiptReturn,
     mailingAddress: receiptReturn ? (draft.mailingAddress ?? null) : null,
@@ -174,7 +183,7 @@ export function parseDraft(draft: Draft, config: PlatformConfig, now: Instant): 
           parseTypedYuan(declaredValueYuan),
         )
       : null,
-    warehouseDelivery: parseWarehouseDelivery(draft),
+    warehouseDelivery: parseWarehouseDelivery(draft, window),
   };
 }
 

@@ -63,6 +63,7 @@ export interface Draft {
   hasWarehouseDelivery: boolean;
   warehouseName: string;
   appointmentNo: string;
+  appointmentAt?: Instant;
   /** A null `couponId` declines all coupons. No choice selects the best usable one. */
   couponChoice: { couponId: string | null } | null;
 }

@@ -65,10 +65,10 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
   const orderStrings = useOrderStrings();
   const { formatTarget, formatLoad } = useOrderText();
   const windowSummary = useWindowSummary(values);
-  const { formatStop } = useFormat();
+  const { formatDateTime, formatStop } = useFormat();
   const couponSummary = useCouponSummary();
   const mailingSummary = useMailingSummary(values);
-  const { hasWarehouseDelivery, warehouseName, appointmentNo } = useDraft();
+  const { hasWarehouseDelivery, warehouseName, appointmentNo, appointmentAt } = useDraft();
   const {
     goodsCategory,
     tempBand,
@@ -98,7 +98,12 @@ export function useStepSummaries(values: DraftValues): Partial<Record<StepName, 
     values.receiptReturn && `${terms('receipt_return')} · ${mailingSummary}`,
     values.declaredValueFen && t('declaredValue', { amount: formatYuan(values.declaredValueFen) }),
     hasWarehouseDelivery &&
-      compact([terms('warehouse_delivery'), warehouseName, appointmentNo]).join(' · '),
+      compact([
+        terms('warehouse_delivery'),
+        warehouseName,
+        appointmentNo,
+        appointmentAt && formatDateTime(appointmentAt),
+      ]).join(' · '),
   ]);
 
   return {

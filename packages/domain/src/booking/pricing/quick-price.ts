@@ -14,6 +14,7 @@ import {
   type RouteDistance,
 } from '../places/distance';
 import { getCenterPlace } from '../places/place';
+import { findCoverageGap, type CoverageGap } from '../timetable/coverage-gap';
 import { listBookableDepartures, type Departure } from '../timetable/departures';
 import { getLane, type Lane } from '../timetable/timetable';
 import { computeFreightBasis, computeFreightFen } from './quote';
@@ -38,7 +39,7 @@ export interface QuickPrice extends ReturnType<typeof computeFreightBasis> {
 
 export interface UnavailableService {
   serviceType: ServiceType;
-  reason: 'no_pickup' | 'no_delivery' | 'no_market' | 'single_market' | 'no_departure';
+  reason: CoverageGap['reason'] | 'no_departure';
   /** The city that `reason` applies to. */
   cityCode: string;
 }
@@ -47,23 +48,6 @@ export interface UnavailableService {
 export function estimateCityDistance({ from, to }: CityPair): RouteDistance {
   const ends = [getCenterPlace(from), getCenterPlace(to)] as const;
   return sumLegs([toBillableLeg(estimateStraightLineLeg(...ends), ...ends)]);
-}
-
-function findCoverageGap(
-  { serviceType, from, to }: Lane,
-  { coverage, markets }: PlatformConfig,
-): Omit<UnavailableService, 'serviceType'> | null {
-  if (serviceType === 'consolidated') {
-    if (!coverage.pickupCities.includes(from)) return { reason: 'no_pickup', cityCode: from };
-    return coverage.deliveryCities.includes(to) ? null : { reason: 'no_delivery', cityCode: to };
-  }
-
-  for (const cityCode of [from, to]) {
-    const marketCount = markets.filter((market) => market.cityCode === cityCode).length;
-    if (marketCount === 0) return { reason: 'no_market', cityCode };
-    if (marketCount === 1 && from === to) return { reason: 'single_market', cityCode };
-  }
-  return null;
 }
 
 function priceService(

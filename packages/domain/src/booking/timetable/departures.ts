@@ -9,6 +9,7 @@ import {
 } from '../../common/time';
 import type { PlatformConfig } from '../../config/platform-config';
 import type { PickupWindow } from '../orders/shipment';
+import { findCoverageGap } from './coverage-gap';
 import { getLaneSchedule, type Lane, type Timetable } from './timetable';
 
 const SEARCH_HORIZON_DAYS = 90;
@@ -90,18 +91,9 @@ export function extendDeparture(timetable: Timetable, lane: Lane, departure: Dep
   return arrivesAt > departure.arrivesAt ? { ...departure, arrivesAt } : departure;
 }
 
-function isLaneServed(
-  { coverage, markets }: PlatformConfig,
-  { serviceType, from, to }: Lane,
-): boolean {
-  return serviceType === 'consolidated'
-    ? coverage.pickupCities.includes(from) && coverage.deliveryCities.includes(to)
-    : [from, to].every((cityCode) => markets.some((market) => market.cityCode === cityCode));
-}
-
 /** The next departures whose cut-off is not before `now`. Empty if the line does not serve `lane`. */
 export function listDepartures(config: PlatformConfig, lane: Lane, now: Instant): Departure[] {
-  if (!isLaneServed(config, lane)) return [];
+  if (findCoverageGap(lane, config)) return [];
   return listScheduledDepartures(config.timetable, lane, now, MAX_LISTED_DEPARTURES);
 }
 

@@ -12,6 +12,7 @@ import { QuotedClaimLimit } from '../../claims/claim-limit';
 import { useAccountConfig } from '../../standing/queries';
 import { useDraft, useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
+import { AppointmentTimeField } from './appointment-time-field';
 import { MailingAddressChoice } from './mailing-address-choice';
 import type { StepProps } from './step-props';
 import { WarehouseField } from './warehouse-field';
@@ -94,6 +95,7 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
           <>
             <WarehouseField name="warehouseName" showErrors={showErrors} />
             <WarehouseField name="appointmentNo" showErrors={showErrors} />
+            <AppointmentTimeField values={values} />
           </>
         )}
       </Card>
