@@ -7,6 +7,7 @@ import {
   addRestTime,
   addRestTimeToLegs,
   estimateStraightLineLeg,
+  findArrivalAdvice,
   findStopForecast,
   forecastArrivals,
   getCenterPlace,
@@ -100,5 +101,35 @@ describe('a forecast', () => {
     ['the trip has ended', { pickedUpAt: addHours(4), status: 'unloaded' }],
   ])('is withheld once %s', ([, changes]) => {
     expect(findStopForecast({ ...trip, ...changes }, stop, addHours(5))).toBeNull();
+  });
+});
+
+describe('the advice for a latest arrival', () => {
+  // With Pickup now, it would arrive at hour 2.75.
+  const plan = { windowStart: addHours(10), windowEnd: addHours(13), legDurationsSec: [7200] };
+  const findAdvice = (hours, changes) =>
+    findArrivalAdvice({ ...plan, ...changes }, addHours(hours), addHours(0));
+
+  test('is absent if the whole window meets it', () => {
+    expect(findAdvice(15.5)).toBeNull();
+  });
+
+  test.for([
+    [12.5, { remedy: 'earlyLoading', latestLoadingAt: addHours(10) }],
+    [
+      12,
+      {
+        remedy: 'earlierPickup',
+        latestLoadingAt: addHours(9.5),
+        earliestArrivalAt: addHours(12.5),
+      },
+    ],
+    [2, { remedy: 'laterArrival', earliestArrivalAt: addHours(2.75) }],
+  ])('at hour %d is %o', ([hours, advice]) => {
+    expect(findAdvice(hours)).toMatchObject(advice);
+  });
+
+  test("is a faster service if a line's departure is too slow", () => {
+    expect(findAdvice(20, { departure: { arrivesAt: addHours(40) } }).remedy).toBe('fasterService');
   });
 });
