@@ -226,7 +226,7 @@ describe('a new address', () => {
       "in another city takes its lane's first departure",
       createMatchedShipment,
       CHENGDU,
-      buildDeparture('01-12', '01-15'),
+      buildDeparture('01-09', '01-12'),
     ],
     [
       'in another city only delays the arrival of goods on board',
