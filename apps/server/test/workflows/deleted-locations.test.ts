@@ -17,7 +17,7 @@ import { describe, expect } from 'vitest';
 
 import { POSITION_BATCH_SIZE } from '../../src/modules/monitoring/erase-account';
 import { listAllRows, queryRows } from '../support/database';
-import { test } from '../support/fixtures';
+import { isolatedTest, test } from '../support/fixtures';
 import { RELEASED_STATE, upgradeTest } from '../support/released-database';
 
 const PICKUP_POINT = { lat: 31.215731, lng: 121.463917 };
@@ -103,7 +103,7 @@ describe('deleting an account', () => {
     ]);
   });
 
-  test('erases its offers and more than two batches of positions', async ({ stack }) => {
+  isolatedTest('erases its offers and more than two batches of positions', async ({ stack }) => {
     const { shipper, order } = await createLocatedShipment(stack);
     await copyRows(
       stack,

@@ -14,12 +14,17 @@ async function erasePositionBatch(
   { db, clock }: Context,
   accountId: string,
 ): Promise<Instant | null> {
+  const isOwn = sql`order_seq = any(array(select seq from orders where account_id = ${accountId}))`;
+
+  // A join with `batch` would be quadratic when the statistics are outdated.
   const { numAffectedRows } = await sql`
-    delete from positions where (order_seq, at) in (
-      select order_seq, at from positions
-      where order_seq = any(array(select seq from orders where account_id = ${accountId}))
+    with batch as (
+      select order_seq, at from positions where ${isOwn}
+      order by order_seq, at
       limit ${sql.lit(POSITION_BATCH_SIZE)}
     )
+    delete from positions
+    where ${isOwn} and (order_seq, at) <= (select * from batch order by order_seq desc, at desc limit 1)
   `.execute(db);
   return Number(numAffectedRows) === POSITION_BATCH_SIZE ? clock.now() : null;
 }
