@@ -129,7 +129,7 @@ test('Coverage shows a departure after midnight, and the closed dates before it'
   await getChoice(page, 'Shanghai').click();
 
   await expect(getCard(page, 'Consolidated line')).toContainText(
-    /Beijing.?Cut-off Sun 22:00 · arrives Tue.?Leaves 18 Jan 01:30/,
+    /Beijing.?Cut-off Sun 22:00 · arrives Tue.?Leaves 18\sJan\s01:30/,
   );
   await expect(getText(page, 'No departures on 10 Jan–13 Jan')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { Departure } from '@coldchain/domain';
+import type { Departure, Instant } from '@coldchain/domain';
 import { formatClockTime } from '@coldchain/presentation';
 
 import { useFormat } from '../../i18n/format';
@@ -8,12 +8,17 @@ import { useTimetableStrings } from './strings';
 export function useDepartureText(): (departure: Departure) => Record<'headline' | 'times', string> {
   const t = useTimetableStrings();
   const { formatDateTime, formatWeekday } = useFormat();
+  const formatNonBreaking = (instant: Instant): string =>
+    formatDateTime(instant).replaceAll(' ', '\u00a0');
 
   return ({ cutoffAt, departsAt, arrivesAt }) => ({
     headline: t('headline', {
       cutoff: `${formatWeekday(cutoffAt)} ${formatClockTime(cutoffAt)}`,
       arrivalDay: formatWeekday(arrivesAt),
     }),
-    times: t('times', { departs: formatDateTime(departsAt), arrives: formatDateTime(arrivesAt) }),
+    times: t('times', {
+      departs: formatNonBreaking(departsAt),
+      arrives: formatNonBreaking(arrivesAt),
+    }),
   });
 }

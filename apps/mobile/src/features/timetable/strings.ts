@@ -6,7 +6,10 @@ export const useTimetableStrings = defineStrings({
     en: 'Cut-off {{cutoff}} · arrives {{arrivalDay}}',
     zh: '{{cutoff}} 截单 · {{arrivalDay}}送达',
   },
-  times: { en: 'Leaves {{departs}} · due {{arrives}}', zh: '{{departs}} 发车 · {{arrives}} 送达' },
+  times: {
+    en: 'Leaves {{departs}} · due\u00a0{{arrives}}',
+    zh: '{{departs}} 发车 · {{arrives}} 送达',
+  },
   cutoffAt: { en: 'Cut-off', zh: '截单时间' },
   departsAt: { en: 'Scheduled departure', zh: '计划发车' },
   arrivesAt: { en: 'Scheduled arrival', zh: '计划送达' },
