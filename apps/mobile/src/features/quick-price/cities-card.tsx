@@ -3,7 +3,7 @@ import { formatNumber } from '@coldchain/presentation';
 import { useAtomValue, useSetAtom } from 'jotai';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { defineStrings } from '../../i18n/define-strings';
 import { useFormat } from '../../i18n/format';
@@ -12,14 +12,16 @@ import { IconButton } from '../../ui/button';
 import { HeroCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import { RADII, useTheme } from '../../ui/theme';
+import { MAX_CONTENT_WIDTH, RADII, TEXT_SIZES, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { SourcedDistance } from './city-distance';
 import { quickPriceInputsAtom, updateInputsAtom } from './inputs';
 import { useQuickPriceStrings } from './strings';
 
-/** A longer name would wrap in the display size. */
-const MAX_DISPLAY_NAME_LENGTH = 3;
+const NAME_SIZES = ['display', 'title', 'body'] as const;
+/** The screen's and the card's padding, and the swap button. */
+const WIDTH_AROUND_NAMES = 124;
+const LATIN_LETTER_WIDTH_EM = 0.7;
 
 const useStrings = defineStrings({
   choose: { en: 'Choose', zh: '请选择' },
@@ -31,9 +33,21 @@ const useStrings = defineStrings({
   sameCity: { en: 'Within the city, counted as {{km}} km', zh: '同城运输，暂按 {{km}} 公里计' },
 });
 
+/** The largest size at which both `names` fit on one line. */
+function useNameSize(names: string[]): keyof typeof TEXT_SIZES {
+  const { width, fontScale } = useWindowDimensions();
+  const letterWidthEm = useFormat().language === 'zh' ? 1 : LATIN_LETTER_WIDTH_EM;
+  const nameWidthEm = Math.max(...names.map(({ length }) => length)) * letterWidthEm * fontScale;
+  const maxWidth = (Math.min(width, MAX_CONTENT_WIDTH) - WIDTH_AROUND_NAMES) / 2;
+
+  return (
+    NAME_SIZES.find((size) => TEXT_SIZES[size].fontSize * nameWidthEm <= maxWidth) ?? 'caption'
+  );
+}
+
 interface CityButtonProps {
   end: keyof CityPair;
-  size: 'title' | 'display';
+  size: keyof typeof TEXT_SIZES;
 }
 
 function CityButton({ end, size }: CityButtonProps): ReactNode {
@@ -62,7 +76,7 @@ export function CitiesCard({ distance }: { distance: SourcedDistance | undefined
   const { from, to } = useAtomValue(quickPriceInputsAtom);
   const updateInputs = useSetAtom(updateInputsAtom);
   const names = [from, to].map((cityCode) => (cityCode ? formatCity(cityCode) : t('choose')));
-  const size = names.every(({ length }) => length <= MAX_DISPLAY_NAME_LENGTH) ? 'display' : 'title';
+  const size = useNameSize(names);
   const placeholder = t(from && to ? 'measuring' : 'noCities');
   const line = <Column fill style={[styles.line, { backgroundColor: colors.onBrandMuted }]} />;
 

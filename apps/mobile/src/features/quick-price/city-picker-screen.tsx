@@ -3,7 +3,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import union from 'lodash/union';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { defineStrings } from '../../i18n/define-strings';
 import { useFormat } from '../../i18n/format';
@@ -22,6 +22,7 @@ import { useNameField } from '../addresses/place-text';
 import { quickPriceInputsAtom, selectCityAtom } from './inputs';
 
 const MAX_RESULTS = 30;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
 
 const POPULAR_CITY_CODES = [
   '110100',
@@ -64,21 +65,24 @@ interface CityGridProps {
 function CityGrid({ title, cityCodes, onSelect }: CityGridProps): ReactNode {
   const { formatCity } = useFormat();
   const backgroundColor = useTheme().tints.neutral;
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS ? '50%' : '33.3%';
   const isInert = useIsWithinDoubleTap();
   if (cityCodes.length === 0) return null;
 
   return (
     <Card title={title}>
-      <Row wrap>
+      <Row wrap style={styles.grid}>
         {cityCodes.map((cityCode) => (
-          <Touchable
-            key={cityCode}
-            disabled={isInert}
-            onPress={() => onSelect(cityCode)}
-            style={[styles.chip, { backgroundColor }]}
-          >
-            <Text centered>{formatCity(cityCode)}</Text>
-          </Touchable>
+          <View key={cityCode} style={[styles.cell, { width: cellWidth }]}>
+            <Touchable
+              disabled={isInert}
+              onPress={() => onSelect(cityCode)}
+              style={[styles.chip, { backgroundColor }]}
+            >
+              <Text centered>{formatCity(cityCode)}</Text>
+            </Touchable>
+          </View>
         ))}
       </Row>
     </Card>
@@ -142,5 +146,7 @@ export function CityPickerScreen({ navigation, route }: ScreenProps<'CityPicker'
 }
 
 const styles = StyleSheet.create({
-  chip: { minWidth: '31%', paddingHorizontal: SPACING.xs, borderRadius: RADII.control },
+  grid: { gap: 0, margin: -SPACING.xs },
+  cell: { padding: SPACING.xs },
+  chip: { borderRadius: RADII.control },
 });
