@@ -94,7 +94,7 @@ test('Pickup now stays now across a wait, a restart and a lost reply', async ({
   await stack.clock.setTime(addMs(tomorrow, 9 * HOUR + 38 * MINUTE));
   const shipper = await signInShipper(stack);
   await openDraft(page, { shipper, path: '/book/window', window: null });
-  await getChoice(page, /^Pickup now.*10:00–13:00/).click();
+  await getChoice(page, /^Pickup now.*10:00 to 13:00/).click();
 
   await stack.advanceTime(5 * HOUR);
   await page.goto('/book/summary');

@@ -62,7 +62,7 @@ test("before a line's departure, the live estimate is its arrival", async ({ sta
 });
 
 describe("an order from the release with a car's time", () => {
-  upgradeTest.scoped({
+  upgradeTest.override({
     setupSql: 'update public.orders set distance_km = 1275, duration_sec = 45000;',
   });
 

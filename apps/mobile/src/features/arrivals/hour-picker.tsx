@@ -62,7 +62,6 @@ export function HourPicker({ days, value, onChange }: HourPickerProps): ReactNod
         onChange={(day) => onChange(addMs(day, getElapsedMs(selectedDay, value)))}
       />
       <ChipGrid
-        minChipWidth={48}
         label={t('arrivalHour')}
         options={hours.map((hour) => ({ value: hour, label: formatClockTime(hour) }))}
         value={value}

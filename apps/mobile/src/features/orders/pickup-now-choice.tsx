@@ -1,4 +1,5 @@
 import { suggestEarliestWindow } from '@coldchain/domain';
+import { formatClockTime } from '@coldchain/presentation';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 
@@ -8,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useOrderStrings } from './strings';
-import { formatSlot } from './window-text';
+import { formatWindowEnd } from './window-text';
 
 export function PickupNowChoice(props: { isSelected: boolean; onPress: () => void }): ReactNode {
   const t = useOrderStrings();
@@ -19,7 +20,12 @@ export function PickupNowChoice(props: { isSelected: boolean; onPress: () => voi
       <Icon icon={Zap} color="primary" />
       <Column fill>
         <Text bold>{t('pickupNow')}</Text>
-        <Caption>{t('pickupNowWindow', { slot: formatSlot(window) })}</Caption>
+        <Caption>
+          {t('pickupNowWindow', {
+            start: formatClockTime(window.windowStart),
+            end: formatWindowEnd(window),
+          })}
+        </Caption>
       </Column>
     </ChoiceCard>
   );

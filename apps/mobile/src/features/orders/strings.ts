@@ -9,8 +9,8 @@ export const useOrderStrings = defineStrings({
   needsAction: { en: 'Needs you', zh: '待处理' },
   pickupNow: { en: 'Pickup now', zh: '立即提货' },
   pickupNowWindow: {
-    en: 'As soon as a truck can come, {{slot}}',
-    zh: '司机接单后尽快上门，{{slot}}',
+    en: 'As soon as a truck can come, from {{start}} to {{end}}',
+    zh: '司机接单后尽快上门，{{start}} 至 {{end}}',
   },
   arrivalAtRisk: { en: 'May be late', zh: '可能延误' },
   noShow: { en: 'Pickup missed', zh: '超时未提货' },
