@@ -9,7 +9,7 @@ import { SimulatedFleet } from '../src/fleet/simulated-fleet';
 import { createMemoryStore } from '../src/state-store';
 
 test.for([
-  ['declines a second load for another time', 24, ['matched']],
+  ['declines a second load for another time', 28, ['matched']],
   ['accepts a second load that shares its trip', 1, ['matched', 'matched']],
 ])('a simulated vehicle %s', async ([, secondHours, statuses], { stack }) => {
   const carrier = await createCarrier(stack);

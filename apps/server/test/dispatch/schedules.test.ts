@@ -109,7 +109,7 @@ test('a pickup with at can be reported before the previous unloading', async ({
 
 test.for([
   ['share the vehicle, both succeed', 1, [undefined, undefined]],
-  ['cannot share the vehicle, one succeeds', 24, ['conflict', undefined]],
+  ['cannot share the vehicle, one succeeds', 28, ['conflict', undefined]],
 ])('of two concurrent pickups that %s', async ([, hours, errorCodes], { stack, carrier }) => {
   const load = { serviceType: 'consolidated', weightKg: 1000, volumeM3: 5 };
   const trips = [

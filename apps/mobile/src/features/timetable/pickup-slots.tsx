@@ -1,6 +1,5 @@
 import { listPickupSlots, type Departure, type PickupWindow } from '@coldchain/domain';
 import groupBy from 'lodash/groupBy';
-import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import { Fragment, type ReactNode } from 'react';
@@ -36,7 +35,7 @@ export function PickupSlots({ departure, value, onChange }: PickupSlotsProps): R
             label={day}
             options={daySlots.map((slot) => ({ value: slot, label: formatSlot(slot) }))}
             value={value ?? undefined}
-            onChange={(slot) => onChange(pick(slot, 'windowStart', 'windowEnd'))}
+            onChange={onChange}
           />
         </Fragment>
       ))}
