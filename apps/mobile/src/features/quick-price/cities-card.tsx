@@ -62,7 +62,7 @@ function CityButton({ end, size }: CityButtonProps): ReactNode {
       <Caption color="onBrandMuted" style={styles[end]}>
         {quickPriceStrings(end)}
       </Caption>
-      <Text size={size} color={cityCode ? 'onBrand' : 'onBrandMuted'} style={styles[end]}>
+      <Text bold size={size} color={cityCode ? 'onBrand' : 'onBrandMuted'} style={styles[end]}>
         {cityCode ? formatCity(cityCode) : t('choose')}
       </Text>
     </Touchable>
