@@ -2,14 +2,12 @@
 import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 
+import { HANDLING_DURATION } from '../booking/orders/shipment';
 import { SECONDS_PER_STRAIGHT_LINE_KM } from '../booking/places/distance';
 import { addRestTime } from '../booking/places/truck-pace';
 import type { Departure, PickupPlan } from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
-import { addMs, getElapsedMs, MINUTE, SECOND, type Instant } from '../common/time';
-
-/** The time assumed for loading at the pickup and for unloading at each stop. */
-export const HANDLING_DURATION = 30 * MINUTE;
+import { addMs, getElapsedMs, SECOND, type Instant } from '../common/time';
 
 export interface ScheduledOrder extends PickupPlan {
   pickup: Point;

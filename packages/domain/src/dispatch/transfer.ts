@@ -2,15 +2,11 @@ import max from 'lodash/max';
 import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 
+import { HANDLING_DURATION } from '../booking/orders/shipment';
 import { findOverload } from '../booking/orders/vehicle-classes';
 import { listCapableBands } from '../common/bands';
 import { addMs, type Instant } from '../common/time';
-import {
-  canTravelInTime,
-  estimateBookedPeriod,
-  HANDLING_DURATION,
-  type BookedPeriod,
-} from './schedule';
+import { canTravelInTime, estimateBookedPeriod, type BookedPeriod } from './schedule';
 import { canShareVehicle, CAPACITY_DECIMALS, type MatchOrder, type MatchVehicle } from './vacancy';
 
 export const MAX_TRANSFERS_PER_ORDER = 10;

@@ -1,8 +1,8 @@
 import type { OrderStatus } from '../booking/orders/order-status';
+import { HANDLING_DURATION } from '../booking/orders/shipment';
 import type { Departure } from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, MINUTE, SECOND, toInstant, type Instant } from '../common/time';
-import { HANDLING_DURATION } from '../dispatch/schedule';
 import type { TimedPoint } from './position-filter';
 
 const POSITION_TIMEOUT = 15 * MINUTE;

@@ -1,11 +1,11 @@
 /** Whether an order will reach its last stop by `latestArrivalAt`. */
 import clamp from 'lodash/clamp';
 
+import { HANDLING_DURATION } from '../booking/orders/shipment';
 import { SECONDS_PER_STRAIGHT_LINE_KM } from '../booking/places/distance';
 import { addRestTime } from '../booking/places/truck-pace';
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, getElapsedMs, MINUTE, toInstant, type Instant } from '../common/time';
-import { HANDLING_DURATION } from '../dispatch/schedule';
 import {
   computeRemainingShare,
   estimateArrivals,

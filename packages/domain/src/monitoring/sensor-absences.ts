@@ -6,8 +6,8 @@ import findLast from 'lodash/findLast';
 import max from 'lodash/max';
 import min from 'lodash/min';
 
+import { HANDLING_DURATION } from '../booking/orders/shipment';
 import { addMs, type Instant } from '../common/time';
-import { HANDLING_DURATION } from '../dispatch/schedule';
 
 /** For this long on each side of a transfer, the sensors of both vehicles can report. */
 export const TRANSFER_OVERLAP = HANDLING_DURATION;

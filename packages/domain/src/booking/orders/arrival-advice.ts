@@ -1,8 +1,8 @@
 import min from 'lodash/min';
 
 import { addMs, getElapsedMs, type Instant } from '../../common/time';
-import { suggestEarliestWindow } from '../../dispatch/no-show';
 import { forecastArrivals, type TripPlan } from './arrival-forecast';
+import { suggestEarliestWindow } from './shipment';
 
 interface ArrivalAdvice {
   /** Only `earlyLoading` keeps the plan. */

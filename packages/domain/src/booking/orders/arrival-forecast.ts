@@ -3,9 +3,8 @@ import max from 'lodash/max';
 import sum from 'lodash/sum';
 
 import { addMs, MINUTE, SECOND, type Instant, type TimeRange } from '../../common/time';
-import { HANDLING_DURATION } from '../../dispatch/schedule';
 import { hasTripEnded, type OrderStatus } from './order-status';
-import type { PickupWindow } from './shipment';
+import { HANDLING_DURATION, type PickupWindow } from './shipment';
 
 export interface TripPlan extends PickupWindow {
   /** Missing in a reply that an earlier release cached. */

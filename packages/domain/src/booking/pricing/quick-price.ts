@@ -3,9 +3,8 @@ import type { TempBand } from '../../common/bands';
 import type { Fen } from '../../common/money';
 import type { Instant, TimeRange } from '../../common/time';
 import type { PlatformConfig } from '../../config/platform-config';
-import { suggestEarliestWindow } from '../../dispatch/no-show';
 import { forecastArrivals } from '../orders/arrival-forecast';
-import { SERVICE_TYPES, type ServiceType } from '../orders/shipment';
+import { SERVICE_TYPES, suggestEarliestWindow, type ServiceType } from '../orders/shipment';
 import { findShortestBookableLength, type VehicleLengthM } from '../orders/vehicle-classes';
 import {
   estimateStraightLineLeg,

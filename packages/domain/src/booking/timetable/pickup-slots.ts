@@ -9,8 +9,7 @@ import {
   parseChinaDate,
   type Instant,
 } from '../../common/time';
-import { suggestEarliestWindow } from '../../dispatch/no-show';
-import type { PickupWindow } from '../orders/shipment';
+import { suggestEarliestWindow, type PickupWindow } from '../orders/shipment';
 import type { Departure } from './departures';
 
 export const SLOT_DURATION = 3 * HOUR;
