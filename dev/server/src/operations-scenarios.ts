@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { ORDER_QUEUES, type CouponGrant } from '@coldchain/contract';
-
-import { createOperationsClient, signInShipper, type Shipment } from './scenarios';
-import type { Stack } from './stack';
+import type { CouponGrant } from '@coldchain/contract';
 
 /** Defaults to ¥50 off any order, for 30 days. */
 export function buildCouponGrant(
@@ -19,31 +16,4 @@ export function buildCouponGrant(
     reason: 'Goodwill',
     ...overrides,
   };
-}
-
-/** Calls each endpoint for keys, suspensions, grants, orders and the audit log. */
-export async function callAdministrationEndpoints(stack: Stack, shipment: Shipment): Promise<void> {
-  const { carrier, params } = shipment;
-  const operations = createOperationsClient(stack);
-  const accountId = (await signInShipper(stack)).user.id;
-  const body = { reason: 'Sample' };
-
-  const key = await operations.createOperationsKey({ body: { ...body, name: 'Sample' } });
-  await operations.listOperationsKeys({ query: {} });
-  await operations.revokeOperationsKey({ params: { keyId: key.id }, body });
-
-  await operations.listShippers({ query: {} });
-  await operations.suspendShipper({ params: { accountId }, body });
-  await operations.reinstateShipper({ params: { accountId }, body });
-  await operations.grantCoupons({ body: buildCouponGrant([accountId]) });
-
-  await operations.listCarriers({ query: {} });
-  await operations.suspendCarrier({ params: { carrierId: carrier.id }, body });
-  await operations.reinstateCarrier({ params: { carrierId: carrier.id }, body });
-
-  await operations.countQueuedOrders();
-  for (const queue of ORDER_QUEUES) await operations.listOrdersForOperations({ query: { queue } });
-  await operations.listOrdersForOperations({ query: { search: 'no such order' } });
-  await operations.getOrderForOperations({ params });
-  await operations.listAuditEntries({ query: params });
 }

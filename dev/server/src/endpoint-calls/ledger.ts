@@ -1,13 +1,13 @@
+import { getPresetRanges } from '@coldchain/domain';
+
+import { adjustOrder, refundOrder } from '../ledger-scenarios';
 import {
-  adjustOrder,
   createOperationsClient,
   createUnloadedShipment,
   payShipment,
-  refundOrder,
   type Shipper,
-  type Stack,
-} from '@coldchain/dev-server';
-import { getPresetRanges } from '@coldchain/domain';
+} from '../scenarios';
+import type { Stack } from '../stack';
 
 const REASON = 'Benchmark';
 
@@ -19,7 +19,10 @@ export async function callLedgerEndpoints(stack: Stack, shipper: Shipper): Promi
 
   await adjustOrder(operations, { ...params, amountFen: -100 });
   await payShipment(stack, shipment);
+  await stack.paymentGateway.setRefusingRefunds(true);
   await refundOrder(operations, { ...params, amountFen: 100 });
+  await stack.server.worker.drain();
+  await stack.paymentGateway.setRefusingRefunds(false);
   await operations.retryRefunds({ params, body: { reason: REASON } });
   await operations.getLedgerForOperations({ params });
   await shipper.api.getLedger({ params });

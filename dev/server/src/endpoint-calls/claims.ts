@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  buildClaimTransfer,
-  createOperationsClient,
-  createSettledShipment,
-  DEFAULT_PAYEE,
-  fileClaim,
-  uploadClaimPhoto,
-  uploadReceipt,
-  type Shipper,
-  type Stack,
-} from '@coldchain/dev-server';
+import { buildClaimTransfer, DEFAULT_PAYEE, fileClaim, uploadClaimPhoto } from '../claim-scenarios';
+import { uploadReceipt } from '../paperwork-scenarios';
+import { createOperationsClient, createSettledShipment, type Shipper } from '../scenarios';
+import type { Stack } from '../stack';
 
 const REASON = 'Benchmark';
 

@@ -1,11 +1,8 @@
-import {
-  acceptWithNewVehicle,
-  createNoShowShipment,
-  createOperationsClient,
-  type Shipper,
-  type Stack,
-} from '@coldchain/dev-server';
 import { addMs, HOUR, suggestEarliestWindow } from '@coldchain/domain';
+
+import { acceptWithNewVehicle, createNoShowShipment } from '../pickup-scenarios';
+import { createOperationsClient, type Shipper } from '../scenarios';
+import type { Stack } from '../stack';
 
 /** Takes one order through a no-show, a release and a rematch to its cancellation. */
 export async function callPickupEndpoints(stack: Stack, shipper: Shipper): Promise<void> {

@@ -1,10 +1,6 @@
-import {
-  closeShipment,
-  createShipmentInTransit,
-  transferToSpareVehicle,
-  type Shipper,
-  type Stack,
-} from '@coldchain/dev-server';
+import { createShipmentInTransit, type Shipper } from '../scenarios';
+import type { Stack } from '../stack';
+import { closeShipment, transferToSpareVehicle } from '../transfer-scenarios';
 
 export async function callTransferEndpoints(stack: Stack, shipper: Shipper): Promise<void> {
   const shipment = await createShipmentInTransit(stack, { shipper });

@@ -1,12 +1,12 @@
-import { SAMPLE_MAILING } from './paperwork-scenarios';
+import { SAMPLE_MAILING } from '../paperwork-scenarios';
 import {
   buildAddress,
   CITY_CODES,
   createOperationsClient,
   createSettledShipment,
   type Shipper,
-} from './scenarios';
-import type { Stack } from './stack';
+} from '../scenarios';
+import type { Stack } from '../stack';
 
 /** Takes a new order's paper receipt through each of its endpoints. */
 export async function callPaperReceiptEndpoints(stack: Stack, shipper: Shipper): Promise<void> {

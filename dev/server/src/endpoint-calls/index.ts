@@ -1,0 +1,31 @@
+import { createShipmentInTransit, type Shipment } from '../scenarios';
+import type { Stack } from '../stack';
+import { callAccountEndpoints } from './accounts';
+import { callAdministrationEndpoints } from './administration';
+import { callChangeEndpoints } from './changes';
+import { callClaimEndpoints } from './claims';
+import { callLedgerEndpoints } from './ledger';
+import { callLifecycleEndpoints, callUnmatchedEndpoints } from './orders';
+import { callPaperReceiptEndpoints } from './paper-receipts';
+import { callPickupEndpoints } from './pickups';
+import { callReadEndpoints } from './reads';
+import { callTransferEndpoints } from './transfers';
+
+export { callChangeEndpoints };
+
+/** For the `endpoints` benchmark and the audit test. Each write changes a row. `trip` is in transit. */
+export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<void> {
+  const { shipper } = trip;
+
+  await callReadEndpoints(stack, trip);
+  await callLifecycleEndpoints(stack, shipper);
+  await callChangeEndpoints(await createShipmentInTransit(stack, { shipper }));
+  await callPaperReceiptEndpoints(stack, shipper);
+  await callUnmatchedEndpoints(stack, shipper);
+  await callLedgerEndpoints(stack, shipper);
+  await callClaimEndpoints(stack, shipper);
+  await callPickupEndpoints(stack, shipper);
+  await callTransferEndpoints(stack, shipper);
+  await callAccountEndpoints(stack, shipper);
+  await callAdministrationEndpoints(stack, trip);
+}
