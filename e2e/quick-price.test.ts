@@ -56,7 +56,7 @@ test('a guest compares three services, which follow her typing without another r
   await page.keyboard.press('Enter');
   await getField(page, 'Weight').fill('2000');
 
-  await expect(getService(page, 'Dedicated vehicle')).toContainText(/¥7,176\.00.*6\.8 m.*arrival/);
+  await expect(getService(page, 'Dedicated vehicle')).toContainText(/¥7,176\.00.*arrival.*6\.8 m/);
   await expect(getService(page, 'Consolidated line')).toContainText(/¥2,760\.00.*arrival.*Cut-off/);
   await expect(getService(page, 'Market line')).toContainText(/¥1,518\.00.*Cheapest/);
 
@@ -65,6 +65,39 @@ test('a guest compares three services, which follow her typing without another r
 
   await expect(getService(page, 'Dedicated vehicle')).toContainText(/¥4,200\.00.*4\.2 m/);
   expect(distanceUrls).toHaveLength(1);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  test('the three prices and arrivals are side by side', async ({ page }) => {
+    await openQuickPrice(page);
+    const arrivalTimes = getText(page, /^(Mon|Tue|Wed|Thu|Fri|Sat|Sun) \d\d:\d\d$/);
+    await expect(arrivalTimes).toHaveCount(3);
+
+    const boxes = await Promise.all((await arrivalTimes.all()).map((time) => time.boundingBox()));
+
+    expect(new Set(boxes.map(({ y }) => y)).size).toBe(1);
+    await expect(arrivalTimes.last()).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('a weight below the minimum is worded as on the summary', async ({ page }) => {
+  await openQuickPrice(page, { weightKg: '80' });
+
+  await expect(getService(page, 'Consolidated line')).toContainText(
+    /Rated weight\d+ kgThe line's minimum weight/,
+  );
+});
+
+test("a dedicated vehicle's draft keeps the pickup that its arrival assumed", async ({ page }) => {
+  await openQuickPrice(page);
+
+  await getService(page, 'Dedicated vehicle').click();
+  await expectHeading(page, 'Pickup and drop-off');
+  await page.goto('/book/window');
+
+  await expect(getChoice(page, /^Pickup now/)).toBeChecked();
 });
 
 test('swapping the cities shows why a line cannot go', async ({ page }) => {

@@ -10,7 +10,7 @@ import { Caption } from '../../ui/text';
 
 export type FreightBasis = Pick<Quote, 'ratedWeight' | 'isMinFreight'>;
 
-const useStrings = defineStrings({
+export const useFreightBasisStrings = defineStrings({
   ratedWeight: { en: 'Rated weight', zh: '计费重量' },
   actual: { en: 'The actual weight', zh: '按实际重量计' },
   minimum: { en: "The line's minimum weight", zh: '不足最低重量，按最低重量计' },
@@ -32,7 +32,7 @@ interface RatedWeightRowProps {
 }
 
 export function RatedWeightRow({ ratedWeight, value }: RatedWeightRowProps): ReactNode {
-  const t = useStrings();
+  const t = useFreightBasisStrings();
   const { formatWeight } = useFormat();
   const { weightKg, reason, volumetricKgPerM3 } = ratedWeight;
 
@@ -47,6 +47,6 @@ export function RatedWeightRow({ ratedWeight, value }: RatedWeightRowProps): Rea
 }
 
 export function MinFreightNote(): ReactNode {
-  const t = useStrings();
+  const t = useFreightBasisStrings();
   return <Caption>{t('minFreight')}</Caption>;
 }

@@ -12,13 +12,13 @@ import { IconButton } from '../../ui/button';
 import { HeroCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import { MAX_CONTENT_WIDTH, RADII, TEXT_SIZES, useTheme } from '../../ui/theme';
+import { MAX_CONTENT_WIDTH, RADII, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { SourcedDistance } from './city-distance';
 import { quickPriceInputsAtom, updateInputsAtom } from './inputs';
 import { useQuickPriceStrings } from './strings';
+import { findFittingSize, type TextSize } from './text-size';
 
-const NAME_SIZES = ['display', 'title', 'body'] as const;
 /** The screen's and the card's padding, and the swap button. */
 const WIDTH_AROUND_NAMES = 124;
 const LATIN_LETTER_WIDTH_EM = 0.7;
@@ -34,20 +34,18 @@ const useStrings = defineStrings({
 });
 
 /** The largest size at which both `names` fit on one line. */
-function useNameSize(names: string[]): keyof typeof TEXT_SIZES {
+function useNameSize(names: string[]): TextSize {
   const { width, fontScale } = useWindowDimensions();
   const letterWidthEm = useFormat().language === 'zh' ? 1 : LATIN_LETTER_WIDTH_EM;
   const nameWidthEm = Math.max(...names.map(({ length }) => length)) * letterWidthEm * fontScale;
   const maxWidth = (Math.min(width, MAX_CONTENT_WIDTH) - WIDTH_AROUND_NAMES) / 2;
 
-  return (
-    NAME_SIZES.find((size) => TEXT_SIZES[size].fontSize * nameWidthEm <= maxWidth) ?? 'caption'
-  );
+  return findFittingSize(['display', 'title', 'body'], nameWidthEm, maxWidth);
 }
 
 interface CityButtonProps {
   end: keyof CityPair;
-  size: keyof typeof TEXT_SIZES;
+  size: TextSize;
 }
 
 function CityButton({ end, size }: CityButtonProps): ReactNode {

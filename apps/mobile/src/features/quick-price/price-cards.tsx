@@ -1,11 +1,10 @@
 import {
   formatYuan,
-  type Instant,
   type QuickPrice,
+  type ServiceType,
   type UnavailableService,
 } from '@coldchain/domain';
 import { formatClockTime } from '@coldchain/presentation';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,24 +12,29 @@ import { defineStrings } from '../../i18n/define-strings';
 import { useFormat } from '../../i18n/format';
 import { useTerms } from '../../i18n/terms';
 import { Card, TouchableCard } from '../../ui/card';
-import { Icon, IconTile } from '../../ui/icon';
-import { Column, Divider, Row } from '../../ui/layout';
+import { Icon } from '../../ui/icon';
+import { Column, Divider } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { useFreightBasisStrings } from '../orders/freight-basis';
 import { SERVICE_ICONS } from '../orders/service-summary';
+import { useOrderStrings } from '../orders/strings';
 import { useDayLabel } from '../orders/window-text';
+import { useTimetableStrings } from '../timetable/strings';
+import { DECIMALS_LENGTH } from './card-layout';
+import type { TextSize } from './text-size';
+
+/** Keeps the height of an empty line, so that the rows of adjacent cards stay aligned. */
+const NON_BREAKING_SPACE = '\u00a0';
 
 const useStrings = defineStrings({
-  vehicle: { en: 'A whole {{lengthM}} m truck', zh: '{{lengthM}} 米整车直达' },
-  actual: { en: 'Shared · {{weight}}', zh: '拼车 · 按 {{weight}}计费' },
-  minimum: { en: 'Charged from {{weight}}', zh: '拼车 · {{weight}}起计费' },
-  minFreight: { en: 'Minimum freight', zh: '最低运费' },
   cheapest: { en: 'Cheapest', zh: '最省' },
   fastest: { en: 'Fastest', zh: '最快' },
-  time: { en: '{{day}} ({{weekday}}) {{time}}', zh: '{{day}}（{{weekday}}）{{time}}' },
-  arrival: { en: 'Est. arrival: {{time}}', zh: '预计 {{time}} 送达' },
-  pickupNow: { en: 'If picked up now', zh: '按现在提货推算' },
-  cutoff: { en: 'Cut-off: {{time}}', zh: '{{time}} 截单' },
+  cheapestAndFastest: { en: 'Best overall', zh: '最省 · 最快' },
+  arrival: { en: 'Est. arrival', zh: '预计送达' },
+  pickup: { en: 'Pickup', zh: '提货时间' },
+  now: { en: 'Now', zh: '立即提货' },
+  vehicle: { en: 'Whole truck', zh: '整车直达' },
   book: { en: 'Book', zh: '去下单' },
 
   no_pickup: { en: 'Does not pick up in {{city}}', zh: '暂未在{{city}}开通提货' },
@@ -43,67 +47,129 @@ const useStrings = defineStrings({
   },
 });
 
+interface ServiceHeaderProps {
+  serviceType: ServiceType;
+  color: 'primary' | 'neutral';
+}
+
+function ServiceHeader({ serviceType, color }: ServiceHeaderProps): ReactNode {
+  const terms = useTerms();
+
+  return (
+    <Column gap="xs" style={styles.header}>
+      <Icon icon={SERVICE_ICONS[serviceType]} color={color} />
+      <Caption centered color={color}>
+        {terms(serviceType).replace(' ', '\n')}
+      </Caption>
+    </Column>
+  );
+}
+
+function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column>
+      <Caption centered>{label}</Caption>
+      <Caption centered color="text">
+        {value}
+      </Caption>
+    </Column>
+  );
+}
+
+function ServiceTimes({ arrival, departure }: QuickPrice): ReactNode {
+  const t = useStrings();
+  const timetableStrings = useTimetableStrings();
+  const { formatWeekday } = useFormat();
+  const formatDayLabel = useDayLabel();
+
+  return (
+    <>
+      {arrival && (
+        <Column>
+          <Caption centered>{t('arrival')}</Caption>
+          <Caption bold centered color="text">
+            {formatDayLabel(arrival.to)}
+          </Caption>
+          <Caption bold centered color="text">
+            {`${formatWeekday(arrival.to)} ${formatClockTime(arrival.to)}`}
+          </Caption>
+        </Column>
+      )}
+      {departure ? (
+        <LabeledValue
+          label={timetableStrings('cutoffAt')}
+          value={`${formatDayLabel(departure.cutoffAt)} ${formatClockTime(departure.cutoffAt)}`}
+        />
+      ) : (
+        <LabeledValue label={t('pickup')} value={t('now')} />
+      )}
+    </>
+  );
+}
+
+function PriceBasis({ vehicleLengthM: lengthM, ratedWeight, isMinFreight }: QuickPrice): ReactNode {
+  const t = useStrings();
+  const basisStrings = useFreightBasisStrings();
+  const orderStrings = useOrderStrings();
+  const { formatWeight } = useFormat();
+
+  return (
+    <Column>
+      {lengthM !== null && (
+        <LabeledValue label={t('vehicle')} value={orderStrings('vehicleLength', { lengthM })} />
+      )}
+      {ratedWeight && (
+        <LabeledValue
+          label={basisStrings('ratedWeight')}
+          value={formatWeight(ratedWeight.weightKg)}
+        />
+      )}
+      {ratedWeight?.reason === 'minimum' && <Caption centered>{basisStrings('minimum')}</Caption>}
+      {isMinFreight && <Caption centered>{basisStrings('minFreight')}</Caption>}
+    </Column>
+  );
+}
+
+export type Advantage = 'cheapest' | 'fastest' | 'cheapestAndFastest';
+
 interface PriceCardProps {
   price: QuickPrice;
-  advantages: ('cheapest' | 'fastest')[];
+  priceSize: TextSize;
+  advantage: Advantage | null;
   isInert: boolean;
   onPress: () => void;
 }
 
-export function PriceCard({ price, advantages, isInert, onPress }: PriceCardProps): ReactNode {
+export function PriceCard(props: PriceCardProps): ReactNode {
+  const { price, priceSize, advantage, isInert, onPress } = props;
   const t = useStrings();
-  const terms = useTerms();
-  const { formatWeekday, formatWeight } = useFormat();
-  const formatDayLabel = useDayLabel();
-  const formatTime = (instant: Instant): string =>
-    t('time', {
-      day: formatDayLabel(instant),
-      weekday: formatWeekday(instant),
-      time: formatClockTime(instant),
-    });
-  const { serviceType, vehicleLengthM: lengthM, ratedWeight, departure, arrival } = price;
+  const { tints } = useTheme();
+  const amount = formatYuan(price.freightFen);
 
   return (
     <TouchableCard disabled={isInert} onPress={onPress} style={styles.card}>
-      <Row gap="md">
-        <IconTile icon={SERVICE_ICONS[serviceType]} size={20} />
-        <Column fill>
-          <Row spread wrap style={styles.line}>
-            <Text bold>{terms(serviceType)}</Text>
-            <Text size="title">{formatYuan(price.freightFen)}</Text>
-          </Row>
-          <Row spread wrap style={styles.line}>
-            <Caption>
-              {lengthM && t('vehicle', { lengthM })}
-              {ratedWeight &&
-                t(ratedWeight.reason === 'minimum' ? 'minimum' : 'actual', {
-                  weight: formatWeight(ratedWeight.weightKg),
-                })}
-              {price.isMinFreight && ` · ${t('minFreight')}`}
-            </Caption>
-            <Caption bold color="success">
-              {advantages.map((advantage) => t(advantage)).join(' · ')}
-            </Caption>
-          </Row>
-        </Column>
-      </Row>
-      <Divider />
-      <Row gap="xs">
-        <Column fill>
-          {arrival && (
-            <Caption bold color="text">
-              {t('arrival', { time: formatTime(arrival.to) })}
-            </Caption>
-          )}
-          <Caption>
-            {departure ? t('cutoff', { time: formatTime(departure.cutoffAt) }) : t('pickupNow')}
+      <ServiceHeader color="primary" serviceType={price.serviceType} />
+      <Column>
+        <Text bold centered size={priceSize}>
+          {amount.slice(0, -DECIMALS_LENGTH)}
+          <Caption bold color="text">
+            {amount.slice(-DECIMALS_LENGTH)}
           </Caption>
-        </Column>
-        <Text bold color="primary">
+        </Text>
+        <Caption bold centered color="success">
+          {advantage ? t(advantage) : NON_BREAKING_SPACE}
+        </Caption>
+      </Column>
+      <Divider />
+      <Column gap="sm" style={styles.details}>
+        <ServiceTimes {...price} />
+        <PriceBasis {...price} />
+      </Column>
+      <Column style={[styles.action, { backgroundColor: tints.primary }]}>
+        <Text bold centered color="primary">
           {t('book')}
         </Text>
-        <Icon icon={ChevronRight} color="primary" size={18} />
-      </Row>
+      </Column>
     </TouchableCard>
   );
 }
@@ -123,20 +189,27 @@ export function UnavailableCard({ serviceType, reason, cityCode }: UnavailableSe
         { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.border}` },
       ]}
     >
-      <Row gap="md">
-        <IconTile icon={SERVICE_ICONS[serviceType]} tone="neutral" size={20} />
-        <Column fill>
-          <Text bold color="neutral">
-            {terms(serviceType)}
-          </Text>
-          <Caption>{t(reason, { city: formatCity(cityCode) })}</Caption>
-        </Column>
-      </Row>
+      <ServiceHeader color="neutral" serviceType={serviceType} />
+      <Caption centered style={styles.details}>
+        {t(reason, { city: formatCity(cityCode) })}
+      </Caption>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  line: { rowGap: 0 },
+  card: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    padding: 0,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  header: { alignItems: 'center' },
+  details: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  action: {
+    marginHorizontal: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+  },
 });

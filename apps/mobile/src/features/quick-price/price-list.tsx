@@ -6,7 +6,6 @@ import {
   type TempBand,
 } from '@coldchain/domain';
 import { useIsFocused } from '@react-navigation/native';
-import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
 import type { ReactNode } from 'react';
 
@@ -16,12 +15,14 @@ import { defineStrings } from '../../i18n/define-strings';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { useIsWithinDoubleTap } from '../../ui/double-tap';
+import { Column } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { EMPTY_DRAFT } from '../booking/draft';
 import { useReplaceDraft } from '../booking/replace-draft';
 import { SplitAdviceBanner } from '../booking/steps/split-advice-banner';
+import { useCardLayout } from './card-layout';
 import type { SourcedDistance } from './city-distance';
-import { PriceCard, UnavailableCard } from './price-cards';
+import { PriceCard, UnavailableCard, type Advantage } from './price-cards';
 
 const useStrings = defineStrings({
   straightLine: {
@@ -33,6 +34,14 @@ const useStrings = defineStrings({
     zh: '以上按市中心之间的里程和重量预估，不含增值服务和优惠券；轻泡货的运费可能更高。提交运单前可看到准确运费。',
   },
 });
+
+function findAdvantage(price: QuickPrice, prices: QuickPrice[]): Advantage | null {
+  if (prices.length === 1) return null;
+
+  const isFastest = price === minBy(prices, ({ arrival }) => arrival?.to);
+  if (price === minBy(prices, 'freightFen')) return isFastest ? 'cheapestAndFastest' : 'cheapest';
+  return isFastest ? 'fastest' : null;
+}
 
 interface PriceListProps {
   cities: CityPair;
@@ -55,14 +64,7 @@ export function PriceList({ cities, distance, tempBand, weightKg }: PriceListPro
     useServerTime(),
   );
   const prices = services.filter((service) => 'freightFen' in service);
-
-  function listAdvantages(price: QuickPrice): ('cheapest' | 'fastest')[] {
-    if (prices.length === 1) return [];
-    return compact([
-      price === minBy(prices, 'freightFen') && 'cheapest',
-      price === minBy(prices, ({ arrival }) => arrival?.to) && 'fastest',
-    ]);
-  }
+  const { hasColumns, priceSize } = useCardLayout(prices);
 
   function bookService(serviceType: ServiceType): void {
     replaceDraft({
@@ -73,6 +75,7 @@ export function PriceList({ cities, distance, tempBand, weightKg }: PriceListPro
       quotedCities: cities,
       tempBand,
       weightKg: String(weightKg),
+      window: serviceType === 'dedicated' ? 'now' : null,
     });
   }
 
@@ -80,19 +83,23 @@ export function PriceList({ cities, distance, tempBand, weightKg }: PriceListPro
     <>
       {distance.source === 'straightLine' && <Banner tone="warning" title={t('straightLine')} />}
       <SplitAdviceBanner weightKg={weightKg} />
-      {services.map((service) =>
-        'freightFen' in service ? (
-          <PriceCard
-            key={service.serviceType}
-            price={service}
-            advantages={listAdvantages(service)}
-            isInert={isInert}
-            onPress={() => bookService(service.serviceType)}
-          />
-        ) : (
-          <UnavailableCard key={service.serviceType} {...service} />
-        ),
-      )}
+      <Column gap="sm" style={hasColumns && { flexDirection: 'row' }}>
+        {services.map((service) => (
+          <Column key={service.serviceType} fill={hasColumns}>
+            {'freightFen' in service ? (
+              <PriceCard
+                price={service}
+                priceSize={priceSize}
+                advantage={findAdvantage(service, prices)}
+                isInert={isInert}
+                onPress={() => bookService(service.serviceType)}
+              />
+            ) : (
+              <UnavailableCard {...service} />
+            )}
+          </Column>
+        ))}
+      </Column>
       <Caption>{t('assumptions')}</Caption>
       {confirmDialog}
     </>
