@@ -57,6 +57,12 @@ test('a chosen departure reaches the summary and the order', async ({ page, stac
   await expect(getCard(page, 'Shipment')).toContainText(/12 Jan 16:00.*12 Jan 20:00.*14 Jan 08:00/);
 });
 
+test('the offer to switch to a line names its arrival', async ({ page, stack }) => {
+  await openLineDraft(page, stack, { serviceType: 'dedicated' });
+
+  await expect(getButton(page, /^Switch to Consolidated line/)).toContainText('11 Jan 08:00');
+});
+
 test("a draft that missed Saturday's cut-off is offered Monday's", async ({ page, stack }) => {
   await stack.clock.setTime(parseTime('01-09 17:00'));
   const shipper = await openLineDraft(page, stack);

@@ -204,6 +204,7 @@ export function toOrderValues(values: DraftValues): OrderValues | undefined {
   };
 }
 
-export function useDraftValues(): DraftValues {
-  return parseDraft(useDraft(), useAccountConfig(), useServerTime());
+/** With `overrides`, the values that the draft would have after those changes. */
+export function useDraftValues(overrides?: Partial<Draft>): DraftValues {
+  return parseDraft({ ...useDraft(), ...overrides }, useAccountConfig(), useServerTime());
 }

@@ -1,5 +1,10 @@
 import type { QuoteRequest } from '@coldchain/contract';
-import { formatYuan, listAlternativeServices, type ServiceType } from '@coldchain/domain';
+import {
+  forecastArrivals,
+  formatYuan,
+  listAlternativeServices,
+  type ServiceType,
+} from '@coldchain/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 
@@ -10,9 +15,11 @@ import { TouchableCard } from '../../../ui/card';
 import { Icon, IconTile } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Caption, Text } from '../../../ui/text';
+import { ForecastText } from '../../arrivals/forecast-text';
 import { SERVICE_ICONS } from '../../orders/service-summary';
 import { useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
+import { useDraftValues } from '../draft-validation';
 
 const useStrings = defineStrings({
   switchTo: { en: 'Switch to {{service}}', zh: '改用{{service}}' },
@@ -26,9 +33,11 @@ function AlternativeService({ serviceType }: { serviceType: ServiceType }): Reac
   const updateDraft = useUpdateDraft();
   const { data: currentPrice } = useDraftPrice();
   const { data: price } = useDraftPrice({ serviceType });
+  const { window } = useDraftValues({ serviceType });
   if (!currentPrice || !price) return null;
 
   const savingFen = currentPrice.totalFen - price.totalFen;
+  const forecast = window && forecastArrivals({ ...price, ...window }).at(-1);
   return (
     <TouchableCard onPress={() => updateDraft({ serviceType })}>
       <Row gap="md">
@@ -41,6 +50,7 @@ function AlternativeService({ serviceType }: { serviceType: ServiceType }): Reac
               {t(savingFen > 0 ? 'less' : 'more', { amount: formatYuan(Math.abs(savingFen)) })}
             </Caption>
           )}
+          {forecast && <ForecastText forecast={forecast} />}
         </Column>
         <Icon icon={ArrowLeftRight} color="primary" />
       </Row>
