@@ -53,6 +53,19 @@ test('a latest arrival that cannot be met is explained, and met by an earlier pi
   expect(formatChinaTime((await submitOrder(page, shipper)).latestArrivalAt)).toContain('11:00:00');
 });
 
+test("the summary hides a latest arrival's picker until it is requested", async ({
+  page,
+  stack,
+}) => {
+  await openDraft(page, { latestArrivalAt: addMs(stack.clock.now(), 3 * DAY) });
+  await expect(getLatestArrivalSwitch(page)).toBeChecked();
+  await expect(getChoice(page, /^11:00$/)).toHaveCount(0);
+
+  await getButton(page, 'Change the time').click();
+
+  await expect(getChoice(page, /^11:00$/)).toBeVisible();
+});
+
 test('a silence that endangers the latest arrival notifies, and leads the order', async ({
   page,
   stack,

@@ -1,4 +1,5 @@
 import { bookOrder, signInShipper } from '@coldchain/dev-server';
+import { addMs, DAY, HOUR, MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
 import { getButton, getCard, getChoice, getField, getText, openOrder } from './support/app';
@@ -8,6 +9,11 @@ import { test } from './support/fixtures';
 const STOPS = buildStops('suzhou', 'nanjing');
 const TEXTS = { goodsName: 'Peeled shrimp', driverNote: 'East gate, call ahead' };
 const DETAILS = { ...TEXTS, stops: [{ pieces: 120 }, { pieces: 80 }] };
+const WAREHOUSE = {
+  hasWarehouseDelivery: true,
+  warehouseName: 'North depot',
+  appointmentNo: 'A-1',
+};
 
 async function bookWithDetails(stack) {
   const shipper = await signInShipper(stack);
@@ -17,14 +23,10 @@ async function bookWithDetails(stack) {
 
 test('the details entered in the stepper reach the order', async ({ page, stack }) => {
   const shipper = await signInShipper(stack);
-  const warehouse = {
-    hasWarehouseDelivery: true,
-    warehouseName: 'North depot',
-    appointmentNo: 'A-1',
-  };
-  await openDraft(page, { shipper, stops: STOPS, ...warehouse });
+  await openDraft(page, { shipper, stops: STOPS, ...WAREHOUSE });
 
   await getButton(page, /^Goods/).click();
+  await getButton(page, /^Details for the driver/).click();
   await getField(page, 'Name of the goods').fill(TEXTS.goodsName);
   await getField(page, 'Note for the driver').fill(TEXTS.driverNote);
   await getField(page, 'Stop 1').fill('120');
@@ -38,6 +40,25 @@ test('the details entered in the stepper reach the order', async ({ page, stack 
 
   expect(await submitOrder(page, shipper)).toMatchObject(DETAILS);
   await expect(getCard(page, 'Shipment')).toContainText(/Peeled shrimp.*20:30.*East gate/);
+});
+
+test("a plain booking shows none of the driver's fields", async ({ page }) => {
+  await openDraft(page, { path: '/book/goods', stops: STOPS });
+
+  await expect(getButton(page, /^Details for the driver/)).toBeVisible();
+  await expect(getField(page, /goods|driver|Stop/)).toHaveCount(0);
+});
+
+test('the summary warns of an appointment before the forecast arrival', async ({ page, stack }) => {
+  const windowStart = addMs(stack.clock.now(), DAY);
+
+  await openDraft(page, {
+    ...WAREHOUSE,
+    window: { windowStart, windowEnd: addMs(windowStart, HOUR) },
+    appointmentAt: addMs(windowStart, 90 * MINUTE),
+  });
+
+  await expect(getCard(page, 'Arrival forecast')).toContainText('after the warehouse appointment');
 });
 
 test('pieces per stop that do not add up block the step', async ({ page }) => {

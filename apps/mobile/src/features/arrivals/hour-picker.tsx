@@ -12,6 +12,7 @@ import { formatClockTime } from '@coldchain/presentation';
 import range from 'lodash/range';
 import union from 'lodash/union';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ChipGrid } from '../../ui/chip-grid';
 import { ChipGroup } from '../../ui/chip-group';
@@ -19,6 +20,8 @@ import { getDayStart, useDayLabel } from '../orders/window-text';
 import { useArrivalStrings } from './strings';
 
 const MAX_TIME_AFTER_FORECAST = 3 * DAY;
+/** At a font scale of 1. Both three and four columns divide the 24 hours into full rows. */
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 250;
 
 const listInstants = (from: Instant, until: Instant, stepMs: number): Instant[] =>
   range(Date.parse(from), Date.parse(until), stepMs).map(toInstant);
@@ -47,6 +50,7 @@ interface HourPickerProps {
 export function HourPicker({ days, value, onChange }: HourPickerProps): ReactNode {
   const t = useArrivalStrings();
   const formatDayLabel = useDayLabel();
+  const { width, fontScale } = useWindowDimensions();
   const selectedDay = getDayStart(value);
   const hours = listInstants(selectedDay, addMs(selectedDay, DAY), HOUR);
 
@@ -62,6 +66,7 @@ export function HourPicker({ days, value, onChange }: HourPickerProps): ReactNod
         onChange={(day) => onChange(addMs(day, getElapsedMs(selectedDay, value)))}
       />
       <ChipGrid
+        minChipWidth={width / fontScale < MIN_WIDTH_FOR_FOUR_COLUMNS ? '30%' : '22%'}
         label={t('arrivalHour')}
         options={hours.map((hour) => ({ value: hour, label: formatClockTime(hour) }))}
         value={value}

@@ -4,7 +4,7 @@ import {
   type PickupPlan,
   type TripPlan,
 } from '@coldchain/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useServerTime } from '../../api/server-clock';
 import { useFormat } from '../../i18n/format';
@@ -31,9 +31,15 @@ export function LatestArrivalField({
   const t = useArrivalStrings();
   const { formatDateTime } = useFormat();
   const now = useServerTime();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const plan = { ...(pickup ?? suggestEarliestWindow(now)), legDurationsSec };
   const { days, suggestedAt } = getArrivalChoices(plan);
   const valueKey = legDurationsSec.length > 1 ? 'latestArrivalAtLastStop' : 'latestArrivalValue';
+
+  function toggleLatestArrival(isOn: boolean): void {
+    setIsPickerOpen(isOn);
+    onChange(isOn ? suggestedAt : null);
+  }
 
   return (
     <>
@@ -41,11 +47,15 @@ export function LatestArrivalField({
         label={t('latestArrival')}
         detail={value ? t(valueKey, { time: formatDateTime(value) }) : t('latestArrivalHint')}
         value={value !== null}
-        onChange={(isOn) => onChange(isOn ? suggestedAt : null)}
+        onChange={toggleLatestArrival}
       />
       {value !== null && (
         <>
-          <HourPicker days={days} value={value} onChange={onChange} />
+          {isPickerOpen ? (
+            <HourPicker days={days} value={value} onChange={onChange} />
+          ) : (
+            <Button variant="plain" label={t('changeTime')} onPress={() => setIsPickerOpen(true)} />
+          )}
           {pickup && (
             <FeasibilityBanner plan={plan} latestArrivalAt={value}>
               <Button

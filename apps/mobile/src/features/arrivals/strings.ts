@@ -3,10 +3,6 @@ import { defineStrings } from '../../i18n/define-strings';
 export const useArrivalStrings = defineStrings({
   forecastTitle: { en: 'Arrival forecast', zh: '预计送达' },
   forecast: { en: 'Forecast delivery {{time}}', zh: '按计划预计 {{time}} 送达' },
-  needsWindow: {
-    en: 'Choose a pickup time to see the arrival.',
-    zh: '选择提货时间后显示送达时间。',
-  },
   byPace: {
     en: "{{duration}} on the road at a truck's pace, with rests, plus loading and unloading. Traffic and weather can add to it.",
     zh: '按货车车速并含途中休息，路上约 {{duration}}，另计装卸时间。路况和天气可能造成延误。',
@@ -30,6 +26,7 @@ export const useArrivalStrings = defineStrings({
     en: 'The carrier sees this time, and we warn you if it comes into doubt.',
     zh: '承运方接单时可看到该时间，如有延误风险，我们会通知您。',
   },
+  changeTime: { en: 'Change the time', zh: '修改时间' },
   arrivalDay: { en: 'Day of arrival', zh: '送达日期' },
   arrivalHour: { en: 'Hour of arrival', zh: '送达时刻' },
 

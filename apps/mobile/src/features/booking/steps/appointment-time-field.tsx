@@ -1,21 +1,18 @@
 import {
   addMs,
-  forecastArrivals,
   HOUR,
   isAppointmentBeforePickup,
   MINUTE,
   suggestEarliestWindow,
-  type Instant,
 } from '@coldchain/domain';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useServerTime } from '../../../api/server-clock';
 import { defineStrings } from '../../../i18n/define-strings';
 import { useFormat } from '../../../i18n/format';
-import { Banner } from '../../../ui/banner';
 import { ChipGrid } from '../../../ui/chip-grid';
 import { SwitchRow } from '../../../ui/rows';
-import { FieldError } from '../../../ui/text';
+import { Caption, FieldError } from '../../../ui/text';
 import { getArrivalChoices, HourPicker } from '../../arrivals/hour-picker';
 import { useDraft, useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
@@ -28,10 +25,6 @@ const useStrings = defineStrings({
   minute: { en: 'Minute', zh: '分钟' },
   minutes: { en: ':{{minutes}}', zh: '{{minutes}} 分' },
   beforePickup: { en: 'The appointment must be after the pickup', zh: '预约时间须晚于提货时间' },
-  beforeArrival: {
-    en: 'The truck is forecast to arrive {{time}} at the earliest, after this appointment.',
-    zh: '车辆预计最早 {{time}} 到达，赶不上该预约。',
-  },
 });
 
 function QuarterHourPicker({
@@ -50,6 +43,7 @@ function QuarterHourPicker({
         value={hourStart}
         onChange={(hour) => onChange(addMs(hour, offsetMs))}
       />
+      <Caption bold>{t('minute')}</Caption>
       <ChipGrid
         label={t('minute')}
         options={MINUTE_CHOICES.map((minutes) => ({
@@ -73,19 +67,6 @@ export function AppointmentTimeField({ values: { window } }: Pick<StepProps, 'va
   const plan = { ...(window ?? suggestEarliestWindow(now)), legDurationsSec };
   const { days, suggestedAt } = getArrivalChoices(plan);
 
-  function renderProblem(time: Instant): ReactNode {
-    if (isAppointmentBeforePickup(time, plan)) return <FieldError>{t('beforePickup')}</FieldError>;
-
-    const earliestArrivalAt = forecastArrivals(plan)[0]?.from ?? time;
-    if (earliestArrivalAt <= time) return null;
-    return (
-      <Banner
-        tone="warning"
-        title={t('beforeArrival', { time: formatDateTime(earliestArrivalAt) })}
-      />
-    );
-  }
-
   return (
     <>
       <SwitchRow
@@ -101,7 +82,9 @@ export function AppointmentTimeField({ values: { window } }: Pick<StepProps, 'va
             value={appointmentAt}
             onChange={(time) => updateDraft({ appointmentAt: time })}
           />
-          {renderProblem(appointmentAt)}
+          <FieldError>
+            {isAppointmentBeforePickup(appointmentAt, plan) && t('beforePickup')}
+          </FieldError>
         </>
       )}
     </>

@@ -10,6 +10,7 @@ import { LatestArrivalField } from '../../arrivals/latest-arrival-field';
 import { useArrivalStrings } from '../../arrivals/strings';
 import { useDraft, useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
+import { LateAppointmentBanner } from './late-appointment-banner';
 import type { StepProps } from './step-props';
 
 function StopForecasts({ plan }: { plan: TripPlan & { durationSec: number } }): ReactNode {
@@ -36,20 +37,17 @@ function StopForecasts({ plan }: { plan: TripPlan & { durationSec: number } }): 
   );
 }
 
-/** Renders nothing until the draft has a quote. */
+/** Renders nothing until the draft has a quote and a pickup time. */
 export function ArrivalCard({ values }: Pick<StepProps, 'values'>): ReactNode {
   const t = useArrivalStrings();
   const updateDraft = useUpdateDraft();
   const { data: quote } = useDraftPrice();
-  if (!quote) return null;
+  if (!quote || !values.window) return null;
 
   return (
     <Card title={t('forecastTitle')}>
-      {values.window ? (
-        <StopForecasts plan={{ ...quote, ...values.window }} />
-      ) : (
-        <Caption>{t('needsWindow')}</Caption>
-      )}
+      <StopForecasts plan={{ ...quote, ...values.window }} />
+      <LateAppointmentBanner values={values} />
       <Divider />
       <LatestArrivalField
         pickup={values.window}

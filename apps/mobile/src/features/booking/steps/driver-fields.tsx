@@ -1,25 +1,34 @@
 import { MAX_DRIVER_NOTE_LENGTH, MAX_GOODS_NAME_LENGTH } from '@coldchain/contract';
 import { formatNumber } from '@coldchain/presentation';
 import sumBy from 'lodash/sumBy';
-import type { ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
 
 import { defineStrings } from '../../../i18n/define-strings';
 import { useFormat } from '../../../i18n/format';
-import { Card } from '../../../ui/card';
-import { Caption, FieldError } from '../../../ui/text';
+import { Card, TouchableCard } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Column, Divider, Row } from '../../../ui/layout';
+import { Caption, FieldError, Heading, Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { useDraft, useUpdateDraft } from '../draft';
 import { parsePieces } from '../driver-details';
 import type { StepProps } from './step-props';
 
 const useStrings = defineStrings({
-  goodsName: { en: 'Name of the goods (optional)', zh: '货物名称（选填）' },
+  title: { en: 'Details for the driver (optional)', zh: '给司机的信息（选填）' },
+  contents: { en: 'Name of the goods, a note', zh: '货物名称、备注' },
+  contentsWithStops: {
+    en: 'Name of the goods, a note, pieces per stop',
+    zh: '货物名称、备注、各卸货地件数',
+  },
+  goodsName: { en: 'Name of the goods', zh: '货物名称' },
   goodsNameExample: { en: 'Such as peeled shrimp', zh: '如：冷冻虾仁' },
   goodsNameInvalid: {
     en: 'Use one line of {{max}} characters or fewer',
     zh: '请输入 {{max}} 字以内的单行文字',
   },
-  driverNote: { en: 'Note for the driver (optional)', zh: '给司机的备注（选填）' },
+  driverNote: { en: 'Note for the driver', zh: '给司机的备注' },
   driverNoteExample: {
     en: 'Such as: east gate, call an hour ahead',
     zh: '如：东门进，提前一小时电话联系',
@@ -29,7 +38,7 @@ const useStrings = defineStrings({
     zh: '承运商接单后才能看到。',
   },
   driverNoteInvalid: { en: 'Use {{max}} characters or fewer', zh: '请输入 {{max}} 字以内的文字' },
-  stopPieces: { en: 'Pieces per stop (optional)', zh: '各卸货地件数（选填）' },
+  stopPieces: { en: 'Pieces per stop', zh: '各卸货地件数' },
   piecesUnit: { en: 'pcs', zh: '件' },
   piecesInvalid: { en: 'Enter a whole number above 0', zh: '请输入大于 0 的整数' },
   assigned: {
@@ -42,7 +51,7 @@ const useStrings = defineStrings({
   },
 });
 
-export function GoodsNameField({ values }: Pick<StepProps, 'values'>): ReactNode {
+function GoodsNameField({ values }: Pick<StepProps, 'values'>): ReactNode {
   const t = useStrings();
   const updateDraft = useUpdateDraft();
 
@@ -59,7 +68,7 @@ export function GoodsNameField({ values }: Pick<StepProps, 'values'>): ReactNode
   );
 }
 
-export function DriverNoteField({ values }: Pick<StepProps, 'values'>): ReactNode {
+function DriverNoteField({ values }: Pick<StepProps, 'values'>): ReactNode {
   const t = useStrings();
   const updateDraft = useUpdateDraft();
 
@@ -79,7 +88,7 @@ export function DriverNoteField({ values }: Pick<StepProps, 'values'>): ReactNod
 }
 
 /** Renders nothing unless the draft has several stops. */
-export function StopPiecesCard({
+function StopPiecesFields({
   values,
   showErrors,
 }: Pick<StepProps, 'values' | 'showErrors'>): ReactNode {
@@ -103,7 +112,9 @@ export function StopPiecesCard({
     );
 
   return (
-    <Card title={t('stopPieces')}>
+    <>
+      <Divider />
+      <Heading>{t('stopPieces')}</Heading>
       {stops.map((stop, index) => (
         <TextField
           key={stop.key}
@@ -118,6 +129,41 @@ export function StopPiecesCard({
         />
       ))}
       {values.pieces !== undefined && values.stopPieces !== null && total}
+    </>
+  );
+}
+
+/** Collapsed until it is pressed, unless one of its fields has input. */
+export function DriverDetailsCard({
+  values,
+  showErrors,
+}: Pick<StepProps, 'values' | 'showErrors'>): ReactNode {
+  const t = useStrings();
+  const { stops } = useDraft();
+  const { goodsName, driverNote, stopPieces } = values;
+  const hasInput = [goodsName, driverNote, stopPieces].some((value) => value !== null);
+  const [isExpanded, setIsExpanded] = useState(hasInput);
+  // The summary opens this step a second time, so input can appear while this card is collapsed.
+  if (hasInput && !isExpanded) setIsExpanded(true);
+
+  if (!isExpanded) {
+    return (
+      <TouchableCard aria-expanded={false} onPress={() => setIsExpanded(true)}>
+        <Row gap="md">
+          <Column fill>
+            <Text>{t('title')}</Text>
+            <Caption>{t(stops.length > 1 ? 'contentsWithStops' : 'contents')}</Caption>
+          </Column>
+          <Icon icon={ChevronDown} color="outline" />
+        </Row>
+      </TouchableCard>
+    );
+  }
+  return (
+    <Card title={t('title')}>
+      <GoodsNameField values={values} />
+      <DriverNoteField values={values} />
+      <StopPiecesFields values={values} showErrors={showErrors} />
     </Card>
   );
 }

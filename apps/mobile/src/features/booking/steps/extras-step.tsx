@@ -13,6 +13,7 @@ import { useAccountConfig } from '../../standing/queries';
 import { useDraft, useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
 import { AppointmentTimeField } from './appointment-time-field';
+import { LateAppointmentBanner } from './late-appointment-banner';
 import { MailingAddressChoice } from './mailing-address-choice';
 import type { StepProps } from './step-props';
 import { WarehouseField } from './warehouse-field';
@@ -96,6 +97,7 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
             <WarehouseField name="warehouseName" showErrors={showErrors} />
             <WarehouseField name="appointmentNo" showErrors={showErrors} />
             <AppointmentTimeField values={values} />
+            <LateAppointmentBanner values={values} />
           </>
         )}
       </Card>

@@ -10,7 +10,7 @@ import { ChipGroup } from '../../../ui/chip-group';
 import { FieldError } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { useDraft, useUpdateDraft } from '../draft';
-import { DriverNoteField, GoodsNameField, StopPiecesCard } from './driver-fields';
+import { DriverDetailsCard } from './driver-fields';
 import { LoadSizeFields } from './load-size-fields';
 import type { StepProps } from './step-props';
 import { TempTargetCard } from './temp-target-card';
@@ -44,7 +44,6 @@ export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
           onChange={(goodsCategory) => updateDraft({ goodsCategory })}
         />
         <FieldError>{showErrors && !values.goodsCategory && t('categoryRequired')}</FieldError>
-        <GoodsNameField values={values} />
       </Card>
 
       <TempTargetCard showErrors={showErrors} />
@@ -63,10 +62,9 @@ export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
         />
       </Card>
 
-      <StopPiecesCard values={values} showErrors={showErrors} />
+      <DriverDetailsCard values={values} showErrors={showErrors} />
 
       <Card>
-        <DriverNoteField values={values} />
         <TextField
           label={t('reference')}
           value={draft.reference}
