@@ -1,7 +1,13 @@
-import { bookOrder, createCarrier, registerVehicle, signInShipper } from '@coldchain/dev-server';
-import { addMs, HOUR } from '@coldchain/domain';
+import {
+  bookOrder,
+  CITY_CODES,
+  createCarrier,
+  registerVehicle,
+  signInShipper,
+} from '@coldchain/dev-server';
+import { addMs, getCity, HOUR } from '@coldchain/domain';
 import map from 'lodash/map';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { expectErrorCode, test as baseTest } from '../support/fixtures';
 import { listOffers, toOfferParams } from '../support/offers';
@@ -52,6 +58,38 @@ test('a vehicle gets no offer whose pickup it cannot reach in time', async ({ st
   await bookOrderIn(stack, 8);
 
   expect(await listOffers(carrier)).toEqual([]);
+});
+
+describe('a vehicle that is registered about six hours from the pickup', () => {
+  const distantTest = baseTest.extend({
+    async carrier({ stack }, use) {
+      const carrier = await createCarrier(stack);
+      const location = { ...getCity(CITY_CODES.nanjing).center, datum: 'bd09' };
+      await registerVehicle(carrier, { location });
+      await use(carrier);
+    },
+  });
+
+  distantTest.for([
+    [0, 2],
+    [1, 6],
+  ])('gets %i offers for a window in %i hours', async ([offerCount, hours], { stack, carrier }) => {
+    await bookOrderIn(stack, hours);
+
+    expect(await listOffers(carrier)).toHaveLength(offerCount);
+  });
+
+  distantTest('is offered a shared load from its last pickup', async ({ stack, carrier }) => {
+    const load = { serviceType: 'consolidated', weightKg: 1000, volumeM3: 5 };
+    const { id: orderId } = await acceptOrderIn(stack, carrier, 24, load);
+    await stack.advanceTime(24 * HOUR);
+    await carrier.api.recordPickup({ params: { orderId } });
+    await stack.server.worker.drain();
+
+    await bookOrderIn(stack, 1, load);
+
+    expect(await listOffers(carrier)).toMatchObject([{ pickupDistanceKm: 0 }]);
+  });
 });
 
 test('the pickup distance of a later offer is from the last stop', async ({ stack, carrier }) => {

@@ -1,7 +1,13 @@
 import countBy from 'lodash/countBy';
 
 import type { Instant } from '../common/time';
-import { canCarryOrder, type MatchOrder, type MatchVehicle } from './vacancy';
+import { canTravelInTime } from './schedule';
+import {
+  canCarryOrder,
+  projectVehicleLocation,
+  type MatchOrder,
+  type MatchVehicle,
+} from './vacancy';
 
 /** An order is open until it is settled or cancelled. */
 export const MAX_OPEN_ORDERS = 2000;
@@ -26,6 +32,11 @@ export function listShippersAtOfferLimit({ offerAccountIds }: VehicleOffers): st
     .map(([accountId]) => accountId);
 }
 
+function canReachPickup(vehicle: MatchVehicle, order: MatchOrder, now: Instant): boolean {
+  const { lat, lng } = projectVehicleLocation(vehicle, order, now);
+  return canTravelInTime({ lat, lng, at: now }, { ...order.pickup, at: order.windowEnd });
+}
+
 export function canReceiveOffer(
   vehicle: MatchVehicle & VehicleOffers,
   order: MatchOrder & { accountId: string },
@@ -33,6 +44,7 @@ export function canReceiveOffer(
 ): boolean {
   return (
     canCarryOrder(vehicle, order, now) &&
+    canReachPickup(vehicle, order, now) &&
     !vehicle.isCarrierInactive &&
     !isAtOfferLimit(vehicle) &&
     !listShippersAtOfferLimit(vehicle).includes(order.accountId)

@@ -1,6 +1,7 @@
 /** A vehicle is eligible for an order if one of its vacancies meets the order's requirements. */
 import compact from 'lodash/compact';
 import max from 'lodash/max';
+import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
@@ -152,11 +153,12 @@ function computeFreePeriod(
 export function listVacancies(vehicle: MatchVehicle): Vacancy[] {
   if (!vehicle.available) return [];
 
+  const location = maxBy(vehicle.activeOrders, 'pickedUpAt')?.pickup ?? vehicle;
   const periods = listBookedPeriods(vehicle.activeOrders);
   const vacancies: Vacancy[] = [];
   function addVacancy(orders: MatchOrder[], earlier: BookedPeriod[], next?: BookedPeriod): void {
     const capacity = computeSpareCapacity(vehicle, orders);
-    if (capacity) vacancies.push({ ...capacity, ...computeFreePeriod(vehicle, earlier, next) });
+    if (capacity) vacancies.push({ ...capacity, ...computeFreePeriod(location, earlier, next) });
   }
 
   for (const [index, period] of periods.entries()) {

@@ -52,5 +52,7 @@ export function buildMatchPredicate(now: Instant): RawBuilder<boolean> {
     and vacancy.vehicle_id <> all(search.excluded_vehicle_ids)
     and search.account_id <> all(vacancy.excluded_account_ids)
     and vacancy.expires_at > ${now} and ${CONTAINS_PERIOD}
+    and ${selectTravelSec(PICKUP_DISTANCE_KM)}
+      <= date_part('epoch', search.window_end - ${now}::timestamptz)
   `;
 }
