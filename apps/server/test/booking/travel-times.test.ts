@@ -74,3 +74,32 @@ describe("an order from the release with a car's time", () => {
     expect(sum(order.legDurationsSec)).toBe(order.durationSec);
   });
 });
+
+describe('a drive of 16 hours on a line with a transit time of 12', () => {
+  test.beforeEach(({ stack }) => {
+    vi.spyOn(stack.distanceProvider, 'measureLeg').mockResolvedValue({
+      ...CAR_LEG,
+      distanceKm: 1125,
+    });
+  });
+
+  const DEPARTS_AT = addMs(START_TIME, 34 * HOUR);
+
+  test('cannot meet a latest arrival at the scheduled time', async ({ stack }) => {
+    const request = { serviceType: 'consolidated', latestArrivalAt: addMs(DEPARTS_AT, 12 * HOUR) };
+
+    await expect(bookOrder(stack, await signInShipper(stack), request)).rejects.toMatchObject({
+      details: { earliestArrivalAt: addMs(DEPARTS_AT, 16 * HOUR) },
+    });
+  });
+
+  test('has a live estimate that counts from the departure', async ({ stack }) => {
+    const shipment = await createShipmentInTransit(stack, { serviceType: 'consolidated' });
+    const { shipper, order, params } = shipment;
+    await reportPosition(stack, shipment, order.pickup);
+
+    expect(await shipper.api.listArrivalEstimates({ params })).toMatchObject([
+      { arrivalAt: addMs(DEPARTS_AT, 16 * HOUR) },
+    ]);
+  });
+});

@@ -5,7 +5,11 @@ import sortBy from 'lodash/sortBy';
 import { HANDLING_DURATION } from '../booking/orders/shipment';
 import { SECONDS_PER_STRAIGHT_LINE_KM } from '../booking/places/distance';
 import { addRestTime } from '../booking/places/truck-pace';
-import type { Departure, PickupPlan } from '../booking/timetable/departures';
+import {
+  computeArrivalTime,
+  type Departure,
+  type PickupPlan,
+} from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, getElapsedMs, SECOND, type Instant } from '../common/time';
 
@@ -27,14 +31,13 @@ export interface BookedPeriod {
   end: SchedulePoint;
 }
 
-/** The end of the last unloading. A line's vehicle waits for its departure, and takes its transit time. */
+/** The end of the last unloading. */
 export function estimateTripEnd(
   trip: { durationSec: number; stops: readonly unknown[]; departure?: Departure | null },
   readyAt: Instant,
 ): Instant {
   const { durationSec, stops, departure } = trip;
-  const drivenAt = addMs(max([readyAt, departure?.departsAt]) ?? readyAt, durationSec * SECOND);
-  const arrivesAt = max([drivenAt, departure?.arrivesAt]) ?? drivenAt;
+  const arrivesAt = computeArrivalTime(readyAt, durationSec, departure);
   return addMs(arrivesAt, stops.length * HANDLING_DURATION);
 }
 

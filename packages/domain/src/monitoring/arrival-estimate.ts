@@ -1,6 +1,6 @@
 import type { OrderStatus } from '../booking/orders/order-status';
 import { HANDLING_DURATION } from '../booking/orders/shipment';
-import type { Departure } from '../booking/timetable/departures';
+import { computeArrivalTime, type Departure } from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
 import { addMs, MINUTE, SECOND, toInstant, type Instant } from '../common/time';
 import type { TimedPoint } from './position-filter';
@@ -62,9 +62,13 @@ export function computeRemainingShare(origin: Point, position: Point, destinatio
 }
 
 /** A line's load keeps to the timetable until its departure is due and its vehicle has left. */
-function getEarliestStopArrival({ status, departure }: TripProgress, now: Instant): Instant {
-  if (!departure || departure.arrivesAt < now) return now;
-  return status === 'in_transit' && departure.departsAt <= now ? now : departure.arrivesAt;
+function getEarliestStopArrival(
+  { status, departure }: TripProgress,
+  travelSec: number,
+  now: Instant,
+): Instant {
+  if (!departure || (status === 'in_transit' && departure.departsAt <= now)) return now;
+  return computeArrivalTime(departure.departsAt, travelSec, departure);
 }
 
 /** `legDurationsSec` holds the travel time to each of `listRemainingWaypoints(trip)`. */
@@ -82,9 +86,14 @@ export function estimateArrivals(
   let departureMs = Math.max(Date.parse(positionAt), handlingEndMs);
 
   for (const [index, { stopSeq }] of listRemainingWaypoints(trip).entries()) {
-    const travelMs = (legDurationsSec[index] ?? 0) * SECOND;
-    const earliestAt = stopSeq === null ? trip.windowStart : getEarliestStopArrival(trip, now);
-    const arrivalMs = Math.max(departureMs + travelMs, Date.parse(earliestAt), Date.parse(now));
+    const travelSec = legDurationsSec[index] ?? 0;
+    const earliestAt =
+      stopSeq === null ? trip.windowStart : getEarliestStopArrival(trip, travelSec, now);
+    const arrivalMs = Math.max(
+      departureMs + travelSec * SECOND,
+      Date.parse(earliestAt),
+      Date.parse(now),
+    );
 
     if (stopSeq !== null) arrivals.push({ stopSeq, arrivalAt: toInstant(arrivalMs) });
     departureMs = arrivalMs + HANDLING_DURATION;

@@ -3,14 +3,13 @@ import max from 'lodash/max';
 import sum from 'lodash/sum';
 
 import { addMs, MINUTE, SECOND, type Instant, type TimeRange } from '../../common/time';
+import { computeArrivalTime, type PickupPlan } from '../timetable/departures';
 import { hasTripEnded, type OrderStatus } from './order-status';
-import { HANDLING_DURATION, type PickupWindow } from './shipment';
+import { HANDLING_DURATION } from './shipment';
 
-export interface TripPlan extends PickupWindow {
+export interface TripPlan extends PickupPlan {
   /** Missing in a reply that an earlier release cached. */
   legDurationsSec?: readonly number[];
-  /** Of the consolidated or the market line. */
-  departure?: { arrivesAt: Instant } | null;
 }
 
 interface BookedTrip extends TripPlan {
@@ -21,7 +20,11 @@ interface BookedTrip extends TripPlan {
 /** One range per stop: from loading at `windowStart` to loading at `windowEnd`. */
 export function forecastArrivals(plan: TripPlan): TimeRange[] {
   const { windowStart, windowEnd, legDurationsSec = [], departure } = plan;
-  if (departure) return [{ from: departure.arrivesAt, to: departure.arrivesAt }];
+  if (departure) {
+    const loadedAt = addMs(windowStart, HANDLING_DURATION);
+    const arrivalAt = computeArrivalTime(loadedAt, sum(legDurationsSec), departure);
+    return [{ from: arrivalAt, to: arrivalAt }];
+  }
 
   return legDurationsSec.map((_, index) => {
     const legCount = index + 1;

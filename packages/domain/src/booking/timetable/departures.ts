@@ -1,3 +1,5 @@
+import max from 'lodash/max';
+
 import {
   addMs,
   DAY,
@@ -5,6 +7,7 @@ import {
   HOUR,
   MINUTE,
   parseChinaDate,
+  SECOND,
   type Instant,
 } from '../../common/time';
 import type { PlatformConfig } from '../../config/platform-config';
@@ -80,6 +83,16 @@ export function planPickup(
 
   const departure = findFirstDeparture(timetable, lane, window);
   return departure && { ...window, departure };
+}
+
+/** A line's vehicle neither leaves nor arrives before the times of its `departure`. */
+export function computeArrivalTime(
+  readyAt: Instant,
+  travelSec: number,
+  departure?: Departure | null,
+): Instant {
+  const drivenAt = addMs(max([readyAt, departure?.departsAt]) ?? readyAt, travelSec * SECOND);
+  return max([drivenAt, departure?.arrivesAt]) ?? drivenAt;
 }
 
 /** For goods on board whose destination changes to that of `lane`. They arrive no earlier. */
