@@ -156,6 +156,7 @@ describe('one warning is sent', () => {
     ['late_pickup', createMatchedShipment],
   ])('for %s', async ([risk, createShipment], { stack }) => {
     const shipment = await createShipment(stack, TIGHT_SCHEDULE);
+    await reportPosition(stack, shipment, shipment.order.pickup);
 
     await stack.advanceTime(61 * MINUTE);
 
@@ -191,6 +192,40 @@ describe('one warning is sent', () => {
 
     await carrier.api.acceptAddressChange({ params: { ...params, changeId } });
     await stack.server.worker.drain();
+
+    expect(await listWarnings(shipment)).toHaveLength(1);
+  });
+});
+
+describe('a vehicle that sends no position', () => {
+  test.for([
+    [205, null],
+    [215, 'no_position'],
+  ])(
+    'has after %i minutes of a three-hour drive the risk %s',
+    async ([minutes, risk], { stack }) => {
+      const shipment = await createShipmentInTransit(stack, TIGHT_SCHEDULE);
+
+      await stack.advanceTime(minutes * MINUTE);
+
+      expect((await getOrder(shipment)).arrivalRisk).toBe(risk);
+    },
+  );
+
+  test("is not at risk before its line's scheduled arrival", async ({ stack }) => {
+    const request = { serviceType: 'consolidated', latestArrivalAt: addHours(46) };
+    const shipment = await createShipmentInTransit(stack, request);
+
+    await stack.advanceTime(46 * HOUR);
+
+    expect(await listWarnings(shipment)).toEqual([]);
+  });
+
+  test('is at risk if it does not depart', async ({ stack }) => {
+    const shipment = await createMatchedShipment(stack, TIGHT_SCHEDULE);
+    await shipment.carrier.api.recordPickup({ params: shipment.params });
+
+    await stack.advanceTime(61 * MINUTE);
 
     expect(await listWarnings(shipment)).toHaveLength(1);
   });

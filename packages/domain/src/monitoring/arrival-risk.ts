@@ -1,11 +1,13 @@
 /** Whether an order will reach its last stop by `latestArrivalAt`. */
 import clamp from 'lodash/clamp';
 
+import type { OrderStatus } from '../booking/orders/order-status';
 import { HANDLING_DURATION } from '../booking/orders/shipment';
 import { SECONDS_PER_STRAIGHT_LINE_KM } from '../booking/places/distance';
 import { addRestTime } from '../booking/places/truck-pace';
+import { computeArrivalTime } from '../booking/timetable/departures';
 import { computeHaversineKm, type Point } from '../common/geometry';
-import { addMs, getElapsedMs, MINUTE, toInstant, type Instant } from '../common/time';
+import { addMs, getElapsedMs, MINUTE, SECOND, toInstant, type Instant } from '../common/time';
 import {
   computeRemainingShare,
   estimateArrivals,
@@ -29,9 +31,19 @@ export interface ArrivalAssessment {
   nextCheckAt: Instant | null;
 }
 
+export interface AssumedLocation extends TimedPoint {
+  /** False if the vehicle has sent no position for the order. */
+  isTracked: boolean;
+}
+
 /** A vehicle without a `position` is taken to be at its last reported step, or else at the pickup. */
-export function getAssumedLocation(trip: TripProgress, position: TimedPoint | null): TimedPoint {
-  return getLastKnownLocation(trip, position ?? { ...trip.pickup, at: toInstant(0) });
+export function getAssumedLocation(
+  trip: TripProgress & { timeline: { status: OrderStatus; at: Instant }[] },
+  position: TimedPoint | null,
+): AssumedLocation {
+  const departedAt = trip.timeline.find(({ status }) => status === 'in_transit')?.at;
+  const origin = position ?? { ...trip.pickup, at: departedAt ?? toInstant(0) };
+  return { ...getLastKnownLocation(trip, origin), isTracked: position !== null };
 }
 
 /** The travel time to each of `listRemainingWaypoints(trip)`, from the booked legs and no map. */
@@ -58,16 +70,35 @@ function getRiskKind({ pickedUpAt }: TripProgress, isSilent: boolean): ArrivalRi
   return isSilent ? 'no_position' : 'delay';
 }
 
-/** A vehicle whose `location` is stale is assumed to have stood still since. */
+/**
+ * When a vehicle is taken to leave its stale `location`. One whose positions have stopped may be
+ * standing still. One that never sent any keeps its pace, and once overdue needs as long again.
+ */
+function estimateLegStart(
+  { status, stops, departure }: TripProgress,
+  location: AssumedLocation,
+  travelSec: number,
+  now: Instant,
+): Instant {
+  const isAtStop = stops.some(({ arrivedAt, unloadedAt }) => arrivedAt && !unloadedAt);
+  if (location.isTracked || status !== 'in_transit' || isAtStop) return now;
+
+  const dueAt = computeArrivalTime(location.at, travelSec, departure);
+  const overdueMs = Math.max(0, getElapsedMs(dueAt, now));
+  return addMs(dueAt, 2 * overdueMs - travelSec * SECOND);
+}
+
 export function assessArrival(
   trip: TripProgress & { latestArrivalAt: Instant },
-  location: TimedPoint,
+  location: AssumedLocation,
   travelTimesSec: readonly number[],
   now: Instant,
 ): ArrivalAssessment {
   const { latestArrivalAt, pickedUpAt, windowStart } = trip;
   const isSilent = isPositionStale(location.at, now);
-  const times = { positionAt: isSilent ? now : location.at, now };
+  const [travelSec = 0] = travelTimesSec;
+  const positionAt = isSilent ? estimateLegStart(trip, location, travelSec, now) : location.at;
+  const times = { positionAt, now };
   const estimatedAt = estimateArrivals(trip, travelTimesSec, times).at(-1)?.arrivalAt ?? now;
 
   const untilWindowMs = pickedUpAt ? 0 : getElapsedMs(now, windowStart);

@@ -16,7 +16,5 @@ export const arrivalRiskField = allowMissing(allowNull(riskField)).description(
 export const arrivalWarningSchema = defineObject({
   risk: riskField,
   latestArrivalAt: instantField,
-  estimatedAt: instantField.description(
-    'With `no_position`, assumes that the vehicle has not moved',
-  ),
+  estimatedAt: instantField,
 });

@@ -4,8 +4,8 @@ import {
   getAssumedLocation,
   hasTripEnded,
   type ArrivalAssessment,
+  type AssumedLocation,
   type Instant,
-  type TimedPoint,
 } from '@coldchain/domain';
 import isEqual from 'lodash/isEqual';
 
@@ -19,7 +19,7 @@ import type { TravelTimeSource } from './travel-times';
 
 interface LocatedOrder {
   order: OrderRow;
-  location: TimedPoint;
+  location: AssumedLocation;
 }
 
 async function locateOrder(transaction: Context, orderId: string): Promise<LocatedOrder> {
