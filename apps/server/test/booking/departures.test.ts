@@ -20,7 +20,12 @@ import { describe, expect } from 'vitest';
 import { expectErrorCode, test } from '../support/fixtures';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
 import { getLatestChange } from '../support/order-changes';
-import { getOrder, putVehicleOnDuty, releaseShipment } from '../support/pickups';
+import {
+  getOrder,
+  listMessagesOfType,
+  putVehicleOnDuty,
+  releaseShipment,
+} from '../support/pickups';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const LANE = { serviceType: 'consolidated', from: CITY_CODES.shanghai, to: CITY_CODES.hangzhou };
@@ -140,6 +145,35 @@ describe('an order', () => {
     await advanceTo(stack, '01-08 17:00');
 
     expect(await shipper.api.bookOrder({ body })).toMatchObject({ id, departure: FRIDAY });
+  });
+});
+
+describe('the wait for a departure', () => {
+  const CLOSED_WINDOW = buildWindow('02-05', 11);
+  const listNotices = (shipment) => listMessagesOfType(shipment, 'departure_wait');
+
+  test.for([
+    ['is announced over closed dates', CLOSED_WINDOW, 1],
+    ['is not announced over a weekend', buildWindow('01-09', 16), 0],
+    [
+      'is not announced if the order names it',
+      { ...CLOSED_WINDOW, departure: buildDeparture('02-13', '02-14') },
+      0,
+    ],
+  ])('%s', async ([, overrides, noticeCount], { stack }) => {
+    const shipment = await createMatchedShipment(stack, { ...LOAD, ...overrides });
+
+    expect(await listNotices(shipment)).toHaveLength(noticeCount);
+  });
+
+  test('is announced for a new window', async ({ stack }) => {
+    const shipment = await createMatchedShipment(stack, LOAD);
+    await advanceTo(stack, '01-08 17:00');
+
+    await shipment.shipper.api.replaceVehicle({ params: shipment.params, body: CLOSED_WINDOW });
+    await stack.server.worker.drain();
+
+    expect(await listNotices(shipment)).toHaveLength(1);
   });
 });
 

@@ -5,6 +5,7 @@ import type { TOPIC_BY_MESSAGE_TYPE } from './messages';
 export const INCIDENT_MESSAGE_TYPES: (keyof typeof TOPIC_BY_MESSAGE_TYPE)[] = [
   'no_show',
   'arrival_at_risk',
+  'departure_wait',
   'released',
   'rematched',
   'cancelled',

@@ -17,6 +17,7 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   weight_withdrawn: null,
   no_show: null,
   arrival_at_risk: null,
+  departure_wait: null,
   released: null,
   rematched: null,
   cancelled: null,

@@ -41,6 +41,7 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   unmatched: { icon: Clock, color: 'warning' },
   no_show: { icon: ClockAlert, color: 'warning' },
   arrival_at_risk: { icon: ClockAlert, color: 'warning' },
+  departure_wait: { icon: ClockAlert, color: 'warning' },
   released: { icon: Truck, color: 'warning' },
   rematched: { icon: Truck, color: 'warning' },
   cancelled: { icon: CircleX, color: 'warning' },

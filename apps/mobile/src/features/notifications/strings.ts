@@ -31,6 +31,11 @@ export const useMessageStrings = defineStrings({
     en: 'The truck is behind schedule, and may miss your latest arrival, {{latest}}.',
     zh: '车辆进度落后，可能无法在 {{latest}} 前送达。',
   },
+  departure_wait: { en: 'A long wait for the departure', zh: '提货后需等待发车' },
+  departure_waitBody: {
+    en: 'The next departure is over two days after the pickup. If the goods cannot wait, cancel before the pickup.',
+    zh: '最近的班次在提货两天后才发车。如货物无法等待，请在提货前取消运单。',
+  },
   released: { en: 'The carrier gave the order back', zh: '承运方已退单' },
   releasedBody: { en: 'The order is waiting for another truck.', zh: '运单已退回待接单。' },
   rematched: { en: 'We took the truck off this order', zh: '平台已撤下原车' },

@@ -58,5 +58,6 @@ export { createPlacesFeature } from './places/feature';
 export { createMapService, type MapService } from './places/map-service';
 export { createQuotesFeature } from './quotes/feature';
 export { createQuoteService, type QuoteService } from './quotes/quote-service';
+export { scheduleDepartureNotice } from './timetable/departure-notice';
 export { timetableFeature } from './timetable/feature';
 export { selectDeparture } from './timetable/select-departure';

@@ -7,6 +7,7 @@ import {
   changeLatestArrival,
   getOrderRow,
   lockOrder,
+  scheduleDepartureNotice,
   selectDeparture,
   startNextMatchRound,
   type OrderRow,
@@ -65,6 +66,7 @@ export async function changeWindow(
     assertValidWindow(transaction, plan);
 
     const replannedOrder = await applyPickupPlan(transaction, order, plan, action);
+    await scheduleDepartureNotice(transaction, replannedOrder, request);
     return changeLatestArrival(transaction, replannedOrder, latestArrivalAt);
   });
 }

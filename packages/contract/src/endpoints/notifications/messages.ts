@@ -44,6 +44,7 @@ export const MESSAGE_TYPES = [
   'weight_withdrawn',
   'no_show',
   'arrival_at_risk',
+  'departure_wait',
   'released',
   'rematched',
   'cancelled',

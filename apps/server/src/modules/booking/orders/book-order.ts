@@ -20,6 +20,7 @@ import { saveOrderRates } from '../changes/order-rates';
 import { getConfig } from '../config/platform-config';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
 import type { QuoteService } from '../quotes/quote-service';
+import { scheduleDepartureNotice } from '../timetable/departure-notice';
 import { selectDeparture } from '../timetable/select-departure';
 import { assertValidDriverDetails } from './driver-details';
 import { assertLatestArrivalFeasible } from './latest-arrival';
@@ -171,6 +172,7 @@ export async function bookOrder(
       if (couponId) await assignCoupon(transaction, couponId, order.id);
       await scheduleOrderJobs(transaction, START_MATCHING_JOB, [order]);
       if (order.latestArrivalAt) await scheduleJobs(transaction, CHECK_ARRIVAL_JOB, [order.id]);
+      await scheduleDepartureNotice(transaction, order, request);
       await publishOrderChange(transaction, order);
       return order;
     },

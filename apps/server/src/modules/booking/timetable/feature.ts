@@ -4,6 +4,7 @@ import { addMs, listDepartures } from '@coldchain/domain';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { getConfig } from '../config/platform-config';
+import { sendDepartureNoticeTask } from './departure-notice';
 
 export const timetableFeature: Feature = {
   routes: defineRoutes(timetableEndpoints, {
@@ -11,4 +12,5 @@ export const timetableFeature: Feature = {
     listDepartures: async (context, { query }) =>
       listDepartures(await getConfig(context), query, addMs(context.clock.now(), 1)),
   }),
+  tasks: [sendDepartureNoticeTask],
 };
