@@ -4,6 +4,7 @@ import {
   CITY_CODES,
   createCarrier,
   createMatchedShipment,
+  createNoShowShipment,
   createSettledShipment,
   createUnloadedShipment,
   registerVehicle,
@@ -71,6 +72,36 @@ test('an appointment before the pickup window is refused', async ({ stack }) => 
   await expect(bookAsNewShipper(stack, { warehouseDelivery })).rejects.toThrow(
     'must be after windowStart',
   );
+});
+
+describe('a new pickup window after the appointment', () => {
+  const window = { windowStart: addMs(START_TIME, 2 * DAY), windowEnd: addMs(START_TIME, 3 * DAY) };
+  const appointmentAt = addMs(START_TIME, 4 * DAY);
+
+  async function changeWindow(stack, fields, request = DETAILS) {
+    const { shipper, params } = await createNoShowShipment(stack, request);
+    return shipper.api.replaceVehicle({ params, body: { ...window, ...fields } });
+  }
+
+  test('is refused without a new appointmentAt', async ({ stack }) => {
+    await expect(changeWindow(stack, {})).rejects.toThrow('must be after windowStart');
+  });
+
+  test('can move it', async ({ stack }) => {
+    const order = await changeWindow(stack, { appointmentAt });
+
+    expect(order.warehouseDelivery).toEqual({ ...WAREHOUSE, appointmentAt });
+  });
+
+  test('can remove its time', async ({ stack }) => {
+    const order = await changeWindow(stack, { appointmentAt: null });
+
+    expect(order.warehouseDelivery).toEqual(WAREHOUSE);
+  });
+
+  test('cannot add one to an order without warehouseDelivery', async ({ stack }) => {
+    await expectErrorCode(changeWindow(stack, { appointmentAt }, {}), 'invalid_request');
+  });
 });
 
 test("a search finds part of the goods' name", async ({ stack }) => {

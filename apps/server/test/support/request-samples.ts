@@ -176,6 +176,7 @@ export async function createRequestSamples(stack) {
     timetable: { ...DEFAULT_CONFIG.timetable, lanes: [{ ...SAMPLE_LANE, weekdays: [1] }] },
     departure: listDepartures(DEFAULT_CONFIG, SAMPLE_LANE, stack.clock.now())[0],
     latestArrivalAt: orderRequest.windowEnd,
+    appointmentAt: orderRequest.windowEnd,
     changeId,
     tempRange: { minCelsius: -25, maxCelsius: -22 },
     accountId: shipper.user.id,

@@ -20,6 +20,7 @@ export { frequentRoutesFeature } from './frequent-routes/feature';
 export { assertExpectedTotal } from './orders/book-order';
 export { bookOrder, findByRequestId } from './orders/book-order';
 export { cancelOrder } from './orders/cancel-order';
+export { changeAppointmentTime } from './orders/driver-details';
 export { ordersFeature } from './orders/feature';
 export { changeLatestArrival } from './orders/latest-arrival';
 export {

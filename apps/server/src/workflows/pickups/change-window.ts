@@ -4,6 +4,7 @@ import { canTravelInTime, type PickupPlan, type PickupWindow } from '@coldchain/
 import {
   assertActionAllowed,
   assertValidWindow,
+  changeAppointmentTime,
   changeLatestArrival,
   getOrderRow,
   lockOrder,
@@ -53,7 +54,7 @@ async function applyPickupPlan(
 export async function changeWindow(
   context: ShipperContext,
   orderId: string,
-  { latestArrivalAt, ...request }: PickupChange,
+  { latestArrivalAt, appointmentAt, ...request }: PickupChange,
   action: WindowAction,
 ): Promise<OrderRow> {
   // The shipper role cannot write assignments, so it only proves that the order is hers.
@@ -67,6 +68,7 @@ export async function changeWindow(
 
     const replannedOrder = await applyPickupPlan(transaction, order, plan, action);
     await scheduleDepartureNotice(transaction, replannedOrder, request);
-    return changeLatestArrival(transaction, replannedOrder, latestArrivalAt);
+    const updatedOrder = await changeAppointmentTime(transaction, replannedOrder, appointmentAt);
+    return changeLatestArrival(transaction, updatedOrder, latestArrivalAt);
   });
 }

@@ -1,6 +1,6 @@
 import type { EndpointTable } from '../../endpoint';
-import { idField, reasonField } from '../../fields';
-import { allowMissing, defineObject, type Infer } from '../../schema';
+import { idField, instantField, reasonField } from '../../fields';
+import { allowMissing, allowNull, defineObject, type Infer } from '../../schema';
 import { latestArrivalField } from '../booking/latest-arrival';
 import { orderParamsSchema, orderSchema, windowFields } from '../booking/orders';
 import { requestedDepartureField } from '../booking/timetable';
@@ -9,6 +9,9 @@ const pickupChangeSchema = defineObject({
   ...windowFields,
   departure: requestedDepartureField,
   latestArrivalAt: latestArrivalField.description("Defaults to the order's. Null removes it."),
+  appointmentAt: allowMissing(allowNull(instantField)).description(
+    "Of `warehouseDelivery`, and after `windowStart`. Defaults to the order's. Null removes it.",
+  ),
 });
 export type PickupChange = Infer<typeof pickupChangeSchema>;
 
