@@ -57,3 +57,9 @@ test.for([
 
   expect((await createQuote({ weightKg })).splitAdvice).toEqual(splitAdvice);
 });
+
+test('a booking of a weight that no class carries has splitAdvice', async ({ stack }) => {
+  const { bookOrder } = await prepareRequests(stack, 'dedicated');
+
+  expect((await bookOrder({ weightKg: 40_000 })).splitAdvice.loadCount).toBe(2);
+});

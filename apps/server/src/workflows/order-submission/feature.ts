@@ -1,6 +1,7 @@
 import { orderSubmissionEndpoints } from '@coldchain/contract';
+import { findSplitAdvice } from '@coldchain/domain';
 
-import { toOrder, type QuoteService } from '../../modules/booking';
+import { getConfig, toOrder, type QuoteService } from '../../modules/booking';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
 import { submitOrder } from './submit-order';
@@ -8,7 +9,11 @@ import { submitOrder } from './submit-order';
 export function createOrderSubmissionFeature(quotes: QuoteService): Feature {
   return {
     routes: defineRoutes(orderSubmissionEndpoints, {
-      bookOrder: (context, { body }) => submitOrder(context, quotes, body).then(toOrder),
+      async bookOrder(context, { body }) {
+        const { rates } = await getConfig(context);
+        const order = toOrder(await submitOrder(context, quotes, body));
+        return { ...order, splitAdvice: findSplitAdvice(rates.vehicles, order) ?? undefined };
+      },
     }),
   };
 }

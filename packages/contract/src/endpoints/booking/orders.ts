@@ -31,7 +31,7 @@ import {
 } from '../../schema';
 import { arrivalRiskField, latestArrivalField } from './latest-arrival';
 import { addressFields, addressInputSchema, definePlaceInput, namedAddressSchema } from './places';
-import { defineStopList, pricingFields, quoteFields } from './quotes';
+import { defineStopList, pricingFields, quoteFields, splitAdviceField } from './quotes';
 import { tempTargetFields } from './temp-target';
 import { departureField, requestedDepartureField } from './timetable';
 
@@ -203,7 +203,7 @@ export const orderSubmissionEndpoints = {
     path: '/v1/orders',
     access: 'shipper',
     body: orderRequestSchema,
-    reply: orderSchema,
+    reply: defineObject({ ...orderFields, splitAdvice: splitAdviceField }),
   },
 } as const satisfies EndpointTable;
 

@@ -85,12 +85,11 @@ const splitAdviceSchema = defineObject({
   volumeM3: volumeField,
 });
 
-const quoteSchema = defineObject({
-  ...quoteFields,
-  splitAdvice: allowMissing(allowNull(splitAdviceSchema)).description(
-    "Set if `weightKg` exceeds the largest class's payload. It can be booked, but few trucks carry it.",
-  ),
-});
+export const splitAdviceField = allowMissing(allowNull(splitAdviceSchema)).description(
+  "Set if `weightKg` exceeds the largest class's payload. It can be booked, but few trucks carry it.",
+);
+
+const quoteSchema = defineObject({ ...quoteFields, splitAdvice: splitAdviceField });
 export type Quote = Infer<typeof quoteSchema>;
 
 const cityDistanceSchema = defineObject({
