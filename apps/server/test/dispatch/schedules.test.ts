@@ -114,7 +114,7 @@ test('of overlapping loads accepted concurrently, one succeeds', async ({ stack,
 test('an overdue vehicle gets an offer only after it unloads', async ({ stack, carrier }) => {
   const params = await startTrip(stack, carrier);
   await stack.advanceTime(12 * HOUR);
-  const order = await bookOrderIn(stack, 1);
+  const order = await bookOrderIn(stack, 4);
   expect(await listOffers(carrier)).toEqual([]);
 
   await carrier.api.recordUnloading({ params: { ...params, seq: 1 } });
