@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { TouchableCard } from './card';
 import { Icon } from './icon';
 import { Row } from './layout';
-import { useTheme } from './theme';
+import { SPACING, useTheme } from './theme';
 
 interface ChoiceCardProps {
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** For use inside a `Card`, where the shadow does not show. */
+  isNested?: boolean;
   disabled?: boolean;
   onPress: () => void;
   /** Laid out in a row, before the check mark. */
@@ -19,6 +21,7 @@ interface ChoiceCardProps {
 export function ChoiceCard({
   role = 'radio',
   isSelected,
+  isNested,
   disabled,
   onPress,
   children,
@@ -32,6 +35,7 @@ export function ChoiceCard({
       disabled={disabled}
       onPress={onPress}
       style={[
+        isNested && { padding: SPACING.md, boxShadow: `0 0 0 1px ${colors.border}` },
         isSelected && { boxShadow: `0 0 0 2px ${colors.primary}` },
         disabled && { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.border}` },
       ]}

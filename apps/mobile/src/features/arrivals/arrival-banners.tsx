@@ -24,7 +24,7 @@ export function ArrivalRiskBanner({ order }: { order: Order }): ReactNode {
       detail={describeRisk({ risk, latestArrivalAt })}
     >
       {/* The banner of a `matchNotice` has the actions. */}
-      {!matchNotice && <CallDriverButton order={order} />}
+      {!matchNotice && <CallDriverButton variant="tinted" order={order} />}
     </Banner>
   );
 }

@@ -28,7 +28,7 @@ export const useOrderDetailStrings = defineStrings({
   load: { en: 'Load', zh: '货量' },
   window: { en: 'Pickup window', zh: '提货时间' },
   declaredValue: { en: 'Declared value', zh: '声明价值' },
-  goodsName: { en: 'Name', zh: '货物名称' },
+  goodsName: { en: 'Goods name', zh: '货物名称' },
   driverNote: { en: 'Note for the driver', zh: '给司机的备注' },
   appointment: { en: 'Appointment', zh: '预约时间' },
   warehouse: { en: 'Warehouse', zh: '入仓信息' },

@@ -16,7 +16,7 @@ export const useOrderListStrings = defineStrings({
   unpaid: { en: 'To pay', zh: '待支付' },
   showAll: { en: 'Show all orders', zh: '查看全部运单' },
   search: { en: 'Search orders', zh: '搜索运单' },
-  searchHint: { en: 'Number, place, goods, contact, plate', zh: '单号、地点、货物、联系人、车牌' },
+  searchHint: { en: 'Number, place, goods…', zh: '单号、地点、货物、车牌等' },
   pickupDate: { en: 'Pickup date', zh: '提货日期' },
   pickupDates: { en: 'Pickup {{dates}}', zh: '提货 {{dates}}' },
   removeFilter: { en: 'Remove filter', zh: '清除筛选' },

@@ -16,7 +16,7 @@ export function PickupNowChoice(props: { isSelected: boolean; onPress: () => voi
   const window = suggestEarliestWindow(useServerTime());
 
   return (
-    <ChoiceCard {...props}>
+    <ChoiceCard isNested {...props}>
       <Icon icon={Zap} color="primary" />
       <Column fill>
         <Text bold>{t('pickupNow')}</Text>

@@ -1,9 +1,13 @@
 import type { Departure } from '@coldchain/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useDepartureText } from './departure-text';
+
+/** Each phrase is its own text, so that a line wraps between phrases and not within a date. */
+const splitPhrases = (text: string): string[] => text.replaceAll(' · ', ' · \n').split('\n');
 
 /** Fills the row that contains it. */
 export function DepartureLines({ departure }: { departure: Departure }): ReactNode {
@@ -11,8 +15,20 @@ export function DepartureLines({ departure }: { departure: Departure }): ReactNo
 
   return (
     <Column fill>
-      <Text bold>{headline}</Text>
-      <Caption>{times}</Caption>
+      <Row wrap style={styles.phrases}>
+        {splitPhrases(headline).map((phrase) => (
+          <Text key={phrase} bold>
+            {phrase}
+          </Text>
+        ))}
+      </Row>
+      <Row wrap style={styles.phrases}>
+        {splitPhrases(times).map((phrase) => (
+          <Caption key={phrase}>{phrase}</Caption>
+        ))}
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ phrases: { gap: 0 } });

@@ -66,6 +66,7 @@ export function DeparturePicker({ lane, value, onChange }: DeparturePickerProps)
         {options.map((departure) => (
           <ChoiceCard
             key={departure.departsAt}
+            isNested
             isSelected={departure === selected}
             onPress={() => selectDeparture(departure)}
           >
