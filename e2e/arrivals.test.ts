@@ -75,7 +75,7 @@ test('a silence that endangers the latest arrival notifies, and leads the order'
   await openOrder(page, shipment);
   await expectHeading(page, 'In transit');
 
-  await stack.advanceTime(3 * HOUR);
+  await stack.advanceTime(5.5 * HOUR);
 
   await expect(
     page.getByRole('status').filter({ hasText: 'Delivery may be late' }).first(),

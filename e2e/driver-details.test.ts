@@ -1,4 +1,4 @@
-import { bookOrder, signInShipper } from '@coldchain/dev-server';
+import { bookOrder, createNoShowShipment, signInShipper } from '@coldchain/dev-server';
 import { addMs, DAY, HOUR, MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
@@ -70,6 +70,21 @@ test('pieces per stop that do not add up block the step', async ({ page }) => {
   await expect(
     getText(page, 'The stops add up to 190, but the order has 200 pieces'),
   ).toBeVisible();
+});
+
+test('a new pickup after a no-show needs a later appointment', async ({ page, stack }) => {
+  const appointmentAt = addMs(stack.clock.now(), 10 * MINUTE);
+  const warehouseDelivery = { name: 'North depot', appointmentNo: 'A-1', appointmentAt };
+  await openOrder(page, await createNoShowShipment(stack, { warehouseDelivery }));
+  await getButton(page, /^Find another truck/).click();
+  await expect(getButton(page, 'Start the search')).toBeDisabled();
+
+  await page.getByRole('switch', { name: 'Appointment time' }).uncheck();
+  await page.getByRole('switch', { name: 'Appointment time' }).check();
+  await getChoice(page, ':45').click();
+  await getButton(page, 'Start the search').click();
+
+  await expect(getCard(page, 'Shipment')).toContainText(/Appointment time.*:45/);
 });
 
 test('Book again copies the details', async ({ page, stack }) => {

@@ -1,11 +1,12 @@
 import type { Order, PickupChange } from '@coldchain/contract';
-import { planPickup } from '@coldchain/domain';
+import { isAppointmentBeforePickup, planPickup } from '@coldchain/domain';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
 import { useConfig } from '../../api/config';
 import { useServerTime } from '../../api/server-clock';
 import { SubmitButton } from '../../ui/submit-button';
+import { AppointmentField } from '../arrivals/appointment-field';
 import { LatestArrivalField } from '../arrivals/latest-arrival-field';
 import { getOrderLane } from '../orders/order-text';
 import { resolvePickupChoice, type PickupChoice } from '../orders/pickup-choice';
@@ -26,6 +27,8 @@ export function PickupChangeForm({
   const lane = getOrderLane(order);
   const [choice, setChoice] = useState<PickupChoice>('now');
   const [latestArrivalAt, setLatestArrivalAt] = useState(order.latestArrivalAt ?? null);
+  const bookedAppointmentAt = order.warehouseDelivery?.appointmentAt;
+  const [appointmentAt, setAppointmentAt] = useState(bookedAppointmentAt);
   const window = resolvePickupChoice(choice, lane, useServerTime());
   const plan = window ? planPickup(timetable, lane, window) : undefined;
 
@@ -40,11 +43,22 @@ export function PickupChangeForm({
           onChange={setLatestArrivalAt}
         />
       )}
+      {bookedAppointmentAt !== undefined && (
+        <AppointmentField
+          pickup={plan}
+          legDurationsSec={order.legDurationsSec}
+          value={appointmentAt}
+          onChange={setAppointmentAt}
+        />
+      )}
       <SubmitButton
         label={submitLabel}
         mutation={mutation}
-        disabled={!plan}
-        onPress={() => plan && mutation.mutate({ ...plan, latestArrivalAt })}
+        disabled={!plan || isAppointmentBeforePickup(appointmentAt, plan)}
+        onPress={() =>
+          plan &&
+          mutation.mutate({ ...plan, latestArrivalAt, appointmentAt: appointmentAt ?? null })
+        }
       />
     </>
   );

@@ -1,92 +1,21 @@
-import {
-  addMs,
-  HOUR,
-  isAppointmentBeforePickup,
-  MINUTE,
-  suggestEarliestWindow,
-} from '@coldchain/domain';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useServerTime } from '../../../api/server-clock';
-import { defineStrings } from '../../../i18n/define-strings';
-import { useFormat } from '../../../i18n/format';
-import { ChipGrid } from '../../../ui/chip-grid';
-import { SwitchRow } from '../../../ui/rows';
-import { Caption, FieldError } from '../../../ui/text';
-import { getArrivalChoices, HourPicker } from '../../arrivals/hour-picker';
+import { AppointmentField } from '../../arrivals/appointment-field';
 import { useDraft, useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
 import type { StepProps } from './step-props';
 
-const MINUTE_CHOICES = [0, 15, 30, 45];
-
-const useStrings = defineStrings({
-  label: { en: 'Appointment time (optional)', zh: '预约时间（选填）' },
-  minute: { en: 'Minute', zh: '分钟' },
-  minutes: { en: ':{{minutes}}', zh: '{{minutes}} 分' },
-  beforePickup: { en: 'The appointment must be after the pickup', zh: '预约时间须晚于提货时间' },
-});
-
-function QuarterHourPicker({
-  days,
-  value,
-  onChange,
-}: ComponentProps<typeof HourPicker>): ReactNode {
-  const t = useStrings();
-  const offsetMs = Date.parse(value) % HOUR;
-  const hourStart = addMs(value, -offsetMs);
-
-  return (
-    <>
-      <HourPicker
-        days={days}
-        value={hourStart}
-        onChange={(hour) => onChange(addMs(hour, offsetMs))}
-      />
-      <Caption bold>{t('minute')}</Caption>
-      <ChipGrid
-        label={t('minute')}
-        options={MINUTE_CHOICES.map((minutes) => ({
-          value: addMs(hourStart, minutes * MINUTE),
-          label: t('minutes', { minutes: String(minutes).padStart(2, '0') }),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
-    </>
-  );
-}
-
-export function AppointmentTimeField({ values: { window } }: Pick<StepProps, 'values'>): ReactNode {
-  const t = useStrings();
-  const { formatDateTime } = useFormat();
-  const now = useServerTime();
-  const { appointmentAt } = useDraft();
+export function AppointmentTimeField({ values }: Pick<StepProps, 'values'>): ReactNode {
+  const draft = useDraft();
   const updateDraft = useUpdateDraft();
-  const legDurationsSec = useDraftPrice().data?.legDurationsSec;
-  const plan = { ...(window ?? suggestEarliestWindow(now)), legDurationsSec };
-  const { days, suggestedAt } = getArrivalChoices(plan);
+  const { data: quote } = useDraftPrice();
 
   return (
-    <>
-      <SwitchRow
-        label={t('label')}
-        detail={appointmentAt && formatDateTime(appointmentAt)}
-        value={appointmentAt !== undefined}
-        onChange={(isOn) => updateDraft({ appointmentAt: isOn ? suggestedAt : undefined })}
-      />
-      {appointmentAt && (
-        <>
-          <QuarterHourPicker
-            days={days}
-            value={appointmentAt}
-            onChange={(time) => updateDraft({ appointmentAt: time })}
-          />
-          <FieldError>
-            {isAppointmentBeforePickup(appointmentAt, plan) && t('beforePickup')}
-          </FieldError>
-        </>
-      )}
-    </>
+    <AppointmentField
+      pickup={values.window}
+      legDurationsSec={quote?.legDurationsSec}
+      value={draft.appointmentAt}
+      onChange={(appointmentAt) => updateDraft({ appointmentAt })}
+    />
   );
 }
