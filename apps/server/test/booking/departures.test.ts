@@ -235,6 +235,19 @@ describe('after the cut-off, a new window gives the next departure to', () => {
     expect((await shipper.api.replaceVehicle({ params, body })).departure).toEqual(SATURDAY);
   });
 
+  test('an order whose latest arrival it misses, with one warning', async ({ stack }) => {
+    const latestArrivalAt = FRIDAY.arrivesAt;
+    const shipment = await createMatchedShipment(stack, { ...LOAD, latestArrivalAt });
+    await advanceTo(stack, '01-08 17:00');
+
+    await shipment.shipper.api.replaceVehicle({ params: shipment.params, body });
+    await stack.server.worker.drain();
+
+    expect(await listMessagesOfType(shipment, 'arrival_at_risk')).toMatchObject([
+      { details: { arrival: { estimatedAt: SATURDAY.arrivesAt } } },
+    ]);
+  });
+
   test('the carrier whose vehicle keeps the order', async ({ stack }) => {
     const shipment = await createMatchedShipment(stack, LOAD);
     await putVehicleOnDuty(shipment);
