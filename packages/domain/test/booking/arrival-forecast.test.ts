@@ -65,6 +65,7 @@ describe('a forecast', () => {
     windowStart: addHours(1),
     windowEnd: addHours(4),
     legDurationsSec: [7200, 3600],
+    stops: [{ arrivedAt: null }, { arrivedAt: null }],
   };
   const stop = { seq: 1, arrivedAt: null };
 
@@ -93,6 +94,17 @@ describe('a forecast', () => {
       from: addHours(11),
       to: addHours(11),
     });
+  });
+
+  test.for([
+    ['withheld while the first stop is overdue', null, null],
+    ['withheld after a late arrival at the first stop', addHours(7.25), null],
+    ['kept after a punctual arrival at the first stop', addHours(6.75), addHours(8)],
+  ])('for the second stop is %s', ([, arrivedAt, expectedAt]) => {
+    const secondStop = { seq: 2, arrivedAt: null };
+    const loadedTrip = { ...trip, pickedUpAt: addHours(4.5), stops: [{ arrivedAt }, secondStop] };
+
+    expect(findStopForecast(loadedTrip, secondStop, addHours(7.5))?.to ?? null).toBe(expectedAt);
   });
 
   test.for([

@@ -7,6 +7,9 @@ import { computeArrivalTime, type PickupPlan } from '../timetable/departures';
 import { hasTripEnded, type OrderStatus } from './order-status';
 import { HANDLING_DURATION } from './shipment';
 
+/** A longer delay at one stop outdates the forecasts of the stops after it. */
+const MAX_EARLIER_STOP_DELAY = 30 * MINUTE;
+
 export interface TripPlan extends PickupPlan {
   /** Missing in a reply that an earlier release cached. */
   legDurationsSec?: readonly number[];
@@ -15,6 +18,7 @@ export interface TripPlan extends PickupPlan {
 interface BookedTrip extends TripPlan {
   status: OrderStatus;
   pickedUpAt: Instant | null;
+  stops: readonly { arrivedAt: Instant | null }[];
 }
 
 /** One range per stop: from loading at `windowStart` to loading at `windowEnd`. */
@@ -44,10 +48,15 @@ export function findStopForecast(
   if (hasTripEnded(status) || stop.arrivedAt || (!pickedUpAt && windowEnd < now)) return null;
 
   const loadingAt = pickedUpAt && addMs(pickedUpAt, -HANDLING_DURATION);
-  const forecast = forecastArrivals({
+  const forecasts = forecastArrivals({
     ...trip,
     windowStart: loadingAt ?? max([windowStart, now]) ?? now,
     windowEnd: loadingAt ?? windowEnd,
-  })[stop.seq - 1];
-  return forecast && forecast.to > now ? forecast : null;
+  });
+  const isEarlierStopLate = forecasts.slice(0, stop.seq - 1).some(({ to }, index) => {
+    const arrivalAt = trip.stops[index]?.arrivedAt ?? now;
+    return arrivalAt > addMs(to, MAX_EARLIER_STOP_DELAY);
+  });
+  const forecast = forecasts[stop.seq - 1];
+  return forecast && forecast.to > now && !isEarlierStopLate ? forecast : null;
 }
