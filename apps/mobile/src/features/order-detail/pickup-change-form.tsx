@@ -7,6 +7,7 @@ import { useConfig } from '../../api/config';
 import { useServerTime } from '../../api/server-clock';
 import { SubmitButton } from '../../ui/submit-button';
 import { AppointmentField } from '../arrivals/appointment-field';
+import { LateAppointmentBanner } from '../arrivals/late-appointment-banner';
 import { LatestArrivalField } from '../arrivals/latest-arrival-field';
 import { getOrderLane } from '../orders/order-text';
 import { resolvePickupChoice, type PickupChoice } from '../orders/pickup-choice';
@@ -51,6 +52,11 @@ export function PickupChangeForm({
           onChange={setAppointmentAt}
         />
       )}
+      <LateAppointmentBanner
+        pickup={plan}
+        legDurationsSec={order.legDurationsSec}
+        appointmentAt={appointmentAt}
+      />
       <SubmitButton
         label={submitLabel}
         mutation={mutation}

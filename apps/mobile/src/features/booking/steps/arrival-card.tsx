@@ -6,11 +6,11 @@ import { Card } from '../../../ui/card';
 import { Column, Divider } from '../../../ui/layout';
 import { Caption, Text } from '../../../ui/text';
 import { useForecastFormat } from '../../arrivals/forecast-text';
+import { LateAppointmentBanner } from '../../arrivals/late-appointment-banner';
 import { LatestArrivalField } from '../../arrivals/latest-arrival-field';
 import { useArrivalStrings } from '../../arrivals/strings';
 import { useDraft, useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
-import { LateAppointmentBanner } from './late-appointment-banner';
 import type { StepProps } from './step-props';
 
 function StopForecasts({ plan }: { plan: TripPlan & { durationSec: number } }): ReactNode {
@@ -47,7 +47,11 @@ export function ArrivalCard({ values }: Pick<StepProps, 'values'>): ReactNode {
   return (
     <Card title={t('forecastTitle')}>
       <StopForecasts plan={{ ...quote, ...values.window }} />
-      <LateAppointmentBanner values={values} />
+      <LateAppointmentBanner
+        pickup={values.window}
+        legDurationsSec={quote.legDurationsSec}
+        appointmentAt={values.warehouseDelivery?.appointmentAt}
+      />
       <Divider />
       <LatestArrivalField
         pickup={values.window}

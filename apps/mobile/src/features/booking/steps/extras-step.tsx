@@ -8,12 +8,12 @@ import { useTerms } from '../../../i18n/terms';
 import { Card } from '../../../ui/card';
 import { SwitchRow } from '../../../ui/rows';
 import { TextField } from '../../../ui/text-field';
+import { LateAppointmentBanner } from '../../arrivals/late-appointment-banner';
 import { QuotedClaimLimit } from '../../claims/claim-limit';
 import { useAccountConfig } from '../../standing/queries';
 import { useDraft, useUpdateDraft } from '../draft';
 import { useDraftPrice } from '../draft-price';
 import { AppointmentTimeField } from './appointment-time-field';
-import { LateAppointmentBanner } from './late-appointment-banner';
 import { MailingAddressChoice } from './mailing-address-choice';
 import type { StepProps } from './step-props';
 import { WarehouseField } from './warehouse-field';
@@ -46,7 +46,7 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
   const errorStrings = useErrorStrings();
   const draft = useDraft();
   const updateDraft = useUpdateDraft();
-  const priceLines = useDraftPrice().data?.priceLines;
+  const { data: quote } = useDraftPrice();
 
   function describeDeclaredValueProblem(): string | false {
     const { maxDeclaredValueFen } = accountTerms;
@@ -81,7 +81,10 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
           error={describeDeclaredValueProblem()}
         />
         {values.declaredValueFen !== undefined && (
-          <QuotedClaimLimit declaredValueFen={values.declaredValueFen} priceLines={priceLines} />
+          <QuotedClaimLimit
+            declaredValueFen={values.declaredValueFen}
+            priceLines={quote?.priceLines}
+          />
         )}
       </Card>
 
@@ -97,7 +100,11 @@ export function ExtrasStep({ values, showErrors }: StepProps): ReactNode {
             <WarehouseField name="warehouseName" showErrors={showErrors} />
             <WarehouseField name="appointmentNo" showErrors={showErrors} />
             <AppointmentTimeField values={values} />
-            <LateAppointmentBanner values={values} />
+            <LateAppointmentBanner
+              pickup={values.window}
+              legDurationsSec={quote?.legDurationsSec}
+              appointmentAt={values.warehouseDelivery?.appointmentAt}
+            />
           </>
         )}
       </Card>
