@@ -18,6 +18,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   emptyState: ReactElement;
   header?: ReactNode;
+  /** The space between items. */
+  gap?: keyof typeof SPACING;
   /** Says what is missing from the list while offline. */
   offlineNote?: string;
 }
@@ -26,7 +28,7 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const t = useCommonStrings();
 
   if (query.isFetchingNextPage)
-    return <ActivityIndicator aria-label={t('loading')} style={styles.item} />;
+    return <ActivityIndicator aria-label={t('loading')} style={styles.spinner} />;
   if (!query.isError || !query.hasNextPage) return null;
 
   const retryFetch = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
@@ -56,6 +58,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  gap = 'md',
   offlineNote,
 }: PagedListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
@@ -73,7 +76,9 @@ export function PagedList<Item extends { id: string }>({
       ref={listRef}
       data={query.data}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={{ paddingTop: SPACING[gap] }}>{renderItem(item)}</View>
+      )}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -95,5 +100,5 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  item: { paddingTop: SPACING.md },
+  spinner: { paddingTop: SPACING.md },
 });

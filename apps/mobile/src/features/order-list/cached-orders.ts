@@ -29,7 +29,7 @@ export const getOrderListKey = (query: OrderListQuery): QueryKey => getOrdersKey
 
 export interface CachedOrder {
   summary: OrderSummary;
-  /** Has the plate, driver, streets and contacts only if the order was opened. */
+  /** Has the driver, streets and phone numbers only if the order was opened. */
   searchFields: SearchableOrder;
   hasOpenAlert: boolean;
   fetchedAt: Instant;
@@ -46,7 +46,9 @@ interface OrderRecord {
 function listRecords(queryKey: QueryKey, data: unknown, fetchedAt: Instant): OrderRecord[] {
   if (isOrderKey(queryKey)) {
     const order = data as Order;
-    const summary = pick({ ...order, cityCodes: listCityCodes(order) }, ORDER_SUMMARY_FIELDS);
+    const cityCodes = listCityCodes(order);
+    const consigneeNames = order.stops.map(({ address }) => address.contactName);
+    const summary = pick({ ...order, cityCodes, consigneeNames }, ORDER_SUMMARY_FIELDS);
     return [{ id: order.id, fetchedAt, summary }];
   }
 
@@ -77,9 +79,16 @@ function listRecords(queryKey: QueryKey, data: unknown, fetchedAt: Instant): Ord
 }
 
 function getSearchFields(summary: OrderSummary, order: Order | undefined): SearchableOrder {
-  return order
-    ? { ...order, addresses: [order.pickup, ...order.stops.map(({ address }) => address)] }
-    : { ...summary, addresses: summary.cityCodes.map((cityCode) => ({ cityCode })) };
+  if (order) {
+    return { ...order, addresses: [order.pickup, ...order.stops.map(({ address }) => address)] };
+  }
+
+  // `cityCodes` starts with the pickup, and `consigneeNames` with the first stop.
+  const addresses = summary.cityCodes.map((cityCode, index) => ({
+    cityCode,
+    contactName: summary.consigneeNames?.[index - 1],
+  }));
+  return { ...summary, addresses };
 }
 
 /** The latest known state of every order in a cached list, the overview or an opened Order Detail. */

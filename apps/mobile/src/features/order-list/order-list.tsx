@@ -1,18 +1,29 @@
 import type { OrderListQuery } from '@coldchain/contract';
+import { useAtom } from 'jotai';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Package from 'lucide-react-native/icons/package';
+import Rows3 from 'lucide-react-native/icons/rows-3';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../api/connectivity';
 import { defineStrings } from '../../i18n/define-strings';
+import { deviceStorage } from '../../platform/storage';
+import { createStoredAtom } from '../../platform/stored-atom';
 import { EmptyState } from '../../ui/empty-state';
 import { PagedList } from '../../ui/paged-list';
+import { SwitchRow } from '../../ui/rows';
 import { useStartBooking } from '../booking/start-booking';
 import { useOrderList } from './queries';
 import { ShipmentCard } from './shipment-card';
+import { ShipmentRow } from './shipment-row';
 import { useOrderListStrings } from './strings';
+
+/** A shorter list does not offer the compact form. */
+const MIN_ORDERS_FOR_COMPACT_FORM = 10;
+
+const isCompactAtom = createStoredAtom(deviceStorage, 'compact-order-list-v1', false);
 
 const useEmptyStrings = defineStrings({
   all: { en: 'No shipments yet', zh: '暂无运单' },
@@ -88,11 +99,22 @@ function EmptyOrderList({ query, onShowAll }: OrderListProps): ReactNode {
 
 export function OrderList(props: OrderListProps): ReactNode {
   const t = useOrderListStrings();
+  const query = useOrderList(props.query);
+  const [isCompact, setIsCompact] = useAtom(isCompactAtom);
+  const orderCount = query.data?.length ?? 0;
+  const hasSwitch = orderCount >= (isCompact ? 1 : MIN_ORDERS_FOR_COMPACT_FORM);
+  const Shipment = isCompact ? ShipmentRow : ShipmentCard;
 
   return (
     <PagedList
-      query={useOrderList(props.query)}
-      renderItem={(order) => <ShipmentCard order={order} />}
+      query={query}
+      renderItem={(order) => <Shipment order={order} />}
+      gap={isCompact ? 'xs' : 'md'}
+      header={
+        hasSwitch && (
+          <SwitchRow icon={Rows3} label={t('compact')} value={isCompact} onChange={setIsCompact} />
+        )
+      }
       offlineNote={t('partial')}
       emptyState={<EmptyOrderList {...props} />}
     />

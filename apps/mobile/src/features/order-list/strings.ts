@@ -19,6 +19,7 @@ export const useOrderListStrings = defineStrings({
   searchHint: { en: 'Number, place, goods…', zh: '单号、地点、货物、车牌等' },
   pickupDate: { en: 'Pickup date', zh: '提货日期' },
   pickupDates: { en: 'Pickup {{dates}}', zh: '提货 {{dates}}' },
+  compact: { en: 'Compact list', zh: '紧凑列表' },
   removeFilter: { en: 'Remove filter', zh: '清除筛选' },
   partial: {
     en: 'Only orders saved on this device are listed.',

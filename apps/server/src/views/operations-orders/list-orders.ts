@@ -111,7 +111,7 @@ function loadSummaries({ db }: Context, orderIds: string[]): Promise<OperationsO
     .leftJoin('carriers', 'carriers.id', 'orders.carrierId')
     .select(ORDER_SUMMARY_FIELDS.map((field) => `orders.${field}` as const))
     .select(['windowEnd', 'accountId', SHIPPER_PHONE.as('shipperPhone'), 'companyName'])
-    .select(['carrierId', 'carriers.name as carrierName', 'plate', 'driverPhone'])
+    .select(['carrierId', 'carriers.name as carrierName', 'driverPhone'])
     .where(isAnyOf('orders.id', orderIds))
     .orderBy(sql`array_position(${orderIds}::uuid[], orders.id)`)
     .execute();

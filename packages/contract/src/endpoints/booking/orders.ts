@@ -29,6 +29,7 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
+import { actingMemberField } from '../identity/member-names';
 import { arrivalRiskField, latestArrivalField } from './latest-arrival';
 import { addressFields, addressInputSchema, definePlaceInput, namedAddressSchema } from './places';
 import { defineStopList, pricingFields, quoteFields, splitAdviceField } from './quotes';
@@ -183,6 +184,8 @@ export const orderFields = {
   paperReceipt: paperReceiptField,
   invoiceId: allowNull(idField),
   timeline: defineList(defineObject({ status: orderStatusField, at: instantField })),
+  bookedBy: actingMemberField,
+  cancelledBy: actingMemberField,
   lateSteps: lateStepsField,
   closeOutcome: orderCloseOutcomeField,
   closeReason: allowMissing(allowNull(stringField)),

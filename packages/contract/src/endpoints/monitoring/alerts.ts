@@ -19,6 +19,7 @@ import {
   type Schema,
 } from '../../schema';
 import { orderParamsSchema } from '../booking/orders';
+import { actingMemberField } from '../identity/member-names';
 import { sensorIdField } from './telemetry';
 
 export const MAX_ACKNOWLEDGEMENT_NOTE_LENGTH = 200;
@@ -39,6 +40,7 @@ export const alertRecordSchema = defineObject({
   ...alertFields,
   raisedAt: instantField,
   acknowledgedAt: allowNull(instantField),
+  acknowledgedBy: actingMemberField,
   acknowledgementNote: allowNull(stringField),
 });
 export type AlertRecord = Infer<typeof alertRecordSchema>;

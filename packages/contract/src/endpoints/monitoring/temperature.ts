@@ -12,6 +12,7 @@ import {
   type Schema,
 } from '../../schema';
 import { orderParamsSchema } from '../booking/orders';
+import { actingMemberField } from '../identity/member-names';
 import { tempTargetFields } from '../booking/temp-target';
 import { sensorIdField } from './telemetry';
 
@@ -97,6 +98,7 @@ const excursionEntrySchema = defineObject({
   ),
   late: booleanField.description('Detected from readings that arrived late'),
   acknowledgedAt: allowNull(instantField),
+  acknowledgedBy: actingMemberField,
   acknowledgementNote: allowNull(stringField),
 });
 export type ExcursionEntry = Infer<typeof excursionEntrySchema>;

@@ -60,7 +60,6 @@ const operationsOrderSummarySchema = defineObject({
   companyName: companyNameField,
   carrierId: orderFields.carrierId,
   carrierName: allowNull(stringField),
-  plate: orderFields.plate,
   driverPhone: orderFields.driverPhone,
 });
 export type OperationsOrderSummary = Infer<typeof operationsOrderSummarySchema>;

@@ -54,6 +54,10 @@ export const orderSummaryFields = {
   serviceType: serviceTypeField,
   ...tempTargetFields,
   cityCodes: defineList(cityCodeField).description("The pickup's city, then each stop's"),
+  consigneeNames: allowMissing(defineList(stringField.allow(''))).description(
+    "Each stop's `contactName`",
+  ),
+  plate: allowMissing(allowNull(stringField)),
   quoteFen: fenField,
   chargedFen: chargedFenField,
   windowStart: instantField,

@@ -10,7 +10,9 @@ export function cancelOrder(context: Context, orderId: string): Promise<OrderRow
     const order = await lockOrder(transaction, orderId);
     if (order.status === 'cancelled') return order;
 
-    const cancelledOrder = await transitionOrder(transaction, order, 'cancelled');
+    const { actor } = transaction;
+    const cancelledBy = actor.kind === 'member' ? actor.id : null;
+    const cancelledOrder = await transitionOrder(transaction, order, 'cancelled', { cancelledBy });
     if (order.couponId) await assignCoupon(transaction, order.couponId, null);
     // The job withdraws any open offers, and frees the vehicle.
     await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);

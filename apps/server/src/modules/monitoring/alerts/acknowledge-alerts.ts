@@ -22,18 +22,22 @@ function assertRequestApplied(
   }
 }
 
-/** An alert that is already acknowledged keeps its time and note. */
+/** An alert that is already acknowledged keeps its time, member and note. */
 export function acknowledgeAlerts(
   context: ShipperContext,
   orderId: string,
   request: AcknowledgementRequest,
 ): Promise<AlertRecord[]> {
   return runInTransaction(context, async (transaction) => {
-    const { db, clock, accountId } = transaction;
+    const { db, clock, accountId, userId } = transaction;
 
     await db
       .updateTable('alerts')
-      .set({ acknowledgedAt: clock.now(), acknowledgementNote: request.note ?? null })
+      .set({
+        acknowledgedAt: clock.now(),
+        acknowledgedBy: userId,
+        acknowledgementNote: request.note ?? null,
+      })
       .where('orderId', '=', orderId)
       .where(isAnyOf('id', request.alertIds))
       .where('acknowledgedAt', 'is', null)

@@ -7,5 +7,6 @@ export const ALERT_RECORD_COLUMNS = [
   'late',
   'raisedAt',
   'acknowledgedAt',
+  'acknowledgedBy',
   'acknowledgementNote',
 ] as const;

@@ -48,12 +48,12 @@ export async function getExcursionHistory(
     )
     select listed.sensor_id, listed.started_at, listed.last_at, recovered_at, peak_celsius,
       opposite_peak_celsius, listed.revised_at, coalesce(late, false) as late, acknowledged_at,
-      acknowledgement_note, current_count, revised_count
+      acknowledged_by, acknowledgement_note, current_count, revised_count
     from listed
     -- A current excursion has no stable id. Its record is the first one that it overlaps and that was
     -- not acknowledged before it began.
     left join lateral (
-      select records.late, acknowledged_at, acknowledgement_note
+      select records.late, acknowledged_at, acknowledged_by, acknowledgement_note
       from alerted_excursions as records
       join alerts on alerts.id = records.alert_id
       where records.order_id = ${order.id} and records.sensor_id = listed.sensor_id
