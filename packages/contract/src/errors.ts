@@ -48,6 +48,14 @@ export const HTTP_STATUS_BY_ERROR = {
   offer_closed: 409,
   order_not_invoiceable: 409,
   claim_too_large: 422,
+
+  xls_file: 415,
+  csv_file: 415,
+  encrypted_file: 415,
+  unreadable_file: 415,
+  workbook_too_large: 413,
+  too_many_rows: 422,
+  no_orders_found: 422,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR;

@@ -12,6 +12,7 @@ export * from './endpoints/booking/addresses';
 export * from './endpoints/booking/config';
 export * from './endpoints/booking/coupons';
 export * from './endpoints/booking/frequent-routes';
+export * from './endpoints/booking/order-imports';
 export * from './endpoints/booking/orders';
 export * from './endpoints/booking/places';
 export * from './endpoints/booking/quotes';

@@ -5,6 +5,7 @@ export * from './charts/chart-geometry';
 export * from './charts/chart-labels';
 export * from './charts/sensor-colors';
 export * from './charts/time-ticks';
+export * from './column-terms';
 export * from './formatter';
 export * from './late-steps';
 export * from './receipt-outcomes';

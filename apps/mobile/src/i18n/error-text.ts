@@ -62,6 +62,34 @@ export const useErrorStrings = defineStrings({
     zh: '还有理赔正在审核或等待赔款。',
   },
   claim_too_large: { en: 'The amount is above the claim limit.', zh: '金额超过赔付上限。' },
+  xls_file: {
+    en: 'This is an older .xls file. Open it in Excel or WPS, save it as .xlsx, and import that.',
+    zh: '这是旧版 .xls 文件。请用 Excel 或 WPS 打开，另存为 .xlsx 后再导入。',
+  },
+  csv_file: {
+    en: 'This is a .csv file. Open it in Excel or WPS, and save it as .xlsx or copy and paste its rows.',
+    zh: '这是 .csv 文件。请用 Excel 或 WPS 打开，另存为 .xlsx，或复制其中各行后粘贴。',
+  },
+  encrypted_file: {
+    en: 'This file has a password. Save a copy without one, and import that.',
+    zh: '文件已加密。请另存一份不带密码的副本后再导入。',
+  },
+  unreadable_file: {
+    en: 'This cannot be read as a sheet. Choose an .xlsx file, or paste rows copied from one.',
+    zh: '无法识别为表格。请选择 .xlsx 文件，或粘贴从表格中复制的行。',
+  },
+  workbook_too_large: {
+    en: 'This workbook is too large. Copy only the rows to book into a new one, or paste them.',
+    zh: '表格过大。请只把要下单的行复制到新表格，或直接粘贴。',
+  },
+  too_many_rows: {
+    en: 'One import takes up to 500 orders. Split the sheet and import each part.',
+    zh: '一次最多导入 500 单，请拆分后分批导入。',
+  },
+  no_orders_found: {
+    en: 'No orders were found. Add headings such as Drop-off address and Weight, or use the template.',
+    zh: '没有找到运单。请加上“卸货地址”“重量”等表头，或使用模板。',
+  },
   account_suspended: {
     en: 'Your account is suspended, so you cannot book.',
     zh: '账号已被限制下单。',

@@ -9,6 +9,7 @@ import { configEndpoints } from './booking/config';
 import { couponEndpoints } from './booking/coupons';
 import { frequentRouteEndpoints } from './booking/frequent-routes';
 import { orderEndpoints, orderSubmissionEndpoints } from './booking/orders';
+import { orderImportEndpoints } from './booking/order-imports';
 import { placeEndpoints } from './booking/places';
 import { quoteEndpoints } from './booking/quotes';
 import { timetableEndpoints } from './booking/timetable';
@@ -68,6 +69,7 @@ export const ENDPOINTS = {
   ...operationsOrderEndpoints,
   ...orderChangeEndpoints,
   ...orderEndpoints,
+  ...orderImportEndpoints,
   ...orderListEndpoints,
   ...orderSubmissionEndpoints,
   ...paperReceiptEndpoints,
