@@ -28,7 +28,11 @@ import {
   paperReceiptsFeature,
   receiptsFeature,
 } from './modules/dispatch';
-import { createAccountsFeature, createOperationsKeysFeature } from './modules/identity';
+import {
+  createAccountsFeature,
+  createMembersFeature,
+  createOperationsKeysFeature,
+} from './modules/identity';
 import {
   alertsFeature,
   createAlertDeliveryFeature,
@@ -68,7 +72,11 @@ export function createFeatures(context: Context): Feature[] {
 
   return Object.values({
     platform: [createMaintenanceFeature()],
-    identity: [createAccountsFeature(context), createOperationsKeysFeature(context)],
+    identity: [
+      createAccountsFeature(context),
+      createMembersFeature(),
+      createOperationsKeysFeature(context),
+    ],
     notifications: [messagesFeature],
     booking: [
       addressesFeature,

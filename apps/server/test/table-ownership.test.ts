@@ -11,7 +11,15 @@ import { sharedStackTest as test } from './support/fixtures';
 const TABLES_BY_OWNER = {
   platform: ['abandonedJobs', 'auditEntries', 'dailyCounts', 'hashKeys', 'jobs', 'rateLimits'],
 
-  identity: ['accounts', 'members', 'operationsKeys', 'sessions', 'smsCodes', 'users'],
+  identity: [
+    'accounts',
+    'invitations',
+    'members',
+    'operationsKeys',
+    'sessions',
+    'smsCodes',
+    'users',
+  ],
 
   notifications: ['alertSettings', 'messageCounters', 'messages'],
 

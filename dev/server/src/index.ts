@@ -1,5 +1,6 @@
 export * from './change-scenarios';
 export * from './claim-scenarios';
+export * from './colleague-scenarios';
 export * from './control/checkout-routes';
 export * from './databases';
 export * from './dev-server';

@@ -39,7 +39,7 @@ export interface Stack extends Ports {
   listen(address?: { host: string; port: number }): Promise<string>;
   /** Available after `listen`. */
   getUrl(): string;
-  createClient(token?: string): ApiClient;
+  createClient(token?: string, accountId?: string): ApiClient;
 }
 
 export async function createStack(options: StackOptions): Promise<Stack> {
@@ -70,6 +70,7 @@ export async function createStack(options: StackOptions): Promise<Stack> {
     server,
     listen: (address = { host: '127.0.0.1', port: 0 }) => server.http.listen(address),
     getUrl,
-    createClient: (token) => createApiClient({ baseUrl: getUrl(), getToken: () => token }),
+    createClient: (token, accountId) =>
+      createApiClient({ baseUrl: getUrl(), getToken: () => token, getAccountId: () => accountId }),
   };
 }

@@ -8,6 +8,9 @@ import { ApiError, NetworkError, type ErrorBody } from './errors';
 /** Set on every API response. A response without it comes from a proxy or a captive portal. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+/** Names the account in which a shipper's request acts. Defaults to the session's `accountId`. */
+export const ACCOUNT_HEADER = 'x-account-id';
+
 const REQUEST_TIMEOUT_MS = 20_000;
 /** The server processes files one at a time, so a request can wait behind others. */
 const FILE_REQUEST_TIMEOUT_MS = 60_000;
@@ -24,6 +27,7 @@ export interface ClientOptions {
   /** Replaces the global `fetch` for endpoints that respond with a file. */
   fetchFile?: (url: string, request: RequestInit) => Promise<Response>;
   getToken?: () => string | undefined;
+  getAccountId?: () => string | undefined;
   onServerTime?: (now: Instant) => void;
   onUnauthorized?: (rejectedToken: string) => void;
 }
@@ -48,13 +52,18 @@ export function buildPath(endpoint: Endpoint, { params = {}, query = {} }: Reque
   return queryString ? `${path}?${queryString}` : path;
 }
 
-function buildRequest(endpoint: Endpoint, input: RequestInput, token?: string): RequestInit {
+function buildRequest(
+  endpoint: Endpoint,
+  input: RequestInput,
+  { token, accountId }: { token?: string; accountId?: string },
+): RequestInit {
   const { body, contentType = 'application/json' } = input;
 
   return {
     method: endpoint.method,
     headers: {
       ...(token !== undefined && { authorization: `Bearer ${token}` }),
+      ...(accountId !== undefined && { [ACCOUNT_HEADER]: accountId }),
       ...(body !== undefined && { 'content-type': contentType }),
     },
     body: endpoint.consumes ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
@@ -77,6 +86,7 @@ async function sendRequest(
 ): Promise<unknown> {
   const sendsToken = endpoint.access !== 'guest' || endpoint.acceptsShipperToken;
   const token = sendsToken ? options.getToken?.() : undefined;
+  const accountId = sendsToken ? options.getAccountId?.() : undefined;
   const { fetchFile = fetch } = options;
   const fetchResponse = endpoint.produces ? fetchFile : fetch;
   const controller = new AbortController();
@@ -86,7 +96,7 @@ async function sendRequest(
 
   try {
     const response = await fetchResponse(options.baseUrl + buildPath(endpoint, input), {
-      ...buildRequest(endpoint, input, token),
+      ...buildRequest(endpoint, input, { token, accountId }),
       signal: controller.signal,
     });
     const serverTime = response.headers.get(SERVER_TIME_HEADER);

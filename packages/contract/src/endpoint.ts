@@ -1,13 +1,14 @@
+import type { Permission } from '@coldchain/domain';
+
 import type { Infer, Schema } from './schema';
 
 /** The credential that an endpoint requires. `guest` endpoints require none. */
 export type Access = 'guest' | 'shipper' | 'carrier' | 'operations' | 'tracking';
 
-export interface Endpoint {
+interface EndpointFields {
   summary: string;
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
-  access: Access;
   /** For a `guest` endpoint: a valid shipper token identifies the caller, and any other is ignored. */
   acceptsShipperToken?: boolean;
   params?: Schema<object>;
@@ -26,6 +27,9 @@ export interface Endpoint {
   /** Per client address, across all server processes. */
   maxRequestsPerMinute?: number;
 }
+
+export type Endpoint = EndpointFields &
+  ({ access: 'shipper'; permission: Permission } | { access: Exclude<Access, 'shipper'> });
 
 export type EndpointTable = Record<string, Endpoint>;
 

@@ -1,4 +1,4 @@
-import type { Departure, Fen, Instant, RouteProblem } from '@coldchain/domain';
+import type { Departure, Fen, Instant, Permission, RouteProblem } from '@coldchain/domain';
 
 export const HTTP_STATUS_BY_ERROR = {
   invalid_request: 400,
@@ -18,6 +18,12 @@ export const HTTP_STATUS_BY_ERROR = {
   account_has_open_orders: 409,
   account_suspended: 403,
   account_has_open_claims: 409,
+
+  not_a_member: 403,
+  already_member: 409,
+  last_owner: 409,
+  too_many_members: 422,
+  too_many_accounts: 422,
 
   gift_unavailable: 409,
   coupon_used: 409,
@@ -63,6 +69,8 @@ export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR;
 export interface ErrorDetails {
   retryAfterSeconds?: number;
   routeProblem?: RouteProblem;
+  /** With `forbidden`: what the member's role lacks. */
+  permission?: Permission;
   /** The current price, with `price_changed`. */
   totalFen?: Fen;
   /** With `departure_unavailable`: the first departure that is open and fits the window. */

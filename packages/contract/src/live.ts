@@ -5,21 +5,27 @@ import type { Position } from './endpoints/monitoring/telemetry';
 import type { Message } from './endpoints/notifications/messages';
 import type { ErrorCode } from './errors';
 import { idField, stringField } from './fields';
-import { defineEnum, defineObject, type Infer, type Schema } from './schema';
+import { allowMissing, defineEnum, defineObject, type Infer, type Schema } from './schema';
 
 export const LIVE_PATH = '/v1/live';
 export const LIVE_HEARTBEAT_INTERVAL_MS = 20_000;
 export const MAX_SUBSCRIPTIONS_PER_SOCKET = 100;
-/** Per server process. */
+/** Per user and server process. */
 export const MAX_SOCKETS_PER_SHIPPER = 30;
 
 export const LIVE_CLOSE_CODES = {
   invalidCommand: 1008,
   tryAgainLater: 1013,
   unauthorized: 4401,
+  /** The user has a new role in the account, or none. */
+  membershipChanged: 4403,
 } as const;
 
-const authenticateSchema = defineObject({ type: defineEnum(['authenticate']), token: stringField });
+const authenticateSchema = defineObject({
+  type: defineEnum(['authenticate']),
+  token: stringField,
+  accountId: allowMissing(idField),
+});
 
 const subscriptionSchema = defineObject({
   type: defineEnum(['subscribe', 'unsubscribe']),
@@ -46,9 +52,11 @@ export type LiveResource =
   | 'invoiceableOrders'
   | 'invoices'
   | 'invoiceTitles'
+  | 'members'
   | 'payments'
   | 'profile'
-  | 'statements';
+  | 'statements'
+  | 'userAccounts';
 
 /** Sent to every socket of the shipper. */
 export type ShipperEvent =

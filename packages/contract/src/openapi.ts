@@ -1,5 +1,7 @@
+import { listPermittedRoles } from '@coldchain/domain';
 import set from 'lodash/set';
 
+import { ACCOUNT_HEADER } from './client';
 import type { Access, Endpoint } from './endpoint';
 import { ENDPOINTS } from './endpoints';
 import { HTTP_STATUS_BY_ERROR } from './errors';
@@ -7,7 +9,7 @@ import { stringField } from './fields';
 import { defineEnum, defineObject, isOptionalSchema, toJsonSchema, type Schema } from './schema';
 
 const CREDENTIALS: Record<Exclude<Access, 'guest'>, string> = {
-  shipper: 'The JWT returned by `signIn`',
+  shipper: `The JWT returned by \`signIn\`. The header \`${ACCOUNT_HEADER}\` selects another of the user's accounts.`,
   carrier: 'A key returned by `createCarrierKey`',
   operations:
     "The operations key from the server's settings, or one returned by `createOperationsKey`",
@@ -49,6 +51,7 @@ function describeOperation(operationId: string, endpoint: Endpoint): object {
     operationId,
     summary: endpoint.summary,
     tags: [endpoint.access],
+    ...(endpoint.access === 'shipper' && { 'x-roles': listPermittedRoles(endpoint.permission) }),
     security: listSecurityRequirements(endpoint),
     parameters: [
       ...describeParameters('path', endpoint.params),

@@ -62,6 +62,7 @@ export * from './dispatch/schedule';
 export * from './dispatch/transfer';
 export * from './dispatch/vacancy';
 export * from './identity/language';
+export * from './identity/roles';
 export * from './identity/suspension';
 export * from './monitoring/alert-sms';
 export * from './monitoring/alert-revision';

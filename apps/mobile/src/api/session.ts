@@ -8,6 +8,8 @@ import { serverTimeAtom } from './server-clock';
 interface StoredSession {
   token: string;
   userId: string;
+  /** Her own account at sign-in. The first release stored none, and it had the id `userId`. */
+  accountId?: string;
   expiresAt: Instant;
 }
 
@@ -18,6 +20,7 @@ export const sessionAtom = createStoredAtom<StoredSession | null>(
 );
 
 export const userIdAtom = atom((get) => get(sessionAtom)?.userId);
+export const defaultAccountIdAtom = atom((get) => get(sessionAtom)?.accountId ?? get(userIdAtom));
 export const tokenAtom = atom((get) => get(sessionAtom)?.token);
 
 export const isSessionExpiredAtom = atom((get) => {

@@ -5,6 +5,7 @@ import { formatNumber } from '@coldchain/presentation';
 import { UnknownOutcomeError } from '../api/outcome';
 import { defineStrings } from './define-strings';
 import { useFormat } from './format';
+import { usePermissionText } from './permission-text';
 
 export const useErrorStrings = defineStrings({
   network: {
@@ -60,6 +61,20 @@ export const useErrorStrings = defineStrings({
   account_has_open_claims: {
     en: 'A claim is still under review or awaits its compensation.',
     zh: '还有理赔正在审核或等待赔款。',
+  },
+  not_a_member: { en: 'You are no longer a member of this account.', zh: '您已不是该账号的成员。' },
+  already_member: { en: 'This number is already a member.', zh: '该手机号已是成员。' },
+  last_owner: {
+    en: 'A shared account needs an owner. Make a colleague an owner first.',
+    zh: '共用账号至少需要一名管理员，请先将一位同事设为管理员。',
+  },
+  too_many_members: {
+    en: 'The account is full. Remove a member or revoke an invitation first.',
+    zh: '成员数量已达上限，请先移除成员或撤销邀请。',
+  },
+  too_many_accounts: {
+    en: 'You cannot join more accounts. Leave one first.',
+    zh: '加入的账号数量已达上限，请先退出一个。',
   },
   claim_too_large: { en: 'The amount is above the claim limit.', zh: '金额超过赔付上限。' },
   xls_file: {
@@ -183,6 +198,7 @@ export const useErrorStrings = defineStrings({
 /** Returns a function that describes any error in the user's language. */
 export function useErrorText(): (error: unknown) => string {
   const t = useErrorStrings();
+  const describePermission = usePermissionText();
   const { formatDateTime, formatDuration } = useFormat();
 
   return (error) => {
@@ -195,8 +211,10 @@ export function useErrorText(): (error: unknown) => string {
       totalFen = 0,
       maxOpenOrders,
       isPathInvalid,
+      permission,
       earliestArrivalAt,
     } = error.details;
+    if (permission) return describePermission(permission);
     if (isPathInvalid) return t('not_found');
     if (maxOpenOrders) return t('orderLimitReached', { limit: formatNumber(maxOpenOrders) });
 

@@ -8,7 +8,7 @@ export interface KeyValueStorage {
   removeItem: (key: string) => void;
 }
 
-type StoredAtom<Value> = WritableAtom<
+export type StoredAtom<Value> = WritableAtom<
   Value,
   [Value | typeof RESET | ((current: Value) => Value)],
   void

@@ -44,6 +44,7 @@ import { ARRIVALS } from './0044-arrivals';
 import { WEIGHTS_AND_LENGTHS } from './0045-weights-and-lengths';
 import { TEMP_RANGES } from './0046-temp-ranges';
 import { DRIVER_DETAILS } from './0047-driver-details';
+import { COLLEAGUES } from './0048-colleagues';
 import { MEMBER_DATA } from './0049-member-data';
 
 /** Applied in key order. A released migration never changes. */
@@ -94,5 +95,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0045-weights-and-lengths': WEIGHTS_AND_LENGTHS,
   '0046-temp-ranges': TEMP_RANGES,
   '0047-driver-details': DRIVER_DETAILS,
+  '0048-colleagues': COLLEAGUES,
   '0049-member-data': MEMBER_DATA,
 };

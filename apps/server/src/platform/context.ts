@@ -1,4 +1,4 @@
-import type { Instant } from '@coldchain/domain';
+import type { Instant, Role } from '@coldchain/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 
@@ -36,6 +36,7 @@ export interface ShipperContext extends Context {
   accountId: string;
   /** The member who acts. */
   userId: string;
+  role: Role;
   session: { tokenHash: string; expiresAt: Instant };
 }
 

@@ -21,7 +21,7 @@ const test = stackTest.extend({
       addMember: () =>
         queryRows(
           stack,
-          'insert into members (user_id, account_id, joined_at) values ($1, $2, now())',
+          `insert into members (user_id, account_id, role, joined_at) values ($1, $2, 'finance', now())`,
           ids,
         ),
       removeMember: () =>

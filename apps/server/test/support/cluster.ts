@@ -36,7 +36,8 @@ async function forkServer(stack, databaseUrl) {
 
   return {
     getUrl: () => url,
-    createClient: (token) => createApiClient({ baseUrl: url, getToken: () => token }),
+    createClient: (token, accountId) =>
+      createApiClient({ baseUrl: url, getToken: () => token, getAccountId: () => accountId }),
     setTime: remote.setTime,
     startWorker: remote.startWorker,
     drainWorker: remote.drainWorker,

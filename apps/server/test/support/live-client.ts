@@ -5,7 +5,7 @@ import isMatch from 'lodash/isMatch';
 import { WebSocket } from 'ws';
 
 /** Opens an authenticated socket that records every event in `events`. */
-export async function connectLiveClient(stack, token) {
+export async function connectLiveClient(stack, token, accountId) {
   const socket = new WebSocket(stack.getUrl() + LIVE_PATH);
   const events = [];
   const closeCode = once(socket, 'close').then(([code]) => code);
@@ -24,7 +24,7 @@ export async function connectLiveClient(stack, token) {
   }
 
   await once(socket, 'open');
-  sendCommand({ type: 'authenticate', token });
+  sendCommand({ type: 'authenticate', token, accountId });
   await Promise.race([waitForEvent({ type: 'ready' }), closeCode]);
   return { socket, events, closeCode, sendCommand, waitForEvent, subscribeToOrder };
 }

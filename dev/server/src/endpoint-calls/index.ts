@@ -5,6 +5,7 @@ import { callAdministrationEndpoints } from './administration';
 import { callChangeEndpoints } from './changes';
 import { callClaimEndpoints } from './claims';
 import { callLedgerEndpoints } from './ledger';
+import { callMemberEndpoints } from './members';
 import { callLifecycleEndpoints, callUnmatchedEndpoints } from './orders';
 import { callPaperReceiptEndpoints } from './paper-receipts';
 import { callPickupEndpoints } from './pickups';
@@ -27,5 +28,6 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callPickupEndpoints(stack, shipper);
   await callTransferEndpoints(stack, shipper);
   await callAccountEndpoints(stack, shipper);
+  await callMemberEndpoints(stack);
   await callAdministrationEndpoints(stack, trip);
 }

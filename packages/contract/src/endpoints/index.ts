@@ -22,6 +22,7 @@ import { paperReceiptEndpoints } from './dispatch/paper-receipts';
 import { receiptEndpoints } from './dispatch/receipts';
 import { tripEndpoints } from './dispatch/trips';
 import { accountEndpoints } from './identity/accounts';
+import { memberEndpoints } from './identity/members';
 import { operationsKeyEndpoints } from './identity/operations-keys';
 import { alertEndpoints } from './monitoring/alerts';
 import { arrivalEndpoints } from './monitoring/arrivals';
@@ -63,6 +64,7 @@ export const ENDPOINTS = {
   ...frequentRouteEndpoints,
   ...invoiceEndpoints,
   ...ledgerEndpoints,
+  ...memberEndpoints,
   ...messageEndpoints,
   ...offerEndpoints,
   ...operationsKeyEndpoints,

@@ -1,6 +1,6 @@
 /** Shippers' accounts as operations see them. */
 import { ApiError, type AccountQuery, type AccountSummary, type Page } from '@coldchain/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import difference from 'lodash/difference';
 import map from 'lodash/map';
 import omit from 'lodash/omit';
@@ -9,9 +9,11 @@ import type { Context } from '../../platform/context';
 import { containsText, fetchPage, isAnyOf, mapPage } from '../../platform/database/rows';
 import type { Row, Tables } from '../../platform/database/tables';
 
-/** A deleted user has a hash in place of her number. */
+/** The number of the owner who joined first. A deleted user has a hash in its place. */
 export const SHIPPER_PHONE = sql<string | null>`(
-  select phone from users where users.id = accounts.id and users.deleted_at is null
+  select users.phone from members as owners join users on users.id = owners.user_id
+  where owners.account_id = accounts.id and owners.role = 'owner' and users.deleted_at is null
+  order by owners.is_own desc, owners.joined_at limit 1
 )`;
 
 function selectAccounts({
@@ -22,16 +24,12 @@ function selectAccounts({
     .select(['id', 'seq', 'companyName', 'suspension', 'createdAt', SHIPPER_PHONE.as('phone')]);
 }
 
-/** A subquery with at most one row. */
-export function selectAccountIdByPhone(
-  { db }: Context,
-  phone: string,
-): SelectQueryBuilder<Tables, 'users', { id: string }> {
-  return db
-    .selectFrom('users')
-    .select('users.id')
-    .where('phone', '=', phone)
-    .where('users.deletedAt', 'is', null);
+/** Whether `column` is the id of an account that has the user with `phone` as a member. */
+export function isAccountOfPhone(column: string, phone: string): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(array(
+    select members.account_id from users join members on members.user_id = users.id
+    where users.phone = ${phone} and users.deleted_at is null
+  ))`;
 }
 
 export async function listAccounts(
@@ -39,7 +37,7 @@ export async function listAccounts(
   { phone, name, isSuspended, ...pageQuery }: AccountQuery,
 ): Promise<Page<AccountSummary>> {
   let query = selectAccounts(context).where('deletedAt', 'is', null);
-  if (phone) query = query.where('id', '=', selectAccountIdByPhone(context, phone));
+  if (phone) query = query.where(isAccountOfPhone('accounts.id', phone));
   if (name) query = query.where(containsText('companyName', name));
   if (isSuspended !== undefined) {
     query = query.where('suspension', isSuspended ? 'is not' : 'is', null);

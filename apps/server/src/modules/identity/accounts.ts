@@ -1,21 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
 import { ApiError } from '@coldchain/contract';
 
 import type { Context, ShipperContext } from '../../platform/context';
-import { getInheritedFields } from './deleted-accounts';
+import type { Row } from '../../platform/database/tables';
+import { createNotAMemberError } from '../../platform/permissions';
+import { getInheritedFields } from './inherited-fields';
+import type { MemberKey } from './member-roles';
 
-/** Creates the account that has the id `userId`, with that user as its only member. */
+async function insertOwnAccount(
+  { db, clock }: Context,
+  userId: string,
+  account: Pick<Row<'accounts'>, 'id' | 'giftClaimed' | 'suspension'>,
+): Promise<void> {
+  const now = clock.now();
+  await db
+    .insertInto('accounts')
+    .values({ ...account, createdAt: now })
+    .execute();
+  await db
+    .insertInto('members')
+    .values({ accountId: account.id, userId, role: 'owner', isOwn: true, joinedAt: now })
+    .execute();
+}
+
+/** Creates a new user's account, which has the id `userId`. */
 export async function createOwnAccount(
   transaction: Context,
   { userId, phone }: { userId: string; phone: string },
 ): Promise<void> {
-  const { db, clock } = transaction;
-  const now = clock.now();
   const inheritedFields = await getInheritedFields(transaction, phone);
+  await insertOwnAccount(transaction, userId, { id: userId, ...inheritedFields });
+}
+
+/**
+ * Gives an empty account to a user who stops being an owner of her own, which must be locked. An
+ * unclaimed gift moves to the new account, and a suspension applies to both.
+ */
+export async function replaceOwnAccount(
+  transaction: Context,
+  { accountId, userId }: MemberKey,
+): Promise<void> {
+  const { db } = transaction;
+  const inheritedFields = await db
+    .selectFrom('accounts')
+    .select(['giftClaimed', 'suspension'])
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+
+  await db.updateTable('accounts').set({ giftClaimed: true }).where('id', '=', accountId).execute();
   await db
-    .insertInto('accounts')
-    .values({ id: userId, createdAt: now, ...inheritedFields })
+    .updateTable('members')
+    .set({ isOwn: false })
+    .where((eb) => eb.and({ accountId, userId }))
     .execute();
-  await db.insertInto('members').values({ accountId: userId, userId, joinedAt: now }).execute();
+  await insertOwnAccount(transaction, userId, { id: randomUUID(), ...inheritedFields });
+}
+
+export async function getOwnAccountId({ db }: Context, userId: string): Promise<string> {
+  const { accountId } = await db
+    .selectFrom('members')
+    .select('accountId')
+    .where('userId', '=', userId)
+    .where('isOwn', 'is', true)
+    .executeTakeFirstOrThrow();
+  return accountId;
 }
 
 /** Serializes the transactions of all members that call this. */
@@ -30,11 +79,11 @@ export async function lockAccount({ db, accountId }: ShipperContext): Promise<vo
 
 /** Blocks deletion of the account until the transaction ends. Throws if it is already deleted. */
 export async function lockActiveAccount({ db, accountId }: ShipperContext): Promise<void> {
-  await db
+  const { deletedAt } = await db
     .selectFrom('accounts')
-    .select('id')
+    .select('deletedAt')
     .where('id', '=', accountId)
-    .where('deletedAt', 'is', null)
     .forShare()
-    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The account is deleted'));
+    .executeTakeFirstOrThrow(createNotAMemberError);
+  if (deletedAt) throw new ApiError('unauthorized', 'The account is deleted');
 }

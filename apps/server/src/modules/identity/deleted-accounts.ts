@@ -1,13 +1,7 @@
 /** A deleted account and its user keep their rows, with a keyed hash in place of the phone number. */
 import type { Context } from '../../platform/context';
-import { hashWithKey } from '../../platform/credentials';
-import { isAnyOf } from '../../platform/database/rows';
-import type { Row } from '../../platform/database/tables';
+import { hashDeletedPhone } from './inherited-fields';
 import { revokeAllSessions } from './sessions';
-
-function hashPhone(hashKey: string, phone: string): string {
-  return hashWithKey(hashKey, `deleted-account ${phone}`);
-}
 
 /** Waits for a deletion in progress, so that later statements in the transaction see its result. */
 export async function lockUserByPhone({ db }: Context, phone: string): Promise<void> {
@@ -18,26 +12,6 @@ export async function lockUserByPhone({ db }: Context, phone: string): Promise<v
     .where('deletedAt', 'is', null)
     .forNoKeyUpdate()
     .execute();
-}
-
-/** What a new account takes over from the deleted accounts of `phone`, so that deleting evades neither. */
-export async function getInheritedFields(
-  { db, hashKeys }: Context,
-  phone: string,
-): Promise<Pick<Row<'accounts'>, 'giftClaimed' | 'suspension'>> {
-  const phoneHashes = hashKeys.all.map((hashKey) => hashPhone(hashKey, phone));
-  const accounts = await db
-    .selectFrom('users')
-    .innerJoin('accounts', 'accounts.id', 'users.id')
-    .select(['giftClaimed', 'suspension'])
-    .where(isAnyOf('phone', phoneHashes))
-    .where('users.deletedAt', 'is not', null)
-    .orderBy('accounts.seq')
-    .execute();
-  return {
-    giftClaimed: accounts.some(({ giftClaimed }) => giftClaimed),
-    suspension: accounts.at(-1)?.suspension ?? null,
-  };
 }
 
 export async function isAccountDeleted({ db }: Context, accountId: string): Promise<boolean> {
@@ -51,21 +25,29 @@ export async function isAccountDeleted({ db }: Context, accountId: string): Prom
 
 export async function eraseIdentityData({ db }: Context, accountId: string): Promise<void> {
   await db.updateTable('accounts').set({ companyName: null }).where('id', '=', accountId).execute();
+  await db.updateTable('members').set({ name: null }).where('accountId', '=', accountId).execute();
+  await db.deleteFrom('invitations').where('accountId', '=', accountId).execute();
 }
 
-/** Also deletes the user whose own account `accountId` is. `phone` is her number. */
-export async function markAccountDeleted(
+export async function markAccountDeleted({ db, clock }: Context, accountId: string): Promise<void> {
+  await db
+    .updateTable('accounts')
+    .set({ deletedAt: clock.now() })
+    .where('id', '=', accountId)
+    .execute();
+}
+
+export async function markUserDeleted(
   transaction: Context,
-  accountId: string,
+  userId: string,
   phone: string,
 ): Promise<void> {
   const { db, clock, hashKeys } = transaction;
-  const deletedAt = clock.now();
-  await revokeAllSessions(transaction, accountId);
-  await db.updateTable('accounts').set({ deletedAt }).where('id', '=', accountId).execute();
+  await revokeAllSessions(transaction, userId);
+  await db.deleteFrom('invitations').where('phone', '=', phone).execute();
   await db
     .updateTable('users')
-    .set({ phone: hashPhone(hashKeys.current, phone), deletedAt })
-    .where('id', '=', accountId)
+    .set({ phone: hashDeletedPhone(hashKeys.current, phone), deletedAt: clock.now() })
+    .where('id', '=', userId)
     .execute();
 }

@@ -1,14 +1,23 @@
 export {
   getAccountSummary,
+  isAccountOfPhone,
   listAccounts,
   lockAccountsById,
-  selectAccountIdByPhone,
   SHIPPER_PHONE,
 } from './account-directory';
 export { assertAccountNotSuspended, saveAccountSuspension } from './account-suspension';
 export { lockAccount, lockActiveAccount } from './accounts';
-export { eraseIdentityData, isAccountDeleted, markAccountDeleted } from './deleted-accounts';
+export {
+  eraseIdentityData,
+  isAccountDeleted,
+  markAccountDeleted,
+  markUserDeleted,
+} from './deleted-accounts';
 export { createAccountsFeature, createOperationsKeysFeature } from './feature';
 export { markGiftClaimed } from './gift-claim';
+export { hashMemberKey } from './member-roles';
+export { endMembership } from './members';
+export { createMembersFeature } from './members-feature';
 export { getProfile } from './profile';
 export { consumeSmsCode, sendSmsCode } from './sms-codes';
+export { listMemberships } from './user-accounts';

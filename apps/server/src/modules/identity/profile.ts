@@ -1,6 +1,7 @@
 import type { ProfileChanges, User } from '@coldchain/contract';
 
 import { runInTransaction, type ShipperContext } from '../../platform/context';
+import { assertPermission, createNotAMemberError } from '../../platform/permissions';
 
 /** A profile shows a user together with the account in which she acts. */
 export function getProfile({
@@ -22,7 +23,7 @@ export function getProfile({
     ])
     .where('users.id', '=', userId)
     .where('accounts.id', '=', accountId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(createNotAMemberError);
 }
 
 export function updateProfile(
@@ -32,6 +33,7 @@ export function updateProfile(
   return runInTransaction(context, async (transaction) => {
     const { db, userId, accountId } = transaction;
     if (companyName !== undefined) {
+      assertPermission(transaction, 'manage');
       await db.updateTable('accounts').set({ companyName }).where('id', '=', accountId).execute();
     }
     if (Object.keys(userChanges).length > 0) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addMs, DAY, type Instant } from '@coldchain/domain';
-import { jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, jwtVerify, SignJWT } from 'jose';
 
 import { runInTransaction, type Context } from '../../platform/context';
 import {
@@ -11,17 +11,21 @@ import {
   publishRevocation,
 } from '../../platform/credentials';
 import type { Tables } from '../../platform/database/tables';
-import type { Authenticators } from '../../platform/http/authentication';
+import { OWN_ACCOUNT, type Authenticators } from '../../platform/http/authentication';
+import { createNotAMemberError } from '../../platform/permissions';
+import { getOwnAccountId } from './accounts';
+import { createRoleLookup, type MemberKey } from './member-roles';
 
 const SESSION_LIFETIME = 90 * DAY;
 const JWT_ALGORITHM = 'HS256';
 
+/** The token names `accountId`, so that a request without an account never moves to another one. */
 export async function createSession(
   { db, clock, settings }: Context,
-  userId: string,
+  { userId, accountId }: MemberKey,
 ): Promise<{ token: string; expiresAt: Instant }> {
   const expiresAt = addMs(clock.now(), SESSION_LIFETIME);
-  const token = await new SignJWT()
+  const token = await new SignJWT({ accountId })
     .setProtectedHeader({ alg: JWT_ALGORITHM })
     .setSubject(userId)
     .setJti(randomUUID())
@@ -71,24 +75,41 @@ async function findSession(
     .executeTakeFirst();
 }
 
+/** The first release's tokens name no account, because it had the user's id. */
+function getDefaultAccountId(token: string, userId: string): string {
+  return decodeJwt<{ accountId?: string }>(token).accountId ?? userId;
+}
+
 export function createSessionAuthenticator(context: Context): Authenticators['shipper'] {
   const findCachedSession = cacheCredentials(context.bus, (tokenHash, token) =>
     findSession(context, tokenHash, token),
   );
 
-  return async (token) => {
+  const findRole = createRoleLookup(context);
+
+  return async (token, selectedAccountId) => {
     const session = await findCachedSession(token);
     if (!session || session.expiresAt <= context.clock.now()) return undefined;
 
     const { userId } = session;
+    const accountId =
+      selectedAccountId === OWN_ACCOUNT
+        ? await getOwnAccountId(context, userId)
+        : (selectedAccountId ?? getDefaultAccountId(token, userId));
+    const role = await findRole({ accountId, userId });
+    // A client that never selects an account can recover only by signing in again.
+    if (!role && selectedAccountId === undefined) return undefined;
+    if (!role) throw createNotAMemberError();
+
     // V8 builds a new hidden class on every call if a property is added after the spread.
     return {
-      accountId: userId,
+      accountId,
       userId,
+      role,
       session,
       ...context,
       actor: { kind: 'member', id: userId },
-      db: context.getShipperDb(userId),
+      db: context.getShipperDb(userId, accountId),
     };
   };
 }

@@ -4,7 +4,7 @@ import type { Session } from '@coldchain/contract';
 import type { Language } from '@coldchain/domain';
 
 import { runInTransaction, type Context } from '../../platform/context';
-import { createOwnAccount } from './accounts';
+import { createOwnAccount, getOwnAccountId } from './accounts';
 import { lockUserByPhone } from './deleted-accounts';
 import { getProfile } from './profile';
 import { createSession } from './sessions';
@@ -44,8 +44,9 @@ export async function signIn(
     const isNewUser = userId === newUserId;
     if (isNewUser) await createOwnAccount(transaction, { userId, phone });
 
-    const user = await getProfile({ db: transaction.db, userId, accountId: userId });
-    const { token, expiresAt } = await createSession(transaction, userId);
-    return { token, expiresAt, user, isNewUser };
+    const accountId = await getOwnAccountId(transaction, userId);
+    const user = await getProfile({ db: transaction.db, userId, accountId });
+    const { token, expiresAt } = await createSession(transaction, { userId, accountId });
+    return { token, expiresAt, user, accountId, isNewUser };
   });
 }

@@ -58,7 +58,16 @@ export async function publishEvents(
   `.execute(db);
 }
 
-/** The topic of a shipper's events is the user id. */
+export function getUserTopic(userId: string): string {
+  return `user:${userId}`;
+}
+
+/** Reaches the sockets of one user, in all of her accounts. */
+export function publishUserEvent(db: Database, userId: string, event: ShipperEvent): Promise<void> {
+  return publishEvents(db, [{ topic: getUserTopic(userId), payload: JSON.stringify(event) }]);
+}
+
+/** The topic of an account's events is its id. */
 export function publishShipperEvents(
   db: Database,
   events: readonly { accountId: string; event: ShipperEvent }[],

@@ -12,17 +12,21 @@ export type ContextFor<Kind extends Access> = Kind extends keyof ContextByAccess
   ? ContextByAccess[Kind]
   : Context;
 
-/** Each resolves with undefined if `token` is unknown, expired or revoked. */
+/** As an `accountId`, selects the account that is the user's own now. */
+export const OWN_ACCOUNT = 'own';
+
+/** Each resolves with undefined if `token` is unknown, expired or revoked. Only shippers have an `accountId`. */
 export type Authenticators = {
-  [Kind in Access]?: (token: string) => Promise<ContextFor<Kind> | undefined>;
+  [Kind in Access]?: (token: string, accountId?: string) => Promise<ContextFor<Kind> | undefined>;
 };
 
 export async function authenticateToken<Kind extends Access>(
   authenticators: Authenticators,
   access: Kind,
   token: string | undefined,
+  accountId?: string,
 ): Promise<ContextFor<Kind>> {
-  const context = token ? await authenticators[access]?.(token) : undefined;
+  const context = token ? await authenticators[access]?.(token, accountId) : undefined;
   if (!context) throw new ApiError('unauthorized', `A valid ${access} bearer token is required`);
   return context;
 }

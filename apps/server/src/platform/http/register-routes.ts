@@ -1,13 +1,14 @@
 import { Readable } from 'node:stream';
 
-import { DEFAULT_MAX_BODY_BYTES, type Endpoint } from '@coldchain/contract';
+import { ACCOUNT_HEADER, DEFAULT_MAX_BODY_BYTES, type Endpoint } from '@coldchain/contract';
 import { MINUTE } from '@coldchain/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { attributeChanges } from '../audit-log';
 import type { Context } from '../context';
+import { assertPermission } from '../permissions';
 import { consumeRateLimit } from '../rate-limit';
-import { authenticateToken, type Authenticators } from './authentication';
+import { authenticateToken, OWN_ACCOUNT, type Authenticators } from './authentication';
 import { createBacklogLimit } from './backlog-limit';
 import { getClientAddress } from './client-address';
 import type { FileReply, Route } from './routes';
@@ -46,12 +47,24 @@ function removeContentTypeParameters({ headers }: FastifyRequest): void {
 /** Resolves with undefined for a guest. */
 async function authenticateRequest(
   authenticators: Authenticators,
-  { access, acceptsShipperToken }: Endpoint,
+  endpoint: Endpoint,
   request: FastifyRequest,
 ): Promise<Context | undefined> {
   const token = getBearerToken(request);
-  if (access !== 'guest') return authenticateToken(authenticators, access, token);
-  return acceptsShipperToken && token ? authenticators.shipper?.(token) : undefined;
+  const accountId = request.headers[ACCOUNT_HEADER]?.toString();
+
+  if (endpoint.access === 'guest') {
+    return endpoint.acceptsShipperToken && token
+      ? authenticators.shipper?.(token, accountId)
+      : undefined;
+  }
+  if (endpoint.access !== 'shipper')
+    return authenticateToken(authenticators, endpoint.access, token);
+
+  const selectedAccountId = endpoint.permission === 'self' ? OWN_ACCOUNT : accountId;
+  const member = await authenticateToken(authenticators, 'shipper', token, selectedAccountId);
+  assertPermission(member, endpoint.permission);
+  return member;
 }
 
 async function limitRequestRate(

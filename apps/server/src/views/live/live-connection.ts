@@ -12,8 +12,10 @@ import {
 import attempt from 'lodash/attempt';
 import type { WebSocket } from 'ws';
 
+import { hashMemberKey } from '../../modules/identity';
 import type { Context, ShipperContext } from '../../platform/context';
-import { hashToken, REVOCATION_TOPIC } from '../../platform/credentials';
+import { REVOCATION_TOPIC } from '../../platform/credentials';
+import { getUserTopic } from '../../platform/events/publish';
 import { authenticateToken, type Authenticators } from '../../platform/http/authentication';
 import { OrderSubscription } from './order-subscription';
 
@@ -32,6 +34,7 @@ function parseCommand(frame: Buffer): LiveCommand {
 
 function getCloseCode(error: unknown): number {
   if (hasErrorCode(error, 'unauthorized')) return LIVE_CLOSE_CODES.unauthorized;
+  if (hasErrorCode(error, 'not_a_member')) return LIVE_CLOSE_CODES.membershipChanged;
   if (hasErrorCode(error, 'invalid_request')) return LIVE_CLOSE_CODES.invalidCommand;
   return LIVE_CLOSE_CODES.tryAgainLater;
 }
@@ -94,36 +97,47 @@ export class LiveConnection {
 
   private async runCommand(command: LiveCommand): Promise<void> {
     if (this.socket.readyState !== this.socket.OPEN) return;
-    if (command.type === 'authenticate') return this.authenticate(command.token);
+    if (command.type === 'authenticate') return this.authenticate(command.token, command.accountId);
     if (!this.shipper) throw new ApiError('unauthorized', 'The first command must be authenticate');
     if (command.type === 'subscribe') return this.subscribeToOrder(this.shipper, command.orderId);
     this.unsubscribeFromOrder(command.orderId);
   }
 
-  private async authenticate(token: string): Promise<void> {
+  private async authenticate(token: string, accountId?: string): Promise<void> {
     const { bus, clock } = this.context;
     if (this.shipper) throw new ApiError('invalid_request', 'The socket is already authenticated');
     if (!bus.isConnected()) throw new ApiError('unavailable', 'The event bus is disconnected');
 
-    // Subscribing before the lookup catches a sign-out that commits while the lookup is in flight.
-    const tokenHash = hashToken(token);
-    this.sessionSubscriptions.push(
-      bus.subscribe(REVOCATION_TOPIC, (revokedHash) => {
-        if (revokedHash === tokenHash) this.close(LIVE_CLOSE_CODES.unauthorized);
-      }),
+    this.closeOnRevocation(
+      await authenticateToken(this.authenticators, 'shipper', token, accountId),
     );
+    // The second lookup catches a revocation that committed while the first was in flight.
+    this.shipper = await authenticateToken(this.authenticators, 'shipper', token, accountId);
 
-    this.shipper = await authenticateToken(this.authenticators, 'shipper', token);
-    if (bus.countSubscribers(this.shipper.accountId) >= MAX_SOCKETS_PER_SHIPPER) {
+    const userTopic = getUserTopic(this.shipper.userId);
+    if (bus.countSubscribers(userTopic) >= MAX_SOCKETS_PER_SHIPPER) {
       throw new ApiError(
         'limit_reached',
         `The shipper has ${MAX_SOCKETS_PER_SHIPPER} open sockets`,
       );
     }
 
-    this.sessionSubscriptions.push(bus.subscribe(this.shipper.accountId, this.sendPayload));
+    this.sessionSubscriptions.push(
+      bus.subscribe(this.shipper.accountId, this.sendPayload),
+      bus.subscribe(userTopic, this.sendPayload),
+    );
     this.onAuthenticated();
     this.sendEvent({ type: 'ready', now: clock.now() });
+  }
+
+  private closeOnRevocation(shipper: ShipperContext): void {
+    const memberHash = hashMemberKey(shipper);
+    this.sessionSubscriptions.push(
+      shipper.bus.subscribe(REVOCATION_TOPIC, (revokedHash) => {
+        if (revokedHash === shipper.session.tokenHash) this.close(LIVE_CLOSE_CODES.unauthorized);
+        if (revokedHash === memberHash) this.close(LIVE_CLOSE_CODES.membershipChanged);
+      }),
+    );
   }
 
   private async subscribeToOrder(shipper: ShipperContext, orderId: string): Promise<void> {

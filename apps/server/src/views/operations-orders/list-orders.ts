@@ -10,7 +10,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import compact from 'lodash/compact';
 import map from 'lodash/map';
 
-import { selectAccountIdByPhone, SHIPPER_PHONE } from '../../modules/identity';
+import { isAccountOfPhone, SHIPPER_PHONE } from '../../modules/identity';
 import { runInTransaction, type Context } from '../../platform/context';
 import { fetchPage, isAnyOf } from '../../platform/database/rows';
 import type { Tables } from '../../platform/database/tables';
@@ -24,11 +24,11 @@ type OrderIdQuery = SelectQueryBuilder<Tables, 'orders', { id: string }>;
 export const MAX_SCANNED_ORDERS = 20_000;
 
 /** A caller often reads out an order number without its prefix. */
-function isExactMatch(context: Context, text: string): RawBuilder<boolean> {
+function isExactMatch(text: string): RawBuilder<boolean> {
   const phone = normalizePhone(text);
   return sql`(
     ${hasExactField([text, phone, `CC${text}`])}
-    or account_id = ${selectAccountIdByPhone(context, phone)}
+    or ${isAccountOfPhone('accountId', phone)}
   )`;
 }
 
@@ -64,7 +64,7 @@ async function searchOrderIds(
   text: string,
   pageQuery: PageQuery,
 ): Promise<Page<{ id: string }>> {
-  const isExact = isExactMatch(context, text);
+  const isExact = isExactMatch(text);
 
   if ((pageQuery.cursor ?? Infinity) > RANK_WEIGHT) {
     const matches = orders

@@ -3,7 +3,12 @@ import { addMs, MINUTE, STATUSES_BY_FILTER } from '@coldchain/domain';
 import compact from 'lodash/compact';
 
 import { assertNoActiveClaims } from '../../modules/billing';
-import { markAccountDeleted } from '../../modules/identity';
+import {
+  endMembership,
+  listMemberships,
+  markAccountDeleted,
+  markUserDeleted,
+} from '../../modules/identity';
 import { getAlertSettings } from '../../modules/notifications';
 import { runInTransaction, type Context } from '../../platform/context';
 import { deleteAbandonedJobsOf } from '../../platform/jobs/abandoned-jobs';
@@ -38,30 +43,51 @@ async function deleteAbandonedSmsJobs(
 }
 
 /** Keeps orders, payments, invoices, receipts and the temperature record, without contact data. */
-export function deleteAccount(context: Context, accountId: string): Promise<void> {
+async function deleteAccount(
+  transaction: Context,
+  accountId: string,
+  phone: string,
+): Promise<void> {
+  const repeatAt = addMs(transaction.clock.now(), REPEAT_ERASURE_DELAY);
+  await assertNoActiveOrders(transaction, accountId);
+  await assertNoActiveClaims(transaction, accountId);
+  await deleteAbandonedSmsJobs(transaction, accountId, phone);
+  await erasePersonalData(transaction, accountId);
+  await scheduleJobs(transaction, REPEAT_ERASURE_JOB, [accountId], repeatAt);
+  await markAccountDeleted(transaction, accountId);
+}
+
+/** Conflicts with `lockActiveAccount`, so no order can be booked between the check and the commit. */
+async function lockUserAccounts({ db }: Context, userId: string): Promise<void> {
+  await db
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', 'in', db.selectFrom('members').select('accountId').where('userId', '=', userId))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+/** The user leaves the accounts that have other members, and the rest are deleted with her. */
+export function deleteUser(context: Context, userId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const { db, clock } = transaction;
-    // Conflicts with `lockActiveAccount`, so no order can be booked between the check and the commit.
-    await db.selectFrom('accounts').select('id').where('id', '=', accountId).forUpdate().execute();
-    // Conflicts with signing in, so no session outlives the deletion.
-    const user = await db
+    await lockUserAccounts(transaction, userId);
+    // Conflicts with signing in and with joining an account, so that neither outlives the deletion.
+    const user = await transaction.db
       .selectFrom('users')
       .select(['phone', 'deletedAt'])
-      .where('id', '=', accountId)
+      .where('id', '=', userId)
       .forUpdate()
       .executeTakeFirstOrThrow();
     if (user.deletedAt) return;
 
-    await assertNoActiveOrders(transaction, accountId);
-    await assertNoActiveClaims(transaction, accountId);
-    await deleteAbandonedSmsJobs(transaction, accountId, user.phone);
-    await erasePersonalData(transaction, accountId);
-    await scheduleJobs(
-      transaction,
-      REPEAT_ERASURE_JOB,
-      [accountId],
-      addMs(clock.now(), REPEAT_ERASURE_DELAY),
-    );
-    await markAccountDeleted(transaction, accountId, user.phone);
+    for (const { accountId, memberCount } of await listMemberships(transaction, userId)) {
+      if (memberCount > 1) await endMembership(transaction, { accountId, userId });
+    }
+    // Listed again, because leaving her own account has given her a new one.
+    for (const { accountId } of await listMemberships(transaction, userId)) {
+      await deleteAccount(transaction, accountId, user.phone);
+    }
+    await markUserDeleted(transaction, userId, user.phone);
   });
 }

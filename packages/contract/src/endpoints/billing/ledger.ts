@@ -48,6 +48,7 @@ const getLedger = {
   method: 'GET',
   path: '/v1/orders/:orderId/ledger',
   access: 'shipper',
+  permission: 'view',
   params: orderParamsSchema,
   reply: ledgerSchema,
 } as const;

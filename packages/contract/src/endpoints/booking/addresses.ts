@@ -52,6 +52,7 @@ export const addressEndpoints = {
     method: 'GET',
     path: '/v1/addresses',
     access: 'shipper',
+    permission: 'dispatch',
     reply: defineList(savedAddressSchema),
   },
   createAddress: {
@@ -59,6 +60,7 @@ export const addressEndpoints = {
     method: 'POST',
     path: '/v1/addresses',
     access: 'shipper',
+    permission: 'dispatch',
     body: labeledAddressSchema,
     reply: savedAddressSchema,
   },
@@ -67,6 +69,7 @@ export const addressEndpoints = {
     method: 'PUT',
     path: '/v1/addresses/:addressId',
     access: 'shipper',
+    permission: 'dispatch',
     params: addressParams,
     body: labeledAddressSchema,
     reply: savedAddressSchema,
@@ -76,6 +79,7 @@ export const addressEndpoints = {
     method: 'DELETE',
     path: '/v1/addresses/:addressId',
     access: 'shipper',
+    permission: 'dispatch',
     params: addressParams,
   },
 } as const satisfies EndpointTable;

@@ -50,6 +50,7 @@ export const couponEndpoints = {
     method: 'GET',
     path: '/v1/gift',
     access: 'shipper',
+    permission: 'view',
     reply: defineList(giftCouponSchema),
   },
   claimGift: {
@@ -57,6 +58,7 @@ export const couponEndpoints = {
     method: 'POST',
     path: '/v1/gift/claim',
     access: 'shipper',
+    permission: 'manage',
     reply: defineList(couponSchema),
   },
   listCoupons: {
@@ -64,6 +66,7 @@ export const couponEndpoints = {
     method: 'GET',
     path: '/v1/coupons',
     access: 'shipper',
+    permission: 'view',
     reply: defineList(couponSchema),
   },
   grantCoupons: {

@@ -15,6 +15,7 @@ export const frequentRouteEndpoints = {
     method: 'GET',
     path: '/v1/frequent-routes',
     access: 'shipper',
+    permission: 'dispatch',
     reply: defineList(frequentRouteSchema),
   },
 } as const satisfies EndpointTable;

@@ -189,6 +189,7 @@ export const orderImportEndpoints = {
     method: 'POST',
     path: '/v1/order-imports',
     access: 'shipper',
+    permission: 'dispatch',
     query: defineObject({
       columns: allowMissing(
         stringField
@@ -210,6 +211,7 @@ export const orderImportEndpoints = {
     method: 'PUT',
     path: '/v1/order-imports/defaults',
     access: 'shipper',
+    permission: 'dispatch',
     body: importDefaultsSchema,
     reply: importDefaultsSchema,
   },
@@ -218,6 +220,7 @@ export const orderImportEndpoints = {
     method: 'GET',
     path: '/v1/order-imports/template',
     access: 'shipper',
+    permission: 'dispatch',
     query: defineObject({ language: defineEnum(LANGUAGES) }),
     produces: [XLSX_CONTENT_TYPE],
   },

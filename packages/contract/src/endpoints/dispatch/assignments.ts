@@ -51,6 +51,7 @@ export const assignmentEndpoints = {
     method: 'GET',
     path: '/v1/orders/:orderId/assignments',
     access: 'shipper',
+    permission: 'view',
     params: orderParamsSchema,
     reply: defineList(assignmentSchema),
   },

@@ -36,6 +36,7 @@ export const offerEndpoints = {
     method: 'GET',
     path: '/v1/orders/:orderId/match-progress',
     access: 'shipper',
+    permission: 'view',
     params: orderParamsSchema,
     reply: matchProgressSchema,
   },

@@ -50,6 +50,7 @@ const sessionSchema = defineObject({
   token: stringField,
   expiresAt: instantField,
   user: userSchema,
+  accountId: idField.description("The user's own account, in which the session acts by default"),
   isNewUser: booleanField,
 });
 export type Session = Infer<typeof sessionSchema>;
@@ -87,6 +88,7 @@ export const accountEndpoints = {
     method: 'DELETE',
     path: '/v1/auth/session',
     access: 'shipper',
+    permission: 'self',
   },
   revokeSession: {
     summary: 'Revoke a session whose token was discarded. An unknown session is ignored.',
@@ -103,13 +105,15 @@ export const accountEndpoints = {
     method: 'GET',
     path: '/v1/me',
     access: 'shipper',
+    permission: 'view',
     reply: userSchema,
   },
   updateProfile: {
-    summary: 'Change the company name or language',
+    summary: 'Change the language or, as an owner, the company name',
     method: 'PATCH',
     path: '/v1/me',
     access: 'shipper',
+    permission: 'view',
     body: profileChangesSchema,
     reply: userSchema,
   },

@@ -21,6 +21,7 @@ export const arrivalEndpoints = {
     method: 'GET',
     path: '/v1/orders/:orderId/arrivals',
     access: 'shipper',
+    permission: 'view',
     params: orderParamsSchema,
     reply: defineList(stopEstimateSchema),
   },

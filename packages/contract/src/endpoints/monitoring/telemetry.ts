@@ -129,6 +129,7 @@ export const telemetryEndpoints = {
     method: 'GET',
     path: '/v1/orders/:orderId/conditions',
     access: 'shipper',
+    permission: 'view',
     params: orderParamsSchema,
     reply: conditionsSchema,
   },

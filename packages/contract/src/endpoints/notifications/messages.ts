@@ -124,6 +124,7 @@ export const messageEndpoints = {
     method: 'GET',
     path: '/v1/messages',
     access: 'shipper',
+    permission: 'view',
     query: defineObject({ afterSeq: countField }),
     reply: defineList(messageSchema),
   },
@@ -132,6 +133,7 @@ export const messageEndpoints = {
     method: 'GET',
     path: '/v1/inbox',
     access: 'shipper',
+    permission: 'view',
     query: defineObject(pageQueryFields),
     reply: definePage(messageSchema),
   },
@@ -140,6 +142,7 @@ export const messageEndpoints = {
     method: 'GET',
     path: '/v1/inbox/summary',
     access: 'shipper',
+    permission: 'view',
     reply: inboxSummarySchema,
   },
   markMessagesRead: {
@@ -147,6 +150,7 @@ export const messageEndpoints = {
     method: 'POST',
     path: '/v1/inbox/read',
     access: 'shipper',
+    permission: 'view',
     body: messageRangeSchema,
   },
 } as const satisfies EndpointTable;

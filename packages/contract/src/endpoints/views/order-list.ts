@@ -114,6 +114,7 @@ export const orderListEndpoints = {
     method: 'GET',
     path: '/v1/orders',
     access: 'shipper',
+    permission: 'view',
     query: orderListQuerySchema,
     reply: definePage(orderSummarySchema),
   },
@@ -122,6 +123,7 @@ export const orderListEndpoints = {
     method: 'GET',
     path: '/v1/order-overview',
     access: 'shipper',
+    permission: 'view',
     reply: orderOverviewSchema,
   },
 } as const satisfies EndpointTable;

@@ -9,6 +9,7 @@ export const DEFAULT_REPORT_LANGUAGE = 'zh';
 const reportEndpoint = {
   method: 'GET',
   access: 'shipper',
+  permission: 'view',
   params: orderParamsSchema,
   query: defineObject({
     language: allowMissing(

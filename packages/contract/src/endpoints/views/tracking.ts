@@ -60,6 +60,7 @@ export const trackingEndpoints = {
     method: 'GET',
     path: '/v1/orders/:orderId/tracking-links',
     access: 'shipper',
+    permission: 'dispatch',
     params: orderParamsSchema,
     reply: defineList(trackingLinkSchema),
   },
@@ -68,6 +69,7 @@ export const trackingEndpoints = {
     method: 'PUT',
     path: '/v1/orders/:orderId/stops/:seq/tracking-link',
     access: 'shipper',
+    permission: 'dispatch',
     params: stopParamsSchema,
     reply: trackingLinkSchema,
   },
@@ -76,6 +78,7 @@ export const trackingEndpoints = {
     method: 'DELETE',
     path: '/v1/orders/:orderId/stops/:seq/tracking-link',
     access: 'shipper',
+    permission: 'dispatch',
     params: stopParamsSchema,
   },
   getTrackedDelivery: {

@@ -39,6 +39,7 @@ const getAccountStanding = {
   method: 'GET',
   path: '/v1/standing',
   access: 'shipper',
+  permission: 'view',
   reply: accountStandingSchema,
 } as const;
 
