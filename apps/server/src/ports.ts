@@ -35,7 +35,6 @@ export interface SmsSender {
 }
 
 export interface GatewayPayment {
-  provider: PaymentProvider;
   providerRef: string;
   /** The provider's checkout page, which returns the payer to the web app. */
   payUrl: string;
@@ -44,14 +43,18 @@ export interface GatewayPayment {
 
 export interface Checkout {
   providerRef: string;
+  /** The first of the orders. */
   orderId: string;
+  /** The id of a payment of several orders. Its payer returns to that payment, not to `orderId`. */
+  batchId?: string;
   amountFen: Fen;
   createdAt: Instant;
   expiresAt: Instant;
 }
 
 export interface PaymentGateway {
-  createPayment(orderId: string, amountFen: Fen): Promise<GatewayPayment>;
+  /** The parameters are those of `Checkout`. */
+  createPayment(orderId: string, amountFen: Fen, batchId?: string): Promise<GatewayPayment>;
   /** A second URL of `checkout`, which returns the payer to the phone app. Creates no payment. */
   buildAppPayUrl(checkout: Checkout): Promise<string>;
   /** Resolves with `declined` for a refusal. Rejects only if the status is unknown. */
@@ -95,7 +98,8 @@ export interface DistanceProvider extends MapPort {
 export interface Ports {
   clock: Clock;
   smsSender: SmsSender;
-  paymentGateway: PaymentGateway;
+  /** Shippers are offered the providers that have a gateway. */
+  paymentGateways: Partial<Record<PaymentProvider, PaymentGateway>>;
   geocoder: Geocoder;
   distanceProvider: DistanceProvider;
 }

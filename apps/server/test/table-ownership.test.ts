@@ -73,6 +73,7 @@ const TABLES_BY_OWNER = {
     'claims',
     'invoices',
     'invoiceTitles',
+    'paymentItems',
     'paymentReminders',
     'payments',
     'refunds',

@@ -62,7 +62,7 @@ export async function cloneSettledOrder(
       order_number: `(select number from orders where id = ${id})`,
     },
   );
-  for (const table of ['charges', 'allocations']) {
+  for (const table of ['charges', 'payment_items', 'allocations']) {
     await copyRows(
       stack,
       { table, predicate: `order_id = '${orderId}'`, copyCount },

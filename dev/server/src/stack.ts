@@ -6,7 +6,11 @@ import { createServer, type Ports, type Server, type ServerOptions } from '@cold
 
 import { createAdjustableClock, type AdjustableClock } from './stand-ins/clock';
 import { bundledGeocoder, straightLineDistanceProvider } from './stand-ins/maps';
-import { createManualPaymentGateway, type ManualPaymentGateway } from './stand-ins/payment-gateway';
+import {
+  createManualPaymentGateways,
+  type ManualPaymentGateway,
+  type ManualPaymentGateways,
+} from './stand-ins/payment-gateway';
 import {
   createRecordingSmsSender,
   type RecordingSmsSender,
@@ -33,6 +37,8 @@ export interface StackOptions extends Omit<ServerOptions, 'ports' | 'settings'> 
 export interface Stack extends Ports {
   clock: AdjustableClock;
   smsSender: RecordingSmsSender;
+  paymentGateways: ManualPaymentGateways;
+  /** That of the default provider, Alipay. */
   paymentGateway: ManualPaymentGateway;
   server: Server;
   /** Defaults to a free port on loopback. */
@@ -49,7 +55,7 @@ export async function createStack(options: StackOptions): Promise<Stack> {
   const ports = {
     clock,
     smsSender: createRecordingSmsSender(onSms),
-    paymentGateway: createManualPaymentGateway(store, clock, getUrl),
+    paymentGateways: createManualPaymentGateways(store, clock, getUrl),
     geocoder: { ...bundledGeocoder },
     distanceProvider: { ...straightLineDistanceProvider },
   };
@@ -67,6 +73,7 @@ export async function createStack(options: StackOptions): Promise<Stack> {
 
   return {
     ...ports,
+    paymentGateway: ports.paymentGateways.alipay,
     server,
     listen: (address = { host: '127.0.0.1', port: 0 }) => server.http.listen(address),
     getUrl,

@@ -1,4 +1,4 @@
-import { buildPath, paymentEndpoints } from '@coldchain/contract';
+import { paymentEndpoints } from '@coldchain/contract';
 import { toInstant } from '@coldchain/domain';
 import type { Clock, PaymentGateway, Ports, SmsSender } from '@coldchain/server';
 
@@ -8,6 +8,7 @@ import { createBaiduClient } from './adapters/baidu-client';
 import { createBaiduDistanceProvider } from './adapters/baidu-distance-provider';
 import { createBaiduGeocoder } from './adapters/baidu-geocoder';
 import type { Environment } from './environment/environment';
+import { createReturnUrls } from './return-urls';
 
 const systemClock: Clock = { now: () => toInstant(Date.now()) };
 
@@ -33,7 +34,7 @@ function createSmsSender(environment: Environment): SmsSender {
   });
 }
 
-function createPaymentGateway(environment: Environment): PaymentGateway {
+function createAlipayGateway(environment: Environment): PaymentGateway {
   return new AlipayGateway({
     baseUrl: environment.ALIPAY_URL,
     appId: environment.ALIPAY_APP_ID,
@@ -41,10 +42,7 @@ function createPaymentGateway(environment: Environment): PaymentGateway {
     appPrivateKey: environment.ALIPAY_APP_PRIVATE_KEY,
     alipayPublicKey: environment.ALIPAY_PUBLIC_KEY,
     callbackUrl: environment.PUBLIC_URL + paymentEndpoints.receivePaymentCallback.path,
-    getReturnUrl: (orderId) => `${environment.PUBLIC_URL}/orders/${orderId}`,
-    getAppReturnUrl: (orderId) =>
-      environment.PUBLIC_URL +
-      buildPath(paymentEndpoints.getPaymentReturnPage, { params: { orderId } }),
+    ...createReturnUrls(environment.PUBLIC_URL),
     clock: systemClock,
   });
 }
@@ -61,7 +59,7 @@ export function createPorts(environment: Environment): Ports {
   return {
     clock: systemClock,
     smsSender: createSmsSender(environment),
-    paymentGateway: createPaymentGateway(environment),
+    paymentGateways: { alipay: createAlipayGateway(environment) },
     geocoder: createBaiduGeocoder(baiduClient, environment.BAIDU_MAPS_SEARCHES_PER_DAY),
     distanceProvider: createBaiduDistanceProvider(
       baiduClient,

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 
 import { createApiClient } from '@coldchain/contract';
 import { createBirpc } from 'birpc';
+import get from 'lodash/get';
 import times from 'lodash/times';
 import { inject, test as baseTest } from 'vitest';
 
@@ -19,7 +20,7 @@ async function forkServer(stack, databaseUrl) {
   const exit = once(child, 'exit');
   const remote = createBirpc(
     {
-      callPort: (portName, methodName, args) => stack[portName][methodName](...args),
+      callPort: (portName, methodName, args) => get(stack, portName)[methodName](...args),
       reportListening: (url) => child.emit('listening', url),
     },
     {

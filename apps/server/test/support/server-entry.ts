@@ -1,4 +1,4 @@
-/** A server process whose clock, SMS sender and payment gateway are those of the parent process. */
+/** A server process whose clock, SMS sender and payment gateways are those of the parent process. */
 import { createServer } from '@coldchain/server';
 import { createBirpc } from 'birpc';
 
@@ -23,6 +23,14 @@ function createRemotePort(portName, methodNames) {
   );
 }
 
+function createRemoteGateway(provider) {
+  const methodNames = ['createPayment', 'buildAppPayUrl', 'confirm', 'close', 'refund'];
+  return {
+    ...createRemotePort(`paymentGateways.${provider}`, methodNames),
+    verifyCallback: ({ providerRef }) => providerRef ?? null,
+  };
+}
+
 const server = await createServer({
   settings: JSON.parse(settingsJson),
   maxPoolSize: MAX_POOL_SIZE,
@@ -31,15 +39,9 @@ const server = await createServer({
     smsSender: createRemotePort('smsSender', ['send', 'getDeliveryStatus']),
     geocoder: createRemotePort('geocoder', ['searchPlaces', 'reverseGeocode']),
     distanceProvider: createRemotePort('distanceProvider', ['measureLeg']),
-    paymentGateway: {
-      ...createRemotePort('paymentGateway', [
-        'createPayment',
-        'buildAppPayUrl',
-        'confirm',
-        'close',
-        'refund',
-      ]),
-      verifyCallback: ({ providerRef }) => providerRef ?? null,
+    paymentGateways: {
+      alipay: createRemoteGateway('alipay'),
+      wechat_pay: createRemoteGateway('wechat_pay'),
     },
   },
 });

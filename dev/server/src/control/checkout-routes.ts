@@ -1,24 +1,34 @@
 import type { Stack } from '../stack';
+import { listGatewayEntries, type ManualPaymentGateways } from '../stand-ins/payment-gateway';
 import { registerPage, SAME_ORIGIN_ONLY } from './pages';
 
-/** The page that the stand-in gateway's `payUrl` opens, and the calls behind its buttons. */
+/** The page that a stand-in gateway's `payUrl` opens, and the calls behind its buttons. */
 export function registerCheckoutRoutes(stack: Stack): void {
-  const { paymentGateway, server } = stack;
+  const { paymentGateways, server } = stack;
   registerPage(server.http, '/dev/checkout', 'checkout.html');
   registerPage(server.http, '/dev/style.css', 'style.css');
 
-  server.http.get('/dev/payments', SAME_ORIGIN_ONLY, () => paymentGateway.listEntries());
+  function getProvider(providerRef: string): keyof ManualPaymentGateways {
+    const entries = listGatewayEntries(paymentGateways);
+    const entry = entries.find((candidate) => candidate.providerRef === providerRef);
+    if (!entry) throw new Error(`Unknown providerRef ${providerRef}`);
+    return entry.provider;
+  }
+
+  server.http.get('/dev/payments', SAME_ORIGIN_ONLY, () => listGatewayEntries(paymentGateways));
 
   server.http.post<{ Body: { providerRef: string } }>('/dev/payers', SAME_ORIGIN_ONLY, ({ body }) =>
-    paymentGateway.bindPayer(body.providerRef),
+    paymentGateways[getProvider(body.providerRef)].bindPayer(body.providerRef),
   );
 
   server.http.post<{ Body: { providerRef: string; isApproved: boolean } }>(
     '/dev/payments',
     SAME_ORIGIN_ONLY,
     async ({ body: { providerRef, isApproved } }) => {
-      if (isApproved) await paymentGateway.approvePayment(providerRef);
-      else await paymentGateway.declinePayment(providerRef);
+      const provider = getProvider(providerRef);
+      if (isApproved) await paymentGateways[provider].approvePayment(providerRef);
+      else await paymentGateways[provider].declinePayment(providerRef);
+      if (provider !== 'alipay') return;
 
       await stack.createClient().receivePaymentCallback({
         contentType: 'application/x-www-form-urlencoded',

@@ -11,6 +11,7 @@ const CHECKOUT_LIFETIME = 30 * MINUTE;
 export interface LedgerEntry {
   providerRef: string;
   orderId: string;
+  batchId?: string;
   amountFen: Fen;
   status: GatewayStatus;
   hasPayer?: boolean;
@@ -31,12 +32,13 @@ export interface ManualPaymentGateway extends PaymentGateway {
   setRefusingRefunds(isRefusing: boolean): Promise<void>;
 }
 
-export function createManualPaymentGateway(
+function createManualPaymentGateway(
   store: StateStore,
+  ledgerKey: string,
   clock: Clock,
   getServerUrl: () => string,
 ): ManualPaymentGateway {
-  const ledger = store.get<LedgerEntry[]>('payments') ?? [];
+  const ledger = store.get<LedgerEntry[]>(ledgerKey) ?? [];
   const isRefusingRefunds = (): boolean => store.get('isRefusingRefunds') ?? false;
 
   function getEntry(providerRef: string): LedgerEntry {
@@ -47,7 +49,7 @@ export function createManualPaymentGateway(
 
   function updateEntry(providerRef: string, changes: Partial<LedgerEntry>): Promise<void> {
     Object.assign(getEntry(providerRef), changes);
-    return store.set('payments', ledger);
+    return store.set(ledgerKey, ledger);
   }
 
   function buildPayUrl(query: Record<string, string>): string {
@@ -55,24 +57,20 @@ export function createManualPaymentGateway(
   }
 
   return {
-    async createPayment(orderId, amountFen) {
+    async createPayment(orderId, amountFen, batchId) {
       const providerRef = randomUUID();
       ledger.push({
         providerRef,
         orderId,
+        batchId,
         amountFen,
         status: { state: 'pending' },
         refundedFen: 0,
       });
-      await store.set('payments', ledger);
+      await store.set(ledgerKey, ledger);
 
       const payUrl = buildPayUrl({ providerRef });
-      return {
-        provider: 'alipay',
-        providerRef,
-        payUrl,
-        expiresAt: addMs(clock.now(), CHECKOUT_LIFETIME),
-      };
+      return { providerRef, payUrl, expiresAt: addMs(clock.now(), CHECKOUT_LIFETIME) };
     },
     buildAppPayUrl: ({ providerRef }) =>
       Promise.resolve(buildPayUrl({ returnTo: 'app', providerRef })),
@@ -114,4 +112,27 @@ export function createManualPaymentGateway(
     },
     declinePayment: (providerRef) => updateEntry(providerRef, { status: { state: 'declined' } }),
   };
+}
+
+export type ManualPaymentGateways = Record<'alipay' | 'wechat_pay', ManualPaymentGateway>;
+
+/** Each gateway knows only its own payments. */
+export function createManualPaymentGateways(
+  store: StateStore,
+  clock: Clock,
+  getServerUrl: () => string,
+): ManualPaymentGateways {
+  return {
+    alipay: createManualPaymentGateway(store, 'payments', clock, getServerUrl),
+    wechat_pay: createManualPaymentGateway(store, 'wechatPayments', clock, getServerUrl),
+  };
+}
+
+/** The entries of every gateway. */
+export function listGatewayEntries(
+  gateways: ManualPaymentGateways,
+): (LedgerEntry & { provider: keyof ManualPaymentGateways })[] {
+  return (['alipay', 'wechat_pay'] as const).flatMap((provider) =>
+    gateways[provider].listEntries().map((entry) => ({ ...entry, provider })),
+  );
 }

@@ -1,17 +1,22 @@
 import clamp from 'lodash/clamp';
+import sumBy from 'lodash/sumBy';
 
 import type { Fen } from '../common/money';
 import { addMs, DAY, getElapsedMs, HOUR, SECOND, type Instant } from '../common/time';
 
+export const MAX_ORDERS_PER_PAYMENT = 500;
+
+export const PAYMENT_PROVIDERS = ['alipay', 'wechat_pay', 'bank_transfer'] as const;
 export const PAYMENT_STATES = ['created', 'paid', 'failed', 'refunded'] as const;
 /** Why money that the gateway collected did not settle its order. */
 const SURPLUS_REASONS = ['wrong_amount', 'duplicate'] as const;
+export const ALLOCATION_KINDS = ['settlement', ...SURPLUS_REASONS] as const;
 export const REFUND_REASONS = [...SURPLUS_REASONS, 'adjustment'] as const;
 export const REFUND_STATES = ['pending', 'succeeded', 'failed'] as const;
 export const PAYMENT_FAILURES = ['declined', 'expired', 'superseded', ...SURPLUS_REASONS] as const;
 
-export type PaymentProvider = 'alipay';
-export type AllocationKind = 'settlement' | (typeof SURPLUS_REASONS)[number];
+export type PaymentProvider = (typeof PAYMENT_PROVIDERS)[number];
+export type AllocationKind = (typeof ALLOCATION_KINDS)[number];
 export type RefundReason = (typeof REFUND_REASONS)[number];
 export type RefundState = (typeof REFUND_STATES)[number];
 
@@ -24,11 +29,23 @@ export type GatewayStatus =
 interface PaymentProgress {
   state: (typeof PAYMENT_STATES)[number];
   failure: (typeof PAYMENT_FAILURES)[number] | null;
-  amountFen: Fen;
   paidFen: Fen | null;
-  paidAt: Instant | null;
   createdAt: Instant;
   expiresAt: Instant;
+}
+
+/** What a payment requests for one order, and what that order costs now. */
+interface PaymentItem {
+  orderId: string;
+  amountFen: Fen;
+  /** 0 once the order is settled. */
+  dueFen: Fen;
+}
+
+interface Allocation {
+  orderId: string;
+  kind: AllocationKind;
+  amountFen: Fen;
 }
 
 /** Gateways can report a success after a decline or after expiry, so polling outlasts both. */
@@ -36,40 +53,63 @@ const LATE_SUCCESS_WINDOW = DAY;
 const MIN_POLL_INTERVAL = 3 * SECOND;
 const MAX_POLL_INTERVAL = HOUR;
 
-/** The fields that `status` changes, or null if it changes nothing. */
-export function resolvePayment(
-  payment: PaymentProgress,
-  status: GatewayStatus,
-  { isOrderSettled, chargedFen, now }: { isOrderSettled: boolean; chargedFen: Fen; now: Instant },
-): Partial<PaymentProgress> | null {
-  if (payment.paidFen !== null) return null;
+/** Fills the items in their order. The last one takes any excess. */
+function divideWrongAmount(items: readonly PaymentItem[], paidFen: Fen): Allocation[] {
+  const allocations: Allocation[] = [];
+  let remainingFen = paidFen;
 
-  if (status.state === 'paid') {
-    const collected = { paidFen: status.amountFen, paidAt: status.paidAt ?? now };
-    const isAmountOutdated = !isOrderSettled && payment.amountFen !== chargedFen;
-    if (status.amountFen !== payment.amountFen || isAmountOutdated) {
-      return { ...collected, state: 'failed', failure: 'wrong_amount' };
-    }
-    if (isOrderSettled) return { ...collected, state: 'failed', failure: 'duplicate' };
-    return { ...collected, state: 'paid', failure: null };
+  for (const item of items) {
+    const amountFen = item === items.at(-1) ? remainingFen : Math.min(item.amountFen, remainingFen);
+    if (amountFen > 0) allocations.push({ orderId: item.orderId, kind: 'wrong_amount', amountFen });
+    remainingFen -= amountFen;
   }
-
-  if (payment.state !== 'created') return null;
-  if (status.state === 'declined') return { state: 'failed', failure: 'declined' };
-  return payment.expiresAt <= now ? { state: 'failed', failure: 'expired' } : null;
+  return allocations;
 }
 
-/** Money that the gateway collected but that did not settle the order. */
+function getAllocationKind({ amountFen, dueFen }: PaymentItem): AllocationKind {
+  if (dueFen === 0) return 'duplicate';
+  return amountFen >= dueFen ? 'settlement' : 'wrong_amount';
+}
+
+/** Divides `paidFen` among `items`. Any total but the requested one settles nothing. */
+export function allocatePayment(items: readonly PaymentItem[], paidFen: Fen): Allocation[] {
+  if (paidFen !== sumBy(items, 'amountFen')) return divideWrongAmount(items, paidFen);
+
+  return items.map((item) => ({
+    orderId: item.orderId,
+    kind: getAllocationKind(item),
+    amountFen: item.amountFen,
+  }));
+}
+
+/** A payment that collected money is `paid` if it settles at least one order. */
+export function getPaymentResult(
+  allocations: readonly Allocation[],
+): Pick<PaymentProgress, 'state' | 'failure'> {
+  const kinds = new Set(allocations.map(({ kind }) => kind));
+  if (kinds.has('settlement')) return { state: 'paid', failure: null };
+
+  const isDuplicate = kinds.has('duplicate') && !kinds.has('wrong_amount');
+  return { state: 'failed', failure: isDuplicate ? 'duplicate' : 'wrong_amount' };
+}
+
+/** Why a payment that collected nothing stops being pending, or null if it does not. */
+export function findPaymentFailure(
+  { state, expiresAt }: PaymentProgress,
+  gatewayState: 'pending' | 'declined',
+  now: Instant,
+): 'declined' | 'expired' | null {
+  if (state !== 'created') return null;
+  if (gatewayState === 'declined') return 'declined';
+  return expiresAt <= now ? 'expired' : null;
+}
+
+/** Money that the gateway collected but that settled no order. */
 export function getRefundDueFen({
   state,
   paidFen,
 }: Pick<PaymentProgress, 'state' | 'paidFen'>): Fen {
   return state === 'failed' ? (paidFen ?? 0) : 0;
-}
-
-/** What becomes of the money of a payment that the gateway has collected. */
-export function getAllocationKind({ failure }: Pick<PaymentProgress, 'failure'>): AllocationKind {
-  return SURPLUS_REASONS.find((reason) => reason === failure) ?? 'settlement';
 }
 
 /** When to query the gateway again, or null if the result is final. The interval grows with age. */

@@ -14,6 +14,7 @@ import {
 import type { Checkout, Clock, GatewayPayment, PaymentGateway } from '@coldchain/server';
 import { AlipaySdk } from 'alipay-sdk';
 
+import type { ReturnUrls } from '../return-urls';
 import {
   hasAlipayCode,
   NO_TRADE_CODE,
@@ -27,17 +28,13 @@ const REQUEST_TIMEOUT_MS = 3500;
 /** Shown on the checkout page and on the payer's Alipay statement. */
 const PAYMENT_SUBJECT = '冷链运费';
 
-export interface AlipayOptions {
+export interface AlipayOptions extends ReturnUrls {
   baseUrl: string;
   appId: string;
   sellerId: string;
   appPrivateKey: KeyObject;
   alipayPublicKey: KeyObject;
   callbackUrl: string;
-  /** The page that opens when the payer finishes or leaves the checkout. */
-  getReturnUrl: (orderId: string) => string;
-  /** The same for a checkout that the phone app opens. */
-  getAppReturnUrl: (orderId: string) => string;
   clock: Clock;
 }
 
@@ -107,19 +104,19 @@ export class AlipayGateway implements PaymentGateway {
   }
 
   /** Only signs a URL. Alipay creates the trade after the payer opens it. */
-  createPayment(orderId: string, amountFen: Fen): Promise<GatewayPayment> {
+  createPayment(orderId: string, amountFen: Fen, batchId?: string): Promise<GatewayPayment> {
     const providerRef = randomUUID().replaceAll('-', '');
     const createdAt = this.options.clock.now();
     const expiresAt = addMs(createdAt, PAYMENT_LIFETIME);
 
     const checkout = { providerRef, orderId, amountFen, createdAt, expiresAt };
-    const payUrl = this.signPayUrl(checkout, this.options.getReturnUrl(orderId));
-    return Promise.resolve({ provider: 'alipay', providerRef, payUrl, expiresAt });
+    const payUrl = this.signPayUrl(checkout, this.options.getReturnUrl(orderId, batchId));
+    return Promise.resolve({ providerRef, payUrl, expiresAt });
   }
 
   /** Both URLs have one `out_trade_no`, which Alipay collects at most once. */
   buildAppPayUrl(checkout: Checkout): Promise<string> {
-    const returnUrl = this.options.getAppReturnUrl(checkout.orderId);
+    const returnUrl = this.options.getAppReturnUrl(checkout.orderId, checkout.batchId);
     return Promise.resolve(this.signPayUrl(checkout, returnUrl));
   }
 

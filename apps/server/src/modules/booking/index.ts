@@ -38,6 +38,7 @@ export {
   getStop,
   IS_ASSIGNED,
   lockOrder,
+  lockOrderRows,
   toOrder,
 } from './orders/read-order';
 export { returnToMatching, startNextMatchRound } from './orders/restart-matching';

@@ -1,12 +1,12 @@
 import { formatYuan } from '@coldchain/domain';
 
 import type { Stack } from '../../stack';
-import type { LedgerEntry } from '../../stand-ins/payment-gateway';
+import { listGatewayEntries, type LedgerEntry } from '../../stand-ins/payment-gateway';
 import type { Panel } from '../panel';
 import type { Simulation } from '../simulation';
 
-export function listPendingPayments({ paymentGateway }: Stack): LedgerEntry[] {
-  return paymentGateway.listEntries().filter(({ status }) => status.state === 'pending');
+export function listPendingPayments({ paymentGateways }: Stack): LedgerEntry[] {
+  return listGatewayEntries(paymentGateways).filter(({ status }) => status.state === 'pending');
 }
 
 /** Its buttons use the checkout page's route. */

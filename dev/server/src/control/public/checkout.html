@@ -9,6 +9,7 @@
   <body>
     <h1>Test checkout · 测试收银台</h1>
     <p>No money moves. 不会产生真实扣款。</p>
+    <p id="provider"></p>
     <p id="amount"></p>
     <p id="actions" role="status">
       <button id="approve" class="primary">Approve · 确认支付</button>
@@ -28,8 +29,9 @@
       async function leaveCheckout() {
         if (query.get('returnTo') !== 'app') return window.close();
 
-        const { orderId } = await fetchPayment();
-        location.replace(`/v1/orders/${orderId}/payment-return`);
+        const { orderId, batchId } = await fetchPayment();
+        const path = batchId ? `payments/${batchId}` : `orders/${orderId}`;
+        location.replace(`/v1/${path}/payment-return`);
       }
 
       async function submitResult(path, fields) {
@@ -51,7 +53,9 @@
       document.querySelector('#bind-payer').onclick = () => submitResult('/dev/payers');
       document.querySelector('#cancel').onclick = leaveCheckout;
 
-      const { amountFen } = await fetchPayment();
+      const { amountFen, provider } = await fetchPayment();
+      document.querySelector('#provider').textContent =
+        provider === 'alipay' ? 'Alipay · 支付宝' : 'WeChat Pay · 微信支付';
       document.querySelector('#amount').textContent = `¥${(amountFen / 100).toFixed(2)}`;
     </script>
   </body>

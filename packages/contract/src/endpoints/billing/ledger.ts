@@ -23,7 +23,9 @@ export const ledgerSchema = defineObject({
     }),
   ),
   chargedFen: fenField.description('`finalFen` with the adjustments, or 0 before unloading'),
-  payments: defineList(paymentRecordSchema).description('Those that collected money'),
+  payments: defineList(paymentRecordSchema).description(
+    "Those that collected money, each with this order's part of its amounts and refunds",
+  ),
   paidFen: totalFenField,
   refundedFen: totalFenField.description('The refunds that succeeded'),
   dueFen: fenField.description('What the shipper has to pay'),

@@ -1,7 +1,18 @@
-import { PAYMENT_FAILURES, PAYMENT_STATES, REFUND_REASONS, REFUND_STATES } from '@coldchain/domain';
+import {
+  ALLOCATION_KINDS,
+  MAX_ORDERS_PER_PAYMENT,
+  PAYMENT_FAILURES,
+  PAYMENT_PROVIDERS,
+  PAYMENT_STATES,
+  REFUND_REASONS,
+  REFUND_STATES,
+} from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
 import {
+  booleanField,
+  cityCodeField,
+  countField,
   definePage,
   fenField,
   idField,
@@ -17,12 +28,18 @@ import {
   defineObject,
   type Infer,
 } from '../../schema';
-import { orderParamsSchema } from '../booking/orders';
+import { deliveryExceptionField, orderParamsSchema, referenceField } from '../booking/orders';
+import { totalFenField } from './statements';
+
+const providerField = defineEnum(PAYMENT_PROVIDERS);
+const paymentParamsSchema = defineObject({ paymentId: idField });
 
 export const paymentFields = {
   id: idField,
-  orderId: idField,
+  orderId: idField.description('The first of its orders'),
   orderNumber: stringField,
+  orderCount: allowMissing(countField),
+  provider: allowMissing(providerField),
   state: defineEnum(PAYMENT_STATES),
   failure: allowNull(defineEnum(PAYMENT_FAILURES)),
   amountFen: fenField.description('The amount requested'),
@@ -47,20 +64,67 @@ const refundSchema = defineObject({
 });
 export type Refund = Infer<typeof refundSchema>;
 
-export const paymentRecordSchema = defineObject({
+const paymentRecordFields = {
   ...paymentFields,
   refunds: allowMissing(defineList(refundSchema)),
   failedRefundFen: allowMissing(
     fenField.description('The part of the failed refunds that no later refund has replaced'),
   ),
-});
+};
+
+export const paymentRecordSchema = defineObject(paymentRecordFields);
 export type PaymentRecord = Infer<typeof paymentRecordSchema>;
 
-const paymentRequestSchema = defineObject({
+const orderLabelFields = {
+  id: idField,
+  number: stringField,
+  reference: referenceField,
+  cityCodes: defineList(cityCodeField),
+};
+
+const paymentDetailSchema = defineObject({
+  ...paymentRecordFields,
+  orders: defineList(
+    defineObject({
+      ...orderLabelFields,
+      amountFen: fenField.description('The amount requested for this order'),
+      outcome: allowNull(defineEnum(ALLOCATION_KINDS)).description(
+        'What became of the money for this order. All but a `settlement` is refunded.',
+      ),
+    }),
+  ),
+});
+export type PaymentDetail = Infer<typeof paymentDetailSchema>;
+
+const payableOrderSchema = defineObject({
+  ...orderLabelFields,
+  chargedFen: fenField,
+  chargedAt: instantField,
+  hasOpenClaim: booleanField,
+  deliveryException: deliveryExceptionField,
+  hasPendingTransfer: booleanField,
+});
+export type PayableOrder = Infer<typeof payableOrderSchema>;
+
+const amountDueSchema = defineObject({
+  orderCount: countField,
+  amountFen: totalFenField,
+  pendingTransferFen: totalFenField.description('The part that waits for a bank transfer'),
+});
+export type AmountDue = Infer<typeof amountDueSchema>;
+
+const paymentRequestFields = {
+  provider: allowMissing(providerField.description('Defaults to `alipay`')),
   expectedAmountFen: allowMissing(
     fenField.description('The amount that the shipper saw. Another amount due is `price_changed`.'),
   ),
+};
+
+const batchPaymentRequestSchema = defineObject({
+  ...paymentRequestFields,
+  orderIds: defineList(idField).min(1).max(MAX_ORDERS_PER_PAYMENT).unique(),
 });
+export type BatchPaymentRequest = Infer<typeof batchPaymentRequestSchema>;
 
 const startedPaymentSchema = defineObject({
   ...paymentFields,
@@ -71,6 +135,30 @@ const startedPaymentSchema = defineObject({
 export type StartedPayment = Infer<typeof startedPaymentSchema>;
 
 export const paymentEndpoints = {
+  getAmountDue: {
+    summary: 'Get the total of the unpaid orders',
+    method: 'GET',
+    path: '/v1/amount-due',
+    access: 'shipper',
+    permission: 'billing',
+    reply: amountDueSchema,
+  },
+  listUnpaidOrders: {
+    summary: 'List every unpaid order, oldest first',
+    method: 'GET',
+    path: '/v1/unpaid-orders',
+    access: 'shipper',
+    permission: 'billing',
+    reply: defineList(payableOrderSchema),
+  },
+  listPaymentProviders: {
+    summary: 'List the payment methods that the platform offers',
+    method: 'GET',
+    path: '/v1/payment-providers',
+    access: 'shipper',
+    permission: 'billing',
+    reply: defineList(providerField),
+  },
   startPayment: {
     summary:
       'Start paying an unloaded order. Returns the pending payment, or replaces it if an account has failed to pay it.',
@@ -79,16 +167,35 @@ export const paymentEndpoints = {
     access: 'shipper',
     permission: 'billing',
     params: orderParamsSchema,
-    body: allowMissing(paymentRequestSchema),
+    body: allowMissing(defineObject(paymentRequestFields)),
     reply: startedPaymentSchema,
   },
+  startBatchPayment: {
+    summary:
+      'Start one payment for several unloaded orders. A repeat returns it, and other orders or another provider supersede it.',
+    method: 'POST',
+    path: '/v1/payments',
+    access: 'shipper',
+    permission: 'billing',
+    body: batchPaymentRequestSchema,
+    reply: startedPaymentSchema,
+  },
+  getPayment: {
+    summary: 'Get a payment with its orders',
+    method: 'GET',
+    path: '/v1/payments/:paymentId',
+    access: 'shipper',
+    permission: 'billing',
+    params: paymentParamsSchema,
+    reply: paymentDetailSchema,
+  },
   confirmPayment: {
-    summary: 'Query the gateway for the result of a payment, and settle the order if it is paid',
+    summary: 'Query the gateway for the result of a payment, and settle its orders if it is paid',
     method: 'POST',
     path: '/v1/payments/:paymentId/confirm',
     access: 'shipper',
     permission: 'billing',
-    params: defineObject({ paymentId: idField }),
+    params: paymentParamsSchema,
     reply: paymentSchema,
   },
   listPayments: {
@@ -106,6 +213,15 @@ export const paymentEndpoints = {
     path: '/v1/orders/:orderId/payment-return',
     access: 'guest',
     params: orderParamsSchema,
+    produces: ['text/html'],
+  },
+  getBatchReturnPage: {
+    summary:
+      'Get the page that opens a payment of several orders in the phone app after its checkout',
+    method: 'GET',
+    path: '/v1/payments/:paymentId/payment-return',
+    access: 'guest',
+    params: paymentParamsSchema,
     produces: ['text/html'],
   },
   receivePaymentCallback: {

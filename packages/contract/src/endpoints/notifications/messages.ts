@@ -104,7 +104,13 @@ const messageSchema = defineObject({
         pausesAt: allowNull(instantField),
       }).description('Covers the whole account. `orderId` is the oldest of these orders.'),
     ),
-    refund: allowMissing(defineObject({ amountFen: fenField, reason: defineEnum(REFUND_REASONS) })),
+    refund: allowMissing(
+      defineObject({
+        amountFen: fenField,
+        reason: defineEnum(REFUND_REASONS),
+        orderCount: allowMissing(countField.description('`orderId` is the first of these orders')),
+      }),
+    ),
   }),
 });
 export type Message = Infer<typeof messageSchema>;

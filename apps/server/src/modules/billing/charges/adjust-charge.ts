@@ -7,7 +7,7 @@ import { runInTransaction, type Context } from '../../../platform/context';
 import { isCheckViolation, isUniqueViolation } from '../../../platform/database/errors';
 import { lockOrder, type OrderRow, transitionOrder, updateOrder } from '../../booking';
 import { scheduleInvoiceRejection } from '../invoices/reject-outdated-invoice';
-import { supersedePendingPayment } from '../payments/supersede-payment';
+import { supersedePendingPayments } from '../payments/supersede-payment';
 import { refundOrderCredit } from '../refunds/request-refunds';
 import { getChargedFen } from './sum-charges';
 
@@ -79,7 +79,7 @@ export function adjustCharge(context: Context, adjustment: Adjustment): Promise<
       return order;
     }
 
-    await supersedePendingPayment(transaction, orderId);
+    await supersedePendingPayments(transaction, [orderId]);
     return chargedFen === 0 ? transitionOrder(transaction, order, 'settled') : order;
   });
 }

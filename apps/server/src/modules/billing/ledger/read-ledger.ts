@@ -40,7 +40,7 @@ export function getLedger(context: Context, orderId: string): Promise<Ledger> {
   return runInTransaction(context, async (transaction) => {
     const order = await lockOrder(transaction, orderId);
     const payments = await listCollectedPayments(transaction, orderId);
-    const refunds = payments.flatMap((payment) => payment.refunds);
+    const refunds = payments.flatMap((payment) => payment.refunds ?? []);
 
     const chargedFen = order.chargedFen ?? 0;
     const settledFen = order.status === 'settled' ? chargedFen : 0;

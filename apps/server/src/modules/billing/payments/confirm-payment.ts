@@ -1,71 +1,90 @@
-import { getAllocationKind, resolvePayment, type GatewayStatus } from '@coldchain/domain';
+import {
+  allocatePayment,
+  findPaymentFailure,
+  getPaymentResult,
+  type Fen,
+  type GatewayStatus,
+  type Instant,
+} from '@coldchain/domain';
+import filter from 'lodash/filter';
+import map from 'lodash/map';
+import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type Context } from '../../../platform/context';
-import { callExternalService } from '../../../platform/external-call';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
-import { lockOrder, publishOrderChange, transitionOrder, type OrderRow } from '../../booking';
-import { getChargedFen } from '../charges/sum-charges';
+import { lockOrderRows, publishOrderChange, transitionOrder } from '../../booking';
+import { callGateway } from './gateways';
+import { getDueFen, listPaymentItems } from './payment-items';
 import { getPaymentRow } from './read-payments';
-import { RECONCILE_PAYMENT_JOB, supersedePendingPayment } from './supersede-payment';
+import { failPayments, RECONCILE_PAYMENT_JOB, supersedePendingPayments } from './supersede-payment';
 import type { PaymentRow } from './tables';
 
 export function fetchGatewayStatus(
   context: Context,
-  { providerRef }: PaymentRow,
+  { provider, providerRef }: PaymentRow,
 ): Promise<GatewayStatus> {
-  return callExternalService(context, 'The payment gateway', () =>
-    context.paymentGateway.confirm(providerRef),
-  );
+  return callGateway(context, provider, (gateway) => gateway.confirm(providerRef));
 }
 
-/** Assigns what the gateway collected to `order`. It either settles the order or is refunded. */
-async function allocatePayment(
+/** Each order's part of `paidFen` either settles that order or is refunded. Idempotent. */
+async function recordCollection(
   transaction: Context,
-  order: OrderRow,
-  payment: PaymentRow,
+  { id: paymentId, accountId }: PaymentRow,
+  paidFen: Fen,
+  paidAt: Instant = transaction.clock.now(),
 ): Promise<void> {
-  const { id: paymentId, accountId, paidFen, paidAt } = payment;
-  if (!paidFen || !paidAt) return;
+  const { db } = transaction;
+  const items = await listPaymentItems(transaction, paymentId);
+  const orders = await lockOrderRows(transaction, map(items, 'orderId'));
+  const dueFenByOrderId = new Map(orders.map((order) => [order.id, getDueFen(order)]));
+  const allocations = allocatePayment(
+    items.map((item) => ({ ...item, dueFen: dueFenByOrderId.get(item.orderId) ?? 0 })),
+    paidFen,
+  );
 
-  const kind = getAllocationKind(payment);
-  await transaction.db
+  const { numUpdatedRows } = await db
+    .updateTable('payments')
+    .set({ ...getPaymentResult(allocations), paidFen, paidAt })
+    .where('id', '=', paymentId)
+    .where('paidFen', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n || allocations.length === 0) return;
+
+  await db
     .insertInto('allocations')
-    .values({ paymentId, orderId: order.id, accountId, kind, amountFen: paidFen, paidAt })
+    .values(allocations.map((allocation) => ({ ...allocation, paymentId, accountId, paidAt })))
     .execute();
 
-  if (kind === 'settlement') {
+  const settledIds = map(filter(allocations, { kind: 'settlement' }), 'orderId');
+  const [settledOrders, otherOrders] = partition(orders, ({ id }) => settledIds.includes(id));
+  for (const order of settledOrders) {
     await transitionOrder(transaction, order, 'settled', {}, paidAt);
-    // A late success can settle the order while a newer payment is pending.
-    await supersedePendingPayment(transaction, order.id);
-  } else {
-    // The shipper's database role cannot write refunds.
+  }
+  await publishOrderChange(transaction, ...otherOrders);
+  // A late success can settle an order while a newer payment is pending.
+  await supersedePendingPayments(transaction, settledIds);
+
+  // The shipper's database role cannot write refunds.
+  if (paidFen > sumBy(settledOrders, getDueFen)) {
     await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [paymentId]);
   }
 }
 
-/** The order's lock guards its payments, so the payment is read again once that lock is held. */
+/** Resolves with the updated payment. `payment` may be out of date. */
 export function applyGatewayStatus(
   context: Context,
-  { id, orderId }: PaymentRow,
+  payment: PaymentRow,
   status: GatewayStatus,
 ): Promise<PaymentRow> {
   return runInTransaction(context, async (transaction) => {
-    const order = await lockOrder(transaction, orderId);
-    const currentPayment = await getPaymentRow(transaction, id);
-
-    const changes = resolvePayment(currentPayment, status, {
-      isOrderSettled: order.status === 'settled',
-      chargedFen: await getChargedFen(transaction, orderId),
-      now: transaction.clock.now(),
-    });
-    if (!changes) return currentPayment;
-
-    const payment = { ...currentPayment, ...changes };
-    await transaction.db.updateTable('payments').set(changes).where('id', '=', id).execute();
-    await publishOrderChange(transaction, order);
-
-    await allocatePayment(transaction, order, payment);
-    return payment;
+    if (status.state === 'paid') {
+      await recordCollection(transaction, payment, status.amountFen, status.paidAt);
+    } else {
+      const failure = findPaymentFailure(payment, status.state, transaction.clock.now());
+      if (failure) await failPayments(transaction, [payment.id], failure);
+    }
+    return getPaymentRow(transaction, payment.id);
   });
 }
 

@@ -4,8 +4,10 @@ import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { defineJob } from '../../../platform/jobs/jobs';
 import { SEND_REFUND_JOB, sendRefund } from '../refunds/send-refund';
+import { getAmountDue, listUnpaidOrders } from './amount-due';
 import { confirmPayment } from './confirm-payment';
-import { listPayments, toPayment } from './read-payments';
+import { listPaymentProviders } from './gateways';
+import { getPayment, listPayments, toPayment } from './read-payments';
 import { receiveCallback } from './receive-callback';
 import { reconcilePayment } from './reconcile-payment';
 import { renderReturnPage } from './return-page';
@@ -16,15 +18,20 @@ const MAX_CONCURRENT_GATEWAY_JOBS = 3;
 
 export const paymentsFeature: Feature = {
   routes: defineRoutes(paymentEndpoints, {
-    async startPayment(context, { params, body }) {
-      const payment = await startPayment(context, params.orderId, body?.expectedAmountFen);
-      const appPayUrl = await context.paymentGateway.buildAppPayUrl(payment);
-      return { ...toPayment(payment), appPayUrl };
-    },
+    getAmountDue,
+    listUnpaidOrders,
+    listPaymentProviders: (context) => Promise.resolve(listPaymentProviders(context)),
+    startPayment: (context, { params, body }) =>
+      startPayment(context, { ...body, orderIds: [params.orderId] }),
+    startBatchPayment: (context, { body }) => startPayment(context, body),
+    getPayment: (context, { params }) => getPayment(context, params.paymentId),
     confirmPayment: (context, { params }) =>
       confirmPayment(context, params.paymentId).then(toPayment),
     listPayments: (context, { query }) => listPayments(context, query),
-    getPaymentReturnPage: (_, { params }) => Promise.resolve(renderReturnPage(params.orderId)),
+    getPaymentReturnPage: (_, { params }) =>
+      Promise.resolve(renderReturnPage('orders', params.orderId)),
+    getBatchReturnPage: (_, { params }) =>
+      Promise.resolve(renderReturnPage('payments', params.paymentId)),
     receivePaymentCallback: (context, { body }) => receiveCallback(context, body),
   }),
   tasks: [

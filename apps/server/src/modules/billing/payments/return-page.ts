@@ -1,10 +1,22 @@
 import type { FileReply } from '../../../platform/http/routes';
 
+const TEXTS_BY_COLLECTION = {
+  orders: {
+    hint: '支付结果见运单详情。<span lang="en">Your order shows the payment result.</span>',
+    link: '查看运单 <span lang="en">View order</span>',
+  },
+  payments: {
+    hint: '支付结果见支付详情。<span lang="en">The app shows the payment result.</span>',
+    link: '查看支付详情 <span lang="en">View payment</span>',
+  },
+};
+
 /**
  * A gateway returns the payer only to an HTTP URL, so this page opens the app. A browser can block
  * that until the user presses the link. The page has no order data and claims no result.
  */
-export function renderReturnPage(orderId: string): FileReply {
+export function renderReturnPage(collection: 'orders' | 'payments', id: string): FileReply {
+  const { hint, link } = TEXTS_BY_COLLECTION[collection];
   const content = `<!doctype html>
 <html lang="zh-Hans">
   <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -19,8 +31,8 @@ export function renderReturnPage(orderId: string): FileReply {
   </style>
   <main>
     <h1>请返回应用 <span lang="en">Return to the app</span></h1>
-    <p>支付结果见订单详情。<span lang="en">Your order shows the payment result.</span></p>
-    <a href="coldchain://orders/${encodeURIComponent(orderId)}">查看订单 <span lang="en">View order</span></a>
+    <p>${hint}</p>
+    <a href="coldchain://${collection}/${encodeURIComponent(id)}">${link}</a>
   </main>
   <script>addEventListener('load', () => location.assign(document.querySelector('a').href));</script>
 </html>`;

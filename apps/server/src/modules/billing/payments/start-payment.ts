@@ -1,29 +1,75 @@
-import { ApiError } from '@coldchain/contract';
-import type { Fen } from '@coldchain/domain';
+import { randomUUID } from 'node:crypto';
+
+import {
+  ApiError,
+  MAX_AMOUNT_FEN,
+  type BatchPaymentRequest,
+  type StartedPayment,
+} from '@coldchain/contract';
+import type { Fen, PaymentProvider } from '@coldchain/domain';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
-import { callExternalService } from '../../../platform/external-call';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
-import { assertActionAllowed, getOrderRow, lockOrder, publishOrderChange } from '../../booking';
-import { getChargedFen } from '../charges/sum-charges';
+import {
+  assertActionAllowed,
+  lockOrderRows,
+  publishOrderChange,
+  type OrderRow,
+} from '../../booking';
 import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
+import { callGateway, getGateway } from './gateways';
+import { getDueFen, hasPendingItemFor, listPaymentItems } from './payment-items';
+import { toPayment } from './read-payments';
 import {
   closeCheckout,
-  markSuperseded,
+  failPayments,
   RECONCILE_PAYMENT_JOB,
-  scheduleCheckoutClosing,
+  supersedePendingPayments,
 } from './supersede-payment';
 import type { PaymentRow } from './tables';
 
-function findPendingPayment(
-  { db }: ShipperContext,
-  orderId: string,
+function getBatchId({ id, orderCount }: Pick<PaymentRow, 'id' | 'orderCount'>): string | undefined {
+  return orderCount > 1 ? id : undefined;
+}
+
+/** Oldest first. Throws unless each order is unpaid and they total `expectedAmountFen`. */
+async function lockPayableOrders(
+  context: ShipperContext,
+  orderIds: string[],
+  expectedAmountFen?: Fen,
+): Promise<OrderRow[]> {
+  const orders = await lockOrderRows(context, orderIds);
+  for (const order of orders) assertActionAllowed(order, 'pay');
+
+  const totalFen = sumBy(orders, getDueFen);
+  if (totalFen > MAX_AMOUNT_FEN) {
+    throw new ApiError('limit_reached', `${totalFen} fen exceeds ${MAX_AMOUNT_FEN} per payment`);
+  }
+  if (expectedAmountFen !== undefined && totalFen !== expectedAmountFen) {
+    const message = `The amount due is ${totalFen} fen, not ${expectedAmountFen}`;
+    throw new ApiError('price_changed', message, { totalFen });
+  }
+  return sortBy(orders, 'seq');
+}
+
+function listPendingPayments({ db }: ShipperContext, orderIds: string[]): Promise<PaymentRow[]> {
+  return db.selectFrom('payments').selectAll().where(hasPendingItemFor(orderIds)).execute();
+}
+
+/** The pending payment at `provider` for exactly these orders. */
+async function findEqualPayment(
+  context: ShipperContext,
+  orderIds: string[],
+  provider: PaymentProvider,
 ): Promise<PaymentRow | undefined> {
-  return db
-    .selectFrom('payments')
-    .selectAll()
-    .where((eb) => eb.and({ orderId, state: 'created' }))
-    .executeTakeFirst();
+  const [payment] = await listPendingPayments(context, orderIds);
+  if (payment?.provider !== provider || payment.orderCount !== orderIds.length) return undefined;
+
+  const items = await listPaymentItems(context, payment.id);
+  const isEqual = items.every(({ orderId, isPending }) => isPending && orderIds.includes(orderId));
+  return isEqual ? payment : undefined;
 }
 
 /**
@@ -32,70 +78,83 @@ function findPendingPayment(
  */
 async function refreshPendingPayment(context: ShipperContext, payment: PaymentRow): Promise<void> {
   if (await closeCheckout(context, payment)) {
-    await runInTransaction(context, async (transaction) => {
-      const order = await lockOrder(transaction, payment.orderId);
-      await markSuperseded(transaction, { id: payment.id });
-      await publishOrderChange(transaction, order);
-    });
-    return;
+    return runInTransaction(context, (transaction) =>
+      failPayments(transaction, [payment.id], 'superseded'),
+    );
   }
 
   const status = await fetchGatewayStatus(context, payment).catch(() => undefined);
   if (status) await applyGatewayStatus(context, payment, status);
 }
 
-function assertAmountDue(dueFen: Fen, expectedAmountFen: Fen = dueFen): void {
-  if (dueFen === expectedAmountFen) return;
-
-  const message = `The amount due is ${dueFen} fen, not ${expectedAmountFen}`;
-  throw new ApiError('price_changed', message, { totalFen: dueFen });
-}
-
 /** An order has at most one pending payment, so repeating this call cannot charge twice. */
-export async function startPayment(
+async function findOrCreatePayment(
   context: ShipperContext,
-  orderId: string,
-  expectedAmountFen?: Fen,
+  { orderIds, expectedAmountFen }: BatchPaymentRequest,
+  provider: PaymentProvider,
 ): Promise<PaymentRow> {
-  const earlierPayment = await findPendingPayment(context, orderId);
-  if (earlierPayment) await refreshPendingPayment(context, earlierPayment);
+  const orders = await lockPayableOrders(context, orderIds, expectedAmountFen);
+  const equalPayment = await findEqualPayment(context, orderIds, provider);
+  if (equalPayment) return equalPayment;
 
-  const order = await getOrderRow(context, orderId);
-  assertActionAllowed(order, 'pay');
-
-  const pendingPayment = await findPendingPayment(context, orderId);
-  const amountFen = pendingPayment?.amountFen ?? (await getChargedFen(context, orderId));
-  assertAmountDue(amountFen, expectedAmountFen);
-  if (pendingPayment) return pendingPayment;
-
+  const [firstOrder] = orders;
+  if (!firstOrder) throw new Error('orderIds is empty');
+  const fields = {
+    id: randomUUID(),
+    accountId: context.accountId,
+    orderId: firstOrder.id,
+    orderNumber: firstOrder.number,
+    orderCount: orders.length,
+    amountFen: sumBy(orders, getDueFen),
+    provider,
+  };
   // A gateway payment that is not stored below is harmless: nobody receives its payUrl.
-  const gatewayPayment = await callExternalService(context, 'The payment gateway', () =>
-    context.paymentGateway.createPayment(orderId, amountFen),
+  const gatewayPayment = await callGateway(context, provider, (gateway) =>
+    gateway.createPayment(fields.orderId, fields.amountFen, getBatchId(fields)),
   );
 
   return runInTransaction(context, async (transaction) => {
-    assertActionAllowed(await lockOrder(transaction, orderId), 'pay');
-    assertAmountDue(await getChargedFen(transaction, orderId), amountFen);
-    const concurrentPayment = await findPendingPayment(transaction, orderId);
+    const { db, clock, accountId } = transaction;
+    const lockedOrders = await lockPayableOrders(transaction, orderIds, fields.amountFen);
+    const concurrentPayment = await findEqualPayment(transaction, orderIds, provider);
     if (concurrentPayment) return concurrentPayment;
 
-    const payment = await transaction.db
+    await supersedePendingPayments(transaction, orderIds);
+    const payment = await db
       .insertInto('payments')
-      .values({
-        ...gatewayPayment,
-        accountId: order.accountId,
-        orderId,
-        orderNumber: order.number,
-        amountFen,
-        state: 'created',
-        createdAt: transaction.clock.now(),
-      })
+      .values({ ...gatewayPayment, ...fields, state: 'created', createdAt: clock.now() })
       .returningAll()
       .executeTakeFirstOrThrow();
+    const items = lockedOrders.map((order) => ({
+      paymentId: payment.id,
+      orderId: order.id,
+      accountId,
+      amountFen: getDueFen(order),
+    }));
+    await db.insertInto('paymentItems').values(items).execute();
 
     await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [payment.id]);
-    await scheduleCheckoutClosing(transaction, orderId);
-    await publishOrderChange(transaction, order);
+    await publishOrderChange(transaction, ...lockedOrders);
     return payment;
   });
+}
+
+/** Opens one checkout for all of `request.orderIds`, and supersedes their other pending payments. */
+export async function startPayment(
+  context: ShipperContext,
+  request: BatchPaymentRequest,
+): Promise<StartedPayment> {
+  const { orderIds, expectedAmountFen, provider = 'alipay' } = request;
+  const gateway = getGateway(context, provider);
+
+  const earlierPayments = await listPendingPayments(context, orderIds);
+  if (earlierPayments.length > 0) {
+    // An outdated request must not close a colleague's checkout.
+    await lockPayableOrders(context, orderIds, expectedAmountFen);
+    for (const payment of earlierPayments) await refreshPendingPayment(context, payment);
+  }
+
+  const payment = await findOrCreatePayment(context, request, provider);
+  const appPayUrl = await gateway.buildAppPayUrl({ ...payment, batchId: getBatchId(payment) });
+  return { ...toPayment(payment), appPayUrl };
 }

@@ -1,55 +1,97 @@
+import { sql } from 'kysely';
+import map from 'lodash/map';
+
 import type { Context } from '../../../platform/context';
-import { callExternalService } from '../../../platform/external-call';
+import { isAnyOf } from '../../../platform/database/rows';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
+import { publishOrderChange } from '../../booking';
+import { callGateway } from './gateways';
+import { hasItemFor, hasPendingItemFor } from './payment-items';
 import type { PaymentRow } from './tables';
 
 /** The subject is the payment id. */
 export const RECONCILE_PAYMENT_JOB = 'reconcile-payment';
 
+/** A bank transfer may already be on its way, so it stays pending while any order waits for it. */
+const IS_AWAITED_TRANSFER = sql<boolean>`(
+  provider = 'bank_transfer'
+  and exists (select from payment_items where payment_id = payments.id and is_pending)
+)`;
+
 /** Resolves with whether this call closed the checkout. A failure is logged and counts as false. */
-export function closeCheckout(context: Context, { providerRef }: PaymentRow): Promise<boolean> {
-  return callExternalService(context, 'The payment gateway', () =>
-    context.paymentGateway.close(providerRef),
-  ).catch(() => false);
+export function closeCheckout(
+  context: Context,
+  { provider, providerRef }: PaymentRow,
+): Promise<boolean> {
+  return callGateway(context, provider, (gateway) => gateway.close(providerRef)).catch(() => false);
 }
 
-/** Fails the uncollected payments that match `filter`. Their order must be locked in `transaction`. */
-export async function markSuperseded(
+/** Fails those of the payments that are pending. */
+export async function failPayments(
   transaction: Context,
-  filter: Pick<PaymentRow, 'id'> | Pick<PaymentRow, 'orderId' | 'state'>,
+  paymentIds: readonly string[],
+  failure: 'declined' | 'expired' | 'superseded',
 ): Promise<void> {
-  await transaction.db
-    .updateTable('payments')
-    .set({ state: 'failed', failure: 'superseded' })
-    .where((eb) => eb.and(filter))
-    .where('paidFen', 'is', null)
+  const orders = await transaction.db
+    .with('failed', (query) =>
+      query
+        .updateTable('payments')
+        .set({ state: 'failed', failure })
+        .where(isAnyOf('id', paymentIds))
+        .where('state', '=', 'created')
+        .returning('id'),
+    )
+    .selectFrom('paymentItems')
+    .select(['orderId as id', 'accountId'])
+    .where(sql<boolean>`payment_id = any(array(select id from failed))`)
     .execute();
+  await publishOrderChange(transaction, ...orders);
 }
 
-/** Schedules the jobs that close the checkouts of the order's failed payments. */
-export async function scheduleCheckoutClosing(
+/** Schedules the jobs that close the checkouts of the orders' failed payments. */
+async function scheduleCheckoutClosing(
   transaction: Context,
-  orderId: string,
+  orderIds: readonly string[],
 ): Promise<void> {
   const payments = await transaction.db
     .selectFrom('payments')
     .select('id')
-    .where((eb) => eb.and({ orderId, state: 'failed' }))
+    .where(hasItemFor(orderIds))
+    .where('state', '=', 'failed')
     .where('paidFen', 'is', null)
     .execute();
-
-  await scheduleJobs(
-    transaction,
-    RECONCILE_PAYMENT_JOB,
-    payments.map(({ id }) => id),
-  );
+  await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, map(payments, 'id'));
 }
 
-/** For when the amount due changes. The order must be locked in `transaction`. */
-export async function supersedePendingPayment(
+/** For when the amount due or the method changes. The orders must be locked in `transaction`. */
+export async function supersedePendingPayments(
   transaction: Context,
-  orderId: string,
+  orderIds: readonly string[],
 ): Promise<void> {
-  await markSuperseded(transaction, { orderId, state: 'created' });
-  await scheduleCheckoutClosing(transaction, orderId);
+  const { db } = transaction;
+  // The lock of one order does not exclude a transaction on another order of the same payment.
+  const pendingPayments = await db
+    .selectFrom('payments')
+    .select('id')
+    .where(hasPendingItemFor(orderIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+  if (pendingPayments.length > 0) {
+    await db
+      .updateTable('paymentItems')
+      .set({ isPending: false })
+      .where(isAnyOf('orderId', orderIds))
+      .where('isPending', 'is', true)
+      .execute();
+    const outdatedPayments = await db
+      .selectFrom('payments')
+      .select('id')
+      .where(isAnyOf('id', map(pendingPayments, 'id')))
+      .where((eb) => eb.not(IS_AWAITED_TRANSFER))
+      .execute();
+    await failPayments(transaction, map(outdatedPayments, 'id'), 'superseded');
+  }
+  await scheduleCheckoutClosing(transaction, orderIds);
 }

@@ -1,11 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Fen } from '@coldchain/domain';
 import { sql } from 'kysely';
+import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
 
 import { runInTransaction, type Context } from '../../../platform/context';
+import type { Row } from '../../../platform/database/tables';
 import { deleteAbandonedJobsOf } from '../../../platform/jobs/abandoned-jobs';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { publishOrderChange } from '../../booking';
+import { lockPayment } from '../payments/read-payments';
 import { SEND_REFUND_JOB } from './send-refund';
 
 const REFUNDABLE_FEN = sql<Fen>`get_refundable_fen(allocations)`;
@@ -16,41 +21,46 @@ export const HAS_FAILED_REFUND = sql<boolean>`exists (
   where order_id = orders.id and refunds.state = 'failed' and ${REFUNDABLE_FEN} > 0
 )`;
 
+/** The refunds share one gateway key and one job, because a gateway limits the refunds of a payment. */
+async function savePayout(
+  transaction: Context,
+  allocations: Omit<Row<'allocations'>, 'paidAt'>[],
+): Promise<void> {
+  const gatewayKey = randomUUID().replaceAll('-', '');
+  const createdAt = transaction.clock.now();
+  const refunds = await transaction.db
+    .insertInto('refunds')
+    .values(
+      allocations.map(({ kind, ...fields }) => ({
+        ...fields,
+        reason: kind === 'settlement' ? 'adjustment' : kind,
+        state: 'pending',
+        gatewayKey,
+        createdAt,
+      })),
+    )
+    .returning('id')
+    .execute();
+  await scheduleJobs(transaction, SEND_REFUND_JOB, map(refunds.slice(0, 1), 'id'));
+}
+
 /**
  * Saves a refund for each allocation of the payment that holds more than it pays for. A job calls the
  * gateway after the commit, so no money moves under a key that is not stored. Idempotent.
  */
 export function requestRefunds(context: Context, paymentId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const { db, clock } = transaction;
-    await db
-      .selectFrom('payments')
-      .select('id')
-      .where('id', '=', paymentId)
-      .forNoKeyUpdate()
-      .execute();
-
-    const allocations = await db
+    await lockPayment(transaction, paymentId);
+    const allocations = await transaction.db
       .selectFrom('allocations')
       .select(['accountId', 'paymentId', 'orderId', 'kind', REFUNDABLE_FEN.as('amountFen')])
       .where('paymentId', '=', paymentId)
       .where(REFUNDABLE_FEN, '>', 0)
       .execute();
-    if (allocations.length === 0) return;
 
-    const refunds = await db
-      .insertInto('refunds')
-      .values(
-        allocations.map(({ kind, ...fields }) => ({
-          ...fields,
-          reason: kind === 'settlement' ? 'adjustment' : kind,
-          state: 'pending',
-          createdAt: clock.now(),
-        })),
-      )
-      .returning('id')
-      .execute();
-    await scheduleJobs(transaction, SEND_REFUND_JOB, map(refunds, 'id'));
+    for (const sameKind of Object.values(groupBy(allocations, 'kind'))) {
+      await savePayout(transaction, sameKind);
+    }
     await publishOrderChange(
       transaction,
       ...allocations.map(({ orderId, accountId }) => ({ id: orderId, accountId })),

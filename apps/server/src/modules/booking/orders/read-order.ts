@@ -1,8 +1,10 @@
 import { ApiError, orderFields, type Order, type Stop } from '@coldchain/contract';
 import { sql } from 'kysely';
+import difference from 'lodash/difference';
+import map from 'lodash/map';
 
 import type { Context } from '../../../platform/context';
-import { pickFields } from '../../../platform/database/rows';
+import { isAnyOf, pickFields } from '../../../platform/database/rows';
 import { toPaperReceipt } from './paper-receipt';
 import type { OrderRow } from './tables';
 
@@ -30,6 +32,21 @@ export function lockOrder({ db }: Context, orderId: string): Promise<OrderRow> {
     .where('id', '=', orderId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => createOrderNotFoundError(orderId));
+}
+
+/** Like `lockOrder`. Locks in the order of the ids, so that two overlapping calls cannot deadlock. */
+export async function lockOrderRows({ db }: Context, orderIds: string[]): Promise<OrderRow[]> {
+  const orders = await db
+    .selectFrom('orders')
+    .selectAll()
+    .where(isAnyOf('id', orderIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+  const [missingId] = difference(orderIds, map(orders, 'id'));
+  if (missingId) throw createOrderNotFoundError(missingId);
+  return orders;
 }
 
 export function toOrder(row: OrderRow): Order {
