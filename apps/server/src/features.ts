@@ -6,6 +6,7 @@ import {
   paymentRemindersFeature,
   paymentsFeature,
   statementsFeature,
+  wechatPayFeature,
 } from './modules/billing';
 import {
   addressesFeature,
@@ -112,6 +113,7 @@ export function createFeatures(context: Context): Feature[] {
       paymentRemindersFeature,
       paymentsFeature,
       statementsFeature,
+      wechatPayFeature,
     ],
     workflows: [
       createAccountDeletionFeature(context),

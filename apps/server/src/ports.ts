@@ -1,4 +1,6 @@
 /** The external services that an entry point passes to `createServer`. */
+import type { IncomingHttpHeaders } from 'node:http';
+
 import type { PlaceSuggestion } from '@coldchain/contract';
 import type { Fen, GatewayStatus, Instant, Leg, PaymentProvider, Point } from '@coldchain/domain';
 
@@ -52,11 +54,28 @@ export interface Checkout {
   expiresAt: Instant;
 }
 
+export interface Payer {
+  /** The address of the browser that opens the checkout. */
+  ip: string;
+  returnTo: 'web' | 'app';
+}
+
+/** `refundedAt` is missing if the gateway states no time. */
+export type RefundStatus = { state: 'processing' } | { state: 'succeeded'; refundedAt?: Instant };
+
+export interface GatewayCallback {
+  headers: IncomingHttpHeaders;
+  /** Exactly as received. */
+  body: string;
+}
+
 export interface PaymentGateway {
   /** The parameters are those of `Checkout`. */
   createPayment(orderId: string, amountFen: Fen, batchId?: string): Promise<GatewayPayment>;
   /** A second URL of `checkout`, which returns the payer to the phone app. Creates no payment. */
   buildAppPayUrl(checkout: Checkout): Promise<string>;
+  /** For a gateway whose `payUrl` is a page of this server: the URL that the page opens. */
+  createProviderUrl?(checkout: Checkout, payer: Payer): Promise<string>;
   /** Resolves with `declined` for a refusal. Rejects only if the status is unknown. */
   confirm(providerRef: string): Promise<GatewayStatus>;
   /**
@@ -65,12 +84,12 @@ export interface PaymentGateway {
    */
   close(providerRef: string): Promise<boolean>;
   /**
-   * Resolves with the time of the payout, if the gateway states it. Must pay out once per `refundKey`:
-   * the server repeats the call after any failure but a `PermanentError`.
+   * Must pay out once per `refundKey`: the server repeats the call while the refund is `processing`,
+   * and after any failure but a `PermanentError`.
    */
-  refund(providerRef: string, amountFen: Fen, refundKey: string): Promise<Instant | undefined>;
+  refund(providerRef: string, amountFen: Fen, refundKey: string): Promise<RefundStatus>;
   /** Verifies the signature of a callback. Returns its `providerRef`, or null if it is invalid. */
-  verifyCallback(fields: Record<string, string>): string | null;
+  verifyCallback(callback: GatewayCallback): string | null;
 }
 
 /** Whom a map call serves, most urgent first. `arrival` is an arrival estimate. */

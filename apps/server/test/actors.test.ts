@@ -17,6 +17,7 @@ const ENDPOINTS_WITHOUT_CHANGES = [
   'parseAddress',
   'quoteAddressChange',
   'receivePaymentCallback',
+  'receiveWechatPayCallback',
   'sendSecondContactCode',
   'sendSignInCode',
 ];

@@ -8,6 +8,7 @@ export * from './endpoints/billing/invoices';
 export * from './endpoints/billing/ledger';
 export * from './endpoints/billing/payments';
 export * from './endpoints/billing/statements';
+export * from './endpoints/billing/wechat-pay';
 export * from './endpoints/booking/addresses';
 export * from './endpoints/booking/config';
 export * from './endpoints/booking/coupons';

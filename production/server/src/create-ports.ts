@@ -1,4 +1,4 @@
-import { paymentEndpoints } from '@coldchain/contract';
+import { buildPath, paymentEndpoints, wechatPayEndpoints } from '@coldchain/contract';
 import { toInstant } from '@coldchain/domain';
 import type { Clock, PaymentGateway, Ports, SmsSender } from '@coldchain/server';
 
@@ -7,7 +7,8 @@ import { createAliyunSmsSender } from './adapters/aliyun-sms-sender';
 import { createBaiduClient } from './adapters/baidu-client';
 import { createBaiduDistanceProvider } from './adapters/baidu-distance-provider';
 import { createBaiduGeocoder } from './adapters/baidu-geocoder';
-import type { Environment } from './environment/environment';
+import { WechatPayGateway } from './adapters/wechat-pay-gateway';
+import { hasWechatPay, type Environment } from './environment/environment';
 import { createReturnUrls } from './return-urls';
 
 const systemClock: Clock = { now: () => toInstant(Date.now()) };
@@ -47,6 +48,28 @@ function createAlipayGateway(environment: Environment): PaymentGateway {
   });
 }
 
+function createWechatPayGateway(environment: Environment): PaymentGateway | undefined {
+  if (!hasWechatPay(environment)) return undefined;
+
+  const { getWechatPayPage, receiveWechatPayCallback } = wechatPayEndpoints;
+  return new WechatPayGateway({
+    baseUrl: environment.WECHAT_PAY_URL,
+    appId: environment.WECHAT_PAY_APP_ID,
+    merchantId: environment.WECHAT_PAY_MERCHANT_ID,
+    certificateSerial: environment.WECHAT_PAY_CERTIFICATE_SERIAL,
+    merchantPrivateKey: environment.WECHAT_PAY_MERCHANT_PRIVATE_KEY,
+    wechatPublicKeyId: environment.WECHAT_PAY_PUBLIC_KEY_ID,
+    wechatPublicKey: environment.WECHAT_PAY_PUBLIC_KEY,
+    apiV3Key: environment.WECHAT_PAY_API_KEY,
+    callbackUrl: environment.PUBLIC_URL + receiveWechatPayCallback.path,
+    getPayUrl: (providerRef, returnTo) =>
+      environment.PUBLIC_URL +
+      buildPath(getWechatPayPage, { params: { providerRef }, query: { returnTo } }),
+    ...createReturnUrls(environment.PUBLIC_URL),
+    clock: systemClock,
+  });
+}
+
 export function createPorts(environment: Environment): Ports {
   const baiduClient = createBaiduClient({
     baseUrl: environment.BAIDU_MAPS_URL,
@@ -59,7 +82,10 @@ export function createPorts(environment: Environment): Ports {
   return {
     clock: systemClock,
     smsSender: createSmsSender(environment),
-    paymentGateways: { alipay: createAlipayGateway(environment) },
+    paymentGateways: {
+      alipay: createAlipayGateway(environment),
+      wechat_pay: createWechatPayGateway(environment),
+    },
     geocoder: createBaiduGeocoder(baiduClient, environment.BAIDU_MAPS_SEARCHES_PER_DAY),
     distanceProvider: createBaiduDistanceProvider(
       baiduClient,

@@ -6,6 +6,7 @@ import { expect } from 'vitest';
 import WebSocket from 'ws';
 
 import { buildCallback, parsePayUrl } from './fakes/alipay';
+import { buildNotification } from './fakes/wechat-pay';
 import { connectClient, runDuringOutage } from './support/database';
 import { test } from './support/fixtures';
 import {
@@ -16,6 +17,7 @@ import {
   signInShipper,
 } from './support/scenarios';
 import { POLL_OPTIONS, waitForStartup } from './support/server-process';
+import { WECHAT_PAY_VARIABLES } from './support/variables';
 
 async function sendCallback(server, payUrl) {
   const { pathname } = new URL(parsePayUrl(payUrl).notify_url);
@@ -56,6 +58,41 @@ test('takes an order from sign-in to settlement', async ({ spawnProcess, aliyun,
   await expect
     .poll(() => shipper.api.getOrder({ params }), POLL_OPTIONS)
     .toMatchObject({ status: 'settled', finalFen: 105_427 });
+});
+
+test('settles an order that is paid with WeChat Pay', async ({
+  spawnProcess,
+  aliyun,
+  wechatPay,
+}) => {
+  const server = await waitForStartup(spawnProcess(WECHAT_PAY_VARIABLES));
+  const toServerUrl = (url) => url.replace('https://freight.example', server.url);
+  const carrier = await createCarrierWithVehicle(server);
+  const { api } = await signInShipper(server, aliyun);
+  const order = await bookOrder({ api });
+  const params = { orderId: order.id };
+  await deliverOrder(carrier, order);
+
+  const { appPayUrl } = await api.startPayment({ params, body: { provider: 'wechat_pay' } });
+  const page = await fetch(toServerUrl(appPayUrl), {
+    headers: { 'x-forwarded-for': '2001:db8::7' },
+  });
+  const [{ out_trade_no, notify_url, scene_info }] = wechatPay.orders;
+  expect(await page.text()).toContain('href="https://wechat.example/pay?');
+  expect(scene_info.payer_client_ip).toBe('2001:db8::7');
+
+  wechatPay.payOrder(out_trade_no);
+  const notification = { method: 'POST', ...buildNotification({ out_trade_no }) };
+  expect((await fetch(toServerUrl(notify_url), notification)).status).toBe(204);
+  await expect
+    .poll(() => api.getOrder({ params }), POLL_OPTIONS)
+    .toMatchObject({ status: 'settled' });
+});
+
+test('offers only Alipay without the optional variables', async ({ server, aliyun }) => {
+  const { api } = await signInShipper(server, aliyun);
+
+  expect(await api.listPaymentProviders()).toEqual(['alipay']);
 });
 
 test('loads the dependencies that have native addons or data files', async ({ server, aliyun }) => {

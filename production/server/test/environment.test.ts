@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
-import { environmentSchema, parseEnvironment } from '../src/environment/environment';
+import { environmentSchema, listSecrets, parseEnvironment } from '../src/environment/environment';
 import { APP_KEYS } from './fakes/alipay';
-import { REQUIRED_VARIABLES } from './support/variables';
+import { REQUIRED_VARIABLES, WECHAT_PAY_VARIABLES } from './support/variables';
 
 const VARIABLE_NAMES = Object.keys(environmentSchema.describe().keys);
 const SHORT_KEY = generateKeyPairSync('rsa', { modulusLength: 1024 }).privateKey;
@@ -99,6 +99,18 @@ test.for([
   const environment = parseEnvironment({ ...REQUIRED_VARIABLES, ALIPAY_APP_PRIVATE_KEY: text });
 
   expect(environment.ALIPAY_APP_PRIVATE_KEY.equals(APP_KEYS.privateKey)).toBe(true);
+});
+
+test.for(Object.keys(WECHAT_PAY_VARIABLES))('refuses WeChat Pay without %s', (name) => {
+  expect(listProblems({ ...REQUIRED_VARIABLES, ...WECHAT_PAY_VARIABLES, [name]: '' })).toEqual([
+    expect.stringContaining(name),
+  ]);
+});
+
+test("WeChat Pay's API key is redacted in logs", () => {
+  const environment = parseEnvironment({ ...REQUIRED_VARIABLES, ...WECHAT_PAY_VARIABLES });
+
+  expect(listSecrets(environment)).toContain(WECHAT_PAY_VARIABLES.WECHAT_PAY_API_KEY);
 });
 
 test('removes the trailing slash of a URL', () => {

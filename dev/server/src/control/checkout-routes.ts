@@ -1,3 +1,4 @@
+import { sendGatewayCallback } from '../gateway-callbacks';
 import type { Stack } from '../stack';
 import { listGatewayEntries, type ManualPaymentGateways } from '../stand-ins/payment-gateway';
 import { registerPage, SAME_ORIGIN_ONLY } from './pages';
@@ -28,12 +29,7 @@ export function registerCheckoutRoutes(stack: Stack): void {
       const provider = getProvider(providerRef);
       if (isApproved) await paymentGateways[provider].approvePayment(providerRef);
       else await paymentGateways[provider].declinePayment(providerRef);
-      if (provider !== 'alipay') return;
-
-      await stack.createClient().receivePaymentCallback({
-        contentType: 'application/x-www-form-urlencoded',
-        body: Buffer.from(new URLSearchParams({ providerRef }).toString()),
-      });
+      await sendGatewayCallback(stack, provider, providerRef);
     },
   );
 }

@@ -11,6 +11,7 @@ import { callPaperReceiptEndpoints } from './paper-receipts';
 import { callPickupEndpoints } from './pickups';
 import { callReadEndpoints } from './reads';
 import { callTransferEndpoints } from './transfers';
+import { callWechatPayEndpoints } from './wechat-pay';
 
 export { callChangeEndpoints };
 
@@ -24,6 +25,7 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callPaperReceiptEndpoints(stack, shipper);
   await callUnmatchedEndpoints(stack, shipper);
   await callLedgerEndpoints(stack, shipper);
+  await callWechatPayEndpoints(stack, shipper);
   await callClaimEndpoints(stack, shipper);
   await callPickupEndpoints(stack, shipper);
   await callTransferEndpoints(stack, shipper);

@@ -74,6 +74,8 @@ function createManualPaymentGateway(
     },
     buildAppPayUrl: ({ providerRef }) =>
       Promise.resolve(buildPayUrl({ returnTo: 'app', providerRef })),
+    createProviderUrl: ({ providerRef }, { returnTo }) =>
+      Promise.resolve(buildPayUrl({ returnTo, providerRef })),
     confirm: (providerRef) => Promise.resolve(getEntry(providerRef).status),
     async close(providerRef) {
       const { hasPayer, status } = getEntry(providerRef);
@@ -84,7 +86,9 @@ function createManualPaymentGateway(
     },
     async refund(providerRef, amountFen, refundKey) {
       const { status, refundedFen, refundTimesByKey = {} } = getEntry(providerRef);
-      if (refundKey in refundTimesByKey) return refundTimesByKey[refundKey];
+      if (refundKey in refundTimesByKey) {
+        return { state: 'succeeded', refundedAt: refundTimesByKey[refundKey] };
+      }
       if (isRefusingRefunds()) throw new PermanentError(`Refund of ${providerRef} refused`);
       if (status.state !== 'paid' || refundedFen + amountFen > status.amountFen) {
         throw new PermanentError(`amountFen ${amountFen} exceeds the balance of ${providerRef}`);
@@ -95,10 +99,10 @@ function createManualPaymentGateway(
         refundedFen: refundedFen + amountFen,
         refundTimesByKey: { ...refundTimesByKey, [refundKey]: refundedAt },
       });
-      return refundedAt;
+      return { state: 'succeeded', refundedAt };
     },
-    verifyCallback: (fields) =>
-      ledger.find(({ providerRef }) => providerRef === fields.providerRef)?.providerRef ?? null,
+    verifyCallback: ({ body }) =>
+      ledger.find(({ providerRef }) => body.includes(providerRef))?.providerRef ?? null,
 
     listEntries: () => ledger,
     isRefusingRefunds,

@@ -4,6 +4,7 @@ import { invoiceEndpoints } from './billing/invoices';
 import { ledgerEndpoints } from './billing/ledger';
 import { paymentEndpoints } from './billing/payments';
 import { statementEndpoints } from './billing/statements';
+import { wechatPayEndpoints } from './billing/wechat-pay';
 import { addressEndpoints } from './booking/addresses';
 import { configEndpoints } from './booking/config';
 import { couponEndpoints } from './booking/coupons';
@@ -76,6 +77,7 @@ export const ENDPOINTS = {
   ...orderSubmissionEndpoints,
   ...paperReceiptEndpoints,
   ...paymentEndpoints,
+  ...wechatPayEndpoints,
   ...pickupEndpoints,
   ...placeEndpoints,
   ...quoteEndpoints,

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 
 import type { Fen } from '../common/money';
-import { addMs, DAY, getElapsedMs, HOUR, SECOND, type Instant } from '../common/time';
+import { addMs, DAY, getElapsedMs, HOUR, MINUTE, SECOND, type Instant } from '../common/time';
 
 export const MAX_ORDERS_PER_PAYMENT = 500;
 
@@ -51,6 +51,7 @@ interface Allocation {
 /** Gateways can report a success after a decline or after expiry, so polling outlasts both. */
 const LATE_SUCCESS_WINDOW = DAY;
 const MIN_POLL_INTERVAL = 3 * SECOND;
+const MIN_REFUND_POLL_INTERVAL = MINUTE;
 const MAX_POLL_INTERVAL = HOUR;
 
 /** Fills the items in their order. The last one takes any excess. */
@@ -112,12 +113,22 @@ export function getRefundDueFen({
   return state === 'failed' ? (paidFen ?? 0) : 0;
 }
 
-/** When to query the gateway again, or null if the result is final. The interval grows with age. */
+/** The interval grows with age. */
+function addPollInterval(createdAt: Instant, now: Instant, minIntervalMs: number): Instant {
+  const ageMs = getElapsedMs(createdAt, now);
+  return addMs(now, clamp(Math.round(ageMs / 4), minIntervalMs, MAX_POLL_INTERVAL));
+}
+
+/** When to ask again about a refund that the gateway is processing. */
+export function computeRefundPollTime(createdAt: Instant, now: Instant): Instant {
+  return addPollInterval(createdAt, now, MIN_REFUND_POLL_INTERVAL);
+}
+
+/** When to query the gateway again, or null if the result is final. */
 export function computeNextPollTime(payment: PaymentProgress, now: Instant): Instant | null {
   if (payment.paidFen !== null || addMs(payment.expiresAt, LATE_SUCCESS_WINDOW) < now) return null;
 
-  const ageMs = getElapsedMs(payment.createdAt, now);
-  const pollAt = addMs(now, clamp(Math.round(ageMs / 4), MIN_POLL_INTERVAL, MAX_POLL_INTERVAL));
+  const pollAt = addPollInterval(payment.createdAt, now, MIN_POLL_INTERVAL);
 
   // An expired payment blocks a new attempt until a poll marks it as failed.
   const expiresBeforePoll = now < payment.expiresAt && payment.expiresAt < pollAt;

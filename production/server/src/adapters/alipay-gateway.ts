@@ -3,7 +3,6 @@ import { randomUUID, type KeyObject } from 'node:crypto';
 import {
   addMs,
   formatChinaTime,
-  MINUTE,
   parseTimestamp,
   toInstant,
   toYuanDecimal,
@@ -11,7 +10,14 @@ import {
   type GatewayStatus,
   type Instant,
 } from '@coldchain/domain';
-import type { Checkout, Clock, GatewayPayment, PaymentGateway } from '@coldchain/server';
+import type {
+  Checkout,
+  Clock,
+  GatewayCallback,
+  GatewayPayment,
+  PaymentGateway,
+  RefundStatus,
+} from '@coldchain/server';
 import { AlipaySdk } from 'alipay-sdk';
 
 import type { ReturnUrls } from '../return-urls';
@@ -21,12 +27,10 @@ import {
   rethrowAlipayError,
   WRONG_STATUS_CODES,
 } from './alipay-errors';
+import { PAYMENT_LIFETIME, PAYMENT_SUBJECT } from './checkout-terms';
 
-const PAYMENT_LIFETIME = 30 * MINUTE;
 /** A refund makes two requests within the server's timeout of eight seconds for one call. */
 const REQUEST_TIMEOUT_MS = 3500;
-/** Shown on the checkout page and on the payer's Alipay statement. */
-const PAYMENT_SUBJECT = '冷链运费';
 
 export interface AlipayOptions extends ReturnUrls {
   baseUrl: string;
@@ -141,11 +145,7 @@ export class AlipayGateway implements PaymentGateway {
     }
   }
 
-  async refund(
-    providerRef: string,
-    amountFen: Fen,
-    refundKey: string,
-  ): Promise<Instant | undefined> {
+  async refund(providerRef: string, amountFen: Fen, refundKey: string): Promise<RefundStatus> {
     // Alipay pays out once per out_request_no, however often the request is repeated.
     const key: RefundKey = { out_trade_no: providerRef, out_request_no: refundKey };
 
@@ -155,11 +155,12 @@ export class AlipayGateway implements PaymentGateway {
       if (!completedRefund) throw error;
       return completedRefund;
     });
-    return parseAlipayTime(refund.gmt_refund_pay);
+    return { state: 'succeeded', refundedAt: parseAlipayTime(refund.gmt_refund_pay) };
   }
 
   /** The amount and the state in a callback are ignored: the server reads them with `confirm`. */
-  verifyCallback(fields: Record<string, string>): string | null {
+  verifyCallback({ body }: GatewayCallback): string | null {
+    const fields = Object.fromEntries(new URLSearchParams(body));
     const isValid =
       fields.app_id === this.options.appId &&
       fields.seller_id === this.options.sellerId &&

@@ -14,8 +14,18 @@ import {
 /** A job holds its connection while it waits for Alipay, and requests need the rest. */
 const MIN_POOL_SIZE = 12;
 
+interface WechatPayVariables {
+  WECHAT_PAY_APP_ID: string;
+  WECHAT_PAY_MERCHANT_ID: string;
+  WECHAT_PAY_CERTIFICATE_SERIAL: string;
+  WECHAT_PAY_MERCHANT_PRIVATE_KEY: KeyObject;
+  WECHAT_PAY_PUBLIC_KEY_ID: string;
+  WECHAT_PAY_PUBLIC_KEY: KeyObject;
+  WECHAT_PAY_API_KEY: string;
+}
+
 /** docs/configuration.md describes each variable. */
-export interface Environment {
+export interface Environment extends Partial<WechatPayVariables> {
   DATABASE_URL: string;
   DATABASE_POOL_SIZE?: number;
   PUBLIC_URL: string;
@@ -47,6 +57,8 @@ export interface Environment {
   ALIPAY_PUBLIC_KEY: KeyObject;
   ALIPAY_URL: string;
 
+  WECHAT_PAY_URL: string;
+
   BAIDU_MAPS_ACCESS_KEY: string;
   BAIDU_MAPS_SECRET_KEY?: string;
   BAIDU_MAPS_URL: string;
@@ -59,14 +71,18 @@ export class EnvironmentError extends Error {
   override readonly name = 'EnvironmentError';
 }
 
-/** Alipay's console shows both public keys side by side, and the wrong one verifies no payment. */
-function parseAlipayPublicKey(text: string, { state }: Joi.CustomHelpers): KeyObject {
-  const publicKey = parsePublicKey(text);
-  const [{ ALIPAY_APP_PRIVATE_KEY: privateKey }] = state.ancestors as [Record<string, unknown>];
-  if (privateKey instanceof KeyObject && createPublicKey(privateKey).equals(publicKey)) {
-    throw new Error("must be Alipay's public key, not the public half of ALIPAY_APP_PRIVATE_KEY");
-  }
-  return publicKey;
+/** A merchant holds two public keys, its own and the gateway's. The wrong one verifies no payment. */
+function createGatewayKeyParser(
+  privateKeyName: keyof Environment,
+): Joi.CustomValidator<string, KeyObject> {
+  return (text, { state }) => {
+    const publicKey = parsePublicKey(text);
+    const [{ [privateKeyName]: privateKey }] = state.ancestors as [Record<string, unknown>];
+    if (privateKey instanceof KeyObject && createPublicKey(privateKey).equals(publicKey)) {
+      throw new Error(`must be the gateway's public key, not the public half of ${privateKeyName}`);
+    }
+    return publicKey;
+  };
 }
 
 const optionalText = Joi.string().trim().empty('');
@@ -82,6 +98,21 @@ function requireDifferentFrom(name: keyof Environment, schema: Joi.Schema): Joi.
     .invalid(Joi.ref(name))
     .messages({ 'any.invalid': `{#label} must differ from ${name}` });
 }
+
+const wechatPaySchemas: Record<keyof WechatPayVariables, Joi.Schema> = {
+  WECHAT_PAY_APP_ID: optionalText.pattern(/^w\w{17}$/, '18 characters, such as wx…'),
+  WECHAT_PAY_MERCHANT_ID: optionalText.pattern(/^\d{8,32}$/, '8 or more digits'),
+  WECHAT_PAY_CERTIFICATE_SERIAL: optionalText.uppercase().hex(),
+  WECHAT_PAY_MERCHANT_PRIVATE_KEY: optionalText.custom(parsePrivateKey),
+  WECHAT_PAY_PUBLIC_KEY_ID: optionalText.pattern(
+    /^PUB_KEY_ID_\w+$/,
+    'an ID that starts with PUB_KEY_ID_',
+  ),
+  WECHAT_PAY_PUBLIC_KEY: optionalText.custom(
+    createGatewayKeyParser('WECHAT_PAY_MERCHANT_PRIVATE_KEY'),
+  ),
+  WECHAT_PAY_API_KEY: optionalText.pattern(/^[!-~]{32}$/, '32 ASCII characters'),
+};
 
 export const environmentSchema = Joi.object<Environment>({
   DATABASE_URL: requiredText.custom(parseDatabaseUrl),
@@ -115,8 +146,11 @@ export const environmentSchema = Joi.object<Environment>({
   ALIPAY_APP_ID: alipayId,
   ALIPAY_SELLER_ID: alipayId,
   ALIPAY_APP_PRIVATE_KEY: requiredText.custom(parsePrivateKey),
-  ALIPAY_PUBLIC_KEY: requiredText.custom(parseAlipayPublicKey),
+  ALIPAY_PUBLIC_KEY: requiredText.custom(createGatewayKeyParser('ALIPAY_APP_PRIVATE_KEY')),
   ALIPAY_URL: optionalText.custom(parseOrigin).default('https://openapi.alipay.com'),
+
+  ...wechatPaySchemas,
+  WECHAT_PAY_URL: optionalText.custom(parseOrigin).default('https://api.mch.weixin.qq.com'),
 
   BAIDU_MAPS_ACCESS_KEY: requiredText,
   BAIDU_MAPS_SECRET_KEY: optionalText,
@@ -125,7 +159,14 @@ export const environmentSchema = Joi.object<Environment>({
   // The quotas of Baidu's smallest plan.
   BAIDU_MAPS_ROUTES_PER_DAY: optionalCount.default(5000),
   BAIDU_MAPS_SEARCHES_PER_DAY: optionalCount.default(100),
-});
+}).and(...Object.keys(wechatPaySchemas));
+
+/** `environmentSchema` accepts all of the variables or none. */
+export function hasWechatPay(
+  environment: Environment,
+): environment is Environment & WechatPayVariables {
+  return environment.WECHAT_PAY_APP_ID !== undefined;
+}
 
 /** Throws an `EnvironmentError` that names every missing or invalid variable, but no value. */
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
@@ -137,6 +178,7 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
       errors: { wrap: { label: false } },
       messages: {
         'any.custom': '{#label} {#error.message}',
+        'object.and': '{#missing} must be set together with {#present}',
         // joi's own message quotes the value.
         'string.pattern.name': '{#label} must be {#name}',
       },
@@ -156,6 +198,7 @@ export function listSecrets(environment: Environment): string[] {
     environment.OPERATIONS_KEY,
     environment.ALIYUN_ACCESS_KEY_ID,
     environment.ALIYUN_ACCESS_KEY_SECRET,
+    environment.WECHAT_PAY_API_KEY,
     environment.BAIDU_MAPS_ACCESS_KEY,
     environment.BAIDU_MAPS_SECRET_KEY,
   ].filter((value) => value !== undefined);

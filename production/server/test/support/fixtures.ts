@@ -7,6 +7,7 @@ import { test as baseTest } from 'vitest';
 import { startFakeAlipay } from '../fakes/alipay';
 import { startFakeAliyunSms } from '../fakes/aliyun-sms';
 import { BAIDU_CREDENTIALS, startFakeBaiduMaps } from '../fakes/baidu-maps';
+import { startFakeWechatPay } from '../fakes/wechat-pay';
 import { buildRelease, createOutputDirectory } from './release';
 import { spawnServer, waitForStartup } from './server-process';
 import { REQUIRED_VARIABLES } from './variables';
@@ -25,6 +26,7 @@ function defineFakeFixture(startFake) {
 export const test = baseTest.extend({
   aliyun: defineFakeFixture(startFakeAliyunSms),
   alipay: defineFakeFixture(startFakeAlipay),
+  wechatPay: defineFakeFixture(startFakeWechatPay),
   baidu: defineFakeFixture(startFakeBaiduMaps),
 
   bundlePath: [
@@ -43,7 +45,7 @@ export const test = baseTest.extend({
   },
 
   /** Points a server at the fakes and at the test's own database. */
-  async variables({ aliyun, alipay, baidu, databaseUrl }, use) {
+  async variables({ aliyun, alipay, wechatPay, baidu, databaseUrl }, use) {
     await use({
       ...pick(process.env, 'PGPASSWORD', 'ALIBABA_CLOUD_ECS_METADATA_DISABLED'),
       ...REQUIRED_VARIABLES,
@@ -51,6 +53,7 @@ export const test = baseTest.extend({
       PORT: '0',
       ALIYUN_SMS_URL: aliyun.url,
       ALIPAY_URL: alipay.url,
+      WECHAT_PAY_URL: wechatPay.url,
       BAIDU_MAPS_URL: baidu.url,
       BAIDU_MAPS_SECRET_KEY: BAIDU_CREDENTIALS.secretKey,
     });

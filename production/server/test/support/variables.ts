@@ -1,6 +1,7 @@
 import { ALIPAY_ACCOUNT, ALIPAY_KEYS, APP_KEYS } from '../fakes/alipay';
 import { ALIYUN_CREDENTIALS, SMS_TEMPLATES } from '../fakes/aliyun-sms';
 import { BAIDU_CREDENTIALS } from '../fakes/baidu-maps';
+import { MERCHANT_KEYS, WECHAT_KEYS, WECHAT_PAY_ACCOUNT } from '../fakes/wechat-pay';
 
 /** A valid value for each required variable, with the credentials that the fakes accept. */
 export const REQUIRED_VARIABLES = {
@@ -18,4 +19,17 @@ export const REQUIRED_VARIABLES = {
   ALIPAY_APP_PRIVATE_KEY: APP_KEYS.privateKey.export({ type: 'pkcs8', format: 'pem' }),
   ALIPAY_PUBLIC_KEY: ALIPAY_KEYS.publicKey.export({ type: 'spki', format: 'pem' }),
   BAIDU_MAPS_ACCESS_KEY: BAIDU_CREDENTIALS.accessKey,
+};
+
+export const WECHAT_PAY_VARIABLES = {
+  WECHAT_PAY_APP_ID: WECHAT_PAY_ACCOUNT.appId,
+  WECHAT_PAY_MERCHANT_ID: WECHAT_PAY_ACCOUNT.merchantId,
+  WECHAT_PAY_CERTIFICATE_SERIAL: WECHAT_PAY_ACCOUNT.certificateSerial,
+  WECHAT_PAY_MERCHANT_PRIVATE_KEY: MERCHANT_KEYS.privateKey.export({
+    type: 'pkcs8',
+    format: 'pem',
+  }),
+  WECHAT_PAY_PUBLIC_KEY_ID: WECHAT_PAY_ACCOUNT.wechatPublicKeyId,
+  WECHAT_PAY_PUBLIC_KEY: WECHAT_KEYS.publicKey.export({ type: 'spki', format: 'pem' }),
+  WECHAT_PAY_API_KEY: WECHAT_PAY_ACCOUNT.apiV3Key,
 };

@@ -19,8 +19,8 @@ export const usePrivacyStrings = defineStrings({
     zh: '我们使用您的手机号、地址和联系人来完成运输并发送告警。',
   },
   summaryRecipients: {
-    en: 'Carriers, Baidu Maps, Alipay and Alibaba Cloud get what they need for transport, maps, payments and texts.',
-    zh: '承运商、百度地图、支付宝和阿里云会获得运输、地图、支付和短信所需的信息。',
+    en: 'Carriers, Baidu Maps, Alipay, WeChat Pay and Alibaba Cloud get what they need for transport, maps, payments and texts.',
+    zh: '承运商、百度地图、支付宝、微信支付和阿里云会获得运输、地图、支付和短信所需的信息。',
   },
   summaryPermissions: {
     en: 'Location, camera and notifications are optional. We ask for each separately.',

@@ -12,7 +12,7 @@ export { paymentRemindersFeature } from './overdue/feature';
 export { schedulePaymentReminder } from './overdue/send-reminder';
 export { getAccountStanding } from './overdue/unpaid-orders';
 export { carrierPayablesFeature } from './payables/feature';
-export { paymentsFeature } from './payments/feature';
+export { paymentsFeature, wechatPayFeature } from './payments/feature';
 export { refundOrderCredit } from './refunds/request-refunds';
 export { statementsFeature } from './statements/feature';
 export { HAS_FAILED_REFUND } from './refunds/request-refunds';

@@ -7,7 +7,7 @@ import ipaddr from 'ipaddr.js';
  * The address that rate limits are keyed on. An IPv6 subscriber controls a whole /64, so that counts
  * as one address. All values of X-Forwarded-For that are not addresses share one key.
  */
-export function getClientAddress({ ip }: FastifyRequest): string {
+export function getClientAddress({ ip }: Pick<FastifyRequest, 'ip'>): string {
   if (isIPv4(ip)) return ip;
   if (!ipaddr.IPv6.isValid(ip)) return 'unknown';
 

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 
 import { ACCOUNT_HEADER, DEFAULT_MAX_BODY_BYTES, type Endpoint } from '@coldchain/contract';
 import { MINUTE } from '@coldchain/domain';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 
 import { attributeChanges } from '../audit-log';
 import type { Context } from '../context';
@@ -104,6 +104,17 @@ function sendJson(reply: FastifyReply, endpoint: Endpoint, result: unknown): unk
   return result;
 }
 
+/** An endpoint that `consumes` JSON receives its bytes, because a signature covers them. */
+function addRoute(http: FastifyInstance, { consumes }: Endpoint, options: RouteOptions): void {
+  if (!consumes?.includes('application/json')) return void http.route(options);
+
+  void http.register((scope, _, done) => {
+    scope.removeContentTypeParser('application/json');
+    scope.route(options);
+    done();
+  });
+}
+
 export function registerRoutes(
   http: FastifyInstance,
   context: Context,
@@ -119,7 +130,7 @@ export function registerRoutes(
     const limitBacklog = createBacklogLimit();
     const scheduler = schedulers.get(endpoint);
 
-    http.route({
+    addRoute(http, endpoint, {
       method: endpoint.method,
       url: endpoint.path,
       bodyLimit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,

@@ -1,3 +1,5 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
 import type { Endpoint, EndpointInput, EndpointReply, EndpointTable } from '@coldchain/contract';
 
 import type { Context } from '../context';
@@ -12,7 +14,10 @@ export interface FileReply {
 }
 
 export interface RequestOrigin {
+  ip: string;
+  /** `ip` as rate limits count it. */
   clientAddress: string;
+  headers: IncomingHttpHeaders;
 }
 
 type Handlers<Table extends EndpointTable> = {

@@ -50,6 +50,8 @@ export function createInputParser(endpoint: Endpoint): (request: FastifyRequest)
     const params = validatePart(request, 'params', endpoint.params);
     const query = validatePart(request, 'query', endpoint.query);
     const { body, contentType } = parseBody(request);
-    return { params, query, body, contentType, clientAddress: getClientAddress(request) };
+    const { ip, headers } = request;
+    const clientAddress = getClientAddress({ ip });
+    return { params, query, body, contentType, ip, clientAddress, headers };
   };
 }

@@ -1,4 +1,4 @@
-import { paymentEndpoints } from '@coldchain/contract';
+import { paymentEndpoints, wechatPayEndpoints } from '@coldchain/contract';
 
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
@@ -13,6 +13,7 @@ import { reconcilePayment } from './reconcile-payment';
 import { renderReturnPage } from './return-page';
 import { startPayment } from './start-payment';
 import { RECONCILE_PAYMENT_JOB } from './supersede-payment';
+import { renderWechatPayPage } from './wechat-pay-page';
 
 const MAX_CONCURRENT_GATEWAY_JOBS = 3;
 
@@ -32,10 +33,21 @@ export const paymentsFeature: Feature = {
       Promise.resolve(renderReturnPage('orders', params.orderId)),
     getBatchReturnPage: (_, { params }) =>
       Promise.resolve(renderReturnPage('payments', params.paymentId)),
-    receivePaymentCallback: (context, { body }) => receiveCallback(context, body),
+    async receivePaymentCallback(context, request) {
+      await receiveCallback(context, 'alipay', request);
+      return { contentType: 'text/plain', content: 'success' };
+    },
   }),
   tasks: [
     defineJob(RECONCILE_PAYMENT_JOB, reconcilePayment, MAX_CONCURRENT_GATEWAY_JOBS),
     defineJob(SEND_REFUND_JOB, sendRefund),
   ],
+};
+
+export const wechatPayFeature: Feature = {
+  routes: defineRoutes(wechatPayEndpoints, {
+    getWechatPayPage: (context, { params, query, ip }) =>
+      renderWechatPayPage(context, params.providerRef, { ...query, ip }),
+    receiveWechatPayCallback: (context, request) => receiveCallback(context, 'wechat_pay', request),
+  }),
 };

@@ -8,7 +8,7 @@ import {
   type PaymentRecord,
   type Refund,
 } from '@coldchain/contract';
-import type { Fen } from '@coldchain/domain';
+import type { Fen, PaymentProvider } from '@coldchain/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context, ShipperContext } from '../../../platform/context';
@@ -68,6 +68,27 @@ export function getPaymentRow({ db }: Context, paymentId: string): Promise<Payme
     .selectAll()
     .where('id', '=', paymentId)
     .executeTakeFirstOrThrow(() => createPaymentNotFoundError(paymentId));
+}
+
+export function getPaymentByRef(
+  { db }: Context,
+  provider: PaymentProvider,
+  providerRef: string,
+): Promise<PaymentRow> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.and({ provider, providerRef }))
+    .executeTakeFirstOrThrow(
+      () => new ApiError('not_found', `No ${provider} payment has providerRef ${providerRef}`),
+    );
+}
+
+export function getBatchId({
+  id,
+  orderCount,
+}: Pick<PaymentRow, 'id' | 'orderCount'>): string | undefined {
+  return orderCount > 1 ? id : undefined;
 }
 
 /** Guards the payment's refunds. */

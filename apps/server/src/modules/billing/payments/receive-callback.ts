@@ -2,33 +2,23 @@ import { ApiError } from '@coldchain/contract';
 import type { PaymentProvider } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import type { FileReply } from '../../../platform/http/routes';
+import type { RequestOrigin } from '../../../platform/http/routes';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { getGateway } from './gateways';
+import { getPaymentByRef } from './read-payments';
 import { RECONCILE_PAYMENT_JOB } from './supersede-payment';
 
 /** A callback only triggers a query to the gateway, so repeated or reordered ones are harmless. */
-async function scheduleReconciliation(
+export async function receiveCallback(
   context: Context,
   provider: PaymentProvider,
-  providerRef: string,
+  { headers, body }: RequestOrigin & { body: Uint8Array },
 ): Promise<void> {
-  const payment = await context.db
-    .selectFrom('payments')
-    .select('id')
-    .where((eb) => eb.and({ provider, providerRef }))
-    .executeTakeFirstOrThrow(
-      () => new ApiError('not_found', `No ${provider} payment has providerRef ${providerRef}`),
-    );
-  await scheduleJobs(context, RECONCILE_PAYMENT_JOB, [payment.id]);
-}
-
-export async function receiveCallback(context: Context, formBody: Uint8Array): Promise<FileReply> {
-  const fields = Object.fromEntries(new URLSearchParams(new TextDecoder().decode(formBody)));
-  const providerRef = getGateway(context, 'alipay').verifyCallback(fields);
+  const callback = { headers, body: new TextDecoder().decode(body) };
+  const providerRef = getGateway(context, provider).verifyCallback(callback);
   if (providerRef === null)
     throw new ApiError('invalid_request', 'The callback signature is invalid');
 
-  await scheduleReconciliation(context, 'alipay', providerRef);
-  return { contentType: 'text/plain', content: 'success' };
+  const payment = await getPaymentByRef(context, provider, providerRef);
+  await scheduleJobs(context, RECONCILE_PAYMENT_JOB, [payment.id]);
 }

@@ -21,7 +21,7 @@ import {
 import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
 import { callGateway, getGateway } from './gateways';
 import { getDueFen, hasPendingItemFor, listPaymentItems } from './payment-items';
-import { toPayment } from './read-payments';
+import { getBatchId, toPayment } from './read-payments';
 import {
   closeCheckout,
   failPayments,
@@ -29,10 +29,6 @@ import {
   supersedePendingPayments,
 } from './supersede-payment';
 import type { PaymentRow } from './tables';
-
-function getBatchId({ id, orderCount }: Pick<PaymentRow, 'id' | 'orderCount'>): string | undefined {
-  return orderCount > 1 ? id : undefined;
-}
 
 /** Oldest first. Throws unless each order is unpaid and they total `expectedAmountFen`. */
 async function lockPayableOrders(

@@ -1,4 +1,4 @@
-import type { Fen, Instant } from '@coldchain/domain';
+import { computeRefundPollTime, type Fen, type Instant } from '@coldchain/domain';
 import { sql } from 'kysely';
 import sumBy from 'lodash/sumBy';
 
@@ -87,17 +87,18 @@ async function recordRefundFailure(transaction: Context, payout: Payout): Promis
 }
 
 /** Job handler. A refund whose outcome is unknown stays pending, and is sent again with its key. */
-export async function sendRefund(transaction: Context, refundId: string): Promise<null> {
+export async function sendRefund(transaction: Context, refundId: string): Promise<Instant | null> {
   const { clock, log } = transaction;
   const payout = await lockPayout(transaction, refundId);
   if (payout.state !== 'pending') return null;
 
   const { provider, providerRef } = await getPaymentRow(transaction, payout.paymentId);
   try {
-    const refundedAt = await callGateway(transaction, provider, (gateway) =>
+    const status = await callGateway(transaction, provider, (gateway) =>
       gateway.refund(providerRef, payout.amountFen, payout.gatewayKey),
     );
-    await recordRefundSuccess(transaction, payout, refundedAt ?? clock.now());
+    if (status.state === 'processing') return computeRefundPollTime(payout.createdAt, clock.now());
+    await recordRefundSuccess(transaction, payout, status.refundedAt ?? clock.now());
   } catch (error) {
     if (!isPermanentError(error)) throw error;
     log.error({ err: error, refundId }, 'Refund refused');
