@@ -125,7 +125,7 @@ test('a payment whose reply is lost opens its checkout', async ({ page, stack })
   const shipment = await createUnloadedShipment(stack);
   await openOrder(page, shipment);
   await getButton(page, /^Pay ¥/).click();
-  await dropNextReply(page, 'POST', '**/orders/*/payments');
+  await dropNextReply(page, 'POST', '**/v1/payments');
 
   await completeCheckout(page, 'Approve');
 

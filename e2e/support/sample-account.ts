@@ -90,6 +90,7 @@ export async function createSampleAccount(stack) {
     'invoice-titles',
     'claims',
     'payments',
+    'unpaid-orders',
     'statement',
   ];
 

@@ -8,6 +8,8 @@ import type { Instant } from '../common/time';
 import type { InvoiceState } from './invoice-state';
 import { getMonthRange, type Month } from './month';
 
+const MAX_OLDEST_ORDERS = 3;
+
 interface StatementAdjustment {
   seq: number;
   amountFen: Fen;
@@ -46,6 +48,13 @@ export interface StatementRow<Order extends StatementOrder = StatementOrder> {
   invoiceFen: Fen;
 }
 
+/** The orders that were unloaded by the end of the month, and are unpaid now. */
+export interface UnpaidTotals {
+  orderCount: number;
+  amountFen: Fen;
+  oldestOrders: { number: string; chargedAt: Instant; chargedFen: Fen }[];
+}
+
 export interface StatementTotals {
   orderCount: number;
   /** One line per kind, for the orders that settled in the month. */
@@ -59,6 +68,8 @@ export interface StatementTotals {
   uninvoicedFen: Fen;
   /** Part of no other total. A reply that the first release cached lacks it. */
   compensationFen?: Fen;
+  /** Part of no other total. Missing if no order is unpaid. */
+  unpaid?: UnpaidTotals;
 }
 
 function sumEntries(entries: readonly LedgerEntry[], kind: LedgerEntry['kind']): Fen {
@@ -125,5 +136,20 @@ export function computeStatementTotals(rows: readonly StatementRow[]): Statement
     invoiceIssuedFen: sumByInvoiceState(rows, 'issued'),
     invoiceSubmittedFen: sumByInvoiceState(rows, 'submitted'),
     uninvoicedFen: sumByInvoiceState(rows, null),
+  };
+}
+
+/** `orders` are sorted oldest first. */
+export function computeUnpaidTotals(
+  orders: UnpaidTotals['oldestOrders'],
+): UnpaidTotals | undefined {
+  if (orders.length === 0) return undefined;
+
+  return {
+    orderCount: orders.length,
+    amountFen: sumBy(orders, 'chargedFen'),
+    oldestOrders: orders
+      .slice(0, MAX_OLDEST_ORDERS)
+      .map(({ number, chargedAt, chargedFen }) => ({ number, chargedAt, chargedFen })),
   };
 }

@@ -1,5 +1,7 @@
-import { ATTENTION_FILTERS, type AttentionFilter } from '@coldchain/domain';
+import { ATTENTION_FILTERS, formatYuan, type AttentionFilter } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageX from 'lucide-react-native/icons/package-x';
@@ -15,9 +17,11 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { StaleDataBanner } from '../../ui/query-view';
 import { Caption, Text } from '../../ui/text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { RADII, SPACING, useTheme, type Tone } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useOrderListStrings } from '../order-list/strings';
+import { useAmountDue } from '../payments/queries';
+import { usePaymentStrings } from '../payments/strings';
 import { useOrderOverview } from './queries';
 import { useHomeStrings } from './strings';
 
@@ -31,42 +35,55 @@ const APPEARANCES = {
   unpaid: { tone: 'warning', icon: Wallet },
 } as const;
 
-function AttentionTile({
-  filter,
-  orderCount,
-}: {
-  filter: AttentionFilter;
-  orderCount: number;
-}): ReactNode {
-  const t = useOrderListStrings();
-  const navigation = useAppNavigation();
+interface TileProps {
+  value: string;
+  label: string;
+  tone: Tone;
+  icon: LucideIcon;
+  onPress: () => void;
+}
+
+function Tile({ value, label, tone, icon, onPress }: TileProps): ReactNode {
   const { tints } = useTheme();
-  const { tone, icon } = APPEARANCES[filter];
 
   return (
-    <Touchable
-      onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Orders', params: { attention: filter } })
-      }
-      style={[styles.tile, { backgroundColor: tints[tone] }]}
-    >
+    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: tints[tone] }]}>
       <Row spread>
         <Text size="title" color={tone}>
-          {formatNumber(orderCount)}
+          {value}
         </Text>
         <Icon icon={icon} color={tone} size={18} />
       </Row>
       <Caption bold color={tone}>
-        {t(filter)}
+        {label}
       </Caption>
     </Touchable>
   );
 }
 
-/** One tile per attention filter that has orders. */
+function AmountDueTile(): ReactNode {
+  const t = usePaymentStrings();
+  const navigation = useAppNavigation();
+  const amountDue = useAmountDue();
+  if (!amountDue) return null;
+
+  const { amountFen, pendingTransferFen } = amountDue;
+  return (
+    <Tile
+      value={formatYuan(amountFen)}
+      label={t(amountFen === pendingTransferFen ? 'awaitingTransfer' : 'payNow')}
+      tone="warning"
+      icon={ChevronRight}
+      onPress={() => navigation.navigate('UnpaidOrders')}
+    />
+  );
+}
+
+/** One tile per attention filter that has orders, and one for what is owed. */
 export function AttentionTiles(): ReactNode {
   const t = useHomeStrings();
   const listStrings = useOrderListStrings();
+  const navigation = useAppNavigation();
   const query = useOrderOverview();
   if (!query.data) return null;
 
@@ -78,8 +95,17 @@ export function AttentionTiles(): ReactNode {
       {filters.length > 0 && (
         <Row role="group" aria-label={t('attention')} wrap>
           {filters.map((filter) => (
-            <AttentionTile key={filter} filter={filter} orderCount={counts[filter]} />
+            <Tile
+              key={filter}
+              {...APPEARANCES[filter]}
+              value={formatNumber(counts[filter])}
+              label={listStrings(filter)}
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: 'Orders', params: { attention: filter } })
+              }
+            />
           ))}
+          <AmountDueTile />
         </Row>
       )}
     </>

@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import type { ButtonProps } from '../../ui/button';
 import { SubmitButton } from '../../ui/submit-button';
+import { PendingPaymentBanner } from './pending-payment-banner';
 import { useLatestPayment } from './queries';
 import { usePaymentStrings } from './strings';
 
@@ -25,9 +26,7 @@ export function PayAction({ order, variant }: PayActionProps): ReactNode {
 
   return (
     <>
-      {payment?.state === 'created' && (
-        <Banner tone="warning" title={t('pending')} detail={t('pendingHint')} />
-      )}
+      {payment?.state === 'created' && <PendingPaymentBanner payment={payment} />}
       {failure && <Banner tone="danger" title={t([failure, 'declined'])} />}
       <SubmitButton
         variant={variant}

@@ -1,3 +1,4 @@
+import type { StartedPayment } from '@coldchain/contract';
 import { formatYuan, getOrderPriceFen, listOrderActions } from '@coldchain/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -7,23 +8,22 @@ import { Card, HeroCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
-import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Text } from '../../ui/text';
 import { useOrder } from '../orders/queries';
+import { CheckoutControls } from './checkout-controls';
 import { OrderPrice } from './order-price';
-import { useCheckout } from './queries';
 import { usePaymentStrings } from './strings';
 
 export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): ReactNode {
   const { orderId } = route.params;
   const t = usePaymentStrings();
   const query = useOrder(orderId);
-  const checkout = useCheckout(orderId);
   const isPayable = query.data !== undefined && listOrderActions(query.data).includes('pay');
   const dueFen = query.data ? getOrderPriceFen(query.data) : 0;
 
-  function startCheckout(): void {
-    checkout.mutate(dueFen, { onSuccess: () => navigation.popTo('OrderDetail', { orderId }) });
+  function showPayment({ id: paymentId, provider }: StartedPayment): void {
+    if (provider === 'bank_transfer') navigation.replace('PaymentDetail', { paymentId });
+    else navigation.popTo('OrderDetail', { orderId });
   }
 
   return (
@@ -31,13 +31,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
       title={t('title')}
       footer={
         isPayable && (
-          <SubmitButton
-            // Remounting ignores a press just after the amount changed.
-            key={dueFen}
-            label={t('checkout')}
-            mutation={checkout}
-            onPress={startCheckout}
-          />
+          <CheckoutControls orderIds={[orderId]} amountFen={dueFen} onStarted={showPayment} />
         )
       }
     >

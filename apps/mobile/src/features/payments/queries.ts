@@ -1,17 +1,65 @@
-import type { Ledger, Order, Payment, PaymentRecord } from '@coldchain/contract';
-import type { Fen } from '@coldchain/domain';
+import type {
+  AmountDue,
+  BatchPaymentRequest,
+  Ledger,
+  Order,
+  PayableOrder,
+  Payment,
+  PaymentDetail,
+  PaymentRecord,
+  StartedPayment,
+} from '@coldchain/contract';
 import {
+  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
   type UseMutationResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { retryAfterLostReply } from '../../api/idempotent-request';
+import { useHasPermission } from '../../api/memberships';
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
-import { getOrderKey, getResourceKey, refreshQueries } from '../../api/query-cache';
+import { getOrderKey, getOrdersKey, getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
 import { openCheckout } from '../../platform/checkout';
+
+/** Undefined if nothing is owed, or if the member's role does not pay. */
+export function useAmountDue(): AmountDue | undefined {
+  const api = useApi();
+  const canPay = useHasPermission('billing');
+  const { data } = useQuery({
+    queryKey: getOrdersKey('amountDue'),
+    queryFn: () => api.getAmountDue(),
+    enabled: canPay,
+  });
+  return canPay && data?.orderCount ? data : undefined;
+}
+
+export function useUnpaidOrders(): UseQueryResult<PayableOrder[]> {
+  const api = useApi();
+  return useQuery({ queryKey: getOrdersKey('unpaid'), queryFn: () => api.listUnpaidOrders() });
+}
+
+/** Returning to the app makes the server query a pending payment at once. */
+export function usePayment(paymentId: string | undefined): UseQueryResult<PaymentDetail> {
+  const api = useApi();
+
+  async function fetchPayment(params: { paymentId: string }): Promise<PaymentDetail> {
+    const payment = await api.getPayment({ params });
+    if (payment.state !== 'created') return payment;
+
+    const { state } = await api.confirmPayment({ params }).catch(() => payment);
+    return state === 'created' ? payment : api.getPayment({ params });
+  }
+
+  return useQuery({
+    queryKey: getResourceKey('payments', paymentId),
+    queryFn: paymentId ? () => fetchPayment({ paymentId }) : skipToken,
+    refetchOnWindowFocus: 'always',
+  });
+}
 
 export function usePayments(): PagedQuery<PaymentRecord> {
   const api = useApi();
@@ -52,20 +100,18 @@ export function useLedger({ id: orderId, finalFen }: Order): Ledger | undefined 
   }).data;
 }
 
-/** Takes the amount on screen. No checkout opens for another amount. */
-export function useCheckout(orderId: string): UseMutationResult<void, Error, Fen> {
+export function useCheckout(): UseMutationResult<StartedPayment, Error, BatchPaymentRequest> {
   const api = useApi();
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn(expectedAmountFen) {
+    async mutationFn(body) {
       // An order has at most one pending payment, and nothing is charged before its checkout opens.
-      const payment = retryAfterLostReply(() =>
-        api.startPayment({ params: { orderId }, body: { expectedAmountFen } }),
-      );
-      return openCheckout(payment);
+      const payment = retryAfterLostReply(() => api.startBatchPayment({ body }));
+      if (body.provider !== 'bank_transfer') await openCheckout(payment);
+      return payment;
     },
-    // After a timeout the payment may exist anyway, so the order is queried in every case.
-    onSettled: () => void refreshQueries(queryClient, getOrderKey(orderId)),
+    // After a timeout the payment may exist anyway, so the orders are queried in every case.
+    onSettled: () => void refreshQueries(queryClient),
   });
 }

@@ -18,7 +18,8 @@ const useStrings = defineStrings({
     en: '{{amount}} is overdue. You can book again as soon as it is paid.',
     zh: '1 个运单共 {{amount}} 逾期未付，付清后立即恢复下单。',
   },
-  pay: { en: 'Pay order {{number}}', zh: '支付运单 {{number}}' },
+  pay: { en: 'Pay the orders', zh: '去支付' },
+  pay_one: { en: 'Pay order {{number}}', zh: '支付运单 {{number}}' },
 });
 
 /** Renders nothing unless booking is paused. */
@@ -37,8 +38,12 @@ export function BookingPauseBanner(): ReactNode {
       detail={t('detail', { count: orderCount, amount: formatYuan(amountFen) })}
     >
       <Button
-        label={t('pay', { number: oldestOrder.number })}
-        onPress={() => navigation.navigate('Payment', { orderId: oldestOrder.id })}
+        label={t('pay', { count: orderCount, number: oldestOrder.number })}
+        onPress={() =>
+          orderCount > 1
+            ? navigation.navigate('UnpaidOrders')
+            : navigation.navigate('Payment', { orderId: oldestOrder.id })
+        }
       />
     </Banner>
   );

@@ -19,6 +19,7 @@ import { SPACING } from '../../ui/theme';
 import { useCurrentMonth, useStatementTotals } from './queries';
 import { isStatementEmpty, StatementSummary } from './statement-summary';
 import { useWalletStrings } from './strings';
+import { UnpaidCard } from './unpaid-card';
 
 export function StatementScreen({ navigation, route }: ScreenProps<'Statement'>): ReactNode {
   const t = useWalletStrings();
@@ -62,11 +63,16 @@ export function StatementScreen({ navigation, route }: ScreenProps<'Statement'>)
     <Screen
       title={t('statement')}
       subheader={monthSwitcher}
-      footer={query.data && !isStatementEmpty(query.data) && shareButton}
+      footer={query.data && (query.data.unpaid || !isStatementEmpty(query.data)) && shareButton}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
-        {(totals) => <StatementSummary month={month} totals={totals} />}
+        {(totals) => (
+          <>
+            {totals.unpaid && <UnpaidCard unpaid={totals.unpaid} />}
+            <StatementSummary month={month} totals={totals} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );

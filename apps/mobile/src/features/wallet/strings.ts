@@ -11,6 +11,17 @@ export const useWalletStrings = defineStrings({
     en: 'Compensation received separately: {{amount}}',
     zh: '另收到赔款 {{amount}}',
   },
+  unpaid: { en: 'To pay', zh: '待支付' },
+  pendingTransfer: {
+    en: '{{amount}} of this waits for a bank transfer',
+    zh: '其中 {{amount}} 等待转账到账',
+  },
+  viewOrders: { en: 'View the orders', zh: '查看运单' },
+  moreOrders: { en: '{{count}} more', zh: '其余 {{count}} 单' },
+  unpaidHint: {
+    en: 'Unloaded by the end of this month, and still unpaid. The Excel file lists each order.',
+    zh: '截至该月末已卸货、至今未支付的运单，明细见 Excel 对账单。',
+  },
   coupons: { en: 'Coupons', zh: '优惠券' },
 
   statement: { en: 'Monthly statement', zh: '月度对账单' },

@@ -8,6 +8,7 @@ import { Heading } from '../../ui/text';
 import { CouponList } from '../coupons/coupon-list';
 import { GiftLink } from '../coupons/gift-link';
 import { SignInPrompt } from '../sign-in/require-sign-in';
+import { AmountDueCard } from './amount-due-card';
 import { useWalletStrings } from './strings';
 import { WalletOverview } from './wallet-overview';
 
@@ -20,6 +21,7 @@ export function WalletScreen(): ReactNode {
     <Screen isRoot title={t('wallet')} onRefresh={() => refreshQueries(queryClient)}>
       {isSignedIn ? (
         <>
+          <AmountDueCard />
           <WalletOverview />
           <GiftLink />
           <Heading>{t('coupons')}</Heading>

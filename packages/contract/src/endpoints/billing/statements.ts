@@ -1,8 +1,8 @@
 import { LANGUAGES, MONTH_PATTERN, type Month, type StatementTotals } from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
-import { countField, fenField, stringField } from '../../fields';
-import { defineEnum, defineObject, type Schema } from '../../schema';
+import { countField, fenField, instantField, stringField } from '../../fields';
+import { allowMissing, defineEnum, defineList, defineObject, type Schema } from '../../schema';
 import { quoteFields } from '../booking/quotes';
 
 export const XLSX_CONTENT_TYPE =
@@ -30,6 +30,17 @@ const statementTotalsSchema: Schema<StatementTotals> = defineObject({
   invoiceSubmittedFen: totalFenField,
   uninvoicedFen: totalFenField,
   compensationFen: totalFenField.description('Transferred for claims, and in no other total'),
+  unpaid: allowMissing(
+    defineObject({
+      orderCount: countField,
+      amountFen: totalFenField,
+      oldestOrders: defineList(
+        defineObject({ number: stringField, chargedAt: instantField, chargedFen: fenField }),
+      ),
+    }).description(
+      'The orders that were unloaded by the end of the month and are unpaid now, if any',
+    ),
+  ),
 });
 
 export const statementEndpoints = {

@@ -1,5 +1,5 @@
 import { statementEndpoints } from '@coldchain/contract';
-import { computeStatementTotals } from '@coldchain/domain';
+import { computeStatementTotals, computeUnpaidTotals } from '@coldchain/domain';
 import sumBy from 'lodash/sumBy';
 
 import { runFileTask } from '../../../file-tasks/run-file-task';
@@ -10,9 +10,13 @@ import { loadStatement } from './load-statement';
 export const statementsFeature: Feature = {
   routes: defineRoutes(statementEndpoints, {
     async getStatementTotals(context, { params }) {
-      const { rows, compensations } = await loadStatement(context, params.month);
+      const { rows, compensations, unpaidOrders } = await loadStatement(context, params.month);
       const compensationFen = sumBy(compensations, 'compensationFen');
-      return { ...computeStatementTotals(rows), compensationFen };
+      return {
+        ...computeStatementTotals(rows),
+        compensationFen,
+        unpaid: computeUnpaidTotals(unpaidOrders),
+      };
     },
     async getStatementWorkbook(context, { params, query }) {
       const statement = await loadStatement(context, params.month);

@@ -18,16 +18,14 @@ import type { ShipperContext } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
 import { loadCompensations, type Compensation } from './load-compensations';
 import { loadEntries } from './load-entries';
+import { loadUnpaidOrders, type OrderLabels, type UnpaidRow } from './load-unpaid-orders';
 
 /** Bounds the memory of one request. */
 const MAX_STATEMENT_ROWS = 20_000;
 /** Bounds the time for which one batch blocks the event loop. */
 const ORDERS_PER_BATCH = 1000;
 
-type OrderDetails = Pick<
-  OrderRow,
-  'seq' | 'number' | 'reference' | 'serviceType' | 'cityCodes' | 'plate' | 'isInvoiceable'
->;
+type OrderDetails = OrderLabels & Pick<OrderRow, 'seq' | 'isInvoiceable'>;
 type DetailedOrder = StatementOrder & OrderDetails & { invoiceTitle: string | null };
 export type DetailedRow = StatementRow<DetailedOrder>;
 
@@ -36,6 +34,7 @@ export interface Statement {
   rows: DetailedRow[];
   entries: LedgerEntry[];
   compensations: Compensation[];
+  unpaidOrders: UnpaidRow[];
 }
 
 /** A truncated statement would have wrong totals, so an oversized one is refused. */
@@ -122,5 +121,11 @@ export async function loadStatement(context: ShipperContext, month: Month): Prom
     const orders = await loadOrders(context, batchIds);
     rows.push(...buildStatementRows(month, orders, batchEntries));
   }
-  return { month, entries, compensations, rows: sortBy(rows, ({ order }) => order.seq) };
+  return {
+    month,
+    entries,
+    compensations,
+    unpaidOrders: await loadUnpaidOrders(context, month),
+    rows: sortBy(rows, ({ order }) => order.seq),
+  };
 }

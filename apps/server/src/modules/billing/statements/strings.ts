@@ -32,6 +32,12 @@ const STRINGS = {
   amount: { en: 'Amount', zh: '金额' },
   providerRef: { en: 'Payment reference', zh: '支付单号' },
 
+  unpaidSheet: { en: 'Unpaid', zh: '待支付' },
+  chargedAt: { en: 'Due since (China time)', zh: '应付时间（北京时间）' },
+  note: { en: 'Note', zh: '备注' },
+  openClaim: { en: 'Claim open', zh: '理赔中' },
+  amountDue: { en: 'Amount due', zh: '应付金额' },
+
   compensation: { en: 'Compensation', zh: '赔款' },
   claimNumber: { en: 'Claim', zh: '理赔单号' },
   transferReference: { en: 'Transfer reference', zh: '汇款流水号' },

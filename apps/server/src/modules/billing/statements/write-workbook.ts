@@ -13,6 +13,7 @@ import type { FileReply } from '../../../platform/http/routes';
 import { buildSheet, type SheetColumn } from './build-sheet';
 import type { Compensation } from './load-compensations';
 import type { DetailedRow, Statement } from './load-statement';
+import type { OrderLabels, UnpaidRow } from './load-unpaid-orders';
 import { getStrings, type Strings } from './strings';
 
 function describeInvoiceState({ order }: DetailedRow, t: Strings): string {
@@ -20,7 +21,40 @@ function describeInvoiceState({ order }: DetailedRow, t: Strings): string {
   return order.isInvoiceable ? t.notRequested : t.notInvoiceable;
 }
 
-function listOrderColumns(t: Strings, { formatRoute }: Formatter): SheetColumn<DetailedRow>[] {
+function listLabelColumns<Row>(
+  t: Strings,
+  { formatRoute }: Formatter,
+  getOrder: (row: Row) => OrderLabels,
+): SheetColumn<Row>[] {
+  return [
+    { header: t.orderNumber, type: 'text', width: 12, getValue: (row) => getOrder(row).number },
+    { header: t.reference, type: 'text', width: 20, getValue: (row) => getOrder(row).reference },
+    { header: t.service, type: 'text', width: 18, getValue: (row) => t[getOrder(row).serviceType] },
+    {
+      header: t.route,
+      type: 'text',
+      width: 30,
+      getValue: (row) => formatRoute(getOrder(row).cityCodes),
+    },
+    { header: t.plate, type: 'text', width: 12, getValue: (row) => getOrder(row).plate },
+  ];
+}
+
+function listUnpaidColumns(t: Strings, formatter: Formatter): SheetColumn<UnpaidRow>[] {
+  return [
+    ...listLabelColumns(t, formatter, (row: UnpaidRow) => row),
+    { header: t.chargedAt, type: 'time', getValue: (row) => row.chargedAt },
+    { header: t.amountDue, type: 'amount', getValue: (row) => row.chargedFen },
+    {
+      header: t.note,
+      type: 'text',
+      width: 14,
+      getValue: (row) => (row.hasOpenClaim ? t.openClaim : null),
+    },
+  ];
+}
+
+function listOrderColumns(t: Strings, formatter: Formatter): SheetColumn<DetailedRow>[] {
   const priceLineColumns = PRICE_LINE_KINDS.map((kind): SheetColumn<DetailedRow> => ({
     header: t[kind],
     type: 'amount',
@@ -28,16 +62,7 @@ function listOrderColumns(t: Strings, { formatRoute }: Formatter): SheetColumn<D
   }));
 
   return [
-    { header: t.orderNumber, type: 'text', width: 12, getValue: (row) => row.order.number },
-    { header: t.reference, type: 'text', width: 20, getValue: (row) => row.order.reference },
-    { header: t.service, type: 'text', width: 18, getValue: (row) => t[row.order.serviceType] },
-    {
-      header: t.route,
-      type: 'text',
-      width: 30,
-      getValue: (row) => formatRoute(row.order.cityCodes),
-    },
-    { header: t.plate, type: 'text', width: 12, getValue: (row) => row.order.plate },
+    ...listLabelColumns(t, formatter, (row: DetailedRow) => row.order),
     { header: t.settledAt, type: 'time', getValue: (row) => row.order.settledAt },
     ...priceLineColumns,
     {
@@ -91,11 +116,12 @@ function listCompensationColumns(t: Strings): SheetColumn<Compensation>[] {
 }
 
 export async function writeWorkbook(
-  { month, rows, entries, compensations }: Statement,
+  { month, rows, entries, compensations, unpaidOrders }: Statement,
   language: Language,
 ): Promise<FileReply> {
   const t = getStrings(language);
-  const orderColumns = listOrderColumns(t, createFormatter(language));
+  const formatter = createFormatter(language);
+  const orderColumns = listOrderColumns(t, formatter);
   if (rows.some(({ adjustmentFen }) => adjustmentFen !== 0)) {
     orderColumns.push({
       header: t.adjustment,
@@ -112,6 +138,10 @@ export async function writeWorkbook(
   if (compensations.length > 0) {
     const labels = { name: `${t.compensation} ${month}`, totalLabel: t.total };
     sheets.push(buildSheet(labels, listCompensationColumns(t), compensations));
+  }
+  if (unpaidOrders.length > 0) {
+    const labels = { name: `${t.unpaidSheet} ${month}`, totalLabel: t.total };
+    sheets.push(buildSheet(labels, listUnpaidColumns(t, formatter), unpaidOrders));
   }
 
   const content = await writeExcelFile(sheets).toBuffer();
