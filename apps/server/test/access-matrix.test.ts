@@ -41,6 +41,7 @@ const test = sharedStackTest.extend({
 test('only these endpoints are open to guests', () => {
   expect(listEndpointNames(({ access }) => access === 'guest').sort()).toEqual([
     'createQuote',
+    'getBatchReturnPage',
     'getConfig',
     'getPaymentReturnPage',
     'getWechatPayPage',

@@ -39,19 +39,39 @@ export async function copyRows(
   );
 }
 
-/** Adds `copyCount` copies of an order that one payment settled, with its ledger rows. */
-export async function cloneSettledOrder(
+function getCopyId(orderId: string): string {
+  return `md5('${orderId}' || n)::uuid`;
+}
+
+/** Adds `copyCount` copies of an order that is unloaded and not adjusted, with its charge. */
+export async function cloneUnloadedOrder(
   stack: Stack,
   orderId: string,
   copyCount: number,
 ): Promise<void> {
-  const id = `md5('${orderId}' || n)::uuid`;
+  const id = getCopyId(orderId);
 
   await copyRows(
     stack,
     { table: 'orders', predicate: `id = '${orderId}'`, copyCount },
     { id, request_id: id },
   );
+  await copyRows(
+    stack,
+    { table: 'charges', predicate: `order_id = '${orderId}'`, copyCount },
+    { id, order_id: id },
+  );
+}
+
+/** Adds `copyCount` copies of an order that one payment settled, with its ledger rows. */
+export async function cloneSettledOrder(
+  stack: Stack,
+  orderId: string,
+  copyCount: number,
+): Promise<void> {
+  const id = getCopyId(orderId);
+
+  await cloneUnloadedOrder(stack, orderId, copyCount);
   await copyRows(
     stack,
     { table: 'payments', predicate: `order_id = '${orderId}'`, copyCount },
@@ -62,7 +82,7 @@ export async function cloneSettledOrder(
       order_number: `(select number from orders where id = ${id})`,
     },
   );
-  for (const table of ['charges', 'payment_items', 'allocations']) {
+  for (const table of ['payment_items', 'allocations']) {
     await copyRows(
       stack,
       { table, predicate: `order_id = '${orderId}'`, copyCount },

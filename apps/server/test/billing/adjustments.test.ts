@@ -30,16 +30,31 @@ describe('an unpaid order', () => {
     expect((await startPayment(shipment)).amountFen).toBe(payment.amountFen + 500);
   });
 
-  test('is not settled by a checkout for the earlier amount', async ({
+  test('is not settled by a checkout from before an increase', async ({
+    stack,
+    gateway,
+    shipment,
+    payment,
+  }) => {
+    await adjustShipment(stack, shipment, 500);
+    await gateway.approvePayment(payment.providerRef);
+
+    expect(await confirmPayment(shipment, payment)).toMatchObject({ failure: 'wrong_amount' });
+  });
+
+  test('is settled by a checkout from before a reduction, which is refunded', async ({
     stack,
     gateway,
     shipment,
     payment,
   }) => {
     await adjustShipment(stack, shipment, -500);
-    await gateway.approvePayment(payment.providerRef);
 
-    expect(await confirmPayment(shipment, payment)).toMatchObject({ failure: 'wrong_amount' });
+    await gateway.approvePayment(payment.providerRef);
+    await stack.server.worker.drain();
+
+    expect((await getOrder(shipment)).status).toBe('settled');
+    expect(gateway.listEntries()).toMatchObject([{ refundedFen: 500 }]);
   });
 
   test('settles when it is reduced to ¥0', async ({ stack, shipment }) => {

@@ -21,6 +21,7 @@ test.for([
   'update charges set amount_fen = 1',
   'update payments set amount_fen = 1',
   'update payments set paid_fen = 1',
+  'update payment_items set amount_fen = 1',
   'update allocations set amount_fen = 1',
   'update refunds set amount_fen = 1',
   "update refunds set state = 'failed', refunded_at = null",
@@ -41,6 +42,7 @@ test.for([
   ['refunds', 'amount_fen', 'insert, update'],
   ['refunds', 'state', 'update'],
   ['allocations', 'amount_fen', 'update'],
+  ['payment_items', 'amount_fen', 'update'],
   ['payments', 'amount_fen', 'update'],
   ['payments', 'paid_fen', 'insert'],
 ])('on %s.%s, the shipper role lacks %s', async ([table, column, privileges], { stack }) => {

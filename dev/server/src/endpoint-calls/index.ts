@@ -2,6 +2,7 @@ import { createShipmentInTransit, type Shipment } from '../scenarios';
 import type { Stack } from '../stack';
 import { callAccountEndpoints } from './accounts';
 import { callAdministrationEndpoints } from './administration';
+import { callBatchPaymentEndpoints } from './batch-payments';
 import { callChangeEndpoints } from './changes';
 import { callClaimEndpoints } from './claims';
 import { callLedgerEndpoints } from './ledger';
@@ -25,6 +26,7 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callPaperReceiptEndpoints(stack, shipper);
   await callUnmatchedEndpoints(stack, shipper);
   await callLedgerEndpoints(stack, shipper);
+  await callBatchPaymentEndpoints(stack, shipper);
   await callWechatPayEndpoints(stack, shipper);
   await callClaimEndpoints(stack, shipper);
   await callPickupEndpoints(stack, shipper);
