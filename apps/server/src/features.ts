@@ -33,6 +33,7 @@ import {
   createAccountsFeature,
   createMembersFeature,
   createOperationsKeysFeature,
+  devicesFeature,
 } from './modules/identity';
 import {
   alertsFeature,
@@ -75,6 +76,7 @@ export function createFeatures(context: Context): Feature[] {
     platform: [createMaintenanceFeature()],
     identity: [
       createAccountsFeature(context),
+      devicesFeature,
       createMembersFeature(),
       createOperationsKeysFeature(context),
     ],

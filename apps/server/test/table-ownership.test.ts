@@ -13,6 +13,7 @@ const TABLES_BY_OWNER = {
 
   identity: [
     'accounts',
+    'formerMembers',
     'invitations',
     'members',
     'operationsKeys',
@@ -21,7 +22,7 @@ const TABLES_BY_OWNER = {
     'users',
   ],
 
-  notifications: ['alertSettings', 'messageCounters', 'messages'],
+  notifications: ['alertSettings', 'messageCounters', 'messages', 'secondContacts'],
 
   booking: [
     'addresses',

@@ -27,6 +27,8 @@ export * from './endpoints/dispatch/paper-receipts';
 export * from './endpoints/dispatch/receipts';
 export * from './endpoints/dispatch/trips';
 export * from './endpoints/identity/accounts';
+export * from './endpoints/identity/devices';
+export * from './endpoints/identity/member-names';
 export * from './endpoints/identity/members';
 export * from './endpoints/identity/operations-keys';
 export * from './endpoints/identity/suspension';

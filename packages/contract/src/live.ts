@@ -47,6 +47,7 @@ export type LiveResource =
   | 'alertSettings'
   | 'claims'
   | 'coupons'
+  | 'devices'
   | 'frequentRoutes'
   | 'inbox'
   | 'invoiceableOrders'
@@ -58,7 +59,7 @@ export type LiveResource =
   | 'statements'
   | 'userAccounts';
 
-/** Sent to every socket of the shipper. */
+/** Sent to every socket of the account. A `message` goes only to those of its recipient. */
 export type ShipperEvent =
   | { type: 'order'; orderId: string }
   | { type: 'invoice'; invoiceId: string }

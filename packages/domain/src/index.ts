@@ -85,3 +85,4 @@ export * from './monitoring/sms-quota';
 export * from './monitoring/temperature-record';
 export * from './notifications/incidents';
 export * from './notifications/messages';
+export * from './notifications/recipients';

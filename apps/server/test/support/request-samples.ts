@@ -160,6 +160,8 @@ export async function createRequestSamples(stack) {
   const { common, byEndpoint } = await createOrderSamples(stack, shipper, shipment.carrier);
   const orderRequest = await buildOrderRequest(stack, shipper);
   const address = await shipper.api.createAddress({ body: { ...orderRequest.pickup, label: '' } });
+  const otherSession = await signInShipper(stack, shipper.user.phone);
+  const [otherDevice] = await otherSession.api.listDevices();
 
   const samples = {
     ...DEFAULT_CONFIG.rates,
@@ -182,6 +184,7 @@ export async function createRequestSamples(stack) {
     accountId: shipper.user.id,
     accountIds: [shipper.user.id],
     addressId: address.id,
+    deviceId: otherDevice.id,
     phone: generatePhone(),
     code: '000000',
   };

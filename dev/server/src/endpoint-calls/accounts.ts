@@ -19,6 +19,7 @@ export async function callAccountEndpoints(stack: Stack, { api }: Shipper): Prom
   await operations.listAbandonedJobs({ query: {} });
   await operations.retryAbandonedJobs({ body: { kind: 'sample' } });
 
+  await api.listMemberNames();
   await api.updateProfile({ body: { language: 'zh' } });
   await api.updateAlertSettings({ body: { smsEnabled: true } });
 

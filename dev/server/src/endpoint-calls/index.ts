@@ -5,6 +5,7 @@ import { callAdministrationEndpoints } from './administration';
 import { callBatchPaymentEndpoints } from './batch-payments';
 import { callChangeEndpoints } from './changes';
 import { callClaimEndpoints } from './claims';
+import { callDeviceEndpoints } from './devices';
 import { callLedgerEndpoints } from './ledger';
 import { callMemberEndpoints } from './members';
 import { callLifecycleEndpoints, callUnmatchedEndpoints } from './orders';
@@ -32,6 +33,7 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callPickupEndpoints(stack, shipper);
   await callTransferEndpoints(stack, shipper);
   await callAccountEndpoints(stack, shipper);
+  await callDeviceEndpoints(stack);
   await callMemberEndpoints(stack);
   await callAdministrationEndpoints(stack, trip);
 }

@@ -23,6 +23,8 @@ import { paperReceiptEndpoints } from './dispatch/paper-receipts';
 import { receiptEndpoints } from './dispatch/receipts';
 import { tripEndpoints } from './dispatch/trips';
 import { accountEndpoints } from './identity/accounts';
+import { deviceEndpoints } from './identity/devices';
+import { memberNameEndpoints } from './identity/member-names';
 import { memberEndpoints } from './identity/members';
 import { operationsKeyEndpoints } from './identity/operations-keys';
 import { alertEndpoints } from './monitoring/alerts';
@@ -62,10 +64,12 @@ export const ENDPOINTS = {
   ...claimEndpoints,
   ...configEndpoints,
   ...couponEndpoints,
+  ...deviceEndpoints,
   ...frequentRouteEndpoints,
   ...invoiceEndpoints,
   ...ledgerEndpoints,
   ...memberEndpoints,
+  ...memberNameEndpoints,
   ...messageEndpoints,
   ...offerEndpoints,
   ...operationsKeyEndpoints,

@@ -52,7 +52,8 @@ function computeDueTime(alert: SmsAlert, failedAttempts: SentSmsAlert[]): Instan
   if (!lastSentAt) return addMs(alert.raisedAt, ACKNOWLEDGEMENT_TIMEOUT);
 
   const delayMs = RESEND_DELAYS[failedAttempts.length - 1];
-  return delayMs === undefined ? null : addMs(lastSentAt, delayMs);
+  if (delayMs === undefined) return null;
+  return max([addMs(lastSentAt, delayMs), alert.raisedAt]) ?? null;
 }
 
 function listQueuedAlerts(state: AlertSmsState, now: Instant): QueuedAlert[] {
@@ -82,7 +83,7 @@ export function computeNextSmsTime(state: AlertSmsState, now: Instant): Instant 
 
 /** Counts all open alerts, and names the order of the most urgent unreported one. */
 export function composeAlertSms(state: AlertSmsState, now: Instant): AlertSms {
-  const alerts = listQueuedAlerts(state, now);
+  const alerts = listQueuedAlerts(state, now).filter(({ raisedAt }) => raisedAt <= now);
   const [namedAlert] = sortBy(
     alerts,
     ({ priority }) => SMS_PRIORITIES.indexOf(priority),

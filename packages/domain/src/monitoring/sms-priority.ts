@@ -25,6 +25,7 @@ export type SmsPriority = (typeof SMS_PRIORITIES)[number];
 export interface SmsAlert
   extends TempTarget, Pick<Alert, 'id' | 'kind' | 'celsius' | 'since' | 'late'> {
   orderNumber: string;
+  /** Includes the `delayMs` of the number's `SmsRoute`, so it can be in the future. */
   raisedAt: Instant;
   hasOngoingExcursion: boolean;
 }

@@ -26,6 +26,7 @@ export async function isAccountDeleted({ db }: Context, accountId: string): Prom
 export async function eraseIdentityData({ db }: Context, accountId: string): Promise<void> {
   await db.updateTable('accounts').set({ companyName: null }).where('id', '=', accountId).execute();
   await db.updateTable('members').set({ name: null }).where('accountId', '=', accountId).execute();
+  await db.deleteFrom('formerMembers').where('accountId', '=', accountId).execute();
   await db.deleteFrom('invitations').where('accountId', '=', accountId).execute();
 }
 

@@ -13,9 +13,11 @@ export {
   markAccountDeleted,
   markUserDeleted,
 } from './deleted-accounts';
+export { devicesFeature } from './devices-feature';
 export { createAccountsFeature, createOperationsKeysFeature } from './feature';
 export { markGiftClaimed } from './gift-claim';
-export { hashMemberKey } from './member-roles';
+export { listMemberNames } from './member-names';
+export { hashMemberKey, REROUTE_SMS_JOB } from './member-roles';
 export { endMembership } from './members';
 export { createMembersFeature } from './members-feature';
 export { getProfile } from './profile';

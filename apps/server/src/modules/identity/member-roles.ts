@@ -4,6 +4,10 @@ import type { Role } from '@coldchain/domain';
 import type { Context } from '../../platform/context';
 import { cacheCredentials, hashToken, publishRevocation } from '../../platform/credentials';
 import { publishUserEvent } from '../../platform/events/publish';
+import { scheduleJobs } from '../../platform/jobs/jobs';
+
+/** Follows a change that can give an account's SMS to other numbers. The subject is the account id. */
+export const REROUTE_SMS_JOB = 'reroute-sms';
 
 export interface MemberKey {
   accountId: string;
@@ -44,6 +48,7 @@ export function publishUserAccountsChange({ db }: Context, userId: string): Prom
 
 /** Evicts the cached role and closes the member's sockets, in every process. */
 export async function revokeRole(transaction: Context, key: MemberKey): Promise<void> {
+  await scheduleJobs(transaction, REROUTE_SMS_JOB, [key.accountId]);
   await publishUserAccountsChange(transaction, key.userId);
   await publishRevocation(transaction, hashMemberKey(key));
 }

@@ -7,6 +7,7 @@ import type { Row, Tables } from '../../platform/database/tables';
 import { assertPermission, createNotAMemberError } from '../../platform/permissions';
 import { lockAccountsById } from './account-directory';
 import { replaceOwnAccount } from './accounts';
+import { saveFormerMember } from './member-names';
 import { revokeRole, type MemberKey } from './member-roles';
 
 function selectMembers({
@@ -116,6 +117,7 @@ export function endMembership(context: Context, { accountId, userId }: MemberKey
     if (!member) throw createMemberNotFoundError(key);
 
     await endOwnership(transaction, member);
+    await saveFormerMember(transaction, key);
     await transaction.db
       .deleteFrom('members')
       .where((eb) => eb.and(key))

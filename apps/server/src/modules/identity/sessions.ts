@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMs, DAY, type Instant } from '@coldchain/domain';
+import { addMs, DAY, getElapsedMs, MINUTE, type Instant } from '@coldchain/domain';
 import { decodeJwt, jwtVerify, SignJWT } from 'jose';
 
 import { runInTransaction, type Context } from '../../platform/context';
@@ -10,7 +10,8 @@ import {
   hashWithSecret,
   publishRevocation,
 } from '../../platform/credentials';
-import type { Tables } from '../../platform/database/tables';
+import type { Row } from '../../platform/database/tables';
+import { publishUserEvent } from '../../platform/events/publish';
 import { OWN_ACCOUNT, type Authenticators } from '../../platform/http/authentication';
 import { createNotAMemberError } from '../../platform/permissions';
 import { getOwnAccountId } from './accounts';
@@ -18,13 +19,20 @@ import { createRoleLookup, type MemberKey } from './member-roles';
 
 const SESSION_LIFETIME = 90 * DAY;
 const JWT_ALGORITHM = 'HS256';
+const MIN_ACTIVITY_WRITE_INTERVAL = 5 * MINUTE;
+
+export function publishDevicesChange({ db }: Context, userId: string): Promise<void> {
+  return publishUserEvent(db, userId, { type: 'change', resource: 'devices' });
+}
 
 /** The token names `accountId`, so that a request without an account never moves to another one. */
 export async function createSession(
-  { db, clock, settings }: Context,
+  context: Context,
   { userId, accountId }: MemberKey,
 ): Promise<{ token: string; expiresAt: Instant }> {
-  const expiresAt = addMs(clock.now(), SESSION_LIFETIME);
+  const { db, clock, settings } = context;
+  const now = clock.now();
+  const expiresAt = addMs(now, SESSION_LIFETIME);
   const token = await new SignJWT({ accountId })
     .setProtectedHeader({ alg: JWT_ALGORITHM })
     .setSubject(userId)
@@ -34,18 +42,23 @@ export async function createSession(
 
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, expiresAt })
+    .values({ tokenHash: hashToken(token), userId, expiresAt, signedInAt: now, lastActiveAt: now })
     .execute();
+  await publishDevicesChange(context, userId);
   return { token, expiresAt };
 }
 
 export function revokeSession(context: Context, tokenHash: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const { numDeletedRows } = await transaction.db
+    const session = await transaction.db
       .deleteFrom('sessions')
       .where('tokenHash', '=', tokenHash)
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows > 0n) await publishRevocation(transaction, tokenHash);
+      .returning('userId')
+      .executeTakeFirst();
+    if (!session) return;
+
+    await publishDevicesChange(transaction, session.userId);
+    await publishRevocation(transaction, tokenHash);
   });
 }
 
@@ -60,7 +73,7 @@ async function findSession(
   { db, clock, settings }: Context,
   tokenHash: string,
   token: string,
-): Promise<Tables['sessions'] | undefined> {
+): Promise<Row<'sessions'> | undefined> {
   const verified = await jwtVerify(token, Buffer.from(settings.secret), {
     algorithms: [JWT_ALGORITHM],
     currentDate: new Date(clock.now()),
@@ -75,15 +88,31 @@ async function findSession(
     .executeTakeFirst();
 }
 
+async function recordActivity(
+  { db, clock }: Context,
+  { tokenHash, lastActiveAt }: Row<'sessions'>,
+): Promise<void> {
+  const now = clock.now();
+  if (lastActiveAt && getElapsedMs(lastActiveAt, now) < MIN_ACTIVITY_WRITE_INTERVAL) return;
+
+  await db
+    .updateTable('sessions')
+    .set({ lastActiveAt: now })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}
+
 /** The first release's tokens name no account, because it had the user's id. */
 function getDefaultAccountId(token: string, userId: string): string {
   return decodeJwt<{ accountId?: string }>(token).accountId ?? userId;
 }
 
 export function createSessionAuthenticator(context: Context): Authenticators['shipper'] {
-  const findCachedSession = cacheCredentials(context.bus, (tokenHash, token) =>
-    findSession(context, tokenHash, token),
-  );
+  const findCachedSession = cacheCredentials(context.bus, async (tokenHash, token) => {
+    const session = await findSession(context, tokenHash, token);
+    if (session) await recordActivity(context, session);
+    return session;
+  });
 
   const findRole = createRoleLookup(context);
 

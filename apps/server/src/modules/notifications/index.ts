@@ -8,6 +8,12 @@ export {
   type MessageOrder,
   type OutgoingMessage,
 } from './messages/messages';
-export { getAlertSettings, updateAlertSettings } from './settings/alert-settings';
-export { consumeSecondContactCode, sendSecondContactCode } from './settings/second-contact';
-export { scheduleRecipientJobs, selectRecipientAccountIds } from './settings/sms-recipients';
+export { getAlertSettings, saveToggles } from './settings/alert-settings';
+export {
+  consumeSecondContactCode,
+  deleteSecondContact,
+  getSecondContactPhone,
+  saveSecondContact,
+  sendSecondContactCode,
+} from './settings/second-contact';
+export { loadSmsRouting, scheduleRecipientJobs, type SmsRouting } from './settings/sms-recipients';

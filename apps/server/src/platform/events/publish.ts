@@ -62,6 +62,16 @@ export function getUserTopic(userId: string): string {
   return `user:${userId}`;
 }
 
+export function getMemberTopic({
+  accountId,
+  userId,
+}: {
+  accountId: string;
+  userId: string;
+}): string {
+  return `member:${accountId}:${userId}`;
+}
+
 /** Reaches the sockets of one user, in all of her accounts. */
 export function publishUserEvent(db: Database, userId: string, event: ShipperEvent): Promise<void> {
   return publishEvents(db, [{ topic: getUserTopic(userId), payload: JSON.stringify(event) }]);

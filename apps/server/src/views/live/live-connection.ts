@@ -15,7 +15,7 @@ import type { WebSocket } from 'ws';
 import { hashMemberKey } from '../../modules/identity';
 import type { Context, ShipperContext } from '../../platform/context';
 import { REVOCATION_TOPIC } from '../../platform/credentials';
-import { getUserTopic } from '../../platform/events/publish';
+import { getMemberTopic, getUserTopic } from '../../platform/events/publish';
 import { authenticateToken, type Authenticators } from '../../platform/http/authentication';
 import { OrderSubscription } from './order-subscription';
 
@@ -125,6 +125,7 @@ export class LiveConnection {
     this.sessionSubscriptions.push(
       bus.subscribe(this.shipper.accountId, this.sendPayload),
       bus.subscribe(userTopic, this.sendPayload),
+      bus.subscribe(getMemberTopic(this.shipper), this.sendPayload),
     );
     this.onAuthenticated();
     this.sendEvent({ type: 'ready', now: clock.now() });

@@ -9,7 +9,7 @@ import {
   markAccountDeleted,
   markUserDeleted,
 } from '../../modules/identity';
-import { getAlertSettings } from '../../modules/notifications';
+import { getSecondContactPhone } from '../../modules/notifications';
 import { runInTransaction, type Context } from '../../platform/context';
 import { deleteAbandonedJobsOf } from '../../platform/jobs/abandoned-jobs';
 import { scheduleJobs } from '../../platform/jobs/jobs';
@@ -38,7 +38,7 @@ async function deleteAbandonedSmsJobs(
   accountId: string,
   phone: string,
 ): Promise<void> {
-  const { secondContactPhone } = await getAlertSettings(transaction, accountId);
+  const secondContactPhone = await getSecondContactPhone(transaction, accountId);
   await deleteAbandonedJobsOf(transaction, compact([phone, secondContactPhone]));
 }
 

@@ -24,7 +24,7 @@ export type AlertSettingsChanges = Infer<typeof alertSettingsChangesSchema>;
 
 export const alertSettingsEndpoints = {
   getAlertSettings: {
-    summary: 'Get the notification and SMS settings',
+    summary: "Get this member's notification and SMS settings, and the account's second contact",
     method: 'GET',
     path: '/v1/me/alert-settings',
     access: 'shipper',
@@ -32,11 +32,11 @@ export const alertSettingsEndpoints = {
     reply: alertSettingsSchema,
   },
   updateAlertSettings: {
-    summary: 'Turn notification topics or SMS alerts on or off',
+    summary: "Turn this member's notification topics or SMS alerts on or off",
     method: 'PATCH',
     path: '/v1/me/alert-settings',
     access: 'shipper',
-    permission: 'manage',
+    permission: 'view',
     body: alertSettingsChangesSchema,
     reply: alertSettingsSchema,
   },

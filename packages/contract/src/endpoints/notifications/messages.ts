@@ -73,7 +73,7 @@ export const MAX_UNREAD_COUNT = 100;
 
 const messageSchema = defineObject({
   id: idField,
-  seq: countField.description("Counts the shipper's messages from 1, without gaps"),
+  seq: countField.description("Counts the member's messages from 1, without gaps"),
   type: defineEnum(MESSAGE_TYPES),
   orderId: allowNull(idField).description('Null if the message is about the account'),
   orderNumber: allowNull(stringField),
@@ -135,7 +135,7 @@ export const messageEndpoints = {
     reply: defineList(messageSchema),
   },
   listInbox: {
-    summary: "List the shipper's messages, newest first",
+    summary: "List the member's messages, newest first",
     method: 'GET',
     path: '/v1/inbox',
     access: 'shipper',

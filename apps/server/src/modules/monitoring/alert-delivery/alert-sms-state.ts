@@ -9,46 +9,47 @@ import {
 } from '@coldchain/domain';
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import map from 'lodash/map';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { Tables } from '../../../platform/database/tables';
-import { selectRecipientAccountIds } from '../../notifications';
+import { loadSmsRouting, type SmsRouting } from '../../notifications';
 import { listEndedSilenceIds, type SilenceAlert } from './ended-silences';
 
-type AlertQuery = SelectQueryBuilder<Tables, 'alerts', object>;
+type AlertQuery = SelectQueryBuilder<Tables, 'alerts' | 'orders', object>;
 
-function selectOpenAlerts(context: Context, phone: string): AlertQuery {
-  const { db, clock } = context;
-
+function selectOpenAlerts({ db, clock }: Context, accountIds: string[]): AlertQuery {
   return db
     .selectFrom('alerts')
-    .where('alerts.accountId', 'in', selectRecipientAccountIds(context, phone))
+    .innerJoin('orders', 'orders.id', 'alerts.orderId')
+    .where(isAnyOf('alerts.accountId', accountIds))
     .where('alerts.acknowledgedAt', 'is', null)
     .where('alerts.raisedAt', '>', addMs(clock.now(), -MAX_SMS_ALERT_AGE));
 }
 
 function listSilences(alerts: AlertQuery): Promise<SilenceAlert[]> {
   return alerts
-    .innerJoin('orders', 'orders.id', 'alerts.orderId')
     .select(['alerts.id', 'since', 'orderId', 'pickedUpAt', 'unloadedAt', 'transferredAt'])
     .where('kind', '=', 'silence')
     .$narrowType<{ pickedUpAt: NotNull }>()
     .execute();
 }
 
-async function countAlerts(alerts: AlertQuery): Promise<number> {
-  const { count } = await alerts
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+async function countRoutedAlerts(alerts: AlertQuery, { findRoute }: SmsRouting): Promise<number> {
+  const groups = await alerts
+    .select((eb) => ['orders.accountId', 'orders.bookedBy', eb.fn.countAll<number>().as('count')])
+    .groupBy(['orders.accountId', 'orders.bookedBy'])
+    .execute();
+  return sumBy(groups.filter(findRoute), 'count');
 }
 
-function listUnreportedAlerts(
+async function listUnreportedAlerts(
   context: Context,
   phone: string,
   alerts: AlertQuery,
+  { findRoute }: SmsRouting,
 ): Promise<SmsAlert[]> {
   const finishedIds = context.db
     .selectFrom('alertSms')
@@ -58,12 +59,11 @@ function listUnreportedAlerts(
     .groupBy('alertDeliveries.alertId')
     .having(sql<boolean>`bool_or(status <> 'failed') or count(*) >= ${MAX_SMS_PER_ALERT}`);
 
-  return alerts
+  const rows = await alerts
     .leftJoin(finishedIds.as('finished'), 'finished.alertId', 'alerts.id')
-    .innerJoin('orders', 'orders.id', 'alerts.orderId')
     .select(['alerts.id', 'alerts.kind', 'alerts.celsius', 'alerts.since', 'alerts.late'])
     .select(['alerts.raisedAt', 'orders.number as orderNumber'])
-    .select(['orders.tempBand', 'orders.tempRange'])
+    .select(['orders.tempBand', 'orders.tempRange', 'orders.accountId', 'orders.bookedBy'])
     .select((eb) =>
       eb
         .exists(
@@ -79,6 +79,11 @@ function listUnreportedAlerts(
     .where('finished.alertId', 'is', null)
     .orderBy('alerts.seq')
     .execute();
+
+  return rows.flatMap((row) => {
+    const route = findRoute(row);
+    return route ? [{ ...row, raisedAt: addMs(row.raisedAt, route.delayMs) }] : [];
+  });
 }
 
 function listSentAlerts(
@@ -104,13 +109,14 @@ function listSentAlerts(
 }
 
 export async function loadAlertSmsState(context: Context, phone: string): Promise<AlertSmsState> {
-  const openAlerts = selectOpenAlerts(context, phone);
+  const routing = await loadSmsRouting(context, phone);
+  const openAlerts = selectOpenAlerts(context, routing.accountIds);
   const endedIds = await listEndedSilenceIds(context, await listSilences(openAlerts));
   const alerts = openAlerts.where((eb) => eb.not(isAnyOf('alerts.id', endedIds)));
 
   const [openAlertCount, unreportedAlerts, sentSms] = await Promise.all([
-    countAlerts(alerts),
-    listUnreportedAlerts(context, phone, alerts),
+    countRoutedAlerts(alerts, routing),
+    listUnreportedAlerts(context, phone, alerts, routing),
     context.db
       .selectFrom('alertSms')
       .select(['sentAt', 'isOutOfBand'])

@@ -1,7 +1,9 @@
 import type { Feature } from '../../../platform/feature';
 import { defineExpiryTask } from '../../../platform/jobs/expired-rows';
+import { defineJob } from '../../../platform/jobs/jobs';
 import { defineLeasedJob } from '../../../platform/jobs/leased-jobs';
 import type { Task } from '../../../platform/jobs/task';
+import { REROUTE_SMS_JOB } from '../../identity';
 import { SEND_INCIDENT_SMS_JOB } from '../../notifications';
 import {
   CHECK_SMS_DELIVERY_JOB,
@@ -10,6 +12,7 @@ import {
   SEND_SENSOR_ALERT_SMS_JOB,
 } from './alert-sms-jobs';
 import { checkSmsDelivery } from './check-sms-delivery';
+import { rerouteSms } from './schedule-alert-sms';
 import { sendAlertSms } from './send-alert-sms';
 import { sendIncidentSms } from './send-incident-sms';
 
@@ -36,6 +39,7 @@ export function createAlertDeliveryFeature(): Feature {
         maxConnections: 1,
         concurrency: MAX_CONCURRENT_CALLS,
       }),
+      defineJob(REROUTE_SMS_JOB, rerouteSms),
       defineExpiryTask('alertSms'),
       deleteAbandonedSmsJobsTask,
     ],

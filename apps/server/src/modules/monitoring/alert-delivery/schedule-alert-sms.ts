@@ -8,7 +8,7 @@ import difference from 'lodash/difference';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
-import { scheduleRecipientJobs } from '../../notifications';
+import { scheduleRecipientJobs, SEND_INCIDENT_SMS_JOB } from '../../notifications';
 import { SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB } from './alert-sms-jobs';
 
 /** Call in the transaction that has raised alerts for `accountIds`. */
@@ -32,4 +32,11 @@ export async function scheduleAlertSms(
 
   await scheduleRecipientJobs(transaction, SEND_ALERT_SMS_JOB, urgentAccountIds, runAt);
   await scheduleRecipientJobs(transaction, SEND_SENSOR_ALERT_SMS_JOB, otherAccountIds, runAt);
+}
+
+/** Job handler: has each number of the account check again which SMS it is due. */
+export async function rerouteSms(transaction: Context, accountId: string): Promise<null> {
+  await scheduleRecipientJobs(transaction, SEND_ALERT_SMS_JOB, [accountId]);
+  await scheduleRecipientJobs(transaction, SEND_INCIDENT_SMS_JOB, [accountId]);
+  return null;
 }

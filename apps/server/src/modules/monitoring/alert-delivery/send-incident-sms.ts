@@ -7,12 +7,13 @@ import {
   type Instant,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
+import sortBy from 'lodash/sortBy';
 
 import type { Context } from '../../../platform/context';
 import { lockUntilCommit } from '../../../platform/database/locks';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
-import { selectRecipientAccountIds } from '../../notifications';
+import { loadSmsRouting } from '../../notifications';
 import { insertOutgoingSms, submitSms, type SmsPreparation } from './submit-sms';
 
 /** The shipper can answer these on the order without reading their message. */
@@ -22,20 +23,39 @@ const IS_UNRESOLVED = sql<boolean>`case messages.type
   else true
 end`;
 
-async function loadIncidentSmsState(context: Context, phone: string): Promise<IncidentSmsState> {
+/** The booker gets an SMS until she has read the message, and any other number until anyone has. */
+async function listUnreadIncidents(
+  context: Context,
+  phone: string,
+): Promise<IncidentSmsState['unreadMessages']> {
   const { db, clock } = context;
-  const unreadMessages = await db
+  const { accountIds, findRoute } = await loadSmsRouting(context, phone);
+  const incidents = await db
     .selectFrom('messages')
     .innerJoin('orders', 'orders.id', 'messages.orderId')
-    .select(['orders.number as orderNumber', 'messages.createdAt'])
-    .where('messages.accountId', 'in', selectRecipientAccountIds(context, phone))
-    .where('messages.readAt', 'is', null)
+    .select(['orders.number as orderNumber', 'orders.accountId', 'bookedBy', 'messages.createdAt'])
+    .select([
+      sql<boolean>`bool_or(read_at is not null)`.as('isRead'),
+      sql<boolean>`bool_or(read_at is not null and user_id = booked_by)`.as('isReadByBooker'),
+    ])
+    .where(isAnyOf('messages.accountId', accountIds))
     .where('messages.createdAt', '>', addMs(clock.now(), -MAX_SMS_INCIDENT_AGE))
     .where(isAnyOf('messages.type', INCIDENT_MESSAGE_TYPES))
     .where(IS_UNRESOLVED)
-    .orderBy('messages.createdAt')
+    .groupBy(['messages.id', 'messages.createdAt', 'orders.id'])
     .execute();
-  const sentSms = await db
+
+  const unreadIncidents = incidents.flatMap((incident) => {
+    const route = findRoute(incident);
+    if (!route || (route.isBooker ? incident.isReadByBooker : incident.isRead)) return [];
+    return [{ ...incident, createdAt: addMs(incident.createdAt, route.delayMs) }];
+  });
+  return sortBy(unreadIncidents, 'createdAt');
+}
+
+async function loadIncidentSmsState(context: Context, phone: string): Promise<IncidentSmsState> {
+  const unreadMessages = await listUnreadIncidents(context, phone);
+  const sentSms = await context.db
     .selectFrom('alertSms')
     .select(['sentAt', sql<boolean>`status = 'failed'`.as('hasFailed')])
     .where((eb) => eb.and({ phone, isIncident: true }))

@@ -16,6 +16,7 @@ import type { Tables } from '../../../platform/database/tables';
 function selectMessages({
   db,
   accountId,
+  userId,
 }: ShipperContext): SelectQueryBuilder<Tables, 'messages', Message> {
   return db
     .selectFrom('messages')
@@ -30,7 +31,7 @@ function selectMessages({
       'muted',
       'details',
     ])
-    .where('accountId', '=', accountId);
+    .where((eb) => eb.and({ accountId, userId }));
 }
 
 export function listMessagesAfter(context: ShipperContext, afterSeq: number): Promise<Message[]> {
@@ -45,8 +46,15 @@ export function listInbox(context: ShipperContext, query: PageQuery): Promise<Pa
   return fetchPage(selectMessages(context), { table: 'messages', direction: 'desc' }, query);
 }
 
-export async function getInboxSummary({ db, accountId }: ShipperContext): Promise<InboxSummary> {
-  const messages = db.selectFrom('messages').select('seq').where('accountId', '=', accountId);
+export async function getInboxSummary({
+  db,
+  accountId,
+  userId,
+}: ShipperContext): Promise<InboxSummary> {
+  const messages = db
+    .selectFrom('messages')
+    .select('seq')
+    .where((eb) => eb.and({ accountId, userId }));
   const [unreadRows, lastRow] = await Promise.all([
     messages.where('readAt', 'is', null).limit(MAX_UNREAD_COUNT).execute(),
     messages.orderBy('seq', 'desc').limit(1).executeTakeFirst(),
@@ -55,18 +63,19 @@ export async function getInboxSummary({ db, accountId }: ShipperContext): Promis
 }
 
 export async function markMessagesRead(
-  { db, clock, accountId }: ShipperContext,
+  { db, clock, accountId, userId }: ShipperContext,
   { firstSeq, lastSeq }: MessageRange,
 ): Promise<void> {
   await db
     .updateTable('messages')
     .set({ readAt: clock.now() })
-    .where('accountId', '=', accountId)
+    .where((eb) => eb.and({ accountId, userId }))
     .where('readAt', 'is', null)
     .where((eb) => eb.between('seq', firstSeq, lastSeq))
     .execute();
 }
 
+/** Marks them for every member, because an acknowledged alert needs nobody else. */
 export async function markAlertMessagesRead(
   { db, clock }: ShipperContext,
   orderId: string,

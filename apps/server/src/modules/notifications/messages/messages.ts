@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AlertSettings, Message, MessageType } from '@coldchain/contract';
+import type { Message, MessageType, ShipperEvent } from '@coldchain/contract';
 import {
   addMs,
   INCIDENT_MESSAGE_TYPES,
   INCIDENT_SMS_DELAY,
+  selectMessageRecipients,
   TOPIC_BY_MESSAGE_TYPE,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
-import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
-import mapValues from 'lodash/mapValues';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf, toRecordSet } from '../../../platform/database/rows';
-import type { Row } from '../../../platform/database/tables';
-import { publishShipperEvents } from '../../../platform/events/publish';
+import { getMemberTopic, publishEvents } from '../../../platform/events/publish';
+import { loadRecipients, type Recipient } from '../settings/recipients';
 import { scheduleRecipientJobs } from '../settings/sms-recipients';
+import { assignSeqs, type UnnumberedMessage } from './assign-seqs';
 
 /** The alert delivery feature handles this job. Its subject is a phone number. */
 export const SEND_INCIDENT_SMS_JOB = 'send-incident-sms';
@@ -31,79 +30,79 @@ export interface MessageOrder {
 export type OutgoingMessage = Pick<Message, 'type' | 'details'> &
   ({ order: MessageOrder } | { order?: never; accountId: string });
 
-/**
- * Reserves `countsByAccountId` numbers, and returns each shipper's number before them. The counter rows
- * stay locked until commit, so a shipper's messages commit in `seq` order.
- */
-async function allocateSeqs(
-  { db }: Context,
-  countsByAccountId: Record<string, number>,
-): Promise<Map<string, number>> {
-  // Inserting in key order prevents deadlocks between concurrent batches.
-  const { rows } = await sql<Row<'messageCounters'>>`
-    insert into message_counters (account_id, last_seq)
-    select key::uuid, value::integer from json_each_text(${JSON.stringify(countsByAccountId)})
-    order by key
-    on conflict (account_id) do update set last_seq = message_counters.last_seq + excluded.last_seq
-    returning account_id, last_seq
-  `.execute(db);
-  return new Map(
-    rows.map(({ accountId, lastSeq }) => [
-      accountId,
-      lastSeq - (countsByAccountId[accountId] ?? 0),
-    ]),
-  );
+function getAccountId(message: OutgoingMessage): string {
+  return message.order ? message.order.accountId : message.accountId;
 }
 
-function isMuted(type: MessageType, settings: AlertSettings | undefined): boolean {
+function isMuted(type: MessageType, recipient: Recipient): boolean {
   const topic = TOPIC_BY_MESSAGE_TYPE[type];
-  return topic !== null && settings?.[`${topic}Enabled`] === false;
+  return topic !== null && !recipient[`${topic}Enabled`];
 }
 
-/** Stores each message for its shipper, and pushes it when `transaction` commits. */
-export async function sendMessages(
-  transaction: Context,
-  outgoingMessages: OutgoingMessage[],
-): Promise<void> {
-  if (outgoingMessages.length === 0) return;
-
-  const { db, clock } = transaction;
-  const messagesByAccountId = groupBy(outgoingMessages, (message) =>
-    message.order ? message.order.accountId : message.accountId,
-  );
-  const settings = await db
-    .selectFrom('alertSettings')
-    .selectAll()
-    .where(isAnyOf('accountId', Object.keys(messagesByAccountId)))
+async function loadBookerIds({ db }: Context, orderIds: string[]): Promise<Map<string, string>> {
+  const orders = await db
+    .selectFrom('orders')
+    .select(['id', 'bookedBy'])
+    .where(isAnyOf('id', orderIds))
     .execute();
-  const settingsByAccountId = keyBy(settings, 'accountId');
-  const previousSeqs = await allocateSeqs(transaction, mapValues(messagesByAccountId, 'length'));
+  return new Map(orders.map(({ id, bookedBy }) => [id, bookedBy]));
+}
 
-  const rows = Object.entries(messagesByAccountId).flatMap(([accountId, messages]) =>
-    messages.map(({ order, type, details }, index): Row<'messages'> => ({
-      accountId,
-      id: randomUUID(),
-      seq: (previousSeqs.get(accountId) ?? 0) + index + 1,
+/** One row for each message and each member whom it concerns. */
+async function buildRecipientRows(
+  context: Context,
+  messages: OutgoingMessage[],
+): Promise<UnnumberedMessage[]> {
+  const createdAt = context.clock.now();
+  const accountIds = messages.map(getAccountId);
+  const orderIds = messages.flatMap(({ order }) => order?.id ?? []);
+  const recipients = await loadRecipients(context, isAnyOf('members.accountId', accountIds));
+  const bookerIds = await loadBookerIds(context, orderIds);
+
+  return messages.flatMap((message) => {
+    const { order, type, details } = message;
+    const id = randomUUID();
+    const members = recipients[getAccountId(message)]?.members ?? [];
+    const bookedBy = order && bookerIds.get(order.id);
+
+    return selectMessageRecipients(members, type, bookedBy).map((recipient) => ({
+      accountId: recipient.accountId,
+      userId: recipient.userId,
+      id,
       type,
       orderId: order?.id ?? null,
       orderNumber: order?.number ?? null,
-      createdAt: clock.now(),
+      createdAt,
       readAt: null,
-      muted: isMuted(type, settingsByAccountId[accountId]),
+      muted: isMuted(type, recipient),
       details,
-    })),
-  );
+    }));
+  });
+}
+
+/** Stores each message for its recipients, and pushes it when `transaction` commits. */
+export async function sendMessages(
+  transaction: Context,
+  messages: OutgoingMessage[],
+): Promise<void> {
+  if (messages.length === 0) return;
+
+  const { db, clock } = transaction;
+  const rows = await assignSeqs(transaction, await buildRecipientRows(transaction, messages));
 
   await sql`insert into messages select * from ${toRecordSet('messages', rows)}`.execute(db);
   await scheduleRecipientJobs(
     transaction,
     SEND_INCIDENT_SMS_JOB,
-    rows.filter(({ type }) => INCIDENT_MESSAGE_TYPES.includes(type)).map((row) => row.accountId),
+    messages.filter(({ type }) => INCIDENT_MESSAGE_TYPES.includes(type)).map(getAccountId),
     addMs(clock.now(), INCIDENT_SMS_DELAY),
   );
-  await publishShipperEvents(
+  await publishEvents(
     db,
-    rows.map(({ accountId, ...message }) => ({ accountId, event: { type: 'message', message } })),
+    rows.map(({ accountId, userId, ...message }) => ({
+      topic: getMemberTopic({ accountId, userId }),
+      payload: JSON.stringify({ type: 'message', message } satisfies ShipperEvent),
+    })),
   );
 }
 

@@ -1,42 +1,38 @@
-import type { AlertSettings } from '@coldchain/contract';
+import type { AlertSettings, AlertSettingsChanges } from '@coldchain/contract';
 
-import type { Context, ShipperContext } from '../../../platform/context';
+import type { ShipperContext } from '../../../platform/context';
+import { getSecondContactPhone } from './second-contact';
 
-const ALERT_SETTINGS_COLUMNS = [
-  'temperatureEnabled',
-  'matchingEnabled',
-  'unloadingEnabled',
-  'invoicesEnabled',
-  'smsEnabled',
-  'secondContactPhone',
-] as const;
-
-const DEFAULT_SETTINGS: AlertSettings = {
+/** A member has no row until her first change. */
+const DEFAULT_TOGGLES = {
   temperatureEnabled: true,
   matchingEnabled: true,
   unloadingEnabled: true,
   invoicesEnabled: true,
   smsEnabled: true,
-  secondContactPhone: null,
 };
 
-export async function getAlertSettings({ db }: Context, accountId: string): Promise<AlertSettings> {
-  const settings = await db
+export const TOGGLE_NAMES = Object.keys(DEFAULT_TOGGLES) as (keyof typeof DEFAULT_TOGGLES)[];
+
+/** The toggles are the member's, and the second contact is the account's. */
+export async function getAlertSettings(context: ShipperContext): Promise<AlertSettings> {
+  const { db, accountId, userId } = context;
+  const toggles = await db
     .selectFrom('alertSettings')
-    .select(ALERT_SETTINGS_COLUMNS)
-    .where('accountId', '=', accountId)
+    .select(TOGGLE_NAMES)
+    .where((eb) => eb.and({ accountId, userId }))
     .executeTakeFirst();
-  return settings ?? DEFAULT_SETTINGS;
+  const secondContactPhone = await getSecondContactPhone(context, accountId);
+  return { ...DEFAULT_TOGGLES, ...toggles, secondContactPhone };
 }
 
-export function updateAlertSettings(
-  { db, accountId }: ShipperContext,
-  changes: Partial<AlertSettings>,
-): Promise<AlertSettings> {
-  return db
+export async function saveToggles(
+  { db, accountId, userId }: ShipperContext,
+  changes: AlertSettingsChanges,
+): Promise<void> {
+  await db
     .insertInto('alertSettings')
-    .values({ ...DEFAULT_SETTINGS, ...changes, accountId })
-    .onConflict((conflict) => conflict.column('accountId').doUpdateSet(changes))
-    .returning(ALERT_SETTINGS_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .values({ ...DEFAULT_TOGGLES, ...changes, accountId, userId })
+    .onConflict((conflict) => conflict.columns(['accountId', 'userId']).doUpdateSet(changes))
+    .execute();
 }

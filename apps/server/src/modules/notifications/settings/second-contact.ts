@@ -1,4 +1,4 @@
-/** Codes and rate limits are outside a shipper's rows, so these use cases take `serverContext`. */
+/** Codes and rate limits are outside a shipper's rows, so their use cases take `serverContext`. */
 import { ApiError } from '@coldchain/contract';
 import { DAY, HOUR } from '@coldchain/domain';
 
@@ -39,4 +39,31 @@ export function consumeSecondContactCode(
   { phone, code }: { phone: string; code: string },
 ): Promise<void> {
   return consumeSmsCode(serverContext, { phone, purpose: getCodePurpose(context) }, code);
+}
+
+export async function getSecondContactPhone(
+  { db }: Context,
+  accountId: string,
+): Promise<string | null> {
+  const contact = await db
+    .selectFrom('secondContacts')
+    .select('phone')
+    .where('accountId', '=', accountId)
+    .executeTakeFirst();
+  return contact?.phone ?? null;
+}
+
+export async function saveSecondContact(
+  { db, accountId }: ShipperContext,
+  phone: string,
+): Promise<void> {
+  await db
+    .insertInto('secondContacts')
+    .values({ accountId, phone })
+    .onConflict((conflict) => conflict.column('accountId').doUpdateSet({ phone }))
+    .execute();
+}
+
+export async function deleteSecondContact({ db }: Context, accountId: string): Promise<void> {
+  await db.deleteFrom('secondContacts').where('accountId', '=', accountId).execute();
 }

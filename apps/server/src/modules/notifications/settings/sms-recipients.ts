@@ -1,40 +1,44 @@
-import type { Instant } from '@coldchain/domain';
-import type { AliasedExpression, Expression } from 'kysely';
+import { hasPermission, listSmsRoutes, type Instant, type SmsRoute } from '@coldchain/domain';
+import { sql } from 'kysely';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
+import { loadRecipients } from './recipients';
 
-/** A subquery with one row for each number that gets the alerts of `accountId` by SMS. */
-function selectRecipients({
-  db,
-}: Context): AliasedExpression<{ accountId: string; phone: string }, 'recipients'> {
-  const members = db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.userId')
-    .leftJoin('alertSettings', 'alertSettings.accountId', 'members.accountId')
-    .select(['members.accountId', 'users.phone'])
-    .where('users.deletedAt', 'is', null)
-    .where('smsEnabled', 'is not', false);
-  const secondContacts = db
-    .selectFrom('alertSettings')
-    .select((eb) => ['accountId', eb.ref('secondContactPhone').$notNull().as('phone')])
-    .where('secondContactPhone', 'is not', null)
-    .where('smsEnabled', 'is', true);
-
-  return members.unionAll(secondContacts).as('recipients');
+/** Which orders one phone number gets SMS about. */
+export interface SmsRouting {
+  /** The accounts that have the number as a member or as the second contact. */
+  accountIds: string[];
+  findRoute: (order: { accountId: string; bookedBy: string }) => SmsRoute | undefined;
 }
 
-/** A subquery of the accounts whose SMS go to `phone`. */
-export function selectRecipientAccountIds(context: Context, phone: string): Expression<string> {
-  return context.db
-    .selectFrom(selectRecipients(context))
-    .select('accountId')
-    .where('phone', '=', phone)
-    .$asScalar();
+/** Call this when the SMS is composed, so that a queued job follows a removal or a new role. */
+export async function loadSmsRouting(context: Context, phone: string): Promise<SmsRouting> {
+  const recipientsByAccountId = await loadRecipients(
+    context,
+    sql`members.account_id = any(array(
+      select account_id from members join users on users.id = user_id
+      where phone = ${phone} and deleted_at is null
+      union
+      select account_id from second_contacts where phone = ${phone}
+    ))`,
+  );
+
+  return {
+    accountIds: Object.keys(recipientsByAccountId),
+    findRoute({ accountId, bookedBy }) {
+      const recipients = recipientsByAccountId[accountId];
+      return (
+        recipients && listSmsRoutes(recipients, bookedBy).find((route) => route.phone === phone)
+      );
+    },
+  };
 }
 
-/** Schedules a job of `kind` for every recipient of `accountIds`. `runAt` defaults to now. */
+/** Schedules a job of `kind` for every number that can get SMS of `accountIds`. `runAt` defaults to now. */
 export async function scheduleRecipientJobs(
   transaction: Context,
   kind: string,
@@ -43,17 +47,10 @@ export async function scheduleRecipientJobs(
 ): Promise<void> {
   if (accountIds.length === 0) return;
 
-  const recipients = await transaction.db
-    .selectFrom(selectRecipients(transaction))
-    .select('phone')
-    .distinct()
-    .where(isAnyOf('accountId', accountIds))
-    .execute();
-
-  await scheduleJobs(
-    transaction,
-    kind,
-    recipients.map(({ phone }) => phone),
-    runAt,
-  );
+  const recipients = await loadRecipients(transaction, isAnyOf('members.accountId', accountIds));
+  const phones = Object.values(recipients).flatMap(({ members, secondContactPhone }) => [
+    ...members.map(({ role, phone }) => hasPermission(role, 'dispatch') && phone),
+    secondContactPhone,
+  ]);
+  await scheduleJobs(transaction, kind, uniq(compact(phones)), runAt);
 }

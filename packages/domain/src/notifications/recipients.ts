@@ -1,0 +1,116 @@
+/** Decides which members get a message, and which numbers get an order's SMS. */
+import compact from 'lodash/compact';
+import union from 'lodash/union';
+import uniqBy from 'lodash/uniqBy';
+
+import { MINUTE } from '../common/time';
+import { hasPermission, type Role } from '../identity/roles';
+import type { TOPIC_BY_MESSAGE_TYPE } from './messages';
+
+/** How much later than the booker the next recipients get an SMS. */
+export const NEXT_RECIPIENT_DELAY = 5 * MINUTE;
+
+type MessageType = keyof typeof TOPIC_BY_MESSAGE_TYPE;
+type Audience = 'booker' | 'booker_and_owners' | 'billing' | 'all';
+
+const AUDIENCE_BY_MESSAGE_TYPE: Record<MessageType, Audience> = {
+  matched: 'booker',
+  address_accepted: 'booker',
+  weight_withdrawn: 'booker',
+  transferred: 'booker',
+  driver_changed: 'booker',
+  unloaded: 'booker',
+  paper_receipt_mailed: 'booker',
+
+  temperature_alert: 'booker_and_owners',
+  unmatched: 'booker_and_owners',
+  address_declined: 'booker_and_owners',
+  address_lapsed: 'booker_and_owners',
+  weight_proposed: 'booker_and_owners',
+  no_show: 'booker_and_owners',
+  arrival_at_risk: 'booker_and_owners',
+  departure_wait: 'booker_and_owners',
+  released: 'booker_and_owners',
+  rematched: 'booker_and_owners',
+  cancelled: 'booker_and_owners',
+  closed: 'booker_and_owners',
+  delivery_exception: 'booker_and_owners',
+
+  invoice_issued: 'billing',
+  invoice_rejected: 'billing',
+  refunded: 'billing',
+  price_adjusted: 'billing',
+  payment_reminder: 'billing',
+
+  claim_updated: 'all',
+  booking_paused: 'all',
+  coupon_granted: 'all',
+  account_suspended: 'all',
+  account_reinstated: 'all',
+};
+
+interface Recipient {
+  userId: string;
+  role: Role;
+  phone: string;
+  smsEnabled: boolean;
+}
+
+export interface SmsRoute {
+  phone: string;
+  /** An alert or an incident counts as that much newer for this number. */
+  delayMs: number;
+  isBooker?: boolean;
+}
+
+/** Undefined if the user `bookedBy` has left, or can no longer act on orders. */
+function findBooker<Member extends Recipient>(
+  members: Member[],
+  bookedBy: string | undefined,
+): Member | undefined {
+  return members.find(({ userId, role }) => userId === bookedBy && hasPermission(role, 'dispatch'));
+}
+
+/** `bookedBy` is undefined for a message without an order. */
+export function selectMessageRecipients<Member extends Recipient>(
+  members: Member[],
+  type: MessageType,
+  bookedBy: string | undefined,
+): Member[] {
+  const booker = findBooker(members, bookedBy);
+  const owners = members.filter(({ role }) => role === 'owner');
+
+  switch (AUDIENCE_BY_MESSAGE_TYPE[type]) {
+    case 'booker':
+      return booker ? [booker] : owners;
+    case 'booker_and_owners':
+      return union(compact([booker]), owners);
+    case 'billing':
+      return members.filter(({ role }) => hasPermission(role, 'billing'));
+    case 'all':
+      return members;
+  }
+}
+
+/** Empty only if the booker has turned SMS off and no other member can act on orders. */
+export function listSmsRoutes(
+  { members, secondContactPhone }: { members: Recipient[]; secondContactPhone: string | null },
+  bookedBy: string,
+): SmsRoute[] {
+  const booker = findBooker(members, bookedBy);
+  const dispatchingMembers = members.filter(({ role }) => hasPermission(role, 'dispatch'));
+  if (booker && !booker.smsEnabled && dispatchingMembers.length === 1) return [];
+
+  const firstRecipient = booker?.smsEnabled ? booker : undefined;
+  const owners = members.filter(({ role }) => role === 'owner');
+  const ownerDelayMs = firstRecipient ? NEXT_RECIPIENT_DELAY : 0;
+  const contactDelayMs = firstRecipient?.role === 'owner' ? 0 : ownerDelayMs;
+
+  const routes = compact([
+    firstRecipient && { phone: firstRecipient.phone, delayMs: 0, isBooker: true },
+    secondContactPhone && { phone: secondContactPhone, delayMs: contactDelayMs },
+    ...owners.map(({ phone, smsEnabled }) => smsEnabled && { phone, delayMs: ownerDelayMs }),
+  ]);
+  if (routes.length === 0) return owners.map(({ phone }) => ({ phone, delayMs: 0 }));
+  return uniqBy(routes, 'phone');
+}
