@@ -59,6 +59,7 @@ import { createAccountDeletionFeature } from './workflows/account-deletion/featu
 import { accountStandingFeature } from './workflows/account-standing/feature';
 import { createAlertSettingsFeature } from './workflows/alert-settings/feature';
 import { createOrderChangesFeature } from './workflows/order-changes/feature';
+import { createOrderBatchesFeature } from './workflows/order-submission/batches-feature';
 import { createOrderSubmissionFeature } from './workflows/order-submission/feature';
 import { pickupsFeature } from './workflows/pickups/feature';
 import { shipperDirectoryFeature } from './workflows/shipper-directory/feature';
@@ -121,6 +122,7 @@ export function createFeatures(context: Context): Feature[] {
       createAccountDeletionFeature(context),
       accountStandingFeature,
       createAlertSettingsFeature(context),
+      createOrderBatchesFeature(quotes),
       createOrderChangesFeature(createRoutePlanner(context, maps)),
       createOrderSubmissionFeature(quotes),
       pickupsFeature,

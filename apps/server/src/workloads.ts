@@ -41,4 +41,6 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
     ENDPOINTS.uploadClaimPhoto,
     ENDPOINTS.uploadReceipt,
   ],
+  // The list waits behind a booking that is still running, so it shows that booking's outcome.
+  batch: [ENDPOINTS.bookOrderBatch, ENDPOINTS.listBatchOrders, ENDPOINTS.quoteOrderBatch],
 };

@@ -1,3 +1,4 @@
+export * from './batch-scenarios';
 export * from './change-scenarios';
 export * from './claim-scenarios';
 export * from './colleague-scenarios';

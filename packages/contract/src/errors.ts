@@ -47,6 +47,7 @@ export const HTTP_STATUS_BY_ERROR = {
   declared_value_too_high: 422,
   booking_paused: 422,
   price_changed: 409,
+  duplicate_order: 409,
   raise_too_large: 422,
   change_pending: 409,
   nothing_changed: 422,

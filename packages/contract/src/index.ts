@@ -45,6 +45,7 @@ export * from './endpoints/views/order-list';
 export * from './endpoints/views/reports';
 export * from './endpoints/views/tracking';
 export * from './endpoints/workflows/account-deletion';
+export * from './endpoints/workflows/order-batches';
 export * from './endpoints/workflows/order-changes';
 export * from './endpoints/workflows/account-standing';
 export * from './endpoints/workflows/pickups';

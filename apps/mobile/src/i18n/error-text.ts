@@ -172,6 +172,7 @@ export const useErrorStrings = defineStrings({
     en: 'The price has changed to {{total}}. Check it and submit again.',
     zh: '价格已变为 {{total}}，请确认后重新提交。',
   },
+  duplicate_order: { en: 'This load is already booked.', zh: '这票货已经下过单。' },
   raise_too_large: { en: 'A raise cannot be more than the freight.', zh: '单次加价不能超过运费。' },
   change_pending: {
     en: 'Another change to this order is waiting. Answer or withdraw it first.',

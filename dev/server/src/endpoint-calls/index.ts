@@ -8,6 +8,7 @@ import { callClaimEndpoints } from './claims';
 import { callDeviceEndpoints } from './devices';
 import { callLedgerEndpoints } from './ledger';
 import { callMemberEndpoints } from './members';
+import { callOrderBatchEndpoints } from './order-batches';
 import { callLifecycleEndpoints, callUnmatchedEndpoints } from './orders';
 import { callPaperReceiptEndpoints } from './paper-receipts';
 import { callPickupEndpoints } from './pickups';
@@ -24,6 +25,7 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callReadEndpoints(stack, trip);
   await callLifecycleEndpoints(stack, shipper);
   await callChangeEndpoints(await createShipmentInTransit(stack, { shipper }));
+  await callOrderBatchEndpoints(stack, shipper);
   await callPaperReceiptEndpoints(stack, shipper);
   await callUnmatchedEndpoints(stack, shipper);
   await callLedgerEndpoints(stack, shipper);

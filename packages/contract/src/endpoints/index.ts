@@ -40,6 +40,7 @@ import { orderListEndpoints } from './views/order-list';
 import { reportEndpoints } from './views/reports';
 import { trackingEndpoints } from './views/tracking';
 import { accountDeletionEndpoints } from './workflows/account-deletion';
+import { orderBatchEndpoints } from './workflows/order-batches';
 import { orderChangeEndpoints } from './workflows/order-changes';
 import { accountStandingEndpoints } from './workflows/account-standing';
 import { pickupEndpoints } from './workflows/pickups';
@@ -74,6 +75,7 @@ export const ENDPOINTS = {
   ...offerEndpoints,
   ...operationsKeyEndpoints,
   ...operationsOrderEndpoints,
+  ...orderBatchEndpoints,
   ...orderChangeEndpoints,
   ...orderEndpoints,
   ...orderImportEndpoints,

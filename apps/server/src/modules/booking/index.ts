@@ -17,8 +17,19 @@ export { assignCoupon } from './coupons/coupons';
 export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';
-export { assertExpectedTotal } from './orders/book-order';
-export { bookOrder, findByRequestId } from './orders/book-order';
+export {
+  assertExpectedTotal,
+  bookOrder,
+  findByRequestId,
+  planOrder,
+  type BatchOptions,
+} from './orders/book-order';
+export {
+  findByReference,
+  findDuplicate,
+  listBatchOrders,
+  toBookedOrder,
+} from './orders/booked-orders';
 export { cancelOrder } from './orders/cancel-order';
 export { changeAppointmentTime } from './orders/driver-details';
 export { ordersFeature } from './orders/feature';

@@ -12,12 +12,15 @@ import { createCloseSignal } from './close-signal';
 const MAX_RUNNING_QUERY_REQUESTS = 2;
 /** The subprocess runs one task at a time, so a second request would only hold its input in memory. */
 const MAX_RUNNING_FILE_REQUESTS = 1;
+const MAX_RUNNING_BATCH_REQUESTS = 2;
 
 export interface EndpointsByWorkload {
   /** Endpoints that read many or large rows. */
   query: Endpoint[];
   /** Endpoints that decode or render a file in the subprocess. */
   file: Endpoint[];
+  /** Endpoints that price or book many orders, and can wait long for the map provider. */
+  batch: Endpoint[];
 }
 
 export interface WorkloadScheduler {
@@ -70,9 +73,11 @@ export function createWorkloadSchedulers(
   const throttlePlugin = createThrottlePlugin();
   const queryScheduler = createScheduler(MAX_RUNNING_QUERY_REQUESTS, throttlePlugin);
   const fileScheduler = createScheduler(MAX_RUNNING_FILE_REQUESTS, throttlePlugin);
+  const batchScheduler = createScheduler(MAX_RUNNING_BATCH_REQUESTS, throttlePlugin);
 
   return new Map([
     ...endpoints.query.map((endpoint) => [endpoint, queryScheduler] as const),
     ...endpoints.file.map((endpoint) => [endpoint, fileScheduler] as const),
+    ...endpoints.batch.map((endpoint) => [endpoint, batchScheduler] as const),
   ]);
 }

@@ -4,6 +4,7 @@ import { getAccountStanding } from '../../modules/billing';
 import {
   bookOrder,
   findByRequestId,
+  type BatchOptions,
   type OrderRow,
   type QuoteService,
 } from '../../modules/booking';
@@ -14,9 +15,10 @@ export async function submitOrder(
   context: ShipperContext,
   quotes: QuoteService,
   request: OrderRequest,
+  batch?: BatchOptions,
 ): Promise<OrderRow> {
   const { bookingPause } = await getAccountStanding(context, context.accountId);
-  if (!bookingPause) return bookOrder(context, quotes, request);
+  if (!bookingPause) return bookOrder(context, quotes, request, batch);
 
   const earlierOrder = await findByRequestId(context, request.requestId);
   if (earlierOrder) return earlierOrder;

@@ -57,7 +57,8 @@ export const closeOutcomeField = defineEnum(CLOSE_OUTCOMES);
 export const orderCloseOutcomeField = allowMissing(allowNull(closeOutcomeField)).description(
   'Set if operations closed the trip. With `lost`, the status `unloaded` and `unloadedAt` mean only that the trip has ended.',
 );
-export const referenceField = allowNull(defineText(60));
+export const referenceTextField = defineText(60);
+export const referenceField = allowNull(referenceTextField);
 /** Stops are numbered from 1 in delivery order. */
 export const stopSeqField = countField.min(1).max(MAX_STOPS.dedicated);
 
@@ -77,7 +78,7 @@ const stopPiecesField = allowMissing(goodsFields.pieces.empty(null)).description
 export const orderParamsSchema = defineObject({ orderId: idField });
 export const stopParamsSchema = defineObject({ orderId: idField, seq: stopSeqField });
 
-const orderRequestSchema = defineObject({
+export const orderRequestFields = {
   requestId: idField.description('Chosen by the client. A repeat returns the first order.'),
   ...pricingFields,
   ...goodsFields,
@@ -93,6 +94,10 @@ const orderRequestSchema = defineObject({
   ),
   reference: referenceField,
   driverNote: driverNoteField,
+};
+
+const orderRequestSchema = defineObject({
+  ...orderRequestFields,
   couponId: allowNull(idField),
   expectedTotalFen: fenField.description('The price that the shipper saw, net of the coupon'),
 });

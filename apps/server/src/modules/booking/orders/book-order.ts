@@ -19,9 +19,10 @@ import { assertAccountNotSuspended, lockActiveAccount } from '../../identity';
 import { saveOrderRates } from '../changes/order-rates';
 import { getConfig } from '../config/platform-config';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
-import type { QuoteService } from '../quotes/quote-service';
+import type { OrderQuote, QuotableOrder, QuoteService } from '../quotes/quote-service';
 import { scheduleDepartureNotice } from '../timetable/departure-notice';
 import { selectDeparture } from '../timetable/select-departure';
+import { findDuplicate } from './booked-orders';
 import { assertValidDriverDetails } from './driver-details';
 import { assertLatestArrivalFeasible } from './latest-arrival';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
@@ -32,6 +33,7 @@ import { CHECK_ARRIVAL_JOB, publishOrderChange } from './write-order';
 type PricedRequest = OrderRequest &
   Pick<
     OrderRow,
+    | 'batchId'
     | 'cityCodes'
     | 'claimFreightMultiple'
     | 'distanceKm'
@@ -39,6 +41,11 @@ type PricedRequest = OrderRequest &
     | 'distanceEstimated'
     | 'priceLines'
   >;
+
+export interface BatchOptions {
+  batchId: string;
+  allowsDuplicate: boolean;
+}
 
 export function findByRequestId(
   { db, accountId }: ShipperContext,
@@ -124,23 +131,49 @@ function insertOrder(
     .executeTakeFirstOrThrow();
 }
 
-/** Idempotent on `request.requestId`, even if the window or the price has changed since. */
-export async function bookOrder(
+/** Validates and prices `request`, and books nothing. */
+export async function planOrder(
   context: ShipperContext,
   quotes: QuoteService,
-  request: OrderRequest,
-): Promise<OrderRow> {
-  const { requestId, couponId } = request;
-  const earlierOrder = await findByRequestId(context, requestId);
-  if (earlierOrder) return earlierOrder;
-
+  request: QuotableOrder,
+): Promise<OrderQuote & Pick<OrderRow, 'cityCodes' | 'departure'>> {
   const cityCodes = [request.pickup, ...request.stops].map(({ cityCode }) => cityCode);
   // This comes first, so that a missed cut-off is answered with the next departure.
   const departure = await selectDeparture(context, { ...request, cityCodes }, request);
   assertValidWindow(context, request);
   assertValidDriverDetails(request);
-  const { quote, rates, pickup, stops } = await quotes.quoteOrder(context, request);
-  assertLatestArrivalFeasible({ ...request, ...quote, departure }, request.latestArrivalAt);
+  const orderQuote = await quotes.quoteOrder(context, request);
+  assertLatestArrivalFeasible(
+    { ...request, ...orderQuote.quote, departure },
+    request.latestArrivalAt,
+  );
+  return { ...orderQuote, cityCodes, departure };
+}
+
+async function assertNotDuplicate(
+  transaction: ShipperContext,
+  request: OrderRequest,
+  { batchId, allowsDuplicate }: BatchOptions,
+): Promise<void> {
+  const duplicate = !allowsDuplicate && (await findDuplicate(transaction, request, batchId));
+  if (!duplicate) return;
+
+  const message = `Order ${duplicate.order.number} has the same ${duplicate.cause}. Set allowsDuplicate to book it again.`;
+  throw new ApiError('duplicate_order', message);
+}
+
+/** Idempotent on `request.requestId`, even if the window or the price has changed since. */
+export async function bookOrder(
+  context: ShipperContext,
+  quotes: QuoteService,
+  request: OrderRequest,
+  batch?: BatchOptions,
+): Promise<OrderRow> {
+  const { requestId, couponId } = request;
+  const earlierOrder = await findByRequestId(context, requestId);
+  if (earlierOrder) return earlierOrder;
+
+  const { quote, rates, ...route } = await planOrder(context, quotes, request);
 
   // A shipper's bookings run one at a time, so the duplicate and limit checks cannot race.
   return runInExclusiveTransaction(
@@ -153,6 +186,7 @@ export async function bookOrder(
       if (concurrentOrder) return concurrentOrder;
       await assertAccountNotSuspended(transaction);
       await assertBelowOrderLimit(transaction);
+      if (batch) await assertNotDuplicate(transaction, request, batch);
 
       const priceLines = await applyRequestedCoupon(transaction, quote.priceLines, couponId);
       assertExpectedTotal(priceLines, request.expectedTotalFen);
@@ -161,10 +195,8 @@ export async function bookOrder(
       const order = await insertOrder(transaction, {
         ...request,
         ...quote,
-        pickup,
-        stops,
-        cityCodes,
-        departure,
+        ...route,
+        batchId: batch?.batchId ?? null,
         priceLines,
         claimFreightMultiple: claims.freightMultiple,
       });

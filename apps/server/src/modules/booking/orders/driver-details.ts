@@ -18,7 +18,7 @@ function assertValidAppointment(appointmentAt: Instant | undefined, window: Pick
   throw new ApiError('invalid_request', message);
 }
 
-export function assertValidDriverDetails(request: OrderRequest): void {
+export function assertValidDriverDetails(request: Omit<OrderRequest, 'expectedTotalFen'>): void {
   const stopPieces = map(request.stops, 'pieces');
   if (!areStopPiecesValid(stopPieces, request.pieces)) {
     const message = `stops[].pieces ${JSON.stringify(stopPieces)} must all be set and add up to pieces (${request.pieces})`;

@@ -6,6 +6,7 @@ import {
   findSplitAdvice,
   resolveRoute,
   sumPriceLines,
+  type Fen,
   type PlatformConfig,
   type Rates,
   type RouteDistance,
@@ -21,6 +22,14 @@ import { measureRoute } from './measure-route';
 import { listQuotedDistances, saveQuotedDistance } from './quoted-distances';
 import { assertServiceLimits } from './validate-shipment';
 
+/** An order's preview has no `expectedTotalFen` yet. */
+export type QuotableOrder = Omit<OrderRequest, 'expectedTotalFen'> & { expectedTotalFen?: Fen };
+
+export interface OrderQuote extends Pick<OrderRequest, 'pickup' | 'stops'> {
+  quote: Quote;
+  rates: Rates;
+}
+
 /** Both methods price before any coupon. */
 export interface QuoteService {
   quoteShipment(caller: MapCaller, request: QuoteRequest): Promise<Quote>;
@@ -28,10 +37,7 @@ export interface QuoteService {
    * Uses the distance of a recent quote if that gives `request.expectedTotalFen`, and otherwise
    * measures the route. Also returns the rates, and the addresses with server-side coordinates.
    */
-  quoteOrder(
-    shipper: ShipperContext,
-    request: OrderRequest,
-  ): Promise<{ quote: Quote; rates: Rates } & Pick<OrderRequest, 'pickup' | 'stops'>>;
+  quoteOrder(shipper: ShipperContext, request: QuotableOrder): Promise<OrderQuote>;
 }
 
 function toQuote(
@@ -54,7 +60,7 @@ function toQuote(
 async function findExpectedQuote(
   shipper: ShipperContext,
   quotes: Quote[],
-  { couponId, expectedTotalFen }: OrderRequest,
+  { couponId, expectedTotalFen }: QuotableOrder,
 ): Promise<Quote | undefined> {
   const coupons = couponId === null ? [] : await listCoupons(shipper);
   const coupon = coupons.find(({ id }) => id === couponId) ?? null;

@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildBatchItem, omitPrice } from '../batch-scenarios';
+import type { Shipper } from '../scenarios';
+import type { Stack } from '../stack';
+
+export async function callOrderBatchEndpoints(stack: Stack, shipper: Shipper): Promise<void> {
+  const { api } = shipper;
+  const batchId = randomUUID();
+  const reference = `PO-${batchId}`;
+  const item = await buildBatchItem(stack, shipper, { reference });
+
+  await api.quoteOrderBatch({ body: { batchId, orders: [omitPrice(item)] } });
+  await api.bookOrderBatch({ body: { batchId, orders: [item] } });
+  await api.lookUpReference({ query: { reference } });
+  for (const { id: orderId } of await api.listBatchOrders({ query: { batchId } })) {
+    await api.cancelOrder({ params: { orderId } });
+  }
+}
