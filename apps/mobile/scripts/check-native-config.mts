@@ -89,6 +89,15 @@ await test('Android opens coldchain:// links', () => {
   assert.deepEqual(Scheme.getSchemesFromManifest(androidManifest), ['coldchain']);
 });
 
+await test('iOS offers the app for an .xlsx file', () => {
+  assert.match(JSON.stringify(infoPlist.CFBundleDocumentTypes), /spreadsheetml\.sheet"/);
+});
+
+await test('Android offers the app for an .xlsx file', () => {
+  const filters = Manifest.getMainActivityOrThrow(androidManifest)['intent-filter'];
+  assert.match(JSON.stringify(filters), /"android:mimeType":"[^"]+spreadsheetml\.sheet"/);
+});
+
 await test('Android delivers a link to the running activity', () => {
   const { $: attributes } = Manifest.getMainActivityOrThrow(androidManifest);
   assert.equal(attributes['android:launchMode'], 'singleTask');

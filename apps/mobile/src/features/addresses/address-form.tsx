@@ -39,8 +39,11 @@ import { useAddressStrings } from './strings';
 
 interface AddressFormProps {
   title: string;
+  subheader?: ReactNode;
   usage: 'pickup' | 'dropoff' | 'mailing' | 'address_book';
   initialAddress: (Address & { label?: string }) | null;
+  /** What is known of an address, with or without a place. The form opens at its first error. */
+  incompleteInputs?: Partial<AddressFormState['inputs']>;
   /** Without `initialAddress`, the form starts in this city. */
   initialCityCode?: string;
   /** The entry of the address book that saving replaces. */
@@ -58,6 +61,7 @@ interface AddressFormProps {
 /** Selects `initialCityCode`, unless there are markets or saved addresses in it to choose from. */
 function useInitialState({
   initialAddress,
+  incompleteInputs,
   initialCityCode,
   marketsOnly,
 }: AddressFormProps): AddressFormState {
@@ -66,6 +70,11 @@ function useInitialState({
 
   const [initialState] = useState(() => {
     const state = createFormState(initialAddress, markets);
+    if (incompleteInputs) {
+      const inputs = { ...state.inputs, ...incompleteInputs };
+      return { ...state, inputs, isStreetEdited: inputs.text !== '' };
+    }
+
     const hasChoices =
       marketsOnly || addressBook.some(({ cityCode }) => cityCode === initialCityCode);
     return initialCityCode && !hasChoices
@@ -96,7 +105,7 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const [state, setState] = useState(initialState);
   const [pastedText, setPastedText] = useState('');
   const [shouldSaveToBook, setShouldSaveToBook] = useState(usage === 'address_book');
-  const [failedAttemptCount, setFailedAttemptCount] = useState(0);
+  const [failedAttemptCount, setFailedAttemptCount] = useState(props.incompleteInputs ? 1 : 0);
   const [reviewedAddress, setReviewedAddress] = useState<Address | null>(null);
 
   const { discardDialog, allowLeaving } = useDiscardGuard(
@@ -170,7 +179,12 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   );
 
   return (
-    <Screen title={title} footer={footer} failedAttemptCount={failedAttemptCount}>
+    <Screen
+      title={title}
+      subheader={props.subheader}
+      footer={footer}
+      failedAttemptCount={failedAttemptCount}
+    >
       {!isSearching && (
         <PasteCard
           text={pastedText}

@@ -9,11 +9,11 @@ import type {
   VehicleLengthM,
 } from '@coldchain/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { atom, useSetAtom, useStore } from 'jotai';
+import { atom, useSetAtom, useStore, type WritableAtom } from 'jotai';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import omit from 'lodash/omit';
-import { useCallback, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
 import { deviceStorage } from '../../platform/storage';
 import { createStoredAtom } from '../../platform/stored-atom';
@@ -98,14 +98,21 @@ export const releaseRequestIdAtom = atom(null, (get, set, requestId: string) => 
   if (get(requestIdAtom) === requestId) set(draftAtom, { ...get(draftAtom), requestId: null });
 });
 
-const updateDraftAtom = atom(null, (get, set, changes: Partial<Draft>) =>
-  set(draftAtom, {
-    ...get(draftAtom),
-    ...changes,
-    isUneditedCopy: false,
-    submissionKind: undefined,
-  }),
+export type EditableDraftAtom = WritableAtom<Draft, [changes: Partial<Draft>], void>;
+
+const editableDraftAtom: EditableDraftAtom = atom(
+  (get) => get(draftAtom),
+  (get, set, changes) =>
+    set(draftAtom, {
+      ...get(draftAtom),
+      ...changes,
+      isUneditedCopy: false,
+      submissionKind: undefined,
+    }),
 );
+
+/** The draft that the steps show and edit. An imported row provides its own. */
+export const DraftAtomContext = createContext(editableDraftAtom);
 
 /** Keeps `requestId`, because its submission may still turn out to have created an order. */
 export const replaceDraftAtom = atom(null, (get, set, draft: Draft) =>
@@ -135,15 +142,16 @@ export function hasUserInput(draft: Draft): boolean {
 /** Subscribes only while the screen is focused, so typing does not render the steps below it. */
 export function useDraft(): Draft {
   const store = useStore();
+  const currentAtom = use(DraftAtomContext);
   const isFocused = useIsFocused();
   const subscribeToDraft = useCallback(
-    (onChange: () => void) => (isFocused ? store.sub(draftAtom, onChange) : noop),
-    [store, isFocused],
+    (onChange: () => void) => (isFocused ? store.sub(currentAtom, onChange) : noop),
+    [store, currentAtom, isFocused],
   );
 
-  return useSyncExternalStore(subscribeToDraft, () => store.get(draftAtom));
+  return useSyncExternalStore(subscribeToDraft, () => store.get(currentAtom));
 }
 
 export function useUpdateDraft(): (changes: Partial<Draft>) => void {
-  return useSetAtom(updateDraftAtom);
+  return useSetAtom(use(DraftAtomContext));
 }

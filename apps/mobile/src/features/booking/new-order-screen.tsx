@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
@@ -11,33 +11,12 @@ import { Caption } from '../../ui/text';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
 import { SuspensionBanner } from '../standing/suspension-banner';
 import { recordStepAtom } from './draft';
-import { DraftCutoffBanner } from './draft-cutoff-banner';
 import { isStepComplete, listSteps, useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
+import { StepContent } from './step-content';
 import type { StepName } from './step-names';
-import { ArrivalCard } from './steps/arrival-card';
-import { CouponStep } from './steps/coupon-step';
-import { ExtrasStep } from './steps/extras-step';
-import { GoodsStep } from './steps/goods-step';
-import { RouteStep } from './steps/route-step';
-import { ServiceStep } from './steps/service-step';
-import type { StepProps } from './steps/step-props';
-import { SummaryStep } from './steps/summary-step';
-import { VehicleStep } from './steps/vehicle-step';
-import { WindowStep } from './steps/window-step';
 import { useBookingStrings } from './strings';
 import { SubmitOrderButton } from './submit-order-button';
-
-const STEP_COMPONENTS: Record<StepName, ComponentType<StepProps>> = {
-  service: ServiceStep,
-  route: RouteStep,
-  goods: GoodsStep,
-  vehicle: VehicleStep,
-  window: WindowStep,
-  extras: ExtrasStep,
-  coupon: CouponStep,
-  summary: SummaryStep,
-};
 
 function StepProgress({ number, total }: { number: number; total: number }): ReactNode {
   const t = useBookingStrings();
@@ -64,7 +43,6 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
   const stepIndex = steps.indexOf(step);
   const [previousStep, nextStep] = [steps[stepIndex - 1], steps[stepIndex + 1]];
   const isFromSummary = route.params.from === 'summary';
-  const Step = STEP_COMPONENTS[step];
 
   function openStep(targetStep: StepName): void {
     recordStep(targetStep);
@@ -110,13 +88,12 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
     >
       {step === 'service' && <SuspensionBanner />}
       {step === 'service' && <BookingPauseBanner />}
-      {step === 'window' && <DraftCutoffBanner />}
-      <Step
+      <StepContent
+        step={step}
         values={values}
         showErrors={failedAttemptCount > 0}
         failedAttemptCount={failedAttemptCount}
       />
-      {step === 'window' && <ArrivalCard values={values} />}
     </Screen>
   );
 }

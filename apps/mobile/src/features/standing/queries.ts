@@ -1,6 +1,7 @@
 import type { AccountStanding } from '@coldchain/contract';
 import type { PlatformConfig } from '@coldchain/domain';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useConfig } from '../../api/config';
 import { getResourceKey } from '../../api/query-cache';
@@ -20,6 +21,6 @@ export function useAccountStanding(): AccountStanding | undefined {
 /** The config, with the signed-in account's own terms. */
 export function useAccountConfig(): PlatformConfig {
   const config = useConfig();
-  const standing = useAccountStanding();
-  return standing ? { ...config, accountTerms: standing.terms } : config;
+  const accountTerms = useAccountStanding()?.terms ?? config.accountTerms;
+  return useMemo(() => ({ ...config, accountTerms }), [config, accountTerms]);
 }

@@ -1,4 +1,5 @@
 import { LANGUAGES, type Address } from '@coldchain/domain';
+import mapValues from 'lodash/mapValues';
 
 import { dateField } from '../../date-range';
 import type { EndpointTable } from '../../endpoint';
@@ -127,6 +128,15 @@ export type ImportRow = Infer<typeof importRowSchema>;
 
 const clockTimeField = stringField.pattern(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
 
+export const IMPORT_RATIO_LIMITS = {
+  kgPerM3: { min: 10, max: 3000 },
+  kgPerPiece: { min: 0.1, max: 3000 },
+};
+
+export const importRatioFields = mapValues(IMPORT_RATIO_LIMITS, ({ min, max }) =>
+  numberField.min(min).max(max).description('Derives `volumeM3` or `pieces` from the weight'),
+);
+
 const importDefaultsSchema = definePartialObject({
   pickup: addressInputSchema,
   serviceType: pricingFields.serviceType,
@@ -135,8 +145,7 @@ const importDefaultsSchema = definePartialObject({
   pickupHours: defineObject({ startTime: clockTimeField, endTime: clockTimeField }).description(
     'In China, for a date without a time. An `endTime` up to `startTime` is on the next day.',
   ),
-  kgPerM3: numberField.min(10).max(3000).description('Derives `volumeM3` from the weight'),
-  kgPerPiece: numberField.min(0.1).max(3000).description('Derives `pieces` from the weight'),
+  ...importRatioFields,
 });
 export type ImportDefaults = Infer<typeof importDefaultsSchema>;
 

@@ -10,6 +10,7 @@ import { ChipGroup } from '../../../ui/chip-group';
 import { FieldError } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { useDraft, useUpdateDraft } from '../draft';
+import { BookedReferenceBanner } from './booked-reference-banner';
 import { DriverDetailsCard } from './driver-fields';
 import { LoadSizeFields } from './load-size-fields';
 import type { StepProps } from './step-props';
@@ -71,6 +72,7 @@ export function GoodsStep({ values, showErrors }: StepProps): ReactNode {
           onChangeText={(reference) => updateDraft({ reference })}
           error={values.reference === undefined && t('referenceInvalid')}
         />
+        <BookedReferenceBanner values={values} />
       </Card>
     </>
   );

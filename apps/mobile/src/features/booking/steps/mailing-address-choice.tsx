@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { useAppNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { Divider } from '../../../ui/layout';
 import { AddressLines } from '../../orders/address-lines';
 import { usePaperReceiptStrings } from '../../paper-receipt/strings';
 import { useDraft, useUpdateDraft } from '../draft';
+import { useDraftNavigation } from '../draft-navigation';
 
 export function MailingAddressChoice(): ReactNode {
   const t = usePaperReceiptStrings();
-  const navigation = useAppNavigation();
+  const { openAddressForm } = useDraftNavigation();
   const { mailingAddress, pickup } = useDraft();
   const updateDraft = useUpdateDraft();
   const address = mailingAddress ?? pickup;
@@ -23,7 +23,7 @@ export function MailingAddressChoice(): ReactNode {
       <Button
         variant="tinted"
         label={t('changeAddress')}
-        onPress={() => navigation.navigate('DraftMailingAddress')}
+        onPress={() => openAddressForm('mailing')}
       />
       {mailingAddress && (
         <Button

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { defineStrings } from '../../../i18n/define-strings';
 import { useErrorStrings } from '../../../i18n/error-text';
-import { useAppNavigation } from '../../../navigation/routes';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { useRouteProblemText } from '../../orders/route-problem-text';
 import { useDraft, useUpdateDraft, type Draft } from '../draft';
+import { useDraftNavigation } from '../draft-navigation';
 
 const useStrings = defineStrings({
   switchService: { en: 'Switch to a dedicated vehicle', zh: '改用冷链专车' },
@@ -25,17 +25,14 @@ export function RouteProblemBanner({ problem }: { problem: RouteProblem }): Reac
   const t = useStrings();
   const errorStrings = useErrorStrings();
   const describeProblem = useRouteProblemText();
-  const navigation = useAppNavigation();
+  const { openAddressForm } = useDraftNavigation();
   const updateDraft = useUpdateDraft();
   const slot = findSlotToEdit(problem, useDraft());
 
   return (
     <Banner tone="danger" title={errorStrings(problem.code)} detail={describeProblem(problem)}>
       {slot ? (
-        <Button
-          label={t('editAddress')}
-          onPress={() => navigation.navigate('DraftAddress', { slot })}
-        />
+        <Button label={t('editAddress')} onPress={() => openAddressForm(slot)} />
       ) : (
         <Button
           label={t('switchService')}

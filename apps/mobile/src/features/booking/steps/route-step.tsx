@@ -7,7 +7,6 @@ import { StyleSheet, type FlatList } from 'react-native';
 import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
 import { useFormat } from '../../../i18n/format';
-import { useAppNavigation } from '../../../navigation/routes';
 import { Card, TouchableCard } from '../../../ui/card';
 import { useIsWithinDoubleTap } from '../../../ui/double-tap';
 import { SortableList } from '../../../ui/gestures/sortable-list';
@@ -18,6 +17,7 @@ import { SPACING } from '../../../ui/theme';
 import { useOrderStrings } from '../../orders/strings';
 import { useDraft, useUpdateDraft, type DraftStop } from '../draft';
 import { findQuotedCityCode } from '../draft-addresses';
+import { useDraftNavigation } from '../draft-navigation';
 import { findDraftRouteProblem } from '../draft-validation';
 import { AddressOffers } from './address-offers';
 import { DraftAddressLines } from './draft-address-lines';
@@ -42,7 +42,7 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
   const t = useStrings();
   const orderStrings = useOrderStrings();
   const { formatCity } = useFormat();
-  const navigation = useAppNavigation();
+  const { openAddressForm } = useDraftNavigation();
   const draft = useDraft();
   const { serviceType, pickup, stops } = draft;
   const routeProblem = findDraftRouteProblem(draft, useConfig());
@@ -57,8 +57,6 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
   useEffect(() => {
     if (failedAttemptCount > 0) listRef.current?.scrollToOffset({ offset: 0 });
   }, [failedAttemptCount]);
-
-  const editAddress = (slot: string): void => navigation.navigate('DraftAddress', { slot });
 
   function moveStop(from: number, to: number): void {
     const reorderedStops = [...stops];
@@ -87,7 +85,7 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
       {routeProblem && <RouteProblemBanner problem={routeProblem} />}
       <AddressOffers />
       {pickup ? (
-        <TouchableCard onPress={() => editAddress('pickup')}>
+        <TouchableCard onPress={() => openAddressForm('pickup')}>
           <DraftAddressLines label={orderStrings('pickup')} address={pickup} />
         </TouchableCard>
       ) : (
@@ -96,7 +94,7 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
             icon={MapPin}
             label={t('addPickup')}
             detail={formatQuotedCity('pickup')}
-            onPress={() => editAddress('pickup')}
+            onPress={() => openAddressForm('pickup')}
           />
           <FieldError>{showErrors && t('pickupRequired')}</FieldError>
         </Card>
@@ -110,7 +108,7 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
         icon={Plus}
         label={t('addStop')}
         detail={formatQuotedCity('new')}
-        onPress={() => editAddress('new')}
+        onPress={() => openAddressForm('new')}
       />
       <FieldError>{showErrors && stops.length === 0 && t('stopRequired')}</FieldError>
     </Card>
@@ -131,7 +129,7 @@ export function RouteStep({ showErrors, failedAttemptCount }: StepProps): ReactN
             stop={item}
             seq={index + 1}
             stopCount={stops.length}
-            onEdit={() => editAddress(item.key)}
+            onEdit={() => openAddressForm(item.key)}
             onDragStart={startDrag}
             onMove={(offset) => moveStop(index, index + offset)}
             onRemove={() => removeStop({ stop: item, index })}

@@ -3,7 +3,6 @@ import { Fragment, type ReactNode } from 'react';
 
 import { useConfig } from '../../../api/config';
 import { defineStrings } from '../../../i18n/define-strings';
-import { useAppNavigation } from '../../../navigation/routes';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { Divider } from '../../../ui/layout';
@@ -14,6 +13,7 @@ import { QuotedClaimLimit } from '../../claims/claim-limit';
 import { PriceBreakdown } from '../../orders/price-breakdown';
 import { useDraft } from '../draft';
 import { DraftCutoffBanner } from '../draft-cutoff-banner';
+import { useDraftNavigation } from '../draft-navigation';
 import { useDraftPrice, useQuoteRequest } from '../draft-price';
 import { findDraftRouteProblem, isStepComplete, listSteps } from '../draft-validation';
 import type { StepName } from '../step-names';
@@ -22,6 +22,7 @@ import { useBookingStrings } from '../strings';
 import { AddressOffers } from './address-offers';
 import { AlternativeServices } from './alternative-services';
 import { ArrivalCard } from './arrival-card';
+import { BookedReferenceBanner } from './booked-reference-banner';
 import { RouteProblemBanner } from './route-problem-banner';
 import { RouteSummary } from './route-summary';
 import { ShorterRouteOffer } from './shorter-route-offer';
@@ -34,14 +35,15 @@ const useStrings = defineStrings({
 });
 
 interface SummaryStepProps extends Pick<StepProps, 'values'> {
+  omittedStep?: StepName;
   /** Fields to fill in, shown below the addresses. */
   children?: ReactNode;
 }
 
-export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
+export function SummaryStep({ values, omittedStep, children }: SummaryStepProps): ReactNode {
   const t = useStrings();
   const bookingStrings = useBookingStrings();
-  const navigation = useAppNavigation();
+  const { openStep } = useDraftNavigation();
   const quoteRequest = useQuoteRequest();
   const priceQuery = useDraftPrice();
   const quoteError = priceQuery.error instanceof ApiError ? priceQuery.error : null;
@@ -50,13 +52,12 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
   const summaries = useStepSummaries(values);
   const steps = listSteps(values).filter((step) => step !== 'summary');
   const incompleteSteps = steps.filter((step) => !isStepComplete(step, values));
-  const rowSteps = steps.filter((step) => step !== 'route');
-  const editStep = (step: StepName): void => navigation.push('NewOrder', { step, from: 'summary' });
+  const rowSteps = steps.filter((step) => step !== 'route' && step !== omittedStep);
 
   return (
     <>
       {routeProblem && <RouteProblemBanner problem={routeProblem} />}
-      <DraftCutoffBanner onChoose={() => editStep('window')} />
+      <DraftCutoffBanner onChoose={() => openStep('window')} />
       {incompleteSteps.length > 0 && (
         <Banner
           tone="warning"
@@ -65,9 +66,10 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
           })}
         />
       )}
+      <BookedReferenceBanner values={values} />
       <SplitAdviceBanner weightKg={values.weightKg} />
       <AddressOffers />
-      <RouteSummary onPress={() => editStep('route')} />
+      <RouteSummary onPress={() => openStep('route')} />
       <ShorterRouteOffer />
       {children}
       <ArrivalCard values={values} />
@@ -78,7 +80,7 @@ export function SummaryStep({ values, children }: SummaryStepProps): ReactNode {
             <LinkRow
               label={bookingStrings(step)}
               detail={summaries[step]}
-              onPress={() => editStep(step)}
+              onPress={() => openStep(step)}
             />
           </Fragment>
         ))}

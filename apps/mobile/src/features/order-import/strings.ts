@@ -1,0 +1,41 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const useImportStrings = defineStrings({
+  importOrders: { en: 'Import orders', zh: '表格批量下单' },
+  resume: { en: 'Continue your import', zh: '继续批量下单' },
+  rowCount: { en: '{{count}} rows', zh: '共 {{count}} 行' },
+  rowCount_one: { en: '1 row', zh: '共 1 行' },
+  row: { en: 'Row {{rowNumber}}', zh: '第 {{rowNumber}} 行' },
+});
+
+export const useFieldNames = defineStrings({
+  serviceType: { en: 'Service', zh: '服务类型' },
+  pickup: { en: 'Pickup address', zh: '装货地址' },
+  pickup_cityCode: { en: 'Pickup city', zh: '装货城市' },
+  pickup_text: { en: 'Pickup street', zh: '装货详细地址' },
+  pickup_contactName: { en: 'Pickup contact', zh: '发货人' },
+  pickup_contactPhone: { en: 'Pickup phone', zh: '发货人电话' },
+  stops: { en: 'Drop-off address', zh: '卸货地址' },
+  stops_cityCode: { en: 'Drop-off city', zh: '卸货城市' },
+  stops_text: { en: 'Drop-off street', zh: '卸货详细地址' },
+  stops_contactName: { en: 'Drop-off contact', zh: '收货人' },
+  stops_contactPhone: { en: 'Drop-off phone', zh: '收货人电话' },
+  goodsCategory: { en: 'Category', zh: '货物类别' },
+  goodsName: { en: 'Name of the goods', zh: '货物名称' },
+  tempBand: { en: 'Temperature band', zh: '温区' },
+  tempRange: { en: 'Temperature range', zh: '温度范围' },
+  weightKg: { en: 'Weight', zh: '重量' },
+  volumeM3: { en: 'Volume', zh: '体积' },
+  pieces: { en: 'Piece count', zh: '件数' },
+  reference: { en: 'Reference', zh: '自定义单号' },
+  driverNote: { en: 'Note for the driver', zh: '给司机的备注' },
+  vehicleLengthM: { en: 'Vehicle length', zh: '车长' },
+  pickupDate: { en: 'Pickup day', zh: '提货日期' },
+  pickupHours: { en: 'Pickup hours', zh: '提货时段' },
+  windowStart: { en: 'Pickup time', zh: '提货时间' },
+  windowEnd: { en: 'Latest pickup', zh: '最晚提货时间' },
+  latestArrivalAt: { en: 'Latest arrival', zh: '最晚送达时间' },
+  declaredValueFen: { en: 'Declared value', zh: '声明价值' },
+  receiptReturn: { en: 'Paper receipt', zh: '纸质回单' },
+  warehouseDelivery: { en: 'Warehouse delivery', zh: '送货入仓' },
+});
