@@ -58,13 +58,12 @@ test("Request again takes the rejected request's title and email", async ({ page
 });
 
 test('the selected title stays selected when its tax ID is corrected', async ({ page, stack }) => {
-  const invoice = await repeatOlderRejection(page, stack);
+  await repeatOlderRejection(page, stack);
 
-  await getButton(page, 'Edit titles').click();
-  await getButton(getCard(page, invoice.title), 'Edit title').click();
+  await getButton(page, 'Edit title').click();
   await getField(page, 'Tax ID').fill(CORRECTED_TAX_ID);
   await getButton(page, 'Save').click();
-  await getButton(page, 'Back').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await submitRequest(page);
 
   await expect(getCard(page, 'Invoice')).toContainText(CORRECTED_TAX_ID);

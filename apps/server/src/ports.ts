@@ -114,9 +114,27 @@ export interface DistanceProvider extends MapPort {
   measureLeg(from: Point, to: Point, callerKind: MapCallerKind): Promise<Leg>;
 }
 
+export interface Email {
+  to: string;
+  subject: string;
+  /** Plain text. */
+  text: string;
+  attachments: { fileName: string; contentType: string; content: Buffer }[];
+}
+
+export interface EmailSender {
+  /**
+   * Resolves once the mail server has accepted `email`. Rejects with `PermanentError` if no retry can
+   * succeed, and with `UnknownOutcomeError` if it may have been sent. After any other error it was not.
+   */
+  send(email: Email): Promise<void>;
+}
+
 export interface Ports {
   clock: Clock;
   smsSender: SmsSender;
+  /** Without it, no invoice is emailed. */
+  emailSender?: EmailSender;
   /** Shippers are offered the providers that have a gateway. */
   paymentGateways: Partial<Record<PaymentProvider, PaymentGateway>>;
   geocoder: Geocoder;

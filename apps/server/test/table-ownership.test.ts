@@ -72,6 +72,8 @@ const TABLES_BY_OWNER = {
     'claimEvidence',
     'claimPhotos',
     'claims',
+    'invoiceEmails',
+    'invoiceFiles',
     'invoices',
     'invoiceTitles',
     'paymentItems',

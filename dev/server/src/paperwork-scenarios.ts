@@ -1,13 +1,20 @@
-import type {
-  ApiClient,
-  Invoice,
-  InvoiceRequest,
-  Receipt,
-  ReceiptDetails,
+import {
+  INVOICE_CONTENT_TYPES,
+  type ApiClient,
+  type Invoice,
+  type InvoiceRequest,
+  type Receipt,
+  type ReceiptDetails,
 } from '@coldchain/contract';
 
 import { drawInvoice } from './documents/draw-invoice';
 import { drawReceipt } from './documents/draw-receipt';
+import {
+  buildSpecimen,
+  writeSpecimenOfd,
+  writeSpecimenXml,
+  type InvoiceSpecimen,
+} from './documents/invoice-specimen';
 import type { Shipper } from './scenarios';
 
 /** A role ("warehouse receiver"), so that no specimen names a person. */
@@ -46,11 +53,43 @@ export async function requestInvoice(shipper: Shipper, orderIds: string[]): Prom
   return shipper.api.requestInvoice({ body: await buildInvoiceRequest(shipper, orderIds) });
 }
 
-/** Issues `invoice` with a specimen PDF. */
+/** Uploads the XML and the OFD of `specimen`, and returns the request that uploads its PDF. */
+async function prepareDocument(
+  operations: ApiClient,
+  invoice: Invoice,
+  specimen: InvoiceSpecimen,
+): Promise<Omit<Parameters<ApiClient['issueInvoice']>[0], 'query'>> {
+  const params = { invoiceId: invoice.id };
+  const transportRows = await operations.listInvoiceTransportRows({ params });
+
+  for (const format of ['xml', 'ofd'] as const) {
+    await operations.uploadInvoiceFile({
+      params: { ...params, document: specimen.document, format },
+      body: format === 'xml' ? writeSpecimenXml(specimen) : writeSpecimenOfd(specimen),
+      contentType: INVOICE_CONTENT_TYPES[format],
+    });
+  }
+  return {
+    params,
+    body: await drawInvoice(invoice, specimen, transportRows),
+    contentType: INVOICE_CONTENT_TYPES.pdf,
+  };
+}
+
+/** Issues `invoice` with specimen files. */
 export async function issueInvoice(operations: ApiClient, invoice: Invoice): Promise<Invoice> {
+  const specimen = buildSpecimen(invoice, 'original');
   return operations.issueInvoice({
-    params: { invoiceId: invoice.id },
-    body: await drawInvoice(invoice),
-    contentType: 'application/pdf',
+    ...(await prepareDocument(operations, invoice, specimen)),
+    query: { number: specimen.number, taxFen: specimen.taxFen },
+  });
+}
+
+/** Reverses `invoice` with specimen files. */
+export async function reverseInvoice(operations: ApiClient, invoice: Invoice): Promise<Invoice> {
+  const specimen = buildSpecimen(invoice, 'red_letter');
+  return operations.reverseInvoice({
+    ...(await prepareDocument(operations, invoice, specimen)),
+    query: { number: specimen.number, reason: '已全额红冲。Reversed in full.' },
   });
 }

@@ -5,6 +5,7 @@ import { createApiClient, type ApiClient } from '@coldchain/contract';
 import { createServer, type Ports, type Server, type ServerOptions } from '@coldchain/server';
 
 import { createAdjustableClock, type AdjustableClock } from './stand-ins/clock';
+import { createRecordingEmailSender, type RecordingEmailSender } from './stand-ins/email-sender';
 import { bundledGeocoder, straightLineDistanceProvider } from './stand-ins/maps';
 import {
   createManualPaymentGateways,
@@ -31,12 +32,15 @@ export interface StackOptions extends Omit<ServerOptions, 'ports' | 'settings'> 
   /** Defaults to the system time. */
   getBaseTimeMs?: () => number;
   onSms?: (sms: SentSms) => void;
+  /** Starts the server without an `EmailSender`. */
+  isEmailDisabled?: boolean;
 }
 
 /** The real server, wired to the stand-ins. */
 export interface Stack extends Ports {
   clock: AdjustableClock;
   smsSender: RecordingSmsSender;
+  emailSender?: RecordingEmailSender;
   paymentGateways: ManualPaymentGateways;
   /** That of the default provider, Alipay. */
   paymentGateway: ManualPaymentGateway;
@@ -55,6 +59,7 @@ export async function createStack(options: StackOptions): Promise<Stack> {
   const ports = {
     clock,
     smsSender: createRecordingSmsSender(onSms),
+    emailSender: options.isEmailDisabled ? undefined : createRecordingEmailSender(),
     paymentGateways: createManualPaymentGateways(store, clock, getUrl),
     geocoder: { ...bundledGeocoder },
     distanceProvider: { ...straightLineDistanceProvider },

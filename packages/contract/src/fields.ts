@@ -48,6 +48,14 @@ export const phoneField = definePhone(/^\d{11}$/);
 /** A number that can receive SMS. */
 export const mobilePhoneField = definePhone(/^1\d{10}$/);
 
+/** Chinese keyboards produce full-width letters and `。` for the dot. */
+export const emailField = stringField
+  .normalize('NFKC')
+  .trim()
+  .replace(/。/g, '.')
+  .max(254)
+  .email({ tlds: false, allowUnicode: false });
+
 export const cityCodeField = stringField
   .custom((code: string, helpers) =>
     isCityCode(code) ? code : helpers.message({ custom: '{{#label}} must be a known city code' }),

@@ -4,6 +4,8 @@ export * from './endpoints';
 export * from './endpoints/billing/carrier-payables';
 export * from './endpoints/billing/claim-schemas';
 export * from './endpoints/billing/claims';
+export * from './endpoints/billing/invoice-schemas';
+export * from './endpoints/billing/invoice-titles';
 export * from './endpoints/billing/invoices';
 export * from './endpoints/billing/ledger';
 export * from './endpoints/billing/payments';

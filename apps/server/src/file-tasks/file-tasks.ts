@@ -2,8 +2,8 @@
 import { serveTasks } from '../platform/heavy-work/serve-tasks';
 
 const FILE_TASKS = {
-  countPdfPages: async () =>
-    (await import('../modules/billing/invoices/count-pdf-pages')).countPdfPages,
+  isReadableFile: async () =>
+    (await import('../modules/billing/invoices/is-readable-file')).isReadableFile,
   normalizeImage: async () =>
     (await import('../modules/dispatch/receipts/normalize-image')).normalizeImage,
   renderReceipt: async () => (await import('../views/reports/pdf/render-receipt')).renderReceipt,

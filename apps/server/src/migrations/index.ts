@@ -48,6 +48,7 @@ import { COLLEAGUES } from './0048-colleagues';
 import { MEMBER_DATA } from './0049-member-data';
 import { ORDER_BATCHES } from './0051-order-batches';
 import { PAYMENT_ITEMS } from './0052-payment-items';
+import { INVOICE_DOCUMENTS } from './0054-invoice-documents';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -101,4 +102,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0049-member-data': MEMBER_DATA,
   '0051-order-batches': ORDER_BATCHES,
   '0052-payment-items': PAYMENT_ITEMS,
+  '0054-invoice-documents': INVOICE_DOCUMENTS,
 };

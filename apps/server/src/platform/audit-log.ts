@@ -9,15 +9,15 @@ import type { Task } from './jobs/task';
 const AUDIT_RETENTION = (3 * 365 + 1) * DAY;
 const MAX_DELETIONS_PER_RUN = 5000;
 
-/** For operations, returns a context whose changes are logged with `action` and the body's `reason`. */
+/** For operations, returns a context whose changes are logged with `action` and the request's `reason`. */
 export function attributeChanges(
   context: Context,
   action: string,
-  { body }: RequestOrigin & { body?: { reason?: string } },
+  { body, query }: RequestOrigin & Partial<Record<'body' | 'query', { reason?: string }>>,
 ): Context {
   const { actor } = context;
   if (actor.kind !== 'operations') return context;
-  return createOwnerContext(context, { ...actor, action, reason: body?.reason });
+  return createOwnerContext(context, { ...actor, action, reason: body?.reason ?? query?.reason });
 }
 
 export const auditExpiryTask: Task = {

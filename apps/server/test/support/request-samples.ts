@@ -16,6 +16,7 @@ import {
   DEV_SETTINGS,
   fileClaim,
   generatePhone,
+  issueInvoice,
   registerVehicle,
   reportReadings,
   requestInvoice,
@@ -89,9 +90,25 @@ async function createInvoiceSamples(stack, shipper) {
   const { order: invoiceableOrder } = await createSettledShipment(stack, { shipper });
 
   return {
+    bankAccount: '1'.repeat(12),
     ...DEFAULT_INVOICE_TITLE,
     ...(await buildInvoiceRequest(shipper, [invoiceableOrder.id])),
     invoiceId: (await requestInvoice(shipper, [invoicedOrder.id])).id,
+  };
+}
+
+async function createSamplesByInvoiceEndpoint(stack, shipper) {
+  const { order } = await createSettledShipment(stack, { shipper });
+  const request = await requestInvoice(shipper, [order.id]);
+  const { id: invoiceId } = await issueInvoice(createOperationsClient(stack), request);
+
+  return {
+    getInvoiceFile: { invoiceId },
+    issueInvoice: { number: '1'.repeat(20) },
+    refuseInvoiceReversal: { invoiceId, expectedReducedFen: 0 },
+    requestInvoiceReversal: { invoiceId },
+    resendInvoice: { invoiceId },
+    reverseInvoice: { invoiceId, number: '2'.repeat(20) },
   };
 }
 
@@ -143,6 +160,7 @@ async function createPayloadsByContentType() {
 
   return {
     'image/jpeg': await blankImage.jpeg().toBuffer(),
+    'application/xml': Buffer.from('<Invoice/>'),
     'application/pdf': await buffer(blankDocument),
   };
 }
@@ -157,6 +175,7 @@ export async function createRequestSamples(stack) {
   const { changeId } = await callChangeEndpoints(shipment);
   const tripSamples = await createTripSamples(stack, shipment);
   const invoiceSamples = await createInvoiceSamples(stack, shipper);
+  const byInvoiceEndpoint = await createSamplesByInvoiceEndpoint(stack, shipper);
   const { common, byEndpoint } = await createOrderSamples(stack, shipper, shipment.carrier);
   const orderRequest = await buildOrderRequest(stack, shipper);
   const address = await shipper.api.createAddress({ body: { ...orderRequest.pickup, label: '' } });
@@ -193,7 +212,12 @@ export async function createRequestSamples(stack) {
   const inputSchemas = mapValues(ENDPOINTS, getInputSchema);
 
   function buildValidInput(endpointName) {
-    const endpointSamples = { ...samples, requestId: randomUUID(), ...byEndpoint[endpointName] };
+    const endpointSamples = {
+      ...samples,
+      requestId: randomUUID(),
+      ...byInvoiceEndpoint[endpointName],
+      ...byEndpoint[endpointName],
+    };
     const input = structuredClone(buildValidValue(inputSchemas[endpointName], endpointSamples));
     const contentType = ENDPOINTS[endpointName].consumes?.[0];
     return { ...input, contentType, payload: payloads[contentType] };

@@ -135,12 +135,14 @@ test('a refund changes the payments, statements and invoiceable orders', async (
   expect(uniq(changes)).toEqual(['invoiceableOrders', 'payments', 'statements']);
 });
 
-test('issuing an invoice changes the invoices and invoiceable orders', async ({ stack }) => {
+test('issuing an invoice changes the invoices, statements and invoiceable orders', async ({
+  stack,
+}) => {
   const { shipper, order } = await createSettledShipment(stack);
   const invoice = await requestInvoice(shipper, [order.id]);
   const operations = createOperationsClient(stack);
 
   const changes = await recordChanges(stack, shipper, () => issueInvoice(operations, invoice));
 
-  expect(changes).toEqual(['invoiceableOrders', 'invoices']);
+  expect(uniq(changes)).toEqual(['invoiceableOrders', 'invoices', 'statements']);
 });

@@ -215,6 +215,7 @@ describe("a deleted account's submitted invoice", () => {
     await shipper.api.deleteAccount();
 
     await answerInvoice(operations, invoice);
+    await stack.server.worker.drain();
 
     const { items } = await operations.listInvoicesByState({ query: { state } });
     expect(items).toMatchObject([{ email: '' }]);

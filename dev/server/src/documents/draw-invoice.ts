@@ -1,22 +1,32 @@
 import { arrayBuffer } from 'node:stream/consumers';
 
-import type { Invoice } from '@coldchain/contract';
-import { formatChinaDate, formatYuan } from '@coldchain/domain';
+import type { Invoice, TransportRow } from '@coldchain/contract';
+import { formatYuan } from '@coldchain/domain';
 import PDFDocument from 'pdfkit';
 
 import { FONT_PATH } from './font';
+import type { InvoiceSpecimen } from './invoice-specimen';
 
 const FORM_COLOR = '#8B3A1E';
-const TABLE = { left: 40, top: 110, width: 515, labelWidth: 125, rowHeight: 46 };
+const TABLE = { left: 40, top: 110, width: 515, labelWidth: 125, rowHeight: 38 };
 
 /** Draws a specimen invoice as a PDF. It says that it is no tax document. */
-export async function drawInvoice(invoice: Invoice): Promise<Uint8Array<ArrayBuffer>> {
+export async function drawInvoice(
+  invoice: Invoice,
+  specimen: InvoiceSpecimen,
+  transportRows: TransportRow[],
+): Promise<Uint8Array<ArrayBuffer>> {
+  const routes = transportRows.map(
+    ({ origin, destination, plate }) => `${plate} ${origin}至${destination}`,
+  );
   const rows: [label: string, value: string][] = [
+    [specimen.document === 'original' ? '发票号码' : '红字发票号码', specimen.number],
+    ['发票类型', invoice.kind === 'special' ? '增值税专用发票' : '普通发票'],
     ['购买方名称', invoice.title],
-    ['纳税人识别号', invoice.taxId],
-    ['项目名称', `冷链运输服务（${invoice.orderCount} 单）`],
-    ['价税合计', formatYuan(invoice.amountFen)],
-    ['申请日期', formatChinaDate(invoice.createdAt)],
+    ['纳税人识别号', invoice.taxId ?? ''],
+    [`运输明细（${routes.length} 行）`, routes[0] ?? ''],
+    ['价税合计', formatYuan(specimen.amountFen)],
+    ['税额', formatYuan(specimen.taxFen)],
   ];
 
   const document = new PDFDocument({
@@ -31,8 +41,8 @@ export async function drawInvoice(invoice: Invoice): Promise<Uint8Array<ArrayBuf
   for (const [index, [label, value]] of rows.entries()) {
     const top = TABLE.top + index * TABLE.rowHeight;
     document.rect(TABLE.left, top, TABLE.width, TABLE.rowHeight).stroke(FORM_COLOR);
-    document.fillColor(FORM_COLOR).text(label, TABLE.left + 14, top + 14);
-    document.fillColor('black').text(value, TABLE.left + TABLE.labelWidth, top + 14);
+    document.fillColor(FORM_COLOR).text(label, TABLE.left + 14, top + 10);
+    document.fillColor('black').text(value, TABLE.left + TABLE.labelWidth, top + 10);
   }
 
   document.end();

@@ -1,4 +1,6 @@
-import { issueInvoice, requestInvoice } from '../paperwork-scenarios';
+import { randomUUID } from 'node:crypto';
+
+import { issueInvoice, requestInvoice, reverseInvoice } from '../paperwork-scenarios';
 import { createOperationsClient, type Shipment } from '../scenarios';
 import type { Stack } from '../stack';
 
@@ -13,6 +15,9 @@ export async function callInvoiceEndpoints(
     body: { reason: 'Wrong title' },
   });
 
+  const withdrawn = await requestInvoice(shipper, [order.id]);
+  await shipper.api.withdrawInvoice({ params: { invoiceId: withdrawn.id } });
+
   const invoice = await requestInvoice(shipper, [order.id]);
   const params = { invoiceId: invoice.id };
   await operations.listInvoicesByState({ query: { state: 'submitted' } });
@@ -21,4 +26,18 @@ export async function callInvoiceEndpoints(
   await shipper.api.getInvoice({ params });
   await shipper.api.listInvoiceOrders({ params });
   await shipper.api.getInvoicePdf({ params });
+  await shipper.api.getInvoiceFile({ params: { ...params, document: 'original', format: 'xml' } });
+  await shipper.api.getInvoiceOptions();
+  await shipper.api.resendInvoice({
+    params,
+    body: { requestId: randomUUID(), email: invoice.email },
+  });
+
+  await shipper.api.requestInvoiceReversal({
+    params,
+    body: { requestId: randomUUID(), reason: 'Wrong title' },
+  });
+  await operations.listInvoiceReversals({ query: {} });
+  await operations.refuseInvoiceReversal({ params, body: { reason: 'Already deducted' } });
+  await reverseInvoice(operations, invoice);
 }

@@ -13,6 +13,11 @@ export function multiplyToFen(...factors: number[]): Fen {
   return Number((2n * numerator + denominator) / (2n * denominator));
 }
 
+/** The part at `index` of `totalFen` divided into `count` parts that differ by at most one fen. */
+export function getEqualShareFen(totalFen: Fen, count: number, index: number): Fen {
+  return Math.floor(totalFen / count) + (index < totalFen % count ? 1 : 0);
+}
+
 /** `7746.00`: yuan as a plain decimal, for files and payment providers. */
 export function toYuanDecimal(fen: Fen): string {
   const digits = String(Math.abs(fen)).padStart(3, '0');

@@ -38,6 +38,9 @@ const AUDIENCE_BY_MESSAGE_TYPE: Record<MessageType, Audience> = {
 
   invoice_issued: 'billing',
   invoice_rejected: 'billing',
+  invoice_reversed: 'billing',
+  invoice_reversal_refused: 'billing',
+  invoice_email_failed: 'billing',
   refunded: 'billing',
   price_adjusted: 'billing',
   payment_reminder: 'billing',

@@ -1,5 +1,5 @@
 import type { Order } from '@coldchain/contract';
-import { getChinaMonth, listOrderActions } from '@coldchain/domain';
+import { getChinaMonth, hasReleasedOrders, listOrderActions } from '@coldchain/domain';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
 import { SubmitButton } from '../../ui/submit-button';
-import { OpenPdfButton } from './open-pdf-button';
+import { OpenPdfButton } from './invoice-files';
 import { useInvoice } from './queries';
 import { useInvoiceStrings } from './strings';
 
@@ -31,8 +31,8 @@ function InvoiceLink({ order, invoiceId }: { order: Order; invoiceId: string }):
   const t = useInvoiceStrings();
   const navigation = useAppNavigation();
   const { data: invoice } = useInvoice(invoiceId);
-  // A cached order can still refer to a request that has just been rejected.
-  if (invoice?.state === 'rejected') return <RequestButton order={order} />;
+  // A cached order can still refer to a request that has just released it.
+  if (invoice && hasReleasedOrders(invoice)) return <RequestButton order={order} />;
 
   return (
     <Card>

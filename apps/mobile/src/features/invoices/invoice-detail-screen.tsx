@@ -1,42 +1,23 @@
 import type { Invoice } from '@coldchain/contract';
-import { formatChinaDate } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card, TouchableCard } from '../../ui/card';
-import { Divider, Row } from '../../ui/layout';
+import { TouchableCard } from '../../ui/card';
+import { Row } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Heading } from '../../ui/text';
+import { InvoiceSections } from './detail/invoice-sections';
+import { OpenPdfButton } from './invoice-files';
 import { InvoiceOrderLines, InvoiceOrderList } from './invoice-order-list';
-import { InvoiceSummary } from './invoice-summary';
-import { OpenPdfButton } from './open-pdf-button';
 import { useInvoice, useInvoiceOrders } from './queries';
-import { LabeledValue, RecipientLines } from './recipient-lines';
 import { useInvoiceStrings } from './strings';
 
-function InvoiceDetailsCard({ invoice }: { invoice: Invoice }): ReactNode {
-  const t = useInvoiceStrings();
-
-  return (
-    <Card role="group" aria-label={t('invoice')}>
-      <InvoiceSummary invoice={invoice} />
-      {invoice.state === 'submitted' && <Banner tone="neutral" title={t('submittedHint')} />}
-      {invoice.rejectionReason !== null && (
-        <Banner tone="danger" title={t('rejectionReason')} detail={invoice.rejectionReason} />
-      )}
-      <Divider />
-      <RecipientLines title={invoice.title} taxId={invoice.taxId} email={invoice.email} />
-      <LabeledValue label={t('requestedOn')} value={formatChinaDate(invoice.createdAt)} />
-    </Card>
-  );
-}
-
-/** Offers a new request until all of the rejected one's orders are in other requests. */
-function RejectedInvoiceAction({ invoiceId }: { invoiceId: string }): ReactNode {
+/** Offers a new request until all of the released orders are in other requests. */
+function RequestAgainAction({ invoiceId }: { invoiceId: string }): ReactNode {
   const t = useInvoiceStrings();
   const navigation = useAppNavigation();
   const { data: orders } = useInvoiceOrders(invoiceId);
@@ -66,7 +47,7 @@ function RejectedInvoiceAction({ invoiceId }: { invoiceId: string }): ReactNode 
 
 function ResolvedInvoiceAction({ invoice }: { invoice: Invoice }): ReactNode {
   if (invoice.state === 'issued') return <OpenPdfButton invoice={invoice} />;
-  return <RejectedInvoiceAction invoiceId={invoice.id} />;
+  return <RequestAgainAction invoiceId={invoice.id} />;
 }
 
 export function InvoiceDetailScreen({
@@ -81,7 +62,7 @@ export function InvoiceDetailScreen({
     <QueryView query={query}>
       {(invoice) => (
         <>
-          <InvoiceDetailsCard invoice={invoice} />
+          <InvoiceSections invoice={invoice} />
           <Heading>{t('orderCount', { count: invoice.orderCount })}</Heading>
           {!ordersQuery.data && <QueryPlaceholder query={ordersQuery} />}
         </>

@@ -3,6 +3,7 @@ import { formatYuan, type InvoiceState } from '@coldchain/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { Badge, type BadgeProps } from '../../ui/badge';
@@ -14,6 +15,8 @@ const BADGES: Record<InvoiceState, Omit<BadgeProps, 'label'>> = {
   submitted: { tone: 'primary', icon: Clock },
   issued: { tone: 'success', icon: CircleCheck },
   rejected: { tone: 'danger', icon: CircleX },
+  withdrawn: { tone: 'neutral', icon: Undo2 },
+  reversed: { tone: 'neutral', icon: Undo2 },
 };
 
 /** The amount and the state. */

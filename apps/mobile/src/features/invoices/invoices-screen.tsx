@@ -1,5 +1,6 @@
 import type { Invoice } from '@coldchain/contract';
 import { formatChinaDate } from '@coldchain/domain';
+import compact from 'lodash/compact';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 
@@ -19,14 +20,26 @@ import { useInvoiceStrings } from './strings';
 function InvoiceCard({ invoice }: { invoice: Invoice }): ReactNode {
   const t = useInvoiceStrings();
   const navigation = useAppNavigation();
-  const { id: invoiceId, title, createdAt, orderCount, rejectionReason } = invoice;
+  const { id: invoiceId, title, kind, createdAt, orderCount, rejectionReason } = invoice;
 
   return (
     <TouchableCard onPress={() => navigation.navigate('InvoiceDetail', { invoiceId })}>
       <InvoiceSummary invoice={invoice} />
       <Column gap="xs">
         <Text>{title}</Text>
-        <Caption>{`${formatChinaDate(createdAt)} · ${t('orderCount', { count: orderCount })}`}</Caption>
+        <Caption>
+          {compact([
+            formatChinaDate(createdAt),
+            t('orderCount', { count: orderCount }),
+            kind === 'special' && t(kind),
+          ]).join(' · ')}
+        </Caption>
+        {invoice.reversalState === 'requested' && (
+          <Caption color="primary">{t('reversalRequested')}</Caption>
+        )}
+        {invoice.emailState === 'failed' && (
+          <Caption color="danger">{t('emailFailed', { email: invoice.email })}</Caption>
+        )}
         {rejectionReason !== null && <Caption color="danger">{rejectionReason}</Caption>}
       </Column>
     </TouchableCard>

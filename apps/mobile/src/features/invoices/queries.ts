@@ -1,10 +1,28 @@
-import type { Invoice, InvoiceableMonth, InvoiceOrder } from '@coldchain/contract';
+import type { Invoice, InvoiceableMonth, InvoiceFile, InvoiceOrder } from '@coldchain/contract';
 import type { Month } from '@coldchain/domain';
-import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
+import { sendIdempotentRequest } from '../../api/idempotent-request';
 import { usePagedQuery, type PagedQuery } from '../../api/paged-query';
-import { getResourceKey } from '../../api/query-cache';
+import { getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
+
+export const ORIGINAL_PDF: InvoiceFile = { document: 'original', format: 'pdf' };
+
+/** An invoice that the first release cached has no `files`. Its other missing fields read as empty. */
+function addMissingFiles({
+  files,
+  ...invoice
+}: Omit<Invoice, 'files'> & Partial<Invoice>): Invoice {
+  return { ...invoice, files: files ?? (invoice.state === 'issued' ? [ORIGINAL_PDF] : []) };
+}
 
 export function useInvoices(): PagedQuery<Invoice> {
   const api = useApi();
@@ -18,7 +36,29 @@ export function useInvoice(invoiceId: string): UseQueryResult<Invoice> {
   return useQuery({
     queryKey: getResourceKey('invoices', 'detail', invoiceId),
     queryFn: () => api.getInvoice({ params: { invoiceId } }),
+    select: addMissingFiles,
   });
+}
+
+/** `sendRequest` must be idempotent. */
+export function useInvoiceMutation<Input = void>(
+  sendRequest: (input: Input) => Promise<Invoice>,
+): UseMutationResult<Invoice, Error, Input> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => sendIdempotentRequest(() => sendRequest(input)),
+    onSuccess(invoice) {
+      queryClient.setQueryData(getResourceKey('invoices', 'detail', invoice.id), invoice);
+      void refreshQueries(queryClient);
+    },
+  });
+}
+
+/** Undefined until the server has answered. */
+export function useIsEmailEnabled(): boolean | undefined {
+  const api = useApi();
+  const query = useQuery({ queryKey: ['invoice-options'], queryFn: () => api.getInvoiceOptions() });
+  return query.data?.isEmailEnabled;
 }
 
 export function useInvoiceOrders(invoiceId: string): UseQueryResult<InvoiceOrder[]> {

@@ -113,6 +113,18 @@ export const useMessageStrings = defineStrings({
     en: 'Tap to see the reason.',
     zh: '点击查看驳回原因。',
   },
+  invoice_reversed: { en: 'Invoice reversed', zh: '发票已红冲' },
+  invoice_reversedBody: { en: 'Tap to get the red-letter invoice.', zh: '点击查看红字发票。' },
+  invoice_reversal_refused: { en: 'Invoice will not be redone', zh: '发票未予红冲' },
+  invoice_reversal_refusedBody: {
+    en: 'It stays valid. Tap to see the reason.',
+    zh: '原发票仍然有效，点击查看原因。',
+  },
+  invoice_email_failed: { en: 'Invoice email not sent', zh: '发票邮件发送失败' },
+  invoice_email_failedBody: {
+    en: 'Tap to check the address and send it again.',
+    zh: '点击核对邮箱并重新发送。',
+  },
   price_adjusted: { en: 'Price adjusted', zh: '费用已调整' },
   price_adjustedBody: { en: 'Open the order to see why.', zh: '请打开运单查看原因。' },
   payment_reminder: { en: 'Freight is due', zh: '运费待支付' },

@@ -6,6 +6,7 @@ export { HAS_OPEN_CLAIM } from './claims/open-claims';
 export { listClaims } from './claims/read-claims';
 export { eraseBillingData } from './erase-account';
 export { invoicesFeature } from './invoices/feature';
+export { HAS_REQUESTED_REVERSAL } from './invoices/read-invoices';
 export { ledgerFeature } from './ledger/feature';
 export { getLedger } from './ledger/read-ledger';
 export { paymentRemindersFeature } from './overdue/feature';

@@ -16,6 +16,7 @@ export { lockVehicleForChange } from './trips/changed-load';
 export { closeTrip } from './trips/close-trip';
 export { recordHandlingEvent, type StepReport } from './trips/handling-events';
 export { checkPickupTask, rescheduleAssignment } from './trips/no-shows';
+export { PLATES_BY_STOP } from './trips/plates-by-stop';
 export { getStopPlate, listAssignments } from './trips/read-assignments';
 export { assertCarrierOwnsOrder, getTrip, listTrips, toTrip } from './trips/read-trips';
 export { recordTransfer } from './trips/record-transfer';

@@ -11,7 +11,7 @@ import {
 } from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
 
-import { HAS_FAILED_REFUND, HAS_OPEN_CLAIM } from '../../modules/billing';
+import { HAS_FAILED_REFUND, HAS_OPEN_CLAIM, HAS_REQUESTED_REVERSAL } from '../../modules/billing';
 import { getConfig } from '../../modules/booking';
 import { hasSilentSensor } from '../../modules/monitoring';
 import type { Context } from '../../platform/context';
@@ -63,6 +63,7 @@ export async function getQueuePredicates(context: Context): Promise<Record<Order
     overduePayment: isPaymentOverdue(config, now),
     claims: PREDICATES_BY_FILTER.claims,
     failedRefund: HAS_FAILED_REFUND,
+    invoiceReversal: HAS_REQUESTED_REVERSAL,
   };
 }
 

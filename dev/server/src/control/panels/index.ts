@@ -6,6 +6,7 @@ import { createBreakdownsPanel } from './breakdowns';
 import { createChangesPanel } from './changes';
 import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
+import { createEmailsPanel } from './emails';
 import { createInvoicesPanel } from './invoices';
 import { createLedgerPanel } from './ledger';
 import { createOperationsPanel } from './operations';
@@ -31,6 +32,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createLedgerPanel(simulation),
     createOverduePanel(simulation),
     createInvoicesPanel(simulation),
+    createEmailsPanel(simulation),
     createClaimsPanel(simulation),
     createOperationsPanel(simulation),
     createAuditLogPanel(simulation),

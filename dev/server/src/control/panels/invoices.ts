@@ -4,7 +4,7 @@ import type { Simulation } from '../simulation';
 export function createInvoicesPanel({ operations }: Simulation): Panel {
   return {
     title: 'Invoices',
-    hint: 'Simulated operations answer each request after a few seconds.',
+    hint: 'Simulated operations answer each request for an invoice or a reversal after a few seconds.',
     listRows() {
       const { isRejectingInvoices } = operations.getState();
       const toggle = {

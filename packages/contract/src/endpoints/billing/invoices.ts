@@ -1,155 +1,47 @@
-import { INVOICE_STATES, isTaxId, normalizeCode } from '@coldchain/domain';
-
 import type { EndpointTable } from '../../endpoint';
+import { booleanField, definePage, idField, pageQueryFields } from '../../fields';
+import { defineEnum, defineList, defineObject } from '../../schema';
 import {
-  cityCodeField,
-  countField,
-  definePage,
-  defineText,
-  fenField,
-  idField,
-  instantField,
-  pageQueryFields,
-  reasonField,
-  stringField,
-} from '../../fields';
-import {
-  allowMissing,
-  allowNull,
-  defineEnum,
-  defineList,
-  defineObject,
-  type Infer,
-} from '../../schema';
-import { referenceField } from '../booking/orders';
-import { monthField, totalFenField } from './statements';
+  invoiceableMonthSchema,
+  invoiceAnswerFields,
+  invoiceFileFields,
+  invoiceOrderSchema,
+  invoiceRequestSchema,
+  invoiceSchema,
+  invoiceStateField,
+  issueDetailsSchema,
+  MAX_INVOICE_RESENDS_PER_DAY,
+  MAX_ORDERS_PER_INVOICE,
+  resendRequestSchema,
+  reversalDetailsSchema,
+  reversalRefusalSchema,
+  reversalRequestSchema,
+  transportRowSchema,
+} from './invoice-schemas';
+import { invoiceTitleEndpoints } from './invoice-titles';
+import { monthField } from './statements';
 
-export const MAX_INVOICE_TITLES = 50;
-export const MAX_ORDERS_PER_INVOICE = 2000;
-export const MAX_INVOICEABLE_MONTHS = 60;
-export const MAX_INVOICE_TITLE_LENGTH = 100;
+export const INVOICE_CONTENT_TYPES = {
+  pdf: 'application/pdf',
+  xml: 'application/xml',
+  ofd: 'application/ofd',
+};
 
-const MAX_INVOICE_PDF_BYTES = 5 * 1024 * 1024;
+const MAX_INVOICE_FILE_BYTES = 5 * 1024 * 1024;
 const MAX_INVOICE_REQUEST_BYTES = 128 * 1024;
 
-const taxIdField = stringField
-  .max(60)
-  .custom((text: string, helpers) => {
-    const taxId = normalizeCode(text);
-    return isTaxId(taxId)
-      ? taxId
-      : helpers.message({ custom: '{{#label}} must have 18 letters or digits' });
-  })
-  .description('18 letters or digits. Case, spaces and dashes are ignored.');
-
-/** Chinese keyboards produce full-width letters and `。` for the dot. */
-export const emailField = stringField
-  .normalize('NFKC')
-  .trim()
-  .replace(/。/g, '.')
-  .max(254)
-  .email({ tlds: false, allowUnicode: false });
-
-export const invoiceTitleFields = {
-  title: defineText(MAX_INVOICE_TITLE_LENGTH),
-  taxId: taxIdField,
-};
-
-const invoiceTitleInputSchema = defineObject(invoiceTitleFields);
-export type InvoiceTitleInput = Infer<typeof invoiceTitleInputSchema>;
-
-const invoiceTitleSchema = defineObject({ id: idField, ...invoiceTitleFields });
-export type InvoiceTitle = Infer<typeof invoiceTitleSchema>;
-
-const invoiceOrderSchema = defineObject({
-  id: idField,
-  number: stringField,
-  reference: referenceField,
-  cityCodes: defineList(cityCodeField),
-  settledAt: instantField,
-  amountFen: fenField,
-  invoiceId: allowNull(idField.description('The submitted or issued request that holds the order')),
-});
-export type InvoiceOrder = Infer<typeof invoiceOrderSchema>;
-
-const invoiceableMonthSchema = defineObject({
-  month: monthField,
-  orderCount: countField,
-  amountFen: totalFenField,
-});
-export type InvoiceableMonth = Infer<typeof invoiceableMonthSchema>;
-
-const invoiceRequestSchema = defineObject({
-  titleId: idField,
-  expectedTitle: allowMissing(
-    invoiceTitleInputSchema.description(
-      'If the saved title differs, the request fails with `conflict`',
-    ),
-  ),
-  email: emailField,
-  orderIds: defineList(idField).min(1).max(MAX_ORDERS_PER_INVOICE).unique(),
-});
-export type InvoiceRequest = Infer<typeof invoiceRequestSchema>;
-
-const invoiceStateField = defineEnum(INVOICE_STATES);
-
-export const invoiceFields = {
-  id: idField,
-  state: invoiceStateField,
-  ...invoiceTitleFields,
-  email: stringField.allow('').description("Empty once a deleted account's invoice is answered"),
-  amountFen: totalFenField.description('What the orders settled for'),
-  orderCount: countField,
-  rejectionReason: allowNull(stringField),
-  createdAt: instantField,
-  resolvedAt: allowNull(instantField.description('When it was issued or rejected')),
-};
-
-const invoiceSchema = defineObject(invoiceFields);
-export type Invoice = Infer<typeof invoiceSchema>;
-
-const titleParamsSchema = defineObject({ titleId: idField });
 const invoiceParamsSchema = defineObject({ invoiceId: idField });
-
-const titleEndpoints = {
-  listInvoiceTitles: {
-    summary: "List the shipper's invoice titles, newest first",
-    method: 'GET',
-    path: '/v1/invoice-titles',
-    access: 'shipper',
-    permission: 'billing',
-    reply: defineList(invoiceTitleSchema),
-  },
-  createInvoiceTitle: {
-    summary: `Save one of up to ${MAX_INVOICE_TITLES} invoice titles. A repeat returns the first.`,
-    method: 'POST',
-    path: '/v1/invoice-titles',
-    access: 'shipper',
-    permission: 'billing',
-    body: invoiceTitleInputSchema,
-    reply: invoiceTitleSchema,
-  },
-  updateInvoiceTitle: {
-    summary: 'Edit an invoice title. Existing requests keep their copy.',
-    method: 'PUT',
-    path: '/v1/invoice-titles/:titleId',
-    access: 'shipper',
-    permission: 'billing',
-    params: titleParamsSchema,
-    body: invoiceTitleInputSchema,
-    reply: invoiceTitleSchema,
-  },
-  deleteInvoiceTitle: {
-    summary: 'Delete an invoice title. Existing requests keep their copy.',
-    method: 'DELETE',
-    path: '/v1/invoice-titles/:titleId',
-    access: 'shipper',
-    permission: 'billing',
-    params: titleParamsSchema,
-  },
-} as const;
+const fileParamsFields = { invoiceId: idField, ...invoiceFileFields };
 
 const shipperEndpoints = {
+  getInvoiceOptions: {
+    summary: 'Get whether the server emails invoices',
+    method: 'GET',
+    path: '/v1/invoice-options',
+    access: 'shipper',
+    permission: 'billing',
+    reply: defineObject({ isEmailEnabled: booleanField }),
+  },
   listInvoiceableMonths: {
     summary: 'List the months that have orders to invoice, newest first',
     method: 'GET',
@@ -213,6 +105,44 @@ const shipperEndpoints = {
     params: invoiceParamsSchema,
     produces: ['application/pdf'],
   },
+  getInvoiceFile: {
+    summary: "Get one of an invoice's `files`",
+    method: 'GET',
+    path: '/v1/invoices/:invoiceId/files/:document/:format',
+    access: 'shipper',
+    permission: 'billing',
+    params: defineObject(fileParamsFields),
+    produces: Object.values(INVOICE_CONTENT_TYPES),
+  },
+  resendInvoice: {
+    summary: `Set an invoice's email and send it there, up to ${MAX_INVOICE_RESENDS_PER_DAY} times in 24 hours`,
+    method: 'POST',
+    path: '/v1/invoices/:invoiceId/emails',
+    access: 'shipper',
+    permission: 'billing',
+    params: invoiceParamsSchema,
+    body: resendRequestSchema,
+    reply: invoiceSchema,
+  },
+  withdrawInvoice: {
+    summary: 'Withdraw a submitted request and release its orders. A repeat is harmless.',
+    method: 'POST',
+    path: '/v1/invoices/:invoiceId/withdraw',
+    access: 'shipper',
+    permission: 'billing',
+    params: invoiceParamsSchema,
+    reply: invoiceSchema,
+  },
+  requestInvoiceReversal: {
+    summary: 'Ask operations to reverse (红冲) an issued invoice',
+    method: 'POST',
+    path: '/v1/invoices/:invoiceId/reversal',
+    access: 'shipper',
+    permission: 'billing',
+    params: invoiceParamsSchema,
+    body: reversalRequestSchema,
+    reply: invoiceSchema,
+  },
 } as const;
 
 const operationsEndpoints = {
@@ -229,14 +159,33 @@ const operationsEndpoints = {
     path: '/v1/operations/invoices/:invoiceId/orders',
     access: 'operations',
   },
+  listInvoiceTransportRows: {
+    summary: 'List the transport rows that the tax system requires for an invoice',
+    method: 'GET',
+    path: '/v1/operations/invoices/:invoiceId/transport-rows',
+    access: 'operations',
+    params: invoiceParamsSchema,
+    reply: defineList(transportRowSchema),
+  },
+  uploadInvoiceFile: {
+    summary:
+      "Upload a document's XML or OFD. It is published with the PDF, and is final from then on.",
+    method: 'PUT',
+    path: '/v1/operations/invoices/:invoiceId/files/:document/:format',
+    access: 'operations',
+    params: defineObject({ ...fileParamsFields, format: defineEnum(['xml', 'ofd']) }),
+    consumes: ['application/xml', 'text/xml', 'application/ofd', 'application/octet-stream'],
+    maxBodyBytes: MAX_INVOICE_FILE_BYTES,
+  },
   issueInvoice: {
     summary: 'Issue an invoice by uploading its PDF. A repeat is harmless.',
     method: 'POST',
     path: '/v1/operations/invoices/:invoiceId/issue',
     access: 'operations',
     params: invoiceParamsSchema,
+    query: issueDetailsSchema,
     consumes: ['application/pdf'],
-    maxBodyBytes: MAX_INVOICE_PDF_BYTES,
+    maxBodyBytes: MAX_INVOICE_FILE_BYTES,
     reply: invoiceSchema,
   },
   rejectInvoice: {
@@ -245,13 +194,43 @@ const operationsEndpoints = {
     path: '/v1/operations/invoices/:invoiceId/reject',
     access: 'operations',
     params: invoiceParamsSchema,
-    body: defineObject({ reason: reasonField.description('Shown to the shipper') }),
+    body: defineObject(invoiceAnswerFields),
+    reply: invoiceSchema,
+  },
+  listInvoiceReversals: {
+    summary:
+      "List the issued invoices that await a reversal after a shipper's request or a refund, oldest first",
+    method: 'GET',
+    path: '/v1/operations/invoice-reversals',
+    access: 'operations',
+    query: defineObject(pageQueryFields),
+    reply: definePage(invoiceSchema),
+  },
+  reverseInvoice: {
+    summary:
+      "Reverse an issued invoice by uploading the red-letter invoice's PDF, and release its orders. A repeat is harmless.",
+    method: 'POST',
+    path: '/v1/operations/invoices/:invoiceId/reverse',
+    access: 'operations',
+    params: invoiceParamsSchema,
+    query: reversalDetailsSchema,
+    consumes: ['application/pdf'],
+    maxBodyBytes: MAX_INVOICE_FILE_BYTES,
+    reply: invoiceSchema,
+  },
+  refuseInvoiceReversal: {
+    summary: 'Keep an invoice that awaits a reversal valid. A repeat is harmless.',
+    method: 'POST',
+    path: '/v1/operations/invoices/:invoiceId/refuse-reversal',
+    access: 'operations',
+    params: invoiceParamsSchema,
+    body: reversalRefusalSchema,
     reply: invoiceSchema,
   },
 } as const;
 
 export const invoiceEndpoints = {
-  ...titleEndpoints,
+  ...invoiceTitleEndpoints,
   ...shipperEndpoints,
   ...operationsEndpoints,
 } satisfies EndpointTable;

@@ -7,6 +7,7 @@ import {
   countField,
   definePage,
   defineText,
+  emailField,
   fenField,
   instantField,
   numberField,
@@ -22,7 +23,6 @@ import {
   type Infer,
   type Schema,
 } from '../../schema';
-import { emailField } from '../billing/invoices';
 import { couponTemplateFields } from './coupons';
 import { districtCodeField, marketIdField } from './places';
 import { vehicleLengthField, volumeField, weightField } from './quotes';

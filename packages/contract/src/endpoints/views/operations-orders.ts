@@ -38,6 +38,7 @@ const queueCountFields = {
   overduePayment: countField,
   claims: countField,
   failedRefund: countField,
+  invoiceReversal: countField,
 };
 export type OrderQueue = keyof typeof queueCountFields;
 export const ORDER_QUEUES = Object.keys(queueCountFields) as OrderQueue[];

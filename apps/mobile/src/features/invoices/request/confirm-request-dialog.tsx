@@ -25,7 +25,7 @@ export function ConfirmRequestDialog({
   onClose,
 }: ConfirmRequestDialogProps): ReactNode {
   const t = useInvoiceStrings();
-  const { title, email, orders } = draft;
+  const { title, kind, email, orders } = draft;
   const submission = useInvoiceSubmission(draft, onSubmitted);
   const { isPending, isNotReceived, error } = submission;
   const hasTitleChanged = hasErrorCode(error, 'conflict', 'not_found');
@@ -38,7 +38,7 @@ export function ConfirmRequestDialog({
         <Text size="display">{formatYuan(sumBy(orders, 'amountFen'))}</Text>
       </Column>
       <Divider />
-      <RecipientLines title={title.title} taxId={title.taxId} email={email} />
+      <RecipientLines recipient={{ ...title, kind, email }} />
       {isNotReceived && <Banner tone="danger" title={t('notReceived')} />}
       {isDraftOutdated ? (
         <Banner tone="danger" title={t(hasTitleChanged ? 'titleChanged' : 'ordersChanged')} />

@@ -15,10 +15,12 @@ import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { SubmitButton } from '../../../ui/submit-button';
 import { FieldError, Heading, Text } from '../../../ui/text';
-import { TextField } from '../../../ui/text-field';
+import { EmailField } from '../email-field';
 import { InvoiceOrderLines, InvoiceOrderList } from '../invoice-order-list';
+import { useIsEmailEnabled } from '../queries';
 import { useInvoiceStrings } from '../strings';
 import { ConfirmRequestDialog } from './confirm-request-dialog';
+import { KindPicker } from './kind-picker';
 import { MonthPicker } from './month-picker';
 import { useOrderSelection, type InitialSelection } from './order-selection';
 import { useRecipient } from './recipient';
@@ -43,10 +45,10 @@ function SelectionTotal({ orders }: { orders: InvoiceOrder[] }): ReactNode {
 
 interface InvoiceFormProps extends InitialSelection {
   /** The request that this one repeats. */
-  rejectedInvoice?: Invoice;
+  repeatedInvoice?: Invoice;
 }
 
-export function InvoiceForm({ rejectedInvoice, ...initialSelection }: InvoiceFormProps): ReactNode {
+export function InvoiceForm({ repeatedInvoice, ...initialSelection }: InvoiceFormProps): ReactNode {
   const t = useInvoiceStrings();
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
@@ -54,8 +56,9 @@ export function InvoiceForm({ rejectedInvoice, ...initialSelection }: InvoiceFor
   const [showErrors, setShowErrors] = useState(false);
   // A snapshot, so that no refetch changes what the shipper is confirming.
   const [draft, setDraft] = useState<InvoiceDraft | null>(null);
-  const { title, email, emailInput, hasTypedEmail, setTitleId, setEmailInput } =
-    useRecipient(rejectedInvoice);
+  const { title, kind, email, emailInput, hasTypedEmail, setTitleId, setKind, setEmailInput } =
+    useRecipient(repeatedInvoice);
+  const isEmailEnabled = useIsEmailEnabled();
   const selection = useOrderSelection(initialSelection);
   const selectionProblem = findSelectionProblem(selection.selectedOrders);
   const { discardDialog, allowLeaving } = useDiscardGuard(hasTypedEmail);
@@ -66,7 +69,7 @@ export function InvoiceForm({ rejectedInvoice, ...initialSelection }: InvoiceFor
 
     setShowErrors(false);
     Keyboard.dismiss();
-    setDraft({ title, email, orders: selection.selectedOrders });
+    setDraft({ title, kind, email, orders: selection.selectedOrders });
   }
 
   function closeConfirmation(): void {
@@ -83,17 +86,14 @@ export function InvoiceForm({ rejectedInvoice, ...initialSelection }: InvoiceFor
   const header = (
     <>
       <Heading>{t('title')}</Heading>
-      <TitlePicker titleId={title?.id} onChange={setTitleId} />
+      <TitlePicker selectedTitle={title} onChange={setTitleId} />
       <FieldError>{showErrors && !title && t('titleRequired')}</FieldError>
-      <TextField
-        label={t('email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+      <KindPicker title={title} kind={kind} onChange={setKind} />
+      <EmailField
         value={emailInput}
+        hint={t(isEmailEnabled ? 'emailEnabledHint' : 'emailDisabledHint')}
+        isInvalid={showErrors && !email}
         onChangeText={setEmailInput}
-        error={showErrors && !email && t('emailInvalid')}
       />
       <Heading>{t('orders')}</Heading>
       <MonthPicker selection={selection} />

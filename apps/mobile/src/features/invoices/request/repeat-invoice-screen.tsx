@@ -8,7 +8,7 @@ import { useInvoice, useInvoiceOrders } from '../queries';
 import { useInvoiceStrings } from '../strings';
 import { InvoiceForm } from './invoice-form';
 
-/** A new request that starts with the title, email and orders of a rejected one. */
+/** A new request that starts with the title, kind, email and orders of an earlier one. */
 export function RepeatInvoiceScreen({ route }: ScreenProps<'RepeatInvoice'>): ReactNode {
   const t = useInvoiceStrings();
   const invoiceQuery = useInvoice(route.params.invoiceId);
@@ -28,7 +28,7 @@ export function RepeatInvoiceScreen({ route }: ScreenProps<'RepeatInvoice'>): Re
   const [newestMonth] = monthsByOrderId.values();
   return (
     <InvoiceForm
-      rejectedInvoice={invoiceQuery.data}
+      repeatedInvoice={invoiceQuery.data}
       month={newestMonth}
       monthsByOrderId={monthsByOrderId}
     />

@@ -5,7 +5,7 @@ import type {
   InvoiceRequest,
   InvoiceTitle,
 } from '@coldchain/contract';
-import { SECOND } from '@coldchain/domain';
+import { SECOND, type InvoiceKind } from '@coldchain/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import isMatch from 'lodash/isMatch';
 import { useEffect, useEffectEvent } from 'react';
@@ -18,6 +18,7 @@ const RECHECK_INTERVAL_MS = 5 * SECOND;
 
 export interface InvoiceDraft {
   title: InvoiceTitle;
+  kind: InvoiceKind;
   email: string;
   orders: InvoiceOrder[];
 }
@@ -29,13 +30,15 @@ interface InvoiceSubmission extends MutationState {
 }
 
 function toInvoiceRequest({
-  title: { id, title, taxId },
+  title: { id, ...expectedTitle },
+  kind,
   email,
   orders,
 }: InvoiceDraft): InvoiceRequest {
   return {
     titleId: id,
-    expectedTitle: { title, taxId },
+    expectedTitle,
+    kind,
     email,
     orderIds: orders.map((order) => order.id),
   };
@@ -43,14 +46,14 @@ function toInvoiceRequest({
 
 async function findInvoice(
   api: ApiClient,
-  { expectedTitle, email, orderIds }: InvoiceRequest,
+  { expectedTitle, kind, email, orderIds }: InvoiceRequest,
 ): Promise<Invoice | undefined> {
   const [orderId] = orderIds;
   const invoiceId = orderId && (await api.getOrder({ params: { orderId } })).invoiceId;
   if (!invoiceId) return undefined;
 
   const invoice = await api.getInvoice({ params: { invoiceId } });
-  return isMatch(invoice, { ...expectedTitle, email, orderCount: orderIds.length })
+  return isMatch(invoice, { ...expectedTitle, kind, email, orderCount: orderIds.length })
     ? invoice
     : undefined;
 }

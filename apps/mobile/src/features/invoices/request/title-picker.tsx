@@ -1,23 +1,25 @@
-import type { ReactNode } from 'react';
+import type { InvoiceTitle } from '@coldchain/contract';
+import { useState, type ReactNode } from 'react';
 
-import { useAppNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { ChoiceCard } from '../../../ui/choice-card';
 import { Column, Row } from '../../../ui/layout';
 import { QueryPlaceholder } from '../../../ui/query-view';
 import { AddTitleButton } from '../add-title-button';
 import { useInvoiceStrings } from '../strings';
+import { TitleDialog } from '../title-dialog';
 import { TitleLines } from '../title-lines';
 import { useInvoiceTitles } from '../title-queries';
 
 interface TitlePickerProps {
-  titleId: string | undefined;
+  selectedTitle: InvoiceTitle | undefined;
   onChange: (titleId: string) => void;
 }
 
-export function TitlePicker({ titleId, onChange }: TitlePickerProps): ReactNode {
+export function TitlePicker({ selectedTitle, onChange }: TitlePickerProps): ReactNode {
   const t = useInvoiceStrings();
-  const navigation = useAppNavigation();
+  const [editedTitle, setEditedTitle] = useState<InvoiceTitle | null>(null);
+  const closeDialog = (): void => setEditedTitle(null);
   const query = useInvoiceTitles();
   if (!query.data) return <QueryPlaceholder query={query} />;
 
@@ -28,7 +30,7 @@ export function TitlePicker({ titleId, onChange }: TitlePickerProps): ReactNode 
           {query.data.map((title) => (
             <ChoiceCard
               key={title.id}
-              isSelected={title.id === titleId}
+              isSelected={title.id === selectedTitle?.id}
               onPress={() => onChange(title.id)}
             >
               <TitleLines title={title} />
@@ -40,14 +42,17 @@ export function TitlePicker({ titleId, onChange }: TitlePickerProps): ReactNode 
         <Column fill>
           <AddTitleButton variant="tinted" onAdded={({ id }) => onChange(id)} />
         </Column>
-        {query.data.length > 0 && (
+        {selectedTitle && (
           <Button
             variant="plain"
-            label={t('manageTitles')}
-            onPress={() => navigation.navigate('InvoiceTitles')}
+            label={t('editTitle')}
+            onPress={() => setEditedTitle(selectedTitle)}
           />
         )}
       </Row>
+      {editedTitle && (
+        <TitleDialog savedTitle={editedTitle} onSaved={closeDialog} onClose={closeDialog} />
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 import { runInTransaction, type Context } from '../../../platform/context';
 import { isCheckViolation, isUniqueViolation } from '../../../platform/database/errors';
 import { lockOrder, type OrderRow, transitionOrder, updateOrder } from '../../booking';
-import { scheduleInvoiceRejection } from '../invoices/reject-outdated-invoice';
+import { scheduleInvoiceAmountCheck } from '../invoices/check-invoice-amount';
 import { supersedePendingPayments } from '../payments/supersede-payment';
 import { refundOrderCredit } from '../refunds/request-refunds';
 import { getChargedFen } from './sum-charges';
@@ -75,7 +75,7 @@ export function adjustCharge(context: Context, adjustment: Adjustment): Promise<
     const order = await updateOrder(transaction, lockedOrder, { chargedFen });
     if (order.status === 'settled') {
       await refundOrderCredit(transaction, orderId);
-      if (order.invoiceId) await scheduleInvoiceRejection(transaction, order.invoiceId);
+      if (order.invoiceId) await scheduleInvoiceAmountCheck(transaction, order.invoiceId);
       return order;
     }
 

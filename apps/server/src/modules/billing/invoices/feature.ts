@@ -3,6 +3,10 @@ import { invoiceEndpoints } from '@coldchain/contract';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { defineJob } from '../../../platform/jobs/jobs';
+import { CHECK_INVOICE_AMOUNT_JOB, checkInvoiceAmount } from './check-invoice-amount';
+import { resendInvoice } from './emails/queue-email';
+import { sendInvoiceEmailTask } from './emails/send-email';
+import { getInvoiceFile, uploadInvoiceFile } from './invoice-files';
 import { listInvoiceableMonths, listInvoiceableOrders, listInvoiceOrders } from './invoice-orders';
 import {
   createInvoiceTitle,
@@ -10,10 +14,11 @@ import {
   listInvoiceTitles,
   updateInvoiceTitle,
 } from './invoice-titles';
-import { getInvoice, getInvoicePdf, listInvoices, listInvoicesByState } from './read-invoices';
-import { REJECT_OUTDATED_INVOICE_JOB, rejectOutdatedInvoice } from './reject-outdated-invoice';
+import { getInvoice, listInvoices } from './read-invoices';
 import { requestInvoice } from './request-invoice';
-import { issueInvoice, rejectInvoice } from './resolve-invoice';
+import { issueInvoice, rejectInvoice, withdrawInvoice } from './resolve-invoice';
+import { refuseInvoiceReversal, requestInvoiceReversal, reverseInvoice } from './reverse-invoice';
+import { listInvoiceTransportRows } from './transport-rows';
 
 export const invoicesFeature: Feature = {
   routes: defineRoutes(invoiceEndpoints, {
@@ -23,20 +28,40 @@ export const invoicesFeature: Feature = {
       updateInvoiceTitle(context, params.titleId, body),
     deleteInvoiceTitle: (context, { params }) => deleteInvoiceTitle(context, params.titleId),
 
+    getInvoiceOptions: ({ emailSender }) =>
+      Promise.resolve({ isEmailEnabled: emailSender !== undefined }),
     listInvoiceableMonths,
     listInvoiceableOrders: (context, { query }) => listInvoiceableOrders(context, query.month),
     requestInvoice: (context, { body }) => requestInvoice(context, body),
-    listInvoices: (context, { query }) => listInvoices(context, query),
+    listInvoices: (context, { query }) =>
+      listInvoices(context, { ...query, accountId: context.accountId }, 'desc'),
     getInvoice: (context, { params }) => getInvoice(context, params.invoiceId),
     listInvoiceOrders: (context, { params }) => listInvoiceOrders(context, params.invoiceId),
-    getInvoicePdf: (context, { params }) => getInvoicePdf(context, params.invoiceId),
+    getInvoicePdf: (context, { params }) =>
+      getInvoiceFile(context, params.invoiceId, { document: 'original', format: 'pdf' }),
+    getInvoiceFile: (context, { params }) => getInvoiceFile(context, params.invoiceId, params),
+    resendInvoice: (context, { params, body }) => resendInvoice(context, params.invoiceId, body),
+    withdrawInvoice: (context, { params }) => withdrawInvoice(context, params.invoiceId),
+    requestInvoiceReversal: (context, { params, body }) =>
+      requestInvoiceReversal(context, params.invoiceId, body),
 
-    listInvoicesByState: (context, { query }) => listInvoicesByState(context, query),
+    listInvoicesByState: (context, { query }) => listInvoices(context, query, 'asc'),
     listInvoiceOrdersForOperations: (context, { params }) =>
       listInvoiceOrders(context, params.invoiceId),
-    issueInvoice: (context, { params, body }) => issueInvoice(context, params.invoiceId, body),
+    listInvoiceTransportRows: (context, { params }) =>
+      listInvoiceTransportRows(context, params.invoiceId),
+    uploadInvoiceFile: (context, { params, body }) =>
+      uploadInvoiceFile(context, params.invoiceId, params, body),
+    issueInvoice: (context, { params, query, body }) =>
+      issueInvoice(context, params.invoiceId, query, body),
     rejectInvoice: (context, { params, body }) =>
       rejectInvoice(context, params.invoiceId, body.reason),
+    listInvoiceReversals: (context, { query }) =>
+      listInvoices(context, { ...query, reversalState: 'requested' }, 'asc'),
+    reverseInvoice: (context, { params, query, body }) =>
+      reverseInvoice(context, params.invoiceId, query, body),
+    refuseInvoiceReversal: (context, { params, body }) =>
+      refuseInvoiceReversal(context, params.invoiceId, body),
   }),
-  tasks: [defineJob(REJECT_OUTDATED_INVOICE_JOB, rejectOutdatedInvoice)],
+  tasks: [defineJob(CHECK_INVOICE_AMOUNT_JOB, checkInvoiceAmount), sendInvoiceEmailTask],
 };

@@ -10,7 +10,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context, ShipperContext } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { Database, Tables } from '../../../platform/database/tables';
-import { createInvoiceNotFoundError } from './read-invoices';
+import { getInvoiceRow, type InvoiceRow } from './invoice-rows';
 
 const SETTLED_MONTH = sql<Month>`to_char(allocations.paid_at at time zone 'Asia/Shanghai', 'YYYY-MM')`;
 
@@ -83,15 +83,17 @@ export function listInvoiceableOrders(
     .execute();
 }
 
-export async function listInvoiceOrders(
+/** Each order has the amount that it had when the invoice was requested. */
+export function selectOrdersOfInvoice(
   { db }: Context,
+  { orderIds, lastChargeSeq }: InvoiceRow,
+): PaidOrdersQuery<InvoiceOrder> {
+  return selectInvoiceOrders(db, lastChargeSeq).where(isAnyOf('orders.id', orderIds));
+}
+
+export async function listInvoiceOrders(
+  context: Context,
   invoiceId: string,
 ): Promise<InvoiceOrder[]> {
-  const { orderIds, lastChargeSeq } = await db
-    .selectFrom('invoices')
-    .select(['orderIds', 'lastChargeSeq'])
-    .where('id', '=', invoiceId)
-    .executeTakeFirstOrThrow(() => createInvoiceNotFoundError(invoiceId));
-
-  return selectInvoiceOrders(db, lastChargeSeq).where(isAnyOf('orders.id', orderIds)).execute();
+  return selectOrdersOfInvoice(context, await getInvoiceRow(context, invoiceId)).execute();
 }

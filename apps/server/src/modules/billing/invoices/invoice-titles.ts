@@ -4,11 +4,20 @@ import {
   type InvoiceTitle,
   type InvoiceTitleInput,
 } from '@coldchain/contract';
+import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
 import { lockAccount } from '../../identity';
 
-const TITLE_COLUMNS = ['id', 'title', 'taxId'] as const;
+const TITLE_COLUMNS = [
+  'id',
+  'title',
+  'taxId',
+  'address',
+  'phone',
+  'bankName',
+  'bankAccount',
+] as const;
 
 function createTitleNotFoundError(titleId: string): ApiError {
   return new ApiError('not_found', `Invoice title ${titleId} not found`);
@@ -41,9 +50,7 @@ export function createInvoiceTitle(
     await lockAccount(transaction);
 
     const titles = await listInvoiceTitles(transaction);
-    const duplicate = titles.find(
-      ({ title, taxId }) => title === input.title && taxId === input.taxId,
-    );
+    const duplicate = titles.find((title) => isMatch(title, input));
     if (duplicate) return duplicate;
     if (titles.length >= MAX_INVOICE_TITLES) {
       throw new ApiError('limit_reached', `At most ${MAX_INVOICE_TITLES} titles can be saved`);

@@ -1,66 +1,59 @@
 import {
-  ApiError,
-  invoiceFields,
+  INVOICE_FILE_FORMATS,
+  storedInvoiceFields,
   type Invoice,
   type Page,
   type PageQuery,
 } from '@coldchain/contract';
-import type { InvoiceState } from '@coldchain/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import omit from 'lodash/omit';
 
-import type { Context, ShipperContext } from '../../../platform/context';
-import { fetchPage, mapPage, pickFields } from '../../../platform/database/rows';
-import type { FileReply } from '../../../platform/http/routes';
+import type { Context } from '../../../platform/context';
+import { fetchPage, mapPage } from '../../../platform/database/rows';
+import type { Tables } from '../../../platform/database/tables';
+import { IS_PUBLISHED } from './invoice-files';
+import { createInvoiceNotFoundError, type InvoiceRow } from './invoice-rows';
 
-/** Leaves out the large `pdf` and `orderIds` columns. */
-const INVOICE_COLUMNS = Object.keys(invoiceFields) as (keyof Invoice)[];
+type InvoiceFilter = Partial<Pick<InvoiceRow, 'accountId' | 'state' | 'reversalState'>>;
 
-export function createInvoiceNotFoundError(invoiceId: string): ApiError {
-  return new ApiError('not_found', `Invoice ${invoiceId} not found`);
-}
+const STORED_COLUMNS = Object.keys(storedInvoiceFields) as (keyof typeof storedInvoiceFields)[];
 
-export function toInvoice(row: Invoice): Invoice {
-  return pickFields(row, invoiceFields);
-}
+const FILES = sql<Invoice['files']>`to_json(array(
+  select json_build_object('document', document, 'format', format) from invoice_files
+  where invoice_id = invoices.id and ${IS_PUBLISHED}
+  order by document, array_position(${INVOICE_FILE_FORMATS}::text[], format)
+))`;
 
-export function getInvoice({ db }: Context, invoiceId: string): Promise<Invoice> {
+const EMAIL_STATE = sql<Invoice['emailState']>`(
+  select state from invoice_emails where invoice_id = invoices.id order by seq desc limit 1
+)`;
+
+/** A predicate on `orders`: whether the order's invoice awaits a reversal. */
+export const HAS_REQUESTED_REVERSAL = sql<boolean>`orders.id = any(array(
+  select unnest(order_ids) from invoices where reversal_state = 'requested'
+))`;
+
+function selectInvoices({ db }: Context): SelectQueryBuilder<Tables, 'invoices', Invoice> {
   return db
     .selectFrom('invoices')
-    .select(INVOICE_COLUMNS)
+    .select(STORED_COLUMNS)
+    .select([FILES.as('files'), EMAIL_STATE.as('emailState')]);
+}
+
+export function getInvoice(context: Context, invoiceId: string): Promise<Invoice> {
+  return selectInvoices(context)
     .where('id', '=', invoiceId)
     .executeTakeFirstOrThrow(() => createInvoiceNotFoundError(invoiceId));
 }
 
 export async function listInvoices(
-  { db, accountId }: ShipperContext,
-  pageQuery: PageQuery,
+  context: Context,
+  { cursor, limit, ...filter }: PageQuery & InvoiceFilter,
+  direction: 'asc' | 'desc',
 ): Promise<Page<Invoice>> {
-  const query = db
-    .selectFrom('invoices')
-    .select(['seq', ...INVOICE_COLUMNS])
-    .where('accountId', '=', accountId);
-  const page = await fetchPage(query, { table: 'invoices', direction: 'desc' }, pageQuery);
-  return mapPage(page, toInvoice);
-}
-
-export async function listInvoicesByState(
-  { db }: Context,
-  { state, ...pageQuery }: PageQuery & { state: InvoiceState },
-): Promise<Page<Invoice>> {
-  const query = db
-    .selectFrom('invoices')
-    .select(['seq', ...INVOICE_COLUMNS])
-    .where('state', '=', state);
-  const page = await fetchPage(query, { table: 'invoices', direction: 'asc' }, pageQuery);
-  return mapPage(page, toInvoice);
-}
-
-export async function getInvoicePdf({ db }: ShipperContext, invoiceId: string): Promise<FileReply> {
-  const { pdf } = await db
-    .selectFrom('invoices')
-    .select('pdf')
-    .where('id', '=', invoiceId)
-    .executeTakeFirstOrThrow(() => createInvoiceNotFoundError(invoiceId));
-  if (!pdf) throw new ApiError('not_found', `Invoice ${invoiceId} is not issued`);
-
-  return { contentType: 'application/pdf', content: pdf, fileName: `invoice-${invoiceId}.pdf` };
+  const query = selectInvoices(context)
+    .select('seq')
+    .where((eb) => eb.and(filter));
+  const page = await fetchPage(query, { table: 'invoices', direction }, { cursor, limit });
+  return mapPage(page, (row) => omit(row, 'seq'));
 }

@@ -1,21 +1,24 @@
 import {
   ApiError,
+  invoiceTitleFields,
   type Invoice,
   type InvoiceRequest,
   type InvoiceTitleInput,
 } from '@coldchain/contract';
+import { listInvoiceKinds } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
+import { pickFields } from '../../../platform/database/rows';
 import { setOrdersInvoice } from '../../booking';
 import { lockActiveAccount } from '../../identity';
 import { sumCharges } from '../charges/sum-charges';
 import { lockOrders, type LockedOrder } from './lock-orders';
 import { getInvoiceTitle } from './invoice-titles';
 import { publishInvoiceChange } from './publish-invoice-change';
-import { getInvoice, toInvoice } from './read-invoices';
+import { getInvoice } from './read-invoices';
 
-type Recipient = Pick<Invoice, 'title' | 'taxId' | 'email'>;
+type Recipient = InvoiceTitleInput & Pick<Invoice, 'kind' | 'email'>;
 
 /** The invoice that already holds exactly `orders` for `recipient`, if there is one. */
 async function findRepeatedInvoice(
@@ -39,40 +42,45 @@ function assertInvoiceable(order: LockedOrder): void {
   }
 }
 
-async function assertTitleUnchanged(
-  transaction: ShipperContext,
-  titleId: string,
-  expectedTitle: InvoiceTitleInput,
-): Promise<void> {
-  if (!isMatch(await getInvoiceTitle(transaction, titleId), expectedTitle)) {
-    throw new ApiError('conflict', `Invoice title ${titleId} differs from expectedTitle`);
-  }
+async function copyTitle(transaction: ShipperContext, titleId: string): Promise<InvoiceTitleInput> {
+  return pickFields(await getInvoiceTitle(transaction, titleId), invoiceTitleFields);
 }
 
 export function requestInvoice(
   context: ShipperContext,
-  { titleId, expectedTitle, email, orderIds }: InvoiceRequest,
+  { titleId, expectedTitle, kind = 'ordinary', email, orderIds }: InvoiceRequest,
 ): Promise<Invoice> {
   return runInTransaction(context, async (transaction) => {
     await lockActiveAccount(transaction);
-    const { title, taxId } = expectedTitle ?? (await getInvoiceTitle(transaction, titleId));
-    const recipient = { title, taxId, email };
+    const recipient = {
+      ...(expectedTitle ?? (await copyTitle(transaction, titleId))),
+      kind,
+      email,
+    };
 
     const orders = await lockOrders(transaction, orderIds);
-    const [firstOrder] = orders;
-    if (!firstOrder || orders.length < orderIds.length) {
+    if (orders.length < orderIds.length) {
       throw new ApiError('not_found', `${orderIds.length - orders.length} of orderIds not found`);
     }
 
     const repeatedInvoice = await findRepeatedInvoice(transaction, orders, recipient);
     if (repeatedInvoice) return repeatedInvoice;
-    if (expectedTitle) await assertTitleUnchanged(transaction, titleId, expectedTitle);
+
+    const title = await copyTitle(transaction, titleId);
+    if (expectedTitle && !isMatch(title, expectedTitle)) {
+      throw new ApiError('conflict', `Invoice title ${titleId} differs from expectedTitle`);
+    }
+    if (!listInvoiceKinds(title).includes(kind)) {
+      throw new ApiError('invalid_request', `kind ${kind} needs a title with a taxId`);
+    }
     for (const order of orders) assertInvoiceable(order);
 
     const invoice = await transaction.db
       .insertInto('invoices')
       .values({
-        ...recipient,
+        ...title,
+        kind,
+        email,
         accountId: transaction.accountId,
         state: 'submitted',
         orderIds,
@@ -83,7 +91,7 @@ export function requestInvoice(
       .executeTakeFirstOrThrow();
 
     await setOrdersInvoice(transaction, orderIds, invoice.id);
-    await publishInvoiceChange(transaction, invoice.id, firstOrder);
-    return toInvoice(invoice);
+    await publishInvoiceChange(transaction, invoice);
+    return getInvoice(transaction, invoice.id);
   });
 }

@@ -1,75 +1,71 @@
-/** Issuing and rejecting are final. Repeating either is harmless, so operations can retry. */
-import { ApiError, type Invoice } from '@coldchain/contract';
+/** A submitted request is issued, rejected or withdrawn, whichever commits first. A repeat is harmless. */
+import { ApiError, type Invoice, type IssueDetails } from '@coldchain/contract';
+import isMatch from 'lodash/isMatch';
 
-import { runInTransaction, type Context } from '../../../platform/context';
+import { runInTransaction, type Context, type ShipperContext } from '../../../platform/context';
 import { setOrdersInvoice } from '../../booking';
-import { isAccountDeleted } from '../../identity';
-import { sendMessage } from '../../notifications';
-import { lockOrders } from './lock-orders';
-import { publishInvoiceChange } from './publish-invoice-change';
-import { createInvoiceNotFoundError, toInvoice } from './read-invoices';
-import type { InvoiceRow } from './tables';
-import { assertValidPdf } from './validate-pdf';
+import { lockActiveAccount } from '../../identity';
+import { queueInvoiceEmail } from './emails/queue-email';
+import {
+  deleteUnpublishedFiles,
+  isFilePublished,
+  parseUpload,
+  saveInvoiceFile,
+} from './invoice-files';
+import {
+  createStateConflictError,
+  lockInvoiceWithOrders,
+  updateInvoice,
+  type InvoiceRow,
+} from './invoice-rows';
+import { finishInvoiceStep, publishInvoiceChange } from './publish-invoice-change';
+import { getInvoice } from './read-invoices';
 
-type Resolution = { state: 'issued'; pdf: Buffer } | { state: 'rejected'; rejectionReason: string };
+type Resolution =
+  | ({ state: 'issued' } & IssueDetails)
+  | { state: 'rejected'; rejectionReason: string }
+  | { state: 'withdrawn' };
 
-export function lockInvoice({ db }: Context, invoiceId: string): Promise<InvoiceRow> {
-  return db
-    .selectFrom('invoices')
-    .selectAll()
-    .where('id', '=', invoiceId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createInvoiceNotFoundError(invoiceId));
-}
-
-function hasResolution(invoice: InvoiceRow, resolution: Resolution): boolean {
-  return resolution.state === 'issued'
-    ? invoice.pdf !== null && invoice.pdf.equals(resolution.pdf)
-    : invoice.rejectionReason === resolution.rejectionReason;
-}
-
-function resolveInvoice(
-  context: Context,
-  invoiceId: string,
+async function saveResolution(
+  transaction: Context,
+  invoice: InvoiceRow,
   resolution: Resolution,
-): Promise<Invoice> {
-  return runInTransaction(context, async (transaction) => {
-    const invoice = await lockInvoice(transaction, invoiceId);
-    if (hasResolution(invoice, resolution)) return toInvoice(invoice);
-    if (invoice.state !== 'submitted') {
-      throw new ApiError('conflict', `Invoice ${invoiceId} is already ${invoice.state}`);
-    }
+): Promise<void> {
+  if (invoice.state !== 'submitted') throw createStateConflictError(invoice);
 
-    const [firstOrder] = await lockOrders(transaction, invoice.orderIds);
-    if (!firstOrder) throw new Error(`Invoice ${invoiceId} has no orders`);
-    if (resolution.state === 'rejected')
-      await setOrdersInvoice(transaction, invoice.orderIds, null);
-
-    // A deletion locks the orders too, so this result holds until the commit.
-    const isDeleted = await isAccountDeleted(transaction, invoice.accountId);
-    const changes = {
-      ...resolution,
-      resolvedAt: transaction.clock.now(),
-      email: isDeleted ? '' : invoice.email,
-    };
-    await transaction.db.updateTable('invoices').set(changes).where('id', '=', invoiceId).execute();
-
-    if (!isDeleted) {
-      await publishInvoiceChange(transaction, invoiceId, firstOrder);
-      await sendMessage(transaction, firstOrder, `invoice_${resolution.state}`, { invoiceId });
-    }
-    return toInvoice({ ...invoice, ...changes });
+  await updateInvoice(transaction, invoice.id, {
+    ...resolution,
+    resolvedAt: transaction.clock.now(),
   });
+  if (resolution.state !== 'issued') await setOrdersInvoice(transaction, invoice.orderIds, null);
 }
 
 export async function issueInvoice(
   context: Context,
   invoiceId: string,
+  details: IssueDetails,
   body: Uint8Array,
 ): Promise<Invoice> {
-  const pdf = Buffer.from(body);
-  await assertValidPdf(pdf);
-  return resolveInvoice(context, invoiceId, { state: 'issued', pdf });
+  const pdf = await parseUpload({ document: 'original', format: 'pdf' }, body);
+
+  return runInTransaction(context, async (transaction) => {
+    const invoice = await lockInvoiceWithOrders(transaction, invoiceId);
+    const isRepeat =
+      isMatch(invoice, details) && (await isFilePublished(transaction, invoice, pdf));
+    if (isRepeat) return getInvoice(transaction, invoiceId);
+    if ((details.taxFen ?? 0) >= invoice.amountFen) {
+      throw new ApiError(
+        'invalid_request',
+        `taxFen (${details.taxFen}) must be below amountFen (${invoice.amountFen})`,
+      );
+    }
+
+    await saveResolution(transaction, invoice, { state: 'issued', ...details });
+    await saveInvoiceFile(transaction, invoice, pdf);
+    await queueInvoiceEmail(transaction, invoice);
+    await finishInvoiceStep(transaction, invoice, 'invoice_issued');
+    return getInvoice(transaction, invoiceId);
+  });
 }
 
 export function rejectInvoice(
@@ -77,5 +73,36 @@ export function rejectInvoice(
   invoiceId: string,
   rejectionReason: string,
 ): Promise<Invoice> {
-  return resolveInvoice(context, invoiceId, { state: 'rejected', rejectionReason });
+  return runInTransaction(context, async (transaction) => {
+    const invoice = await lockInvoiceWithOrders(transaction, invoiceId);
+    if (invoice.rejectionReason === rejectionReason) return getInvoice(transaction, invoiceId);
+
+    await saveResolution(transaction, invoice, { state: 'rejected', rejectionReason });
+    await deleteUnpublishedFiles(transaction, invoiceId);
+    await finishInvoiceStep(transaction, invoice, 'invoice_rejected');
+    return getInvoice(transaction, invoiceId);
+  });
+}
+
+/** An uploaded file shows that the tax system has the invoice already. */
+async function assertNoFiles({ db }: Context, invoiceId: string): Promise<void> {
+  const file = await db
+    .selectFrom('invoiceFiles')
+    .select('format')
+    .where('invoiceId', '=', invoiceId)
+    .executeTakeFirst();
+  if (file) throw new ApiError('conflict', `Invoice ${invoiceId} is issued, or is being issued`);
+}
+
+export function withdrawInvoice(context: ShipperContext, invoiceId: string): Promise<Invoice> {
+  return runInTransaction(context, async (transaction) => {
+    await lockActiveAccount(transaction);
+    const invoice = await lockInvoiceWithOrders(transaction, invoiceId);
+    if (invoice.state === 'withdrawn') return getInvoice(transaction, invoiceId);
+
+    await assertNoFiles(transaction, invoiceId);
+    await saveResolution(transaction, invoice, { state: 'withdrawn' });
+    await publishInvoiceChange(transaction, invoice);
+    return getInvoice(transaction, invoiceId);
+  });
 }
