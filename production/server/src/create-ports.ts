@@ -1,14 +1,16 @@
 import { buildPath, paymentEndpoints, wechatPayEndpoints } from '@coldchain/contract';
 import { toInstant } from '@coldchain/domain';
-import type { Clock, PaymentGateway, Ports, SmsSender } from '@coldchain/server';
+import type { Clock, EmailSender, PaymentGateway, Ports, SmsSender } from '@coldchain/server';
 
 import { AlipayGateway } from './adapters/alipay-gateway';
 import { createAliyunSmsSender } from './adapters/aliyun-sms-sender';
 import { createBaiduClient } from './adapters/baidu-client';
 import { createBaiduDistanceProvider } from './adapters/baidu-distance-provider';
 import { createBaiduGeocoder } from './adapters/baidu-geocoder';
+import { createSmtpEmailSender } from './adapters/smtp-email-sender';
 import { WechatPayGateway } from './adapters/wechat-pay-gateway';
 import { hasWechatPay, type Environment } from './environment/environment';
+import { LOOPBACK_HOSTNAMES } from './environment/parsers';
 import { createReturnUrls } from './return-urls';
 
 const systemClock: Clock = { now: () => toInstant(Date.now()) };
@@ -70,6 +72,20 @@ function createWechatPayGateway(environment: Environment): PaymentGateway | unde
   });
 }
 
+function createEmailSender(environment: Environment): EmailSender | undefined {
+  const {
+    SMTP_HOST: host,
+    SMTP_PORT: port,
+    SMTP_USER: user,
+    SMTP_PASSWORD: password,
+    SMTP_FROM: from,
+  } = environment;
+  if (!host || !user || !password || !from) return undefined;
+
+  const requiresTls = !LOOPBACK_HOSTNAMES.includes(host);
+  return createSmtpEmailSender({ host, port, requiresTls, user, password, from });
+}
+
 export function createPorts(environment: Environment): Ports {
   const baiduClient = createBaiduClient({
     baseUrl: environment.BAIDU_MAPS_URL,
@@ -82,6 +98,7 @@ export function createPorts(environment: Environment): Ports {
   return {
     clock: systemClock,
     smsSender: createSmsSender(environment),
+    emailSender: createEmailSender(environment),
     paymentGateways: {
       alipay: createAlipayGateway(environment),
       wechat_pay: createWechatPayGateway(environment),

@@ -1,5 +1,6 @@
 import { createPublicKey, KeyObject } from 'node:crypto';
 
+import { emailField } from '@coldchain/contract';
 import Joi from 'joi';
 
 import {
@@ -58,6 +59,12 @@ export interface Environment extends Partial<WechatPayVariables> {
   ALIPAY_URL: string;
 
   WECHAT_PAY_URL: string;
+
+  SMTP_HOST?: string;
+  SMTP_PORT?: number;
+  SMTP_USER?: string;
+  SMTP_PASSWORD?: string;
+  SMTP_FROM?: string;
 
   BAIDU_MAPS_ACCESS_KEY: string;
   BAIDU_MAPS_SECRET_KEY?: string;
@@ -152,6 +159,12 @@ export const environmentSchema = Joi.object<Environment>({
   ...wechatPaySchemas,
   WECHAT_PAY_URL: optionalText.custom(parseOrigin).default('https://api.mch.weixin.qq.com'),
 
+  SMTP_HOST: optionalText.hostname(),
+  SMTP_PORT: optionalPort,
+  SMTP_USER: optionalText,
+  SMTP_PASSWORD: optionalText,
+  SMTP_FROM: emailField.empty('').optional(),
+
   BAIDU_MAPS_ACCESS_KEY: requiredText,
   BAIDU_MAPS_SECRET_KEY: optionalText,
   BAIDU_MAPS_URL: optionalText.custom(parseOrigin).default('https://api.map.baidu.com'),
@@ -159,7 +172,9 @@ export const environmentSchema = Joi.object<Environment>({
   // The quotas of Baidu's smallest plan.
   BAIDU_MAPS_ROUTES_PER_DAY: optionalCount.default(5000),
   BAIDU_MAPS_SEARCHES_PER_DAY: optionalCount.default(100),
-}).and(...Object.keys(wechatPaySchemas));
+})
+  .and(...Object.keys(wechatPaySchemas))
+  .and('SMTP_HOST', 'SMTP_USER', 'SMTP_PASSWORD', 'SMTP_FROM');
 
 /** `environmentSchema` accepts all of the variables or none. */
 export function hasWechatPay(
@@ -199,6 +214,7 @@ export function listSecrets(environment: Environment): string[] {
     environment.ALIYUN_ACCESS_KEY_ID,
     environment.ALIYUN_ACCESS_KEY_SECRET,
     environment.WECHAT_PAY_API_KEY,
+    environment.SMTP_PASSWORD,
     environment.BAIDU_MAPS_ACCESS_KEY,
     environment.BAIDU_MAPS_SECRET_KEY,
   ].filter((value) => value !== undefined);

@@ -10,7 +10,7 @@ const MIN_DISTINCT_CHARACTERS = 10;
 const PLACEHOLDER_PATTERN = /secret|password|change.?me|example|development|0123456789|abcdefghij/i;
 const REPETITION_PATTERN = /^(.+)\1+$/;
 const MIN_RSA_KEY_BITS = 2048;
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+export const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 const addressRangeSchema = Joi.string().ip({ version: ['ipv4', 'ipv6'], cidr: 'optional' });
 
