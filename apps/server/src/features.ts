@@ -18,6 +18,7 @@ import {
   createQuotesFeature,
   createRoutePlanner,
   frequentRoutesFeature,
+  importsFeature,
   ordersFeature,
   timetableFeature,
 } from './modules/booking';
@@ -87,6 +88,7 @@ export function createFeatures(context: Context): Feature[] {
       configFeature,
       couponsFeature,
       frequentRoutesFeature,
+      importsFeature,
       ordersFeature,
       createPlacesFeature(maps),
       createQuotesFeature(quotes, maps),

@@ -35,10 +35,12 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
   file: [
     ENDPOINTS.getCarrierPayablesWorkbook,
     ENDPOINTS.fileClaim,
+    ENDPOINTS.getImportTemplate,
     ENDPOINTS.getReceiptPdf,
     ENDPOINTS.getStatementWorkbook,
     ENDPOINTS.getTemperatureReport,
     ENDPOINTS.getTrackedReceiptPdf,
+    ENDPOINTS.importOrders,
     ENDPOINTS.issueInvoice,
     ENDPOINTS.reverseInvoice,
     ENDPOINTS.uploadClaimPhoto,

@@ -29,6 +29,7 @@ const TABLES_BY_OWNER = {
     'configVersions',
     'couponGrants',
     'coupons',
+    'importSettings',
     'orderChanges',
     'orderRates',
     'orders',

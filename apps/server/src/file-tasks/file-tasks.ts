@@ -6,10 +6,13 @@ const FILE_TASKS = {
     (await import('../modules/billing/invoices/is-readable-file')).isReadableFile,
   normalizeImage: async () =>
     (await import('../modules/dispatch/receipts/normalize-image')).normalizeImage,
+  readImport: async () => (await import('../modules/booking/imports/read-import')).readImport,
   renderReceipt: async () => (await import('../views/reports/pdf/render-receipt')).renderReceipt,
   renderReport: async () => (await import('../views/reports/pdf/render-report')).renderReport,
   writePayablesWorkbook: async () =>
     (await import('../modules/billing/payables/write-workbook')).writePayablesWorkbook,
+  writeTemplate: async () =>
+    (await import('../modules/booking/imports/write-template')).writeTemplate,
   writeWorkbook: async () =>
     (await import('../modules/billing/statements/write-workbook')).writeWorkbook,
 };

@@ -46,6 +46,7 @@ import { TEMP_RANGES } from './0046-temp-ranges';
 import { DRIVER_DETAILS } from './0047-driver-details';
 import { COLLEAGUES } from './0048-colleagues';
 import { MEMBER_DATA } from './0049-member-data';
+import { IMPORT_SETTINGS } from './0050-import-settings';
 import { ORDER_BATCHES } from './0051-order-batches';
 import { PAYMENT_ITEMS } from './0052-payment-items';
 import { INVOICE_DOCUMENTS } from './0054-invoice-documents';
@@ -100,6 +101,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0047-driver-details': DRIVER_DETAILS,
   '0048-colleagues': COLLEAGUES,
   '0049-member-data': MEMBER_DATA,
+  '0050-import-settings': IMPORT_SETTINGS,
   '0051-order-batches': ORDER_BATCHES,
   '0052-payment-items': PAYMENT_ITEMS,
   '0054-invoice-documents': INVOICE_DOCUMENTS,

@@ -49,6 +49,7 @@ async function eraseOrderAddresses({ db }: Context, orderIds: string[]): Promise
 export async function eraseBookingData(transaction: Context, accountId: string): Promise<void> {
   const { db } = transaction;
   await db.deleteFrom('addresses').where('accountId', '=', accountId).execute();
+  await db.deleteFrom('importSettings').where('accountId', '=', accountId).execute();
   await db.deleteFrom('orderChanges').where('accountId', '=', accountId).execute();
 
   const orders = await db

@@ -17,6 +17,7 @@ export { assignCoupon } from './coupons/coupons';
 export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';
+export { importsFeature } from './imports/feature';
 export {
   assertExpectedTotal,
   bookOrder,

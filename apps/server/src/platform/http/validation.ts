@@ -18,8 +18,10 @@ function validatePart(request: FastifyRequest, part: RequestPart, schema?: Schem
 }
 
 function createBinaryBodyParser(contentTypes: readonly string[]): BodyParser {
-  return ({ body, mediaType }) => {
-    if (mediaType && contentTypes.includes(mediaType) && Buffer.isBuffer(body)) {
+  const acceptsAnyType = contentTypes.includes('*/*');
+
+  return ({ body, mediaType = 'application/octet-stream' }) => {
+    if ((acceptsAnyType || contentTypes.includes(mediaType)) && Buffer.isBuffer(body)) {
       return { body, contentType: mediaType };
     }
     throw new ApiError(

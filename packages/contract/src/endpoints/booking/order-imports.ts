@@ -60,6 +60,12 @@ export type ColumnMeaning = (typeof COLUMN_MEANINGS)[number];
 /** Keyed by the column's letter. */
 export type ColumnAnswers = Record<string, ColumnMeaning>;
 
+/** `answerKey` identifies the column in any sheet that has the same headings. */
+export interface SavedAnswer {
+  answerKey: string;
+  meaning: ColumnMeaning;
+}
+
 /** Builds the `columns` query parameter of `importOrders`. */
 export function formatColumnAnswers(answers: ColumnAnswers): string | undefined {
   const pairs = Object.entries(answers).map((pair) => pair.join(':'));
