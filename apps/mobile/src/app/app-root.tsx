@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { userIdAtom } from '../api/session';
 import { SubmissionWatcher } from '../features/booking/submission-watcher';
+import { useReportDeviceName } from '../features/devices/report-device-name';
 import { usePendingRevocations } from '../features/me/sign-out';
 import { MessageNotifier } from '../features/notifications/message-notifier';
 import { SessionExpiryDialog } from '../features/sign-in/session-expiry-dialog';
@@ -21,6 +22,7 @@ export function AppRoot(): ReactNode {
   const userId = useAtomValue(userIdAtom);
   useLiveUpdates();
   usePendingRevocations();
+  useReportDeviceName();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

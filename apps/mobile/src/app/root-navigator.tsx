@@ -8,6 +8,7 @@ import { BOOKING_SCREENS } from '../features/booking/screens';
 import { CLAIM_SCREENS } from '../features/claims/screens';
 import { COUPON_SCREENS } from '../features/coupons/screens';
 import { COVERAGE_SCREENS } from '../features/coverage/screens';
+import { DEVICE_SCREENS } from '../features/devices/screens';
 import { HELP_SCREENS } from '../features/help/screens';
 import { INVOICE_SCREENS } from '../features/invoices/screens';
 import { NOTIFICATION_SCREENS } from '../features/notifications/screens';
@@ -37,6 +38,7 @@ const SCREENS: ScreenDefinitions = {
   ...CLAIM_SCREENS,
   ...COUPON_SCREENS,
   ...COVERAGE_SCREENS,
+  ...DEVICE_SCREENS,
   ...HELP_SCREENS,
   ...INVOICE_SCREENS,
   ...NOTIFICATION_SCREENS,

@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { Column, Divider } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { useMemberName } from '../colleagues/member-names';
 import { useAlertText } from './alert-text';
 import { useAlertStrings } from './strings';
 
@@ -18,6 +19,7 @@ function AlertItem({ alert, unloadedAt }: AlertItemProps): ReactNode {
   const t = useAlertStrings();
   const describeAlert = useAlertText();
   const { formatDateTime } = useFormat();
+  const name = useMemberName(alert.acknowledgedBy) ?? '';
 
   return (
     <Column gap="xs">
@@ -31,7 +33,10 @@ function AlertItem({ alert, unloadedAt }: AlertItemProps): ReactNode {
       )}
       {alert.acknowledgedAt !== null && (
         <Caption>
-          {t('acknowledgedAt', { time: formatDateTime(alert.acknowledgedAt) })}
+          {t(name ? 'acknowledgedBy' : 'acknowledgedAt', {
+            name,
+            time: formatDateTime(alert.acknowledgedAt),
+          })}
           {alert.acknowledgementNote !== null && ` · ${alert.acknowledgementNote}`}
         </Caption>
       )}

@@ -44,6 +44,7 @@ export const useAlertStrings = defineStrings({
   acknowledgedCount: { en: '{{count}} alerts acknowledged', zh: '{{count}} 条温度告警已确认' },
   acknowledgedCount_one: { en: '1 alert acknowledged', zh: '1 条温度告警已确认' },
   acknowledgedAt: { en: 'Acknowledged {{time}}', zh: '{{time}} 已确认' },
+  acknowledgedBy: { en: 'Acknowledged {{time}} by {{name}}', zh: '{{name}} 已于 {{time}} 确认' },
   showAll: { en: 'Show all {{count}}', zh: '查看全部 {{count}} 条' },
   showFewer: { en: 'Show fewer', zh: '收起' },
 

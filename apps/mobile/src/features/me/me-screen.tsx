@@ -11,6 +11,7 @@ import { Column, Divider } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { DevicesLink } from '../devices/devices-link';
 import { HelpLink } from '../help/help-links';
 import { IcpFilingLink } from '../privacy/icp-filing-link';
 import { PrivacyCard } from '../privacy/privacy-card';
@@ -73,6 +74,7 @@ export function MeScreen(): ReactNode {
       {isSignedIn ? <AccountSections /> : <SignInPrompt />}
       {!isSignedIn && <HelpLink />}
       <LanguageCard />
+      {isSignedIn && <DevicesLink />}
       <PrivacyCard />
       {isSignedIn && <SignOutButton />}
       <IcpFilingLink />

@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 
+import { useHasPermission } from '../../api/memberships';
 import { useApi } from '../../api/services';
-import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ConfirmDialog } from '../../ui/dialog';
@@ -16,6 +16,7 @@ import { formatPhone } from './format-phone';
 import { useAccountMutation } from './queries';
 import { SecondContactDialog } from './second-contact-dialog';
 import { SettingSwitch } from './setting-switch';
+import { SmsRoutingNote } from './sms-routing-note';
 import { useMeStrings } from './strings';
 
 function AddContactRow(): ReactNode {
@@ -81,7 +82,10 @@ function ContactRow({ phone }: { phone: string }): ReactNode {
 
 export function SmsCard({ settings }: { settings: AlertSettings }): ReactNode {
   const t = useMeStrings();
+  const canDispatch = useHasPermission('dispatch');
+  const isOwner = useHasPermission('manage');
   const { smsEnabled, secondContactPhone } = settings;
+  if (!canDispatch) return null;
 
   return (
     <Card title={t('sms')}>
@@ -91,9 +95,13 @@ export function SmsCard({ settings }: { settings: AlertSettings }): ReactNode {
         label={t('smsToggle')}
         detail={t('smsOnDetail', { minutes: ACKNOWLEDGEMENT_TIMEOUT / MINUTE })}
       />
-      {!smsEnabled && <Banner tone="warning" title={t('smsOffWarning')} />}
-      <Divider />
-      {secondContactPhone ? <ContactRow phone={secondContactPhone} /> : <AddContactRow />}
+      <SmsRoutingNote smsEnabled={smsEnabled} />
+      {isOwner && (
+        <>
+          <Divider />
+          {secondContactPhone ? <ContactRow phone={secondContactPhone} /> : <AddContactRow />}
+        </>
+      )}
     </Card>
   );
 }

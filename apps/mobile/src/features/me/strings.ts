@@ -33,6 +33,18 @@ export const useMeStrings = defineStrings({
     en: 'While the app is closed, alerts reach nobody',
     zh: '应用关闭期间，没有人会收到告警',
   },
+  smsRouting: {
+    en: 'Whoever booked the order is texted first, and the owners {{minutes}} minutes later.',
+    zh: '短信先发给下单人，{{minutes}} 分钟后仍未确认再发给管理员。',
+  },
+  smsOffOwner: {
+    en: 'You are still texted when an alert would reach nobody else',
+    zh: '告警没有其他接收人时，仍会给您发短信',
+  },
+  smsOffDispatcher: {
+    en: 'Texts about your orders go to an owner or the second contact',
+    zh: '您所下运单的告警短信将发给管理员或第二联系人',
+  },
   secondContact: { en: 'Second contact', zh: '第二联系人' },
   addContact: { en: 'Add a second contact', zh: '添加第二联系人' },
   addContactDetail: { en: 'Gets the same texts as you', zh: '与您同时收到告警短信' },

@@ -19,6 +19,8 @@ export const useOrderDetailStrings = defineStrings({
   arrivedAt: { en: 'Arrived {{time}}', zh: '{{time}} 到达' },
   unloadedAt: { en: 'Unloaded {{time}}', zh: '{{time}} 卸货完成' },
   timeline: { en: 'Timeline', zh: '运单进度' },
+  bookedBy: { en: 'Booked by {{name}}', zh: '下单人：{{name}}' },
+  cancelledBy: { en: 'Cancelled by {{name}}', zh: '取消人：{{name}}' },
   price: { en: 'Price', zh: '费用明细' },
 
   shipment: { en: 'Shipment', zh: '运单信息' },

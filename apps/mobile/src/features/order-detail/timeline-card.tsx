@@ -10,6 +10,7 @@ import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { AssignmentList } from '../assignments/assignment-list';
+import { useMemberName } from '../colleagues/member-names';
 import { LateStepsBanner } from '../temperature/late-steps-banner';
 import { Milestone } from './milestone';
 import { useOrderDetailStrings } from './strings';
@@ -24,6 +25,8 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
   const t = useOrderDetailStrings();
   const terms = useTerms();
   const { formatDateTime } = useFormat();
+  const bookerName = useMemberName(order.bookedBy);
+  const cancellerName = useMemberName(order.cancelledBy);
   const statuses = [...order.timeline.map(({ status }) => status), ...listRemainingStatuses(order)];
 
   return (
@@ -44,6 +47,12 @@ export function TimelineCard({ order }: { order: Order }): ReactNode {
                 </Text>
                 {entry && <Caption>{formatDateTime(entry.at)}</Caption>}
               </Row>
+              {status === 'pending_match' && bookerName !== undefined && (
+                <Caption>{t('bookedBy', { name: bookerName })}</Caption>
+              )}
+              {status === 'cancelled' && cancellerName !== undefined && (
+                <Caption>{t('cancelledBy', { name: cancellerName })}</Caption>
+              )}
             </Milestone>
           );
         })}

@@ -12,8 +12,8 @@ export const POLICY_SECTIONS = [
 export const usePolicyStrings = defineStrings({
   collected: { en: 'What we collect, and why', zh: '我们收集的信息及用途' },
   collectedText: {
-    en: 'Your phone number, to sign you in and send alerts, and a second alert contact’s number if you add one.\n\nThe company name, addresses, contacts, goods and invoice details that you enter, to price, carry and invoice your orders. Enter another person’s details only with their permission.\n\nYour orders, payments, receipts and temperature records, to show them to you and keep accounts.\n\nThe text, photos and bank account of a claim, to review and pay it. A photo’s location data is removed before it is stored.\n\nYour IP address and a log of requests, to limit abuse and find faults.',
-    zh: '手机号，用于登录和发送告警；如您添加第二联系人，还包括其手机号。\n\n您填写的公司名称、地址、联系人、货物和开票信息，用于报价、运输和开具发票。填写他人信息前，请先取得对方同意。\n\n您的运单、支付记录、电子回单和温度记录，用于向您展示及财务记账。\n\n理赔的说明、照片和收款账户，用于审核和支付赔款。照片中的位置信息会在保存前删除。\n\nIP 地址和请求日志，用于防止滥用和排查故障。',
+    en: 'Your phone number, to sign you in and send alerts, and a second alert contact’s number if you add one.\n\nThe company name, addresses, contacts, goods and invoice details that you enter, to price, carry and invoice your orders. Enter another person’s details only with their permission.\n\nYour orders, payments, receipts and temperature records, to show them to you and keep accounts.\n\nThe text, photos and bank account of a claim, to review and pay it. A photo’s location data is removed before it is stored.\n\nThe model and system of each device that you sign in on, and when it was last active, to list your devices to you.\n\nYour IP address and a log of requests, to limit abuse and find faults.',
+    zh: '手机号，用于登录和发送告警；如您添加第二联系人，还包括其手机号。\n\n您填写的公司名称、地址、联系人、货物和开票信息，用于报价、运输和开具发票。填写他人信息前，请先取得对方同意。\n\n您的运单、支付记录、电子回单和温度记录，用于向您展示及财务记账。\n\n理赔的说明、照片和收款账户，用于审核和支付赔款。照片中的位置信息会在保存前删除。\n\n登录设备的型号、系统及最近使用时间，用于向您展示登录设备。\n\nIP 地址和请求日志，用于防止滥用和排查故障。',
   },
   permissions: { en: 'Permissions', zh: '系统权限' },
   permissionsText: {

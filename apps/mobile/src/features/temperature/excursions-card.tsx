@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useMemberName } from '../colleagues/member-names';
 import { useOrderText } from '../orders/order-text';
 import { useTemperatureStrings } from './strings';
 
@@ -27,6 +28,7 @@ function ExcursionDetails({
   const { formatDateTime, formatDuration } = useFormat();
   const { formatWindow } = useOrderText();
   const { acknowledgedAt, acknowledgementNote, recoveredAt, revisedAt } = entry;
+  const name = useMemberName(entry.acknowledgedBy) ?? '';
   const period = formatWindow({ windowStart: entry.startedAt, windowEnd: entry.lastAt });
 
   return (
@@ -52,7 +54,10 @@ function ExcursionDetails({
         {acknowledgedAt ? (
           <Badge
             tone="primary"
-            label={t('acknowledged', { time: formatDateTime(acknowledgedAt) })}
+            label={t(name ? 'acknowledgedBy' : 'acknowledged', {
+              name,
+              time: formatDateTime(acknowledgedAt),
+            })}
           />
         ) : (
           <Badge tone="warning" label={t('notAcknowledged')} />

@@ -38,6 +38,7 @@ export const useTemperatureStrings = defineStrings({
   },
   excursionTitle: { en: 'Peak {{peak}} · {{duration}}', zh: '峰值 {{peak}} · {{duration}}' },
   acknowledged: { en: 'Acknowledged {{time}}', zh: '已于 {{time}} 确认' },
+  acknowledgedBy: { en: 'Acknowledged {{time}} by {{name}}', zh: '{{name}} 已于 {{time}} 确认' },
   revised: { en: 'Revised {{time}}', zh: '已于 {{time}} 修订' },
   revisedHint: {
     en: 'Late readings split this excursion after it had alerted.',

@@ -4,6 +4,7 @@ import type { Language } from '@coldchain/domain';
 import { runFileTask } from '../../file-tasks/run-file-task';
 import { getOrderRow } from '../../modules/booking';
 import { listAssignments, listReceiptsWithImages } from '../../modules/dispatch';
+import { listMemberNames } from '../../modules/identity';
 import {
   getExcursionHistory,
   getTemperatureRecord,
@@ -26,6 +27,7 @@ export async function exportReport(
     record: await getTemperatureRecord(context, order),
     excursions: await getExcursionHistory(context, order),
     alerts: await listOrderAlerts(context, orderId),
+    memberNames: await listMemberNames(context, order.accountId),
     receipts: await listReceiptsWithImages(context, orderId),
     generatedAt: context.clock.now(),
     language,

@@ -66,6 +66,8 @@ const STRINGS = {
   duration: { en: 'Duration', zh: '时长' },
   monitoredTime: { en: 'Monitored for', zh: '监测时长' },
   reference: { en: 'Reference', zh: '自定义单号' },
+  bookedBy: { en: 'Booked by', zh: '下单人' },
+  bookedAt: { en: 'Booked at', zh: '下单时间' },
 
   route: { en: 'Route and times', zh: '路线与时间' },
   location: { en: 'Location', zh: '地点' },
@@ -82,6 +84,7 @@ const STRINGS = {
   peak: { en: 'Peak', zh: '峰值' },
   remarks: { en: 'Acknowledgement and remarks', zh: '确认情况与备注' },
   acknowledged: { en: 'Acknowledged {time}', zh: '已于 {time} 确认' },
+  acknowledgedBy: { en: 'By {name}', zh: '确认人：{name}' },
   revised: {
     en: 'Revised {time}: late readings split this excursion after it had alerted',
     zh: '已于 {time} 修订：告警后补传的数据拆分了此次异常',

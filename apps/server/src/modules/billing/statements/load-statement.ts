@@ -1,4 +1,4 @@
-import { ApiError } from '@coldchain/contract';
+import { ApiError, type MemberName } from '@coldchain/contract';
 import {
   buildStatementRows,
   getMonthRange,
@@ -16,6 +16,7 @@ import union from 'lodash/union';
 
 import type { ShipperContext } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
+import { listMemberNames } from '../../identity';
 import { loadCompensations, type Compensation } from './load-compensations';
 import { loadEntries } from './load-entries';
 import { loadUnpaidOrders, type OrderLabels, type UnpaidRow } from './load-unpaid-orders';
@@ -25,7 +26,7 @@ const MAX_STATEMENT_ROWS = 20_000;
 /** Bounds the time for which one batch blocks the event loop. */
 const ORDERS_PER_BATCH = 1000;
 
-type OrderDetails = OrderLabels & Pick<OrderRow, 'seq' | 'isInvoiceable'>;
+type OrderDetails = OrderLabels & Pick<OrderRow, 'seq' | 'bookedBy' | 'isInvoiceable'>;
 type DetailedOrder = StatementOrder & OrderDetails & { invoiceTitle: string | null };
 export type DetailedRow = StatementRow<DetailedOrder>;
 
@@ -34,6 +35,7 @@ export interface Statement {
   rows: DetailedRow[];
   entries: LedgerEntry[];
   compensations: Compensation[];
+  memberNames: MemberName[];
   unpaidOrders: UnpaidRow[];
 }
 
@@ -79,7 +81,7 @@ async function listFreeOrAdjustedOrderIds(
 async function loadOrders({ db }: ShipperContext, orderIds: string[]): Promise<DetailedOrder[]> {
   const { rows } = await sql<DetailedOrder>`
     select orders.id, seq, number, reference, service_type, city_codes, plate, price_lines,
-      is_invoiceable, invoices.state as invoice_state, invoices.title as invoice_title,
+      booked_by, is_invoiceable, invoices.state as invoice_state, invoices.title as invoice_title,
       invoices.last_charge_seq as last_invoiced_seq,
       (
         select json_agg(json_build_object('seq', seq, 'amountFen', amount_fen, 'at', to_instant(created_at)))
@@ -121,8 +123,10 @@ export async function loadStatement(context: ShipperContext, month: Month): Prom
     const orders = await loadOrders(context, batchIds);
     rows.push(...buildStatementRows(month, orders, batchEntries));
   }
+  const memberNames = await listMemberNames(context, context.accountId);
   return {
     month,
+    memberNames,
     entries,
     compensations,
     unpaidOrders: await loadUnpaidOrders(context, month),

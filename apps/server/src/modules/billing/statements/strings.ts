@@ -14,6 +14,7 @@ const STRINGS = {
   service: { en: 'Service', zh: '服务类型' },
   route: { en: 'Route', zh: '线路' },
   plate: { en: 'Plate', zh: '车牌号' },
+  bookedBy: { en: 'Booked by', zh: '下单人' },
   settledAt: { en: 'Settled (China time)', zh: '结算时间（北京时间）' },
   price: { en: 'Price', zh: '结算金额' },
   paid: { en: 'Paid', zh: '支付' },

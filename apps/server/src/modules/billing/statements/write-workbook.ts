@@ -1,4 +1,4 @@
-import { XLSX_CONTENT_TYPE } from '@coldchain/contract';
+import { findMemberName, XLSX_CONTENT_TYPE } from '@coldchain/contract';
 import {
   PRICE_LINE_KINDS,
   sumPriceLines,
@@ -116,7 +116,7 @@ function listCompensationColumns(t: Strings): SheetColumn<Compensation>[] {
 }
 
 export async function writeWorkbook(
-  { month, rows, entries, compensations, unpaidOrders }: Statement,
+  { month, rows, entries, compensations, unpaidOrders, memberNames }: Statement,
   language: Language,
 ): Promise<FileReply> {
   const t = getStrings(language);
@@ -127,6 +127,14 @@ export async function writeWorkbook(
       header: t.adjustment,
       type: 'amount',
       getValue: (row) => row.adjustmentFen,
+    });
+  }
+  if (memberNames.length > 0) {
+    orderColumns.push({
+      header: t.bookedBy,
+      type: 'text',
+      width: 16,
+      getValue: (row) => findMemberName(memberNames, row.order.bookedBy) ?? null,
     });
   }
   const ledgerColumns = listLedgerColumns(t, rows);

@@ -1,4 +1,4 @@
-import type { AlertRecord, ExcursionEntry } from '@coldchain/contract';
+import { findMemberName, type AlertRecord, type ExcursionEntry } from '@coldchain/contract';
 import { formatChinaTime } from '@coldchain/domain';
 import { formatCelsius, formatPeaks } from '@coldchain/presentation';
 import compact from 'lodash/compact';
@@ -11,14 +11,17 @@ import { drawTable } from './table';
 const MAX_LISTED_ALERTS = 200;
 
 function formatAcknowledgement(
-  { late, acknowledgedAt, acknowledgementNote }: AlertRecord | ExcursionEntry,
-  { t }: Report,
+  { late, acknowledgedAt, acknowledgedBy, acknowledgementNote }: AlertRecord | ExcursionEntry,
+  { memberNames, t }: Report,
 ): string {
+  const name = findMemberName(memberNames, acknowledgedBy);
+
   return compact([
     late && t('foundLate'),
     acknowledgedAt
       ? t('acknowledged', { time: formatMinute(acknowledgedAt) })
       : t('notAcknowledged'),
+    name && t('acknowledgedBy', { name }),
     acknowledgementNote,
   ]).join('\n');
 }

@@ -1,4 +1,4 @@
-import type { AlertRecord, Assignment, ExcursionHistory } from '@coldchain/contract';
+import type { AlertRecord, Assignment, ExcursionHistory, MemberName } from '@coldchain/contract';
 import {
   formatChinaTime,
   type Instant,
@@ -18,6 +18,7 @@ export interface ReportData {
   record: TemperatureRecord;
   excursions: ExcursionHistory;
   alerts: AlertRecord[];
+  memberNames: MemberName[];
   receipts: ReceiptWithImage[];
   generatedAt: Instant;
   language: Language;

@@ -1,3 +1,4 @@
+import { findMemberName } from '@coldchain/contract';
 import {
   getRangeSeconds,
   getRecordVerdict,
@@ -67,7 +68,7 @@ export function drawLateSteps(pdf: Pdf, { order, record, language, t, formatter 
   drawNotice(pdf, excludedReadings ? 'warning' : 'primary', t('reportedLate'), details.join('\n'));
 }
 
-export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report): void {
+export function drawShipment(pdf: Pdf, { order, record, memberNames, t, formatter }: Report): void {
   const { vehicleLengthM: lengthM } = order;
   const vehicle = compact([order.plate, lengthM && t('vehicleLength', { lengthM })]).join(' · ');
   const goods = compact([order.goodsName, t(order.goodsCategory)]).join(' · ');
@@ -78,14 +79,16 @@ export function drawShipment(pdf: Pdf, { order, record, t, formatter }: Report):
   });
   const target = formatTempTarget(order, formatter.language);
   const monitoredTime = formatter.formatDuration(getRangeSeconds(record.range));
+  const bookerName = findMemberName(memberNames, order.bookedBy);
 
   const fieldColumns = [{ weight: 3, style: 'caption' }, { weight: 7 }] as const;
-  const rows = [
+  const rows = compact([
     [t('goods'), goods, t('service'), t(order.serviceType)],
     [t('load'), load, t('vehicle'), vehicle],
     [t('targetRange'), target, t('driver'), order.driverName ?? MISSING_VALUE],
     [t('monitoredTime'), monitoredTime, t('reference'), order.reference ?? MISSING_VALUE],
-  ].map((texts) => layOutRow(pdf, [...fieldColumns, ...fieldColumns], texts));
+    bookerName && [t('bookedBy'), bookerName, t('bookedAt'), formatMinute(order.createdAt)],
+  ]).map((texts) => layOutRow(pdf, [...fieldColumns, ...fieldColumns], texts));
 
   drawHeading(pdf, t('shipment'), sumBy(rows, 'height'));
   for (const row of rows) drawRow(pdf, row);

@@ -1,0 +1,22 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../navigation/routes';
+import { Card } from '../../ui/card';
+import { LinkRow } from '../../ui/rows';
+import { useDeviceStrings } from './strings';
+
+export function DevicesLink(): ReactNode {
+  const t = useDeviceStrings();
+  const navigation = useAppNavigation();
+
+  return (
+    <Card>
+      <LinkRow
+        icon={Smartphone}
+        label={t('title')}
+        onPress={() => navigation.navigate('Devices')}
+      />
+    </Card>
+  );
+}
