@@ -30,8 +30,17 @@ export async function seedStorage(page, valuesByKey) {
   }, Object.entries(valuesByKey));
 }
 
-export async function openSignedIn(page, { token, expiresAt, user }, path = '/') {
-  await seedStorage(page, { 'session-v1': { token, expiresAt, userId: user.id } });
+/** Opens the account `accountId`, which is the company's for the result of `addColleague`. */
+export async function openSignedIn(
+  page,
+  { token, expiresAt, user, accountId = user.id, api },
+  path = '/',
+) {
+  const userId = user.id;
+  const accounts = accountId !== userId && {
+    'accounts-v1': { ...(await api.listUserAccounts()), userId, selectedAccountId: accountId },
+  };
+  await seedStorage(page, { 'session-v1': { token, expiresAt, userId }, ...accounts });
   await page.goto(path);
 }
 

@@ -5,14 +5,21 @@ import memoize from 'lodash/memoize';
 
 import { deviceStorage } from '../platform/storage';
 import { createStoredAtom, type StoredAtom } from '../platform/stored-atom';
-import { membershipAtom } from './memberships';
+import { membershipAtom, membershipsAtom } from './memberships';
 import { defaultAccountIdAtom } from './session';
 
 /** Shared by a guest and the account that she signs in to, so that her draft carries over. */
 export const DEFAULT_NAMESPACE = '';
 
-export function getNamespace(accountId: string, defaultAccountId: string | undefined): string {
+function getNamespace(accountId: string, defaultAccountId: string | undefined): string {
   return accountId === defaultAccountId ? DEFAULT_NAMESPACE : accountId;
+}
+
+export function getNamespaceAccountId<DefaultId>(
+  namespace: string,
+  defaultAccountId: DefaultId,
+): string | DefaultId {
+  return namespace === DEFAULT_NAMESPACE ? defaultAccountId : namespace;
 }
 
 export function getStorageKey(namespace: string, key: string): string {
@@ -25,6 +32,13 @@ export const namespaceAtom = atom((get) => {
   return membership
     ? getNamespace(membership.accountId, get(defaultAccountIdAtom))
     : DEFAULT_NAMESPACE;
+});
+
+/** Of all her accounts. */
+export const namespacesAtom = atom((get) => {
+  const memberships = get(membershipsAtom);
+  if (memberships.length === 0) return [DEFAULT_NAMESPACE];
+  return memberships.map(({ accountId }) => getNamespace(accountId, get(defaultAccountIdAtom)));
 });
 
 const atomFamilies: ((namespace: string) => WritableAtom<unknown, [typeof RESET], void>)[] = [];

@@ -5,6 +5,7 @@ import { fromByteArray } from 'base64-js';
 import noop from 'lodash/noop';
 
 import { readStoredImage, storeImage } from '../platform/image-store';
+import { useServices } from './services';
 
 const IMAGE_QUERY_OPTIONS = {
   staleTime: 'static',
@@ -25,17 +26,19 @@ function toDataUri(bytes: Uint8Array): string {
 
 /** An image as a data URI, stored on the device as `name`. A storage failure does not fail the query. */
 export function useStoredImage(name: string, fetchImage: FetchImage): UseQueryResult<string> {
+  const { namespace } = useServices();
+
   return useQuery({
     ...IMAGE_QUERY_OPTIONS,
     queryKey: ['image', name],
     networkMode: 'offlineFirst',
     async queryFn({ signal }) {
-      const storedBytes = await readStoredImage(name).catch(noop);
+      const storedBytes = await readStoredImage(namespace, name).catch(noop);
       if (storedBytes) return toDataUri(storedBytes);
 
       const bytes = await downloadImage(fetchImage);
-      // A sign-out during the download aborts the query.
-      if (!signal.aborted) await storeImage(name, bytes).catch(noop);
+      // A sign-out or a removal during the download aborts the query.
+      if (!signal.aborted) await storeImage(namespace, name, bytes).catch(noop);
       return toDataUri(bytes);
     },
   });

@@ -14,11 +14,12 @@ const MAX_RECONNECT_DELAY_MS = 15_000;
 /** A socket that misses two heartbeats is treated as closed, even if the OS has not noticed. */
 const IDLE_TIMEOUT_MS = 2.5 * LIVE_HEARTBEAT_INTERVAL_MS;
 
-export type LiveClientEvent = LiveEvent | { type: 'disconnected' | 'unauthorized' };
+export type LiveClientEvent =
+  LiveEvent | { type: 'disconnected' | 'membership_changed' | 'unauthorized' };
 
 type Listener = (event: LiveClientEvent) => void;
 
-/** The app's one WebSocket. It reconnects with backoff and restores its subscriptions. */
+/** The WebSocket of one account. It reconnects with backoff and restores its subscriptions. */
 export class LiveClient {
   private socket?: WebSocket;
   private token?: string;
@@ -28,7 +29,10 @@ export class LiveClient {
   /** Has one entry per subscriber, so an order id can repeat. */
   private readonly subscribedOrderIds: string[] = [];
 
-  constructor(private readonly apiUrl: string) {}
+  constructor(
+    private readonly apiUrl: string,
+    private readonly getAccountId?: () => string | undefined,
+  ) {}
 
   /** Connects with `token`, replacing any current connection. Undefined disconnects. */
   setToken(token: string | undefined): void {
@@ -67,7 +71,7 @@ export class LiveClient {
 
     this.socket = new WebSocket(this.apiUrl.replace(/^http/, 'ws') + LIVE_PATH);
     this.socket.onopen = () => {
-      this.sendCommand({ type: 'authenticate', token });
+      this.sendCommand({ type: 'authenticate', token, accountId: this.getAccountId?.() });
       for (const orderId of new Set(this.subscribedOrderIds))
         this.sendCommand({ type: 'subscribe', orderId });
     };
@@ -104,7 +108,8 @@ export class LiveClient {
     );
     this.failureCount += 1;
     this.timer = setTimeout(() => this.openSocket(), random(delayMs / 2, delayMs));
-    this.emitEvent({ type: 'disconnected' });
+    const hasMembershipChanged = code === LIVE_CLOSE_CODES.membershipChanged;
+    this.emitEvent({ type: hasMembershipChanged ? 'membership_changed' : 'disconnected' });
   }
 
   private resetIdleTimeout(): void {

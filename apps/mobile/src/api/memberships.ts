@@ -1,5 +1,5 @@
 /** The user's accounts. They are stored outside the query cache, because each has a cache of its own. */
-import type { Membership } from '@coldchain/contract';
+import type { Membership, ReceivedInvitation } from '@coldchain/contract';
 import { hasPermission, type Permission } from '@coldchain/domain';
 import { atom, useAtomValue } from 'jotai';
 
@@ -10,7 +10,10 @@ import { defaultAccountIdAtom, userIdAtom } from './session';
 interface StoredAccounts {
   userId?: string;
   memberships: Membership[];
+  invitations?: ReceivedInvitation[];
   selectedAccountId?: string;
+  /** Set until the user has dismissed its notice. */
+  endedMembership?: Membership;
 }
 
 const NO_ACCOUNTS: StoredAccounts = { memberships: [] };

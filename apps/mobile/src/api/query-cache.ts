@@ -1,9 +1,10 @@
 import { ApiError, hasErrorCode, type LiveResource } from '@coldchain/contract';
 import { DAY, MINUTE, SECOND } from '@coldchain/domain';
-import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { deleteStoredImages } from '../platform/image-store';
 import { deviceStorage } from '../platform/storage';
+import { DEFAULT_NAMESPACE, getStorageKey } from './account-storage';
 import { mayHaveSucceeded } from './outcome';
 
 declare module '@tanstack/react-query' {
@@ -50,6 +51,8 @@ export function getResourceKey(resource: LiveResource, ...parts: unknown[]): Que
   return [resource, ...parts];
 }
 
+export const USER_ACCOUNTS_KEY = getResourceKey('userAccounts');
+
 /** Cancels first, because invalidation alone keeps an initial fetch that started before the change. */
 export async function refreshQueries(
   queryClient: QueryClient,
@@ -72,10 +75,18 @@ export async function replaceCachedData(queryClient: QueryClient, orderId?: stri
 }
 
 export function createQueryClient(): QueryClient {
+  /** The socket reports a removal or a new role too, but it can be down. */
+  function checkMembership(error: Error): void {
+    if (!hasErrorCode(error, 'not_a_member', 'forbidden')) return;
+    void queryClient.invalidateQueries({ queryKey: USER_ACCOUNTS_KEY }, { cancelRefetch: false });
+  }
+
   const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: checkMembership }),
     mutationCache: new MutationCache({
-      // The server's data may differ from what the screen shows.
       onError(error) {
+        checkMembership(error);
+        // The server's data may differ from what the screen shows.
         if (mayHaveSucceeded(error) || hasErrorCode(error, 'conflict', 'not_found')) {
           void refreshQueries(queryClient);
         }
@@ -96,7 +107,7 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-export function deleteStoredCache(): void {
-  deviceStorage.removeItem(STORED_CACHE_KEY);
-  deleteStoredImages();
+export function deleteStoredCache(namespace = DEFAULT_NAMESPACE): void {
+  deviceStorage.removeItem(getStorageKey(namespace, STORED_CACHE_KEY));
+  deleteStoredImages(namespace);
 }

@@ -7,6 +7,8 @@ export interface Services {
   apiUrl: string;
   api: ApiClient;
   liveClient: LiveClient;
+  /** The storage namespace of the account in which both clients act. */
+  namespace: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -7,12 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { userIdAtom } from '../api/session';
 import { SubmissionWatcher } from '../features/booking/submission-watcher';
 import { useReportDeviceName } from '../features/devices/report-device-name';
+import { useRoleChange } from '../features/colleagues/role-change';
+import { useSyncUserAccounts } from '../features/colleagues/user-accounts';
 import { usePendingRevocations } from '../features/me/sign-out';
 import { MessageNotifier } from '../features/notifications/message-notifier';
 import { SessionExpiryDialog } from '../features/sign-in/session-expiry-dialog';
 import { NotificationBanners } from '../platform/notifications/notifications';
 import { MAX_CONTENT_WIDTH, useTheme } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
+import { initialNavigationStateAtom } from './account-switch';
 import { AppBoundary, SilentBoundary } from './error-boundaries';
 import { useLiveUpdates } from './live-updates';
 import { LINKING, RootNavigator } from './root-navigator';
@@ -20,7 +23,10 @@ import { LINKING, RootNavigator } from './root-navigator';
 export function AppRoot(): ReactNode {
   const { colors, isDark } = useTheme();
   const userId = useAtomValue(userIdAtom);
+  const initialState = useAtomValue(initialNavigationStateAtom);
   useLiveUpdates();
+  useSyncUserAccounts();
+  useRoleChange();
   usePendingRevocations();
   useReportDeviceName();
 
@@ -39,7 +45,7 @@ export function AppRoot(): ReactNode {
         <SilentBoundary>
           <NotificationBanners />
         </SilentBoundary>
-        <NavigationContainer linking={LINKING} theme={navigationTheme}>
+        <NavigationContainer linking={LINKING} initialState={initialState} theme={navigationTheme}>
           <AppBoundary>
             <RootNavigator />
           </AppBoundary>

@@ -1,22 +1,44 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type { createStore } from 'jotai';
 import { RESET } from 'jotai/utils';
+import difference from 'lodash/difference';
 
+import { DEFAULT_NAMESPACE, namespacesAtom, resetNamespaceAtom } from '../api/account-storage';
+import { storedAccountsAtom } from '../api/memberships';
 import { deleteStoredCache } from '../api/query-cache';
 import { userIdAtom } from '../api/session';
 import { earlierOrderAtom } from '../features/booking/complete-submission';
-import { draftAtom } from '../features/booking/draft';
-import { restoreDraftAtom } from '../features/booking/suspended-drafts';
-import { lastMessageSeqAtom } from '../features/notifications/message-cursor';
+import { restoreDraftsAtom } from '../features/booking/suspended-drafts';
 import { quickPriceInputsAtom } from '../features/quick-price/inputs';
 import { notifications } from '../platform/notifications/notifications';
 import { deleteSharedFiles } from '../platform/share-file';
+import type { AccountScope, GetAccountScope } from './account-scope';
 
-/** Removes the account's data whenever its session ends, by sign-out or by expiry. */
-export function clearDeviceOnSignOut(
-  store: ReturnType<typeof createStore>,
-  queryClient: QueryClient,
-): void {
+type Store = ReturnType<typeof createStore>;
+
+function eraseAccount(store: Store, { queryClient, services: { namespace } }: AccountScope): void {
+  queryClient.clear();
+  deleteStoredCache(namespace);
+  deleteSharedFiles();
+  store.set(resetNamespaceAtom, namespace);
+}
+
+/** Removes an account's data when the user stops being its member, or signs out. */
+export function eraseEndedAccounts(store: Store, getScope: GetAccountScope): void {
+  let previousNamespaces = store.get(namespacesAtom);
+
+  store.sub(namespacesAtom, () => {
+    const endedNamespaces = difference(previousNamespaces, store.get(namespacesAtom));
+    previousNamespaces = store.get(namespacesAtom);
+
+    for (const namespace of endedNamespaces) {
+      eraseAccount(store, getScope(namespace));
+      void notifications.cancelAccountNotifications(namespace);
+    }
+  });
+}
+
+/** Removes the user's data whenever her session ends, by sign-out or by expiry. */
+export function clearDeviceOnSignOut(store: Store, getScope: GetAccountScope): void {
   let previousUserId = store.get(userIdAtom);
 
   store.sub(userIdAtom, () => {
@@ -24,21 +46,21 @@ export function clearDeviceOnSignOut(
     previousUserId = store.get(userIdAtom);
     if (!wasSignedIn) return;
 
-    queryClient.clear();
-    deleteStoredCache();
-    deleteSharedFiles();
+    eraseAccount(store, getScope(DEFAULT_NAMESPACE));
     void notifications.cancelAllNotifications();
-    store.set(draftAtom, RESET);
+    store.set(storedAccountsAtom, RESET);
     store.set(quickPriceInputsAtom, RESET);
     store.set(earlierOrderAtom, null);
-    store.set(lastMessageSeqAtom, RESET);
   });
 }
 
-/** Gives an account that signs in the draft that its expired session left. */
-export function restoreDraftOnSignIn(store: ReturnType<typeof createStore>): void {
-  store.sub(userIdAtom, () => {
+/** Gives a user who signs in the drafts that her expired session left, as her accounts become known. */
+export function restoreDraftsOnSignIn(store: Store): void {
+  function restoreDrafts(): void {
     const userId = store.get(userIdAtom);
-    if (userId !== undefined) store.set(restoreDraftAtom, userId);
-  });
+    if (userId !== undefined) store.set(restoreDraftsAtom, userId);
+  }
+
+  store.sub(userIdAtom, restoreDrafts);
+  store.sub(namespacesAtom, restoreDrafts);
 }

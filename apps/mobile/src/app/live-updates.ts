@@ -1,8 +1,8 @@
 import { MINUTE } from '@coldchain/domain';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import noop from 'lodash/noop';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { isLivePausedAtom, useHasNetwork } from '../api/connectivity';
 import { addForegroundListener } from '../api/foreground';
@@ -12,6 +12,7 @@ import {
   getResourceKey,
   ORDER_KEY_PREFIX,
   refreshQueries,
+  USER_ACCOUNTS_KEY,
 } from '../api/query-cache';
 import { createRefreshQueue } from '../api/refresh-queue';
 import { useServerCheck } from '../api/server-check';
@@ -23,10 +24,9 @@ import { expireSessionAtom } from '../features/sign-in/session-expiry';
 const POLL_INTERVAL_MS = MINUTE;
 
 /** In the background, timers pause and the OS can drop the socket without a `close` event. */
-function useReconnectOnForeground(): void {
+function useReconnectOnForeground(isPaused: boolean): void {
   const { api, liveClient } = useServices();
   const queryClient = useQueryClient();
-  const isPaused = useAtomValue(isLivePausedAtom);
 
   useEffect(
     () =>
@@ -41,19 +41,17 @@ function useReconnectOnForeground(): void {
   );
 }
 
-/** Keeps the query cache current: through the socket, or by polling while the socket is down. */
-export function useLiveUpdates(): void {
+/** Keeps one account's cache current: through its socket, or by polling while that is down. */
+export function useAccountSocket(): { isPaused: boolean } {
   const { liveClient } = useServices();
   const queryClient = useQueryClient();
   const token = useAtomValue(tokenAtom);
   const hasNetwork = useHasNetwork();
   const expireSession = useSetAtom(expireSessionAtom);
   const syncServerTime = useSetAtom(syncServerTimeAtom);
-  const [isPaused, setIsPaused] = useAtom(isLivePausedAtom);
-  const isSessionExpired = useAtomValue(isSessionExpiredAtom);
+  const [isPaused, setIsPaused] = useState(false);
   const queueRefresh = useMemo(() => createRefreshQueue(queryClient), [queryClient]);
-  useServerCheck();
-  useReconnectOnForeground();
+  useReconnectOnForeground(isPaused);
 
   useEffect(() => {
     if (hasNetwork) liveClient.setToken(token);
@@ -68,11 +66,6 @@ export function useLiveUpdates(): void {
     const timer = setInterval(() => void refreshQueries(queryClient), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isPaused, queryClient]);
-
-  // A reachable server rejects an expired token itself, and its clock is the reliable one.
-  useEffect(() => {
-    if (isSessionExpired && (isPaused || !hasNetwork)) expireSession();
-  }, [isSessionExpired, isPaused, hasNetwork, expireSession]);
 
   useLiveEvents((event) => {
     switch (event.type) {
@@ -90,10 +83,30 @@ export function useLiveUpdates(): void {
         return queueRefresh(ORDER_KEY_PREFIX);
       case 'change':
         return queueRefresh(getResourceKey(event.resource));
+      case 'membership_changed':
+        return queueRefresh(USER_ACCOUNTS_KEY);
       case 'disconnected':
         return setIsPaused(true);
       case 'unauthorized':
         return expireSession();
     }
   });
+  return { isPaused };
+}
+
+/** For the account on screen, whose socket also decides what the app says about the connection. */
+export function useLiveUpdates(): void {
+  const { isPaused } = useAccountSocket();
+  const hasNetwork = useHasNetwork();
+  const isSessionExpired = useAtomValue(isSessionExpiredAtom);
+  const expireSession = useSetAtom(expireSessionAtom);
+  const setIsLivePaused = useSetAtom(isLivePausedAtom);
+  useServerCheck();
+
+  useEffect(() => setIsLivePaused(isPaused), [isPaused, setIsLivePaused]);
+
+  // A reachable server rejects an expired token itself, and its clock is the reliable one.
+  useEffect(() => {
+    if (isSessionExpired && (isPaused || !hasNetwork)) expireSession();
+  }, [isSessionExpired, isPaused, hasNetwork, expireSession]);
 }

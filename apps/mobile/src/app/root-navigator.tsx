@@ -6,6 +6,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { ADDRESS_SCREENS } from '../features/addresses/screens';
 import { BOOKING_SCREENS } from '../features/booking/screens';
 import { CLAIM_SCREENS } from '../features/claims/screens';
+import { COLLEAGUE_SCREENS } from '../features/colleagues/screens';
 import { COUPON_SCREENS } from '../features/coupons/screens';
 import { COVERAGE_SCREENS } from '../features/coverage/screens';
 import { DEVICE_SCREENS } from '../features/devices/screens';
@@ -36,6 +37,7 @@ const SCREENS: ScreenDefinitions = {
   ...ADDRESS_SCREENS,
   ...BOOKING_SCREENS,
   ...CLAIM_SCREENS,
+  ...COLLEAGUE_SCREENS,
   ...COUPON_SCREENS,
   ...COVERAGE_SCREENS,
   ...DEVICE_SCREENS,

@@ -1,4 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import User from 'lucide-react-native/icons/user';
@@ -6,6 +10,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AccountBar } from '../features/colleagues/account-bar';
 import { HomeScreen } from '../features/home/home-screen';
 import { MeScreen } from '../features/me/me-screen';
 import { useSyncProfileLanguage } from '../features/me/profile-language';
@@ -37,6 +42,15 @@ const useStrings = defineStrings({
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return (
+    <>
+      <AccountBar />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function TabNavigator(): ReactNode {
   const t = useStrings();
   const { colors } = useTheme();
@@ -49,6 +63,7 @@ export function TabNavigator(): ReactNode {
     <>
       <Tab.Navigator
         backBehavior="fullHistory"
+        tabBar={renderTabBar}
         screenLayout={({ children }) => <ScreenBoundary isRoot>{children}</ScreenBoundary>}
         screenOptions={{
           headerShown: false,

@@ -4,15 +4,19 @@ import orderBy from 'lodash/orderBy';
 export const MAX_STORED_IMAGE_BYTES = 50 * 1024 * 1024;
 
 /** The cache directory is excluded from backups. */
-const getImageDirectory = (): Directory => new Directory(Paths.cache, 'images');
+const getImageDirectory = (namespace: string): Directory =>
+  new Directory(Paths.cache, `${namespace}images`);
 
-export async function readStoredImage(name: string): Promise<Uint8Array | undefined> {
-  const file = new File(getImageDirectory(), name);
+export async function readStoredImage(
+  namespace: string,
+  name: string,
+): Promise<Uint8Array | undefined> {
+  const file = new File(getImageDirectory(namespace), name);
   return file.exists ? await file.bytes() : undefined;
 }
 
-function deleteOldestImages(): void {
-  const files = getImageDirectory()
+function deleteOldestImages(namespace: string): void {
+  const files = getImageDirectory(namespace)
     .list()
     .filter((entry) => entry instanceof File);
 
@@ -24,15 +28,19 @@ function deleteOldestImages(): void {
 }
 
 /** Writes a temporary file first, so that a failed write leaves no truncated image under `name`. */
-export async function storeImage(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  const file = new File(getImageDirectory(), `${name}.partial`);
+export async function storeImage(
+  namespace: string,
+  name: string,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  const file = new File(getImageDirectory(namespace), `${name}.partial`);
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
-  await file.move(new File(getImageDirectory(), name));
-  deleteOldestImages();
+  await file.move(new File(getImageDirectory(namespace), name));
+  deleteOldestImages(namespace);
 }
 
-export function deleteStoredImages(): void {
-  const directory = getImageDirectory();
+export function deleteStoredImages(namespace: string): void {
+  const directory = getImageDirectory(namespace);
   if (directory.exists) directory.delete();
 }

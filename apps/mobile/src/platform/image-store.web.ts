@@ -1,13 +1,21 @@
-const CACHE_NAME = 'images-v1';
 const MAX_STORED_IMAGES = 100;
 
-export async function readStoredImage(name: string): Promise<Uint8Array | undefined> {
-  const response = await caches.match(`/${name}`, { cacheName: CACHE_NAME });
+const getCacheName = (namespace: string): string => `${namespace}images-v1`;
+
+export async function readStoredImage(
+  namespace: string,
+  name: string,
+): Promise<Uint8Array | undefined> {
+  const response = await caches.match(`/${name}`, { cacheName: getCacheName(namespace) });
   return response && new Uint8Array(await response.arrayBuffer());
 }
 
-export async function storeImage(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  const cache = await caches.open(CACHE_NAME);
+export async function storeImage(
+  namespace: string,
+  name: string,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  const cache = await caches.open(getCacheName(namespace));
   await cache.put(`/${name}`, new Response(bytes));
 
   const oldestKeys = (await cache.keys()).slice(0, -MAX_STORED_IMAGES);
@@ -15,6 +23,6 @@ export async function storeImage(name: string, bytes: Uint8Array<ArrayBuffer>): 
 }
 
 /** Only a secure context has `caches`. */
-export function deleteStoredImages(): void {
-  if (isSecureContext) void caches.delete(CACHE_NAME);
+export function deleteStoredImages(namespace: string): void {
+  if (isSecureContext) void caches.delete(getCacheName(namespace));
 }

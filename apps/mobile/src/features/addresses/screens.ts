@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { AddressBookScreen } from './address-book-screen';
 import { EditAddressScreen, NewAddressScreen } from './saved-address-screens';
@@ -12,7 +13,16 @@ declare module '../../navigation/routes' {
 }
 
 export const ADDRESS_SCREENS: ScreenDefinitions = {
-  AddressBook: { component: requireSignIn(AddressBookScreen), linking: 'addresses' },
-  NewAddress: { component: requireSignIn(NewAddressScreen), linking: 'addresses/new' },
-  EditAddress: { component: requireSignIn(EditAddressScreen), linking: 'addresses/:addressId' },
+  AddressBook: {
+    component: requireSignIn(requirePermission('dispatch', AddressBookScreen)),
+    linking: 'addresses',
+  },
+  NewAddress: {
+    component: requireSignIn(requirePermission('dispatch', NewAddressScreen)),
+    linking: 'addresses/new',
+  },
+  EditAddress: {
+    component: requireSignIn(requirePermission('dispatch', EditAddressScreen)),
+    linking: 'addresses/:addressId',
+  },
 };

@@ -12,6 +12,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { ActionGuard } from '../colleagues/action-guard';
 import { CallDriverButton } from '../orders/call-driver-button';
 import { AcknowledgeDialog } from './acknowledge-dialog';
 import { AlertList } from './alert-list';
@@ -46,7 +47,9 @@ function OpenAlertsCard({ order, alerts }: { order: Order; alerts: AlertRecord[]
           <AlertList alerts={alerts} unloadedAt={order.unloadedAt} collapsedCount={3} />
           <Column>
             {isOnBoard(order.status) && <CallDriverButton tone="danger" order={order} />}
-            <Button variant="plain" tone="danger" label={t('acknowledge')} onPress={openDialog} />
+            <ActionGuard action="acknowledge">
+              <Button variant="plain" tone="danger" label={t('acknowledge')} onPress={openDialog} />
+            </ActionGuard>
           </Column>
         </Card>
       )}

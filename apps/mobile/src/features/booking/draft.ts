@@ -15,8 +15,7 @@ import noop from 'lodash/noop';
 import omit from 'lodash/omit';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
-import { deviceStorage } from '../../platform/storage';
-import { createStoredAtom } from '../../platform/stored-atom';
+import { createAccountAtomFamily, selectCurrentAtom } from '../../api/account-storage';
 import type { PickupChoice } from '../orders/pickup-choice';
 import { isStepBefore, type StepName } from './step-names';
 
@@ -90,7 +89,8 @@ export const EMPTY_DRAFT: Draft = {
   couponChoice: null,
 };
 
-export const draftAtom = createStoredAtom(deviceStorage, 'draft-v1', EMPTY_DRAFT);
+export const getDraftAtom = createAccountAtomFamily('draft-v1', EMPTY_DRAFT);
+export const draftAtom = selectCurrentAtom(getDraftAtom);
 
 export const requestIdAtom = atom((get) => get(draftAtom).requestId);
 

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireConsent } from '../privacy/consent-prompt';
 import { BookAgainScreen } from './book-again-screen';
 import { DraftAddressScreen } from './draft-address-screen';
@@ -18,11 +19,20 @@ declare module '../../navigation/routes' {
 }
 
 export const BOOKING_SCREENS: ScreenDefinitions = {
-  NewOrder: { component: requireConsent(NewOrderScreen), linking: 'book/:step' },
-  BookAgain: { component: requireConsent(BookAgainScreen), linking: 'book-again' },
-  DraftAddress: { component: requireConsent(DraftAddressScreen), linking: 'book/route/:slot' },
+  NewOrder: {
+    component: requireConsent(requirePermission('dispatch', NewOrderScreen)),
+    linking: 'book/:step',
+  },
+  BookAgain: {
+    component: requireConsent(requirePermission('dispatch', BookAgainScreen)),
+    linking: 'book-again',
+  },
+  DraftAddress: {
+    component: requireConsent(requirePermission('dispatch', DraftAddressScreen)),
+    linking: 'book/route/:slot',
+  },
   DraftMailingAddress: {
-    component: requireConsent(DraftMailingAddressScreen),
+    component: requireConsent(requirePermission('dispatch', DraftMailingAddressScreen)),
     linking: 'book/extras/mailing-address',
   },
 };

@@ -14,11 +14,11 @@ import { useAtomValue, useStore } from 'jotai';
 
 import { mayHaveSucceeded, resolveOutcome } from '../../api/outcome';
 import { getOrdersKey, refreshQueries, TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
-import { useApi } from '../../api/services';
+import { useApi, useServices } from '../../api/services';
 import { useIsSignedIn } from '../../api/session';
 import type { BookedSubmission } from './compare-order';
 import { useCompleteSubmission } from './complete-submission';
-import { draftAtom, releaseRequestIdAtom, requestIdAtom } from './draft';
+import { getDraftAtom, releaseRequestIdAtom, requestIdAtom } from './draft';
 
 const SUBMISSION_KEY = getOrdersKey('submission');
 const LOOKUP_RETRY_INTERVAL_MS = 5 * SECOND;
@@ -51,13 +51,13 @@ export function useIsSubmissionUnconfirmed(): boolean {
 }
 
 export function useSubmitOrder(): UseMutationResult<BookedSubmission, Error, OrderFields> {
-  const api = useApi();
+  const { api, namespace } = useServices();
   const store = useStore();
   const queryClient = useQueryClient();
 
   async function sendSubmission(requestId: string, fields: OrderFields): Promise<BookedSubmission> {
     const isRepeat = store.get(requestIdAtom) === requestId;
-    store.set(draftAtom, (draft) => ({
+    store.set(getDraftAtom(namespace), (draft) => ({
       ...draft,
       requestId,
       isUneditedCopy: false,

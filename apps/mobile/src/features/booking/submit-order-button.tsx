@@ -7,6 +7,7 @@ import { useIsSignedIn } from '../../api/session';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { SubmitButton } from '../../ui/submit-button';
+import { BookingAccountLine } from '../colleagues/booking-account-line';
 import { useCoupons } from '../coupons/queries';
 import { useProfile } from '../me/queries';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
@@ -63,6 +64,7 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
       {isUneditedSubmission && !isPending && !currentError && (
         <Banner tone="warning" title={t(isUnconfirmed ? 'unconfirmedDetail' : 'notBooked')} />
       )}
+      <BookingAccountLine />
       <SubmitButton
         // Remounting ignores the second half of a double tap on the screen that was above this one.
         key={String(isFocused)}

@@ -1,35 +1,55 @@
-import { atom } from 'jotai';
+import { atom, type Getter } from 'jotai';
 import omit from 'lodash/omit';
 
+import { getNamespaceAccountId, namespacesAtom } from '../../api/account-storage';
+import { membershipsAtom } from '../../api/memberships';
+import { defaultAccountIdAtom } from '../../api/session';
 import { deviceStorage } from '../../platform/storage';
 import { createStoredAtom } from '../../platform/stored-atom';
-import { draftAtom, hasUserInput, isDraftEmpty, type Draft } from './draft';
+import { getDraftAtom, hasUserInput, isDraftEmpty, type Draft } from './draft';
 
-/** The drafts of expired sessions, by user id. No screen reads them. */
+/** The drafts of expired sessions, by `getDraftKey`. No screen reads them. */
 const suspendedDraftsAtom = createStoredAtom<Record<string, Draft>>(
   deviceStorage,
   'suspended-drafts-v1',
   {},
 );
 
-export const suspendDraftAtom = atom(null, (get, set, userId: string) => {
-  const draft = get(draftAtom);
-  if (isDraftEmpty(draft) && draft.requestId === null) return;
+/** The first release had only the account with the id `userId`, and used that as the key. */
+function getDraftKey(get: Getter, userId: string, namespace: string): string {
+  const accountId = getNamespaceAccountId(namespace, get(defaultAccountIdAtom) ?? userId);
+  return accountId === userId ? userId : `${userId} ${accountId}`;
+}
 
-  set(suspendedDraftsAtom, (drafts) => ({ ...drafts, [userId]: draft }));
+export const suspendDraftsAtom = atom(null, (get, set, userId: string) => {
+  for (const namespace of get(namespacesAtom)) {
+    const draft = get(getDraftAtom(namespace));
+    if (isDraftEmpty(draft) && draft.requestId === null) continue;
+
+    set(suspendedDraftsAtom, (drafts) => ({
+      ...drafts,
+      [getDraftKey(get, userId, namespace)]: draft,
+    }));
+  }
 });
 
-export const deleteSuspendedDraftAtom = atom(null, (_get, set, userId: string) =>
-  set(suspendedDraftsAtom, (drafts) => omit(drafts, userId)),
-);
+export const deleteSuspendedDraftsAtom = atom(null, (get, set, userId: string) => {
+  const keys = Object.keys(get(suspendedDraftsAtom)).filter((key) => key.startsWith(userId));
+  if (keys.length > 0) set(suspendedDraftsAtom, (drafts) => omit(drafts, keys));
+});
 
 /** A draft that was entered since the expiry is the newer one, so it stays. */
-export const restoreDraftAtom = atom(null, (get, set, userId: string) => {
-  const suspended = get(suspendedDraftsAtom)[userId];
-  if (!suspended) return;
+export const restoreDraftsAtom = atom(null, (get, set, userId: string) => {
+  for (const namespace of get(namespacesAtom)) {
+    const key = getDraftKey(get, userId, namespace);
+    const suspended = get(suspendedDraftsAtom)[key];
+    if (!suspended) continue;
 
-  set(draftAtom, (draft) =>
-    hasUserInput(draft) ? { ...draft, requestId: suspended.requestId } : suspended,
-  );
-  set(deleteSuspendedDraftAtom, userId);
+    set(getDraftAtom(namespace), (draft) =>
+      hasUserInput(draft) ? { ...draft, requestId: suspended.requestId } : suspended,
+    );
+    set(suspendedDraftsAtom, (drafts) => omit(drafts, [key]));
+  }
+  // Any that remain belong to accounts that she has lost meanwhile.
+  if (get(membershipsAtom).length > 0) set(deleteSuspendedDraftsAtom, userId);
 });

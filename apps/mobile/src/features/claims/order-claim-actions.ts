@@ -8,6 +8,7 @@ import { useOrderClaims } from './queries';
 import { useClaimStrings } from './strings';
 
 interface ClaimAction {
+  name: 'claim' | 'setPayee';
   label: string;
   onPress: () => void;
 }
@@ -39,6 +40,7 @@ export function useNextClaimAction(order: Order | undefined): ClaimAction | null
     const isApproved = waitingClaim.state === 'approved';
     const params = { claimId: waitingClaim.id };
     return {
+      name: isApproved ? 'setPayee' : 'claim',
       label: t(isApproved ? 'getCompensation' : 'answerQuestion'),
       onPress: () => navigation.navigate(isApproved ? 'ClaimDetail' : 'ClaimAnswer', params),
     };
@@ -51,6 +53,7 @@ export function useNextClaimAction(order: Order | undefined): ClaimAction | null
   if (!hasDeliveryProblem || !canFileClaim || order.claimState) return null;
 
   return {
+    name: 'claim',
     label: t('fileClaim'),
     onPress: () => navigation.navigate('NewClaim', { orderId: order.id }),
   };

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { ClaimsScreen } from './claims-screen';
 import { ClaimDetailScreen } from './detail/claim-detail-screen';
@@ -17,6 +18,12 @@ declare module '../../navigation/routes' {
 export const CLAIM_SCREENS: ScreenDefinitions = {
   Claims: { component: requireSignIn(ClaimsScreen), linking: 'claims' },
   ClaimDetail: { component: requireSignIn(ClaimDetailScreen), linking: 'claims/:claimId' },
-  ClaimAnswer: { component: requireSignIn(AnswerScreen), linking: 'claims/:claimId/answer' },
-  NewClaim: { component: requireSignIn(NewClaimScreen), linking: 'orders/:orderId/claim' },
+  ClaimAnswer: {
+    component: requireSignIn(requirePermission('dispatch', AnswerScreen)),
+    linking: 'claims/:claimId/answer',
+  },
+  NewClaim: {
+    component: requireSignIn(requirePermission('dispatch', NewClaimScreen)),
+    linking: 'orders/:orderId/claim',
+  },
 };

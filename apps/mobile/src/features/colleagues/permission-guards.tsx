@@ -23,6 +23,14 @@ export function PermissionGuard({ permission, note, children }: PermissionGuardP
   return <Banner tone="neutral" icon={Lock} title={note ?? describePermission(permission)} />;
 }
 
+/** Like `PermissionGuard`, for something that another role would not look for. */
+export function IfPermitted({
+  permission,
+  children,
+}: Omit<PermissionGuardProps, 'note'>): ReactNode {
+  return useHasPermission(permission) && children;
+}
+
 /** Wraps a stack screen, which a link or a change of role can leave open to any member. */
 export function requirePermission<Props extends object>(
   permission: Permission,

@@ -12,6 +12,7 @@ import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useNameField } from '../addresses/place-text';
 import { useStartBooking } from '../booking/start-booking';
+import { IfPermitted } from '../colleagues/permission-guards';
 import { useCoverageStrings } from './strings';
 
 interface ServiceBadgeProps {
@@ -53,11 +54,13 @@ export function RegionCard({
       {!(hasPickup && hasDelivery) && (
         <>
           <Text color="neutral">{t('dedicatedServes', { region: regionName })}</Text>
-          <Button
-            variant="tinted"
-            label={t('bookDedicated')}
-            onPress={() => startBooking('dedicated')}
-          />
+          <IfPermitted permission="dispatch">
+            <Button
+              variant="tinted"
+              label={t('bookDedicated')}
+              onPress={() => startBooking('dedicated')}
+            />
+          </IfPermitted>
         </>
       )}
     </Card>

@@ -11,6 +11,10 @@ import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { DraftCard } from '../booking/draft-card';
+import { ActionGuard } from '../colleagues/action-guard';
+import { MembershipEndedBanner } from '../colleagues/membership-ended-banner';
+import { IfPermitted } from '../colleagues/permission-guards';
+import { ReceivedInvitations } from '../colleagues/received-invitations';
 import { GiftLink } from '../coupons/gift-link';
 import { GuestGiftLink } from '../coupons/guest-gift-link';
 import { InboxButton } from '../notifications/inbox-button';
@@ -56,16 +60,24 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => refreshQueries(queryClient)}
     >
       {isSignedIn && <AttentionTiles />}
+      <MembershipEndedBanner />
       <SuspensionBanner />
       <BookingPauseBanner />
-      <DraftCard />
-      <QuickPriceLink />
-      <ServiceCards />
+      <ReceivedInvitations />
+      <ActionGuard action="book">
+        <DraftCard />
+        <QuickPriceLink />
+        <ServiceCards />
+      </ActionGuard>
       {isSignedIn ? (
         <>
-          <GiftLink />
+          <IfPermitted permission="manage">
+            <GiftLink />
+          </IfPermitted>
           <ActiveShipments />
-          <FrequentRoutes />
+          <IfPermitted permission="dispatch">
+            <FrequentRoutes />
+          </IfPermitted>
         </>
       ) : (
         <GuestGiftLink />

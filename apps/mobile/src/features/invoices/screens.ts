@@ -1,6 +1,7 @@
 import type { Month } from '@coldchain/domain';
 
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { InvoiceDetailScreen } from './invoice-detail-screen';
 import { InvoiceTitlesScreen } from './invoice-titles-screen';
@@ -20,12 +21,24 @@ declare module '../../navigation/routes' {
 }
 
 export const INVOICE_SCREENS: ScreenDefinitions = {
-  Invoices: { component: requireSignIn(InvoicesScreen), linking: 'invoices' },
-  InvoiceDetail: { component: requireSignIn(InvoiceDetailScreen), linking: 'invoices/:invoiceId' },
-  InvoiceTitles: { component: requireSignIn(InvoiceTitlesScreen), linking: 'invoice-titles' },
-  NewInvoice: { component: requireSignIn(NewInvoiceScreen), linking: 'invoices/new' },
+  Invoices: {
+    component: requireSignIn(requirePermission('billing', InvoicesScreen)),
+    linking: 'invoices',
+  },
+  InvoiceDetail: {
+    component: requireSignIn(requirePermission('billing', InvoiceDetailScreen)),
+    linking: 'invoices/:invoiceId',
+  },
+  InvoiceTitles: {
+    component: requireSignIn(requirePermission('billing', InvoiceTitlesScreen)),
+    linking: 'invoice-titles',
+  },
+  NewInvoice: {
+    component: requireSignIn(requirePermission('billing', NewInvoiceScreen)),
+    linking: 'invoices/new',
+  },
   RepeatInvoice: {
-    component: requireSignIn(RepeatInvoiceScreen),
+    component: requireSignIn(requirePermission('billing', RepeatInvoiceScreen)),
     linking: 'invoices/:invoiceId/repeat',
   },
 };

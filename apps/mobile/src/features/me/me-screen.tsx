@@ -11,6 +11,8 @@ import { Column, Divider } from '../../ui/layout';
 import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
+import { ColleaguesLink } from '../colleagues/colleagues-link';
+import { IfPermitted } from '../colleagues/permission-guards';
 import { DevicesLink } from '../devices/devices-link';
 import { HelpLink } from '../help/help-links';
 import { IcpFilingLink } from '../privacy/icp-filing-link';
@@ -31,17 +33,23 @@ function SavedDataLinks(): ReactNode {
   return (
     <Card>
       <Column gap="xs">
-        <LinkRow
-          icon={MapPin}
-          label={t('addressBook')}
-          onPress={() => navigation.navigate('AddressBook')}
-        />
-        <Divider />
-        <LinkRow
-          icon={ReceiptText}
-          label={t('invoiceTitles')}
-          onPress={() => navigation.navigate('InvoiceTitles')}
-        />
+        <IfPermitted permission="dispatch">
+          <LinkRow
+            icon={MapPin}
+            label={t('addressBook')}
+            onPress={() => navigation.navigate('AddressBook')}
+          />
+          <Divider />
+        </IfPermitted>
+        <IfPermitted permission="billing">
+          <LinkRow
+            icon={ReceiptText}
+            label={t('invoiceTitles')}
+            onPress={() => navigation.navigate('InvoiceTitles')}
+          />
+          <Divider />
+        </IfPermitted>
+        <ColleaguesLink />
       </Column>
     </Card>
   );

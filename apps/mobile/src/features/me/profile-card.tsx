@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { SubmitButton } from '../../ui/submit-button';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { IfPermitted } from '../colleagues/permission-guards';
 import { formatPhone } from './format-phone';
 import { useUpdateProfile } from './queries';
 import { useMeStrings } from './strings';
@@ -70,12 +71,14 @@ export function ProfileCard({ profile }: { profile: User }): ReactNode {
             </Text>
             <Text color="onBrandMuted">{profile.companyName ?? t('noCompanyName')}</Text>
           </Column>
-          <IconButton
-            label={t('editCompanyName')}
-            icon={Pencil}
-            color="onBrand"
-            onPress={() => setIsEditing(true)}
-          />
+          <IfPermitted permission="manage">
+            <IconButton
+              label={t('editCompanyName')}
+              icon={Pencil}
+              color="onBrand"
+              onPress={() => setIsEditing(true)}
+            />
+          </IfPermitted>
         </Row>
       </HeroCard>
       {isEditing && <CompanyNameDialog profile={profile} onClose={() => setIsEditing(false)} />}

@@ -3,6 +3,7 @@ import { getNotificationId } from '@coldchain/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
+import { useServices } from '../../api/services';
 import { notifications } from '../../platform/notifications/notifications';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -16,6 +17,7 @@ import { useMessageStrings } from './strings';
 
 export function InboxScreen(): ReactNode {
   const t = useMessageStrings();
+  const { namespace } = useServices();
   const query = useInbox();
   const unreadCount = useUnreadCount();
   const markRead = useMarkMessagesRead();
@@ -27,7 +29,7 @@ export function InboxScreen(): ReactNode {
   }
 
   function handleMarkAllRead(lastSeq: number): void {
-    void notifications.cancelAllNotifications();
+    void notifications.cancelAccountNotifications(namespace);
     markRead.mutate({ firstSeq: 1, lastSeq });
   }
 

@@ -1,9 +1,7 @@
-import { deviceStorage } from '../../platform/storage';
-import { createStoredAtom } from '../../platform/stored-atom';
+import { createAccountAtomFamily } from '../../api/account-storage';
 
-/** The `seq` of the last message that this device has processed. Null on a new sign-in. */
-export const lastMessageSeqAtom = createStoredAtom<number | null>(
-  deviceStorage,
+/** The `seq` of the account's last message that this device has processed. Null on a new sign-in. */
+export const getLastMessageSeqAtom = createAccountAtomFamily<number | null>(
   'last-message-seq-v1',
   null,
 );

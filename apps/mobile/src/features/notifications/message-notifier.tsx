@@ -2,15 +2,17 @@ import type { Message } from '@coldchain/contract';
 import { getNotificationId, isUrgentMessage, selectMessagesToNotify } from '@coldchain/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import compact from 'lodash/compact';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { refreshQueries } from '../../api/query-cache';
-import { useAppNavigation } from '../../navigation/routes';
+import { useServices } from '../../api/services';
 import { notifications } from '../../platform/notifications/notifications';
-import type { MessageLink } from '../../platform/notifications/types';
+import { useAccountLabel } from '../colleagues/account-label';
+import { useLabeledMembership } from '../colleagues/user-accounts';
 import { getTitleKeys, useMessageText } from './message-text';
 import { useNewMessages } from './new-messages';
-import { toMessageLink, useOpenMessage } from './open-message';
+import { useOpenPressedMessage } from './notification-press';
+import { INBOX_LINK, toMessageLink } from './open-message';
 import { PermissionPrompt } from './permission';
 import { INBOX_KEY } from './queries';
 import { useMessageStrings } from './strings';
@@ -19,6 +21,10 @@ import { useMessageStrings } from './strings';
 function useShowMessages(): (messages: Message[]) => void {
   const t = useMessageStrings();
   const describeMessage = useMessageText();
+  const formatAccount = useAccountLabel();
+  const { namespace } = useServices();
+  const membership = useLabeledMembership();
+  const account = membership && formatAccount(membership);
 
   function showMessage(message: Message): void {
     const isUrgent = isUrgentMessage(message);
@@ -26,21 +32,21 @@ function useShowMessages(): (messages: Message[]) => void {
     void notifications.showNotification({
       id: getNotificationId(message),
       title: t(getTitleKeys(message)),
-      body: compact([message.orderNumber, describeMessage(message)]).join(' · '),
+      body: compact([account, message.orderNumber, describeMessage(message)]).join(' · '),
       isUrgent,
       channelName: t(isUrgent ? 'alertsChannel' : 'updatesChannel'),
-      link: toMessageLink(message),
+      link: { ...toMessageLink(message), namespace },
     });
   }
 
   function showSummary(count: number): void {
     void notifications.showNotification({
-      id: 'summary',
+      id: `summary${namespace}`,
       title: t('overflow', { count }),
-      body: t('overflowBody'),
+      body: compact([account, t('overflowBody')]).join(' · '),
       isUrgent: false,
       channelName: t('updatesChannel'),
-      link: null,
+      link: { ...INBOX_LINK, namespace },
     });
   }
 
@@ -51,23 +57,20 @@ function useShowMessages(): (messages: Message[]) => void {
   };
 }
 
-/** Shows the signed-in shipper's new messages as notifications, and handles presses on them. */
-export function MessageNotifier(): ReactNode {
-  const navigation = useAppNavigation();
+/** Shows one account's new messages as notifications. */
+export function useMessageNotifications(): void {
   const queryClient = useQueryClient();
-  const openMessage = useOpenMessage();
   const showMessages = useShowMessages();
-
-  const handlePress = useEffectEvent((link: MessageLink | null) => {
-    if (link) openMessage(link);
-    else navigation.navigate('Inbox');
-  });
-
-  useEffect(() => notifications.addPressListener((link) => handlePress(link)), []);
 
   useNewMessages((messages) => {
     showMessages(messages);
     void refreshQueries(queryClient, INBOX_KEY);
   });
+}
+
+/** For the account on screen. */
+export function MessageNotifier(): ReactNode {
+  useMessageNotifications();
+  useOpenPressedMessage();
   return <PermissionPrompt />;
 }

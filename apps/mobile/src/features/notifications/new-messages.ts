@@ -5,8 +5,8 @@ import { useStore } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 
 import { refreshQueries } from '../../api/query-cache';
-import { useApi, useLiveEvents } from '../../api/services';
-import { lastMessageSeqAtom } from './message-cursor';
+import { useLiveEvents, useServices } from '../../api/services';
+import { getLastMessageSeqAtom } from './message-cursor';
 
 const MISSED_MESSAGES_KEY = ['missed-messages'];
 const RETRY_INTERVAL_MS = 15 * SECOND;
@@ -47,7 +47,8 @@ async function fetchInitialMessages(api: ApiClient): Promise<MessageBatch> {
  * fetched whenever the other queries are: at launch, on focus, on reconnect and while polling.
  */
 export function useNewMessages(onMessages: (messages: Message[]) => void): void {
-  const api = useApi();
+  const { api, namespace } = useServices();
+  const lastMessageSeqAtom = getLastMessageSeqAtom(namespace);
   const store = useStore();
   const queryClient = useQueryClient();
 

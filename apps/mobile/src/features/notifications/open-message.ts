@@ -5,6 +5,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { MessageLink } from '../../platform/notifications/types';
 import { useMarkMessagesRead } from './queries';
 
+export const INBOX_LINK: MessageLink = { seq: 0 };
+
 export function toMessageLink({ seq, orderId, details }: Message): MessageLink {
   if (!orderId) return { seq, screen: details.coupon && 'Coupons' };
   return { seq, orderId, invoiceId: details.invoiceId, claimId: details.claim?.id };
@@ -22,7 +24,7 @@ export function useOpenMessage(): (link: MessageLink) => void {
     // The second tap of a double tap in the inbox.
     if (!navigation.isFocused()) return;
 
-    markRead.mutate({ firstSeq: seq, lastSeq: seq });
+    if (seq !== INBOX_LINK.seq) markRead.mutate({ firstSeq: seq, lastSeq: seq });
     if (invoiceId) navigation.dispatch(StackActions.push('InvoiceDetail', { invoiceId }));
     else if (claimId) navigation.dispatch(StackActions.push('ClaimDetail', { claimId }));
     else if (orderId) navigation.dispatch(StackActions.push('OrderDetail', { orderId }));

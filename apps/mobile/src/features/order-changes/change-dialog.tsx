@@ -13,6 +13,7 @@ import { Row } from '../../ui/layout';
 import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
+import { ActionGuard } from '../colleagues/action-guard';
 import { ChangeComparison } from './change-comparison';
 import { useChangeText } from './change-text';
 import { useChangeMutation } from './queries';
@@ -94,7 +95,11 @@ export function ChangeDialog({
       </Row>
       {reason !== null && <Text>{t('declineReason', { reason })}</Text>}
       <ChangeComparison quote={change} />
-      {state === 'proposed' && <ChangeActions change={change} onClose={onClose} />}
+      {state === 'proposed' && (
+        <ActionGuard action="decide">
+          <ChangeActions change={change} onClose={onClose} />
+        </ActionGuard>
+      )}
     </Dialog>
   );
 }

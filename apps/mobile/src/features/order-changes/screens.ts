@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { ChangeAddressScreen } from './change-address-screen';
 
@@ -11,7 +12,7 @@ declare module '../../navigation/routes' {
 
 export const ORDER_CHANGE_SCREENS: ScreenDefinitions = {
   ChangeAddress: {
-    component: requireSignIn(ChangeAddressScreen),
+    component: requireSignIn(requirePermission('dispatch', ChangeAddressScreen)),
     linking: 'orders/:orderId/address/:slot',
   },
 };

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { ActionGuard } from '../colleagues/action-guard';
 import { CancelOrderButton } from './cancel-order-button';
 import { useMatchStrings } from './match-strings';
 import { RaiseDialog } from './raise-dialog';
@@ -28,10 +29,12 @@ export function MatchNoticeBanner({
       title={t([notice, 'unknownNotice'])}
       detail={t([`${notice}Detail`, 'unknownNoticeDetail'])}
     >
-      <Column>
-        {action && <Button label={t(action)} onPress={() => setIsDialogOpen(true)} />}
-        <CancelOrderButton order={order} />
-      </Column>
+      <ActionGuard action="decide">
+        <Column>
+          {action && <Button label={t(action)} onPress={() => setIsDialogOpen(true)} />}
+          <CancelOrderButton order={order} />
+        </Column>
+      </ActionGuard>
       {isDialogOpen && <ActionDialog order={order} onClose={() => setIsDialogOpen(false)} />}
     </Banner>
   );

@@ -5,6 +5,7 @@ import { useFormat } from '../../i18n/format';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
+import { ActionGuard } from '../colleagues/action-guard';
 import { CallDriverButton } from '../orders/call-driver-button';
 import { CancelOrderButton } from './cancel-order-button';
 import { NoShowDialog, type NoShowAction } from './no-show-dialog';
@@ -21,14 +22,20 @@ export function NoShowBanner({ order }: { order: Order }): ReactNode {
       title={t('title')}
       detail={t('detail', { time: formatDateTime(order.windowEnd) })}
     >
-      <Column gap="sm">
-        <Button label={t('replaceVehicle')} onPress={() => setAction('replaceVehicle')} />
-        <Button variant="tinted" label={t('reschedule')} onPress={() => setAction('reschedule')} />
-        <Row spread wrap>
-          <CallDriverButton variant="plain" order={order} />
-          <CancelOrderButton order={order} />
-        </Row>
-      </Column>
+      <ActionGuard action="decide">
+        <Column gap="sm">
+          <Button label={t('replaceVehicle')} onPress={() => setAction('replaceVehicle')} />
+          <Button
+            variant="tinted"
+            label={t('reschedule')}
+            onPress={() => setAction('reschedule')}
+          />
+          <Row spread wrap>
+            <CallDriverButton variant="plain" order={order} />
+            <CancelOrderButton order={order} />
+          </Row>
+        </Column>
+      </ActionGuard>
       {action && <NoShowDialog order={order} action={action} onClose={() => setAction(null)} />}
     </Banner>
   );

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { useNextClaimAction } from '../claims/order-claim-actions';
+import { ActionGuard } from '../colleagues/action-guard';
 import { PayAction } from '../payments/pay-action';
 
 /** The pinned actions, or null if there is none. Paying is primary only while no claim is due or open. */
@@ -16,8 +17,16 @@ export function useOrderActions(order: Order | undefined): ReactNode {
   const isPaymentPrimary = !claimAction && !isClaimOpen({ state: order?.claimState });
   return (
     <>
-      {canPay && <PayAction order={order} variant={isPaymentPrimary ? 'filled' : 'tinted'} />}
-      {claimAction && <Button icon={ShieldCheck} {...claimAction} />}
+      {canPay && (
+        <ActionGuard action="pay">
+          <PayAction order={order} variant={isPaymentPrimary ? 'filled' : 'tinted'} />
+        </ActionGuard>
+      )}
+      {claimAction && (
+        <ActionGuard action={claimAction.name}>
+          <Button icon={ShieldCheck} label={claimAction.label} onPress={claimAction.onPress} />
+        </ActionGuard>
+      )}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { ArrivalRiskBanner } from '../arrivals/arrival-banners';
 import { ClosureBanner, TransferBanner } from '../assignments/trip-banners';
 import { BookAgainButton } from '../booking/book-again-button';
 import { NewClaimLink, OrderClaimCards, OverdueDeliveryBanner } from '../claims/order-claims';
+import { IfPermitted } from '../colleagues/permission-guards';
 import { OrderHelpButton } from '../help/help-links';
 import { InvoiceButton } from '../invoices/invoice-button';
 import { OrderMap } from '../map/order-map';
@@ -70,8 +71,14 @@ const OrderSections = memo(function OrderSections({ order }: { order: Order }): 
       {isMonitored && <TemperatureCard order={order} />}
       {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
       {actions.includes('viewReceipt') && <ReceiptButton order={order} />}
-      {order.status === 'settled' && <InvoiceButton order={order} />}
-      <NewClaimLink order={order} />
+      {order.status === 'settled' && (
+        <IfPermitted permission="billing">
+          <InvoiceButton order={order} />
+        </IfPermitted>
+      )}
+      <IfPermitted permission="dispatch">
+        <NewClaimLink order={order} />
+      </IfPermitted>
       <PaperReceiptCard order={order} />
       <RouteCard order={order} />
       <TimelineCard order={order} />
@@ -81,7 +88,11 @@ const OrderSections = memo(function OrderSections({ order }: { order: Order }): 
       </Card>
       <ChangesCard order={order} />
       <ShipmentDetailsCard order={order} />
-      {actions.includes('cancel') && !order.matchNotice && <CancelOrderButton order={order} />}
+      {actions.includes('cancel') && !order.matchNotice && (
+        <IfPermitted permission="dispatch">
+          <CancelOrderButton order={order} />
+        </IfPermitted>
+      )}
     </>
   );
 });
@@ -100,7 +111,11 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
       title={t('title')}
       headerAction={
         <>
-          {order && <BookAgainButton order={order} />}
+          {order && (
+            <IfPermitted permission="dispatch">
+              <BookAgainButton order={order} />
+            </IfPermitted>
+          )}
           <OrderHelpButton orderId={orderId} />
         </>
       }

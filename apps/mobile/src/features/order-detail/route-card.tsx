@@ -9,6 +9,7 @@ import { Caption } from '../../ui/text';
 import { CallContactButton } from '../addresses/contact';
 import { ArrivalText, useArrivalEstimates } from '../arrivals/arrival-text';
 import { StopForecast } from '../arrivals/forecast-text';
+import { IfPermitted } from '../colleagues/permission-guards';
 import { AddressActions } from '../order-changes/address-actions';
 import { AddressLines } from '../orders/address-lines';
 import { useOrderText } from '../orders/order-text';
@@ -61,7 +62,9 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
       <Column role="list">
         <Milestone isReached={order.pickedUpAt !== null} isLast={false}>
           <CallableAddress label={orderStrings('pickup')} address={order.pickup} />
-          <AddressActions order={order} stopSeq={null} />
+          <IfPermitted permission="dispatch">
+            <AddressActions order={order} stopSeq={null} />
+          </IfPermitted>
         </Milestone>
         {order.stops.map((stop) => (
           <Milestone
@@ -83,10 +86,12 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
               stop={stop}
               estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}
             />
-            <AddressActions order={order} stopSeq={stop.seq} />
-            {order.status !== 'cancelled' && (
-              <TrackingLinkButton orderId={order.id} seq={stop.seq} />
-            )}
+            <IfPermitted permission="dispatch">
+              <AddressActions order={order} stopSeq={stop.seq} />
+              {order.status !== 'cancelled' && (
+                <TrackingLinkButton orderId={order.id} seq={stop.seq} />
+              )}
+            </IfPermitted>
           </Milestone>
         ))}
       </Column>

@@ -8,6 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../api/connectivity';
+import { useHasPermission } from '../../api/memberships';
 import { defineStrings } from '../../i18n/define-strings';
 import { deviceStorage } from '../../platform/storage';
 import { createStoredAtom } from '../../platform/stored-atom';
@@ -68,6 +69,7 @@ function EmptyOrderList({ query, onShowAll }: OrderListProps): ReactNode {
   const t = useEmptyStrings();
   const listStrings = useOrderListStrings();
   const startBooking = useStartBooking();
+  const canBook = useHasPermission('dispatch');
   const isOnline = useIsOnline();
   const { filter = 'all', search, fromDate } = query;
   const showAllAction = { label: listStrings('showAll'), onPress: onShowAll };
@@ -92,7 +94,7 @@ function EmptyOrderList({ query, onShowAll }: OrderListProps): ReactNode {
     );
   }
 
-  const bookAction = { label: t('book'), onPress: () => startBooking() };
+  const bookAction = canBook ? { label: t('book'), onPress: () => startBooking() } : undefined;
   const action = filter === 'all' || filter === 'active' ? bookAction : showAllAction;
   return <EmptyState icon={Package} title={t(filter)} action={action} />;
 }

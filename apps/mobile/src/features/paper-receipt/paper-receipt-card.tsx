@@ -10,6 +10,7 @@ import { CopyRow } from '../../ui/copy-row';
 import { Row } from '../../ui/layout';
 import { Caption, Heading } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
+import { IfPermitted } from '../colleagues/permission-guards';
 import { AddressLines } from '../orders/address-lines';
 import { ConfirmArrivalButton } from './confirm-arrival-button';
 import { usePaperReceiptStrings } from './strings';
@@ -44,14 +45,16 @@ export function PaperReceiptCard({ order }: { order: Order }): ReactNode {
         <Caption>{t('receivedAt', { time: formatDateTime(receivedAt) })}</Caption>
       )}
       <AddressLines label={t('address')} address={address} />
-      {state === 'awaiting' && (
-        <Button
-          variant="tinted"
-          label={t('changeAddress')}
-          onPress={() => navigation.navigate('MailingAddress', { orderId: order.id })}
-        />
-      )}
-      {order.unloadedAt !== null && receivedAt === null && <ConfirmArrivalButton order={order} />}
+      <IfPermitted permission="dispatch">
+        {state === 'awaiting' && (
+          <Button
+            variant="tinted"
+            label={t('changeAddress')}
+            onPress={() => navigation.navigate('MailingAddress', { orderId: order.id })}
+          />
+        )}
+        {order.unloadedAt !== null && receivedAt === null && <ConfirmArrivalButton order={order} />}
+      </IfPermitted>
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { MailingAddressScreen } from './mailing-address-screen';
 
@@ -10,7 +11,7 @@ declare module '../../navigation/routes' {
 
 export const PAPER_RECEIPT_SCREENS: ScreenDefinitions = {
   MailingAddress: {
-    component: requireSignIn(MailingAddressScreen),
+    component: requireSignIn(requirePermission('dispatch', MailingAddressScreen)),
     linking: 'orders/:orderId/mailing-address',
   },
 };

@@ -1,4 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { PaymentDetailScreen } from './payment-detail-screen';
 import { PaymentHistoryScreen } from './payment-history-screen';
@@ -16,8 +17,20 @@ declare module '../../navigation/routes' {
 }
 
 export const PAYMENT_SCREENS: ScreenDefinitions = {
-  Payment: { component: requireSignIn(PaymentScreen), linking: 'orders/:orderId/pay' },
-  PaymentHistory: { component: requireSignIn(PaymentHistoryScreen), linking: 'payments' },
-  PaymentDetail: { component: requireSignIn(PaymentDetailScreen), linking: 'payments/:paymentId' },
-  UnpaidOrders: { component: requireSignIn(UnpaidOrdersScreen), linking: 'unpaid-orders' },
+  Payment: {
+    component: requireSignIn(requirePermission('billing', PaymentScreen)),
+    linking: 'orders/:orderId/pay',
+  },
+  PaymentHistory: {
+    component: requireSignIn(requirePermission('billing', PaymentHistoryScreen)),
+    linking: 'payments',
+  },
+  PaymentDetail: {
+    component: requireSignIn(requirePermission('billing', PaymentDetailScreen)),
+    linking: 'payments/:paymentId',
+  },
+  UnpaidOrders: {
+    component: requireSignIn(requirePermission('billing', UnpaidOrdersScreen)),
+    linking: 'unpaid-orders',
+  },
 };

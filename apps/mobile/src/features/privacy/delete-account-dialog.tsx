@@ -3,10 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 
+import { membershipsAtom } from '../../api/memberships';
 import { resolveOutcome } from '../../api/outcome';
 import { useApi } from '../../api/services';
 import { userIdAtom } from '../../api/session';
 import { ConfirmActions, Dialog } from '../../ui/dialog';
+import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { AccountLine } from '../me/account-line';
 import { formatPhone } from '../me/format-phone';
@@ -17,7 +19,7 @@ import { usePrivacyStrings } from './strings';
 /** A deletion revokes the account's sessions, so a rejected token shows that it took effect. */
 async function findDeletion(api: ApiClient): Promise<'deleted' | undefined> {
   try {
-    await api.getProfile();
+    await api.listUserAccounts();
     return undefined;
   } catch (error) {
     if (hasErrorCode(error, 'unauthorized')) return 'deleted';
@@ -33,6 +35,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const userId = useAtomValue(userIdAtom);
   const endDeletedSession = useSetAtom(endDeletedSessionAtom);
   const { data: profile } = useProfile();
+  const hasColleagues = useAtomValue(membershipsAtom).some(({ memberCount }) => memberCount > 1);
 
   const deleteAccount = useMutation({
     mutationFn: () => resolveOutcome<unknown>(api.deleteAccount(), () => findDeletion(api)),
@@ -48,6 +51,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   return (
     <Dialog title={t('deleteTitle')} onClose={onClose}>
       <AccountLine />
+      {hasColleagues && <Text>{t('deleteSharedMessage')}</Text>}
       <ConfirmActions
         message={t('deleteMessage')}
         confirmLabel={t('deleteAccount')}

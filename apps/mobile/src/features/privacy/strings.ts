@@ -62,6 +62,10 @@ export const usePrivacyStrings = defineStrings({
   deleteTitle: { en: 'Delete your account?', zh: '确定注销账号？' },
   deleted: { en: 'Your account was deleted.', zh: '账号已注销。' },
   deletedNamed: { en: 'Account {{phone}} was deleted.', zh: '账号 {{phone}} 已注销。' },
+  deleteSharedMessage: {
+    en: 'You leave the accounts that you share, and your colleagues keep their data. The rest applies to accounts that only you use.',
+    zh: '您将退出与同事共用的账号，其中的数据仍由同事保留。以下说明仅适用于您独自使用的账号。',
+  },
   deleteMessage: {
     en: 'Your personal data is erased, and you lose your coupons and access to past orders, reports and invoices. Download what you need first. This cannot be undone.',
     zh: '注销后将删除您的个人信息，优惠券作废，历史运单、报告和发票均无法再查看，请先下载所需文件。此操作不可恢复。',

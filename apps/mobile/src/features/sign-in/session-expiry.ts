@@ -3,7 +3,7 @@ import { RESET } from 'jotai/utils';
 
 import { sessionAtom, userIdAtom } from '../../api/session';
 import { draftAtom, hasUserInput } from '../booking/draft';
-import { deleteSuspendedDraftAtom, suspendDraftAtom } from '../booking/suspended-drafts';
+import { deleteSuspendedDraftsAtom, suspendDraftsAtom } from '../booking/suspended-drafts';
 
 /** Set from a session's expiry until the user has been told. */
 export const expiryNoticeAtom = atom<{ hasDraft: boolean } | null>(null);
@@ -14,7 +14,7 @@ export const expireSessionAtom = atom(null, (get, set) => {
   if (userId === undefined) return;
 
   set(expiryNoticeAtom, { hasDraft: hasUserInput(get(draftAtom)) });
-  set(suspendDraftAtom, userId);
+  set(suspendDraftsAtom, userId);
   set(sessionAtom, RESET);
 });
 
@@ -22,5 +22,5 @@ export const expireSessionAtom = atom(null, (get, set) => {
 export const endDeletedSessionAtom = atom(null, (_get, set, userId: string) => {
   set(sessionAtom, RESET);
   set(expiryNoticeAtom, null);
-  set(deleteSuspendedDraftAtom, userId);
+  set(deleteSuspendedDraftsAtom, userId);
 });

@@ -77,9 +77,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           throw error;
         }),
       ),
-    onSuccess({ token, expiresAt, user, isNewUser }) {
+    onSuccess({ token, expiresAt, user, accountId, isNewUser }) {
       setIsLanguageUnsaved(isNewUser);
-      setSession({ token, expiresAt, userId: user.id });
+      setSession({ token, expiresAt, userId: user.id, accountId });
       // An attempt whose reply was lost may have created the account.
       const mayBeNewUser = isNewUser || unansweredCode !== undefined;
       if (mayBeNewUser && !user.giftClaimed) navigation.replace('WelcomeGift', route.params);

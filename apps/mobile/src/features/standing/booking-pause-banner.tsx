@@ -6,6 +6,7 @@ import { defineStrings } from '../../i18n/define-strings';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { ActionGuard } from '../colleagues/action-guard';
 import { useAccountStanding } from './queries';
 
 const useStrings = defineStrings({
@@ -37,14 +38,16 @@ export function BookingPauseBanner(): ReactNode {
       title={t('title')}
       detail={t('detail', { count: orderCount, amount: formatYuan(amountFen) })}
     >
-      <Button
-        label={t('pay', { count: orderCount, number: oldestOrder.number })}
-        onPress={() =>
-          orderCount > 1
-            ? navigation.navigate('UnpaidOrders')
-            : navigation.navigate('Payment', { orderId: oldestOrder.id })
-        }
-      />
+      <ActionGuard action="pay">
+        <Button
+          label={t('pay', { count: orderCount, number: oldestOrder.number })}
+          onPress={() =>
+            orderCount > 1
+              ? navigation.navigate('UnpaidOrders')
+              : navigation.navigate('Payment', { orderId: oldestOrder.id })
+          }
+        />
+      </ActionGuard>
     </Banner>
   );
 }

@@ -1,6 +1,7 @@
 import type { Month } from '@coldchain/domain';
 
 import type { ScreenDefinitions } from '../../navigation/routes';
+import { requirePermission } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { StatementScreen } from './statement-screen';
 
@@ -12,5 +13,8 @@ declare module '../../navigation/routes' {
 }
 
 export const WALLET_SCREENS: ScreenDefinitions = {
-  Statement: { component: requireSignIn(StatementScreen), linking: 'statement' },
+  Statement: {
+    component: requireSignIn(requirePermission('billing', StatementScreen)),
+    linking: 'statement',
+  },
 };

@@ -87,6 +87,13 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   });
 }
 
+async function cancelAccountNotifications(namespace: string): Promise<void> {
+  for (const { notification } of await notifee.getDisplayedNotifications()) {
+    const { id, data } = notification;
+    if (id && (data?.namespace ?? '') === namespace) await notifee.cancelNotification(id);
+  }
+}
+
 function addPressListener(listener: PressListener): () => void {
   pressListeners.add(listener);
   const unsubscribe = notifee.onForegroundEvent(handleEvent);
@@ -106,6 +113,7 @@ export const notifications: Notifications = {
   openSystemSettings: () => Linking.openSettings(),
   showNotification,
   cancelNotification: (id) => notifee.cancelNotification(id),
+  cancelAccountNotifications,
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
   addPressListener,
 };

@@ -14,6 +14,10 @@ function removeBanner(id: string): void {
   store.set(queueAtom, (queue) => queue.filter((notification) => notification.id !== id));
 }
 
+function removeAccountBanners(namespace: string): void {
+  store.set(queueAtom, (queue) => queue.filter(({ link }) => link?.namespace !== namespace));
+}
+
 function addBanner(notification: LocalNotification): void {
   removeBanner(notification.id);
   store.set(queueAtom, (queue) => [...queue, notification]);
@@ -31,6 +35,7 @@ export const notifications: Notifications = {
   openSystemSettings: () => Promise.resolve(),
   showNotification: (notification) => Promise.resolve(addBanner(notification)),
   cancelNotification: (id) => Promise.resolve(removeBanner(id)),
+  cancelAccountNotifications: (namespace) => Promise.resolve(removeAccountBanners(namespace)),
   cancelAllNotifications: () => Promise.resolve(store.set(queueAtom, [])),
   addPressListener(listener) {
     pressListeners.add(listener);

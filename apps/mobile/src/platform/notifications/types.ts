@@ -1,6 +1,9 @@
 /** The message that a notification stands for. */
 export interface MessageLink {
+  /** 0 for a summary of several messages. */
   seq: number;
+  /** Of the message's account. Absent for the default namespace. */
+  namespace?: string;
   orderId?: string;
   /** The screen of a message without an order. Defaults to the inbox. */
   screen?: 'Coupons';
@@ -16,7 +19,7 @@ export interface LocalNotification {
   isUrgent: boolean;
   /** The name under which Android's settings list notifications of this urgency. */
   channelName: string;
-  /** Null for a summary of several messages. */
+  /** Null opens the inbox. */
   link: MessageLink | null;
 }
 
@@ -35,6 +38,7 @@ export interface Notifications {
   openSystemSettings(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  cancelAccountNotifications(namespace: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Also reports the press that launched the app. Returns a function that removes `listener`. */
   addPressListener(listener: PressListener): () => void;

@@ -16,6 +16,8 @@ import { LinkRow, ValueRow } from '../../../ui/rows';
 import { Screen } from '../../../ui/screen';
 import { ShareFileButton } from '../../../ui/share-file-button';
 import { Caption, Text } from '../../../ui/text';
+import { ActionGuard } from '../../colleagues/action-guard';
+import { IfPermitted } from '../../colleagues/permission-guards';
 import { ClaimLines } from '../claim-card';
 import { EvidenceCard } from '../evidence-card';
 import { useClaim } from '../queries';
@@ -119,22 +121,26 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
   function renderMainAction(claim: Claim): ReactNode {
     if (claim.state === 'approved') {
       return (
-        <Button
-          variant={claim.payee ? 'tinted' : 'filled'}
-          label={t(claim.payee ? 'changePayee' : 'addPayee')}
-          onPress={() => setOpenDialog('payee')}
-        />
+        <ActionGuard action="setPayee">
+          <Button
+            variant={claim.payee ? 'tinted' : 'filled'}
+            label={t(claim.payee ? 'changePayee' : 'addPayee')}
+            onPress={() => setOpenDialog('payee')}
+          />
+        </ActionGuard>
       );
     }
     if (!isClaimOpen(claim) || countRemainingAnswers(claim.events) <= 0) return null;
 
     const isAsked = claim.state === 'information_requested';
     return (
-      <Button
-        variant={isAsked ? 'filled' : 'tinted'}
-        label={isAsked ? claimStrings('answer') : t('addMore')}
-        onPress={() => navigation.navigate('ClaimAnswer', route.params)}
-      />
+      <ActionGuard action="claim">
+        <Button
+          variant={isAsked ? 'filled' : 'tinted'}
+          label={isAsked ? claimStrings('answer') : t('addMore')}
+          onPress={() => navigation.navigate('ClaimAnswer', route.params)}
+        />
+      </ActionGuard>
     );
   }
 
@@ -153,12 +159,14 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<'ClaimDetai
             <HistoryCard claim={claim} />
             <AttachedEvidence claim={claim} />
             {isClaimOpen(claim) && (
-              <Button
-                variant="plain"
-                tone="danger"
-                label={t('withdraw')}
-                onPress={() => setOpenDialog('withdraw')}
-              />
+              <IfPermitted permission="dispatch">
+                <Button
+                  variant="plain"
+                  tone="danger"
+                  label={t('withdraw')}
+                  onPress={() => setOpenDialog('withdraw')}
+                />
+              </IfPermitted>
             )}
             {openDialog === 'payee' && <PayeeDialog claim={claim} onClose={closeDialog} />}
             {openDialog === 'withdraw' && <WithdrawDialog claim={claim} onClose={closeDialog} />}
