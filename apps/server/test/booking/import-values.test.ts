@@ -215,6 +215,15 @@ describe('addresses', () => {
     expect(draft.stops[0].text).toMatch(/^良渚路8号.*北门.*门卫$/);
   });
 
+  test.for(['目的地', '收货地址'])(
+    'a city alone under %s is a place without a street',
+    async (heading) => {
+      const { draft } = await importCells({ [heading]: '杭州' });
+
+      expect([draft.stops[0].cityCode, draft.stops[0].text]).toEqual(['330100', undefined]);
+    },
+  );
+
   test('an English city is found', async () => {
     const { draft } = await importCells({ City: 'Hangzhou', Address: '8 Liangzhu Road' });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
-import { ENDPOINTS, toJsonSchema } from '@coldchain/contract';
+import { ENDPOINTS, toJsonSchema, XLSX_CONTENT_TYPE } from '@coldchain/contract';
 import {
   bookOrder,
   buildClaimTransfer,
@@ -32,6 +32,7 @@ import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
 import { createPickupSamples } from './pickups';
+import { buildOrderRows, buildWorkbook } from './workbooks';
 
 const SAMPLE_LANE = { serviceType: 'consolidated', from: '310100', to: '110100' };
 
@@ -161,6 +162,7 @@ async function createPayloadsByContentType() {
   return {
     'image/jpeg': await blankImage.jpeg().toBuffer(),
     'application/xml': Buffer.from('<Invoice/>'),
+    [XLSX_CONTENT_TYPE]: await buildWorkbook({ Orders: buildOrderRows(1) }),
     'application/pdf': await buffer(blankDocument),
   };
 }
@@ -198,6 +200,10 @@ export async function createRequestSamples(stack) {
     departure: listDepartures(DEFAULT_CONFIG, SAMPLE_LANE, stack.clock.now())[0],
     latestArrivalAt: orderRequest.windowEnd,
     appointmentAt: orderRequest.windowEnd,
+    columns: 'A:reference',
+    sheetName: 'Orders',
+    pickupDate: formatChinaDate(orderRequest.windowEnd),
+    pickupHours: { startTime: '08:00', endTime: '11:00' },
     changeId,
     tempRange: { minCelsius: -25, maxCelsius: -22 },
     accountId: shipper.user.id,

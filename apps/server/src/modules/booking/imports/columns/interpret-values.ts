@@ -4,6 +4,7 @@ import compact from 'lodash/compact';
 import { isTypicalName } from '../../addresses/parser/name-patterns';
 import { parseAddress } from '../../addresses/parser/parse-address';
 import { parseServiceType, parseVehicleLength } from '../values/keywords';
+import { parseLocation } from '../values/locations';
 import { parsePeriod } from '../values/periods';
 import { parsePhones } from '../values/phones';
 import { listUnitMeanings, parseQuantity, QUANTITY_FIELDS } from '../values/quantities';
@@ -28,8 +29,8 @@ function isAddress(text: string): boolean {
 }
 
 function isRegion(text: string): boolean {
-  const { province, text: street, contactName, unplaced } = parseAddress(text);
-  return province !== null && street === null && contactName === null && unplaced.length === 0;
+  const { place, street } = parseLocation([], [text]);
+  return place !== null && street === '';
 }
 
 /** The first kind that most values match decides. */

@@ -8,6 +8,7 @@ import {
   type Place,
 } from '@coldchain/domain';
 import compact from 'lodash/compact';
+import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 
 import { normalizeText } from '../../addresses/parser/normalize-text';
@@ -23,38 +24,61 @@ export interface Location {
   hasPhone: boolean;
 }
 
-/** The address parser reads only Chinese regions. This finds `Hangzhou` in its own cell, or between commas. */
-function findEnglishCity(texts: string[]): Place | null {
-  const keys = texts.flatMap((text) => text.split(',')).map(toSearchKey);
-  const [city, otherCity] = CITIES.filter(({ english }) => keys.includes(toSearchKey(english)));
+/** Alone, 吉林 and 海南 are provinces, although each is also a city's short name. */
+const PROVINCE_NAMES = CITIES.flatMap(({ name, province }) =>
+  name === province.name ? [] : [province.short, province.english],
+);
+const CITY_KEYS = CITIES.map(({ code, name, short, english }) => ({
+  code,
+  keys: difference([name, short, english], PROVINCE_NAMES).map(toSearchKey),
+}));
+
+/** The address parser takes neither 杭州 alone nor an English name for a city. */
+function findCityByName(names: string[]): Place | null {
+  const nameKeys = names.map(toSearchKey);
+  const [city, otherCity] = CITY_KEYS.filter(({ keys }) =>
+    keys.some((key) => nameKeys.includes(key)),
+  );
   return city && !otherCity ? getCenterPlace(city.code) : null;
 }
 
 /** Keeps what the parser could not place, in its original order, so that no direction is lost. */
-function buildStreet(text: string, parsed: ParsedAddress): string {
+function buildStreet(regionText: string, addressText: string, parsed: ParsedAddress): string {
   const name = parsed.contactPhone ? null : parsed.contactName;
-  const source = normalizeText(text).replaceAll(' ', '');
-  const pieces = sortBy(compact([parsed.text, name, ...parsed.unplaced]), (piece) =>
-    source.indexOf(piece.replaceAll(' ', '')),
+  const pieces = compact([parsed.text, name, ...parsed.unplaced]).filter(
+    (piece) => !regionText.includes(piece),
   );
-  return pieces.join(' ');
+  const source = normalizeText(addressText).replaceAll(' ', '');
+  return sortBy(pieces, (piece) => source.indexOf(piece.replaceAll(' ', ''))).join(' ');
+}
+
+function listStatedCityCodes(regionTexts: string[], addressText: string): string[] {
+  if (regionTexts.length === 0) return [];
+
+  const region =
+    findPlaceByNames(parseAddress(regionTexts.join(''))) ?? findCityByName(regionTexts);
+  return compact([region?.cityCode, findLeadingCity(addressText)?.code]);
 }
 
 /** Each list has the cells of one address, from the largest division down. */
-export function parseLocation(regionTexts: string[], addressTexts: string[]): Location {
-  const regionText = regionTexts.filter((text) => !/^(?:市辖区|县)$/.test(text)).join('');
-  const addressText = addressTexts.join(' ');
-  const text = regionText + addressText;
-  const parsed = parseAddress(text);
-  const place = findPlaceByNames(parsed);
+export function parseLocation(regionCells: string[], addressCells: string[]): Location {
+  const isCityAlone = addressCells.length === 1 && findCityByName(addressCells) !== null;
+  const regionTexts = [...regionCells, ...(isCityAlone ? addressCells : [])].filter(
+    (text) => !/^(?:市辖区|县)$/.test(text),
+  );
+  const regionText = regionTexts.join('');
+  const addressText = isCityAlone ? '' : addressCells.join(' ');
 
-  const statedCityCodes = regionText
-    ? [findPlaceByNames(parseAddress(regionText))?.cityCode, findLeadingCity(addressText)?.code]
-    : [];
+  const parsed = parseAddress(regionText + addressText);
+  const parsedPlace = findPlaceByNames(parsed);
+  const place = parsedPlace ?? findCityByName([...regionTexts, ...addressText.split(',')]);
+  const isParsed = parsedPlace !== null || parsed.contactPhone !== null;
   return {
-    place: place ?? findEnglishCity([...regionTexts, ...addressTexts]),
-    isConflicting: compact(statedCityCodes).some((cityCode) => cityCode !== place?.cityCode),
-    street: place || parsed.contactPhone ? buildStreet(text, parsed) : addressText,
+    place,
+    isConflicting: listStatedCityCodes(regionTexts, addressText).some(
+      (cityCode) => cityCode !== place?.cityCode,
+    ),
+    street: isParsed ? buildStreet(regionText, addressText, parsed) : addressText,
     contactName: parsed.contactPhone && parsed.contactName,
     hasPhone: parsed.contactPhone !== null,
   };
