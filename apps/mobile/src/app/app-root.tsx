@@ -11,6 +11,7 @@ import { useRoleChange } from '../features/colleagues/role-change';
 import { useSyncUserAccounts } from '../features/colleagues/user-accounts';
 import { usePendingRevocations } from '../features/me/sign-out';
 import { MessageNotifier } from '../features/notifications/message-notifier';
+import { IncomingFileWatcher } from '../features/order-import/incoming-file';
 import { SessionExpiryDialog } from '../features/sign-in/session-expiry-dialog';
 import { NotificationBanners } from '../platform/notifications/notifications';
 import { MAX_CONTENT_WIDTH, useTheme } from '../ui/theme';
@@ -55,6 +56,7 @@ export function AppRoot(): ReactNode {
           <SilentBoundary>
             {userId === undefined ? <SessionExpiryDialog /> : <SubmissionWatcher />}
           </SilentBoundary>
+          <IncomingFileWatcher />
         </NavigationContainer>
         <SilentBoundary>
           <ToastHost />

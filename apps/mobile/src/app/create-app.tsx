@@ -6,7 +6,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DEFAULT_NAMESPACE } from '../api/account-storage';
 import { watchConnectivity } from '../api/connectivity';
 import { MapViewContext, type MapViewProps } from '../features/map/map-view';
+import { incomingFileAtom } from '../features/order-import/incoming-file';
 import { resolveApiUrl } from '../platform/api-url';
+import { watchIncomingFiles } from '../platform/open-file';
 import { GestureRoot } from '../ui/gestures/gesture-layer';
 import { AccountRoots } from './account-roots';
 import { createAccountScope } from './account-scope';
@@ -25,6 +27,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   const getScope = memoize((namespace: string) => createAccountScope(store, apiUrl, namespace));
 
   watchConnectivity();
+  watchIncomingFiles((file) => store.set(incomingFileAtom, file));
   // Restores the stored clock offset before the first render.
   getScope(DEFAULT_NAMESPACE);
   clearDeviceOnSignOut(store, getScope);

@@ -15,6 +15,7 @@ import { INVOICE_SCREENS } from '../features/invoices/screens';
 import { NOTIFICATION_SCREENS } from '../features/notifications/screens';
 import { ORDER_CHANGE_SCREENS } from '../features/order-changes/screens';
 import { ORDER_DETAIL_SCREENS } from '../features/order-detail/screens';
+import { ORDER_IMPORT_SCREENS } from '../features/order-import/screens';
 import { PAPER_RECEIPT_SCREENS } from '../features/paper-receipt/screens';
 import { PAYMENT_SCREENS } from '../features/payments/screens';
 import { PRIVACY_SCREENS } from '../features/privacy/screens';
@@ -46,6 +47,7 @@ const SCREENS: ScreenDefinitions = {
   ...NOTIFICATION_SCREENS,
   ...ORDER_CHANGE_SCREENS,
   ...ORDER_DETAIL_SCREENS,
+  ...ORDER_IMPORT_SCREENS,
   ...PAPER_RECEIPT_SCREENS,
   ...PAYMENT_SCREENS,
   ...PRIVACY_SCREENS,

@@ -18,6 +18,7 @@ import { ReceivedInvitations } from '../colleagues/received-invitations';
 import { GiftLink } from '../coupons/gift-link';
 import { GuestGiftLink } from '../coupons/guest-gift-link';
 import { InboxButton } from '../notifications/inbox-button';
+import { ImportLink, UnfinishedImportCard } from '../order-import/import-links';
 import { QuickPriceLink } from '../quick-price/quick-price-link';
 import { BookingPauseBanner } from '../standing/booking-pause-banner';
 import { SuspensionBanner } from '../standing/suspension-banner';
@@ -66,8 +67,10 @@ export function HomeScreen(): ReactNode {
       <ReceivedInvitations />
       <ActionGuard action="book">
         <DraftCard />
+        <UnfinishedImportCard />
         <QuickPriceLink />
         <ServiceCards />
+        {isSignedIn && <ImportLink />}
       </ActionGuard>
       {isSignedIn ? (
         <>

@@ -2,7 +2,6 @@ import { useAtomValue } from 'jotai';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 
-import { useHasPermission } from '../../api/memberships';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -14,7 +13,6 @@ import { useImportStrings } from './strings';
 export function ImportLink(): ReactNode {
   const t = useImportStrings();
   const navigation = useAppNavigation();
-  if (!useHasPermission('dispatch')) return null;
 
   return (
     <Button
@@ -31,8 +29,7 @@ export function UnfinishedImportCard(): ReactNode {
   const t = useImportStrings();
   const navigation = useAppNavigation();
   const sheet = useAtomValue(sheetAtom);
-  const mayBook = useHasPermission('dispatch');
-  if (!sheet || !mayBook) return null;
+  if (!sheet) return null;
 
   const screenName = needsAnswers(sheet) ? 'ImportQuestions' : 'ImportPreview';
   return (

@@ -7,6 +7,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
+import { mayHaveSucceeded } from '../../api/outcome';
 import { useApi } from '../../api/services';
 import { useCommonStrings } from '../../i18n/common-strings';
 import { defineStrings } from '../../i18n/define-strings';
@@ -111,29 +112,31 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
     [navigation, incomingFile, setIncomingFile],
   );
 
-  const footer = incomingFile ? (
-    <SubmitButton
-      label={reading.isError ? common('retry') : t('replace')}
-      mutation={reading}
-      onPress={importIncomingFile}
-    />
-  ) : (
-    <>
-      {isClipboardEmpty && <Banner tone="danger" title={t('clipboardEmpty')} />}
+  const isFileRefused = reading.isError && !mayHaveSucceeded(reading.error);
+  const footer =
+    incomingFile && !isFileRefused ? (
       <SubmitButton
-        label={t('chooseFile')}
+        label={reading.isError ? common('retry') : t('replace')}
         mutation={reading}
-        onPress={() => void importPickedFile()}
+        onPress={importIncomingFile}
       />
-      <Button
-        variant="tinted"
-        icon={ClipboardPaste}
-        label={t('paste')}
-        disabled={reading.isPending}
-        onPress={() => void importPastedRows()}
-      />
-    </>
-  );
+    ) : (
+      <>
+        {isClipboardEmpty && <Banner tone="danger" title={t('clipboardEmpty')} />}
+        <SubmitButton
+          label={t('chooseFile')}
+          mutation={reading}
+          onPress={() => void importPickedFile()}
+        />
+        <Button
+          variant="tinted"
+          icon={ClipboardPaste}
+          label={t('paste')}
+          disabled={reading.isPending}
+          onPress={() => void importPastedRows()}
+        />
+      </>
+    );
 
   return (
     <Screen title={importStrings('importOrders')} footer={footer}>
