@@ -1,5 +1,6 @@
 import {
   createClaimsFeature,
+  bankTransfersFeature,
   carrierPayablesFeature,
   invoicesFeature,
   ledgerFeature,
@@ -112,6 +113,7 @@ export function createFeatures(context: Context): Feature[] {
     ],
     billing: [
       createClaimsFeature(exportReport),
+      bankTransfersFeature,
       carrierPayablesFeature,
       invoicesFeature,
       ledgerFeature,

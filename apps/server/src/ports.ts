@@ -135,7 +135,7 @@ export interface Ports {
   smsSender: SmsSender;
   /** Without it, no invoice is emailed. */
   emailSender?: EmailSender;
-  /** Shippers are offered the providers that have a gateway. */
+  /** Shippers are offered the providers that have a gateway. A bank transfer needs none. */
   paymentGateways: Partial<Record<PaymentProvider, PaymentGateway>>;
   geocoder: Geocoder;
   distanceProvider: DistanceProvider;

@@ -1,4 +1,5 @@
 export * from './batch-scenarios';
+export * from './bank-transfer-scenarios';
 export * from './change-scenarios';
 export * from './claim-scenarios';
 export * from './colleague-scenarios';

@@ -22,6 +22,11 @@ import { createMemoryStore, type StateStore } from './state-store';
 export const DEV_SETTINGS = {
   secret: 'development-secret-not-for-production-use',
   operationsKey: 'dev-operations-key',
+  bankAccount: {
+    accountName: '示例运营方',
+    accountNumber: '1234567800000000001',
+    bankName: '示例银行示例支行',
+  },
 };
 
 export interface StackOptions extends Omit<ServerOptions, 'ports' | 'settings'> {

@@ -1,6 +1,7 @@
 export * from './client';
 export * from './endpoint';
 export * from './endpoints';
+export * from './endpoints/billing/bank-transfers';
 export * from './endpoints/billing/carrier-payables';
 export * from './endpoints/billing/claim-schemas';
 export * from './endpoints/billing/claims';

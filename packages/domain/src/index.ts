@@ -1,3 +1,4 @@
+export * from './billing/bank-transfer';
 export * from './billing/claim-rules';
 export * from './billing/claim-state';
 export * from './billing/claim-suggestions';

@@ -1,3 +1,4 @@
+import type { Payee } from '@coldchain/contract';
 import { createServer, getConfig, type ServerOptions } from '@coldchain/server';
 
 import type { Environment } from './environment/environment';
@@ -11,6 +12,16 @@ export interface RunningServer {
   metricsUrl?: string;
   /** Stops accepting connections, and resolves when the requests and jobs in progress are done. */
   close(): Promise<void>;
+}
+
+function getBankAccount({
+  BANK_ACCOUNT_NAME: accountName,
+  BANK_ACCOUNT_NUMBER: accountNumber,
+  BANK_NAME: bankName,
+}: Environment): Payee | undefined {
+  return accountName && accountNumber && bankName
+    ? { accountName, accountNumber, bankName }
+    : undefined;
 }
 
 /** Migrates the database, then serves requests and runs background jobs. */
@@ -30,6 +41,7 @@ export async function startServer(
       operationsKey: environment.OPERATIONS_KEY,
       smsCodesPerDay: environment.SMS_CODES_PER_DAY,
       smsCodesPerAddressHour: environment.SMS_CODES_PER_ADDRESS_HOUR,
+      bankAccount: getBankAccount(environment),
     },
   });
   registerSecurityHeaders(server.http, environment.PUBLIC_URL);

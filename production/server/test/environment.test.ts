@@ -113,6 +113,23 @@ test("WeChat Pay's API key is redacted in logs", () => {
   expect(listSecrets(environment)).toContain(WECHAT_PAY_VARIABLES.WECHAT_PAY_API_KEY);
 });
 
+test('refuses part of a bank account', () => {
+  expect(
+    listProblems({ ...REQUIRED_VARIABLES, BANK_NAME: '示例银行', BANK_ACCOUNT_NUMBER: ' ' }),
+  ).toEqual([expect.stringContaining('BANK_ACCOUNT_NAME, BANK_ACCOUNT_NUMBER')]);
+});
+
+test('removes the spaces of a bank account number', () => {
+  const environment = parseEnvironment({
+    ...REQUIRED_VARIABLES,
+    BANK_NAME: '示例银行',
+    BANK_ACCOUNT_NAME: '示例运营方',
+    BANK_ACCOUNT_NUMBER: '0123 4567 8901',
+  });
+
+  expect(environment.BANK_ACCOUNT_NUMBER).toBe('012345678901');
+});
+
 test('removes the trailing slash of a URL', () => {
   const variables = { ...REQUIRED_VARIABLES, PUBLIC_URL: 'https://freight.example/' };
 

@@ -14,14 +14,21 @@ const useStrings = defineStrings({
   failed: { en: 'Could not copy. Select the text instead.', zh: '复制失败，请长按文字选择。' },
 });
 
-export function CopyRow({ label, value }: { label: string; value: string }): ReactNode {
+/** Returns a function that copies `text`. Its toast calls the text `name`. */
+export function useCopyText(): (text: string, name?: string) => Promise<void> {
   const t = useStrings();
   const showToast = useShowToast();
 
-  async function copyValue(): Promise<void> {
-    if (await setStringAsync(value)) showToast({ tone: 'success', title: t('copied', { value }) });
+  return async (text, name = text) => {
+    if (await setStringAsync(text))
+      showToast({ tone: 'success', title: t('copied', { value: name }) });
     else showToast({ tone: 'warning', title: t('failed') });
-  }
+  };
+}
+
+export function CopyRow({ label, value }: { label: string; value: string }): ReactNode {
+  const t = useStrings();
+  const copyText = useCopyText();
 
   return (
     <Row>
@@ -35,7 +42,7 @@ export function CopyRow({ label, value }: { label: string; value: string }): Rea
         label={t('copy', { value })}
         icon={Copy}
         color="primary"
-        onPress={() => void copyValue()}
+        onPress={() => void copyText(value)}
       />
     </Row>
   );

@@ -49,6 +49,7 @@ import { MEMBER_DATA } from './0049-member-data';
 import { IMPORT_SETTINGS } from './0050-import-settings';
 import { ORDER_BATCHES } from './0051-order-batches';
 import { PAYMENT_ITEMS } from './0052-payment-items';
+import { BANK_TRANSFERS } from './0053-bank-transfers';
 import { INVOICE_DOCUMENTS } from './0054-invoice-documents';
 
 /** Applied in key order. A released migration never changes. */
@@ -104,5 +105,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0050-import-settings': IMPORT_SETTINGS,
   '0051-order-batches': ORDER_BATCHES,
   '0052-payment-items': PAYMENT_ITEMS,
+  '0053-bank-transfers': BANK_TRANSFERS,
   '0054-invoice-documents': INVOICE_DOCUMENTS,
 };

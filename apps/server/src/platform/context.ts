@@ -1,3 +1,4 @@
+import type { Payee } from '@coldchain/contract';
 import type { Instant, Role } from '@coldchain/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
@@ -17,6 +18,8 @@ export interface Settings {
   smsCodesPerDay?: number;
   /** Defaults to 60. */
   smsCodesPerAddressHour?: number;
+  /** The operator's. Without it, shippers are not offered bank transfer. */
+  bankAccount?: Payee;
 }
 
 /** The first argument of every use case. */

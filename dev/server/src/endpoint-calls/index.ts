@@ -3,6 +3,7 @@ import type { Stack } from '../stack';
 import { callAccountEndpoints } from './accounts';
 import { callAdministrationEndpoints } from './administration';
 import { callBatchPaymentEndpoints } from './batch-payments';
+import { callBankTransferEndpoints } from './bank-transfers';
 import { callChangeEndpoints } from './changes';
 import { callClaimEndpoints } from './claims';
 import { callDeviceEndpoints } from './devices';
@@ -31,6 +32,7 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callLedgerEndpoints(stack, shipper);
   await callBatchPaymentEndpoints(stack, shipper);
   await callWechatPayEndpoints(stack, shipper);
+  await callBankTransferEndpoints(stack, shipper);
   await callClaimEndpoints(stack, shipper);
   await callPickupEndpoints(stack, shipper);
   await callTransferEndpoints(stack, shipper);

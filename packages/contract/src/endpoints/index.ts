@@ -1,3 +1,4 @@
+import { bankTransferEndpoints } from './billing/bank-transfers';
 import { carrierPayableEndpoints } from './billing/carrier-payables';
 import { claimEndpoints } from './billing/claims';
 import { invoiceEndpoints } from './billing/invoices';
@@ -84,6 +85,7 @@ export const ENDPOINTS = {
   ...paperReceiptEndpoints,
   ...paymentEndpoints,
   ...wechatPayEndpoints,
+  ...bankTransferEndpoints,
   ...pickupEndpoints,
   ...placeEndpoints,
   ...quoteEndpoints,

@@ -8,6 +8,7 @@ import sumBy from 'lodash/sumBy';
 import type { Fen } from '../common/money';
 import { addMs, DAY, type Instant } from '../common/time';
 import type { AccountTerms } from '../config/account-terms';
+import { BANK_TRANSFER_GRACE_PERIOD } from './bank-transfer';
 
 export interface UnpaidOrder {
   id: string;
@@ -16,6 +17,7 @@ export interface UnpaidOrder {
   chargedAt: Instant;
   /** An order with an open claim is never overdue. */
   hasOpenClaim: boolean;
+  bankTransferStartedAt?: Instant | null;
 }
 
 export interface OverdueBalance {
@@ -29,8 +31,13 @@ interface SentReminder {
   isPauseAnnounced: boolean;
 }
 
-function getDeadline({ chargedAt }: UnpaidOrder, dayCount: number): Instant {
-  return addMs(chargedAt, dayCount * DAY);
+/** A bank transfer defers only a deadline that it precedes, so starting it again gains nothing. */
+function getDeadline({ chargedAt, bankTransferStartedAt }: UnpaidOrder, dayCount: number): Instant {
+  const deadline = addMs(chargedAt, dayCount * DAY);
+  if (!bankTransferStartedAt || bankTransferStartedAt >= deadline) return deadline;
+
+  const graceEnd = addMs(bankTransferStartedAt, BANK_TRANSFER_GRACE_PERIOD);
+  return graceEnd > deadline ? graceEnd : deadline;
 }
 
 function listDeadlines(orders: readonly UnpaidOrder[], dayCounts: number[]): Instant[] {

@@ -13,7 +13,14 @@ const SURPLUS_REASONS = ['wrong_amount', 'duplicate'] as const;
 export const ALLOCATION_KINDS = ['settlement', ...SURPLUS_REASONS] as const;
 export const REFUND_REASONS = [...SURPLUS_REASONS, 'adjustment'] as const;
 export const REFUND_STATES = ['pending', 'succeeded', 'failed'] as const;
-export const PAYMENT_FAILURES = ['declined', 'expired', 'superseded', ...SURPLUS_REASONS] as const;
+export const PAYMENT_FAILURES = [
+  'declined',
+  'expired',
+  'superseded',
+  'cancelled',
+  'rejected',
+  ...SURPLUS_REASONS,
+] as const;
 
 export type PaymentProvider = (typeof PAYMENT_PROVIDERS)[number];
 export type AllocationKind = (typeof ALLOCATION_KINDS)[number];
@@ -35,14 +42,14 @@ interface PaymentProgress {
 }
 
 /** What a payment requests for one order, and what that order costs now. */
-interface PaymentItem {
+export interface PaymentItem {
   orderId: string;
   amountFen: Fen;
   /** 0 once the order is settled. */
   dueFen: Fen;
 }
 
-interface Allocation {
+export interface Allocation {
   orderId: string;
   kind: AllocationKind;
   amountFen: Fen;

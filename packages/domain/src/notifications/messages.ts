@@ -34,6 +34,8 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   invoice_reversal_refused: 'invoices',
   invoice_email_failed: 'invoices',
   refunded: null,
+  bank_transfer_confirmed: null,
+  bank_transfer_rejected: null,
   claim_updated: null,
   price_adjusted: null,
   payment_reminder: null,

@@ -42,6 +42,8 @@ const AUDIENCE_BY_MESSAGE_TYPE: Record<MessageType, Audience> = {
   invoice_reversal_refused: 'billing',
   invoice_email_failed: 'billing',
   refunded: 'billing',
+  bank_transfer_confirmed: 'billing',
+  bank_transfer_rejected: 'billing',
   price_adjusted: 'billing',
   payment_reminder: 'billing',
 

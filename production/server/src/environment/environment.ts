@@ -1,6 +1,7 @@
 import { createPublicKey, KeyObject } from 'node:crypto';
 
 import { emailField } from '@coldchain/contract';
+import { payeeFields } from '@coldchain/contract';
 import Joi from 'joi';
 
 import {
@@ -59,6 +60,10 @@ export interface Environment extends Partial<WechatPayVariables> {
   ALIPAY_URL: string;
 
   WECHAT_PAY_URL: string;
+
+  BANK_ACCOUNT_NAME?: string;
+  BANK_ACCOUNT_NUMBER?: string;
+  BANK_NAME?: string;
 
   SMTP_HOST?: string;
   SMTP_PORT?: number;
@@ -121,6 +126,12 @@ const wechatPaySchemas: Record<keyof WechatPayVariables, Joi.Schema> = {
   WECHAT_PAY_API_KEY: optionalText.pattern(/^[!-~]{32}$/, '32 ASCII characters'),
 };
 
+const bankAccountSchemas = {
+  BANK_ACCOUNT_NAME: payeeFields.accountName.concat(optionalText.optional()),
+  BANK_ACCOUNT_NUMBER: payeeFields.accountNumber.concat(optionalText.optional()),
+  BANK_NAME: payeeFields.bankName.concat(optionalText.optional()),
+};
+
 export const environmentSchema = Joi.object<Environment>({
   DATABASE_URL: requiredText.custom(parseDatabaseUrl),
   DATABASE_POOL_SIZE: Joi.number().integer().min(MIN_POOL_SIZE).empty(''),
@@ -164,6 +175,7 @@ export const environmentSchema = Joi.object<Environment>({
   SMTP_USER: optionalText,
   SMTP_PASSWORD: optionalText,
   SMTP_FROM: emailField.empty('').optional(),
+  ...bankAccountSchemas,
 
   BAIDU_MAPS_ACCESS_KEY: requiredText,
   BAIDU_MAPS_SECRET_KEY: optionalText,
@@ -174,6 +186,7 @@ export const environmentSchema = Joi.object<Environment>({
   BAIDU_MAPS_SEARCHES_PER_DAY: optionalCount.default(100),
 })
   .and(...Object.keys(wechatPaySchemas))
+  .and(...Object.keys(bankAccountSchemas))
   .and('SMTP_HOST', 'SMTP_USER', 'SMTP_PASSWORD', 'SMTP_FROM');
 
 /** `environmentSchema` accepts all of the variables or none. */

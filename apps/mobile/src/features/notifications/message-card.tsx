@@ -10,6 +10,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -66,6 +67,8 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   payment_reminder: { icon: Wallet, color: 'warning' },
   booking_paused: { icon: CirclePause, color: 'warning' },
   claim_updated: { icon: ShieldCheck, color: 'primary' },
+  bank_transfer_confirmed: { icon: Landmark, color: 'success' },
+  bank_transfer_rejected: { icon: Landmark, color: 'warning' },
   refunded: { icon: Undo2, color: 'primary' },
   coupon_granted: { icon: Ticket, color: 'primary' },
   account_suspended: { icon: Ban, color: 'warning' },

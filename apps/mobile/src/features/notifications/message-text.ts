@@ -8,6 +8,7 @@ import { useRiskText } from '../arrivals/risk-text';
 import { useClaimMessageText } from '../claims/claim-message';
 import { useCouponText } from '../coupons/coupon-text';
 import { useMatchStrings } from '../order-detail/match-strings';
+import { useBankTransferText } from '../payments/bank-transfer/message-text';
 import { usePaymentMessageText } from '../payments/message-text';
 import { useMessageStrings } from './strings';
 
@@ -67,6 +68,7 @@ function useOrderMessageText(): (message: Message) => string {
     if (mailing) return t('paper_receipt_mailedBody', mailing);
     if (adjustment) return describeAdjustment(adjustment);
     if (overdue) return describeOverdue(overdue, type);
+    if (refund?.isManual) return t('manualRefund', { amount: formatYuan(refund.amountFen) });
     if (refund)
       return t([`${refund.reason}Refund`, 'unknownTypeBody'], {
         amount: formatYuan(refund.amountFen),
@@ -83,9 +85,11 @@ export function useMessageText(): (message: Message) => string {
   const describeOrderMessage = useOrderMessageText();
   const describeClaimUpdate = useClaimMessageText();
   const describeRisk = useRiskText();
+  const describeBankTransfer = useBankTransferText();
 
   return (message) => {
     if (message.details.claim) return describeClaimUpdate(message.details.claim);
+    if (message.details.bankTransfer) return describeBankTransfer(message.details.bankTransfer);
     if (message.details.arrival) return describeRisk(message.details.arrival);
     return message.orderId ? describeOrderMessage(message) : describeAccountMessage(message);
   };

@@ -8,7 +8,8 @@ import { useMarkMessagesRead } from './queries';
 export const INBOX_LINK: MessageLink = { seq: 0 };
 
 export function toMessageLink({ seq, orderId, details }: Message): MessageLink {
-  if (!orderId) return { seq, screen: details.coupon && 'Coupons' };
+  if (!orderId)
+    return { seq, screen: details.coupon && 'Coupons', paymentId: details.bankTransfer?.paymentId };
   return { seq, orderId, invoiceId: details.invoiceId, claimId: details.claim?.id };
 }
 
@@ -20,13 +21,14 @@ export function useOpenMessage(): (link: MessageLink) => void {
   const navigation = useAppNavigation();
   const markRead = useMarkMessagesRead();
 
-  return ({ seq, screen = 'Inbox', orderId, invoiceId, claimId }) => {
+  return ({ seq, screen = 'Inbox', orderId, invoiceId, claimId, paymentId }) => {
     // The second tap of a double tap in the inbox.
     if (!navigation.isFocused()) return;
 
     if (seq !== INBOX_LINK.seq) markRead.mutate({ firstSeq: seq, lastSeq: seq });
     if (invoiceId) navigation.dispatch(StackActions.push('InvoiceDetail', { invoiceId }));
     else if (claimId) navigation.dispatch(StackActions.push('ClaimDetail', { claimId }));
+    else if (paymentId) navigation.dispatch(StackActions.push('PaymentDetail', { paymentId }));
     else if (orderId) navigation.dispatch(StackActions.push('OrderDetail', { orderId }));
     else navigation.dispatch(CommonActions.navigate(screen));
   };

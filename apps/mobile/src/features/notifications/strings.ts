@@ -136,6 +136,14 @@ export const useMessageStrings = defineStrings({
   },
   claim_updated: { en: 'Claim update', zh: '理赔进展' },
   claim_updatedBody: { en: 'Open the claim for details.', zh: '请打开理赔单查看详情。' },
+  bank_transfer_confirmed: { en: 'Bank transfer received', zh: '对公转账已到账' },
+  bank_transfer_confirmedBody: { en: 'We received your transfer.', zh: '已收到您的转账。' },
+  bank_transfer_rejected: { en: 'Bank transfer not confirmed', zh: '对公转账未能确认' },
+  bank_transfer_rejectedBody: { en: 'The transfer is closed.', zh: '本次转账已关闭。' },
+  manualRefund: {
+    en: '{{amount}} was returned by bank transfer.',
+    zh: '{{amount}} 已通过银行转账退回。',
+  },
   refunded: { en: 'Refund sent', zh: '已退款' },
   refundedBody: { en: 'A payment was returned to the paying account.', zh: '款项已原路退回。' },
   wrong_amountRefund: {

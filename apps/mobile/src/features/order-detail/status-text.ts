@@ -35,6 +35,10 @@ const useStrings = defineStrings({
     en: 'The freight is due. The carrier has yet to upload a receipt.',
     zh: '运费待支付，回单待承运方上传。',
   },
+  awaitsTransfer: {
+    en: 'A bank transfer for the freight is awaiting confirmation.',
+    zh: '运费以对公转账支付，待确认到账。',
+  },
   claimOpen: {
     en: 'The freight can wait until your claim is decided.',
     zh: '运费可等理赔有结果后再支付。',
@@ -80,6 +84,7 @@ export function useStatusText(order: Order, currentStop: Stop | undefined): stri
     return t(order.deliveryException === null ? 'delivered' : 'unloaded');
   }
 
+  if (order.bankTransferStartedAt) return t('awaitsTransfer');
   if (status === 'unloaded' && isClaimOpen({ state: order.claimState })) return t('claimOpen');
   if (order.closeOutcome === 'lost') return t(status === 'settled' ? 'lostSettled' : 'lostUnpaid');
   if (status === 'unloaded') return describeUnpaidDelivery();

@@ -19,6 +19,7 @@ export function StatusBadge({
     Order,
     | 'status'
     | 'arrivalRisk'
+    | 'bankTransferStartedAt'
     | 'claimState'
     | 'deliveryException'
     | 'matchNotice'
@@ -31,6 +32,7 @@ export function StatusBadge({
 
   if (order.status === 'unloaded' && order.deliveryException && !order.claimState)
     return <Badge tone="danger" label={terms('deliveryException')} />;
+  if (order.bankTransferStartedAt) return <Badge tone="primary" label={t('awaitingTransfer')} />;
   if (order.status === 'unloaded') return <Badge tone="warning" label={t('toPay')} />;
   if (order.closeOutcome === 'lost') return <Badge tone="danger" label={terms('lost')} />;
   if (order.matchNotice === 'no_show') return <Badge tone="warning" label={t('noShow')} />;

@@ -1,10 +1,12 @@
 import { RECORD_TERMS } from '@coldchain/presentation';
 
 import { defineStrings } from '../../i18n/define-strings';
+import { AWAITING_TRANSFER } from '../../i18n/terms';
 
 export const useOrderStrings = defineStrings({
   total: { en: 'Total', zh: '合计' },
   adjustment: { en: 'Adjustment', zh: '费用调整' },
+  awaitingTransfer: AWAITING_TRANSFER,
   toPay: { en: 'To pay', zh: '待支付' },
   needsAction: { en: 'Needs you', zh: '待处理' },
   pickupNow: { en: 'Pickup now', zh: '立即提货' },

@@ -22,15 +22,22 @@ export function PayAction({ order, variant }: PayActionProps): ReactNode {
   const navigation = useAppNavigation();
   const payment = useLatestPayment(order.id);
   const amount = formatYuan(getOrderPriceFen(order));
-  const failure = payment?.failure === 'superseded' ? null : payment?.failure;
+  const isClosed = payment?.failure === 'superseded' || payment?.failure === 'cancelled';
+  const failure = isClosed ? null : payment?.failure;
+  const label = failure ? `${common('retry')} · ${amount}` : t('pay', { amount });
 
   return (
     <>
       {payment?.state === 'created' && <PendingPaymentBanner payment={payment} />}
-      {failure && <Banner tone="danger" title={t([failure, 'declined'])} />}
+      {failure && (
+        <Banner
+          tone="danger"
+          title={t([failure, 'declined'], { reason: payment?.rejectionReason ?? '' })}
+        />
+      )}
       <SubmitButton
-        variant={variant}
-        label={failure ? `${common('retry')} · ${amount}` : t('pay', { amount })}
+        variant={order.bankTransferStartedAt ? 'tinted' : variant}
+        label={order.bankTransferStartedAt ? t('payOtherwise') : label}
         onPress={() => navigation.navigate('Payment', { orderId: order.id })}
       />
     </>

@@ -12,6 +12,8 @@ import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Caption, Heading } from '../../ui/text';
 import { OrderAmountLines, OrderAmountList } from '../orders/order-amount-list';
+import { TransferActions } from './bank-transfer/transfer-actions';
+import { LateMoneyBanner, TransferInstructions } from './bank-transfer/transfer-instructions';
 import { PaymentSummary } from './payment-summary';
 import { usePayment } from './queries';
 import { usePaymentStrings } from './strings';
@@ -23,6 +25,7 @@ const useStrings = defineStrings({
   orders: { en: 'Orders in this payment', zh: '本次支付的运单' },
   payAgain: { en: 'Pay again', zh: '重新支付' },
   resume: { en: 'Continue or change the method', zh: '继续支付或更换方式' },
+  settledOtherwise: { en: 'Settled outside this payment.', zh: '该运单已另行结清。' },
   duplicate: {
     en: 'Already paid, so this amount is refunded.',
     zh: '该运单此前已支付，重复款项原路退回。',
@@ -36,12 +39,13 @@ const useStrings = defineStrings({
 function PaymentOrderCard({ order }: { order: PaymentOrder }): ReactNode {
   const t = useStrings();
   const navigation = useAppNavigation();
-  const { id: orderId, amountFen, outcome } = order;
+  const { id: orderId, amountFen, dueFen, outcome } = order;
 
   return (
     <TouchableCard onPress={() => navigation.push('OrderDetail', { orderId })}>
       <Row>
         <OrderAmountLines order={order} amountFen={amountFen}>
+          {outcome === null && dueFen === 0 && <Caption bold>{t('settledOtherwise')}</Caption>}
           {outcome !== null && outcome !== 'settlement' && (
             <Caption bold color="warning">
               {t(outcome)}
@@ -53,13 +57,15 @@ function PaymentOrderCard({ order }: { order: PaymentOrder }): ReactNode {
   );
 }
 
-function PaymentHeader({ payment }: { payment: PaymentDetail }): ReactNode {
-  const t = useStrings();
+function PaymentStatus({ payment }: { payment: PaymentDetail }): ReactNode {
   const paymentStrings = usePaymentStrings();
+  const isTransfer = payment.provider === 'bank_transfer';
+  const isPending = payment.state === 'created';
+  if (isTransfer && isPending) return <TransferInstructions payment={payment} />;
 
   return (
     <>
-      {payment.state === 'created' && (
+      {isPending && (
         <Banner
           tone="warning"
           title={paymentStrings('pending')}
@@ -69,40 +75,52 @@ function PaymentHeader({ payment }: { payment: PaymentDetail }): ReactNode {
       <Card>
         <PaymentSummary payment={payment} />
       </Card>
-      <Heading>{t('orders')}</Heading>
+      {isTransfer && payment.paidFen === null && <LateMoneyBanner />}
     </>
   );
 }
 
-export function PaymentDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'PaymentDetail'>): ReactNode {
-  const { paymentId } = route.params;
+function PaymentActions({ payment }: { payment: PaymentDetail }): ReactNode {
   const t = useStrings();
-  const query = usePayment(paymentId);
+  const navigation = useAppNavigation();
+  const isPending = payment.state === 'created';
+  if (isPending && payment.provider === 'bank_transfer')
+    return <TransferActions payment={payment} />;
+
+  return (
+    <SubmitButton
+      variant={isPending ? 'tinted' : 'filled'}
+      label={t(isPending ? 'resume' : 'payAgain')}
+      onPress={() => navigation.replace('UnpaidOrders', { paymentId: payment.id })}
+    />
+  );
+}
+
+export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): ReactNode {
+  const t = useStrings();
+  const query = usePayment(route.params.paymentId);
   const orders = sortBy(query.data?.orders, ({ outcome }) => outcome === 'settlement');
-  const isPending = query.data?.state === 'created';
-  const mayHaveUnpaidOrders = orders.some(({ outcome }) => !outcome || outcome === 'wrong_amount');
+  const hasUnpaidOrder = orders.some(({ dueFen }) => dueFen > 0);
+
+  const header = (
+    <QueryView query={query}>
+      {(payment) => (
+        <>
+          <PaymentStatus payment={payment} />
+          <Heading>{t('orders')}</Heading>
+        </>
+      )}
+    </QueryView>
+  );
 
   return (
     <Screen
       scrollable={false}
       title={t('title')}
-      footer={
-        mayHaveUnpaidOrders && (
-          <SubmitButton
-            variant={isPending ? 'tinted' : 'filled'}
-            label={t(isPending ? 'resume' : 'payAgain')}
-            onPress={() => navigation.replace('UnpaidOrders', { paymentId })}
-          />
-        )
-      }
+      footer={query.data && hasUnpaidOrder && <PaymentActions payment={query.data} />}
     >
       <OrderAmountList
-        header={
-          <QueryView query={query}>{(payment) => <PaymentHeader payment={payment} />}</QueryView>
-        }
+        header={header}
         orders={orders}
         renderOrder={(order) => <PaymentOrderCard order={order} />}
       />

@@ -5,7 +5,7 @@ import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
 import { defineStrings } from '../../i18n/define-strings';
-import { UNKNOWN_STATUS } from '../../i18n/terms';
+import { AWAITING_TRANSFER, UNKNOWN_STATUS } from '../../i18n/terms';
 import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
@@ -13,10 +13,12 @@ import type { Tone } from '../../ui/theme';
 import { RefundRows } from './refund-rows';
 import { usePaymentStrings } from './strings';
 
-type DisplayState = PaymentRecord['state'] | 'refunding' | 'refundFailed' | 'closed';
+type DisplayState =
+  PaymentRecord['state'] | 'refunding' | 'refundFailed' | 'closed' | 'awaitingTransfer';
 
 const TONES: Record<DisplayState, Tone> = {
   created: 'warning',
+  awaitingTransfer: 'primary',
   paid: 'success',
   failed: 'danger',
   closed: 'neutral',
@@ -30,6 +32,7 @@ const useStrings = defineStrings({
   paid: { en: 'Paid', zh: '已支付' },
   failed: { en: 'Failed', zh: '未成功' },
   closed: { en: 'Closed', zh: '已关闭' },
+  awaitingTransfer: AWAITING_TRANSFER,
   unknownStatus: UNKNOWN_STATUS,
   refunding: { en: 'Refund on its way', zh: '退款中' },
   refundFailed: { en: 'Refund failed', zh: '退款未成功' },
@@ -38,7 +41,9 @@ const useStrings = defineStrings({
 });
 
 function getDisplayState(payment: PaymentRecord): DisplayState {
-  if (payment.failure === 'superseded') return 'closed';
+  if (payment.provider === 'bank_transfer' && payment.state === 'created')
+    return 'awaitingTransfer';
+  if (payment.failure === 'superseded' || payment.failure === 'cancelled') return 'closed';
   if (getRefundDueFen(payment) === 0) return payment.state;
   return payment.failedRefundFen ? 'refundFailed' : 'refunding';
 }
@@ -72,7 +77,9 @@ export function PaymentSummary({ payment }: { payment: PaymentRecord }): ReactNo
           <Caption>{`${formatChinaDate(time)} ${formatClockTime(time)}`}</Caption>
         </Row>
         {failure !== null && (
-          <Caption color="text">{paymentStrings([failure, 'declined'])}</Caption>
+          <Caption color="text">
+            {paymentStrings([failure, 'declined'], { reason: payment.rejectionReason ?? '' })}
+          </Caption>
         )}
         {refundedAt !== null && (
           <Caption color="text">{t('refundedOn', { date: formatChinaDate(refundedAt) })}</Caption>

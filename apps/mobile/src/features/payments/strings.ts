@@ -1,4 +1,5 @@
 import { defineStrings } from '../../i18n/define-strings';
+import { AWAITING_TRANSFER } from '../../i18n/terms';
 
 export const usePaymentStrings = defineStrings({
   title: { en: 'Payment', zh: '支付运费' },
@@ -12,8 +13,9 @@ export const usePaymentStrings = defineStrings({
   pay: { en: 'Pay {{amount}}', zh: '支付 {{amount}}' },
   checkout: { en: 'Continue to payment', zh: '确认支付' },
   getTransferDetails: { en: 'Get the transfer details', zh: '获取转账信息' },
+  payOtherwise: { en: 'Pay another way', zh: '改用其他方式支付' },
   payNow: { en: 'Pay now', zh: '去支付' },
-  awaitingTransfer: { en: 'Waiting for a transfer', zh: '等待转账到账' },
+  awaitingTransfer: AWAITING_TRANSFER,
   orderCount: { en: '{{count}} orders', zh: '{{count}} 个运单' },
   orderCount_one: { en: '1 order', zh: '1 个运单' },
   method: { en: 'Payment method', zh: '支付方式' },
@@ -40,6 +42,11 @@ export const usePaymentStrings = defineStrings({
   },
   viewPayment: { en: 'View payment', zh: '查看支付详情' },
   declined: { en: 'The payment failed.', zh: '支付失败。' },
+  cancelled: { en: 'The transfer was cancelled.', zh: '本次转账已取消。' },
+  rejected: {
+    en: 'The transfer was not confirmed. Reason: {{reason}}',
+    zh: '转账未能确认。原因：{{reason}}',
+  },
   expired: { en: 'The payment timed out.', zh: '支付已超时。' },
   superseded: {
     en: 'A new payment or a new price replaced this one. Nothing was charged.',

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
 import { Caption, Text } from '../../ui/text';
 import { useAmountDue } from '../payments/queries';
 import { usePaymentStrings } from '../payments/strings';
@@ -18,7 +19,7 @@ export function AmountDueCard(): ReactNode {
   const amountDue = useAmountDue();
   if (!amountDue) return null;
 
-  const { orderCount, amountFen, pendingTransferFen } = amountDue;
+  const { orderCount, amountFen, pendingTransferFen, pendingTransfers } = amountDue;
   return (
     <Card role="group" aria-label={t('unpaid')}>
       <Column gap="xs">
@@ -30,6 +31,13 @@ export function AmountDueCard(): ReactNode {
           <Caption>{t('pendingTransfer', { amount: formatYuan(pendingTransferFen) })}</Caption>
         )}
       </Column>
+      {pendingTransfers.map(({ paymentId, reference }) => (
+        <LinkRow
+          key={paymentId}
+          label={`${paymentStrings('bank_transfer')} ${reference}`}
+          onPress={() => navigation.navigate('PaymentDetail', { paymentId })}
+        />
+      ))}
       <Button
         variant={amountFen > pendingTransferFen ? 'filled' : 'tinted'}
         label={amountFen > pendingTransferFen ? paymentStrings('payNow') : t('viewOrders')}

@@ -14,7 +14,7 @@ export const useWalletStrings = defineStrings({
   unpaid: { en: 'To pay', zh: '待支付' },
   pendingTransfer: {
     en: '{{amount}} of this waits for a bank transfer',
-    zh: '其中 {{amount}} 等待转账到账',
+    zh: '其中 {{amount}} 为对公转账，待确认到账',
   },
   viewOrders: { en: 'View the orders', zh: '查看运单' },
   moreOrders: { en: '{{count}} more', zh: '其余 {{count}} 单' },

@@ -9,6 +9,7 @@ export interface MessageLink {
   screen?: 'Coupons';
   invoiceId?: string;
   claimId?: string;
+  paymentId?: string;
 }
 
 export interface LocalNotification {

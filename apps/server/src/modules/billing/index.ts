@@ -1,3 +1,4 @@
+export { bankTransfersFeature } from './bank-transfers/feature';
 export { adjustCharge } from './charges/adjust-charge';
 export { chargeOrder } from './charges/charge-order';
 export { assertNoActiveClaims } from './claims/erase-claims';

@@ -63,6 +63,7 @@ export {
   ORDER_STATUS_TOPIC,
   publishOrderChange,
   REVIEW_CHANGE_JOB,
+  setOrdersBankTransferTime,
   setOrdersInvoice,
   transitionOrder,
   updateOrder,

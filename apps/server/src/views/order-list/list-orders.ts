@@ -13,7 +13,7 @@ import { listPredicates } from './order-predicates';
 import { getSearchRank, matchesSearch, RANK_WEIGHT } from './search-expressions';
 
 const ORDER_SUMMARY = buildJsonObject<OrderSummary>(ORDER_SUMMARY_FIELDS, {
-  instantKeys: ['windowStart', 'pickedUpAt', 'createdAt'],
+  instantKeys: ['windowStart', 'pickedUpAt', 'bankTransferStartedAt', 'createdAt'],
 });
 
 export async function listOrders(

@@ -2,6 +2,7 @@ import type { Panel } from '../panel';
 import type { Simulation } from '../simulation';
 import { createArrivalsPanel } from './arrivals';
 import { createAuditLogPanel } from './audit-log';
+import { createBankTransfersPanel } from './bank-transfers';
 import { createBreakdownsPanel } from './breakdowns';
 import { createChangesPanel } from './changes';
 import { createClaimsPanel } from './claims';
@@ -29,6 +30,7 @@ export function createPanels(simulation: Simulation): Panel[] {
     createChangesPanel(simulation),
     createReceiptsPanel(simulation),
     createPaymentsPanel(simulation),
+    createBankTransfersPanel(simulation),
     createLedgerPanel(simulation),
     createOverduePanel(simulation),
     createInvoicesPanel(simulation),

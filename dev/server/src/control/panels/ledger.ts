@@ -27,6 +27,7 @@ function listOrderButtons(
     dueFen > 0 && buildButton('Add', 'adjust-order', STEP_FEN),
     dueFen < chargedFen && buildButton('Refund', 'refund-order', reductionFen),
     failedFen > 0 && buildButton('Retry refund of', 'retry-refunds', failedFen),
+    failedFen > 0 && buildButton('Refund by bank', 'refund-manually', failedFen),
   ]);
 }
 
@@ -75,6 +76,11 @@ export function createLedgerPanel({ stack, carrierApi, operationsApi: api }: Sim
         paymentGateway.setRefusingRefunds(isRefusing),
       'adjust-order': (change: LedgerChange) => adjustOrder(api, change),
       'refund-order': (change: LedgerChange) => refundOrder(api, change),
+      'refund-manually': ({ orderId }: LedgerChange) =>
+        api.retryRefunds({
+          params: { orderId },
+          body: { isManual: true, reason: 'The gateway refuses it' },
+        }),
       'retry-refunds': ({ orderId }: LedgerChange) =>
         api.retryRefunds({
           params: { orderId },

@@ -1,5 +1,6 @@
 import type { EndpointTable } from '../../endpoint';
 import {
+  booleanField,
   fenField,
   idField,
   instantField,
@@ -7,7 +8,7 @@ import {
   signedFenField,
   stringField,
 } from '../../fields';
-import { allowNull, defineList, defineObject, type Infer } from '../../schema';
+import { allowMissing, allowNull, defineList, defineObject, type Infer } from '../../schema';
 import { orderParamsSchema } from '../booking/orders';
 import { paymentRecordSchema } from './payments';
 import { totalFenField } from './statements';
@@ -86,7 +87,12 @@ export const ledgerEndpoints = {
     path: '/v1/operations/orders/:orderId/refunds/retries',
     access: 'operations',
     params: orderParamsSchema,
-    body: defineObject({ reason: reasonField }),
+    body: defineObject({
+      isManual: allowMissing(booleanField).description(
+        'Lists it in `listManualRefunds`, and calls no gateway',
+      ),
+      reason: reasonField,
+    }),
     reply: ledgerSchema,
   },
 } as const satisfies EndpointTable;

@@ -29,10 +29,11 @@ import {
   type Infer,
 } from '../../schema';
 import { deliveryExceptionField, orderParamsSchema, referenceField } from '../booking/orders';
+import { payeeSchema } from './claim-schemas';
 import { totalFenField } from './statements';
 
 const providerField = defineEnum(PAYMENT_PROVIDERS);
-const paymentParamsSchema = defineObject({ paymentId: idField });
+export const paymentParamsSchema = defineObject({ paymentId: idField });
 
 export const paymentFields = {
   id: idField,
@@ -42,10 +43,11 @@ export const paymentFields = {
   provider: allowMissing(providerField),
   state: defineEnum(PAYMENT_STATES),
   failure: allowNull(defineEnum(PAYMENT_FAILURES)),
+  rejectionReason: allowMissing(allowNull(stringField)),
   amountFen: fenField.description('The amount requested'),
-  paidFen: allowNull(fenField.description('The amount that the gateway collected')),
-  providerRef: stringField,
-  payUrl: stringField,
+  paidFen: allowNull(fenField.description('The amount collected')),
+  providerRef: stringField.description('For a bank transfer, the reference to put in the remark'),
+  payUrl: stringField.allow('').description('Empty for a bank transfer'),
   createdAt: instantField,
   paidAt: allowNull(instantField),
   refundedAt: allowNull(instantField),
@@ -84,10 +86,12 @@ const orderLabelFields = {
 
 const paymentDetailSchema = defineObject({
   ...paymentRecordFields,
+  payee: allowMissing(payeeSchema).description('The account that a pending bank transfer goes to'),
   orders: defineList(
     defineObject({
       ...orderLabelFields,
       amountFen: fenField.description('The amount requested for this order'),
+      dueFen: fenField.description('What is unpaid on it now'),
       outcome: allowNull(defineEnum(ALLOCATION_KINDS)).description(
         'What became of the money for this order. All but a `settlement` is refunded.',
       ),
@@ -106,10 +110,15 @@ const payableOrderSchema = defineObject({
 });
 export type PayableOrder = Infer<typeof payableOrderSchema>;
 
+export const MAX_PENDING_TRANSFER_LINKS = 3;
+
 const amountDueSchema = defineObject({
   orderCount: countField,
   amountFen: totalFenField,
   pendingTransferFen: totalFenField.description('The part that waits for a bank transfer'),
+  pendingTransfers: defineList(
+    defineObject({ paymentId: idField, reference: stringField }),
+  ).description(`The oldest ${MAX_PENDING_TRANSFER_LINKS}`),
 });
 export type AmountDue = Infer<typeof amountDueSchema>;
 
@@ -128,9 +137,9 @@ export type BatchPaymentRequest = Infer<typeof batchPaymentRequestSchema>;
 
 const startedPaymentSchema = defineObject({
   ...paymentFields,
-  appPayUrl: stringField.description(
-    'The same checkout as `payUrl`, but it returns the payer to the phone app',
-  ),
+  appPayUrl: stringField
+    .allow('')
+    .description('The same checkout as `payUrl`, but it returns the payer to the phone app'),
 });
 export type StartedPayment = Infer<typeof startedPaymentSchema>;
 

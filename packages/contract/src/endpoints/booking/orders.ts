@@ -147,6 +147,10 @@ export const chargedFenField = allowMissing(allowNull(fenField)).description(
   '`finalFen` with all adjustments. It is the amount due while the order is `unloaded`.',
 );
 
+export const bankTransferTimeField = allowMissing(allowNull(instantField)).description(
+  'Set while the order waits for operations to confirm a bank transfer',
+);
+
 export const orderFields = {
   id: idField,
   number: stringField,
@@ -170,6 +174,7 @@ export const orderFields = {
   quoteFen: fenField.description('The sum of `priceLines`: net of the coupon, with raises'),
   finalFen: allowNull(fenField),
   chargedFen: chargedFenField,
+  bankTransferStartedAt: bankTransferTimeField,
   isInvoiceable: booleanField.description('Whether an invoice request can take the order'),
   carrierId: allowNull(idField),
   driverName: allowNull(stringField),

@@ -61,6 +61,8 @@ export const MESSAGE_TYPES = [
   'invoice_reversal_refused',
   'invoice_email_failed',
   'refunded',
+  'bank_transfer_confirmed',
+  'bank_transfer_rejected',
   'claim_updated',
   'price_adjusted',
   'payment_reminder',
@@ -107,10 +109,21 @@ const messageSchema = defineObject({
         pausesAt: allowNull(instantField),
       }).description('Covers the whole account. `orderId` is the oldest of these orders.'),
     ),
+    bankTransfer: allowMissing(
+      defineObject({
+        paymentId: idField,
+        reference: stringField,
+        amountFen: fenField.description('The amount received, or else the amount requested'),
+        refundFen: fenField,
+        dueFen: totalFenField.description('What is still unpaid on its orders'),
+        rejectionReason: allowNull(stringField),
+      }),
+    ),
     refund: allowMissing(
       defineObject({
         amountFen: fenField,
         reason: defineEnum(REFUND_REASONS),
+        isManual: allowMissing(booleanField.description("Sent from the operator's bank")),
         orderCount: allowMissing(countField.description('`orderId` is the first of these orders')),
       }),
     ),

@@ -24,6 +24,7 @@ import {
 } from '../../schema';
 import { arrivalRiskField } from '../booking/latest-arrival';
 import {
+  bankTransferTimeField,
   chargedFenField,
   deliveryExceptionField,
   matchNoticeField,
@@ -60,6 +61,7 @@ export const orderSummaryFields = {
   plate: allowMissing(allowNull(stringField)),
   quoteFen: fenField,
   chargedFen: chargedFenField,
+  bankTransferStartedAt: bankTransferTimeField,
   windowStart: instantField,
   pickedUpAt: allowNull(instantField),
   createdAt: instantField,

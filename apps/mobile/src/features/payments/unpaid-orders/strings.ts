@@ -1,4 +1,5 @@
 import { defineStrings } from '../../../i18n/define-strings';
+import { AWAITING_TRANSFER } from '../../../i18n/terms';
 
 export const useUnpaidOrderStrings = defineStrings({
   selectAll: { en: 'Select all {{count}} orders', zh: '全选（{{count}} 单）' },
@@ -17,7 +18,7 @@ export const useUnpaidOrderStrings = defineStrings({
   },
   openClaim: { en: 'Claim open', zh: '理赔中' },
   deliveryException: { en: 'Delivery exception', zh: '签收异常' },
-  pendingTransfer: { en: 'Waiting for a transfer', zh: '等待转账到账' },
+  pendingTransfer: AWAITING_TRANSFER,
   transferWarning: {
     en: 'A selected order waits for a bank transfer. If that has been sent, do not pay again.',
     zh: '所选运单中有正在等待对公转账的，如已汇款请勿重复支付。',

@@ -79,6 +79,9 @@ export function adjustCharge(context: Context, adjustment: Adjustment): Promise<
       return order;
     }
 
+    // A bank transfer that may be on its way still covers a reduced price.
+    if (order.bankTransferStartedAt && adjustment.amountFen < 0 && chargedFen > 0) return order;
+
     await supersedePendingPayments(transaction, [orderId]);
     return chargedFen === 0 ? transitionOrder(transaction, order, 'settled') : order;
   });

@@ -6,12 +6,12 @@ import {
   type ClaimQuestion,
   type ClaimTransfer,
 } from '@coldchain/contract';
-import { addMs, MAX_CLOCK_SKEW } from '@coldchain/domain';
 import pick from 'lodash/pick';
 
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
 import { sendMessage } from '../../notifications';
+import { assertTransferTime } from '../bank-transfers/transfer-time';
 import { adjustCharge } from '../charges/adjust-charge';
 import { transitionClaim } from './claim-events';
 import { getClaimRow, type ClaimRow } from './read-claims';
@@ -76,13 +76,7 @@ export async function recordClaimTransfer(
   { reason, ...transfer }: ClaimTransfer,
 ): Promise<Claim> {
   const { createdAt } = await getClaimRow(context, claimId);
-  const latest = addMs(context.clock.now(), MAX_CLOCK_SKEW);
-  if (transfer.transferredAt < createdAt || transfer.transferredAt > latest) {
-    throw new ApiError(
-      'invalid_request',
-      `transferredAt must be between ${createdAt} and ${latest}`,
-    );
-  }
+  assertTransferTime(context, transfer.transferredAt, createdAt);
 
   return transitionClaim(context, claimId, {
     event: { type: 'transferred', text: reason },

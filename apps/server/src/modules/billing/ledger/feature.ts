@@ -12,8 +12,8 @@ export const ledgerFeature: Feature = {
     getLedgerForOperations: (context, { params }) => getLedger(context, params.orderId),
     adjustOrder: (context, { params, body }) => adjustOrder(context, params.orderId, body),
     refundOrder: (context, { params, body }) => refundOrder(context, params.orderId, body),
-    async retryRefunds(context, { params }) {
-      await refundOrderCredit(context, params.orderId);
+    async retryRefunds(context, { params, body }) {
+      await refundOrderCredit(context, params.orderId, { isManual: body.isManual });
       return getLedger(context, params.orderId);
     },
   }),

@@ -71,7 +71,9 @@ export async function sendDueReminder(
   await lockUntilCommit(db, `payment reminders of ${accountId}`);
   const now = clock.now();
   const terms = await getAccountTerms(transaction, accountId);
-  const orders = await selectUnpaidOrders(transaction, accountId).execute();
+  const orders = await selectUnpaidOrders(transaction, accountId)
+    .select('bankTransferStartedAt')
+    .execute();
 
   if (!findBookingPause(orders, terms, now)) await resetPauseAnnouncement(transaction, accountId);
   if (orders.length === 0) return null;

@@ -1,14 +1,11 @@
-import type { AmountDue, PayableOrder } from '@coldchain/contract';
+import { MAX_PENDING_TRANSFER_LINKS, type AmountDue, type PayableOrder } from '@coldchain/contract';
 import type { Fen } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { ShipperContext } from '../../../platform/context';
 import { selectUnpaidOrders } from '../overdue/unpaid-orders';
 
-const HAS_PENDING_TRANSFER = sql<boolean>`(
-  select provider from payments
-  where id = (select payment_id from payment_items where order_id = orders.id and is_pending)
-) is not distinct from 'bank_transfer'`;
+const HAS_PENDING_TRANSFER = sql<boolean>`bank_transfer_started_at is not null`;
 
 export function listUnpaidOrders(context: ShipperContext): Promise<PayableOrder[]> {
   return selectUnpaidOrders(context, context.accountId)
@@ -17,8 +14,8 @@ export function listUnpaidOrders(context: ShipperContext): Promise<PayableOrder[
     .execute();
 }
 
-export function getAmountDue(context: ShipperContext): Promise<AmountDue> {
-  return selectUnpaidOrders(context, context.accountId)
+export async function getAmountDue(context: ShipperContext): Promise<AmountDue> {
+  const totals = await selectUnpaidOrders(context, context.accountId)
     .clearSelect()
     .clearOrderBy()
     .select([
@@ -29,4 +26,13 @@ export function getAmountDue(context: ShipperContext): Promise<AmountDue> {
       ),
     ])
     .executeTakeFirstOrThrow();
+  const pendingTransfers = await context.db
+    .selectFrom('payments')
+    .select(['id as paymentId', 'providerRef as reference'])
+    .where('accountId', '=', context.accountId)
+    .where(sql<boolean>`provider = 'bank_transfer' and state = 'created'`)
+    .orderBy('seq')
+    .limit(MAX_PENDING_TRANSFER_LINKS)
+    .execute();
+  return { ...totals, pendingTransfers };
 }

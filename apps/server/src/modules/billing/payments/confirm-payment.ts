@@ -1,4 +1,5 @@
 import {
+  allocateBankTransfer,
   allocatePayment,
   findPaymentFailure,
   getPaymentResult,
@@ -9,6 +10,7 @@ import {
 import filter from 'lodash/filter';
 import map from 'lodash/map';
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type Context } from '../../../platform/context';
@@ -30,16 +32,21 @@ export function fetchGatewayStatus(
 /** Each order's part of `paidFen` either settles that order or is refunded. Idempotent. */
 async function recordCollection(
   transaction: Context,
-  { id: paymentId, accountId }: PaymentRow,
+  { id: paymentId, accountId, provider }: PaymentRow,
   paidFen: Fen,
   paidAt: Instant = transaction.clock.now(),
 ): Promise<void> {
   const { db } = transaction;
   const items = await listPaymentItems(transaction, paymentId);
   const orders = await lockOrderRows(transaction, map(items, 'orderId'));
-  const dueFenByOrderId = new Map(orders.map((order) => [order.id, getDueFen(order)]));
-  const allocations = allocatePayment(
-    items.map((item) => ({ ...item, dueFen: dueFenByOrderId.get(item.orderId) ?? 0 })),
+  const amountsByOrderId = new Map(items.map(({ orderId, amountFen }) => [orderId, amountFen]));
+  const allocate = provider === 'bank_transfer' ? allocateBankTransfer : allocatePayment;
+  const allocations = allocate(
+    sortBy(orders, 'chargedAt', 'seq').map((order) => ({
+      orderId: order.id,
+      amountFen: amountsByOrderId.get(order.id) ?? 0,
+      dueFen: getDueFen(order),
+    })),
     paidFen,
   );
 
@@ -91,7 +98,7 @@ export function applyGatewayStatus(
 /** Queries the gateway, the only source of a payment's result, and records what it reports. */
 export async function confirmPayment(context: Context, paymentId: string): Promise<PaymentRow> {
   const payment = await getPaymentRow(context, paymentId);
-  if (payment.paidFen !== null) return payment;
+  if (payment.paidFen !== null || payment.provider === 'bank_transfer') return payment;
 
   return applyGatewayStatus(context, payment, await fetchGatewayStatus(context, payment));
 }

@@ -5,8 +5,14 @@ import type { Context } from '../../../platform/context';
 import { callExternalService } from '../../../platform/external-call';
 import type { PaymentGateway } from '../../../ports';
 
-export function listPaymentProviders({ paymentGateways }: Context): PaymentProvider[] {
-  return PAYMENT_PROVIDERS.filter((provider) => paymentGateways[provider]);
+export function listPaymentProviders({ paymentGateways, settings }: Context): PaymentProvider[] {
+  return PAYMENT_PROVIDERS.filter((provider) =>
+    provider === 'bank_transfer' ? settings.bankAccount : paymentGateways[provider],
+  );
+}
+
+export function createNotConfiguredError(provider: PaymentProvider): ApiError {
+  return new ApiError('conflict', `Payment provider ${provider} is not configured`);
 }
 
 export function getGateway(
@@ -14,7 +20,7 @@ export function getGateway(
   provider: PaymentProvider,
 ): PaymentGateway {
   const gateway = paymentGateways[provider];
-  if (!gateway) throw new ApiError('conflict', `Payment provider ${provider} is not configured`);
+  if (!gateway) throw createNotConfiguredError(provider);
   return gateway;
 }
 

@@ -5,6 +5,9 @@ import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
 import type { PaymentItemRow } from './tables';
 
+/** `getDueFen` of a row of `orders`. */
+export const ORDER_DUE_FEN = sql<Fen>`case when orders.status = 'unloaded' then orders.charged_fen else 0 end`;
+
 export function getDueFen(order: OrderRow): Fen {
   return order.status === 'unloaded' ? getOrderPriceFen(order) : 0;
 }

@@ -14,7 +14,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context, ShipperContext } from '../../../platform/context';
 import { fetchPage, mapPage, pickFields } from '../../../platform/database/rows';
 import type { Tables } from '../../../platform/database/tables';
-import { hasItemFor } from './payment-items';
+import { hasItemFor, ORDER_DUE_FEN } from './payment-items';
 import type { PaymentRow } from './tables';
 
 type RecordRow = PaymentRow & { refunds: Refund[]; failedRefundFen: Fen };
@@ -109,13 +109,15 @@ export async function getPayment(context: Context, paymentId: string): Promise<P
   const { rows: orders } = await sql<PaymentDetail['orders'][number]>`
     select orders.id, number, reference, city_codes, amount_fen, (
       select kind from allocations where payment_id = items.payment_id and order_id = items.order_id
-    ) as outcome
+    ) as outcome, ${ORDER_DUE_FEN} as due_fen
     from payment_items as items
     cross join lateral (select * from orders where id = items.order_id limit 1) as orders
     where payment_id = ${paymentId}
     order by orders.seq
   `.execute(context.db);
-  return { ...toPaymentRecord(row), orders };
+  const isPendingTransfer = row.provider === 'bank_transfer' && row.state === 'created';
+  const payee = isPendingTransfer ? context.settings.bankAccount : undefined;
+  return { ...toPaymentRecord(row), payee, orders };
 }
 
 export async function listPayments(

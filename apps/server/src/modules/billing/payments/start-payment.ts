@@ -6,20 +6,33 @@ import {
   type BatchPaymentRequest,
   type StartedPayment,
 } from '@coldchain/contract';
-import type { Fen, PaymentProvider } from '@coldchain/domain';
+import {
+  addMs,
+  BANK_TRANSFER_GRACE_PERIOD,
+  type Fen,
+  type PaymentProvider,
+} from '@coldchain/domain';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type ShipperContext } from '../../../platform/context';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
+import type { GatewayPayment } from '../../../ports';
 import {
   assertActionAllowed,
   lockOrderRows,
   publishOrderChange,
+  setOrdersBankTransferTime,
   type OrderRow,
 } from '../../booking';
+import { generateReference } from '../bank-transfers/references';
 import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
-import { callGateway, getGateway } from './gateways';
+import {
+  callGateway,
+  createNotConfiguredError,
+  getGateway,
+  listPaymentProviders,
+} from './gateways';
 import { getDueFen, hasPendingItemFor, listPaymentItems } from './payment-items';
 import { getBatchId, toPayment } from './read-payments';
 import {
@@ -83,6 +96,20 @@ async function refreshPendingPayment(context: ShipperContext, payment: PaymentRo
   if (status) await applyGatewayStatus(context, payment, status);
 }
 
+async function createProviderPayment(
+  context: ShipperContext,
+  payment: Pick<PaymentRow, 'id' | 'orderId' | 'orderCount' | 'amountFen' | 'provider'>,
+): Promise<GatewayPayment> {
+  if (payment.provider === 'bank_transfer') {
+    // Nothing polls a bank transfer, so it stays pending after this time.
+    const expiresAt = addMs(context.clock.now(), BANK_TRANSFER_GRACE_PERIOD);
+    return { providerRef: await generateReference(context), payUrl: '', expiresAt };
+  }
+  return callGateway(context, payment.provider, (gateway) =>
+    gateway.createPayment(payment.orderId, payment.amountFen, getBatchId(payment)),
+  );
+}
+
 /** An order has at most one pending payment, so repeating this call cannot charge twice. */
 async function findOrCreatePayment(
   context: ShipperContext,
@@ -105,9 +132,7 @@ async function findOrCreatePayment(
     provider,
   };
   // A gateway payment that is not stored below is harmless: nobody receives its payUrl.
-  const gatewayPayment = await callGateway(context, provider, (gateway) =>
-    gateway.createPayment(fields.orderId, fields.amountFen, getBatchId(fields)),
-  );
+  const gatewayPayment = await createProviderPayment(context, fields);
 
   return runInTransaction(context, async (transaction) => {
     const { db, clock, accountId } = transaction;
@@ -129,7 +154,11 @@ async function findOrCreatePayment(
     }));
     await db.insertInto('paymentItems').values(items).execute();
 
-    await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [payment.id]);
+    if (provider === 'bank_transfer') {
+      await setOrdersBankTransferTime(transaction, orderIds, payment.createdAt);
+    } else {
+      await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, [payment.id]);
+    }
     await publishOrderChange(transaction, ...lockedOrders);
     return payment;
   });
@@ -141,7 +170,7 @@ export async function startPayment(
   request: BatchPaymentRequest,
 ): Promise<StartedPayment> {
   const { orderIds, expectedAmountFen, provider = 'alipay' } = request;
-  const gateway = getGateway(context, provider);
+  if (!listPaymentProviders(context).includes(provider)) throw createNotConfiguredError(provider);
 
   const earlierPayments = await listPendingPayments(context, orderIds);
   if (earlierPayments.length > 0) {
@@ -151,6 +180,9 @@ export async function startPayment(
   }
 
   const payment = await findOrCreatePayment(context, request, provider);
-  const appPayUrl = await gateway.buildAppPayUrl({ ...payment, batchId: getBatchId(payment) });
+  if (provider === 'bank_transfer') return { ...toPayment(payment), appPayUrl: '' };
+
+  const checkout = { ...payment, batchId: getBatchId(payment) };
+  const appPayUrl = await getGateway(context, provider).buildAppPayUrl(checkout);
   return { ...toPayment(payment), appPayUrl };
 }

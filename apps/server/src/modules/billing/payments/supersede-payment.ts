@@ -4,7 +4,7 @@ import map from 'lodash/map';
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
-import { publishOrderChange } from '../../booking';
+import { publishOrderChange, setOrdersBankTransferTime } from '../../booking';
 import { callGateway } from './gateways';
 import { hasItemFor, hasPendingItemFor } from './payment-items';
 import type { PaymentRow } from './tables';
@@ -30,7 +30,7 @@ export function closeCheckout(
 export async function failPayments(
   transaction: Context,
   paymentIds: readonly string[],
-  failure: 'declined' | 'expired' | 'superseded',
+  failure: 'declined' | 'expired' | 'superseded' | 'cancelled' | 'rejected',
 ): Promise<void> {
   const orders = await transaction.db
     .with('failed', (query) =>
@@ -58,6 +58,7 @@ async function scheduleCheckoutClosing(
     .select('id')
     .where(hasItemFor(orderIds))
     .where('state', '=', 'failed')
+    .where('provider', '!=', 'bank_transfer')
     .where('paidFen', 'is', null)
     .execute();
   await scheduleJobs(transaction, RECONCILE_PAYMENT_JOB, map(payments, 'id'));
@@ -85,6 +86,7 @@ export async function supersedePendingPayments(
       .where(isAnyOf('orderId', orderIds))
       .where('isPending', 'is', true)
       .execute();
+    await setOrdersBankTransferTime(transaction, orderIds, null);
     const outdatedPayments = await db
       .selectFrom('payments')
       .select('id')

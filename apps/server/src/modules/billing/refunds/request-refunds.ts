@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Fen } from '@coldchain/domain';
+import type { Fen, RefundReason } from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
@@ -10,8 +10,15 @@ import type { Row } from '../../../platform/database/tables';
 import { deleteAbandonedJobsOf } from '../../../platform/jobs/abandoned-jobs';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { publishOrderChange } from '../../booking';
-import { lockPayment } from '../payments/read-payments';
+import { getPaymentRow, lockPayment } from '../payments/read-payments';
 import { SEND_REFUND_JOB } from './send-refund';
+
+interface RefundOptions {
+  /** Leaves the refunds to operations. Those of a bank transfer are always manual. */
+  isManual?: boolean;
+  /** Why a settlement holds more than its order costs. Defaults to `adjustment`. */
+  surplusReason?: RefundReason;
+}
 
 const REFUNDABLE_FEN = sql<Fen>`get_refundable_fen(allocations)`;
 
@@ -25,6 +32,7 @@ export const HAS_FAILED_REFUND = sql<boolean>`exists (
 async function savePayout(
   transaction: Context,
   allocations: Omit<Row<'allocations'>, 'paidAt'>[],
+  { isManual, surplusReason = 'adjustment' }: RefundOptions,
 ): Promise<void> {
   const gatewayKey = randomUUID().replaceAll('-', '');
   const createdAt = transaction.clock.now();
@@ -33,7 +41,8 @@ async function savePayout(
     .values(
       allocations.map(({ kind, ...fields }) => ({
         ...fields,
-        reason: kind === 'settlement' ? 'adjustment' : kind,
+        reason: kind === 'settlement' ? surplusReason : kind,
+        isManual,
         state: 'pending',
         gatewayKey,
         createdAt,
@@ -41,16 +50,22 @@ async function savePayout(
     )
     .returning('id')
     .execute();
-  await scheduleJobs(transaction, SEND_REFUND_JOB, map(refunds.slice(0, 1), 'id'));
+  if (!isManual) await scheduleJobs(transaction, SEND_REFUND_JOB, map(refunds.slice(0, 1), 'id'));
 }
 
 /**
  * Saves a refund for each allocation of the payment that holds more than it pays for. A job calls the
  * gateway after the commit, so no money moves under a key that is not stored. Idempotent.
  */
-export function requestRefunds(context: Context, paymentId: string): Promise<void> {
+export function requestRefunds(
+  context: Context,
+  paymentId: string,
+  options: RefundOptions = {},
+): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     await lockPayment(transaction, paymentId);
+    const { provider } = await getPaymentRow(transaction, paymentId);
+    const isManual = provider === 'bank_transfer' || options.isManual;
     const allocations = await transaction.db
       .selectFrom('allocations')
       .select(['accountId', 'paymentId', 'orderId', 'kind', REFUNDABLE_FEN.as('amountFen')])
@@ -59,7 +74,7 @@ export function requestRefunds(context: Context, paymentId: string): Promise<voi
       .execute();
 
     for (const sameKind of Object.values(groupBy(allocations, 'kind'))) {
-      await savePayout(transaction, sameKind);
+      await savePayout(transaction, sameKind, { ...options, isManual });
     }
     await publishOrderChange(
       transaction,
@@ -69,7 +84,11 @@ export function requestRefunds(context: Context, paymentId: string): Promise<voi
 }
 
 /** Refunds what the order's payments hold beyond its charges, also after a failed refund. */
-export function refundOrderCredit(context: Context, orderId: string): Promise<void> {
+export function refundOrderCredit(
+  context: Context,
+  orderId: string,
+  options?: RefundOptions,
+): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const allocations = await transaction.db
       .selectFrom('allocations')
@@ -80,6 +99,6 @@ export function refundOrderCredit(context: Context, orderId: string): Promise<vo
     const paymentIds = map(allocations, 'paymentId');
 
     await deleteAbandonedJobsOf(transaction, paymentIds);
-    for (const paymentId of paymentIds) await requestRefunds(transaction, paymentId);
+    for (const paymentId of paymentIds) await requestRefunds(transaction, paymentId, options);
   });
 }

@@ -147,3 +147,17 @@ export async function setOrdersInvoice(
     .where(isAnyOf('id', orderIds))
     .execute();
 }
+
+/** The orders must be locked in `transaction`. Null means that they wait for no bank transfer. */
+export async function setOrdersBankTransferTime(
+  transaction: Context,
+  orderIds: readonly string[],
+  bankTransferStartedAt: Instant | null,
+): Promise<void> {
+  await transaction.db
+    .updateTable('orders')
+    .set({ bankTransferStartedAt, updatedAt: transaction.clock.now() })
+    .where(isAnyOf('id', orderIds))
+    .where('bankTransferStartedAt', 'is distinct from', bankTransferStartedAt)
+    .execute();
+}

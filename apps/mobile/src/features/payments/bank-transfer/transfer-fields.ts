@@ -1,0 +1,23 @@
+import type { PaymentDetail } from '@coldchain/contract';
+import { toYuanDecimal } from '@coldchain/domain';
+import sumBy from 'lodash/sumBy';
+
+import { useBankTransferStrings } from './strings';
+
+/** What a cashier enters at the bank. Empty if the operator no longer has an account. */
+export function useTransferFields({
+  payee,
+  orders,
+  providerRef,
+}: PaymentDetail): { label: string; value: string }[] {
+  const t = useBankTransferStrings();
+  if (!payee) return [];
+
+  return [
+    { label: t('accountName'), value: payee.accountName },
+    { label: t('accountNumber'), value: payee.accountNumber },
+    { label: t('bankName'), value: payee.bankName },
+    { label: t('amount'), value: toYuanDecimal(sumBy(orders, 'dueFen')) },
+    { label: t('reference'), value: providerRef },
+  ];
+}
