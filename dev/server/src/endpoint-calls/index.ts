@@ -7,6 +7,7 @@ import { callBankTransferEndpoints } from './bank-transfers';
 import { callChangeEndpoints } from './changes';
 import { callClaimEndpoints } from './claims';
 import { callDeviceEndpoints } from './devices';
+import { callImportEndpoints } from './imports';
 import { callLedgerEndpoints } from './ledger';
 import { callMemberEndpoints } from './members';
 import { callOrderBatchEndpoints } from './order-batches';
@@ -26,6 +27,7 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callReadEndpoints(stack, trip);
   await callLifecycleEndpoints(stack, shipper);
   await callChangeEndpoints(await createShipmentInTransit(stack, { shipper }));
+  await callImportEndpoints(shipper);
   await callOrderBatchEndpoints(stack, shipper);
   await callPaperReceiptEndpoints(stack, shipper);
   await callUnmatchedEndpoints(stack, shipper);
