@@ -2,6 +2,7 @@ import { MINUTE } from '@coldchain/domain';
 import { expect } from 'vitest';
 
 import { test } from '../../../apps/server/test/support/fixtures';
+import { invoiceTest } from '../../../apps/server/test/support/invoices';
 import {
   buildAddress,
   CITY_CODES,
@@ -54,5 +55,27 @@ test.for([
     await operations.runTick();
 
     expect((await shipper.api.getInvoice({ params })).state).toBe(expectedState);
+  },
+);
+
+invoiceTest.for([
+  { isRejectingInvoices: false, expectedState: 'confirmed' },
+  { isRejectingInvoices: true, expectedState: 'refused' },
+])(
+  'with isRejectingInvoices $isRejectingInvoices, a reversal is $expectedState',
+  async ({ isRejectingInvoices, expectedState }, { stack, invoice }) => {
+    const operations = new SimulatedOperations(
+      invoice.operations,
+      stack.clock,
+      createMemoryStore(),
+    );
+    await operations.setRejectingInvoices(isRejectingInvoices);
+    await invoice.issueInvoice();
+    await invoice.requestReversal();
+
+    await stack.advanceTime(MINUTE);
+    await operations.runTick();
+
+    expect((await invoice.getInvoice()).reversalState).toBe(expectedState);
   },
 );

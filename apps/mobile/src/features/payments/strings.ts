@@ -6,8 +6,8 @@ export const usePaymentStrings = defineStrings({
   amountDue: { en: 'Amount due', zh: '应付金额' },
   paid: { en: 'Paid', zh: '已支付' },
   invoicedEarlier: {
-    en: 'The invoice has {{amount}}, the price before the adjustment. Customer service can correct it.',
-    zh: '发票金额为调整前的 {{amount}}，如需红冲重开请联系客服。',
+    en: 'The invoice has {{amount}}, the price before the adjustment. Open the invoice to follow its correction.',
+    zh: '发票金额为调整前的 {{amount}}，红冲进度请在发票详情中查看。',
   },
   order: { en: 'Order {{number}}', zh: '运单 {{number}}' },
   pay: { en: 'Pay {{amount}}', zh: '支付 {{amount}}' },
