@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { ENDPOINTS, toJsonSchema, XLSX_CONTENT_TYPE } from '@coldchain/contract';
 import {
+  addColleague,
   bookOrder,
   buildClaimTransfer,
   buildInvoiceRequest,
@@ -147,6 +148,14 @@ async function createClaimSamples(shipment) {
   return { ...payee, transferredAt, claimId: claim.id, photoId, photoIds: [photoId] };
 }
 
+async function createMemberSamples(stack, shipper) {
+  const { user } = await addColleague(stack, shipper, 'finance');
+  const invitation = await shipper.api.inviteMember({
+    body: { phone: generatePhone(), name: '夜班调度', role: 'dispatcher' },
+  });
+  return { userId: user.id, role: 'finance', invitationId: invitation.id };
+}
+
 function getTimeSamples(now) {
   const date = formatChinaDate(now);
   return { at: now, to: now, signedAt: now, fromDate: date, toDate: date, month: date.slice(0, 7) };
@@ -194,6 +203,7 @@ export async function createRequestSamples(stack) {
     ...tripSamples,
     ...invoiceSamples,
     ...(await createClaimSamples(shipment)),
+    ...(await createMemberSamples(stack, shipper)),
     ...common,
     ...getTimeSamples(stack.clock.now()),
     timetable: { ...DEFAULT_CONFIG.timetable, lanes: [{ ...SAMPLE_LANE, weekdays: [1] }] },
