@@ -10,9 +10,9 @@ import { QueryPlaceholder, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { Heading } from '../../ui/text';
+import { OrderAmountLines, OrderAmountList } from '../orders/order-amount-list';
 import { InvoiceSections } from './detail/invoice-sections';
 import { OpenPdfButton } from './invoice-files';
-import { InvoiceOrderLines, InvoiceOrderList } from './invoice-order-list';
 import { useInvoice, useInvoiceOrders } from './queries';
 import { useInvoiceStrings } from './strings';
 
@@ -76,13 +76,13 @@ export function InvoiceDetailScreen({
       title={t('invoice')}
       footer={query.data?.resolvedAt && <ResolvedInvoiceAction invoice={query.data} />}
     >
-      <InvoiceOrderList
+      <OrderAmountList
         header={header}
         orders={ordersQuery.data}
         renderOrder={(order) => (
           <TouchableCard onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
             <Row>
-              <InvoiceOrderLines order={order} />
+              <OrderAmountLines order={order} amountFen={order.amountFen} at={order.settledAt} />
             </Row>
           </TouchableCard>
         )}

@@ -72,6 +72,7 @@ function useOrderMessageText(): (message: Message) => string {
     if (refund)
       return t([`${refund.reason}Refund`, 'unknownTypeBody'], {
         amount: formatYuan(refund.amountFen),
+        count: refund.orderCount ?? 1,
       });
     return matchNotice && matchNotice !== 'no_show'
       ? matchStrings([matchNotice, 'unknownNotice'])

@@ -147,14 +147,26 @@ export const useMessageStrings = defineStrings({
   refunded: { en: 'Refund sent', zh: '已退款' },
   refundedBody: { en: 'A payment was returned to the paying account.', zh: '款项已原路退回。' },
   wrong_amountRefund: {
+    en: '{{amount}} was returned to the paying account, because it did not match the amount due on {{count}} orders.',
+    zh: '因 {{count}} 个运单的支付金额与应付金额不符，{{amount}} 已原路退回。',
+  },
+  wrong_amountRefund_one: {
     en: '{{amount}} was returned to the paying account, because it did not match the amount due.',
     zh: '因支付金额与应付金额不符，{{amount}} 已原路退回。',
   },
   adjustmentRefund: {
+    en: '{{amount}} was returned to the paying account, because the prices of {{count}} orders were reduced.',
+    zh: '因 {{count}} 个运单运费调减，{{amount}} 已原路退回。',
+  },
+  adjustmentRefund_one: {
     en: '{{amount}} was returned to the paying account, because the price was reduced.',
     zh: '因运费调减，{{amount}} 已原路退回。',
   },
   duplicateRefund: {
+    en: '{{amount}} was returned to the paying account, because {{count}} orders were already paid.',
+    zh: '因 {{count}} 个运单重复支付，{{amount}} 已原路退回。',
+  },
+  duplicateRefund_one: {
     en: '{{amount}} was returned to the paying account, because the order was already paid.',
     zh: '因运单重复支付，{{amount}} 已原路退回。',
   },

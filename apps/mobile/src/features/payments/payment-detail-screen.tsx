@@ -24,7 +24,7 @@ const useStrings = defineStrings({
   title: { en: 'Payment details', zh: '支付详情' },
   orders: { en: 'Orders in this payment', zh: '本次支付的运单' },
   payAgain: { en: 'Pay again', zh: '重新支付' },
-  resume: { en: 'Continue or change the method', zh: '继续支付或更换方式' },
+  resume: { en: 'Resume or change method', zh: '继续支付或更换方式' },
   settledOtherwise: { en: 'Settled outside this payment.', zh: '该运单已另行结清。' },
   duplicate: {
     en: 'Already paid, so this amount is refunded.',

@@ -42,16 +42,16 @@ export function useUnpaidOrders(): UseQueryResult<PayableOrder[]> {
   return useQuery({ queryKey: getOrdersKey('unpaid'), queryFn: () => api.listUnpaidOrders() });
 }
 
-/** Returning to the app makes the server query a pending payment at once. */
+/** Returning to the app makes the server query the gateway, which can also collect a failed payment. */
 export function usePayment(paymentId: string | undefined): UseQueryResult<PaymentDetail> {
   const api = useApi();
 
   async function fetchPayment(params: { paymentId: string }): Promise<PaymentDetail> {
     const payment = await api.getPayment({ params });
-    if (payment.state !== 'created') return payment;
+    if (payment.paidFen !== null) return payment;
 
-    const { state } = await api.confirmPayment({ params }).catch(() => payment);
-    return state === 'created' ? payment : api.getPayment({ params });
+    const { state, paidFen } = await api.confirmPayment({ params }).catch(() => payment);
+    return state === payment.state && paidFen === null ? payment : api.getPayment({ params });
   }
 
   return useQuery({

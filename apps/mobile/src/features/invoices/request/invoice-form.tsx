@@ -15,8 +15,8 @@ import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { SubmitButton } from '../../../ui/submit-button';
 import { FieldError, Heading, Text } from '../../../ui/text';
+import { OrderAmountLines, OrderAmountList } from '../../orders/order-amount-list';
 import { EmailField } from '../email-field';
-import { InvoiceOrderLines, InvoiceOrderList } from '../invoice-order-list';
 import { useIsEmailEnabled } from '../queries';
 import { useInvoiceStrings } from '../strings';
 import { ConfirmRequestDialog } from './confirm-request-dialog';
@@ -115,7 +115,7 @@ export function InvoiceForm({ repeatedInvoice, ...initialSelection }: InvoiceFor
 
   return (
     <Screen scrollable={false} title={t('request')} footer={footer}>
-      <InvoiceOrderList
+      <OrderAmountList
         ref={listRef}
         header={header}
         orders={selection.ordersQuery?.data}
@@ -125,7 +125,7 @@ export function InvoiceForm({ repeatedInvoice, ...initialSelection }: InvoiceFor
             isSelected={selection.isSelected(order)}
             onPress={() => selection.toggleOrders([order])}
           >
-            <InvoiceOrderLines order={order} />
+            <OrderAmountLines order={order} amountFen={order.amountFen} at={order.settledAt} />
           </ChoiceCard>
         )}
       />

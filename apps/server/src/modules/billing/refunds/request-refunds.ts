@@ -71,6 +71,7 @@ export function requestRefunds(
       .select(['accountId', 'paymentId', 'orderId', 'kind', REFUNDABLE_FEN.as('amountFen')])
       .where('paymentId', '=', paymentId)
       .where(REFUNDABLE_FEN, '>', 0)
+      .orderBy(sql`(select seq from orders where id = allocations.order_id)`)
       .execute();
 
     for (const sameKind of Object.values(groupBy(allocations, 'kind'))) {
