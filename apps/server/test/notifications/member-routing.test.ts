@@ -1,0 +1,171 @@
+import { addColleague, createMatchedShipment, signInShipper } from '@coldchain/dev-server';
+import { MINUTE } from '@coldchain/domain';
+import filter from 'lodash/filter';
+import map from 'lodash/map';
+import { describe, expect } from 'vitest';
+
+import { acknowledgeAllAlerts, addSecondContact, createAlertedShipment } from '../support/alerts';
+import { test as stackTest } from '../support/fixtures';
+import { connectLiveClient } from '../support/live-client';
+import { releaseShipment } from '../support/pickups';
+
+const test = stackTest.extend({
+  owner: async ({ stack }, use) => use(await signInShipper(stack)),
+  dispatcher: async ({ stack, owner }, use) => use(await addColleague(stack, owner, 'dispatcher')),
+});
+
+const listMessages = ({ api }) => api.listMessagesAfter({ query: { afterSeq: 0 } });
+const markAllRead = ({ api }) => api.markMessagesRead({ body: { firstSeq: 1, lastSeq: 9 } });
+const disableSms = ({ api }) => api.updateAlertSettings({ body: { smsEnabled: false } });
+const removeMember = ({ api }, { user }) => api.removeMember({ params: { userId: user.id } });
+const demoteMember = ({ api }, { user }) =>
+  api.updateMember({ params: { userId: user.id }, body: { role: 'finance' } });
+
+const createReleasedShipment = async (stack, options) =>
+  releaseShipment(await createMatchedShipment(stack, options));
+
+/** Advances the clock by `minutes`, and returns the numbers that get an SMS, sorted. */
+async function collectSmsPhones(stack, minutes) {
+  const earlierSms = new Set(stack.smsSender.outbox);
+  await stack.advanceTime(minutes * MINUTE);
+  return map(
+    stack.smsSender.outbox.filter((sms) => !earlierSms.has(sms)),
+    'phone',
+  ).sort();
+}
+
+describe.for([
+  ['an alert', createAlertedShipment],
+  ['an incident', createReleasedShipment],
+])('the SMS about %s', ([, createShipment]) => {
+  test('goes to the booker, and five minutes later to the owner and the second contact', async ({
+    stack,
+    owner,
+    dispatcher,
+  }) => {
+    const contactPhone = await addSecondContact(stack, owner);
+    await addColleague(stack, owner, 'dispatcher');
+    await createShipment(stack, { shipper: dispatcher });
+
+    expect(await collectSmsPhones(stack, 5)).toEqual([dispatcher.user.phone]);
+    expect(await collectSmsPhones(stack, 4)).toEqual([]);
+    expect(await collectSmsPhones(stack, 1)).toEqual([owner.user.phone, contactPhone]);
+  });
+
+  test.for([
+    ['is removed', removeMember],
+    ['becomes finance', demoteMember],
+    ['turns SMS off', (_owner, dispatcher) => disableSms(dispatcher)],
+  ])(
+    'goes to the owner instead if the booker %s while it is queued',
+    async ([, changeBooker], { stack, owner, dispatcher }) => {
+      await createShipment(stack, { shipper: dispatcher });
+
+      await changeBooker(owner, dispatcher);
+
+      expect(await collectSmsPhones(stack, 5)).toEqual([owner.user.phone]);
+    },
+  );
+
+  test('reaches an owner with SMS off once its only recipient is removed', async ({
+    stack,
+    owner,
+    dispatcher,
+  }) => {
+    await disableSms(owner);
+    await createShipment(stack, { shipper: dispatcher });
+    expect(await collectSmsPhones(stack, 10)).toEqual([dispatcher.user.phone]);
+
+    await removeMember(owner, dispatcher);
+
+    expect(await collectSmsPhones(stack, 1)).toEqual([owner.user.phone]);
+  });
+});
+
+test('a removed member stops being the second contact', async ({ stack, owner, dispatcher }) => {
+  await stack.advanceTime(MINUTE);
+  await addSecondContact(stack, owner, dispatcher.user.phone);
+
+  await removeMember(owner, dispatcher);
+
+  expect(await owner.api.getAlertSettings()).toMatchObject({ secondContactPhone: null });
+});
+
+test('an incident that the booker has read sends no SMS', async ({ stack, dispatcher }) => {
+  await createReleasedShipment(stack, { shipper: dispatcher });
+
+  await markAllRead(dispatcher);
+
+  expect(await collectSmsPhones(stack, 10)).toEqual([]);
+});
+
+test('an incident that only the owner has read is still sent to the booker', async ({
+  stack,
+  owner,
+  dispatcher,
+}) => {
+  await createReleasedShipment(stack, { shipper: dispatcher });
+
+  await markAllRead(owner);
+
+  expect(await collectSmsPhones(stack, 10)).toEqual([dispatcher.user.phone]);
+});
+
+test("each member's inbox has her own messages, numbered without gaps", async ({
+  stack,
+  owner,
+  dispatcher,
+}) => {
+  const finance = await addColleague(stack, owner, 'finance');
+
+  await createAlertedShipment(stack, { shipper: dispatcher });
+
+  expect(await listMessages(dispatcher)).toMatchObject([
+    { seq: 1, type: 'matched' },
+    { seq: 2, type: 'temperature_alert' },
+  ]);
+  expect(await listMessages(owner)).toMatchObject([{ seq: 1, type: 'temperature_alert' }]);
+  expect(await listMessages(finance)).toEqual([]);
+});
+
+test("a socket gets only its member's messages", async ({ stack, owner, dispatcher }) => {
+  const client = await connectLiveClient(stack, owner.token);
+
+  await createAlertedShipment(stack, { shipper: dispatcher });
+
+  await client.waitForEvent({ message: { type: 'temperature_alert' } });
+  expect(map(filter(client.events, { type: 'message' }), 'message')).toEqual(
+    await listMessages(owner),
+  );
+});
+
+test("a member's toggle mutes only her own message", async ({ stack, owner, dispatcher }) => {
+  await dispatcher.api.updateAlertSettings({ body: { temperatureEnabled: false } });
+
+  await createAlertedShipment(stack, { shipper: dispatcher });
+
+  expect((await listMessages(dispatcher)).at(-1).muted).toBe(true);
+  expect((await listMessages(owner)).at(-1).muted).toBe(false);
+});
+
+test('a message that one member has read stays unread for another', async ({
+  stack,
+  owner,
+  dispatcher,
+}) => {
+  await createAlertedShipment(stack, { shipper: dispatcher });
+
+  await markAllRead(dispatcher);
+
+  expect(await owner.api.getInboxSummary()).toEqual({ unreadCount: 1, lastSeq: 1 });
+});
+
+test("an acknowledgement marks the alert's message as read for every member", async ({
+  stack,
+  owner,
+  dispatcher,
+}) => {
+  await acknowledgeAllAlerts(await createAlertedShipment(stack, { shipper: dispatcher }));
+
+  expect(await owner.api.getInboxSummary()).toEqual({ unreadCount: 0, lastSeq: 1 });
+});
