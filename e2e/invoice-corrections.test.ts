@@ -54,21 +54,19 @@ test('an invoice is redone as a special one with a bank account', async ({ page,
   const { redLetterNumber } = await reverseInvoice(operations, invoice);
   await expect(getCard(page, 'Red-letter invoice')).toContainText(redLetterNumber);
   await getButton(page, 'Request again').click();
-  await getChoice(page, 'Special VAT invoice').click();
+  await getChoice(page, 'Special VAT').click();
   await getButton(page, 'Edit title').click();
   await getButton(page, 'Add address and bank').click();
   await getField(page, 'Account number').fill('3100 6600 0000 0001');
   await saveTitle(page);
   await submitRequest(page);
 
-  await expect(getCard(page, 'Invoice')).toContainText(
-    /Submitted.*Special VAT invoice.*3100660000000001/,
-  );
+  await expect(getCard(page, 'Invoice')).toContainText(/Submitted.*Special VAT.*3100660000000001/);
 });
 
 test("a person's title gets an ordinary invoice", async ({ page, stack }) => {
   await fillRequestForMonth(page, (await createSettledShipment(stack)).shipper);
-  await getChoice(page, 'Special VAT invoice').click();
+  await getChoice(page, 'Special VAT').click();
 
   await getButton(page, 'Add title').click();
   await getChoice(page, 'Person').click();
@@ -77,7 +75,7 @@ test("a person's title gets an ordinary invoice", async ({ page, stack }) => {
 
   await expect(getText(page, 'A person cannot get a special')).toBeVisible();
   await submitRequest(page);
-  await expect(getCard(page, 'Invoice')).toContainText(/Ordinary invoice.*个人/);
+  await expect(getCard(page, 'Invoice')).toContainText(/Ordinary.*个人/);
 });
 
 test('a failed email is sent once to a corrected address, although the reply is lost', async ({

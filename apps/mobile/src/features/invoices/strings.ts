@@ -41,8 +41,8 @@ export const useInvoiceStrings = defineStrings({
   tax: { en: 'Tax', zh: '税额' },
   amountBeforeTax: { en: 'Before tax', zh: '不含税金额' },
   kind: { en: 'Invoice type', zh: '发票类型' },
-  ordinary: { en: 'Ordinary invoice', zh: '普通发票' },
-  special: { en: 'Special VAT invoice', zh: '专用发票' },
+  ordinary: { en: 'Ordinary', zh: '普通发票' },
+  special: { en: 'Special VAT', zh: '专用发票' },
   kindHint: {
     en: 'Only a special invoice lets you deduct the VAT.',
     zh: '如需抵扣进项税额，请选择专用发票。',
@@ -155,7 +155,7 @@ export const useInvoiceStrings = defineStrings({
   },
   reversalRefused: { en: 'Not reversed: this invoice stays valid', zh: '未予红冲，本发票仍然有效' },
   reversalConfirmed: { en: 'This invoice is no longer valid', zh: '本发票已红冲，不再有效' },
-  reducedSinceIssue: { en: 'Price reduced since', zh: '开票后运费调减' },
+  reducedSinceIssue: { en: 'Reduced after issue', zh: '开票后运费调减' },
   redLetter: { en: 'Red-letter invoice', zh: '红字发票' },
 
   titleType: { en: 'Title type', zh: '抬头类型' },

@@ -2,7 +2,7 @@ import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { OrderRow } from '../../booking';
 
-const LOCKED_ORDER_COLUMNS = ['id', 'accountId', 'number', 'isInvoiceable', 'invoiceId'] as const;
+const LOCKED_ORDER_COLUMNS = ['id', 'number', 'isInvoiceable', 'invoiceId'] as const;
 
 export type LockedOrder = Pick<OrderRow, (typeof LOCKED_ORDER_COLUMNS)[number]>;
 
