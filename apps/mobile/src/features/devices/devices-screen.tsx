@@ -54,9 +54,9 @@ function DeviceCard({ device }: { device: Device }): ReactNode {
 
   return (
     <Card role="group" aria-label={name}>
+      <Text bold>{name}</Text>
       <Row>
         <Column fill gap="xs">
-          <Text bold>{name}</Text>
           {!isCurrent && lastActiveAt !== null && (
             <Caption color="text">
               {t('lastActive', { time: formatDateTime(lastActiveAt) })}

@@ -46,7 +46,7 @@ export function publishUserAccountsChange({ db }: Context, userId: string): Prom
   return publishUserEvent(db, userId, { type: 'change', resource: 'userAccounts' });
 }
 
-/** Evicts the cached role and closes the member's sockets, in every process. */
+/** Evicts the cached role and closes the member's sockets in every process, and reroutes her SMS. */
 export async function revokeRole(transaction: Context, key: MemberKey): Promise<void> {
   await scheduleJobs(transaction, REROUTE_SMS_JOB, [key.accountId]);
   await publishUserAccountsChange(transaction, key.userId);
