@@ -1,0 +1,20 @@
+import { createUnloadedShipment } from '@coldchain/dev-server';
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+
+test("the page that the phone opens sends its origin as the checkout's Referer", async ({
+  page,
+  stack,
+}) => {
+  const { shipper, params } = await createUnloadedShipment(stack);
+  const { providerRef } = await shipper.api.startPayment({
+    params,
+    body: { provider: 'wechat_pay' },
+  });
+  const checkoutRequest = page.waitForRequest(/\/dev\/checkout/);
+
+  await page.goto(`/v1/wechat-pay/checkouts/${providerRef}?returnTo=app`, { waitUntil: 'commit' });
+
+  expect((await checkoutRequest).headers().referer).toBe(`${stack.getUrl()}/`);
+});
