@@ -124,6 +124,7 @@ describe('headings', () => {
 
   test.for([
     ['发货地址', '联系人', '电话', '收货地址', '联系人', '电话'],
+    ['装货地址', '发货人', '发货人电话', '卸货地址', '收货人', '收货人电话'],
     ['装货地', '发货人', '发货人手机', '卸货地', '联系人', '联系电话'],
     ['From', 'Sender', 'Sender phone', 'Ship to', 'Contact', 'Phone'],
   ])('%s, %s and %s belong to the pickup', async (headings) => {
@@ -227,6 +228,12 @@ describe('pasted rows', () => {
         },
       ],
     });
+  });
+
+  test('without headings, goods are not taken for the contact', async () => {
+    const { rows } = await importFile(joinRows([[`${STOP} 李明 13900000001`, '牛肉']]));
+
+    expect(rows[0].draft.stops).toMatchObject(BOTH_CONTACTS.stops);
   });
 
   test('without headings, two addresses are one question', async () => {

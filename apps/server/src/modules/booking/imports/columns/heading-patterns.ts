@@ -100,7 +100,7 @@ export const ADDRESS_HEADINGS: [AddressPart, number, string][] = [
   ['Address', 1, '(?:详细|具体|街道)地址|street(?:address)?'],
   ['Address', 2, '门牌号?|档口号?'],
   ['Contact', 0, '联系人(?:姓名)?|contact(?:name|person)?'],
-  ['Contact', 0, '人|姓名|name|(?:联系)?人[及和]?(?:电话|联系方式)'],
+  ['Contact', 0, '人|姓名|name|(?:联系)?人[及和](?:电话|联系方式)'],
   [
     'Phone',
     0,

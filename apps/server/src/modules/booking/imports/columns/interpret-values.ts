@@ -33,6 +33,11 @@ function isRegion(text: string): boolean {
   return place !== null && street === '';
 }
 
+/** 牛肉 and 白菜 start with a surname too. */
+function isPersonName(text: string): boolean {
+  return isTypicalName(text) && !/[肉排鱼虾蟹鸡鸭蛋奶菜瓜果]/.test(text);
+}
+
 /** The first kind that most values match decides. */
 const VALUE_KINDS: ValueKind[] = [
   ...QUANTITY_FIELDS.map((field) => ({
@@ -73,7 +78,7 @@ const VALUE_KINDS: ValueKind[] = [
     optionsUnderHeading: [],
   },
   {
-    matches: (text) => isTypicalName(text),
+    matches: isPersonName,
     options: ['stopContact', 'pickupContact'],
     optionsUnderHeading: ['stopContact'],
   },

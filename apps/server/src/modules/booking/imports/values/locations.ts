@@ -56,7 +56,7 @@ function listStatedCityCodes(regionTexts: string[], addressText: string): string
   if (regionTexts.length === 0) return [];
 
   const region =
-    findPlaceByNames(parseAddress(regionTexts.join(''))) ?? findCityByName(regionTexts);
+    findCityByName(regionTexts) ?? findPlaceByNames(parseAddress(regionTexts.join('')));
   return compact([region?.cityCode, findLeadingCity(addressText)?.code]);
 }
 

@@ -6,7 +6,7 @@ import { normalizeWithoutSpaces } from './normalize-value';
 export const QUANTITY_FIELDS = ['weightKg', 'volumeM3', 'pieces', 'declaredValueFen'] as const;
 export type QuantityField = (typeof QUANTITY_FIELDS)[number];
 
-export interface Unit {
+interface Unit {
   meaning: ColumnMeaning;
   field: QuantityField;
   /** Converts to the unit of `field`. */
