@@ -1,6 +1,9 @@
 import { CITIES, type City, type District } from '@coldchain/domain';
 import { parseAddress, type ParseCandidateResult } from 'address-smart-parse';
+import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 
 import { sliceSpan, type Span } from './spans';
 import {
@@ -51,14 +54,22 @@ function toCandidates({ city, county, street }: ParseCandidateResult): RegionCan
   return [{ ...row, spellings: [...row.spellings, ...spellings] }];
 }
 
-function isNamedIn(text: string, { district, spellings }: RegionCandidate): boolean {
-  return spellings.some(
-    (spelling) => (!district || spelling.level > LEVELS.city) && text.includes(spelling.text),
-  );
-}
+/** A district's row is named only by its own spellings, not by those of its city or province. */
+const NAMES_BY_INITIAL = groupBy(
+  TABLE_ROWS.flatMap((row, rowIndex) =>
+    row.spellings
+      .filter(({ level }) => !row.district || level > LEVELS.city)
+      .map(({ text }) => ({ text, row, rowIndex })),
+  ),
+  ({ text }) => text.charAt(0),
+);
 
+/** The rows that `text` names, in the table's order. */
 export function listTableCandidates(text: string): RegionCandidate[] {
-  return TABLE_ROWS.filter((row) => isNamedIn(text, row));
+  const names = uniq(text.split(''))
+    .flatMap((initial) => NAMES_BY_INITIAL[initial] ?? [])
+    .filter((name) => text.includes(name.text));
+  return uniq(sortBy(names, 'rowIndex').map(({ row }) => row));
 }
 
 /** The end of the region and what follows it, or else the start of the longest word. */
