@@ -1,6 +1,7 @@
 /** Each feature's main flow. They share a file because Jest loads the app once per file. */
 import { formatYuan } from '@coldchain/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { launchCameraAsync } from 'expo-image-picker';
 import { Image, Platform } from 'react-native';
 
@@ -266,4 +267,22 @@ test('a claim is filed with a photo from the camera', async () => {
 
   const thumbnail = await findControl('button', 'Photo 1');
   await waitFor(() => expect(thumbnail.findByType(Image).props.source.uri).toMatch(/^data:image/));
+});
+
+test('a sheet that launches the app is imported after sign-in', async () => {
+  const { session } = await runScenario('createSettledShipment');
+  const { phone } = await createShipperClient(session).getProfile();
+  const file = new File('file:///mock/document/Inbox/orders.xlsx');
+  file.create({ intermediates: true });
+  file.write(new Uint8Array(Buffer.from(await runScenario('buildWorkbookBase64', 2), 'base64')));
+  await runScenario('skipCodeInterval');
+  startApp({ url: file.uri });
+
+  await pressButton('Sign in');
+  await pressButton('Agree and continue');
+  await submitSignIn(phone);
+  await pressButton('See prices');
+  await pressButton('Book 2 orders');
+
+  expect(await findText('2 orders booked')).toBeOnTheScreen();
 });

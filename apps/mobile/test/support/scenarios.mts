@@ -1,5 +1,8 @@
 /** What `runScenario` can run in the server's process. Arguments and results travel as JSON. */
 import * as devServer from '@coldchain/dev-server';
+import { MINUTE } from '@coldchain/domain';
+
+import { buildDeliveryWorkbook } from '../../../server/test/support/delivery-sheets';
 
 export function toStoredSession({ token, expiresAt, user }) {
   return { token, expiresAt, userId: user.id };
@@ -18,6 +21,7 @@ export function defineScenarios(stack) {
   return {
     generatePhone: devServer.generatePhone,
     getLatestSmsCode: (phone) => stack.smsSender.getLatestCode(phone),
+    skipCodeInterval: () => stack.advanceTime(MINUTE),
     seedOperator: () => devServer.seedOperator(stack),
     signInShipper: async () => toStoredSession(await devServer.signInShipper(stack)),
     createShipmentInTransit: defineShipmentScenario(devServer.createShipmentInTransit),
@@ -26,6 +30,8 @@ export function defineScenarios(stack) {
     uploadReceipt: (orderId, details) =>
       devServer.uploadReceipt(shipmentsByOrderId.get(orderId), details),
     drawPhotoBase64: async () => (await devServer.drawBlankPhoto()).toString('base64'),
+    buildWorkbookBase64: async (orderCount) =>
+      (await buildDeliveryWorkbook(orderCount)).toString('base64'),
     raiseAlert: (orderId) => raiseAlert(stack, shipmentsByOrderId.get(orderId)),
     /** The gateway sends no callback for either, so the app must ask for the result. */
     approvePayment: (providerRef) => stack.paymentGateway.approvePayment(providerRef),

@@ -17,8 +17,8 @@ export const usePolicyStrings = defineStrings({
   },
   permissions: { en: 'Permissions', zh: '系统权限' },
   permissionsText: {
-    en: 'Location: read once each time you ask to use it as the pickup address, and never in the background.\n\nNotifications: for temperature alerts and order updates.\n\nCamera: only when you take a photo for a claim. From your library, the app gets only the photos that you choose.\n\nYou can refuse any of these, or turn it off in the system settings, and still book.\n\nThe clipboard is read only when you ask to paste an address.',
-    zh: '位置：仅在您主动使用当前位置填写装货地址时获取一次，不会在后台获取。\n\n通知：用于温度告警和运单动态。\n\n相机：仅在您为理赔拍照时使用。从相册选择时，只会获取您选中的照片。\n\n您可以拒绝授权或在系统设置中关闭，不影响下单。\n\n仅在您主动粘贴地址时读取剪贴板。',
+    en: 'Location: read once each time you ask to use it as the pickup address, and never in the background.\n\nNotifications: for temperature alerts and order updates.\n\nCamera: only when you take a photo for a claim. From your library, the app gets only the photos that you choose.\n\nYou can refuse any of these, or turn it off in the system settings, and still book.\n\nThe clipboard is read only when you ask to paste an address or the rows of a sheet.',
+    zh: '位置：仅在您主动使用当前位置填写装货地址时获取一次，不会在后台获取。\n\n通知：用于温度告警和运单动态。\n\n相机：仅在您为理赔拍照时使用。从相册选择时，只会获取您选中的照片。\n\n您可以拒绝授权或在系统设置中关闭，不影响下单。\n\n仅在您主动粘贴地址或表格内容时读取剪贴板。',
   },
   shared: { en: 'Who receives it', zh: '信息的接收方' },
   sharedText: {
