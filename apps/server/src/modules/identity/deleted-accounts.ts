@@ -46,6 +46,7 @@ export async function markUserDeleted(
   const { db, clock, hashKeys } = transaction;
   await revokeAllSessions(transaction, userId);
   await db.deleteFrom('invitations').where('phone', '=', phone).execute();
+  await db.deleteFrom('formerMembers').where('userId', '=', userId).execute();
   await db
     .updateTable('users')
     .set({ phone: hashDeletedPhone(hashKeys.current, phone), deletedAt: clock.now() })

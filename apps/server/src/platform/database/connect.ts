@@ -101,7 +101,7 @@ export interface DatabaseHandles {
   getOwnerDb: (actor: Actor) => Database;
   /**
    * Returns a handle that reaches the rows of `accountId` if `userId` is its member, and otherwise
-   * none of them. `accountId` defaults to the user's own account.
+   * none of them. `accountId` defaults to the user's first account.
    */
   getShipperDb: (userId: string, accountId?: string) => Database;
 }
