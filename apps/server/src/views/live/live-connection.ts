@@ -14,7 +14,7 @@ import type { WebSocket } from 'ws';
 
 import { hashMemberKey } from '../../modules/identity';
 import type { Context, ShipperContext } from '../../platform/context';
-import { REVOCATION_TOPIC } from '../../platform/credentials';
+import { hashToken, REVOCATION_TOPIC } from '../../platform/credentials';
 import { getMemberTopic, getUserTopic } from '../../platform/events/publish';
 import { authenticateToken, type Authenticators } from '../../platform/http/authentication';
 import { OrderSubscription } from './order-subscription';
@@ -108,10 +108,11 @@ export class LiveConnection {
     if (this.shipper) throw new ApiError('invalid_request', 'The socket is already authenticated');
     if (!bus.isConnected()) throw new ApiError('unavailable', 'The event bus is disconnected');
 
-    this.closeOnRevocation(
-      await authenticateToken(this.authenticators, 'shipper', token, accountId),
-    );
-    // The second lookup catches a revocation that committed while the first was in flight.
+    // Subscribing before a lookup catches a revocation that commits while the lookup is in flight.
+    // The member is known only after the first lookup, so her role needs a second one.
+    this.closeOnRevocation(hashToken(token), LIVE_CLOSE_CODES.unauthorized);
+    const member = await authenticateToken(this.authenticators, 'shipper', token, accountId);
+    this.closeOnRevocation(hashMemberKey(member), LIVE_CLOSE_CODES.membershipChanged);
     this.shipper = await authenticateToken(this.authenticators, 'shipper', token, accountId);
 
     const userTopic = getUserTopic(this.shipper.userId);
@@ -131,12 +132,10 @@ export class LiveConnection {
     this.sendEvent({ type: 'ready', now: clock.now() });
   }
 
-  private closeOnRevocation(shipper: ShipperContext): void {
-    const memberHash = hashMemberKey(shipper);
+  private closeOnRevocation(credentialHash: string, closeCode: number): void {
     this.sessionSubscriptions.push(
-      shipper.bus.subscribe(REVOCATION_TOPIC, (revokedHash) => {
-        if (revokedHash === shipper.session.tokenHash) this.close(LIVE_CLOSE_CODES.unauthorized);
-        if (revokedHash === memberHash) this.close(LIVE_CLOSE_CODES.membershipChanged);
+      this.context.bus.subscribe(REVOCATION_TOPIC, (revokedHash) => {
+        if (revokedHash === credentialHash) this.close(closeCode);
       }),
     );
   }
