@@ -106,8 +106,8 @@ test('after lost replies and a restart, only the rest is booked', async ({
   await page.unroute('**/v1/order-batches');
 
   await page.reload();
-  await expect(getText(page, '25 orders booked')).toBeVisible();
-  await getButton(page, 'Book 5 orders').click();
+  await expect(getText(page, '10 orders booked')).toBeVisible();
+  await getButton(page, 'Book 20 orders').click();
 
   await expect(getText(page, '30 orders booked')).toBeVisible();
   expect(await listImportedOrders(shipper)).toHaveLength(30);

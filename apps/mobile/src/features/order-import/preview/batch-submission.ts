@@ -1,8 +1,4 @@
-import {
-  MAX_ORDERS_PER_REQUEST,
-  type BookedOrder,
-  type PricedBatchItem,
-} from '@coldchain/contract';
+import { type BookedOrder, type PricedBatchItem } from '@coldchain/contract';
 import {
   useIsMutating,
   useMutation,
@@ -22,6 +18,9 @@ import { getOrdersKey, refreshQueries, TRANSIENT_QUERY_OPTIONS } from '../../../
 import { useApi } from '../../../api/services';
 import type { MutationState } from '../../../ui/submit-button';
 import { editRowsAtom, sheetAtom } from '../import-state';
+
+/** A busy server pauses after each query, so a full request could outlast the client's timeout. */
+const BOOKINGS_PER_REQUEST = 10;
 
 export interface BatchSubmission extends MutationState {
   submitItems: (items: PricedBatchItem[]) => void;
@@ -70,7 +69,7 @@ export function useBatchSubmission(batchId: string, onAnswered: () => void): Bat
   const { mutate, error } = useMutation({
     mutationKey,
     async mutationFn(items: PricedBatchItem[]) {
-      for (const orders of chunk(items, MAX_ORDERS_PER_REQUEST)) await bookItems(orders);
+      for (const orders of chunk(items, BOOKINGS_PER_REQUEST)) await bookItems(orders);
     },
     // A refusal means that the rates, the timetable or the account's standing is out of date.
     onSuccess() {

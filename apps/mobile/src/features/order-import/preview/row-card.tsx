@@ -128,12 +128,16 @@ export function RowCard({ row, isInert }: RowCardProps): ReactNode {
       </Row>
       {isOpen && <RowNotices row={row} />}
       <Touchable disabled={isInert} onPress={openRow} style={styles.body}>
-        <Row spread wrap>
+        <Row spread>
           <Text bold color={isLeftOut ? 'neutral' : 'text'}>
             {formatRoute(compact(addresses.map((address) => address?.cityCode))) || rowName}
           </Text>
           {isLeftOut && <Badge tone="neutral" label={t('leftOut')} />}
-          {!isLeftOut && priceFen !== undefined && <Text bold>{formatYuan(priceFen)}</Text>}
+          {!isLeftOut && priceFen !== undefined && (
+            <Text bold style={styles.price}>
+              {formatYuan(priceFen)}
+            </Text>
+          )}
         </Row>
         {isOpen && <RowDetails row={row} />}
       </Touchable>
@@ -155,5 +159,6 @@ export function RowCard({ row, isInert }: RowCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginTop: SPACING.md, paddingTop: SPACING.xs },
   header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -SPACING.sm },
+  price: { flexShrink: 0 },
   body: { gap: SPACING.xs },
 });

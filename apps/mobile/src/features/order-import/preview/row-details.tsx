@@ -1,4 +1,5 @@
 import { formatYuan, type Address } from '@coldchain/domain';
+import { useAtomValue } from 'jotai';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 
@@ -7,6 +8,7 @@ import { useTerms } from '../../../i18n/terms';
 import { Caption } from '../../../ui/text';
 import { useOrderText } from '../../orders/order-text';
 import { useDepartureText } from '../../timetable/departure-text';
+import { sheetAtom } from '../import-state';
 import { useFieldNames } from '../strings';
 import type { PreviewRow } from './preview-rows';
 
@@ -25,8 +27,12 @@ export function RowDetails({ row }: { row: PreviewRow }): ReactNode {
   const { draft, values, quote } = row;
   const { tempBand, tempRange = null, weightKg, volumeM3, pieces, window } = values;
   const { goodsCategory, vehicleLengthM = null, latestArrivalAt, declaredValueFen } = values;
+  // The list's header shows a pickup that all rows share.
+  const hasSharedPickup = useAtomValue(sheetAtom)?.absentFields.includes('pickup');
+  const pickup = hasSharedPickup ? row.edit?.changes?.pickup : draft.pickup;
 
   const lines = [
+    [pickup && `${fieldNames('pickup')} ${pickup.text}`, pickup?.contactName],
     ...listShownStops(row).flatMap(({ cityCode, districtCode = null, ...stop }) => [
       [cityCode && districtCode && formatRegion({ cityCode, districtCode }), stop.text],
       [stop.contactName, stop.contactPhone],
