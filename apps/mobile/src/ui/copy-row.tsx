@@ -26,7 +26,14 @@ export function useCopyText(): (text: string, name?: string) => Promise<void> {
   };
 }
 
-export function CopyRow({ label, value }: { label: string; value: string }): ReactNode {
+export interface CopyRowProps {
+  label: string;
+  value: string;
+  /** Shown in place of `value`. */
+  displayValue?: string;
+}
+
+export function CopyRow({ label, value, displayValue = value }: CopyRowProps): ReactNode {
   const t = useStrings();
   const copyText = useCopyText();
 
@@ -35,7 +42,7 @@ export function CopyRow({ label, value }: { label: string; value: string }): Rea
       <Column fill>
         <Caption>{label}</Caption>
         <Text bold selectable>
-          {value}
+          {displayValue}
         </Text>
       </Column>
       <IconButton

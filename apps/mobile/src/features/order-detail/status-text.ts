@@ -37,7 +37,7 @@ const useStrings = defineStrings({
   },
   awaitsTransfer: {
     en: 'A bank transfer for the freight is awaiting confirmation.',
-    zh: '运费以对公转账支付，待确认到账。',
+    zh: '对公转账待确认到账。',
   },
   claimOpen: {
     en: 'The freight can wait until your claim is decided.',

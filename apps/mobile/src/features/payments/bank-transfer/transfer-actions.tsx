@@ -17,7 +17,7 @@ function ShareButton({ payment }: { payment: PaymentDetail }): ReactNode {
   const t = useBankTransferStrings();
   const copyText = useCopyText();
   const message = useTransferFields(payment)
-    .map((field) => t('line', field))
+    .map(({ label, value }) => t('line', { label, value }))
     .join('\n');
 
   return Platform.OS === 'web' ? (
