@@ -62,6 +62,17 @@ test('a refund just before the issue queues the invoice', async ({ stack, invoic
   expect(await listQueue(invoice)).toMatchObject([{ reducedFen: 500 }]);
 });
 
+test('a refund between the XML and the PDF queues the invoice', async ({ stack, invoice }) => {
+  await invoice.uploadFile('xml', '<Invoice/>');
+  await refundFen(invoice, 500);
+  await stack.server.worker.drain();
+
+  await invoice.issueInvoice();
+  await stack.server.worker.drain();
+
+  expect(await listQueue(invoice)).toMatchObject([{ reducedFen: 500 }]);
+});
+
 describe('an issued invoice', () => {
   test.beforeEach(async ({ invoice }) => {
     await invoice.issueInvoice();

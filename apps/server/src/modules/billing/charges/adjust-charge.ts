@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 import { runInTransaction, type Context } from '../../../platform/context';
 import { isCheckViolation, isUniqueViolation } from '../../../platform/database/errors';
 import { lockOrder, type OrderRow, transitionOrder, updateOrder } from '../../booking';
-import { scheduleInvoiceAmountCheck } from '../invoices/check-invoice-amount';
+import { scheduleInvoiceAmountCheck } from '../invoices/schedule-amount-check';
 import { supersedePendingPayments } from '../payments/supersede-payment';
 import { refundOrderCredit } from '../refunds/request-refunds';
 import { getChargedFen } from './sum-charges';

@@ -1,22 +1,14 @@
 import type { Context } from '../../../platform/context';
-import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { sumCharges } from '../charges/sum-charges';
+import { hasUploadedFile } from './invoice-files';
 import { lockInvoiceWithOrders, type InvoiceRow } from './invoice-rows';
 import { rejectInvoice } from './resolve-invoice';
 import { queueReversal } from './reverse-invoice';
-
-/** The subject is the invoice id. */
-export const CHECK_INVOICE_AMOUNT_JOB = 'check-invoice-amount';
 
 const REJECTION_REASONS = {
   en: 'The price of one of these orders has changed. Request again for the new amount.',
   zh: '其中有运单的费用已调整，请按新金额重新申请。',
 };
-
-/** A job checks it, because all of the invoice's orders must be locked in id order. */
-export function scheduleInvoiceAmountCheck(context: Context, invoiceId: string): Promise<void> {
-  return scheduleJobs(context, CHECK_INVOICE_AMOUNT_JOB, [invoiceId]);
-}
 
 async function rejectOutdatedRequest(
   transaction: Context,
@@ -39,7 +31,10 @@ export async function checkInvoiceAmount(transaction: Context, invoiceId: string
   const reducedFen = invoice.amountFen - charges.amountFen;
   if (reducedFen === invoice.reducedFen) return null;
 
-  if (invoice.state === 'submitted') await rejectOutdatedRequest(transaction, invoice);
+  // Releasing the orders of a request that is being issued would let them be invoiced twice.
+  if (invoice.state === 'submitted' && !(await hasUploadedFile(transaction, invoiceId))) {
+    await rejectOutdatedRequest(transaction, invoice);
+  }
   if (invoice.state === 'issued') await queueReversal(transaction, invoice, { reducedFen });
   return null;
 }

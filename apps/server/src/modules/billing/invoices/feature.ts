@@ -3,7 +3,7 @@ import { invoiceEndpoints } from '@coldchain/contract';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { defineJob } from '../../../platform/jobs/jobs';
-import { CHECK_INVOICE_AMOUNT_JOB, checkInvoiceAmount } from './check-invoice-amount';
+import { checkInvoiceAmount } from './check-invoice-amount';
 import { resendInvoice } from './emails/queue-email';
 import { sendInvoiceEmailTask } from './emails/send-email';
 import { getInvoiceFile, uploadInvoiceFile } from './invoice-files';
@@ -18,6 +18,7 @@ import { getInvoice, listInvoices } from './read-invoices';
 import { requestInvoice } from './request-invoice';
 import { issueInvoice, rejectInvoice, withdrawInvoice } from './resolve-invoice';
 import { refuseInvoiceReversal, requestInvoiceReversal, reverseInvoice } from './reverse-invoice';
+import { CHECK_INVOICE_AMOUNT_JOB } from './schedule-amount-check';
 import { listInvoiceTransportRows } from './transport-rows';
 
 export const invoicesFeature: Feature = {

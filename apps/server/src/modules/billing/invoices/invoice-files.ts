@@ -56,6 +56,16 @@ export async function saveInvoiceFile(
     .execute();
 }
 
+/** An uploaded file shows that the tax system has the invoice already. */
+export async function hasUploadedFile({ db }: Context, invoiceId: string): Promise<boolean> {
+  const file = await db
+    .selectFrom('invoiceFiles')
+    .select('format')
+    .where('invoiceId', '=', invoiceId)
+    .executeTakeFirst();
+  return file !== undefined;
+}
+
 export async function deleteUnpublishedFiles({ db }: Context, invoiceId: string): Promise<void> {
   await db
     .deleteFrom('invoiceFiles')

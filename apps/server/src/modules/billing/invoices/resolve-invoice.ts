@@ -8,6 +8,7 @@ import { lockActiveAccount } from '../../identity';
 import { queueInvoiceEmail } from './emails/queue-email';
 import {
   deleteUnpublishedFiles,
+  hasUploadedFile,
   isFilePublished,
   parseUpload,
   saveInvoiceFile,
@@ -20,6 +21,7 @@ import {
 } from './invoice-rows';
 import { finishInvoiceStep, publishInvoiceChange } from './publish-invoice-change';
 import { getInvoice } from './read-invoices';
+import { scheduleInvoiceAmountCheck } from './schedule-amount-check';
 
 type Resolution =
   | ({ state: 'issued' } & IssueDetails)
@@ -63,6 +65,7 @@ export async function issueInvoice(
     await saveResolution(transaction, invoice, { state: 'issued', ...details });
     await saveInvoiceFile(transaction, invoice, pdf);
     await queueInvoiceEmail(transaction, invoice);
+    await scheduleInvoiceAmountCheck(transaction, invoiceId);
     await finishInvoiceStep(transaction, invoice, 'invoice_issued');
     return getInvoice(transaction, invoiceId);
   });
@@ -84,23 +87,16 @@ export function rejectInvoice(
   });
 }
 
-/** An uploaded file shows that the tax system has the invoice already. */
-async function assertNoFiles({ db }: Context, invoiceId: string): Promise<void> {
-  const file = await db
-    .selectFrom('invoiceFiles')
-    .select('format')
-    .where('invoiceId', '=', invoiceId)
-    .executeTakeFirst();
-  if (file) throw new ApiError('conflict', `Invoice ${invoiceId} is issued, or is being issued`);
-}
-
 export function withdrawInvoice(context: ShipperContext, invoiceId: string): Promise<Invoice> {
   return runInTransaction(context, async (transaction) => {
     await lockActiveAccount(transaction);
     const invoice = await lockInvoiceWithOrders(transaction, invoiceId);
     if (invoice.state === 'withdrawn') return getInvoice(transaction, invoiceId);
 
-    await assertNoFiles(transaction, invoiceId);
+    if (await hasUploadedFile(transaction, invoiceId)) {
+      throw new ApiError('conflict', `Invoice ${invoiceId} is issued, or is being issued`);
+    }
+
     await saveResolution(transaction, invoice, { state: 'withdrawn' });
     await publishInvoiceChange(transaction, invoice);
     return getInvoice(transaction, invoiceId);
