@@ -16,6 +16,7 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
     ENDPOINTS.getExcursionHistory,
     ENDPOINTS.getInvoiceFile,
     ENDPOINTS.getInvoicePdf,
+    ENDPOINTS.getPayment,
     ENDPOINTS.getReceiptImage,
     ENDPOINTS.getStatementTotals,
     ENDPOINTS.getTemperatureCsv,
@@ -23,6 +24,7 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
     ENDPOINTS.getTrackedReceiptImage,
     ENDPOINTS.getTrackedTemperature,
     ENDPOINTS.listAuditEntries,
+    ENDPOINTS.listBankTransfers,
     ENDPOINTS.listCarriers,
     ENDPOINTS.listInvoiceableMonths,
     ENDPOINTS.listInvoiceableOrders,
@@ -31,6 +33,7 @@ export const ENDPOINTS_BY_WORKLOAD: EndpointsByWorkload = {
     ENDPOINTS.listInvoiceTransportRows,
     ENDPOINTS.listOrdersForOperations,
     ENDPOINTS.listShippers,
+    ENDPOINTS.listUnpaidOrders,
   ],
   file: [
     ENDPOINTS.getCarrierPayablesWorkbook,

@@ -1,6 +1,9 @@
 import {
   BANK_REJECTION_REASON,
+  cloneUnloadedOrder,
   confirmBankTransfer,
+  createOperationsClient,
+  createUnloadedShipment,
   DEV_SETTINGS,
   payShipment,
   rejectBankTransfer,
@@ -17,7 +20,7 @@ import {
   listMessageDetails,
   startTransfer,
 } from '../support/bank-transfers';
-import { expectErrorCode } from '../support/fixtures';
+import { expectErrorCode, isolatedTest } from '../support/fixtures';
 import { adjustShipment, countSettlements } from '../support/payments';
 
 const listSettlementCounts = ({ shipments }) => Promise.all(shipments.map(countSettlements));
@@ -95,6 +98,16 @@ describe('a pending transfer', () => {
     },
   );
 
+  test('does not request an order that a newer one requests', async ({ operations, batch }) => {
+    const { id, finalFen } = batch.shipments[0].order;
+    await startTransfer(batch);
+
+    await startTransfer({ ...batch, orderIds: [id] });
+
+    const { items } = await operations.listBankTransfers({ query: {} });
+    expect(map(items, 'dueFen')).toEqual([batch.totalFen - finalFen, finalFen]);
+  });
+
   test('releases its orders when it is cancelled, also twice', async ({ batch, transfer }) => {
     await cancelTransfer(batch, transfer);
     await cancelTransfer(batch, transfer);
@@ -164,6 +177,40 @@ describe('confirming', () => {
         paymentSerialNumber: 'IN1',
       },
     ]);
+  });
+
+  isolatedTest(
+    'two transfers that divide orders of one price refunds nothing',
+    async ({ stack }) => {
+      const operations = createOperationsClient(stack);
+      const { shipper, order } = await createUnloadedShipment(stack);
+      await cloneUnloadedOrder(stack, order.id, 1);
+      const orderIds = map(await shipper.api.listUnpaidOrders(), 'id');
+      const transfers = [
+        await startTransfer({ shipper, orderIds }),
+        await startTransfer({ shipper, orderIds: [order.id] }),
+      ];
+
+      for (const transfer of transfers) {
+        await confirmBankTransfer(operations, transfer, { amountFen: order.finalFen });
+      }
+
+      expect(await shipper.api.listUnpaidOrders()).toEqual([]);
+      expect(await listManualRefunds(operations)).toEqual([]);
+    },
+  );
+
+  test('the amount from before an increase leaves the increased order unpaid', async ({
+    stack,
+    operations,
+    batch,
+    transfer,
+  }) => {
+    await adjustShipment(stack, batch.shipments[0], 1);
+
+    await confirmBankTransfer(operations, transfer);
+
+    expect(await listSettlementCounts(batch)).toEqual([0, 1, 1]);
   });
 
   test('too much refunds the surplus', async ({ operations, transfer }) => {

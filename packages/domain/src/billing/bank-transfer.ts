@@ -1,5 +1,6 @@
 import filter from 'lodash/filter';
 import findLast from 'lodash/findLast';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import type { Fen } from '../common/money';
@@ -10,17 +11,25 @@ import type { Allocation, PaymentItem } from './payment-rules';
 export const BANK_TRANSFER_GRACE_PERIOD = 3 * DAY;
 
 /** A shortfall of exactly one order's price means that the cashier left that order out. */
-function selectCoveredItems(items: readonly PaymentItem[], paidFen: Fen): Set<PaymentItem> {
+function selectCoveredItems(items: readonly PaymentItem[], paidFen: Fen): PaymentItem[] {
   const omittedItem = findLast(items, { dueFen: sumBy(items, 'dueFen') - paidFen });
-  const coveredItems = new Set<PaymentItem>();
+  const coveredItems: PaymentItem[] = [];
   let remainingFen = paidFen;
 
   for (const item of items) {
     if (item === omittedItem || item.dueFen > remainingFen) continue;
-    coveredItems.add(item);
+    coveredItems.push(item);
     remainingFen -= item.dueFen;
   }
   return coveredItems;
+}
+
+/** An order that has left the transfer may be paid otherwise, so it gets only what remains. */
+function selectSettledItems(items: readonly PaymentItem[], paidFen: Fen): Set<PaymentItem> {
+  const [pendingItems, otherItems] = partition(items, 'isPending');
+  const coveredItems = selectCoveredItems(pendingItems, paidFen);
+  const remainingFen = paidFen - sumBy(coveredItems, 'dueFen');
+  return new Set([...coveredItems, ...selectCoveredItems(otherItems, remainingFen)]);
 }
 
 /**
@@ -28,12 +37,12 @@ function selectCoveredItems(items: readonly PaymentItem[], paidFen: Fen): Set<Pa
  * covers. The surplus, which is refunded, goes first to the orders that it was requested for.
  */
 export function allocateBankTransfer(items: readonly PaymentItem[], paidFen: Fen): Allocation[] {
-  const coveredItems = selectCoveredItems(items, paidFen);
+  const settledItems = selectSettledItems(items, paidFen);
   const allocations: Allocation[] = [];
-  let surplusFen = paidFen - sumBy([...coveredItems], 'dueFen');
+  let surplusFen = paidFen - sumBy([...settledItems], 'dueFen');
 
   for (const item of items) {
-    const settledFen = coveredItems.has(item) ? item.dueFen : 0;
+    const settledFen = settledItems.has(item) ? item.dueFen : 0;
     const maxShareFen = item === items.at(-1) ? Infinity : Math.max(item.amountFen - settledFen, 0);
     const shareFen = Math.min(surplusFen, maxShareFen);
     const surplusKind = item.dueFen === 0 ? 'duplicate' : 'wrong_amount';

@@ -47,6 +47,8 @@ export interface PaymentItem {
   amountFen: Fen;
   /** 0 once the order is settled. */
   dueFen: Fen;
+  /** Whether the order still waits for this payment. */
+  isPending: boolean;
 }
 
 export interface Allocation {

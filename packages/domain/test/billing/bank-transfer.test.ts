@@ -12,9 +12,16 @@ const buildItems = (dueAmounts) =>
   }));
 
 const itemLists = fc
-  .array(fc.record({ amountFen: fc.integer({ min: 1, max: 20 }), dueFen: fc.nat(20) }), {
-    minLength: 1,
-  })
+  .array(
+    fc.record({
+      amountFen: fc.integer({ min: 1, max: 20 }),
+      dueFen: fc.nat(20),
+      isPending: fc.boolean(),
+    }),
+    {
+      minLength: 1,
+    },
+  )
   .map((items) => items.map((item, orderId) => ({ ...item, orderId })));
 const amounts = fc.integer({ min: 1, max: 150 });
 

@@ -19,6 +19,8 @@ import { usePayment } from './queries';
 import { usePaymentStrings } from './strings';
 
 type PaymentOrder = PaymentDetail['orders'][number];
+type OrderNote = 'settledOtherwise' | 'removed' | 'duplicate' | 'wrong_amount';
+type OrderWithNote = PaymentOrder & { note: OrderNote | null };
 
 const useStrings = defineStrings({
   title: { en: 'Payment details', zh: '支付详情' },
@@ -26,6 +28,7 @@ const useStrings = defineStrings({
   payAgain: { en: 'Pay again', zh: '重新支付' },
   resume: { en: 'Resume or change method', zh: '继续支付或更换方式' },
   settledOtherwise: { en: 'Settled outside this payment.', zh: '该运单已另行结清。' },
+  removed: { en: 'No longer in this payment.', zh: '已移出本次支付。' },
   duplicate: {
     en: 'Already paid, so this amount is refunded.',
     zh: '该运单此前已支付，重复款项原路退回。',
@@ -36,19 +39,34 @@ const useStrings = defineStrings({
   },
 });
 
-function PaymentOrderCard({ order }: { order: PaymentOrder }): ReactNode {
+/** Why `payment` does not pay for this order. */
+function findOrderNote(
+  payment: PaymentDetail,
+  { outcome, dueFen, isPending }: PaymentOrder,
+): OrderNote | null {
+  if (outcome !== null) return outcome === 'settlement' ? null : outcome;
+  if (dueFen === 0) return 'settledOtherwise';
+  return payment.state === 'created' && !isPending ? 'removed' : null;
+}
+
+/** Those with a note come first. */
+function listOrdersWithNotes(payment: PaymentDetail): OrderWithNote[] {
+  const orders = payment.orders.map((order) => ({ ...order, note: findOrderNote(payment, order) }));
+  return sortBy(orders, ({ note }) => note === null);
+}
+
+function PaymentOrderCard({ order }: { order: OrderWithNote }): ReactNode {
   const t = useStrings();
   const navigation = useAppNavigation();
-  const { id: orderId, amountFen, dueFen, outcome } = order;
+  const { id: orderId, amountFen, note } = order;
 
   return (
     <TouchableCard onPress={() => navigation.push('OrderDetail', { orderId })}>
       <Row>
         <OrderAmountLines order={order} amountFen={amountFen}>
-          {outcome === null && dueFen === 0 && <Caption bold>{t('settledOtherwise')}</Caption>}
-          {outcome !== null && outcome !== 'settlement' && (
+          {note && (
             <Caption bold color="warning">
-              {t(outcome)}
+              {t(note)}
             </Caption>
           )}
         </OrderAmountLines>
@@ -99,7 +117,7 @@ function PaymentActions({ payment }: { payment: PaymentDetail }): ReactNode {
 export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): ReactNode {
   const t = useStrings();
   const query = usePayment(route.params.paymentId);
-  const orders = sortBy(query.data?.orders, ({ outcome }) => outcome === 'settlement');
+  const orders = query.data ? listOrdersWithNotes(query.data) : [];
   const hasUnpaidOrder = orders.some(({ dueFen }) => dueFen > 0);
 
   const header = (

@@ -65,6 +65,7 @@ export {
   REVIEW_CHANGE_JOB,
   setOrdersBankTransferTime,
   setOrdersInvoice,
+  settleOrders,
   transitionOrder,
   updateOrder,
   type OrderChanges,

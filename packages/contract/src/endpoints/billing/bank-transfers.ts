@@ -35,7 +35,9 @@ export const bankTransferFields = {
   ),
   ...shipperFields,
   reference: stringField,
-  dueFen: totalFenField.description('What is unpaid on its orders now'),
+  dueFen: totalFenField.description(
+    'What is unpaid on its orders now. A pending transfer counts only those that wait for it.',
+  ),
   serialNumber: allowNull(stringField),
 };
 const bankTransferSchema = defineObject(bankTransferFields);

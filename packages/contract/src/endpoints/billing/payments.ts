@@ -92,6 +92,7 @@ const paymentDetailSchema = defineObject({
       ...orderLabelFields,
       amountFen: fenField.description('The amount requested for this order'),
       dueFen: fenField.description('What is unpaid on it now'),
+      isPending: booleanField.description('Whether the order still waits for this payment'),
       outcome: allowNull(defineEnum(ALLOCATION_KINDS)).description(
         'What became of the money for this order. All but a `settlement` is refunded.',
       ),

@@ -14,8 +14,8 @@ export const useBankTransferStrings = defineStrings({
   },
   changed: { en: 'The amount was {{amount}}', zh: '金额有变，原为 {{amount}}' },
   changedDetail: {
-    en: 'An order has since been paid or adjusted. Money that is already sent settles the orders that it covers, and we return the rest.',
-    zh: '有运单已另行支付或调整了运费。如已汇款，到账后按运单结清，多余款项会退回。',
+    en: 'An order has a new price or another payment. Money that is already sent settles the orders that it covers, and we return the rest.',
+    zh: '有运单已另行发起支付或调整了运费。如已汇款，到账后按运单结清，多余款项会退回。',
   },
   withdrawn: { en: 'Bank transfer is no longer offered', zh: '对公转账已停用' },
   withdrawnDetail: {

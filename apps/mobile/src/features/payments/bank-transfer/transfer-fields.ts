@@ -1,9 +1,15 @@
 import type { PaymentDetail } from '@coldchain/contract';
-import { toYuanDecimal } from '@coldchain/domain';
+import { toYuanDecimal, type Fen } from '@coldchain/domain';
+import filter from 'lodash/filter';
 import sumBy from 'lodash/sumBy';
 
 import type { CopyRowProps } from '../../../ui/copy-row';
 import { useBankTransferStrings } from './strings';
+
+/** Leaves out an order that has left the transfer, because another payment requests it. */
+export function getTransferFen(orders: PaymentDetail['orders']): Fen {
+  return sumBy(filter(orders, 'isPending'), 'dueFen');
+}
 
 /** What a cashier enters at the bank. Empty if the operator no longer has an account. */
 export function useTransferFields({ payee, orders, providerRef }: PaymentDetail): CopyRowProps[] {
@@ -18,7 +24,7 @@ export function useTransferFields({ payee, orders, providerRef }: PaymentDetail)
       displayValue: payee.accountNumber.replace(/\d{4}(?=\d)/g, '$& '),
     },
     { label: t('bankName'), value: payee.bankName },
-    { label: t('amount'), value: toYuanDecimal(sumBy(orders, 'dueFen')) },
+    { label: t('amount'), value: toYuanDecimal(getTransferFen(orders)) },
     { label: t('reference'), value: providerRef },
   ];
 }

@@ -1,6 +1,5 @@
 import type { PaymentDetail } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
-import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 
 import { Badge } from '../../../ui/badge';
@@ -11,14 +10,14 @@ import { Divider, Row } from '../../../ui/layout';
 import { Caption, Text } from '../../../ui/text';
 import { usePaymentStrings } from '../strings';
 import { useBankTransferStrings } from './strings';
-import { useTransferFields } from './transfer-fields';
+import { getTransferFen, useTransferFields } from './transfer-fields';
 
 /** For a pending bank transfer. */
 export function TransferInstructions({ payment }: { payment: PaymentDetail }): ReactNode {
   const t = useBankTransferStrings();
   const paymentStrings = usePaymentStrings();
   const fields = useTransferFields(payment);
-  const dueFen = sumBy(payment.orders, 'dueFen');
+  const dueFen = getTransferFen(payment.orders);
   if (!payment.payee)
     return <Banner tone="warning" title={t('withdrawn')} detail={t('withdrawnDetail')} />;
 

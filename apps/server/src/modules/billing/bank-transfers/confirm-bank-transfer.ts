@@ -102,13 +102,12 @@ export function confirmBankTransfer(
       .returningAll()
       .executeTakeFirstOrThrow();
     await applyGatewayStatus(transaction, payment, { state: 'paid', amountFen, paidAt });
-    await requestRefunds(transaction, id, {
+    const refundFen = await requestRefunds(transaction, id, {
       surplusReason: amountFen === transfer.amountFen ? 'adjustment' : 'wrong_amount',
     });
 
     const confirmedTransfer = await getBankTransfer(transaction, id);
-    const settledFen = transfer.dueFen - confirmedTransfer.dueFen;
-    await sendTransferResult(transaction, confirmedTransfer, amountFen - settledFen);
+    await sendTransferResult(transaction, confirmedTransfer, refundFen);
     return confirmedTransfer;
   });
 }

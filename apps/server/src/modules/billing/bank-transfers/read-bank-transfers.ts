@@ -30,7 +30,7 @@ export function selectBankTransfers({
       ),
       sql<Fen>`(
         select sum((select ${ORDER_DUE_FEN} from orders where id = payment_items.order_id))::bigint
-        from payment_items where payment_id = payments.id
+        from payment_items where payment_id = payments.id and (is_pending or state <> 'created')
       )`.as('dueFen'),
     ])
     .where('provider', '=', sql.lit('bank_transfer'));

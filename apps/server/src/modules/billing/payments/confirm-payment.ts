@@ -15,7 +15,7 @@ import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
-import { lockOrderRows, publishOrderChange, transitionOrder } from '../../booking';
+import { lockOrderRows, publishOrderChange, settleOrders } from '../../booking';
 import { callGateway } from './gateways';
 import { getDueFen, listPaymentItems } from './payment-items';
 import { getPaymentRow } from './read-payments';
@@ -40,12 +40,14 @@ async function recordCollection(
   const items = await listPaymentItems(transaction, paymentId);
   const orders = await lockOrderRows(transaction, map(items, 'orderId'));
   const amountsByOrderId = new Map(items.map(({ orderId, amountFen }) => [orderId, amountFen]));
+  const pendingIds = new Set(map(filter(items, 'isPending'), 'orderId'));
   const allocate = provider === 'bank_transfer' ? allocateBankTransfer : allocatePayment;
   const allocations = allocate(
     sortBy(orders, 'chargedAt', 'seq').map((order) => ({
       orderId: order.id,
       amountFen: amountsByOrderId.get(order.id) ?? 0,
       dueFen: getDueFen(order),
+      isPending: pendingIds.has(order.id),
     })),
     paidFen,
   );
@@ -65,9 +67,7 @@ async function recordCollection(
 
   const settledIds = map(filter(allocations, { kind: 'settlement' }), 'orderId');
   const [settledOrders, otherOrders] = partition(orders, ({ id }) => settledIds.includes(id));
-  for (const order of settledOrders) {
-    await transitionOrder(transaction, order, 'settled', {}, paidAt);
-  }
+  await settleOrders(transaction, settledOrders, paidAt);
   await publishOrderChange(transaction, ...otherOrders);
   // A late success can settle an order while a newer payment is pending.
   await supersedePendingPayments(transaction, settledIds);

@@ -107,7 +107,7 @@ export async function getPayment(context: Context, paymentId: string): Promise<P
     .executeTakeFirstOrThrow(() => createPaymentNotFoundError(paymentId));
   // `limit` makes the join one index lookup per order.
   const { rows: orders } = await sql<PaymentDetail['orders'][number]>`
-    select orders.id, number, reference, city_codes, amount_fen, (
+    select orders.id, number, reference, city_codes, amount_fen, is_pending, (
       select kind from allocations where payment_id = items.payment_id and order_id = items.order_id
     ) as outcome, ${ORDER_DUE_FEN} as due_fen
     from payment_items as items

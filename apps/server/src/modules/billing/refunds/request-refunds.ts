@@ -4,6 +4,7 @@ import type { Fen, RefundReason } from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
+import sumBy from 'lodash/sumBy';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
@@ -55,13 +56,14 @@ async function savePayout(
 
 /**
  * Saves a refund for each allocation of the payment that holds more than it pays for. A job calls the
- * gateway after the commit, so no money moves under a key that is not stored. Idempotent.
+ * gateway after the commit, so no money moves under a key that is not stored. Idempotent. Resolves with
+ * the total of the new refunds.
  */
 export function requestRefunds(
   context: Context,
   paymentId: string,
   options: RefundOptions = {},
-): Promise<void> {
+): Promise<Fen> {
   return runInTransaction(context, async (transaction) => {
     await lockPayment(transaction, paymentId);
     const { provider } = await getPaymentRow(transaction, paymentId);
@@ -81,6 +83,7 @@ export function requestRefunds(
       transaction,
       ...allocations.map(({ orderId, accountId }) => ({ id: orderId, accountId })),
     );
+    return sumBy(allocations, 'amountFen');
   });
 }
 

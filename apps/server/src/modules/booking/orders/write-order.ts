@@ -7,6 +7,8 @@ import {
   type OrderAction,
   type OrderStatus,
 } from '@coldchain/domain';
+import { sql } from 'kysely';
+import map from 'lodash/map';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
@@ -44,15 +46,21 @@ export function publishOrderChange(
 
 async function publishStatusChange(
   { db, bus }: Context,
-  orderId: string,
+  orderIds: string[],
   status: OrderStatus,
 ): Promise<void> {
-  const event = { topic: ORDER_STATUS_TOPIC, payload: orderId };
-  const tripEndEvent = { topic: getTripEndTopic(orderId), payload: status };
+  const events = orderIds.map((orderId) => ({ topic: ORDER_STATUS_TOPIC, payload: orderId }));
+  const tripEndEvents = orderIds.map((id) => ({ topic: getTripEndTopic(id), payload: status }));
 
-  await publishEvents(db, hasTripEnded(status) ? [event, tripEndEvent] : [event]);
+  await publishEvents(db, hasTripEnded(status) ? [...events, ...tripEndEvents] : events);
   // The carrier's next upload can reach this process before the notification does.
-  bus.dispatch(event);
+  for (const event of events) bus.dispatch(event);
+}
+
+function assertTransition(order: OrderRow, status: OrderStatus): void {
+  if (!canTransition(order.status, status)) {
+    throw new ApiError('conflict', `Order status cannot change from ${order.status} to ${status}`);
+  }
 }
 
 async function saveOrder(
@@ -89,7 +97,7 @@ export const updateOrder: (
   changes: OrderChanges,
 ) => Promise<OrderRow> = saveOrder;
 
-/** The only writer of an order's status. `order` must be locked in `transaction`. */
+/** Changes an order's status. `order` must be locked in `transaction`. */
 export async function transitionOrder(
   transaction: Context,
   order: OrderRow,
@@ -97,10 +105,8 @@ export async function transitionOrder(
   changes: OrderChanges = {},
   occurredAt: Instant = transaction.clock.now(),
 ): Promise<OrderRow> {
-  if (!canTransition(order.status, status)) {
-    throw new ApiError('conflict', `Order status cannot change from ${order.status} to ${status}`);
-  }
-  await publishStatusChange(transaction, order.id, status);
+  assertTransition(order, status);
+  await publishStatusChange(transaction, [order.id], status);
   if (order.vehicleId && !hasTripEnded(order.status)) {
     await scheduleVacancyJobs(transaction, order, [order.vehicleId]);
   }
@@ -117,6 +123,30 @@ export async function transitionOrder(
     matchNotice: null,
     statusNote: null,
   });
+}
+
+/** `transitionOrder` for hundreds of paid orders at once. They must be locked in `transaction`. */
+export async function settleOrders(
+  transaction: Context,
+  orders: OrderRow[],
+  settledAt: Instant,
+): Promise<void> {
+  const status = 'settled';
+  const orderIds = map(orders, 'id');
+  for (const order of orders) assertTransition(order, status);
+
+  await publishStatusChange(transaction, orderIds, status);
+  await publishOrderChange(transaction, ...orders);
+  await transaction.db
+    .updateTable('orders')
+    .set({
+      status,
+      timeline: sql`timeline || ${JSON.stringify([{ status, at: settledAt }])}::jsonb`,
+      statusNote: null,
+      updatedAt: transaction.clock.now(),
+    })
+    .where(isAnyOf('id', orderIds))
+    .execute();
 }
 
 /** Sets the exception flag, which is permanent. The orders must be locked in `transaction`. */
