@@ -79,6 +79,7 @@ async function createOrderSamples(stack, shipper, carrier) {
       cancelOrder: { orderId: cancellableOrder.id },
       closeOrder: closableParams,
       getCityDistance: SAMPLE_LANE,
+      listBankTransfers: { reference: 'YF100000016' },
       listDepartures: SAMPLE_LANE,
       raiseOffer: { orderId: unmatchedOrder.id },
       rescheduleOrder: { orderId: lapsedOrder.id },
