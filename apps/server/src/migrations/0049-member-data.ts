@@ -2,6 +2,8 @@
 const ORDER_COLUMNS = /* sql */ `
   alter table orders
     add booked_by uuid not null generated always as (account_id) stored,
+    -- The members other than booked_by who have changed the order.
+    add changed_by uuid[] not null default '{}',
     -- Only a cancellation by operations has a status_note.
     add cancelled_by uuid generated always as (
       case when status = 'cancelled' and status_note is null then account_id end
@@ -30,6 +32,7 @@ const FORMER_MEMBERS = /* sql */ `
     name text not null,
     primary key (account_id, user_id)
   );
+  create index on former_members (user_id);
   call audit_changes('former_members');
 `;
 
@@ -78,6 +81,18 @@ const SETTINGS_PER_MEMBER = /* sql */ `
   alter table alert_settings alter user_id drop expression, add primary key (account_id, user_id);
   create policy own_settings on alert_settings as restrictive to coldchain_shipper
     using (user_id = (select get_shipper_id()));
+
+  -- Among colleagues, sms_enabled only passes an SMS on. For the last owner or dispatcher it stops all.
+  create function enable_sms_of_last_recipient() returns trigger language plpgsql as $$ begin
+    update alert_settings set sms_enabled = true
+    where account_id = old.account_id and user_id <> old.user_id and not sms_enabled
+      and array[user_id] = array(
+        select user_id from members where account_id = old.account_id and role <> 'finance'
+      );
+    return null;
+  end $$;
+  create trigger last_recipient after delete or update of role on members
+    for each row when (old.role <> 'finance') execute function enable_sms_of_last_recipient();
 `;
 
 const MESSAGES_PER_MEMBER = /* sql */ `

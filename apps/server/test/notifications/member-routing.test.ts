@@ -1,4 +1,9 @@
-import { addColleague, createMatchedShipment, signInShipper } from '@coldchain/dev-server';
+import {
+  addColleague,
+  createMatchedShipment,
+  proposeAddress,
+  signInShipper,
+} from '@coldchain/dev-server';
 import { MINUTE } from '@coldchain/domain';
 import filter from 'lodash/filter';
 import map from 'lodash/map';
@@ -7,6 +12,7 @@ import { describe, expect } from 'vitest';
 import { acknowledgeAllAlerts, addSecondContact, createAlertedShipment } from '../support/alerts';
 import { test as stackTest } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
+import { createChangeableShipment, SUZHOU } from '../support/order-changes';
 import { releaseShipment } from '../support/pickups';
 
 const test = stackTest.extend({
@@ -80,6 +86,60 @@ describe.for([
 
     expect(await collectSmsPhones(stack, 1)).toEqual([owner.user.phone]);
   });
+
+  test.for([
+    ['owner', async (stack, owner) => (await addColleague(stack, owner, 'owner')).user.phone],
+    ['second contact', addSecondContact],
+  ])(
+    'goes to a new %s who becomes its only recipient while it is queued',
+    async ([, addRecipient], { stack, owner, dispatcher }) => {
+      await disableSms(owner);
+      await disableSms(dispatcher);
+      await createShipment(stack, { shipper: dispatcher });
+
+      const phone = await addRecipient(stack, owner);
+
+      expect(await collectSmsPhones(stack, 5)).toEqual([phone]);
+    },
+  );
+});
+
+test.for([
+  ['is removed', removeMember],
+  ['becomes finance', demoteMember],
+])(
+  "an owner with SMS off still gets her own order's alert after her last dispatcher %s",
+  async ([, changeDispatcher], { stack, owner, dispatcher }) => {
+    await disableSms(owner);
+    await changeDispatcher(owner, dispatcher);
+
+    await createAlertedShipment(stack, { shipper: owner });
+
+    expect(await collectSmsPhones(stack, 5)).toEqual([owner.user.phone]);
+  },
+);
+
+test("removing a finance member keeps the owner's SMS off", async ({ stack, owner }) => {
+  const finance = await addColleague(stack, owner, 'finance');
+  await disableSms(owner);
+
+  await removeMember(owner, finance);
+
+  expect(await owner.api.getAlertSettings()).toMatchObject({ smsEnabled: false });
+});
+
+test("the carrier's answer goes to the booker and to the colleague who proposed the change", async ({
+  stack,
+  owner,
+  dispatcher,
+}) => {
+  const shipment = await createChangeableShipment(stack, { shipper: owner });
+  const change = await proposeAddress({ ...shipment, shipper: dispatcher }, SUZHOU);
+
+  await shipment.carrier.api.acceptAddressChange(change);
+
+  expect(map(await listMessages(owner), 'type')).toEqual(['matched', 'address_accepted']);
+  expect(map(await listMessages(dispatcher), 'type')).toEqual(['address_accepted']);
 });
 
 test('a removed member stops being the second contact', async ({ stack, owner, dispatcher }) => {

@@ -11,30 +11,30 @@ import type { TOPIC_BY_MESSAGE_TYPE } from './messages';
 export const NEXT_RECIPIENT_DELAY = 5 * MINUTE;
 
 type MessageType = keyof typeof TOPIC_BY_MESSAGE_TYPE;
-type Audience = 'booker' | 'booker_and_owners' | 'billing' | 'all';
+type Audience = 'subscribers' | 'subscribers_and_owners' | 'billing' | 'all';
 
 const AUDIENCE_BY_MESSAGE_TYPE: Record<MessageType, Audience> = {
-  matched: 'booker',
-  address_accepted: 'booker',
-  weight_withdrawn: 'booker',
-  transferred: 'booker',
-  driver_changed: 'booker',
-  unloaded: 'booker',
-  paper_receipt_mailed: 'booker',
+  matched: 'subscribers',
+  address_accepted: 'subscribers',
+  weight_withdrawn: 'subscribers',
+  transferred: 'subscribers',
+  driver_changed: 'subscribers',
+  unloaded: 'subscribers',
+  paper_receipt_mailed: 'subscribers',
 
-  temperature_alert: 'booker_and_owners',
-  unmatched: 'booker_and_owners',
-  address_declined: 'booker_and_owners',
-  address_lapsed: 'booker_and_owners',
-  weight_proposed: 'booker_and_owners',
-  no_show: 'booker_and_owners',
-  arrival_at_risk: 'booker_and_owners',
-  departure_wait: 'booker_and_owners',
-  released: 'booker_and_owners',
-  rematched: 'booker_and_owners',
-  cancelled: 'booker_and_owners',
-  closed: 'booker_and_owners',
-  delivery_exception: 'booker_and_owners',
+  temperature_alert: 'subscribers_and_owners',
+  unmatched: 'subscribers_and_owners',
+  address_declined: 'subscribers_and_owners',
+  address_lapsed: 'subscribers_and_owners',
+  weight_proposed: 'subscribers_and_owners',
+  no_show: 'subscribers_and_owners',
+  arrival_at_risk: 'subscribers_and_owners',
+  departure_wait: 'subscribers_and_owners',
+  released: 'subscribers_and_owners',
+  rematched: 'subscribers_and_owners',
+  cancelled: 'subscribers_and_owners',
+  closed: 'subscribers_and_owners',
+  delivery_exception: 'subscribers_and_owners',
 
   invoice_issued: 'billing',
   invoice_rejected: 'billing',
@@ -68,28 +68,26 @@ export interface SmsRoute {
   isBooker?: boolean;
 }
 
-/** Undefined if the user `bookedBy` has left, or can no longer act on orders. */
-function findBooker<Member extends Recipient>(
-  members: Member[],
-  bookedBy: string | undefined,
-): Member | undefined {
-  return members.find(({ userId, role }) => userId === bookedBy && hasPermission(role, 'dispatch'));
+function listDispatchingMembers<Member extends Recipient>(members: Member[]): Member[] {
+  return members.filter(({ role }) => hasPermission(role, 'dispatch'));
 }
 
-/** `bookedBy` is undefined for a message without an order. */
+/** `subscriberIds` are the users who booked or changed the message's order, if it has one. */
 export function selectMessageRecipients<Member extends Recipient>(
   members: Member[],
   type: MessageType,
-  bookedBy: string | undefined,
+  subscriberIds: string[] = [],
 ): Member[] {
-  const booker = findBooker(members, bookedBy);
+  const subscribers = listDispatchingMembers(members).filter(({ userId }) =>
+    subscriberIds.includes(userId),
+  );
   const owners = members.filter(({ role }) => role === 'owner');
 
   switch (AUDIENCE_BY_MESSAGE_TYPE[type]) {
-    case 'booker':
-      return booker ? [booker] : owners;
-    case 'booker_and_owners':
-      return union(compact([booker]), owners);
+    case 'subscribers':
+      return subscribers.length > 0 ? subscribers : owners;
+    case 'subscribers_and_owners':
+      return union(subscribers, owners);
     case 'billing':
       return members.filter(({ role }) => hasPermission(role, 'billing'));
     case 'all':
@@ -102,8 +100,8 @@ export function listSmsRoutes(
   { members, secondContactPhone }: { members: Recipient[]; secondContactPhone: string | null },
   bookedBy: string,
 ): SmsRoute[] {
-  const booker = findBooker(members, bookedBy);
-  const dispatchingMembers = members.filter(({ role }) => hasPermission(role, 'dispatch'));
+  const dispatchingMembers = listDispatchingMembers(members);
+  const booker = dispatchingMembers.find(({ userId }) => userId === bookedBy);
   if (booker && !booker.smsEnabled && dispatchingMembers.length === 1) return [];
 
   const firstRecipient = booker?.smsEnabled ? booker : undefined;

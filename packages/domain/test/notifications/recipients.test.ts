@@ -73,7 +73,7 @@ test.for([
   ['invoice_issued', ['owner', 'finance']],
   ['booking_paused', ['owner', 'dispatcher', 'finance']],
 ])("%s about a dispatcher's order goes to %o", ([type, roles]) => {
-  expect(map(selectMessageRecipients(MEMBERS, type, 'dispatcher'), 'role')).toEqual(roles);
+  expect(map(selectMessageRecipients(MEMBERS, type, ['dispatcher']), 'role')).toEqual(roles);
 });
 
 test('every message has a recipient', () => {
@@ -85,7 +85,7 @@ test('every message has a recipient', () => {
       typeArbitrary,
       colleagueIdArbitrary,
       (members, type, bookedBy) => {
-        expect(selectMessageRecipients(members, type, bookedBy)).not.toEqual([]);
+        expect(selectMessageRecipients(members, type, [bookedBy])).not.toEqual([]);
       },
     ),
   );

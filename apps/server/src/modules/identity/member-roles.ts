@@ -6,7 +6,7 @@ import { cacheCredentials, hashToken, publishRevocation } from '../../platform/c
 import { publishUserEvent } from '../../platform/events/publish';
 import { scheduleJobs } from '../../platform/jobs/jobs';
 
-/** Follows a change that can give an account's SMS to other numbers. The subject is the account id. */
+/** The subject is the account id. */
 export const REROUTE_SMS_JOB = 'reroute-sms';
 
 export interface MemberKey {
@@ -46,9 +46,14 @@ export function publishUserAccountsChange({ db }: Context, userId: string): Prom
   return publishUserEvent(db, userId, { type: 'change', resource: 'userAccounts' });
 }
 
+/** Call with each change that can give the SMS of `accountId` to other numbers. */
+export function scheduleSmsRerouting(transaction: Context, accountId: string): Promise<void> {
+  return scheduleJobs(transaction, REROUTE_SMS_JOB, [accountId]);
+}
+
 /** Evicts the cached role and closes the member's sockets in every process, and reroutes her SMS. */
 export async function revokeRole(transaction: Context, key: MemberKey): Promise<void> {
-  await scheduleJobs(transaction, REROUTE_SMS_JOB, [key.accountId]);
+  await scheduleSmsRerouting(transaction, key.accountId);
   await publishUserAccountsChange(transaction, key.userId);
   await publishRevocation(transaction, hashMemberKey(key));
 }

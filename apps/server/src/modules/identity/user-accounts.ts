@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import { runInTransaction, type Context, type ShipperContext } from '../../platform/context';
 import type { Row } from '../../platform/database/tables';
 import { lockAccountsById, SHIPPER_PHONE } from './account-directory';
-import { publishUserAccountsChange } from './member-roles';
+import { publishUserAccountsChange, scheduleSmsRerouting } from './member-roles';
 import { findMemberRow } from './members';
 
 const MAX_LISTED_INVITATIONS = 10;
@@ -108,6 +108,7 @@ export function acceptInvitation(
       .insertInto('members')
       .values({ accountId, userId, name, role, joinedAt: clock.now() })
       .execute();
+    await scheduleSmsRerouting(transaction, accountId);
     return listUserAccounts(transaction);
   });
 }

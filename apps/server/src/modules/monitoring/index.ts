@@ -1,4 +1,3 @@
-export { SEND_ALERT_SMS_JOB } from './alert-delivery/alert-sms-jobs';
 export { createAlertDeliveryFeature } from './alert-delivery/feature';
 export { alertsFeature } from './alerts/feature';
 export { listOrderAlerts } from './alerts/list-alerts';

@@ -7,6 +7,7 @@ import {
   type OrderAction,
   type OrderStatus,
 } from '@coldchain/domain';
+import union from 'lodash/union';
 import { sql } from 'kysely';
 import map from 'lodash/map';
 
@@ -63,6 +64,14 @@ function assertTransition(order: OrderRow, status: OrderStatus): void {
   }
 }
 
+/** A member who changes a colleague's order before its trip has ended gets its messages from then on. */
+function listChangingMemberIds({ actor }: Context, order: OrderRow): string[] {
+  const isColleague = actor.kind === 'member' && actor.id !== order.bookedBy;
+  return isColleague && !hasTripEnded(order.status)
+    ? union(order.changedBy, [actor.id])
+    : order.changedBy;
+}
+
 async function saveOrder(
   transaction: Context,
   order: OrderRow,
@@ -83,6 +92,7 @@ async function saveOrder(
       priceLines: priceLines && JSON.stringify(priceLines),
       timeline: timeline && JSON.stringify(timeline),
       lateSteps: lateSteps && JSON.stringify(lateSteps),
+      changedBy: listChangingMemberIds(transaction, order),
       updatedAt: transaction.clock.now(),
     })
     .where('id', '=', order.id)

@@ -39,13 +39,17 @@ function isMuted(type: MessageType, recipient: Recipient): boolean {
   return topic !== null && !recipient[`${topic}Enabled`];
 }
 
-async function loadBookerIds({ db }: Context, orderIds: string[]): Promise<Map<string, string>> {
+/** By order id. */
+async function loadSubscriberIds(
+  { db }: Context,
+  orderIds: string[],
+): Promise<Map<string, string[]>> {
   const orders = await db
     .selectFrom('orders')
-    .select(['id', 'bookedBy'])
+    .select(['id', 'bookedBy', 'changedBy'])
     .where(isAnyOf('id', orderIds))
     .execute();
-  return new Map(orders.map(({ id, bookedBy }) => [id, bookedBy]));
+  return new Map(orders.map(({ id, bookedBy, changedBy }) => [id, [bookedBy, ...changedBy]]));
 }
 
 /** One row for each message and each member whom it concerns. */
@@ -57,15 +61,15 @@ async function buildRecipientRows(
   const accountIds = messages.map(getAccountId);
   const orderIds = messages.flatMap(({ order }) => order?.id ?? []);
   const recipients = await loadRecipients(context, isAnyOf('members.accountId', accountIds));
-  const bookerIds = await loadBookerIds(context, orderIds);
+  const subscriberIdsByOrderId = await loadSubscriberIds(context, orderIds);
 
   return messages.flatMap((message) => {
     const { order, type, details } = message;
     const id = randomUUID();
     const members = recipients[getAccountId(message)]?.members ?? [];
-    const bookedBy = order && bookerIds.get(order.id);
+    const subscriberIds = order && subscriberIdsByOrderId.get(order.id);
 
-    return selectMessageRecipients(members, type, bookedBy).map((recipient) => ({
+    return selectMessageRecipients(members, type, subscriberIds).map((recipient) => ({
       accountId: recipient.accountId,
       userId: recipient.userId,
       id,
