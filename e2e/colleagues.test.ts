@@ -7,6 +7,7 @@ import {
 } from '@coldchain/dev-server';
 import { expect } from '@playwright/test';
 
+import { buildDeliveryWorkbook } from '../apps/server/test/support/delivery-sheets';
 import {
   expectHeading,
   getButton,
@@ -22,6 +23,7 @@ import { listOrders, openDraft } from './support/booking';
 import { test as baseTest } from './support/fixtures';
 import { FAILED_REQUEST_PATTERN } from './support/network';
 import { getAlertBanner, reportExcursion } from './support/notifications';
+import { importWorkbook } from './support/order-import';
 
 const COMPANY = 'Harbor Foods';
 
@@ -117,6 +119,34 @@ test('an alert in the other account notifies, and opens its order there', async 
 
   await expect(page).toHaveURL(`/orders/${shipment.order.id}`);
   await expect(getButton(page, 'Acknowledge')).toBeVisible();
+});
+
+test("the account bar counts the other account's unread messages", async ({
+  page,
+  stack,
+  owner,
+}) => {
+  const dispatcher = await addColleague(stack, owner, 'dispatcher');
+  await dispatcher.api.updateAlertSettings({ body: { temperatureEnabled: false } });
+  const shipment = await createShipmentInTransit(stack, { shipper: dispatcher });
+  await openSignedIn(page, dispatcher);
+  await switchAccount(page, 'My own account');
+  await expect(getButton(page, '1 unread in other accounts')).toBeVisible();
+
+  await reportExcursion(stack, shipment);
+  await getButton(page, '2 unread in other accounts').click();
+
+  await expect(getChoice(page, COMPANY)).toContainText('2 unread');
+});
+
+test('an import names the account that will owe the freight', async ({ page, stack, owner }) => {
+  await bookOrder(stack, owner);
+  await openSignedIn(page, await addColleague(stack, owner, 'dispatcher'));
+
+  await importWorkbook(page, await buildDeliveryWorkbook(1));
+  await getButton(page, 'See prices').click();
+
+  await expect(getText(page, `Booking in ${COMPANY}`)).toBeVisible();
 });
 
 test('a submission whose reply is lost during a switch stays in its account', async ({

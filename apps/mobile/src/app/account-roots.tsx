@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { namespaceAtom, namespacesAtom } from '../api/account-storage';
 import { useIsSignedIn } from '../api/session';
 import { useRoleChange } from '../features/colleagues/role-change';
+import { useReportUnreadCount } from '../features/colleagues/unread-counts';
 import { useMessageNotifications } from '../features/notifications/message-notifier';
 import { NotificationPressListener } from '../features/notifications/notification-press';
 import { AccountScopeProvider, type GetAccountScope } from './account-scope';
@@ -15,6 +16,7 @@ import { useAccountSocket } from './live-updates';
 function BackgroundAccount(): ReactNode {
   useAccountSocket();
   useMessageNotifications();
+  useReportUnreadCount();
   useRoleChange();
   return null;
 }

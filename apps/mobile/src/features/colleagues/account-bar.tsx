@@ -1,5 +1,6 @@
 import type { Membership } from '@coldchain/contract';
 import { useAtomValue, useSetAtom } from 'jotai';
+import sum from 'lodash/sum';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,8 +13,10 @@ import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { formatUnreadCount } from '../notifications/queries';
 import { useAccountLabel } from './account-label';
 import { useColleagueStrings } from './strings';
+import { UnreadBadge, useUnreadCounts } from './unread-counts';
 import { useLabeledMembership } from './user-accounts';
 
 function SwitchAccountDialog({
@@ -26,6 +29,7 @@ function SwitchAccountDialog({
   const t = useColleagueStrings();
   const formatAccount = useAccountLabel();
   const memberships = useAtomValue(membershipsAtom);
+  const unreadCounts = useUnreadCounts();
   const updateUserAccounts = useSetAtom(userAccountsAtom);
 
   function selectAccount(selectedAccountId: string): void {
@@ -45,9 +49,12 @@ function SwitchAccountDialog({
           >
             <Column fill>
               <Text bold>{formatAccount(membership)}</Text>
-              <Caption>
-                {t(membership.isOwn && membership.companyName ? 'ownAccount' : membership.role)}
-              </Caption>
+              <Row wrap>
+                <Caption>
+                  {t(membership.isOwn && membership.companyName ? 'ownAccount' : membership.role)}
+                </Caption>
+                <UnreadBadge count={unreadCounts[membership.accountId]} />
+              </Row>
             </Column>
           </ChoiceCard>
         ))}
@@ -62,6 +69,7 @@ export function AccountBar(): ReactNode {
   const formatAccount = useAccountLabel();
   const { tints } = useTheme();
   const membership = useLabeledMembership();
+  const unreadCount = sum(Object.values(useUnreadCounts()));
   const [isSwitching, setIsSwitching] = useState(false);
   if (!membership) return null;
 
@@ -70,7 +78,11 @@ export function AccountBar(): ReactNode {
   return (
     <>
       <Touchable
-        aria-label={t('currentAccount', { account, role })}
+        aria-label={t(unreadCount > 0 ? 'currentAccountWithUnread' : 'currentAccount', {
+          account,
+          role,
+          unreadCount: formatUnreadCount(unreadCount),
+        })}
         onPress={() => setIsSwitching(true)}
         style={[styles.bar, { backgroundColor: tints.primary }]}
       >
@@ -82,6 +94,7 @@ export function AccountBar(): ReactNode {
           </Column>
           <Caption color="primary">{role}</Caption>
           <Icon icon={ArrowLeftRight} color="primary" size={18} />
+          <UnreadBadge count={unreadCount} />
         </Row>
       </Touchable>
       {isSwitching && (

@@ -88,6 +88,11 @@ export const useColleagueStrings = defineStrings({
     en: 'Switch account: {{account}}, {{role}}',
     zh: '切换账号：{{account}}，{{role}}',
   },
+  currentAccountWithUnread: {
+    en: 'Switch account: {{account}}, {{role}}. {{unreadCount}} unread in other accounts',
+    zh: '切换账号：{{account}}，{{role}}。其他账号有 {{unreadCount}} 条未读',
+  },
+  unread: { en: '{{unreadCount}} unread', zh: '{{unreadCount}} 条未读' },
   bookingAccount: { en: 'Booking in {{account}}', zh: '下单账号：{{account}}' },
   newRole: {
     en: 'Your role in {{account}} is now: {{role}}',

@@ -1,4 +1,3 @@
-import { MAX_UNREAD_COUNT } from '@coldchain/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Caption } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useUnreadCount } from './queries';
+import { formatUnreadCount, useUnreadCount } from './queries';
 import { useMessageStrings } from './strings';
 
 function SignedInInboxButton(): ReactNode {
@@ -17,7 +16,7 @@ function SignedInInboxButton(): ReactNode {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const unreadCount = useUnreadCount();
-  const countText = unreadCount < MAX_UNREAD_COUNT ? `${unreadCount}` : `${MAX_UNREAD_COUNT - 1}+`;
+  const countText = formatUnreadCount(unreadCount);
 
   return (
     <Touchable

@@ -1,4 +1,4 @@
-import type { Message, MessageRange } from '@coldchain/contract';
+import { MAX_UNREAD_COUNT, type Message, type MessageRange } from '@coldchain/contract';
 import {
   useMutation,
   useQuery,
@@ -24,6 +24,10 @@ export function useUnreadCount(): number {
     queryFn: () => api.getInboxSummary(),
   });
   return data?.unreadCount ?? 0;
+}
+
+export function formatUnreadCount(count: number): string {
+  return count < MAX_UNREAD_COUNT ? `${count}` : `${MAX_UNREAD_COUNT - 1}+`;
 }
 
 export function useMarkMessagesRead(): UseMutationResult<void, Error, MessageRange> {

@@ -8,6 +8,7 @@ import { defineStrings } from '../../../i18n/define-strings';
 import { Column, Row } from '../../../ui/layout';
 import { SubmitButton } from '../../../ui/submit-button';
 import { Caption, Text } from '../../../ui/text';
+import { BookingAccountLine } from '../../colleagues/booking-account-line';
 import { useProfile } from '../../me/queries';
 import { BookingPauseBanner } from '../../standing/booking-pause-banner';
 import { useAccountStanding } from '../../standing/queries';
@@ -66,6 +67,7 @@ export function PreviewFooter({ rows, quotes, submission }: PreviewFooterProps):
         </Column>
         <Text size="title">{formatYuan(sumBy(items, 'expectedTotalFen'))}</Text>
       </Row>
+      <BookingAccountLine />
       <SubmitButton
         // Remounting ignores the second half of a double tap on the screen that was above this one.
         key={String(isFocused)}
