@@ -2,7 +2,6 @@ import {
   confirmBankTransfer,
   createOperationsClient,
   DEV_SETTINGS,
-  payShipment,
   rejectBankTransfer,
 } from '@coldchain/dev-server';
 import { formatYuan, toYuanDecimal } from '@coldchain/domain';
@@ -59,20 +58,30 @@ test('orders await confirmation until operations record the money', async ({
   await expect(getText(page, 'Awaiting confirmation')).toHaveCount(0);
 });
 
-test('the amount to transfer falls when an order is paid otherwise', async ({
+test('the amount to transfer falls when an order moves to another payment', async ({
   page,
-  stack,
   batch,
   transfer,
 }) => {
   await openSynced(page, batch.shipper, `/payments/${transfer.id}`);
 
-  const { order } = await payShipment(stack, batch.shipments[0]);
+  const { order } = batch.shipments[0];
+  await startBatch(batch, { orderIds: [order.id] });
 
   await expect(getText(page, `The amount was ${formatYuan(batch.totalFen)}`)).toBeVisible();
   await expect(getCard(page, 'Transfer details')).toContainText(
     toYuanDecimal(batch.totalFen - order.finalFen),
   );
+});
+
+test("an order's Payment screen warns of its pending transfer", async ({
+  page,
+  batch,
+  transfer,
+}) => {
+  await openSignedIn(page, batch.shipper, `/orders/${transfer.orderId}/pay`);
+
+  await expect(getText(page, 'do not pay again')).toBeVisible();
 });
 
 test('the Wallet leads back to a transfer, which she cancels', async ({

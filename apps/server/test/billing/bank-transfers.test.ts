@@ -180,7 +180,7 @@ describe('confirming', () => {
   });
 
   isolatedTest(
-    'two transfers that divide orders of one price refunds nothing',
+    'each of two transfers settles its own order, also at equal prices',
     async ({ stack }) => {
       const operations = createOperationsClient(stack);
       const { shipper, order } = await createUnloadedShipment(stack);

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/banner';
 import { Card, HeroCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryView } from '../../ui/query-view';
@@ -39,6 +40,9 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
         {(order) =>
           isPayable ? (
             <>
+              {order.bankTransferStartedAt ? (
+                <Banner tone="warning" title={t('pendingTransfer')} />
+              ) : null}
               <HeroCard>
                 <Caption bold color="onBrandMuted">
                   {t('amountDue')}

@@ -44,7 +44,6 @@ export function ProviderPicker(): ReactNode {
 
   return (
     <ChipGroup
-      scrollable
       label={t('method')}
       options={providers.map((provider) => ({ value: provider, label: t(provider) }))}
       value={selectedProvider}
