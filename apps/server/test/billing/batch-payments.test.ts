@@ -39,6 +39,14 @@ const test = baseTest.extend({
 
 const listSettlementCounts = ({ shipments }) => Promise.all(shipments.map(countSettlements));
 
+async function getSheets(api) {
+  const response = await api.getStatementWorkbook({
+    params: { month: '2027-01' },
+    query: { language: 'en' },
+  });
+  return readWorkbook(Buffer.from(await response.arrayBuffer()));
+}
+
 describe('the unpaid orders', () => {
   test('total their adjusted prices', async ({ stack, api, batch, shipment }) => {
     await adjustShipment(stack, shipment, -501);
@@ -72,17 +80,26 @@ describe('the unpaid orders', () => {
   test("are the workbook's last sheet", async ({ stack, api, batch, shipment }) => {
     await payShipment(stack, shipment);
 
-    const response = await api.getStatementWorkbook({
-      params: { month: '2027-01' },
-      query: { language: 'en' },
-    });
-
-    expect((await readWorkbook(Buffer.from(await response.arrayBuffer()))).at(-1)).toMatchObject([
+    expect((await getSheets(api)).at(-1)).toMatchObject([
       { Order: batch.shipments[0].order.number },
       { Order: batch.shipments[2].order.number },
       { Order: 'Total', 'Amount due': (batch.totalFen - shipment.order.finalFen) / 100 },
     ]);
   });
+
+  test('state a pending transfer in the workbook', async ({ api, batch }) => {
+    await startBatch(batch, { provider: 'bank_transfer' });
+
+    expect((await getSheets(api)).at(-1)[0].Note).toBe('Bank transfer awaiting confirmation');
+  });
+});
+
+test("the workbook states a payment's method", async ({ api, batch, completePayment }) => {
+  await completePayment(await startBatch(batch, { provider: 'wechat_pay' }));
+
+  const [, payments] = await getSheets(api);
+
+  expect(payments[0]['Payment method']).toBe('WeChat Pay');
 });
 
 test.for(['alipay', 'wechat_pay'])(

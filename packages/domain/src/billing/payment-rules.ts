@@ -7,6 +7,11 @@ import { addMs, DAY, getElapsedMs, HOUR, MINUTE, SECOND, type Instant } from '..
 export const MAX_ORDERS_PER_PAYMENT = 500;
 
 export const PAYMENT_PROVIDERS = ['alipay', 'wechat_pay', 'bank_transfer'] as const;
+export const PAYMENT_PROVIDER_TERMS = {
+  alipay: { en: 'Alipay', zh: '支付宝' },
+  wechat_pay: { en: 'WeChat Pay', zh: '微信支付' },
+  bank_transfer: { en: 'Bank transfer', zh: '对公转账' },
+};
 export const PAYMENT_STATES = ['created', 'paid', 'failed', 'refunded'] as const;
 /** Why money that the gateway collected did not settle its order. */
 const SURPLUS_REASONS = ['wrong_amount', 'duplicate'] as const;

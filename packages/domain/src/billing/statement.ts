@@ -7,6 +7,7 @@ import type { Fen } from '../common/money';
 import type { Instant } from '../common/time';
 import type { InvoiceState } from './invoice-state';
 import { getMonthRange, type Month } from './month';
+import type { PaymentProvider } from './payment-rules';
 
 const MAX_OLDEST_ORDERS = 3;
 
@@ -33,6 +34,7 @@ export interface LedgerEntry {
   /** Negative for a refund. */
   amountFen: Fen;
   orderId: string;
+  provider: PaymentProvider;
   providerRef: string;
 }
 

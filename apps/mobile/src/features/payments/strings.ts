@@ -1,3 +1,5 @@
+import { PAYMENT_PROVIDER_TERMS } from '@coldchain/domain';
+
 import { defineStrings } from '../../i18n/define-strings';
 import { AWAITING_TRANSFER } from '../../i18n/terms';
 
@@ -19,9 +21,7 @@ export const usePaymentStrings = defineStrings({
   orderCount: { en: '{{count}} orders', zh: '{{count}} 个运单' },
   orderCount_one: { en: '1 order', zh: '1 个运单' },
   method: { en: 'Payment method', zh: '支付方式' },
-  alipay: { en: 'Alipay', zh: '支付宝' },
-  wechat_pay: { en: 'WeChat Pay', zh: '微信支付' },
-  bank_transfer: { en: 'Bank transfer', zh: '对公转账' },
+  ...PAYMENT_PROVIDER_TERMS,
   nothingDue: { en: 'Nothing to pay right now', zh: '当前无需支付' },
   pending: { en: 'Waiting for the payment result', zh: '正在等待支付结果' },
   pendingHint: {

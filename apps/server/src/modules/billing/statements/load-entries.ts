@@ -11,7 +11,7 @@ export async function loadEntries(
 ): Promise<LedgerEntry[]> {
   const { start, end } = getMonthRange(month);
   const { rows } = await sql<LedgerEntry>`
-    select kind, at, amount_fen, order_id, provider_ref
+    select kind, at, amount_fen, order_id, provider, provider_ref
     from (
       (
         select 'payment' as kind, paid_at as at, amount_fen, order_id, payment_id from allocations
@@ -24,7 +24,7 @@ export async function loadEntries(
       )
     ) as entries
     cross join lateral (
-      select seq, provider_ref from payments where id = entries.payment_id limit 1
+      select seq, provider, provider_ref from payments where id = entries.payment_id limit 1
     ) as payments
     order by at, seq, kind
   `.execute(db);

@@ -13,7 +13,7 @@ export type UnpaidRow = UnpaidOrder & OrderLabels;
 /** The orders that were unloaded by the end of `month` and are unpaid now, oldest first. */
 export function loadUnpaidOrders(context: ShipperContext, month: Month): Promise<UnpaidRow[]> {
   return selectUnpaidOrders(context, context.accountId)
-    .select(LABEL_COLUMNS)
+    .select([...LABEL_COLUMNS, 'bankTransferStartedAt'])
     .where('chargedAt', '<', getMonthRange(month).end)
     .execute();
 }

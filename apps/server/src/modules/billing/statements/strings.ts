@@ -1,10 +1,11 @@
-import { INVOICE_STATE_TERMS, type Language } from '@coldchain/domain';
+import { INVOICE_STATE_TERMS, PAYMENT_PROVIDER_TERMS, type Language } from '@coldchain/domain';
 import { TERMS } from '@coldchain/presentation';
 import mapValues from 'lodash/mapValues';
 
 const STRINGS = {
   ...TERMS,
   ...INVOICE_STATE_TERMS,
+  ...PAYMENT_PROVIDER_TERMS,
   ordersSheet: { en: 'Orders', zh: '运单明细' },
   ledgerSheet: { en: 'Payments', zh: '收支流水' },
   total: { en: 'Total', zh: '合计' },
@@ -32,11 +33,13 @@ const STRINGS = {
   refund: { en: 'Refund', zh: '退款' },
   amount: { en: 'Amount', zh: '金额' },
   providerRef: { en: 'Payment reference', zh: '支付单号' },
+  provider: { en: 'Payment method', zh: '支付方式' },
 
   unpaidSheet: { en: 'Unpaid', zh: '待支付' },
   chargedAt: { en: 'Due since (China time)', zh: '应付时间（北京时间）' },
   note: { en: 'Note', zh: '备注' },
   openClaim: { en: 'Claim open', zh: '理赔中' },
+  pendingTransfer: { en: 'Bank transfer awaiting confirmation', zh: '对公转账待确认到账' },
   amountDue: { en: 'Amount due', zh: '应付金额' },
 
   compensation: { en: 'Compensation', zh: '赔款' },

@@ -21,6 +21,11 @@ function describeInvoiceState({ order }: DetailedRow, t: Strings): string {
   return order.isInvoiceable ? t.notRequested : t.notInvoiceable;
 }
 
+function describeUnpaidOrder(order: UnpaidRow, t: Strings): string | null {
+  if (order.bankTransferStartedAt) return t.pendingTransfer;
+  return order.hasOpenClaim ? t.openClaim : null;
+}
+
 function listLabelColumns<Row>(
   t: Strings,
   { formatRoute }: Formatter,
@@ -48,8 +53,8 @@ function listUnpaidColumns(t: Strings, formatter: Formatter): SheetColumn<Unpaid
     {
       header: t.note,
       type: 'text',
-      width: 14,
-      getValue: (row) => (row.hasOpenClaim ? t.openClaim : null),
+      width: 34,
+      getValue: (row) => describeUnpaidOrder(row, t),
     },
   ];
 }
@@ -97,6 +102,7 @@ function listLedgerColumns(t: Strings, rows: DetailedRow[]): SheetColumn<LedgerE
     { header: t.kind, type: 'text', width: 10, getValue: (entry) => t[entry.kind] },
     { header: t.providerRef, type: 'text', width: 40, getValue: (entry) => entry.providerRef },
     { header: t.amount, type: 'amount', getValue: (entry) => entry.amountFen },
+    { header: t.provider, type: 'text', width: 18, getValue: (entry) => t[entry.provider] },
   ];
 }
 
