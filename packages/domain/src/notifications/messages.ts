@@ -48,6 +48,7 @@ export const TOPIC_BY_MESSAGE_TYPE = {
 const MAX_NOTIFICATIONS_PER_BATCH = 5;
 
 interface NotifiableMessage {
+  id: string;
   seq: number;
   type: keyof typeof TOPIC_BY_MESSAGE_TYPE;
   orderId: string | null;
@@ -71,9 +72,9 @@ export function isUrgentMessage({
 export function getNotificationId({
   type,
   orderId,
-  seq,
-}: Pick<NotifiableMessage, 'type' | 'orderId'> & { seq?: number }): string {
-  return `${type}-${orderId ?? seq}`;
+  id,
+}: Pick<NotifiableMessage, 'type' | 'orderId'> & { id?: string }): string {
+  return `${type}-${orderId ?? id}`;
 }
 
 /**

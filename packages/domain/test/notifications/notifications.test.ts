@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import { describe, expect, test } from 'vitest';
 
-import { selectMessagesToNotify } from '../../src';
+import { getNotificationId, selectMessagesToNotify } from '../../src';
 
 const START_TIME = '2027-01-08T00:00:00.000Z';
 
@@ -64,4 +64,12 @@ test('a delivery exception is notified in preference to newer messages', () => {
   const { selectedMessages } = selectMessagesToNotify(messages);
 
   expect(selectedMessages.map(({ seq }) => seq)).toEqual([0, 6, 7, 8, 9]);
+});
+
+test("two accounts' messages with the same seq and no order have different notification ids", () => {
+  const message = { seq: 1, type: 'bank_transfer_rejected', orderId: null };
+
+  expect(getNotificationId({ ...message, id: 'a' })).not.toBe(
+    getNotificationId({ ...message, id: 'b' }),
+  );
 });

@@ -47,7 +47,7 @@ function SwitchAccountDialog({
             isSelected={membership.accountId === current.accountId}
             onPress={() => selectAccount(membership.accountId)}
           >
-            <Column fill>
+            <Column fill gap="xs">
               <Text bold>{formatAccount(membership)}</Text>
               <Row wrap>
                 <Caption>
@@ -92,7 +92,7 @@ export function AccountBar(): ReactNode {
               {account}
             </Caption>
           </Column>
-          <Caption color="primary">{role}</Caption>
+          {unreadCount === 0 && <Caption color="primary">{role}</Caption>}
           <Icon icon={ArrowLeftRight} color="primary" size={18} />
           <UnreadBadge count={unreadCount} />
         </Row>
