@@ -1,4 +1,3 @@
-import { CFB, utils, write } from '@e965/xlsx';
 import { zipSync } from 'fflate';
 import map from 'lodash/map';
 import { describe, expect, test } from 'vitest';
@@ -61,6 +60,37 @@ describe('cells', () => {
     expect(rows[0].draft.reference).toBe('销售A&1');
   });
 
+  test('an escaped line break becomes a space', async () => {
+    const { rows } = await importEditedPart('xl/sharedStrings.xml', />A1</, '>A_x000D_1<');
+
+    expect(rows[0].draft.reference).toBe('A 1');
+  });
+
+  test.for([
+    ['namespace prefixes', /<(\/?)(?=\w)/g, '<$1x:'],
+    ['no positions', / r="\w+"/g, ''],
+    ['indentation', /></g, '>\n  <'],
+    [
+      'ISO 8601 dates',
+      /<c r="(D[23])".*?<\/c>/g,
+      '<c r="$1" t="d"><v>2027-01-12T00:00:00Z</v></c>',
+    ],
+  ])('a sheet with %s gives the same rows', async ([, pattern, replacement]) => {
+    expect(await importEditedSheet(pattern, replacement)).toEqual(await importRows(ROWS));
+  });
+
+  test('the column after Z is AA', async () => {
+    const { columns } = await importRows(ROWS.map((cells) => [...Array(24).fill(null), ...cells]));
+
+    expect(map(columns, 'letter')).toEqual(['Y', 'Z', 'AA', 'AB']);
+  });
+
+  test('a hidden sheet is not read', async () => {
+    const request = importEditedPart('xl/workbook.xml', /<sheet /, '$&state="hidden" ');
+
+    await expect(request).rejects.toMatchObject({ code: 'no_orders_found' });
+  });
+
   test('dates count from 1904 if the workbook says so', async () => {
     const { rows } = await importEditedPart(
       'xl/workbook.xml',
@@ -117,6 +147,12 @@ describe('limits', () => {
     await expect(request).rejects.toMatchObject({ code: 'workbook_too_large' });
   });
 
+  test('deeply nested elements are refused', async () => {
+    const request = importEditedSheet(/<\/sheetData>/, `$&${'<a>'.repeat(99)}${'</a>'.repeat(99)}`);
+
+    await expect(request).rejects.toMatchObject({ code: 'unreadable_file' });
+  });
+
   test('an over-compressed file that understates its size is refused', async () => {
     const file = await buildOverCompressedWorkbook(12);
     // In the central directory, the unpacked size is 22 bytes before the name.
@@ -136,29 +172,28 @@ describe('limits', () => {
   });
 });
 
-function buildEncryptedFile() {
-  const container = CFB.utils.cfb_new();
-  CFB.utils.cfb_add(container, 'EncryptedPackage', Buffer.alloc(100));
-  return CFB.write(container, { type: 'buffer' });
-}
-
-const writeAs = (bookType) =>
-  write(utils.book_new(utils.aoa_to_sheet([['a']])), { bookType, type: 'buffer' });
+/** The signature of a compound file, and the name of one of its streams. */
+const buildCompoundFile = (streamName) =>
+  Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.from(streamName, 'utf16le')]);
 
 test.for([
-  ['an .xls file', 'xls_file', () => writeAs('xls')],
+  ['an .xls file', 'xls_file', () => buildCompoundFile('Workbook')],
   ['HTML named .xls', 'xls_file', () => '\ufeff<html>\t<table></table></html>'],
   ['a .csv file', 'csv_file', () => `单号,收货地址\nA1,${STOP}`],
   ['a .csv file with tabs before its numbers', 'csv_file', () => '单号,电话\n"\t1","\t139"'],
   ['a .csv file in GBK', 'csv_file', () => Buffer.from('b5a5bac52cd6d8c1bf0a312c36', 'hex')],
-  ['an encrypted file', 'encrypted_file', buildEncryptedFile],
-  ['an .ods file', 'unreadable_file', () => writeAs('ods')],
+  ['an encrypted file', 'encrypted_file', () => buildCompoundFile('EncryptedPackage')],
+  ['lines with unequal numbers of spaces', 'unreadable_file', () => '单号 件数 重量(吨)\nA1 6'],
   [
     'another archive',
     'unreadable_file',
     () => zipSync({ 'word/document.xml': Buffer.from('<a/>') }),
   ],
-  ['half a file', 'unreadable_file', () => writeAs('xlsx').subarray(0, 2000)],
+  [
+    'half a file',
+    'unreadable_file',
+    async () => (await buildWorkbook({ Orders: ROWS })).subarray(0, 1000),
+  ],
   ['an empty body', 'unreadable_file', () => ''],
   [
     'a sheet of other data',

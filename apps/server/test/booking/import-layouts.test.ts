@@ -65,6 +65,17 @@ describe('rows', () => {
     expect(map(rows, 'draft.tempBand')).toEqual(['frozen', 'frozen', undefined]);
   });
 
+  test('同上 repeats the cell above', async () => {
+    const { rows } = await importRows([
+      HEADINGS,
+      ['A1', STOP, 6],
+      ['A2', '同上', 2],
+      ['A3', '〃', 2],
+    ]);
+
+    expect(map(rows, 'draft.stops.0.text')).toEqual(Array(3).fill('良渚路8号'));
+  });
+
   test('a weight that is merged down is not counted twice', async () => {
     const { rows } = await importRows([
       HEADINGS,
@@ -100,6 +111,58 @@ describe('rows', () => {
       rows: [{ draft: { reference: 'B1' } }],
     });
   });
+});
+
+describe('line items', () => {
+  const importWithSecondRow = (cells) =>
+    importRows([[...HEADINGS, '品名', '温度'], ['A1', STOP, 6, '虾仁', '冷冻'], cells]);
+
+  test.for([
+    ['repeats the order', ['A1', STOP, 2, '鱿鱼', '冷冻']],
+    ['has only goods', [null, null, 2, '鱿鱼']],
+  ])('a row that %s is added to it', async ([, cells]) => {
+    expect((await importWithSecondRow(cells)).rows).toMatchObject([
+      { rowNumber: 2, lastRowNumber: 3, draft: { weightKg: 8000, goodsName: '虾仁、鱿鱼' } },
+    ]);
+  });
+
+  test.for([
+    ['the same goods', ['A1', STOP, 6, '虾仁', '冷冻']],
+    ['another temperature', ['A1', STOP, 2, '酸奶', '冷藏']],
+    ['another address', ['A1', PICKUP, 2, '鱿鱼', '冷冻']],
+    ['an address but no reference', [null, STOP, 2, '鱿鱼', '冷冻']],
+    ['an unreadable weight', ['A1', STOP, '待定', '鱿鱼', '冷冻']],
+  ])('a row with %s stays separate', async ([, cells]) => {
+    expect(map((await importWithSecondRow(cells)).rows, 'rowNumber')).toEqual([2, 3]);
+  });
+
+  test('a sum over the limit is a problem', async () => {
+    const { rows } = await importWithSecondRow(['A1', STOP, 48, '鱿鱼', '冷冻']);
+
+    expect(rows[0].problems).toContainEqual(
+      expect.objectContaining({ code: 'out_of_range', field: 'weightKg' }),
+    );
+  });
+});
+
+describe('title rows', () => {
+  const importWithTitle = (cells) => importRows([cells, HEADINGS, ['A1', STOP, 6]]);
+
+  test.for([
+    [[`发货地址：${PICKUP} 联系人：王建国 电话：13800000000`], { pickup: BOTH_CONTACTS.pickup }],
+    [['发货日期：', '2027年1月12日'], { windowStart: toChinaInstant('2027-01-12T08:00') }],
+    [['Ship date: Jan 12 9:00'], { windowStart: toChinaInstant('2027-01-12T09:00') }],
+    [['制单：张敏', '温度要求：冷藏'], { tempBand: 'chilled' }],
+  ])('%j applies to the orders', async ([cells, draft]) => {
+    expect((await importWithTitle(cells)).rows).toMatchObject([{ draft }]);
+  });
+
+  test.for(['日期：1月7日', '打印日期：1月7日', '发货日期： 年 月 日'])(
+    '%s is no pickup date',
+    async (text) => {
+      expect((await importWithTitle([text])).absentFields).toContain('pickupDate');
+    },
+  );
 });
 
 describe('headings', () => {
@@ -204,6 +267,12 @@ describe('pasted rows', () => {
       { rowNumber: 2, draft: { driverNote: '走北门 先打电话' } },
       { rowNumber: 4, draft: { driverNote: '5" 箱' } },
     ]);
+  });
+
+  test.for([' ', '    '])('%j in place of each tab gives the same rows', async (spaces) => {
+    const text = joinRows([HEADINGS, ['A1', STOP, 6], [], ['A2', STOP, 2]]);
+
+    expect(await importFile(text.replaceAll('\t', spaces))).toEqual(await importFile(text));
   });
 
   test('without headings, the values identify the columns', async () => {

@@ -41,6 +41,12 @@ test.for([
     { 备注: '走北门\n先打电话', 回单: '是' },
     { driverNote: '走北门 先打电话', receiptReturn: true },
   ],
+  [{ 储存条件: '-18℃以下冷冻保存' }, { tempBand: 'frozen' }],
+  [{ '冷冻/冷藏': '冷藏' }, { tempBand: 'chilled' }],
+  [
+    { Weight: 4.2, 'Weight Unit': 'TO', Volume: 12, 'Volume Unit': 'M3' },
+    { weightKg: 4200, volumeM3: 12 },
+  ],
   [{ 溫度: '冷凍' }, { tempBand: 'frozen' }],
 ])('%j gives %j', async ([cells, fields]) => {
   const { draft, questions } = await importCells(cells);
@@ -178,6 +184,8 @@ describe('addresses', () => {
     { 目的地: '杭州', 收货地址: '余杭区良渚路8号', 收货人: '李明' },
     { 目的地: '杭州', 收货地址: STOP, 收货人: '李明' },
     { 'Delivery address': STOP, Consignee: '李明' },
+    { Delivery: 80001234, Street: STOP, Consignee: '李明' },
+    { 门店地址: STOP, 店长: '李明', 店长电话: 13900000001, 收货电话: null },
   ])('%j is one complete address', async (cells) => {
     const { draft, problems } = await importCells(cells);
 
@@ -223,6 +231,19 @@ describe('addresses', () => {
       expect([draft.stops[0].cityCode, draft.stops[0].text]).toEqual(['330100', undefined]);
     },
   );
+
+  test.for([
+    [{ 收货地址: '上海江桥批发市场3区12号' }, 'jiangqiao'],
+    [{ 收货地址: '上海市嘉定区江桥市场3区12号' }, 'jiangqiao'],
+    [{ 收货单位: '上海江桥批发市场' }, 'jiangqiao'],
+    [{ 收货地址: '上海市嘉定区江桥镇华江路8号' }, null],
+    [{ 收货地址: '上海市浦东新区江桥市场' }, null],
+    [{ 收货单位: '上海江桥批发市场', 收货地址: '上海市嘉定区华江路8号' }, null],
+  ])('%j has the marketId %s', async ([cells, marketId]) => {
+    const { draft } = await importCells(cells);
+
+    expect(draft.stops).toMatchObject([{ cityCode: '310100', marketId, text: expect.any(String) }]);
+  });
 
   test('an English city is found', async () => {
     const { draft } = await importCells({ City: 'Hangzhou', Address: '8 Liangzhu Road' });

@@ -1,4 +1,5 @@
 import { ENDPOINTS } from '@coldchain/contract';
+import { DEFAULT_CONFIG } from '@coldchain/domain';
 import { expect } from 'vitest';
 
 import { readImport } from '../../src/modules/booking/imports/read-import';
@@ -14,6 +15,7 @@ export async function importFile(file, hints = {}) {
     savedAnswers: [],
     defaults: {},
     addressBook: [],
+    markets: DEFAULT_CONFIG.markets,
     ...hints,
   });
   expect(ENDPOINTS.importOrders.reply.validate(reply, { convert: false }).error).toBeUndefined();

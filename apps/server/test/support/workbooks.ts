@@ -1,4 +1,3 @@
-/** Builds .xlsx files with another library than the one that reads them. */
 import { unzipSync, zipSync } from 'fflate';
 import times from 'lodash/times';
 import writeExcelFile, { type SheetData } from 'write-excel-file/node';

@@ -127,6 +127,7 @@ export type ImportProblem = Infer<typeof importProblemSchema>;
 
 const importRowSchema = defineObject({
   rowNumber: countField.description("The sheet's own, from 1"),
+  lastRowNumber: allowMissing(countField).description('Set if the order adds up several rows'),
   draft: importDraftSchema,
   problems: defineList(importProblemSchema),
 });

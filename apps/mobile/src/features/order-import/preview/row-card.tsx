@@ -26,6 +26,10 @@ import type { PreviewRow } from './preview-rows';
 import { listShownStops, RowDetails } from './row-details';
 
 const useStrings = defineStrings({
+  rowRange: {
+    en: 'Rows {{rowNumber}}–{{lastRowNumber}} added up',
+    zh: '第 {{rowNumber}}–{{lastRowNumber}} 行合并',
+  },
   fix: { en: 'Fix', zh: '去修改' },
   leaveOut: { en: 'Leave out', zh: '不下此单' },
   include: { en: 'Put back', zh: '恢复' },
@@ -93,8 +97,10 @@ export function RowCard({ row, isInert }: RowCardProps): ReactNode {
   const editRows = useEditRows();
 
   const { sheetRow, status, draft, quote, order } = row;
-  const { requestId, rowNumber } = sheetRow;
-  const rowName = importStrings('row', { rowNumber });
+  const { requestId, rowNumber, lastRowNumber } = sheetRow;
+  const rowName = lastRowNumber
+    ? t('rowRange', { rowNumber, lastRowNumber })
+    : importStrings('row', { rowNumber });
   const isLeftOut = status === 'leftOut';
   const isOpen = !isLeftOut && !order;
   const priceFen = order?.quoteFen ?? (quote && sumPriceLines(quote.priceLines));

@@ -14,6 +14,7 @@ const useStrings = defineStrings({
   quotedField: { en: '{{field}} “{{cellText}}”', zh: '{{field}}“{{cellText}}”' },
   missing: { en: '{{field}} is missing', zh: '缺少{{field}}' },
   unreadable: { en: '{{subject}} could not be read', zh: '{{subject}}无法识别' },
+  unreadablePhone: { en: '{{subject}} is not an 11-digit number', zh: '{{subject}}不是 11 位号码' },
   unit_unknown: { en: '{{subject}} has no clear unit', zh: '{{subject}}单位不明' },
   out_of_range: { en: '{{subject}} is outside the limits', zh: '{{subject}}超出允许范围' },
   conflicting: { en: '{{subject}} is contradictory', zh: '{{subject}}前后矛盾' },
@@ -40,6 +41,7 @@ export function useProblemText(): (problem: RowProblem) => string {
     const subject = cellText
       ? t('quotedField', { field, cellText: truncate(cellText, { length: MAX_QUOTED_LENGTH }) })
       : field;
+    if (addressField === 'contactPhone' && cellText) return t('unreadablePhone', { subject });
     return t([code, 'unreadable'], { field, subject });
   }
 

@@ -4,6 +4,7 @@ import { runFileTask } from '../../../file-tasks/run-file-task';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { listAddresses } from '../addresses/address-book';
+import { getConfig } from '../config/platform-config';
 import { getImportSettings, saveAnswers, updateImportSettings } from './import-settings';
 
 export const importsFeature: Feature = {
@@ -14,6 +15,7 @@ export const importsFeature: Feature = {
         ...(await getImportSettings(context)),
         answers: parseColumnAnswers(columns),
         addressBook: await listAddresses(context),
+        markets: (await getConfig(context)).markets,
         now: context.clock.now(),
       });
       await saveAnswers(context, newAnswers);

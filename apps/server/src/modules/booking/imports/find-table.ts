@@ -34,6 +34,8 @@ interface Header {
 
 export interface Table extends Pick<Header, 'headings' | 'score'> {
   sheetName: string | null;
+  /** The rows above the headings. */
+  titleRows: SheetRow[];
   /** The rows that are orders. */
   rows: SheetRow[];
   skippedRows: SkippedRow[];
@@ -98,7 +100,8 @@ export function findTable({ name, rows }: Sheet): Table {
   const header = findHeader(rows);
   const lastHeaderRowNumber = header.rows.at(-1)?.rowNumber ?? 0;
   const { headings, score } = header;
-  const table: Table = { sheetName: name, headings, score, rows: [], skippedRows: [] };
+  const titleRows = rows.filter(({ rowNumber }) => rowNumber < (header.rows[0]?.rowNumber ?? 0));
+  const table: Table = { sheetName: name, headings, score, titleRows, rows: [], skippedRows: [] };
 
   for (const row of rows.filter(({ rowNumber }) => rowNumber > lastHeaderRowNumber)) {
     const reason = findSkipReason(row, header);

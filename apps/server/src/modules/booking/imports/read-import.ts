@@ -6,6 +6,7 @@ import orderBy from 'lodash/orderBy';
 import { findAddressPart, findQuantityField } from './columns/column';
 import { describeColumns } from './columns/describe-columns';
 import { interpretColumns, type ColumnHints } from './columns/interpret-columns';
+import { listTitleColumns } from './columns/title-columns';
 import { findTable, type Table } from './find-table';
 import { readOrders, type OrderHints } from './rows/read-orders';
 import { readSheets } from './sheets/read-sheets';
@@ -46,7 +47,8 @@ export async function readImport(
 ): Promise<{ reply: OrderImport; newAnswers: SavedAnswer[] }> {
   const tables = (await readSheets(Buffer.from(file))).map(findTable);
   const table = selectTable(tables, hints.sheetName);
-  const columns = interpretColumns(table, hints, formatChinaDate(hints.now));
+  const today = formatChinaDate(hints.now);
+  const columns = interpretColumns(table, hints, today);
 
   const hasOrderValues = columns.some(
     (column) => findAddressPart(column) === 'Address' || findQuantityField(column),
@@ -55,7 +57,7 @@ export async function readImport(
 
   return {
     reply: {
-      ...readOrders(table.rows, columns, hints),
+      ...readOrders(table.rows, [...columns, ...listTitleColumns(table, columns, today)], hints),
       ...describeColumns(columns),
       defaults: hints.defaults,
       skippedRows: table.skippedRows,

@@ -19,12 +19,16 @@ export interface Interpretation {
   stopSeq: number;
 }
 
-export interface Column extends Interpretation {
+export interface ValueColumn extends Interpretation {
+  /** -1 for a value from the title rows. */
   index: number;
-  letter: string;
-  heading: string | null;
   /** One for each order row. */
   values: string[];
+}
+
+export interface Column extends ValueColumn {
+  letter: string;
+  heading: string | null;
   answerKey: string;
 }
 

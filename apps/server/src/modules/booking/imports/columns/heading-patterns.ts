@@ -12,8 +12,9 @@ const DECLARED_VALUES = listUnitMeanings('declaredValueFen');
 
 const PLANNED = '(?:计划|预计|预约|要求|期望|planned|requested)?';
 const LOADING = `${PLANNED}(?:提货|装货|装车|取货|用车|pickup|loading|collection)`;
-const SHIPPING = `${PLANNED}(?:发货|发运|发车|出货|出库|起运|ship|shipping|dispatch)`;
+const SHIPPING = `${PLANNED}(?:发货|发运|发车|出货|出库|起运|ship|shipping|dispatch|gi|goodsissue)`;
 const ARRIVAL = '(?:到货|送达|到达|交货|卸货|收货|到店|arrival|delivery)';
+const SITE_CONTACT = '店长|店主|接货人';
 const WHEN = '(?:日期|时间|日期时间|日|date|time|datetime)';
 
 /** A quantity's heading can be followed by its unit. */
@@ -35,7 +36,7 @@ export const FIELD_HEADINGS: [ColumnMeaning[], string][] = [
   [['vehicleLength'], '车长|车型(?:要求)?|(?:truck|vehicle)(?:lengthm?|type)?'],
   [
     ['goodsName'],
-    '(?:货物|货品|商品|产品|物料|存货|物品)(?:名称?|品名)?|[品货]名|(?:goods|product|item|cargo|commodity)(?:name)?',
+    '(?:货物|货品|商品|产品|物料|存货|物品)(?:名称?|品名|描述)?|[品货]名|(?:goods|product|item|cargo|commodity)(?:name|description)?|material(?:name|description)',
   ],
   [
     ['goodsCategory'],
@@ -43,7 +44,7 @@ export const FIELD_HEADINGS: [ColumnMeaning[], string][] = [
   ],
   [
     ['temperature'],
-    '(?:运输|储存|存储|储运|要求|货物|最低|最高)?(?:温度|温区|温层|温控|温带)(?:要求|范围|类型|区间|[上下]限)?c?|(?:储存|存储|储运)条件|(?:min|max)?temp(?:erature)?(?:band|range|zone)?c?',
+    '(?:运输|储存|存储|储运|要求|货物|最低|最高)?(?:温度|温区|温层|温控|温带)(?:要求|范围|类型|区间|[上下]限)?c?|(?:储存|存储|储运|贮存|保存)(?:条件|方式)|冷冻冷藏|冷藏冷冻|storageconditions?|(?:min|max)?temp(?:erature)?(?:band|range|zone)?c?',
   ],
   [WEIGHTS, '总?毛重|gross(?:weight|wt)|gw'],
   [WEIGHTS, '(?:货物|发货|实际)?总?重量|[总货]重|(?:total)?(?:weight|wt)'],
@@ -101,10 +102,11 @@ export const ADDRESS_HEADINGS: [AddressPart, number, string][] = [
   ['Address', 2, '门牌号?|档口号?'],
   ['Contact', 0, '联系人(?:姓名)?|contact(?:name|person)?'],
   ['Contact', 0, '人|姓名|name|(?:联系)?人[及和](?:电话|联系方式)'],
+  ['Contact', 0, SITE_CONTACT],
   [
     'Phone',
     0,
-    '(?:联系人?)?(?:电话|手机|座机)(?:号码?)?|联系方式|(?:contact)?(?:phone|mobile|tel|telephone)(?:no|number)?',
+    `(?:联系人?|${SITE_CONTACT})?(?:电话|手机|座机)(?:号码?)?|联系方式|(?:contact)?(?:phone|mobile|tel|telephone)(?:no|number)?`,
   ],
   ['Site', 0, '(?:单位|公司|仓库?|门店|客户|方)(?:名称)?|名称|company|site|warehouse'],
 ];
@@ -120,7 +122,7 @@ export const HEADING_SYNONYMS: [RegExp, string][] = [
   [/^(customer|store)(?:name)?$/, '$1company'],
 ];
 
-export const UNIT_HEADING = '(?:重量|计量|数量|基本)?单位|(?:weight)?unit|uom';
+export const UNIT_HEADING = '(?:重量|体积|计量|数量|基本)?单位|(?:weight|volume)?unit|uom';
 
 /** What ERPs export beside an order. Its values can look like an order's, and need no question. */
 export const IRRELEVANT_HEADING =

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 
 import type { ColumnAnswers, ColumnMeaning, SavedAnswer } from '@coldchain/contract';
-import { utils } from '@e965/xlsx';
 import compact from 'lodash/compact';
 import times from 'lodash/times';
 
 import type { Table } from '../find-table';
+import { formatColumnLetter } from '../sheets/cell-references';
 import { parseBoolean, parseServiceType, parseVehicleLength } from '../values/keywords';
 import { applyUnits } from './apply-units';
 import { assignSides } from './assign-sides';
@@ -32,6 +32,16 @@ const PARSERS_BY_MEANING = new Map<ColumnMeaning | null, (text: string) => unkno
   ['receiptReturn', parseBoolean],
 ]);
 
+const DITTO_PATTERN = /^(?:同上|同前|[〃″"”]|ditto|(?:same )?as above)$/i;
+
+function resolveDittos(values: string[]): string[] {
+  let previousText = '';
+  return values.map((text) => {
+    if (!DITTO_PATTERN.test(text)) previousText = text;
+    return previousText;
+  });
+}
+
 function isRowNumbering(values: string[]): boolean {
   return values.length > 2 && values.every((text, index) => text === String(index + 1));
 }
@@ -51,6 +61,10 @@ function interpretColumn(heading: string | null, values: string[], today: string
 
   const meaning = getMeaning(interpretation);
   if (meaning === 'reference' && isRowNumbering(values)) return ignored;
+  // Delivery can head a document's number.
+  if (meaning === 'stopAddress' && values.every((text) => /^\d*$/.test(text))) {
+    return createInterpretation(['reference', 'ignored'], RANK_OF_VALUES);
+  }
 
   const parseText = PARSERS_BY_MEANING.get(meaning);
   return parseText && values.every((text) => parseText(text) === undefined)
@@ -83,11 +97,11 @@ function computeAnswerKey(
 function listColumns(table: Table, today: string): Column[] {
   const width = Math.max(0, ...table.rows.map(({ cells }) => cells.length));
   const columns = times(width).flatMap((index) => {
-    const values = table.rows.map(({ cells }) => cells[index] ?? '');
+    const values = resolveDittos(table.rows.map(({ cells }) => cells[index] ?? ''));
     if (!values.some(Boolean)) return [];
 
     const heading = table.headings[index] || null;
-    const letter = utils.encode_col(index);
+    const letter = formatColumnLetter(index);
     return { index, letter, heading, values, ...interpretColumn(heading, values, today) };
   });
   return columns.map((column) => ({

@@ -16,11 +16,13 @@ import { findPhones } from '../../addresses/parser/find-phones';
 import { parseAddress } from '../../addresses/parser/parse-address';
 import { findAddressPart, findSide, type AddressPart, type Side } from '../columns/column';
 import type { Location, parseLocation } from '../values/locations';
+import type { MarketLocator } from '../values/markets';
 import { parsePhones } from '../values/phones';
 import { isCorruptText, listTexts, type Cell, type Reading } from './reading';
 
 export interface AddressContext {
   addressBook: LabeledAddress[];
+  locateInMarket: MarketLocator;
   /** Memoized, since most rows repeat the pickup. */
   parseLocation: typeof parseLocation;
 }
@@ -110,7 +112,10 @@ function readAddress(cells: Cell[], side: Side, context: AddressContext): Addres
   const saved = findSavedAddress(context.addressBook, texts, location);
   const place = saved
     ? { address: omit(saved, CONTACT_KEYS), problems: [] }
-    : readPlace(texts, location);
+    : readPlace(
+        texts,
+        context.locateInMarket(location, texts.Address.join(' '), texts.Site.join(' ')),
+      );
   const contact = readContact(texts, location);
 
   const hasContact = !isEmpty(contact.address) || contact.problems.length > 0;

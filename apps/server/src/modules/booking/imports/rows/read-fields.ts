@@ -62,6 +62,10 @@ function validateField(field: Field, input: unknown, texts: string[]): Reading {
   return { draft: { [field]: value }, problems: [] };
 }
 
+export function validateQuantity(field: QuantityField, amount: number, texts: string[]): Reading {
+  return validateField(field, round(amount, QUANTITY_DECIMALS), texts);
+}
+
 function readTextField(cells: Cell[], [field, meaning, parseText]: TextField): Reading {
   const texts = listTexts(cells, meaning);
   if (texts.length === 0) return EMPTY_READING;
@@ -86,7 +90,7 @@ function readQuantity(cells: Cell[], field: QuantityField): Reading {
   const unit = quantity.unit ?? findUnitByMeaning(getMeaning(cell.column));
   if (!unit) return reportProblem('unit_unknown', field, texts);
   if (unit.field !== field) return reportProblem('unreadable', field, texts);
-  return validateField(field, round(quantity.amount * unit.factor, QUANTITY_DECIMALS), texts);
+  return validateQuantity(field, quantity.amount * unit.factor, texts);
 }
 
 function readTemperature(cells: Cell[]): Reading {

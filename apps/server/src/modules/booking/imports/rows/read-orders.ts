@@ -5,21 +5,23 @@ import type {
   LabeledAddress,
   OrderImport,
 } from '@coldchain/contract';
-import type { Instant } from '@coldchain/domain';
+import type { Instant, Market } from '@coldchain/domain';
 import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 
-import { getMeaning, type Column } from '../columns/column';
+import { getMeaning, type ValueColumn } from '../columns/column';
 import type { SheetRow } from '../sheets/sheet';
 import { parseLocation } from '../values/locations';
+import { createMarketLocator } from '../values/markets';
 import {
   applyDefaultPickup,
   applyFieldDefaults,
   isPickupAbsent,
   listAbsentFields,
 } from './apply-defaults';
+import { combineLineItems } from './combine-line-items';
 import { readPickup, readStops, type AddressContext } from './read-addresses';
 import { readFields } from './read-fields';
 import {
@@ -28,7 +30,7 @@ import {
   readPickupWindow,
   type TimeContext,
 } from './read-times';
-import type { Cell } from './reading';
+import { mergeReadings, type Cell } from './reading';
 import { reportMissingFields } from './report-missing';
 
 const REQUIRED_FIELDS: (keyof ImportDraft)[] = [
@@ -46,11 +48,12 @@ const CHOSEN_FIELDS: (keyof ImportDraft)[] = ['serviceType', 'goodsCategory'];
 export interface OrderHints {
   now: Instant;
   addressBook: LabeledAddress[];
+  markets: Market[];
   defaults: ImportDefaults;
   pickupDate?: string;
 }
 
-function listCells(sheetRows: SheetRow[], rowIndex: number, columns: Column[]): Cell[] {
+function listCells(sheetRows: SheetRow[], rowIndex: number, columns: ValueColumn[]): Cell[] {
   return columns.flatMap((column) => {
     const text = column.values[rowIndex];
     const [above, own, below] = [-1, 0, 1].map(
@@ -73,14 +76,10 @@ function readRow(
     readLatestArrival(cells, context.now),
     ...readFields(cells),
   ];
-  return {
-    rowNumber,
-    draft: readings.reduce<ImportDraft>((merged, { draft }) => ({ ...merged, ...draft }), {}),
-    problems: readings.flatMap(({ problems }) => problems),
-  };
+  return { rowNumber, ...mergeReadings(readings) };
 }
 
-function listAbsentTimes(columns: Column[], now: Instant): OrderImport['absentFields'] {
+function listAbsentTimes(columns: ValueColumn[], now: Instant): OrderImport['absentFields'] {
   const periods = columns
     .filter((column) => /^pickup(?:End)?Time$/.test(getMeaning(column) ?? ''))
     .flatMap(({ values }) => uniq(compact(values)))
@@ -92,7 +91,7 @@ function listAbsentTimes(columns: Column[], now: Instant): OrderImport['absentFi
   ]);
 }
 
-function hasSeveralPickupSites(columns: Column[]): boolean {
+function hasSeveralPickupSites(columns: ValueColumn[]): boolean {
   return columns
     .filter((column) => /^pickup(?:Site|Address)$/.test(getMeaning(column) ?? ''))
     .some(({ values }) => uniq(compact(values)).length > 1);
@@ -101,19 +100,22 @@ function hasSeveralPickupSites(columns: Column[]): boolean {
 /** A default fills in only what the whole sheet lacks, never one row's empty cell. */
 export function readOrders(
   sheetRows: SheetRow[],
-  columns: Column[],
-  { now, addressBook, defaults, pickupDate }: OrderHints,
+  columns: ValueColumn[],
+  { now, addressBook, markets, defaults, pickupDate }: OrderHints,
 ): Pick<OrderImport, 'rows' | 'absentFields'> {
   const absentTimes = listAbsentTimes(columns, now);
   const context = {
     now,
     addressBook,
+    locateInMarket: createMarketLocator(markets),
     parseLocation: memoize(parseLocation, (...texts) => JSON.stringify(texts)),
     pickupDate: absentTimes.includes('pickupDate') ? pickupDate : undefined,
     pickupHours: defaults.pickupHours,
   };
-  const statedRows = sheetRows.map(({ rowNumber }, rowIndex) =>
-    readRow(rowNumber, listCells(sheetRows, rowIndex, columns), context),
+  const statedRows = combineLineItems(
+    sheetRows.map(({ rowNumber }, rowIndex) =>
+      readRow(rowNumber, listCells(sheetRows, rowIndex, columns), context),
+    ),
   );
 
   const absentFields = listAbsentFields(statedRows);

@@ -1,11 +1,11 @@
 import type { ColumnMeaning, ImportProblem, ImportRow } from '@coldchain/contract';
 import uniq from 'lodash/uniq';
 
-import { getMeaning, type Column } from '../columns/column';
+import { getMeaning, type ValueColumn } from '../columns/column';
 
 /** A cell that has text. */
 export interface Cell {
-  column: Column;
+  column: ValueColumn;
   text: string;
   /** Merged with the cell of another order. */
   isShared: boolean;
@@ -16,6 +16,13 @@ export type Reading = Pick<ImportRow, 'draft' | 'problems'>;
 
 export const EMPTY_READING: Reading = { draft: {}, problems: [] };
 
+export function mergeReadings(readings: Reading[]): Reading {
+  return {
+    draft: readings.reduce<Reading['draft']>((merged, { draft }) => ({ ...merged, ...draft }), {}),
+    problems: readings.flatMap(({ problems }) => problems),
+  };
+}
+
 export function listTexts(cells: Cell[], meaning: ColumnMeaning): string[] {
   return uniq(cells.filter(({ column }) => getMeaning(column) === meaning).map(({ text }) => text));
 }
@@ -25,7 +32,7 @@ export function reportProblem(
   field: ImportProblem['field'],
   texts: string[],
 ): Reading {
-  return { draft: {}, problems: [{ code, field, cellText: texts.join(' ') }] };
+  return { draft: {}, problems: [{ code, field, cellText: texts.join(' ') || undefined }] };
 }
 
 /** A formula's error, or a long number that a spreadsheet has shortened to 2.02701E+11. */

@@ -1,94 +1,90 @@
+/** npm's workbook readers omit merged cells and number formats, or allocate each cell of a range. */
+import { posix } from 'node:path';
+
 import { ApiError } from '@coldchain/contract';
-import { read, type CellObject, type Range, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import groupBy from 'lodash/groupBy';
-import times from 'lodash/times';
+import find from 'lodash/find';
+import uniqBy from 'lodash/uniqBy';
 
-import { formatCell } from './format-cell';
-import { repackWorkbook } from './repack-workbook';
-import {
-  assertSheetRowCount,
-  cleanCellText,
-  createUnreadableError,
-  MAX_SHEET_COLUMNS,
-  type Sheet,
-  type SheetRow,
-} from './sheet';
+import { formatText, type NumberFormat } from './format-cell';
+import { readWorksheet } from './read-worksheet';
+import { assertSheetRowCount, createUnreadableError, type Sheet } from './sheet';
+import { unzipWorkbook } from './unzip-workbook';
+import { visitElements } from './visit-elements';
 
-type StoredRow = [rowIndex: string, cells: (CellObject | undefined)[]];
+interface Workbook {
+  visibleSheets: { name: string; relationshipId: string }[];
+  isDate1904: boolean;
+}
 
-async function parseWorkbook(file: Buffer): Promise<WorkBook> {
+/** Returns each part's path by its relationship's id, and by its type, such as `styles`. */
+function readPartPaths(xml = ''): Map<string, string> {
+  const paths = new Map<string, string>();
+  visitElements(xml, {
+    Relationship({ attributes: { Id: id = '', Type: type = '', Target: target = '' } }) {
+      const path = posix.resolve('/xl', target).toLowerCase();
+      paths.set(id, path).set(posix.basename(type), path);
+    },
+  });
+  return paths;
+}
+
+function readWorkbookPart(xml = ''): Workbook {
+  const workbook: Workbook = { visibleSheets: [], isDate1904: false };
+  visitElements(xml, {
+    workbookPr({ attributes: { date1904 } }) {
+      workbook.isDate1904 ||= date1904 === '1' || date1904 === 'true';
+    },
+    sheet({ attributes }) {
+      const { name = '', state = 'visible' } = attributes;
+      const relationshipId = find(attributes, (_, key) => key.endsWith(':id')) ?? '';
+      if (state === 'visible') workbook.visibleSheets.push({ name, relationshipId });
+    },
+  });
+  return workbook;
+}
+
+function readSharedStrings(xml = '<sst/>'): string[] {
+  const strings: string[] = [];
+  visitElements(xml, { si: ({ text }) => strings.push(formatText(text)) });
+  return strings;
+}
+
+function readNumberFormats(xml = '<styleSheet/>'): NumberFormat[] {
+  const codesById = new Map<string | undefined, string | undefined>();
+  const formats: NumberFormat[] = [];
+  visitElements(xml, {
+    numFmt: ({ attributes }) => codesById.set(attributes.numFmtId, attributes.formatCode),
+    xf({ attributes: { numFmtId }, parentName }) {
+      if (parentName === 'cellXfs') formats.push(codesById.get(numFmtId) ?? Number(numFmtId));
+    },
+  });
+  return formats;
+}
+
+function readVisibleSheets(parts: Map<string, string>): Sheet[] {
+  const paths = readPartPaths(parts.get('/xl/_rels/workbook.xml.rels'));
+  const findPart = (idOrType: string): string | undefined => parts.get(paths.get(idOrType) ?? '');
+  const { visibleSheets, isDate1904 } = readWorkbookPart(parts.get('/xl/workbook.xml'));
+  const tables = {
+    sharedStrings: readSharedStrings(findPart('sharedStrings')),
+    numberFormats: readNumberFormats(findPart('styles')),
+    isDate1904,
+  };
+  const distinctSheets = uniqBy(visibleSheets, ({ relationshipId }) => paths.get(relationshipId));
+  let rowCount = 0;
+
+  return distinctSheets.map(({ name, relationshipId }) => {
+    const rows = readWorksheet(findPart(relationshipId) ?? '', tables);
+    rowCount += rows.length;
+    assertSheetRowCount(rowCount);
+    return { name, rows };
+  });
+}
+
+export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
   try {
-    return read(await repackWorkbook(file), {
-      dense: true,
-      // Also reads number formats and which rows are hidden.
-      cellStyles: true,
-      cellFormula: false,
-      cellHTML: false,
-    });
+    return readVisibleSheets(await unzipWorkbook(file));
   } catch (error) {
     throw error instanceof ApiError ? error : createUnreadableError();
   }
-}
-
-/** The arrays are sparse, so this visits their entries instead of their indexes. */
-function listStoredRows(worksheet: WorkSheet): StoredRow[] {
-  const data = (worksheet['!data'] ?? []) as CellObject[][];
-  return Object.entries(data).filter(([, cells]) =>
-    Object.values(cells).some(({ v: value = '' }) => value !== ''),
-  );
-}
-
-/** Fills only `rows`, so the size of a range costs nothing. */
-function fillMergedCells(rows: SheetRow[], merges: Range[]): void {
-  const mergesByRowNumber = groupBy(merges, ({ s: start }) => start.r + 1);
-  const mergesByColumn = new Map<number, { text: string; range: Range }>();
-
-  for (const { rowNumber, cells, mergeStarts } of rows) {
-    for (const range of mergesByRowNumber[rowNumber] ?? []) {
-      const merge = { text: cells[range.s.c] ?? '', range };
-      const lastIndex = Math.min(range.e.c, cells.length - 1);
-      for (let index = range.s.c; index <= lastIndex; index++) mergesByColumn.set(index, merge);
-    }
-
-    for (const [index, { text, range }] of mergesByColumn) {
-      if (rowNumber > range.e.r + 1) continue;
-      cells[index] = text;
-      mergeStarts[index] = range.s.r + 1;
-    }
-  }
-}
-
-function readRows(worksheet: WorkSheet, storedRows: StoredRow[], isDate1904: boolean): SheetRow[] {
-  const storedWidth = Math.max(0, ...storedRows.map(([, cells]) => cells.length));
-  const rows = storedRows
-    .map(([rowIndex, cells]) => ({
-      rowNumber: Number(rowIndex) + 1,
-      cells: times(Math.min(storedWidth, MAX_SHEET_COLUMNS), (index) =>
-        cells[index] ? cleanCellText(formatCell(cells[index], isDate1904)) : '',
-      ),
-      mergeStarts: {},
-      isHidden: worksheet['!rows']?.[Number(rowIndex)]?.hidden ?? false,
-    }))
-    .filter(({ cells }) => cells.some(Boolean));
-
-  fillMergedCells(rows, worksheet['!merges'] ?? []);
-  return rows;
-}
-
-/** Returns the visible sheets. */
-export async function readWorkbook(file: Buffer): Promise<Sheet[]> {
-  const { SheetNames, Sheets, Workbook } = await parseWorkbook(file);
-  const visibleNames = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden);
-  let rowCount = 0;
-
-  return visibleNames.map((name) => {
-    // SheetJS omits a sheet that it cannot parse.
-    const worksheet = Sheets[name];
-    if (!worksheet) throw createUnreadableError();
-
-    const storedRows = listStoredRows(worksheet);
-    rowCount += storedRows.length;
-    assertSheetRowCount(rowCount);
-    return { name, rows: readRows(worksheet, storedRows, Workbook?.WBProps?.date1904 ?? false) };
-  });
 }

@@ -25,7 +25,7 @@ function defineUnit(
 
 const UNITS = [
   defineUnit('weightKg', 'weightKg', 1, '公斤|千克|kgs?|kilograms?'),
-  defineUnit('weightTonnes', 'weightKg', 1000, '公?吨|m?t|tonnes?|tons?'),
+  defineUnit('weightTonnes', 'weightKg', 1000, '公?吨|m?t|to|tonnes?|tons?'),
   defineUnit('weightJin', 'weightKg', 0.5, '市?斤|jin'),
   defineUnit('volumeM3', 'volumeM3', 1, '方|立方米?|m\\^?3|cbm|cubicmet(?:er|re)s?'),
   defineUnit('volumeLiters', 'volumeM3', 0.001, '升|l|lit(?:er|re)s?'),

@@ -21,7 +21,8 @@ const BAND_PATTERNS: Record<TempBand, RegExp> = {
   chilled: /冷藏|冷鲜|chilled/,
   fresh: /保鲜|fresh/,
 };
-const FILLER_PATTERN = /°c?|摄氏度|度|(?<=\d)c|[():,/]|恒温|温[度区]|运输|全程|左右|车/g;
+const FILLER_PATTERN =
+  /°c?|摄氏度|度|(?<=\d)c|[():,/]|恒温|[保储贮]存|存[储放]|保持|要求|温[度区]|运输|全程|左右|车/g;
 
 const NUMBER = String.raw`([-+]?\d+(?:\.\d+)?)`;
 const SETPOINT_PATTERN = new RegExp(`^${NUMBER}$`);
