@@ -20,19 +20,11 @@ import {
 } from './support/app';
 import { buildStops, openDraft, setLegDistance, submitOrder } from './support/booking';
 import { test } from './support/fixtures';
+import { startTapCounter } from './support/tap-counter';
 
 const pressFrequentRoute = (page) =>
   getButton(getCard(page, 'Frequent routes'), 'Shanghai → Hangzhou').click();
 const chooseLastSlot = (page) => getChoice(page, '21:00–24:00').click();
-
-/** Returns a function that resolves to the number of taps since this call. */
-async function startTapCounter(page) {
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
-  });
-  return () => page.evaluate(() => window.tapCount);
-}
 
 test('a frequent route is booked for tomorrow in four taps from Home', async ({ page, stack }) => {
   const { shipper, order } = await createSettledShipment(stack);
