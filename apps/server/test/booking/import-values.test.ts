@@ -245,6 +245,12 @@ describe('addresses', () => {
     expect(draft.stops).toMatchObject([{ cityCode: '310100', marketId, text: expect.any(String) }]);
   });
 
+  test("a market's name stays whole if it starts with a district", async () => {
+    const { draft } = await importCells({ 收货地址: '湛江霞山水产品批发市场12档' });
+
+    expect(draft.stops[0].text).toMatch(/霞山水产品批发市场12档$/);
+  });
+
   test('an English city is found', async () => {
     const { draft } = await importCells({ City: 'Hangzhou', Address: '8 Liangzhu Road' });
 

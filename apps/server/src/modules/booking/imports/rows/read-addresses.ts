@@ -17,14 +17,15 @@ import { parseAddress } from '../../addresses/parser/parse-address';
 import { findAddressPart, findSide, type AddressPart, type Side } from '../columns/column';
 import type { Location, parseLocation } from '../values/locations';
 import type { MarketLocator } from '../values/markets';
-import { parsePhones } from '../values/phones';
+import type { parsePhones } from '../values/phones';
 import { isCorruptText, listTexts, type Cell, type Reading } from './reading';
 
 export interface AddressContext {
   addressBook: LabeledAddress[];
   locateInMarket: MarketLocator;
-  /** Memoized, since most rows repeat the pickup. */
+  /** The parsers are memoized, since most rows repeat the pickup. */
   parseLocation: typeof parseLocation;
+  parsePhones: typeof parsePhones;
 }
 
 interface AddressReading {
@@ -51,7 +52,11 @@ function findSavedAddress(
   return entry && !otherEntry ? pick(entry, Object.keys(addressFields)) : undefined;
 }
 
-function readContact(texts: PartTexts, location: Location): AddressReading {
+function readContact(
+  texts: PartTexts,
+  location: Location,
+  context: AddressContext,
+): AddressReading {
   const [contactText = ''] = texts.Contact;
   const textsWithPhone = [
     ...texts.Phone,
@@ -59,7 +64,7 @@ function readContact(texts: PartTexts, location: Location): AddressReading {
   ];
   const phoneTexts =
     textsWithPhone.length === 0 && location.hasPhone ? texts.Address : textsWithPhone;
-  const phones = phoneTexts.length > 0 ? parsePhones(phoneTexts) : undefined;
+  const phones = phoneTexts.length > 0 ? context.parsePhones(phoneTexts) : undefined;
 
   const sharedText = textsWithPhone.find((text) => /\p{Script=Han}/u.test(text));
   const isNameAlone = contactText !== '' && !textsWithPhone.includes(contactText);
@@ -116,7 +121,7 @@ function readAddress(cells: Cell[], side: Side, context: AddressContext): Addres
         texts,
         context.locateInMarket(location, texts.Address.join(' '), texts.Site.join(' ')),
       );
-  const contact = readContact(texts, location);
+  const contact = readContact(texts, location, context);
 
   const hasContact = !isEmpty(contact.address) || contact.problems.length > 0;
   const siteName =

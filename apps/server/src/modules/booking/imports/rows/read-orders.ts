@@ -15,6 +15,7 @@ import { getMeaning, type ValueColumn } from '../columns/column';
 import type { SheetRow } from '../sheets/sheet';
 import { parseLocation } from '../values/locations';
 import { createMarketLocator } from '../values/markets';
+import { parsePhones } from '../values/phones';
 import {
   applyDefaultPickup,
   applyFieldDefaults,
@@ -109,6 +110,7 @@ export function readOrders(
     addressBook,
     locateInMarket: createMarketLocator(markets),
     parseLocation: memoize(parseLocation, (...texts) => JSON.stringify(texts)),
+    parsePhones: memoize(parsePhones, (texts) => JSON.stringify(texts)),
     pickupDate: absentTimes.includes('pickupDate') ? pickupDate : undefined,
     pickupHours: defaults.pickupHours,
   };

@@ -6,6 +6,7 @@ import {
   type Market,
 } from '@coldchain/domain';
 import escapeRegExp from 'lodash/escapeRegExp';
+import times from 'lodash/times';
 
 import type { Location } from './locations';
 
@@ -23,6 +24,12 @@ function createNameMatcher(market: Market): (text: string) => boolean {
     ? new RegExp(`${escapeRegExp(properName)}[${ending}]*(?:市场|${ending.slice(-2)})`)
     : undefined;
   return (text) => containsMarketName(text, market) || Boolean(shortNamePattern?.test(text));
+}
+
+/** `street` starts with a suffix of `name` if the rest was parsed as a region, as in 寿光蔬菜产区. */
+function prependName({ name }: Market, street: string): string {
+  const suffixes = times(name.length, (index) => name.slice(index));
+  return name + street.slice(suffixes.find((suffix) => street.startsWith(suffix))?.length);
 }
 
 /** The locator moves a location to the only market that its text names and its region allows. */
@@ -44,11 +51,10 @@ export function createMarketLocator(markets: Market[]): MarketLocator {
     // Another city can have a market with the same short name.
     if (!place && !containsMarketName(text, market)) return location;
 
-    const isNamedInAddress = street !== '' && matchesName(addressText);
     return {
       ...location,
       place: getMarketPlace(market),
-      street: isNamedInAddress ? street : market.name + street,
+      street: matchesName(street) ? street : prependName(market, street),
     };
   };
 }
