@@ -42,9 +42,11 @@ test('only these endpoints are open to guests', () => {
   expect(listEndpointNames(({ access }) => access === 'guest').sort()).toEqual([
     'createQuote',
     'getBatchReturnPage',
+    'getCityDistance',
     'getConfig',
     'getPaymentReturnPage',
     'getWechatPayPage',
+    'listDepartures',
     'parseAddress',
     'receivePaymentCallback',
     'receiveWechatPayCallback',

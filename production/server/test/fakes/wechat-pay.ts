@@ -192,6 +192,7 @@ export async function startFakeWechatPay() {
     },
     listRefundAmounts: (tradeNo) => listRefundAmounts(state, tradeNo),
     /** `interceptor` returns the reply. Its argument carries out the operation. */
-    interceptOperation: (operationName, interceptor) => interceptors.set(operationName, interceptor),
+    interceptOperation: (operationName, interceptor) =>
+      interceptors.set(operationName, interceptor),
   };
 }

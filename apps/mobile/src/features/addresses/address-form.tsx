@@ -88,7 +88,6 @@ export function AddressForm(props: AddressFormProps): ReactNode {
   const {
     title,
     usage,
-    initialAddress,
     initialCityCode,
     savedAddressId,
     marketsOnly = false,

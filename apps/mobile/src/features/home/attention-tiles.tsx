@@ -1,4 +1,4 @@
-import { ATTENTION_FILTERS, formatYuan, type AttentionFilter } from '@coldchain/domain';
+import { ATTENTION_FILTERS, formatYuan } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

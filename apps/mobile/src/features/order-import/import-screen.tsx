@@ -74,11 +74,11 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   }
 
   function startImport(loadFile: () => SheetFile | Promise<SheetFile>): void {
-    setIsClipboardEmpty(false);
     reading.mutate({ loadFile }, { onSuccess: openSheet });
   }
 
   async function importPickedFile(): Promise<void> {
+    setIsClipboardEmpty(false);
     const file = await pickFile();
     if (file) startImport(() => encodeFile(file));
   }
@@ -86,10 +86,11 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   async function importPastedRows(): Promise<void> {
     // A denied permission gives '' on iOS and rejects in a browser.
     const text = await getStringAsync().catch(() => '');
-    if (text.trim() !== '') return startImport(() => encodePastedRows(text));
+    const isEmpty = text.trim() === '';
+    setIsClipboardEmpty(isEmpty);
 
-    reading.reset();
-    setIsClipboardEmpty(true);
+    if (isEmpty) reading.reset();
+    else startImport(() => encodePastedRows(text));
   }
 
   function importIncomingFile(): void {
