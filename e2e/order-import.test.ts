@@ -52,6 +52,12 @@ async function bookOnlyRow(page) {
   await expect(getText(page, '1 order booked')).toBeVisible();
 }
 
+test('a row shows its own pickup street, although its contact is the default', async ({ page }) => {
+  await openPreview(page, 1, { 2: { 发货地址: '苏州市吴中区东吴南路5号' } });
+
+  await expect(getCard(page, 'Row 2')).toContainText('Pickup address 东吴南路5号');
+});
+
 test('a row is mended in place, and keeps its changes through a restart', async ({
   page,
   shipper,

@@ -27,9 +27,10 @@ export function RowDetails({ row }: { row: PreviewRow }): ReactNode {
   const { draft, values, quote } = row;
   const { tempBand, tempRange = null, weightKg, volumeM3, pieces, window } = values;
   const { goodsCategory, vehicleLengthM = null, latestArrivalAt, declaredValueFen } = values;
-  // The list's header shows a pickup that all rows share.
-  const hasSharedPickup = useAtomValue(sheetAtom)?.absentFields.includes('pickup');
-  const pickup = hasSharedPickup ? row.edit?.changes?.pickup : draft.pickup;
+  const sheet = useAtomValue(sheetAtom);
+  // The list's header shows the default pickup.
+  const defaultPickup = sheet?.absentFields.includes('pickup') ? sheet.defaults.pickup : undefined;
+  const pickup = draft.pickup?.text === defaultPickup?.text ? null : draft.pickup;
 
   const lines = [
     [pickup && `${fieldNames('pickup')} ${pickup.text}`, pickup?.contactName],
