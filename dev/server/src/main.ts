@@ -6,7 +6,7 @@ import { runCommand, UsageError } from './command';
 import { openDevDatabase } from './databases';
 import { startDevServer } from './dev-server';
 import { startExpo } from './expo-process';
-import { seedOperator } from './sample-operator';
+import { seedOperator } from './scenarios';
 import type { SentSms } from './stand-ins/sms-sender';
 
 const INITIAL_PARENT_PID = process.ppid;

@@ -1,4 +1,4 @@
-import { sendGatewayCallback } from '../gateway-callbacks';
+import { sendGatewayCallback } from '../scenarios';
 import type { Stack } from '../stack';
 import { listGatewayEntries, type ManualPaymentGateways } from '../stand-ins/payment-gateway';
 import { registerPage, SAME_ORIGIN_ONLY } from './pages';

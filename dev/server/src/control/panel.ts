@@ -22,3 +22,13 @@ export interface Panel {
   /** Runs once a second. */
   runTick?: () => Promise<void>;
 }
+
+/** A button that posts `{ [field]: !isPressed }`. */
+export function buildToggle(
+  label: string,
+  action: string,
+  field: string,
+  isPressed: boolean,
+): PanelButton {
+  return { label, action, body: { [field]: !isPressed }, isPressed };
+}

@@ -1,11 +1,11 @@
 import { removeSignature } from '@coldchain/contract';
 import { DEFAULT_CONFIG } from '@coldchain/domain';
 
-import { DEFAULT_INVOICE_TITLE } from '../paperwork-scenarios';
 import {
   buildAddress,
   CITY_CODES,
   createOperationsClient,
+  DEFAULT_INVOICE_TITLE,
   generatePhone,
   signInShipper,
   type Shipper,

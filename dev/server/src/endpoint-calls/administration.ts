@@ -1,7 +1,11 @@
 import { ORDER_QUEUES } from '@coldchain/contract';
 
-import { buildCouponGrant } from '../operations-scenarios';
-import { createOperationsClient, signInShipper, type Shipment } from '../scenarios';
+import {
+  buildCouponGrant,
+  createOperationsClient,
+  signInShipper,
+  type Shipment,
+} from '../scenarios';
 import type { Stack } from '../stack';
 
 /** Calls each endpoint for keys, suspensions, grants, orders and the audit log. */

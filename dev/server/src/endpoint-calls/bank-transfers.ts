@@ -1,9 +1,11 @@
 import {
   confirmBankTransfer,
+  createOperationsClient,
+  createUnloadedShipment,
   recordManualRefund,
   rejectBankTransfer,
-} from '../bank-transfer-scenarios';
-import { createOperationsClient, createUnloadedShipment, type Shipper } from '../scenarios';
+  type Shipper,
+} from '../scenarios';
 import type { Stack } from '../stack';
 
 /** Cancels one bank transfer and rejects another, whose money then arrives with a surplus. */

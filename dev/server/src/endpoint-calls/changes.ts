@@ -1,7 +1,6 @@
 import type { ChangeParams } from '@coldchain/contract';
 
-import { proposeAddress, proposeWeight } from '../change-scenarios';
-import type { Shipment } from '../scenarios';
+import { proposeAddress, proposeWeight, type Shipment } from '../scenarios';
 
 /** Calls each endpoint for changes once or more. The order keeps its coordinates and its price. */
 export async function callChangeEndpoints(shipment: Shipment): Promise<ChangeParams> {

@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildClaimTransfer, DEFAULT_PAYEE, fileClaim, uploadClaimPhoto } from '../claim-scenarios';
-import { uploadReceipt } from '../paperwork-scenarios';
-import { createOperationsClient, createSettledShipment, type Shipper } from '../scenarios';
+import {
+  buildClaimTransfer,
+  createOperationsClient,
+  createSettledShipment,
+  DEFAULT_PAYEE,
+  fileClaim,
+  uploadClaimPhoto,
+  uploadReceipt,
+  type Shipper,
+} from '../scenarios';
 import type { Stack } from '../stack';
 
 const REASON = 'Benchmark';

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { issueInvoice, requestInvoice, reverseInvoice } from '../paperwork-scenarios';
-import { createOperationsClient, type Shipment } from '../scenarios';
+import {
+  createOperationsClient,
+  issueInvoice,
+  requestInvoice,
+  reverseInvoice,
+  type Shipment,
+} from '../scenarios';
 import type { Stack } from '../stack';
 
 export async function callInvoiceEndpoints(

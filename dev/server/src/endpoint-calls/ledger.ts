@@ -1,10 +1,11 @@
 import { getPresetRanges } from '@coldchain/domain';
 
-import { adjustOrder, refundOrder } from '../ledger-scenarios';
 import {
+  adjustOrder,
   createOperationsClient,
   createUnloadedShipment,
   payShipment,
+  refundOrder,
   type Shipper,
 } from '../scenarios';
 import type { Stack } from '../stack';

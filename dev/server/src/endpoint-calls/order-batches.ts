@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildBatchItem, omitPrice } from '../batch-scenarios';
-import type { Shipper } from '../scenarios';
+import { buildBatchItem, omitPrice, type Shipper } from '../scenarios';
 import type { Stack } from '../stack';
 
 export async function callOrderBatchEndpoints(stack: Stack, shipper: Shipper): Promise<void> {

@@ -1,6 +1,5 @@
 import { addMs, HOUR } from '@coldchain/domain';
 
-import { uploadReceipt } from '../paperwork-scenarios';
 import {
   bookOrder,
   buildAddress,
@@ -11,11 +10,13 @@ import {
   createShipmentInTransit,
   payShipment,
   registerVehicle,
+  reportReadings,
+  sendGatewayCallback,
   unloadShipment,
+  uploadReceipt,
   type Shipper,
 } from '../scenarios';
 import type { Stack } from '../stack';
-import { reportReadings } from '../telemetry-scenarios';
 import { callInvoiceEndpoints } from './invoices';
 
 const MAX_MESSAGE_SEQ = 1_000_000;
@@ -50,10 +51,7 @@ export async function callLifecycleEndpoints(stack: Stack, shipper: Shipper): Pr
   await stack.createClient(token).getTrackedReceiptPdf({ query: {} });
   const { providerRef } = await api.startPayment({ params });
   await stack.createClient().getPaymentReturnPage({ params });
-  await stack.createClient().receivePaymentCallback({
-    body: Buffer.from(`providerRef=${providerRef}`),
-    contentType: 'application/x-www-form-urlencoded',
-  });
+  await sendGatewayCallback(stack, 'alipay', providerRef);
   await callInvoiceEndpoints(stack, await payShipment(stack, shipment));
 
   const { id: vehicleId } = await registerVehicle(carrier);

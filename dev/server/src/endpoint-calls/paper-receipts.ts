@@ -1,9 +1,9 @@
-import { SAMPLE_MAILING } from '../paperwork-scenarios';
 import {
   buildAddress,
   CITY_CODES,
   createOperationsClient,
   createSettledShipment,
+  SAMPLE_MAILING,
   type Shipper,
 } from '../scenarios';
 import type { Stack } from '../stack';

@@ -1,7 +1,11 @@
 import { addMs, HOUR, suggestEarliestWindow } from '@coldchain/domain';
 
-import { acceptWithNewVehicle, createNoShowShipment } from '../pickup-scenarios';
-import { createOperationsClient, type Shipper } from '../scenarios';
+import {
+  acceptWithNewVehicle,
+  createNoShowShipment,
+  createOperationsClient,
+  type Shipper,
+} from '../scenarios';
 import type { Stack } from '../stack';
 
 /** Takes one order through a no-show, a release and a rematch to its cancellation. */

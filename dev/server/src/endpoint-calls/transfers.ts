@@ -1,6 +1,10 @@
-import { createShipmentInTransit, type Shipper } from '../scenarios';
+import {
+  closeShipment,
+  createShipmentInTransit,
+  transferToSpareVehicle,
+  type Shipper,
+} from '../scenarios';
 import type { Stack } from '../stack';
-import { closeShipment, transferToSpareVehicle } from '../transfer-scenarios';
 
 export async function callTransferEndpoints(stack: Stack, shipper: Shipper): Promise<void> {
   const shipment = await createShipmentInTransit(stack, { shipper });

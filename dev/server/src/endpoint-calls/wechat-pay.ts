@@ -1,5 +1,4 @@
-import { sendGatewayCallback } from '../gateway-callbacks';
-import { createUnloadedShipment, type Shipper } from '../scenarios';
+import { createUnloadedShipment, sendGatewayCallback, type Shipper } from '../scenarios';
 import type { Stack } from '../stack';
 
 export async function callWechatPayEndpoints(stack: Stack, shipper: Shipper): Promise<void> {

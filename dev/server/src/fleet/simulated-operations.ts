@@ -2,7 +2,7 @@ import type { ApiClient, Invoice } from '@coldchain/contract';
 import { addMs, SECOND, type Instant } from '@coldchain/domain';
 import type { Clock } from '@coldchain/server';
 
-import { issueInvoice, reverseInvoice } from '../paperwork-scenarios';
+import { issueInvoice, reverseInvoice } from '../scenarios';
 import type { StateStore } from '../state-store';
 
 /** Long enough for the app to show the `submitted` state. */

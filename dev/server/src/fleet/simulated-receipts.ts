@@ -1,7 +1,7 @@
 import { hasErrorCode, type ApiClient, type ReceiptDetails, type Trip } from '@coldchain/contract';
 import type { DeliveryException } from '@coldchain/domain';
 
-import { uploadReceipt } from '../paperwork-scenarios';
+import { uploadReceipt } from '../scenarios';
 import type { StateStore } from '../state-store';
 
 export type NextReceipt = DeliveryException | 'intact';

@@ -3,9 +3,8 @@ import { MINUTE, type TempBand } from '@coldchain/domain';
 import min from 'lodash/min';
 
 import { UsageError } from '../command';
-import { createShipmentInTransit, signInShipper } from '../scenarios';
+import { createShipmentInTransit, signInShipper, uploadReadings } from '../scenarios';
 import type { ScratchStack } from '../scratch-stack';
-import { uploadReadings } from '../telemetry-scenarios';
 import type { LogReading } from './parse-log';
 
 /** Plays `log` in order as one shipment, and reads its excursions back as the shipper. */

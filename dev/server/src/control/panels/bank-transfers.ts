@@ -8,8 +8,8 @@ import {
   recordManualRefund,
   rejectBankTransfer,
   type BankItem,
-} from '../../bank-transfer-scenarios';
-import type { Panel, PanelButton, PanelRow } from '../panel';
+} from '../../scenarios';
+import { buildToggle, type Panel, type PanelButton, type PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 
 const MAX_TRANSFER_ROWS = 10;
@@ -66,14 +66,7 @@ export function createBankTransfersPanel({ stack, store, operationsApi: api }: S
     hint: 'Operations confirm a transfer, and send a refund, after a minute. Turn on Pause the bank to decide yourself.',
     listRows: async () => [
       {
-        buttons: [
-          {
-            label: 'Pause the bank',
-            action: 'pause-bank',
-            body: { isPaused: !isPaused() },
-            isPressed: isPaused(),
-          },
-        ],
+        buttons: [buildToggle('Pause the bank', 'pause-bank', 'isPaused', isPaused())],
       },
       ...(await listShownTransfers()).map(buildTransferRow),
       ...(await listRefunds()).map(buildRefundRow),

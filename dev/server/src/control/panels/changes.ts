@@ -1,8 +1,8 @@
 import { hasErrorCode, type ApiClient, type ChangeParams, type Trip } from '@coldchain/contract';
 import { addMs, canChangeWeight, SECOND } from '@coldchain/domain';
 
-import { proposeWeight } from '../../change-scenarios';
-import type { Panel, PanelRow } from '../panel';
+import { proposeWeight } from '../../scenarios';
+import { buildToggle, type Panel, type PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 
 /** Long enough for the app to show the `proposed` state. */
@@ -47,12 +47,12 @@ export function createChangesPanel({ stack, store, carrierApi: api, fleet }: Sim
     title: 'Changes',
     hint: 'The carrier answers a new address after a few seconds. Hold the trip first, so that the truck does not arrive.',
     listRows() {
-      const toggle = {
-        label: 'Decline new addresses',
-        action: 'decline-addresses',
-        body: { isDecliningAddresses: !isDeclining() },
-        isPressed: isDeclining(),
-      };
+      const toggle = buildToggle(
+        'Decline new addresses',
+        'decline-addresses',
+        'isDecliningAddresses',
+        isDeclining(),
+      );
       return [
         { buttons: [toggle] },
         ...fleet.getState().trips.filter(canChangeWeight).map(buildTripRow),

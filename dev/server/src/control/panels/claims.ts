@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiClient, Claim, ClaimSummary } from '@coldchain/contract';
 import { ACTIVE_CLAIM_STATES, formatYuan, isClaimOpen, multiplyToFen } from '@coldchain/domain';
 
-import { buildClaimTransfer } from '../../claim-scenarios';
+import { buildClaimTransfer } from '../../scenarios';
 import type { Panel, PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 

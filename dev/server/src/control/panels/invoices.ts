@@ -1,4 +1,4 @@
-import type { Panel } from '../panel';
+import { buildToggle, type Panel } from '../panel';
 import type { Simulation } from '../simulation';
 
 export function createInvoicesPanel({ operations }: Simulation): Panel {
@@ -7,12 +7,12 @@ export function createInvoicesPanel({ operations }: Simulation): Panel {
     hint: 'Simulated operations answer each request for an invoice or a reversal after a few seconds.',
     listRows() {
       const { isRejectingInvoices } = operations.getState();
-      const toggle = {
-        label: 'Reject invoices',
-        action: 'reject-invoices',
-        body: { isRejectingInvoices: !isRejectingInvoices },
-        isPressed: isRejectingInvoices,
-      };
+      const toggle = buildToggle(
+        'Reject invoices',
+        'reject-invoices',
+        'isRejectingInvoices',
+        isRejectingInvoices,
+      );
       return [{ buttons: [toggle] }];
     },
     actions: {

@@ -3,8 +3,8 @@ import { formatYuan, getPresetRanges, type Fen } from '@coldchain/domain';
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 
-import { adjustOrder, refundOrder, type LedgerChange } from '../../ledger-scenarios';
-import type { Panel, PanelButton, PanelRow } from '../panel';
+import { adjustOrder, refundOrder, type LedgerChange } from '../../scenarios';
+import { buildToggle, type Panel, type PanelButton, type PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 
 const STEP_FEN = 10_000;
@@ -49,12 +49,7 @@ export function createLedgerPanel({ stack, carrierApi, operationsApi: api }: Sim
     hint: 'For a failed refund, turn on Refuse refunds first.',
     async listRows() {
       const isRefusing = paymentGateway.isRefusingRefunds();
-      const toggle = {
-        label: 'Refuse refunds',
-        action: 'refuse-refunds',
-        body: { isRefusing: !isRefusing },
-        isPressed: isRefusing,
-      };
+      const toggle = buildToggle('Refuse refunds', 'refuse-refunds', 'isRefusing', isRefusing);
       const trips = await carrierApi.listTrips({
         query: { state: 'finished', limit: MAX_ORDER_ROWS },
       });

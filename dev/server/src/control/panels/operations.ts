@@ -1,7 +1,7 @@
 import type { AccountSummary, ApiClient, CarrierSummary, OperationsKey } from '@coldchain/contract';
 import lowerCase from 'lodash/lowerCase';
 
-import { buildCouponGrant } from '../../operations-scenarios';
+import { buildCouponGrant } from '../../scenarios';
 import type { Panel, PanelButton, PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 

@@ -2,7 +2,7 @@ import type { Trip } from '@coldchain/contract';
 import { computeNoShowDeadline, getElapsedMs, MINUTE } from '@coldchain/domain';
 
 import type { TripControls } from '../../fleet/simulated-trip';
-import type { Panel, PanelRow } from '../panel';
+import { buildToggle, type Panel, type PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 
 const RELEASE_REASON = '制冷机故障，无法按时提货。The refrigeration unit failed.';
@@ -67,12 +67,12 @@ export function createPickupsPanel(simulation: Simulation): Panel {
     title: 'Before pickup',
     hint: 'Turn on Wait before pickup, and book. Miss the pickup skips to 30 minutes after the window.',
     listRows() {
-      const toggle = {
-        label: 'Wait before pickup',
-        action: 'hold-pickups',
-        body: { isHolding: !isHoldingPickups() },
-        isPressed: isHoldingPickups(),
-      };
+      const toggle = buildToggle(
+        'Wait before pickup',
+        'hold-pickups',
+        'isHolding',
+        isHoldingPickups(),
+      );
       return [{ buttons: [toggle] }, ...listMatchedTrips().map(buildTripRow)];
     },
     actions: {

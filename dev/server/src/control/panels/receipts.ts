@@ -1,7 +1,7 @@
 import type { Trip } from '@coldchain/contract';
 
 import { getNextReceipt, setNextReceipt, type NextReceipt } from '../../fleet/simulated-receipts';
-import { SAMPLE_MAILING } from '../../paperwork-scenarios';
+import { SAMPLE_MAILING } from '../../scenarios';
 import type { Panel, PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 

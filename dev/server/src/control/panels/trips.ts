@@ -1,7 +1,7 @@
 import type { Trip } from '@coldchain/contract';
 
 import type { TripControls } from '../../fleet/simulated-trip';
-import type { Panel, PanelRow } from '../panel';
+import { buildToggle, type Panel, type PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 
 const CONTROL_LABELS: [keyof TripControls, string][] = [
@@ -37,12 +37,12 @@ export function createTripsPanel({ fleet }: Simulation): Panel {
     hint: 'For a temperature alert, turn on Warm and skip 11 minutes.',
     listRows() {
       const { isAcceptingOffers, trips } = fleet.getState();
-      const toggle = {
-        label: 'Accept offers',
-        action: 'accept-offers',
-        body: { isAcceptingOffers: !isAcceptingOffers },
-        isPressed: isAcceptingOffers,
-      };
+      const toggle = buildToggle(
+        'Accept offers',
+        'accept-offers',
+        'isAcceptingOffers',
+        isAcceptingOffers,
+      );
       return [{ buttons: [toggle] }, ...trips.map(buildTripRow)];
     },
     actions: {

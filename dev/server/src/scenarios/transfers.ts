@@ -1,7 +1,9 @@
 import type { CloseRequest, Trip, TransferRequest, Vehicle } from '@coldchain/contract';
 
-import { createOperationsClient, registerVehicle, type Shipment } from './scenarios';
-import type { Stack } from './stack';
+import type { Stack } from '../stack';
+import { registerVehicle } from './carriers';
+import { createOperationsClient } from './operations';
+import type { Shipment } from './shipments';
 
 /** Registers an off-duty vehicle, transfers the order to it, and returns it. */
 export async function transferToSpareVehicle(

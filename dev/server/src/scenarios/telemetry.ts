@@ -3,8 +3,9 @@ import { addMs, MINUTE, type Point } from '@coldchain/domain';
 import chunk from 'lodash/chunk';
 import max from 'lodash/max';
 
-import type { Carrier, Shipment } from './scenarios';
-import type { Stack } from './stack';
+import type { Stack } from '../stack';
+import type { Carrier } from './carriers';
+import type { Shipment } from './shipments';
 
 type ReadingTuple = [minutesAfterPickup: number, celsius: number, sensorId?: string];
 

@@ -3,43 +3,18 @@ import {
   type ApiClient,
   type Invoice,
   type InvoiceRequest,
-  type Receipt,
-  type ReceiptDetails,
 } from '@coldchain/contract';
 
-import { drawInvoice } from './documents/draw-invoice';
-import { drawReceipt } from './documents/draw-receipt';
+import { drawInvoice } from '../documents/draw-invoice';
 import {
   buildSpecimen,
   writeSpecimenOfd,
   writeSpecimenXml,
   type InvoiceSpecimen,
-} from './documents/invoice-specimen';
-import type { Shipper } from './scenarios';
-
-/** A role ("warehouse receiver"), so that no specimen names a person. */
-export const DEFAULT_SIGNER = '仓库收货员';
-
-export const SAMPLE_MAILING = { courier: '示例快递', trackingNumber: 'SL0000000001' };
+} from '../documents/invoice-specimen';
+import type { Shipper } from './shippers';
 
 export const DEFAULT_INVOICE_TITLE = { title: '示例冷链食品有限公司', taxId: '91310112087994932F' };
-
-/** Uploads a specimen receipt as the carrier. The truck must have arrived at stop `seq`. */
-export async function uploadReceipt(
-  { carrier, params }: { carrier: { api: ApiClient }; params: { orderId: string } },
-  { seq = 1, ...details }: Partial<ReceiptDetails> & { seq?: number } = {},
-): Promise<Receipt> {
-  const trip = await carrier.api.getTrip({ params });
-  const stop = trip.stops[seq - 1];
-  if (!stop) throw new Error(`Order ${trip.id} has no stop ${seq}`);
-
-  return carrier.api.uploadReceipt({
-    params: { ...params, seq },
-    query: { signer: DEFAULT_SIGNER, ...details },
-    body: await drawReceipt(trip, stop),
-    contentType: 'image/jpeg',
-  });
-}
 
 export async function buildInvoiceRequest(
   shipper: Shipper,

@@ -1,20 +1,15 @@
-import type { Offer, OrderRequest } from '@coldchain/contract';
+import type { Offer } from '@coldchain/contract';
 import { addMs, computeNoShowDeadline, MINUTE } from '@coldchain/domain';
 import find from 'lodash/find';
 
-import {
-  createMatchedShipment,
-  registerVehicle,
-  type Carrier,
-  type Shipment,
-  type Shipper,
-} from './scenarios';
-import type { Stack } from './stack';
+import type { Stack } from '../stack';
+import { registerVehicle, type Carrier } from './carriers';
+import { createMatchedShipment, type Shipment, type ShipmentOptions } from './shipments';
 
 /** Moves the clock 32 minutes forward. The vehicle is off duty, as after `createMatchedShipment`. */
 export async function createNoShowShipment(
   stack: Stack,
-  options: Partial<OrderRequest> & { shipper?: Shipper } = {},
+  options: ShipmentOptions = {},
 ): Promise<Shipment> {
   const now = stack.clock.now();
   const window = { windowStart: addMs(now, MINUTE), windowEnd: addMs(now, 2 * MINUTE) };

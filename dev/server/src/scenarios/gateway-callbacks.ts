@@ -1,5 +1,5 @@
-import type { Stack } from './stack';
-import type { ManualPaymentGateways } from './stand-ins/payment-gateway';
+import type { Stack } from '../stack';
+import type { ManualPaymentGateways } from '../stand-ins/payment-gateway';
 
 /** Sends the callback of a stand-in gateway to the route of its `provider`. */
 export function sendGatewayCallback(

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { AddressProposal, ApiClient, ChangeParams } from '@coldchain/contract';
 import { sumPriceLines, type Address } from '@coldchain/domain';
 
-import type { Shipment } from './scenarios';
+import type { Shipment } from './shipments';
 
 type ShipperOrder = Pick<Shipment, 'shipper' | 'params'>;
 

@@ -4,7 +4,7 @@ import type { Claim, ClaimRequest, ClaimTransfer, Payee } from '@coldchain/contr
 import type { Instant } from '@coldchain/domain';
 import sharp from 'sharp';
 
-import type { Shipment } from './scenarios';
+import type { Shipment } from './shipments';
 
 export const DEFAULT_PAYEE: Payee = {
   accountName: '示例冷链食品有限公司',
