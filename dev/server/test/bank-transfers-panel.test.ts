@@ -1,9 +1,10 @@
-import { MINUTE } from '@coldchain/domain';
+import { formatYuan, MINUTE } from '@coldchain/domain';
 import { expect } from 'vitest';
 
 import { bankTransferTest, cancelTransfer } from '../../../apps/server/test/support/bank-transfers';
 import { createMemoryStore } from '../src';
 import { createBankTransfersPanel } from '../src/control/panels/bank-transfers';
+import { pressButton } from './support/panels';
 
 const test = bankTransferTest.extend({
   panel: ({ stack, operations }, use) =>
@@ -30,12 +31,11 @@ test('buttons receive too much for a cancelled transfer, and send the surplus ba
   batch,
   transfer,
 }) => {
-  const pressButton = ({ action, body }) => panel.actions[action](body);
   await panel.listRows();
   await cancelTransfer(batch, transfer);
 
-  await pressButton((await panel.listRows())[1].buttons[1]);
-  await pressButton((await panel.listRows())[2].buttons[0]);
+  await pressButton(panel, `Receive ${formatYuan(transfer.amountFen + 10_000)}`);
+  await pressButton(panel, 'Send back ¥100.00');
 
   expect((await getPayment(batch, transfer)).refunds).toMatchObject([
     { amountFen: 10_000, state: 'succeeded' },

@@ -11,18 +11,13 @@ import {
 } from '../src';
 import { createChangesPanel } from '../src/control/panels/changes';
 import { SimulatedFleet } from '../src/fleet/simulated-fleet';
+import { pressButton } from './support/panels';
 
 async function createPanel(stack, { carrier }) {
   const store = createMemoryStore();
   const fleet = new SimulatedFleet(carrier.api, stack.clock, store);
   await fleet.runTick();
   return createChangesPanel({ stack, store, fleet, carrierApi: carrier.api });
-}
-
-function pressButton(panel, buttonLabel) {
-  const buttons = panel.listRows().flatMap((row) => row.buttons ?? []);
-  const { action, body } = buttons.find(({ label }) => label === buttonLabel);
-  return panel.actions[action](body);
 }
 
 test.for([

@@ -5,15 +5,14 @@ import { test } from '../../../apps/server/test/support/fixtures';
 import { createOperationsClient, createSettledShipment, createUnloadedShipment } from '../src';
 import { createLedgerPanel } from '../src/control/panels/ledger';
 import { createOverduePanel } from '../src/control/panels/overdue';
+import { pressButton } from './support/panels';
 
 async function pressButtons(createPanel, stack, { carrier }, labels) {
   const operationsApi = createOperationsClient(stack);
   const panel = createPanel({ stack, operationsApi, carrierApi: carrier.api });
 
   for (const label of labels) {
-    const buttons = (await panel.listRows()).flatMap((row) => row.buttons ?? []);
-    const { action, body } = buttons.find((button) => button.label === label);
-    await panel.actions[action](body);
+    await pressButton(panel, label);
     await stack.server.worker.drain();
   }
 }

@@ -4,13 +4,13 @@ import { test } from '../../../apps/server/test/support/fixtures';
 import { createUnloadedShipment } from '../src';
 import { createReceiptsPanel } from '../src/control/panels/receipts';
 import { createMemoryStore } from '../src/state-store';
+import { pressButton } from './support/panels';
 
 test("the panel's button mails an awaited paper receipt", async ({ stack }) => {
   const { shipper, carrier, params } = await createUnloadedShipment(stack, { receiptReturn: true });
   const panel = createReceiptsPanel({ carrierApi: carrier.api, store: createMemoryStore() });
-  const [{ action, body }] = (await panel.listRows())[1].buttons;
 
-  await panel.actions[action](body);
+  await pressButton(panel, 'Mail paper receipt');
 
   expect((await shipper.api.getOrder({ params })).paperReceipt.state).toBe('mailed');
   expect(await panel.listRows()).toHaveLength(1);
