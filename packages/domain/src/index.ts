@@ -4,6 +4,7 @@ export * from './billing/claim-state';
 export * from './billing/claim-suggestions';
 export * from './billing/invoice-kind';
 export * from './billing/invoice-state';
+export * from './billing/invoice-tax';
 export * from './billing/month';
 export * from './billing/order-price';
 export * from './billing/overdue';

@@ -2,7 +2,7 @@ import { createSettledShipment, requestInvoice } from '@coldchain/dev-server';
 import { zipSync } from 'fflate';
 import { expect } from 'vitest';
 
-import { expectErrorCode } from '../support/fixtures';
+import { expectErrorCode, getOutcome } from '../support/fixtures';
 import { INVOICE_NUMBER, invoiceTest as test } from '../support/invoices';
 import { createPdf } from '../support/paperwork';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
@@ -61,6 +61,18 @@ test('a number and a tax that cannot be right are refused', async ({ invoice }) 
 
   for (const query of queries)
     await expectErrorCode(invoice.issueInvoice(query), 'invalid_request');
+});
+
+test.for([
+  ['9% included', 'ok', 9 / 109],
+  ['1% included', 'ok', 1 / 101],
+  ['an exemption', 'ok', 0],
+  ['9% included, in yuan', 'invalid_request', 9 / 109 / 100],
+  ['9% on top of the amount', 'invalid_request', 0.09],
+])('a taxFen for %s is %s', async ([, outcome, share], { invoice }) => {
+  const taxFen = Math.round(invoice.order.finalFen * share);
+
+  expect(await getOutcome(invoice.issueInvoice({ number: INVOICE_NUMBER, taxFen }))).toBe(outcome);
 });
 
 test('two invoices cannot have one number', async ({ stack, invoice }) => {

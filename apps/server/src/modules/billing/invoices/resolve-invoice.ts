@@ -1,5 +1,6 @@
 /** A submitted request is issued, rejected or withdrawn, whichever commits first. A repeat is harmless. */
 import { ApiError, type Invoice, type IssueDetails } from '@coldchain/contract';
+import { computeTaxRange } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 
 import { runInTransaction, type Context, type ShipperContext } from '../../../platform/context';
@@ -42,6 +43,17 @@ async function saveResolution(
   if (resolution.state !== 'issued') await setOrdersInvoice(transaction, invoice.orderIds, null);
 }
 
+/** An issued invoice cannot be edited, so a slip such as yuan in place of fen must not reach it. */
+function assertPlausibleTax({ amountFen }: InvoiceRow, { taxFen }: IssueDetails): void {
+  const { minFen, maxFen } = computeTaxRange(amountFen);
+  if (!taxFen || (minFen <= taxFen && taxFen <= maxFen)) return;
+
+  throw new ApiError(
+    'invalid_request',
+    `taxFen (${taxFen}) must be 0 or from ${minFen} to ${maxFen}, the VAT that amountFen (${amountFen}) can include`,
+  );
+}
+
 export async function issueInvoice(
   context: Context,
   invoiceId: string,
@@ -55,13 +67,8 @@ export async function issueInvoice(
     const isRepeat =
       isMatch(invoice, details) && (await isFilePublished(transaction, invoice, pdf));
     if (isRepeat) return getInvoice(transaction, invoiceId);
-    if ((details.taxFen ?? 0) >= invoice.amountFen) {
-      throw new ApiError(
-        'invalid_request',
-        `taxFen (${details.taxFen}) must be below amountFen (${invoice.amountFen})`,
-      );
-    }
 
+    assertPlausibleTax(invoice, details);
     await saveResolution(transaction, invoice, { state: 'issued', ...details });
     await saveInvoiceFile(transaction, invoice, pdf);
     await queueInvoiceEmail(transaction, invoice);
