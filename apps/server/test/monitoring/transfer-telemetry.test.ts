@@ -119,6 +119,20 @@ describe('a warm probe that stays behind', () => {
   });
 });
 
+test('a logger that stops out of band soon after a transfer alerts', async ({ stack }) => {
+  const shipment = await playTrip(
+    stack,
+    [20],
+    buildSeries('logger', 0, 20),
+    buildSeries('logger', 30, 30, -10),
+    buildSeries('new', 21, 51),
+  );
+
+  expect(await listAlerts(shipment)).toMatchObject([
+    { kind: 'offline_out_of_band', sensorId: 'logger', celsius: -10 },
+  ]);
+});
+
 describe('a real gap', () => {
   test('shows even if the transfer splits it into two short parts', async ({ stack }) => {
     const shipment = await playTrip(

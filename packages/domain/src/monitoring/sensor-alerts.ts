@@ -113,6 +113,18 @@ function getDueTime(timeout: SensorTimeout, alerts: readonly Alert[]): Instant {
     : dueAt;
 }
 
+/** A sensor that was out of band after the transfer can be a logger with the goods, so it alerts. */
+function isExplainedByTransfer(
+  { kind, sensorId, since }: SensorTimeout,
+  sensors: readonly SensorStatus[],
+): boolean {
+  const hasMeasuredAfterTransfer = sensors.some(
+    (sensor) => sensor.sensorId === sensorId && sensor.leftAt && sensor.leftAt < since,
+  );
+  if (kind === 'offline_out_of_band' && hasMeasuredAfterTransfer) return false;
+  return hasReplacement(sensorId, sensors);
+}
+
 function checkTimeouts(trip: MonitoredTrip, now: Instant): Finding[] {
   const timeouts = [...listOfflineTimeouts(trip), ...listSilenceTimeouts(trip)];
 
@@ -124,7 +136,9 @@ function checkTimeouts(trip: MonitoredTrip, now: Instant): Finding[] {
       const { kind, sensorId, celsius, since, timeoutMs } = timeout;
       const alert = { kind, sensorId, celsius, since, late: false };
       const nextCheckAt = addMs(now, timeoutMs);
-      return hasReplacement(sensorId, trip.sensors) ? { nextCheckAt } : { alert, nextCheckAt };
+      return isExplainedByTransfer(timeout, trip.sensors)
+        ? { nextCheckAt }
+        : { alert, nextCheckAt };
     }),
     // Any sensor can turn out to be the only one that stopped.
     ...trip.sensors.map(({ lastAt }) => ({ nextCheckAt: addMs(lastAt, SILENCE_TIMEOUT) })),
