@@ -18,6 +18,7 @@ export const HTTP_STATUS_BY_ERROR = {
   account_has_open_orders: 409,
   account_suspended: 403,
   account_has_open_claims: 409,
+  account_has_open_refunds: 409,
 
   not_a_member: 403,
   already_member: 409,

@@ -62,6 +62,10 @@ export const useErrorStrings = defineStrings({
     en: 'A claim is still under review or awaits its compensation.',
     zh: '还有理赔正在审核或等待赔款。',
   },
+  account_has_open_refunds: {
+    en: 'We still owe you a refund. You can delete the account once it is sent.',
+    zh: '还有退款尚未退回，退回后即可注销账号。',
+  },
   not_a_member: { en: 'You are no longer a member of this account.', zh: '您已不是该账号的成员。' },
   already_member: { en: 'This number is already a member.', zh: '该手机号已是成员。' },
   last_owner: {

@@ -12,7 +12,7 @@ import {
   listMessageDetails,
   startTransfer,
 } from '../support/bank-transfers';
-import { expectErrorCode } from '../support/fixtures';
+import { expectErrorCode, getOutcome } from '../support/fixtures';
 import { adjustShipment } from '../support/payments';
 
 const test = bankTransferTest.extend({
@@ -43,6 +43,19 @@ test('a second transfer for one refund is refused', async ({ operations, refund 
   await recordManualRefund(operations, refund);
 
   await expectErrorCode(recordManualRefund(operations, refund), 'conflict');
+});
+
+test('the account can be deleted only after its manual refund is sent', async ({
+  operations,
+  shipment,
+  refund,
+}) => {
+  const { api } = shipment.shipper;
+  await expectErrorCode(api.deleteAccount(), 'account_has_open_refunds');
+
+  await recordManualRefund(operations, refund);
+
+  expect(await getOutcome(api.deleteAccount())).toBe('ok');
 });
 
 test('another amount is refused', async ({ operations, refund }) => {

@@ -1,4 +1,5 @@
 import {
+  addColleague,
   buildAddress,
   buildOrderRequest,
   CITY_CODES,
@@ -19,9 +20,10 @@ import { DAY, MINUTE } from '@coldchain/domain';
 import { describe, expect } from 'vitest';
 
 import { SEND_ALERT_SMS_JOB } from '../../src/modules/monitoring/alert-delivery/alert-sms-jobs';
-import { addSecondContact } from '../support/alerts';
+import { addSecondContact, listAlerts, reportExcursion } from '../support/alerts';
 import { holdLocks, listAllRows, queryRows, waitForBlockedQueries } from '../support/database';
-import { expectErrorCode, test } from '../support/fixtures';
+import { expectErrorCode, getOutcome, test } from '../support/fixtures';
+import { adjustShipment } from '../support/payments';
 
 const CONTACT = { contactName: '收货专员', contactPhone: '10000007777', text: '望江路 77 号' };
 const SECOND_CONTACT_PHONE = '13900008888';
@@ -79,6 +81,39 @@ test.for([
   const { shipper } = await createShipment(stack);
 
   await expectErrorCode(shipper.api.deleteAccount(), 'account_has_open_orders');
+});
+
+test('deletion is refused until a failed refund is retried', async ({ stack }) => {
+  stack.server.http.log.level = 'silent';
+  const shipment = await createSettledShipment(stack);
+  const { shipper, params } = shipment;
+  await stack.paymentGateway.setRefusingRefunds(true);
+  await adjustShipment(stack, shipment, -100);
+  await stack.server.worker.drain();
+  await stack.paymentGateway.setRefusingRefunds(false);
+  await expectErrorCode(shipper.api.deleteAccount(), 'account_has_open_refunds');
+
+  await createOperationsClient(stack).retryRefunds({ params, body: { reason: 'Another attempt' } });
+
+  expect(await getOutcome(shipper.api.deleteAccount())).toBe('ok');
+});
+
+test("a member's deletion delays no alert of the shared account", async ({ stack }) => {
+  const owner = await signInShipper(stack);
+  const finance = await addColleague(stack, owner, 'finance');
+  const shipper = await addColleague(stack, owner, 'dispatcher');
+  const shipment = await createShipmentInTransit(stack, { shipper });
+  const releaseLocks = await holdLocks(
+    stack,
+    `select from users where id = '${finance.user.id}' for share`,
+  );
+  const deletion = finance.api.deleteAccount();
+  await waitForBlockedQueries(stack, 1);
+
+  await reportExcursion(stack, shipment);
+
+  expect(await listAlerts(shipment)).toMatchObject([{ kind: 'excursion' }]);
+  await Promise.all([deletion, releaseLocks()]);
 });
 
 test('no table holds personal data once the SMS limits of a deleted account expire', async ({

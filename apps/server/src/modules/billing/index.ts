@@ -16,5 +16,6 @@ export { getAccountStanding } from './overdue/unpaid-orders';
 export { carrierPayablesFeature } from './payables/feature';
 export { paymentsFeature, wechatPayFeature } from './payments/feature';
 export { refundOrderCredit } from './refunds/request-refunds';
+export { assertNoOpenRefunds } from './refunds/open-refunds';
 export { statementsFeature } from './statements/feature';
 export { HAS_FAILED_REFUND } from './refunds/request-refunds';

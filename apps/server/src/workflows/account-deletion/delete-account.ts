@@ -2,7 +2,7 @@ import { ApiError } from '@coldchain/contract';
 import { addMs, MINUTE, STATUSES_BY_FILTER } from '@coldchain/domain';
 import compact from 'lodash/compact';
 
-import { assertNoActiveClaims } from '../../modules/billing';
+import { assertNoActiveClaims, assertNoOpenRefunds } from '../../modules/billing';
 import {
   endMembership,
   listMemberships,
@@ -51,20 +51,24 @@ async function deleteAccount(
   const repeatAt = addMs(transaction.clock.now(), REPEAT_ERASURE_DELAY);
   await assertNoActiveOrders(transaction, accountId);
   await assertNoActiveClaims(transaction, accountId);
+  await assertNoOpenRefunds(transaction, accountId);
   await deleteAbandonedSmsJobs(transaction, accountId, phone);
   await erasePersonalData(transaction, accountId);
   await scheduleJobs(transaction, REPEAT_ERASURE_JOB, [accountId], repeatAt);
   await markAccountDeleted(transaction, accountId);
 }
 
-/** Conflicts with `lockActiveAccount`, so no order can be booked between the check and the commit. */
+/**
+ * Conflicts with `lockActiveAccount`, so no order can be booked between the check and the commit. It
+ * blocks no foreign key check, because the colleagues' alerts must not wait for the deletion.
+ */
 async function lockUserAccounts({ db }: Context, userId: string): Promise<void> {
   await db
     .selectFrom('accounts')
     .select('id')
     .where('id', 'in', db.selectFrom('members').select('accountId').where('userId', '=', userId))
     .orderBy('id')
-    .forUpdate()
+    .forNoKeyUpdate()
     .execute();
 }
 
