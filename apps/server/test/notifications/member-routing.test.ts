@@ -142,6 +142,28 @@ test("the carrier's answer goes to the booker and to the colleague who proposed 
   expect(map(await listMessages(dispatcher), 'type')).toEqual(['address_accepted']);
 });
 
+describe("a colleague's cancellation", () => {
+  test('is reported only to the booker', async ({ stack, owner, dispatcher }) => {
+    const { params } = await createMatchedShipment(stack, { shipper: dispatcher });
+
+    await owner.api.cancelOrder({ params });
+    await stack.server.worker.drain();
+
+    expect(map(await listMessages(dispatcher), 'type')).toEqual(['matched', 'colleague_cancelled']);
+    expect(await listMessages(owner)).toEqual([]);
+  });
+
+  test('is reported to nobody if the booker has left', async ({ stack, owner, dispatcher }) => {
+    const { params } = await createMatchedShipment(stack, { shipper: dispatcher });
+    await removeMember(owner, dispatcher);
+
+    await owner.api.cancelOrder({ params });
+    await stack.server.worker.drain();
+
+    expect(await listMessages(owner)).toEqual([]);
+  });
+});
+
 test('a removed member stops being the second contact', async ({ stack, owner, dispatcher }) => {
   await stack.advanceTime(MINUTE);
   await addSecondContact(stack, owner, dispatcher.user.phone);

@@ -21,6 +21,7 @@ export const TOPIC_BY_MESSAGE_TYPE = {
   released: null,
   rematched: null,
   cancelled: null,
+  colleague_cancelled: null,
   transferred: null,
   driver_changed: 'matching',
   closed: null,

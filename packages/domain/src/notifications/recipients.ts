@@ -17,6 +17,7 @@ const AUDIENCE_BY_MESSAGE_TYPE: Record<MessageType, Audience> = {
   matched: 'subscribers',
   address_accepted: 'subscribers',
   weight_withdrawn: 'subscribers',
+  colleague_cancelled: 'subscribers',
   transferred: 'subscribers',
   driver_changed: 'subscribers',
   unloaded: 'subscribers',

@@ -46,6 +46,7 @@ const ICONS: Record<MessageType, { icon: LucideIcon; color: Tone }> = {
   released: { icon: Truck, color: 'warning' },
   rematched: { icon: Truck, color: 'warning' },
   cancelled: { icon: CircleX, color: 'warning' },
+  colleague_cancelled: { icon: CircleX, color: 'warning' },
   address_accepted: { icon: MapPin, color: 'success' },
   address_declined: { icon: MapPin, color: 'warning' },
   address_lapsed: { icon: MapPin, color: 'warning' },

@@ -42,6 +42,11 @@ export const useMessageStrings = defineStrings({
   rematchedBody: { en: 'The order is waiting for another truck.', zh: '运单已退回待接单。' },
   cancelled: { en: 'We cancelled this order', zh: '平台已取消运单' },
   cancelledBody: { en: 'Nothing was charged.', zh: '未产生任何费用。' },
+  colleague_cancelled: { en: 'A colleague cancelled this order', zh: '同事已取消运单' },
+  colleague_cancelledBody: {
+    en: 'No truck will come. Open the order to see who cancelled it.',
+    zh: '不会再有车辆提货，取消人见运单。',
+  },
   statusReason: { en: 'Reason: {{reason}}', zh: '原因：{{reason}}' },
   address_accepted: { en: 'Address changed', zh: '地址已变更' },
   address_acceptedBody: {

@@ -48,6 +48,7 @@ export const MESSAGE_TYPES = [
   'released',
   'rematched',
   'cancelled',
+  'colleague_cancelled',
   'transferred',
   'driver_changed',
   'closed',

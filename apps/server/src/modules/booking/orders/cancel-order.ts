@@ -1,5 +1,6 @@
 import { runInTransaction, type Context } from '../../../platform/context';
 import { assignCoupon } from '../coupons/coupons';
+import { scheduleCancellationNotice } from './cancellation-notice';
 import { MATCH_ORDER_JOB, scheduleOrderJobs } from './matching-jobs';
 import { lockOrder } from './read-order';
 import type { OrderRow } from './tables';
@@ -16,6 +17,7 @@ export function cancelOrder(context: Context, orderId: string): Promise<OrderRow
     if (order.couponId) await assignCoupon(transaction, order.couponId, null);
     // The job withdraws any open offers, and frees the vehicle.
     await scheduleOrderJobs(transaction, MATCH_ORDER_JOB, [order]);
+    await scheduleCancellationNotice(transaction, cancelledOrder);
     return cancelledOrder;
   });
 }

@@ -4,6 +4,7 @@ import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { findByRequestId } from './book-order';
 import { cancelOrder } from './cancel-order';
+import { sendCancellationNoticeTask } from './cancellation-notice';
 import { getOrderRow, toOrder } from './read-order';
 import { raiseOffer } from './restart-matching';
 
@@ -18,4 +19,5 @@ export const ordersFeature: Feature = {
     raiseOffer: (context, { params, body }) =>
       raiseOffer(context, params.orderId, body.amountFen).then(toOrder),
   }),
+  tasks: [sendCancellationNoticeTask],
 };

@@ -27,8 +27,10 @@ export interface MessageOrder {
 }
 
 /** A message is about an order, or else about the account itself. */
-export type OutgoingMessage = Pick<Message, 'type' | 'details'> &
-  ({ order: MessageOrder } | { order?: never; accountId: string });
+export type OutgoingMessage = Pick<Message, 'type' | 'details'> & {
+  /** The member whose action the message reports. She does not get it. */
+  actingUserId?: string;
+} & ({ order: MessageOrder } | { order?: never; accountId: string });
 
 function getAccountId(message: OutgoingMessage): string {
   return message.order ? message.order.accountId : message.accountId;
@@ -64,12 +66,15 @@ async function buildRecipientRows(
   const subscriberIdsByOrderId = await loadSubscriberIds(context, orderIds);
 
   return messages.flatMap((message) => {
-    const { order, type, details } = message;
+    const { order, type, details, actingUserId } = message;
     const id = randomUUID();
     const members = recipients[getAccountId(message)]?.members ?? [];
     const subscriberIds = order && subscriberIdsByOrderId.get(order.id);
+    const audience = selectMessageRecipients(members, type, subscriberIds).filter(
+      ({ userId }) => userId !== actingUserId,
+    );
 
-    return selectMessageRecipients(members, type, subscriberIds).map((recipient) => ({
+    return audience.map((recipient) => ({
       accountId: recipient.accountId,
       userId: recipient.userId,
       id,
