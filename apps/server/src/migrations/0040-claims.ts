@@ -1,7 +1,9 @@
 export const CLAIMS = /* sql */ `
   alter table orders
     add claim_freight_multiple double precision not null default 3,
-    add claim_state text;
+    add claim_state text,
+    -- When operations last approved or rejected one of the order's claims.
+    add claim_decided_at timestamptz;
   create index on orders (account_id, seq)
     where claim_state in ('submitted', 'information_requested', 'approved');
 

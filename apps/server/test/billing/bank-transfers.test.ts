@@ -20,6 +20,7 @@ import {
   listMessageDetails,
   startTransfer,
 } from '../support/bank-transfers';
+import { startBatch } from '../support/batches';
 import { expectErrorCode, isolatedTest } from '../support/fixtures';
 import { adjustShipment, countSettlements } from '../support/payments';
 
@@ -286,6 +287,20 @@ describe('the grace period', () => {
 
     await stack.advanceTime(1);
     expect(await listMessageDetails(batch, 'payment_reminder')).toHaveLength(1);
+  });
+
+  test('ends with a message when another checkout replaces the transfer', async ({
+    stack,
+    batch,
+  }) => {
+    await stack.advanceTime(6 * DAY);
+    await startTransfer(batch);
+    await stack.advanceTime(2 * DAY);
+
+    await startBatch(batch);
+    await stack.server.worker.drain();
+
+    expect(await listMessageDetails(batch, 'booking_paused')).toHaveLength(1);
   });
 
   test('is not renewed by starting the transfer again', async ({ stack, batch }) => {

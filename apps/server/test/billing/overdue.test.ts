@@ -18,7 +18,7 @@ import { describe, expect } from 'vitest';
 
 import { queryRows } from '../support/database';
 import { expectErrorCode, getOutcome, START_TIME } from '../support/fixtures';
-import { paymentTest } from '../support/payments';
+import { adjustShipment, paymentTest } from '../support/payments';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const test = paymentTest.extend({
@@ -114,14 +114,18 @@ describe('reminders', () => {
     expect(await listReminders(shipper)).toMatchObject([{ day: 5, pausesAt: null }]);
   });
 
-  test('wait until an open claim is decided', async ({ stack, operations, shipment, shipper }) => {
+  test('count from the decision on a claim', async ({ stack, operations, shipment, shipper }) => {
     const { id: claimId } = await fileClaim(shipment);
     await advanceDays(stack, 8.5);
 
     await operations.rejectClaim({ params: { claimId }, body: { reason: 'In range throughout' } });
-    await stack.server.worker.drain();
+    await advanceDays(stack, 7);
 
-    expect(await listReminders(shipper)).toMatchObject([{ day: 8.5, type: 'booking_paused' }]);
+    expect(await listReminders(shipper)).toMatchObject([
+      { day: 9.5, type: 'payment_reminder' },
+      { day: 11.5, type: 'payment_reminder' },
+      { day: 15.5, type: 'booking_paused' },
+    ]);
   });
 });
 
@@ -152,6 +156,27 @@ test('a repeated requestId returns its order during a pause', async ({ stack, sh
 
   expect(await shipper.api.bookOrder({ body })).toMatchObject({ id });
 });
+
+test.for([
+  ['a payment', payShipment],
+  ['a waiver', (stack, shipment) => adjustShipment(stack, shipment, -shipment.order.finalFen)],
+])(
+  'a pause that starts within a day after %s ended another is announced',
+  async ([, settleShipment], { stack, shipment, shipper }) => {
+    await advanceDays(stack, 0.5);
+    await createUnloadedShipment(stack, { shipper });
+    await advanceDays(stack, 6.5);
+
+    await settleShipment(stack, shipment);
+    await stack.server.worker.drain();
+    await advanceDays(stack, 0.5);
+
+    expect((await listReminders(shipper)).slice(-2)).toMatchObject([
+      { day: 7, type: 'booking_paused' },
+      { day: 7.5, type: 'booking_paused' },
+    ]);
+  },
+);
 
 describe('a pause', () => {
   test.beforeEach(({ stack, shipment }) =>
@@ -187,6 +212,14 @@ describe('a pause', () => {
     await fileClaim(shipment);
 
     expect(await getOutcome(bookOrder(stack, shipper))).toBe('ok');
+  });
+
+  test('resumes when the claim is withdrawn', async ({ stack, shipment, shipper }) => {
+    const { id: claimId } = await fileClaim(shipment);
+
+    await shipper.api.withdrawClaim({ params: { claimId } });
+
+    await expectErrorCode(bookOrder(stack, shipper), 'booking_paused');
   });
 
   test.for([{ pauseAfterDays: 30 }, { pauseAfterDays: null }])(

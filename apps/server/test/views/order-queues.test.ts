@@ -7,6 +7,7 @@ import {
   fileClaim,
   reportReadings,
   signInShipper,
+  transferToSpareVehicle,
   unloadShipment,
 } from '@coldchain/dev-server';
 import {
@@ -22,6 +23,7 @@ import map from 'lodash/map';
 import pickBy from 'lodash/pickBy';
 import { describe, expect } from 'vitest';
 
+import { startTransfer } from '../support/bank-transfers';
 import { test } from '../support/fixtures';
 import { listAllItems, REASON } from '../support/operations';
 
@@ -61,6 +63,17 @@ describe('an order is silent', () => {
     await stack.advanceTime(HOUR);
     expect(await countOrders(stack)).toEqual({ silent: 1 });
     await unloadShipment(shipment);
+    expect(await countOrders(stack)).toEqual({});
+  });
+
+  test('until the vehicle that it was transferred to reports', async ({ stack }) => {
+    const shipment = await createShipmentInTransit(stack);
+    await reportReadings(stack, shipment, [[0, -20, 'old']]);
+    await stack.advanceTime(HOUR);
+
+    await transferToSpareVehicle(shipment);
+    expect(await countOrders(stack)).toEqual({ silent: 1 });
+    await reportReadings(stack, shipment, [[61, -21, 'new']]);
     expect(await countOrders(stack)).toEqual({});
   });
 
@@ -128,6 +141,27 @@ describe('a payment', () => {
     await stack.advanceTime(80 * DAY);
 
     expect(await countOrders(stack)).toEqual({});
+  });
+
+  test('is not overdue during the grace period of a bank transfer', async ({ stack }) => {
+    const { shipper, order } = await createUnloadedShipment(stack);
+    await startTransfer({ shipper, orderIds: [order.id] });
+
+    await stack.advanceTime(3 * DAY - 1);
+    expect(await countOrders(stack)).toEqual({});
+    await stack.advanceTime(1);
+    expect(await countOrders(stack)).toEqual({ overduePayment: 1 });
+  });
+
+  test('is overdue from a day after the decision on its claim', async ({ stack }) => {
+    const { id: claimId } = await fileClaim(await createUnloadedShipment(stack));
+    await stack.advanceTime(2 * DAY);
+    await createOperationsClient(stack).rejectClaim({ params: { claimId }, body: REASON });
+
+    await stack.advanceTime(DAY - 1);
+    expect(await countOrders(stack)).toEqual({});
+    await stack.advanceTime(1);
+    expect(await countOrders(stack)).toEqual({ overduePayment: 1 });
   });
 
   test('is not overdue while its order has an open claim', async ({ stack }) => {

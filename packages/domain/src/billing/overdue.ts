@@ -17,6 +17,8 @@ export interface UnpaidOrder {
   chargedAt: Instant;
   /** An order with an open claim is never overdue. */
   hasOpenClaim: boolean;
+  /** The days count again from here, because no reminder is sent during a claim. */
+  claimDecidedAt?: Instant | null;
   bankTransferStartedAt?: Instant | null;
 }
 
@@ -32,8 +34,9 @@ interface SentReminder {
 }
 
 /** A bank transfer defers only a deadline that it precedes, so starting it again gains nothing. */
-function getDeadline({ chargedAt, bankTransferStartedAt }: UnpaidOrder, dayCount: number): Instant {
-  const deadline = addMs(chargedAt, dayCount * DAY);
+function getDeadline(order: UnpaidOrder, dayCount: number): Instant {
+  const { chargedAt, claimDecidedAt, bankTransferStartedAt } = order;
+  const deadline = addMs(max([chargedAt, claimDecidedAt]) ?? chargedAt, dayCount * DAY);
   if (!bankTransferStartedAt || bankTransferStartedAt >= deadline) return deadline;
 
   const graceEnd = addMs(bankTransferStartedAt, BANK_TRANSFER_GRACE_PERIOD);

@@ -1,6 +1,7 @@
 import { ORDER_QUEUES, type OrderQueue } from '@coldchain/contract';
 import {
   addMs,
+  BANK_TRANSFER_GRACE_PERIOD,
   DAY,
   HANDLING_DURATION,
   HOUR,
@@ -45,9 +46,14 @@ function isPaymentOverdue({ accountTerms }: PlatformConfig, now: Instant): Predi
         as terms ("reminderDays" integer[], "pauseAfterDays" integer),
       unnest(terms."reminderDays" || terms."pauseAfterDays") as day_count
   )`;
+  const deadline = sql`greatest(charged_at, claim_decided_at) + ${dayCount} * ${toInterval(DAY)}`;
+  const isDeferredByTransfer = sql`(
+    bank_transfer_started_at is not null and bank_transfer_started_at < ${deadline}
+    and bank_transfer_started_at > ${addMs(now, -BANK_TRANSFER_GRACE_PERIOD)}
+  )`;
   return sql`(
     ${PREDICATES_BY_FILTER.unpaid} and not ${HAS_OPEN_CLAIM}
-    and charged_at + ${dayCount} * ${toInterval(DAY)} <= ${now}
+    and ${deadline} <= ${now} and not ${isDeferredByTransfer}
   )`;
 }
 

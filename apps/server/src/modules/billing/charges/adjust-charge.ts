@@ -7,6 +7,7 @@ import { runInTransaction, type Context } from '../../../platform/context';
 import { isCheckViolation, isUniqueViolation } from '../../../platform/database/errors';
 import { lockOrder, type OrderRow, transitionOrder, updateOrder } from '../../booking';
 import { scheduleInvoiceAmountCheck } from '../invoices/schedule-amount-check';
+import { schedulePaymentReminder } from '../overdue/send-reminder';
 import { supersedePendingPayments } from '../payments/supersede-payment';
 import { refundOrderCredit } from '../refunds/request-refunds';
 import { getChargedFen } from './sum-charges';
@@ -83,6 +84,7 @@ export function adjustCharge(context: Context, adjustment: Adjustment): Promise<
     if (order.bankTransferStartedAt && adjustment.amountFen < 0 && chargedFen > 0) return order;
 
     await supersedePendingPayments(transaction, [orderId]);
+    await schedulePaymentReminder(transaction, order.accountId);
     return chargedFen === 0 ? transitionOrder(transaction, order, 'settled') : order;
   });
 }

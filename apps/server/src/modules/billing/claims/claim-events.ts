@@ -40,16 +40,21 @@ export async function recordClaimEvent(
   { id: claimId, accountId, orderId }: ClaimRow,
   event: NewClaimEvent,
 ): Promise<void> {
+  const at = transaction.clock.now();
   if (event.photoIds) await attachPhotos(transaction, orderId, event.photoIds);
   await transaction.db
     .insertInto('claimEvents')
-    .values({ ...event, accountId, claimId, at: transaction.clock.now() })
+    .values({ ...event, accountId, claimId, at })
     .execute();
   // An open claim suspends the order's reminders.
   await schedulePaymentReminder(transaction, accountId);
 
   const claimState = summarizeClaimStates(await listOrderClaims(transaction, orderId));
-  await updateOrder(transaction, order, { claimState });
+  const isDecision = event.type === 'approved' || event.type === 'rejected';
+  await updateOrder(transaction, order, {
+    claimState,
+    claimDecidedAt: isDecision ? at : undefined,
+  });
 }
 
 /** An event without a `requestId` occurs once per claim, so its values identify it. */

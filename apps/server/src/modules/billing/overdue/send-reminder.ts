@@ -20,6 +20,7 @@ import { selectUnpaidOrders } from './unpaid-orders';
 /** The subject is the account id. */
 export const PAYMENT_REMINDER_JOB = 'send-payment-reminder';
 
+/** Call after each change that can start or end a pause, so that every pause is announced. */
 export function schedulePaymentReminder(
   context: Context,
   accountId: string,
@@ -72,7 +73,7 @@ export async function sendDueReminder(
   const now = clock.now();
   const terms = await getAccountTerms(transaction, accountId);
   const orders = await selectUnpaidOrders(transaction, accountId)
-    .select('bankTransferStartedAt')
+    .select(['claimDecidedAt', 'bankTransferStartedAt'])
     .execute();
 
   if (!findBookingPause(orders, terms, now)) await resetPauseAnnouncement(transaction, accountId);

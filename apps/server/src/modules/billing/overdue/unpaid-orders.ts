@@ -31,7 +31,7 @@ export async function getAccountStanding(
   // Every booking runs this, so it does not load the orders that are too recent to count.
   const now = context.clock.now();
   const orders = await selectUnpaidOrders(context, accountId)
-    .select('bankTransferStartedAt')
+    .select(['claimDecidedAt', 'bankTransferStartedAt'])
     .where('chargedAt', '<=', addMs(now, -terms.pauseAfterDays * DAY))
     .execute();
   return { terms, bookingPause: findBookingPause(orders, terms, now) };

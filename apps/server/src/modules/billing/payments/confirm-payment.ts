@@ -16,6 +16,7 @@ import sumBy from 'lodash/sumBy';
 import { runInTransaction, type Context } from '../../../platform/context';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { lockOrderRows, publishOrderChange, settleOrders } from '../../booking';
+import { schedulePaymentReminder } from '../overdue/send-reminder';
 import { callGateway } from './gateways';
 import { getDueFen, listPaymentItems } from './payment-items';
 import { getPaymentRow } from './read-payments';
@@ -71,6 +72,7 @@ async function recordCollection(
   await publishOrderChange(transaction, ...otherOrders);
   // A late success can settle an order while a newer payment is pending.
   await supersedePendingPayments(transaction, settledIds);
+  await schedulePaymentReminder(transaction, accountId);
 
   // The shipper's database role cannot write refunds.
   if (paidFen > sumBy(settledOrders, getDueFen)) {

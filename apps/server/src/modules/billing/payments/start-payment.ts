@@ -26,6 +26,7 @@ import {
   type OrderRow,
 } from '../../booking';
 import { generateReference } from '../bank-transfers/references';
+import { schedulePaymentReminder } from '../overdue/send-reminder';
 import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
 import {
   callGateway,
@@ -141,6 +142,10 @@ async function findOrCreatePayment(
     if (concurrentPayment) return concurrentPayment;
 
     await supersedePendingPayments(transaction, orderIds);
+    if (lockedOrders.some((order) => order.bankTransferStartedAt)) {
+      await schedulePaymentReminder(transaction, accountId);
+    }
+
     const payment = await db
       .insertInto('payments')
       .values({ ...gatewayPayment, ...fields, state: 'created', createdAt: clock.now() })
