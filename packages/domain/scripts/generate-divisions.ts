@@ -1,4 +1,4 @@
-/** Writes src/booking/places/divisions.json. docs/divisions.md has the sources and the method. */
+/** Writes src/booking/places/divisions.json. docs/maps.md has the sources and the method. */
 import { writeFileSync } from 'node:fs';
 
 import { areaList } from '@vant/area-data';
