@@ -110,8 +110,10 @@ function getDefaultAccountId(token: string, userId: string): string {
 export function createSessionAuthenticator(context: Context): Authenticators['shipper'] {
   const findCachedSession = cacheCredentials(context.bus, async (tokenHash, token) => {
     const session = await findSession(context, tokenHash, token);
-    if (session) await recordActivity(context, session);
-    return session;
+    if (!session) return undefined;
+
+    await recordActivity(context, session);
+    return { defaultAccountId: getDefaultAccountId(token, session.userId), ...session };
   });
 
   const findRole = createRoleLookup(context);
@@ -124,7 +126,7 @@ export function createSessionAuthenticator(context: Context): Authenticators['sh
     const accountId =
       selectedAccountId === OWN_ACCOUNT
         ? await getOwnAccountId(context, userId)
-        : (selectedAccountId ?? getDefaultAccountId(token, userId));
+        : (selectedAccountId ?? session.defaultAccountId);
     const role = await findRole({ accountId, userId });
     // A client that never selects an account can recover only by signing in again.
     if (!role && selectedAccountId === undefined) return undefined;
