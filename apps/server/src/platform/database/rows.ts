@@ -4,6 +4,7 @@ import mapKeys from 'lodash/mapKeys';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 
+import type { JsonText } from '../json-text';
 import type { Tables } from './tables';
 
 /** lodash's `snakeCase` would turn `volumeM3` into `volume_m_3`. */
@@ -17,17 +18,17 @@ export function pickFields<Row extends object, Key extends keyof Row>(
   return pick(row, Object.keys(fields) as Key[]);
 }
 
-/** The columns `keys` as one JSON value, which the driver parses faster than separate columns. */
-export function buildJsonObject<Row>(
+/** The columns `keys` as a JSON object that PostgreSQL serializes, and the driver does not parse. */
+export function serializeColumns<Row>(
   keys: (keyof Row & string)[],
   { instantKeys }: { instantKeys: (keyof Row)[] },
-): RawBuilder<Row> {
-  const entries = keys.map((key) => {
+): RawBuilder<JsonText<Row>> {
+  const fields = keys.map((key) => {
     const column = toColumnName(key);
-    const instant = `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-    return `'${key}', ${instantKeys.includes(key) ? instant : column}`;
+    return `${instantKeys.includes(key) ? `to_instant(${column})` : column} as "${key}"`;
   });
-  return sql.raw(`json_build_object(${entries.join()})`);
+  // `json_build_object` is slower, because it converts each key again for every row.
+  return sql.raw(`(select row_to_json(fields)::text from (select ${fields.join()}) as fields)`);
 }
 
 /** Executes `query` with keyset pagination on the `seq` column of `table`. */

@@ -3,6 +3,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { Endpoint, EndpointInput, EndpointReply, EndpointTable } from '@coldchain/contract';
 
 import type { Context } from '../context';
+import type { JsonText } from '../json-text';
 import type { ContextFor } from './authentication';
 
 export interface FileReply {
@@ -20,11 +21,14 @@ export interface RequestOrigin {
   headers: IncomingHttpHeaders;
 }
 
+type HandlerResult<Target extends Endpoint> =
+  EndpointReply<Target, FileReply> | JsonText<EndpointReply<Target, never>>;
+
 type Handlers<Table extends EndpointTable> = {
   [Name in keyof Table]: (
     context: ContextFor<Table[Name]['access']>,
     input: EndpointInput<Table[Name]> & RequestOrigin,
-  ) => Promise<EndpointReply<Table[Name], FileReply>>;
+  ) => Promise<HandlerResult<Table[Name]>>;
 };
 
 export interface Route {

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_PAGE_SIZE,
   ORDER_SUMMARY_FIELDS,
   type OrderListQuery,
   type OrderSummary,
@@ -6,36 +7,36 @@ import {
 } from '@coldchain/contract';
 import { parseOrderSearch } from '@coldchain/domain';
 import { sql } from 'kysely';
+import compact from 'lodash/compact';
 
 import type { ShipperContext } from '../../platform/context';
-import { buildJsonObject, fetchPage, mapPage } from '../../platform/database/rows';
+import { mapPage, serializeColumns, toPage } from '../../platform/database/rows';
+import { serializePage, type JsonText } from '../../platform/json-text';
 import { listPredicates } from './order-predicates';
 import { getSearchRank, matchesSearch, RANK_WEIGHT } from './search-expressions';
 
-const ORDER_SUMMARY = buildJsonObject<OrderSummary>(ORDER_SUMMARY_FIELDS, {
+const ORDER_SUMMARY = serializeColumns<OrderSummary>(ORDER_SUMMARY_FIELDS, {
   instantKeys: ['windowStart', 'pickedUpAt', 'bankTransferStartedAt', 'createdAt'],
 });
 
 export async function listOrders(
   { db, accountId }: ShipperContext,
   query: OrderListQuery,
-): Promise<Page<OrderSummary>> {
+): Promise<JsonText<Page<OrderSummary>>> {
+  const { cursor, limit = DEFAULT_PAGE_SIZE } = query;
   const search = query.search ? parseOrderSearch(query.search) : undefined;
-  const orders = db
-    .selectFrom('orders')
-    .select(ORDER_SUMMARY.as('summary'))
-    .where('accountId', '=', accountId)
-    .where((builder) => builder.and(listPredicates(query)));
-  const matches = search
-    ? orders
-        .where(matchesSearch(search))
-        .select(sql<number>`${getSearchRank(search)} * ${sql.lit(RANK_WEIGHT)} + seq`.as('seq'))
-    : orders.select('seq');
+  const sortKey = search ? sql`${getSearchRank(search)} * ${sql.lit(RANK_WEIGHT)} + seq` : sql`seq`;
+  const predicates = compact([
+    sql`account_id = ${accountId}`,
+    ...listPredicates(query),
+    search && matchesSearch(search),
+    cursor !== undefined && sql`${sortKey} < ${cursor}`,
+  ]);
 
-  const page = await fetchPage(
-    db.selectFrom(matches.as('matches')).selectAll(),
-    { table: 'matches', direction: 'desc' },
-    query,
-  );
-  return mapPage(page, ({ summary }) => summary);
+  const { rows } = await sql<{ seq: number; summary: JsonText<OrderSummary> }>`
+    select ${sortKey} as seq, ${ORDER_SUMMARY} as summary from orders
+    where ${sql.join(predicates, sql` and `)}
+    order by 1 desc limit ${limit + 1}
+  `.execute(db);
+  return serializePage(mapPage(toPage(rows, limit), ({ summary }) => summary));
 }
