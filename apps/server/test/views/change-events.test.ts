@@ -44,7 +44,6 @@ async function recordChanges(stack, shipper, runAction) {
 test.for([
   ['createAddress', 'addresses', ADDRESS],
   ['createInvoiceTitle', 'invoiceTitles', TITLE],
-  ['updateProfile', 'profile', { companyName: 'Cold store' }],
   ['updateProfile', 'profile', { language: 'zh', isLanguageChosen: true }],
   ['updateAlertSettings', 'alertSettings', { invoicesEnabled: false }],
 ])('%s sends one event, for %s (case %#)', async ([method, resource, body], { stack }) => {
@@ -53,6 +52,15 @@ test.for([
   const changes = await recordChanges(stack, shipper, () => shipper.api[method]({ body }));
 
   expect(changes).toEqual([resource]);
+});
+
+test("a company name changes the profile and the user's accounts", async ({ stack }) => {
+  const shipper = await signInShipper(stack);
+  const body = { companyName: 'Cold store' };
+
+  const changes = await recordChanges(stack, shipper, () => shipper.api.updateProfile({ body }));
+
+  expect(changes.sort()).toEqual(['profile', 'userAccounts']);
 });
 
 test('claiming the gift changes the coupons and the profile, once each', async ({ stack }) => {
