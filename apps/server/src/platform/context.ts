@@ -52,6 +52,11 @@ export function createOwnerContext(context: Context, actor: Actor): Context {
   return { ...context, actor, db: context.getOwnerDb(actor) };
 }
 
+/** Like `createOwnerContext`, with the actor of `context`. */
+export function bypassRowSecurity<Scope extends Context>(context: Scope): Scope {
+  return { ...context, db: context.getOwnerDb(context.actor) };
+}
+
 /** Runs `work` with `db` bound to a transaction. Joins the current transaction if there is one. */
 export function runInTransaction<Scope extends Context, Result>(
   context: Scope,

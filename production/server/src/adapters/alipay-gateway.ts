@@ -1,10 +1,8 @@
-import { randomUUID, type KeyObject } from 'node:crypto';
+import type { KeyObject } from 'node:crypto';
 
 import {
   addMs,
   formatChinaTime,
-  parseTimestamp,
-  toInstant,
   toYuanDecimal,
   type Fen,
   type GatewayStatus,
@@ -27,7 +25,13 @@ import {
   rethrowAlipayError,
   WRONG_STATUS_CODES,
 } from './alipay-errors';
-import { PAYMENT_LIFETIME, PAYMENT_SUBJECT } from './checkout-terms';
+import {
+  assertReplyField,
+  generateProviderRef,
+  parseGatewayTime,
+  PAYMENT_LIFETIME,
+  PAYMENT_SUBJECT,
+} from './gateway-common';
 
 /** A refund makes two requests within the server's timeout of eight seconds for one call. */
 const REQUEST_TIMEOUT_MS = 3500;
@@ -68,8 +72,7 @@ export function parseYuanDecimal(text: string): Fen {
 
 /** Parses `yyyy-MM-dd HH:mm:ss` in Beijing time. Any other `text` counts as no time. */
 function parseAlipayTime(text = ''): Instant | undefined {
-  const epochMs = parseTimestamp(`${text.replace(' ', 'T')}+08:00`);
-  return Number.isNaN(epochMs) ? undefined : toInstant(epochMs);
+  return parseGatewayTime(`${text.replace(' ', 'T')}+08:00`);
 }
 
 function toGatewayStatus(trade: Trade): GatewayStatus {
@@ -109,7 +112,7 @@ export class AlipayGateway implements PaymentGateway {
 
   /** Only signs a URL. Alipay creates the trade after the payer opens it. */
   createPayment(orderId: string, amountFen: Fen, batchId?: string): Promise<GatewayPayment> {
-    const providerRef = randomUUID().replaceAll('-', '');
+    const providerRef = generateProviderRef();
     const createdAt = this.options.clock.now();
     const expiresAt = addMs(createdAt, PAYMENT_LIFETIME);
 
@@ -128,10 +131,7 @@ export class AlipayGateway implements PaymentGateway {
     const trade = await this.findTrade(providerRef);
     if (!trade) return { state: 'pending' };
 
-    // The signature of a reply does not cover the request that it answers.
-    if (trade.out_trade_no !== providerRef) {
-      throw new Error(`Queried out_trade_no ${providerRef} but received ${trade.out_trade_no}`);
-    }
+    assertReplyField(trade, 'out_trade_no', providerRef);
     return toGatewayStatus(trade);
   }
 

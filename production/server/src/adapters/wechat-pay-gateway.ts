@@ -1,14 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  addMs,
-  formatChinaTime,
-  parseTimestamp,
-  toInstant,
-  type Fen,
-  type GatewayStatus,
-  type Instant,
-} from '@coldchain/domain';
+import { addMs, formatChinaTime, type Fen, type GatewayStatus } from '@coldchain/domain';
 import {
   PermanentError,
   type Checkout,
@@ -20,7 +10,13 @@ import {
 } from '@coldchain/server';
 
 import type { ReturnUrls } from '../return-urls';
-import { PAYMENT_LIFETIME, PAYMENT_SUBJECT } from './checkout-terms';
+import {
+  assertReplyField,
+  generateProviderRef,
+  parseGatewayTime,
+  PAYMENT_LIFETIME,
+  PAYMENT_SUBJECT,
+} from './gateway-common';
 import {
   hasWechatPayCode,
   WechatPayClient,
@@ -60,20 +56,8 @@ interface Refund {
   success_time?: string;
 }
 
-function parseWechatTime(text = ''): Instant | undefined {
-  const epochMs = parseTimestamp(text);
-  return Number.isNaN(epochMs) ? undefined : toInstant(epochMs);
-}
-
 function ignoreNotFound(error: unknown): undefined {
   if (!hasWechatPayCode(error, NOT_FOUND_CODES)) throw error;
-}
-
-/** The signature of a reply does not cover the request that it answers. */
-function assertSameNumber(requestedNumber: string, receivedNumber: string): void {
-  if (receivedNumber !== requestedNumber) {
-    throw new Error(`Requested ${requestedNumber} but received ${receivedNumber}`);
-  }
 }
 
 function toGatewayStatus(transaction: Transaction): GatewayStatus {
@@ -87,7 +71,7 @@ function toGatewayStatus(transaction: Transaction): GatewayStatus {
       return {
         state: 'paid',
         amountFen: transaction.amount.total,
-        paidAt: parseWechatTime(transaction.success_time),
+        paidAt: parseGatewayTime(transaction.success_time),
       };
     default:
       throw new Error(`Unknown trade_state ${transaction.trade_state}`);
@@ -101,7 +85,7 @@ function toRefundStatus(refund: Refund): RefundStatus {
     case 'PROCESSING':
       return { state: 'processing' };
     case 'SUCCESS':
-      return { state: 'succeeded', refundedAt: parseWechatTime(refund.success_time) };
+      return { state: 'succeeded', refundedAt: parseGatewayTime(refund.success_time) };
     case 'CLOSED':
       throw new PermanentError(message);
     default:
@@ -121,7 +105,7 @@ export class WechatPayGateway implements PaymentGateway {
   /** Sends nothing. WeChat gets the transaction when the payer opens `payUrl`. */
   createPayment(): Promise<GatewayPayment> {
     const { clock, getPayUrl } = this.options;
-    const providerRef = randomUUID().replaceAll('-', '');
+    const providerRef = generateProviderRef();
     const expiresAt = addMs(clock.now(), PAYMENT_LIFETIME);
     return Promise.resolve({ providerRef, payUrl: getPayUrl(providerRef, 'web'), expiresAt });
   }
@@ -181,7 +165,7 @@ export class WechatPayGateway implements PaymentGateway {
       .catch(ignoreNotFound);
     const refund = earlierRefund ?? (await this.createRefund(providerRef, amountFen, refundKey));
 
-    assertSameNumber(refundKey, refund.out_refund_no);
+    assertReplyField(refund, 'out_refund_no', refundKey);
     return toRefundStatus(refund);
   }
 
@@ -195,7 +179,7 @@ export class WechatPayGateway implements PaymentGateway {
   private async getTransaction(providerRef: string): Promise<Transaction> {
     const path = `${TRANSACTIONS_PATH}/out-trade-no/${providerRef}?mchid=${this.options.merchantId}`;
     const transaction = await this.client.sendRequest<Transaction>('GET', path);
-    assertSameNumber(providerRef, transaction.out_trade_no);
+    assertReplyField(transaction, 'out_trade_no', providerRef);
     return transaction;
   }
 

@@ -42,6 +42,7 @@ export {
   scheduleVacancyJobs,
   START_MATCHING_JOB,
 } from './orders/matching-jobs';
+export { assertActionAllowed, assertOrderStatus } from './orders/order-assertions';
 export { IS_MAILING_DUE, toPaperReceipt } from './orders/paper-receipt';
 export { assertValidWindow } from './orders/pickup-window';
 export {
@@ -56,7 +57,6 @@ export {
 export { returnToMatching, startNextMatchRound } from './orders/restart-matching';
 export type { OrderRow } from './orders/tables';
 export {
-  assertActionAllowed,
   CHECK_ARRIVAL_JOB,
   flagExceptions,
   getTripEndTopic,

@@ -18,6 +18,12 @@ export { recordHandlingEvent, type StepReport } from './trips/handling-events';
 export { checkPickupTask, rescheduleAssignment } from './trips/no-shows';
 export { PLATES_BY_STOP } from './trips/plates-by-stop';
 export { getStopPlate, listAssignments } from './trips/read-assignments';
-export { assertCarrierOwnsOrder, getTrip, listTrips, toTrip } from './trips/read-trips';
+export {
+  assertCarrierOwnsOrder,
+  getTrip,
+  listTrips,
+  lockCarrierOrder,
+  toTrip,
+} from './trips/read-trips';
 export { recordTransfer } from './trips/record-transfer';
 export { isRepeatedUnassignment, unassignOrder, type Unassignment } from './trips/unassign-order';

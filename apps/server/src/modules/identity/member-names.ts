@@ -2,7 +2,7 @@ import type { MemberName } from '@coldchain/contract';
 import { sql } from 'kysely';
 import unionBy from 'lodash/unionBy';
 
-import type { Context } from '../../platform/context';
+import { bypassRowSecurity, type Context } from '../../platform/context';
 import type { MemberKey } from './member-roles';
 
 const DISPLAY_NAME = sql<string>`coalesce(members.name, overlay(users.phone placing '****' from 4))`;
@@ -28,7 +28,7 @@ export async function saveFormerMember(
 /** Includes former members. Empty if the account has only ever had one member. */
 export async function listMemberNames(context: Context, accountId: string): Promise<MemberName[]> {
   // The shipper's database role cannot read another user.
-  const db = context.getOwnerDb(context.actor);
+  const { db } = bypassRowSecurity(context);
   const members = await db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')

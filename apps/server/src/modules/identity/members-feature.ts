@@ -1,6 +1,6 @@
 import { memberEndpoints, memberNameEndpoints } from '@coldchain/contract';
 
-import type { ShipperContext } from '../../platform/context';
+import { bypassRowSecurity } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
 import { defineExpiryTask } from '../../platform/jobs/expired-rows';
@@ -10,10 +10,6 @@ import { endMembership, listMembers, removeMember, updateMember } from './member
 import { acceptInvitation, declineInvitation, listUserAccounts } from './user-accounts';
 
 /** The shipper's database role can neither write `members` nor read another user. */
-function bypassRowSecurity(context: ShipperContext): ShipperContext {
-  return { ...context, db: context.getOwnerDb(context.actor) };
-}
-
 export function createMembersFeature(): Feature {
   return {
     routes: defineRoutes(

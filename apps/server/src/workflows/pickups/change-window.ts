@@ -16,7 +16,7 @@ import {
 import { rescheduleAssignment } from '../../modules/dispatch';
 import { findLatestPosition } from '../../modules/monitoring';
 import {
-  createOwnerContext,
+  bypassRowSecurity,
   runInTransaction,
   type Context,
   type ShipperContext,
@@ -60,7 +60,7 @@ export async function changeWindow(
   // The shipper role cannot write assignments, so it only proves that the order is hers.
   await getOrderRow(context, orderId);
 
-  return runInTransaction(createOwnerContext(context, context.actor), async (transaction) => {
+  return runInTransaction(bypassRowSecurity(context), async (transaction) => {
     const order = await lockOrder(transaction, orderId);
     assertActionAllowed(order, action);
     const plan = { ...request, departure: await selectDeparture(transaction, order, request) };

@@ -1,7 +1,7 @@
 /** Each function here needs its `order` locked in `transaction`. */
 import { ApiError, type UnassignmentRequest } from '@coldchain/contract';
 
-import type { OrderChanges, OrderRow } from '../../modules/booking';
+import { assertOrderStatus, type OrderChanges, type OrderRow } from '../../modules/booking';
 import { unassignOrder, type Unassignment } from '../../modules/dispatch';
 import { resetTelemetry } from '../../modules/monitoring';
 import { sendMessage } from '../../modules/notifications';
@@ -25,9 +25,7 @@ export async function removeVehicleAndNotify(
   order: OrderRow,
   { endReason, reason, vehicleId }: UnassignmentRequest & { endReason: 'released' | 'rematched' },
 ): Promise<OrderRow> {
-  if (order.status !== 'matched') {
-    throw new ApiError('conflict', `Order status must be matched, but is ${order.status}`);
-  }
+  assertOrderStatus(order, 'matched');
   if (vehicleId && vehicleId !== order.vehicleId) {
     throw new ApiError(
       'conflict',

@@ -24,7 +24,7 @@ export function setAccountSuspension(
     if (reason !== (current?.reason ?? null)) {
       const suspension = reviseSuspension(current, reason, transaction.clock.now());
       await saveAccountSuspension(transaction, accountId, suspension);
-      if (!account?.deletedAt) await sendMessages(transaction, [buildMessage(accountId, reason)]);
+      await sendMessages(transaction, [buildMessage(accountId, reason)]);
     }
     return getAccountSummary(transaction, accountId);
   });

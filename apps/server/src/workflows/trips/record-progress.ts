@@ -1,8 +1,7 @@
 import type { Trip } from '@coldchain/contract';
 
-import { lockOrder } from '../../modules/booking';
 import {
-  assertCarrierOwnsOrder,
+  lockCarrierOrder,
   recordHandlingEvent,
   toTrip,
   type StepReport,
@@ -19,9 +18,7 @@ export function recordTripStep(
   report: StepReport,
 ): Promise<Trip> {
   return runInTransaction(context, async (transaction) => {
-    const lockedOrder = await lockOrder(transaction, orderId);
-    assertCarrierOwnsOrder(transaction, lockedOrder);
-
+    const lockedOrder = await lockCarrierOrder(transaction, orderId);
     const order = await recordHandlingEvent(transaction, lockedOrder, report);
     if (!order) return toTrip(lockedOrder);
 

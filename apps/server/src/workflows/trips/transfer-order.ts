@@ -1,7 +1,7 @@
 import type { TransferRequest } from '@coldchain/contract';
 
-import { lockOrder, type OrderRow } from '../../modules/booking';
-import { assertCarrierOwnsOrder, recordTransfer } from '../../modules/dispatch';
+import type { OrderRow } from '../../modules/booking';
+import { lockCarrierOrder, recordTransfer } from '../../modules/dispatch';
 import { publishTransfer } from '../../modules/monitoring';
 import { runInTransaction, type CarrierContext } from '../../platform/context';
 
@@ -12,9 +12,7 @@ export function transferOrder(
   request: TransferRequest,
 ): Promise<OrderRow> {
   return runInTransaction(context, async (transaction) => {
-    const lockedOrder = await lockOrder(transaction, orderId);
-    assertCarrierOwnsOrder(transaction, lockedOrder);
-
+    const lockedOrder = await lockCarrierOrder(transaction, orderId);
     const order = await recordTransfer(transaction, lockedOrder, request);
     if (order) await publishTransfer(transaction, orderId);
     return order ?? lockedOrder;

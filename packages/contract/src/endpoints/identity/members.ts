@@ -80,7 +80,7 @@ const userAccountsSchema = defineObject({
 export type UserAccounts = Infer<typeof userAccountsSchema>;
 
 const memberParamsSchema = defineObject({ userId: idField });
-const accountParamsSchema = defineObject({ accountId: idField });
+export const accountParamsSchema = defineObject({ accountId: idField });
 
 export const memberEndpoints = {
   listMembers: {

@@ -10,8 +10,7 @@ import {
 import { allowMissing, allowNull, defineObject, type Infer } from '../../schema';
 import { totalFenField } from '../billing/statements';
 import { accountTermsFields, accountTermsSchema } from '../booking/config';
-
-const accountParamsSchema = defineObject({ accountId: idField });
+import { accountParamsSchema } from '../identity/members';
 
 const exceptionsSchema = defineObject({
   reminderDays: allowMissing(accountTermsFields.reminderDays),

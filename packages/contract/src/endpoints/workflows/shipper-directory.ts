@@ -9,6 +9,7 @@ import {
 } from '../../fields';
 import { allowMissing, allowNull, defineObject, type Infer } from '../../schema';
 import { companyNameField } from '../identity/accounts';
+import { accountParamsSchema } from '../identity/members';
 import { directoryQueryFields, suspensionField } from '../identity/suspension';
 
 export const accountSummarySchema = defineObject({
@@ -40,7 +41,7 @@ export const shipperDirectoryEndpoints = {
     method: 'POST',
     path: '/v1/operations/shippers/:accountId/suspend',
     access: 'operations',
-    params: defineObject({ accountId: idField }),
+    params: accountParamsSchema,
     body: defineObject({ reason: reasonField }),
     reply: accountSummarySchema,
   },
@@ -49,7 +50,7 @@ export const shipperDirectoryEndpoints = {
     method: 'POST',
     path: '/v1/operations/shippers/:accountId/reinstate',
     access: 'operations',
-    params: defineObject({ accountId: idField }),
+    params: accountParamsSchema,
     body: defineObject({ reason: reasonField }),
     reply: accountSummarySchema,
   },

@@ -75,6 +75,12 @@ export function getRegionNames(cityCode: string): { city: string; province: stri
   return { city: name, province: province.name };
 }
 
+export function addRegionNames<Input extends { cityCode: string }>(
+  address: Input,
+): Input & ReturnType<typeof getRegionNames> {
+  return { ...address, ...getRegionNames(address.cityCode) };
+}
+
 /** Makes `Xi'an`, `xi an` and `ＸＩＡＮ` equal, and also `Lüliang`, `Lvliang` and `Luliang`. */
 export function toSearchKey(text: string): string {
   return text

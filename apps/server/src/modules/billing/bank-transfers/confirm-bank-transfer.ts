@@ -10,12 +10,12 @@ import { sql } from 'kysely';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { lockUntilCommit } from '../../../platform/database/locks';
+import { assertReportedTime } from '../../../platform/reported-time';
 import { applyGatewayStatus } from '../payments/confirm-payment';
 import { requestRefunds } from '../refunds/request-refunds';
 import { getBankTransfer, selectBankTransfers } from './read-bank-transfers';
 import { sendTransferResult } from './send-result';
 import { lockBankTransfer, releaseTransferOrders } from './transfer-orders';
-import { assertTransferTime } from './transfer-time';
 
 /** The id of the payment that already records `entry`. One line of a statement counts once. */
 async function findRecordedEntry(
@@ -88,7 +88,7 @@ export function confirmBankTransfer(
     if (recordedId) return getBankTransfer(transaction, recordedId);
 
     assertExpectedAmount(transfer, confirmation);
-    assertTransferTime(transaction, paidAt, transfer.createdAt);
+    assertReportedTime(transaction, 'transferredAt', paidAt, transfer.createdAt);
     await releaseTransferOrders(transaction, transfer);
 
     const id =

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { normalizeCode } from '@coldchain/domain';
 
-import type { Context } from '../../../platform/context';
+import { bypassRowSecurity, type Context } from '../../../platform/context';
 
 /** For 运费. A bank's remark field can drop punctuation, so only digits follow. */
 const PREFIX = 'YF';
@@ -14,8 +14,8 @@ const NUMBER_PATTERN = new RegExp(String.raw`(?<=${PREFIX})\d{9}|(?<!\d)\d{9}(?!
 export async function generateReference(context: Context): Promise<string> {
   const number = MODULUS * randomInt(Math.ceil(1e8 / MODULUS), Math.ceil(1e9 / MODULUS));
   const reference = `${PREFIX}${number}`;
-  const payment = await context
-    .getOwnerDb(context.actor)
+  const { db } = bypassRowSecurity(context);
+  const payment = await db
     .selectFrom('payments')
     .select('id')
     .where('providerRef', '=', reference)

@@ -2,7 +2,6 @@ import type { BankTransfer } from '@coldchain/contract';
 import type { Fen } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import { isAccountDeleted } from '../../identity';
 import { sendMessages } from '../../notifications';
 
 /** Tells the shipper that operations have confirmed or rejected `transfer`. */
@@ -12,8 +11,6 @@ export async function sendTransferResult(
   refundFen: Fen = 0,
 ): Promise<void> {
   const { id: paymentId, accountId, reference, paidFen, dueFen, rejectionReason = null } = transfer;
-  if (await isAccountDeleted(transaction, accountId)) return;
-
   const type = paidFen === null ? 'bank_transfer_rejected' : 'bank_transfer_confirmed';
   const amountFen = paidFen ?? transfer.amountFen;
   const bankTransfer = { paymentId, reference, amountFen, refundFen, dueFen, rejectionReason };

@@ -9,9 +9,9 @@ import {
 import pick from 'lodash/pick';
 
 import type { Context } from '../../../platform/context';
+import { assertReportedTime } from '../../../platform/reported-time';
 import type { OrderRow } from '../../booking';
 import { sendMessage } from '../../notifications';
-import { assertTransferTime } from '../bank-transfers/transfer-time';
 import { adjustCharge } from '../charges/adjust-charge';
 import { transitionClaim } from './claim-events';
 import { getClaimRow, type ClaimRow } from './read-claims';
@@ -76,7 +76,7 @@ export async function recordClaimTransfer(
   { reason, ...transfer }: ClaimTransfer,
 ): Promise<Claim> {
   const { createdAt } = await getClaimRow(context, claimId);
-  assertTransferTime(context, transfer.transferredAt, createdAt);
+  assertReportedTime(context, 'transferredAt', transfer.transferredAt, createdAt);
 
   return transitionClaim(context, claimId, {
     event: { type: 'transferred', text: reason },

@@ -2,7 +2,6 @@ import { ApiError, type AdjustmentRequest, type Ledger } from '@coldchain/contra
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { getOrderRow } from '../../booking';
-import { isAccountDeleted } from '../../identity';
 import { sendMessage } from '../../notifications';
 import { adjustCharge } from '../charges/adjust-charge';
 import { getLedger } from './read-ledger';
@@ -17,7 +16,7 @@ export function adjustOrder(
     const order = await adjustCharge(transaction, { id: requestId, orderId, amountFen, reason });
     const ledger = await getLedger(transaction, orderId);
 
-    if (order && !(await isAccountDeleted(transaction, order.accountId))) {
+    if (order) {
       const adjustment = { amountFen, reason, chargedFen: ledger.chargedFen };
       await sendMessage(transaction, order, 'price_adjusted', { adjustment });
     }

@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 
 import { runInTransaction, type Context } from '../../../platform/context';
 import { fetchPage, mapPage, pickFields } from '../../../platform/database/rows';
-import { assertTransferTime } from '../bank-transfers/transfer-time';
+import { assertReportedTime } from '../../../platform/reported-time';
 import { lockPayout, recordRefundSuccess } from './payouts';
 
 /** One item per payout. */
@@ -62,7 +62,7 @@ export function recordManualRefund(
       );
     }
 
-    assertTransferTime(transaction, transferredAt, payout.createdAt);
+    assertReportedTime(transaction, 'transferredAt', transferredAt, payout.createdAt);
     await recordRefundSuccess(transaction, payout, transferredAt, serialNumber);
   });
 }

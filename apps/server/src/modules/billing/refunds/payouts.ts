@@ -6,7 +6,6 @@ import sumBy from 'lodash/sumBy';
 import type { Context } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
 import { getOrderRow, publishOrderChange } from '../../booking';
-import { isAccountDeleted } from '../../identity';
 import { sendMessage } from '../../notifications';
 import { lockPayment } from '../payments/read-payments';
 
@@ -55,7 +54,7 @@ export async function recordRefundSuccess(
   refundedAt: Instant,
   serialNumber?: string,
 ): Promise<void> {
-  const { accountId, paymentId, orderId, amountFen, reason, orderCount, isManual } = payout;
+  const { paymentId, orderId, amountFen, reason, orderCount, isManual } = payout;
   await lockPayment(transaction, paymentId);
   await updatePayout(transaction, payout, { state: 'succeeded', refundedAt, serialNumber });
   // A payment that settled an order stays `paid`.
@@ -65,7 +64,6 @@ export async function recordRefundSuccess(
     .where((eb) => eb.and({ id: paymentId, state: 'failed' }))
     .where('paidFen', '=', REFUNDED_FEN)
     .execute();
-  if (await isAccountDeleted(transaction, accountId)) return;
 
   const order = await getOrderRow(transaction, orderId);
   await sendMessage(transaction, order, 'refunded', {

@@ -7,8 +7,7 @@ import { getConfig } from '../config/platform-config';
 import type { OrderRow } from '../orders/tables';
 import type { MapCaller } from '../places/map-budget';
 import type { MapService } from '../places/map-service';
-import { measureRoute } from '../quotes/measure-route';
-import { listQuotedDistances, saveQuotedDistance } from '../quotes/quoted-distances';
+import { listQuotedDistances, quoteDistance } from '../quotes/quoted-distances';
 import { assertEndIsServed } from '../quotes/validate-shipment';
 import { selectReroutedDeparture } from '../timetable/select-departure';
 import { getOrderAddress, haveSameCoordinates, replaceAddress } from './order-addresses';
@@ -23,11 +22,7 @@ export function createRoutePlanner(serverContext: Context, maps: MapService): Ro
   /** Prefers the latest quoted distance, so that a proposal has the price of its quote in any process. */
   async function getDistance(caller: MapCaller, route: Route): Promise<RouteDistance> {
     const [quotedDistance] = await listQuotedDistances(serverContext, route);
-    if (quotedDistance) return quotedDistance;
-
-    const { distance, isBinding } = await measureRoute(maps, caller, route);
-    if (isBinding) await saveQuotedDistance(serverContext, route, distance);
-    return distance;
+    return quotedDistance ?? quoteDistance(serverContext, maps, caller, route);
   }
 
   return async (order, { stopSeq, address: input }) => {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { ApiError, type OrderRequest } from '@coldchain/contract';
 import {
+  addRegionNames,
   applyCoupon,
   findCouponProblem,
-  getRegionNames,
   MAX_OPEN_ORDERS,
   sumPriceLines,
   type PriceLine,
@@ -100,7 +100,7 @@ function insertOrder(
   const mailingAddress = request.receiptReturn ? request.mailingAddress : null;
   const stops: OrderRow['stops'] = request.stops.map(({ pieces, ...address }, index) => ({
     seq: index + 1,
-    address: { ...address, ...getRegionNames(address.cityCode) },
+    address: addRegionNames(address),
     pieces,
     arrivedAt: null,
     unloadedAt: null,
@@ -114,11 +114,8 @@ function insertOrder(
       accountId,
       status: 'pending_match',
       vehicleLengthM: request.serviceType === 'dedicated' ? request.vehicleLengthM : null,
-      pickup: { ...request.pickup, ...getRegionNames(request.pickup.cityCode) },
-      mailingAddress: mailingAddress && {
-        ...mailingAddress,
-        ...getRegionNames(mailingAddress.cityCode),
-      },
+      pickup: addRegionNames(request.pickup),
+      mailingAddress: mailingAddress && addRegionNames(mailingAddress),
       stops: JSON.stringify(stops),
       priceLines: JSON.stringify(request.priceLines),
       quoteFen: sumPriceLines(request.priceLines),

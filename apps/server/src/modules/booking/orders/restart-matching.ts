@@ -3,14 +3,10 @@ import { getMaxRaiseFen, sumPriceLines, type Fen } from '@coldchain/domain';
 
 import { runInTransaction, type Context, type ShipperContext } from '../../../platform/context';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
+import { assertActionAllowed } from './order-assertions';
 import { lockOrder } from './read-order';
 import type { OrderRow } from './tables';
-import {
-  assertActionAllowed,
-  transitionOrder,
-  updateOrder,
-  type OrderChanges,
-} from './write-order';
+import { transitionOrder, updateOrder, type OrderChanges } from './write-order';
 
 /** `order` must be unmatched, and locked in `transaction`. */
 export async function startNextMatchRound(

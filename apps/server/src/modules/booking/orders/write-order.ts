@@ -1,12 +1,4 @@
-import { ApiError } from '@coldchain/contract';
-import {
-  canTransition,
-  hasTripEnded,
-  listOrderActions,
-  type Instant,
-  type OrderAction,
-  type OrderStatus,
-} from '@coldchain/domain';
+import { hasTripEnded, type Instant, type OrderStatus } from '@coldchain/domain';
 import union from 'lodash/union';
 import { sql } from 'kysely';
 import map from 'lodash/map';
@@ -16,6 +8,7 @@ import { isAnyOf } from '../../../platform/database/rows';
 import { publishEvents, publishShipperEvents } from '../../../platform/events/publish';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { scheduleVacancyJobs } from './matching-jobs';
+import { assertTransition } from './order-assertions';
 import type { OrderRow } from './tables';
 
 export type OrderChanges = Partial<Omit<OrderRow, 'status' | 'timeline'>>;
@@ -45,7 +38,7 @@ export function publishOrderChange(
   );
 }
 
-async function publishStatusChange(
+export async function publishStatusChange(
   { db, bus }: Context,
   orderIds: string[],
   status: OrderStatus,
@@ -56,12 +49,6 @@ async function publishStatusChange(
   await publishEvents(db, hasTripEnded(status) ? [...events, ...tripEndEvents] : events);
   // The carrier's next upload can reach this process before the notification does.
   for (const event of events) bus.dispatch(event);
-}
-
-function assertTransition(order: OrderRow, status: OrderStatus): void {
-  if (!canTransition(order.status, status)) {
-    throw new ApiError('conflict', `Order status cannot change from ${order.status} to ${status}`);
-  }
 }
 
 /** A member who changes a colleague's order before its trip has ended gets its messages from then on. */
@@ -167,12 +154,6 @@ export async function flagExceptions(transaction: Context, orderIds: string[]): 
     .where(isAnyOf('id', orderIds))
     .where('hasException', '=', false)
     .execute();
-}
-
-export function assertActionAllowed(order: OrderRow, action: OrderAction): void {
-  if (!listOrderActions(order).includes(action)) {
-    throw new ApiError('conflict', `Action ${action} is not allowed on this ${order.status} order`);
-  }
 }
 
 /** The orders must be locked in `transaction`. A null `invoiceId` releases them. */

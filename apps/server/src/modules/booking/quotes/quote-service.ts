@@ -18,8 +18,7 @@ import { listCoupons } from '../coupons/coupons';
 import type { MapCaller } from '../places/map-budget';
 import type { MapService } from '../places/map-service';
 import { assertDeclaredValueAllowed } from './declared-value';
-import { measureRoute } from './measure-route';
-import { listQuotedDistances, saveQuotedDistance } from './quoted-distances';
+import { listQuotedDistances, quoteDistance } from './quoted-distances';
 import { assertServiceLimits } from './validate-shipment';
 
 /** An order's preview has no `expectedTotalFen` yet. */
@@ -87,9 +86,7 @@ export function createQuoteService(context: Context, maps: MapService): QuoteSer
     shipment: QuoteRequest,
     config: PlatformConfig,
   ): Promise<Quote> {
-    const { distance, isBinding } = await measureRoute(maps, caller, shipment);
-    if (isBinding) await saveQuotedDistance(context, shipment, distance);
-    return toQuote(shipment, distance, config);
+    return toQuote(shipment, await quoteDistance(context, maps, caller, shipment), config);
   }
 
   return {

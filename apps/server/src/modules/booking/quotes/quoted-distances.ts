@@ -4,6 +4,9 @@ import { createHash } from 'node:crypto';
 import { addMs, DAY, type Route, type RouteDistance } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
+import type { MapCaller } from '../places/map-budget';
+import type { MapService } from '../places/map-service';
+import { measureRoute } from './measure-route';
 
 const QUOTE_LIFETIME = DAY;
 
@@ -12,7 +15,7 @@ function hashRoute({ pickup, stops }: Route): string {
   return createHash('sha256').update(JSON.stringify(points)).digest('base64url');
 }
 
-export async function saveQuotedDistance(
+async function saveQuotedDistance(
   { db, clock }: Context,
   route: Route,
   distance: RouteDistance,
@@ -24,6 +27,18 @@ export async function saveQuotedDistance(
     .values({ ...row, routeHash: hashRoute(route) })
     .onConflict((conflict) => conflict.columns(['routeHash', 'distanceKm']).doUpdateSet(row))
     .execute();
+}
+
+/** Measures `route`, and stores the distance if it is binding. */
+export async function quoteDistance(
+  context: Context,
+  maps: MapService,
+  caller: MapCaller,
+  route: Route,
+): Promise<RouteDistance> {
+  const { distance, isBinding } = await measureRoute(maps, caller, route);
+  if (isBinding) await saveQuotedDistance(context, route, distance);
+  return distance;
 }
 
 /** The most recently quoted comes first. */

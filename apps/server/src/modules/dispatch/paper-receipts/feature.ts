@@ -4,7 +4,7 @@ import { runInTransaction } from '../../../platform/context';
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
 import { lockOrder, toOrder } from '../../booking';
-import { assertCarrierOwnsOrder, toTrip } from '../trips/read-trips';
+import { lockCarrierOrder, toTrip } from '../trips/read-trips';
 import { confirmPaperReceipt, recordMailing, setMailingAddress } from './paper-receipts';
 
 export const paperReceiptsFeature: Feature = {
@@ -13,8 +13,7 @@ export const paperReceiptsFeature: Feature = {
       setMailingAddress(context, params.orderId, body).then(toOrder),
     mailPaperReceipt: (context, { params, body }) =>
       runInTransaction(context, async (transaction) => {
-        const order = await lockOrder(transaction, params.orderId);
-        assertCarrierOwnsOrder(transaction, order);
+        const order = await lockCarrierOrder(transaction, params.orderId);
         return toTrip(await recordMailing(transaction, order, body));
       }),
     mailPaperReceiptForOperations: (context, { params, body }) =>

@@ -1,5 +1,5 @@
 import { ApiError, type Mailing, type PaperReceipt } from '@coldchain/contract';
-import { getRegionNames, type Address } from '@coldchain/domain';
+import { addRegionNames, type Address } from '@coldchain/domain';
 import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
 
@@ -33,7 +33,7 @@ export function setMailingAddress(
   orderId: string,
   address: Address,
 ): Promise<OrderRow> {
-  const mailingAddress = { ...address, ...getRegionNames(address.cityCode) };
+  const mailingAddress = addRegionNames(address);
 
   return runInTransaction(context, async (transaction) => {
     const order = await lockOrder(transaction, orderId);

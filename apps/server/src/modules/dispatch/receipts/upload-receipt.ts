@@ -7,15 +7,14 @@ import {
   findWorstException,
   isClaimActive,
   MAX_CLOCK_SKEW,
-  type Instant,
   type ReceiptFindings,
 } from '@coldchain/domain';
 import isMatch from 'lodash/isMatch';
 
 import { runFileTask } from '../../../file-tasks/run-file-task';
 import { runInTransaction, type CarrierContext } from '../../../platform/context';
+import { assertReportedTime } from '../../../platform/reported-time';
 import { getOrderRow, getStop, lockOrder, updateOrder, type OrderRow } from '../../booking';
-import { isAccountDeleted } from '../../identity';
 import { sendMessage } from '../../notifications';
 import { assertCarrierOwnsOrder } from '../trips/read-trips';
 import { RECEIPT_COLUMNS } from './read-receipts';
@@ -27,16 +26,17 @@ interface ReceiptUpload extends ReceiptDetails {
   contentType: string;
 }
 
-function assertSignable(order: OrderRow, { seq, signedAt }: ReceiptUpload, now: Instant): void {
+function assertSignable(
+  context: CarrierContext,
+  order: OrderRow,
+  { seq, signedAt }: ReceiptUpload,
+): void {
   if (getStop(order, seq).arrivedAt === null || order.pickedUpAt === null) {
     throw new ApiError('conflict', `Arrival at stop ${seq} must be recorded before its receipt`);
   }
 
   const earliest = addMs(order.pickedUpAt, -MAX_CLOCK_SKEW);
-  const latest = addMs(now, MAX_CLOCK_SKEW);
-  if (signedAt && (signedAt < earliest || signedAt > latest)) {
-    throw new ApiError('invalid_request', `signedAt must be between ${earliest} and ${latest}`);
-  }
+  if (signedAt) assertReportedTime(context, 'signedAt', signedAt, earliest);
 }
 
 function assertPiecesAtStop(order: OrderRow, { seq, pieces = 0 }: ReceiptUpload): void {
@@ -87,7 +87,7 @@ export async function uploadReceipt(
   const uploadedAt = context.clock.now();
   const order = await getOrderRow(context, upload.orderId);
   assertCarrierOwnsOrder(context, order);
-  assertSignable(order, upload, uploadedAt);
+  assertSignable(context, order, upload);
   assertPiecesAtStop(order, upload);
 
   // Decoding is slow, so it runs before the lock. No check above can become false later.
@@ -108,7 +108,7 @@ export async function uploadReceipt(
       exceptionReportedAt: exception ? uploadedAt : undefined,
       claimState: isUnclaimed ? null : undefined,
     });
-    if (exception && !(await isAccountDeleted(transaction, order.accountId))) {
+    if (exception) {
       await sendMessage(transaction, order, 'delivery_exception', { receipt: findings });
     }
 

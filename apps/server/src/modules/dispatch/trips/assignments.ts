@@ -6,13 +6,11 @@ import { ApiError } from '@coldchain/contract';
 import { canShareVehicle, type Instant } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import type { Row } from '../../../platform/database/tables';
 import { transitionOrder, type OrderChanges, type OrderRow } from '../../booking';
 import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
 import type { VehicleRow } from '../carriers/tables';
 import { lockVehicles } from '../matching/vacancies';
-
-type AssignmentRow = Row<'assignments'>;
+import { SHARING_COLUMNS, type AssignmentRow } from './tables';
 
 /** Returns the order's copy of the assignment. */
 export async function insertAssignment(
@@ -63,8 +61,7 @@ export async function assertVehicleCanLoad(
   const ordersOnBoard = await transaction.db
     .selectFrom('assignments')
     .innerJoin('orders', 'orders.id', 'assignments.orderId')
-    .select(['orders.id', 'serviceType', 'cityCodes', 'windowStart', 'windowEnd', 'departure'])
-    .select(['tempBand', 'tempRange'])
+    .select(['orders.id', ...SHARING_COLUMNS])
     .where('assignments.vehicleId', '=', vehicleId)
     .where('assignments.carrierId', '=', carrierId)
     .where('assignments.endedAt', 'is', null)

@@ -1,8 +1,14 @@
 import { ApiError, type CloseRequest } from '@coldchain/contract';
-import { isOnBoard, type Fen, type Instant } from '@coldchain/domain';
+import type { Fen, Instant } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import { assignCoupon, getStop, transitionOrder, type OrderRow } from '../../booking';
+import {
+  assertOrderStatus,
+  assignCoupon,
+  getStop,
+  transitionOrder,
+  type OrderRow,
+} from '../../booking';
 import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
 import { moveVehicle } from '../carriers/vehicles';
 import { endOpenAssignment, getOpenAssignment } from './assignments';
@@ -35,10 +41,7 @@ export async function closeTrip(
   order: OrderRow,
   { outcome, reason, chargeFen, at }: CloseRequest & { chargeFen: Fen },
 ): Promise<OrderRow> {
-  if (!isOnBoard(order.status)) {
-    const message = `Order status must be picked_up or in_transit, but is ${order.status}`;
-    throw new ApiError('conflict', message);
-  }
+  assertOrderStatus(order, 'picked_up', 'in_transit');
   const isDelivered = outcome === 'delivered';
   if (at && !isDelivered) throw new ApiError('invalid_request', 'at needs the outcome delivered');
 

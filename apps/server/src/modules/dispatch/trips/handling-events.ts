@@ -8,12 +8,18 @@ import {
 } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import type { Row } from '../../../platform/database/tables';
-import { getStop, transitionOrder, updateOrder, type OrderRow } from '../../booking';
+import {
+  assertOrderStatus,
+  getStop,
+  transitionOrder,
+  updateOrder,
+  type OrderRow,
+} from '../../booking';
 import { moveVehicle } from '../carriers/vehicles';
 import { assertVehicleCanLoad, endAssignment } from './assignments';
 import { listTripAssignments } from './read-assignments';
 import { assertNotBefore, assertNotInFuture } from './step-times';
+import type { AssignmentRow } from './tables';
 
 export interface StepReport extends HandlingStep {
   /** When the step occurred. Defaults to now. */
@@ -53,7 +59,7 @@ async function getStepAssignment(
   transaction: Context,
   updatedOrder: OrderRow,
   at: Instant | undefined,
-): Promise<Row<'assignments'>> {
+): Promise<AssignmentRow> {
   const assignments = await listTripAssignments(transaction, updatedOrder);
   assertNotBefore(at, assignments[0]?.startedAt, 'acceptance');
   if (updatedOrder.unloadedAt) assertNotBefore(at, assignments.at(-1)?.startedAt, 'transfer');
@@ -66,9 +72,7 @@ async function getStepAssignment(
 /** Stops are served in sequence, and only while the order is in transit. */
 function applyStopEvent(order: OrderRow, seq: number, { kind, occurredAt }: HandlingEvent): Stop[] {
   const stop = getStop(order, seq);
-  if (order.status !== 'in_transit') {
-    throw new ApiError('conflict', `Order status must be in_transit, but is ${order.status}`);
-  }
+  assertOrderStatus(order, 'in_transit');
   const nextStop = order.stops.find(({ unloadedAt }) => unloadedAt === null);
   if (nextStop && nextStop.seq !== seq) {
     throw new ApiError('conflict', `Stop ${nextStop.seq} must be unloaded before stop ${seq}`);

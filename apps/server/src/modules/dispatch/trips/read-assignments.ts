@@ -3,10 +3,10 @@ import takeRightWhile from 'lodash/takeRightWhile';
 
 import type { Context } from '../../../platform/context';
 import { pickFields } from '../../../platform/database/rows';
-import type { Row } from '../../../platform/database/tables';
 import type { OrderRow } from '../../booking';
+import type { AssignmentRow } from './tables';
 
-function listAssignmentRows({ db }: Context, order: OrderRow): Promise<Row<'assignments'>[]> {
+function listAssignmentRows({ db }: Context, order: OrderRow): Promise<AssignmentRow[]> {
   return db
     .selectFrom('assignments')
     .selectAll()
@@ -24,7 +24,7 @@ export async function listAssignments(context: Context, order: OrderRow): Promis
 export async function listTripAssignments(
   context: Context,
   order: OrderRow,
-): Promise<Row<'assignments'>[]> {
+): Promise<AssignmentRow[]> {
   return takeRightWhile(
     await listAssignmentRows(context, order),
     ({ endReason }) => endReason === null || endReason === 'transferred',

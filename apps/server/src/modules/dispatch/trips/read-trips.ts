@@ -9,6 +9,7 @@ import {
   getOrderRow,
   IS_ASSIGNED,
   IS_MAILING_DUE,
+  lockOrder,
   toPaperReceipt,
   type OrderRow,
 } from '../../booking';
@@ -36,6 +37,15 @@ export function toTrip(order: OrderRow): Trip {
 /** Another carrier's order is indistinguishable from one that does not exist. */
 export function assertCarrierOwnsOrder({ carrierId }: CarrierContext, order: OrderRow): void {
   if (order.carrierId !== carrierId) throw createOrderNotFoundError(order.id);
+}
+
+export async function lockCarrierOrder(
+  transaction: CarrierContext,
+  orderId: string,
+): Promise<OrderRow> {
+  const order = await lockOrder(transaction, orderId);
+  assertCarrierOwnsOrder(transaction, order);
+  return order;
 }
 
 export async function getTrip(context: CarrierContext, orderId: string): Promise<Trip> {

@@ -10,7 +10,6 @@ import {
 import find from 'lodash/find';
 
 import type { CarrierContext } from '../../../platform/context';
-import type { Row } from '../../../platform/database/tables';
 import { scheduleVacancyJobs, updateOrder, type OrderRow } from '../../booking';
 import { sendMessage } from '../../notifications';
 import { publishCarrierEvents } from '../carrier-events/publish-carrier-events';
@@ -22,8 +21,7 @@ import { endOpenAssignment, insertAssignment } from './assignments';
 import { appendLateStep } from './handling-events';
 import { listTripAssignments } from './read-assignments';
 import { assertAssignmentCanEndAt } from './step-times';
-
-type AssignmentRow = Row<'assignments'>;
+import { SHARING_COLUMNS, type AssignmentRow } from './tables';
 
 const PROBLEM_MESSAGES: Record<TransferProblem, string> = {
   band: "its coldestBand cannot hold the order's tempBand",
@@ -59,8 +57,7 @@ async function assertVehicleWasFree(
   const earlierLoads = await db
     .selectFrom('assignments')
     .innerJoin('orders', 'orders.id', 'assignments.orderId')
-    .select(['endedAt', 'serviceType', 'cityCodes', 'windowStart', 'windowEnd', 'departure'])
-    .select(['tempBand', 'tempRange'])
+    .select(['endedAt', ...SHARING_COLUMNS])
     .where('assignments.vehicleId', '=', vehicleId)
     .where('assignments.endedAt', '>', at)
     .whereRef('orders.pickedUpAt', '<=', 'assignments.endedAt')

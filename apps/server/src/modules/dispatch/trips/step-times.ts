@@ -3,7 +3,7 @@ import { ApiError } from '@coldchain/contract';
 import type { Instant } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import type { Row } from '../../../platform/database/tables';
+import type { AssignmentRow } from './tables';
 
 export function assertNotInFuture(at: Instant | undefined, now: Instant): void {
   if (at && at > now) {
@@ -24,7 +24,7 @@ export function assertNotBefore(
 /** An assignment ends no earlier than it started, and no earlier than its order's last step. */
 export async function assertAssignmentCanEndAt(
   { db, clock }: Context,
-  { orderId, vehicleId, startedAt }: Row<'assignments'>,
+  { orderId, vehicleId, startedAt }: AssignmentRow,
   at: Instant | undefined,
 ): Promise<void> {
   const lastEvent = await db

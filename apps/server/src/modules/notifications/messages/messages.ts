@@ -89,7 +89,10 @@ async function buildRecipientRows(
   });
 }
 
-/** Stores each message for its recipients, and pushes it when `transaction` commits. */
+/**
+ * Stores each message for its recipients, and pushes it when `transaction` commits. A deleted account
+ * has no recipients.
+ */
 export async function sendMessages(
   transaction: Context,
   messages: OutgoingMessage[],
