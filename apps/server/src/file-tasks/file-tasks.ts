@@ -13,8 +13,8 @@ const FILE_TASKS = {
     (await import('../modules/billing/payables/write-workbook')).writePayablesWorkbook,
   writeTemplate: async () =>
     (await import('../modules/booking/imports/write-template')).writeTemplate,
-  writeWorkbook: async () =>
-    (await import('../modules/billing/statements/write-workbook')).writeWorkbook,
+  writeStatementWorkbook: async () =>
+    (await import('../modules/billing/statements/write-workbook')).writeStatementWorkbook,
 };
 export type FileTasks = typeof FILE_TASKS;
 

@@ -18,19 +18,20 @@ export { couponsFeature } from './coupons/feature';
 export { eraseBookingData } from './erase-account';
 export { frequentRoutesFeature } from './frequent-routes/feature';
 export { importsFeature } from './imports/feature';
+export { assertExpectedTotal, bookOrder, type BatchOptions } from './orders/book-order';
 export {
-  assertExpectedTotal,
-  bookOrder,
-  findByRequestId,
-  planOrder,
-  type BatchOptions,
-} from './orders/book-order';
-export {
-  findByReference,
-  findDuplicate,
+  findDuplicateOrder,
+  findOrderByReference,
+  findOrderByRequestId,
   listBatchOrders,
   toBookedOrder,
 } from './orders/booked-orders';
+export {
+  flagExceptions,
+  setOrdersBankTransferTime,
+  setOrdersInvoice,
+  settleOrders,
+} from './orders/bulk-updates';
 export { cancelOrder } from './orders/cancel-order';
 export { changeAppointmentTime } from './orders/driver-details';
 export { ordersFeature } from './orders/feature';
@@ -43,8 +44,10 @@ export {
   START_MATCHING_JOB,
 } from './orders/matching-jobs';
 export { assertActionAllowed, assertOrderStatus } from './orders/order-assertions';
+export { getTripEndTopic, ORDER_STATUS_TOPIC, publishOrderChange } from './orders/order-events';
 export { IS_MAILING_DUE, toPaperReceipt } from './orders/paper-receipt';
 export { assertValidWindow } from './orders/pickup-window';
+export { planOrder } from './orders/plan-order';
 export {
   createOrderNotFoundError,
   getOrderRow,
@@ -58,14 +61,7 @@ export { returnToMatching, startNextMatchRound } from './orders/restart-matching
 export type { OrderRow } from './orders/tables';
 export {
   CHECK_ARRIVAL_JOB,
-  flagExceptions,
-  getTripEndTopic,
-  ORDER_STATUS_TOPIC,
-  publishOrderChange,
   REVIEW_CHANGE_JOB,
-  setOrdersBankTransferTime,
-  setOrdersInvoice,
-  settleOrders,
   transitionOrder,
   updateOrder,
   type OrderChanges,

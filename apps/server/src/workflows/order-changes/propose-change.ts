@@ -26,7 +26,7 @@ import { runInTransaction, type CarrierContext, type ShipperContext } from '../.
 import { getOwnChangeKind, listVisibleChanges, type PartyContext } from './parties';
 import { propagateChange } from './propagate-change';
 
-async function findByRequestId(
+async function findChangeByRequestId(
   party: PartyContext,
   order: OrderRow,
   requestId: string,
@@ -87,14 +87,14 @@ export async function proposeAddressChange(
 ): Promise<ChangeRow> {
   const { requestId, stopSeq, expectedTotalFen } = proposal;
   const plannedOrder = await getOrderRow(shipper, orderId);
-  const earlierChange = await findByRequestId(shipper, plannedOrder, requestId);
+  const earlierChange = await findChangeByRequestId(shipper, plannedOrder, requestId);
   if (earlierChange) return earlierChange;
 
   const changedTerms = await planRoute(plannedOrder, proposal);
 
   return runInTransaction(shipper, async (transaction) => {
     const order = await lockOrder(transaction, orderId);
-    const concurrentChange = await findByRequestId(transaction, order, requestId);
+    const concurrentChange = await findChangeByRequestId(transaction, order, requestId);
     if (concurrentChange) return concurrentChange;
 
     await assertCanProposeAddress(transaction, order, stopSeq);
@@ -126,7 +126,7 @@ export function proposeWeightChange(
 ): Promise<ChangeRow> {
   return runInTransaction(carrier, async (transaction) => {
     const order = await lockOrder(transaction, orderId);
-    const earlierChange = await findByRequestId(transaction, order, requestId);
+    const earlierChange = await findChangeByRequestId(transaction, order, requestId);
     if (earlierChange) return earlierChange;
 
     if (!canChangeWeight(order)) {

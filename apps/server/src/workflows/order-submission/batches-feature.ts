@@ -1,6 +1,6 @@
 import { orderBatchEndpoints } from '@coldchain/contract';
 
-import { findByReference, listBatchOrders, type QuoteService } from '../../modules/booking';
+import { findOrderByReference, listBatchOrders, type QuoteService } from '../../modules/booking';
 import type { Feature } from '../../platform/feature';
 import { defineRoutes } from '../../platform/http/routes';
 import { bookOrderBatch, quoteOrderBatch } from './order-batches';
@@ -16,7 +16,7 @@ export function createOrderBatchesFeature(quotes: QuoteService): Feature {
       }),
       listBatchOrders: (context, { query }) => listBatchOrders(context, query.batchId),
       lookUpReference: async (context, { query }) => ({
-        order: (await findByReference(context, query.reference)) ?? null,
+        order: (await findOrderByReference(context, query.reference)) ?? null,
       }),
     }),
   };

@@ -9,7 +9,12 @@ import {
 } from '@coldchain/contract';
 import chunk from 'lodash/chunk';
 
-import { findDuplicate, planOrder, toBookedOrder, type QuoteService } from '../../modules/booking';
+import {
+  findDuplicateOrder,
+  planOrder,
+  toBookedOrder,
+  type QuoteService,
+} from '../../modules/booking';
 import type { ShipperContext } from '../../platform/context';
 import { submitOrder } from './submit-order';
 
@@ -40,7 +45,7 @@ export async function quoteOrderBatch(
       ({ quote }) => ({ quote }),
       toItemError,
     );
-    return { ...result, duplicate: await findDuplicate(context, item, batchId) };
+    return { ...result, duplicate: await findDuplicateOrder(context, item, batchId) };
   }
 
   const results: BatchQuoteResult[] = [];

@@ -3,7 +3,7 @@ import { ApiError, type OrderRequest } from '@coldchain/contract';
 import { getAccountStanding } from '../../modules/billing';
 import {
   bookOrder,
-  findByRequestId,
+  findOrderByRequestId,
   type BatchOptions,
   type OrderRow,
   type QuoteService,
@@ -20,7 +20,7 @@ export async function submitOrder(
   const { bookingPause } = await getAccountStanding(context, context.accountId);
   if (!bookingPause) return bookOrder(context, quotes, request, batch);
 
-  const earlierOrder = await findByRequestId(context, request.requestId);
+  const earlierOrder = await findOrderByRequestId(context, request.requestId);
   if (earlierOrder) return earlierOrder;
 
   const { amountFen: overdueFen, oldestOrder } = bookingPause;

@@ -37,7 +37,7 @@ async function findRecordedEntry(
   return recorded?.id;
 }
 
-/** The ledger cannot be edited, so a slip such as yuan in place of fen must not reach it. */
+/** The ledger cannot be edited, so a wrong `amountFen`, such as one in yuan, must not reach it. */
 function assertExpectedAmount(
   transfer: BankTransfer,
   { amountFen, isDifferenceVerified }: BankTransferConfirmation,

@@ -32,7 +32,7 @@ function assertClaimable({ problem, limitFen }: ClaimTerms, amountFen: Fen): voi
 }
 
 /** Throws unless `request` is allowed, or repeats the claim `earlierClaimId`. */
-async function validateRequest(
+async function validateClaimRequest(
   context: Context,
   order: OrderRow,
   { requestId, amountFen }: ClaimRequest,
@@ -54,7 +54,7 @@ export async function fileClaim(
 ): Promise<Claim> {
   const { requestId, kind, amountFen, text, photoIds } = request;
   const order = await getOrderRow(context, orderId);
-  const { earlierClaimId } = await validateRequest(context, order, request);
+  const { earlierClaimId } = await validateClaimRequest(context, order, request);
   if (earlierClaimId) return getClaim(context, earlierClaimId);
 
   // Rendering is slow, so it runs before the lock.
@@ -65,7 +65,7 @@ export async function fileClaim(
     const { db, clock, accountId } = transaction;
     await lockActiveAccount(transaction);
     const lockedOrder = await lockOrder(transaction, orderId);
-    const validation = await validateRequest(transaction, lockedOrder, request);
+    const validation = await validateClaimRequest(transaction, lockedOrder, request);
     if (validation.earlierClaimId) return getClaim(transaction, validation.earlierClaimId);
 
     const claim = await db

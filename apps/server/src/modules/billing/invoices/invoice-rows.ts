@@ -3,7 +3,7 @@ import { ApiError } from '@coldchain/contract';
 import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/errors';
 import type { Row } from '../../../platform/database/tables';
-import { lockOrders } from './lock-orders';
+import { lockInvoiceOrders } from './lock-orders';
 
 export type InvoiceRow = Row<'invoices'>;
 
@@ -39,7 +39,7 @@ export async function lockInvoiceWithOrders(
   invoiceId: string,
 ): Promise<InvoiceRow> {
   const { orderIds } = await getInvoiceRow(transaction, invoiceId);
-  await lockOrders(transaction, orderIds);
+  await lockInvoiceOrders(transaction, orderIds);
   return lockInvoice(transaction, invoiceId);
 }
 

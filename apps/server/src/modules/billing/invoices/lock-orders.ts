@@ -7,7 +7,10 @@ const LOCKED_ORDER_COLUMNS = ['id', 'number', 'isInvoiceable', 'invoiceId'] as c
 export type LockedOrder = Pick<OrderRow, (typeof LOCKED_ORDER_COLUMNS)[number]>;
 
 /** Locks in id order, so that transactions with overlapping `orderIds` cannot deadlock. */
-export function lockOrders({ db }: Context, orderIds: readonly string[]): Promise<LockedOrder[]> {
+export function lockInvoiceOrders(
+  { db }: Context,
+  orderIds: readonly string[],
+): Promise<LockedOrder[]> {
   return db
     .selectFrom('orders')
     .select(LOCKED_ORDER_COLUMNS)

@@ -13,7 +13,7 @@ import { pickFields } from '../../../platform/database/rows';
 import { setOrdersInvoice } from '../../booking';
 import { lockActiveAccount } from '../../identity';
 import { sumCharges } from '../charges/sum-charges';
-import { lockOrders, type LockedOrder } from './lock-orders';
+import { lockInvoiceOrders, type LockedOrder } from './lock-orders';
 import { getInvoiceTitle } from './invoice-titles';
 import { publishInvoiceChange } from './publish-invoice-change';
 import { getInvoice } from './read-invoices';
@@ -58,7 +58,7 @@ export function requestInvoice(
       email,
     };
 
-    const orders = await lockOrders(transaction, orderIds);
+    const orders = await lockInvoiceOrders(transaction, orderIds);
     if (orders.length < orderIds.length) {
       throw new ApiError('not_found', `${orderIds.length - orders.length} of orderIds not found`);
     }

@@ -19,7 +19,7 @@ import { lockOrderRows, publishOrderChange, settleOrders } from '../../booking';
 import { schedulePaymentReminder } from '../overdue/send-reminder';
 import { callGateway } from './gateways';
 import { getDueFen, listPaymentItems } from './payment-items';
-import { getPaymentRow } from './read-payments';
+import { getPaymentRow } from './payment-rows';
 import { failPayments, RECONCILE_PAYMENT_JOB, supersedePendingPayments } from './supersede-payment';
 import type { PaymentRow } from './tables';
 

@@ -1,5 +1,4 @@
 import {
-  ApiError,
   type Page,
   type PageQuery,
   type Payment,
@@ -8,13 +7,14 @@ import {
   type PaymentRecord,
   type Refund,
 } from '@coldchain/contract';
-import type { Fen, PaymentProvider } from '@coldchain/domain';
+import type { Fen } from '@coldchain/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context, ShipperContext } from '../../../platform/context';
 import { fetchPage, mapPage, pickFields } from '../../../platform/database/rows';
 import type { Tables } from '../../../platform/database/tables';
 import { hasItemFor, ORDER_DUE_FEN } from './payment-items';
+import { createPaymentNotFoundError } from './payment-rows';
 import type { PaymentRow } from './tables';
 
 type RecordRow = PaymentRow & { refunds: Refund[]; failedRefundFen: Fen };
@@ -56,49 +56,6 @@ export function toPayment(row: PaymentRow): Payment {
 
 function toPaymentRecord(row: RecordRow): PaymentRecord {
   return { ...toPayment(row), refunds: row.refunds, failedRefundFen: row.failedRefundFen };
-}
-
-function createPaymentNotFoundError(paymentId: string): ApiError {
-  return new ApiError('not_found', `Payment ${paymentId} not found`);
-}
-
-export function getPaymentRow({ db }: Context, paymentId: string): Promise<PaymentRow> {
-  return db
-    .selectFrom('payments')
-    .selectAll()
-    .where('id', '=', paymentId)
-    .executeTakeFirstOrThrow(() => createPaymentNotFoundError(paymentId));
-}
-
-export function getPaymentByRef(
-  { db }: Context,
-  provider: PaymentProvider,
-  providerRef: string,
-): Promise<PaymentRow> {
-  return db
-    .selectFrom('payments')
-    .selectAll()
-    .where((eb) => eb.and({ provider, providerRef }))
-    .executeTakeFirstOrThrow(
-      () => new ApiError('not_found', `No ${provider} payment has providerRef ${providerRef}`),
-    );
-}
-
-export function getBatchId({
-  id,
-  orderCount,
-}: Pick<PaymentRow, 'id' | 'orderCount'>): string | undefined {
-  return orderCount > 1 ? id : undefined;
-}
-
-/** Guards the payment's refunds. */
-export async function lockPayment({ db }: Context, paymentId: string): Promise<void> {
-  await db
-    .selectFrom('payments')
-    .select('id')
-    .where('id', '=', paymentId)
-    .forNoKeyUpdate()
-    .execute();
 }
 
 export async function getPayment(context: Context, paymentId: string): Promise<PaymentDetail> {

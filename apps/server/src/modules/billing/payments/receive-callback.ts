@@ -5,7 +5,7 @@ import type { Context } from '../../../platform/context';
 import type { RequestOrigin } from '../../../platform/http/routes';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { getGateway } from './gateways';
-import { getPaymentByRef } from './read-payments';
+import { getPaymentByRef } from './payment-rows';
 import { RECONCILE_PAYMENT_JOB } from './supersede-payment';
 
 /** A callback only triggers a query to the gateway, so repeated or reordered ones are harmless. */

@@ -3,7 +3,7 @@ import { computeNextPollTime, type Instant } from '@coldchain/domain';
 import type { Context } from '../../../platform/context';
 import { requestRefunds } from '../refunds/request-refunds';
 import { applyGatewayStatus, fetchGatewayStatus } from './confirm-payment';
-import { getPaymentRow } from './read-payments';
+import { getPaymentRow } from './payment-rows';
 import { closeCheckout } from './supersede-payment';
 
 /**

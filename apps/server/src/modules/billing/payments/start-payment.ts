@@ -35,7 +35,8 @@ import {
   listPaymentProviders,
 } from './gateways';
 import { getDueFen, hasPendingItemFor, listPaymentItems } from './payment-items';
-import { getBatchId, toPayment } from './read-payments';
+import { getBatchId } from './payment-rows';
+import { toPayment } from './read-payments';
 import {
   closeCheckout,
   failPayments,

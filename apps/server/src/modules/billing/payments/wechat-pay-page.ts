@@ -5,7 +5,7 @@ import type { FileReply } from '../../../platform/http/routes';
 import type { Payer } from '../../../ports';
 import { callGateway } from './gateways';
 import { renderLinkPage } from './link-page';
-import { getBatchId, getPaymentByRef } from './read-payments';
+import { getBatchId, getPaymentByRef } from './payment-rows';
 
 const OPENING_TEXTS = {
   title: { en: 'Opening WeChat Pay', zh: '正在打开微信支付' },

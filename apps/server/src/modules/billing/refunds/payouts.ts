@@ -7,7 +7,7 @@ import type { Context } from '../../../platform/context';
 import type { Row } from '../../../platform/database/tables';
 import { getOrderRow, publishOrderChange } from '../../booking';
 import { sendMessage } from '../../notifications';
-import { lockPayment } from '../payments/read-payments';
+import { lockPayment } from '../payments/payment-rows';
 
 /** The first of the refunds that share a `gatewayKey`, with their total as `amountFen`. */
 export type Payout = Row<'refunds'> & { orderCount: number };

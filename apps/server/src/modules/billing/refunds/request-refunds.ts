@@ -11,7 +11,7 @@ import type { Row } from '../../../platform/database/tables';
 import { deleteAbandonedJobsOf } from '../../../platform/jobs/abandoned-jobs';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import { publishOrderChange } from '../../booking';
-import { getPaymentRow, lockPayment } from '../payments/read-payments';
+import { getPaymentRow, lockPayment } from '../payments/payment-rows';
 import { SEND_REFUND_JOB } from './send-refund';
 
 interface RefundOptions {

@@ -4,7 +4,7 @@ import type { Context } from '../../../platform/context';
 import { abandonJob } from '../../../platform/jobs/job-failures';
 import { isPermanentError } from '../../../platform/permanent-error';
 import { callGateway } from '../payments/gateways';
-import { getPaymentRow } from '../payments/read-payments';
+import { getPaymentRow } from '../payments/payment-rows';
 import { RECONCILE_PAYMENT_JOB } from '../payments/supersede-payment';
 import { lockPayout, recordRefundSuccess, updatePayout, type Payout } from './payouts';
 

@@ -20,7 +20,7 @@ export const statementsFeature: Feature = {
     },
     async getStatementWorkbook(context, { params, query }) {
       const statement = await loadStatement(context, params.month);
-      return runFileTask('writeWorkbook', statement, query.language);
+      return runFileTask('writeStatementWorkbook', statement, query.language);
     },
   }),
 };

@@ -121,7 +121,7 @@ function listCompensationColumns(t: Strings): SheetColumn<Compensation>[] {
   ];
 }
 
-export async function writeWorkbook(
+export async function writeStatementWorkbook(
   { month, rows, entries, compensations, unpaidOrders, memberNames }: Statement,
   language: Language,
 ): Promise<FileReply> {

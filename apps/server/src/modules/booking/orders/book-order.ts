@@ -19,16 +19,14 @@ import { assertAccountNotSuspended, lockActiveAccount } from '../../identity';
 import { saveOrderRates } from '../changes/order-rates';
 import { getConfig } from '../config/platform-config';
 import { assignCoupon, lockCoupon } from '../coupons/coupons';
-import type { OrderQuote, QuotableOrder, QuoteService } from '../quotes/quote-service';
+import type { QuoteService } from '../quotes/quote-service';
 import { scheduleDepartureNotice } from '../timetable/departure-notice';
-import { selectDeparture } from '../timetable/select-departure';
-import { findDuplicate } from './booked-orders';
-import { assertValidDriverDetails } from './driver-details';
-import { assertLatestArrivalFeasible } from './latest-arrival';
+import { findDuplicateOrder, findOrderByRequestId } from './booked-orders';
 import { scheduleOrderJobs, START_MATCHING_JOB } from './matching-jobs';
-import { assertValidWindow } from './pickup-window';
+import { publishOrderChange } from './order-events';
+import { planOrder } from './plan-order';
 import type { OrderRow } from './tables';
-import { CHECK_ARRIVAL_JOB, publishOrderChange } from './write-order';
+import { CHECK_ARRIVAL_JOB } from './write-order';
 
 type PricedRequest = OrderRequest &
   Pick<
@@ -45,17 +43,6 @@ type PricedRequest = OrderRequest &
 export interface BatchOptions {
   batchId: string;
   allowsDuplicate: boolean;
-}
-
-export function findByRequestId(
-  { db, accountId }: ShipperContext,
-  requestId: string,
-): Promise<OrderRow | undefined> {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .where((eb) => eb.and({ accountId, requestId }))
-    .executeTakeFirst();
 }
 
 async function assertBelowOrderLimit({ db, accountId }: ShipperContext): Promise<void> {
@@ -128,31 +115,12 @@ function insertOrder(
     .executeTakeFirstOrThrow();
 }
 
-/** Validates and prices `request`, and books nothing. */
-export async function planOrder(
-  context: ShipperContext,
-  quotes: QuoteService,
-  request: QuotableOrder,
-): Promise<OrderQuote & Pick<OrderRow, 'cityCodes' | 'departure'>> {
-  const cityCodes = [request.pickup, ...request.stops].map(({ cityCode }) => cityCode);
-  // This comes first, so that a missed cut-off is answered with the next departure.
-  const departure = await selectDeparture(context, { ...request, cityCodes }, request);
-  assertValidWindow(context, request);
-  assertValidDriverDetails(request);
-  const orderQuote = await quotes.quoteOrder(context, request);
-  assertLatestArrivalFeasible(
-    { ...request, ...orderQuote.quote, departure },
-    request.latestArrivalAt,
-  );
-  return { ...orderQuote, cityCodes, departure };
-}
-
 async function assertNotDuplicate(
   transaction: ShipperContext,
   request: OrderRequest,
   { batchId, allowsDuplicate }: BatchOptions,
 ): Promise<void> {
-  const duplicate = !allowsDuplicate && (await findDuplicate(transaction, request, batchId));
+  const duplicate = !allowsDuplicate && (await findDuplicateOrder(transaction, request, batchId));
   if (!duplicate) return;
 
   const message = `Order ${duplicate.order.number} has the same ${duplicate.cause}. Set allowsDuplicate to book it again.`;
@@ -167,7 +135,7 @@ export async function bookOrder(
   batch?: BatchOptions,
 ): Promise<OrderRow> {
   const { requestId, couponId } = request;
-  const earlierOrder = await findByRequestId(context, requestId);
+  const earlierOrder = await findOrderByRequestId(context, requestId);
   if (earlierOrder) return earlierOrder;
 
   const { quote, rates, ...route } = await planOrder(context, quotes, request);
@@ -179,7 +147,7 @@ export async function bookOrder(
     async (transaction) => {
       await lockActiveAccount(transaction);
 
-      const concurrentOrder = await findByRequestId(transaction, requestId);
+      const concurrentOrder = await findOrderByRequestId(transaction, requestId);
       if (concurrentOrder) return concurrentOrder;
       await assertAccountNotSuspended(transaction);
       await assertBelowOrderLimit(transaction);

@@ -33,7 +33,7 @@ export function listBatchOrders(context: ShipperContext, batchId: string): Promi
 }
 
 /** Ignores cancelled orders, and the case and width of `reference`. */
-export function findByReference(
+export function findOrderByReference(
   context: ShipperContext,
   reference: string,
 ): Promise<BookedOrder | undefined> {
@@ -66,14 +66,25 @@ function findEqualLoad(
 }
 
 /** Finds an order that `item` may repeat. */
-export async function findDuplicate(
+export async function findDuplicateOrder(
   context: ShipperContext,
   item: BatchItem,
   batchId: string,
 ): Promise<Duplicate | undefined> {
-  const referencedOrder = item.reference && (await findByReference(context, item.reference));
+  const referencedOrder = item.reference && (await findOrderByReference(context, item.reference));
   if (referencedOrder) return { cause: 'reference', order: referencedOrder };
 
   const order = await findEqualLoad(context, item, batchId);
   return order && { cause: 'load', order };
+}
+
+export function findOrderByRequestId(
+  { db, accountId }: ShipperContext,
+  requestId: string,
+): Promise<OrderRow | undefined> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where((eb) => eb.and({ accountId, requestId }))
+    .executeTakeFirst();
 }

@@ -2,7 +2,7 @@ import { orderEndpoints } from '@coldchain/contract';
 
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
-import { findByRequestId } from './book-order';
+import { findOrderByRequestId } from './booked-orders';
 import { cancelOrder } from './cancel-order';
 import { sendCancellationNoticeTask } from './cancellation-notice';
 import { getOrderRow, toOrder } from './read-order';
@@ -11,7 +11,7 @@ import { raiseOffer } from './restart-matching';
 export const ordersFeature: Feature = {
   routes: defineRoutes(orderEndpoints, {
     async lookUpOrder(context, { query }) {
-      const row = await findByRequestId(context, query.requestId);
+      const row = await findOrderByRequestId(context, query.requestId);
       return { order: row ? toOrder(row) : null };
     },
     getOrder: (context, { params }) => getOrderRow(context, params.orderId).then(toOrder),
