@@ -14,7 +14,7 @@ import {
 } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { getOrder } from '../apps/server/test/support/pickups';
+import { getOrder } from '../apps/server/test/support/orders';
 import { expectHeading, getButton, getCard, getChoice, getText, openOrder } from './support/app';
 import { buildStops, openDraft, setLegDistance, submitOrder } from './support/booking';
 import { test } from './support/fixtures';

@@ -8,12 +8,8 @@ import {
 import { HOUR } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import {
-  getOrder,
-  putVehicleOnDuty,
-  REASON,
-  releaseShipment,
-} from '../apps/server/test/support/pickups';
+import { getOrder } from '../apps/server/test/support/orders';
+import { putVehicleOnDuty, REASON, releaseShipment } from '../apps/server/test/support/pickups';
 import {
   expectHeading,
   getButton,

@@ -2,7 +2,7 @@ import { createSettledShipment, createUnloadedShipment } from '@coldchain/dev-se
 import { formatYuan, getChinaMonth } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { readWorkbook } from '../apps/server/test/support/paperwork';
+import { readWorkbook } from '../apps/server/test/support/files';
 import { getButton, getCard, openSignedIn } from './support/app';
 import { test } from './support/fixtures';
 import { downloadSharedFile } from './support/shared-files';

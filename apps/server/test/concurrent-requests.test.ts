@@ -20,6 +20,7 @@ import { describe, expect } from 'vitest';
 import { REQUEST_COUNT, test as clusterTest } from './support/cluster';
 import { queryRows } from './support/database';
 import { countOutcomes, getOutcome } from './support/fixtures';
+import { listMessages } from './support/messages';
 import { fillOfferSlots, listOffers } from './support/offers';
 import { countSettlements, listPaymentStates, sendPaymentCallback } from './support/payments';
 
@@ -95,7 +96,7 @@ test("fifty acceptances of an order's three offers assign one vehicle", async ({
     ok: trips.length,
     offer_closed: REQUEST_COUNT - trips.length,
   });
-  expect(await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } })).toHaveLength(1);
+  expect(await listMessages(shipper)).toHaveLength(1);
 });
 
 test('fifty loads of 1 t fill an 8 t truck exactly', async ({ stack, sendAtOnce }) => {

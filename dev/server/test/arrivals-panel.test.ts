@@ -2,7 +2,7 @@ import { addMs, HOUR } from '@coldchain/domain';
 import { expect } from 'vitest';
 
 import { START_TIME, test } from '../../../apps/server/test/support/fixtures';
-import { getOrder } from '../../../apps/server/test/support/pickups';
+import { getOrder } from '../../../apps/server/test/support/orders';
 import { createMemoryStore, createShipmentInTransit } from '../src';
 import { createArrivalsPanel } from '../src/control/panels/arrivals';
 import { SimulatedFleet } from '../src/fleet/simulated-fleet';

@@ -7,7 +7,7 @@ import { describe, expect, vi } from 'vitest';
 
 import { PermanentError } from '../../src';
 import { countOutcomes, expectErrorCode } from '../support/fixtures';
-import { readWorkbook } from '../support/paperwork';
+import { getOrder } from '../support/orders';
 import {
   adjustShipment,
   confirmPayment,
@@ -15,10 +15,7 @@ import {
   paymentTest as test,
   startPayment,
 } from '../support/payments';
-
-const getOrder = ({ shipper, params }) => shipper.api.getOrder({ params });
-const getTotals = ({ shipper }, month = '2027-01') =>
-  shipper.api.getStatementTotals({ params: { month } });
+import { getStatementTotals, readStatementSheets } from '../support/statements';
 
 // Failed jobs are expected here.
 test.beforeEach(({ stack }) => void (stack.server.http.log.level = 'silent'));
@@ -101,7 +98,7 @@ describe('a paid order', () => {
     await stack.advanceTime(MINUTE);
 
     expect(gateway.listEntries()).toMatchObject([{ refundedFen: 500 }]);
-    expect(await getTotals(shipment)).toMatchObject({ refundedFen: 500 });
+    expect(await getStatementTotals(shipment.shipper)).toMatchObject({ refundedFen: 500 });
   });
 
   test('cannot be reduced below ¥0 by concurrent adjustments', async ({
@@ -143,7 +140,9 @@ describe('a paid order', () => {
     expect(await shipment.shipper.api.listInvoiceOrders({ params: { invoiceId } })).toMatchObject([
       { amountFen },
     ]);
-    expect(await getTotals(shipment)).toMatchObject({ invoiceSubmittedFen: amountFen });
+    expect(await getStatementTotals(shipment.shipper)).toMatchObject({
+      invoiceSubmittedFen: amountFen,
+    });
   });
 
   test("has a later month's adjustment in that month's statement", async ({
@@ -155,11 +154,11 @@ describe('a paid order', () => {
     await adjustShipment(stack, shipment, -500);
     await stack.server.worker.drain();
 
-    expect(await getTotals(shipment)).toMatchObject({
+    expect(await getStatementTotals(shipment.shipper)).toMatchObject({
       adjustmentFen: 0,
       netFen: payment.amountFen,
     });
-    expect(await getTotals(shipment, '2027-02')).toMatchObject({
+    expect(await getStatementTotals(shipment.shipper, '2027-02')).toMatchObject({
       adjustmentFen: -500,
       netFen: -500,
     });
@@ -170,12 +169,8 @@ describe('a paid order', () => {
     await adjustShipment(stack, shipment, -500);
     await stack.server.worker.drain();
 
-    const response = await shipment.shipper.api.getStatementWorkbook({
-      params: { month: '2027-01' },
-      query: { language: 'en' },
-    });
+    const [orders] = await readStatementSheets(shipment.shipper);
 
-    const [orders] = await readWorkbook(Buffer.from(await response.arrayBuffer()));
     expect(orders[0]).toMatchObject({
       Price: expectedYuan,
       'Net paid': expectedYuan,
@@ -191,7 +186,7 @@ describe('a paid order', () => {
     });
 
     test('keeps its net paid amount', async ({ shipment, payment }) => {
-      expect(await getTotals(shipment)).toMatchObject({
+      expect(await getStatementTotals(shipment.shipper)).toMatchObject({
         refundedFen: 0,
         netFen: payment.amountFen,
       });
@@ -203,7 +198,7 @@ describe('a paid order', () => {
       });
       await stack.server.worker.drain();
 
-      expect(await getTotals(shipment)).toMatchObject({ refundedFen: 500 });
+      expect(await getStatementTotals(shipment.shipper)).toMatchObject({ refundedFen: 500 });
     });
   });
 });

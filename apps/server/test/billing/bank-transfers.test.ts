@@ -17,14 +17,13 @@ import {
   bankTransferTest as test,
   cancelTransfer,
   listManualRefunds,
-  listMessageDetails,
   startTransfer,
 } from '../support/bank-transfers';
-import { startBatch } from '../support/batches';
+import { listSettlementCounts, startBatch } from '../support/batches';
 import { expectErrorCode, isolatedTest } from '../support/fixtures';
-import { adjustShipment, countSettlements } from '../support/payments';
+import { listMessageDetails } from '../support/messages';
+import { adjustShipment } from '../support/payments';
 
-const listSettlementCounts = ({ shipments }) => Promise.all(shipments.map(countSettlements));
 const getBookingPause = async ({ shipper }) =>
   (await shipper.api.getAccountStanding()).bookingPause;
 

@@ -10,17 +10,18 @@ import { MAX_ORDERS_PER_PAYMENT, MINUTE } from '@coldchain/domain';
 import map from 'lodash/map';
 import { describe, expect } from 'vitest';
 
-import { approveAtGateway, createBatch, getRefundedFen, startBatch } from '../support/batches';
+import {
+  approveAtGateway,
+  createBatch,
+  getRefundedFen,
+  listSettlementCounts,
+  startBatch,
+} from '../support/batches';
 import { queryRows } from '../support/database';
 import { expectErrorCode, isolatedTest, test as baseTest } from '../support/fixtures';
-import { readWorkbook } from '../support/paperwork';
-import {
-  adjustShipment,
-  confirmPayment,
-  countSettlements,
-  startPayment,
-} from '../support/payments';
-import { listMessagesOfType } from '../support/pickups';
+import { listMessagesOfType } from '../support/messages';
+import { adjustShipment, confirmPayment, startPayment } from '../support/payments';
+import { readStatementSheets } from '../support/statements';
 
 const test = baseTest.extend({
   batch: async ({ stack }, use) => use(await createBatch(stack)),
@@ -36,16 +37,6 @@ const test = baseTest.extend({
       return api.getPayment({ params: { paymentId: payment.id } });
     }),
 });
-
-const listSettlementCounts = ({ shipments }) => Promise.all(shipments.map(countSettlements));
-
-async function getSheets(api) {
-  const response = await api.getStatementWorkbook({
-    params: { month: '2027-01' },
-    query: { language: 'en' },
-  });
-  return readWorkbook(Buffer.from(await response.arrayBuffer()));
-}
 
 describe('the unpaid orders', () => {
   test('total their adjusted prices', async ({ stack, api, batch, shipment }) => {
@@ -80,7 +71,7 @@ describe('the unpaid orders', () => {
   test("are the workbook's last sheet", async ({ stack, api, batch, shipment }) => {
     await payShipment(stack, shipment);
 
-    expect((await getSheets(api)).at(-1)).toMatchObject([
+    expect((await readStatementSheets({ api })).at(-1)).toMatchObject([
       { Order: batch.shipments[0].order.number },
       { Order: batch.shipments[2].order.number },
       { Order: 'Total', 'Amount due': (batch.totalFen - shipment.order.finalFen) / 100 },
@@ -90,14 +81,16 @@ describe('the unpaid orders', () => {
   test('state a pending transfer in the workbook', async ({ api, batch }) => {
     await startBatch(batch, { provider: 'bank_transfer' });
 
-    expect((await getSheets(api)).at(-1)[0].Note).toBe('Bank transfer awaiting confirmation');
+    expect((await readStatementSheets({ api })).at(-1)[0].Note).toBe(
+      'Bank transfer awaiting confirmation',
+    );
   });
 });
 
 test("the workbook states a payment's method", async ({ api, batch, completePayment }) => {
   await completePayment(await startBatch(batch, { provider: 'wechat_pay' }));
 
-  const [, payments] = await getSheets(api);
+  const [, payments] = await readStatementSheets({ api });
 
   expect(payments[0]['Payment method']).toBe('WeChat Pay');
 });

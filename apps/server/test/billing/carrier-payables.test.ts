@@ -5,7 +5,6 @@ import {
   createCarrier,
   createCarrierFor,
   createMatchedShipment,
-  createOperationsClient,
   createShipmentInTransit,
   createUnloadedShipment,
   signInShipper,
@@ -14,8 +13,9 @@ import {
 import { HOUR } from '@coldchain/domain';
 import { expect } from 'vitest';
 
+import { readBytes, readWorkbook } from '../support/files';
 import { expectErrorCode, test as baseTest } from '../support/fixtures';
-import { createFreeShipment, readWorkbook } from '../support/paperwork';
+import { createFreeShipment } from '../support/paperwork';
 import { releaseShipment } from '../support/pickups';
 
 const PERIOD = { fromDate: '2027-01-08', toDate: '2027-01-08' };
@@ -23,7 +23,6 @@ const PERIOD = { fromDate: '2027-01-08', toDate: '2027-01-08' };
 const getFreightFen = ({ order }) => order.priceLines[0].amountFen;
 
 const test = baseTest.extend({
-  operations: ({ stack }, use) => use(createOperationsClient(stack)),
   getPayables: ({ operations }, use) =>
     use((query) => operations.getCarrierPayables({ query: { ...PERIOD, ...query } })),
 });
@@ -116,7 +115,7 @@ test('the workbook states an adjustment apart from what is owed', async ({ stack
     query: { ...PERIOD, language: 'en' },
   });
 
-  const [carriers, trips] = await readWorkbook(Buffer.from(await response.arrayBuffer()));
+  const [carriers, trips] = await readWorkbook(await readBytes(response));
   const amounts = { Owed: getFreightFen(shipment) / 100, 'Adjustments (not included)': -5.01 };
   expect(trips).toContainEqual(
     expect.objectContaining({ ...amounts, Order: shipment.order.number }),

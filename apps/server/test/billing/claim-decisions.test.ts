@@ -9,9 +9,10 @@ import { describe, expect } from 'vitest';
 import { claimTest as test } from '../support/claims';
 import { queryRows } from '../support/database';
 import { countOutcomes, expectErrorCode } from '../support/fixtures';
+import { listMessages } from '../support/messages';
 
 async function listNotifiedStates({ shipper }) {
-  const messages = await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } });
+  const messages = await listMessages(shipper);
   return messages.flatMap(({ details }) => details.claim?.state ?? []);
 }
 

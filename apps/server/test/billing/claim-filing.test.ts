@@ -14,8 +14,9 @@ import map from 'lodash/map';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 
-import { claimTest as test, DECLARED_VALUE_FEN, readBytes } from '../support/claims';
+import { claimTest as test, DECLARED_VALUE_FEN } from '../support/claims';
 import { queryRows } from '../support/database';
+import { readBytes } from '../support/files';
 import { countOutcomes, expectErrorCode } from '../support/fixtures';
 import { createImage } from '../support/paperwork';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';

@@ -4,14 +4,11 @@ import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { expect } from 'vitest';
 
-import { claimTest as test, createClaimClient, readBytes } from '../support/claims';
+import { claimTest as test, createClaimClient } from '../support/claims';
 import { holdLocks, waitForBlockedQueries } from '../support/database';
 import { getOutcome } from '../support/fixtures';
-import { readWorkbook } from '../support/paperwork';
 import { confirmPayment, startPayment } from '../support/payments';
-
-const getTotals = ({ shipper }, month = '2027-01') =>
-  shipper.api.getStatementTotals({ params: { month } });
+import { getStatementTotals, readStatementSheets } from '../support/statements';
 
 /** Pays what is still due, sends the refunds, and expects `expectedFen` wherever freight is shown. */
 async function expectNetFreight(stack, shipment, expectedFen) {
@@ -21,7 +18,7 @@ async function expectNetFreight(stack, shipment, expectedFen) {
   }
   await stack.server.worker.drain();
 
-  expect(await getTotals(shipment)).toMatchObject({
+  expect(await getStatementTotals(shipment.shipper)).toMatchObject({
     netFen: expectedFen,
     uninvoicedFen: expectedFen,
   });
@@ -62,7 +59,7 @@ test('any award leaves the statement and the invoiceable amount equal', async ({
         await claim.transfer();
 
         await expectNetFreight(stack, shipment, finalFen - freightReductionFen);
-        expect(await getTotals(shipment)).toMatchObject({
+        expect(await getStatementTotals(shipment.shipper)).toMatchObject({
           compensationFen,
           refundedFen: isPaid ? freightReductionFen : 0,
         });
@@ -90,8 +87,8 @@ test('compensation counts in the month of its transfer', async ({ stack, shipmen
 
   await claim.transfer({ transferredAt: '2027-01-31T16:00:00Z' });
 
-  expect((await getTotals(shipment, '2027-01')).compensationFen).toBe(0);
-  expect(await getTotals(shipment, '2027-02')).toMatchObject({
+  expect((await getStatementTotals(shipment.shipper, '2027-01')).compensationFen).toBe(0);
+  expect(await getStatementTotals(shipment.shipper, '2027-02')).toMatchObject({
     compensationFen: 80_003,
     netFen: 0,
   });
@@ -101,14 +98,9 @@ test('the workbook lists compensation on a sheet of its own', async ({ shipment,
   await claim.approve({ compensationFen: 80_003 });
   await claim.transfer({ transferReference: '=1+1' });
 
-  const file = await readBytes(
-    shipment.shipper.api.getStatementWorkbook({
-      params: { month: '2027-01' },
-      query: { language: 'en' },
-    }),
-  );
+  const sheets = await readStatementSheets(shipment.shipper);
 
-  expect((await readWorkbook(file))[2]).toMatchObject([
+  expect(sheets[2]).toMatchObject([
     { Claim: claim.number, 'Transfer reference': '=1+1', Compensation: 800.03 },
     { Order: 'Total', Compensation: 800.03 },
   ]);

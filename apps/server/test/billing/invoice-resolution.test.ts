@@ -6,7 +6,9 @@ import {
 } from '@coldchain/dev-server';
 import { expect } from 'vitest';
 
+import { readBytes } from '../support/files';
 import { expectErrorCode, test } from '../support/fixtures';
+import { listMessages } from '../support/messages';
 import { createPdf } from '../support/paperwork';
 
 async function submitInvoice(stack) {
@@ -23,7 +25,7 @@ async function submitInvoice(stack) {
       operations.issueInvoice({ params, body, contentType: 'application/pdf' }),
     rejectInvoice: () => operations.rejectInvoice({ params, body: { reason: '税号有误' } }),
     async listInvoiceMessages() {
-      const messages = await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } });
+      const messages = await listMessages(shipper);
       return messages.filter(({ details }) => details.invoiceId === params.invoiceId);
     },
   };
@@ -48,7 +50,7 @@ test('the shipper downloads the PDF exactly as it was issued', async ({ stack })
   await issueInvoice(pdf);
 
   const response = await shipper.api.getInvoicePdf({ params });
-  expect(Buffer.from(await response.arrayBuffer())).toEqual(pdf);
+  expect(await readBytes(response)).toEqual(pdf);
 });
 
 test('issuing twice with the same PDF notifies once', async ({ stack }) => {

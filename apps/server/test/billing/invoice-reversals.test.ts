@@ -5,11 +5,11 @@ import { describe, expect } from 'vitest';
 
 import { countOutcomes, expectErrorCode } from '../support/fixtures';
 import { INVOICE_NUMBER, invoiceTest as test, RED_LETTER_NUMBER } from '../support/invoices';
+import { getStatementTotals } from '../support/statements';
 
 const listQueue = async ({ operations }) =>
   (await operations.listInvoiceReversals({ query: {} })).items;
 const getOrder = ({ shipper, order }) => shipper.api.getOrder({ params: { orderId: order.id } });
-const getTotals = ({ shipper }) => shipper.api.getStatementTotals({ params: { month: '2027-01' } });
 const refundFen = ({ operations, order }, amountFen) =>
   refundOrder(operations, { orderId: order.id, amountFen });
 
@@ -17,7 +17,7 @@ describe('a withdrawal', () => {
   test('releases the orders', async ({ invoice }) => {
     expect((await invoice.withdrawRequest()).state).toBe('withdrawn');
 
-    expect(await getTotals(invoice)).toMatchObject({
+    expect(await getStatementTotals(invoice.shipper)).toMatchObject({
       invoiceSubmittedFen: 0,
       uninvoicedFen: invoice.order.finalFen,
     });
@@ -95,12 +95,12 @@ describe('an issued invoice', () => {
     const { finalFen } = invoice.order;
 
     await invoice.requestReversal();
-    expect(await getTotals(invoice)).toMatchObject({
+    expect(await getStatementTotals(invoice.shipper)).toMatchObject({
       invoiceIssuedFen: finalFen,
       uninvoicedFen: 0,
     });
     await invoice.reverseInvoice();
-    expect(await getTotals(invoice)).toMatchObject({
+    expect(await getStatementTotals(invoice.shipper)).toMatchObject({
       invoiceIssuedFen: 0,
       uninvoicedFen: finalFen,
     });

@@ -5,7 +5,6 @@ import {
   ADJUSTMENT_REASON,
   adjustOrder,
   createMatchedShipment,
-  createOperationsClient,
   issueInvoice,
   payShipment,
   refundOrder,
@@ -15,12 +14,11 @@ import times from 'lodash/times';
 import { describe, expect } from 'vitest';
 
 import { expectErrorCode } from '../support/fixtures';
+import { listMessagesOfType } from '../support/messages';
 import { confirmPayment, paymentTest } from '../support/payments';
-import { listMessagesOfType } from '../support/pickups';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const test = paymentTest.extend({
-  operations: ({ stack }, use) => use(createOperationsClient(stack)),
   api: ({ shipment }, use) => use(shipment.shipper.api),
   params: ({ shipment }, use) => use(shipment.params),
   finalFen: ({ shipment }, use) => use(shipment.order.finalFen),

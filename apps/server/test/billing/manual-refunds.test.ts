@@ -6,13 +6,9 @@ import {
 } from '@coldchain/dev-server';
 import { expect } from 'vitest';
 
-import {
-  bankTransferTest,
-  listManualRefunds,
-  listMessageDetails,
-  startTransfer,
-} from '../support/bank-transfers';
+import { bankTransferTest, listManualRefunds, startTransfer } from '../support/bank-transfers';
 import { expectErrorCode, getOutcome } from '../support/fixtures';
+import { listMessageDetails } from '../support/messages';
 import { adjustShipment } from '../support/payments';
 
 const test = bankTransferTest.extend({

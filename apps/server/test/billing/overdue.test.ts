@@ -5,7 +5,6 @@ import {
   bookOrder,
   buildOrderRequest,
   copyRows,
-  createOperationsClient,
   createShipmentInTransit,
   createUnloadedShipment,
   fileClaim,
@@ -22,7 +21,6 @@ import { adjustShipment, paymentTest } from '../support/payments';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const test = paymentTest.extend({
-  operations: ({ stack }, use) => use(createOperationsClient(stack)),
   shipper: ({ shipment }, use) => use(shipment.shipper),
   setExceptions: ({ operations, shipper }, use) =>
     use((exceptions, accountId = shipper.user.id) =>

@@ -1,13 +1,12 @@
 import { describe, expect } from 'vitest';
 
 import { confirmPayment, loseNextRefundReply, paymentTest as test } from '../support/payments';
+import { getStatementTotals } from '../support/statements';
 
 /** 31 January at 23:57 in China. */
 const GATEWAY_TIME = '2027-01-31T15:57:00.000Z';
 /** 1 February at 00:43 in China. */
 const CONFIRMATION_TIME = '2027-01-31T16:43:00.000Z';
-
-const getTotals = ({ shipper }, month) => shipper.api.getStatementTotals({ params: { month } });
 
 describe('a payment made in January and confirmed in February', () => {
   test.beforeEach(async ({ stack, gateway, payment }) => {
@@ -18,8 +17,10 @@ describe('a payment made in January and confirmed in February', () => {
   });
 
   test("is in January's statement", async ({ shipment, payment }) => {
-    expect(await getTotals(shipment, '2027-01')).toMatchObject({ paidFen: payment.amountFen });
-    expect(await getTotals(shipment, '2027-02')).toMatchObject({ orderCount: 0 });
+    expect(await getStatementTotals(shipment.shipper, '2027-01')).toMatchObject({
+      paidFen: payment.amountFen,
+    });
+    expect(await getStatementTotals(shipment.shipper, '2027-02')).toMatchObject({ orderCount: 0 });
   });
 
   test('is invoiceable under January', async ({ shipment }) => {
@@ -50,5 +51,5 @@ test("a refund made in January and confirmed in February is in January's stateme
   await stack.clock.setTime(CONFIRMATION_TIME);
   await stack.server.worker.drain();
 
-  expect(await getTotals(shipment, '2027-01')).toMatchObject({ refundedFen: 123 });
+  expect(await getStatementTotals(shipment.shipper, '2027-01')).toMatchObject({ refundedFen: 123 });
 });

@@ -6,6 +6,7 @@ import { PermanentError } from '../../src';
 import { reconcilePayment } from '../../src/modules/billing/payments/reconcile-payment';
 import { runInTransaction } from '../../src/platform/context';
 import { holdLocks, queryRows, waitForBlockedQueries } from '../support/database';
+import { listMessages } from '../support/messages';
 import {
   confirmPayment,
   GATEWAY_ERROR,
@@ -17,7 +18,7 @@ import {
 test.beforeEach(({ stack }) => void (stack.server.http.log.level = 'silent'));
 
 async function listRefundMessages({ shipper }) {
-  const messages = await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } });
+  const messages = await listMessages(shipper);
   return messages.filter(({ type }) => type === 'refunded');
 }
 

@@ -12,15 +12,11 @@ import { HOUR } from '@coldchain/domain';
 import { expect } from 'vitest';
 
 import { isolatedTest as test } from '../support/fixtures';
-import { createFreeShipment, readWorkbook } from '../support/paperwork';
+import { createFreeShipment } from '../support/paperwork';
+import { getStatementTotals, readStatementSheets } from '../support/statements';
 
-function getTotals({ api }, month = '2027-01') {
-  return api.getStatementTotals({ params: { month } });
-}
-
-async function getSheets({ api }, { month = '2027-01', language = 'en' } = {}) {
-  const response = await api.getStatementWorkbook({ params: { month }, query: { language } });
-  const [orders, ledger] = await readWorkbook(Buffer.from(await response.arrayBuffer()));
+async function getSheets(shipper, options) {
+  const [orders, ledger] = await readStatementSheets(shipper, options);
   return { orders, ledger };
 }
 
@@ -65,19 +61,19 @@ test('a payment on 31 January at 16:30 UTC is dated 1 February', async ({ stack 
 
   const { ledger } = await getSheets(shipper, { month: '2027-02' });
 
-  expect(await getTotals(shipper, '2027-01')).toMatchObject({ orderCount: 0, paidFen: 0 });
+  expect(await getStatementTotals(shipper, '2027-01')).toMatchObject({ orderCount: 0, paidFen: 0 });
   expect(ledger[0]['Time (China time)'].getTime()).toBeCloseTo(Date.UTC(2027, 1, 1, 0, 30), -1);
 });
 
 test('a refund in the next month changes only that month', async ({ stack }) => {
   const { shipper, order } = await createRefundAcrossMonths(stack);
 
-  expect(await getTotals(shipper, '2027-01')).toMatchObject({
+  expect(await getStatementTotals(shipper, '2027-01')).toMatchObject({
     paidFen: 123,
     refundedFen: 0,
     priceLines: [],
   });
-  expect(await getTotals(shipper, '2027-02')).toMatchObject({
+  expect(await getStatementTotals(shipper, '2027-02')).toMatchObject({
     paidFen: order.finalFen,
     refundedFen: 123,
     priceLines: order.priceLines,
@@ -111,7 +107,7 @@ test('the largest month loads before PostgreSQL has statistics on its rows', asy
   const { shipper, order } = await createSettledShipment(stack);
   await cloneSettledOrder(stack, order.id, 19_999);
 
-  expect(await getTotals(shipper)).toMatchObject({
+  expect(await getStatementTotals(shipper)).toMatchObject({
     orderCount: 20_000,
     paidFen: order.finalFen * 20_000,
   });
@@ -170,5 +166,8 @@ test('the workbook is written in the requested language', async ({ stack }) => {
 test("a statement omits other shippers' payments", async ({ stack }) => {
   await createSettledShipment(stack);
 
-  expect(await getTotals(await signInShipper(stack))).toMatchObject({ orderCount: 0, paidFen: 0 });
+  expect(await getStatementTotals(await signInShipper(stack))).toMatchObject({
+    orderCount: 0,
+    paidFen: 0,
+  });
 });

@@ -18,14 +18,11 @@ import set from 'lodash/set';
 import { describe, expect } from 'vitest';
 
 import { expectErrorCode, test } from '../support/fixtures';
+import { listMessagesOfType } from '../support/messages';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
 import { getLatestChange } from '../support/order-changes';
-import {
-  getOrder,
-  listMessagesOfType,
-  putVehicleOnDuty,
-  releaseShipment,
-} from '../support/pickups';
+import { getOrder } from '../support/orders';
+import { putVehicleOnDuty, releaseShipment } from '../support/pickups';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const LANE = { serviceType: 'consolidated', from: CITY_CODES.shanghai, to: CITY_CODES.hangzhou };

@@ -12,12 +12,12 @@ import { test } from '../support/fixtures';
 import {
   changeWeight,
   createChangeableShipment,
-  getOrder,
   NANJING,
   setLegDistances,
   SHARED_LOAD,
   SUZHOU,
 } from '../support/order-changes';
+import { getOrder } from '../support/orders';
 import { upgradeTest } from '../support/released-database';
 
 /** Over 200 km it costs ¥2,297.70 by volume, and ¥69.00 at the minimum weight. */

@@ -10,7 +10,8 @@ import { expect } from 'vitest';
 
 import { holdLocks, waitForBlockedQueries } from '../support/database';
 import { countOutcomes, test } from '../support/fixtures';
-import { getOrder, listMessagesOfType } from '../support/pickups';
+import { listMessagesOfType } from '../support/messages';
+import { getOrder } from '../support/orders';
 import { listAssignments } from '../support/transfers';
 
 const NEW_DRIVER = { driverName: '替班司机', driverPhone: '10000000009' };

@@ -10,6 +10,7 @@ import { describe, expect } from 'vitest';
 
 import { START_MATCHING_JOB } from '../../src/modules/booking/orders/matching-jobs';
 import { expectErrorCode, test } from '../support/fixtures';
+import { listMessages } from '../support/messages';
 import { bookOrders, runMatchingJob, toOfferParams } from '../support/offers';
 
 const IN_SUZHOU = { location: { ...getCity(CITY_CODES.suzhou).center, datum: 'bd09' } };
@@ -111,7 +112,7 @@ describe('an unmatched order', () => {
     await stack.advanceTime(2 * HOUR);
     await stack.advanceTime(HOUR);
 
-    expect(await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } })).toMatchObject([
+    expect(await listMessages(shipper)).toMatchObject([
       { type: 'unmatched', details: { matchNotice: 'no_taker' } },
     ]);
   });

@@ -14,6 +14,7 @@ import { expect } from 'vitest';
 
 import { listAllRows } from '../support/database';
 import { expectErrorCode, getOutcome, START_TIME, test } from '../support/fixtures';
+import { listMessages } from '../support/messages';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const OFFICE = buildAddress(CITY_CODES.beijing, { text: '财务部 801 室' });
@@ -33,7 +34,7 @@ async function listUnmailedTrips({ carrier }) {
 }
 
 async function listNotifiedMailings({ shipper }) {
-  const messages = await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } });
+  const messages = await listMessages(shipper);
   return messages.flatMap(({ details }) => details.mailing ?? []);
 }
 

@@ -11,15 +11,11 @@ import { expect } from 'vitest';
 
 import { queryRows } from '../support/database';
 import { expectErrorCode, test } from '../support/fixtures';
+import { listMessagesOfType } from '../support/messages';
 import { createImage } from '../support/paperwork';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const THAWED_NOTES = '全部化冻，少 40 件，拒收';
-
-async function listMessages({ shipper }, type) {
-  const messages = await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } });
-  return messages.filter((message) => message.type === type);
-}
 
 async function getException({ shipper, params }) {
   return (await shipper.api.getOrder({ params })).deliveryException;
@@ -37,7 +33,7 @@ test.for([
   await uploadReceipt(shipment, findings);
 
   expect(await getException(shipment)).toBe(exception);
-  expect(await listMessages(shipment, 'delivery_exception')).toMatchObject([
+  expect(await listMessagesOfType(shipment, 'delivery_exception')).toMatchObject([
     { details: { receipt: findings } },
   ]);
 });
@@ -53,7 +49,7 @@ test.for([
   expect(await uploadReceipt(shipment, findings)).toMatchObject({ outcome, pieces: null });
 
   expect(await getException(shipment)).toBeNull();
-  expect(await listMessages(shipment, 'delivery_exception')).toEqual([]);
+  expect(await listMessagesOfType(shipment, 'delivery_exception')).toEqual([]);
 });
 
 test('turning off the unloading topic does not mute an exception', async ({ stack }) => {
@@ -62,7 +58,9 @@ test('turning off the unloading topic does not mute an exception', async ({ stac
 
   await uploadReceipt(shipment, { outcome: 'damaged' });
 
-  expect(await listMessages(shipment, 'delivery_exception')).toMatchObject([{ muted: false }]);
+  expect(await listMessagesOfType(shipment, 'delivery_exception')).toMatchObject([
+    { muted: false },
+  ]);
 });
 
 test('the unloading message carries the exception of an earlier receipt', async ({ stack }) => {
@@ -72,7 +70,7 @@ test('the unloading message carries the exception of an earlier receipt', async 
 
   await unloadShipment(shipment);
 
-  expect(await listMessages(shipment, 'unloaded')).toMatchObject([
+  expect(await listMessagesOfType(shipment, 'unloaded')).toMatchObject([
     { details: { deliveryException: 'refused' } },
   ]);
 });
@@ -96,7 +94,7 @@ test('a repeated upload notifies once', async ({ stack }) => {
 
   await Promise.all([uploadReceipt(shipment, findings), uploadReceipt(shipment, findings)]);
 
-  expect(await listMessages(shipment, 'delivery_exception')).toHaveLength(1);
+  expect(await listMessagesOfType(shipment, 'delivery_exception')).toHaveLength(1);
 });
 
 test('the outcome and the pieces cannot be replaced', async ({ stack }) => {

@@ -10,8 +10,8 @@ import { expect } from 'vitest';
 import { acknowledgeAllAlerts, createAlertedShipment } from '../support/alerts';
 import { queryRows } from '../support/database';
 import { test as stackTest } from '../support/fixtures';
-import { readWorkbook } from '../support/paperwork';
 import { upgradeTest } from '../support/released-database';
+import { readStatementSheets } from '../support/statements';
 
 const test = stackTest.extend({
   owner: async ({ stack }, use) => use(await signInShipper(stack, '13800001234')),
@@ -59,12 +59,8 @@ test('the PDF report says who booked and who acknowledged', async ({ stack, owne
 test('the statement says who booked', async ({ stack, owner, colleague }) => {
   await createSettledShipment(stack, { shipper: colleague });
 
-  const response = await owner.api.getStatementWorkbook({
-    params: { month: '2027-01' },
-    query: { language: 'en' },
-  });
+  const [orders] = await readStatementSheets(owner);
 
-  const [orders] = await readWorkbook(Buffer.from(await response.arrayBuffer()));
   expect(orders[0]['Booked by']).toBe('Day shift');
 });
 

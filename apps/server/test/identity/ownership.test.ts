@@ -9,6 +9,7 @@ import { describe, expect } from 'vitest';
 
 import { holdLocks, listAllRows, waitForBlockedQueries } from '../support/database';
 import { countOutcomes, expectErrorCode, sharedStackTest } from '../support/fixtures';
+import { demoteMember, removeMember } from '../support/members';
 import { RELEASED_STATE, upgradeTest } from '../support/released-database';
 
 const test = sharedStackTest.extend({
@@ -21,9 +22,6 @@ const test = sharedStackTest.extend({
 });
 
 const leaveAccount = ({ api, accountId }) => api.leaveAccount({ params: { accountId } });
-const removeMember = ({ api }, { user }) => api.removeMember({ params: { userId: user.id } });
-const demoteMember = ({ api }, { user }) =>
-  api.updateMember({ params: { userId: user.id }, body: { role: 'finance' } });
 
 function suspendAccount(stack, { accountId }) {
   return createOperationsClient(stack).suspendShipper({

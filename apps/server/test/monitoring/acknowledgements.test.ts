@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 
 import { acknowledgeAllAlerts, createAlertedShipment } from '../support/alerts';
 import { expectErrorCode, test } from '../support/fixtures';
+import { listMessages } from '../support/messages';
 
 test.for([
   [' 已联系司机，\n重启冷机 ', '已联系司机， 重启冷机'],
@@ -63,7 +64,7 @@ test("acknowledging marks only the alert's message as read", async ({ stack }) =
 
   await acknowledgeAllAlerts(shipment);
 
-  expect(await shipment.shipper.api.listMessagesAfter({ query: { afterSeq: 0 } })).toMatchObject([
+  expect(await listMessages(shipment.shipper)).toMatchObject([
     { type: 'matched', readAt: null },
     { type: 'temperature_alert', readAt: stack.clock.now() },
   ]);

@@ -14,6 +14,7 @@ import { PermanentError, UnknownOutcomeError } from '../../src';
 import {
   acknowledgeAllAlerts,
   addSecondContact,
+  advanceMinutes,
   createAlertedShipment,
   listAlerts,
   listAlertSms,
@@ -58,10 +59,6 @@ const listRecipients = (stack) => listAlertSms(stack).map(({ phone }) => phone);
 const skipTime = ({ clock }, durationMs) => clock.setTime(addMs(clock.now(), durationMs));
 const waitForSmsCount = (stack, count) =>
   waitUntil(() => expect(listAlertSms(stack)).toHaveLength(count));
-
-async function advanceMinutes(stack, ...steps) {
-  for (const minutes of steps) await stack.advanceTime(minutes * MINUTE);
-}
 
 describe('an SMS that the provider accepted', () => {
   test('is not resent if it arrived', async ({ stack, delivery }) => {

@@ -5,21 +5,21 @@ import {
   proposeWeight,
   signInShipper,
 } from '@coldchain/dev-server';
-import { MINUTE } from '@coldchain/domain';
 import map from 'lodash/map';
 import { expect, vi } from 'vitest';
 
-import { addSecondContact, createAlertedShipment, listAlertSms } from '../support/alerts';
+import {
+  addSecondContact,
+  advanceMinutes,
+  createAlertedShipment,
+  listAlertSms,
+} from '../support/alerts';
 import { queryRows } from '../support/database';
 import { test } from '../support/fixtures';
 import { releaseShipment } from '../support/pickups';
 
 const listIncidentSms = (stack) =>
   stack.smsSender.outbox.filter(({ template }) => template === 'order_incident');
-
-async function advanceMinutes(stack, ...steps) {
-  for (const minutes of steps) await stack.advanceTime(minutes * MINUTE);
-}
 
 async function releaseNewOrder(stack, shipper) {
   await releaseShipment(await createMatchedShipment(stack, { shipper }));

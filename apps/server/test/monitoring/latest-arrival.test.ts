@@ -17,7 +17,8 @@ import { describe, expect, vi } from 'vitest';
 
 import { queryRows } from '../support/database';
 import { expectErrorCode, START_TIME, test } from '../support/fixtures';
-import { getOrder, listMessagesOfType } from '../support/pickups';
+import { listMessagesOfType } from '../support/messages';
+import { getOrder } from '../support/orders';
 
 const addHours = (hours) => addMs(START_TIME, hours * HOUR);
 /** Leaves a vehicle that departs at `START_TIME` an hour to spare. */

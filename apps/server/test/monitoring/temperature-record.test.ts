@@ -13,17 +13,19 @@ import { describe, expect } from 'vitest';
 
 import { acknowledgeAllAlerts } from '../support/alerts';
 import { expectErrorCode, START_TIME, test } from '../support/fixtures';
-import { createShipmentWithReadings, getTimeAtMinute } from '../support/temperature';
+import {
+  createShipmentWithReadings,
+  getHistory,
+  getRecord,
+  getTimeAtMinute,
+} from '../support/temperature';
 
 const EXCURSION = [
   [0, -12],
   [11, -12],
 ];
 
-const getRecord = ({ shipper, params }, query = {}) =>
-  shipper.api.getTemperatureRecord({ params, query });
 const getFirstSeries = async (shipment, query) => (await getRecord(shipment, query)).series[0];
-const getHistory = ({ shipper, params }) => shipper.api.getExcursionHistory({ params });
 const buildRange = (fromMinute, toMinute) => ({
   from: getTimeAtMinute(fromMinute),
   to: getTimeAtMinute(toMinute),

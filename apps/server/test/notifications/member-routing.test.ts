@@ -12,6 +12,8 @@ import { describe, expect } from 'vitest';
 import { acknowledgeAllAlerts, addSecondContact, createAlertedShipment } from '../support/alerts';
 import { test as stackTest } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
+import { demoteMember, removeMember } from '../support/members';
+import { listMessages } from '../support/messages';
 import { createChangeableShipment, SUZHOU } from '../support/order-changes';
 import { releaseShipment } from '../support/pickups';
 
@@ -20,12 +22,8 @@ const test = stackTest.extend({
   dispatcher: async ({ stack, owner }, use) => use(await addColleague(stack, owner, 'dispatcher')),
 });
 
-const listMessages = ({ api }) => api.listMessagesAfter({ query: { afterSeq: 0 } });
 const markAllRead = ({ api }) => api.markMessagesRead({ body: { firstSeq: 1, lastSeq: 9 } });
 const disableSms = ({ api }) => api.updateAlertSettings({ body: { smsEnabled: false } });
-const removeMember = ({ api }, { user }) => api.removeMember({ params: { userId: user.id } });
-const demoteMember = ({ api }, { user }) =>
-  api.updateMember({ params: { userId: user.id }, body: { role: 'finance' } });
 
 const createReleasedShipment = async (stack, options) =>
   releaseShipment(await createMatchedShipment(stack, options));

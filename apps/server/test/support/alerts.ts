@@ -35,3 +35,7 @@ export async function addSecondContact(stack, shipper, phone = generatePhone()) 
 export function listAlertSms(stack) {
   return stack.smsSender.outbox.filter(({ template }) => template === 'temperature_alert');
 }
+
+export async function advanceMinutes(stack, ...steps) {
+  for (const minutes of steps) await stack.advanceTime(minutes * MINUTE);
+}

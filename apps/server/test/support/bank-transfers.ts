@@ -1,5 +1,3 @@
-import { createOperationsClient } from '@coldchain/dev-server';
-
 import { createBatch, startBatch } from './batches';
 import { test } from './fixtures';
 
@@ -9,14 +7,8 @@ export const cancelTransfer = ({ shipper }, { id }) =>
 export const listManualRefunds = async (operations) =>
   (await operations.listManualRefunds({ query: {} })).items;
 
-export async function listMessageDetails({ shipper }, type) {
-  const { items } = await shipper.api.listInbox({ query: {} });
-  return items.filter((message) => message.type === type).map(({ details }) => details);
-}
-
 /** `transfer` is the pending bank transfer of the three orders of `batch`. */
 export const bankTransferTest = test.extend({
-  operations: ({ stack }, use) => use(createOperationsClient(stack)),
   batch: async ({ stack }, use) => use(await createBatch(stack)),
   transfer: async ({ batch }, use) => use(await startTransfer(batch)),
 });

@@ -48,13 +48,8 @@ export function createClaimClient(stack, { shipper: { api } }, claim) {
 
 /** `shipment` is insured, unloaded and unpaid. `claim` is its open claim for ¥1,000. */
 export const claimTest = test.extend({
-  operations: ({ stack }, use) => use(createOperationsClient(stack)),
   shipment: async ({ stack }, use) =>
     use(await createUnloadedShipment(stack, { declaredValueFen: DECLARED_VALUE_FEN })),
   claim: async ({ stack, shipment }, use) =>
     use(createClaimClient(stack, shipment, await fileClaim(shipment))),
 });
-
-export async function readBytes(request) {
-  return Buffer.from(await (await request).arrayBuffer());
-}

@@ -1,5 +1,5 @@
 import { ENDPOINTS } from '@coldchain/contract';
-import { createScratchStack } from '@coldchain/dev-server';
+import { createOperationsClient, createScratchStack } from '@coldchain/dev-server';
 import countBy from 'lodash/countBy';
 import { expect, test as baseTest, vi } from 'vitest';
 
@@ -49,6 +49,7 @@ async function provideStack(use, options) {
 export const test = baseTest.extend({
   reusedDatabase,
   stack: ({ reusedDatabase }, use) => provideStack(use, { reusedDatabase }),
+  operations: ({ stack }, use) => use(createOperationsClient(stack)),
 });
 
 /**

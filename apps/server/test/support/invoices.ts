@@ -8,6 +8,7 @@ import {
 import map from 'lodash/map';
 
 import { test } from './fixtures';
+import { listMessages } from './messages';
 import { createPdf } from './paperwork';
 
 export const INVOICE_NUMBER = '27312000000000000001';
@@ -47,7 +48,7 @@ async function createInvoiceFixture(stack) {
     refuseReversal: (expectedReducedFen) =>
       operations.refuseInvoiceReversal({ params, body: { reason: '已抵扣', expectedReducedFen } }),
     async listMessageTypes() {
-      const messages = await api.listMessagesAfter({ query: { afterSeq: 0 } });
+      const messages = await listMessages(shipper);
       return map(
         messages.filter(({ details }) => details.invoiceId === params.invoiceId),
         'type',

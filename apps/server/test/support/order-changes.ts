@@ -6,6 +6,8 @@ import {
   registerVehicle,
 } from '@coldchain/dev-server';
 
+import { getOrder } from './orders';
+
 export const NANJING = buildAddress(CITY_CODES.nanjing, { text: '江宁冷库 5 号门' });
 export const SUZHOU = buildAddress(CITY_CODES.suzhou);
 
@@ -28,8 +30,6 @@ export async function createChangeableShipment(stack, orderOverrides = {}, vehic
   return shipment;
 }
 
-export const getOrder = ({ shipper, params }) => shipper.api.getOrder({ params });
-
 export async function changeWeight(shipment, weightKg) {
   await shipment.shipper.api.acceptWeightChange(await proposeWeight(shipment, weightKg));
   return getOrder(shipment);
@@ -37,6 +37,3 @@ export async function changeWeight(shipment, weightKg) {
 
 export const getLatestChange = async ({ shipper, params }) =>
   (await shipper.api.listOrderChanges({ params }))[0];
-
-export const getLatestMessage = async ({ shipper }) =>
-  (await shipper.api.listInbox({ query: {} })).items[0];

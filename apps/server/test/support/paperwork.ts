@@ -5,9 +5,7 @@ import {
   createUnloadedShipment,
   signInShipper,
 } from '@coldchain/dev-server';
-import zipObject from 'lodash/zipObject';
 import PDFDocument from 'pdfkit';
-import readExcelFile from 'read-excel-file/node';
 import sharp from 'sharp';
 
 export function createImage(width = 300, height = 200) {
@@ -27,12 +25,6 @@ export function createPdf(text = 'Invoice', options = {}) {
   const document = new PDFDocument(options).text(text);
   document.end();
   return buffer(document);
-}
-
-/** Returns each sheet of an .xlsx file as objects keyed by its header row. */
-export async function readWorkbook(file) {
-  const sheets = await readExcelFile(file);
-  return sheets.map(({ data: [headers, ...rows] }) => rows.map((row) => zipObject(headers, row)));
 }
 
 /** A shipment whose coupon covers its whole price, so that it settles at unloading. */

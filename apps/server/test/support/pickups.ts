@@ -2,15 +2,8 @@ import { acceptWithNewVehicle, bookOrder, createNoShowShipment } from '@coldchai
 
 export const REASON = '制冷机故障';
 
-export const getOrder = ({ shipper, params }) => shipper.api.getOrder({ params });
-
 export function releaseShipment({ carrier, params }, overrides = {}) {
   return carrier.api.releaseOrder({ params, body: { reason: REASON, ...overrides } });
-}
-
-export async function listMessagesOfType({ shipper, params }, type) {
-  const messages = await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } });
-  return messages.filter((message) => message.type === type && message.orderId === params.orderId);
 }
 
 /** Makes the shipment's vehicle available again, and returns its id. */

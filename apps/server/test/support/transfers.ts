@@ -1,5 +1,4 @@
 import { registerVehicle } from '@coldchain/dev-server';
-import { extractText } from 'unpdf';
 
 import { getTimeAtMinute } from './temperature';
 
@@ -16,12 +15,3 @@ export function transferShipment({ carrier, params }, vehicleId, minute) {
   const at = minute === undefined ? undefined : getTimeAtMinute(minute);
   return carrier.api.transferOrder({ params, body: { vehicleId, reason: '冷机故障', at } });
 }
-
-/** The text of a PDF response, without white space. */
-export async function readCompactText(response) {
-  const { text } = await extractText(await (await response).arrayBuffer(), { mergePages: true });
-  return text.replace(/\s/g, '');
-}
-
-export const readReportText = ({ shipper, params }, language) =>
-  readCompactText(shipper.api.getTemperatureReport({ params, query: { language } }));

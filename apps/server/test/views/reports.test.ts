@@ -14,18 +14,17 @@ import { extractText } from 'unpdf';
 import { describe, expect } from 'vitest';
 
 import { acknowledgeAllAlerts, listAlerts } from '../support/alerts';
+import { readBytes } from '../support/files';
 import { expectErrorCode, test } from '../support/fixtures';
 import { createShipmentWithReadings } from '../support/temperature';
 
-const readBody = async (response) => Buffer.from(await response.arrayBuffer());
-
 async function getCsvLines({ shipper, params }, language = 'en') {
   const response = await shipper.api.getTemperatureCsv({ params, query: { language } });
-  return (await readBody(response)).toString().split('\r\n').slice(0, -1);
+  return (await readBytes(response)).toString().split('\r\n').slice(0, -1);
 }
 
 async function getReport({ shipper, params }, language = 'en') {
-  return readBody(await shipper.api.getTemperatureReport({ params, query: { language } }));
+  return readBytes(await shipper.api.getTemperatureReport({ params, query: { language } }));
 }
 
 async function readPdfText(pdf) {
@@ -286,7 +285,7 @@ describe('the receipt PDF', () => {
   test('has the order, stop, signer, time, notes and photo', async ({ stack }) => {
     const { api, order, params } = await signSecondStop(stack);
 
-    const pdf = await readBody(await api.getReceiptPdf({ params, query }));
+    const pdf = await readBytes(await api.getReceiptPdf({ params, query }));
 
     const text = await readPdfText(pdf);
     expect(text).toContain(`Order ${order.number}`);
@@ -302,7 +301,9 @@ describe('the receipt PDF', () => {
     const { api, params } = await signSecondStop(stack);
     const consignee = stack.createClient((await api.createTrackingLink({ params })).token);
 
-    const text = await readPdfText(await readBody(await consignee.getTrackedReceiptPdf({ query })));
+    const text = await readPdfText(
+      await readBytes(await consignee.getTrackedReceiptPdf({ query })),
+    );
 
     expect(text).toContain('12 cartons damaged');
     expect(text).not.toMatch(/冷链物流园|PO-12|Suzhou/);

@@ -27,17 +27,17 @@ import { describe, expect } from 'vitest';
 
 import { listAllRows } from '../support/database';
 import { countOutcomes, expectErrorCode, test } from '../support/fixtures';
+import { getLatestMessage } from '../support/messages';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
 import {
   createChangeableShipment,
   getLatestChange,
-  getLatestMessage,
-  getOrder,
   NANJING,
   setLegDistances,
   SHARED_LOAD,
   SUZHOU,
 } from '../support/order-changes';
+import { getOrder } from '../support/orders';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 async function changeAddress(shipment, address, stopSeq) {

@@ -17,11 +17,14 @@ import { DAY, HOUR } from '@coldchain/domain';
 import map from 'lodash/map';
 import { describe, expect } from 'vitest';
 
+import { readReportText } from '../support/files';
 import { countOutcomes, expectErrorCode, START_TIME, test } from '../support/fixtures';
+import { listMessages, listMessagesOfType } from '../support/messages';
 import { listCarrierEvents, listOffers } from '../support/offers';
-import { getOrder, listMessagesOfType, putVehicleOnDuty } from '../support/pickups';
+import { getOrder } from '../support/orders';
+import { putVehicleOnDuty } from '../support/pickups';
 import { getTimeAtMinute, getVerdict, listAlertKinds } from '../support/temperature';
-import { listAssignments, readReportText } from '../support/transfers';
+import { listAssignments } from '../support/transfers';
 
 const LOST = { outcome: 'lost' };
 const DELIVERED = { outcome: 'delivered' };
@@ -80,7 +83,7 @@ describe('closing as lost', () => {
   test('sends its own message in place of the one for an unloading', async ({ stack }) => {
     const { shipper } = await createClosedShipment(stack, LOST);
 
-    expect(await shipper.api.listMessagesAfter({ query: { afterSeq: 0 } })).toMatchObject([
+    expect(await listMessages(shipper)).toMatchObject([
       { type: 'matched' },
       { type: 'closed', details: { closure: { outcome: 'lost', chargeFen: 0 } } },
     ]);

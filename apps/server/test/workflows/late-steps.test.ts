@@ -7,10 +7,11 @@ import {
 } from '@coldchain/dev-server';
 import { HOUR, MINUTE } from '@coldchain/domain';
 import map from 'lodash/map';
-import { extractText } from 'unpdf';
 import { describe, expect } from 'vitest';
 
+import { readReportText } from '../support/files';
 import { expectErrorCode, test } from '../support/fixtures';
+import { getOrder } from '../support/orders';
 import {
   getHistory,
   getRecord,
@@ -21,7 +22,6 @@ import {
   listExcursions,
 } from '../support/temperature';
 
-const getOrder = ({ shipper, params }) => shipper.api.getOrder({ params });
 const toBody = (minute) => ({ at: getTimeAtMinute(minute) });
 
 const recordPickupAt = ({ carrier, params }, minute) =>
@@ -222,13 +222,12 @@ describe('a late unloading', () => {
     ],
     ['zh', ['截至承运方补报的卸货时间', '晚 40 分钟', '3 条超标读数', '之后的读数不计入']],
   ])('is explained in the PDF in %s', async ([language, phrases], { stack }) => {
-    const { shipper, params } = await createLateUnloading(stack);
+    const shipment = await createLateUnloading(stack);
     const removeSpaces = (text) => text.replace(/\s/g, '');
 
-    const response = await shipper.api.getTemperatureReport({ params, query: { language } });
+    const text = await readReportText(shipment, language);
 
-    const { text } = await extractText(await response.arrayBuffer(), { mergePages: true });
-    for (const phrase of phrases) expect(removeSpaces(text)).toContain(removeSpaces(phrase));
+    for (const phrase of phrases) expect(text).toContain(removeSpaces(phrase));
   });
 
   test('is shown only to the consignee of its stop', async ({ stack }) => {

@@ -17,8 +17,10 @@ import { describe, expect } from 'vitest';
 
 import { queryRows } from '../support/database';
 import { expectErrorCode, test as serverTest } from '../support/fixtures';
+import { listMessagesOfType } from '../support/messages';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
-import { getOrder, listMessagesOfType, putVehicleOnDuty } from '../support/pickups';
+import { getOrder } from '../support/orders';
+import { putVehicleOnDuty } from '../support/pickups';
 import { getReleasedShipment, RELEASED_STATE, upgradeTest } from '../support/released-database';
 
 const test = serverTest.extend({

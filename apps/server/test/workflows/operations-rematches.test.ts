@@ -12,8 +12,10 @@ import { DAY, HOUR } from '@coldchain/domain';
 import { describe, expect } from 'vitest';
 
 import { expectErrorCode, test as serverTest } from '../support/fixtures';
+import { listMessagesOfType } from '../support/messages';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
-import { getOrder, listMessagesOfType, REASON } from '../support/pickups';
+import { getOrder } from '../support/orders';
+import { REASON } from '../support/pickups';
 
 const test = serverTest.extend({
   shipment: async ({ stack }, use) => use(await createMatchedShipment(stack)),

@@ -12,8 +12,9 @@ import { expect } from 'vitest';
 import { test as clusterTest } from '../support/cluster';
 import { queryRows } from '../support/database';
 import { getOutcome } from '../support/fixtures';
+import { getOrder } from '../support/orders';
 import { countSettlements, listPaymentStates, startPayment } from '../support/payments';
-import { getOrder, REASON } from '../support/pickups';
+import { REASON } from '../support/pickups';
 
 function defineRequests(stack, server, { shipper, carrier, params, payment }) {
   const shipperApi = server.createClient(shipper.token);

@@ -19,15 +19,12 @@ import { describe, expect } from 'vitest';
 import { queryRows } from '../support/database';
 import { expectErrorCode, START_TIME, test as serverTest } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
+import { listMessagesOfType } from '../support/messages';
 import { listCarrierEvents, listOffers } from '../support/offers';
+import { getOrder } from '../support/orders';
 import { createImage } from '../support/paperwork';
-import {
-  getOrder,
-  listMessagesOfType,
-  putVehicleOnDuty,
-  REASON,
-  releaseShipment,
-} from '../support/pickups';
+import { putVehicleOnDuty, REASON, releaseShipment } from '../support/pickups';
+import { getConditions, ingestReadings } from '../support/temperature';
 
 const BEIJING = buildAddress(CITY_CODES.beijing);
 
@@ -51,10 +48,6 @@ async function uploadReceipt({ carrier, params }) {
     contentType: 'image/jpeg',
   });
 }
-
-const ingestReadings = (shipment, tuples) =>
-  shipment.carrier.api.ingestReadings({ body: { readings: buildReadings(shipment, tuples) } });
-const getConditions = ({ shipper, params }) => shipper.api.getConditions({ params });
 
 describe('a release', () => {
   test('returns the order to matching, with the reason', async ({ shipment }) => {

@@ -15,6 +15,7 @@ import { describe, expect } from 'vitest';
 
 import { holdLocks, waitForBlockedQueries } from '../support/database';
 import { expectErrorCode, getOutcome, START_TIME, test } from '../support/fixtures';
+import { listMessages } from '../support/messages';
 import { listAllItems, REASON } from '../support/operations';
 import { upgradeTest } from '../support/released-database';
 
@@ -24,7 +25,6 @@ const reinstateShipper = (stack, { user }) =>
   createOperationsClient(stack).reinstateShipper({ params: { accountId: user.id }, body: REASON });
 const listShippers = (stack, query) =>
   listAllItems(createOperationsClient(stack).listShippers, query);
-const listMessages = ({ api }) => api.listMessagesAfter({ query: { afterSeq: 0 } });
 
 async function recreateAccount(stack, { api, user }) {
   await api.deleteAccount();

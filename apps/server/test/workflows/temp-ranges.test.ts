@@ -16,11 +16,12 @@ import range from 'lodash/range';
 import { describe, expect } from 'vitest';
 
 import { listAlertSms } from '../support/alerts';
+import { readCompactText } from '../support/files';
 import { expectErrorCode, test } from '../support/fixtures';
 import { listOffers, toOfferParams } from '../support/offers';
 import { buildTempTarget } from '../support/temp-targets';
 import { getRecord, getVerdict, listAlertKinds } from '../support/temperature';
-import { getVehicleId, readCompactText, transferShipment } from '../support/transfers';
+import { getVehicleId, transferShipment } from '../support/transfers';
 
 const BANANAS = buildTempTarget(12, 15);
 const SHARED_LOAD = { serviceType: 'consolidated', weightKg: 1000, volumeM3: 3 };

@@ -18,21 +18,17 @@ import map from 'lodash/map';
 import { describe, expect } from 'vitest';
 
 import { queryRows } from '../support/database';
+import { readCompactText, readReportText } from '../support/files';
 import { countOutcomes, expectErrorCode, getOutcome, START_TIME, test } from '../support/fixtures';
+import { listMessagesOfType } from '../support/messages';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
-import {
-  getOrder,
-  listMessagesOfType,
-  putVehicleOnDuty,
-  releaseShipment,
-} from '../support/pickups';
+import { getOrder } from '../support/orders';
+import { putVehicleOnDuty, releaseShipment } from '../support/pickups';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 import { getTimeAtMinute } from '../support/temperature';
 import {
   getVehicleId,
   listAssignments,
-  readCompactText,
-  readReportText,
   registerSpareVehicle,
   transferShipment,
 } from '../support/transfers';

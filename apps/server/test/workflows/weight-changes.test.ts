@@ -10,15 +10,15 @@ import {
 import { expect } from 'vitest';
 
 import { expectErrorCode, test } from '../support/fixtures';
+import { getLatestMessage } from '../support/messages';
 import { listCarrierEvents, listOffers, toOfferParams } from '../support/offers';
 import {
   changeWeight,
   createChangeableShipment,
   getLatestChange,
-  getLatestMessage,
-  getOrder,
   SHARED_LOAD,
 } from '../support/order-changes';
+import { getOrder } from '../support/orders';
 
 const LARGE_VEHICLE = { lengthM: 9.6, payloadKg: 20_000 };
 

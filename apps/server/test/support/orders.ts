@@ -1,0 +1,1 @@
+export const getOrder = ({ shipper, params }) => shipper.api.getOrder({ params });
