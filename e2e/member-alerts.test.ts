@@ -65,3 +65,21 @@ test("the owner is notified of a dispatcher's alert, and not of her match", asyn
   await expect(getAlertBanner(page)).toContainText(shipment.order.number);
   await waitForMessageCursor(page, 1);
 });
+
+test("a dispatcher's acknowledgement cancels only that order's notification", async ({
+  page,
+  stack,
+}) => {
+  const open = await createShipmentInTransit(stack, { shipper: dispatcher });
+  const acknowledged = await createShipmentInTransit(stack, { shipper: dispatcher });
+  await openSynced(page, owner, '/me');
+  await reportExcursion(stack, open);
+  await reportExcursion(stack, acknowledged);
+  await expect(getAlertBanner(page)).toContainText(acknowledged.order.number);
+
+  const { params } = acknowledged;
+  const alertIds = (await dispatcher.api.listOrderAlerts({ params })).map(({ id }) => id);
+  await dispatcher.api.acknowledgeAlerts({ params, body: { alertIds } });
+
+  await expect(getAlertBanner(page)).toContainText(open.order.number);
+});

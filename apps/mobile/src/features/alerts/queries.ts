@@ -1,5 +1,4 @@
 import type { AcknowledgementRequest, AlertRecord } from '@coldchain/contract';
-import { getNotificationId } from '@coldchain/domain';
 import {
   useMutation,
   useQuery,
@@ -12,7 +11,6 @@ import {
 import { sendIdempotentRequest } from '../../api/idempotent-request';
 import { getOrderKey, getOrdersKey, getResourceKey, refreshQueries } from '../../api/query-cache';
 import { useApi } from '../../api/services';
-import { notifications } from '../../platform/notifications/notifications';
 
 const getAlertsKey = (orderId: string): QueryKey => getOrderKey(orderId, 'alerts');
 
@@ -42,11 +40,6 @@ export function useAcknowledgeAlerts(
       void refreshQueries(queryClient, getOrdersKey());
       // Acknowledging an alert marks its message as read.
       void refreshQueries(queryClient, getResourceKey('inbox'));
-      if (!alerts.some(isAlertOpen)) {
-        void notifications.cancelNotification(
-          getNotificationId({ type: 'temperature_alert', orderId }),
-        );
-      }
     },
   });
 }

@@ -9,6 +9,7 @@ import { useServices } from '../../api/services';
 import { notifications } from '../../platform/notifications/notifications';
 import { useAccountLabel } from '../colleagues/account-label';
 import { useLabeledMembership } from '../colleagues/user-accounts';
+import { useCancelAcknowledgedNotifications } from './acknowledged-alerts';
 import { getTitleKeys, useMessageText } from './message-text';
 import { useNewMessages } from './new-messages';
 import { useOpenPressedMessage } from './notification-press';
@@ -62,6 +63,7 @@ export function useMessageNotifications(): void {
   const queryClient = useQueryClient();
   const showMessages = useShowMessages();
 
+  useCancelAcknowledgedNotifications();
   useNewMessages((messages) => {
     showMessages(messages);
     void refreshQueries(queryClient, INBOX_KEY);

@@ -18,6 +18,7 @@ import type {
   Notifications,
   PermissionStatus,
   PressListener,
+  ShownNotification,
 } from './types';
 
 const pressListeners = new Set<PressListener>();
@@ -87,11 +88,15 @@ async function showNotification(notification: LocalNotification): Promise<void> 
   });
 }
 
+async function listAccountNotifications(namespace: string): Promise<ShownNotification[]> {
+  return (await notifee.getDisplayedNotifications()).flatMap(({ notification: { id, data } }) =>
+    id && (data?.namespace ?? '') === namespace ? [{ id, link: decodeLink(data) }] : [],
+  );
+}
+
 async function cancelAccountNotifications(namespace: string): Promise<void> {
-  for (const { notification } of await notifee.getDisplayedNotifications()) {
-    const { id, data } = notification;
-    if (id && (data?.namespace ?? '') === namespace) await notifee.cancelNotification(id);
-  }
+  for (const { id } of await listAccountNotifications(namespace))
+    await notifee.cancelNotification(id);
 }
 
 function addPressListener(listener: PressListener): () => void {
@@ -112,6 +117,7 @@ export const notifications: Notifications = {
   getPermissionStatus,
   openSystemSettings: () => Linking.openSettings(),
   showNotification,
+  listAccountNotifications,
   cancelNotification: (id) => notifee.cancelNotification(id),
   cancelAccountNotifications,
   cancelAllNotifications: () => notifee.cancelAllNotifications(),

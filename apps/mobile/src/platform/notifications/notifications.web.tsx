@@ -34,6 +34,8 @@ export const notifications: Notifications = {
   getPermissionStatus: () => Promise.resolve('granted'),
   openSystemSettings: () => Promise.resolve(),
   showNotification: (notification) => Promise.resolve(addBanner(notification)),
+  listAccountNotifications: (namespace) =>
+    Promise.resolve(store.get(queueAtom).filter(({ link }) => link?.namespace === namespace)),
   cancelNotification: (id) => Promise.resolve(removeBanner(id)),
   cancelAccountNotifications: (namespace) => Promise.resolve(removeAccountBanners(namespace)),
   cancelAllNotifications: () => Promise.resolve(store.set(queueAtom, [])),

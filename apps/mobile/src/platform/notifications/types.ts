@@ -24,6 +24,8 @@ export interface LocalNotification {
   link: MessageLink | null;
 }
 
+export type ShownNotification = Pick<LocalNotification, 'id' | 'link'>;
+
 export type PressListener = (link: MessageLink | null) => void;
 
 /** The system shows its prompt only while the status is `undetermined`. */
@@ -38,6 +40,7 @@ export interface Notifications {
   getPermissionStatus(): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
+  listAccountNotifications(namespace: string): Promise<ShownNotification[]>;
   cancelNotification(id: string): Promise<void>;
   cancelAccountNotifications(namespace: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
