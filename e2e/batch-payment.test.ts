@@ -5,7 +5,7 @@ import {
   payShipment,
 } from '@coldchain/dev-server';
 import { formatYuan } from '@coldchain/domain';
-import { expect } from '@playwright/test';
+import { devices, expect } from '@playwright/test';
 
 import {
   completeCheckout,
@@ -25,6 +25,8 @@ const test = baseTest.extend({
     await provide(shipment);
   },
 });
+
+test.use({ userAgent: devices['Pixel 7'].userAgent });
 
 const formatTotal = ({ order }, orderCount) => formatYuan(orderCount * order.finalFen);
 

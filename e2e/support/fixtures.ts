@@ -44,10 +44,10 @@ export const test = baseTest.extend({
 
   /** `test.use` can change only the context options that are listed here. */
   async page(
-    { reusedContext, baseURL, colorScheme, hasTouch, locale, timezoneId, viewport },
+    { reusedContext, baseURL, colorScheme, hasTouch, locale, timezoneId, userAgent, viewport },
     provide,
   ) {
-    const options = { baseURL, colorScheme, hasTouch, locale, timezoneId, viewport };
+    const options = { baseURL, colorScheme, hasTouch, locale, timezoneId, userAgent, viewport };
     await provide(await reusedContext.openPage(options));
     await reusedContext.reset();
   },

@@ -22,6 +22,10 @@ export const usePaymentStrings = defineStrings({
   orderCount_one: { en: '1 order', zh: '1 个运单' },
   method: { en: 'Payment method', zh: '支付方式' },
   ...PAYMENT_PROVIDER_TERMS,
+  wechatPayUnsupported: {
+    en: 'For WeChat Pay, use the app or your phone’s own browser.',
+    zh: '如需微信支付，请使用手机应用或手机自带浏览器。',
+  },
   nothingDue: { en: 'Nothing to pay right now', zh: '当前无需支付' },
   pending: { en: 'Waiting for the payment result', zh: '正在等待支付结果' },
   pendingHint: {
