@@ -57,6 +57,17 @@ test('a chosen departure reaches the summary and the order', async ({ page, stac
   await expect(getCard(page, 'Shipment')).toContainText(/12 Jan 16:00.*12 Jan 20:00.*14 Jan 08:00/);
 });
 
+test('a departure names the forecast arrival if the drive outlasts the timetable', async ({
+  page,
+  stack,
+}) => {
+  await setTimetable(stack, { lanes: [{ ...LANE, transitHours: 2 }] });
+
+  await openLineDraft(page, stack, { path: '/book/window' });
+
+  await expect(getChoice(page, 'Cut-off Sat 16:00 · arrives Sun')).toBeChecked();
+});
+
 test('the offer to switch to a line names its arrival', async ({ page, stack }) => {
   await openLineDraft(page, stack, { serviceType: 'dedicated' });
 
@@ -67,6 +78,7 @@ test("a draft that missed Saturday's cut-off is offered Monday's", async ({ page
   await stack.clock.setTime(parseTime('01-09 17:00'));
   const shipper = await openLineDraft(page, stack);
   await expect(getText(page, 'Next departure: Cut-off Mon 16:00 · arrives Wed')).toBeVisible();
+  await expect(getText(page, 'Still needed')).toHaveCount(0);
 
   await getButton(page, 'Choose a departure').click();
   await getChoice(page, '09:00–12:00').click();

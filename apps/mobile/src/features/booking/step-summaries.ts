@@ -46,7 +46,7 @@ function useMailingSummary({ mailingAddress: address }: DraftValues): string {
 
 function useWindowSummary({ window }: DraftValues): string | undefined {
   const { formatWindow } = useOrderText();
-  const describeDeparture = useDepartureText();
+  const describeDeparture = useDepartureText(useDraftPrice().data);
   const orderStrings = useOrderStrings();
   const isPickupNow = useDraft().window === 'now';
   if (!window) return undefined;

@@ -39,7 +39,11 @@ export function PickupBanners({ order }: { order: Order }): ReactNode {
         </>
       )}
       {needsNewWindow && lane && departure && (
-        <MissedCutoffBanner lane={lane} departure={departure} />
+        <MissedCutoffBanner
+          lane={lane}
+          departure={departure}
+          legDurationsSec={order.legDurationsSec}
+        />
       )}
     </>
   );

@@ -35,7 +35,12 @@ export function PickupChangeForm({
 
   return (
     <>
-      <PickupPicker lane={lane} value={choice} onChange={setChoice} />
+      <PickupPicker
+        lane={lane}
+        legDurationsSec={order.legDurationsSec}
+        value={choice}
+        onChange={setChoice}
+      />
       {Boolean(order.latestArrivalAt) && (
         <LatestArrivalField
           pickup={plan}

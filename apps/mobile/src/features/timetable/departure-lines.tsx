@@ -4,14 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import { useDepartureText } from './departure-text';
+import { useDepartureText, type RouteDuration } from './departure-text';
 
 /** Each phrase is its own text, so that a line wraps between phrases and not within a date. */
 const splitPhrases = (text: string): string[] => text.replaceAll(' · ', ' · \n').split('\n');
 
 /** Fills the row that contains it. */
-export function DepartureLines({ departure }: { departure: Departure }): ReactNode {
-  const { headline, times } = useDepartureText()(departure);
+export function DepartureLines({
+  departure,
+  legDurationsSec,
+}: RouteDuration & { departure: Departure }): ReactNode {
+  const { headline, times } = useDepartureText({ legDurationsSec })(departure);
 
   return (
     <Column fill>

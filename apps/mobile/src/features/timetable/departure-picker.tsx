@@ -21,13 +21,14 @@ import { Column } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { ClosedDates } from './closed-dates';
 import { DepartureLines } from './departure-lines';
+import type { RouteDuration } from './departure-text';
 import { PickupSlots } from './pickup-slots';
 import { useTimetableStrings } from './strings';
 
 const COLLAPSED_COUNT = 3;
 const EXPANDED_COUNT = 30;
 
-interface DeparturePickerProps {
+interface DeparturePickerProps extends RouteDuration {
   lane: Lane;
   /** The window decides the departure: the first that it fits. */
   value: PickupWindow | null;
@@ -35,7 +36,12 @@ interface DeparturePickerProps {
   onChange: (window: PickupWindow | null) => void;
 }
 
-export function DeparturePicker({ lane, value, onChange }: DeparturePickerProps): ReactNode {
+export function DeparturePicker({
+  lane,
+  legDurationsSec,
+  value,
+  onChange,
+}: DeparturePickerProps): ReactNode {
   const t = useTimetableStrings();
   const errorStrings = useErrorStrings();
   const { timetable } = useConfig();
@@ -70,7 +76,7 @@ export function DeparturePicker({ lane, value, onChange }: DeparturePickerProps)
             isSelected={departure === selected}
             onPress={() => selectDeparture(departure)}
           >
-            <DepartureLines departure={departure} />
+            <DepartureLines departure={departure} legDurationsSec={legDurationsSec} />
           </ChoiceCard>
         ))}
       </Column>

@@ -2,6 +2,7 @@ import {
   getEarliestBookableCutoff,
   listScheduledDepartures,
   type Departure,
+  type Instant,
   type Lane,
 } from '@coldchain/domain';
 import type { ReactNode } from 'react';
@@ -10,10 +11,14 @@ import { useConfig } from '../../api/config';
 import { useServerTime } from '../../api/server-clock';
 import { useFormat } from '../../i18n/format';
 import { Banner } from '../../ui/banner';
-import { useDepartureText } from './departure-text';
+import { useDepartureText, type RouteDuration } from './departure-text';
 import { useTimetableStrings } from './strings';
 
-interface MissedCutoffBannerProps {
+export function isCutoffMissed({ cutoffAt }: Departure, now: Instant): boolean {
+  return cutoffAt < getEarliestBookableCutoff(now);
+}
+
+interface MissedCutoffBannerProps extends RouteDuration {
   lane: Lane;
   departure: Departure;
   /** Actions. */
@@ -24,15 +29,17 @@ interface MissedCutoffBannerProps {
 export function MissedCutoffBanner({
   lane,
   departure,
+  legDurationsSec,
   children,
 }: MissedCutoffBannerProps): ReactNode {
   const t = useTimetableStrings();
-  const describeDeparture = useDepartureText();
+  const describeDeparture = useDepartureText({ legDurationsSec });
   const { formatDateTime } = useFormat();
   const { timetable } = useConfig();
-  const earliestCutoffAt = getEarliestBookableCutoff(useServerTime());
-  if (departure.cutoffAt >= earliestCutoffAt) return null;
+  const now = useServerTime();
+  if (!isCutoffMissed(departure, now)) return null;
 
+  const earliestCutoffAt = getEarliestBookableCutoff(now);
   const [nextDeparture] = listScheduledDepartures(timetable, lane, earliestCutoffAt, 1);
   return (
     <Banner

@@ -12,7 +12,7 @@ import { Caption } from '../../../ui/text';
 import { QuotedClaimLimit } from '../../claims/claim-limit';
 import { PriceBreakdown } from '../../orders/price-breakdown';
 import { useDraft } from '../draft';
-import { DraftCutoffBanner } from '../draft-cutoff-banner';
+import { DraftCutoffBanner, useMissedDeparture } from '../draft-cutoff-banner';
 import { useDraftNavigation } from '../draft-navigation';
 import { useDraftPrice, useQuoteRequest } from '../draft-price';
 import { findDraftRouteProblem, isStepComplete, listSteps } from '../draft-validation';
@@ -51,7 +51,10 @@ export function SummaryStep({ values, omittedStep, children }: SummaryStepProps)
     findDraftRouteProblem(useDraft(), useConfig()) ?? quoteError?.details.routeProblem;
   const summaries = useStepSummaries(values);
   const steps = listSteps(values).filter((step) => step !== 'summary');
-  const incompleteSteps = steps.filter((step) => !isStepComplete(step, values));
+  const stepWithOwnBanner = useMissedDeparture() ? 'window' : null;
+  const incompleteSteps = steps.filter(
+    (step) => step !== stepWithOwnBanner && !isStepComplete(step, values),
+  );
   const rowSteps = steps.filter((step) => step !== 'route' && step !== omittedStep);
 
   return (

@@ -5,6 +5,7 @@ import { Card } from '../../../ui/card';
 import { FieldError } from '../../../ui/text';
 import { PickupPicker } from '../../timetable/pickup-picker';
 import { useDraft, useUpdateDraft } from '../draft';
+import { useDraftPrice } from '../draft-price';
 import { getDraftLane } from '../draft-validation';
 import type { StepProps } from './step-props';
 
@@ -20,11 +21,13 @@ export function WindowStep({ title, values, showErrors }: WindowStepProps): Reac
   const t = useStrings();
   const draft = useDraft();
   const updateDraft = useUpdateDraft();
+  const { data: quote } = useDraftPrice();
 
   return (
     <Card title={title}>
       <PickupPicker
         lane={getDraftLane(values)}
+        legDurationsSec={quote?.legDurationsSec}
         value={values.window ? draft.window : null}
         onChange={(window) => updateDraft({ window })}
       />
