@@ -3,7 +3,7 @@ import { zipSync } from 'fflate';
 import { expect } from 'vitest';
 
 import { expectErrorCode, getOutcome } from '../support/fixtures';
-import { INVOICE_NUMBER, invoiceTest as test } from '../support/invoices';
+import { INVOICE_NUMBER, invoiceTest as test, TAX_FEN } from '../support/invoices';
 import { createPdf } from '../support/paperwork';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
@@ -16,7 +16,7 @@ test('an issued invoice has its number, its tax and all of its files', async ({ 
 
   expect(await invoice.issueInvoice()).toMatchObject({
     number: INVOICE_NUMBER,
-    taxFen: 900,
+    taxFen: TAX_FEN,
     files: [{ format: 'pdf' }, { format: 'xml' }, { format: 'ofd' }],
   });
 });
@@ -55,7 +55,7 @@ test('a file that is not of its format is refused', async ({ invoice }) => {
 test('a number and a tax that cannot be right are refused', async ({ invoice }) => {
   const queries = [
     { number: INVOICE_NUMBER },
-    { number: '12345678', taxFen: 900 },
+    { number: '12345678', taxFen: TAX_FEN },
     { number: INVOICE_NUMBER, taxFen: invoice.order.finalFen },
   ];
 
@@ -81,7 +81,7 @@ test('two invoices cannot have one number', async ({ stack, invoice }) => {
 
   const issue = invoice.operations.issueInvoice({
     params: { invoiceId: (await requestInvoice(shipper, [order.id])).id },
-    query: { number: INVOICE_NUMBER, taxFen: 900 },
+    query: { number: INVOICE_NUMBER, taxFen: TAX_FEN },
     body: await createPdf(),
     contentType: 'application/pdf',
   });

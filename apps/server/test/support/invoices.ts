@@ -13,6 +13,8 @@ import { createPdf } from './paperwork';
 
 export const INVOICE_NUMBER = '27312000000000000001';
 export const RED_LETTER_NUMBER = '27312000000000000002';
+/** The 9% that the price of the default shipment includes. */
+export const TAX_FEN = 10_443;
 
 /** A submitted request for one order, with a function for each action on it. */
 async function createInvoiceFixture(stack) {
@@ -41,7 +43,7 @@ async function createInvoiceFixture(stack) {
         body: Buffer.from(content),
         contentType: 'application/octet-stream',
       }),
-    issueInvoice: (query = { number: INVOICE_NUMBER, taxFen: 900 }) =>
+    issueInvoice: (query = { number: INVOICE_NUMBER, taxFen: TAX_FEN }) =>
       operations.issueInvoice({ ...pdfUpload, query }),
     reverseInvoice: (number = RED_LETTER_NUMBER) =>
       operations.reverseInvoice({ ...pdfUpload, query: { number, reason: '开票有误' } }),
