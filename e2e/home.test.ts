@@ -38,7 +38,6 @@ test('each attention tile opens the list of its orders', async ({ page }) => {
   const referencesByTile = {
     '1 Alerts': /Alerted/,
     '1 Unmatched': /Unmatched/,
-    '1 To pay': /Unpaid/,
   };
 
   for (const [tileName, reference] of Object.entries(referencesByTile)) {
@@ -46,4 +45,10 @@ test('each attention tile opens the list of its orders', async ({ page }) => {
     await expect(getButton(page, 'Shanghai → Hangzhou')).toHaveText([reference]);
     await openTab(page, 'Home');
   }
+});
+
+test('unpaid orders have one tile, with their amount', async ({ page }) => {
+  const tiles = getCard(page, 'Needs you').getByRole('button');
+
+  await expect(tiles).toHaveText([/Alerts/, /Unmatched/, /^¥.*Pay now · 1 order$/]);
 });

@@ -8,8 +8,7 @@ import { useIsWithinDoubleTap } from '../../ui/double-tap';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
-import { BookingPauseBanner } from '../standing/booking-pause-banner';
-import { SuspensionBanner } from '../standing/suspension-banner';
+import { BookingGuard } from '../standing/booking-guard';
 import { recordStepAtom } from './draft';
 import { isStepComplete, listSteps, useDraftValues } from './draft-validation';
 import { RunningPrice } from './running-price';
@@ -86,8 +85,7 @@ export function NewOrderScreen({ navigation, route }: ScreenProps<'NewOrder'>): 
         </>
       }
     >
-      {step === 'service' && <SuspensionBanner />}
-      {step === 'service' && <BookingPauseBanner />}
+      {step === 'service' && <BookingGuard />}
       <StepContent
         step={step}
         values={values}

@@ -9,10 +9,7 @@ import { Banner } from '../../ui/banner';
 import { SubmitButton } from '../../ui/submit-button';
 import { BookingAccountLine } from '../colleagues/booking-account-line';
 import { useCoupons } from '../coupons/queries';
-import { useProfile } from '../me/queries';
-import { BookingPauseBanner } from '../standing/booking-pause-banner';
-import { useAccountStanding } from '../standing/queries';
-import { SuspensionBanner } from '../standing/suspension-banner';
+import { BookingGuard } from '../standing/booking-guard';
 import { useDraft } from './draft';
 import { useDraftPrice } from './draft-price';
 import { toOrderValues, useDraftValues } from './draft-validation';
@@ -35,8 +32,6 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
   const { isLoading: areCouponsLoading } = useCoupons();
   const { mutate, isPending, error } = useSubmitOrder();
   const isUnconfirmed = useIsSubmissionUnconfirmed();
-  const standing = useAccountStanding();
-  const { data: profile } = useProfile();
   // These have their own banners.
   const isErrorHidden =
     error instanceof UnknownOutcomeError ||
@@ -57,10 +52,8 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
     });
   }
 
-  if (profile?.suspension) return <SuspensionBanner />;
-  if (standing?.bookingPause) return <BookingPauseBanner />;
   return (
-    <>
+    <BookingGuard>
       {isUneditedSubmission && !isPending && !currentError && (
         <Banner tone="warning" title={t(isUnconfirmed ? 'unconfirmedDetail' : 'notBooked')} />
       )}
@@ -73,6 +66,6 @@ export function SubmitOrderButton({ onMissingField }: SubmitOrderButtonProps): R
         disabled={!onMissingField && (!values || !price || areCouponsLoading)}
         onPress={onMissingField ?? submitOrder}
       />
-    </>
+    </BookingGuard>
   );
 }

@@ -2,7 +2,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation/routes';
-import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
 import { useDeviceStrings } from './strings';
 
@@ -11,12 +10,6 @@ export function DevicesLink(): ReactNode {
   const navigation = useAppNavigation();
 
   return (
-    <Card>
-      <LinkRow
-        icon={Smartphone}
-        label={t('title')}
-        onPress={() => navigation.navigate('Devices')}
-      />
-    </Card>
+    <LinkRow icon={Smartphone} label={t('title')} onPress={() => navigation.navigate('Devices')} />
   );
 }

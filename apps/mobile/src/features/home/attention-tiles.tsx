@@ -1,5 +1,7 @@
+import type { AmountDue } from '@coldchain/contract';
 import { ATTENTION_FILTERS, formatYuan } from '@coldchain/domain';
 import { formatNumber } from '@coldchain/presentation';
+import sortBy from 'lodash/sortBy';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -12,6 +14,7 @@ import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../api/connectivity';
 import { useAppNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -34,6 +37,8 @@ const APPEARANCES = {
   claims: { tone: 'primary', icon: ShieldCheck },
   unpaid: { tone: 'warning', icon: Wallet },
 } as const;
+
+const TONES_BY_SEVERITY: Tone[] = ['danger', 'warning', 'primary'];
 
 interface TileProps {
   value: string;
@@ -61,17 +66,15 @@ function Tile({ value, label, tone, icon, onPress }: TileProps): ReactNode {
   );
 }
 
-function AmountDueTile(): ReactNode {
+function AmountDueTile({ orderCount, amountFen, pendingTransferFen }: AmountDue): ReactNode {
   const t = usePaymentStrings();
   const navigation = useAppNavigation();
-  const amountDue = useAmountDue();
-  if (!amountDue) return null;
+  const action = t(amountFen === pendingTransferFen ? 'awaitingTransfer' : 'payNow');
 
-  const { amountFen, pendingTransferFen } = amountDue;
   return (
     <Tile
       value={formatYuan(amountFen)}
-      label={t(amountFen === pendingTransferFen ? 'awaitingTransfer' : 'payNow')}
+      label={`${action} · ${t('orderCount', { count: orderCount })}`}
       tone="warning"
       icon={ChevronRight}
       onPress={() => navigation.navigate('UnpaidOrders')}
@@ -79,33 +82,41 @@ function AmountDueTile(): ReactNode {
   );
 }
 
-/** One tile per attention filter that has orders, and one for what is owed. */
+/** One tile per attention filter that has orders. If the user can pay now, `unpaid` opens the payment. */
 export function AttentionTiles(): ReactNode {
   const t = useHomeStrings();
   const listStrings = useOrderListStrings();
   const navigation = useAppNavigation();
   const query = useOrderOverview();
+  const amountDue = useAmountDue();
+  const isOnline = useIsOnline();
   if (!query.data) return null;
 
   const { counts } = query.data;
-  const filters = ATTENTION_FILTERS.filter((filter) => counts[filter] > 0);
+  const filters = sortBy(
+    ATTENTION_FILTERS.filter((filter) => counts[filter] > 0),
+    (filter) => TONES_BY_SEVERITY.indexOf(APPEARANCES[filter].tone),
+  );
   return (
     <>
       <StaleDataBanner query={query} offlineNote={listStrings('partial')} />
       {filters.length > 0 && (
         <Row role="group" aria-label={t('attention')} wrap>
-          {filters.map((filter) => (
-            <Tile
-              key={filter}
-              {...APPEARANCES[filter]}
-              value={formatNumber(counts[filter])}
-              label={listStrings(filter)}
-              onPress={() =>
-                navigation.navigate('Tabs', { screen: 'Orders', params: { attention: filter } })
-              }
-            />
-          ))}
-          <AmountDueTile />
+          {filters.map((filter) =>
+            filter === 'unpaid' && amountDue && isOnline ? (
+              <AmountDueTile key={filter} {...amountDue} />
+            ) : (
+              <Tile
+                key={filter}
+                {...APPEARANCES[filter]}
+                value={formatNumber(counts[filter])}
+                label={listStrings(filter)}
+                onPress={() =>
+                  navigation.navigate('Tabs', { screen: 'Orders', params: { attention: filter } })
+                }
+              />
+            ),
+          )}
         </Row>
       )}
     </>

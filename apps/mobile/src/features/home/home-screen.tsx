@@ -15,13 +15,13 @@ import { ActionGuard } from '../colleagues/action-guard';
 import { MembershipEndedBanner } from '../colleagues/membership-ended-banner';
 import { IfPermitted } from '../colleagues/permission-guards';
 import { ReceivedInvitations } from '../colleagues/received-invitations';
+import { useScopeMembership } from '../colleagues/user-accounts';
 import { GiftLink } from '../coupons/gift-link';
 import { GuestGiftLink } from '../coupons/guest-gift-link';
 import { InboxButton } from '../notifications/inbox-button';
 import { ImportLink, UnfinishedImportCard } from '../order-import/import-links';
 import { QuickPriceLink } from '../quick-price/quick-price-link';
-import { BookingPauseBanner } from '../standing/booking-pause-banner';
-import { SuspensionBanner } from '../standing/suspension-banner';
+import { BookingGuard } from '../standing/booking-guard';
 import { ActiveShipments } from './active-shipments';
 import { AttentionTiles } from './attention-tiles';
 import { FrequentRoutes } from './frequent-routes';
@@ -52,6 +52,7 @@ export function HomeScreen(): ReactNode {
   const t = useCommonStrings();
   const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();
+  const hasColleagues = (useScopeMembership()?.memberCount ?? 1) > 1;
 
   return (
     <Screen
@@ -62,15 +63,14 @@ export function HomeScreen(): ReactNode {
     >
       {isSignedIn && <AttentionTiles />}
       <MembershipEndedBanner />
-      <SuspensionBanner />
-      <BookingPauseBanner />
+      <BookingGuard />
       <ReceivedInvitations />
       <ActionGuard action="book">
         <DraftCard />
         <UnfinishedImportCard />
         <QuickPriceLink />
         <ServiceCards />
-        {isSignedIn && <ImportLink />}
+        {hasColleagues && <ImportLink />}
       </ActionGuard>
       {isSignedIn ? (
         <>
@@ -80,6 +80,7 @@ export function HomeScreen(): ReactNode {
           <ActiveShipments />
           <IfPermitted permission="dispatch">
             <FrequentRoutes />
+            {!hasColleagues && <ImportLink />}
           </IfPermitted>
         </>
       ) : (

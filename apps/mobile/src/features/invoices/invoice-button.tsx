@@ -6,24 +6,24 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
-import { SubmitButton } from '../../ui/submit-button';
 import { OpenPdfButton } from './invoice-files';
 import { useInvoice } from './queries';
 import { useInvoiceStrings } from './strings';
 
-function RequestButton({ order }: { order: Order }): ReactNode {
+function RequestInvoiceLink({ order }: { order: Order }): ReactNode {
   const t = useInvoiceStrings();
   const navigation = useAppNavigation();
   const settlement = order.timeline.find(({ status }) => status === 'settled');
   const params = { orderId: order.id, month: settlement && getChinaMonth(settlement.at) };
 
   return (
-    <SubmitButton
-      variant="tinted"
-      icon={ReceiptText}
-      label={t('request')}
-      onPress={() => navigation.navigate('NewInvoice', params)}
-    />
+    <Card>
+      <LinkRow
+        icon={ReceiptText}
+        label={t('request')}
+        onPress={() => navigation.navigate('NewInvoice', params)}
+      />
+    </Card>
   );
 }
 
@@ -32,7 +32,7 @@ function InvoiceLink({ order, invoiceId }: { order: Order; invoiceId: string }):
   const navigation = useAppNavigation();
   const { data: invoice } = useInvoice(invoiceId);
   // A cached order can still refer to a request that has just released it.
-  if (invoice && hasReleasedOrders(invoice)) return <RequestButton order={order} />;
+  if (invoice && hasReleasedOrders(invoice)) return <RequestInvoiceLink order={order} />;
 
   return (
     <Card>
@@ -50,5 +50,5 @@ function InvoiceLink({ order, invoiceId }: { order: Order; invoiceId: string }):
 /** Renders nothing for an order that cannot be invoiced. */
 export function InvoiceButton({ order }: { order: Order }): ReactNode {
   if (order.invoiceId) return <InvoiceLink order={order} invoiceId={order.invoiceId} />;
-  return listOrderActions(order).includes('requestInvoice') && <RequestButton order={order} />;
+  return listOrderActions(order).includes('requestInvoice') && <RequestInvoiceLink order={order} />;
 }

@@ -26,7 +26,7 @@ import { SignOutButton } from './sign-out-button';
 import { SmsCard } from './sms-card';
 import { useMeStrings } from './strings';
 
-function SavedDataLinks(): ReactNode {
+function AccountLinks(): ReactNode {
   const t = useMeStrings();
   const navigation = useAppNavigation();
 
@@ -50,6 +50,8 @@ function SavedDataLinks(): ReactNode {
           <Divider />
         </IfPermitted>
         <ColleaguesLink />
+        <Divider />
+        <DevicesLink />
       </Column>
     </Card>
   );
@@ -63,8 +65,7 @@ function AccountSections(): ReactNode {
   return (
     <>
       <QueryView query={profileQuery}>{(profile) => <ProfileCard profile={profile} />}</QueryView>
-      <SavedDataLinks />
-      <HelpLink />
+      <AccountLinks />
       {settings && <SmsCard settings={settings} />}
       {settings && <NotificationsCard settings={settings} />}
       {profileQuery.data && !settings && <QueryPlaceholder query={settingsQuery} />}
@@ -80,9 +81,8 @@ export function MeScreen(): ReactNode {
   return (
     <Screen isRoot title={t('title')} onRefresh={() => refreshQueries(queryClient)}>
       {isSignedIn ? <AccountSections /> : <SignInPrompt />}
-      {!isSignedIn && <HelpLink />}
       <LanguageCard />
-      {isSignedIn && <DevicesLink />}
+      <HelpLink />
       <PrivacyCard />
       {isSignedIn && <SignOutButton />}
       <IcpFilingLink />

@@ -5,13 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 import { useChangeText } from './change-text';
 import { ContactDialog } from './contact-dialog';
 import { useChangeStrings } from './strings';
 
-/** What can still be changed at the stop `stopSeq`, or at the pickup if that is null. */
+/** Buttons for a row: what can still be changed at the stop `stopSeq`, or at the pickup if that is null. */
 export function AddressActions({
   order,
   stopSeq,
@@ -38,7 +37,7 @@ export function AddressActions({
   }
 
   return (
-    <Row wrap gap="xs">
+    <>
       {renderButton(t('editContact'), () => setIsEditingContact(true))}
       {canChangeAddress(order, stopSeq) &&
         !order.pendingChangeKind &&
@@ -51,7 +50,7 @@ export function AddressActions({
       {isEditingContact && (
         <ContactDialog order={order} stopSeq={stopSeq} onClose={() => setIsEditingContact(false)} />
       )}
-    </Row>
+    </>
   );
 }
 

@@ -31,7 +31,7 @@ export function ChangeComparison({ quote }: { quote: ChangeQuote }): ReactNode {
 
   function renderRow(label: string, formatValue: (values: ChangeTerms) => string): ReactNode {
     const value = formatTransition(formatValue(previous), formatValue(proposed));
-    return <ValueRow label={label} value={value} />;
+    return <ValueRow key={label} label={label} value={value} />;
   }
 
   return (

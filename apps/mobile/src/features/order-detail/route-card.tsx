@@ -63,7 +63,9 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
         <Milestone isReached={order.pickedUpAt !== null} isLast={false}>
           <CallableAddress label={orderStrings('pickup')} address={order.pickup} />
           <IfPermitted permission="dispatch">
-            <AddressActions order={order} stopSeq={null} />
+            <Row wrap gap="xs">
+              <AddressActions order={order} stopSeq={null} />
+            </Row>
           </IfPermitted>
         </Milestone>
         {order.stops.map((stop) => (
@@ -87,10 +89,12 @@ export function RouteCard({ order }: { order: Order }): ReactNode {
               estimate={estimates.find(({ stopSeq }) => stopSeq === stop.seq)}
             />
             <IfPermitted permission="dispatch">
-              <AddressActions order={order} stopSeq={stop.seq} />
-              {order.status !== 'cancelled' && (
-                <TrackingLinkButton orderId={order.id} seq={stop.seq} />
-              )}
+              <Row wrap gap="xs">
+                <AddressActions order={order} stopSeq={stop.seq} />
+                {order.status !== 'cancelled' && (
+                  <TrackingLinkButton orderId={order.id} seq={stop.seq} />
+                )}
+              </Row>
             </IfPermitted>
           </Milestone>
         ))}

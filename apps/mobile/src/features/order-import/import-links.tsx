@@ -3,7 +3,6 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/rows';
 import { sheetAtom } from './import-state';
@@ -15,12 +14,13 @@ export function ImportLink(): ReactNode {
   const navigation = useAppNavigation();
 
   return (
-    <Button
-      variant="plain"
-      icon={FileSpreadsheet}
-      label={t('importOrders')}
-      onPress={() => navigation.navigate('Import')}
-    />
+    <Card>
+      <LinkRow
+        icon={FileSpreadsheet}
+        label={t('importOrders')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Card>
   );
 }
 

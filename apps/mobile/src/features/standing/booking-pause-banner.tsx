@@ -1,3 +1,4 @@
+import type { AccountStanding } from '@coldchain/contract';
 import { formatYuan } from '@coldchain/domain';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { ActionGuard } from '../colleagues/action-guard';
-import { useAccountStanding } from './queries';
 
 const useStrings = defineStrings({
   title: { en: 'Booking is paused', zh: '下单已暂停' },
@@ -23,14 +23,14 @@ const useStrings = defineStrings({
   pay_one: { en: 'Pay order {{number}}', zh: '支付运单 {{number}}' },
 });
 
-/** Renders nothing unless booking is paused. */
-export function BookingPauseBanner(): ReactNode {
+export function BookingPauseBanner({
+  orderCount,
+  amountFen,
+  oldestOrder,
+}: NonNullable<AccountStanding['bookingPause']>): ReactNode {
   const t = useStrings();
   const navigation = useAppNavigation();
-  const pause = useAccountStanding()?.bookingPause;
-  if (!pause) return null;
 
-  const { orderCount, amountFen, oldestOrder } = pause;
   return (
     <Banner
       tone="warning"

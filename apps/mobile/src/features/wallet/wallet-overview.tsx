@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   links: { marginTop: SPACING.sm },
   link: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -9,10 +9,6 @@ import { Column, Row } from '../../../ui/layout';
 import { SubmitButton } from '../../../ui/submit-button';
 import { Caption, Text } from '../../../ui/text';
 import { BookingAccountLine } from '../../colleagues/booking-account-line';
-import { useProfile } from '../../me/queries';
-import { BookingPauseBanner } from '../../standing/booking-pause-banner';
-import { useAccountStanding } from '../../standing/queries';
-import { SuspensionBanner } from '../../standing/suspension-banner';
 import type { BatchSubmission } from './batch-submission';
 import { filterByStatus, listReadyItems, type PreviewRow } from './preview-rows';
 import type { RowQuotes } from './row-quotes';
@@ -36,10 +32,6 @@ export function PreviewFooter({ rows, quotes, submission }: PreviewFooterProps):
   const t = useStrings();
   const common = useCommonStrings();
   const isFocused = useIsFocused();
-  const standing = useAccountStanding();
-  const { data: profile } = useProfile();
-  if (profile?.suspension) return <SuspensionBanner />;
-  if (standing?.bookingPause) return <BookingPauseBanner />;
 
   const unpricedCount = filterByStatus(rows, 'pricing').length;
   if (unpricedCount > 0) {

@@ -10,10 +10,11 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/button';
 import { useIsWithinDoubleTap } from '../../../ui/double-tap';
 import { Column } from '../../../ui/layout';
-import { QueryPlaceholder } from '../../../ui/query-view';
+import { PlaceholderScreen } from '../../../ui/placeholder-screen';
 import { Screen } from '../../../ui/screen';
 import { SPACING } from '../../../ui/theme';
 import { VirtualList } from '../../../ui/virtual-list';
+import { BookingGuard } from '../../standing/booking-guard';
 import { clearImportAtom } from '../import-state';
 import type { SheetProps } from '../require-sheet';
 import { useBatchOrders, useBatchSubmission } from './batch-submission';
@@ -61,11 +62,7 @@ export function PreviewScreen({ sheet }: SheetProps): ReactNode {
   }
 
   if (!ordersQuery.data) {
-    return (
-      <Screen title={t('title')}>
-        <QueryPlaceholder query={ordersQuery} />
-      </Screen>
-    );
+    return <PlaceholderScreen title={t('title')} query={ordersQuery} />;
   }
 
   const footer = isFinished ? (
@@ -75,7 +72,9 @@ export function PreviewScreen({ sheet }: SheetProps): ReactNode {
       onPress={() => navigation.popTo('Tabs', { screen: 'Orders' })}
     />
   ) : (
-    <PreviewFooter rows={rows} quotes={quotes} submission={submission} />
+    <BookingGuard>
+      <PreviewFooter rows={rows} quotes={quotes} submission={submission} />
+    </BookingGuard>
   );
 
   return (

@@ -23,7 +23,7 @@ export function RowDetails({ row }: { row: PreviewRow }): ReactNode {
   const fieldNames = useFieldNames();
   const { formatDateTime, formatRegion } = useFormat();
   const { formatDistance, formatLoad, formatService, formatTarget, formatWindow } = useOrderText();
-  const describeDeparture = useDepartureText();
+  const describeDeparture = useDepartureText(row.quote);
   const { draft, values, quote } = row;
   const { tempBand, tempRange = null, weightKg, volumeM3, pieces, window } = values;
   const { goodsCategory, vehicleLengthM = null, latestArrivalAt, declaredValueFen } = values;
