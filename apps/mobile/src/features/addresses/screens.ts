@@ -1,6 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
-import { requireSignIn } from '../sign-in/require-sign-in';
+import { requireMember } from '../colleagues/permission-guards';
 import { AddressBookScreen } from './address-book-screen';
 import { EditAddressScreen, NewAddressScreen } from './saved-address-screens';
 
@@ -13,16 +12,10 @@ declare module '../../navigation/routes' {
 }
 
 export const ADDRESS_SCREENS: ScreenDefinitions = {
-  AddressBook: {
-    component: requireSignIn(requirePermission('dispatch', AddressBookScreen)),
-    linking: 'addresses',
-  },
-  NewAddress: {
-    component: requireSignIn(requirePermission('dispatch', NewAddressScreen)),
-    linking: 'addresses/new',
-  },
+  AddressBook: { component: requireMember('dispatch', AddressBookScreen), linking: 'addresses' },
+  NewAddress: { component: requireMember('dispatch', NewAddressScreen), linking: 'addresses/new' },
   EditAddress: {
-    component: requireSignIn(requirePermission('dispatch', EditAddressScreen)),
+    component: requireMember('dispatch', EditAddressScreen),
     linking: 'addresses/:addressId',
   },
 };

@@ -1,5 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
+import { requireMember } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { ClaimsScreen } from './claims-screen';
 import { ClaimDetailScreen } from './detail/claim-detail-screen';
@@ -19,11 +19,11 @@ export const CLAIM_SCREENS: ScreenDefinitions = {
   Claims: { component: requireSignIn(ClaimsScreen), linking: 'claims' },
   ClaimDetail: { component: requireSignIn(ClaimDetailScreen), linking: 'claims/:claimId' },
   ClaimAnswer: {
-    component: requireSignIn(requirePermission('dispatch', AnswerScreen)),
+    component: requireMember('dispatch', AnswerScreen),
     linking: 'claims/:claimId/answer',
   },
   NewClaim: {
-    component: requireSignIn(requirePermission('dispatch', NewClaimScreen)),
+    component: requireMember('dispatch', NewClaimScreen),
     linking: 'orders/:orderId/claim',
   },
 };

@@ -8,6 +8,7 @@ import { usePermissionText } from '../../i18n/permission-text';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { requireSignIn } from '../sign-in/require-sign-in';
 
 interface PermissionGuardProps {
   permission: Permission;
@@ -47,4 +48,12 @@ export function requirePermission<Props extends object>(
       </Screen>
     );
   };
+}
+
+/** Like `requirePermission`, for a screen that a guest cannot use. */
+export function requireMember<Props extends object>(
+  permission: Permission,
+  ProtectedScreen: ComponentType<Props>,
+): ComponentType<Props> {
+  return requireSignIn(requirePermission(permission, ProtectedScreen));
 }

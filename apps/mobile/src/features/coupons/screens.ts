@@ -1,5 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
+import { requireMember } from '../colleagues/permission-guards';
 import { requireSignIn } from '../sign-in/require-sign-in';
 import { CouponsScreen } from './coupons-screen';
 import { WelcomeGiftScreen } from './welcome-gift-screen';
@@ -13,8 +13,5 @@ declare module '../../navigation/routes' {
 
 export const COUPON_SCREENS: ScreenDefinitions = {
   Coupons: { component: requireSignIn(CouponsScreen), linking: 'coupons' },
-  WelcomeGift: {
-    component: requireSignIn(requirePermission('manage', WelcomeGiftScreen)),
-    linking: 'gift',
-  },
+  WelcomeGift: { component: requireMember('manage', WelcomeGiftScreen), linking: 'gift' },
 };

@@ -1,8 +1,7 @@
 import type { Month } from '@coldchain/domain';
 
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
-import { requireSignIn } from '../sign-in/require-sign-in';
+import { requireMember } from '../colleagues/permission-guards';
 import { InvoiceDetailScreen } from './invoice-detail-screen';
 import { InvoiceTitlesScreen } from './invoice-titles-screen';
 import { InvoicesScreen } from './invoices-screen';
@@ -21,24 +20,18 @@ declare module '../../navigation/routes' {
 }
 
 export const INVOICE_SCREENS: ScreenDefinitions = {
-  Invoices: {
-    component: requireSignIn(requirePermission('billing', InvoicesScreen)),
-    linking: 'invoices',
-  },
+  Invoices: { component: requireMember('billing', InvoicesScreen), linking: 'invoices' },
   InvoiceDetail: {
-    component: requireSignIn(requirePermission('billing', InvoiceDetailScreen)),
+    component: requireMember('billing', InvoiceDetailScreen),
     linking: 'invoices/:invoiceId',
   },
   InvoiceTitles: {
-    component: requireSignIn(requirePermission('billing', InvoiceTitlesScreen)),
+    component: requireMember('billing', InvoiceTitlesScreen),
     linking: 'invoice-titles',
   },
-  NewInvoice: {
-    component: requireSignIn(requirePermission('billing', NewInvoiceScreen)),
-    linking: 'invoices/new',
-  },
+  NewInvoice: { component: requireMember('billing', NewInvoiceScreen), linking: 'invoices/new' },
   RepeatInvoice: {
-    component: requireSignIn(requirePermission('billing', RepeatInvoiceScreen)),
+    component: requireMember('billing', RepeatInvoiceScreen),
     linking: 'invoices/:invoiceId/repeat',
   },
 };

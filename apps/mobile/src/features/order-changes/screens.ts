@@ -1,6 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
-import { requireSignIn } from '../sign-in/require-sign-in';
+import { requireMember } from '../colleagues/permission-guards';
 import { ChangeAddressScreen } from './change-address-screen';
 
 declare module '../../navigation/routes' {
@@ -12,7 +11,7 @@ declare module '../../navigation/routes' {
 
 export const ORDER_CHANGE_SCREENS: ScreenDefinitions = {
   ChangeAddress: {
-    component: requireSignIn(requirePermission('dispatch', ChangeAddressScreen)),
+    component: requireMember('dispatch', ChangeAddressScreen),
     linking: 'orders/:orderId/address/:slot',
   },
 };

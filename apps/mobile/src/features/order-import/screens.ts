@@ -1,9 +1,6 @@
-import type { ComponentType } from 'react';
-
 import type { ScreenDefinitions, ScreenProps } from '../../navigation/routes';
 import type { StepName } from '../booking/step-names';
-import { requirePermission } from '../colleagues/permission-guards';
-import { requireSignIn } from '../sign-in/require-sign-in';
+import { requireMember } from '../colleagues/permission-guards';
 import { ImportScreen } from './import-screen';
 import { PreviewScreen } from './preview/preview-screen';
 import { DefaultPickupScreen } from './questions/default-pickup-screen';
@@ -24,29 +21,29 @@ declare module '../../navigation/routes' {
   }
 }
 
-function requireDispatcher<Props extends object>(
-  screen: ComponentType<Props>,
-): ComponentType<Props> {
-  return requireSignIn(requirePermission('dispatch', screen));
-}
-
 export const ORDER_IMPORT_SCREENS: ScreenDefinitions = {
-  Import: { component: requireDispatcher(ImportScreen), linking: 'import' },
+  Import: { component: requireMember('dispatch', ImportScreen), linking: 'import' },
   ImportQuestions: {
-    component: requireDispatcher(requireSheet(QuestionsScreen)),
+    component: requireMember('dispatch', requireSheet(QuestionsScreen)),
     linking: 'import/questions',
   },
-  ImportPickup: { component: requireDispatcher(DefaultPickupScreen), linking: 'import/pickup' },
+  ImportPickup: {
+    component: requireMember('dispatch', DefaultPickupScreen),
+    linking: 'import/pickup',
+  },
   ImportPreview: {
-    component: requireDispatcher(requireSheet(PreviewScreen)),
+    component: requireMember('dispatch', requireSheet(PreviewScreen)),
     linking: 'import/preview',
   },
   ImportRow: {
-    component: requireDispatcher(requireRow<ScreenProps<'ImportRow'>>(RowScreen)),
+    component: requireMember('dispatch', requireRow<ScreenProps<'ImportRow'>>(RowScreen)),
     linking: 'import/rows/:requestId/:step',
   },
   ImportAddress: {
-    component: requireDispatcher(requireRow<ScreenProps<'ImportAddress'>>(RowAddressScreen)),
+    component: requireMember(
+      'dispatch',
+      requireRow<ScreenProps<'ImportAddress'>>(RowAddressScreen),
+    ),
     linking: 'import/rows/:requestId/route/:slot',
   },
 };

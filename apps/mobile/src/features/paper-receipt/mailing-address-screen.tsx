@@ -6,8 +6,7 @@ import { useApi } from '../../api/services';
 import { useCommonStrings } from '../../i18n/common-strings';
 import type { ScreenProps } from '../../navigation/routes';
 import { Dialog } from '../../ui/dialog';
-import { QueryPlaceholder } from '../../ui/query-view';
-import { Screen } from '../../ui/screen';
+import { PlaceholderScreen } from '../../ui/placeholder-screen';
 import { SubmitButton } from '../../ui/submit-button';
 import { AddressForm } from '../addresses/address-form';
 import { isSameAddress } from '../addresses/compare-address';
@@ -61,11 +60,7 @@ export function MailingAddressScreen({
   const order = query.data;
 
   if (!order) {
-    return (
-      <Screen title={t('address')}>
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
+    return <PlaceholderScreen title={t('address')} query={query} />;
   }
 
   return (

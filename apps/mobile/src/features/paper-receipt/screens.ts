@@ -1,6 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
-import { requireSignIn } from '../sign-in/require-sign-in';
+import { requireMember } from '../colleagues/permission-guards';
 import { MailingAddressScreen } from './mailing-address-screen';
 
 declare module '../../navigation/routes' {
@@ -11,7 +10,7 @@ declare module '../../navigation/routes' {
 
 export const PAPER_RECEIPT_SCREENS: ScreenDefinitions = {
   MailingAddress: {
-    component: requireSignIn(requirePermission('dispatch', MailingAddressScreen)),
+    component: requireMember('dispatch', MailingAddressScreen),
     linking: 'orders/:orderId/mailing-address',
   },
 };

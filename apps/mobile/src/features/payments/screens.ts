@@ -1,6 +1,5 @@
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
-import { requireSignIn } from '../sign-in/require-sign-in';
+import { requireMember } from '../colleagues/permission-guards';
 import { PaymentDetailScreen } from './payment-detail-screen';
 import { PaymentHistoryScreen } from './payment-history-screen';
 import { PaymentScreen } from './payment-screen';
@@ -17,20 +16,17 @@ declare module '../../navigation/routes' {
 }
 
 export const PAYMENT_SCREENS: ScreenDefinitions = {
-  Payment: {
-    component: requireSignIn(requirePermission('billing', PaymentScreen)),
-    linking: 'orders/:orderId/pay',
-  },
+  Payment: { component: requireMember('billing', PaymentScreen), linking: 'orders/:orderId/pay' },
   PaymentHistory: {
-    component: requireSignIn(requirePermission('billing', PaymentHistoryScreen)),
+    component: requireMember('billing', PaymentHistoryScreen),
     linking: 'payments',
   },
   PaymentDetail: {
-    component: requireSignIn(requirePermission('billing', PaymentDetailScreen)),
+    component: requireMember('billing', PaymentDetailScreen),
     linking: 'payments/:paymentId',
   },
   UnpaidOrders: {
-    component: requireSignIn(requirePermission('billing', UnpaidOrdersScreen)),
+    component: requireMember('billing', UnpaidOrdersScreen),
     linking: 'unpaid-orders',
   },
 };

@@ -1,8 +1,7 @@
 import type { Month } from '@coldchain/domain';
 
 import type { ScreenDefinitions } from '../../navigation/routes';
-import { requirePermission } from '../colleagues/permission-guards';
-import { requireSignIn } from '../sign-in/require-sign-in';
+import { requireMember } from '../colleagues/permission-guards';
 import { StatementScreen } from './statement-screen';
 
 declare module '../../navigation/routes' {
@@ -13,8 +12,5 @@ declare module '../../navigation/routes' {
 }
 
 export const WALLET_SCREENS: ScreenDefinitions = {
-  Statement: {
-    component: requireSignIn(requirePermission('billing', StatementScreen)),
-    linking: 'statement',
-  },
+  Statement: { component: requireMember('billing', StatementScreen), linking: 'statement' },
 };

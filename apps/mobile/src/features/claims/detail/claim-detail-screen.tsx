@@ -18,6 +18,7 @@ import { ShareFileButton } from '../../../ui/share-file-button';
 import { Caption, Text } from '../../../ui/text';
 import { ActionGuard } from '../../colleagues/action-guard';
 import { IfPermitted } from '../../colleagues/permission-guards';
+import { formatAccountNumber } from '../../payments/format-account-number';
 import { ClaimLines } from '../claim-card';
 import { EvidenceCard } from '../evidence-card';
 import { useClaim } from '../queries';
@@ -72,7 +73,7 @@ function PayeeCard({ claim, payee }: { claim: Claim; payee: Payee }): ReactNode 
     <Card title={claimStrings('payee')}>
       <Column>
         <Text>{payee.accountName}</Text>
-        <Text>{payee.accountNumber.replace(/\d{4}(?=\d)/g, '$& ')}</Text>
+        <Text>{formatAccountNumber(payee.accountNumber)}</Text>
         <Caption>{payee.bankName}</Caption>
       </Column>
       {transferredAt !== null && (

@@ -7,7 +7,7 @@ import { defineStrings } from '../../../i18n/define-strings';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { Card } from '../../../ui/card';
 import { useDiscardGuard } from '../../../ui/discard-guard';
-import { QueryPlaceholder } from '../../../ui/query-view';
+import { PlaceholderScreen } from '../../../ui/placeholder-screen';
 import { Screen } from '../../../ui/screen';
 import { SubmitButton } from '../../../ui/submit-button';
 import { TextField } from '../../../ui/text-field';
@@ -86,9 +86,5 @@ export function AnswerScreen({ route }: ScreenProps<'ClaimAnswer'>): ReactNode {
   const query = useClaim(route.params.claimId);
   if (query.data) return <AnswerForm claim={query.data} />;
 
-  return (
-    <Screen title={t('answer')}>
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen title={t('answer')} query={query} />;
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../../navigation/routes';
-import { QueryPlaceholder } from '../../../ui/query-view';
-import { Screen } from '../../../ui/screen';
+import { PlaceholderScreen } from '../../../ui/placeholder-screen';
 import { useOrder } from '../../orders/queries';
 import { useClaimPreview } from '../queries';
 import { useClaimStrings } from '../strings';
@@ -17,8 +16,9 @@ export function NewClaimScreen({ route }: ScreenProps<'NewClaim'>): ReactNode {
     return <ClaimForm order={orderQuery.data} preview={previewQuery.data} />;
   }
   return (
-    <Screen title={t('fileClaim')}>
-      <QueryPlaceholder query={previewQuery.data ? orderQuery : previewQuery} />
-    </Screen>
+    <PlaceholderScreen
+      title={t('fileClaim')}
+      query={previewQuery.data ? orderQuery : previewQuery}
+    />
   );
 }

@@ -2,8 +2,7 @@ import { getChinaMonth } from '@coldchain/domain';
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../../navigation/routes';
-import { QueryPlaceholder } from '../../../ui/query-view';
-import { Screen } from '../../../ui/screen';
+import { PlaceholderScreen } from '../../../ui/placeholder-screen';
 import { useInvoice, useInvoiceOrders } from '../queries';
 import { useInvoiceStrings } from '../strings';
 import { InvoiceForm } from './invoice-form';
@@ -16,9 +15,10 @@ export function RepeatInvoiceScreen({ route }: ScreenProps<'RepeatInvoice'>): Re
 
   if (!invoiceQuery.data || !ordersQuery.data) {
     return (
-      <Screen title={t('request')}>
-        <QueryPlaceholder query={invoiceQuery.data ? ordersQuery : invoiceQuery} />
-      </Screen>
+      <PlaceholderScreen
+        title={t('request')}
+        query={invoiceQuery.data ? ordersQuery : invoiceQuery}
+      />
     );
   }
 

@@ -4,6 +4,7 @@ import filter from 'lodash/filter';
 import sumBy from 'lodash/sumBy';
 
 import type { CopyRowProps } from '../../../ui/copy-row';
+import { formatAccountNumber } from '../format-account-number';
 import { useBankTransferStrings } from './strings';
 
 /** Leaves out an order that has left the transfer, because another payment requests it. */
@@ -21,7 +22,7 @@ export function useTransferFields({ payee, orders, providerRef }: PaymentDetail)
     {
       label: t('accountNumber'),
       value: payee.accountNumber,
-      displayValue: payee.accountNumber.replace(/\d{4}(?=\d)/g, '$& '),
+      displayValue: formatAccountNumber(payee.accountNumber),
     },
     { label: t('bankName'), value: payee.bankName },
     { label: t('amount'), value: toYuanDecimal(getTransferFen(orders)) },
