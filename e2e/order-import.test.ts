@@ -1,4 +1,5 @@
 import { bookOrder, signInShipper } from '@coldchain/dev-server';
+import { MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 import map from 'lodash/map';
 
@@ -14,6 +15,7 @@ import {
   getText,
   openOrder,
   openSignedIn,
+  submitSignIn,
 } from './support/app';
 import { test as baseTest } from './support/fixtures';
 import { FAILED_REQUEST_PATTERN } from './support/network';
@@ -82,6 +84,24 @@ test('a row is mended in place, and keeps its changes through a restart', async 
     tempRange: null,
     stops: [{ address: { contactName: '仓库值班', contactPhone: '13900000002' } }],
   });
+});
+
+test('an import keeps its edits through a session expiry', async ({
+  page,
+  stack,
+  shipper,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(/status of 401/);
+  await openPreview(page, 2);
+  await getButton(getCard(page, 'Row 2'), 'Leave out').click();
+  await stack.advanceTime(MINUTE);
+
+  await shipper.api.signOut();
+  await getButton(page, 'Sign in again').click();
+  await submitSignIn(page, stack, shipper.user.phone);
+
+  await expect(getButton(page, 'Book 1 order')).toBeVisible();
 });
 
 test('after lost replies and a restart, only the rest is booked', async ({

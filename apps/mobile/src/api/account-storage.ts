@@ -65,11 +65,6 @@ export function selectCurrentAtom<Value>(
   );
 }
 
-/** Like `createStoredAtom`, for a value that belongs to the account on screen and is erased with it. */
-export function createAccountAtom<Value>(key: string, initialValue: Value): StoredAtom<Value> {
-  return selectCurrentAtom(createAccountAtomFamily(key, initialValue));
-}
-
 export const resetNamespaceAtom = atom(null, (_get, set, namespace: string) => {
   for (const getAtom of atomFamilies) set(getAtom(namespace), RESET);
 });

@@ -7,8 +7,8 @@ import { storedAccountsAtom } from '../api/memberships';
 import { deleteStoredCache } from '../api/query-cache';
 import { userIdAtom } from '../api/session';
 import { earlierOrderAtom } from '../features/booking/complete-submission';
-import { restoreDraftsAtom } from '../features/booking/suspended-drafts';
 import { quickPriceInputsAtom } from '../features/quick-price/inputs';
+import { restoreInputAtom } from '../features/sign-in/suspended-input';
 import { notifications } from '../platform/notifications/notifications';
 import { deleteSharedFiles } from '../platform/share-file';
 import type { AccountScope, GetAccountScope } from './account-scope';
@@ -54,13 +54,13 @@ export function clearDeviceOnSignOut(store: Store, getScope: GetAccountScope): v
   });
 }
 
-/** Gives a user who signs in the drafts that her expired session left, as her accounts become known. */
-export function restoreDraftsOnSignIn(store: Store): void {
-  function restoreDrafts(): void {
+/** Gives a user who signs in the input that her expired session left, as her accounts become known. */
+export function restoreInputOnSignIn(store: Store): void {
+  function restoreInput(): void {
     const userId = store.get(userIdAtom);
-    if (userId !== undefined) store.set(restoreDraftsAtom, userId);
+    if (userId !== undefined) store.set(restoreInputAtom, userId);
   }
 
-  store.sub(userIdAtom, restoreDrafts);
-  store.sub(namespacesAtom, restoreDrafts);
+  store.sub(userIdAtom, restoreInput);
+  store.sub(namespacesAtom, restoreInput);
 }

@@ -13,7 +13,7 @@ import { GestureRoot } from '../ui/gestures/gesture-layer';
 import { AccountRoots } from './account-roots';
 import { createAccountScope } from './account-scope';
 import { openHomeOnAccountSwitch } from './account-switch';
-import { clearDeviceOnSignOut, eraseEndedAccounts, restoreDraftsOnSignIn } from './clear-device';
+import { clearDeviceOnSignOut, eraseEndedAccounts, restoreInputOnSignIn } from './clear-device';
 
 interface AppDependencies {
   apiUrl: string | undefined;
@@ -32,7 +32,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   getScope(DEFAULT_NAMESPACE);
   clearDeviceOnSignOut(store, getScope);
   eraseEndedAccounts(store, getScope);
-  restoreDraftsOnSignIn(store);
+  restoreInputOnSignIn(store);
   openHomeOnAccountSwitch(store);
 
   return function App() {

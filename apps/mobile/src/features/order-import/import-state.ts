@@ -3,9 +3,13 @@ import type { ColumnAnswers, ErrorBody, ImportRow, OrderImport } from '@coldchai
 import { atom, useSetAtom } from 'jotai';
 import { RESET } from 'jotai/utils';
 
-import { createAccountAtom } from '../../api/account-storage';
+import {
+  createAccountAtomFamily,
+  namespaceAtom,
+  selectCurrentAtom,
+} from '../../api/account-storage';
 import type { Draft } from '../booking/draft';
-import { enteredAnswersAtom } from './questions/answers';
+import { getEnteredAnswersAtom, type Answers } from './questions/answers';
 
 /** Kept so that the server can read it again with other answers. */
 export interface SheetFile {
@@ -38,10 +42,21 @@ export interface RowEdit {
   refusal?: ErrorBody['error'];
 }
 
-export const sheetFileAtom = createAccountAtom<SheetFile | null>('import-file-v1', null);
-export const sheetAtom = createAccountAtom<Sheet | null>('import-sheet-v1', null);
+interface ImportState {
+  file: SheetFile | null;
+  sheet: Sheet;
+  edits: Record<string, RowEdit>;
+  answers: Partial<Answers>;
+}
+
+const getSheetFileAtom = createAccountAtomFamily<SheetFile | null>('import-file-v1', null);
+const getSheetAtom = createAccountAtomFamily<Sheet | null>('import-sheet-v1', null);
+const getRowEditsAtom = createAccountAtomFamily<Record<string, RowEdit>>('import-edits-v1', {});
+
+export const sheetFileAtom = selectCurrentAtom(getSheetFileAtom);
+export const sheetAtom = selectCurrentAtom(getSheetAtom);
 /** By `requestId`. */
-export const rowEditsAtom = createAccountAtom<Record<string, RowEdit>>('import-edits-v1', {});
+export const rowEditsAtom = selectCurrentAtom(getRowEditsAtom);
 
 /** Takes `[requestId, edit]` pairs. `changes` and `reviewedTargets` add to those of the row. */
 export const editRowsAtom = atom(null, (get, set, entries: [string, RowEdit][]) => {
@@ -64,9 +79,30 @@ export function useEditRows(): (rows: readonly { requestId: string }[], edit: Ro
   return (rows, edit) => editRows(rows.map(({ requestId }) => [requestId, edit]));
 }
 
-export const clearImportAtom = atom(null, (_get, set) => {
-  set(sheetAtom, RESET);
-  set(sheetFileAtom, RESET);
-  set(rowEditsAtom, RESET);
-  set(enteredAnswersAtom, RESET);
+/** Removes and returns the import of `namespace`. */
+export const takeImportAtom = atom(null, (get, set, namespace: string): ImportState | null => {
+  const sheet = get(getSheetAtom(namespace));
+  const state = sheet && {
+    file: get(getSheetFileAtom(namespace)),
+    sheet,
+    edits: get(getRowEditsAtom(namespace)),
+    answers: get(getEnteredAnswersAtom(namespace)),
+  };
+
+  set(getSheetFileAtom(namespace), RESET);
+  set(getSheetAtom(namespace), RESET);
+  set(getRowEditsAtom(namespace), RESET);
+  set(getEnteredAnswersAtom(namespace), RESET);
+  return state;
+});
+
+export const restoreImportAtom = atom(null, (_get, set, namespace: string, state: ImportState) => {
+  set(getSheetFileAtom(namespace), state.file);
+  set(getSheetAtom(namespace), state.sheet);
+  set(getRowEditsAtom(namespace), state.edits);
+  set(getEnteredAnswersAtom(namespace), state.answers);
+});
+
+export const clearImportAtom = atom(null, (get, set) => {
+  set(takeImportAtom, get(namespaceAtom));
 });

@@ -11,7 +11,7 @@ import { expiryNoticeAtom } from './session-expiry';
 const useStrings = defineStrings({
   title: { en: 'Your session has expired', zh: '登录已过期' },
   message: { en: 'Sign in again to see your orders.', zh: '重新登录后即可查看运单。' },
-  draftKept: {
+  inputKept: {
     en: 'What you entered for your order is kept. Sign in with the same number to get it back.',
     zh: '已填写的下单内容已保留，用同一手机号登录即可恢复。',
   },
@@ -32,7 +32,7 @@ export function SessionExpiryDialog(): ReactNode {
 
   return (
     <Dialog title={t('title')} onClose={() => setNotice(null)}>
-      <Text color="neutral">{t(notice.hasDraft ? 'draftKept' : 'message')}</Text>
+      <Text color="neutral">{t(notice.hasInput ? 'inputKept' : 'message')}</Text>
       <Button label={t('signIn')} onPress={openSignIn} />
     </Dialog>
   );

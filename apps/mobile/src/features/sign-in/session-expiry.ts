@@ -3,18 +3,19 @@ import { RESET } from 'jotai/utils';
 
 import { sessionAtom, userIdAtom } from '../../api/session';
 import { draftAtom, hasUserInput } from '../booking/draft';
-import { deleteSuspendedDraftsAtom, suspendDraftsAtom } from '../booking/suspended-drafts';
+import { sheetAtom } from '../order-import/import-state';
+import { deleteSuspendedInputAtom, suspendInputAtom } from './suspended-input';
 
 /** Set from a session's expiry until the user has been told. */
-export const expiryNoticeAtom = atom<{ hasDraft: boolean } | null>(null);
+export const expiryNoticeAtom = atom<{ hasInput: boolean } | null>(null);
 
-/** Ends a session that the user did not end, and keeps the draft for that account's next sign-in. */
+/** Ends a session that the user did not end, and keeps her input for her next sign-in. */
 export const expireSessionAtom = atom(null, (get, set) => {
   const userId = get(userIdAtom);
   if (userId === undefined) return;
 
-  set(expiryNoticeAtom, { hasDraft: hasUserInput(get(draftAtom)) });
-  set(suspendDraftsAtom, userId);
+  set(expiryNoticeAtom, { hasInput: hasUserInput(get(draftAtom)) || get(sheetAtom) !== null });
+  set(suspendInputAtom, userId);
   set(sessionAtom, RESET);
 });
 
@@ -22,5 +23,5 @@ export const expireSessionAtom = atom(null, (get, set) => {
 export const endDeletedSessionAtom = atom(null, (_get, set, userId: string) => {
   set(sessionAtom, RESET);
   set(expiryNoticeAtom, null);
-  set(deleteSuspendedDraftsAtom, userId);
+  set(deleteSuspendedInputAtom, userId);
 });

@@ -17,7 +17,7 @@ import {
 import pick from 'lodash/pick';
 import round from 'lodash/round';
 
-import { createAccountAtom } from '../../../api/account-storage';
+import { createAccountAtomFamily, selectCurrentAtom } from '../../../api/account-storage';
 import { toAddress } from '../../booking/draft-addresses';
 
 export type AbsentField = OrderImport['absentFields'][number];
@@ -49,7 +49,11 @@ const SUGGESTED_DEFAULTS = {
   kgPerPiece: 20,
 } satisfies ImportDefaults;
 
-export const enteredAnswersAtom = createAccountAtom<Partial<Answers>>('import-answers-v1', {});
+export const getEnteredAnswersAtom = createAccountAtomFamily<Partial<Answers>>(
+  'import-answers-v1',
+  {},
+);
+export const enteredAnswersAtom = selectCurrentAtom(getEnteredAnswersAtom);
 
 function listUnansweredFields({
   absentFields,
