@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 const ROOT_URL = new URL('../../../', import.meta.url);
-const SOURCE_DIRECTORIES = ['apps/mobile/src', 'apps/server/src', 'packages/domain/src'];
+const SOURCE_DIRECTORIES = ['apps/mobile/src', 'apps/server/src', 'packages/presentation/src'];
 
 const SYNONYMS_BY_TERM = {
   温度告警: /报警|警报|预警/,
@@ -13,6 +13,10 @@ const SYNONYMS_BY_TERM = {
   导出温度记录: /(分享|导出) ?CSV/,
   隐私政策: /隐私(说明|声明|协议|条款)/,
   卸货地: /卸货点/,
+  承运方: /承运[商人]/,
+  收货人: /收货方/,
+  开户行: /开户银行/,
+  汇款: /打款/,
   理赔: /索赔/,
   赔付上限: /赔[偿付]限额|最高赔/,
 };

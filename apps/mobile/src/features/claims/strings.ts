@@ -27,7 +27,7 @@ export const useClaimStrings = defineStrings({
   submitted: { en: 'Under review', zh: '审核中' },
   information_requested: { en: 'Needs your answer', zh: '待补充材料' },
   needsPayee: { en: 'Needs your bank account', zh: '待填收款账户' },
-  awaitsTransfer: { en: 'Awaiting transfer', zh: '待打款' },
+  awaitsTransfer: { en: 'Awaiting transfer', zh: '待汇款' },
   approved: { en: 'Approved', zh: '已通过' },
   completed: { en: 'Completed', zh: '已完成' },
   rejected: { en: 'Rejected', zh: '已驳回' },

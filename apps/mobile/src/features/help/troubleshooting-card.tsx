@@ -24,7 +24,7 @@ const useStrings = defineStrings({
   goods: { en: 'Goods are missing, damaged or refused', zh: '货物短少、受损或被拒收' },
   goodsAdvice: {
     en: 'Have the consignee write what happened and the number of pieces on the receipt. Photograph the goods and keep them. Then file a claim from the order: the temperature record and the receipts are attached for you.',
-    zh: '请收货方在回单上写明情况和件数，拍照并保留货物，再到运单详情页申请理赔。温度记录和回单会自动附上。',
+    zh: '请收货人在回单上写明情况和件数，拍照并保留货物，再到运单详情页申请理赔。温度记录和回单会自动附上。',
   },
   temperature: { en: 'You get a temperature alert', zh: '收到温度告警' },
   temperatureAdvice: {

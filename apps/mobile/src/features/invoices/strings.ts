@@ -172,10 +172,10 @@ export const useInvoiceStrings = defineStrings({
   addressInvalid: { en: 'Enter one line of up to 100 characters', zh: '请输入 100 字以内的地址' },
   phone: { en: 'Company phone', zh: '单位电话' },
   phoneInvalid: { en: 'Enter a mobile or landline number', zh: '请输入手机号或固定电话' },
-  bankName: { en: 'Bank', zh: '开户银行' },
+  bankName: { en: 'Bank', zh: '开户行' },
   bankNameInvalid: {
     en: 'Enter one line of up to 100 characters',
-    zh: '请输入 100 字以内的开户银行',
+    zh: '请输入 100 字以内的开户行',
   },
   bankAccount: { en: 'Account number', zh: '银行账号' },
   bankAccountInvalid: {

@@ -23,7 +23,7 @@ export const useFieldNames = defineStrings({
   goodsCategory: { en: 'Category', zh: '货物类别' },
   goodsName: { en: 'Name of the goods', zh: '货物名称' },
   tempBand: { en: 'Temperature band', zh: '温区' },
-  tempRange: { en: 'Temperature range', zh: '温度范围' },
+  tempRange: { en: 'Temperature range', zh: '自定义温区' },
   weightKg: { en: 'Weight', zh: '重量' },
   volumeM3: { en: 'Volume', zh: '体积' },
   pieces: { en: 'Piece count', zh: '件数' },

@@ -23,7 +23,7 @@ export const usePolicyStrings = defineStrings({
   shared: { en: 'Who receives it', zh: '信息的接收方' },
   sharedText: {
     en: 'Carriers that are offered an order see its route and goods. The one that accepts gets its addresses and contacts.\n\nAlibaba Cloud sends our text messages, and gets the phone number and the message.\n\nAlipay or WeChat Pay, whichever you pay with, gets a payment reference and the amount. WeChat Pay also gets your IP address.\n\nThe tax authority gets an invoice’s details, routes and goods. If we email an invoice, our mail provider gets it and the address.\n\nBaidu Maps gets searched places and coordinates. Its map script runs on your device, so Baidu also sees your IP address and browser details when a map is shown.\n\nMembers of an account that you share see its orders, and your name and phone number. Someone whom you invite sees your name, number and company name.\n\nAnyone with a tracking link that you share can follow that delivery.\n\nWe add no advertising or analytics.',
-    zh: '收到派单的承运商可看到线路和货物信息，接单的承运商会获得该运单的地址和联系人。\n\n阿里云负责发送短信，会获得手机号和短信内容。\n\n您选用的支付宝或微信支付负责处理支付，会获得支付单号和金额；微信支付还会获得您的 IP 地址。\n\n税务机关会获得开票信息及对应的线路和货物。如通过邮件发送发票，邮件服务商会获得邮箱地址和发票内容。\n\n百度地图会获得搜索的地点和坐标。其地图脚本在您的设备上运行，因此显示地图时还会获得您的 IP 地址和浏览器信息。\n\n共用账号的成员可查看该账号的运单，以及您的姓名和手机号。您邀请的人可看到您的姓名、手机号和公司名称。\n\n持有您所分享链接的人可查看对应的配送进度。\n\n我们未加入广告或统计分析。',
+    zh: '收到派单的承运方可看到线路和货物信息，接单的承运方会获得该运单的地址和联系人。\n\n阿里云负责发送短信，会获得手机号和短信内容。\n\n您选用的支付宝或微信支付负责处理支付，会获得支付单号和金额；微信支付还会获得您的 IP 地址。\n\n税务机关会获得开票信息及对应的线路和货物。如通过邮件发送发票，邮件服务商会获得邮箱地址和发票内容。\n\n百度地图会获得搜索的地点和坐标。其地图脚本在您的设备上运行，因此显示地图时还会获得您的 IP 地址和浏览器信息。\n\n共用账号的成员可查看该账号的运单，以及您的姓名和手机号。您邀请的人可看到您的姓名、手机号和公司名称。\n\n持有您所分享链接的人可查看对应的配送进度。\n\n我们未加入广告或统计分析。',
   },
   stored: { en: 'What stays on your device', zh: '保存在设备上的信息' },
   storedText: {

@@ -20,7 +20,7 @@ export const usePrivacyStrings = defineStrings({
   },
   summaryRecipients: {
     en: 'Carriers, Baidu Maps, Alipay, WeChat Pay and Alibaba Cloud get what they need for transport, maps, payments and texts.',
-    zh: '承运商、百度地图、支付宝、微信支付和阿里云会获得运输、地图、支付和短信所需的信息。',
+    zh: '承运方、百度地图、支付宝、微信支付和阿里云会获得运输、地图、支付和短信所需的信息。',
   },
   summaryPermissions: {
     en: 'Location, camera and notifications are optional. We ask for each separately.',

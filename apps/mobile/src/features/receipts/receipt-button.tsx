@@ -12,9 +12,10 @@ export function ReceiptButton({ order }: { order: Order }): ReactNode {
   const t = useReceiptStrings();
   const terms = useTerms();
   const navigation = useAppNavigation();
-  const detail = order.deliveryException
-    ? terms([order.deliveryException, 'deliveryException'])
-    : t('signedCount', { signed: order.receiptCount, count: order.stops.length });
+  const { deliveryException, receiptCount, stops } = order;
+  const detail = deliveryException
+    ? terms([deliveryException, 'deliveryException'])
+    : t(stops.length > 1 ? 'signedCount' : 'signed', { signed: receiptCount, count: stops.length });
 
   return (
     <Card>

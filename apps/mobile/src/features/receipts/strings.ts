@@ -8,7 +8,7 @@ export const useReceiptStrings = defineStrings({
     en: 'Signed at {{signed}} of {{count}} stops',
     zh: '已签收 {{signed}}/{{count}} 个卸货地',
   },
-  signedCount_one: { en: 'Signed on delivery', zh: '收货方已签收' },
+  signed: { en: 'Signed on delivery', zh: '收货人已签收' },
   image: { en: 'Signed receipt', zh: '签收回单图片' },
   enlarge: { en: 'Tap to enlarge', zh: '点击放大' },
   signer: { en: 'Signed by', zh: '签收人' },

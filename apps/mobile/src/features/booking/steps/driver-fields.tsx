@@ -35,7 +35,7 @@ const useStrings = defineStrings({
   },
   driverNoteHint: {
     en: 'Only the carrier that takes the order sees it.',
-    zh: '承运商接单后才能看到。',
+    zh: '承运方接单后才能看到。',
   },
   driverNoteInvalid: { en: 'Use {{max}} characters or fewer', zh: '请输入 {{max}} 字以内的文字' },
   stopPieces: { en: 'Pieces per stop', zh: '各卸货地件数' },
