@@ -11,7 +11,14 @@ import {
 import { MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { expectHeading, getButton, getText, openOrder, openSignedIn } from './support/app';
+import {
+  expectHeading,
+  getButton,
+  getText,
+  openOrder,
+  openSignedIn,
+  seedStorage,
+} from './support/app';
 import { test } from './support/fixtures';
 import {
   getAlertBanner,
@@ -172,4 +179,17 @@ test('messages are marked as read singly or all at once', async ({ page, stack }
 
   await getButton(page, 'Mark all read').click();
   await expect(getUnreadMarks(page)).toHaveCount(0);
+});
+
+test("an alert is shown when the device's cursor is ahead of a restored database", async ({
+  page,
+  stack,
+}) => {
+  const shipment = await createShipmentInTransit(stack);
+  await seedStorage(page, { 'last-message-seq-v1': 50 });
+  await openSynced(page, shipment.shipper);
+
+  await reportExcursion(stack, shipment);
+
+  await expect(getAlertBanner(page)).toContainText(shipment.order.number);
 });

@@ -23,7 +23,7 @@ async function createOutsiderToken(stack, access) {
   if (access === 'carrier') return (await createCarrier(stack)).key;
 
   // Stays below the limit on codes per client address.
-  await stack.advanceTime(MINUTE);
+  await stack.advanceTime(2 * MINUTE);
   return (await signInShipper(stack)).token;
 }
 

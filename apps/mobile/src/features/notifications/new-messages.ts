@@ -54,9 +54,15 @@ export function useNewMessages(onMessages: (messages: Message[]) => void): void 
 
   const { data: missedBatch } = useQuery({
     queryKey: MISSED_MESSAGES_KEY,
-    queryFn() {
+    async queryFn() {
       const cursor = store.get(lastMessageSeqAtom);
-      return cursor === null ? fetchInitialMessages(api) : fetchMessagesAfter(api, cursor);
+      if (cursor !== null) {
+        // A server that lacks the message at `cursor` was restored from a backup.
+        const batch = await fetchMessagesAfter(api, Math.max(0, cursor - 1));
+        if (batch.lastSeq >= cursor) return batch;
+        store.set(lastMessageSeqAtom, null);
+      }
+      return fetchInitialMessages(api);
     },
     staleTime: 0,
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
