@@ -1,5 +1,8 @@
 import type { Departure, Fen, Instant, Permission, RouteProblem } from '@coldchain/domain';
 
+import { stringField } from './fields';
+import { defineEnum, defineObject, type Schema } from './schema';
+
 export const HTTP_STATUS_BY_ERROR = {
   invalid_request: 400,
   unauthorized: 401,
@@ -94,6 +97,12 @@ export interface ErrorDetails {
 export interface ErrorBody {
   error: { code: ErrorCode; message: string; details: ErrorDetails };
 }
+
+export const errorSchema: Schema<ErrorBody['error']> = defineObject({
+  code: defineEnum(Object.keys(HTTP_STATUS_BY_ERROR) as ErrorCode[]),
+  message: stringField,
+  details: defineObject({}).unknown(),
+});
 
 /** An error response of the API. The server throws it, and the client throws it again. */
 export class ApiError extends Error {

@@ -1,5 +1,6 @@
 import {
   isCityCode,
+  normalizeCode,
   normalizePhone,
   parseTimestamp,
   toInstant,
@@ -20,6 +21,8 @@ export const booleanField = Joi.boolean().required();
 export const countField = numberField.integer().min(0).max(1_000_000_000);
 export const fenField = numberField.integer().min(0).max(MAX_AMOUNT_FEN);
 export const signedFenField = fenField.min(-MAX_AMOUNT_FEN);
+/** A sum over many orders, which can exceed the maximum of one amount. */
+export const totalFenField = fenField.max(Number.MAX_SAFE_INTEGER);
 
 export const idField = stringField.pattern(/^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'UUID');
 
@@ -31,6 +34,8 @@ export const instantField: Schema<Instant> = stringField
       : toInstant(epochMs);
   })
   .description('ISO 8601 timestamp with a UTC offset');
+
+export const clockTimeField = stringField.pattern(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
 
 function definePhone(pattern: RegExp): Schema<string> {
   return stringField
@@ -71,8 +76,20 @@ export function defineText(maxLength: number): Joi.StringSchema {
   return stringField.trim().max(maxLength).pattern(SINGLE_LINE_PATTERN, 'single-line text');
 }
 
+/** Ignores case, spaces and dashes. `requirement` follows "must" in the error message. */
+export function defineCode(
+  isValid: (code: string) => boolean,
+  requirement: string,
+): Joi.StringSchema {
+  return stringField.max(60).custom((text: string, helpers) => {
+    const code = normalizeCode(text);
+    return isValid(code) ? code : helpers.message({ custom: `{{#label}} must ${requirement}` });
+  });
+}
+
 export const MAX_REASON_LENGTH = 200;
 export const reasonField = defineText(MAX_REASON_LENGTH);
+export const shownReasonField = reasonField.description('Shown to the shipper');
 
 export const DEFAULT_PAGE_SIZE = 20;
 

@@ -4,9 +4,8 @@ import set from 'lodash/set';
 import { ACCOUNT_HEADER } from './client';
 import type { Access, Endpoint } from './endpoint';
 import { ENDPOINTS } from './endpoints';
-import { HTTP_STATUS_BY_ERROR } from './errors';
-import { stringField } from './fields';
-import { defineEnum, defineObject, isOptionalSchema, toJsonSchema, type Schema } from './schema';
+import { errorSchema } from './errors';
+import { defineObject, isOptionalSchema, toJsonSchema, type Schema } from './schema';
 
 const CREDENTIALS: Record<Exclude<Access, 'guest'>, string> = {
   shipper: `The JWT returned by \`signIn\`. The header \`${ACCOUNT_HEADER}\` selects another of the user's accounts.`,
@@ -72,13 +71,7 @@ export function buildOpenApiDocument(): object {
     set(paths, [path, endpoint.method.toLowerCase()], describeOperation(name, endpoint));
   }
 
-  const errorBodySchema = defineObject({
-    error: defineObject({
-      code: defineEnum(Object.keys(HTTP_STATUS_BY_ERROR)),
-      message: stringField,
-      details: defineObject({}).unknown(),
-    }),
-  });
+  const errorBodySchema = defineObject({ error: errorSchema });
 
   return {
     openapi: '3.1.0',

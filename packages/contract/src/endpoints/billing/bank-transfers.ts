@@ -12,11 +12,12 @@ import {
   instantField,
   pageQueryFields,
   reasonField,
+  shownReasonField,
   stringField,
+  totalFenField,
 } from '../../fields';
 import { allowMissing, allowNull, defineEnum, defineObject, type Infer } from '../../schema';
 import { paymentFields, paymentParamsSchema } from './payments';
-import { totalFenField } from './statements';
 
 const shipperFields = { accountId: idField, companyName: allowNull(stringField) };
 
@@ -117,7 +118,7 @@ export const bankTransferEndpoints = {
     path: '/v1/operations/bank-transfers/:paymentId/reject',
     access: 'operations',
     params: paymentParamsSchema,
-    body: defineObject({ reason: reasonField.description('Shown to the shipper') }),
+    body: defineObject({ reason: shownReasonField }),
     reply: bankTransferSchema,
   },
   listManualRefunds: {

@@ -2,9 +2,9 @@ import { LANGUAGES } from '@coldchain/domain';
 
 import { dateField, validateDateOrder } from '../../date-range';
 import type { EndpointTable } from '../../endpoint';
-import { countField, idField, stringField } from '../../fields';
+import { countField, idField, stringField, totalFenField } from '../../fields';
 import { allowMissing, defineEnum, defineList, defineObject, type Infer } from '../../schema';
-import { totalFenField, XLSX_CONTENT_TYPE } from './statements';
+import { XLSX_CONTENT_TYPE } from './statements';
 
 const periodDateField = dateField.description(
   'Inclusive bound on the date in China on which the delivery was reported, as YYYY-MM-DD',

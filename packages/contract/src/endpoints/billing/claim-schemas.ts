@@ -4,18 +4,19 @@ import {
   CLAIM_PROBLEMS,
   CLAIM_STATES,
   LANGUAGES,
-  normalizeCode,
 } from '@coldchain/domain';
 
 import {
   countField,
+  defineCode,
   defineText,
   fenField,
   idField,
   instantField,
   numberField,
-  reasonField,
+  shownReasonField,
   stringField,
+  totalFenField,
 } from '../../fields';
 import {
   allowMissing,
@@ -27,7 +28,6 @@ import {
 } from '../../schema';
 import { receiptSchema } from '../dispatch/receipts';
 import { alertRecordSchema } from '../monitoring/alerts';
-import { totalFenField } from './statements';
 
 export const MAX_CLAIM_PHOTOS = 9;
 export const MAX_CLAIM_TEXT_LENGTH = 1000;
@@ -44,15 +44,9 @@ export const claimTextField = stringField
 export const payeeFields = {
   accountName: defineText(100),
   bankName: defineText(100),
-  accountNumber: stringField
-    .max(60)
-    .custom((text: string, helpers) => {
-      const accountNumber = normalizeCode(text);
-      return /^\d{8,32}$/.test(accountNumber)
-        ? accountNumber
-        : helpers.message({ custom: '{{#label}} must have 8 to 32 digits' });
-    })
-    .description('8 to 32 digits. Spaces and dashes are ignored.'),
+  accountNumber: defineCode((code) => /^\d{8,32}$/.test(code), 'have 8 to 32 digits').description(
+    '8 to 32 digits. Spaces and dashes are ignored.',
+  ),
 };
 export const payeeSchema = defineObject(payeeFields);
 export type Payee = Infer<typeof payeeSchema>;
@@ -118,7 +112,6 @@ export const claimSchema = defineObject({
 export type Claim = Infer<typeof claimSchema>;
 
 const requestIdField = idField.description('Chosen by the client, so that a repeat is harmless');
-const shownReasonField = reasonField.description('Shown to the shipper');
 
 const photoIdsField = defineList(idField).max(MAX_CLAIM_PHOTOS).unique();
 

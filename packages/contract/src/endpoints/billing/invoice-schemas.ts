@@ -2,19 +2,21 @@ import {
   INVOICE_EMAIL_STATES,
   INVOICE_KINDS,
   INVOICE_STATES,
-  normalizeCode,
   REVERSAL_STATES,
 } from '@coldchain/domain';
 
 import {
   cityCodeField,
   countField,
+  defineCode,
   emailField,
   fenField,
   idField,
   instantField,
   reasonField,
+  shownReasonField,
   stringField,
+  totalFenField,
 } from '../../fields';
 import {
   allowMissing,
@@ -26,7 +28,7 @@ import {
 } from '../../schema';
 import { referenceField } from '../booking/orders';
 import { invoiceTitleFields, invoiceTitleInputSchema } from './invoice-titles';
-import { monthField, totalFenField } from './statements';
+import { monthField } from './statements';
 
 export const MAX_ORDERS_PER_INVOICE = 2000;
 export const MAX_INVOICEABLE_MONTHS = 60;
@@ -37,15 +39,10 @@ export const INVOICE_FILE_FORMATS = ['pdf', 'xml', 'ofd'] as const;
 export const invoiceStateField = defineEnum(INVOICE_STATES);
 const invoiceKindField = defineEnum(INVOICE_KINDS);
 
-const invoiceNumberField = stringField
-  .max(60)
-  .custom((text: string, helpers) => {
-    const number = normalizeCode(text);
-    return /^\d{20}$/.test(number)
-      ? number
-      : helpers.message({ custom: '{{#label}} must have 20 digits' });
-  })
-  .description("The tax system's number, of 20 digits");
+const invoiceNumberField = defineCode(
+  (code) => /^\d{20}$/.test(code),
+  'have 20 digits',
+).description("The tax system's number, of 20 digits");
 
 export const invoiceOrderSchema = defineObject({
   id: idField,
@@ -144,7 +141,7 @@ export type ResendRequest = Infer<typeof resendRequestSchema>;
 export const reversalRequestSchema = defineObject({ requestId: idField, reason: reasonField });
 export type ReversalRequest = Infer<typeof reversalRequestSchema>;
 
-export const invoiceAnswerFields = { reason: reasonField.description('Shown to the shipper') };
+export const invoiceAnswerFields = { reason: shownReasonField };
 
 export const reversalDetailsSchema = defineObject({
   ...invoiceAnswerFields,

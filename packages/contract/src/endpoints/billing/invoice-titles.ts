@@ -1,21 +1,15 @@
-import { findDialNumber, isTaxId, normalizeCode } from '@coldchain/domain';
+import { findDialNumber, isTaxId } from '@coldchain/domain';
 
-import { defineText, idField, stringField } from '../../fields';
+import { defineCode, defineText, idField } from '../../fields';
 import { allowMissing, allowNull, defineList, defineObject, type Infer } from '../../schema';
 import { payeeFields } from './claim-schemas';
 
 export const MAX_INVOICE_TITLES = 50;
 export const MAX_INVOICE_TITLE_LENGTH = 100;
 
-const taxIdField = stringField
-  .max(60)
-  .custom((text: string, helpers) => {
-    const taxId = normalizeCode(text);
-    return isTaxId(taxId)
-      ? taxId
-      : helpers.message({ custom: '{{#label}} must have 18 letters or digits' });
-  })
-  .description('18 letters or digits, or null for a person. Case, spaces and dashes are ignored.');
+const taxIdField = defineCode(isTaxId, 'have 18 letters or digits').description(
+  '18 letters or digits, or null for a person. Case, spaces and dashes are ignored.',
+);
 
 const printedPhoneField = defineText(40)
   .normalize('NFKC')

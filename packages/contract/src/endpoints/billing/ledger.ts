@@ -5,13 +5,14 @@ import {
   idField,
   instantField,
   reasonField,
+  shownReasonField,
   signedFenField,
   stringField,
+  totalFenField,
 } from '../../fields';
 import { allowMissing, allowNull, defineList, defineObject, type Infer } from '../../schema';
 import { orderParamsSchema } from '../booking/orders';
 import { paymentRecordSchema } from './payments';
-import { totalFenField } from './statements';
 
 export const ledgerSchema = defineObject({
   finalFen: allowNull(fenField),
@@ -37,7 +38,7 @@ export type Ledger = Infer<typeof ledgerSchema>;
 
 const changeFields = {
   requestId: idField.description('Chosen by the client. A repeat changes nothing.'),
-  reason: reasonField.description('Shown to the shipper'),
+  reason: shownReasonField,
 };
 
 const adjustmentRequestSchema = defineObject({

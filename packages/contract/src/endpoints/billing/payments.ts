@@ -19,6 +19,7 @@ import {
   instantField,
   pageQueryFields,
   stringField,
+  totalFenField,
 } from '../../fields';
 import {
   allowMissing,
@@ -30,7 +31,6 @@ import {
 } from '../../schema';
 import { deliveryExceptionField, orderParamsSchema, referenceField } from '../booking/orders';
 import { payeeSchema } from './claim-schemas';
-import { totalFenField } from './statements';
 
 const providerField = defineEnum(PAYMENT_PROVIDERS);
 export const paymentParamsSchema = defineObject({ paymentId: idField });

@@ -1,7 +1,7 @@
 import { LANGUAGES, MONTH_PATTERN, type Month, type StatementTotals } from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
-import { countField, fenField, instantField, stringField } from '../../fields';
+import { countField, fenField, instantField, stringField, totalFenField } from '../../fields';
 import { allowMissing, defineEnum, defineList, defineObject, type Schema } from '../../schema';
 import { quoteFields } from '../booking/quotes';
 
@@ -11,9 +11,6 @@ export const XLSX_CONTENT_TYPE =
 export const monthField: Schema<Month> = stringField
   .pattern(MONTH_PATTERN, 'YYYY-MM')
   .description('A month in China Standard Time, such as 2027-02');
-
-/** A sum over many orders, which can exceed the maximum of one amount. */
-export const totalFenField = fenField.max(Number.MAX_SAFE_INTEGER);
 
 const monthParamsSchema = defineObject({ month: monthField });
 

@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues';
 
 import { dateField } from '../../date-range';
 import type { EndpointTable } from '../../endpoint';
-import { countField, defineText, numberField, stringField } from '../../fields';
+import { clockTimeField, countField, defineText, numberField, stringField } from '../../fields';
 import {
   allowMissing,
   allowNull,
@@ -132,8 +132,6 @@ const importRowSchema = defineObject({
   problems: defineList(importProblemSchema),
 });
 export type ImportRow = Infer<typeof importRowSchema>;
-
-const clockTimeField = stringField.pattern(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
 
 export const IMPORT_RATIO_LIMITS = {
   kgPerM3: { min: 10, max: 3000 },

@@ -2,7 +2,7 @@ import { LINE_SERVICE_TYPES, type Departure, type Lane, type Timetable } from '@
 
 import { dateField, validateDateOrder } from '../../date-range';
 import type { EndpointTable } from '../../endpoint';
-import { cityCodeField, countField, instantField, numberField, stringField } from '../../fields';
+import { cityCodeField, clockTimeField, countField, instantField, numberField } from '../../fields';
 import {
   allowMissing,
   allowNull,
@@ -21,7 +21,6 @@ const laneFields = {
 const weekdaysField = defineList(countField.min(1).max(7))
   .unique()
   .description('The days of departure, from 1 for Monday to 7 for Sunday');
-const clockTimeField = stringField.pattern(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
 const transitHoursField = numberField.min(1).max(720);
 
 const distanceTiersSchema = defineList(

@@ -1,7 +1,7 @@
 import { ASSIGNMENT_END_REASONS } from '@coldchain/domain';
 
 import type { EndpointTable } from '../../endpoint';
-import { fenField, idField, instantField, reasonField, stringField } from '../../fields';
+import { fenField, idField, instantField, shownReasonField, stringField } from '../../fields';
 import {
   allowMissing,
   allowNull,
@@ -26,7 +26,7 @@ export type Assignment = Infer<typeof assignmentSchema>;
 
 const transferRequestSchema = defineObject({
   vehicleId: idField,
-  reason: reasonField.description('Shown to the shipper'),
+  reason: shownReasonField,
   at: allowMissing(instantField.empty(null)).description(
     'When the new vehicle took over: not in the future, and not before the acceptance, a step or another transfer. Defaults to now.',
   ),
@@ -35,7 +35,7 @@ export type TransferRequest = Infer<typeof transferRequestSchema>;
 
 const closeRequestSchema = defineObject({
   outcome: closeOutcomeField.description('Applies to the stops that are not unloaded'),
-  reason: reasonField.description('Shown to the shipper'),
+  reason: shownReasonField,
   chargeFen: allowMissing(fenField).description(
     "At most the order's price. Defaults to that price if `delivered`, and to 0 if `lost`.",
   ),

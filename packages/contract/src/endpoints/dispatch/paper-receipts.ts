@@ -1,21 +1,14 @@
-import { normalizeCode } from '@coldchain/domain';
-
 import type { EndpointTable } from '../../endpoint';
-import { defineText, reasonField, stringField } from '../../fields';
+import { defineCode, defineText, reasonField } from '../../fields';
 import { defineObject, type Infer } from '../../schema';
 import { orderParamsSchema, orderSchema } from '../booking/orders';
 import { addressInputSchema } from '../booking/places';
 import { tripSchema } from './trips';
 
-const trackingNumberField = stringField
-  .max(60)
-  .custom((text: string, helpers) => {
-    const trackingNumber = normalizeCode(text);
-    return /^[A-Z\d]{6,32}$/.test(trackingNumber)
-      ? trackingNumber
-      : helpers.message({ custom: '{{#label}} must be 6 to 32 letters or digits' });
-  })
-  .description("The courier's number: 6 to 32 letters or digits. Spaces and dashes are ignored.");
+const trackingNumberField = defineCode(
+  (code) => /^[A-Z\d]{6,32}$/.test(code),
+  'be 6 to 32 letters or digits',
+).description("The courier's number: 6 to 32 letters or digits. Spaces and dashes are ignored.");
 
 const mailingFields = { courier: defineText(30), trackingNumber: trackingNumberField };
 

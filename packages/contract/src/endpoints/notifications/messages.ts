@@ -11,6 +11,7 @@ import {
   pageQueryFields,
   signedFenField,
   stringField,
+  totalFenField,
 } from '../../fields';
 import {
   allowMissing,
@@ -21,7 +22,6 @@ import {
   type Infer,
 } from '../../schema';
 import { awardFields, claimStateField } from '../billing/claim-schemas';
-import { totalFenField } from '../billing/statements';
 import { couponTermsFields } from '../booking/coupons';
 import { arrivalWarningSchema } from '../booking/latest-arrival';
 import {

@@ -6,9 +6,9 @@ import {
   pageQueryFields,
   reasonField,
   stringField,
+  totalFenField,
 } from '../../fields';
 import { allowMissing, allowNull, defineObject, type Infer } from '../../schema';
-import { totalFenField } from '../billing/statements';
 import { accountTermsFields, accountTermsSchema } from '../booking/config';
 import { accountParamsSchema } from '../identity/members';
 

@@ -1,5 +1,5 @@
 import type { EndpointTable } from '../../endpoint';
-import { HTTP_STATUS_BY_ERROR, type ErrorBody, type ErrorCode } from '../../errors';
+import { errorSchema } from '../../errors';
 import { booleanField, fenField, idField, instantField, stringField } from '../../fields';
 import {
   allowMissing,
@@ -45,22 +45,16 @@ const duplicateSchema = defineObject({
 });
 export type Duplicate = Infer<typeof duplicateSchema>;
 
-const itemErrorSchema: Schema<ErrorBody['error']> = defineObject({
-  code: defineEnum(Object.keys(HTTP_STATUS_BY_ERROR) as ErrorCode[]),
-  message: stringField,
-  details: defineObject({}).unknown(),
-});
-
 const quoteResultSchema = defineObject({
   quote: allowMissing(defineObject(quoteFields)),
-  error: allowMissing(itemErrorSchema),
+  error: allowMissing(errorSchema),
   duplicate: allowMissing(duplicateSchema),
 });
 export type BatchQuoteResult = Infer<typeof quoteResultSchema>;
 
 const bookingResultSchema = defineObject({
   order: allowMissing(bookedOrderSchema),
-  error: allowMissing(itemErrorSchema),
+  error: allowMissing(errorSchema),
 });
 export type BatchBookingResult = Infer<typeof bookingResultSchema>;
 
