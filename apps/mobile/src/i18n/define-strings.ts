@@ -37,8 +37,11 @@ export function defineStrings<Group extends Strings>(
   return function useStrings() {
     const lng = useLanguage();
     return useMemo(
-      () => (key: string | string[], values) =>
-        i18n.t(key, { ...values, lng, ns, defaultValue: UNKNOWN_KEY_TEXT[lng] }),
+      () => (key: string | string[], values) => {
+        // Chinese has no plural rule that would select `key_one`.
+        const context = values?.count === 1 ? 'one' : undefined;
+        return i18n.t(key, { ...values, context, lng, ns, defaultValue: UNKNOWN_KEY_TEXT[lng] });
+      },
       [lng],
     );
   };
