@@ -16,6 +16,7 @@ const ENDPOINTS_WITHOUT_CHANGES = [
   'createQuote',
   'parseAddress',
   'quoteAddressChange',
+  'quoteOrderBatch',
   'receivePaymentCallback',
   'receiveWechatPayCallback',
   'sendSecondContactCode',

@@ -81,6 +81,7 @@ async function createOrderSamples(stack, shipper, carrier) {
       getCityDistance: SAMPLE_LANE,
       listBankTransfers: { reference: 'YF100000016' },
       listDepartures: SAMPLE_LANE,
+      lookUpReference: { reference: 'PO-1' },
       raiseOffer: { orderId: unmatchedOrder.id },
       rescheduleOrder: { orderId: lapsedOrder.id },
       startPayment: unloadedParams,

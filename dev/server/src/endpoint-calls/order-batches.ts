@@ -7,7 +7,8 @@ export async function callOrderBatchEndpoints(stack: Stack, shipper: Shipper): P
   const { api } = shipper;
   const batchId = randomUUID();
   const reference = `PO-${batchId}`;
-  const item = await buildBatchItem(stack, shipper, { reference });
+  // With the default `weightKg`, the item would be a duplicate of the shipper's other orders.
+  const item = await buildBatchItem(stack, shipper, { reference, weightKg: 1234 });
 
   await api.quoteOrderBatch({ body: { batchId, orders: [omitPrice(item)] } });
   await api.bookOrderBatch({ body: { batchId, orders: [item] } });
