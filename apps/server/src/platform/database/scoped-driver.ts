@@ -67,18 +67,11 @@ class ScopedConnection implements DatabaseConnection {
 
   /** Takes one round trip, because pipeline mode sends a query without waiting for earlier replies. */
   private async runInOwnTransaction(config: pg.QueryConfig): Promise<pg.QueryResult> {
-    const beginSql = this.getBeginSql();
-    const { stream } = this.client.connection;
-
-    // The three queries share one system call.
-    stream.cork();
     const replies = [
-      this.client.query(beginSql),
+      this.client.query(this.getBeginSql()),
       this.client.query(config),
       this.client.query('commit'),
     ] as const;
-    stream.uncork();
-
     // The client must not return to the pool before its last reply, even after an error.
     await Promise.allSettled(replies);
     const [, result] = await Promise.all(replies);
