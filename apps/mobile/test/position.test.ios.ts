@@ -7,14 +7,13 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a position request that never settles times out', async () => {
   getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  jest.useFakeTimers();
 
-  const rejection = expect(readPosition()).rejects.toThrow('No position within');
-  await jest.runAllTimersAsync();
+  const position = readPosition();
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
 
-  await rejection;
+  await expect(position).rejects.toThrow('No position within');
 });
