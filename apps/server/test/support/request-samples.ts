@@ -9,6 +9,7 @@ import {
   buildInvoiceRequest,
   buildOrderRequest,
   callChangeEndpoints,
+  confirmBankTransfer,
   createOperationsClient,
   createSettledShipment,
   createShipmentInTransit,
@@ -58,7 +59,17 @@ function buildValidValue(schema, samples, name) {
   return name?.endsWith('Id') ? randomUUID() : '1';
 }
 
+/** A bank transfer's surplus is refunded by hand. */
+async function createManualRefund(stack, shipper) {
+  const operations = createOperationsClient(stack);
+  const { params } = await createUnloadedShipment(stack, { shipper });
+  const payment = await shipper.api.startPayment({ params, body: { provider: 'bank_transfer' } });
+  await confirmBankTransfer(operations, payment, { amountFen: payment.amountFen + 100 });
+  return (await operations.listManualRefunds({ query: {} })).items[0];
+}
+
 async function createOrderSamples(stack, shipper, carrier) {
+  const manualRefund = await createManualRefund(stack, shipper);
   const pickupSamples = await createPickupSamples(stack, shipper, carrier);
   const { params: closableParams } = await createShipmentInTransit(stack, { shipper });
   const lapsedOrder = await bookOrder(stack, shipper);
@@ -83,6 +94,7 @@ async function createOrderSamples(stack, shipper, carrier) {
       listDepartures: SAMPLE_LANE,
       lookUpReference: { reference: 'PO-1' },
       raiseOffer: { orderId: unmatchedOrder.id },
+      recordManualRefund: { refundId: manualRefund.id },
       rescheduleOrder: { orderId: lapsedOrder.id },
       startPayment: unloadedParams,
     },
