@@ -19,10 +19,10 @@ import {
   listManualRefunds,
   startTransfer,
 } from '../support/bank-transfers';
-import { listSettlementCounts, startBatch } from '../support/batches';
+import { startBatch } from '../support/batches';
 import { expectErrorCode, isolatedTest } from '../support/fixtures';
 import { listMessageDetails } from '../support/messages';
-import { adjustShipment } from '../support/payments';
+import { adjustShipment, listSettlementCounts } from '../support/payments';
 
 const getBookingPause = async ({ shipper }) =>
   (await shipper.api.getAccountStanding()).bookingPause;

@@ -10,17 +10,16 @@ import { MAX_ORDERS_PER_PAYMENT, MINUTE } from '@coldchain/domain';
 import map from 'lodash/map';
 import { describe, expect } from 'vitest';
 
-import {
-  approveAtGateway,
-  createBatch,
-  getRefundedFen,
-  listSettlementCounts,
-  startBatch,
-} from '../support/batches';
+import { approveAtGateway, createBatch, getRefundedFen, startBatch } from '../support/batches';
 import { queryRows } from '../support/database';
 import { expectErrorCode, isolatedTest, test as baseTest } from '../support/fixtures';
 import { listMessagesOfType } from '../support/messages';
-import { adjustShipment, confirmPayment, startPayment } from '../support/payments';
+import {
+  adjustShipment,
+  confirmPayment,
+  listSettlementCounts,
+  startPayment,
+} from '../support/payments';
 import { readStatementSheets } from '../support/statements';
 
 const test = baseTest.extend({

@@ -1,8 +1,6 @@
 import { createUnloadedShipment, signInShipper } from '@coldchain/dev-server';
 import sumBy from 'lodash/sumBy';
 
-import { countSettlements } from './payments';
-
 /** One shipper's three unloaded orders, each at another price. */
 export async function createBatch(stack) {
   const shipper = await signInShipper(stack);
@@ -31,5 +29,3 @@ export function getRefundedFen(stack, { provider, providerRef }) {
   const entries = stack.paymentGateways[provider].listEntries();
   return entries.find((entry) => entry.providerRef === providerRef).refundedFen;
 }
-
-export const listSettlementCounts = ({ shipments }) => Promise.all(shipments.map(countSettlements));

@@ -54,3 +54,5 @@ export async function countSettlements({ shipper, params }) {
   const { timeline } = await shipper.api.getOrder({ params });
   return timeline.filter(({ status }) => status === 'settled').length;
 }
+
+export const listSettlementCounts = ({ shipments }) => Promise.all(shipments.map(countSettlements));
