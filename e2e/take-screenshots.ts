@@ -16,6 +16,9 @@ const README_SHOTS = [
   { name: 'receipt', locale: 'zh-CN' },
 ].map((shot) => ({ ...shot, deviceScaleFactor: 2, path: `docs/screenshots/${shot.name}.png` }));
 
+/** A card's temperature loads after its screen, with no skeleton to wait for. */
+const SETTLE_DELAY_MS = 2500;
+
 const DRAFT_EXTRAS = { receiptReturn: true, declaredValueYuan: '50000' };
 
 function listAllShots(names) {
@@ -46,7 +49,7 @@ try {
     await markMessagesShown(page, shipper);
     await openDraft(page, { shipper, path: paths[name], ...DRAFT_EXTRAS });
     await waitUntilLoaded(page);
-    await page.waitForLoadState('networkidle');
+    await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path });
     await page.close();
   }
