@@ -35,9 +35,13 @@ async function switchColorScheme(page, colorScheme) {
   const heading = page.getByRole('heading').first();
   const previousColor = await heading.evaluate((element) => getComputedStyle(element).color);
 
-  await page.emulateMedia({ colorScheme });
-
-  await expect(heading).not.toHaveCSS('color', previousColor);
+  // react-native-web can miss a switch that coincides with a render, so the switch is repeated.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(heading).not.toHaveCSS('color', previousColor, { timeout: 3000 });
+  }).toPass({ timeout: 20_000 });
 }
 
 async function expectAccessibleScreen(page, name) {
