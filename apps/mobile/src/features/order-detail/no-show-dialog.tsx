@@ -1,5 +1,4 @@
 import type { Order, PickupChange } from '@coldchain/contract';
-import isMatch from 'lodash/isMatch';
 import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/services';
@@ -8,7 +7,7 @@ import { Text } from '../../ui/text';
 import { useOrderMutation } from '../orders/queries';
 import { useMatchStrings } from './match-strings';
 import { useNoShowStrings } from './no-show-strings';
-import { PickupChangeForm } from './pickup-change-form';
+import { isPickupChangeApplied, PickupChangeForm } from './pickup-change-form';
 
 export type NoShowAction = 'replaceVehicle' | 'reschedule';
 
@@ -26,7 +25,7 @@ export function NoShowDialog({ order, action, onClose }: NoShowDialogProps): Rea
   const sendWindow = action === 'reschedule' ? api.rescheduleOrder : api.replaceVehicle;
   const changeWindow = useOrderMutation(order.id, {
     sendRequest: (body: PickupChange) => sendWindow({ params: { orderId: order.id }, body }),
-    isApplied: isMatch,
+    isApplied: isPickupChangeApplied,
     describeSuccess({ plate }) {
       if (action === 'replaceVehicle') return t('searchStarted');
       return plate && plate === order.plate ? t('vehicleKept', { plate }) : t('vehicleReplaced');

@@ -19,6 +19,10 @@ interface PickupChangeFormProps {
   mutation: UseMutationResult<Order, Error, PickupChange>;
 }
 
+export function isPickupChangeApplied(order: Order, change: PickupChange): boolean {
+  return order.windowStart === change.windowStart && order.windowEnd === change.windowEnd;
+}
+
 export function PickupChangeForm({
   order,
   submitLabel,

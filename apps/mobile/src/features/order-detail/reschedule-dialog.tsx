@@ -1,12 +1,11 @@
 import type { Order, PickupChange } from '@coldchain/contract';
-import isMatch from 'lodash/isMatch';
 import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/services';
 import { Dialog } from '../../ui/dialog';
 import { useOrderMutation } from '../orders/queries';
 import { useMatchStrings } from './match-strings';
-import { PickupChangeForm } from './pickup-change-form';
+import { isPickupChangeApplied, PickupChangeForm } from './pickup-change-form';
 
 export function RescheduleDialog({
   order,
@@ -20,7 +19,7 @@ export function RescheduleDialog({
   const rescheduleOrder = useOrderMutation(order.id, {
     sendRequest: (body: PickupChange) =>
       api.rescheduleOrder({ params: { orderId: order.id }, body }),
-    isApplied: isMatch,
+    isApplied: isPickupChangeApplied,
     describeSuccess: () => t('rescheduleDone'),
     describeConflict: () => t('changeTooLate', { number: order.number }),
   });
