@@ -38,9 +38,8 @@ async function createCompany(stack) {
   return shipper;
 }
 
-/** The search for a vehicle repeats every minute. */
 async function deliverNextOrder(stack, { api }) {
-  await stack.advanceTime(MINUTE);
+  await stack.server.worker.drain();
   const [offer] = (await api.listOffers({ query: {} })).items;
   const params = { orderId: offer.orderId };
 
@@ -76,6 +75,8 @@ test('a company books thirty orders in five taps, pays in three and gets a speci
     await page.goto('about:blank');
     const carrier = await createCarrier(stack);
     await registerVehicle(carrier);
+    // The search for a vehicle repeats every minute.
+    await stack.advanceTime(MINUTE);
     for (let index = 0; index < ORDER_COUNT; index++) await deliverNextOrder(stack, carrier);
   });
 
