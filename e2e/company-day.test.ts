@@ -7,7 +7,14 @@ import {
   registerVehicle,
   requestInvoice,
 } from '@coldchain/dev-server';
-import { formatYuan, MINUTE } from '@coldchain/domain';
+import {
+  addMs,
+  formatChinaDate,
+  formatYuan,
+  HOUR,
+  MINUTE,
+  parseChinaDate,
+} from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
 import { buildDeliveryWorkbook } from '../apps/server/test/support/delivery-sheets';
@@ -53,6 +60,8 @@ test('a company books thirty orders in five taps, pays in three and gets a speci
   page,
   stack,
 }) => {
+  // At noon the import suggests tomorrow's pickup, which one vehicle can reach after each delivery.
+  await stack.clock.setTime(addMs(parseChinaDate(formatChinaDate(stack.clock.now())), 12 * HOUR));
   const owner = await createCompany(stack);
   const dispatcher = await addColleague(stack, owner, 'dispatcher');
   const finance = await addColleague(stack, owner, 'finance');
