@@ -24,7 +24,7 @@ import {
 } from './support/app';
 import { buildStops } from './support/booking';
 import { test } from './support/fixtures';
-import { recordRequests } from './support/network';
+import { recordRequests, waitForStoredCache } from './support/network';
 
 const getShipmentCards = (page) => getButton(page, 'Shanghai →');
 
@@ -149,24 +149,62 @@ test.describe('at the end of a list of 120 orders', () => {
     expect(listRequests).toHaveLength(2);
   });
 
-  for (const [name, goBack] of [
-    ['the Back button', (page) => getButton(page, /^Back$/).click()],
-    ["the browser's Back", (page) => page.goBack()],
-  ]) {
-    test(`${name} restores the scroll position after a new order`, async ({ page, stack }) => {
-      await scrollToOrder(page, orders[15], -400);
-      const card = getButton(page, orders[15].number);
-      await card.hover();
-      const { y } = await card.boundingBox();
+  test.describe('a card keeps its position after a new order', () => {
+    let card;
+    let initialY;
+
+    const expectInitialPosition = () =>
+      expect.poll(async () => (await card.boundingBox())?.y).toBeCloseTo(initialY, -1);
+
+    async function openCard(page) {
       await card.click();
       await expectHeading(page, 'Finding a truck');
-      await Promise.all([page.waitForResponse(/cursor=/), bookOrder(stack, shipper)]);
+    }
 
-      await goBack(page);
+    async function bookAndWaitForRefetch(page, stack) {
+      const { id } = await bookOrder(stack, shipper);
+      await waitForStoredCache(page, `"pages":[{"items":[{"id":"${id}"`);
+    }
 
-      await expect.poll(async () => (await card.boundingBox())?.y).toBeCloseTo(y, -1);
+    test.beforeEach(async ({ page }) => {
+      await scrollToOrder(page, orders[15], -400);
+      card = getButton(page, orders[15].number);
+      await card.hover();
+      initialY = (await card.boundingBox()).y;
     });
-  }
+
+    for (const [name, goBack] of [
+      ['the Back button', (page) => getButton(page, /^Back$/).click()],
+      ["the browser's Back", (page) => page.goBack()],
+    ]) {
+      test(`that is fetched before ${name}`, async ({ page, stack }) => {
+        await openCard(page);
+        await bookAndWaitForRefetch(page, stack);
+
+        await goBack(page);
+
+        await expectInitialPosition();
+      });
+    }
+
+    test('that is fetched after Back', async ({ page, stack }) => {
+      await openCard(page);
+      await page.goBack();
+      await expect(card).toBeVisible();
+
+      await bookAndWaitForRefetch(page, stack);
+
+      await expectInitialPosition();
+    });
+  });
+
+  test('a list that is scrolled back to its top shows a new order', async ({ page, stack }) => {
+    await scrollToOrder(page, orders.at(-1), -50_000);
+
+    const { number } = await bookOrder(stack, shipper);
+
+    await expect(getButton(page, number)).toBeInViewport();
+  });
 
   test('an order above the viewport is updated too', async ({ page }) => {
     const newestOrder = orders.at(-1);

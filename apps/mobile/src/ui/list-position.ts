@@ -1,45 +1,83 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
+
+/** The first visible item, and how far it is scrolled out of view. */
+interface ListPosition {
+  itemId: string;
+  index: number;
+  viewOffset: number;
+}
+
+/** Undefined for a list at its top, which stays there so that new items are visible. */
+function readPosition<Item extends { id: string }>(
+  list: FlashListRef<Item>,
+): ListPosition | undefined {
+  const index = list.getFirstVisibleIndex();
+  const item = list.props.data?.[index];
+  const layout = list.getLayout(index);
+  const scrollOffset = list.getAbsoluteLastScrollOffset();
+  if (!item || !layout || scrollOffset <= 0) return undefined;
+
+  const viewOffset = scrollOffset - list.getFirstItemOffset() - layout.y;
+  return { itemId: item.id, index, viewOffset };
+}
 
 /**
  * Returns an `onScroll` handler that records the first visible item. The list returns to that item
- * when its screen regains focus, because items above it can be inserted or removed meanwhile.
+ * when its index in `items` changes, and when its screen regains focus.
  */
 export function useListPosition<Item extends { id: string }>(
   listRef: RefObject<FlashListRef<Item> | null>,
+  items: Item[] | undefined,
   onPositionChange: (itemId: string) => void,
 ): () => void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const positionRef = useRef<{ itemId: string; index: number; viewOffset: number }>(undefined);
-  const isRestoringRef = useRef(false);
+  const positionRef = useRef<ListPosition>(undefined);
+  /** Only the latest, because a `scrollToIndex` never settles if its list is hidden meanwhile. */
+  const pendingScrollRef = useRef<Promise<void>>(undefined);
+
+  /** Null while the list's scroll offset is not the one that the user chose. */
+  const getSettledList = useCallback(
+    () => (!pendingScrollRef.current && navigation.isFocused() ? listRef.current : null),
+    [listRef, navigation],
+  );
+
+  const restorePosition = useCallback(async () => {
+    const list = listRef.current;
+    const position = positionRef.current;
+    if (!list || !position) return;
+
+    const itemIndex = list.props.data?.findIndex(({ id }) => id === position.itemId) ?? -1;
+    const index = itemIndex === -1 ? position.index : itemIndex;
+    positionRef.current = { ...position, index };
+
+    const scroll = list.scrollToIndex({ index, viewOffset: position.viewOffset });
+    pendingScrollRef.current = scroll;
+    await scroll;
+    if (pendingScrollRef.current === scroll) pendingScrollRef.current = undefined;
+
+    // The user may have scrolled meanwhile.
+    if (getSettledList()) positionRef.current = readPosition(list);
+  }, [listRef, getSettledList]);
 
   useEffect(() => {
-    const list = listRef.current;
-    if (!isFocused || !list || !positionRef.current) return;
+    if (isFocused) void restorePosition();
+  }, [isFocused, restorePosition]);
 
-    const { itemId, viewOffset } = positionRef.current;
-    const index = list.props.data?.findIndex(({ id }) => id === itemId) ?? -1;
-    isRestoringRef.current = true;
-    void list
-      .scrollToIndex({ index: index === -1 ? positionRef.current.index : index, viewOffset })
-      .finally(() => (isRestoringRef.current = false));
-  }, [isFocused, listRef]);
+  useLayoutEffect(() => {
+    const position = positionRef.current;
+    const hasMoved = position && items?.[position.index]?.id !== position.itemId;
+    if (hasMoved && navigation.isFocused()) void restorePosition();
+  }, [items, navigation, restorePosition]);
 
   return function recordPosition() {
-    const list = listRef.current;
-    if (!list || isRestoringRef.current || !navigation.isFocused()) return;
+    const list = getSettledList();
+    if (!list) return;
 
-    const index = list.getFirstVisibleIndex();
-    const item = list.props.data?.[index];
-    const layout = list.getLayout(index);
-    if (!item || !layout) return;
-
-    const scrollOffset = list.getAbsoluteLastScrollOffset();
-    const viewOffset = scrollOffset - list.getFirstItemOffset() - layout.y;
-    // A list at its top stays there, so that new items are visible.
-    positionRef.current = scrollOffset > 0 ? { itemId: item.id, index, viewOffset } : undefined;
-    onPositionChange(item.id);
+    positionRef.current = readPosition(list);
+    const itemId = positionRef.current?.itemId ?? items?.[0]?.id;
+    if (itemId) onPositionChange(itemId);
   };
 }

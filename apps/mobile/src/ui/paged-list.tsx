@@ -65,7 +65,7 @@ export function PagedList<Item extends { id: string }>({
   const requestNextPage = useNextPageRequest(query);
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const recordPosition = useListPosition(listRef, (itemId) => {
+  const recordPosition = useListPosition(listRef, query.data, (itemId) => {
     if (isOnline && !query.isError) query.dropPagesBelow(itemId);
   });
   const hasFetchTime = query.fetchedAt !== undefined || query.dataUpdatedAt > 0;
