@@ -46,6 +46,7 @@ import {
   createTravelTimeSource,
   detectionFeature,
   temperatureFeature,
+  terminalsFeature,
 } from './modules/monitoring';
 import { messagesFeature } from './modules/notifications';
 import type { Context } from './platform/context';
@@ -107,6 +108,7 @@ export function createFeatures(context: Context): Feature[] {
       alertsFeature,
       detectionFeature,
       temperatureFeature,
+      terminalsFeature,
       createAlertDeliveryFeature(),
       createArrivalsFeature(measureTravelTimes),
       createTelemetryFeature(context),

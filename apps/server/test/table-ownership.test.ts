@@ -63,6 +63,7 @@ const TABLES_BY_OWNER = {
     'sensorChecks',
     'sensors',
     'telemetrySubscriptions',
+    'terminals',
     'trackingLinks',
   ],
 

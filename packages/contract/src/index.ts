@@ -39,6 +39,7 @@ export * from './endpoints/monitoring/alerts';
 export * from './endpoints/monitoring/arrivals';
 export * from './endpoints/monitoring/telemetry';
 export * from './endpoints/monitoring/temperature';
+export * from './endpoints/monitoring/terminals';
 export * from './endpoints/notifications/alert-settings';
 export * from './endpoints/notifications/messages';
 export * from './endpoints/platform/abandoned-jobs';

@@ -80,11 +80,13 @@ async function createOrderSamples(stack, shipper, carrier) {
   const payment = await shipper.api.startPayment({ params: unloadedParams });
   const cancellableOrder = await bookOrder(stack, shipper);
   const vehicle = await registerVehicle(carrier);
+  const terminal = { terminalId: '13800000001', probes: [1] };
+  await carrier.api.enrollTerminal({ params: { vehicleId: vehicle.id }, body: terminal });
   await bookOrder(stack, shipper);
   const { items: offers } = await carrier.api.listOffers({ query: {} });
 
   return {
-    common: { paymentId: payment.id, vehicleId: vehicle.id, offerId: offers[0].id },
+    common: { ...terminal, paymentId: payment.id, vehicleId: vehicle.id, offerId: offers[0].id },
     byEndpoint: {
       ...pickupSamples,
       cancelOrder: { orderId: cancellableOrder.id },

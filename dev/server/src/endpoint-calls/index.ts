@@ -15,6 +15,7 @@ import { callLifecycleEndpoints, callUnmatchedEndpoints } from './orders';
 import { callPaperReceiptEndpoints } from './paper-receipts';
 import { callPickupEndpoints } from './pickups';
 import { callReadEndpoints } from './reads';
+import { callTerminalEndpoints } from './terminals';
 import { callTransferEndpoints } from './transfers';
 import { callWechatPayEndpoints } from './wechat-pay';
 
@@ -38,6 +39,7 @@ export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<v
   await callClaimEndpoints(stack, shipper);
   await callPickupEndpoints(stack, shipper);
   await callTransferEndpoints(stack, shipper);
+  await callTerminalEndpoints(stack);
   await callAccountEndpoints(stack, shipper);
   await callDeviceEndpoints(stack);
   await callMemberEndpoints(stack);

@@ -67,6 +67,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'refunds.reason': 'RefundReason',
   'refunds.state': 'RefundState',
   'term_exceptions.exceptions': 'Partial<AccountTerms>',
+  'terminals.device': "Terminal['device']",
   'users.language': 'Language',
   'vacancies.coldest_band': 'TempBand',
   'vehicles.coldest_band': 'TempBand',
@@ -89,6 +90,7 @@ export const TYPE_NAMES_BY_PACKAGE = {
     'SavedAnswer',
     'StatusNote',
     'Suspension',
+    'Terminal',
   ],
   '@coldchain/domain': [
     'AccountTerms',

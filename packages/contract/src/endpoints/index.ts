@@ -32,6 +32,7 @@ import { alertEndpoints } from './monitoring/alerts';
 import { arrivalEndpoints } from './monitoring/arrivals';
 import { telemetryEndpoints } from './monitoring/telemetry';
 import { temperatureEndpoints } from './monitoring/temperature';
+import { terminalEndpoints } from './monitoring/terminals';
 import { alertSettingsEndpoints } from './notifications/alert-settings';
 import { messageEndpoints } from './notifications/messages';
 import { abandonedJobEndpoints } from './platform/abandoned-jobs';
@@ -95,6 +96,7 @@ export const ENDPOINTS = {
   ...statementEndpoints,
   ...telemetryEndpoints,
   ...temperatureEndpoints,
+  ...terminalEndpoints,
   ...timetableEndpoints,
   ...trackingEndpoints,
   ...tripEndpoints,

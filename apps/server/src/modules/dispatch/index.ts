@@ -1,6 +1,8 @@
 export { createCarrierEventsFeature } from './carrier-events/feature';
 export { publishCarrierEvents } from './carrier-events/publish-carrier-events';
+export { CARRIER_KEY_REVOCATION_TOPIC } from './carriers/api-keys';
 export { carrierDirectoryFeature, createCarriersFeature } from './carriers/feature';
+export { getOwnVehicleId } from './carriers/vehicles';
 export { eraseDispatchData } from './erase-account';
 export { matchingFeature } from './matching/feature';
 export { paperReceiptsFeature } from './paper-receipts/feature';

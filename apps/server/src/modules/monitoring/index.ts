@@ -17,6 +17,7 @@ export { getExcursionHistory } from './temperature/excursion-history';
 export { temperatureFeature } from './temperature/feature';
 export { getMonitoredSensors } from './temperature/monitored-sensors';
 export { getTemperatureRecord } from './temperature/temperature-record';
+export { terminalsFeature } from './terminals/feature';
 export { createLinkAuthenticator, type TrackingContext } from './tracking-links/link-authenticator';
 export {
   createLinkExpiryTask,

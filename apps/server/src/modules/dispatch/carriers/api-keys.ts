@@ -7,8 +7,12 @@ import {
   hashToken,
   publishRevocation,
 } from '../../../platform/credentials';
+import { publishEvents } from '../../../platform/events/publish';
 import type { Authenticators } from '../../../platform/http/authentication';
 import { changeCarrierActivity } from './carrier-activity';
+
+/** The payload is the carrier's id. */
+export const CARRIER_KEY_REVOCATION_TOPIC = 'carrier-key-revocation';
 
 export function createCarrierKey(
   context: Context,
@@ -36,6 +40,9 @@ export function revokeCarrierKey(
       .returning('keyHash')
       .executeTakeFirstOrThrow(() => new ApiError('not_found', `Key ${keyId} not found`));
     await publishRevocation(transaction, keyHash);
+    await publishEvents(transaction.db, [
+      { topic: CARRIER_KEY_REVOCATION_TOPIC, payload: carrierId },
+    ]);
   });
 }
 

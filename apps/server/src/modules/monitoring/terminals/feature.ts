@@ -1,0 +1,15 @@
+import { terminalEndpoints } from '@coldchain/contract';
+
+import type { Feature } from '../../../platform/feature';
+import { defineRoutes } from '../../../platform/http/routes';
+import { enrollTerminal, getTerminal, removeTerminal, resetTerminal } from './enrollments';
+
+export const terminalsFeature: Feature = {
+  routes: defineRoutes(terminalEndpoints, {
+    enrollTerminal: (context, { params, body }) => enrollTerminal(context, params.vehicleId, body),
+    getTerminal: (context, { params }) => getTerminal(context, params.vehicleId),
+    resetTerminal: (context, { params, body }) =>
+      resetTerminal(context, params.vehicleId, body.requestId),
+    removeTerminal: (context, { params }) => removeTerminal(context, params.vehicleId),
+  }),
+};
