@@ -40,6 +40,7 @@ import {
 import {
   alertsFeature,
   createAlertDeliveryFeature,
+  createArchiveFeature,
   createArrivalEstimator,
   createArrivalsFeature,
   createTelemetryFeature,
@@ -110,6 +111,7 @@ export function createFeatures(context: Context): Feature[] {
       temperatureFeature,
       terminalsFeature,
       createAlertDeliveryFeature(),
+      createArchiveFeature(),
       createArrivalsFeature(measureTravelTimes),
       createTelemetryFeature(context),
     ],

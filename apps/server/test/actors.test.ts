@@ -10,7 +10,7 @@ import { expect, test as baseTest } from 'vitest';
 import { queryRows } from './support/database';
 import { getBaseTimeMs } from './support/fixtures';
 
-const TELEMETRY_UPLOADS = ['ingestPositions', 'ingestReadings'];
+const TELEMETRY_UPLOADS = ['ingestPositions', 'ingestReadings', 'ingestReports'];
 /** These store at most a code, a cached distance or a job. */
 const ENDPOINTS_WITHOUT_CHANGES = [
   'createQuote',

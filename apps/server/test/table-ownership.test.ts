@@ -57,11 +57,14 @@ const TABLES_BY_OWNER = {
     'alertSms',
     'detectionBacklog',
     'detectionQueue',
+    'onboardPeriods',
     'positions',
     'readings',
+    'reports',
     'runs',
     'sensorChecks',
     'sensors',
+    'telemetryBlocks',
     'telemetrySubscriptions',
     'terminals',
     'trackingLinks',
@@ -90,6 +93,7 @@ const SOURCE_URL = new URL('../src/', import.meta.url);
 const GENERIC_WRITERS = [
   'platform/jobs/expired-rows.ts',
   'modules/dispatch/matching/replace-rows.ts',
+  'modules/monitoring/archive/pack-series.ts',
 ];
 const WRITE_PATTERNS = [
   /\b(?:insertInto|updateTable|deleteFrom|mergeInto|defineExpiryTask)\(\s*'?(\w+)/g,

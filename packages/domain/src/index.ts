@@ -77,6 +77,7 @@ export * from './monitoring/incident-sms';
 export * from './monitoring/peaks';
 export * from './monitoring/plateaus';
 export * from './monitoring/position-filter';
+export * from './monitoring/reading-slices';
 export * from './monitoring/record-verdict';
 export * from './monitoring/runs';
 export * from './monitoring/sensor-absences';

@@ -51,6 +51,7 @@ import { ORDER_BATCHES } from './0051-order-batches';
 import { PAYMENT_ITEMS } from './0052-payment-items';
 import { BANK_TRANSFERS } from './0053-bank-transfers';
 import { INVOICE_DOCUMENTS } from './0054-invoice-documents';
+import { VEHICLE_REPORTS } from './0055-vehicle-reports';
 import { TERMINALS } from './0056-terminals';
 
 /** Applied in key order. A released migration never changes. */
@@ -108,5 +109,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0052-payment-items': PAYMENT_ITEMS,
   '0053-bank-transfers': BANK_TRANSFERS,
   '0054-invoice-documents': INVOICE_DOCUMENTS,
+  '0055-vehicle-reports': VEHICLE_REPORTS,
   '0056-terminals': TERMINALS,
 };

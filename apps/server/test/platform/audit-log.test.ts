@@ -27,11 +27,14 @@ const AUDIT_EXEMPT_TABLES = [
   'alerted_excursions',
   'detection_backlog',
   'detection_queue',
+  'onboard_periods',
   'positions',
   'readings',
+  'reports',
   'runs',
   'sensor_checks',
   'sensors',
+  'telemetry_blocks',
 ];
 
 function listEntries(stack, tableName, rowKey) {

@@ -35,6 +35,12 @@ export async function callLifecycleEndpoints(stack: Stack, shipper: Shipper): Pr
   await carrier.api.ingestPositions({
     body: { positions: [{ ...params, at: stack.clock.now(), lat, lng, datum: 'bd09' }] },
   });
+  const report = { plate: shipment.order.plate ?? '', at: stack.clock.now() };
+  await carrier.api.ingestReports({
+    body: {
+      reports: [{ ...report, position: { lat, lng, datum: 'bd09' }, temperatures: { T1: -20 } }],
+    },
+  });
   const alerts = await api.listOrderAlerts({ params });
   await api.acknowledgeAlerts({
     params,

@@ -66,6 +66,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'receipts.outcome': 'ReceiptOutcome | null',
   'refunds.reason': 'RefundReason',
   'refunds.state': 'RefundState',
+  'reports.temperatures': 'Record<string, number>',
   'term_exceptions.exceptions': 'Partial<AccountTerms>',
   'terminals.device': "Terminal['device']",
   'users.language': 'Language',

@@ -10,16 +10,21 @@ export type Datum = (typeof DATUMS)[number];
 
 export const EARTH_RADIUS_KM = 6371.0088;
 
-const SYSTEMS = { wgs84: gcoord.WGS84, gcj02: gcoord.GCJ02, bd09: gcoord.BD09 };
+const SYSTEMS = { wgs84: gcoord.WGS84, gcj02: gcoord.GCJ02 };
 
 const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
 
+/** To about 10 cm. A conversion's further digits are noise, which would not compress. */
+const roundDegrees = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
+
 /** Every stored coordinate is BD-09, the datum of Baidu's maps. */
 export function toBd09(point: Point, datum: Datum): Point {
+  if (datum === 'bd09') return { lat: point.lat, lng: point.lng };
+
   const position: [number, number] = [point.lng, point.lat];
   const [lng, lat] = gcoord.transform(position, SYSTEMS[datum], gcoord.BD09);
-  return { lat, lng };
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 /** Trackers report (0, 0) while they have no satellite fix. */

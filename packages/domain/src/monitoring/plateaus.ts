@@ -12,14 +12,17 @@ export interface Plateau extends TimeRange {
 export const SUSPECT_PLATEAU_DURATION = 2 * HOUR;
 const MIN_SUSPECT_STEP_MILLIDEGREES = 2000;
 
+export function isSuspectStep(previousCelsius: number, celsius: number): boolean {
+  return Math.round(Math.abs(celsius - previousCelsius) * 1000) >= MIN_SUSPECT_STEP_MILLIDEGREES;
+}
+
 /**
  * A failed probe can jump to a default such as 0 and stay there. Returns the time that `plateau` must
  * reach to count as that, or null if it did not start with a step to an in-band value.
  */
 export function getSuspectTime(plateau: Plateau, limits: TempLimits): Instant | null {
   const { from, celsius, previousCelsius } = plateau;
-  const stepMillidegrees = Math.round(Math.abs(celsius - previousCelsius) * 1000);
-  if (stepMillidegrees < MIN_SUSPECT_STEP_MILLIDEGREES || isOutOfBand(celsius, limits)) return null;
+  if (!isSuspectStep(previousCelsius, celsius) || isOutOfBand(celsius, limits)) return null;
 
   return addMs(from, SUSPECT_PLATEAU_DURATION);
 }

@@ -203,3 +203,10 @@ export function hasSilenceEnded(trip: TripSensors, since: Instant): boolean {
     )
   );
 }
+
+/** Whether a sensor that is still expected has had no valid reading for `SILENCE_TIMEOUT`. */
+export function hasSilentSensor({ pickedUpAt, sensors }: TripSensors, now: Instant): boolean {
+  const expectedSensors = sensors.filter(({ sensorId }) => !hasReplacement(sensorId, sensors));
+  const oldestLastAt = min(expectedSensors.map(({ lastAt }) => lastAt)) ?? pickedUpAt;
+  return addMs(oldestLastAt, SILENCE_TIMEOUT) <= now;
+}

@@ -8,6 +8,7 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { getElapsedMs, toInstant, type TimeRange } from '../common/time';
+import type { ReadingSlice } from './reading-slices';
 import { SENSOR_TIMEOUT } from './sensors';
 import {
   clampRange,
@@ -23,22 +24,11 @@ const MAX_BUCKETS_PER_RECORD = 1920;
 /** The limit on one sensor's listed gaps, and on its listed fault periods. */
 export const MAX_LISTED_PERIODS = 50;
 
-/** Summarizes consecutive valid readings that lie in one bucket and have no gap between them. */
-export interface ReadingSlice {
-  first: Sample;
-  last: Sample;
-  min: Sample;
-  max: Sample;
-  readingCount: number;
-  outOfBandCount: number;
-  sumCelsius: number;
-}
-
 interface SeriesInput {
   sensorId: string;
-  /** Oldest first, as is `faultSlices`. */
+  /** Oldest first, as is `faultPeriods`. */
   slices: ReadingSlice[];
-  faultSlices: FaultPeriod[];
+  faultPeriods: FaultPeriod[];
   /** Those of the whole trip. */
   suspectPeriods: SuspectPeriod[];
   /** In these, the goods were on a vehicle that does not have the sensor. */
@@ -85,21 +75,6 @@ function clampPeriods(periods: TimeRange[], range: TimeRange): TimeRange[] {
   return periods.map((period) => clampRange(period, range)).filter(({ from, to }) => from < to);
 }
 
-function mergeFaultSlices(faultSlices: FaultPeriod[]): FaultPeriod[] {
-  const periods: FaultPeriod[] = [];
-
-  for (const slice of faultSlices) {
-    const period = periods.at(-1);
-    if (period && getElapsedMs(period.to, slice.from) <= SENSOR_TIMEOUT) {
-      period.to = slice.to;
-      period.readingCount += slice.readingCount;
-    } else {
-      periods.push({ ...slice });
-    }
-  }
-  return periods;
-}
-
 function selectLongestPeriods<Period extends TimeRange>(periods: Period[]): Period[] {
   return sortBy(sortBy(periods, getRangeSeconds).slice(-MAX_LISTED_PERIODS), 'from');
 }
@@ -142,11 +117,10 @@ export function buildSensorSeries(
   range: TimeRange,
   bucketMs: number,
 ): SensorSeries {
-  const { sensorId, slices, outOfBandSeconds } = input;
+  const { sensorId, slices, faultPeriods, outOfBandSeconds } = input;
   const outerSilences = findSilences(input);
   const silences = clampPeriods(outerSilences, range);
   const gaps = clampPeriods(input.excusedPeriods.reduce(subtractPeriod, outerSilences), range);
-  const faultPeriods = mergeFaultSlices(input.faultSlices);
   const suspectPeriods = input.suspectPeriods
     .filter(({ from, to }) => from <= range.to && range.from <= to)
     .map((period) => ({ ...clampRange(period, range), celsius: period.celsius }));

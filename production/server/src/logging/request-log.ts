@@ -5,6 +5,7 @@ import { getRouteLabel } from '../http/routes';
 
 const READ_METHODS = new Set(['GET', 'HEAD']);
 const TELEMETRY_ROUTES = new Set<string>([
+  ENDPOINTS.ingestReports.path,
   ENDPOINTS.ingestReadings.path,
   ENDPOINTS.ingestPositions.path,
 ]);

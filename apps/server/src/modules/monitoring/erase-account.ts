@@ -8,16 +8,18 @@ import { defineJob, scheduleJobs } from '../../platform/jobs/jobs';
 const ERASE_POSITIONS_JOB = 'erase-positions';
 /** Keeps one statement far below the statement timeout. */
 export const POSITION_BATCH_SIZE = 20_000;
+const BLOCK_BATCH_SIZE = 2000;
 
 /** Resolves with the time for the next batch, or null if no position is left. */
 async function erasePositionBatch(
   { db, clock }: Context,
   accountId: string,
 ): Promise<Instant | null> {
-  const isOwn = sql`order_seq = any(array(select seq from orders where account_id = ${accountId}))`;
+  const orderSeqs = sql`array(select seq from orders where account_id = ${accountId})`;
+  const isOwn = sql`order_seq = any(${orderSeqs})`;
 
   // A join with `batch` would be quadratic when the statistics are outdated.
-  const { numAffectedRows } = await sql`
+  const { numAffectedRows: rowCount } = await sql`
     with batch as (
       select order_seq, at from positions where ${isOwn}
       order by order_seq, at
@@ -26,13 +28,30 @@ async function erasePositionBatch(
     delete from positions
     where ${isOwn} and (order_seq, at) <= (select * from batch order by order_seq desc, at desc limit 1)
   `.execute(db);
-  return Number(numAffectedRows) === POSITION_BATCH_SIZE ? clock.now() : null;
+  // Blocks go second, so that this statement sees one that was made from those rows meanwhile.
+  const { numAffectedRows: blockCount } = await sql`
+    delete from telemetry_blocks where ctid = any(array(
+      select ctid from telemetry_blocks
+      where series_key = any(${orderSeqs}) and table_name = 'positions'
+      limit ${sql.lit(BLOCK_BATCH_SIZE)}
+    ))
+  `.execute(db);
+
+  const hasMore =
+    Number(rowCount) === POSITION_BATCH_SIZE || Number(blockCount) === BLOCK_BATCH_SIZE;
+  return hasMore ? clock.now() : null;
 }
 
 export const erasePositionsTask = defineJob(ERASE_POSITIONS_JOB, erasePositionBatch);
 
 export async function eraseMonitoringData(transaction: Context, accountId: string): Promise<void> {
   await transaction.db.deleteFrom('trackingLinks').where('accountId', '=', accountId).execute();
+  // A vehicle's reports also serve other shippers, so they stay.
+  await transaction.db
+    .updateTable('onboardPeriods')
+    .set({ showsPositions: false })
+    .where('accountId', '=', accountId)
+    .execute();
   if (await erasePositionBatch(transaction, accountId)) {
     await scheduleJobs(transaction, ERASE_POSITIONS_JOB, [accountId]);
   }

@@ -2,11 +2,13 @@
  * Array parameters in PostgreSQL's binary format (`array_recv`). Formatting and parsing them as text
  * is about a fifth of the cost of a large insert.
  */
+import clamp from 'lodash/clamp';
 import pg from 'pg';
 
 const HEADER_BYTES = 20;
 const LENGTH_BYTES = 4;
 const UINT32_RANGE = 2 ** 32;
+const POSTGRES_EPOCH_MS = Date.UTC(2000, 0);
 
 type ArrayEncoder<Value> = <Row>(rows: readonly Row[], getValue: (row: Row) => Value) => Buffer;
 
@@ -30,7 +32,7 @@ function defineArrayEncoder<Value>(
   };
 }
 
-const { BOOL, FLOAT8, INT8, UUID } = pg.types.builtins;
+const { BOOL, FLOAT8, INT8, TIMESTAMPTZ, UUID } = pg.types.builtins;
 
 export const encodeBooleans = defineArrayEncoder<boolean>(BOOL, 1, (buffer, value, offset) => {
   buffer.writeUInt8(Number(value), offset);
@@ -40,11 +42,27 @@ export const encodeDoubles = defineArrayEncoder<number>(FLOAT8, 8, (buffer, valu
   buffer.writeDoubleBE(value, offset);
 });
 
-/** Writes each safe integer as two halves, which avoids allocating a `bigint`. */
-export const encodeBigints = defineArrayEncoder<number>(INT8, 8, (buffer, value, offset) => {
+/** Writes a safe integer as two halves, which avoids allocating a `bigint`. */
+function writeInt64(buffer: Buffer, value: number, offset: number): void {
   buffer.writeInt32BE(Math.floor(value / UINT32_RANGE), offset);
   buffer.writeUInt32BE(value >>> 0, offset + 4);
-});
+}
+
+export const encodeBigints = defineArrayEncoder(INT8, 8, writeInt64);
+
+/** Each value is in Unix milliseconds. An infinite one becomes a time centuries away. */
+export const encodeTimestamps = defineArrayEncoder<number>(
+  TIMESTAMPTZ,
+  8,
+  (buffer, timeMs, offset) => {
+    const microseconds = (timeMs - POSTGRES_EPOCH_MS) * 1000;
+    writeInt64(
+      buffer,
+      clamp(microseconds, Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
+      offset,
+    );
+  },
+);
 
 /** Each value comes from `toUuidBytes`. */
 export const encodeUuids = defineArrayEncoder<Uint8Array>(UUID, 16, (buffer, value, offset) => {

@@ -58,6 +58,15 @@ export async function publishEvents(
   `.execute(db);
 }
 
+/** Also dispatches `events` at once, as the next request can reach this process before they do. */
+export async function publishEvictions(
+  { db, bus }: { db: Database; bus: { dispatch(event: BusEvent): void } },
+  events: readonly BusEvent[],
+): Promise<void> {
+  await publishEvents(db, events);
+  for (const event of events) bus.dispatch(event);
+}
+
 export function getUserTopic(userId: string): string {
   return `user:${userId}`;
 }

@@ -16,7 +16,7 @@ import { fetchPage, isAnyOf } from '../../platform/database/rows';
 import type { Tables } from '../../platform/database/tables';
 import { hasStatus, listPredicates } from '../order-list/order-predicates';
 import { hasExactField, matchesSearch, RANK_WEIGHT } from '../order-list/search-expressions';
-import { getQueuePredicates } from './queues';
+import { getQueuePredicate } from './queues';
 
 type OrderIdQuery = SelectQueryBuilder<Tables, 'orders', { id: string }>;
 
@@ -91,7 +91,7 @@ async function listOrderIds(
     ...listPredicates(query),
     status && hasStatus([status]),
     cityCode && sql<boolean>`city_codes @> ${[cityCode]}`,
-    queue && (await getQueuePredicates(context))[queue],
+    queue && (await getQueuePredicate(context, queue)),
   ]);
   const orders = context.db
     .selectFrom('orders')

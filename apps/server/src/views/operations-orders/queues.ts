@@ -14,9 +14,9 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { HAS_FAILED_REFUND, HAS_OPEN_CLAIM, HAS_REQUESTED_REVERSAL } from '../../modules/billing';
 import { getConfig } from '../../modules/booking';
-import { hasSilentSensor } from '../../modules/monitoring';
+import { listSilentOrderIds } from '../../modules/monitoring';
 import type { Context } from '../../platform/context';
-import { toInterval } from '../../platform/database/rows';
+import { isAnyOf, toInterval } from '../../platform/database/rows';
 import { hasStatus, PREDICATES_BY_FILTER } from '../order-list/order-predicates';
 
 type Predicate = RawBuilder<boolean>;
@@ -57,35 +57,47 @@ function isPaymentOverdue({ accountTerms }: PlatformConfig, now: Instant): Predi
   )`;
 }
 
-export async function getQueuePredicates(context: Context): Promise<Record<OrderQueue, Predicate>> {
-  const config = await getConfig(context);
-  const now = context.clock.now();
-
-  return {
-    unmatched: PREDICATES_BY_FILTER.unmatched,
-    latePickup: PREDICATES_BY_FILTER.noShow,
-    silent: sql`(${IS_ON_BOARD} and ${hasSilentSensor(now)})`,
-    overdueDelivery: isDeliveryOverdue(config, now),
-    overduePayment: isPaymentOverdue(config, now),
-    claims: PREDICATES_BY_FILTER.claims,
-    failedRefund: HAS_FAILED_REFUND,
-    invoiceReversal: HAS_REQUESTED_REVERSAL,
-  };
+/** With `orderId`, the predicate is right only for that order. */
+export async function getQueuePredicate(
+  context: Context,
+  queue: OrderQueue,
+  orderId?: string,
+): Promise<Predicate> {
+  switch (queue) {
+    case 'unmatched':
+      return PREDICATES_BY_FILTER.unmatched;
+    case 'latePickup':
+      return PREDICATES_BY_FILTER.noShow;
+    case 'silent':
+      return isAnyOf('orders.id', await listSilentOrderIds(context, orderId));
+    case 'overdueDelivery':
+      return isDeliveryOverdue(await getConfig(context), context.clock.now());
+    case 'overduePayment':
+      return isPaymentOverdue(await getConfig(context), context.clock.now());
+    case 'claims':
+      return PREDICATES_BY_FILTER.claims;
+    case 'failedRefund':
+      return HAS_FAILED_REFUND;
+    case 'invoiceReversal':
+      return HAS_REQUESTED_REVERSAL;
+  }
 }
 
 export async function countQueuedOrders(context: Context): Promise<Record<OrderQueue, number>> {
-  const predicates = await getQueuePredicates(context);
-  const counts = ORDER_QUEUES.map((queue) =>
-    sql<number>`(select count(*) from orders where ${predicates[queue]})`.as(queue),
-  );
-  return context.db.selectNoFrom(counts).executeTakeFirstOrThrow();
+  const counts = ORDER_QUEUES.map(async (queue) => {
+    const predicate = await getQueuePredicate(context, queue);
+    return sql<number>`(select count(*) from orders where ${predicate})`.as(queue);
+  });
+  return context.db.selectNoFrom(await Promise.all(counts)).executeTakeFirstOrThrow();
 }
 
 export async function listOrderQueues(context: Context, orderId: string): Promise<OrderQueue[]> {
-  const predicates = await getQueuePredicates(context);
+  const predicates = ORDER_QUEUES.map(async (queue) =>
+    (await getQueuePredicate(context, queue, orderId)).as(queue),
+  );
   const memberships = await context.db
     .selectFrom('orders')
-    .select(ORDER_QUEUES.map((queue) => predicates[queue].as(queue)))
+    .select(await Promise.all(predicates))
     .where('id', '=', orderId)
     .executeTakeFirstOrThrow();
   return ORDER_QUEUES.filter((queue) => memberships[queue]);

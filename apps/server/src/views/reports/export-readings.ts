@@ -1,25 +1,32 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { getReportFileName } from '@coldchain/contract';
 import {
-  addMs,
   formatChinaTime,
   getTempLimits,
   isOutOfBand,
   isProbeFault,
+  toInstant,
   type Language,
-  type Reading,
+  type Sample,
   type TempLimits,
-  type TimeRange,
 } from '@coldchain/domain';
 import { stringify, type Options } from 'csv-stringify/sync';
+import chunk from 'lodash/chunk';
 
 import { getOrderRow } from '../../modules/booking';
-import { getMonitoredSensors } from '../../modules/monitoring';
+import {
+  acceptAnyValue,
+  getMonitoredSensors,
+  streamReadings,
+  toMsRange,
+} from '../../modules/monitoring';
 import type { Context } from '../../platform/context';
 import type { FileReply } from '../../platform/http/routes';
 import { createTranslator } from './strings';
 
-/** Bounds the time for which one page blocks the event loop. */
-const READINGS_PER_PAGE = 500;
+/** Bounds the time for which one chunk blocks the event loop. */
+const READINGS_PER_CHUNK = 500;
 
 /** `escape_formulas` applies to text only, so a negative temperature stays a number. */
 const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true };
@@ -32,32 +39,6 @@ function classifyReading(
   return isOutOfBand(celsius, limits) ? 'outOfRange' : 'inRange';
 }
 
-/** Uses keyset pagination, so no database connection is held between pages. */
-async function* loadReadingPages(
-  { db }: Context,
-  sensorKey: number,
-  range: TimeRange,
-): AsyncGenerator<Omit<Reading, 'sensorId'>[]> {
-  let from = range.from;
-
-  while (true) {
-    const readings = await db
-      .selectFrom('readings')
-      .select(['at', 'celsius'])
-      .where('sensorKey', '=', sensorKey)
-      .where('at', '>=', from)
-      .where('at', '<=', range.to)
-      .orderBy('at')
-      .limit(READINGS_PER_PAGE)
-      .execute();
-    const lastReading = readings.at(-1);
-    if (!lastReading) return;
-
-    yield readings;
-    from = addMs(lastReading.at, 1);
-  }
-}
-
 /** Streams every reading in the monitoring window as CSV, ordered by sensor and then by time. */
 export async function exportReadings(
   context: Context,
@@ -68,21 +49,31 @@ export async function exportReadings(
   const order = await getOrderRow(context, orderId);
   const limits = getTempLimits(order);
   const { sensors, monitoringWindow } = await getMonitoredSensors(context, order);
+  const { from, to } = monitoringWindow;
+
+  function formatReadings(sensorId: string, readings: Sample[]): string {
+    const rows = readings.map(({ timeMs, celsius }) => [
+      formatChinaTime(toInstant(timeMs)),
+      sensorId,
+      celsius,
+      t(classifyReading(celsius, limits)),
+    ]);
+    return stringify(rows, CSV_OPTIONS);
+  }
 
   async function* generateChunks(): AsyncGenerator<string> {
     // Without a byte order mark, Chinese Excel decodes the file as GBK.
     const header = [t('csvTime'), t('sensor'), t('csvCelsius'), t('csvStatus')];
     yield stringify([header], { ...CSV_OPTIONS, bom: true });
 
-    for (const { key, sensorId } of sensors) {
-      for await (const readings of loadReadingPages(context, key, monitoringWindow)) {
-        const rows = readings.map(({ at, celsius }) => [
-          formatChinaTime(at),
-          sensorId,
-          celsius,
-          t(classifyReading(celsius, limits)),
-        ]);
-        yield stringify(rows, CSV_OPTIONS);
+    for (const sensor of sensors) {
+      const search = { sensor, ...toMsRange(from, to), accepts: acceptAnyValue };
+
+      for await (const page of streamReadings(context, [search])) {
+        for (const readings of chunk(page, READINGS_PER_CHUNK)) {
+          yield formatReadings(sensor.sensorId, readings);
+          await setImmediate();
+        }
       }
     }
   }

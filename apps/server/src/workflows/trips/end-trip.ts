@@ -1,6 +1,6 @@
 import { chargeOrder } from '../../modules/billing';
 import { transitionOrder, type OrderRow } from '../../modules/booking';
-import { applyMonitoringEdge } from '../../modules/monitoring';
+import { stopMonitoring } from '../../modules/monitoring';
 import type { Context } from '../../platform/context';
 
 /**
@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
  * nothing settles without a payment. `order` must be locked in `transaction`.
  */
 export async function endTrip(transaction: Context, order: OrderRow): Promise<OrderRow> {
-  await applyMonitoringEdge(transaction, order.id, order.unloadedAt ?? transaction.clock.now());
+  await stopMonitoring(transaction, order.id, order.unloadedAt ?? transaction.clock.now());
   const chargedOrder = await chargeOrder(transaction, order, order.quoteFen);
 
   return order.quoteFen === 0

@@ -24,7 +24,7 @@ export function recordTripStep(
 
     const { pickedUpAt, unloadedAt } = order;
     if (report.kind === 'pickup' && pickedUpAt)
-      await startMonitoring(transaction, orderId, pickedUpAt);
+      await startMonitoring(transaction, order, pickedUpAt);
     if (!unloadedAt) return toTrip(order);
 
     const endedOrder = await endTrip(transaction, order);

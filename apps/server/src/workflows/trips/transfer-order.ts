@@ -2,7 +2,7 @@ import type { TransferRequest } from '@coldchain/contract';
 
 import type { OrderRow } from '../../modules/booking';
 import { lockCarrierOrder, recordTransfer } from '../../modules/dispatch';
-import { publishTransfer } from '../../modules/monitoring';
+import { transferMonitoring } from '../../modules/monitoring';
 import { runInTransaction, type CarrierContext } from '../../platform/context';
 
 /** Idempotent, so a carrier can retry after a lost response. */
@@ -14,7 +14,7 @@ export function transferOrder(
   return runInTransaction(context, async (transaction) => {
     const lockedOrder = await lockCarrierOrder(transaction, orderId);
     const order = await recordTransfer(transaction, lockedOrder, request);
-    if (order) await publishTransfer(transaction, orderId);
+    if (order) await transferMonitoring(transaction, order);
     return order ?? lockedOrder;
   });
 }

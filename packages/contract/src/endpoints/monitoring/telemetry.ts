@@ -25,10 +25,15 @@ import { datumField } from '../booking/places';
 
 export const MAX_BATCH_ROWS = 1000;
 export const MAX_SENSORS_PER_ORDER = 32;
+export const MAX_SENSOR_ID_LENGTH = 64;
 
 const MAX_BATCH_BYTES = 512 * 1024;
 
-export const sensorIdField = stringField.max(64).pattern(SINGLE_LINE_PATTERN, 'single-line text');
+/** `sensorIdField` for a key, which JSON Schema checks by a pattern alone. */
+const SENSOR_ID_PATTERN = new RegExp(`^[^\\p{Cc}\\p{Cs}]{1,${MAX_SENSOR_ID_LENGTH}}$`, 'u');
+export const sensorIdField = stringField
+  .max(MAX_SENSOR_ID_LENGTH)
+  .pattern(SINGLE_LINE_PATTERN, 'single-line text');
 
 const readingSchema: Schema<Reading> = defineObject({
   sensorId: sensorIdField,
@@ -62,11 +67,30 @@ export const positionInputSchema = defineObject({
 }).strict();
 export type PositionInput = Infer<typeof positionInputSchema>;
 
+export const reportedPlateField = stringField
+  .max(32)
+  .pattern(SINGLE_LINE_PATTERN, 'single-line text');
+
+const temperaturesField = Joi.object<Record<string, number | null>>()
+  .pattern(SENSOR_ID_PATTERN, allowNull(numberField.unsafe()))
+  .max(MAX_SENSORS_PER_ORDER);
+
+export const reportInputSchema = defineObject({
+  plate: reportedPlateField,
+  at: instantField,
+  position: allowMissing(allowNull(defineObject({ ...pointFields, datum: datumField }))),
+  temperatures: allowMissing(allowNull(temperaturesField)).description(
+    'Degrees Celsius by `sensorId`. Null for a probe that gave no value.',
+  ),
+}).strict();
+export type ReportInput = Infer<typeof reportInputSchema>;
+
 const uncheckedRowsField = Joi.array().min(1).max(MAX_BATCH_ROWS).required();
 
 const rejectionCodeField = defineEnum([
   'invalid_row',
   'unknown_order',
+  'unknown_vehicle',
   'invalid_time',
   'future_time',
   'stale_time',
@@ -104,6 +128,17 @@ const conditionsSchema = defineObject(conditionsFields);
 export type Conditions = Infer<typeof conditionsSchema>;
 
 export const telemetryEndpoints = {
+  ingestReports: {
+    summary:
+      'Store what vehicles measured. A report counts for each order that was on board at its time.',
+    method: 'POST',
+    path: '/v1/carrier/reports',
+    access: 'carrier',
+    maxBodyBytes: MAX_BATCH_BYTES,
+    body: defineObject({ reports: defineList(reportInputSchema).min(1).max(MAX_BATCH_ROWS) }),
+    envelope: defineObject({ reports: uncheckedRowsField }),
+    reply: ingestResultSchema,
+  },
   ingestReadings: {
     summary: 'Store one or more temperature readings. A rejected row does not affect the others.',
     method: 'POST',

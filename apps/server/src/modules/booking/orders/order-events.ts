@@ -1,7 +1,11 @@
 import { hasTripEnded, type OrderStatus } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import { publishEvents, publishShipperEvents } from '../../../platform/events/publish';
+import {
+  publishEvents,
+  publishEvictions,
+  publishShipperEvents,
+} from '../../../platform/events/publish';
 import type { OrderRow } from './tables';
 
 /** An event on this topic ends the subscriptions to the order's telemetry. */
@@ -31,7 +35,6 @@ export async function publishStatusChange(
   const events = orderIds.map((orderId) => ({ topic: ORDER_STATUS_TOPIC, payload: orderId }));
   const tripEndEvents = orderIds.map((id) => ({ topic: getTripEndTopic(id), payload: status }));
 
-  await publishEvents(db, hasTripEnded(status) ? [...events, ...tripEndEvents] : events);
-  // The carrier's next upload can reach this process before the notification does.
-  for (const event of events) bus.dispatch(event);
+  await publishEvictions({ db, bus }, events);
+  if (hasTripEnded(status)) await publishEvents(db, tripEndEvents);
 }

@@ -5,7 +5,13 @@ import {
   type Vehicle,
   type VehicleRequest,
 } from '@coldchain/contract';
-import { hasGpsFix, MAX_VEHICLES_PER_CARRIER, toBd09, type Point } from '@coldchain/domain';
+import {
+  hasGpsFix,
+  MAX_VEHICLES_PER_CARRIER,
+  toBd09,
+  type Instant,
+  type Point,
+} from '@coldchain/domain';
 import { sql } from 'kysely';
 import omit from 'lodash/omit';
 
@@ -20,22 +26,38 @@ type VehicleLocation = VehicleRequest['location'];
 const PLATE_KEY = sql<string>`to_plate_key(plate)`;
 
 function toVehicle(row: VehicleRow): Vehicle {
-  return omit(row, 'seq', 'carrierId', 'mergedIntoId');
+  return omit(
+    row,
+    'seq',
+    'carrierId',
+    'mergedIntoId',
+    'createdAt',
+    'locationSetAt',
+    'locationReportedAt',
+  );
 }
 
-function toStoredPoint(location: VehicleLocation): Point {
+function toStoredLocation(
+  { clock }: Context,
+  location: VehicleLocation,
+): Point & { locationSetAt: Instant } {
   if (!hasGpsFix(location)) throw new ApiError('invalid_request', 'location must not be (0, 0)');
-  return toBd09(location, location.datum);
+  return { ...toBd09(location, location.datum), locationSetAt: clock.now() };
 }
 
-async function isPlateRegistered({ db }: Context, plate: string): Promise<boolean> {
-  const vehicle = await db
-    .selectFrom('vehicles')
-    .select('id')
-    .where(PLATE_KEY, '=', sql<string>`to_plate_key(${plate})`)
+/** The vehicles that `spellings` name, each with its `spelling`. */
+export function findVehiclesByPlate(
+  { db }: Context,
+  spellings: string[],
+): Promise<(Pick<VehicleRow, 'id' | 'seq' | 'carrierId' | 'createdAt'> & { spelling: string })[]> {
+  return db
+    .selectFrom(
+      sql<{ spelling: string }>`(select unnest(${spellings}::text[]) as spelling)`.as('input'),
+    )
+    .innerJoin('vehicles', (join) => join.on(PLATE_KEY, '=', sql<string>`to_plate_key(spelling)`))
+    .select(['spelling', 'id', 'seq', 'carrierId', 'createdAt'])
     .where(IS_UNMERGED)
-    .executeTakeFirst();
-  return vehicle !== undefined;
+    .execute();
 }
 
 async function assertBelowVehicleLimit({ db, carrierId }: CarrierContext): Promise<void> {
@@ -56,15 +78,15 @@ export function registerVehicle(
   { location, ...request }: VehicleRequest,
 ): Promise<Vehicle> {
   const { carrierId } = context;
-  const fields = { ...request, ...toStoredPoint(location) };
+  const fields = { ...request, ...toStoredLocation(context, location) };
 
   return runInExclusiveTransaction(context, getFleetLockName(carrierId), async (transaction) => {
-    const isKnownPlate = await isPlateRegistered(transaction, request.plate);
-    if (!isKnownPlate) await assertBelowVehicleLimit(transaction);
+    const [knownVehicle] = await findVehiclesByPlate(transaction, [request.plate]);
+    if (!knownVehicle) await assertBelowVehicleLimit(transaction);
 
     const row = await transaction.db
       .insertInto('vehicles')
-      .values({ ...fields, carrierId })
+      .values({ ...fields, carrierId, createdAt: context.clock.now() })
       .onConflict((conflict) =>
         conflict
           .expression(PLATE_KEY)
@@ -123,7 +145,7 @@ export function setVehicleAvailability(
     const id = await getOwnVehicleId(transaction, vehicleId);
     const row = await transaction.db
       .updateTable('vehicles')
-      .set({ available, ...(location && toStoredPoint(location)) })
+      .set({ available, ...(location && toStoredLocation(context, location)) })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
@@ -137,7 +159,11 @@ export async function moveVehicle(
   vehicleId: string,
   { lat, lng }: Point,
 ): Promise<void> {
-  const { db } = transaction;
-  await db.updateTable('vehicles').set({ lat, lng }).where('id', '=', vehicleId).execute();
+  const { db, clock } = transaction;
+  await db
+    .updateTable('vehicles')
+    .set({ lat, lng, locationSetAt: clock.now() })
+    .where('id', '=', vehicleId)
+    .execute();
   await updateVacancies(transaction, [vehicleId]);
 }

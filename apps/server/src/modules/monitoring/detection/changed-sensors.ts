@@ -3,10 +3,12 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { encodeBigints } from '../../../platform/database/binary-arrays';
+import { PROBE_ID } from '../series/readings';
 import type { QueuedChange } from './detection-queue';
 
 interface SensorState {
   sensorId: string;
+  probeId: string | null;
   orderId: string;
   hasBacklog: boolean;
   /** Whether a run ends at or after the first new reading. */
@@ -23,7 +25,7 @@ export async function findChangedSensors(
   if (changes.length === 0) return [];
 
   const { rows } = await sql<SensorState & { rowIndex: number }>`
-    select row_index, sensor_id, order_id, changed_from,
+    select row_index, sensor_id, ${PROBE_ID} as probe_id, order_id, changed_from,
       (select true from detection_backlog where sensor_key = change.key limit 1) is true as has_backlog,
       changed_from <= (
         select coalesce(ended_at, 'infinity') from runs

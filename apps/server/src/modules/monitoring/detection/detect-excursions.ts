@@ -33,9 +33,9 @@ async function applySmallChanges(
   sensors: ChangedSensor[],
 ): Promise<LoadedChange[]> {
   const ordersById = keyBy(await tryLockOrders(transaction, map(sensors, 'orderId')), 'id');
-  const changes = sensors.flatMap(({ sensorKey, sensorId, orderId, ranges }) => {
+  const changes = sensors.flatMap(({ sensorKey, sensorId, probeId, orderId, ranges }) => {
     const order = ordersById[orderId];
-    return order ? ranges.map((range) => ({ ...range, sensorKey, sensorId, order })) : [];
+    return order ? ranges.map((range) => ({ ...range, sensorKey, sensorId, probeId, order })) : [];
   });
 
   const loadedChanges = await loadChanges(transaction, changes, MAX_BATCHED_READINGS_PER_SENSOR);

@@ -7,6 +7,7 @@ import uniq from 'lodash/uniq';
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
+import { PROBE_ID } from '../series/readings';
 import { loadChanges, type SensorChange } from './load-changes';
 import type { LockedOrder } from './order-isolation';
 import { updateRuns } from './update-runs';
@@ -21,12 +22,13 @@ type SensorBacklog = Omit<SensorChange, 'order'> & { entryIds: number[] };
 export async function addToBacklog(
   transaction: Context,
   changes: (TimeRange & { sensorKey: number; orderId: string })[],
+  { isReplacement = false } = {},
 ): Promise<void> {
   if (changes.length === 0) return;
 
   await sql`
-    insert into detection_backlog (sensor_key, from_at, to_at)
-    select * from unnest(
+    insert into detection_backlog (sensor_key, from_at, to_at, is_replacement)
+    select *, ${isReplacement} from unnest(
       ${map(changes, 'sensorKey')}::bigint[],
       ${map(changes, 'from')}::timestamptz[],
       ${map(changes, 'to')}::timestamptz[]
@@ -37,10 +39,11 @@ export async function addToBacklog(
 
 async function listSensorBacklogs({ db }: Context, orderId: string): Promise<SensorBacklog[]> {
   const { rows } = await sql<SensorBacklog>`
-    select sensor_key, sensor_id, min(from_at) as "from", max(to_at) as "to", json_agg(id) as entry_ids
+    select key as sensor_key, sensor_id, ${PROBE_ID} as probe_id, json_agg(id) as entry_ids,
+      min(from_at) as "from", max(to_at) as "to", bool_or(is_replacement) as is_replacement
     from sensors join detection_backlog on sensor_key = key
     where order_id = ${orderId}
-    group by sensor_key, sensor_id
+    group by key
   `.execute(db);
   return rows;
 }

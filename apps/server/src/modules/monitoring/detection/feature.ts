@@ -2,6 +2,7 @@ import type { Feature } from '../../../platform/feature';
 import { defineJob } from '../../../platform/jobs/jobs';
 import { processDetectionQueue } from './detect-excursions';
 import { PROCESS_BACKLOG_JOB, processBacklog } from './detection-backlog';
+import { RECHECK_REPORTS_JOB, recheckReports } from './monitoring-window';
 import { defineOrderHandler } from './order-isolation';
 import { CHECK_SENSORS_JOB, checkOrderSensors, runDueSensorChecks } from './sensor-checks';
 
@@ -28,5 +29,6 @@ export const detectionFeature: Feature = {
       maxDutyCycle: BACKLOG_DUTY_CYCLE,
     },
     defineJob(CHECK_SENSORS_JOB, defineOrderHandler(checkOrderSensors)),
+    defineJob(RECHECK_REPORTS_JOB, defineOrderHandler(recheckReports)),
   ],
 };

@@ -1,11 +1,28 @@
 /** Loads what a change can affect, which is bounded however long the sensor's history is. */
-import { getTempLimits, type Instant, type Reading, type TimeRange } from '@coldchain/domain';
+import {
+  getTempLimits,
+  isOutOfBand,
+  toInstant,
+  type Instant,
+  type Reading,
+  type Sample,
+  type TimeRange,
+} from '@coldchain/domain';
 import { sql } from 'kysely';
+import compact from 'lodash/compact';
+import find from 'lodash/find';
 import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
+import sortedLastIndex from 'lodash/sortedLastIndex';
+import uniq from 'lodash/uniq';
 
 import type { Context } from '../../../platform/context';
-import { IS_VALID_READING, isReadingOutOfBand } from '../telemetry/reading-predicates';
+import { listReadings, streamReadings, type ReadingSearch } from '../series/readings';
+import { intersectRanges, toMsRange } from '../series/stored-rows';
+import { getTripRange } from '../telemetry/monitored-order';
 import type { LockedOrder } from './order-isolation';
 import type { RunRow } from './tables';
 
@@ -13,7 +30,10 @@ import type { RunRow } from './tables';
 export interface SensorChange extends TimeRange {
   sensorKey: number;
   sensorId: string;
+  probeId: string | null;
   order: LockedOrder;
+  /** Whether a transfer has replaced the readings in the range with another vehicle's. */
+  isReplacement?: boolean;
 }
 
 export interface LoadedChange extends SensorChange {
@@ -34,38 +54,51 @@ const RUN_OPEN_AT_START = sql`(
   where change.from_at <= coalesce(recovered_at, 'infinity')
 ) as open_run`;
 
-async function loadReadings(
+/** The last reading of the run that is open at each change's start, by sensor key. */
+async function findOpenRunEnds(
   { db }: Context,
   changes: SensorChange[],
-  limit: number,
-): Promise<Record<number, Reading[]>> {
-  const isInRecord = sql`
-    sensor_key = change.key and at between picked_up_at and unloaded_at and ${IS_VALID_READING}
-  `;
-
-  const { rows } = await sql<Reading & { sensorKey: number }>`
-    select change.key as sensor_key, change.sensor_id, at, celsius
+): Promise<Map<number, Instant>> {
+  const { rows } = await sql<{ key: number; lastAt: Instant }>`
+    select change.key, open_run.last_at
     from unnest(
       ${map(changes, 'sensorKey')}::bigint[],
-      ${map(changes, 'sensorId')}::text[],
-      ${map(changes, 'from')}::timestamptz[],
-      ${map(changes, 'to')}::timestamptz[],
-      ${changes.map(({ order }) => order.pickedUpAt)}::timestamptz[],
-      ${changes.map(({ order }) => order.unloadedAt ?? 'infinity')}::timestamptz[]
-    ) as change (key, sensor_id, from_at, to_at, picked_up_at, unloaded_at)
-    left join lateral ${RUN_OPEN_AT_START} on true
-    cross join lateral (
-      select at, celsius from readings
-      where ${isInRecord} and at >= least(from_at, open_run.last_at) and at <= coalesce(
-        (select at from readings where ${isInRecord} and at > to_at order by at limit 1),
-        to_at
-      )
-      order by at
-      limit ${limit}
-    ) as reading
-    order by change.key, at
+      ${map(changes, 'from')}::timestamptz[]
+    ) as change (key, from_at)
+    cross join lateral ${RUN_OPEN_AT_START}
   `.execute(db);
-  return groupBy(rows, 'sensorKey');
+  return new Map(rows.map(({ key, lastAt }) => [key, lastAt]));
+}
+
+/** The valid readings of the order's record from `from` to `to`. */
+function toReadingSearch(change: SensorChange, from: Instant, to: Instant | null): ReadingSearch {
+  const { sensorKey: key, probeId, order } = change;
+  const range = intersectRanges(getTripRange(order), toMsRange(from, to));
+  return { sensor: { key, orderId: order.id, probeId }, ...range };
+}
+
+function toReadings({ sensorId }: SensorChange, samples: Sample[]): Reading[] {
+  return samples.map(({ timeMs, celsius }) => ({ sensorId, at: toInstant(timeMs), celsius }));
+}
+
+/** `readings` of each change, at its index. */
+async function loadReadings(
+  context: Context,
+  changes: SensorChange[],
+  limit: number,
+): Promise<Reading[][]> {
+  const openRunEnds = await findOpenRunEnds(context, changes);
+  const searches = changes.map((change) => {
+    const openRunEnd = openRunEnds.get(change.sensorKey) ?? change.from;
+    return toReadingSearch(change, openRunEnd < change.from ? openRunEnd : change.from, null);
+  });
+  const results = await listReadings(context, searches, { direction: 'asc', limit });
+
+  return changes.map((change, index) => {
+    const samples = results[index] ?? [];
+    const countInRange = sortedLastIndex(map(samples, 'timeMs'), Date.parse(change.to));
+    return toReadings(change, samples.slice(0, countInRange + 1));
+  });
 }
 
 async function loadRuns(
@@ -94,10 +127,10 @@ export async function loadChanges<Change extends SensorChange>(
   changes: Change[],
   maxReadingsPerSensor: number,
 ): Promise<(Change & LoadedChange)[]> {
-  const readingsBySensor = await loadReadings(context, changes, maxReadingsPerSensor);
+  const readingLists = await loadReadings(context, changes, maxReadingsPerSensor);
 
-  const loadedChanges = changes.map((change) => {
-    const readings = readingsBySensor[change.sensorKey] ?? [];
+  const loadedChanges = changes.map((change, index) => {
+    const readings = readingLists[index] ?? [];
     const lastAt = readings.at(-1)?.at ?? change.to;
     const isTruncated = readings.length === maxReadingsPerSensor && lastAt <= change.to;
     const to = lastAt > change.to ? lastAt : change.to;
@@ -116,22 +149,20 @@ export async function loadChanges<Change extends SensorChange>(
  * the reading at `range.to`, which may be its recovery.
  */
 export async function loadKeyReadings(
-  { db }: Context,
-  { sensorKey, sensorId, order }: SensorChange,
-  range: TimeRange,
+  context: Context,
+  change: SensorChange,
+  { from, to }: TimeRange,
 ): Promise<Reading[]> {
-  const { rows } = await sql<Omit<Reading, 'sensorId'>>`
-    with part as (
-      select at, celsius from readings
-      where sensor_key = ${sensorKey} and at between ${range.from} and ${range.to}
-        and at between ${order.pickedUpAt} and ${order.unloadedAt ?? 'infinity'}
-    ),
-    out_of_band as (select * from part where ${isReadingOutOfBand(getTempLimits(order))})
-    (select * from out_of_band order by at limit 1)
-    union (select * from out_of_band order by at desc limit 1)
-    union (select * from out_of_band order by celsius, at limit 1)
-    union (select * from out_of_band order by celsius desc, at limit 1)
-    union (select * from part where at = ${range.to})
-  `.execute(db);
-  return rows.map((row) => ({ ...row, sensorId }));
+  const limits = getTempLimits(change.order);
+  let keySamples: Sample[] = [];
+  let endSample: Sample | undefined;
+
+  for await (const page of streamReadings(context, [toReadingSearch(change, from, to)])) {
+    const samples = [...keySamples, ...page.filter(({ celsius }) => isOutOfBand(celsius, limits))];
+    const extremes = [minBy(samples, 'celsius'), maxBy(samples, 'celsius')];
+
+    keySamples = sortBy(compact([samples[0], ...extremes, samples.at(-1)]), 'timeMs');
+    endSample ??= find(page, { timeMs: Date.parse(to) });
+  }
+  return toReadings(change, uniq(compact([...keySamples, endSample])));
 }

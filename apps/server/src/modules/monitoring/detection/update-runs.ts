@@ -1,4 +1,10 @@
-import { findRuns, findSplitRuns, getTempLimits, type Reading } from '@coldchain/domain';
+import {
+  findRuns,
+  findSplitRuns,
+  getTempLimits,
+  type Instant,
+  type Reading,
+} from '@coldchain/domain';
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import union from 'lodash/union';
@@ -10,12 +16,15 @@ import { scheduleOfflineChecks } from './sensor-checks';
 import { syncAlerts, type RunUpdate } from './sync-alerts';
 import type { RunRow } from './tables';
 
-/** The stored runs that lose readings, to a late in-band reading or to the unloading. */
-export function findShortenedRuns({ runs, readings, order }: LoadedChange): RunRow[] {
-  const { unloadedAt } = order;
+/** The stored runs that lose readings: to a late in-band reading, the unloading or a transfer. */
+export function findShortenedRuns(change: LoadedChange): RunRow[] {
+  const { runs, readings, order, from, isReplacement } = change;
+  const isRemoved = (at: Instant): boolean =>
+    (order.unloadedAt !== null && order.unloadedAt < at) || (isReplacement === true && from <= at);
+
   return union(
     findSplitRuns(runs, readings, getTempLimits(order)),
-    runs.filter(({ lastAt, recoveredAt }) => unloadedAt && unloadedAt < (recoveredAt ?? lastAt)),
+    runs.filter(({ lastAt, recoveredAt }) => isRemoved(recoveredAt ?? lastAt)),
   );
 }
 

@@ -11,22 +11,17 @@ import map from 'lodash/map';
 
 import type { Context } from '../../../platform/context';
 import { getOrderRow, type OrderRow } from '../../booking';
+import { listLatestPositions } from '../series/positions';
+import { toMsRange } from '../series/stored-rows';
 import { findPlateaus } from './find-plateaus';
 import { listRecordSensors, type RecordSensor } from './record-sensors';
 
 /** Leaves out the positions of a former carrier, and those after the last unloading or a cancellation. */
-export async function listRecentPositions({ db }: Context, order: OrderRow): Promise<Position[]> {
+export async function listRecentPositions(context: Context, order: OrderRow): Promise<Position[]> {
   if (order.status === 'pending_match' || order.status === 'cancelled') return [];
 
-  const positions = await db
-    .selectFrom('positions')
-    .select(['at', 'lat', 'lng'])
-    .where('orderSeq', '=', order.seq)
-    .where('at', '>=', order.matchStartedAt)
-    .where('at', '<=', order.unloadedAt ?? 'infinity')
-    .orderBy('at', 'desc')
-    .limit(POSITION_HISTORY_LENGTH)
-    .execute();
+  const range = toMsRange(order.matchStartedAt, order.unloadedAt);
+  const positions = await listLatestPositions(context, order, range, POSITION_HISTORY_LENGTH);
   return selectCurrentVehiclePositions(positions, order);
 }
 

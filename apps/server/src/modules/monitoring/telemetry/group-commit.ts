@@ -1,4 +1,3 @@
-const MAX_CONCURRENT_GROUPS = 2;
 const MAX_ROWS_PER_GROUP = 2000;
 
 interface QueuedItem<Item> {
@@ -12,6 +11,7 @@ interface QueuedItem<Item> {
  * that arrive while earlier groups are in flight share one commit; an idle queue adds no delay.
  */
 export function createGroupCommit<Item extends { rows: readonly unknown[] }>(
+  { concurrency }: { concurrency: number },
   commitGroup: (items: Item[]) => Promise<void>,
 ): (item: Item) => Promise<void> {
   const queue: QueuedItem<Item>[] = [];
@@ -45,7 +45,7 @@ export function createGroupCommit<Item extends { rows: readonly unknown[] }>(
   function scheduleGroups(): void {
     scheduledStart ??= setImmediate(() => {
       scheduledStart = undefined;
-      while (queue.length > 0 && activeGroupCount < MAX_CONCURRENT_GROUPS) {
+      while (queue.length > 0 && activeGroupCount < concurrency) {
         void runGroup(takeGroup());
       }
     });

@@ -1,77 +1,95 @@
 import type { IngestResult } from '@coldchain/contract';
-import type { ValidateFunction } from 'ajv/dist/2020';
+import { HOUR } from '@coldchain/domain';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Context } from '../../../platform/context';
 import { isCheckViolation } from '../../../platform/database/errors';
+import { MIN_PACKED_AGE, type TelemetryTable } from '../series/stored-rows';
 import {
   admitRows,
   rejectRow,
+  type AdmissionRules,
   type AdmittedRow,
   type IngestRequest,
   type OwnedRow,
-  type TelemetryInput,
+  type RowTarget,
 } from './admit-rows';
 import { createGroupCommit } from './group-commit';
-import type { OrderLookup } from './ingest-cache';
 import type { TelemetryPublisher } from './live-telemetry';
-import { partitionByWritableMonth, type TelemetryTable } from './partitions';
+import type { OrderLookup } from './order-cache';
+import { partitionByWritableMonth } from './partitions';
 
 /** Dispatched in this process for each rejected row. The payload is its `RejectionCode`. */
 export const REJECTED_ROW_TOPIC = 'rejected-row';
+
+/** An older row may repeat a packed one. The margin covers the clocks of other processes. */
+const MIN_LATE_AGE = MIN_PACKED_AGE - HOUR;
 
 export interface IngestContext extends Context {
   findOrders: OrderLookup;
   publisher: TelemetryPublisher;
 }
 
-export interface TelemetryStore<Input> {
-  table: TelemetryTable;
-  isWellFormed: ValidateFunction<Input>;
-  /** Must be safe to repeat. */
-  storeRows(
-    context: IngestContext,
-    rows: AdmittedRow<Input>[],
-    rejectedRows: OwnedRow[],
-  ): Promise<void>;
+export interface RowGroup<Target, Input> {
+  rows: AdmittedRow<Target, Input>[];
+  rejectedRows: OwnedRow<Target>[];
+  /** Whether `rows` are older than `MIN_LATE_AGE`. */
+  isLate: boolean;
 }
 
-/** Returns a function that resolves once a request's rows are durably stored or rejected. */
-export function createIngestPipeline<Input extends TelemetryInput>(
-  context: IngestContext,
-  store: TelemetryStore<Input>,
-): (carrierId: string, rows: unknown[]) => Promise<IngestResult> {
-  const partitions = { table: store.table, writableDays: new Set<number>() };
+interface TelemetryStore<Target, Input> {
+  table: TelemetryTable;
+  admission: AdmissionRules<Target, Input>;
+  /** Must be safe to repeat. */
+  storeRows: (group: RowGroup<Target, Input>) => Promise<void>;
+}
 
-  async function storeWritableRows(
-    rows: AdmittedRow<Input>[],
-    rejectedRows: OwnedRow[],
-  ): Promise<void> {
-    const [writableRows, archivedRows] = await partitionByWritableMonth(context, partitions, rows);
-    for (const row of archivedRows) rejectRow(row, 'stale_time');
-    await store.storeRows(context, writableRows, [...rejectedRows, ...archivedRows]);
+/** Resolves once each of `rows` is durably stored or rejected. */
+export type Ingest = (carrierId: string, rows: unknown[]) => Promise<IngestResult>;
+
+export function createIngestPipeline<Target extends RowTarget, Input extends { at: string }>(
+  context: Context,
+  { table, admission, storeRows }: TelemetryStore<Target, Input>,
+): Ingest {
+  type Group = RowGroup<Target, Input>;
+  type Request = IngestRequest & { lateRows: Group['rows'] };
+  const partitions = { table, writableDays: new Set<number>() };
+
+  async function storeWritableRows(group: Group): Promise<void> {
+    const [rows, detachedRows] = await partitionByWritableMonth(context, partitions, group.rows);
+    for (const row of detachedRows) rejectRow(row, 'stale_time');
+    await storeRows({ ...group, rows, rejectedRows: [...group.rejectedRows, ...detachedRows] });
   }
 
-  const commitRequest = createGroupCommit<IngestRequest>(async (requests) => {
-    const { admittedRows, rejectedRows } = await admitRows(requests, {
-      isWellFormed: store.isWellFormed,
-      findOrders: context.findOrders,
-      nowMs: Date.parse(context.clock.now()),
-    });
-
-    await storeWritableRows(admittedRows, rejectedRows).catch((error: unknown) => {
+  function storeGroup(group: Group): Promise<void> {
+    return storeWritableRows(group).catch((error: unknown) => {
       if (!isCheckViolation(error)) throw error;
 
       // A partition has been detached or dropped since its day was cached.
       partitions.writableDays.clear();
-      return storeWritableRows(admittedRows, rejectedRows);
+      return storeWritableRows(group);
     });
+  }
+
+  const commitRequest = createGroupCommit<Request>({ concurrency: 2 }, async (requests) => {
+    const nowMs = Date.parse(context.clock.now());
+    const { admittedRows, rejectedRows } = await admitRows(requests, admission, nowMs);
+    const [lateRows, rows] = partition(admittedRows, ({ timeMs }) => timeMs < nowMs - MIN_LATE_AGE);
+
+    for (const row of lateRows) (row.request as Request).lateRows.push(row);
+    await storeGroup({ rows, rejectedRows, isLate: false });
   });
+  // Late rows cost lookups in the archive, so they have a queue of their own and delay no current row.
+  const commitLateRows = createGroupCommit<Pick<Group, 'rows'>>({ concurrency: 1 }, (items) =>
+    storeGroup({ rows: items.flatMap(({ rows }) => rows), rejectedRows: [], isLate: true }),
+  );
 
   return async (carrierId, rows) => {
-    const request: IngestRequest = { carrierId, rows, rejected: [] };
+    const request: Request = { carrierId, rows, rejected: [], lateRows: [] };
     await commitRequest(request);
+    if (request.lateRows.length > 0) await commitLateRows({ rows: request.lateRows });
 
     const rejected = sortBy(uniqBy(request.rejected, 'index'), 'index');
     for (const { code } of rejected)

@@ -1,54 +1,115 @@
 import {
   listSensorAbsences,
+  toInstant,
   TRANSFER_OVERLAP,
   type Instant,
+  type Sample,
   type SensorAbsence,
   type TransferReadings,
 } from '@coldchain/domain';
-import { sql, type RawBuilder } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 
 import type { Context } from '../../../platform/context';
-import { toInterval } from '../../../platform/database/rows';
-import { IS_IN_TRIP, selectTrips, type MonitoredOrder } from './monitored-order';
+import { isAnyOf } from '../../../platform/database/rows';
+import {
+  acceptAnyValue,
+  findFirstReadings,
+  findLastReadings,
+  type Sensor,
+} from '../series/readings';
+import { containsTime, type MsRange } from '../series/stored-rows';
+import type { MonitoredOrder } from './monitored-order';
 
-type TransferRow = TransferReadings & { key: number; firstAt: Instant };
+/** A sensor, with the range of its order's trip. */
+export interface TripSensor extends MsRange {
+  sensor: Sensor;
+  order: MonitoredOrder;
+}
 
-function selectReadingTime(
-  predicate: RawBuilder<unknown>,
-  direction: 'asc' | 'desc',
-): RawBuilder<unknown> {
-  return sql`(
-    select at from readings where ${IS_IN_TRIP} and ${predicate}
-    order by at ${sql.raw(direction)}
-    limit 1
-  )`;
+type SensorTransfer = TripSensor & { transferredAt: Instant };
+type MeasuredTransfer = TransferReadings & { sensor: Sensor; firstAt: Instant };
+
+/** Pairs each sensor with each transfer during its trip, oldest first. */
+async function listSensorTransfers(
+  { db }: Context,
+  tripSensors: TripSensor[],
+): Promise<SensorTransfer[]> {
+  const sensorsByOrderId = groupBy(tripSensors, 'order.id');
+  const assignments = await db
+    .selectFrom('assignments')
+    .select(['orderId', 'endedAt'])
+    .where(isAnyOf('orderId', Object.keys(sensorsByOrderId)))
+    .where('endReason', '=', 'transferred')
+    .orderBy('seq')
+    .$narrowType<{ endedAt: Instant }>()
+    .execute();
+
+  return assignments.flatMap(({ orderId, endedAt }) =>
+    (sensorsByOrderId[orderId] ?? [])
+      .filter((tripSensor) => containsTime(tripSensor, Date.parse(endedAt)))
+      .map((tripSensor) => ({ ...tripSensor, transferredAt: endedAt })),
+  );
+}
+
+const getReadingTime = (reading?: Sample): Instant | null =>
+  reading ? toInstant(reading.timeMs) : null;
+
+async function loadTransferReadings(
+  context: Context,
+  transfers: SensorTransfer[],
+): Promise<MeasuredTransfer[]> {
+  const searches = transfers.map((transfer) => {
+    // The vehicle of a probe's reading is known, so a probe has no overlap.
+    const overlapMs = transfer.sensor.isProbe ? -1 : TRANSFER_OVERLAP;
+    const overlapEndMs = Math.min(Date.parse(transfer.transferredAt) + overlapMs, transfer.toMs);
+    return { ...transfer, overlapEndMs, accepts: acceptAnyValue };
+  });
+
+  const firstReadings = await findFirstReadings(context, searches);
+  const previousReadings = await findLastReadings(
+    context,
+    searches.map((search) => ({ ...search, toMs: search.overlapEndMs })),
+  );
+  const nextReadings = await findFirstReadings(
+    context,
+    searches.map((search) => ({ ...search, fromMs: search.overlapEndMs + 1 })),
+  );
+
+  return transfers.map(({ sensor, transferredAt, fromMs }, index) => ({
+    sensor,
+    transferredAt,
+    firstAt: getReadingTime(firstReadings[index]) ?? sensor.heardAt ?? toInstant(fromMs),
+    previousAt: getReadingTime(previousReadings[index]),
+    nextAt: getReadingTime(nextReadings[index]),
+  }));
+}
+
+/** A sensor that reported by order beside a vehicle's own probes is a logger, which stays with the goods. */
+function omitTransfersOfLoggers(transfers: MeasuredTransfer[]): MeasuredTransfer[] {
+  const groups = groupBy(transfers, ({ sensor, transferredAt }) => sensor.orderId + transferredAt);
+
+  return Object.values(groups).flatMap((group) =>
+    group.some(({ sensor, previousAt }) => sensor.isProbe && previousAt)
+      ? group.filter(
+          ({ sensor, firstAt, transferredAt }) => sensor.isProbe || transferredAt <= firstAt,
+        )
+      : group,
+  );
 }
 
 /** The absences by sensor key. Only an order that was transferred during its trip has any. */
 export async function loadAbsences(
-  { db }: Context,
-  orders: readonly MonitoredOrder[],
+  context: Context,
+  tripSensors: TripSensor[],
 ): Promise<Record<number, SensorAbsence[]>> {
-  const transferredOrders = orders.filter(({ transferredAt }) => transferredAt !== null);
-  if (transferredOrders.length === 0) return {};
+  const transferredSensors = tripSensors.filter(({ order }) => order.transferredAt !== null);
+  if (transferredSensors.length === 0) return {};
 
-  // A subquery, because under row-level security a computed bound is not an index condition.
-  const overlapEnd = sql`(select ended_at + ${toInterval(TRANSFER_OVERLAP)})`;
-  const { rows } = await sql<TransferRow>`
-    select key, ended_at as transferred_at,
-      coalesce(${selectReadingTime(sql`true`, 'asc')}, heard_at, picked_up_at) as first_at,
-      ${selectReadingTime(sql`at <= ${overlapEnd}`, 'desc')} as previous_at,
-      ${selectReadingTime(sql`at > ${overlapEnd}`, 'asc')} as next_at
-    from ${selectTrips(transferredOrders)}
-    join sensors on sensors.order_id = trip.id
-    join assignments on assignments.order_id = trip.id
-    where end_reason = 'transferred' and ended_at between picked_up_at and unloaded_at
-    order by assignments.seq
-  `.execute(db);
+  const transfers = await listSensorTransfers(context, transferredSensors);
+  const measuredTransfers = omitTransfersOfLoggers(await loadTransferReadings(context, transfers));
 
-  return mapValues(groupBy(rows, 'key'), (transfers) =>
-    listSensorAbsences((transfers[0] as TransferRow).firstAt, transfers),
+  return mapValues(groupBy(measuredTransfers, 'sensor.key'), (group) =>
+    listSensorAbsences((group[0] as MeasuredTransfer).firstAt, group),
   );
 }

@@ -3,10 +3,13 @@ import { sql } from 'kysely';
 import partition from 'lodash/partition';
 
 import type { Context } from '../../../platform/context';
-
-export type TelemetryTable = 'readings' | 'positions';
+import type { TelemetryTable } from '../series/stored-rows';
 
 const getEpochDay = ({ timeMs }: { timeMs: number }): number => Math.floor(timeMs / DAY);
+
+export function getPartitionName(table: TelemetryTable, timeMs: number): string {
+  return `${table}_${toInstant(timeMs).slice(0, 7).replace('-', '_')}`;
+}
 
 /** Creates the partition for `epochDay`. Resolves with false if an operator has detached it. */
 async function preparePartition(
@@ -14,16 +17,14 @@ async function preparePartition(
   table: TelemetryTable,
   epochDay: number,
 ): Promise<boolean> {
-  const instant = toInstant(epochDay * DAY);
-  const partitionName = `${table}_${instant.slice(0, 7).replace('-', '_')}`;
-  await sql`call create_telemetry_partitions(${instant})`.execute(db);
+  const timeMs = epochDay * DAY;
+  await sql`call create_telemetry_partitions(${toInstant(timeMs)})`.execute(db);
 
-  const { rows } = await sql<{ isAttached: boolean }>`
-    select exists (
-      select from pg_inherits where inhrelid = to_regclass(${partitionName}) and not inhdetachpending
-    ) as is_attached
+  const { rows: detachedTables } = await sql`
+    select from pg_class left join pg_inherits on inhrelid = oid
+    where oid = to_regclass(${getPartitionName(table, timeMs)}) and inhdetachpending is not false
   `.execute(db);
-  return rows.some(({ isAttached }) => isAttached);
+  return detachedTables.length === 0;
 }
 
 /** Splits `rows` by whether their month can be written. `writableDays` caches the days that can. */
@@ -31,13 +32,13 @@ export async function partitionByWritableMonth<Row extends { timeMs: number }>(
   context: Context,
   { table, writableDays }: { table: TelemetryTable; writableDays: Set<number> },
   rows: Row[],
-): Promise<[writableRows: Row[], archivedRows: Row[]]> {
-  const archivedDays = new Set<number>();
+): Promise<[writableRows: Row[], detachedRows: Row[]]> {
+  const detachedDays = new Set<number>();
 
   for (const epochDay of new Set(rows.map(getEpochDay))) {
     const isWritable =
       writableDays.has(epochDay) || (await preparePartition(context, table, epochDay));
-    (isWritable ? writableDays : archivedDays).add(epochDay);
+    (isWritable ? writableDays : detachedDays).add(epochDay);
   }
-  return partition(rows, (row) => !archivedDays.has(getEpochDay(row)));
+  return partition(rows, (row) => !detachedDays.has(getEpochDay(row)));
 }

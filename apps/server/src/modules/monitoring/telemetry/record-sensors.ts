@@ -1,15 +1,38 @@
-import type { SensorAbsence, SensorStatus } from '@coldchain/domain';
-import { sql } from 'kysely';
+import { toInstant, type SensorAbsence, type SensorStatus } from '@coldchain/domain';
+import keyBy from 'lodash/keyBy';
 
 import type { Context } from '../../../platform/context';
-import { loadAbsences } from './load-absences';
-import { IS_IN_TRIP, selectTrips, type MonitoredOrder } from './monitored-order';
-import { IS_VALID_READING } from './reading-predicates';
+import {
+  acceptAnyValue,
+  findLastReadings,
+  listSensors,
+  type SensorSource,
+} from '../series/readings';
+import { containsTime } from '../series/stored-rows';
+import { loadAbsences, type TripSensor } from './load-absences';
+import { getTripRange, type MonitoredOrder } from './monitored-order';
 
-export interface RecordSensor extends SensorStatus {
-  key: number;
-  orderId: string;
+export interface RecordSensor extends SensorStatus, SensorSource {
   absences: SensorAbsence[];
+}
+
+function wasHeardOnBoard({ sensor: { heardAt }, ...tripRange }: TripSensor): boolean {
+  return heardAt !== null && containsTime(tripRange, Date.parse(heardAt));
+}
+
+/** The keys of those of `tripSensors` that have no reading at all, and were not heard either. */
+async function findUnusedSensorKeys(
+  context: Context,
+  tripSensors: TripSensor[],
+): Promise<Set<number>> {
+  const unheardSensors = tripSensors.filter((tripSensor) => !wasHeardOnBoard(tripSensor));
+  const readings = await findLastReadings(
+    context,
+    unheardSensors.map((tripSensor) => ({ ...tripSensor, accepts: acceptAnyValue })),
+  );
+  return new Set(
+    unheardSensors.flatMap(({ sensor }, index) => (readings[index] ? [] : sensor.key)),
+  );
 }
 
 /**
@@ -20,25 +43,37 @@ export async function listRecordSensors(
   context: Context,
   orders: readonly MonitoredOrder[],
 ): Promise<RecordSensor[]> {
-  const { rows } = await sql<Omit<RecordSensor, 'absences'>>`
-    select key, order_id, sensor_id, celsius as last_celsius, received_at as last_received_at,
-      coalesce(latest.at, heard_at, picked_up_at) as last_at
-    from ${selectTrips(orders)}
-    cross join lateral (select * from sensors where order_id = trip.id order by sensor_id) as sensor
-    left join lateral (
-      select at, celsius, received_at from readings where ${IS_IN_TRIP} and ${IS_VALID_READING}
-      order by at desc
-      limit 1
-    ) as latest on true
-    where latest.at is not null
-      or heard_at between picked_up_at and unloaded_at
-      or (select true from readings where ${IS_IN_TRIP} limit 1)
-    order by sensor_id
-  `.execute(context.db);
-
-  const absencesByKey = await loadAbsences(context, orders);
-  return rows.map((row) => {
-    const absences = absencesByKey[row.key] ?? [];
-    return { ...row, absences, leftAt: absences.find(({ to }) => to === null)?.leftAt };
+  const ordersById = keyBy(
+    orders.filter(({ pickedUpAt }) => pickedUpAt),
+    'id',
+  );
+  const tripSensors = (await listSensors(context, Object.keys(ordersById))).map((sensor) => {
+    const order = ordersById[sensor.orderId] as MonitoredOrder;
+    return { sensor, order, ...getTripRange(order) };
   });
+
+  const latestReadings = await findLastReadings(context, tripSensors);
+  const unusedKeys = await findUnusedSensorKeys(
+    context,
+    tripSensors.filter((_, index) => !latestReadings[index]),
+  );
+  const absencesByKey = await loadAbsences(context, tripSensors);
+
+  const sensors = tripSensors.map(({ sensor, fromMs }, index) => {
+    const { key, orderId, sensorId, probeId, heardAt } = sensor;
+    const latest = latestReadings[index];
+    const absences = absencesByKey[key] ?? [];
+    return {
+      key,
+      orderId,
+      sensorId,
+      probeId,
+      lastAt: latest ? toInstant(latest.timeMs) : (heardAt ?? toInstant(fromMs)),
+      lastCelsius: latest?.celsius ?? null,
+      lastReceivedAt: latest ? toInstant(latest.receivedAtMs) : null,
+      absences,
+      leftAt: absences.find(({ to }) => to === null)?.leftAt,
+    };
+  });
+  return sensors.filter(({ key }) => !unusedKeys.has(key));
 }

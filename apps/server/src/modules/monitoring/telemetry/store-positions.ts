@@ -1,17 +1,22 @@
 import { positionInputSchema, type PositionInput } from '@coldchain/contract';
-import { isInServiceArea, toBd09, toInstant } from '@coldchain/domain';
+import { isInServiceArea, toBd09, toInstant, type Point } from '@coldchain/domain';
 import { sql } from 'kysely';
 import map from 'lodash/map';
 
 import {
   encodeBigints,
   encodeDoubles,
+  encodeTimestamps,
   encodeUuids,
 } from '../../../platform/database/binary-arrays';
 import { isAnyOf } from '../../../platform/database/rows';
 import { compileRowSchema, rejectRow, type AdmittedRow } from './admit-rows';
-import type { CachedOrder } from './ingest-cache';
-import type { IngestContext, TelemetryStore } from './ingest-pipeline';
+import { createIngestPipeline, type Ingest, type IngestContext } from './ingest-pipeline';
+import type { TelemetryPublisher } from './live-telemetry';
+import { defineOrderAdmission } from './order-admission';
+import type { CachedOrder } from './order-cache';
+
+const isWellFormed = compileRowSchema(positionInputSchema);
 
 /** A deleted account's positions are erased, so none may be added. All of its trips have ended. */
 async function listErasedOrderIds({ db }: IngestContext, orders: CachedOrder[]): Promise<string[]> {
@@ -28,38 +33,13 @@ async function listErasedOrderIds({ db }: IngestContext, orders: CachedOrder[]):
   return map(rows, 'id');
 }
 
-async function storePositions(
-  context: IngestContext,
-  rows: AdmittedRow<PositionInput>[],
-): Promise<void> {
-  const erasedOrderIds = await listErasedOrderIds(context, map(rows, 'order'));
-  const acceptedRows: AdmittedRow<PositionInput>[] = [];
-  for (const row of rows) {
-    if (erasedOrderIds.includes(row.order.id)) rejectRow(row, 'trip_ended');
-    else if (!isInServiceArea(row.input)) rejectRow(row, 'no_fix');
-    else acceptedRows.push(row);
-  }
-  if (acceptedRows.length === 0) return;
+export interface OrderPosition extends Point {
+  order: CachedOrder;
+  timeMs: number;
+}
 
-  const positions = acceptedRows.map(({ input, order, timeMs }) => {
-    const { lat, lng } = toBd09(input, input.datum);
-    return { order, timeMs, lat, lng };
-  });
-
-  // Inserting in key order prevents deadlocks between concurrent groups.
-  await sql`
-    insert into positions (order_seq, at, lat, lng, account_id)
-    select
-      unnest(${encodeBigints(positions, ({ order }) => order.seq)}::bigint[]) as order_seq,
-      to_timestamp(unnest(${encodeDoubles(positions, ({ timeMs }) => timeMs)}::float8[]) / 1000) as at,
-      unnest(${encodeDoubles(positions, ({ lat }) => lat)}::float8[]),
-      unnest(${encodeDoubles(positions, ({ lng }) => lng)}::float8[]),
-      unnest(${encodeUuids(positions, ({ order }) => order.accountIdBytes)}::uuid[])
-    order by order_seq, at
-    on conflict do nothing
-  `.execute(context.db);
-
-  context.publisher.publish(positions, ({ order, timeMs, lat, lng }) => ({
+export function publishPositions(publisher: TelemetryPublisher, positions: OrderPosition[]): void {
+  publisher.publish(positions, ({ order, timeMs, lat, lng }) => ({
     type: 'position',
     orderId: order.id,
     at: toInstant(timeMs),
@@ -68,8 +48,41 @@ async function storePositions(
   }));
 }
 
-export const positionStore: TelemetryStore<PositionInput> = {
-  table: 'positions',
-  isWellFormed: compileRowSchema(positionInputSchema),
-  storeRows: storePositions,
-};
+async function storePositions(
+  context: IngestContext,
+  rows: AdmittedRow<CachedOrder, PositionInput>[],
+): Promise<void> {
+  const erasedOrderIds = await listErasedOrderIds(context, map(rows, 'target'));
+  const positions: OrderPosition[] = [];
+
+  for (const row of rows) {
+    const { target: order, input, timeMs } = row;
+    if (erasedOrderIds.includes(order.id)) rejectRow(row, 'trip_ended');
+    else if (!isInServiceArea(input)) rejectRow(row, 'no_fix');
+    else positions.push({ order, timeMs, ...toBd09(input, input.datum) });
+  }
+  if (positions.length === 0) return;
+
+  // Inserting in key order prevents deadlocks between concurrent groups. A repeat of a packed position
+  // is stored, but never read.
+  await sql`
+    insert into positions (order_seq, at, lat, lng, account_id)
+    select
+      unnest(${encodeBigints(positions, ({ order }) => order.seq)}::bigint[]) as order_seq,
+      unnest(${encodeTimestamps(positions, ({ timeMs }) => timeMs)}::timestamptz[]) as at,
+      unnest(${encodeDoubles(positions, ({ lat }) => lat)}::float8[]),
+      unnest(${encodeDoubles(positions, ({ lng }) => lng)}::float8[]),
+      unnest(${encodeUuids(positions, ({ order }) => order.accountIdBytes)}::uuid[])
+    order by order_seq, at
+    on conflict do nothing
+  `.execute(context.db);
+  publishPositions(context.publisher, positions);
+}
+
+export function createPositionIngest(context: IngestContext): Ingest {
+  return createIngestPipeline(context, {
+    table: 'positions',
+    admission: defineOrderAdmission(context.findOrders, isWellFormed),
+    storeRows: ({ rows }) => storePositions(context, rows),
+  });
+}

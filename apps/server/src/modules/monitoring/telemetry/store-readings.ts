@@ -3,61 +3,94 @@ import {
   readingInputSchema,
   sensorIdField,
   type ReadingInput,
-  type TelemetryEvent,
 } from '@coldchain/contract';
-import { isProbeFault, toInstant } from '@coldchain/domain';
+import { sql } from 'kysely';
 import get from 'lodash/get';
 
-import { compileRowSchema, rejectRow, type AdmittedRow, type OwnedRow } from './admit-rows';
-import type { IngestContext, TelemetryStore } from './ingest-pipeline';
+import type { Context } from '../../../platform/context';
+import {
+  encodeBigints,
+  encodeDoubles,
+  encodeTimestamps,
+  encodeUuids,
+} from '../../../platform/database/binary-arrays';
+import { compileRowSchema, rejectRow } from './admit-rows';
+import {
+  createIngestPipeline,
+  type Ingest,
+  type IngestContext,
+  type RowGroup,
+} from './ingest-pipeline';
+import { defineOrderAdmission } from './order-admission';
+import type { CachedOrder } from './order-cache';
+import { buildQueueClause, publishReadings, type OrderReading } from './order-readings';
 import { registerSensors, type ReportedSensor } from './register-sensors';
-import { saveReadings, type KeyedReading } from './save-readings';
+import { saveRows, type KeyedRow, type RowWriter } from './save-rows';
 
-type ReadingRow = AdmittedRow<ReadingInput>;
+const isWellFormed = compileRowSchema(readingInputSchema);
+
+type ReadingGroup = RowGroup<CachedOrder, ReadingInput>;
+type KeyedReading = KeyedRow & OrderReading;
 
 /** While goods are on board, even a rejected row shows that its sensor should be measuring. */
-function listUncachedSensors(rows: ReadingRow[], rejectedRows: OwnedRow[]): ReportedSensor[] {
-  const rejectedSensors = rejectedRows.flatMap(({ order, input }) => {
-    const sensorId = order.isOnBoard && parseValue(sensorIdField, get(input, 'sensorId'));
-    return sensorId ? [{ order, sensorId }] : [];
+function listUncachedSensors({ rows, rejectedRows }: ReadingGroup): ReportedSensor[] {
+  const rejectedSensors = rejectedRows.flatMap(({ target: order, input }) => {
+    const reportedId = order.isOnBoard && parseValue(sensorIdField, get(input, 'sensorId'));
+    return reportedId ? [{ order, reportedId, isProbe: false }] : [];
   });
 
   return [
-    ...rows.map(({ order, input }) => ({ order, sensorId: input.sensorId })),
+    ...rows.map(({ target, input }) => ({
+      order: target,
+      reportedId: input.sensorId,
+      isProbe: false,
+    })),
     ...rejectedSensors,
-  ].filter(({ order, sensorId }) => !order.keysBySensorId.has(sensorId));
+  ].filter(({ order, reportedId }) => !order.loggers.has(reportedId));
 }
 
-function assignSensorKeys(rows: ReadingRow[]): KeyedReading[] {
+function assignSensors({ rows }: ReadingGroup): KeyedReading[] {
   const readings: KeyedReading[] = [];
-  for (const row of rows) {
-    const sensorKey = row.order.keysBySensorId.get(row.input.sensorId);
-    if (sensorKey === undefined) rejectRow(row, 'too_many_sensors');
-    else readings.push({ sensorKey, row });
+
+  for (const source of rows) {
+    const { target: order, input, timeMs } = source;
+    const sensor = order.loggers.get(input.sensorId);
+    if (sensor)
+      readings.push({ key: sensor.key, timeMs, celsius: input.celsius, order, sensor, source });
+    else rejectRow(source, 'too_many_sensors');
   }
   return readings;
 }
 
-function isPartOfRecord({ input, order, timeMs }: ReadingRow): boolean {
-  return !isProbeFault(input.celsius) && order.pickedUpAtMs <= timeMs && timeMs <= order.endedAtMs;
-}
-
-function toReadingEvent({
-  input: { orderId, sensorId, celsius },
-  timeMs,
-}: ReadingRow): TelemetryEvent {
-  return { type: 'reading', orderId, sensorId, at: toInstant(timeMs), celsius };
-}
-
-export const readingStore: TelemetryStore<ReadingInput> = {
+const readingWriter: RowWriter<KeyedReading> = {
   table: 'readings',
-  isWellFormed: compileRowSchema(readingInputSchema),
-
-  async storeRows(context: IngestContext, rows, rejectedRows) {
-    await registerSensors(context, listUncachedSensors(rows, rejectedRows));
-    const acceptedReadings = await saveReadings(context, assignSensorKeys(rows));
-
-    const currentRows = acceptedReadings.map(({ row }) => row).filter(isPartOfRecord);
-    context.publisher.publish(currentRows, toReadingEvent);
+  async insertRows({ db, clock }: Context, readings, { shouldMerge }) {
+    await sql`
+      ${buildQueueClause(readings)}
+      insert into readings (sensor_key, at, celsius, account_id, received_at)
+      select
+        unnest(${encodeBigints(readings, ({ key }) => key)}::bigint[]),
+        unnest(${encodeTimestamps(readings, ({ timeMs }) => timeMs)}::timestamptz[]),
+        unnest(${encodeDoubles(readings, ({ celsius }) => celsius)}::float8[]),
+        unnest(${encodeUuids(readings, ({ order }) => order.accountIdBytes)}::uuid[]),
+        ${clock.now()}
+      ${shouldMerge ? sql`on conflict do nothing` : sql``}
+    `.execute(db);
   },
 };
+
+export function createReadingIngest(context: IngestContext): Ingest {
+  return createIngestPipeline(context, {
+    table: 'readings',
+    admission: defineOrderAdmission(context.findOrders, isWellFormed),
+
+    async storeRows(group) {
+      await registerSensors(context, listUncachedSensors(group));
+      const readings = await saveRows(context, readingWriter, {
+        ...group,
+        rows: assignSensors(group),
+      });
+      publishReadings(context.publisher, readings);
+    },
+  });
+}

@@ -1,14 +1,22 @@
-import { computeDeviation, getTempLimits, type ExcludedReadings } from '@coldchain/domain';
-import { sql } from 'kysely';
+import {
+  addMs,
+  computeDeviation,
+  getTempLimits,
+  isOutOfBand,
+  type ExcludedReadings,
+  type Sample,
+} from '@coldchain/domain';
+import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
-import { isReadingOutOfBand } from '../telemetry/reading-predicates';
+import { listSensors, streamReadings } from '../series/readings';
+import { toMsRange } from '../series/stored-rows';
 
 /** What a backdated unloading removed from the record, also of sensors that have left the record. */
 export async function findExcludedReadings(
-  { db }: Context,
+  context: Context,
   order: OrderRow,
 ): Promise<ExcludedReadings | undefined> {
   const { id: orderId, lateSteps, unloadedAt } = order;
@@ -19,15 +27,17 @@ export async function findExcludedReadings(
 
   const limits = getTempLimits(order);
   const { occurredAt: from, recordedAt: to } = unloading;
-  const { rows } = await sql<{ outOfBandCount: number; extremes: number[] }>`
-    select count(*) as out_of_band_count, array[min(celsius), max(celsius)] as extremes
-    from readings
-    where sensor_key = any(array(select key from sensors where order_id = ${orderId}))
-      and at > ${from} and at <= ${to} and ${isReadingOutOfBand(limits)}
-    having count(*) > 0
-  `.execute(db);
+  const searches = (await listSensors(context, [orderId])).map((sensor) => ({
+    sensor,
+    ...toMsRange(addMs(from, 1), to),
+    accepts: (celsius: number) => isOutOfBand(celsius, limits),
+  }));
 
-  const { outOfBandCount = 0, extremes = [] } = rows[0] ?? {};
-  const peakCelsius = maxBy(extremes, (celsius) => computeDeviation(celsius, limits));
-  return peakCelsius === undefined ? undefined : { from, to, outOfBandCount, peakCelsius };
+  let outOfBandCount = 0;
+  let peak: Sample | undefined;
+  for await (const readings of streamReadings(context, searches)) {
+    outOfBandCount += readings.length;
+    peak = maxBy(compact([peak, ...readings]), ({ celsius }) => computeDeviation(celsius, limits));
+  }
+  return peak && { from, to, outOfBandCount, peakCelsius: peak.celsius };
 }

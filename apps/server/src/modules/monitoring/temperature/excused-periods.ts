@@ -1,29 +1,22 @@
-import type { Instant, TimeRange } from '@coldchain/domain';
-import { sql } from 'kysely';
+import { addMs, toInstant, type Instant, type TimeRange } from '@coldchain/domain';
+import compact from 'lodash/compact';
+import minBy from 'lodash/minBy';
 
 import type { Context } from '../../../platform/context';
-import { IS_VALID_READING } from '../telemetry/reading-predicates';
+import { findFirstReadings } from '../series/readings';
+import { toMsRange } from '../series/stored-rows';
 import type { RecordSensor } from '../telemetry/record-sensors';
 import type { MonitoredSensors } from './monitored-sensors';
 
 /** The time of the first valid reading of any of `sensors` from `from` until before `to`. */
 async function findFirstReadingTime(
-  { db }: Context,
+  context: Context,
   sensors: RecordSensor[],
   { from, to }: TimeRange,
 ): Promise<Instant | undefined> {
-  const { rows } = await sql<{ at: Instant }>`
-    select at from unnest(${sensors.map(({ key }) => key)}::bigint[]) as sensor (key)
-    cross join lateral (
-      select at from readings
-      where sensor_key = key and at >= ${from} and at < ${to} and ${IS_VALID_READING}
-      order by at
-      limit 1
-    ) as reading
-    order by at
-    limit 1
-  `.execute(db);
-  return rows[0]?.at;
+  const searches = sensors.map((sensor) => ({ sensor, ...toMsRange(from, addMs(to, -1)) }));
+  const first = minBy(compact(await findFirstReadings(context, searches)), 'timeMs');
+  return first && toInstant(first.timeMs);
 }
 
 /**

@@ -1,12 +1,16 @@
 import { ApiError, type TemperatureRecordQuery } from '@coldchain/contract';
 import {
+  addMs,
   buildSensorSeries,
   clampRange,
   computeBucketMs,
+  createReadingSlicer,
   getTempLimits,
   isInRange,
   isSuspectPlateau,
+  toInstant,
   type Instant,
+  type ReadingSlicer,
   type SensorSeries,
   type TemperatureRecord,
   type TempLimits,
@@ -18,13 +22,18 @@ import chunk from 'lodash/chunk';
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
 import { listAssignments } from '../../dispatch';
+import {
+  acceptAnyValue,
+  findFirstReadings,
+  findLastReadings,
+  streamReadings,
+} from '../series/readings';
+import { toMsRange } from '../series/stored-rows';
 import { findPlateaus } from '../telemetry/find-plateaus';
-import { IS_VALID_READING } from '../telemetry/reading-predicates';
 import type { RecordSensor } from '../telemetry/record-sensors';
 import { findExcludedReadings } from './excluded-readings';
 import { listExcusedPeriods } from './excused-periods';
 import { getMonitoredSensors, type MonitoredSensors } from './monitored-sensors';
-import { loadReadingSlices } from './reading-slices';
 
 /** Limits the database connections that one request holds. */
 const MAX_CONCURRENT_SENSORS = 3;
@@ -37,25 +46,33 @@ interface SeriesOptions extends MonitoredSensors {
 
 /** Extends `range` on each side to the next valid reading, or else to the end of `monitoringWindow`. */
 async function findOuterRange(
-  { db }: Context,
-  sensorKey: number,
+  context: Context,
+  sensor: RecordSensor,
   { monitoringWindow, range }: SeriesOptions,
 ): Promise<TimeRange> {
-  const validReadings = db
-    .selectFrom('readings')
-    .select('at')
-    .where('sensorKey', '=', sensorKey)
-    .where((eb) => eb.between('at', monitoringWindow.from, monitoringWindow.to))
-    .where(IS_VALID_READING)
-    .limit(1);
+  const [previous] = await findLastReadings(context, [
+    { sensor, ...toMsRange(monitoringWindow.from, addMs(range.from, -1)) },
+  ]);
+  const [next] = await findFirstReadings(context, [
+    { sensor, ...toMsRange(addMs(range.to, 1), monitoringWindow.to) },
+  ]);
+  return {
+    from: previous ? toInstant(previous.timeMs) : monitoringWindow.from,
+    to: next ? toInstant(next.timeMs) : monitoringWindow.to,
+  };
+}
 
-  const { previousAt, nextAt } = await db
-    .selectNoFrom([
-      validReadings.where('at', '<', range.from).orderBy('at', 'desc').as('previousAt'),
-      validReadings.where('at', '>', range.to).orderBy('at').as('nextAt'),
-    ])
-    .executeTakeFirstOrThrow();
-  return { from: previousAt ?? monitoringWindow.from, to: nextAt ?? monitoringWindow.to };
+async function loadReadingSlices(
+  context: Context,
+  sensor: RecordSensor,
+  { limits, range, bucketMs }: SeriesOptions,
+): Promise<ReadingSlicer> {
+  const search = { sensor, ...toMsRange(range.from, range.to), accepts: acceptAnyValue };
+  const slicer = createReadingSlicer(limits, search.fromMs, bucketMs);
+
+  for await (const readings of streamReadings(context, [search]))
+    readings.forEach(slicer.addReading);
+  return slicer;
 }
 
 /** The total duration of the sensor's runs, each clipped to `range`. */
@@ -83,15 +100,23 @@ async function loadSensorSeries(
 ): Promise<SensorSeries> {
   const { key: sensorKey, sensorId } = sensor;
   const { limits, monitoringWindow, range, bucketMs } = options;
-  const slices = await loadReadingSlices(context, { ...options, sensorKey });
-  const outerRange = await findOuterRange(context, sensorKey, options);
+  const { slices, faultPeriods } = await loadReadingSlices(context, sensor, options);
+  const outerRange = await findOuterRange(context, sensor, options);
   const outOfBandSeconds = await sumOutOfBandSeconds(context, sensorKey, range);
   const plateaus = await findPlateaus(context, [{ sensor, from: monitoringWindow.from }]);
   const suspectPeriods = plateaus.filter((plateau) => isSuspectPlateau(plateau, limits));
   const excusedPeriods = await listExcusedPeriods(context, sensor, options);
 
   return buildSensorSeries(
-    { ...slices, sensorId, outerRange, outOfBandSeconds, suspectPeriods, excusedPeriods },
+    {
+      sensorId,
+      slices,
+      faultPeriods,
+      outerRange,
+      outOfBandSeconds,
+      suspectPeriods,
+      excusedPeriods,
+    },
     range,
     bucketMs,
   );

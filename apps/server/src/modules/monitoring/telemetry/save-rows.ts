@@ -1,0 +1,99 @@
+/** For one sensor and time, the first value stands. */
+import type { Context } from '../../../platform/context';
+import { isUniqueViolation } from '../../../platform/database/errors';
+import { searchRows } from '../series/search-rows';
+import { getCelsius, type StoredRow, type TelemetryTable } from '../series/stored-rows';
+import { rejectRow, type TimedRow } from './admit-rows';
+
+/** A row to store in the series `key`. */
+export interface KeyedRow extends StoredRow {
+  key: number;
+  source: TimedRow;
+}
+
+export interface RowWriter<Row> {
+  table: TelemetryTable;
+  /**
+   * Stores `rows` and queues their readings for detection, in one statement. A row whose key and time
+   * are taken adds the values that the stored one lacks if `shouldMerge`, and otherwise fails them all.
+   */
+  insertRows: (context: Context, rows: Row[], options: { shouldMerge: boolean }) => Promise<void>;
+}
+
+export function comparePrimaryKeys(first: KeyedRow, second: KeyedRow): number {
+  return first.key - second.key || first.timeMs - second.timeMs;
+}
+
+/** The stored row for the key and time of each of `rows`, if any. */
+async function loadStoredRows(
+  context: Context,
+  table: TelemetryTable,
+  rows: KeyedRow[],
+): Promise<(StoredRow | undefined)[]> {
+  const searches = rows.map(({ key, timeMs }) => ({
+    segments: [{ table, key, fromMs: timeMs, toMs: timeMs }],
+    toItem: (row: StoredRow) => row,
+  }));
+  const results = await searchRows(context, searches, { direction: 'asc', limit: 1 });
+  return results.map(([row]) => row);
+}
+
+/** The probes for which `row` has another value than `storedRow`, and null if its reading has. */
+function listDifferingSensors(row: StoredRow, storedRow: StoredRow): (string | null)[] {
+  return [null, ...Object.keys(row.temperatures ?? {})].filter(
+    (probeId) => getCelsius(row, probeId) !== getCelsius(storedRow, probeId),
+  );
+}
+
+function hasNewValue(row: StoredRow, storedRow: StoredRow | undefined): boolean {
+  if (!storedRow || (row.lat !== undefined && storedRow.lat === undefined)) return true;
+  return listDifferingSensors(row, storedRow).some((id) => getCelsius(storedRow, id) === undefined);
+}
+
+/** Inserts only the rows that add a value, so that a repeat causes no detection work. */
+async function saveRowsWithRepeats<Row extends KeyedRow>(
+  context: Context,
+  { table, insertRows }: RowWriter<Row>,
+  rows: Row[],
+  storedRows: (StoredRow | undefined)[],
+): Promise<Row[]> {
+  const newRows = rows.filter((row, index) => hasNewValue(row, storedRows[index]));
+  if (newRows.length > 0) await insertRows(context, newRows, { shouldMerge: true });
+
+  // An earlier row of the group, or a concurrent request, can have stored another value first.
+  const finalRows = newRows.length > 0 ? await loadStoredRows(context, table, rows) : storedRows;
+  const acceptedRows: Row[] = [];
+
+  for (const [index, row] of rows.entries()) {
+    const finalRow = finalRows[index];
+    if (finalRow && listDifferingSensors(row, finalRow).length === 0) acceptedRows.push(row);
+    else rejectRow(row.source, 'conflict');
+  }
+  return acceptedRows;
+}
+
+/** Rejects the rows that differ from a stored value, and returns the rest. */
+export async function saveRows<Row extends KeyedRow>(
+  context: Context,
+  writer: RowWriter<Row>,
+  { rows, isLate }: { rows: Row[]; isLate: boolean },
+): Promise<Row[]> {
+  if (rows.length === 0) return [];
+
+  // Inserting in key order prevents deadlocks between concurrent groups.
+  const sortedRows = rows.toSorted(comparePrimaryKeys);
+
+  // The primary key does not reveal a repeat of a packed row.
+  const storedRows = isLate ? await loadStoredRows(context, writer.table, sortedRows) : [];
+  if (storedRows.some(Boolean)) return saveRowsWithRepeats(context, writer, sortedRows, storedRows);
+
+  try {
+    await writer.insertRows(context, sortedRows, { shouldMerge: false });
+    return sortedRows;
+  } catch (error) {
+    if (!isUniqueViolation(error)) throw error;
+
+    const currentRows = await loadStoredRows(context, writer.table, sortedRows);
+    return saveRowsWithRepeats(context, writer, sortedRows, currentRows);
+  }
+}
