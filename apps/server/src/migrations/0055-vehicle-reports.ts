@@ -63,11 +63,11 @@ const REPORTS = /* sql */ `
     primary key (vehicle_seq, at)
   ) partition by range (at);
 
-  -- The policy of onboard_periods limits the subquery to the shipper's own orders.
   alter table reports enable row level security;
   create policy shipper_reads on reports for select to coldchain_shipper using (exists (
     select from onboard_periods as period
-    where period.vehicle_seq = reports.vehicle_seq and from_at <= at and (at <= to_at or to_at is null)
+    where account_id = (select get_account_id()) and period.vehicle_seq = reports.vehicle_seq
+      and from_at <= at and (at <= to_at or to_at is null)
   ));
   grant select on reports to coldchain_shipper;
 
@@ -124,7 +124,8 @@ const BLOCKS = /* sql */ `
   create policy shipper_reads on telemetry_blocks for select to coldchain_shipper using (
     table_name = 'reports' and exists (
       select from onboard_periods
-      where vehicle_seq = series_key and from_at <= last_at and (first_at <= to_at or to_at is null)
+      where onboard_periods.account_id = (select get_account_id()) and vehicle_seq = series_key
+        and from_at <= last_at and (first_at <= to_at or to_at is null)
     )
   );
 `;

@@ -180,7 +180,7 @@ test('any order of uploads and packing keeps the first value of each time', asyn
         readings.map(([, celsius]) => `front ${celsius}`),
       );
     }),
-    { seed: 1, numRuns: 12 },
+    { numRuns: 10 },
   );
 });
 

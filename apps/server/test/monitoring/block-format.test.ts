@@ -35,7 +35,6 @@ test.for([
     fc.asyncProperty(defineRows(number), async (rows) => {
       expect(await decodeBlock(await encodeBlock(rows))).toEqual(rows);
     }),
-    { seed: 1 },
   ),
 );
 

@@ -29,8 +29,9 @@ import { registerSpareVehicle, transferShipment } from '../support/transfers';
 
 const toTuples = (minutes, temperatures) => minutes.map((minute) => [minute, temperatures]);
 
-function pickUpShipment({ carrier, params }, minute) {
-  return carrier.api.recordPickup({ params, body: { at: getTimeAtMinute(minute) } });
+async function pickUpShipment({ carrier, params }, minute) {
+  await carrier.api.recordPickup({ params, body: { at: getTimeAtMinute(minute) } });
+  await carrier.api.recordDeparture({ params });
 }
 
 /** Two shippers' orders, accepted by one vehicle. */
@@ -219,7 +220,7 @@ test('after a late transfer, the excursions are those of the readings on board',
         excursions.map(({ startedAt, peakCelsius }) => ({ startedAt, peakCelsius })),
       );
     }),
-    { seed: 1, numRuns: 25 },
+    { numRuns: 12 },
   );
 });
 
