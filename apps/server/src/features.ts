@@ -27,6 +27,7 @@ import {
   carrierDirectoryFeature,
   createCarrierEventsFeature,
   createCarriersFeature,
+  createOfferRetentionFeature,
   matchingFeature,
   paperReceiptsFeature,
   receiptsFeature,
@@ -49,7 +50,7 @@ import {
   temperatureFeature,
   terminalsFeature,
 } from './modules/monitoring';
-import { messagesFeature } from './modules/notifications';
+import { createMessageRetentionFeature, messagesFeature } from './modules/notifications';
 import type { Context } from './platform/context';
 import type { Feature } from './platform/feature';
 import { createMaintenanceFeature } from './platform/jobs/maintenance-feature';
@@ -85,7 +86,7 @@ export function createFeatures(context: Context): Feature[] {
       createMembersFeature(),
       createOperationsKeysFeature(context),
     ],
-    notifications: [messagesFeature],
+    notifications: [messagesFeature, createMessageRetentionFeature()],
     booking: [
       addressesFeature,
       configFeature,
@@ -102,6 +103,7 @@ export function createFeatures(context: Context): Feature[] {
       createCarrierEventsFeature(),
       createCarriersFeature(context),
       matchingFeature,
+      createOfferRetentionFeature(),
       paperReceiptsFeature,
       receiptsFeature,
     ],

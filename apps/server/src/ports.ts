@@ -12,6 +12,7 @@ export interface Clock {
 export type Sms =
   | { template: 'verification_code'; params: { code: string } }
   | { template: 'temperature_alert'; params: { orderNumbers: string; alertCount: string } }
+  | { template: 'driver_alert'; params: { plate: string; orderNumber: string; alertCount: string } }
   | { template: 'order_incident'; params: { orderNumber: string } };
 
 export interface SubmittedSms {
@@ -34,6 +35,23 @@ export interface SmsSender {
    */
   send(phone: string, sms: Sms, smsId?: number): Promise<string | null>;
   getDeliveryStatus(sms: SubmittedSms): Promise<SmsDeliveryStatus>;
+}
+
+/** Like an SMS, a call reads out a pre-approved template. */
+export interface VoiceMessage {
+  template: 'temperature_alert';
+  params: { orderNumber: string; alertCount: string };
+}
+
+export type CallStatus = 'pending' | 'answered' | 'unanswered';
+
+export interface VoiceCaller {
+  /**
+   * Resolves with `providerRef` once the provider has accepted the call. Rejects with
+   * `PermanentError` if no retry can succeed, and with `UnknownOutcomeError` if no reply arrived.
+   */
+  placeCall(phone: string, message: VoiceMessage, callId: number): Promise<string>;
+  getCallStatus(call: { providerRef: string; sentAt: Instant }): Promise<CallStatus>;
 }
 
 export interface GatewayPayment {
@@ -133,6 +151,8 @@ export interface EmailSender {
 export interface Ports {
   clock: Clock;
   smsSender: SmsSender;
+  /** Without it, nobody is called. */
+  voiceCaller?: VoiceCaller;
   /** Without it, no invoice is emailed. */
   emailSender?: EmailSender;
   /** Shippers are offered the providers that have a gateway. A bank transfer needs none. */

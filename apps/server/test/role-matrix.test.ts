@@ -24,7 +24,7 @@ const MEMBER_ENDPOINTS = splitNames(`
   getTemperatureReport listArrivalEstimates listAssignments listBatchOrders listClaims listCoupons
   listExcursions listInbox listMemberNames listMembers listMessagesAfter listOrderAlerts
   listOrderChanges listOrders listReceipts lookUpOrder lookUpReference markMessagesRead
-  updateAlertSettings updateProfile
+  listAlertNotifications updateAlertSettings updateProfile
 `);
 const DISPATCHER_ENDPOINTS = splitNames(`
   acceptWeightChange acknowledgeAlerts answerClaim bookOrder bookOrderBatch cancelOrder

@@ -51,8 +51,11 @@ const TABLES_BY_OWNER = {
   ],
 
   monitoring: [
+    'alertCalls',
     'alertDeliveries',
     'alertedExcursions',
+    'alertEscalations',
+    'alertNotifications',
     'alerts',
     'alertSms',
     'detectionBacklog',

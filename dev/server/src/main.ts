@@ -8,12 +8,17 @@ import { startDevServer } from './dev-server';
 import { startExpo } from './expo-process';
 import { seedOperator } from './scenarios';
 import type { SentSms } from './stand-ins/sms-sender';
+import type { RecordedCall } from './stand-ins/voice-caller';
 
 const INITIAL_PARENT_PID = process.ppid;
 const PARENT_POLL_INTERVAL_MS = 500;
 
 function printSms({ phone, template, params }: SentSms): void {
   console.log(`SMS to ${phone}: ${template} ${Object.values(params).join(' ')}`);
+}
+
+function printCall({ phone, template, params }: RecordedCall): void {
+  console.log(`Call to ${phone}: ${template} ${Object.values(params).join(' ')}`);
 }
 
 /** npm forwards SIGTERM only to its shell, and some shells exit without passing it on. */
@@ -27,7 +32,7 @@ await runCommand(async () => {
   const { values } = parseArgs({ options: { app: { type: 'boolean' } } });
   const address = { host: process.env.HOST ?? '127.0.0.1', port: Number(process.env.PORT ?? 3000) };
 
-  const options = { databaseUrl: await openDevDatabase(), onSms: printSms };
+  const options = { databaseUrl: await openDevDatabase(), onSms: printSms, onCall: printCall };
   const devServer = await startDevServer(options, address).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new UsageError(`Port ${address.port} is in use. Set PORT to a free port.`);

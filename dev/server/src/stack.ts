@@ -17,6 +17,11 @@ import {
   type RecordingSmsSender,
   type SentSms,
 } from './stand-ins/sms-sender';
+import {
+  createRecordingVoiceCaller,
+  type RecordedCall,
+  type RecordingVoiceCaller,
+} from './stand-ins/voice-caller';
 import { createMemoryStore, type StateStore } from './state-store';
 
 export const DEV_SETTINGS = {
@@ -37,6 +42,9 @@ export interface StackOptions extends Omit<ServerOptions, 'ports' | 'settings'> 
   /** Defaults to the system time. */
   getBaseTimeMs?: () => number;
   onSms?: (sms: SentSms) => void;
+  onCall?: (call: RecordedCall) => void;
+  /** Starts the server without a `VoiceCaller`. */
+  isVoiceDisabled?: boolean;
   /** Starts the server without an `EmailSender`. */
   isEmailDisabled?: boolean;
 }
@@ -45,6 +53,7 @@ export interface StackOptions extends Omit<ServerOptions, 'ports' | 'settings'> 
 export interface Stack extends Ports {
   clock: AdjustableClock;
   smsSender: RecordingSmsSender;
+  voiceCaller?: RecordingVoiceCaller;
   emailSender?: RecordingEmailSender;
   paymentGateways: ManualPaymentGateways;
   /** That of the default provider, Alipay. */
@@ -64,6 +73,7 @@ export async function createStack(options: StackOptions): Promise<Stack> {
   const ports = {
     clock,
     smsSender: createRecordingSmsSender(onSms),
+    voiceCaller: options.isVoiceDisabled ? undefined : createRecordingVoiceCaller(options.onCall),
     emailSender: options.isEmailDisabled ? undefined : createRecordingEmailSender(),
     paymentGateways: createManualPaymentGateways(store, clock, getUrl),
     geocoder: { ...bundledGeocoder },

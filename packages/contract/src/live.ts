@@ -44,6 +44,7 @@ export const liveCommandSchema: Schema<LiveCommand> = Joi.alternatives<LiveComma
 export type LiveResource =
   | 'accountStanding'
   | 'addresses'
+  | 'alertNotifications'
   | 'alertSettings'
   | 'claims'
   | 'coupons'

@@ -1,9 +1,17 @@
 import { buildPath, paymentEndpoints, wechatPayEndpoints } from '@coldchain/contract';
 import { toInstant } from '@coldchain/domain';
-import type { Clock, EmailSender, PaymentGateway, Ports, SmsSender } from '@coldchain/server';
+import type {
+  Clock,
+  EmailSender,
+  PaymentGateway,
+  Ports,
+  SmsSender,
+  VoiceCaller,
+} from '@coldchain/server';
 
 import { AlipayGateway } from './adapters/alipay-gateway';
 import { createAliyunSmsSender } from './adapters/aliyun-sms-sender';
+import { createAliyunVoiceCaller } from './adapters/aliyun-voice-caller';
 import { createBaiduClient } from './adapters/baidu-client';
 import { createBaiduDistanceProvider } from './adapters/baidu-distance-provider';
 import { createBaiduGeocoder } from './adapters/baidu-geocoder';
@@ -29,11 +37,27 @@ function createSmsSender(environment: Environment): SmsSender {
         signName: environment.ALIYUN_SMS_ALERT_SIGNATURE,
         templateCode: environment.ALIYUN_SMS_ALERT_TEMPLATE,
       },
+      driver_alert: {
+        signName: environment.ALIYUN_SMS_ALERT_SIGNATURE,
+        templateCode: environment.ALIYUN_SMS_DRIVER_TEMPLATE,
+      },
       order_incident: {
         signName: environment.ALIYUN_SMS_ALERT_SIGNATURE,
         templateCode: environment.ALIYUN_SMS_INCIDENT_TEMPLATE,
       },
     },
+  });
+}
+
+function createVoiceCaller(environment: Environment): VoiceCaller | undefined {
+  if (!environment.ALIYUN_VOICE_ALERT_TEMPLATE) return undefined;
+
+  return createAliyunVoiceCaller({
+    baseUrl: environment.ALIYUN_VOICE_URL,
+    accessKeyId: environment.ALIYUN_ACCESS_KEY_ID,
+    accessKeySecret: environment.ALIYUN_ACCESS_KEY_SECRET,
+    templateCode: environment.ALIYUN_VOICE_ALERT_TEMPLATE,
+    callerNumber: environment.ALIYUN_VOICE_CALLER_NUMBER,
   });
 }
 
@@ -98,6 +122,7 @@ export function createPorts(environment: Environment): Ports {
   return {
     clock: systemClock,
     smsSender: createSmsSender(environment),
+    voiceCaller: createVoiceCaller(environment),
     emailSender: createEmailSender(environment),
     paymentGateways: {
       alipay: createAlipayGateway(environment),

@@ -56,6 +56,15 @@ const QUEUE_GAUGES: QueueGauge[] = [
     `,
   },
   {
+    name: 'coldchain_recent_alert_calls',
+    help: 'Alert calls of the last hour, by status',
+    labelNames: ['status'],
+    query: sql`
+      select status, count(*) as value from alert_calls
+      where sent_at > now() - interval '1 hour' group by status
+    `,
+  },
+  {
     name: 'coldchain_overdue_sensor_checks',
     help: 'Checks for silent and suspect sensors that have been due for more than 10 seconds',
     labelNames: [],

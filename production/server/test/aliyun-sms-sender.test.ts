@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 
 import { createAliyunSmsSender } from '../src/adapters/aliyun-sms-sender';
-import { ALIYUN_CREDENTIALS, SMS_TEMPLATES } from './fakes/aliyun-sms';
+import { ALIYUN_CREDENTIALS } from './fakes/aliyun-api';
+import { SMS_TEMPLATES } from './fakes/aliyun-sms';
 import { test } from './support/fixtures';
 
 const PHONE = '13912345678';
@@ -10,6 +11,10 @@ const ALERT_SMS = {
   template: 'temperature_alert',
   params: { orderNumbers: 'A1', alertCount: '2' },
 };
+const DRIVER_SMS = {
+  template: 'driver_alert',
+  params: { plate: '沪D00001', orderNumber: 'A1', alertCount: '2' },
+};
 const INCIDENT_SMS = { template: 'order_incident', params: { orderNumber: 'A1' } };
 
 function createSender(aliyun, overrides = {}) {
@@ -17,7 +22,7 @@ function createSender(aliyun, overrides = {}) {
   return createAliyunSmsSender({ ...options, baseUrl: aliyun.url });
 }
 
-test.for([CODE_SMS, ALERT_SMS, INCIDENT_SMS])(
+test.for([CODE_SMS, ALERT_SMS, DRIVER_SMS, INCIDENT_SMS])(
   'sends $template with its own signature and template code',
   async (sms, { aliyun }) => {
     await createSender(aliyun).send(PHONE, sms);
@@ -137,4 +142,14 @@ describe('getDeliveryStatus', () => {
       name: 'PermanentError',
     });
   });
+});
+
+test('without a driver template, sends the driver the alert template', async ({ aliyun }) => {
+  const templates = { ...SMS_TEMPLATES, driver_alert: {} };
+
+  await createSender(aliyun, { templates }).send(PHONE, DRIVER_SMS);
+
+  expect(aliyun.sentMessages).toEqual([
+    { phone: PHONE, ...SMS_TEMPLATES.temperature_alert, params: ALERT_SMS.params },
+  ]);
 });

@@ -53,6 +53,8 @@ import { BANK_TRANSFERS } from './0053-bank-transfers';
 import { INVOICE_DOCUMENTS } from './0054-invoice-documents';
 import { VEHICLE_REPORTS } from './0055-vehicle-reports';
 import { TERMINALS } from './0056-terminals';
+import { ALERT_NOTIFICATIONS } from './0057-alert-notifications';
+import { RETENTION } from './0058-retention';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -111,4 +113,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0054-invoice-documents': INVOICE_DOCUMENTS,
   '0055-vehicle-reports': VEHICLE_REPORTS,
   '0056-terminals': TERMINALS,
+  '0057-alert-notifications': ALERT_NOTIFICATIONS,
+  '0058-retention': RETENTION,
 };

@@ -24,6 +24,7 @@ test('concurrent changes to different toggles are all kept', async ({ stack }) =
     invoicesEnabled: false,
     smsEnabled: true,
     secondContactPhone: null,
+    hasVoiceCalls: true,
   });
 });
 

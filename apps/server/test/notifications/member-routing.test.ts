@@ -1,6 +1,7 @@
 import {
   addColleague,
   createMatchedShipment,
+  createShipmentInTransit,
   proposeAddress,
   signInShipper,
 } from '@coldchain/dev-server';
@@ -9,7 +10,12 @@ import filter from 'lodash/filter';
 import map from 'lodash/map';
 import { describe, expect } from 'vitest';
 
-import { acknowledgeAllAlerts, addSecondContact, createAlertedShipment } from '../support/alerts';
+import {
+  acknowledgeAllAlerts,
+  addSecondContact,
+  createAlertedShipment,
+  reportOngoingExcursion,
+} from '../support/alerts';
 import { test as stackTest } from '../support/fixtures';
 import { connectLiveClient } from '../support/live-client';
 import { demoteMember, removeMember } from '../support/members';
@@ -39,9 +45,14 @@ async function collectSmsPhones(stack, minutes) {
 }
 
 describe.for([
-  ['an alert', createAlertedShipment],
-  ['an incident', createReleasedShipment],
-])('the SMS about %s', ([, createShipment]) => {
+  ['an alert', createAlertedShipment, createShipmentInTransit, reportOngoingExcursion],
+  [
+    'an incident',
+    createReleasedShipment,
+    createMatchedShipment,
+    (_stack, shipment) => releaseShipment(shipment),
+  ],
+])('the SMS about %s', ([, createShipment, prepareShipment, triggerSms]) => {
   test('goes to the booker, and five minutes later to the owner and the second contact', async ({
     stack,
     owner,
@@ -70,6 +81,22 @@ describe.for([
       expect(await collectSmsPhones(stack, 5)).toEqual([owner.user.phone]);
     },
   );
+
+  test('reaches the owner although she gets another SMS while it is queued', async ({
+    stack,
+    owner,
+    dispatcher,
+  }) => {
+    const ownShipment = await prepareShipment(stack, { shipper: owner });
+    const colleagueShipment = await prepareShipment(stack, { shipper: dispatcher });
+    await triggerSms(stack, ownShipment);
+    await stack.advanceTime(2 * MINUTE);
+    await triggerSms(stack, colleagueShipment);
+
+    expect(await collectSmsPhones(stack, 3)).toEqual([owner.user.phone]);
+    expect(await collectSmsPhones(stack, 2)).toEqual([dispatcher.user.phone]);
+    expect(await collectSmsPhones(stack, 5)).toEqual([owner.user.phone]);
+  });
 
   test('reaches an owner with SMS off once its only recipient is removed', async ({
     stack,

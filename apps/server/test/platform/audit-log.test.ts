@@ -22,7 +22,10 @@ const AUDIT_EXEMPT_TABLES = [
   'vacancies',
   'vehicle_searches',
   // Telemetry, and what only the system derives from it.
+  'alert_calls',
   'alert_deliveries',
+  'alert_escalations',
+  'alert_notifications',
   'alert_sms',
   'alerted_excursions',
   'detection_backlog',

@@ -38,6 +38,7 @@ export async function callReadEndpoints(
     'getMatchProgress',
     'listArrivalEstimates',
     'listOrderAlerts',
+    'listAlertNotifications',
     'listExcursions',
     'getExcursionHistory',
     'listReceipts',

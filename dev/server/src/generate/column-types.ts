@@ -2,6 +2,10 @@
 export const COLUMN_TYPES: Record<string, string> = {
   'accounts.suspension': 'Suspension | null',
   'addresses.previous_versions': 'JSONColumnType<Address[], never>',
+  'alert_calls.status': 'AlertCallStatus',
+  'alert_notifications.channel': "'sms' | 'call'",
+  'alert_notifications.recipient': "AlertNotification['recipient']",
+  'alert_notifications.status': "AlertNotification['status']",
   'alert_sms.status': "'sending' | 'accepted' | 'delivered' | 'failed'",
   'alerts.kind': 'AlertKind',
   'allocations.kind': 'AllocationKind',
@@ -77,6 +81,7 @@ export const COLUMN_TYPES: Record<string, string> = {
 /** The types that `COLUMN_TYPES` names, by the package that exports them. */
 export const TYPE_NAMES_BY_PACKAGE = {
   '@coldchain/contract': [
+    'AlertNotification',
     'AuditEntry',
     'CarrierEvent',
     'ChangeTerms',
@@ -96,6 +101,7 @@ export const TYPE_NAMES_BY_PACKAGE = {
   '@coldchain/domain': [
     'AccountTerms',
     'Address',
+    'AlertCallStatus',
     'AlertKind',
     'AllocationKind',
     'ArrivalRisk',

@@ -46,14 +46,19 @@ export interface AlertSms {
 /** `dueAt` is when the alert triggers an SMS if the quota has room. */
 type QueuedAlert = SmsAlert & { priority: SmsPriority; dueAt: Instant };
 
+/** When an alert is resent after its SMS that did not arrive, or null if it has no resend left. */
+export function computeResendTime(failedAttempts: { sentAt: Instant }[]): Instant | null {
+  const lastSentAt = max(failedAttempts.map(({ sentAt }) => sentAt));
+  const delayMs = RESEND_DELAYS[failedAttempts.length - 1];
+  return lastSentAt && delayMs !== undefined ? addMs(lastSentAt, delayMs) : null;
+}
+
 /** Returns null if `alert` has no resend left. */
 function computeDueTime(alert: SmsAlert, failedAttempts: SentSmsAlert[]): Instant | null {
-  const lastSentAt = max(failedAttempts.map(({ sentAt }) => sentAt));
-  if (!lastSentAt) return addMs(alert.raisedAt, ACKNOWLEDGEMENT_TIMEOUT);
+  if (failedAttempts.length === 0) return addMs(alert.raisedAt, ACKNOWLEDGEMENT_TIMEOUT);
 
-  const delayMs = RESEND_DELAYS[failedAttempts.length - 1];
-  if (delayMs === undefined) return null;
-  return max([addMs(lastSentAt, delayMs), alert.raisedAt]) ?? null;
+  const resendAt = computeResendTime(failedAttempts);
+  return resendAt && (max([resendAt, alert.raisedAt]) ?? null);
 }
 
 function listQueuedAlerts(state: AlertSmsState, now: Instant): QueuedAlert[] {

@@ -1,16 +1,16 @@
 import { createRequire } from 'node:module';
 
 import type * as SmsSdk from '@alicloud/dysmsapi20170525';
-import { $OpenApiUtil } from '@alicloud/openapi-core';
 import { addMs, formatChinaDate, MINUTE } from '@coldchain/domain';
-import {
-  PermanentError,
-  UnknownOutcomeError,
-  type Sms,
-  type SmsDeliveryStatus,
-  type SmsSender,
-} from '@coldchain/server';
+import type { Sms, SmsDeliveryStatus, SmsSender } from '@coldchain/server';
 import uniq from 'lodash/uniq';
+
+import {
+  assertAccepted,
+  buildClientConfig,
+  rethrowRequestError,
+  type AliyunOptions,
+} from './aliyun-common';
 
 // The SDK is CommonJS with `exports.default`, which Node and TypeScript import differently.
 const require = createRequire(import.meta.url);
@@ -20,68 +20,33 @@ const {
   SendSmsRequest,
 } = require('@alicloud/dysmsapi20170525') as typeof SmsSdk;
 
-const CONNECT_TIMEOUT_MS = 3000;
-const READ_TIMEOUT_MS = 4000;
+const SERVICE_NAME = 'Aliyun SMS';
 const MAX_PAGE_SIZE = 50;
-
-/** Any other refusal, such as a throttle or an empty balance, can end while the server waits. */
-const PERMANENT_REFUSAL_CODES = [
-  'isp.RAM_PERMISSION_DENY',
-  'isv.BLACK_KEY_CONTROL_LIMIT',
-  'isv.INVALID_JSON_PARAM',
-  'isv.INVALID_PARAMETERS',
-  'isv.MOBILE_NUMBER_ILLEGAL',
-  'isv.PARAM_LENGTH_LIMIT',
-  'isv.SMS_SIGNATURE_ILLEGAL',
-  'isv.SMS_TEMPLATE_ILLEGAL',
-  'isv.TEMPLATE_MISSING_PARAMETERS',
-  'isv.TEMPLATE_PARAMS_ILLEGAL',
-];
 
 /** The remaining `SendStatus`, 1, means that Aliyun awaits the receipt. */
 const FINAL_SEND_STATUSES: Record<number, SmsDeliveryStatus> = { 2: 'failed', 3: 'delivered' };
 
-export interface AliyunSmsOptions {
-  baseUrl: string;
-  accessKeyId: string;
-  accessKeySecret: string;
+export interface AliyunSmsOptions extends AliyunOptions {
   templates: Record<Sms['template'], { signName: string; templateCode?: string }>;
 }
 
-/** A refusal arrives with HTTP 200, so the SDK does not throw. */
-function assertAccepted(
-  requestName: string,
-  { code = '', message }: { code?: string; message?: string } = {},
-): void {
-  if (code === 'OK') return;
+/** Without a template of his own, the driver gets the shippers'. */
+function applyTemplateFallback(sms: Sms, { templates }: AliyunSmsOptions): Sms {
+  if (sms.template !== 'driver_alert' || templates.driver_alert.templateCode) return sms;
 
-  const text = `Aliyun SMS refused ${requestName} with ${code}: ${message}`;
-  throw PERMANENT_REFUSAL_CODES.includes(code) ? new PermanentError(text) : new Error(text);
-}
-
-function rethrowSendError(error: Error): never {
-  if (error.name !== 'RequestTimeoutError') throw error;
-  throw new UnknownOutcomeError('Aliyun SMS did not answer SendSms', { cause: error });
+  const { orderNumber, alertCount } = sms.params;
+  return { template: 'temperature_alert', params: { orderNumbers: orderNumber, alertCount } };
 }
 
 /** Never retries, because SendSms is not idempotent. */
 export function createAliyunSmsSender(options: AliyunSmsOptions): SmsSender {
-  const { host, protocol } = new URL(options.baseUrl);
-  const client = new SmsClient(
-    new $OpenApiUtil.Config({
-      accessKeyId: options.accessKeyId,
-      accessKeySecret: options.accessKeySecret,
-      endpoint: host,
-      protocol: protocol.replace(':', ''),
-      connectTimeout: CONNECT_TIMEOUT_MS,
-      readTimeout: READ_TIMEOUT_MS,
-    }),
-  );
+  const client = new SmsClient(buildClientConfig(options));
 
   return {
     hasIncidentTemplate: options.templates.order_incident.templateCode !== undefined,
 
-    async send(phone, { template, params }, smsId) {
+    async send(phone, sms, smsId) {
+      const { template, params } = applyTemplateFallback(sms, options);
       const request = new SendSmsRequest({
         ...options.templates[template],
         phoneNumbers: phone,
@@ -89,8 +54,8 @@ export function createAliyunSmsSender(options: AliyunSmsOptions): SmsSender {
         outId: smsId?.toString(),
       });
 
-      const { body } = await client.sendSms(request).catch(rethrowSendError);
-      assertAccepted(template, body);
+      const { body } = await client.sendSms(request).catch(rethrowRequestError);
+      assertAccepted(SERVICE_NAME, template, body);
       return body?.bizId ?? null;
     },
 
@@ -106,7 +71,7 @@ export function createAliyunSmsSender(options: AliyunSmsOptions): SmsSender {
             pageSize: MAX_PAGE_SIZE,
           }),
         );
-        assertAccepted('QuerySendDetails', body);
+        assertAccepted(SERVICE_NAME, 'QuerySendDetails', body);
 
         const records = body?.smsSendDetailDTOs?.smsSendDetailDTO ?? [];
         const record = providerRef ? records[0] : records.find(({ outId }) => outId === String(id));

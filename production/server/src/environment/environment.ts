@@ -51,7 +51,11 @@ export interface Environment extends Partial<WechatPayVariables> {
   ALIYUN_SMS_ALERT_SIGNATURE: string;
   ALIYUN_SMS_ALERT_TEMPLATE: string;
   ALIYUN_SMS_INCIDENT_TEMPLATE?: string;
+  ALIYUN_SMS_DRIVER_TEMPLATE?: string;
   ALIYUN_SMS_URL: string;
+  ALIYUN_VOICE_ALERT_TEMPLATE?: string;
+  ALIYUN_VOICE_CALLER_NUMBER?: string;
+  ALIYUN_VOICE_URL: string;
 
   ALIPAY_APP_ID: string;
   ALIPAY_SELLER_ID: string;
@@ -159,7 +163,17 @@ export const environmentSchema = Joi.object<Environment>({
     'ALIYUN_SMS_ALERT_TEMPLATE',
     smsTemplate.optional(),
   ),
+  ALIYUN_SMS_DRIVER_TEMPLATE: requireDifferentFrom(
+    'ALIYUN_SMS_ALERT_TEMPLATE',
+    smsTemplate.optional(),
+  ),
   ALIYUN_SMS_URL: optionalText.custom(parseOrigin).default('https://dysmsapi.aliyuncs.com'),
+  ALIYUN_VOICE_ALERT_TEMPLATE: optionalText.pattern(
+    /^TTS_\w+$/,
+    'a template code that starts with TTS_',
+  ),
+  ALIYUN_VOICE_CALLER_NUMBER: optionalText.pattern(/^\d+$/, 'digits'),
+  ALIYUN_VOICE_URL: optionalText.custom(parseOrigin).default('https://dyvmsapi.aliyuncs.com'),
 
   ALIPAY_APP_ID: alipayId,
   ALIPAY_SELLER_ID: alipayId,

@@ -1,51 +1,14 @@
-import { createHash, createHmac } from 'node:crypto';
-
 import { formatChinaDate, toInstant } from '@coldchain/domain';
+import omit from 'lodash/omit';
 
-import { startLoopbackServer } from './loopback-server';
-
-export const ALIYUN_CREDENTIALS = {
-  accessKeyId: 'fake-aliyun-key-id',
-  accessKeySecret: 'fake-aliyun-key-secret',
-};
+import { startFakeAliyunApi } from './aliyun-api';
 
 export const SMS_TEMPLATES = {
   verification_code: { signName: '冷链登录', templateCode: 'SMS_1001' },
   temperature_alert: { signName: '冷链告警', templateCode: 'SMS_1002' },
   order_incident: { signName: '冷链告警', templateCode: 'SMS_1003' },
+  driver_alert: { signName: '冷链告警', templateCode: 'SMS_1004' },
 };
-
-const AUTHORIZATION_PATTERN =
-  /^ACS3-HMAC-SHA256 Credential=(?<keyId>.+),SignedHeaders=(?<headerNames>.+),Signature=(?<signature>.+)$/;
-
-const hashText = (text) => createHash('sha256').update(text).digest('hex');
-
-function computeSignature({ method, url, headers, body }, headerNames) {
-  const query = [...url.searchParams]
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
-    .sort();
-  const headerLines = headerNames.split(';').map((name) => `${name}:${headers[name]}\n`);
-  const canonicalRequest = [
-    method,
-    url.pathname,
-    query.join('&'),
-    headerLines.join(''),
-    headerNames,
-    hashText(body),
-  ].join('\n');
-
-  return createHmac('sha256', ALIYUN_CREDENTIALS.accessKeySecret)
-    .update(`ACS3-HMAC-SHA256\n${hashText(canonicalRequest)}`)
-    .digest('hex');
-}
-
-function hasValidSignature(request) {
-  const authorization = AUTHORIZATION_PATTERN.exec(request.headers.authorization)?.groups;
-  return (
-    authorization?.keyId === ALIYUN_CREDENTIALS.accessKeyId &&
-    authorization.signature === computeSignature(request, authorization.headerNames)
-  );
-}
 
 /** Aliyun allows one code a minute and 50 notifications a day. The fake allows as many in total. */
 function isThrottled({ phone, templateCode }, sentMessages) {
@@ -64,7 +27,7 @@ function getResultCode(message, sentMessages) {
   if (!approved.some((entry) => entry.templateCode === templateCode)) {
     return 'isv.SMS_TEMPLATE_ILLEGAL';
   }
-  if (!Object.values(params).every((value) => /^[A-Za-z\d]+$/.test(value))) {
+  if (!Object.values(omit(params, 'plate')).every((value) => /^[A-Za-z\d]+$/.test(value))) {
     return 'isv.TEMPLATE_PARAMS_ILLEGAL';
   }
   return isThrottled(message, sentMessages) ? 'isv.BUSINESS_LIMIT_CONTROL' : 'OK';
@@ -104,24 +67,6 @@ export async function startFakeAliyunSms() {
     return { Code: 'OK', Message: 'OK', SmsSendDetailDTOs: { SmsSendDetailDTO } };
   }
 
-  const actions = { SendSms: sendSms, QuerySendDetails: querySendDetails };
-
-  const server = await startLoopbackServer((request) => {
-    const runAction = actions[request.headers['x-acs-action']];
-    if (!runAction) {
-      return { status: 404, body: { Code: 'InvalidAction.NotFound', Message: 'Unknown action' } };
-    }
-    // Error messages quote the request, which is the worst case for the server's logs.
-    if (!hasValidSignature(request)) {
-      const Message = `Signature mismatch for /${request.url.search}`;
-      return { status: 400, body: { Code: 'SignatureDoesNotMatch', Message } };
-    }
-    return { body: runAction(Object.fromEntries(request.url.searchParams)) };
-  });
-
-  function refuseAction(name, Code) {
-    actions[name] = () => ({ Code, Message: 'Refused' });
-  }
-
-  return { ...server, sentMessages, sendRecords, refuseAction };
+  const server = await startFakeAliyunApi({ SendSms: sendSms, QuerySendDetails: querySendDetails });
+  return { ...server, sentMessages, sendRecords };
 }

@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 /** Serves `handleRequest`, which returns `{ status, headers, body }`, on a free loopback port. */
 export async function startLoopbackServer(handleRequest) {
   const events = new EventEmitter();
+  let isDroppingReplies = false;
 
   const server = createServer(async (request, response) => {
     const { method, url, headers } = request;
@@ -14,6 +15,10 @@ export async function startLoopbackServer(handleRequest) {
     }
 
     const reply = handleRequest({ method, url: new URL(url, 'http://127.0.0.1'), headers, body });
+    if (isDroppingReplies) {
+      response.destroy();
+      return;
+    }
     response.writeHead(reply.status ?? 200, {
       'content-type': 'application/json;charset=utf-8',
       ...reply.headers,
@@ -26,6 +31,10 @@ export async function startLoopbackServer(handleRequest) {
     url: `http://127.0.0.1:${server.address().port}`,
     /** Resolves when the next request arrives, with a function that lets it be handled. */
     holdNextRequest: async () => (await once(events, 'held'))[0],
+    /** From now on, a request is handled and its connection is then closed without a reply. */
+    dropReplies() {
+      isDroppingReplies = true;
+    },
     close() {
       server.close();
       server.closeAllConnections();

@@ -6,6 +6,7 @@ import { test as baseTest } from 'vitest';
 
 import { startFakeAlipay } from '../fakes/alipay';
 import { startFakeAliyunSms } from '../fakes/aliyun-sms';
+import { startFakeAliyunVoice } from '../fakes/aliyun-voice';
 import { BAIDU_CREDENTIALS, startFakeBaiduMaps } from '../fakes/baidu-maps';
 import { startFakeWechatPay } from '../fakes/wechat-pay';
 import { buildRelease, createOutputDirectory } from './release';
@@ -25,6 +26,7 @@ function defineFakeFixture(startFake) {
 
 export const test = baseTest.extend({
   aliyun: defineFakeFixture(startFakeAliyunSms),
+  aliyunVoice: defineFakeFixture(startFakeAliyunVoice),
   alipay: defineFakeFixture(startFakeAlipay),
   wechatPay: defineFakeFixture(startFakeWechatPay),
   baidu: defineFakeFixture(startFakeBaiduMaps),

@@ -1,5 +1,6 @@
 import { ALIPAY_ACCOUNT, ALIPAY_KEYS, APP_KEYS } from '../fakes/alipay';
-import { ALIYUN_CREDENTIALS, SMS_TEMPLATES } from '../fakes/aliyun-sms';
+import { ALIYUN_CREDENTIALS } from '../fakes/aliyun-api';
+import { SMS_TEMPLATES } from '../fakes/aliyun-sms';
 import { BAIDU_CREDENTIALS } from '../fakes/baidu-maps';
 import { MERCHANT_KEYS, WECHAT_KEYS, WECHAT_PAY_ACCOUNT } from '../fakes/wechat-pay';
 

@@ -1,13 +1,13 @@
 import type { AlertRecord } from '@coldchain/contract';
 import { isRevisedByUnloading, type Instant } from '@coldchain/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useFormat } from '../../i18n/format';
-import { Button } from '../../ui/button';
-import { Column, Divider } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useMemberName } from '../colleagues/member-names';
 import { useAlertText } from './alert-text';
+import { CollapsibleList } from './collapsible-list';
 import { useAlertStrings } from './strings';
 
 interface AlertItemProps {
@@ -53,28 +53,11 @@ interface AlertListProps {
 }
 
 export function AlertList({ alerts, unloadedAt, collapsedCount }: AlertListProps): ReactNode {
-  const t = useAlertStrings();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleAlerts = isExpanded ? alerts : alerts.slice(0, collapsedCount);
-
   return (
-    <Column>
-      <Column role="list" gap="sm">
-        {visibleAlerts.map((alert, index) => (
-          <Column key={alert.id} role="listitem" gap="sm">
-            {index > 0 && <Divider />}
-            <AlertItem alert={alert} unloadedAt={unloadedAt} />
-          </Column>
-        ))}
-      </Column>
-      {alerts.length > collapsedCount && (
-        <Button
-          variant="plain"
-          label={isExpanded ? t('showFewer') : t('showAll', { count: alerts.length })}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </Column>
+    <CollapsibleList
+      items={alerts}
+      collapsedCount={collapsedCount}
+      renderItem={(alert) => <AlertItem alert={alert} unloadedAt={unloadedAt} />}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { AcknowledgementRequest, AlertRecord } from '@coldchain/contract';
+import type { AcknowledgementRequest, AlertNotification, AlertRecord } from '@coldchain/contract';
 import {
   useMutation,
   useQuery,
@@ -7,10 +7,12 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { sendIdempotentRequest } from '../../api/idempotent-request';
 import { getOrderKey, getOrdersKey, getResourceKey, refreshQueries } from '../../api/query-cache';
-import { useApi } from '../../api/services';
+import { createRefreshQueue } from '../../api/refresh-queue';
+import { useApi, useLiveEvents } from '../../api/services';
 
 const getAlertsKey = (orderId: string): QueryKey => getOrderKey(orderId, 'alerts');
 
@@ -23,6 +25,24 @@ export function useOrderAlerts(orderId: string): UseQueryResult<AlertRecord[]> {
   return useQuery({
     queryKey: getAlertsKey(orderId),
     queryFn: () => api.listOrderAlerts({ params: { orderId } }),
+  });
+}
+
+/** A new alert refetches it through the order's key, and an SMS or a call through a `change` event. */
+export function useAlertNotifications(orderId: string): UseQueryResult<AlertNotification[]> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const queueRefresh = useMemo(() => createRefreshQueue(queryClient), [queryClient]);
+  const queryKey = getOrderKey(orderId, 'alertNotifications');
+
+  useLiveEvents((event) => {
+    if (event.type === 'change' && event.resource === 'alertNotifications') queueRefresh(queryKey);
+  });
+  return useQuery({
+    queryKey,
+    queryFn: () => api.listAlertNotifications({ params: { orderId } }),
+    // While it is not mounted, it misses those events.
+    staleTime: 0,
   });
 }
 

@@ -52,8 +52,8 @@ export const useAlertStrings = defineStrings({
   acknowledgeTitle: { en: 'Acknowledge {{count}} alerts', zh: '确认 {{count}} 条温度告警' },
   acknowledgeTitle_one: { en: 'Acknowledge alert', zh: '确认温度告警' },
   acknowledgeDetail: {
-    en: 'This stops any text message that has not gone out yet. The time and your note stay in the temperature record and cannot be changed.',
-    zh: '确认后，尚未发出的告警短信将不再发送。确认时间和处理说明会写入温度记录，不可修改。',
+    en: 'This stops any reminder that has not gone out yet. The time and your note stay in the temperature record and cannot be changed.',
+    zh: '确认后，尚未发出的告警提醒将不再发出。确认时间和处理说明会写入温度记录，不可修改。',
   },
   note: { en: 'Action taken (optional)', zh: '处理说明（选填）' },
   notePlaceholder: { en: 'For example: called the driver', zh: '例如：已联系司机重启冷机' },

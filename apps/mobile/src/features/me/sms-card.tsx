@@ -1,5 +1,5 @@
 import type { AlertSettings } from '@coldchain/contract';
-import { ACKNOWLEDGEMENT_TIMEOUT, MINUTE } from '@coldchain/domain';
+import { ACKNOWLEDGEMENT_TIMEOUT, ALERT_CALL_DELAY, MINUTE } from '@coldchain/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
@@ -84,7 +84,7 @@ export function SmsCard({ settings }: { settings: AlertSettings }): ReactNode {
   const t = useMeStrings();
   const canDispatch = useHasPermission('dispatch');
   const isOwner = useHasPermission('manage');
-  const { smsEnabled, secondContactPhone } = settings;
+  const { smsEnabled, secondContactPhone, hasVoiceCalls } = settings;
   if (!canDispatch) return null;
 
   return (
@@ -93,7 +93,10 @@ export function SmsCard({ settings }: { settings: AlertSettings }): ReactNode {
         settings={settings}
         name="smsEnabled"
         label={t('smsToggle')}
-        detail={t('smsOnDetail', { minutes: ACKNOWLEDGEMENT_TIMEOUT / MINUTE })}
+        detail={t(hasVoiceCalls ? 'smsAndCallDetail' : 'smsOnDetail', {
+          minutes: ACKNOWLEDGEMENT_TIMEOUT / MINUTE,
+          callMinutes: ALERT_CALL_DELAY / MINUTE,
+        })}
       />
       <SmsRoutingNote smsEnabled={smsEnabled} />
       {isOwner && (

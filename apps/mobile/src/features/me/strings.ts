@@ -29,6 +29,10 @@ export const useMeStrings = defineStrings({
     en: 'Sent if an alert is not acknowledged within {{minutes}} minutes.',
     zh: '告警 {{minutes}} 分钟内未确认即发送。',
   },
+  smsAndCallDetail: {
+    en: 'Sent if an alert is not acknowledged within {{minutes}} minutes. If the goods left the safe range, a phone call follows {{callMinutes}} minutes later.',
+    zh: '告警 {{minutes}} 分钟内未确认即发送。超出温区的告警再过 {{callMinutes}} 分钟仍未确认，将电话通知。',
+  },
   smsOffWarning: {
     en: 'While the app is closed, alerts reach nobody',
     zh: '应用关闭期间，没有人会收到告警',

@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Caption } from '../../ui/text';
+import { AlertNotificationsCard } from '../alerts/notifications-card';
 import { AcknowledgedAlerts, OpenAlerts } from '../alerts/order-alerts';
 import { ArrivalRiskBanner } from '../arrivals/arrival-banners';
 import { ClosureBanner, TransferBanner } from '../assignments/trip-banners';
@@ -69,6 +70,7 @@ const OrderSections = memo(function OrderSections({ order }: { order: Order }): 
       {isMonitored && <AcknowledgedAlerts order={order} collapsedCount={1} />}
       {order.status !== 'cancelled' && <OrderMap order={order} />}
       {isMonitored && <TemperatureCard order={order} />}
+      {isMonitored && <AlertNotificationsCard orderId={order.id} />}
       {order.plate !== null && order.status !== 'cancelled' && <DriverCard order={order} />}
       {actions.includes('viewReceipt') && <ReceiptButton order={order} />}
       {order.status === 'settled' && (

@@ -6,6 +6,7 @@ export { recordReportedLocations, type ReportedLocation } from './carriers/repor
 export { findVehiclesByPlate, getOwnVehicleId } from './carriers/vehicles';
 export { eraseDispatchData } from './erase-account';
 export { matchingFeature } from './matching/feature';
+export { createOfferRetentionFeature } from './matching/offer-retention';
 export { paperReceiptsFeature } from './paper-receipts/feature';
 export { receiptsFeature } from './receipts/feature';
 export {
@@ -17,6 +18,7 @@ export {
 export type { ReceiptWithImage } from './receipts/tables';
 export { lockVehicleForChange } from './trips/changed-load';
 export { closeTrip } from './trips/close-trip';
+export { scheduleDriverSms, SEND_DRIVER_SMS_JOB } from './trips/driver-sms-job';
 export { recordHandlingEvent, type StepReport } from './trips/handling-events';
 export { checkPickupTask, rescheduleAssignment } from './trips/no-shows';
 export { PLATES_BY_STOP } from './trips/plates-by-stop';

@@ -45,6 +45,10 @@ async function erasePositionBatch(
 export const erasePositionsTask = defineJob(ERASE_POSITIONS_JOB, erasePositionBatch);
 
 export async function eraseMonitoringData(transaction: Context, accountId: string): Promise<void> {
+  await transaction.db
+    .deleteFrom('alertNotifications')
+    .where('accountId', '=', accountId)
+    .execute();
   await transaction.db.deleteFrom('trackingLinks').where('accountId', '=', accountId).execute();
   // A vehicle's reports also serve other shippers, so they stay.
   await transaction.db

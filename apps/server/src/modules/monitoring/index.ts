@@ -1,4 +1,5 @@
 export { createAlertDeliveryFeature } from './alert-delivery/feature';
+export { listAlertNotifications } from './alert-delivery/list-notifications';
 export { alertsFeature } from './alerts/feature';
 export { listOrderAlerts } from './alerts/list-alerts';
 export { createArchiveFeature } from './archive/feature';

@@ -1,7 +1,9 @@
 export { eraseNotificationData } from './erase-account';
 export { messagesFeature } from './messages/feature';
 export { markAlertMessagesRead } from './messages/inbox';
+export { createMessageRetentionFeature } from './messages/message-retention';
 export {
+  IS_ALERT_MESSAGE,
   SEND_INCIDENT_SMS_JOB,
   sendMessage,
   sendMessages,

@@ -13,6 +13,9 @@ import type { Task } from './task';
  */
 export type JobHandler = (transaction: Context, subjectId: string) => Promise<Instant | null>;
 
+/** Locks the job that runs next, if any is due. */
+export type JobLocker = (transaction: Context) => Promise<JobRow | undefined>;
+
 export async function scheduleJobs(
   { db, clock }: Context,
   kind: string,
@@ -25,6 +28,14 @@ export async function scheduleJobs(
     insert into jobs (kind, subject_id, run_at)
     select ${kind}, unnest(${subjectIds}::text[]), ${runAt}
   `.execute(db);
+}
+
+export async function rescheduleJob(
+  { db }: Context,
+  { kind, subjectId, tenantId }: JobRow,
+  runAt: Instant,
+): Promise<void> {
+  await db.insertInto('jobs').values({ kind, subjectId, tenantId, runAt }).execute();
 }
 
 export async function listDueJobKinds({ db, clock }: Context, kinds: string[]): Promise<string[]> {
@@ -82,13 +93,8 @@ async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler):
   // The savepoint undoes a failed run but not the deletion, so a subject has one retry at a time.
   try {
     await runInSavepoint(transaction, async () => {
-      const { kind, subjectId, tenantId } = job;
-      const runAt = await handleJob(transaction, subjectId);
-      if (!runAt) return;
-      await transaction.db
-        .insertInto('jobs')
-        .values({ kind, subjectId, tenantId, runAt })
-        .execute();
+      const runAt = await handleJob(transaction, job.subjectId);
+      if (runAt) await rescheduleJob(transaction, job, runAt);
     });
   } catch (error) {
     await handleJobFailure(transaction, job, error);
@@ -98,7 +104,7 @@ async function runJob(transaction: Context, job: JobRow, handleJob: JobHandler):
 /** Resolves with false if `lockJob` finds no job. */
 export function runNextJob(
   context: Context,
-  lockJob: (transaction: Context) => Promise<JobRow | undefined>,
+  lockJob: JobLocker,
   handleJob: JobHandler,
 ): Promise<boolean> {
   return runInTransaction(context, async (transaction) => {

@@ -4,7 +4,7 @@ import { Semaphore } from 'async-mutex';
 
 import { runInTransaction, type Context } from '../context';
 import { handleJobFailure, type JobRow } from './job-failures';
-import { deleteJobsForSubject, lockOldestJob, scheduleJobs } from './jobs';
+import { deleteJobsForSubject, lockOldestJob, rescheduleJob, type JobLocker } from './jobs';
 import type { Task } from './task';
 
 /** A job whose process has died runs again after this long. */
@@ -27,8 +27,8 @@ interface LeasedJobLimits {
   maxConnections: number;
 }
 
-async function leaseNextJob(transaction: Context, kind: string): Promise<JobRow | undefined> {
-  const job = await lockOldestJob(transaction, kind);
+async function leaseNextJob(transaction: Context, lockJob: JobLocker): Promise<JobRow | undefined> {
+  const job = await lockJob(transaction);
   if (!job) return undefined;
 
   await transaction.db
@@ -50,7 +50,7 @@ async function runLeasedJob(
   await context.runTransaction(async (transaction) => {
     await transaction.db.deleteFrom('jobs').where('id', '=', job.id).execute();
     if (result.status === 'rejected') await handleJobFailure(transaction, job, result.reason);
-    else if (result.value) await scheduleJobs(transaction, job.kind, [job.subjectId], result.value);
+    else if (result.value) await rescheduleJob(transaction, job, result.value);
   });
 }
 
@@ -58,6 +58,7 @@ export function defineLeasedJob(
   kind: string,
   handleJob: LeasedJobHandler,
   { concurrency, maxConnections }: LeasedJobLimits,
+  lockJob: JobLocker = (transaction) => lockOldestJob(transaction, kind),
 ): Task {
   const connectionLimit = new Semaphore(maxConnections);
 
@@ -71,7 +72,7 @@ export function defineLeasedJob(
           connectionLimit.runExclusive(() => runInTransaction(serverContext, work)),
       };
 
-      const job = await context.runTransaction((transaction) => leaseNextJob(transaction, kind));
+      const job = await context.runTransaction((transaction) => leaseNextJob(transaction, lockJob));
       if (job) await runLeasedJob(context, job, handleJob);
       return job !== undefined;
     },

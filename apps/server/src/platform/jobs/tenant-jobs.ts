@@ -1,11 +1,10 @@
 /** Jobs that are served round-robin by tenant, so that one tenant's backlog delays no other tenant. */
 import type { Instant } from '@coldchain/domain';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import map from 'lodash/map';
 
 import type { Context } from '../context';
-import type { JobRow } from './job-failures';
-import { lockOldestJob, runNextJob, selectDueJob, type JobHandler } from './jobs';
+import { lockOldestJob, runNextJob, selectDueJob, type JobHandler, type JobLocker } from './jobs';
 import type { Task } from './task';
 
 export async function scheduleTenantJobs(
@@ -23,14 +22,23 @@ export async function scheduleTenantJobs(
   `.execute(db);
 }
 
-export function defineTenantJob(
+/** Schedules a job for now, in one statement, for each row of `query`. */
+export async function scheduleSelectedTenantJobs(
+  { db, clock }: Context,
   kind: string,
-  handleJob: JobHandler,
-  options: Pick<Task, 'concurrency' | 'maxDutyCycle'> = {},
-): Task {
+  query: Expression<{ subjectId: string; tenantId: string }>,
+): Promise<void> {
+  await sql`
+    insert into jobs (kind, run_at, subject_id, tenant_id)
+    select ${kind}, ${clock.now()}, subject_id, tenant_id from ${query} as selected
+  `.execute(db);
+}
+
+/** Each call of the result locks a due job of the next tenant. */
+export function createTenantJobLocker(kind: string): JobLocker {
   let lastTenantId = '';
 
-  async function lockNextJob(transaction: Context): Promise<JobRow | undefined> {
+  return async (transaction) => {
     const job = await selectDueJob(transaction, kind)
       .where('tenantId', '>', lastTenantId)
       .orderBy('tenantId')
@@ -40,7 +48,15 @@ export function defineTenantJob(
 
     // Each round ends with the oldest due job, so that a job without a tenant runs too.
     return job ?? lockOldestJob(transaction, kind);
-  }
+  };
+}
+
+export function defineTenantJob(
+  kind: string,
+  handleJob: JobHandler,
+  options: Pick<Task, 'concurrency' | 'maxDutyCycle'> = {},
+): Task {
+  const lockNextJob = createTenantJobLocker(kind);
 
   return {
     name: kind,

@@ -5,7 +5,7 @@ import { getLedger, listClaims } from '../../modules/billing';
 import { getOrderRow, toOrder } from '../../modules/booking';
 import { listReceipts } from '../../modules/dispatch';
 import { getAccountSummary } from '../../modules/identity';
-import { getConditions, listOrderAlerts } from '../../modules/monitoring';
+import { getConditions, listAlertNotifications, listOrderAlerts } from '../../modules/monitoring';
 import type { Context } from '../../platform/context';
 import { listOrderQueues } from './queues';
 
@@ -50,6 +50,7 @@ export async function getOrderForOperations(
     offers: await listLatestOffers(context, orderId),
     conditions: await getConditions(context, orderId),
     alerts: await listOrderAlerts(context, orderId),
+    alertNotifications: await listAlertNotifications(context, orderId),
     receipts: await listReceipts(context, orderId),
     ledger: await getLedger(context, orderId),
     claims: (await listClaims(context, { orderId, limit: MAX_CLAIMS_PER_ORDER }, 'asc')).items,

@@ -4,6 +4,7 @@ import { createArrivalsPanel } from './arrivals';
 import { createAuditLogPanel } from './audit-log';
 import { createBankTransfersPanel } from './bank-transfers';
 import { createBreakdownsPanel } from './breakdowns';
+import { createCallsPanel } from './calls';
 import { createChangesPanel } from './changes';
 import { createClaimsPanel } from './claims';
 import { createClockPanel } from './clock';
@@ -22,6 +23,7 @@ import { createTripsPanel } from './trips';
 export function createPanels(simulation: Simulation): Panel[] {
   return [
     createSmsPanel(simulation),
+    createCallsPanel(simulation),
     createClockPanel(simulation),
     createTripsPanel(simulation),
     createBreakdownsPanel(simulation),

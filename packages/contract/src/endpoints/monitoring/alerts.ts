@@ -45,6 +45,26 @@ export const alertRecordSchema = defineObject({
 });
 export type AlertRecord = Infer<typeof alertRecordSchema>;
 
+export const alertNotificationSchema = defineObject({
+  channel: defineEnum(['app', 'sms', 'call']),
+  recipient: defineEnum(['member', 'second_contact', 'driver']),
+  userId: allowNull(idField).description("A member's id. `listMemberNames` has her name."),
+  name: allowNull(stringField).description("A driver's name, or a second contact's masked number"),
+  status: defineEnum([
+    'sending',
+    'accepted',
+    'delivered',
+    'answered',
+    'unanswered',
+    'failed',
+  ]).description(
+    '`sending`: the provider has not confirmed it. `accepted`: sent, but not known to have arrived.',
+  ),
+  sentAt: instantField,
+  alertIds: defineList(idField).description("The order's alerts that it covers"),
+});
+export type AlertNotification = Infer<typeof alertNotificationSchema>;
+
 export const acknowledgementRequestSchema = defineObject({
   alertIds: defineList(idField).min(1).max(MAX_ALERTS_PER_ACKNOWLEDGEMENT),
   note: allowMissing(
@@ -65,6 +85,15 @@ export const alertEndpoints = {
     permission: 'view',
     params: orderParamsSchema,
     reply: defineList(alertRecordSchema),
+  },
+  listAlertNotifications: {
+    summary: "List who was told of an order's alerts, how and when, oldest first",
+    method: 'GET',
+    path: '/v1/orders/:orderId/alerts/notifications',
+    access: 'shipper',
+    permission: 'view',
+    params: orderParamsSchema,
+    reply: defineList(alertNotificationSchema),
   },
   acknowledgeAlerts: {
     summary: "Acknowledge alerts permanently, and list the order's alerts",

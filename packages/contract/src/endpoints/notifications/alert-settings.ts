@@ -10,6 +10,9 @@ const alertSettingsSchema = defineObject({
   invoicesEnabled: booleanField,
   smsEnabled: booleanField.description('Send unacknowledged alerts by SMS'),
   secondContactPhone: allowNull(stringField),
+  hasVoiceCalls: allowMissing(booleanField).description(
+    'Whether this server follows an unacknowledged SMS with a call',
+  ),
 });
 export type AlertSettings = Infer<typeof alertSettingsSchema>;
 

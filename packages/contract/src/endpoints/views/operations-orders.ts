@@ -23,7 +23,7 @@ import { ledgerSchema } from '../billing/ledger';
 import { orderFields, orderParamsSchema, orderStatusField } from '../booking/orders';
 import { receiptSchema } from '../dispatch/receipts';
 import { companyNameField } from '../identity/accounts';
-import { alertRecordSchema } from '../monitoring/alerts';
+import { alertNotificationSchema, alertRecordSchema } from '../monitoring/alerts';
 import { conditionsFields } from '../monitoring/telemetry';
 import { accountSummarySchema } from '../workflows/shipper-directory';
 import { orderSearchFields, orderSummaryFields } from './order-list';
@@ -89,6 +89,7 @@ const operationsOrderSchema = defineObject({
   ).description(`The newest ${MAX_LISTED_OFFERS}, newest first`),
   conditions: defineObject(conditionsFields),
   alerts: defineList(alertRecordSchema),
+  alertNotifications: defineList(alertNotificationSchema),
   receipts: defineList(receiptSchema),
   ledger: ledgerSchema,
   claims: defineList(claimSummarySchema),

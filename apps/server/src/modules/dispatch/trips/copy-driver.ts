@@ -3,6 +3,7 @@ import { hasTripEnded } from '@coldchain/domain';
 import { runInTransaction, type CarrierContext } from '../../../platform/context';
 import { lockOrder, updateOrder } from '../../booking';
 import { sendMessage } from '../../notifications';
+import { scheduleDriverSms } from './driver-sms-job';
 
 async function copyDriverToOrder(
   transaction: CarrierContext,
@@ -28,6 +29,7 @@ async function copyDriverToOrder(
     .where('endedAt', 'is', null)
     .execute();
   await updateOrder(transaction, order, { driverName, driverPhone });
+  await scheduleDriverSms(transaction, [orderId]);
   await sendMessage(transaction, order, 'driver_changed', { vehicle: { plate, driverName } });
 }
 

@@ -18,6 +18,7 @@ import { getOwnVehicleId } from '../carriers/vehicles';
 import { lockVehicles, updateVacancies } from '../matching/vacancies';
 import { rematchOrdersOfferedTo } from '../matching/write-offers';
 import { endOpenAssignment, insertAssignment } from './assignments';
+import { scheduleDriverSms } from './driver-sms-job';
 import { appendLateStep } from './handling-events';
 import { listTripAssignments } from './read-assignments';
 import { assertAssignmentCanEndAt } from './step-times';
@@ -167,6 +168,7 @@ export async function recordTransfer(
   await publishCarrierEvents(transaction, [
     { type: 'order_transferred', orderId: order.id, details: { vehicleId } },
   ]);
+  await scheduleDriverSms(transaction, [order.id]);
   await sendMessage(transaction, order, 'transferred', {
     vehicle: { plate: vehicle.plate, driverName: vehicle.driverName },
   });

@@ -16,6 +16,7 @@ import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { Tables } from '../../../platform/database/tables';
 import { loadSmsRouting, type SmsRouting } from '../../notifications';
+import { HAS_ONGOING_EXCURSION } from './alert-predicates';
 import { listEndedSilenceIds, type SilenceAlert } from './ended-silences';
 
 type AlertQuery = SelectQueryBuilder<Tables, 'alerts' | 'orders', object>;
@@ -56,6 +57,7 @@ async function listUnreportedAlerts(
     .innerJoin('alertDeliveries', 'alertDeliveries.smsId', 'alertSms.id')
     .select('alertDeliveries.alertId')
     .where('alertSms.phone', '=', phone)
+    .where('alertSms.vehicleId', 'is', null)
     .groupBy('alertDeliveries.alertId')
     .having(sql<boolean>`bool_or(status <> 'failed') or count(*) >= ${MAX_SMS_PER_ALERT}`);
 
@@ -64,18 +66,7 @@ async function listUnreportedAlerts(
     .select(['alerts.id', 'alerts.kind', 'alerts.celsius', 'alerts.since', 'alerts.late'])
     .select(['alerts.raisedAt', 'orders.number as orderNumber'])
     .select(['orders.tempBand', 'orders.tempRange', 'orders.accountId', 'orders.bookedBy'])
-    .select((eb) =>
-      eb
-        .exists(
-          eb
-            .selectFrom('alertedExcursions')
-            .whereRef('alertedExcursions.orderId', '=', 'alerts.orderId')
-            .whereRef('alertedExcursions.alertId', '=', 'alerts.id')
-            .where('alertedExcursions.ongoing', 'is', true),
-        )
-        .$castTo<boolean>()
-        .as('hasOngoingExcursion'),
-    )
+    .select(HAS_ONGOING_EXCURSION.as('hasOngoingExcursion'))
     .where('finished.alertId', 'is', null)
     .orderBy('alerts.seq')
     .execute();
@@ -99,6 +90,7 @@ function listSentAlerts(
     .select(['alerts.id', 'alerts.kind', 'alerts.celsius'])
     .select(['orders.number as orderNumber', 'alertSms.sentAt'])
     .where('alertSms.phone', '=', phone)
+    .where('alertSms.vehicleId', 'is', null)
     .where((eb) =>
       eb('alertSms.sentAt', '>', addMs(clock.now(), -DAY)).or(
         isAnyOf('alerts.id', map(unreportedAlerts, 'id')),

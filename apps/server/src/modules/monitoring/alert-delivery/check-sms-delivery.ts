@@ -49,7 +49,7 @@ async function recordDeliveryStatus(
     return null;
   }
   if (deliveryStatus === 'not_found' && sms.status === 'sending') {
-    await deleteAlertSms(transaction, sms.id);
+    await deleteAlertSms(transaction, sms.id, { willRetry: true });
     await scheduleResend(transaction, sms);
     return null;
   }

@@ -1,12 +1,12 @@
 import { composeAlertSms, computeNextSmsTime, type Instant } from '@coldchain/domain';
 
 import type { Context } from '../../../platform/context';
-import { lockUntilCommit } from '../../../platform/database/locks';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
 import { SEND_ALERT_SMS_JOB } from './alert-sms-jobs';
-import { insertAlertDeliveries } from './alert-sms-records';
+import { insertAlertDeliveries, lockAlertSmsOf } from './alert-sms-records';
 import { loadAlertSmsState } from './alert-sms-state';
+import { scheduleAlertCall } from './schedule-alert-call';
 import { insertOutgoingSms, submitSms, type SmsPreparation } from './submit-sms';
 
 async function prepareAlertSms(
@@ -14,7 +14,7 @@ async function prepareAlertSms(
   phone: string,
   jobKind: string,
 ): Promise<SmsPreparation> {
-  await lockUntilCommit(transaction.db, `alert sms ${phone}`);
+  await lockAlertSmsOf(transaction, phone);
   const state = await loadAlertSmsState(transaction, phone);
   const now = transaction.clock.now();
   const nextRunAt = computeNextSmsTime(state, now);
@@ -29,7 +29,12 @@ async function prepareAlertSms(
 
   const smsId = await insertOutgoingSms(transaction, { phone, isOutOfBand, isIncident: false });
   await insertAlertDeliveries(transaction, smsId, alertIds);
-  return { smsId, sms: { template: 'temperature_alert', params } };
+  await scheduleAlertCall(transaction, phone, alertIds);
+  return {
+    smsId,
+    sms: { template: 'temperature_alert', params },
+    hasMoreToSend: state.unreportedAlerts.length > alertIds.length,
+  };
 }
 
 /** Job handler: sends `phone` one SMS for all of its open alerts, once any of them is due. */

@@ -65,15 +65,18 @@ async function loadIncidentSmsState(context: Context, phone: string): Promise<In
 
 async function prepareIncidentSms(transaction: Context, phone: string): Promise<SmsPreparation> {
   await lockUntilCommit(transaction.db, `incident sms ${phone}`);
-  const plan = planIncidentSms(await loadIncidentSmsState(transaction, phone));
+  const state = await loadIncidentSmsState(transaction, phone);
+  const plan = planIncidentSms(state);
   if (!plan) return { nextRunAt: null };
 
   const { orderNumber, sendAt } = plan;
-  if (sendAt > transaction.clock.now()) return { nextRunAt: sendAt };
+  const now = transaction.clock.now();
+  if (sendAt > now) return { nextRunAt: sendAt };
 
   return {
     smsId: await insertOutgoingSms(transaction, { phone, isOutOfBand: false, isIncident: true }),
     sms: { template: 'order_incident', params: { orderNumber } },
+    hasMoreToSend: state.unreadMessages.some(({ createdAt }) => createdAt >= now),
   };
 }
 

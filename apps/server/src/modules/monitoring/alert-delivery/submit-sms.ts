@@ -4,6 +4,7 @@ import type { Context } from '../../../platform/context';
 import { callExternalService } from '../../../platform/external-call';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
+import { isPermanentError } from '../../../platform/permanent-error';
 import { hasUnknownOutcome } from '../../../platform/unknown-outcome-error';
 import type { Sms } from '../../../ports';
 import { CHECK_SMS_DELIVERY_JOB } from './alert-sms-jobs';
@@ -11,8 +12,15 @@ import { deleteAlertSms, updateAlertSms } from './alert-sms-records';
 import { DELIVERY_CHECK_INTERVAL } from './check-sms-delivery';
 import type { AlertSmsRow } from './tables';
 
+interface PreparedSms {
+  smsId: number;
+  sms: Sms;
+  /** Whether the number may be due another SMS. This run has replaced all of its scheduled jobs. */
+  hasMoreToSend: boolean;
+}
+
 /** The SMS that is due, or else when to look again. */
-export type SmsPreparation = { smsId: number; sms: Sms } | { nextRunAt: Instant | null };
+export type SmsPreparation = PreparedSms | { nextRunAt: Instant | null };
 
 /**
  * Stores an SMS before it is sent, so that a concurrent job for its number does not repeat it. If the
@@ -20,7 +28,7 @@ export type SmsPreparation = { smsId: number; sms: Sms } | { nextRunAt: Instant 
  */
 export async function insertOutgoingSms(
   transaction: Context,
-  fields: Pick<AlertSmsRow, 'phone' | 'isOutOfBand' | 'isIncident'>,
+  fields: Pick<AlertSmsRow, 'phone' | 'isOutOfBand' | 'isIncident'> & { vehicleId?: string },
 ): Promise<number> {
   const sentAt = transaction.clock.now();
   const { id } = await transaction.db
@@ -44,12 +52,13 @@ export async function submitSms(
   const preparation = await runTransaction(prepareSms);
   if ('nextRunAt' in preparation) return preparation.nextRunAt;
 
-  const { smsId, sms } = preparation;
+  const { smsId, sms, hasMoreToSend } = preparation;
   const providerRef = await callExternalService(context, 'The SMS provider', () =>
     smsSender.send(phone, sms, smsId),
   ).catch(async (error: unknown) => {
     if (!hasUnknownOutcome(error)) {
-      await runTransaction((transaction) => deleteAlertSms(transaction, smsId));
+      const willRetry = !isPermanentError(error);
+      await runTransaction((transaction) => deleteAlertSms(transaction, smsId, { willRetry }));
     }
     throw error;
   });
@@ -57,5 +66,5 @@ export async function submitSms(
   await runTransaction((transaction) =>
     updateAlertSms(transaction, smsId, { status: 'accepted', providerRef }),
   );
-  return null;
+  return hasMoreToSend ? context.clock.now() : null;
 }

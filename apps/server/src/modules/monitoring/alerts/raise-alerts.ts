@@ -1,4 +1,4 @@
-import { ACKNOWLEDGEMENT_TIMEOUT, addMs, type Alert } from '@coldchain/domain';
+import { ACKNOWLEDGEMENT_TIMEOUT, addMs, isOutOfBandAlert, type Alert } from '@coldchain/domain';
 import { sql } from 'kysely';
 import map from 'lodash/map';
 import uniqBy from 'lodash/uniqBy';
@@ -6,7 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
 import { flagExceptions, publishOrderChange } from '../../booking';
-import { publishCarrierEvents } from '../../dispatch';
+import { publishCarrierEvents, scheduleDriverSms } from '../../dispatch';
 import { sendMessages, type MessageOrder } from '../../notifications';
 import { scheduleAlertSms } from '../alert-delivery/schedule-alert-sms';
 
@@ -35,6 +35,7 @@ export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): P
 
   const orders = uniqBy(map(alerts, 'order'), 'id');
   const excursionAlerts = alerts.filter(({ alert }) => alert.kind === 'excursion');
+  const outOfBandAlerts = alerts.filter(({ alert }) => isOutOfBandAlert(alert));
 
   await insertAlerts(transaction, alerts);
   await flagExceptions(
@@ -42,6 +43,10 @@ export async function raiseAlerts(transaction: Context, alerts: OrderAlert[]): P
     excursionAlerts.map(({ order }) => order.id),
   );
   await publishOrderChange(transaction, ...orders);
+  await scheduleDriverSms(
+    transaction,
+    outOfBandAlerts.map(({ order }) => order.id),
+  );
   await scheduleAlertSms(
     transaction,
     map(orders, 'accountId'),

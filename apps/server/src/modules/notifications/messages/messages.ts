@@ -20,6 +20,9 @@ import { assignSeqs, type UnnumberedMessage } from './assign-seqs';
 /** The alert delivery feature handles this job. Its subject is a phone number. */
 export const SEND_INCIDENT_SMS_JOB = 'send-incident-sms';
 
+/** A literal, so that a prepared statement can use the partial indexes of `messages`. */
+export const IS_ALERT_MESSAGE = sql<boolean>`messages.type = 'temperature_alert'`;
+
 export interface MessageOrder {
   id: string;
   accountId: string;

@@ -23,7 +23,8 @@ export async function getAlertSettings(context: ShipperContext): Promise<AlertSe
     .where((eb) => eb.and({ accountId, userId }))
     .executeTakeFirst();
   const secondContactPhone = await getSecondContactPhone(context, accountId);
-  return { ...DEFAULT_TOGGLES, ...toggles, secondContactPhone };
+  const hasVoiceCalls = context.voiceCaller !== undefined;
+  return { ...DEFAULT_TOGGLES, ...toggles, secondContactPhone, hasVoiceCalls };
 }
 
 export async function saveToggles(
