@@ -95,11 +95,12 @@ const SOURCE_URL = new URL('../src/', import.meta.url);
 /** These write the table that their caller names. */
 const GENERIC_WRITERS = [
   'platform/jobs/expired-rows.ts',
+  'platform/jobs/retention.ts',
   'modules/dispatch/matching/replace-rows.ts',
   'modules/monitoring/archive/pack-series.ts',
 ];
 const WRITE_PATTERNS = [
-  /\b(?:insertInto|updateTable|deleteFrom|mergeInto|defineExpiryTask)\(\s*'?(\w+)/g,
+  /\b(?:insertInto|updateTable|deleteFrom|mergeInto|defineExpiryTask|defineRetentionTask)\(\s*'?(\w+)/g,
   /\breplaceRows\(\s*\w+,\s*'?(\w+)/g,
   /\b(?:insert into|delete from|merge into|truncate table)\s+(\S+)/g,
   /\bupdate\s+(\S+)(?:\s+as\s+\w+)?\s+set\b/g,

@@ -24,9 +24,11 @@ import { test as stackTest, waitUntil } from '../support/fixtures';
 import { getReleasedShipment, upgradeTest } from '../support/released-database';
 
 const test = stackTest.extend({
-  /** The provider's methods as spies, and a finished trip whose SMS is due in five minutes. */
+  /** The provider's methods as spies, and a finished trip whose SMS is due within five minutes. */
   async delivery({ stack }, use) {
     const shipment = await unloadShipment(await createAlertedShipment(stack));
+    // Completes the delivery check of the driver's SMS.
+    await advanceMinutes(stack, 1);
     const operations = createOperationsClient(stack);
     stack.server.http.log.level = 'silent';
 

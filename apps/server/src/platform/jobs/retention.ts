@@ -20,7 +20,6 @@ export const RETENTION_BATCH_SIZE = 1000;
 const EPOCH = toInstant(0);
 
 interface RetentionRule {
-  table: keyof Tables;
   /** The time from which `retentionMs` counts. It needs an index. */
   timeColumn: string;
   retentionMs: number;
@@ -39,39 +38,41 @@ export function hasUnfinishedOrder(orderIdColumn: string): RawBuilder<boolean> {
 /** Returns the time at which the next batch starts, or null if this was the last. */
 async function deleteBatch(
   { db, clock }: Context,
+  table: keyof Tables,
   rule: RetentionRule,
   fromAt: Instant,
 ): Promise<Instant | null> {
-  const table = sql.table(rule.table);
-  const time = sql.ref(rule.timeColumn);
+  const time = sql.ref<Instant>(rule.timeColumn);
+  const batch = sql`
+    select ctid from ${sql.table(table)}
+    where ${time} between ${fromAt} and ${addMs(clock.now(), -rule.retentionMs)} and ${rule.predicate}
+    order by ${time}
+    limit ${sql.lit(RETENTION_BATCH_SIZE)}
+    for update skip locked
+  `;
 
-  const { rows } = await sql<{ at: Instant }>`
-    delete from ${table} where ctid = any(array(
-      select ctid from ${table}
-      where ${time} between ${fromAt} and ${addMs(clock.now(), -rule.retentionMs)} and ${rule.predicate}
-      order by ${time}
-      limit ${sql.lit(RETENTION_BATCH_SIZE)}
-      for update skip locked
-    ))
-    returning ${time} as at
-  `.execute(db);
+  const rows = await db
+    .deleteFrom(table)
+    .where(sql<boolean>`ctid = any(array(${batch}))`)
+    .returning(time.as('at'))
+    .execute();
   return rows.length < RETENTION_BATCH_SIZE ? null : (max(map(rows, 'at')) ?? null);
 }
 
 /** A task that applies `rule` once an hour. Its cursor keeps each batch from rereading the kept rows. */
-export function defineRetentionTask(rule: RetentionRule): Task {
+export function defineRetentionTask(table: keyof Tables, rule: RetentionRule): Task {
   let nextRunAt = EPOCH;
   let cursor: Instant | null = null;
 
   return {
-    name: `delete-expired-${rule.table}`,
+    name: `delete-expired-${table}`,
     intervalMs: MINUTE,
     maxDutyCycle: 0.25,
     async runNext(context) {
       const now = context.clock.now();
       if (now < nextRunAt) return false;
 
-      cursor = await deleteBatch(context, rule, cursor ?? EPOCH);
+      cursor = await deleteBatch(context, table, rule, cursor ?? EPOCH);
       if (!cursor) nextRunAt = addMs(now, HOUR);
       return cursor !== null;
     },

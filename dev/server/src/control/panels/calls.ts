@@ -8,7 +8,7 @@ export function createCallsPanel({ stack: { voiceCaller } }: Simulation): Panel 
 
   return {
     title: 'Calls',
-    hint: "Skip 10 minutes after an excursion's SMS without acknowledging it.",
+    hint: "Skip 11 minutes after an excursion's SMS without acknowledging it.",
     listRows() {
       const { calls, isAnswering } = voiceCaller;
       const callRows = calls

@@ -8,8 +8,7 @@ const OFFER_RETENTION = 90 * DAY;
 
 /** The accepted offer is kept, because repeating its acceptance returns the order. */
 export function createOfferRetentionFeature(): Feature {
-  const task = defineRetentionTask({
-    table: 'offers',
+  const task = defineRetentionTask('offers', {
     timeColumn: 'expiresAt',
     retentionMs: OFFER_RETENTION,
     predicate: sql`

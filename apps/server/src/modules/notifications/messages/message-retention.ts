@@ -15,8 +15,7 @@ const HAS_NEWER_MESSAGE = sql<boolean>`seq < (
 
 /** An alert's messages are kept, because they are its order's record of who was told. */
 export function createMessageRetentionFeature(): Feature {
-  const task = defineRetentionTask({
-    table: 'messages',
+  const task = defineRetentionTask('messages', {
     timeColumn: 'createdAt',
     retentionMs: MESSAGE_RETENTION,
     predicate: sql`
