@@ -1,4 +1,4 @@
-/** A server process whose clock, SMS sender and payment gateways are those of the parent process. */
+/** A server process whose ports are those of the parent process. */
 import { createServer } from '@coldchain/server';
 import { createBirpc } from 'birpc';
 
@@ -37,6 +37,7 @@ const server = await createServer({
   ports: {
     clock: { now: () => currentTime },
     smsSender: createRemotePort('smsSender', ['send', 'getDeliveryStatus']),
+    voiceCaller: createRemotePort('voiceCaller', ['placeCall', 'getCallStatus']),
     geocoder: createRemotePort('geocoder', ['searchPlaces', 'reverseGeocode']),
     distanceProvider: createRemotePort('distanceProvider', ['measureLeg']),
     paymentGateways: {
