@@ -46,7 +46,12 @@ test('a colleague is listed by her name', async ({ page, stack }) => {
   await expect(getRows(page).first()).toContainText(`${name}SentText message`);
 });
 
-test('a list that failed to load can be retried', async ({ page, stack }) => {
+test('a list that failed to load offers a retry', async ({
+  page,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(/status of 500/);
   const shipment = await createShipmentInTransit(stack);
   await reportExcursion(stack, shipment);
   await page.route('**/alerts/notifications', (route) => route.fulfill({ status: 500, json: {} }));

@@ -15,9 +15,11 @@ import {
   addSecondContact,
   advanceMinutes,
   createAlertedShipment,
+  createSharedTruck,
   listAlerts,
   listNotifications,
   reportExcursion,
+  reportOngoingExcursion,
 } from '../support/alerts';
 import { queryRows } from '../support/database';
 import { test } from '../support/fixtures';
@@ -80,6 +82,19 @@ test.for([
   await reportExcursion(stack, shipment);
 
   expect(await listForRecipient(shipment, 'driver')).toMatchObject(expected);
+});
+
+test('a refused number is listed once, although each order of the truck tries it', async ({
+  stack,
+}) => {
+  const shipper = await signInShipper(stack);
+  const shipments = await createSharedTruck(stack, [shipper, shipper]);
+  stack.server.http.log.level = 'silent';
+  vi.spyOn(stack.smsSender, 'send').mockRejectedValue(new PermanentError('Refused number'));
+
+  for (const shipment of shipments) await reportOngoingExcursion(stack, shipment);
+
+  expect(await listForRecipient(shipments[0], 'driver')).toMatchObject([{ status: 'failed' }]);
 });
 
 test("operations see the shipper's list, also two years later", async ({ stack, operations }) => {

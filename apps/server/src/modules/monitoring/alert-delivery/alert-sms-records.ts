@@ -5,6 +5,7 @@ import { lockUntilCommit } from '../../../platform/database/locks';
 import {
   deleteNotifications,
   insertNotifications,
+  recordRefusal,
   updateNotifications,
 } from './notification-records';
 import type { AlertSmsRow } from './tables';
@@ -64,5 +65,5 @@ export async function deleteAlertSms(
 
   await transaction.db.deleteFrom('alertSms').where('id', '=', smsId).execute();
   if (willRetry) await deleteNotifications(transaction, key);
-  else await updateNotifications(transaction, key, 'failed');
+  else await recordRefusal(transaction, key);
 }

@@ -68,3 +68,18 @@ export async function deleteNotifications({ db }: Context, key: AttemptKey): Pro
     .where((eb) => eb.and(key))
     .execute();
 }
+
+/** An invalid number is refused again with each new alert, but each alert lists that only once. */
+export async function recordRefusal(transaction: Context, key: AttemptKey): Promise<void> {
+  await sql`
+    delete from alert_notifications as refused
+    where channel = ${key.channel} and attempt_id = ${key.attemptId} and exists (
+      select from alert_notifications
+      where (account_id, order_id, alert_id) = (refused.account_id, refused.order_id, refused.alert_id)
+        and (channel, recipient, user_id, name)
+          is not distinct from (refused.channel, refused.recipient, refused.user_id, refused.name)
+        and status = 'failed'
+    )
+  `.execute(transaction.db);
+  await updateNotifications(transaction, key, 'failed');
+}
