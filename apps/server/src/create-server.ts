@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { createFeatures } from './features';
+import type { TerminalGateway } from './modules/monitoring';
 import { SYSTEM_ACTOR } from './platform/actor';
 import type { Context, Settings } from './platform/context';
 import { createDatabaseHandles, createPool } from './platform/database/connect';
@@ -25,12 +26,14 @@ export interface ServerOptions extends HttpOptions {
 export interface Server {
   /** Not yet listening, so that an entry point can add hooks before it calls `listen`. */
   http: FastifyInstance;
+  /** Not yet listening. */
+  terminalGateway: TerminalGateway;
   /** Not yet started. */
   worker: Worker;
   context: Context;
   /** Sends the clock's time to every socket without waiting for the next heartbeat. */
   broadcastTime(): void;
-  /** Finishes the requests and jobs in progress, then releases all connections. */
+  /** Finishes the requests, terminal messages and jobs in progress, then releases all connections. */
   close(): Promise<void>;
 }
 
@@ -55,7 +58,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     log: http.log,
   };
 
-  const { routes, tasks, authenticators, shutdownHooks } = mergeFeatures(createFeatures(context));
+  const { features, terminalGateway } = createFeatures(context);
+  const { routes, tasks, authenticators, shutdownHooks } = mergeFeatures(features);
   registerRoutes(http, context, {
     routes,
     authenticators,
@@ -65,10 +69,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const worker = createWorker(context, tasks);
 
   async function close(): Promise<void> {
-    await Promise.all([http.close(), worker.stop()]);
+    await Promise.all([http.close(), terminalGateway.close(), worker.stop()]);
     await Promise.all(shutdownHooks.map((runHook) => runHook()));
     await Promise.all([bus.close(), db.destroy()]);
   }
 
-  return { http, worker, context, broadcastTime, close };
+  return { http, terminalGateway, worker, context, broadcastTime, close };
 }

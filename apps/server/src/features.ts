@@ -45,10 +45,12 @@ import {
   createArrivalEstimator,
   createArrivalsFeature,
   createTelemetryFeature,
+  createTerminalGateway,
   createTravelTimeSource,
   detectionFeature,
   temperatureFeature,
   terminalsFeature,
+  type TerminalGateway,
 } from './modules/monitoring';
 import { createMessageRetentionFeature, messagesFeature } from './modules/notifications';
 import type { Context } from './platform/context';
@@ -72,13 +74,17 @@ import { assignmentsFeature } from './workflows/trips/assignments-feature';
 import { tripsFeature } from './workflows/trips/feature';
 
 /** Features that keep per-process state, such as a cache, are created from `context`. */
-export function createFeatures(context: Context): Feature[] {
+export function createFeatures(context: Context): {
+  features: Feature[];
+  terminalGateway: TerminalGateway;
+} {
   const maps = createMapService(context);
   const quotes = createQuoteService(context, maps);
   // A cache of its own, because legs from moving vehicles would evict those of quotes.
   const measureTravelTimes = createTravelTimeSource(context, createMapService(context));
+  const telemetry = createTelemetryFeature(context);
 
-  return Object.values({
+  const features = Object.values({
     platform: [createMaintenanceFeature()],
     identity: [
       createAccountsFeature(context),
@@ -115,7 +121,7 @@ export function createFeatures(context: Context): Feature[] {
       createAlertDeliveryFeature(),
       createArchiveFeature(),
       createArrivalsFeature(measureTravelTimes),
-      createTelemetryFeature(context),
+      telemetry,
     ],
     billing: [
       createClaimsFeature(exportReport),
@@ -148,4 +154,5 @@ export function createFeatures(context: Context): Feature[] {
       createTrackingFeature(context, createArrivalEstimator(measureTravelTimes)),
     ],
   }).flat();
+  return { features, terminalGateway: createTerminalGateway(context, telemetry.ingestReports) };
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { GatewayAddress } from '@coldchain/server';
 import noop from 'lodash/noop';
 
 import { registerCheckoutRoutes } from './control/checkout-routes';
@@ -32,6 +33,7 @@ async function runSimulation(panels: Panel[], signal: AbortSignal): Promise<void
 export async function startDevServer(
   options: StackOptions,
   address?: { host: string; port: number },
+  gatewayAddress?: GatewayAddress,
 ): Promise<Stack & { close(): Promise<void> }> {
   const store = await openDatabaseStore(options.databaseUrl);
   const stack = await createStack({ ...options, store });
@@ -43,6 +45,7 @@ export async function startDevServer(
   registerMapPage(stack);
   registerControlRoutes(stack, controlsReady);
 
+  if (gatewayAddress) await stack.server.terminalGateway.listen(gatewayAddress);
   const [{ panels }] = await Promise.all([controlsReady, stack.listen(address)]);
   stack.server.worker.start();
 

@@ -9,3 +9,5 @@ export * from './scratch-stack';
 export * from './stack';
 export * from './state-store';
 export * from './shipper-copies';
+export * from './terminal/terminal-client';
+export * from './terminal/terminal-messages';

@@ -31,12 +31,17 @@ function watchParentExit(onExit: () => void): void {
 await runCommand(async () => {
   const { values } = parseArgs({ options: { app: { type: 'boolean' } } });
   const address = { host: process.env.HOST ?? '127.0.0.1', port: Number(process.env.PORT ?? 3000) };
+  const { JT808_PORT } = process.env;
+  const gatewayAddress = JT808_PORT ? { ...address, port: Number(JT808_PORT) } : undefined;
 
   const options = { databaseUrl: await openDevDatabase(), onSms: printSms, onCall: printCall };
-  const devServer = await startDevServer(options, address).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new UsageError(`Port ${address.port} is in use. Set PORT to a free port.`);
-  });
+  const devServer = await startDevServer(options, address, gatewayAddress).catch(
+    (error: NodeJS.ErrnoException & { port?: number }) => {
+      if (error.code !== 'EADDRINUSE') throw error;
+      const variable = error.port === address.port ? 'PORT' : 'JT808_PORT';
+      throw new UsageError(`Port ${error.port} is in use. Set ${variable} to a free port.`);
+    },
+  );
 
   const shutDown = once(() => void devServer.close().finally(() => process.exit()));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, shutDown);
@@ -49,5 +54,7 @@ await runCommand(async () => {
   console.log();
   if (expo) console.log(`App:      ${expo.url}`);
   console.log(`Controls: ${devServer.getUrl()}/dev`);
+  const gateway = devServer.server.terminalGateway.getAddress();
+  if (gateway) console.log(`JT/T 808: ${gateway.host}:${gateway.port}`);
   console.log(`API:      ${devServer.getUrl()}/openapi.json`);
 });

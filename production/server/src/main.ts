@@ -53,4 +53,5 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: log }, async ({ err, signal
   log.info('Shutdown completed');
 });
 
-log.info({ url: server.url, metricsUrl: server.metricsUrl }, 'Startup completed');
+const { url, metricsUrl, gatewayAddress } = server;
+log.info({ url, metricsUrl, gatewayAddress }, 'Startup completed');

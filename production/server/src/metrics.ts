@@ -1,4 +1,4 @@
-import { REJECTED_ROW_TOPIC, type Server } from '@coldchain/server';
+import { REJECTED_ROW_TOPIC, TERMINAL_PROBLEM_TOPIC, type Server } from '@coldchain/server';
 import fastify, { type FastifyInstance } from 'fastify';
 import { sql, type RawBuilder } from 'kysely';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
@@ -107,6 +107,28 @@ function registerIngestMetrics({ context }: Server, registry: Registry): void {
   context.bus.subscribe(REJECTED_ROW_TOPIC, (code) => rejectedRows.inc({ code }));
 }
 
+function registerTerminalMetrics({ context, terminalGateway }: Server, registry: Registry): void {
+  new Gauge({
+    name: 'coldchain_terminal_connections',
+    help: 'Open JT/T 808 connections',
+    labelNames: ['state'],
+    registers: [registry],
+    collect() {
+      for (const [state, count] of Object.entries(terminalGateway.countConnections())) {
+        this.set({ state }, count);
+      }
+    },
+  });
+
+  const problems = new Counter({
+    name: 'coldchain_terminal_problems_total',
+    help: 'JT/T 808 messages that were refused, and connections that the gateway closed',
+    labelNames: ['kind'],
+    registers: [registry],
+  });
+  context.bus.subscribe(TERMINAL_PROBLEM_TOPIC, (kind) => problems.inc({ kind }));
+}
+
 function registerConnectionMetrics(server: Server, registry: Registry): void {
   new Gauge({
     name: 'coldchain_live_sockets',
@@ -159,6 +181,7 @@ export function createMetricsServer(server: Server): FastifyInstance {
   collectDefaultMetrics({ register: registry });
   registerRequestMetrics(server.http, registry);
   registerIngestMetrics(server, registry);
+  registerTerminalMetrics(server, registry);
   registerConnectionMetrics(server, registry);
   for (const gauge of QUEUE_GAUGES) registerQueueGauge(server, registry, gauge);
 

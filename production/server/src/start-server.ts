@@ -1,5 +1,10 @@
 import type { Payee } from '@coldchain/contract';
-import { createServer, getConfig, type ServerOptions } from '@coldchain/server';
+import {
+  createServer,
+  getConfig,
+  type GatewayAddress,
+  type ServerOptions,
+} from '@coldchain/server';
 
 import type { Environment } from './environment/environment';
 import { registerReadinessRoute } from './http/readiness';
@@ -10,6 +15,7 @@ import { createMetricsServer } from './metrics';
 export interface RunningServer {
   url: string;
   metricsUrl?: string;
+  gatewayAddress?: GatewayAddress;
   /** Stops accepting connections, and resolves when the requests and jobs in progress are done. */
   close(): Promise<void>;
 }
@@ -30,6 +36,7 @@ export async function startServer(
   options: Pick<ServerOptions, 'ports' | 'logger' | 'webDirectory'>,
 ): Promise<RunningServer> {
   const { HOST, PORT, METRICS_HOST, METRICS_PORT, TRUSTED_PROXIES } = environment;
+  const { JT808_HOST = HOST, JT808_PORT } = environment;
 
   const server = await createServer({
     ...options,
@@ -60,6 +67,9 @@ export async function startServer(
     METRICS_PORT === undefined
       ? undefined
       : await metricsServer.listen({ host: METRICS_HOST, port: METRICS_PORT });
+  if (JT808_PORT !== undefined) {
+    await server.terminalGateway.listen({ host: JT808_HOST, port: JT808_PORT });
+  }
   const url = await server.http.listen({ host: HOST, port: PORT });
   server.worker.start();
 
@@ -67,5 +77,5 @@ export async function startServer(
     await Promise.all([metricsServer.close(), server.close()]);
   }
 
-  return { url, metricsUrl, close };
+  return { url, metricsUrl, gatewayAddress: server.terminalGateway.getAddress(), close };
 }

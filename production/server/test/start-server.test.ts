@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { dirname, join } from 'node:path';
 
 import { createApiClient, LIVE_PATH } from '@coldchain/contract';
+import { connectTerminal } from '@coldchain/dev-server';
 import { describe, expect } from 'vitest';
 import WebSocket from 'ws';
 
@@ -247,5 +248,22 @@ describe('metrics', () => {
 
     expect(metrics).toContain('coldchain_dependency_up{dependency="database"} 0\n');
     expect(metrics).not.toMatch(/^coldchain_detection_queue_readings/m);
+  });
+});
+
+describe('terminal gateway', () => {
+  test('does not listen without JT808_PORT', ({ server }) => {
+    expect(server.gatewayAddress).toBeUndefined();
+  });
+
+  test('counts its connections and refusals', async ({ startInProcess }) => {
+    const server = await startInProcess({ METRICS_PORT: '0', JT808_PORT: '0' });
+    const client = await connectTerminal(server.gatewayAddress, { terminalId: PHONE });
+
+    await expect(client.sendRegistration()).rejects.toThrow('result 4');
+
+    const metrics = await fetchMetrics(server);
+    expect(metrics).toContain('coldchain_terminal_connections{state="unauthenticated"} 1\n');
+    expect(metrics).toContain('coldchain_terminal_problems_total{kind="unknown_terminal"} 1\n');
   });
 });

@@ -3,6 +3,7 @@ import type { ApiClient } from '@coldchain/contract';
 import { connectFleetCarrier } from '../fleet/seed-fleet';
 import { SimulatedFleet } from '../fleet/simulated-fleet';
 import { SimulatedOperations } from '../fleet/simulated-operations';
+import { VehicleReporter } from '../fleet/vehicle-reporter';
 import { createOperationsClient } from '../scenarios';
 import type { Stack } from '../stack';
 import type { StateStore } from '../state-store';
@@ -21,13 +22,17 @@ export interface Simulation {
 export async function connectSimulation(stack: Stack, store: StateStore): Promise<Simulation> {
   const carrierApi = await connectFleetCarrier(stack, store);
   const operationsApi = createOperationsClient(stack);
+  const vehicleReporter = new VehicleReporter(
+    carrierApi,
+    stack.server.terminalGateway.getAddress(),
+  );
 
   return {
     stack,
     store,
     carrierApi,
     operationsApi,
-    fleet: new SimulatedFleet(carrierApi, stack.clock, store),
+    fleet: new SimulatedFleet(carrierApi, stack.clock, store, vehicleReporter),
     operations: new SimulatedOperations(operationsApi, stack.clock, store),
   };
 }

@@ -5,13 +5,14 @@ import range from 'lodash/range';
 
 import type { AdjustableClock } from '../stand-ins/clock';
 import type { StateStore } from '../state-store';
+import type { TripControls } from './measurements';
 import {
   advanceOneTick,
   completePhase,
   reportTelemetry,
   type SimulatedTrip,
-  type TripControls,
 } from './simulated-trip';
+import { VehicleReporter } from './vehicle-reporter';
 
 const ACCEPTANCE_DELAY = 3 * SECOND;
 /** Below the sensor timeout, so that skipping time does not make sensors look offline. */
@@ -21,7 +22,7 @@ function haveSameDeparture({ departure }: Trip, offer: Offer): boolean {
   return Boolean(departure) && departure?.departsAt === offer.departure?.departsAt;
 }
 
-/** A carrier that accepts offers and drives each trip. It uses only the keyed HTTP API. */
+/** A carrier that accepts offers and drives each trip. It uses only the keyed HTTP API and the gateway. */
 export class SimulatedFleet {
   private tripsById = new Map<string, SimulatedTrip>();
 
@@ -29,6 +30,7 @@ export class SimulatedFleet {
     private readonly api: ApiClient,
     private readonly clock: AdjustableClock,
     private readonly store: StateStore,
+    private readonly vehicleReporter = new VehicleReporter(api),
   ) {}
 
   getState(): { isAcceptingOffers: boolean; trips: (Trip & { controls: TripControls })[] } {
@@ -48,6 +50,12 @@ export class SimulatedFleet {
   async updateControls(orderId: string, changes: TripControls): Promise<void> {
     await this.store.set(`controls ${orderId}`, { ...this.getControls(orderId), ...changes });
     await this.reportAllTelemetry([this.clock.now()]);
+  }
+
+  /** Applies a change that was made outside the fleet, without waiting for the next tick. */
+  updateTrip(trip: Trip): void {
+    const simulated = this.tripsById.get(trip.id);
+    if (simulated) simulated.trip = trip;
   }
 
   async advanceTrip(orderId: string): Promise<void> {
@@ -118,7 +126,13 @@ export class SimulatedFleet {
 
   private async reportAllTelemetry(times: Instant[]): Promise<void> {
     for (const [orderId, simulated] of this.tripsById) {
-      await reportTelemetry(this.api, simulated, this.getControls(orderId), times);
+      await reportTelemetry(
+        this.api,
+        simulated,
+        this.getControls(orderId),
+        times,
+        this.vehicleReporter,
+      );
     }
   }
 }

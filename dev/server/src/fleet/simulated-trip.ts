@@ -1,31 +1,15 @@
-import type { ApiClient, ReadingInput, Trip } from '@coldchain/contract';
-import {
-  addMs,
-  getTempLimits,
-  isOnBoard,
-  MINUTE,
-  POSITIONS_TO_CONFIRM_JUMP,
-  type Instant,
-} from '@coldchain/domain';
-import random from 'lodash/random';
-import range from 'lodash/range';
-import round from 'lodash/round';
+import type { ApiClient, Trip } from '@coldchain/contract';
+import { isOnBoard, POSITIONS_TO_CONFIRM_JUMP, type Instant } from '@coldchain/domain';
 
 import type { StateStore } from '../state-store';
+import {
+  listPositionTimes,
+  measureTemperatures,
+  type Measurement,
+  type TripControls,
+} from './measurements';
 import { getTripPhase, interpolatePosition } from './trip-phase';
-
-const MAX_MARGIN_CELSIUS = 2;
-const WARM_OFFSET_CELSIUS = 6;
-
-/** The switches that the control page sets for one trip. */
-export interface TripControls {
-  isHeld?: boolean;
-  isWarm?: boolean;
-  isFrontSilent?: boolean;
-  isRearSilent?: boolean;
-  /** Starts the id of each sensor of a spare truck. */
-  sensorPrefix?: string;
-}
+import { VehicleReporter } from './vehicle-reporter';
 
 export interface SimulatedTrip {
   trip: Trip;
@@ -33,51 +17,48 @@ export interface SimulatedTrip {
   elapsedTicks: number;
 }
 
-/** A truck runs just below its upper limit, and varies less within a narrow range. */
-function buildSensorReadings(trip: Trip, controls: TripControls, at: Instant): ReadingInput[] {
-  const { min, max } = getTempLimits(trip);
-  const marginCelsius = Math.min(MAX_MARGIN_CELSIUS, (max - min) / 2);
-  const meanCelsius = controls.isWarm ? max + WARM_OFFSET_CELSIUS : max - marginCelsius;
-  const variationScale = marginCelsius / MAX_MARGIN_CELSIUS;
-  const compressorCycle = 0.5 * Math.sin(Date.parse(at) / (3 * MINUTE));
-  const sensors = [
-    { sensorId: 'front', bias: -0.4, isSilent: controls.isFrontSilent },
-    { sensorId: 'rear', bias: 0.4, isSilent: controls.isRearSilent },
-  ];
+async function reportByOrder(
+  api: ApiClient,
+  { id: orderId, status }: Trip,
+  measurements: Measurement[],
+): Promise<void> {
+  const positions = measurements.flatMap(({ at: measuredAt, point }) =>
+    listPositionTimes(measuredAt).map((at) => ({ orderId, at, ...point, datum: 'bd09' as const })),
+  );
+  await api.ingestPositions({ body: { positions } });
 
-  return sensors
-    .filter(({ isSilent }) => !isSilent)
-    .map(({ sensorId, bias }) => ({
-      orderId: trip.id,
-      sensorId: (controls.sensorPrefix ?? '') + sensorId,
-      at,
-      celsius: round(
-        meanCelsius + variationScale * (compressorCycle + bias + random(-0.15, 0.15)),
-        1,
-      ),
-    }));
+  const readings = measurements.flatMap(({ at, temperatures }) =>
+    Object.entries(temperatures).map(([sensorId, celsius]) => ({ orderId, sensorId, at, celsius })),
+  );
+  if (isOnBoard(status) && readings.length > 0) await api.ingestReadings({ body: { readings } });
 }
 
-/** A simulated truck is far faster than a real one, so the server needs each place confirmed. */
-function listPositionTimes(at: Instant): Instant[] {
-  return range(POSITIONS_TO_CONFIRM_JUMP).map((index) => addMs(at, -index));
-}
-
+/** A loaded dedicated truck reports by vehicle. Loads that share a truck have a logger and controls each. */
 export async function reportTelemetry(
   api: ApiClient,
   { trip, elapsedTicks }: SimulatedTrip,
   controls: TripControls,
   times: Instant[],
+  vehicleReporter = new VehicleReporter(api),
 ): Promise<void> {
-  const point = interpolatePosition(getTripPhase(trip), elapsedTicks);
-  const positions = times
-    .flatMap(listPositionTimes)
-    .map((at) => ({ orderId: trip.id, at, ...point, datum: 'bd09' as const }));
-  await api.ingestPositions({ body: { positions } });
+  function measureAtTick(tick: number): Measurement[] {
+    const point = interpolatePosition(getTripPhase(trip), tick);
+    return times.map((at) => ({
+      at,
+      point,
+      temperatures: measureTemperatures(trip, controls, at),
+    }));
+  }
 
-  const readings = times.flatMap((at) => buildSensorReadings(trip, controls, at));
-  if (isOnBoard(trip.status) && readings.length > 0)
-    await api.ingestReadings({ body: { readings } });
+  if (trip.serviceType !== 'dedicated' || !isOnBoard(trip.status)) {
+    return reportByOrder(api, trip, measureAtTick(elapsedTicks));
+  }
+  const terminal = await vehicleReporter.findTerminal(trip, controls);
+  if (!terminal) return vehicleReporter.postReports(trip, measureAtTick(elapsedTicks));
+
+  // A terminal sends one position per tick, so its truck stays at each place until that is confirmed.
+  const heldTick = elapsedTicks - (elapsedTicks % POSITIONS_TO_CONFIRM_JUMP);
+  return terminal.sendMeasurements(measureAtTick(heldTick));
 }
 
 export async function completePhase(

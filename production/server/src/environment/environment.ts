@@ -40,6 +40,8 @@ export interface Environment extends Partial<WechatPayVariables> {
   LOG_LEVEL: string;
   METRICS_HOST: string;
   METRICS_PORT?: number;
+  JT808_HOST?: string;
+  JT808_PORT?: number;
 
   SMS_CODES_PER_DAY?: number;
   SMS_CODES_PER_ADDRESS_HOUR?: number;
@@ -149,6 +151,8 @@ export const environmentSchema = Joi.object<Environment>({
   LOG_LEVEL: optionalText.valid('debug', 'info', 'warn', 'error').default('info'),
   METRICS_HOST: optionalText.hostname().default('127.0.0.1'),
   METRICS_PORT: optionalPort,
+  JT808_HOST: optionalText.hostname(),
+  JT808_PORT: optionalPort,
 
   SMS_CODES_PER_DAY: optionalCount.max(10_000_000),
   SMS_CODES_PER_ADDRESS_HOUR: optionalCount.max(10_000),

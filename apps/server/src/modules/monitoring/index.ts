@@ -21,6 +21,7 @@ export { temperatureFeature } from './temperature/feature';
 export { getMonitoredSensors } from './temperature/monitored-sensors';
 export { getTemperatureRecord } from './temperature/temperature-record';
 export { terminalsFeature } from './terminals/feature';
+export { createTerminalGateway, type TerminalGateway } from './terminals/gateway/gateway';
 export { createLinkAuthenticator, type TrackingContext } from './tracking-links/link-authenticator';
 export {
   createLinkExpiryTask,

@@ -3,6 +3,7 @@ import { CLOSE_OUTCOMES, isOnBoard, type CloseOutcome } from '@coldchain/domain'
 import omit from 'lodash/omit';
 import random from 'lodash/random';
 
+import { findVehicle } from '../../fleet/find-vehicle';
 import type { Panel, PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 
@@ -12,14 +13,6 @@ const CLOSE_REASONS: Record<CloseOutcome, string> = {
   delivered: '收货人确认已收货。The consignee confirmed the delivery.',
   lost: '车辆发生事故，货物全损。The load was destroyed in an accident.',
 };
-
-async function findVehicle(api: ApiClient, trip: Trip, cursor?: number): Promise<Vehicle> {
-  const { items, nextCursor } = await api.listVehicles({ query: { limit: 100, cursor } });
-  const vehicle = items.find(({ id }) => id === trip.vehicleId);
-  if (vehicle) return vehicle;
-  if (nextCursor === null) throw new Error(`Vehicle ${trip.vehicleId} is not in the fleet`);
-  return findVehicle(api, trip, nextCursor);
-}
 
 /** Registers the order's vehicle again, with a new driver and with `overrides`. */
 async function registerWithNewDriver(
@@ -75,7 +68,7 @@ export function createBreakdownsPanel({ fleet, carrierApi, operationsApi }: Simu
     });
     const body = { vehicleId, reason: TRANSFER_REASON };
 
-    await carrierApi.transferOrder({ params: { orderId }, body });
+    fleet.updateTrip(await carrierApi.transferOrder({ params: { orderId }, body }));
     await fleet.updateControls(orderId, {
       isHeld: false,
       isWarm: false,

@@ -1,7 +1,7 @@
 import type { Trip } from '@coldchain/contract';
 import { computeNoShowDeadline, getElapsedMs, MINUTE } from '@coldchain/domain';
 
-import type { TripControls } from '../../fleet/simulated-trip';
+import type { TripControls } from '../../fleet/measurements';
 import { buildToggle, type Panel, type PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 

@@ -1,6 +1,6 @@
 import type { Trip } from '@coldchain/contract';
 
-import type { TripControls } from '../../fleet/simulated-trip';
+import type { TripControls } from '../../fleet/measurements';
 import { buildToggle, type Panel, type PanelRow } from '../panel';
 import type { Simulation } from '../simulation';
 

@@ -29,7 +29,7 @@ export const REGISTRATION_RESULTS = {
 export type GeneralResult = keyof typeof GENERAL_RESULTS;
 export type Message = Pick<Frame, 'messageId' | 'body'>;
 
-function toWordBytes(value: number): [number, number] {
+export function toWordBytes(value: number): [number, number] {
   return [value >> 8, value & 0xff];
 }
 
