@@ -74,7 +74,7 @@ export const test = stackTest.extend({
     },
     { auto: true },
   ],
-  terminal: async ({ stack, gateway: _gateway }, use) => use(await enrollTerminal(stack)),
+  terminal: async ({ stack }, use) => use(await enrollTerminal(stack)),
   session: async ({ stack, terminal }, use) => use(await openSession(stack, terminal)),
   /** A second server on the database of `stack`, which it reaches through `proxy`. */
   async otherStack({ stack }, use) {
