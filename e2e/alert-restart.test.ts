@@ -7,18 +7,17 @@ import {
 import { addMs, MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
-import { WEB_DIRECTORY } from './support/browser';
 import { test as baseTest } from './support/fixtures';
 import { getAlertBanner, openSynced } from './support/notifications';
 
 const test = baseTest.extend({
   /** `restart` replaces the server. Only the database, the port and `allSms` carry over. */
-  async stack({}, provide) {
+  async stack({ stackOptions }, provide) {
     const database = await createScratchDatabase();
     const allSms = [];
     const options = {
+      ...stackOptions,
       databaseUrl: database.url,
-      webDirectory: WEB_DIRECTORY,
       onSms: (sms) => allSms.push(sms),
     };
     const stack = { ...(await createStack(options)), allSms, restart };

@@ -19,7 +19,7 @@ async function submitWithoutAnswer(page) {
 }
 
 test.beforeEach(async ({ page, stack, expectedConsoleErrors }) => {
-  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN, /ERR_INTERNET_DISCONNECTED/);
+  expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
   shipper = await signInShipper(stack);
   await shipper.api.claimGift();
   await openDraft(page, { shipper });

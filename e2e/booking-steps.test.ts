@@ -1,5 +1,5 @@
 import { signInShipper } from '@coldchain/dev-server';
-import { HOUR } from '@coldchain/domain';
+import { MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
 import { expectHeading, getButton, getChoice, getField, getText } from './support/app';
@@ -12,6 +12,19 @@ import {
 } from './support/booking';
 import { test } from './support/fixtures';
 import { recordRequests } from './support/network';
+
+/** Runs `act` with the browser's timers paused, so that a slow machine does not stretch it. */
+async function runWithPausedTimers(page, browserClock, act) {
+  await browserClock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE);
+  await act();
+  await browserClock.resume();
+}
+
+async function doubleTapButton(page, browserClock, name) {
+  const button = getButton(page, name);
+  await button.click({ trial: true });
+  await runWithPausedTimers(page, browserClock, () => button.dblclick({ delay: 40 }));
+}
 
 test('a draft survives a reload', async ({ page }) => {
   await page.goto('/book/goods');
@@ -54,9 +67,8 @@ test('a refused Next scrolls up to the first of several errors', async ({ page }
   await expect(getText(page, 'Choose a category')).toBeInViewport({ ratio: 1 });
 });
 
-test('typing a weight requests one quote', async ({ page, context, stack }) => {
+test('typing a weight requests one quote', async ({ page, browserClock, stack }) => {
   setLegDistance(stack, 200);
-  await context.clock.install();
   await openDraft(page, {
     path: '/book/goods',
     serviceType: 'consolidated',
@@ -66,9 +78,7 @@ test('typing a weight requests one quote', async ({ page, context, stack }) => {
   await getField(page, 'Weight').click();
   const quoteRequests = recordRequests(page, '/v1/quotes');
 
-  await context.clock.pauseAt(Date.now() + HOUR);
-  await page.keyboard.type('2500');
-  await context.clock.resume();
+  await runWithPausedTimers(page, browserClock, () => page.keyboard.type('2500'));
 
   await expect(getText(page, '¥575.00')).toBeVisible();
   expect(quoteRequests).toHaveLength(1);
@@ -101,25 +111,29 @@ for (const [step, nextTitle] of [
   ['route', 'Goods'],
   ['coupon', 'Quote summary'],
 ]) {
-  test(`a double tap on Next at the ${step} step advances one step`, async ({ page, stack }) => {
+  test(`a double tap on Next at the ${step} step advances one step`, async ({
+    page,
+    browserClock,
+    stack,
+  }) => {
     await openDraft(page, { shipper: await signInShipper(stack), path: `/book/${step}` });
     await expect(getText(page, /^¥[\d,.]+$/)).toBeVisible();
     const orderRequests = recordRequests(page, '/v1/orders');
 
-    await getButton(page, 'Next').dblclick({ delay: 40 });
+    await doubleTapButton(page, browserClock, 'Next');
 
     await expectHeading(page, nextTitle);
     expect(orderRequests).toEqual([]);
   });
 }
 
-test('a double tap on Done does not submit', async ({ page, stack }) => {
+test('a double tap on Done does not submit', async ({ page, browserClock, stack }) => {
   await openDraft(page, { shipper: await signInShipper(stack) });
   await expect(getButton(page, 'Submit')).toBeEnabled();
   await getButton(page, /^Goods/).click();
   const orderRequests = recordRequests(page, '/v1/orders');
 
-  await getButton(page, 'Done').dblclick({ delay: 40 });
+  await doubleTapButton(page, browserClock, 'Done');
 
   await expect(getButton(page, 'Submit')).toBeEnabled();
   expect(orderRequests).toEqual([]);
@@ -150,8 +164,11 @@ test.describe('with three stops', () => {
     await expect(getStops(page)).toContainText(['Beijing', 'Suzhou', 'Nanjing']);
   });
 
-  test("a double tap on a stop's Remove button removes one stop", async ({ page }) => {
-    await getButton(page, 'Remove stop 1').dblclick({ delay: 40 });
+  test("a double tap on a stop's Remove button removes one stop", async ({
+    page,
+    browserClock,
+  }) => {
+    await doubleTapButton(page, browserClock, 'Remove stop 1');
 
     await expect(getStops(page)).toContainText(['Nanjing', 'Beijing']);
   });

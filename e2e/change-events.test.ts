@@ -6,23 +6,9 @@ import {
 } from '@coldchain/dev-server';
 import { expect } from '@playwright/test';
 
-import { getButton, getField, getText, openTab, waitUntilLoaded } from './support/app';
+import { getButton, getField, getText, openTab } from './support/app';
 import { test } from './support/fixtures';
-import { openSynced } from './support/notifications';
-
-/** Withholds `ready`, which refetches every query, so that only a later event can cause a request. */
-async function openConnected(page, shipper, path) {
-  let isReady = false;
-  await page.routeWebSocket('**/v1/live', (socket) => {
-    socket.connectToServer().onMessage((frame) => {
-      if (JSON.parse(frame).type === 'ready') isReady = true;
-      else socket.send(frame);
-    });
-  });
-  await openSynced(page, shipper, path);
-  await expect.poll(() => isReady).toBe(true);
-  await waitUntilLoaded(page);
-}
+import { openConnected } from './support/live-socket';
 
 test('an address saved on another device appears', async ({ page, stack }) => {
   const shipper = await signInShipper(stack);

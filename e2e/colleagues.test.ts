@@ -8,6 +8,7 @@ import {
 import { expect } from '@playwright/test';
 
 import { buildDeliveryWorkbook } from '../apps/server/test/support/delivery-sheets';
+import { shiftDeviceClock } from '../apps/server/test/support/start-time';
 import {
   expectHeading,
   getButton,
@@ -33,8 +34,9 @@ const test = baseTest.extend({
     await owner.api.updateProfile({ body: { companyName: COMPANY } });
     await provide(owner);
   },
-  async secondPage({ browser, baseURL, viewport }, provide) {
+  async secondPage({ browser, baseURL, viewport, clockOffsetMs }, provide) {
     const page = await browser.newPage({ baseURL, viewport });
+    await page.addInitScript(shiftDeviceClock, clockOffsetMs);
     await seedStorage(page, { 'privacy-consent-v1': 'agreed' });
     await provide(page);
     await page.close();

@@ -18,7 +18,7 @@ import {
   seedStorage,
 } from './support/app';
 import { test } from './support/fixtures';
-import { blockApiRequests, FAILED_REQUEST_PATTERN } from './support/network';
+import { blockApiRequests, ENDED_SESSION_PATTERN, FAILED_REQUEST_PATTERN } from './support/network';
 
 const getPrompt = (page) => page.getByRole('dialog', { name: 'Your privacy' });
 const setOperator = (stack) =>
@@ -30,7 +30,10 @@ async function pressAndConfirm(page, name) {
   await expect(getText(page, 'Sign in to continue')).toBeVisible();
 }
 
-test.beforeEach(({ page }) => seedStorage(page, { 'privacy-consent-v1': null }));
+test.beforeEach(({ page, expectedConsoleErrors }) => {
+  expectedConsoleErrors.push(ENDED_SESSION_PATTERN);
+  return seedStorage(page, { 'privacy-consent-v1': null });
+});
 
 test('a guest who declines browses coverage, and the app requests only the config', async ({
   page,

@@ -16,13 +16,7 @@ test.beforeEach(async ({ page, expectedConsoleErrors }) => {
   await page.route(CHUNK_URL_PATTERN, (route) => route.abort());
 });
 
-test('offline, a sheet opens and closes', async ({
-  page,
-  context,
-  stack,
-  expectedConsoleErrors,
-}) => {
-  expectedConsoleErrors.push(/WebSocket connection/);
+test('offline, a sheet opens and closes', async ({ page, context, stack }) => {
   await openSignedIn(page, await signInShipper(stack), '/me');
   await expect(getButton(page, 'Edit company name')).toBeVisible();
   await context.setOffline(true);

@@ -61,13 +61,7 @@ test('"Select all of this month" invoices a thousand orders and none of last mon
   expect(await shipper.api.listInvoiceableMonths()).toMatchObject([{ orderCount: 1 }]);
 });
 
-test('a request cannot be submitted offline', async ({
-  page,
-  context,
-  stack,
-  expectedConsoleErrors,
-}) => {
-  expectedConsoleErrors.push(/ERR_INTERNET_DISCONNECTED/);
+test('a request cannot be submitted offline', async ({ page, context, stack }) => {
   await fillRequestForMonth(page, (await createSettledShipment(stack)).shipper);
 
   await context.setOffline(true);

@@ -1,5 +1,5 @@
 import { createMatchedShipment } from '@coldchain/dev-server';
-import { MINUTE, SECOND } from '@coldchain/domain';
+import { addMs, MINUTE, SECOND } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
 import { expectHeading, getButton, getText, openOrder, openSignedIn } from './support/app';
@@ -18,26 +18,25 @@ async function openOrderAndDropSocket(page, stack) {
 
 test('while the socket is down, the app polls every 60 seconds', async ({
   page,
-  context,
+  browserClock,
   stack,
 }) => {
-  await context.clock.install();
   const { carrier, params } = await openOrderAndDropSocket(page, stack);
   const orderPath = `/v1/orders/${params.orderId}`;
   // The jump fires the poll timer once, which starts a new interval.
   await Promise.all([
     page.waitForResponse(orderPath),
-    context.clock.pauseAt(Date.now() + 2 * MINUTE),
+    browserClock.pauseAt(addMs(stack.clock.now(), 2 * MINUTE)),
   ]);
   await carrier.api.recordPickup({ params });
   const orderRequests = recordRequests(page, orderPath);
 
-  await context.clock.runFor(59 * SECOND);
+  await browserClock.runFor(59 * SECOND);
   expect(orderRequests).toHaveLength(0);
-  await context.clock.runFor(SECOND);
+  await browserClock.runFor(SECOND);
 
   await expect.poll(() => orderRequests.length).toBe(1);
-  await context.clock.resume();
+  await browserClock.resume();
   await expectHeading(page, 'Picked up');
 });
 

@@ -20,8 +20,6 @@ function replaceValue(page, knownValue, unknownValue = 'future_value') {
   });
 }
 
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
-
 for (const [name, knownValue, path, expectedText] of [
   ['status in an order', 'settled', '/orders/:id', 'Status updated'],
   ['status in the list', 'settled', '/orders', 'Status updated'],

@@ -68,14 +68,13 @@ test('pressing an invoice notification opens the invoice', async ({ page, stack 
   await expect(getText(page, 'Wrong tax ID')).toBeVisible();
 });
 
-test('an ordinary banner times out, and an alert stays', async ({ page, context, stack }) => {
-  await context.clock.install();
+test('an ordinary banner times out, and an alert stays', async ({ page, browserClock, stack }) => {
   const shipment = await openWithShipment(page, stack);
   await reportExcursion(stack, shipment);
   await unloadShipment(shipment);
   await expect(getMessageBanner(page)).toContainText('Goods unloaded');
 
-  await context.clock.fastForward(MINUTE / 2);
+  await browserClock.fastForward(MINUTE / 2);
 
   await expect(getMessageBanner(page)).toBeHidden();
   await expect(getAlertBanner(page)).toBeVisible();
@@ -100,6 +99,7 @@ test('a missed message shows at the next launch only', async ({ page, stack }) =
   await page.goto('/');
   await expect(getAlertBanner(page)).toBeVisible();
 
+  await waitForMessageCursor(page, 2);
   await page.reload();
   await unloadShipment(shipment);
   await expect(getMessageBanner(page)).toBeVisible();
@@ -128,14 +128,17 @@ test('a message missed by a dropped socket shows after the reconnect', async ({ 
   await expect(getMessageBanner(page)).toContainText('Goods unloaded');
 });
 
-test('a message arrives by polling while the socket is down', async ({ page, context, stack }) => {
-  await context.clock.install();
+test('a message arrives by polling while the socket is down', async ({
+  page,
+  browserClock,
+  stack,
+}) => {
   await blockSocket(page);
   const shipment = await openWithShipment(page, stack, '/inbox');
   await expect(getText(page, 'Live updates paused')).toBeVisible();
   await reportExcursion(stack, shipment);
 
-  await context.clock.fastForward(MINUTE);
+  await browserClock.fastForward(MINUTE);
 
   await expect(getAlertBanner(page)).toBeVisible();
 });

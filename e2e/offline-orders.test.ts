@@ -40,7 +40,7 @@ async function blockServer(page) {
 
 /** Sets the server's clock to a full hour that is ahead of the browser's clock. */
 async function skewServerClock(stack) {
-  const time = toInstant(Math.ceil(Date.now() / HOUR + 5) * HOUR);
+  const time = toInstant(Math.ceil(Date.parse(stack.clock.now()) / HOUR + 5) * HOUR);
   await stack.clock.setTime(time);
   return time;
 }

@@ -71,8 +71,8 @@ test.describe('after a restart with the API unreachable', () => {
     await expectHeading(page, 'Finding a truck');
   });
 
-  test('an expired session is dropped', async ({ page, context }) => {
-    await context.clock.install({ time: Date.parse(shipper.expiresAt) + MINUTE });
+  test('an expired session is dropped', async ({ page, browserClock }) => {
+    await browserClock.setSystemTime(Date.parse(shipper.expiresAt) + MINUTE);
 
     await page.reload();
 

@@ -24,6 +24,7 @@ import {
 } from './support/app';
 import { buildStops } from './support/booking';
 import { test } from './support/fixtures';
+import { openConnected } from './support/live-socket';
 import { recordRequests, waitForStoredCache } from './support/network';
 
 const getShipmentCards = (page) => getButton(page, 'Shanghai →');
@@ -135,7 +136,7 @@ test.describe('at the end of a list of 120 orders', () => {
     );
     orders = sortBy(await Promise.all(bookings), 'number');
 
-    await openSignedIn(page, shipper, '/orders');
+    await openConnected(page, shipper, '/orders');
     await getButton(page, orders.at(-1).number).hover();
     await scrollToOrder(page, orders[0], 5000);
   });

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 
 import { getButton, getField, getText, openSignedIn } from './support/app';
 import { test } from './support/fixtures';
+import { ENDED_SESSION_PATTERN } from './support/network';
 
 async function requestDeletion(page, shipper) {
   await openSignedIn(page, shipper, '/me');
@@ -20,7 +21,12 @@ test('no code is sent before the user agrees to the privacy policy', async ({ pa
   expect(stack.smsSender.outbox).toEqual([]);
 });
 
-test('deleting the account signs the device out', async ({ page, stack }) => {
+test('deleting the account signs the device out', async ({
+  page,
+  stack,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(ENDED_SESSION_PATTERN);
   const shipper = await signInShipper(stack);
 
   await requestDeletion(page, shipper);

@@ -141,12 +141,7 @@ test('a typed draft is replaced only after a confirmation', async ({ page }) => 
   await expect(getButton(page, /^Goods/)).toContainText('777 kg');
 });
 
-test('offline, a new pair of cities gets a labelled estimate', async ({
-  page,
-  context,
-  expectedConsoleErrors,
-}) => {
-  expectedConsoleErrors.push(/ERR_INTERNET_DISCONNECTED/);
+test('offline, a new pair of cities gets a labelled estimate', async ({ page, context }) => {
   await openQuickPrice(page);
   await expect(getService(page, 'Dedicated vehicle')).toBeVisible();
 

@@ -46,7 +46,7 @@ function listMissingValues(releasedLines, text) {
   return [...missingNumbers, ...missingStrings];
 }
 
-test.beforeEach(async ({ page, context, expectedConsoleErrors }) => {
+test.beforeEach(async ({ page, browserClock, expectedConsoleErrors }) => {
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
   await page.goto('/health');
   await page.evaluate((releasedEntries) => {
@@ -54,7 +54,7 @@ test.beforeEach(async ({ page, context, expectedConsoleErrors }) => {
     Object.assign(localStorage, releasedEntries);
   }, entries);
 
-  await context.clock.install({ time: capturedAt });
+  await browserClock.setSystemTime(capturedAt);
   // `context.setOffline` would also block the bundle, which a phone has installed.
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await page.routeWebSocket('**/v1/live', (socket) => socket.close());

@@ -17,7 +17,10 @@ test('a tap on the backdrop closes a sheet', async ({ page }) => {
 });
 
 test('a swipe down from the header closes a sheet', async ({ page }) => {
-  const { y } = await page.getByTestId('sheet').boundingBox();
+  const sheet = page.getByTestId('sheet');
+  // Unlike `boundingBox`, this waits for the opening animation to end.
+  await sheet.hover();
+  const { y } = await sheet.boundingBox();
 
   await page.mouse.move(180, y + 10);
   await page.mouse.down();

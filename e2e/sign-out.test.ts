@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 
 import { getButton, getText, openSignedIn } from './support/app';
 import { test } from './support/fixtures';
-import { blockApiRequests, FAILED_REQUEST_PATTERN } from './support/network';
+import { blockApiRequests, ENDED_SESSION_PATTERN, FAILED_REQUEST_PATTERN } from './support/network';
 import { getAlertBanner, reportExcursion } from './support/notifications';
 
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -18,6 +18,10 @@ async function signOut(page) {
 function waitForRevocation(shipper) {
   return expect.poll(() => shipper.api.getProfile().catch(({ code }) => code)).toBe('unauthorized');
 }
+
+test.beforeEach(({ expectedConsoleErrors }) => {
+  expectedConsoleErrors.push(ENDED_SESSION_PATTERN);
+});
 
 test('signing out leaves no account data on the device', async ({ page, stack }) => {
   const shipment = await createShipmentInTransit(stack);
@@ -38,19 +42,17 @@ test('signing out leaves no account data on the device', async ({ page, stack })
 test('signing out offline revokes the token once the network is back', async ({
   page,
   context,
+  browserClock,
   stack,
-  expectedConsoleErrors,
 }) => {
-  expectedConsoleErrors.push(/ERR_INTERNET_DISCONNECTED/);
   const shipper = await signInShipper(stack);
-  await context.clock.install();
   await openSignedIn(page, shipper, '/me');
   await expect(getButton(page, 'Edit company name')).toBeVisible();
   await context.setOffline(true);
 
   await signOut(page);
   await context.setOffline(false);
-  await context.clock.fastForward(MINUTE);
+  await browserClock.fastForward(MINUTE);
 
   await waitForRevocation(shipper);
 });

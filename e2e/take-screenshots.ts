@@ -2,6 +2,7 @@
 import { createScratchStack } from '@coldchain/dev-server';
 import { chromium } from '@playwright/test';
 
+import { START_TIME } from '../apps/server/test/support/start-time';
 import { waitUntilLoaded } from './support/app';
 import { openDraft } from './support/booking';
 import { getLaunchOptions, WEB_DIRECTORY } from './support/browser';
@@ -41,6 +42,7 @@ const browser = await chromium.launch(getLaunchOptions());
 
 try {
   const baseURL = await stack.listen();
+  await stack.clock.setTime(START_TIME);
   const { shipper, paths } = await createSampleAccount(stack);
   const shots = process.argv.includes('--all') ? listAllShots(Object.keys(paths)) : README_SHOTS;
 

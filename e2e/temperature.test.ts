@@ -82,7 +82,7 @@ test('acceptance 6: −12°C for 11 minutes on a frozen band alerts and shows re
   await getButton(page, 'View Temperature').click();
   await expect(getRedPoints(page)).toBeVisible();
   await expect(getRedPoints(page)).toHaveAttribute('fill', RED);
-  expect(await countRedPoints(page)).toBe(12);
+  await expect.poll(() => countRedPoints(page)).toBe(12);
 });
 
 test('"No readings yet" is replaced by the chart when a reading arrives', async ({

@@ -22,8 +22,8 @@ import { buildStops, goToNextStep, openDraft, submitOrder } from './support/book
 import { test } from './support/fixtures';
 import { FAILED_REQUEST_PATTERN } from './support/network';
 
-/** `time` is `MM-DD HH:mm` in China, in a year in which no session has expired. 01-09 is a Saturday. */
-const parseTime = (time) => new Date(`2038-${time}+08:00`).toISOString();
+/** `time` is `MM-DD HH:mm` in China. 01-09 is a Saturday. */
+const parseTime = (time) => new Date(`2027-${time}+08:00`).toISOString();
 
 const LANE = { serviceType: 'consolidated', from: CITY_CODES.shanghai, to: CITY_CODES.beijing };
 const WINDOW = { windowStart: parseTime('01-09 12:00'), windowEnd: parseTime('01-09 15:00') };
@@ -95,7 +95,7 @@ test('dates that were closed before Submit offer the first open day', async ({
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
   const shipper = await openLineDraft(page, stack);
   await expect(getButton(page, 'Submit')).toBeEnabled();
-  await setTimetable(stack, { closedDates: [{ fromDate: '2038-01-09', toDate: '2038-01-13' }] });
+  await setTimetable(stack, { closedDates: [{ fromDate: '2027-01-09', toDate: '2027-01-13' }] });
 
   await getButton(page, 'Submit').click();
 
@@ -139,7 +139,7 @@ test('Coverage shows a departure after midnight, and the closed dates before it'
 }) => {
   await setTimetable(stack, {
     lanes: [{ ...LANE, weekdays: [1], cutoffTime: '22:00', departureTime: '01:30' }],
-    closedDates: [{ fromDate: '2038-01-10', toDate: '2038-01-13' }],
+    closedDates: [{ fromDate: '2027-01-10', toDate: '2027-01-13' }],
   });
   await page.goto('/coverage');
 

@@ -87,19 +87,18 @@ test('an arrival estimate from an old position is marked', async ({ page, stack 
 
 test('an unreachable server is not shown as an offline sensor', async ({
   page,
-  context,
+  browserClock,
   stack,
   expectedConsoleErrors,
 }) => {
   expectedConsoleErrors.push(FAILED_REQUEST_PATTERN);
   const shipment = await createShipmentInTransit(stack);
   await reportReadings(stack, shipment, [[0, -20]]);
-  await context.clock.install();
   await openTrackingPage(page, shipment);
   await expect(getCard(page, 'Temperature')).toContainText('−20.0°C');
   await blockApiRequests(page);
 
-  await context.clock.fastForward(20 * MINUTE);
+  await browserClock.fastForward(20 * MINUTE);
 
   await expect(getCard(page, 'Temperature')).toContainText('No connection');
 });

@@ -1,6 +1,7 @@
 import { buildAddress, CITY_CODES } from '@coldchain/dev-server';
 import { addMs, DAY, formatChinaDate, HOUR, parseChinaDate } from '@coldchain/domain';
 
+import { START_TIME } from '../../apps/server/test/support/start-time';
 import { expectHeading, getButton, getChoice, getField, openSignedIn, seedStorage } from './app';
 
 export async function goToNextStep(page, expectedTitle) {
@@ -56,7 +57,7 @@ export function buildStops(...cityNames) {
 
 /** Opens the app with a complete draft: 4,000 kg frozen, dedicated, from Shanghai to Hangzhou. */
 export async function openDraft(page, { shipper, path = '/book/summary', ...overrides } = {}) {
-  const todayStart = parseChinaDate(formatChinaDate(new Date().toISOString()));
+  const todayStart = parseChinaDate(formatChinaDate(START_TIME));
   const windowStart = addMs(todayStart, DAY + 9 * HOUR);
   const draft = {
     requestId: null,

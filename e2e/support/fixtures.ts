@@ -8,9 +8,13 @@ import {
 import { expect, test as baseTest } from '@playwright/test';
 import getPort from 'get-port';
 
+import { computeClockOffsetMs, shiftDeviceClock } from '../../apps/server/test/support/start-time';
 import { reusedDatabase } from '../../apps/server/test/support/worker-database';
 import { WEB_DIRECTORY } from './browser';
 import { ReusedContext } from './reused-context';
+
+/** Any request or socket can be in progress when a test calls `context.setOffline`. */
+const OFFLINE_ERROR_PATTERN = /ERR_INTERNET_DISCONNECTED|WebSocket is closed before the connection/;
 
 export const test = baseTest.extend({
   reusedDatabase,
@@ -27,9 +31,15 @@ export const test = baseTest.extend({
   /** The browser caches compiled code by URL, so a worker's servers all use one port. */
   port: [async ({}, provide) => provide(await getPort()), { scope: 'worker' }],
 
+  /** With this offset, the server's and the browser's clocks run from `START_TIME`. */
+  clockOffsetMs: ({}, provide) => provide(computeClockOffsetMs()),
+
+  stackOptions: ({ clockOffsetMs }, provide) =>
+    provide({ webDirectory: WEB_DIRECTORY, getBaseTimeMs: () => Date.now() + clockOffsetMs }),
+
   /** A server with an empty database, running jobs and serving the app. */
-  async stack({ reusedDatabase, port }, provide) {
-    const stack = await createScratchStack({ webDirectory: WEB_DIRECTORY, reusedDatabase });
+  async stack({ stackOptions, reusedDatabase, port }, provide) {
+    const stack = await createScratchStack({ ...stackOptions, reusedDatabase });
     registerCheckoutRoutes(stack);
     registerMapPage(stack);
     await stack.listen({ host: '127.0.0.1', port });
@@ -52,16 +62,29 @@ export const test = baseTest.extend({
     await reusedContext.reset();
   },
 
-  /** For a test that changes the clock, network or permissions. No later test gets this context. */
+  /** For a test that changes the network or permissions. No later test gets this context. */
   async context({ page, reusedContext }, provide) {
     await provide(page.context());
     await reusedContext.discard();
   },
 
+  clockScript: [
+    async ({ page, clockOffsetMs }, provide) =>
+      provide(await page.addInitScript(shiftDeviceClock, clockOffsetMs)),
+    { auto: true },
+  ],
+
+  /** For a test that moves the browser's time. It replaces the timers from the next page load. */
+  async browserClock({ context, clockScript, stack }, provide) {
+    await clockScript.dispose();
+    await context.clock.install({ time: stack.clock.now() });
+    await provide(context.clock);
+  },
+
   /** Any console error fails the test, unless the test adds a pattern that matches it. */
   expectedConsoleErrors: [
     async ({ page }, provide) => {
-      const patterns = [];
+      const patterns = [OFFLINE_ERROR_PATTERN];
       const errors = [];
       page.on('pageerror', (error) => errors.push(error.message));
       page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
@@ -76,12 +99,9 @@ export const test = baseTest.extend({
 
 /** `stack` has the simulators and the control page. */
 export const devServerTest = test.extend({
-  async stack({}, provide) {
+  async stack({ stackOptions }, provide) {
     const database = await createScratchDatabase();
-    const devServer = await startDevServer({
-      databaseUrl: database.url,
-      webDirectory: WEB_DIRECTORY,
-    });
+    const devServer = await startDevServer({ ...stackOptions, databaseUrl: database.url });
 
     await provide(devServer);
 

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
 export const FAILED_REQUEST_PATTERN = /Failed to load resource/;
+/** A request can be in progress when its session ends. */
+export const ENDED_SESSION_PATTERN = /status of 401/;
 
 /** Makes every HTTP request to the API fail. The app's own files still load. */
 export function blockApiRequests(page) {

@@ -29,11 +29,14 @@ export class ReusedContext {
   /** Closes the test's pages and clears localStorage, which holds everything that the app stores. */
   async reset() {
     const [idlePage, ...testPages] = this.#context?.pages() ?? [];
+    // A route handler that is still fetching would throw, and fail the test.
+    await testPages[0]?.unrouteAll({ behavior: 'ignoreErrors' });
     await Promise.all(testPages.map((page) => page.close()));
     await idlePage?.evaluate(() => localStorage.clear());
   }
 
   async discard() {
+    await this.reset();
     await this.#context?.close();
     this.#context = undefined;
     this.#options = undefined;

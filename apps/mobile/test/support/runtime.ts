@@ -1,6 +1,9 @@
 /** Makes the globals closer to a phone's, so that code that needs a browser or Node fails here too. */
 import WebSocket from 'ws';
 
+import { shiftDeviceClock } from '../../../server/test/support/start-time';
+import { testServer } from './test-server';
+
 const INTL_APIS_MISSING_IN_HERMES = [
   'DisplayNames',
   'ListFormat',
@@ -13,6 +16,8 @@ const INTL_APIS_MISSING_IN_HERMES = [
 for (const name of INTL_APIS_MISSING_IN_HERMES) delete Intl[name];
 delete Array.prototype.toSorted;
 delete globalThis.crypto;
+
+shiftDeviceClock(testServer.clockOffsetMs);
 
 globalThis.self = globalThis;
 globalThis.WebSocket = class extends WebSocket {

@@ -7,10 +7,15 @@ import {
   signInShipper,
 } from '@coldchain/dev-server';
 
+import { computeClockOffsetMs } from '../../../server/test/support/start-time';
 import { defineScenarios, raiseAlert, toStoredSession } from './scenarios.mjs';
 
-// Each test signs in a new shipper from the same address.
-const stack = await createScratchStack({ settings: { smsCodesPerAddressHour: 1000 } });
+const clockOffsetMs = computeClockOffsetMs();
+const stack = await createScratchStack({
+  getBaseTimeMs: () => Date.now() + clockOffsetMs,
+  // Each test signs in a new shipper from the same address.
+  settings: { smsCodesPerAddressHour: 1000 },
+});
 process.once('disconnect', () => stack.close());
 
 const scenarios = defineScenarios(stack);
@@ -29,6 +34,7 @@ await raiseAlert(stack, inTransit);
 
 process.send({
   apiUrl: stack.getUrl(),
+  clockOffsetMs,
   session: toStoredSession(shipper),
   orderIds: {
     settled: settled.order.id,

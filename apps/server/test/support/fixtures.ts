@@ -3,11 +3,12 @@ import { createOperationsClient, createScratchStack } from '@coldchain/dev-serve
 import countBy from 'lodash/countBy';
 import { expect, test as baseTest, vi } from 'vitest';
 
+import { START_TIME } from './start-time';
 import { reusedDatabase } from './worker-database';
 
-/** 10:00 in China. The clock stands still unless a test moves it. */
-export const START_TIME = '2027-01-08T02:00:00.000Z';
+export { START_TIME };
 
+/** The clock stands still unless a test moves it. */
 export const getBaseTimeMs = () => Date.parse(START_TIME);
 
 /** Collects every JSON reply that does not match its endpoint's schema exactly. */
