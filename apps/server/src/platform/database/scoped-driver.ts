@@ -60,7 +60,9 @@ class ScopedConnection implements DatabaseConnection {
       : runScopedQuery(this.client, this.getScopeParameters(), config);
     // A text of several statements has one result for each.
     const result = castArray(await reply.catch(this.rethrowError)).at(-1);
-    return { rows: result?.rows as Row[], numAffectedRows: BigInt(result?.rowCount ?? 0) };
+    // Under load V8 pretenures `result.rows`, and any row left in it would need a major collection.
+    const rows = result?.rows.splice(0) as Row[];
+    return { rows, numAffectedRows: BigInt(result?.rowCount ?? 0) };
   }
 
   streamQuery(): never {
