@@ -121,10 +121,11 @@ test.describe('at the end of a list of 120 orders', () => {
 
   const cancelOrder = ({ id: orderId }) => shipper.api.cancelOrder({ params: { orderId } });
 
+  /** `order` is at an end of the list, so no `deltaY` scrolls past it. */
   function scrollToOrder(page, order, deltaY) {
     return expect(async () => {
       await page.mouse.wheel(0, deltaY);
-      expect(await getButton(page, order.number).isVisible()).toBe(true);
+      await expect(getButton(page, order.number)).toBeInViewport({ timeout: 250 });
     }).toPass({ intervals: [50], timeout: 30_000 });
   }
 
@@ -168,7 +169,8 @@ test.describe('at the end of a list of 120 orders', () => {
     }
 
     test.beforeEach(async ({ page }) => {
-      await scrollToOrder(page, orders[15], -400);
+      const { height } = await getButton(page, orders[0].number).boundingBox();
+      await page.mouse.wheel(0, -15 * height);
       card = getButton(page, orders[15].number);
       await card.hover();
       initialY = (await card.boundingBox()).y;

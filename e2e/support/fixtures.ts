@@ -45,7 +45,13 @@ export const test = baseTest.extend({
     await stack.listen({ host: '127.0.0.1', port });
     stack.server.worker.start();
 
-    await provide(stack);
+    async function advanceTime(durationMs) {
+      // A job in progress would compute its next run from the advanced time.
+      await stack.server.worker.drain();
+      await stack.advanceTime(durationMs);
+    }
+
+    await provide({ ...stack, advanceTime });
 
     await stack.close();
   },
