@@ -4,7 +4,6 @@ import mapKeys from 'lodash/mapKeys';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 
-import type { JsonText } from '../json-text';
 import type { Tables } from './tables';
 
 /** lodash's `snakeCase` would turn `volumeM3` into `volume_m_3`. */
@@ -18,17 +17,19 @@ export function pickFields<Row extends object, Key extends keyof Row>(
   return pick(row, Object.keys(fields) as Key[]);
 }
 
-/** The columns `keys` as a JSON object that PostgreSQL serializes, and the driver does not parse. */
-export function serializeColumns<Row>(
+/**
+ * A FROM item that has the columns `keys` of the preceding one, with the names and formats of the API.
+ * Its `row_to_json` is faster than `json_build_object`, which converts each key again for every row.
+ */
+export function toReplyColumns<Row>(
   keys: (keyof Row & string)[],
   { instantKeys }: { instantKeys: (keyof Row)[] },
-): RawBuilder<JsonText<Row>> {
+): RawBuilder<unknown> {
   const fields = keys.map((key) => {
     const column = toColumnName(key);
     return `${instantKeys.includes(key) ? `to_instant(${column})` : column} as "${key}"`;
   });
-  // `json_build_object` is slower, because it converts each key again for every row.
-  return sql.raw(`(select row_to_json(fields)::text from (select ${fields.join()}) as fields)`);
+  return sql.raw(`lateral (select ${fields.join()})`);
 }
 
 /** Executes `query` with keyset pagination on the `seq` column of `table`. */
