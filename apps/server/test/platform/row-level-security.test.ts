@@ -179,8 +179,13 @@ describe.for([
       onTestFinished(() => pool.end());
       const db = getDb(createDatabaseHandles(pool, clock), shipperId);
 
-      expect(await db.selectFrom('orders').select('id').execute()).toHaveLength(1);
-      expect((await pool.query('select id from orders')).rows).toEqual([]);
+      const simpleQuery = db.selectFrom('orders').select('id');
+      const parameterizedQuery = simpleQuery.limit(2);
+
+      for (const query of [simpleQuery, parameterizedQuery]) {
+        expect(await query.execute()).toHaveLength(1);
+        expect((await pool.query('select id from orders')).rows).toEqual([]);
+      }
     },
   );
 

@@ -76,6 +76,21 @@ test('a connection stays usable after the scope of a query without parameters fa
   expect(await queryRows(stack, 'select 1 as value')).toEqual([{ value: 1 }]);
 });
 
+test('a prepared statement works after the scope of its first use fails', async ({ stack, db }) => {
+  const query = sql`select ${1}::integer as first_use`;
+  await query.execute(stack.server.context.getShipperDb(INVALID_ACCOUNT_ID)).catch(noop);
+
+  expect((await query.execute(db)).rows).toEqual([{ firstUse: 1 }]);
+});
+
+test('a single statement whose commit fails does not report success', async ({ db }) => {
+  await sql`create table codes (code integer unique deferrable initially deferred)`.execute(db);
+
+  const insertion = sql`insert into codes values (${1}), (${1})`.execute(db);
+
+  await expect(insertion).rejects.toThrow('duplicate key');
+});
+
 test('a plain Error on a working connection is not reported as unavailable', async ({ db }) => {
   const error = new Error('Cannot serialize the parameter');
   const parameter = {

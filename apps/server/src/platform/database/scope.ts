@@ -43,7 +43,7 @@ export function toScopeParameters({ access, actor }: Scope, now: Instant): Scope
   return [SHIPPER_ROLE, access.userId, access.accountId, auditJson];
 }
 
-export function buildBeginSql(parameters: ScopeParameters): string {
+export function buildScopeSql(parameters: ScopeParameters): string {
   const literals = parameters.map((value) => (value === null ? 'null' : pg.escapeLiteral(value)));
-  return `begin; execute ${SET_SCOPE_STATEMENT}(${literals.join()})`;
+  return `execute ${SET_SCOPE_STATEMENT}(${literals.join()})`;
 }

@@ -3,7 +3,7 @@ import castArray from 'lodash/castArray';
 import type pg from 'pg';
 
 import { hasTransientSqlstate, isConnectionLost, throwUnavailable } from './errors';
-import { buildBeginSql, type ScopeParameters } from './scope';
+import { buildScopeSql, type ScopeParameters } from './scope';
 import { runScopedQuery } from './scoped-query';
 
 const MAX_PREPARED_STATEMENTS = 1000;
@@ -31,7 +31,8 @@ class ScopedConnection implements DatabaseConnection {
 
   async beginTransaction(): Promise<void> {
     this.isInTransaction = true;
-    await this.client.query(buildBeginSql(this.getScopeParameters())).catch(this.rethrowError);
+    const scopeSql = buildScopeSql(this.getScopeParameters());
+    await this.client.query(`begin; ${scopeSql}`).catch(this.rethrowError);
   }
 
   async endTransaction(command: 'commit' | 'rollback'): Promise<void> {

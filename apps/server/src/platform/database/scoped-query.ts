@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-import { SET_SCOPE_STATEMENT, type ScopeParameters } from './scope';
+import { buildScopeSql, SET_SCOPE_STATEMENT, type ScopeParameters } from './scope';
 
 type QueryCallback = (error: Error | undefined, result: pg.QueryResult) => void;
 
@@ -36,6 +36,10 @@ export async function runScopedQuery(
   scopeParameters: ScopeParameters,
   config: pg.QueryConfig,
 ): Promise<pg.QueryResult> {
+  // Without `values`, `pg` uses the simple protocol, in which one text is one implicit transaction.
+  if (!config.values?.length)
+    return client.query(`${buildScopeSql(scopeParameters)}; ${config.text}`);
+
   try {
     return await new Promise((resolve, reject) => {
       const callback: QueryCallback = (error, result) => (error ? reject(error) : resolve(result));
