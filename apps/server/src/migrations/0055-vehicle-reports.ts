@@ -52,13 +52,14 @@ const ONBOARD_PERIODS = /* sql */ `
 `;
 
 const REPORTS = /* sql */ `
-  -- temperatures maps the id of each probe to its value.
+  -- datum_index is 0 for WGS-84, 1 for GCJ-02 and 2 for BD-09. temperatures maps probe ids to values.
   create table reports (
     vehicle_seq bigint not null,
     at timestamptz not null,
     received_at timestamptz not null,
     lat double precision,
     lng double precision,
+    datum_index smallint,
     temperatures jsonb not null,
     primary key (vehicle_seq, at)
   ) partition by range (at);

@@ -5,6 +5,7 @@ export interface Point {
   lng: number;
 }
 
+/** Stored reports refer to a datum by its index. */
 export const DATUMS = ['wgs84', 'gcj02', 'bd09'] as const;
 export type Datum = (typeof DATUMS)[number];
 
@@ -18,7 +19,7 @@ const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
 /** To about 10 cm. A conversion's further digits are noise, which would not compress. */
 const roundDegrees = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
 
-/** Every stored coordinate is BD-09, the datum of Baidu's maps. */
+/** Every coordinate that the server compares or returns is BD-09, the datum of Baidu's maps. */
 export function toBd09(point: Point, datum: Datum): Point {
   if (datum === 'bd09') return { lat: point.lat, lng: point.lng };
 

@@ -1,4 +1,4 @@
-import { MAX_CLOCK_SKEW, toInstant, type Point } from '@coldchain/domain';
+import { addMs, MAX_CLOCK_SKEW, type TimedPoint } from '@coldchain/domain';
 import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy';
 
@@ -7,19 +7,13 @@ import { toRecordSet } from '../../../platform/database/rows';
 import { lockVehicles, saveVacancies } from '../matching/vacancies';
 import type { VehicleRow } from './tables';
 
-export interface ReportedLocation extends Point {
-  vehicleId: string;
-  timeMs: number;
-}
+export type ReportedLocation = TimedPoint & { vehicleId: string };
 
-/** `locationSetAt` is by the server's clock, and `timeMs` by the vehicle's. */
-function isNewer(
-  { timeMs }: ReportedLocation,
-  { locationSetAt, locationReportedAt }: VehicleRow,
-): boolean {
+/** `locationSetAt` is by the server's clock, and `at` by the vehicle's. */
+function isNewer({ at }: TimedPoint, { locationSetAt, locationReportedAt }: VehicleRow): boolean {
   return (
-    (locationReportedAt === null || timeMs > Date.parse(locationReportedAt)) &&
-    (locationSetAt === null || timeMs > Date.parse(locationSetAt) - MAX_CLOCK_SKEW)
+    (locationReportedAt === null || at > locationReportedAt) &&
+    (locationSetAt === null || at > addMs(locationSetAt, -MAX_CLOCK_SKEW))
   );
 }
 
@@ -36,8 +30,7 @@ export function recordReportedLocations(
       const location = locationsById[vehicle.id];
       if (!location || !isNewer(location, vehicle)) return [];
 
-      const { lat, lng, timeMs } = location;
-      return { ...vehicle, lat, lng, locationReportedAt: toInstant(timeMs) };
+      return { ...vehicle, lat: location.lat, lng: location.lng, locationReportedAt: location.at };
     });
 
     await sql`

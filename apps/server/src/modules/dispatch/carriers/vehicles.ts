@@ -22,6 +22,7 @@ import { updateVacancies } from '../matching/vacancies';
 import { getFleetLockName, IS_UNMERGED, type VehicleRow } from './tables';
 
 type VehicleLocation = VehicleRequest['location'];
+type PlateMatch = Pick<VehicleRow, 'id' | 'seq' | 'carrierId' | 'createdAt'> & { spelling: string };
 
 const PLATE_KEY = sql<string>`to_plate_key(plate)`;
 
@@ -46,18 +47,19 @@ function toStoredLocation(
 }
 
 /** The vehicles that `spellings` name, each with its `spelling`. */
-export function findVehiclesByPlate(
+export async function findVehiclesByPlate(
   { db }: Context,
   spellings: string[],
-): Promise<(Pick<VehicleRow, 'id' | 'seq' | 'carrierId' | 'createdAt'> & { spelling: string })[]> {
-  return db
-    .selectFrom(
-      sql<{ spelling: string }>`(select unnest(${spellings}::text[]) as spelling)`.as('input'),
-    )
-    .innerJoin('vehicles', (join) => join.on(PLATE_KEY, '=', sql<string>`to_plate_key(spelling)`))
-    .select(['spelling', 'id', 'seq', 'carrierId', 'createdAt'])
-    .where(IS_UNMERGED)
-    .execute();
+): Promise<PlateMatch[]> {
+  // With a join, the planner would compute the key of every vehicle's plate.
+  const { rows } = await sql<PlateMatch>`
+    select spelling, id, seq, carrier_id, created_at
+    from unnest(${spellings}::text[]) as spelling
+    cross join lateral (
+      select * from vehicles where ${PLATE_KEY} = to_plate_key(spelling) and ${IS_UNMERGED} limit 1
+    ) as vehicle
+  `.execute(db);
+  return rows;
 }
 
 async function assertBelowVehicleLimit({ db, carrierId }: CarrierContext): Promise<void> {

@@ -12,7 +12,7 @@ import type { StoredRow } from './stored-rows';
 const gzipAsync = promisify(gzip);
 const gunzipAsync = promisify(gunzip);
 
-const NUMBER_FIELDS = ['receivedAtMs', 'celsius', 'lat', 'lng'] as const;
+const NUMBER_FIELDS = ['receivedAtMs', 'celsius', 'lat', 'lng', 'datumIndex'] as const;
 const SCALES = range(9).map((decimalCount) => 10 ** decimalCount);
 /** The difference of two such integers is exact. */
 const MAX_SCALED_VALUE = 2 ** 52;

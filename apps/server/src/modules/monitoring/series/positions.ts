@@ -1,5 +1,5 @@
 import type { Position } from '@coldchain/contract';
-import { toInstant } from '@coldchain/domain';
+import { DATUMS, toBd09, toInstant } from '@coldchain/domain';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
@@ -9,8 +9,9 @@ import { listOnboardPeriods, toReportSegments } from './onboard-periods';
 import { searchRows } from './search-rows';
 import type { MsRange, StoredRow } from './stored-rows';
 
-function toPosition({ timeMs, lat, lng }: StoredRow): Position | undefined {
-  return lat === undefined || lng === undefined ? undefined : { at: toInstant(timeMs), lat, lng };
+export function toPosition({ timeMs, lat, lng, datumIndex = -1 }: StoredRow): Position | undefined {
+  if (lat === undefined || lng === undefined) return undefined;
+  return { at: toInstant(timeMs), ...toBd09({ lat, lng }, DATUMS[datumIndex] ?? 'bd09') };
 }
 
 /** The newest `limit` positions in `range`, newest first, reported by order or by its vehicles. */

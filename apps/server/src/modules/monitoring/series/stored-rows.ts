@@ -19,6 +19,8 @@ export interface StoredRow {
   celsius?: number;
   lat?: number;
   lng?: number;
+  /** Into `DATUMS`. Few of a vehicle's positions are ever read, so they are converted only then. */
+  datumIndex?: number;
   /** By probe id. */
   temperatures?: Record<string, number>;
 }
@@ -55,7 +57,13 @@ const POINT_FIELDS = { lat: 'lat', lng: 'lng' };
 const FIELD_SQL: Record<TelemetryTable, Partial<Record<keyof StoredRow, string>>> = {
   readings: { ...TIME_FIELD, ...RECEIPT_FIELD, celsius: 'celsius' },
   positions: { ...TIME_FIELD, ...POINT_FIELDS },
-  reports: { ...TIME_FIELD, ...RECEIPT_FIELD, ...POINT_FIELDS, temperatures: 'temperatures' },
+  reports: {
+    ...TIME_FIELD,
+    ...RECEIPT_FIELD,
+    ...POINT_FIELDS,
+    datumIndex: 'datum_index',
+    temperatures: 'temperatures',
+  },
 };
 
 /** Aggregates rows of `table` into `RowColumns`. */

@@ -27,7 +27,7 @@ export interface TelemetryPublisher {
   /** Pushes committed `rows` to their subscribers. It does not wait for other processes. */
   publish<Row extends TelemetryRow>(
     rows: readonly Row[],
-    toEvent: (row: Row) => TelemetryEvent,
+    toEvents: (row: Row) => TelemetryEvent[],
   ): void;
   /** Resolves when everything published so far has been sent to other processes. */
   flush: () => Promise<void>;
@@ -90,11 +90,12 @@ export function createTelemetryPublisher(context: Context): TelemetryPublisher {
   const scheduleFlush = throttle(flush, REMOTE_PUBLISH_INTERVAL_MS);
 
   return {
-    publish(rows, toEvent) {
+    publish(rows, toEvents) {
       const listEvents: CommittedRows['listEvents'] = (isSubscribed) =>
         rows
           .filter(isSubscribed)
-          .map((row) => ({ topic: row.order.id, payload: JSON.stringify(toEvent(row)) }));
+          .flatMap(toEvents)
+          .map((event) => ({ topic: event.orderId, payload: JSON.stringify(event) }));
 
       for (const event of listEvents(({ order }) => bus.countSubscribers(order.id) > 0)) {
         bus.dispatch(event);

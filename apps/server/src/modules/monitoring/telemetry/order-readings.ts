@@ -1,9 +1,9 @@
 /** What an accepted reading causes for its order, whether it came by order or by vehicle. */
+import type { TelemetryEvent } from '@coldchain/contract';
 import { isOutOfBand, isProbeFault, toInstant, type Sample } from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 import { encodeBigints, encodeBooleans } from '../../../platform/database/binary-arrays';
-import type { TelemetryPublisher } from './live-telemetry';
 import type { CachedOrder, CachedSensor } from './order-cache';
 
 export interface OrderReading extends Sample {
@@ -25,16 +25,15 @@ export function buildQueueClause(readings: OrderReading[]): RawBuilder<unknown> 
   )`;
 }
 
-function isPartOfRecord({ order, timeMs, celsius }: OrderReading): boolean {
-  return !isProbeFault(celsius) && order.pickedUpAtMs <= timeMs && timeMs <= order.endedAtMs;
-}
+/** None for a reading that is not part of the record. */
+export function toReadingEvents({
+  order,
+  sensor,
+  timeMs,
+  celsius,
+}: OrderReading): TelemetryEvent[] {
+  if (isProbeFault(celsius) || timeMs < order.pickedUpAtMs || timeMs > order.endedAtMs) return [];
 
-export function publishReadings(publisher: TelemetryPublisher, readings: OrderReading[]): void {
-  publisher.publish(readings.filter(isPartOfRecord), ({ order, sensor, timeMs, celsius }) => ({
-    type: 'reading',
-    orderId: order.id,
-    sensorId: sensor.sensorId,
-    at: toInstant(timeMs),
-    celsius,
-  }));
+  const { sensorId } = sensor;
+  return [{ type: 'reading', orderId: order.id, sensorId, at: toInstant(timeMs), celsius }];
 }

@@ -13,19 +13,22 @@ import { isAnyOf, toRecordSet } from '../../../platform/database/rows';
 import type { Row } from '../../../platform/database/tables';
 import { publishOrderChange } from '../../booking';
 import { listOnboardPeriods, toReportSegments } from '../series/onboard-periods';
-import { listSensors, type Sensor } from '../series/readings';
+import { listSensors } from '../series/readings';
 import { streamRows } from '../series/search-rows';
 import { toMsRange } from '../series/stored-rows';
 import type { CachedOrder } from './order-cache';
 
 type OrderOwner = Pick<CachedOrder, 'id' | 'accountId'>;
-type NewSensor = Omit<Row<'sensors'>, 'key' | 'heardAt'>;
+type SensorRow = Row<'sensors'>;
+type NewSensor = Omit<SensorRow, 'key' | 'heardAt'>;
 
 export interface ReportedSensor<Order = CachedOrder> {
   order: Order;
   reportedId: string;
   isProbe: boolean;
 }
+
+type MatchedSensor = ReportedSensor & { row?: SensorRow };
 
 function findSensor<Known extends NewSensor>(
   sensors: Known[] | undefined,
@@ -36,11 +39,19 @@ function findSensor<Known extends NewSensor>(
   );
 }
 
-async function loadSensorsByOrderId(
+function matchRows(sensors: ReportedSensor[], rows: SensorRow[]): MatchedSensor[] {
+  const rowsByOrderId = groupBy(rows, 'orderId');
+  return sensors.map((sensor) => ({
+    ...sensor,
+    row: findSensor(rowsByOrderId[sensor.order.id], sensor),
+  }));
+}
+
+function listOrderSensors(
   context: Context,
   sensors: ReportedSensor<OrderOwner>[],
-): Promise<Record<string, Sensor[]>> {
-  return groupBy(await listSensors(context, uniq(sensors.map(({ order }) => order.id))), 'orderId');
+): Promise<SensorRow[]> {
+  return listSensors(context, uniq(sensors.map(({ order }) => order.id)));
 }
 
 /** A logger and a probe with one id stay two sensors, or one in band would hide the other's excursion. */
@@ -54,17 +65,15 @@ function chooseSensorId(reportedId: string, takenIds: string[]): string {
   return sensorId;
 }
 
-/** Stores those of `sensors` that are new, up to `MAX_SENSORS_PER_ORDER`. */
+/** Stores those of `sensors` that are new, up to `MAX_SENSORS_PER_ORDER`. Returns all of their orders'. */
 async function insertSensors(
   transaction: Context,
   sensors: ReportedSensor<OrderOwner>[],
-): Promise<void> {
+): Promise<SensorRow[]> {
   // Without the lock, concurrent requests could each stay within the limit and exceed it together.
   await lockUntilCommit(transaction.db, 'sensor registration');
-  const sensorsByOrderId: Record<string, NewSensor[]> = await loadSensorsByOrderId(
-    transaction,
-    sensors,
-  );
+  const oldRows = await listOrderSensors(transaction, sensors);
+  const sensorsByOrderId: Record<string, NewSensor[]> = groupBy(oldRows, 'orderId');
   const newSensors: NewSensor[] = [];
 
   for (const sensor of sensors) {
@@ -80,18 +89,16 @@ async function insertSensors(
   }
 
   const columns = sql`account_id, order_id, sensor_id, reported_id, is_probe`;
-  await sql`
+  const { rows: newRows } = await sql<SensorRow>`
     insert into sensors (${columns}) select ${columns} from ${toRecordSet('sensors', newSensors)}
+    returning *
   `.execute(transaction.db);
+  return [...oldRows, ...newRows];
 }
 
 /** A sensor with no valid reading causes no live event, so the apps reload its order instead. */
-async function markSensorsHeard(transaction: Context, sensors: ReportedSensor[]): Promise<void> {
-  const sensorsByOrderId = await loadSensorsByOrderId(transaction, sensors);
-  const keys = sensors.flatMap(
-    (sensor) => findSensor(sensorsByOrderId[sensor.order.id], sensor)?.key ?? [],
-  );
-
+async function markSensorsHeard(transaction: Context, sensors: MatchedSensor[]): Promise<void> {
+  const keys = sensors.flatMap(({ order, row }) => (row && order.isOnBoard ? row.key : []));
   const orders = await transaction.db
     .updateTable('sensors')
     .set({ heardAt: transaction.clock.now() })
@@ -102,40 +109,29 @@ async function markSensorsHeard(transaction: Context, sensors: ReportedSensor[])
   await publishOrderChange(transaction, ...uniqBy(orders, 'id'));
 }
 
-/** Caches the sensors whose rows need no change, and returns those that do need one. */
-async function cacheSensors(
-  context: Context,
-  sensors: ReportedSensor[],
-): Promise<ReportedSensor[]> {
-  const sensorsByOrderId = await loadSensorsByOrderId(context, sensors);
-  const unregisteredSensors: ReportedSensor[] = [];
+async function saveSensors(context: Context, sensors: ReportedSensor[]): Promise<MatchedSensor[]> {
+  if (sensors.length === 0) return [];
 
-  for (const sensor of sensors) {
-    const { order, reportedId, isProbe } = sensor;
-    const row = findSensor(sensorsByOrderId[order.id], sensor);
-    const cache = isProbe ? order.probes : order.loggers;
-
-    if (row && (row.heardAt || !order.isOnBoard))
-      cache.set(reportedId, { key: row.key, sensorId: row.sensorId });
-    else unregisteredSensors.push(sensor);
-  }
-  return unregisteredSensors;
+  return runInTransaction(context, async (transaction) => {
+    const savedSensors = matchRows(sensors, await insertSensors(transaction, sensors));
+    await markSensorsHeard(transaction, savedSensors);
+    return savedSensors;
+  });
 }
 
 /** Stores new sensors, and fills in `loggers` and `probes` of their orders. */
 export async function registerSensors(context: Context, sensors: ReportedSensor[]): Promise<void> {
   const distinctSensors = uniqBy(sensors, ({ order, reportedId }) => order.id + reportedId);
-  const unregisteredSensors = await cacheSensors(context, distinctSensors);
-  if (unregisteredSensors.length === 0) return;
+  const [knownSensors, changedSensors] = partition(
+    matchRows(distinctSensors, await listOrderSensors(context, distinctSensors)),
+    ({ order, row }) => row && (row.heardAt || !order.isOnBoard),
+  );
+  const savedSensors = await saveSensors(context, changedSensors);
 
-  await runInTransaction(context, async (transaction) => {
-    await insertSensors(transaction, unregisteredSensors);
-    await markSensorsHeard(
-      transaction,
-      unregisteredSensors.filter(({ order }) => order.isOnBoard),
-    );
-  });
-  await cacheSensors(context, unregisteredSensors);
+  for (const { order, reportedId, isProbe, row } of [...knownSensors, ...savedSensors]) {
+    const cache = isProbe ? order.probes : order.loggers;
+    if (row) cache.set(reportedId, { key: row.key, sensorId: row.sensorId });
+  }
 }
 
 /** Stores the probes in the reports that `order` has from `from` on, which arrived before it had them. */

@@ -1,5 +1,5 @@
-import { positionInputSchema, type PositionInput } from '@coldchain/contract';
-import { isInServiceArea, toBd09, toInstant, type Point } from '@coldchain/domain';
+import { positionInputSchema, type PositionInput, type TelemetryEvent } from '@coldchain/contract';
+import { isInServiceArea, toBd09, type Point } from '@coldchain/domain';
 import { sql } from 'kysely';
 import map from 'lodash/map';
 
@@ -10,9 +10,10 @@ import {
   encodeUuids,
 } from '../../../platform/database/binary-arrays';
 import { isAnyOf } from '../../../platform/database/rows';
+import { toPosition } from '../series/positions';
+import type { StoredRow } from '../series/stored-rows';
 import { compileRowSchema, rejectRow, type AdmittedRow } from './admit-rows';
 import { createIngestPipeline, type Ingest, type IngestContext } from './ingest-pipeline';
-import type { TelemetryPublisher } from './live-telemetry';
 import { defineOrderAdmission } from './order-admission';
 import type { CachedOrder } from './order-cache';
 
@@ -33,19 +34,10 @@ async function listErasedOrderIds({ db }: IngestContext, orders: CachedOrder[]):
   return map(rows, 'id');
 }
 
-export interface OrderPosition extends Point {
-  order: CachedOrder;
-  timeMs: number;
-}
-
-export function publishPositions(publisher: TelemetryPublisher, positions: OrderPosition[]): void {
-  publisher.publish(positions, ({ order, timeMs, lat, lng }) => ({
-    type: 'position',
-    orderId: order.id,
-    at: toInstant(timeMs),
-    lat,
-    lng,
-  }));
+/** None if `row` has no position. */
+export function toPositionEvents(order: CachedOrder, row: StoredRow): TelemetryEvent[] {
+  const position = toPosition(row);
+  return position ? [{ type: 'position', orderId: order.id, ...position }] : [];
 }
 
 async function storePositions(
@@ -53,7 +45,7 @@ async function storePositions(
   rows: AdmittedRow<CachedOrder, PositionInput>[],
 ): Promise<void> {
   const erasedOrderIds = await listErasedOrderIds(context, map(rows, 'target'));
-  const positions: OrderPosition[] = [];
+  const positions: (Point & { order: CachedOrder; timeMs: number })[] = [];
 
   for (const row of rows) {
     const { target: order, input, timeMs } = row;
@@ -76,7 +68,7 @@ async function storePositions(
     order by order_seq, at
     on conflict do nothing
   `.execute(context.db);
-  publishPositions(context.publisher, positions);
+  context.publisher.publish(positions, (position) => toPositionEvents(position.order, position));
 }
 
 export function createPositionIngest(context: IngestContext): Ingest {

@@ -23,7 +23,7 @@ import {
 } from './ingest-pipeline';
 import { defineOrderAdmission } from './order-admission';
 import type { CachedOrder } from './order-cache';
-import { buildQueueClause, publishReadings, type OrderReading } from './order-readings';
+import { buildQueueClause, toReadingEvents, type OrderReading } from './order-readings';
 import { registerSensors, type ReportedSensor } from './register-sensors';
 import { saveRows, type KeyedRow, type RowWriter } from './save-rows';
 
@@ -90,7 +90,7 @@ export function createReadingIngest(context: IngestContext): Ingest {
         ...group,
         rows: assignSensors(group),
       });
-      publishReadings(context.publisher, readings);
+      context.publisher.publish(readings, toReadingEvents);
     },
   });
 }

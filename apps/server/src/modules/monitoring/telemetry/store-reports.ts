@@ -6,29 +6,38 @@ import {
   reportInputSchema,
   sensorIdField,
   type ReportInput,
+  type TelemetryEvent,
 } from '@coldchain/contract';
-import { isInServiceArea, toBd09 } from '@coldchain/domain';
+import { DATUMS, isInServiceArea } from '@coldchain/domain';
 import get from 'lodash/get';
 import isEmpty from 'lodash/isEmpty';
+import isNumber from 'lodash/isNumber';
 import isPlainObject from 'lodash/isPlainObject';
-import min from 'lodash/min';
+import pickBy from 'lodash/pickBy';
 
 import { containsTime } from '../series/stored-rows';
-import { compileRowSchema, rejectRow, type AdmittedRow, type OwnedRow } from './admit-rows';
+import { compileRowSchema, rejectRow, type AdmittedRow } from './admit-rows';
 import {
   createIngestPipeline,
   type Ingest,
   type IngestContext,
   type RowGroup,
 } from './ingest-pipeline';
-import { publishReadings } from './order-readings';
+import { toReadingEvents } from './order-readings';
 import { registerSensors, type ReportedSensor } from './register-sensors';
-import { reportWriter, type KeyedReport } from './report-writer';
-import { saveRows } from './save-rows';
-import { publishPositions } from './store-positions';
 import {
-  createLoadLookup,
+  listOrderReadings,
+  listOrderReports,
+  reportWriter,
+  type KeyedReport,
+  type OrderReport,
+} from './report-writer';
+import { saveRows } from './save-rows';
+import { toPositionEvents } from './store-positions';
+import {
+  createRecentLoadLookup,
   createVehicleLookup,
+  queryLoads,
   type CachedVehicle,
   type Load,
 } from './vehicle-cache';
@@ -38,111 +47,112 @@ const isWellFormed = compileRowSchema(reportInputSchema);
 
 type ReportRow = AdmittedRow<CachedVehicle, ReportInput>;
 type ReportGroup = RowGroup<CachedVehicle, ReportInput>;
+/** The loads of the vehicle of each of a group's `rows`, and then of its `rejectedRows`. */
+type LoadLists = (Load[] | undefined)[];
 
 const isOnBoardNow = ({ toMs }: Load): boolean => toMs === Infinity;
 
 /** The well-formed probe ids of a report that may be malformed. */
-function parseProbeIds({ input }: OwnedRow<CachedVehicle>): string[] {
+function parseProbeIds(input: unknown): string[] {
   const temperatures: unknown = get(input, 'temperatures');
   const ids = isPlainObject(temperatures) ? Object.keys(temperatures as object) : [];
   return ids.slice(0, MAX_SENSORS_PER_ORDER).filter((id) => parseValue(sensorIdField, id));
 }
 
 /** While goods are on board, even a rejected or misdated report shows which probes should measure. */
-function listUncachedProbes(
+async function registerProbes(
+  context: IngestContext,
   { rows, rejectedRows }: ReportGroup,
-  listLoads: (vehicle: CachedVehicle) => Load[],
-): ReportedSensor[] {
-  const probes: ReportedSensor[] = [];
+  loadLists: LoadLists,
+): Promise<void> {
+  const probes: (ReportedSensor & { row?: ReportRow })[] = [];
 
-  function addProbes({ order }: Load, reportedIds: string[]): void {
+  function addUncachedProbes({ order }: Load, reportedIds: string[], row?: ReportRow): void {
     for (const reportedId of reportedIds) {
-      if (!order.probes.has(reportedId)) probes.push({ order, reportedId, isProbe: true });
+      if (!order.probes.has(reportedId)) probes.push({ order, reportedId, isProbe: true, row });
     }
   }
 
-  for (const { target, input, timeMs } of rows) {
-    for (const load of listLoads(target)) {
-      if (isOnBoardNow(load) || containsTime(load, timeMs))
-        addProbes(load, Object.keys(input.temperatures ?? {}));
+  rows.forEach((row, index) => {
+    for (const load of loadLists[index] ?? []) {
+      if (!isOnBoardNow(load) && !containsTime(load, row.timeMs)) continue;
+      addUncachedProbes(load, Object.keys(row.input.temperatures ?? {}), row);
     }
+  });
+  rejectedRows.forEach(({ input }, index) => {
+    const loads = loadLists[rows.length + index] ?? [];
+    for (const load of loads.filter(isOnBoardNow)) addUncachedProbes(load, parseProbeIds(input));
+  });
+
+  await registerSensors(context, probes);
+  for (const { order, reportedId, row } of probes) {
+    if (row && !order.probes.has(reportedId)) rejectRow(row, 'too_many_sensors');
   }
-  for (const row of rejectedRows) {
-    for (const load of listLoads(row.target).filter(isOnBoardNow))
-      addProbes(load, parseProbeIds(row));
-  }
-  return probes;
+}
+
+function omitNullValues(values: Record<string, number | null>): Record<string, number> {
+  return Object.values(values).includes(null)
+    ? pickBy(values, isNumber)
+    : (values as Record<string, number>);
 }
 
 /** Keeps what is usable: the temperatures without a fix, and the other probes beside a null. */
-function toKeyedReport(source: ReportRow, loads: Load[]): KeyedReport {
-  const { target: vehicle, input, timeMs } = source;
-  const { position } = input;
-  const point =
-    position && isInServiceArea(position) ? toBd09(position, position.datum) : undefined;
-  const orders = loads.filter((load) => containsTime(load, timeMs)).map(({ order }) => order);
-  const temperatures: Record<string, number> = {};
-  const readings: KeyedReport['readings'] = [];
+function toKeyedReports(rows: ReportRow[], loadLists: LoadLists): KeyedReport[] {
+  const reports: KeyedReport[] = [];
 
-  for (const [probeId, celsius] of Object.entries(input.temperatures ?? {})) {
-    if (celsius === null) continue;
+  rows.forEach((source, index) => {
+    const { target: vehicle, input, timeMs } = source;
+    const position = input.position && isInServiceArea(input.position) ? input.position : undefined;
+    const temperatures = omitNullValues(input.temperatures ?? {});
 
-    temperatures[probeId] = celsius;
-    for (const order of orders) {
-      const sensor = order.probes.get(probeId);
-      if (sensor) readings.push({ order, sensor, timeMs, celsius });
-      else rejectRow(source, 'too_many_sensors');
+    if (position || !isEmpty(temperatures)) {
+      reports.push({
+        key: vehicle.seq,
+        timeMs,
+        lat: position?.lat,
+        lng: position?.lng,
+        datumIndex: position && DATUMS.indexOf(position.datum),
+        temperatures,
+        source,
+        loads: loadLists[index] ?? [],
+      });
+    } else if (input.position) {
+      rejectRow(source, 'no_fix');
     }
-  }
-  if (position && !point && isEmpty(temperatures)) rejectRow(source, 'no_fix');
-
-  const positions = point
-    ? orders.map((order) => ({ order, timeMs, lat: point.lat, lng: point.lng }))
-    : [];
-  return {
-    key: vehicle.seq,
-    timeMs,
-    lat: point?.lat,
-    lng: point?.lng,
-    temperatures,
-    readings,
-    positions,
-    source,
-  };
+  });
+  return reports;
 }
 
-const hasValues = ({ lat, temperatures }: KeyedReport): boolean =>
-  lat !== undefined || !isEmpty(temperatures);
+function toEvents({ order, report }: OrderReport): TelemetryEvent[] {
+  return [
+    ...listOrderReadings([{ order, report }]).flatMap(toReadingEvents),
+    ...toPositionEvents(order, report),
+  ];
+}
 
 export function createReportIngest(context: IngestContext, tracker: VehicleTracker): Ingest {
-  const findLoads = createLoadLookup(context, context.findOrders);
+  const findRecentLoads = createRecentLoadLookup(context);
+
+  async function findLoads({ rows, rejectedRows, isLate }: ReportGroup): Promise<LoadLists> {
+    const vehicleSeqs = [...rows, ...rejectedRows].map(({ target }) => target.seq);
+    if (!isLate) return findRecentLoads(vehicleSeqs);
+
+    const fromMs = Math.min(Date.parse(context.clock.now()), ...rows.map(({ timeMs }) => timeMs));
+    const loads = await queryLoads(context, vehicleSeqs, fromMs);
+    return vehicleSeqs.map((vehicleSeq) => loads.get(vehicleSeq));
+  }
 
   async function storeRows(group: ReportGroup): Promise<void> {
-    const { rows, rejectedRows, isLate } = group;
-    const vehicles = [...rows, ...rejectedRows].map(({ target }) => target);
-    const listLoads = await findLoads(
-      vehicles,
-      isLate ? min(rows.map(({ timeMs }) => timeMs)) : undefined,
-    );
-    await registerSensors(context, listUncachedProbes(group, listLoads));
+    const loadLists = await findLoads(group);
+    await registerProbes(context, group, loadLists);
 
-    const reports = rows.map((row) => toKeyedReport(row, listLoads(row.target))).filter(hasValues);
-    const savedReports = await saveRows(context, reportWriter, { rows: reports, isLate });
-
-    publishReadings(
-      context.publisher,
-      savedReports.flatMap(({ readings }) => readings),
-    );
-    publishPositions(
-      context.publisher,
-      savedReports.flatMap(({ positions }) => positions),
-    );
+    const rows = toKeyedReports(group.rows, loadLists);
+    const reports = await saveRows(context, reportWriter, { ...group, rows });
+    context.publisher.publish(listOrderReports(reports), toEvents);
 
     // Matching places a loaded vehicle by its orders.
-    for (const { source, timeMs, lat, lng } of savedReports) {
-      if (lat === undefined || lng === undefined || listLoads(source.target).some(isOnBoardNow))
-        continue;
-      tracker.trackVehicle({ vehicleId: source.target.id, timeMs, lat, lng });
+    for (const report of reports) {
+      if (!report.loads.some(isOnBoardNow)) tracker.trackVehicle(report.source.target.id, report);
     }
   }
 

@@ -6,12 +6,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Context } from '../../../platform/context';
 import { recordReportedLocations, type ReportedLocation } from '../../dispatch';
+import { toPosition } from '../series/positions';
+import type { StoredRow } from '../series/stored-rows';
 
 const VEHICLES_PER_BATCH = 100;
 const BATCH_INTERVAL_MS = 200;
 
 export interface VehicleTracker {
-  trackVehicle: (location: ReportedLocation) => void;
+  trackVehicle: (vehicleId: string, report: StoredRow) => void;
   /** Drops the waiting positions, and resolves when no batch is in progress. */
   stop: () => Promise<void>;
 }
@@ -37,10 +39,11 @@ export function createVehicleTracker(context: Context): VehicleTracker {
   }
 
   return {
-    trackVehicle(location) {
-      const pending = pendingLocations.get(location.vehicleId);
-      if (!pending || pending.timeMs < location.timeMs)
-        pendingLocations.set(location.vehicleId, location);
+    trackVehicle(vehicleId, report) {
+      const position = toPosition(report);
+      if (!position || position.at <= (pendingLocations.get(vehicleId)?.at ?? '')) return;
+
+      pendingLocations.set(vehicleId, { vehicleId, ...position });
       // Starts after the caller's loop, so that the first batch holds the newest of its positions.
       activeRun ??= Promise.resolve().then(saveBatches);
     },
