@@ -3,6 +3,7 @@ import type { Instant } from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
+import partition from 'lodash/partition';
 import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
