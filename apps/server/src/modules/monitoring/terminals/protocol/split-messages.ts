@@ -11,7 +11,7 @@ export const MAX_SPLIT_MESSAGES_PER_SENDER = 4;
 const MAX_BUFFERED_BYTES = 32 * 1024 * 1024;
 const PART_TIMEOUT = 5 * MINUTE;
 
-export type PartFrame = Frame & Required<Pick<Frame, 'part'>>;
+type PartFrame = Frame & Required<Pick<Frame, 'part'>>;
 
 interface SplitMessage {
   key: string;
