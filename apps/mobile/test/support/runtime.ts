@@ -2,7 +2,6 @@
 import WebSocket from 'ws';
 
 import { shiftDeviceClock } from '../../../server/test/support/start-time';
-import { testServer } from './test-server';
 
 const INTL_APIS_MISSING_IN_HERMES = [
   'DisplayNames',
@@ -17,7 +16,8 @@ for (const name of INTL_APIS_MISSING_IN_HERMES) delete Intl[name];
 delete Array.prototype.toSorted;
 delete globalThis.crypto;
 
-shiftDeviceClock(testServer.clockOffsetMs);
+// `test-server.ts` imports joi, which cannot load before `self` is set.
+shiftDeviceClock(JSON.parse(process.env.TEST_SERVER).clockOffsetMs);
 
 globalThis.self = globalThis;
 globalThis.WebSocket = class extends WebSocket {
