@@ -17,6 +17,10 @@ export function pickFields<Row extends object, Key extends keyof Row>(
   return pick(row, Object.keys(fields) as Key[]);
 }
 
+export function toColumnList(keys: string[]): RawBuilder<unknown> {
+  return sql.raw(keys.map(toColumnName).join());
+}
+
 /**
  * A FROM item that has the columns `keys` of the preceding one, with the names and formats of the API.
  * Its `row_to_json` is faster than `json_build_object`, which converts each key again for every row.

@@ -10,12 +10,13 @@ import { sql } from 'kysely';
 import compact from 'lodash/compact';
 
 import type { ShipperContext } from '../../platform/context';
-import { mapPage, toPage, toReplyColumns } from '../../platform/database/rows';
+import { mapPage, toColumnList, toPage, toReplyColumns } from '../../platform/database/rows';
 import { serializePage, type JsonText } from '../../platform/json-text';
 import { listPredicates } from './order-predicates';
 import { getSearchRank, matchesSearch, RANK_WEIGHT } from './search-expressions';
 
-const SUMMARY_COLUMNS = toReplyColumns<OrderSummary>(ORDER_SUMMARY_FIELDS, {
+const STORED_COLUMNS = toColumnList(ORDER_SUMMARY_FIELDS);
+const REPLY_COLUMNS = toReplyColumns<OrderSummary>(ORDER_SUMMARY_FIELDS, {
   instantKeys: ['windowStart', 'pickedUpAt', 'bankTransferStartedAt', 'createdAt'],
 });
 
@@ -36,10 +37,10 @@ export async function listOrders(
   const { rows } = await sql<{ seq: number; summary: JsonText<OrderSummary> }>`
     select sort_key as seq, row_to_json(fields)::text as summary
     from (
-      select ${sortKey} as sort_key, * from orders
+      select ${sortKey} as sort_key, ${STORED_COLUMNS} from orders
       where ${sql.join(predicates, sql` and `)}
       order by sort_key desc limit ${limit + 1}
-    ) as page, ${SUMMARY_COLUMNS} as fields
+    ) as page, ${REPLY_COLUMNS} as fields
     order by sort_key desc
   `.execute(db);
   return serializePage(mapPage(toPage(rows, limit), ({ summary }) => summary));
