@@ -35,6 +35,8 @@ function defineProject(platform) {
       '^joi$': 'joi/dist/joi-browser.min.js',
     },
     clearMocks: true,
+    // `START_TIME`. By default `jest.useFakeTimers` starts at the system time.
+    fakeTimers: { now: Date.parse('2027-01-08T02:00:00.000Z') },
   };
 }
 
