@@ -1,7 +1,15 @@
+import { gzipSync } from 'node:zlib';
+
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { decodeBlock, encodeBlock } from '../../src/modules/monitoring/series/block-format';
+import {
+  decodeRows,
+  encodeBlock,
+  unzipBlock,
+} from '../../src/modules/monitoring/series/block-format';
+
+const decodeBlock = async (data) => decodeRows(await unzipBlock(data));
 
 /** JSON, in which every value arrives and leaves, prints −0 as 0. */
 const anyNumber = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
@@ -38,10 +46,17 @@ test.for([
   ),
 );
 
-test('a stored block still decodes', async () => {
-  const data = Buffer.from(
-    'H4sIAAAAAAAAA62QwQqCQBCG32XOW8y4luitYwdv3sTDplMIq4ZrFsi+e2xQqCQINYdhGH6+j5kBurJiExuIBjC50gwRCShYd8pAlBIiCtcwswLOJevCrQeoVcUQQcs5lz0Xhy42IKBt7se64Acv8VCQA/VK3xYzhD6KMAyDzFrxMWnVrRJ8x+OrRjlJnkSf9lNHffmngzzyAxkgZdZmAq5tc+LJ9xL66Wdj18bDncuNrkm8NfQZ+z2luJWzclfYJ7BjXh4xAgAA',
-    'base64',
+test('a block in the documented format decodes', async () => {
+  const data = gzipSync(
+    [
+      '["timeMs","receivedAtMs","lat","lng","probe T1","probe T2"]',
+      '{"scale":1,"deltas":[1000,10000]}',
+      '{"scale":1,"deltas":[1040,9997]}',
+      '{"scale":1000000,"deltas":[31230416],"rowIndexes":{"scale":1,"deltas":[0]}}',
+      '{"scale":1000000,"deltas":[121473701],"rowIndexes":{"scale":1,"deltas":[0]}}',
+      '{"scale":10,"deltas":[-205,1]}',
+      '{"values":[0.3333333333333333],"rowIndexes":{"scale":1,"deltas":[1]}}',
+    ].join('\n'),
   );
 
   expect(await decodeBlock(data)).toEqual([

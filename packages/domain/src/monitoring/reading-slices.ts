@@ -1,5 +1,6 @@
 import { isOutOfBand, isProbeFault, type TempLimits } from '../common/temp-limits';
 import { toInstant } from '../common/time';
+import { isSuspectStep } from './plateaus';
 import { SENSOR_TIMEOUT } from './sensors';
 import type { FaultPeriod, Sample } from './temperature-record';
 
@@ -14,65 +15,73 @@ export interface ReadingSlice {
   sumCelsius: number;
 }
 
-export interface ReadingSlicer {
-  slices: ReadingSlice[];
-  faultPeriods: FaultPeriod[];
-  /** Call it with each reading of one sensor, oldest first. */
-  addReading: (reading: Sample) => void;
-}
-
 /**
- * Summarizes a series of any length without keeping its readings. The buckets start at `fromMs`. A
- * slice ends with its bucket or after `SENSOR_TIMEOUT`, so it cannot contain a gap.
+ * Summarizes a series of any length without keeping its readings. A slice ends with its bucket or
+ * after `SENSOR_TIMEOUT`, so it cannot contain a gap.
  */
-export function createReadingSlicer(
-  limits: TempLimits,
-  fromMs: number,
-  bucketMs: number,
-): ReadingSlicer {
-  const slices: ReadingSlice[] = [];
-  const faultPeriods: FaultPeriod[] = [];
-  let sliceEndMs = -Infinity;
+export class ReadingSlicer {
+  readonly slices: ReadingSlice[] = [];
+  readonly faultPeriods: FaultPeriod[] = [];
+  /** Whether a suspect plateau can start among the readings. */
+  hasSuspectStep = false;
+  private sliceEndMs = -Infinity;
 
-  function startSlice(sample: Sample): ReadingSlice {
+  /** The buckets start at `fromMs`. */
+  constructor(
+    private readonly limits: TempLimits,
+    private readonly fromMs: number,
+    private readonly bucketMs: number,
+  ) {}
+
+  /** Call it with each page of one sensor's readings, oldest first. */
+  addReadings(readings: readonly Sample[]): void {
+    for (const reading of readings) {
+      if (isProbeFault(reading.celsius)) this.addFault(reading);
+      else this.addValidReading(reading);
+    }
+  }
+
+  private startSlice(sample: Sample): ReadingSlice {
     const { timeMs } = sample;
-    const samples = { first: sample, last: sample, min: sample, max: sample };
-    const slice = { ...samples, readingCount: 0, outOfBandCount: 0, sumCelsius: 0 };
+    const bucketRestMs = this.bucketMs - ((timeMs - this.fromMs) % this.bucketMs);
+    const slice = {
+      first: sample,
+      last: sample,
+      min: sample,
+      max: sample,
+      readingCount: 0,
+      outOfBandCount: 0,
+      sumCelsius: 0,
+    };
 
-    sliceEndMs = timeMs + Math.min(bucketMs - ((timeMs - fromMs) % bucketMs), SENSOR_TIMEOUT);
-    slices.push(slice);
+    this.sliceEndMs = timeMs + Math.min(bucketRestMs, SENSOR_TIMEOUT);
+    this.slices.push(slice);
     return slice;
   }
 
-  function addValidReading({ timeMs, celsius }: Sample): void {
-    const sample = { timeMs, celsius };
-    const lastSlice = slices.at(-1);
-    const slice = lastSlice && timeMs < sliceEndMs ? lastSlice : startSlice(sample);
+  private addValidReading(sample: Sample): void {
+    const { timeMs, celsius } = sample;
+    const lastSlice = this.slices.at(-1);
+    if (lastSlice && isSuspectStep(lastSlice.last.celsius, celsius)) this.hasSuspectStep = true;
 
+    const slice = lastSlice && timeMs < this.sliceEndMs ? lastSlice : this.startSlice(sample);
     slice.last = sample;
     if (celsius < slice.min.celsius) slice.min = sample;
     if (celsius > slice.max.celsius) slice.max = sample;
     slice.readingCount += 1;
     slice.sumCelsius += celsius;
-    if (isOutOfBand(celsius, limits)) slice.outOfBandCount += 1;
+    if (isOutOfBand(celsius, this.limits)) slice.outOfBandCount += 1;
   }
 
-  function addFault({ timeMs, celsius }: Sample): void {
+  private addFault({ timeMs, celsius }: Sample): void {
     const at = toInstant(timeMs);
-    const period = faultPeriods.at(-1);
+    const period = this.faultPeriods.at(-1);
 
     if (period && timeMs - Date.parse(period.to) <= SENSOR_TIMEOUT) {
       period.to = at;
       period.readingCount += 1;
     } else {
-      faultPeriods.push({ from: at, to: at, readingCount: 1, reportedValue: celsius });
+      this.faultPeriods.push({ from: at, to: at, readingCount: 1, reportedValue: celsius });
     }
   }
-
-  return {
-    slices,
-    faultPeriods,
-    addReading: (reading) =>
-      isProbeFault(reading.celsius) ? addFault(reading) : addValidReading(reading),
-  };
 }

@@ -104,7 +104,11 @@ function thinSamples(
   const samples = [slices[0]?.first, slices.at(-1)?.last, ...extremes, ...gapEnds].filter(
     (sample) => sample !== undefined,
   );
-  return sortBy(uniqBy(samples, 'timeMs'), 'timeMs');
+  // A stored reading has further fields.
+  return sortBy(uniqBy(samples, 'timeMs'), 'timeMs').map(({ timeMs, celsius }) => ({
+    timeMs,
+    celsius,
+  }));
 }
 
 function splitAtGaps(samples: Sample[], gaps: TimeRange[]): Sample[][] {

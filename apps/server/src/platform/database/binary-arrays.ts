@@ -64,6 +64,12 @@ export const encodeTimestamps = defineArrayEncoder<number>(
   },
 );
 
+/** Reads the output of `timestamptz_send` as Unix milliseconds. */
+export function readTimestampMs(buffer: Buffer, offset: number): number {
+  const microseconds = buffer.readInt32BE(offset) * UINT32_RANGE + buffer.readUInt32BE(offset + 4);
+  return Math.round(microseconds / 1000) + POSTGRES_EPOCH_MS;
+}
+
 /** Each value comes from `toUuidBytes`. */
 export const encodeUuids = defineArrayEncoder<Uint8Array>(UUID, 16, (buffer, value, offset) => {
   buffer.set(value, offset);

@@ -5,15 +5,13 @@ import chunk from 'lodash/chunk';
 import { runInTransaction, type Context } from '../../../platform/context';
 import { tryLockUntilCommit } from '../../../platform/database/locks';
 import type { Row } from '../../../platform/database/tables';
-import { decodeBlock, encodeBlock } from '../series/block-format';
+import { decodeRows, encodeBlock, unzipBlock } from '../series/block-format';
+import { ALL_FIELDS } from '../series/projections';
 import {
-  aggregateColumns,
   KEY_COLUMNS,
   MAX_BLOCK_DURATION,
   MAX_BLOCK_ROWS,
   mergeSeries,
-  toStoredRows,
-  type RowColumns,
   type Segment,
   type SeriesId,
   type StoredRow,
@@ -68,7 +66,7 @@ async function removeRows(
   const isInSegment = sql`
     ${KEY_COLUMNS[table]} = ${key} and at between ${toInstant(fromMs)} and ${toInstant(toMs)}
   `;
-  const { rows } = await sql<{ columns: RowColumns }>`
+  const { rows } = await sql<{ aggregate: Buffer | null }>`
     with batch as (
       select at from ${sql.table(table)} where ${isInSegment} order by at limit ${MAX_BLOCK_ROWS}
     ),
@@ -76,9 +74,9 @@ async function removeRows(
       delete from ${sql.table(table)} where ${isInSegment} and at <= (select max(at) from batch)
       returning *
     )
-    select ${aggregateColumns(table)} as columns from removed
+    select ${ALL_FIELDS.aggregateRows(table)} as aggregate from removed
   `.execute(db);
-  return rows.flatMap(({ columns }) => toStoredRows(columns));
+  return rows.flatMap(({ aggregate }) => (aggregate ? ALL_FIELDS.parseRows(aggregate) : []));
 }
 
 /** Deletes `block`, and returns its rows. */
@@ -88,7 +86,7 @@ async function removeBlock({ db }: Context, block: BlockRow): Promise<StoredRow[
     .deleteFrom('telemetryBlocks')
     .where((eb) => eb.and({ seriesKey, tableName, firstAt }))
     .execute();
-  return decodeBlock(data);
+  return decodeRows(await unzipBlock(data));
 }
 
 async function insertBlocks({ db }: Context, series: Series, rows: StoredRow[]): Promise<void> {

@@ -1,5 +1,5 @@
 /**
- * A block is gzipped JSON with one column for each field and probe. Neighboring values differ
+ * A block is gzipped lines of JSON, with one column for each field and probe. Neighboring values differ
  * little, so a column holds their differences, which compress to a byte or two. Nothing is rounded.
  */
 import { promisify } from 'node:util';
@@ -7,12 +7,15 @@ import { gunzip, gzip } from 'node:zlib';
 
 import range from 'lodash/range';
 
-import type { StoredRow } from './stored-rows';
+import type { StoredReading, StoredRow } from './stored-rows';
 
 const gzipAsync = promisify(gzip);
 const gunzipAsync = promisify(gunzip);
+/** A usual block then unzips in one call of the thread pool. */
+const GUNZIP_OPTIONS = { chunkSize: 64 * 1024 };
 
-const NUMBER_FIELDS = ['receivedAtMs', 'celsius', 'lat', 'lng', 'datumIndex'] as const;
+const NUMBER_FIELDS = ['timeMs', 'receivedAtMs', 'celsius', 'lat', 'lng', 'datumIndex'] as const;
+const PROBE_PREFIX = 'probe ';
 const SCALES = range(9).map((decimalCount) => 10 ** decimalCount);
 /** The difference of two such integers is exact. */
 const MAX_SCALED_VALUE = 2 ** 52;
@@ -20,18 +23,11 @@ const MAX_SCALED_VALUE = 2 ** 52;
 /** Each value is the running sum of `deltas`, divided by `scale`. `values` is for any other numbers. */
 type NumberList = { scale: number; deltas: number[] } | { values: number[] };
 
-/** The values of the rows that have the field or probe `name`. */
-interface Column<Name> {
-  name: Name;
-  rowIndexes: NumberList;
-  values: NumberList;
-}
+/** `rowIndexes` is omitted if every row has a value. */
+type Column = NumberList & { rowIndexes?: NumberList };
 
-interface Block {
-  timesMs: NumberList;
-  fields: Column<(typeof NUMBER_FIELDS)[number]>[];
-  probes: Column<string>[];
-}
+/** The JSON of each column by its name, so that only those that are read are parsed. */
+export type Block = Map<string, string>;
 
 function isExactAtScale(value: number, scale: number): boolean {
   const integer = Math.round(value * scale);
@@ -51,18 +47,26 @@ function encodeNumbers(values: number[]): NumberList {
 function decodeNumbers(list: NumberList): number[] {
   if ('values' in list) return list.values;
 
+  const values: number[] = [];
   let integer = 0;
-  return list.deltas.map((delta) => (integer += delta) / list.scale);
+  for (const delta of list.deltas) values.push((integer += delta) / list.scale);
+  return values;
 }
 
-function encodeColumns<Name>(
-  rows: StoredRow[],
-  listEntries: (row: StoredRow) => [name: Name, value: number | undefined][],
-): Column<Name>[] {
-  const columns = new Map<Name, { rowIndexes: number[]; values: number[] }>();
+function listColumnValues(row: StoredRow): (readonly [name: string, value?: number])[] {
+  return [
+    ...NUMBER_FIELDS.map((field) => [field, row[field]] as const),
+    ...Object.entries(row.temperatures ?? {}).map(
+      ([id, value]) => [PROBE_PREFIX + id, value] as const,
+    ),
+  ];
+}
+
+export function encodeBlock(rows: StoredRow[]): Promise<Buffer> {
+  const columns = new Map<string, { rowIndexes: number[]; values: number[] }>();
 
   for (const [rowIndex, row] of rows.entries()) {
-    for (const [name, value] of listEntries(row)) {
+    for (const [name, value] of listColumnValues(row)) {
       if (value === undefined) continue;
 
       const column = columns.get(name) ?? { rowIndexes: [], values: [] };
@@ -71,45 +75,65 @@ function encodeColumns<Name>(
       columns.set(name, column);
     }
   }
-  return [...columns].map(([name, { rowIndexes, values }]) => ({
-    name,
-    rowIndexes: encodeNumbers(rowIndexes),
-    values: encodeNumbers(values),
+
+  const encodedColumns = [...columns.values()].map(({ rowIndexes, values }): Column => ({
+    ...encodeNumbers(values),
+    rowIndexes: values.length < rows.length ? encodeNumbers(rowIndexes) : undefined,
   }));
+  return gzipAsync(
+    [[...columns.keys()], ...encodedColumns].map((line) => JSON.stringify(line)).join('\n'),
+  );
 }
 
-function decodeColumns<Name>(
-  columns: Column<Name>[],
-  rows: StoredRow[],
-  setValue: (row: StoredRow, name: Name, value: number) => void,
-): void {
-  for (const column of columns) {
-    const values = decodeNumbers(column.values);
-    decodeNumbers(column.rowIndexes).forEach((rowIndex, index) =>
-      setValue(rows[rowIndex] as StoredRow, column.name, values[index] as number),
-    );
-  }
+export async function unzipBlock(data: Buffer): Promise<Block> {
+  const [header = '', ...lines] = (await gunzipAsync(data, GUNZIP_OPTIONS)).toString().split('\n');
+  return new Map((JSON.parse(header) as string[]).map((name, index) => [name, lines[index] ?? '']));
 }
 
-export function encodeBlock(rows: StoredRow[]): Promise<Buffer> {
-  const block: Block = {
-    timesMs: encodeNumbers(rows.map(({ timeMs }) => timeMs)),
-    fields: encodeColumns(rows, (row) => NUMBER_FIELDS.map((field) => [field, row[field]])),
-    probes: encodeColumns(rows, ({ temperatures = {} }) => Object.entries(temperatures)),
+function decodeColumn(block: Block, name: string): { values: number[]; rowIndexes?: number[] } {
+  const json = block.get(name);
+  if (json === undefined) return { values: [] };
+
+  const column = JSON.parse(json) as Column;
+  return {
+    values: decodeNumbers(column),
+    rowIndexes: column.rowIndexes && decodeNumbers(column.rowIndexes),
   };
-  return gzipAsync(JSON.stringify(block));
 }
 
-export async function decodeBlock(data: Buffer): Promise<StoredRow[]> {
-  const { timesMs, fields, probes } = JSON.parse((await gunzipAsync(data)).toString()) as Block;
-  const rows = decodeNumbers(timesMs).map((timeMs): StoredRow => ({ timeMs }));
+export function decodeRows(block: Block): StoredRow[] {
+  const rows: StoredRow[] = [];
 
-  decodeColumns(fields, rows, (row, field, value) => {
-    row[field] = value;
-  });
-  decodeColumns(probes, rows, (row, probeId, celsius) => {
-    row.temperatures ??= {};
-    row.temperatures[probeId] = celsius;
-  });
+  for (const name of block.keys()) {
+    const { values, rowIndexes } = decodeColumn(block, name);
+    const field = NUMBER_FIELDS.find((candidate) => candidate === name);
+    const probeId = name.slice(PROBE_PREFIX.length);
+
+    values.forEach((value, index) => {
+      // `timeMs` is the first column.
+      const row = (rows[rowIndexes?.[index] ?? index] ??= { timeMs: value });
+      if (field) row[field] = value;
+      else (row.temperatures ??= {})[probeId] = value;
+    });
+  }
   return rows;
+}
+
+/** The readings of `probeId` in a block of reports, or else all in a block of readings. */
+export function decodeReadings(block: Block, probeId?: string): StoredReading[] {
+  const { values, rowIndexes } = decodeColumn(
+    block,
+    probeId === undefined ? 'celsius' : PROBE_PREFIX + probeId,
+  );
+  const timesMs = decodeColumn(block, 'timeMs').values;
+  const receiptTimesMs = decodeColumn(block, 'receivedAtMs').values;
+
+  return values.map((celsius, index) => {
+    const rowIndex = rowIndexes?.[index] ?? index;
+    return {
+      timeMs: timesMs[rowIndex] as number,
+      celsius,
+      receivedAtMs: receiptTimesMs[rowIndex] as number,
+    };
+  });
 }

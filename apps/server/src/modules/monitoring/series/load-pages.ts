@@ -8,16 +8,14 @@ import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type { Context } from '../../../platform/context';
 import { encodeBigints, encodeTimestamps } from '../../../platform/database/binary-arrays';
 import { toInterval } from '../../../platform/database/rows';
-import { decodeBlock } from './block-format';
+import { unzipBlock, type Block } from './block-format';
+import type { Projection } from './projections';
 import {
-  aggregateColumns,
   KEY_COLUMNS,
   MAX_BLOCK_DURATION,
   mergeSeries,
   TELEMETRY_TABLES,
-  toStoredRows,
   type MsRange,
-  type RowColumns,
   type Segment,
   type StoredRow,
   type TelemetryTable,
@@ -25,23 +23,27 @@ import {
 
 const MAX_SEGMENTS_PER_STATEMENT = 1000;
 
-export interface PageOptions {
-  direction: 'asc' | 'desc';
+export type Direction = 'asc' | 'desc';
+
+export interface PageOptions<Row extends StoredRow> {
+  projection: Projection<Row>;
+  direction: Direction;
   /** The most unpacked rows in a page. It also holds the rows of at most one block. */
   limit: number;
 }
 
 /** All rows of the first part of a segment, in the order of `direction`. */
-interface Page {
+interface Page<Row> {
   /** The segment's index in the list that was asked for. */
   index: number;
-  rows: StoredRow[];
+  rows: Row[];
   /** The part of the segment that is left, if any. */
   rest?: Segment;
 }
 
 interface PageRow {
-  columns: RowColumns;
+  /** Of the unpacked rows. */
+  aggregate: Buffer | null;
   /** Where the limit or the end of the block cuts the page short, if either does. */
   endAt: Instant | null;
   hasBlock: boolean;
@@ -49,52 +51,60 @@ interface PageRow {
   data: Buffer | null;
 }
 
+/** Under row-level security, a computed bound is an index condition only as a subquery. */
+const SQL_BY_DIRECTION = {
+  asc: {
+    isInPage: sql`at between from_at and (select least(to_at, last_at))`,
+    lastRowAt: sql`max(at)`,
+    blockEndAt: sql`last_at`,
+  },
+  desc: {
+    isInPage: sql`at between (select greatest(from_at, first_at)) and to_at`,
+    lastRowAt: sql`min(at)`,
+    blockEndAt: sql`first_at`,
+  },
+};
+
 async function queryPages(
   { db }: Context,
   table: TelemetryTable,
   segments: Segment[],
-  { direction, limit }: PageOptions,
+  { projection, direction, limit }: PageOptions<StoredRow>,
 ): Promise<PageRow[]> {
-  const { lastRowAt, blockRange, endAt } = {
-    asc: {
-      lastRowAt: sql`max(at)`,
-      blockRange: sql`last_at >= from_at and first_at <= (select coalesce(cut_at, to_at))`,
-      endAt: sql`least(cut_at, last_at)`,
-    },
-    desc: {
-      lastRowAt: sql`min(at)`,
-      blockRange: sql`last_at >= (select coalesce(cut_at, from_at)) and first_at <= to_at`,
-      endAt: sql`greatest(cut_at, first_at)`,
-    },
-  }[direction];
+  const { isInPage, lastRowAt, blockEndAt } = SQL_BY_DIRECTION[direction];
 
-  // Under row-level security, a computed bound is an index condition only as a subquery.
   const { rows } = await sql<PageRow>`
-    select columns, ${endAt} as end_at, first_at is not null as has_block,
-      case when (key, first_at) is distinct from (lag(key) over pages, lag(first_at) over pages)
-        then data end as data
+    select aggregate, coalesce(cut_at, ${blockEndAt}) as end_at, block_at is not null as has_block,
+      case when block_at is not null
+        and (key, block_at) is distinct from (lag(key) over pages, lag(block_at) over pages)
+      then data end as data
     from unnest(
       ${encodeBigints(segments, ({ key }) => key)}::bigint[],
+      ${segments.map(({ probeId }) => probeId ?? null)}::text[],
       ${encodeTimestamps(segments, ({ fromMs }) => fromMs)}::timestamptz[],
       ${encodeTimestamps(segments, ({ toMs }) => toMs)}::timestamptz[]
-    ) with ordinality as segment (key, from_at, to_at, segment_index)
+    ) with ordinality as segment (key, probe_id, from_at, to_at, segment_index)
+    left join lateral (
+      select first_at, last_at, data from telemetry_blocks
+      where series_key = key and table_name = ${sql.lit(table)} and last_at >= from_at
+        and first_at between (select from_at - ${toInterval(MAX_BLOCK_DURATION)}) and to_at
+      order by first_at ${sql.raw(direction)}
+      limit 1
+    ) as block on true
     cross join lateral (
-      select ${aggregateColumns(table)} as columns,
+      select ${projection.aggregateRows(table)} as aggregate,
         case when count(*) = ${limit} then ${lastRowAt} end as cut_at
       from (
         select * from ${sql.table(table)}
-        where ${KEY_COLUMNS[table]} = key and at between from_at and to_at
+        where ${KEY_COLUMNS[table]} = key and ${isInPage}
         order by at ${sql.raw(direction)}
         limit ${limit}
       ) as unpacked_rows
     ) as unpacked
-    left join lateral (
-      select first_at, last_at, data from telemetry_blocks
-      where series_key = key and table_name = ${sql.lit(table)} and ${blockRange}
-        and first_at >= (select from_at - ${toInterval(MAX_BLOCK_DURATION)})
-      order by first_at ${sql.raw(direction)}
-      limit 1
-    ) as block on true
+    -- The limit can end the page before it reaches the block.
+    cross join lateral (
+      select case when coalesce(cut_at, first_at) between first_at and last_at then first_at end
+    ) as page (block_at)
     window pages as (order by segment_index)
     order by segment_index
   `.execute(db);
@@ -102,10 +112,10 @@ async function queryPages(
 }
 
 /** `rows` are oldest first. */
-function sliceRows(rows: StoredRow[], { fromMs, toMs }: MsRange): StoredRow[] {
+function sliceRows<Row extends StoredRow>(rows: Row[], { fromMs, toMs }: MsRange): Row[] {
   return rows.slice(
-    sortedIndexBy(rows, { timeMs: fromMs }, ({ timeMs }) => timeMs),
-    sortedLastIndexBy(rows, { timeMs: toMs }, ({ timeMs }) => timeMs),
+    sortedIndexBy<StoredRow>(rows, { timeMs: fromMs }, ({ timeMs }) => timeMs),
+    sortedLastIndexBy<StoredRow>(rows, { timeMs: toMs }, ({ timeMs }) => timeMs),
   );
 }
 
@@ -113,7 +123,7 @@ function sliceRows(rows: StoredRow[], { fromMs, toMs }: MsRange): StoredRow[] {
 function splitSegment(
   segment: Segment,
   endAt: Instant | null,
-  direction: PageOptions['direction'],
+  direction: Direction,
 ): [part: Segment, rest?: Segment] {
   if (endAt === null) return [segment];
 
@@ -133,33 +143,47 @@ function splitSegment(
   return [segment];
 }
 
-/** Yields one page for each of `segments`. Only one block at a time is held decoded. */
-export async function* loadPages(
+/** Returns a function that decodes the block of each `PageRow` in turn, and holds only the last. */
+function createBlockReader<Row extends StoredRow>({
+  decodeBlock,
+}: Projection<Row>): (pageRow: PageRow, probeId?: string) => Promise<Row[]> {
+  const rowsByProbeId = new Map<string | undefined, Row[]>();
+  let block: Block = new Map();
+
+  return async ({ data }, probeId) => {
+    if (data) {
+      block = await unzipBlock(data);
+      rowsByProbeId.clear();
+    }
+    const rows = rowsByProbeId.get(probeId) ?? decodeBlock(block, probeId);
+    rowsByProbeId.set(probeId, rows);
+    return rows;
+  };
+}
+
+/** Yields one page for each of `segments`. */
+export async function* loadPages<Row extends StoredRow>(
   context: Context,
   segments: Segment[],
-  options: PageOptions,
-): AsyncGenerator<Page> {
-  const { direction } = options;
+  options: PageOptions<Row>,
+): AsyncGenerator<Page<Row>> {
+  const { projection, direction } = options;
+  const readBlock = createBlockReader(projection);
 
   for (const table of TELEMETRY_TABLES) {
     const entries = [...segments.entries()].filter(([, segment]) => segment.table === table);
 
     for (const batch of chunk(entries, MAX_SEGMENTS_PER_STATEMENT)) {
-      const pageRows = await queryPages(
-        context,
-        table,
-        batch.map(([, segment]) => segment),
-        options,
-      );
-      let blockRows: StoredRow[] = [];
+      const batchSegments = batch.map(([, segment]) => segment);
+      const pageRows = await queryPages(context, table, batchSegments, options);
 
       for (const [position, [index, segment]] of batch.entries()) {
-        const { columns, endAt, hasBlock, data } = pageRows[position] as PageRow;
-        if (data) blockRows = await decodeBlock(data);
+        const pageRow = pageRows[position] as PageRow;
+        const [part, rest] = splitSegment(segment, pageRow.endAt, direction);
+        const blockRows = pageRow.hasBlock ? await readBlock(pageRow, segment.probeId) : [];
+        const unpackedRows = pageRow.aggregate ? projection.parseRows(pageRow.aggregate) : [];
 
-        const [part, rest] = splitSegment(segment, endAt, direction);
-        const packedRows = hasBlock ? sliceRows(blockRows, part) : [];
-        const rows = sliceRows(mergeSeries(packedRows, toStoredRows(columns)), part);
+        const rows = mergeSeries(sliceRows(blockRows, part), unpackedRows);
         yield { index, rows: direction === 'asc' ? rows : rows.reverse(), rest };
       }
     }

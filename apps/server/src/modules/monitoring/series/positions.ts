@@ -6,6 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
 import { listOnboardPeriods, toReportSegments } from './onboard-periods';
+import { ALL_FIELDS } from './projections';
 import { searchRows } from './search-rows';
 import type { MsRange, StoredRow } from './stored-rows';
 
@@ -27,10 +28,11 @@ export async function listLatestPositions(
   const results = await searchRows(
     context,
     [
-      { segments: [{ table: 'positions', key: order.seq, ...range }], toItem: toPosition },
-      { segments: toReportSegments(periods, range), toItem: toPosition },
+      { segments: [{ table: 'positions', key: order.seq, ...range }] },
+      { segments: toReportSegments(periods, range), isMatch: ({ lat }) => lat !== undefined },
     ],
-    { direction: 'desc', limit },
+    { projection: ALL_FIELDS, direction: 'desc', limit },
   );
-  return orderBy(uniqBy(results.flat(), 'at'), 'at', 'desc').slice(0, limit);
+  const rows = orderBy(uniqBy(results.flat(), 'timeMs'), 'timeMs', 'desc').slice(0, limit);
+  return rows.flatMap((row) => toPosition(row) ?? []);
 }

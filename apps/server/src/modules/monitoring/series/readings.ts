@@ -1,14 +1,15 @@
 /** The one interface to a sensor's readings, whether they came by order or by vehicle, packed or not. */
-import { isProbeFault, type Sample } from '@coldchain/domain';
+import { isProbeFault } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { Row } from '../../../platform/database/tables';
-import type { PageOptions } from './load-pages';
+import type { Direction } from './load-pages';
 import { listOnboardPeriods, toReportSegments } from './onboard-periods';
+import { READING_FIELDS } from './projections';
 import { searchRows, streamRows, type RowSearch } from './search-rows';
-import { getCelsius, type MsRange } from './stored-rows';
+import type { MsRange, StoredReading } from './stored-rows';
 
 export interface SensorSource {
   key: number;
@@ -18,10 +19,6 @@ export interface SensorSource {
 }
 
 export type Sensor = SensorSource & Row<'sensors'>;
-
-export interface StoredReading extends Sample {
-  receivedAtMs: number;
-}
 
 export interface ReadingSearch extends MsRange {
   sensor: SensorSource;
@@ -59,28 +56,30 @@ async function toRowSearches(
     searches.flatMap(({ sensor }) => (sensor.probeId === null ? [] : sensor.orderId)),
   );
 
-  return searches.map(({ sensor, fromMs, toMs, accepts = acceptValidValue }) => ({
-    segments:
-      sensor.probeId === null
-        ? [{ table: 'readings', key: sensor.key, fromMs, toMs }]
-        : toReportSegments(periodsByOrderId[sensor.orderId], { fromMs, toMs }),
-    toItem(row) {
-      const { timeMs, receivedAtMs = timeMs } = row;
-      const celsius = getCelsius(row, sensor.probeId);
-      return celsius !== undefined && accepts(celsius)
-        ? { timeMs, celsius, receivedAtMs }
-        : undefined;
-    },
-  }));
+  return searches.map(
+    ({ sensor: { key, orderId, probeId }, fromMs, toMs, accepts = acceptValidValue }) => ({
+      segments:
+        probeId === null
+          ? [{ table: 'readings', key, fromMs, toMs }]
+          : toReportSegments(periodsByOrderId[orderId], { fromMs, toMs }).map((segment) => ({
+              ...segment,
+              probeId,
+            })),
+      isMatch: ({ celsius }) => accepts(celsius),
+    }),
+  );
 }
 
 /** The first `limit` readings of each of `searches`. */
 export async function listReadings(
   context: Context,
   searches: readonly ReadingSearch[],
-  options: PageOptions,
+  options: { direction: Direction; limit: number },
 ): Promise<StoredReading[][]> {
-  return searchRows(context, await toRowSearches(context, searches), options);
+  return searchRows(context, await toRowSearches(context, searches), {
+    ...options,
+    projection: READING_FIELDS,
+  });
 }
 
 export async function findFirstReadings(
@@ -104,5 +103,6 @@ export async function* streamReadings(
   context: Context,
   searches: readonly ReadingSearch[],
 ): AsyncGenerator<StoredReading[]> {
-  for (const search of await toRowSearches(context, searches)) yield* streamRows(context, search);
+  for (const search of await toRowSearches(context, searches))
+    yield* streamRows(context, search, READING_FIELDS);
 }

@@ -1,29 +1,32 @@
 import type { Context } from '../../../platform/context';
 import { loadPages, type PageOptions } from './load-pages';
-import { MAX_BLOCK_ROWS, type Segment, type StoredRow } from './stored-rows';
+import type { Projection } from './projections';
+import type { Segment, StoredRow } from './stored-rows';
 
 /** A search that finds too little continues with pages that are this many times larger. */
 const PAGE_GROWTH_FACTOR = 16;
+const MAX_PAGE_LIMIT = 8192;
 
-export interface RowSearch<Item> {
+export interface RowSearch<Row> {
   /** Oldest first, with no overlap. */
   segments: Segment[];
-  /** Returns undefined for a row that does not count. */
-  toItem: (row: StoredRow) => Item | undefined;
+  /** Defaults to every row. */
+  isMatch?: (row: Row) => boolean;
 }
 
-/** The first `limit` items of each of `searches`, which share their statements. */
-export async function searchRows<Item>(
+const isNonEmpty = ({ fromMs, toMs }: Segment): boolean => fromMs <= toMs;
+
+/** The first `limit` matches of each of `searches`, which share their statements. */
+export async function searchRows<Row extends StoredRow>(
   context: Context,
-  searches: readonly RowSearch<Item>[],
-  { direction, limit }: PageOptions,
-): Promise<Item[][]> {
-  const cursors = searches.map(({ segments, toItem }) => ({
-    segments: (direction === 'asc' ? segments : segments.toReversed()).filter(
-      ({ fromMs, toMs }) => fromMs <= toMs,
-    ),
-    toItem,
-    items: [] as Item[],
+  searches: readonly RowSearch<Row>[],
+  options: PageOptions<Row>,
+): Promise<Row[][]> {
+  const { direction, limit } = options;
+  const cursors = searches.map(({ segments, isMatch }) => ({
+    segments: (direction === 'asc' ? segments : segments.toReversed()).filter(isNonEmpty),
+    isMatch,
+    matches: [] as Row[],
   }));
   let openCursors = cursors.filter(({ segments }) => segments.length > 0);
   let pageLimit = limit;
@@ -31,31 +34,31 @@ export async function searchRows<Item>(
   while (openCursors.length > 0) {
     const nextSegments = openCursors.flatMap(({ segments }) => segments.splice(0, 1));
 
-    for await (const page of loadPages(context, nextSegments, { direction, limit: pageLimit })) {
-      const { segments, toItem, items } = openCursors[page.index] as (typeof cursors)[number];
+    for await (const page of loadPages(context, nextSegments, { ...options, limit: pageLimit })) {
+      const { segments, isMatch, matches } = openCursors[page.index] as (typeof cursors)[number];
       if (page.rest) segments.unshift(page.rest);
 
       for (const row of page.rows) {
-        const item = toItem(row);
-        if (item !== undefined) items.push(item);
-        if (items.length === limit) break;
+        if (!isMatch || isMatch(row)) matches.push(row);
+        if (matches.length === limit) break;
       }
     }
     openCursors = openCursors.filter(
-      ({ segments, items }) => segments.length > 0 && items.length < limit,
+      ({ segments, matches }) => segments.length > 0 && matches.length < limit,
     );
-    pageLimit = Math.min(pageLimit * PAGE_GROWTH_FACTOR, MAX_BLOCK_ROWS);
+    pageLimit = Math.min(pageLimit * PAGE_GROWTH_FACTOR, MAX_PAGE_LIMIT);
   }
-  return cursors.map(({ items }) => items);
+  return cursors.map(({ matches }) => matches);
 }
 
-/** Yields every item of `search` in pages, oldest first. No connection is held between pages. */
-export async function* streamRows<Item>(
+/** Yields every match of `search` in pages, oldest first. No connection is held between pages. */
+export async function* streamRows<Row extends StoredRow>(
   context: Context,
-  { segments, toItem }: RowSearch<Item>,
-): AsyncGenerator<Item[]> {
-  const remainingSegments = [...segments];
-  const options = { direction: 'asc', limit: MAX_BLOCK_ROWS } as const;
+  { segments, isMatch }: RowSearch<Row>,
+  projection: Projection<Row>,
+): AsyncGenerator<Row[]> {
+  const remainingSegments = segments.filter(isNonEmpty);
+  const options = { projection, direction: 'asc', limit: MAX_PAGE_LIMIT } as const;
 
   while (remainingSegments.length > 0) {
     for await (const { rows, rest } of loadPages(
@@ -64,7 +67,7 @@ export async function* streamRows<Item>(
       options,
     )) {
       if (rest) remainingSegments.unshift(rest);
-      yield rows.map(toItem).filter((item) => item !== undefined);
+      yield isMatch ? rows.filter(isMatch) : rows;
     }
   }
 }

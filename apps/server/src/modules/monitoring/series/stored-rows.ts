@@ -25,6 +25,8 @@ export interface StoredRow {
   temperatures?: Record<string, number>;
 }
 
+export type StoredReading = Required<Pick<StoredRow, 'timeMs' | 'celsius' | 'receivedAtMs'>>;
+
 /** Includes both ends, which can be infinite. It is empty if `fromMs` exceeds `toMs`. */
 export interface MsRange {
   fromMs: number;
@@ -37,54 +39,16 @@ export interface SeriesId {
 }
 
 /** A part of one series. */
-export type Segment = SeriesId & MsRange;
-
-/** Rows as one array for each field, which PostgreSQL serializes faster than objects. */
-export type RowColumns = Record<string, unknown[] | null> & { timeMs: number[] | null };
+export interface Segment extends SeriesId, MsRange {
+  /** The probe whose readings are wanted from reports. */
+  probeId?: string;
+}
 
 export const KEY_COLUMNS: Record<TelemetryTable, RawBuilder<number>> = {
   readings: sql`sensor_key`,
   positions: sql`order_seq`,
   reports: sql`vehicle_seq`,
 };
-
-const toEpochMsSql = (column: string): string => `(date_part('epoch', ${column}) * 1000)::bigint`;
-
-const TIME_FIELD = { timeMs: toEpochMsSql('at') };
-const RECEIPT_FIELD = { receivedAtMs: toEpochMsSql('received_at') };
-const POINT_FIELDS = { lat: 'lat', lng: 'lng' };
-
-const FIELD_SQL: Record<TelemetryTable, Partial<Record<keyof StoredRow, string>>> = {
-  readings: { ...TIME_FIELD, ...RECEIPT_FIELD, celsius: 'celsius' },
-  positions: { ...TIME_FIELD, ...POINT_FIELDS },
-  reports: {
-    ...TIME_FIELD,
-    ...RECEIPT_FIELD,
-    ...POINT_FIELDS,
-    datumIndex: 'datum_index',
-    temperatures: 'temperatures',
-  },
-};
-
-/** Aggregates rows of `table` into `RowColumns`. */
-export function aggregateColumns(table: TelemetryTable): RawBuilder<RowColumns> {
-  const fields = Object.entries(FIELD_SQL[table]).map(
-    ([field, fieldSql]) => `'${field}', json_agg(${fieldSql})`,
-  );
-  return sql.raw(`json_build_object(${fields.join()})`);
-}
-
-export function toStoredRows({ timeMs: timesMs, ...columns }: RowColumns): StoredRow[] {
-  const rows = (timesMs ?? []).map((timeMs): StoredRow & Record<string, unknown> => ({ timeMs }));
-
-  for (const [field, values] of Object.entries(columns)) {
-    rows.forEach((row, index) => {
-      const value = values?.[index];
-      if (value !== null) row[field] = value;
-    });
-  }
-  return rows;
-}
 
 export function toMsRange(from: Instant, to: Instant | null): MsRange {
   return { fromMs: Date.parse(from), toMs: to === null ? Infinity : Date.parse(to) };
@@ -131,6 +95,7 @@ export function mergeAdjacentRows<Row extends StoredRow>(
 const compareTimes = (first: StoredRow, second: StoredRow): number => first.timeMs - second.timeMs;
 
 /** Returns the rows oldest first. A packed row arrived before an unpacked one of the same time. */
-export function mergeSeries(packedRows: StoredRow[], unpackedRows: StoredRow[]): StoredRow[] {
+export function mergeSeries<Row extends StoredRow>(packedRows: Row[], unpackedRows: Row[]): Row[] {
+  if (unpackedRows.length === 0) return packedRows;
   return mergeAdjacentRows([...packedRows, ...unpackedRows].sort(compareTimes), compareTimes);
 }

@@ -14,6 +14,7 @@ import { isAnyOf, toRecordSet } from '../../../platform/database/rows';
 import type { Row } from '../../../platform/database/tables';
 import { publishOrderChange } from '../../booking';
 import { listOnboardPeriods, toReportSegments } from '../series/onboard-periods';
+import { ALL_FIELDS } from '../series/projections';
 import { listSensors } from '../series/readings';
 import { streamRows } from '../series/search-rows';
 import { toMsRange } from '../series/stored-rows';
@@ -145,11 +146,9 @@ export async function registerStoredProbes(
   const segments = toReportSegments(periodsByOrderId[order.id], toMsRange(from, null));
   let probeIds: string[] = [];
 
-  for await (const page of streamRows(transaction, {
-    segments,
-    toItem: (row) => row.temperatures,
-  })) {
-    probeIds = uniq([...probeIds, ...page.flatMap(Object.keys)]).slice(0, MAX_SENSORS_PER_ORDER);
+  for await (const page of streamRows(transaction, { segments }, ALL_FIELDS)) {
+    const pageIds = page.flatMap(({ temperatures = {} }) => Object.keys(temperatures));
+    probeIds = uniq([...probeIds, ...pageIds]).slice(0, MAX_SENSORS_PER_ORDER);
   }
   if (probeIds.length === 0) return;
 

@@ -1,6 +1,7 @@
 /** For one sensor and time, the first value stands. */
 import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/errors';
+import { ALL_FIELDS } from '../series/projections';
 import { searchRows } from '../series/search-rows';
 import { getCelsius, type StoredRow, type TelemetryTable } from '../series/stored-rows';
 import { rejectRow, type TimedRow } from './admit-rows';
@@ -32,9 +33,12 @@ async function loadStoredRows(
 ): Promise<(StoredRow | undefined)[]> {
   const searches = rows.map(({ key, timeMs }) => ({
     segments: [{ table, key, fromMs: timeMs, toMs: timeMs }],
-    toItem: (row: StoredRow) => row,
   }));
-  const results = await searchRows(context, searches, { direction: 'asc', limit: 1 });
+  const results = await searchRows(context, searches, {
+    projection: ALL_FIELDS,
+    direction: 'asc',
+    limit: 1,
+  });
   return results.map(([row]) => row);
 }
 

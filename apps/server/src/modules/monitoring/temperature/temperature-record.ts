@@ -4,13 +4,12 @@ import {
   buildSensorSeries,
   clampRange,
   computeBucketMs,
-  createReadingSlicer,
   getTempLimits,
   isInRange,
   isSuspectPlateau,
+  ReadingSlicer,
   toInstant,
   type Instant,
-  type ReadingSlicer,
   type SensorSeries,
   type TemperatureRecord,
   type TempLimits,
@@ -68,10 +67,9 @@ async function loadReadingSlices(
   { limits, range, bucketMs }: SeriesOptions,
 ): Promise<ReadingSlicer> {
   const search = { sensor, ...toMsRange(range.from, range.to), accepts: acceptAnyValue };
-  const slicer = createReadingSlicer(limits, search.fromMs, bucketMs);
+  const slicer = new ReadingSlicer(limits, search.fromMs, bucketMs);
 
-  for await (const readings of streamReadings(context, [search]))
-    readings.forEach(slicer.addReading);
+  for await (const readings of streamReadings(context, [search])) slicer.addReadings(readings);
   return slicer;
 }
 
@@ -100,10 +98,17 @@ async function loadSensorSeries(
 ): Promise<SensorSeries> {
   const { key: sensorKey, sensorId } = sensor;
   const { limits, monitoringWindow, range, bucketMs } = options;
-  const { slices, faultPeriods } = await loadReadingSlices(context, sensor, options);
+  const { slices, faultPeriods, hasSuspectStep } = await loadReadingSlices(
+    context,
+    sensor,
+    options,
+  );
   const outerRange = await findOuterRange(context, sensor, options);
   const outOfBandSeconds = await sumOutOfBandSeconds(context, sensorKey, range);
-  const plateaus = await findPlateaus(context, [{ sensor, from: monitoringWindow.from }]);
+  const mayHavePlateau = hasSuspectStep || range.from > monitoringWindow.from;
+  const plateaus = mayHavePlateau
+    ? await findPlateaus(context, [{ sensor, from: monitoringWindow.from }])
+    : [];
   const suspectPeriods = plateaus.filter((plateau) => isSuspectPlateau(plateau, limits));
   const excusedPeriods = await listExcusedPeriods(context, sensor, options);
 
