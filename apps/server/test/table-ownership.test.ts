@@ -61,6 +61,8 @@ const TABLES_BY_OWNER = {
     'detectionBacklog',
     'detectionQueue',
     'onboardPeriods',
+    'pastEnrollments',
+    'pendingLocations',
     'positions',
     'readings',
     'reports',

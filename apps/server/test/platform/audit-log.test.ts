@@ -31,6 +31,7 @@ const AUDIT_EXEMPT_TABLES = [
   'detection_backlog',
   'detection_queue',
   'onboard_periods',
+  'pending_locations',
   'positions',
   'readings',
   'reports',

@@ -1,6 +1,6 @@
 import type { EndpointTable } from '../../endpoint';
 import { countField, defineCode, idField, instantField, stringField } from '../../fields';
-import { allowNull, defineList, defineObject, type Infer } from '../../schema';
+import { allowNull, defineEnum, defineList, defineObject, type Infer } from '../../schema';
 
 const MAX_PROBE_SLOT = 16;
 
@@ -25,6 +25,9 @@ const terminalSchema = defineObject({
   ...enrollmentFields,
   registeredAt: allowNull(instantField).description('Null while the terminal may register'),
   firstAuthenticatedAt: allowNull(instantField),
+  timeZone: allowNull(defineEnum(['GMT+8', 'UTC'])).description(
+    "The zone of the terminal's clock. Null until its locations show it.",
+  ),
   device: allowNull(
     defineObject({ maker: deviceTextField, model: deviceTextField, plate: deviceTextField }),
   ).description('What the terminal stated in its registration'),

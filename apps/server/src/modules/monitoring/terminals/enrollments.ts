@@ -8,6 +8,7 @@ import { runInTransaction, type CarrierContext, type Context } from '../../../pl
 import { lockUntilCommit } from '../../../platform/database/locks';
 import { publishEvents } from '../../../platform/events/publish';
 import { getOwnVehicleId } from '../../dispatch';
+import { endEnrollment, findMoveTime } from './past-enrollments';
 
 /** The payload is the id of a vehicle whose terminal may have changed. */
 export const ENROLLMENT_TOPIC = 'terminal-enrollment';
@@ -37,7 +38,15 @@ export async function changeEnrollment<Scope extends Context, Result>(
 function readTerminal({ db }: Context, vehicleId: string): Promise<Terminal> {
   return db
     .selectFrom('terminals')
-    .select(['vehicleId', 'terminalId', 'probes', 'registeredAt', 'firstAuthenticatedAt', 'device'])
+    .select([
+      'vehicleId',
+      'terminalId',
+      'probes',
+      'registeredAt',
+      'firstAuthenticatedAt',
+      'timeZone',
+      'device',
+    ])
     .where('vehicleId', '=', vehicleId)
     .executeTakeFirstOrThrow(
       () => new ApiError('not_found', `Vehicle ${vehicleId} has no terminal`),
@@ -84,14 +93,13 @@ export async function enrollTerminal(
 
   return changeEnrollment(context, vehicleId, async (transaction) => {
     await reserveTerminalId(transaction, vehicleId, request.terminalId);
-    await transaction.db
-      .deleteFrom('terminals')
-      .where('vehicleId', '=', vehicleId)
-      .where('terminalKey', '<>', terminalKey)
-      .execute();
+    await endEnrollment(transaction, (eb) =>
+      eb('vehicleId', '=', vehicleId).and('terminalKey', '<>', terminalKey),
+    );
+    const movedAt = await findMoveTime(transaction, terminalKey, vehicleId);
     await transaction.db
       .insertInto('terminals')
-      .values({ ...fields, vehicleId, terminalKey, registrationId: randomUUID() })
+      .values({ ...fields, vehicleId, terminalKey, movedAt, registrationId: randomUUID() })
       .onConflict((conflict) => conflict.column('vehicleId').doUpdateSet(fields))
       .execute();
     return readTerminal(transaction, vehicleId);
@@ -114,6 +122,7 @@ export async function resetTerminal(
         device: null,
         registeredAt: null,
         firstAuthenticatedAt: null,
+        timeZone: null,
       })
       .where('vehicleId', '=', vehicleId)
       .where('registrationId', '<>', requestId)
@@ -127,7 +136,7 @@ export async function removeTerminal(
   requestedVehicleId: string,
 ): Promise<void> {
   const vehicleId = await getOwnVehicleId(context, requestedVehicleId);
-  await changeEnrollment(context, vehicleId, ({ db }) =>
-    db.deleteFrom('terminals').where('vehicleId', '=', vehicleId).execute(),
+  await changeEnrollment(context, vehicleId, (transaction) =>
+    endEnrollment(transaction, (eb) => eb('vehicleId', '=', vehicleId)),
   );
 }

@@ -2,6 +2,7 @@ import { terminalEndpoints } from '@coldchain/contract';
 
 import type { Feature } from '../../../platform/feature';
 import { defineRoutes } from '../../../platform/http/routes';
+import { defineExpiryTask } from '../../../platform/jobs/expired-rows';
 import { enrollTerminal, getTerminal, removeTerminal, resetTerminal } from './enrollments';
 
 export const terminalsFeature: Feature = {
@@ -12,4 +13,5 @@ export const terminalsFeature: Feature = {
       resetTerminal(context, params.vehicleId, body.requestId),
     removeTerminal: (context, { params }) => removeTerminal(context, params.vehicleId),
   }),
+  tasks: [defineExpiryTask('pendingLocations')],
 };

@@ -40,7 +40,7 @@ export function createTerminalGateway(
   context: Context,
   ingestReports: ReportIngest,
 ): TerminalGateway {
-  const { bus, clock, log } = context;
+  const { bus, log } = context;
   const sessions = new Set<Session>();
   const sessionsByVehicleId = new Map<string, Session>();
   const unauthenticated = new UnauthenticatedConnections<Session>(MAX_UNAUTHENTICATED_CONNECTIONS);
@@ -68,8 +68,7 @@ export function createTerminalGateway(
   }
 
   const sessionContext: SessionContext = {
-    bus,
-    clock,
+    ...context,
     store: createTerminalStore(context),
     splitMessages: new SplitMessageBuffer(),
     ingestReports,

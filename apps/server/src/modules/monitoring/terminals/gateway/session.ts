@@ -1,8 +1,6 @@
 import type { Socket } from 'node:net';
 
-import type { Context } from '../../../../platform/context';
 import { hashToken } from '../../../../platform/credentials';
-import type { ReportIngest } from '../../telemetry/feature';
 import { toTerminalKey } from '../enrollments';
 import type { Frame } from '../protocol/frames';
 import { parseAuthCode, parseRegistration } from '../protocol/identification';
@@ -19,14 +17,12 @@ import {
 import { getPartSerial, isValidPart, type SplitMessageBuffer } from '../protocol/split-messages';
 import { Connection } from './connection';
 import type { TerminalProblem } from './problems';
-import { storeLocations } from './store-locations';
-import type { Enrollment, TerminalStore } from './terminal-store';
+import { storeLocations, type LocationContext } from './store-locations';
+import type { Enrollment } from './terminal-store';
 
 /** What the sessions of one process share. */
-export interface SessionContext extends Pick<Context, 'bus' | 'clock'> {
-  store: TerminalStore;
+export interface SessionContext extends LocationContext {
   splitMessages: SplitMessageBuffer;
-  ingestReports: ReportIngest;
   onAuthenticated: (session: Session, vehicleId: string) => void;
   reportProblem: (problem: TerminalProblem) => void;
   reportError: (error: unknown) => void;
@@ -170,7 +166,7 @@ export class Session {
       this.context.reportProblem('malformed');
       return 'malformed';
     }
-    await storeLocations(this.context.ingestReports, enrollment, locations);
+    await storeLocations(this.context, enrollment, locations);
     return 'success';
   }
 

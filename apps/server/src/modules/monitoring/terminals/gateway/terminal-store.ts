@@ -5,6 +5,7 @@
 import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
+import pick from 'lodash/pick';
 
 import type { Context } from '../../../../platform/context';
 import { hashToken, hashWithKey } from '../../../../platform/credentials';
@@ -13,6 +14,7 @@ import type { Row } from '../../../../platform/database/tables';
 import { publishEvents } from '../../../../platform/events/publish';
 import { createGroupCommit } from '../../telemetry/group-commit';
 import { changeEnrollment } from '../enrollments';
+import { endEnrollment } from '../past-enrollments';
 import type { Registration } from '../protocol/identification';
 
 /** The payload is the id of a vehicle whose terminal has authenticated in another process. */
@@ -30,6 +32,8 @@ const ENROLLMENT_COLUMNS = [
   'registrationId',
   'authCodeHash',
   'firstAuthenticatedAt',
+  'timeZone',
+  'movedAt',
 ] as const;
 
 type TerminalRow = Row<'terminals'>;
@@ -42,6 +46,7 @@ export interface Enrollment extends Pick<TerminalRow, (typeof ENROLLMENT_COLUMNS
   carrierId: string;
   plate: string;
   hasCarrierKey: boolean;
+  hasPendingLocations: boolean;
 }
 
 export interface TerminalStore {
@@ -49,6 +54,7 @@ export interface TerminalStore {
   /** Resolves with the auth code, or with undefined if the terminal has registered before. */
   registerTerminal(enrollment: Enrollment, registration: Registration): Promise<string | undefined>;
   recordAuthentication(enrollment: Enrollment): Promise<void>;
+  saveTimeZone(enrollment: Enrollment): Promise<void>;
   deregisterTerminal(enrollment: Enrollment): Promise<void>;
 }
 
@@ -71,6 +77,15 @@ function batchCalls<Input, Result>(
   };
 }
 
+function batchWrites<Input>(
+  writeBatch: (inputs: Input[]) => Promise<void>,
+): (input: Input) => Promise<void> {
+  return batchCalls<Input, void>(async (inputs) => {
+    await writeBatch(inputs);
+    return [];
+  });
+}
+
 async function findEnrollments(
   { db }: Context,
   terminalKeys: string[],
@@ -82,6 +97,11 @@ async function findEnrollments(
     .select(
       sql<boolean>`exists (select from carrier_keys where carrier_id = vehicles.carrier_id)`.as(
         'hasCarrierKey',
+      ),
+    )
+    .select(
+      sql<boolean>`exists (select from pending_locations where terminal_key = terminals.terminal_key)`.as(
+        'hasPendingLocations',
       ),
     )
     .where(isAnyOf('terminalKey', terminalKeys))
@@ -118,7 +138,7 @@ async function saveAuthentications(
   if (firstUses.length > 0) {
     await db
       .updateTable('terminals')
-      .set({ firstAuthenticatedAt: clock.now() })
+      .set({ firstAuthenticatedAt: clock.now(), hasConnected: true })
       .where(isAnyOf('vehicleId', map(firstUses, 'vehicleId')))
       .where(isAnyOf('authCodeHash', map(firstUses, 'authCodeHash')))
       .execute();
@@ -129,6 +149,16 @@ async function saveAuthentications(
     payload: vehicleId,
   }));
   await publishEvents(db, events, bus.processId);
+}
+
+async function saveTimeZones({ db }: Context, enrollments: Enrollment[]): Promise<void> {
+  const rows = enrollments.map((row) => pick(row, 'vehicleId', 'registrationId', 'timeZone'));
+  await sql`
+    update terminals set time_zone = request.time_zone
+    from ${toRecordSet('terminals', rows)} as request
+    where terminals.vehicle_id = request.vehicle_id
+      and terminals.registration_id = request.registration_id
+  `.execute(db);
 }
 
 /** The same device gets the same code, so it can repeat a registration whose reply was lost. */
@@ -146,14 +176,6 @@ export function createTerminalStore(context: Context): TerminalStore {
   const saveRegistration = batchCalls((rows: RegistrationRow[]) =>
     saveRegistrations(context, rows),
   );
-  const saveAuthentication = createGroupCommit<{ rows: Enrollment[] }>(
-    ONE_BATCH_AT_A_TIME,
-    (calls) =>
-      saveAuthentications(
-        context,
-        calls.flatMap(({ rows }) => rows),
-      ),
-  );
 
   return {
     findEnrollment: batchCalls((terminalKeys: string[]) => findEnrollments(context, terminalKeys)),
@@ -169,13 +191,11 @@ export function createTerminalStore(context: Context): TerminalStore {
       });
       return isSaved ? authCode : undefined;
     },
-    recordAuthentication: (enrollment) => saveAuthentication({ rows: [enrollment] }),
+    recordAuthentication: batchWrites((rows: Enrollment[]) => saveAuthentications(context, rows)),
+    saveTimeZone: batchWrites((rows: Enrollment[]) => saveTimeZones(context, rows)),
     async deregisterTerminal({ vehicleId, registrationId }) {
-      await changeEnrollment(context, vehicleId, ({ db }) =>
-        db
-          .deleteFrom('terminals')
-          .where((eb) => eb.and({ vehicleId, registrationId }))
-          .execute(),
+      await changeEnrollment(context, vehicleId, (transaction) =>
+        endEnrollment(transaction, (eb) => eb.and({ vehicleId, registrationId })),
       );
     },
   };
