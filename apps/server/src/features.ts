@@ -46,10 +46,10 @@ import {
   createArrivalsFeature,
   createTelemetryFeature,
   createTerminalGateway,
+  createTerminalsFeature,
   createTravelTimeSource,
   detectionFeature,
   temperatureFeature,
-  terminalsFeature,
   type TerminalGateway,
 } from './modules/monitoring';
 import { createMessageRetentionFeature, messagesFeature } from './modules/notifications';
@@ -117,7 +117,7 @@ export function createFeatures(context: Context): {
       alertsFeature,
       detectionFeature,
       temperatureFeature,
-      terminalsFeature,
+      createTerminalsFeature(),
       createAlertDeliveryFeature(),
       createArchiveFeature(),
       createArrivalsFeature(measureTravelTimes),

@@ -20,7 +20,7 @@ export { getExcursionHistory } from './temperature/excursion-history';
 export { temperatureFeature } from './temperature/feature';
 export { getMonitoredSensors } from './temperature/monitored-sensors';
 export { getTemperatureRecord } from './temperature/temperature-record';
-export { terminalsFeature } from './terminals/feature';
+export { createTerminalsFeature } from './terminals/feature';
 export { createTerminalGateway, type TerminalGateway } from './terminals/gateway/gateway';
 export { createLinkAuthenticator, type TrackingContext } from './tracking-links/link-authenticator';
 export {

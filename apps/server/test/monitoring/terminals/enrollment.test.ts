@@ -14,6 +14,8 @@ import {
   test,
 } from '../../support/terminals';
 
+const DEREGISTRATION = { messageId: 0x0003, body: Buffer.of() };
+
 function resetTerminal({ carrier, params }, requestId = randomUUID()) {
   return carrier.api.resetTerminal({ params, body: { requestId } });
 }
@@ -34,6 +36,7 @@ test('an enrolled terminal has no registration', async ({ stack }) => {
     probes: [1, 3],
     registeredAt: null,
     firstAuthenticatedAt: null,
+    timeZone: null,
     device: null,
   });
 });
@@ -209,8 +212,27 @@ test('a repeated reset keeps the registration that followed it', async ({ stack,
 test('a deregistration removes the enrollment', async ({
   session: { client, carrier, params },
 }) => {
-  await client.deliverMessage({ messageId: 0x0003, body: Buffer.of() });
+  await client.deliverMessage(DEREGISTRATION);
   await client.closed;
 
   await expectErrorCode(carrier.api.getTerminal({ params }), 'not_found');
+});
+
+test('a deregistration without an authentication is refused', async ({ stack, session }) => {
+  const otherClient = await connectClient(stack, session);
+
+  await expect(otherClient.deliverMessage(DEREGISTRATION)).rejects.toThrow('result 1');
+
+  await expect(session.client.deliverMessage(HEARTBEAT)).resolves.toBeUndefined();
+});
+
+test('a replayed deregistration does not remove a later enrollment', async ({ stack, session }) => {
+  await session.client.deliverMessage(DEREGISTRATION);
+  const { client } = await openSession(stack, await enrollTerminal(stack, session));
+  const replayingClient = await connectClient(stack, session);
+
+  await expect(replayingClient.sendAuthentication(session.authCode)).rejects.toThrow('result 1');
+  await expect(replayingClient.deliverMessage(DEREGISTRATION)).rejects.toThrow('result 1');
+
+  await expect(client.deliverMessage(HEARTBEAT)).resolves.toBeUndefined();
 });

@@ -112,6 +112,29 @@ test('a split batch is stored when its last part is acknowledged', async ({ stac
   expect(map(await listStoredReports(stack), 'at')).toEqual(map(BATCH_SAMPLES, 'at'));
 });
 
+test('the locations of an acknowledged part are stored without the later parts', async ({
+  stack,
+  session,
+}) => {
+  await session.client.deliverMessage(BATCH_PARTS[0]);
+
+  // An item has 36 bytes.
+  expect(map(await listStoredReports(stack), 'at')).toEqual(map(BATCH_SAMPLES.slice(0, 27), 'at'));
+});
+
+test('a part that follows a reconnection is answered with a request for the earlier parts', async ({
+  stack,
+  session,
+}) => {
+  await session.client.deliverMessage(BATCH_PARTS[0]);
+  const { client } = await openSession(stack, session);
+
+  expect(await client.sendMessage(BATCH_PARTS[1])).toMatchObject({
+    messageId: 0x8003,
+    body: parseHex('0064 01 0001'),
+  });
+});
+
 test('a last part is answered with a request for the missing parts', async ({
   session: { client },
 }) => {

@@ -1,10 +1,12 @@
 import type { Socket } from 'node:net';
 
+import range from 'lodash/range';
+
 import { hashToken } from '../../../../platform/credentials';
 import { toTerminalKey } from '../enrollments';
 import type { Frame } from '../protocol/frames';
 import { parseAuthCode, parseRegistration } from '../protocol/identification';
-import { isLocationMessage, parseLocations } from '../protocol/locations';
+import { isLocationMessage, parseLocations, parseSplitLocations } from '../protocol/locations';
 import {
   buildGeneralReply,
   buildRegistrationReply,
@@ -70,7 +72,7 @@ export class Session {
 
     if (frame.part) return this.handlePart(frame, enrollment);
     if (!isLocationMessage(frame)) return this.handleControlMessage(frame, enrollment);
-    this.sendResult(frame, await this.storeMessage(frame, enrollment));
+    return this.handleLocations(frame, enrollment);
   }
 
   private async reloadEnrollment({ terminalKey, authCodeHash }: Enrollment): Promise<void> {
@@ -138,36 +140,41 @@ export class Session {
   }
 
   /**
-   * The last part stands for the message, and is acknowledged only after the commit. The others are
-   * acknowledged on receipt, because some terminals wait for that before they send the next.
+   * Some terminals wait for a part's acknowledgement before they send the next, so the locations that
+   * end in a part are committed without waiting for the rest of the message.
    */
   private async handlePart(frame: Frame, enrollment: Enrollment): Promise<void> {
     if (!isValidPart(frame)) return this.refuseFrame(frame, 'malformed');
 
     const { splitMessages } = this.context;
-    const isLastPart = frame.part.index === frame.part.total;
-    const { body, missingIndexes } = splitMessages.addPart(this, frame);
-    if (!body) {
-      const reply = isLastPart
-        ? buildResendRequest(frame, getPartSerial(frame, 1), missingIndexes)
-        : buildGeneralReply(frame, 'success');
-      return this.connection.sendReply(frame, reply);
+    const { body, partCount, storedCount, storedBytes, missingIndexes } = splitMessages.addPart(
+      this,
+      frame,
+    );
+    if (missingIndexes.length > 0) {
+      const request = buildResendRequest(frame, getPartSerial(frame, 1), missingIndexes);
+      return this.connection.sendReply(frame, request);
     }
 
-    const result = await this.storeMessage({ ...frame, body }, enrollment);
-    splitMessages.discardMessage(this, frame);
-    if (!isLastPart) this.sendResult(frame, result);
-    this.sendResult({ ...frame, serial: getPartSerial(frame, frame.part.total) }, result);
+    const locations = parseSplitLocations(
+      { ...frame, body },
+      { skippedBytes: storedBytes, isComplete: partCount === frame.part.total },
+    );
+    await storeLocations(this.context, enrollment, locations);
+    splitMessages.markStored(this, frame, partCount);
+
+    const isRepeat = frame.part.index <= storedCount;
+    for (const index of isRepeat ? [frame.part.index] : range(storedCount + 1, partCount + 1)) {
+      this.sendResult({ ...frame, serial: getPartSerial(frame, index) }, 'success');
+    }
   }
 
-  private async storeMessage(message: Message, enrollment: Enrollment): Promise<GeneralResult> {
-    const locations = parseLocations(message);
-    if (locations.length === 0) {
-      this.context.reportProblem('malformed');
-      return 'malformed';
-    }
+  private async handleLocations(frame: Frame, enrollment: Enrollment): Promise<void> {
+    const locations = parseLocations(frame);
+    if (locations.length === 0) return this.refuseFrame(frame, 'malformed');
+
     await storeLocations(this.context, enrollment, locations);
-    return 'success';
+    this.sendResult(frame, 'success');
   }
 
   private sendResult(frame: Frame, result: GeneralResult): void {

@@ -1,5 +1,5 @@
 import { MAX_BATCH_ROWS, type ReportInput } from '@coldchain/contract';
-import { isInServiceArea, SECOND, toInstant } from '@coldchain/domain';
+import { isInServiceArea, SECOND } from '@coldchain/domain';
 import chunk from 'lodash/chunk';
 
 import type { Context } from '../../../../platform/context';
@@ -22,18 +22,17 @@ export interface LocationContext extends Context {
   ingestReports: ReportIngest;
 }
 
-/** Only `probes` are read, because some terminals send 0.0 °C for a slot that is not wired. */
 function toReport(
   { plate, probes }: Enrollment | PastEnrollment,
-  location: Pick<TerminalLocation, 'at'> & Partial<TerminalLocation>,
+  location: TerminalLocation,
 ): ReportInput {
-  const { at, hasFix, position, temperatures } = location;
-  const report: ReportInput = { plate, at };
+  const report: ReportInput = { plate, at: location.at };
   // A latitude above 90 would make the whole report invalid, with its temperatures.
-  if (hasFix && position && isInServiceArea(position)) report.position = position;
+  if (location.hasFix && isInServiceArea(location.position)) report.position = location.position;
 
+  // Only `probes` are read, because some terminals send 0.0 °C for a slot that is not wired.
   for (const slot of probes) {
-    (report.temperatures ??= {})[`T${slot}`] = temperatures?.[slot - 1] ?? null;
+    (report.temperatures ??= {})[`T${slot}`] = location.temperatures[slot - 1] ?? null;
   }
   return report;
 }
@@ -80,19 +79,6 @@ async function detectTimeZone(
   return isClockOnUtc(sample, await listClockSamples(context, terminalKey)) ? 'UTC' : null;
 }
 
-async function deferLocations(
-  context: LocationContext,
-  enrollment: Enrollment,
-  sample: ClockSample,
-  locations: TerminalLocation[],
-): Promise<void> {
-  enrollment.hasPendingLocations = true;
-  await addPendingLocations(context, enrollment.terminalKey, sample, locations);
-  // This registers the probes, so the shipper is alerted if the zone stays unknown.
-  const emptyReport = toReport(enrollment, { at: toInstant(sample.receivedAtMs) });
-  if (emptyReport.temperatures) await context.ingestReports(enrollment.carrierId, [emptyReport]);
-}
-
 /**
  * Resolves once every location is committed, or rejected for a reason that a resend cannot change.
  * Updates `timeZone` and `hasPendingLocations` of `enrollment`.
@@ -113,7 +99,10 @@ export async function storeLocations(
     await context.store.saveTimeZone({ ...enrollment, timeZone });
     enrollment.timeZone = timeZone;
   }
-  if (!timeZone) return deferLocations(context, enrollment, sample, locations);
+  if (!timeZone) {
+    enrollment.hasPendingLocations = true;
+    return addPendingLocations(context, enrollment.terminalKey, sample, locations);
+  }
 
   const ingestInZone = (decoded: TerminalLocation[]): Promise<void> =>
     ingestLocations(context, enrollment, applyTimeZone(decoded, timeZone));

@@ -92,13 +92,18 @@ function parseLocationBody(body: Buffer): TerminalLocation[] {
 }
 
 /** Some terminals send a wrong count or wrong lengths, so this keeps every item that parses. */
-function parseBatchBody(body: Buffer): TerminalLocation[] {
+function parseBatchBody(
+  body: Buffer,
+  skippedBytes = 0,
+  maxEndOffset = Infinity,
+): TerminalLocation[] {
   const locations: TerminalLocation[] = [];
   let offset = BATCH_ITEMS_OFFSET;
 
   while (offset + 2 <= body.length) {
     const itemOffset = offset + 2;
     offset = itemOffset + body.readUInt16BE(offset);
+    if (offset <= skippedBytes || offset > maxEndOffset) continue;
     locations.push(...parseLocationBody(body.subarray(itemOffset, offset)));
   }
   return locations;
@@ -116,4 +121,17 @@ export function isLocationMessage({ messageId }: Message): boolean {
 
 export function parseLocations({ messageId, body }: Message): TerminalLocation[] {
   return PARSERS_BY_MESSAGE_ID.get(messageId)?.(body) ?? [];
+}
+
+/**
+ * The locations of a split message that end after its first `skippedBytes`. Unless `isComplete`,
+ * `message.body` is only the start of the body, and a location that it cuts off is left out.
+ */
+export function parseSplitLocations(
+  message: Message,
+  { skippedBytes, isComplete }: { skippedBytes: number; isComplete: boolean },
+): TerminalLocation[] {
+  const { messageId, body } = message;
+  if (messageId !== MESSAGE_IDS.locationBatch) return isComplete ? parseLocations(message) : [];
+  return parseBatchBody(body, skippedBytes, isComplete ? Infinity : body.length);
 }

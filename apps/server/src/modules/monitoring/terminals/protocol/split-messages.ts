@@ -1,6 +1,7 @@
 import { MINUTE } from '@coldchain/domain';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
 import { LRUCache } from 'lru-cache';
 
 import { addToSerial, MAX_BODY_BYTES, type Frame } from './frames';
@@ -16,6 +17,18 @@ type PartFrame = Frame & Required<Pick<Frame, 'part'>>;
 interface SplitMessage {
   key: string;
   bodiesByIndex: Map<number, Buffer>;
+  storedCount: number;
+}
+
+/** The parts of a message from the first one up to any that is missing. */
+interface JoinedParts {
+  body: Buffer;
+  partCount: number;
+  /** How many of them are stored, and their size. */
+  storedCount: number;
+  storedBytes: number;
+  /** The missing parts that precede the added one. */
+  missingIndexes: number[];
 }
 
 export function isValidPart(frame: Frame): frame is PartFrame {
@@ -32,6 +45,21 @@ function getMessageKey(frame: PartFrame): string {
   return [frame.messageId, getPartSerial(frame, 1), frame.part.total].join();
 }
 
+function joinParts(
+  { bodiesByIndex, storedCount }: SplitMessage,
+  addedPart: PartFrame['part'],
+): JoinedParts {
+  const indexes = takeWhile(range(1, addedPart.total + 1), (index) => bodiesByIndex.has(index));
+  const bodies = indexes.flatMap((index) => bodiesByIndex.get(index) ?? []);
+  return {
+    body: Buffer.concat(bodies),
+    partCount: bodies.length,
+    storedCount,
+    storedBytes: sumBy(bodies.slice(0, storedCount), 'length'),
+    missingIndexes: range(1, addedPart.index).filter((index) => !bodiesByIndex.has(index)),
+  };
+}
+
 /** Holds the parts of every sender's split messages. A part that it has evicted is missing again. */
 export class SplitMessageBuffer {
   private readonly messagesBySender = new LRUCache<object, SplitMessage[]>({
@@ -40,35 +68,41 @@ export class SplitMessageBuffer {
     ttl: PART_TIMEOUT,
   });
 
-  /** Returns the joined body if no part is missing. The parts stay until `discardMessage`. */
-  addPart(sender: object, frame: PartFrame): { body?: Buffer; missingIndexes: number[] } {
+  /** The parts stay until `markStored` is called with the last one. */
+  addPart(sender: object, frame: PartFrame): JoinedParts {
     const key = getMessageKey(frame);
-    const bodiesByIndex =
-      this.messagesBySender.get(sender)?.find((message) => message.key === key)?.bodiesByIndex ??
-      new Map<number, Buffer>();
+    const message = this.findMessage(sender, key) ?? {
+      key,
+      bodiesByIndex: new Map<number, Buffer>(),
+      storedCount: 0,
+    };
     // A copy, because `frame.body` can be a view of a much larger buffer.
-    bodiesByIndex.set(frame.part.index, Buffer.alloc(frame.body.length, frame.body));
+    message.bodiesByIndex.set(frame.part.index, Buffer.alloc(frame.body.length, frame.body));
 
-    const messages = [...this.listOtherMessages(sender, key), { key, bodiesByIndex }];
+    const messages = [...this.listOtherMessages(sender, key), message];
     this.messagesBySender.set(sender, messages.slice(-MAX_SPLIT_MESSAGES_PER_SENDER));
-
-    const indexes = range(1, frame.part.total + 1);
-    const missingIndexes = indexes.filter((index) => !bodiesByIndex.has(index));
-    if (missingIndexes.length > 0) return { missingIndexes };
-
-    const body = Buffer.concat(indexes.flatMap((index) => bodiesByIndex.get(index) ?? []));
-    return { body, missingIndexes };
+    return joinParts(message, frame.part);
   }
 
-  /** Drops the message that `frame` is a part of. */
-  discardMessage(sender: object, frame: PartFrame): void {
-    const messages = this.listOtherMessages(sender, getMessageKey(frame));
+  /** Records that the first `partCount` parts of the message of `frame` are stored. */
+  markStored(sender: object, frame: PartFrame, partCount: number): void {
+    const message = this.findMessage(sender, getMessageKey(frame));
+    if (!message) return;
+
+    message.storedCount = partCount;
+    if (partCount < frame.part.total) return;
+
+    const messages = this.listOtherMessages(sender, message.key);
     if (messages.length > 0) this.messagesBySender.set(sender, messages);
     else this.discardSender(sender);
   }
 
   discardSender(sender: object): void {
     this.messagesBySender.delete(sender);
+  }
+
+  private findMessage(sender: object, key: string): SplitMessage | undefined {
+    return this.messagesBySender.get(sender)?.find((message) => message.key === key);
   }
 
   private listOtherMessages(sender: object, key: string): SplitMessage[] {
