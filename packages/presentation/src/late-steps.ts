@@ -41,6 +41,13 @@ export function describeExcludedReadings(
   { outOfBandCount, peakCelsius }: ExcludedReadings,
   language: Language,
 ): string {
+  if (outOfBandCount === undefined || peakCelsius === undefined) {
+    return {
+      en: 'The truck was out of range between the unloading and its report. This is not counted. Check the unloading time against the signed receipt.',
+      zh: '卸货至补报期间车厢温度超标，未计入统计。请对照签收回单核实卸货时间。',
+    }[language];
+  }
+
   const count = formatNumber(outOfBandCount);
   const peak = formatCelsius(peakCelsius);
 

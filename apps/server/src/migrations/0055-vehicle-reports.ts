@@ -104,6 +104,8 @@ const REPORTS = /* sql */ `
 
   -- Whether readings may have left the range, so that its stored runs cannot be trusted.
   alter table detection_backlog add is_replacement boolean not null default false;
+
+  alter table alerted_excursions add replaced_from timestamptz;
 `;
 
 const BLOCKS = /* sql */ `

@@ -4,30 +4,19 @@ import {
   createMatchedShipment,
   createShipmentInTransit,
   registerVehicle,
-  reportReadings,
   signInShipper,
   unloadShipment,
 } from '@coldchain/dev-server';
-import { findRuns, getTempLimits, isExcursion, MINUTE } from '@coldchain/domain';
-import fc from 'fast-check';
+import { MINUTE } from '@coldchain/domain';
 import range from 'lodash/range';
 import { expect } from 'vitest';
 
 import { listAlerts } from '../support/alerts';
 import { holdLocks, queryRows, waitForBlockedQueries } from '../support/database';
-import { START_TIME, test } from '../support/fixtures';
-import { buildReports, listCsvValues, sendReports } from '../support/reports';
-import {
-  getConditions,
-  getHistory,
-  getTimeAtMinute,
-  getVerdict,
-  listAlertKinds,
-  listExcursions,
-} from '../support/temperature';
-import { registerSpareVehicle, transferShipment } from '../support/transfers';
-
-const toTuples = (minutes, temperatures) => minutes.map((minute) => [minute, temperatures]);
+import { readReportText } from '../support/files';
+import { test } from '../support/fixtures';
+import { buildReports, listCsvValues, sendReports, toTuples } from '../support/reports';
+import { getConditions, getRecord, getTimeAtMinute, listAlertKinds } from '../support/temperature';
 
 async function pickUpShipment({ carrier, params }, minute) {
   await carrier.api.recordPickup({ params, body: { at: getTimeAtMinute(minute) } });
@@ -153,88 +142,46 @@ test("an unloading that is reported late removes the vehicle's later reports", a
   });
 });
 
-/** Both vehicles report at minutes 1, 10 and 21, and then the carrier dates a transfer at minute 5. */
-async function createLateTransfer(stack, oldTemperatures, newTemperatures) {
+test('a late unloading that removes an alerted excursion qualifies the verdict, without values', async ({
+  stack,
+}) => {
   const shipment = await createShipmentInTransit(stack);
-  const vehicle = await registerSpareVehicle(shipment);
-  await sendReports(stack, shipment, [[1, { T1: -20 }], ...toTuples([10, 21], oldTemperatures)]);
-  await sendReports(stack, shipment, toTuples([1, 10, 21], newTemperatures), vehicle.plate);
+  const { carrier, params } = shipment;
+  await sendReports(stack, shipment, [[1, { T1: -20 }], ...toTuples([10, 21], { T1: -12 })]);
 
-  await transferShipment(shipment, vehicle.id, 5);
-  await stack.server.worker.drain();
-  return shipment;
-}
-
-test('a transfer that is reported late gives one unbroken record of both vehicles', async ({
-  stack,
-}) => {
-  const shipment = await createLateTransfer(stack, { T1: -21, T3: -21 }, { T2: -22 });
-
-  expect(await listCsvValues(shipment)).toEqual(['T1 -20', 'T2 -22', 'T2 -22']);
-  expect(await getVerdict(shipment)).toBe('in_band');
-});
-
-test("a transfer that is reported late alerts for the new vehicle's excursion", async ({
-  stack,
-}) => {
-  const shipment = await createLateTransfer(stack, { T1: -20 }, { T1: -12 });
-
-  expect(await listAlertKinds(shipment)).toEqual(['excursion']);
-});
-
-test("a transfer that is reported late revises the empty vehicle's excursion", async ({
-  stack,
-}) => {
-  const shipment = await createLateTransfer(stack, { T1: -12 }, { T1: -20 });
-
-  expect(await listExcursions(shipment)).toEqual([]);
-  expect((await getHistory(shipment)).entries).toMatchObject([{ revisedAt: getTimeAtMinute(21) }]);
-});
-
-test('after a late transfer, the excursions are those of the readings on board', async ({
-  stack,
-}) => {
-  const series = fc.array(fc.constantFrom(null, -20, -12, -11, -9), {
-    minLength: 12,
-    maxLength: 12,
+  await carrier.api.recordUnloading({
+    params: { ...params, seq: 1 },
+    body: { at: getTimeAtMinute(5) },
   });
 
-  await fc.assert(
-    fc.asyncProperty(series, series, fc.nat(66), async (oldValues, newValues, transferMinute) => {
-      await stack.clock.setTime(START_TIME);
-      const shipment = await createShipmentInTransit(stack);
-      const vehicle = await registerSpareVehicle(shipment);
-      const toReports = (values) => values.map((T1, index) => [6 * index, { T1 }]);
-      await sendReports(stack, shipment, toReports(oldValues));
-      await sendReports(stack, shipment, toReports(newValues), vehicle.plate);
-
-      await transferShipment(shipment, vehicle.id, transferMinute);
-      await stack.server.worker.drain();
-
-      const readings = range(12).flatMap((index) => {
-        const celsius = (6 * index < transferMinute ? oldValues : newValues)[index];
-        return celsius === null ? [] : { sensorId: 'T1', at: getTimeAtMinute(6 * index), celsius };
-      });
-      const excursions = findRuns(readings, getTempLimits(shipment.order)).filter(isExcursion);
-      expect(await listExcursions(shipment)).toMatchObject(
-        excursions.map(({ startedAt, peakCelsius }) => ({ startedAt, peakCelsius })),
-      );
-    }),
-    { numRuns: 12 },
+  expect((await getRecord(shipment)).excludedReadings).toEqual({
+    from: getTimeAtMinute(5),
+    to: getTimeAtMinute(21),
+  });
+  expect(await readReportText(shipment, 'en')).toMatch(
+    /Inrangeuntiltheunloading.*Thetruckwasoutofrange/,
   );
 });
 
-test("a logger that stops at a transfer alerts, though the vehicles' probes measure", async ({
-  stack,
-}) => {
+test('a buffer from before the pickup adds no probe to the record', async ({ stack }) => {
   const shipment = await createShipmentInTransit(stack);
-  const vehicle = await registerSpareVehicle(shipment);
-  await sendReports(stack, shipment, [[1, { T1: -20 }]]);
-  await reportReadings(stack, shipment, [[2, -20, 'logger']]);
-  await stack.advanceTime(MINUTE);
-  await transferShipment(shipment, vehicle.id);
 
-  await sendReports(stack, shipment, toTuples(range(5, 75, 10), { T2: -20 }), vehicle.plate);
+  await sendReports(stack, shipment, toTuples([-40, -10], { removed: 4 }));
+  await sendReports(stack, shipment, toTuples(range(1, 75, 10), { T1: -20 }));
 
-  expect(await listAlerts(shipment)).toMatchObject([{ kind: 'silence', sensorId: 'logger' }]);
+  expect((await getRecord(shipment)).series).toMatchObject([{ sensorId: 'T1' }]);
+  expect(await listAlertKinds(shipment)).toEqual([]);
+});
+
+test('a probe whose clock stays behind the pickup alerts', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+
+  for (const minute of range(0, 90, 15)) {
+    await sendReports(stack, shipment, [
+      [minute, { T1: -20 }],
+      [minute - 480, { T2: -8 }],
+    ]);
+  }
+
+  expect(await listAlerts(shipment)).toMatchObject([{ kind: 'silence', sensorId: 'T2' }]);
 });

@@ -2,6 +2,8 @@ import max from 'lodash/max';
 
 import { getTimeAtMinute } from './temperature';
 
+export const toTuples = (minutes, temperatures) => minutes.map((minute) => [minute, temperatures]);
+
 /** Each of `tuples` is a minute, the temperatures and optionally a BD-09 point. */
 export function buildReports(plate, tuples) {
   return tuples.map(([minute, temperatures, point]) => ({

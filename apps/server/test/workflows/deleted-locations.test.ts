@@ -15,8 +15,9 @@ import {
 import { MINUTE } from '@coldchain/domain';
 import { describe, expect } from 'vitest';
 
+import { packOldestRows } from '../../src/modules/monitoring/archive/pack-series';
 import { POSITION_BATCH_SIZE } from '../../src/modules/monitoring/erase-account';
-import { listAllRows, queryRows } from '../support/database';
+import { holdLocks, listAllRows, queryRows, waitForBlockedQueries } from '../support/database';
 import { isolatedTest, test } from '../support/fixtures';
 import { RELEASED_STATE, upgradeTest } from '../support/released-database';
 
@@ -115,6 +116,31 @@ describe('deleting an account', () => {
     await stack.server.worker.drain();
 
     expect(await countLocationRows(stack, order.id)).toEqual({ positions: 0, offers: 0 });
+  });
+
+  isolatedTest('erases every position while some are being packed', async ({ stack }) => {
+    const { shipper } = await createLocatedShipment(stack);
+    await copyRows(
+      stack,
+      { table: 'positions', predicate: 'true', copyCount: POSITION_BATCH_SIZE },
+      { at: "at - (n + 1) * interval '1 second'" },
+    );
+    const [series] = await queryRows(
+      stack,
+      `select 'positions' as table, seq as key, account_id from orders`,
+    );
+    const releaseLocks = await holdLocks(stack, 'lock table telemetry_blocks in share mode');
+    const packing = packOldestRows(stack.server.context, series, Infinity);
+    await waitForBlockedQueries(stack, 1);
+
+    const deletion = shipper.api.deleteAccount();
+    await waitForBlockedQueries(stack, 2);
+    await Promise.all([releaseLocks(), packing, deletion]);
+    await stack.server.worker.drain();
+
+    expect(
+      await queryRows(stack, 'select from positions union all select from telemetry_blocks'),
+    ).toEqual([]);
   });
 
   test('keeps a later upload from storing positions', async ({ stack }) => {

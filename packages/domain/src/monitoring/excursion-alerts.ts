@@ -25,6 +25,8 @@ export interface AlertedExcursion extends Required<Peaks> {
   late: boolean;
   /** When late readings split the excursion. */
   revisedAt: Instant | null;
+  /** The time of a backdated transfer, from which the readings were those of the emptied vehicle. */
+  replacedFrom: Instant | null;
 }
 
 type RaisedAlert = Alert & { acknowledgedAt?: Instant | null };
@@ -44,11 +46,14 @@ type Span = Pick<Excursion, 'sensorId' | 'startedAt' | 'lastAt'>;
 
 const WORSENING_STEP_MILLIDEGREES = 3000;
 
-function areSpansOverlapping(first: Span, second: Span): boolean {
+/** The part of `record` that a transfer replaced says nothing about the new vehicle. */
+function overlapsRecord(excursion: Span, record: AlertedExcursion): boolean {
+  const { sensorId, startedAt, lastAt, replacedFrom } = record;
   return (
-    first.sensorId === second.sensorId &&
-    first.startedAt <= second.lastAt &&
-    second.startedAt <= first.lastAt
+    sensorId === excursion.sensorId &&
+    startedAt <= excursion.lastAt &&
+    excursion.startedAt <= lastAt &&
+    (replacedFrom === null || (startedAt < replacedFrom && excursion.startedAt < replacedFrom))
   );
 }
 
@@ -123,6 +128,7 @@ function addRecord(
     alertedTemperatures: [alertedCelsius],
     late,
     revisedAt: null,
+    replacedFrom: null,
   };
   history.alertedExcursions.push(record);
   return record;
@@ -167,8 +173,8 @@ function addWorseningAlert(
 function extendRecord(record: AlertedExcursion, excursion: Excursion, limits: TempLimits): void {
   Object.assign(record, mergePeaks(record, excursion, limits));
   if (excursion.startedAt < record.startedAt) record.startedAt = excursion.startedAt;
-  if (excursion.lastAt >= record.lastAt) {
-    record.lastAt = excursion.lastAt;
+  if (excursion.lastAt > record.lastAt) record.lastAt = excursion.lastAt;
+  if (excursion.lastAt === record.lastAt || record.replacedFrom !== null) {
     record.ongoing = excursion.recoveredAt === null;
   }
 }
@@ -185,11 +191,24 @@ function findRecord(
   excursion: Excursion,
 ): AlertedExcursion | undefined {
   return alertedExcursions
-    .filter((record) => areSpansOverlapping(record, excursion))
+    .filter((record) => overlapsRecord(excursion, record))
     .find(({ alertId }) => {
       const alert = alerts.find(({ id }) => id === alertId);
       return !isAcknowledgedBefore(alert, excursion);
     });
+}
+
+/** A copy of `record`, which is revised unless one of `excursions` still contains it. */
+function reviseRecord(
+  record: AlertedExcursion,
+  excursions: readonly Excursion[],
+  now: Instant,
+): AlertedExcursion {
+  if (record.revisedAt) return { ...record };
+
+  return excursions.some((excursion) => containsSpan(excursion, record))
+    ? { ...record, replacedFrom: null }
+    : { ...record, revisedAt: now, ongoing: record.ongoing && record.replacedFrom === null };
 }
 
 /**
@@ -203,10 +222,9 @@ export function updateAlertHistory(
 ): AlertHistory {
   const history: AlertHistory = {
     alerts: [...stored.alerts],
-    alertedExcursions: stored.alertedExcursions.map((record) => {
-      const isIntact = excursions.some((excursion) => containsSpan(excursion, record));
-      return { ...record, revisedAt: record.revisedAt ?? (isIntact ? null : options.now) };
-    }),
+    alertedExcursions: stored.alertedExcursions.map((record) =>
+      reviseRecord(record, excursions, options.now),
+    ),
   };
 
   for (const excursion of sortBy(excursions, 'startedAt')) {

@@ -45,9 +45,10 @@ export interface SensorSeries {
 
 /** The out-of-band readings between an unloading and its late report, which do not count. */
 export interface ExcludedReadings extends TimeRange {
-  outOfBandCount: number;
+  /** Omitted, with `peakCelsius`, if all are the vehicle's reports, which the shipper may not see. */
+  outOfBandCount?: number;
   /** The reading furthest from the band. */
-  peakCelsius: number;
+  peakCelsius?: number;
 }
 
 export interface TemperatureRecord extends TempTarget {

@@ -17,6 +17,13 @@ import { useTemperatureStrings } from './strings';
 
 const COLLAPSED_ENTRY_COUNT = 3;
 
+function getRevisionHintKey({
+  revisionCause,
+}: ExcursionEntry): 'revisedHint' | 'revisedByUnloadingHint' | 'revisedByTransferHint' {
+  if (revisionCause === 'unloading') return 'revisedByUnloadingHint';
+  return revisionCause === 'transfer' ? 'revisedByTransferHint' : 'revisedHint';
+}
+
 function ExcursionDetails({
   entry,
   isUnloaded,
@@ -64,11 +71,7 @@ function ExcursionDetails({
         )}
       </Row>
       {acknowledgementNote !== null && <Caption color="text">{acknowledgementNote}</Caption>}
-      {revisedAt !== null && (
-        <Caption>
-          {t(entry.revisionCause === 'unloading' ? 'revisedByUnloadingHint' : 'revisedHint')}
-        </Caption>
-      )}
+      {revisedAt !== null && <Caption>{t(getRevisionHintKey(entry))}</Caption>}
     </Column>
   );
 }

@@ -48,6 +48,10 @@ export const useTemperatureStrings = defineStrings({
     en: 'Readings after the unloading time that the carrier reported do not count.',
     zh: '承运方所报卸货时间之后的读数不计入。',
   },
+  revisedByTransferHint: {
+    en: 'The old truck’s readings after the transfer time that the carrier reported do not count.',
+    zh: '承运方所报换车时间之后，原车辆的读数不计入。',
+  },
   showAll: { en: 'Show all {{count}}', zh: '显示全部 {{count}} 条' },
   omitted: {
     en: 'Shorter excursions not listed: {{count}}',

@@ -17,9 +17,10 @@ async function erasePositionBatch(
 ): Promise<Instant | null> {
   const orderSeqs = sql`array(select seq from orders where account_id = ${accountId})`;
   const isOwn = sql`order_seq = any(${orderSeqs})`;
+  const isOwnBlock = sql`series_key = any(${orderSeqs}) and table_name = 'positions'`;
 
   // A join with `batch` would be quadratic when the statistics are outdated.
-  const { numAffectedRows: rowCount } = await sql`
+  await sql`
     with batch as (
       select order_seq, at from positions where ${isOwn}
       order by order_seq, at
@@ -29,17 +30,18 @@ async function erasePositionBatch(
     where ${isOwn} and (order_seq, at) <= (select * from batch order by order_seq desc, at desc limit 1)
   `.execute(db);
   // Blocks go second, so that this statement sees one that was made from those rows meanwhile.
-  const { numAffectedRows: blockCount } = await sql`
+  await sql`
     delete from telemetry_blocks where ctid = any(array(
-      select ctid from telemetry_blocks
-      where series_key = any(${orderSeqs}) and table_name = 'positions'
-      limit ${sql.lit(BLOCK_BATCH_SIZE)}
+      select ctid from telemetry_blocks where ${isOwnBlock} limit ${sql.lit(BLOCK_BATCH_SIZE)}
     ))
   `.execute(db);
 
-  const hasMore =
-    Number(rowCount) === POSITION_BATCH_SIZE || Number(blockCount) === BLOCK_BATCH_SIZE;
-  return hasMore ? clock.now() : null;
+  // A batch is also short if its rows were packed meanwhile, so its size says nothing of what is left.
+  const { rows: remainingRows } = await sql`
+    select where exists (select from positions where ${isOwn})
+      or exists (select from telemetry_blocks where ${isOwnBlock})
+  `.execute(db);
+  return remainingRows.length > 0 ? clock.now() : null;
 }
 
 export const erasePositionsTask = defineJob(ERASE_POSITIONS_JOB, erasePositionBatch);

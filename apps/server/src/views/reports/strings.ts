@@ -93,6 +93,10 @@ const STRINGS = {
     en: 'Revised {time}: readings after the reported unloading time do not count',
     zh: '已于 {time} 修订：承运方所报卸货时间之后的读数不计入',
   },
+  revisedByTransfer: {
+    en: 'Revised {time}: readings of the old truck after the reported transfer time do not count',
+    zh: '已于 {time} 修订：承运方所报换车时间之后，原车辆的读数不计入',
+  },
   otherAlerts: { en: 'Other alerts', zh: '其他温度告警' },
   alertKind: { en: 'Alert', zh: '告警类型' },
   reading: { en: 'Reading', zh: '读数' },

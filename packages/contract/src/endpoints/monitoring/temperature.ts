@@ -59,8 +59,14 @@ export const temperatureRecordSchema: Schema<TemperatureRecord> = defineObject({
     'When the goods changed vehicles within `range`',
   ),
   excludedReadings: allowMissing(
-    defineObject({ ...timeRangeFields, outOfBandCount: countField, peakCelsius: numberField }),
-  ).description('Out-of-band readings between the unloading and its late report. Omitted if none.'),
+    defineObject({
+      ...timeRangeFields,
+      outOfBandCount: allowMissing(countField),
+      peakCelsius: allowMissing(numberField),
+    }),
+  ).description(
+    "Out-of-band readings between the unloading and its late report. Omitted if none. The count and the peak leave out the vehicle's reports.",
+  ),
 });
 
 const recordQuerySchema = defineObject({
@@ -90,8 +96,8 @@ const excursionEntrySchema = defineObject({
   revisedAt: allowNull(instantField).description(
     'When this excursion was revised. If set, the entry is what alerted, not what is current.',
   ),
-  revisionCause: allowMissing(defineEnum(['late_readings', 'unloading'])).description(
-    'With `revisedAt`: late readings split the excursion, or it extends past the last unloading',
+  revisionCause: allowMissing(defineEnum(['late_readings', 'unloading', 'transfer'])).description(
+    'With `revisedAt`: late readings split the excursion, or it extends past the last unloading or a transfer from its vehicle',
   ),
   isSensorReplaced: allowMissing(booleanField).description(
     'True if its sensor stayed with an earlier vehicle. Otherwise omitted.',

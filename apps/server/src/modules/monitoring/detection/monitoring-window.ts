@@ -15,6 +15,7 @@ import { getTelemetryResetTopic } from '../telemetry/reset-telemetry';
 import { addToBacklog } from './detection-backlog';
 import type { LockedOrder } from './order-isolation';
 import { scheduleSensorChecks } from './sensor-checks';
+import { markReplacedExcursions } from './sync-alerts';
 
 /**
  * A report that is in progress during a pickup or a transfer is stored, but not queued for that order.
@@ -118,6 +119,7 @@ export async function transferMonitoring(transaction: Context, order: LockedOrde
     .execute();
 
   const probes = await listProbes(transaction, orderId);
+  await markReplacedExcursions(transaction, orderId, transferredAt);
   await reexamineSensors(transaction, probes, transferredAt, { isReplacement: true });
   await scheduleSensorChecks(transaction, [
     { orderId, dueAt: transferredAt, changedFrom: transferredAt },

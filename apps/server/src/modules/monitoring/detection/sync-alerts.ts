@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getTempLimits, isExcursion, updateAlertHistory } from '@coldchain/domain';
+import { getTempLimits, isExcursion, updateAlertHistory, type Instant } from '@coldchain/domain';
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
@@ -49,7 +49,28 @@ async function saveRecords({ db }: Context, records: RecordRow[]): Promise<void>
       peak_celsius = excluded.peak_celsius,
       opposite_peak_celsius = excluded.opposite_peak_celsius,
       alerted_temperatures = excluded.alerted_temperatures,
-      revised_at = excluded.revised_at
+      revised_at = excluded.revised_at,
+      replaced_from = excluded.replaced_from
+  `.execute(db);
+}
+
+/**
+ * Marks the alerted excursions that lose reports to a transfer. One that loses all of them is revised
+ * at once, so that the new driver gets no text about it.
+ */
+export async function markReplacedExcursions(
+  { db, clock }: Context,
+  orderId: string,
+  transferredAt: Instant,
+): Promise<void> {
+  await sql`
+    update alerted_excursions set
+      replaced_from = coalesce(replaced_from, ${transferredAt}),
+      ongoing = ongoing and started_at < ${transferredAt},
+      revised_at = case when started_at < ${transferredAt} then revised_at
+        else coalesce(revised_at, ${clock.now()}) end
+    where order_id = ${orderId} and last_at >= ${transferredAt}
+      and sensor_id in (select sensor_id from sensors where order_id = ${orderId} and is_probe)
   `.execute(db);
 }
 

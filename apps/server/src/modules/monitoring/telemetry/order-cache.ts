@@ -32,6 +32,8 @@ export interface CachedOrder {
   /** The sensors that report by order, and its vehicles' probes, by the ids that the carrier sends. */
   loggers: Map<string, CachedSensor>;
   probes: Map<string, CachedSensor>;
+  /** By probe id, when this process first received it in a report dated before the loading. */
+  earlyProbeTimesMs: Map<string, number>;
 }
 
 export type OrderLookup = BatchLookup<string, CachedOrder>;
@@ -67,6 +69,7 @@ async function loadOrders(context: Context, orderIds: string[]): Promise<CachedO
       vehiclePeriods: periodsByOrderId[id],
       loggers: new Map(),
       probes: new Map(),
+      earlyProbeTimesMs: new Map(),
     };
   });
 }

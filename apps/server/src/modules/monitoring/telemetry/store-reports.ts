@@ -1,30 +1,19 @@
 /** A report is stored once, under its vehicle. Each order on board gets its detection and live events. */
-import {
-  MAX_SENSORS_PER_ORDER,
-  parseValue,
-  reportedPlateField,
-  reportInputSchema,
-  sensorIdField,
-  type ReportInput,
-  type TelemetryEvent,
-} from '@coldchain/contract';
+import { reportedPlateField, reportInputSchema, type TelemetryEvent } from '@coldchain/contract';
 import { DATUMS, isInServiceArea } from '@coldchain/domain';
-import get from 'lodash/get';
 import isEmpty from 'lodash/isEmpty';
 import isNumber from 'lodash/isNumber';
-import isPlainObject from 'lodash/isPlainObject';
 import pickBy from 'lodash/pickBy';
 
-import { containsTime } from '../series/stored-rows';
-import { compileRowSchema, rejectRow, type AdmittedRow } from './admit-rows';
-import {
-  createIngestPipeline,
-  type Ingest,
-  type IngestContext,
-  type RowGroup,
-} from './ingest-pipeline';
+import { compileRowSchema, rejectRow } from './admit-rows';
+import { createIngestPipeline, type Ingest, type IngestContext } from './ingest-pipeline';
 import { toReadingEvents } from './order-readings';
-import { registerSensors, type ReportedSensor } from './register-sensors';
+import {
+  registerProbes,
+  type LoadLists,
+  type ReportGroup,
+  type ReportRow,
+} from './register-probes';
 import {
   listOrderReadings,
   listOrderReports,
@@ -37,58 +26,12 @@ import { toPositionEvents } from './store-positions';
 import {
   createRecentLoadLookup,
   createVehicleLookup,
+  isOnBoardNow,
   queryLoads,
-  type CachedVehicle,
-  type Load,
 } from './vehicle-cache';
 import type { VehicleTracker } from './vehicle-tracker';
 
 const isWellFormed = compileRowSchema(reportInputSchema);
-
-type ReportRow = AdmittedRow<CachedVehicle, ReportInput>;
-type ReportGroup = RowGroup<CachedVehicle, ReportInput>;
-/** The loads of the vehicle of each of a group's `rows`, and then of its `rejectedRows`. */
-type LoadLists = (Load[] | undefined)[];
-
-const isOnBoardNow = ({ toMs }: Load): boolean => toMs === Infinity;
-
-/** The well-formed probe ids of a report that may be malformed. */
-function parseProbeIds(input: unknown): string[] {
-  const temperatures: unknown = get(input, 'temperatures');
-  const ids = isPlainObject(temperatures) ? Object.keys(temperatures as object) : [];
-  return ids.slice(0, MAX_SENSORS_PER_ORDER).filter((id) => parseValue(sensorIdField, id));
-}
-
-/** While goods are on board, even a rejected or misdated report shows which probes should measure. */
-async function registerProbes(
-  context: IngestContext,
-  { rows, rejectedRows }: ReportGroup,
-  loadLists: LoadLists,
-): Promise<void> {
-  const probes: (ReportedSensor & { row?: ReportRow })[] = [];
-
-  function addUncachedProbes({ order }: Load, reportedIds: string[], row?: ReportRow): void {
-    for (const reportedId of reportedIds) {
-      if (!order.probes.has(reportedId)) probes.push({ order, reportedId, isProbe: true, row });
-    }
-  }
-
-  rows.forEach((row, index) => {
-    for (const load of loadLists[index] ?? []) {
-      if (!isOnBoardNow(load) && !containsTime(load, row.timeMs)) continue;
-      addUncachedProbes(load, Object.keys(row.input.temperatures ?? {}), row);
-    }
-  });
-  rejectedRows.forEach(({ input }, index) => {
-    const loads = loadLists[rows.length + index] ?? [];
-    for (const load of loads.filter(isOnBoardNow)) addUncachedProbes(load, parseProbeIds(input));
-  });
-
-  await registerSensors(context, probes);
-  for (const { order, reportedId, row } of probes) {
-    if (row && !order.probes.has(reportedId)) rejectRow(row, 'too_many_sensors');
-  }
-}
 
 function omitNullValues(values: Record<string, number | null>): Record<string, number> {
   return Object.values(values).includes(null)

@@ -23,6 +23,8 @@ export interface Load extends MsRange {
   order: CachedOrder;
 }
 
+export const isOnBoardNow = ({ toMs }: Load): boolean => toMs === Infinity;
+
 /** Finds a vehicle by any spelling of its plate. A plate never passes to another vehicle or carrier. */
 export function createVehicleLookup(context: Context): BatchLookup<string, CachedVehicle> {
   return createEvictingCache<string, CachedVehicle>(context.bus, {

@@ -5,6 +5,7 @@ import {
   isOutOfBand,
   type ExcludedReadings,
   type Sample,
+  type TimeRange,
 } from '@coldchain/domain';
 import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
@@ -13,6 +14,22 @@ import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
 import { listSensors, streamReadings } from '../series/readings';
 import { toMsRange } from '../series/stored-rows';
+
+async function hasAlertedExcursion(
+  { db }: Context,
+  orderId: string,
+  { from, to }: TimeRange,
+): Promise<boolean> {
+  const record = await db
+    .selectFrom('alertedExcursions')
+    .select('id')
+    .where('orderId', '=', orderId)
+    .where('lastAt', '>', from)
+    .where('startedAt', '<=', to)
+    .limit(1)
+    .executeTakeFirst();
+  return record !== undefined;
+}
 
 /** What a backdated unloading removed from the record, also of sensors that have left the record. */
 export async function findExcludedReadings(
@@ -39,5 +56,8 @@ export async function findExcludedReadings(
     outOfBandCount += readings.length;
     peak = maxBy(compact([peak, ...readings]), ({ celsius }) => computeDeviation(celsius, limits));
   }
-  return peak && { from, to, outOfBandCount, peakCelsius: peak.celsius };
+  if (peak) return { from, to, outOfBandCount, peakCelsius: peak.celsius };
+
+  // The vehicle's later reports are hidden, but the shipper already knows of those that alerted.
+  return (await hasAlertedExcursion(context, orderId, { from, to })) ? { from, to } : undefined;
 }

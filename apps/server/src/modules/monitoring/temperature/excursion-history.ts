@@ -3,7 +3,7 @@ import {
   type ExcursionEntry,
   type ExcursionHistory,
 } from '@coldchain/contract';
-import { getDurationSeconds, hasReplacement } from '@coldchain/domain';
+import { getDurationSeconds, hasReplacement, type AlertedExcursion } from '@coldchain/domain';
 import { sql } from 'kysely';
 import omit from 'lodash/omit';
 
@@ -11,13 +11,16 @@ import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
 import { listRecordSensors } from '../telemetry/record-sensors';
 
-type HistoryRow = Omit<ExcursionEntry, 'seconds'> & Omit<ExcursionHistory, 'entries'>;
+type HistoryRow = Omit<ExcursionEntry, 'seconds'> &
+  Omit<ExcursionHistory, 'entries'> &
+  Pick<AlertedExcursion, 'replacedFrom'>;
 
 function getRevisionCause(
-  { revisedAt, lastAt }: HistoryRow,
+  { revisedAt, replacedFrom, lastAt }: HistoryRow,
   { unloadedAt }: OrderRow,
 ): ExcursionEntry['revisionCause'] {
   if (revisedAt === null) return undefined;
+  if (replacedFrom !== null) return 'transfer';
   return unloadedAt !== null && unloadedAt < lastAt ? 'unloading' : 'late_readings';
 }
 
@@ -29,12 +32,12 @@ export async function getExcursionHistory(
   const { rows } = await sql<HistoryRow>`
     with entries as (
       select sensor_id, started_at, last_at, recovered_at, peak_celsius, opposite_peak_celsius,
-        null as revised_at, null as record_id
+        null as revised_at, null as replaced_from, null as record_id
       from runs
       where order_id = ${order.id} and confirmed_at is not null
       union all
       select sensor_id, started_at, last_at, null, peak_celsius, opposite_peak_celsius,
-        revised_at, id
+        revised_at, replaced_from, id
       from alerted_excursions
       where order_id = ${order.id} and revised_at is not null
     ),
@@ -48,7 +51,7 @@ export async function getExcursionHistory(
     )
     select listed.sensor_id, listed.started_at, listed.last_at, recovered_at, peak_celsius,
       opposite_peak_celsius, listed.revised_at, coalesce(late, false) as late, acknowledged_at,
-      acknowledged_by, acknowledgement_note, current_count, revised_count
+      acknowledged_by, acknowledgement_note, replaced_from, current_count, revised_count
     from listed
     -- A current excursion has no stable id. Its record is the first one that it overlaps and that was
     -- not acknowledged before it began.
@@ -58,7 +61,10 @@ export async function getExcursionHistory(
       join alerts on alerts.id = records.alert_id
       where records.order_id = ${order.id} and records.sensor_id = listed.sensor_id
         and records.started_at <= listed.last_at and listed.started_at <= records.last_at
-        and records.id = coalesce(listed.record_id, records.id)
+        and coalesce(
+          records.id = listed.record_id,
+          greatest(records.started_at, listed.started_at) < coalesce(records.replaced_from, 'infinity')
+        )
         and listed.started_at < coalesce(acknowledged_at, 'infinity')
       order by records.started_at
       limit 1
@@ -69,7 +75,7 @@ export async function getExcursionHistory(
 
   return {
     entries: rows.map((row) => ({
-      ...omit(row, 'currentCount', 'revisedCount'),
+      ...omit(row, 'replacedFrom', 'currentCount', 'revisedCount'),
       revisionCause: getRevisionCause(row, order),
       isSensorReplaced: hasReplacement(row.sensorId, sensors) || undefined,
       seconds: getDurationSeconds(row),

@@ -10,6 +10,12 @@ import { drawTable } from './table';
 
 const MAX_LISTED_ALERTS = 200;
 
+const REVISION_KEYS = {
+  late_readings: 'revised',
+  unloading: 'revisedByUnloading',
+  transfer: 'revisedByTransfer',
+} as const;
+
 function formatAcknowledgement(
   { late, acknowledgedAt, acknowledgedBy, acknowledgementNote }: AlertRecord | ExcursionEntry,
   { memberNames, t }: Report,
@@ -29,7 +35,7 @@ function formatAcknowledgement(
 function formatRemarks(entry: ExcursionEntry, report: Report): string {
   const { order, t } = report;
   const { recoveredAt, revisedAt } = entry;
-  const revisionKey = entry.revisionCause === 'unloading' ? 'revisedByUnloading' : 'revised';
+  const revisionKey = REVISION_KEYS[entry.revisionCause ?? 'late_readings'];
   const openKey = order.unloadedAt || entry.isSensorReplaced ? 'notRecovered' : 'ongoing';
 
   return compact([
