@@ -12,7 +12,7 @@ import pg from 'pg';
 import type { Clock } from '../../ports';
 import type { Actor } from '../actor';
 import { watchConnection } from './errors';
-import { RESTRICT_SESSION_SQL, toScopeParameters, type Scope } from './scope';
+import { buildBeginSql, RESTRICT_SESSION_SQL, type Scope } from './scope';
 import { createScopedDriver } from './scoped-driver';
 import type { Database } from './tables';
 
@@ -66,7 +66,7 @@ function createDatabase(pool: pg.Pool, clock: Clock, scope: Scope): Database {
   return new Kysely({
     plugins: [camelCasePlugin],
     dialect: {
-      createDriver: () => createScopedDriver(pool, () => toScopeParameters(scope, clock.now())),
+      createDriver: () => createScopedDriver(pool, () => buildBeginSql(scope, clock.now())),
       createAdapter: () => new PostgresAdapter(),
       createIntrospector: (db) => new PostgresIntrospector(db),
       createQueryCompiler: () => queryCompiler,

@@ -13,37 +13,22 @@ export interface Scope {
   actor: Actor;
 }
 
-/** The parameters of `SET_SCOPE_STATEMENT`. Null selects the setting's default. */
-export type ScopeParameters = [
-  role: string | null,
-  userId: string | null,
-  accountId: string | null,
-  auditJson: string,
-];
+export const RESTRICT_SESSION_SQL = 'set role coldchain_shipper';
 
-const SHIPPER_ROLE = 'coldchain_shipper';
-
-/** A prepared statement that sets the scope of the current transaction, and returns no row. */
-export const SET_SCOPE_STATEMENT = 'set_scope';
-
-export const RESTRICT_SESSION_SQL = `
-  set role ${SHIPPER_ROLE};
-  prepare ${SET_SCOPE_STATEMENT} as select where concat(
-    set_config('role', $1, true),
-    set_config('jwt.sub', $2, true),
-    set_config('coldchain.account_id', $3, true),
-    set_config('coldchain.audit', $4, true)
-  ) is null
-`;
-
-/** The audit log attributes the transaction's changes to `actor` at the time `now`. */
-export function toScopeParameters({ access, actor }: Scope, now: Instant): ScopeParameters {
-  const auditJson = JSON.stringify({ actor, at: now });
-  if (access === 'owner') return [null, null, null, auditJson];
-  return [SHIPPER_ROLE, access.userId, access.accountId, auditJson];
+function buildSettingSql(name: string, value: string): string {
+  return `set local ${name} = ${pg.escapeLiteral(value)};`;
 }
 
-export function buildScopeSql(parameters: ScopeParameters): string {
-  const literals = parameters.map((value) => (value === null ? 'null' : pg.escapeLiteral(value)));
-  return `execute ${SET_SCOPE_STATEMENT}(${literals.join()})`;
+function buildAccessSql(access: Scope['access']): string {
+  if (access === 'owner') return 'set local role to default;';
+  return (
+    buildSettingSql('jwt.sub', access.userId) +
+    buildSettingSql('coldchain.account_id', access.accountId)
+  );
+}
+
+/** Begins a transaction whose changes the audit log attributes to `actor` at the time `now`. */
+export function buildBeginSql({ access, actor }: Scope, now: Instant): string {
+  const auditSql = buildSettingSql('coldchain.audit', JSON.stringify({ actor, at: now }));
+  return `begin; ${buildAccessSql(access)} ${auditSql}`;
 }

@@ -3,8 +3,6 @@ import castArray from 'lodash/castArray';
 import type pg from 'pg';
 
 import { hasTransientSqlstate, isConnectionLost, throwUnavailable } from './errors';
-import { buildScopeSql, type ScopeParameters } from './scope';
-import { runScopedQuery } from './scoped-query';
 
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 40;
@@ -26,13 +24,12 @@ class ScopedConnection implements DatabaseConnection {
 
   constructor(
     private readonly client: pg.PoolClient,
-    private readonly getScopeParameters: () => ScopeParameters,
+    private readonly getBeginSql: () => string,
   ) {}
 
   async beginTransaction(): Promise<void> {
     this.isInTransaction = true;
-    const scopeSql = buildScopeSql(this.getScopeParameters());
-    await this.client.query(`begin; ${scopeSql}`).catch(this.rethrowError);
+    await this.client.query(this.getBeginSql()).catch(this.rethrowError);
   }
 
   async endTransaction(command: 'commit' | 'rollback'): Promise<void> {
@@ -58,7 +55,7 @@ class ScopedConnection implements DatabaseConnection {
     };
     const reply = this.isInTransaction
       ? this.client.query(config)
-      : runScopedQuery(this.client, this.getScopeParameters(), config);
+      : this.runInOwnTransaction(config);
     // A text of several statements has one result for each.
     const result = castArray(await reply.catch(this.rethrowError)).at(-1);
     // Under load V8 pretenures `result.rows`, and any row left in it would need a major collection.
@@ -70,6 +67,19 @@ class ScopedConnection implements DatabaseConnection {
     throw new Error('Cursors are not supported in pipeline mode; use keyset pagination');
   }
 
+  /** Takes one round trip, because pipeline mode sends a query without waiting for earlier replies. */
+  private async runInOwnTransaction(config: pg.QueryConfig): Promise<pg.QueryResult> {
+    const replies = [
+      this.client.query(this.getBeginSql()),
+      this.client.query(config),
+      this.client.query('commit'),
+    ] as const;
+    // The client must not return to the pool before its last reply, even after an error.
+    await Promise.allSettled(replies);
+    const [, result] = await Promise.all(replies);
+    return result;
+  }
+
   private readonly rethrowError = (error: Error): never => {
     if (!hasTransientSqlstate(error) && !isConnectionLost(this.client)) throw error;
 
@@ -79,18 +89,15 @@ class ScopedConnection implements DatabaseConnection {
 }
 
 /**
- * A Kysely driver that runs every query in a transaction with the scope of `getScopeParameters`. It
- * prepares statements, and reports transient failures as `unavailable`.
+ * A Kysely driver that runs every query in a transaction that `getBeginSql` begins. It prepares
+ * statements, and reports transient failures as `unavailable`.
  */
-export function createScopedDriver(
-  pool: pg.Pool,
-  getScopeParameters: () => ScopeParameters,
-): Driver {
+export function createScopedDriver(pool: pg.Pool, getBeginSql: () => string): Driver {
   return {
     init: () => Promise.resolve(),
     destroy: () => pool.end(),
     acquireConnection: async () =>
-      new ScopedConnection(await pool.connect().catch(throwUnavailable), getScopeParameters),
+      new ScopedConnection(await pool.connect().catch(throwUnavailable), getBeginSql),
     releaseConnection: (connection: ScopedConnection) => Promise.resolve(connection.release()),
     beginTransaction: (connection: ScopedConnection) => connection.beginTransaction(),
     commitTransaction: (connection: ScopedConnection) => connection.endTransaction('commit'),
