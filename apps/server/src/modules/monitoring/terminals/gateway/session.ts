@@ -14,7 +14,6 @@ import {
   buildTimeReply,
   MESSAGE_IDS,
   type GeneralResult,
-  type Message,
 } from '../protocol/messages';
 import { getPartSerial, isValidPart, type SplitMessageBuffer } from '../protocol/split-messages';
 import { Connection } from './connection';
