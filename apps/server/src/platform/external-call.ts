@@ -1,6 +1,7 @@
 import { ApiError } from '@coldchain/contract';
 
 import type { Context } from './context';
+import { UnknownOutcomeError } from './unknown-outcome-error';
 
 const EXTERNAL_CALL_TIMEOUT_MS = 8000;
 
@@ -13,7 +14,7 @@ export async function callExternalService<Result>(
   let timer: NodeJS.Timeout | undefined;
   const timeout = new Promise<never>((_, reject) => {
     timer = setTimeout(
-      () => reject(new Error(`Timed out after ${EXTERNAL_CALL_TIMEOUT_MS} ms`)),
+      () => reject(new UnknownOutcomeError(`Timed out after ${EXTERNAL_CALL_TIMEOUT_MS} ms`)),
       EXTERNAL_CALL_TIMEOUT_MS,
     );
   });

@@ -75,6 +75,20 @@ test.for([
   expect(stack.voiceCaller.calls).toEqual([]);
 });
 
+test('she is called if she turns SMS on again after the call was due', async ({
+  stack,
+  shipment,
+}) => {
+  await advanceMinutes(stack, 5);
+  await disableSms(shipment);
+  await advanceMinutes(stack, 11);
+
+  await shipment.shipper.api.updateAlertSettings({ body: { smsEnabled: true } });
+  await stack.server.worker.drain();
+
+  expect(listCalledPhones(stack)).toEqual([shipment.shipper.user.phone]);
+});
+
 test.for([new Error('Service down'), new PermanentError('Refused template')])(
   'she is called although her SMS was refused with %s',
   async (error, { stack, shipment, placeCall }) => {

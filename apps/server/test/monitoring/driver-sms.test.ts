@@ -22,6 +22,8 @@ import {
   reportOngoingExcursion,
 } from '../support/alerts';
 import { test } from '../support/fixtures';
+import { sendReports } from '../support/reports';
+import { getTimeAtMinute } from '../support/temperature';
 
 const DRIVER_PHONE = '10000000001';
 const NEXT_DRIVER_PHONE = '10000000002';
@@ -67,18 +69,23 @@ test('an excursion that is found after unloading does not text the driver', asyn
   expect(listDriverSms(stack)).toEqual([]);
 });
 
-test('a worsening over ten minutes later texts the driver again', async ({ stack }) => {
+test('a worsening soon after the SMS texts the driver again', async ({ stack }) => {
   const shipment = await createShipmentInTransit(stack);
   await reportOngoingExcursion(stack, shipment);
 
-  await reportReadings(stack, shipment, [
-    [20, -12],
-    [30, -12],
-    [40, -2],
-    [45, -2],
-  ]);
+  await reportReadings(stack, shipment, [[15, 5]]);
 
   expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE, DRIVER_PHONE]);
+});
+
+test('a change of driver during an excursion texts the new driver at once', async ({ stack }) => {
+  const shipment = await createShipmentInTransit(stack);
+  await reportOngoingExcursion(stack, shipment);
+
+  await changeDriver(shipment);
+  await stack.server.worker.drain();
+
+  expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE, NEXT_DRIVER_PHONE]);
 });
 
 describe.for([
@@ -99,13 +106,85 @@ describe.for([
     await reportOngoingExcursion(stack, shipment);
 
     await replaceDriver(shipment);
+    await reportReadings(stack, shipment, [[12, -12]]);
+
+    expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE, NEXT_DRIVER_PHONE]);
+  });
+
+  test('the new driver is texted about an excursion that shares an earlier alert', async ({
+    stack,
+  }) => {
+    const shipment = await createAlertedShipment(stack);
+    await replaceDriver(shipment);
     await stack.server.worker.drain();
 
+    await reportReadings(stack, shipment, [
+      [13, -12],
+      [24, -12],
+    ]);
+
+    expect(await listAlerts(shipment)).toHaveLength(1);
     expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE, NEXT_DRIVER_PHONE]);
   });
 
   test('the new driver is not texted about an excursion that has ended', async ({ stack }) => {
     await replaceDriver(await createAlertedShipment(stack));
+    await stack.server.worker.drain();
+
+    expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE]);
+  });
+});
+
+describe("after an excursion of the old vehicle's probe from minute 3 to 14", () => {
+  async function createWarmShipment(stack) {
+    const shipment = await createShipmentInTransit(stack);
+    await sendReports(stack, shipment, [
+      [3, { T1: -12 }],
+      [14, { T1: -12 }],
+    ]);
+    return shipment;
+  }
+
+  test.for([2, 13.5, 14])(
+    'a transfer at minute %d does not text the new driver',
+    async (minute, { stack }) => {
+      const shipment = await createWarmShipment(stack);
+
+      await transferToSpareVehicle(shipment, { at: getTimeAtMinute(minute) });
+      await advanceMinutes(stack, 0, 1);
+
+      expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE]);
+    },
+  );
+
+  test('a backdated transfer to a vehicle that is also out of band texts its driver', async ({
+    stack,
+  }) => {
+    const shipment = await createWarmShipment(stack);
+    const { id, plate } = await registerVehicle(shipment.carrier, {
+      available: false,
+      driverPhone: NEXT_DRIVER_PHONE,
+    });
+    await sendReports(stack, shipment, [[16, { T1: -12 }]]);
+    await sendReports(stack, shipment, [[16, { T1: -12 }]], plate);
+
+    const body = { vehicleId: id, reason: '冷机故障', at: getTimeAtMinute(15) };
+    await shipment.carrier.api.transferOrder({ params: shipment.params, body });
+    await stack.server.worker.drain();
+
+    expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE, NEXT_DRIVER_PHONE]);
+  });
+
+  test('a later driver of a vehicle that is in band is not texted', async ({ stack }) => {
+    const shipment = await createWarmShipment(stack);
+    const { plate } = await transferToSpareVehicle(shipment);
+    await sendReports(stack, shipment, [[20, { rear: -20 }]], plate);
+
+    await registerVehicle(shipment.carrier, {
+      plate,
+      available: false,
+      driverPhone: '10000000003',
+    });
     await stack.server.worker.drain();
 
     expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE]);

@@ -1,20 +1,28 @@
 /** Decides when a driver's number gets an SMS about out-of-band alerts of the goods on board. */
+import filter from 'lodash/filter';
+import findLast from 'lodash/findLast';
+import groupBy from 'lodash/groupBy';
 import map from 'lodash/map';
 import max from 'lodash/max';
 import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
+import some from 'lodash/some';
 
 import { addMs, DAY, MINUTE, type Instant } from '../common/time';
 import { computeResendTime } from './alert-sms';
+import type { AlertKind } from './alerts';
 import { computeQuotaTimes, type CountedSms } from './sms-quota';
 
-/** An SMS also covers its vehicle's alerts of this long after it, whose excursions had already begun. */
-const DRIVER_SMS_COVERAGE = 10 * MINUTE;
+/** Between a vehicle's SMS about one kind of alert. */
+const MIN_DRIVER_SMS_INTERVAL = 10 * MINUTE;
 
 export interface DriverAlert {
   id: string;
+  kind: AlertKind;
   since: Instant;
   raisedAt: Instant;
-  hasOngoingExcursion: boolean;
+  /** Whether an excursion of the alert is open, and has a reading after `transferredAt`. */
+  isOngoingInVehicle: boolean;
   /** Whether any driver has it in an SMS that did not fail. */
   isReportedToDriver: boolean;
   orderNumber: string;
@@ -23,18 +31,19 @@ export interface DriverAlert {
   plate: string;
 }
 
-export interface SentDriverSms extends CountedSms {
+export interface StoredSms extends CountedSms {
   id: number;
-  /** Null if the number got this SMS as a shipper's. */
-  vehicleId: string | null;
   hasFailed: boolean;
-  alertIds: string[];
+  /** Null if the number got this SMS as a shipper's. `driverAlertIds` is then empty. */
+  vehicleId: string | null;
+  driverAlertIds: string[];
 }
 
 export interface DriverSmsState {
   /** Oldest first. One number can be the driver's of several vehicles. */
   alerts: readonly DriverAlert[];
-  sentSms: readonly SentDriverSms[];
+  /** Oldest first. */
+  sentSms: readonly StoredSms[];
 }
 
 export interface DriverSms {
@@ -51,19 +60,18 @@ export interface DriverSmsPlan {
   nextSms: DriverSms | null;
 }
 
-type QueuedAlert = DriverAlert & { dueAt: Instant };
+type RecentSms = StoredSms & { alerts: DriverAlert[] };
+type QueuedAlert = DriverAlert & { dueAt: Instant; coveringSmsId?: number };
 
 /** A driver who has taken the goods over is told only of an excursion that continues. */
 function concernsCurrentDriver(alert: DriverAlert): boolean {
   const isBeforeTransfer = alert.transferredAt !== null && alert.since < alert.transferredAt;
-  return alert.hasOngoingExcursion || !(alert.isReportedToDriver || isBeforeTransfer);
+  return alert.isOngoingInVehicle || !(alert.isReportedToDriver || isBeforeTransfer);
 }
 
 function listQueuedAlerts({ alerts, sentSms }: DriverSmsState): QueuedAlert[] {
   return alerts.filter(concernsCurrentDriver).flatMap((alert) => {
-    const attempts = sentSms.filter(
-      ({ vehicleId, alertIds }) => vehicleId !== null && alertIds.includes(alert.id),
-    );
+    const attempts = sentSms.filter(({ driverAlertIds }) => driverAlertIds.includes(alert.id));
     if (attempts.some(({ hasFailed }) => !hasFailed)) return [];
 
     const dueAt = attempts.length === 0 ? alert.raisedAt : computeResendTime(attempts);
@@ -71,9 +79,33 @@ function listQueuedAlerts({ alerts, sentSms }: DriverSmsState): QueuedAlert[] {
   });
 }
 
+/**
+ * A recent SMS about the same kind of alert covers each other order that was on board when it was sent.
+ * A repeat, or an order that was transferred since, waits for the next SMS.
+ */
+function applyRecentSms(alert: QueuedAlert, recentSms: RecentSms[]): QueuedAlert {
+  const { vehicleId, kind, orderNumber, transferredAt, dueAt } = alert;
+  const sms = findLast(
+    recentSms,
+    (recent) => recent.vehicleId === vehicleId && some(recent.alerts, { kind }),
+  );
+  if (!sms) return alert;
+
+  const isRepeat = some(sms.alerts, { kind, orderNumber });
+  const wasOnBoard = transferredAt === null || transferredAt <= sms.sentAt;
+  if (wasOnBoard && !isRepeat) return { ...alert, coveringSmsId: sms.id };
+  return { ...alert, dueAt: max([dueAt, addMs(sms.sentAt, MIN_DRIVER_SMS_INTERVAL)]) ?? dueAt };
+}
+
+function listRecentSms({ alerts, sentSms }: DriverSmsState, now: Instant): RecentSms[] {
+  return sentSms
+    .filter(({ hasFailed, sentAt }) => !hasFailed && sentAt > addMs(now, -MIN_DRIVER_SMS_INTERVAL))
+    .map((sms) => ({ ...sms, alerts: alerts.filter(({ id }) => sms.driverAlertIds.includes(id)) }));
+}
+
 function planNextSms(
   alerts: QueuedAlert[],
-  sentSms: readonly SentDriverSms[],
+  sentSms: readonly StoredSms[],
   now: Instant,
 ): DriverSms | null {
   const quotaTimes = computeQuotaTimes(sentSms);
@@ -88,7 +120,7 @@ function planNextSms(
   if (!namedAlert) return null;
 
   const { vehicleId, plate, orderNumber } = namedAlert;
-  const alertIds = listAlertIds(alerts, vehicleId);
+  const alertIds = map(filter(alerts, { vehicleId }), 'id');
   return {
     sendAt: computeSendTime(namedAlert),
     vehicleId,
@@ -97,22 +129,18 @@ function planNextSms(
   };
 }
 
-function listAlertIds(alerts: DriverAlert[], vehicleId: string | null): string[] {
-  return alerts.filter((alert) => alert.vehicleId === vehicleId).map(({ id }) => id);
-}
-
 export function planDriverSms(state: DriverSmsState, now: Instant): DriverSmsPlan {
-  const alerts = listQueuedAlerts(state);
-  const coveringSms = state.sentSms.filter(
-    ({ hasFailed, sentAt }) => !hasFailed && sentAt > addMs(now, -DRIVER_SMS_COVERAGE),
+  const recentSms = listRecentSms(state, now);
+  const [coveredAlerts, uncoveredAlerts] = partition(
+    listQueuedAlerts(state).map((alert) => applyRecentSms(alert, recentSms)),
+    ({ coveringSmsId }) => coveringSmsId !== undefined,
   );
-  const coveredVehicleIds = map(coveringSms, 'vehicleId');
-  const uncoveredAlerts = alerts.filter(({ vehicleId }) => !coveredVehicleIds.includes(vehicleId));
 
   return {
-    coveredAlerts: coveringSms
-      .map(({ id, vehicleId }) => ({ smsId: id, alertIds: listAlertIds(alerts, vehicleId) }))
-      .filter(({ alertIds }) => alertIds.length > 0),
+    coveredAlerts: map(groupBy(coveredAlerts, 'coveringSmsId'), (alerts, smsId) => ({
+      smsId: Number(smsId),
+      alertIds: map(alerts, 'id'),
+    })),
     nextSms: planNextSms(uncoveredAlerts, state.sentSms, now),
   };
 }

@@ -12,9 +12,10 @@ const getTime = (minute) => addMs(START, minute * MINUTE);
 function buildAlert(minute, overrides = {}) {
   return {
     id: `alert-${minute}`,
+    kind: 'excursion',
     since: getTime(minute - 11),
     raisedAt: getTime(minute),
-    hasOngoingExcursion: false,
+    isOngoingInVehicle: false,
     isReportedToDriver: false,
     orderNumber: 'CC1',
     transferredAt: null,
@@ -33,10 +34,12 @@ function simulateSms(allAlerts, { hasFailed = false } = {}) {
     const alerts = allAlerts.filter(({ raisedAt }) => raisedAt <= now);
     const { coveredAlerts, nextSms } = planDriverSms({ alerts, sentSms }, now);
 
-    for (const { smsId, alertIds } of coveredAlerts) sentSms[smsId].alertIds.push(...alertIds);
+    for (const { smsId, alertIds } of coveredAlerts)
+      sentSms[smsId].driverAlertIds.push(...alertIds);
     if (nextSms && nextSms.sendAt <= now) {
       sentSms.push({
-        ...nextSms,
+        vehicleId: nextSms.vehicleId,
+        driverAlertIds: nextSms.alertIds,
         id: sentSms.length,
         sentAt: now,
         isOutOfBand: true,
@@ -48,10 +51,37 @@ function simulateSms(allAlerts, { hasFailed = false } = {}) {
   return sentSms;
 }
 
-test("an SMS covers its vehicle's alerts of the next ten minutes", () => {
-  const sentSms = simulateSms([0, 9, 10].map((minute) => buildAlert(minute)));
+test("an SMS covers the other orders' alerts of the next ten minutes", () => {
+  const alerts = [0, 9, 10].map((minute) => buildAlert(minute, { orderNumber: `CC${minute}` }));
 
-  expect(map(sentSms, 'alertIds')).toEqual([['alert-0', 'alert-9'], ['alert-10']]);
+  expect(map(simulateSms(alerts), 'driverAlertIds')).toEqual([
+    ['alert-0', 'alert-9'],
+    ['alert-10'],
+  ]);
+});
+
+test('an SMS does not cover another kind of alert', () => {
+  const alerts = [buildAlert(0), buildAlert(4, { kind: 'worsening' })];
+
+  expect(map(simulateSms(alerts), 'minute')).toEqual([0, 4]);
+});
+
+test('an order that worsens each minute gets one SMS in ten minutes', () => {
+  const alerts = range(6).map((minute) => buildAlert(minute, { kind: 'worsening' }));
+
+  expect(map(simulateSms(alerts), 'minute')).toEqual([0, 10]);
+});
+
+test('orders that are transferred after an SMS share the next one', () => {
+  const alerts = [0, 2, 4].map((minute) =>
+    buildAlert(minute, {
+      orderNumber: `CC${minute}`,
+      transferredAt: getTime(minute - 1),
+      isOngoingInVehicle: true,
+    }),
+  );
+
+  expect(map(simulateSms(alerts), 'driverAlertIds')).toEqual([['alert-0'], ['alert-2', 'alert-4']]);
 });
 
 test('an SMS that does not arrive is resent twice', () => {

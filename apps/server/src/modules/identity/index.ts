@@ -16,7 +16,7 @@ export {
 export { devicesFeature } from './devices-feature';
 export { createAccountsFeature, createOperationsKeysFeature } from './feature';
 export { markGiftClaimed } from './gift-claim';
-export { listMemberNames } from './member-names';
+export { listMemberNames, maskPhone } from './member-names';
 export { hashMemberKey, REROUTE_SMS_JOB, scheduleSmsRerouting } from './member-roles';
 export { endMembership } from './members';
 export { createMembersFeature } from './members-feature';

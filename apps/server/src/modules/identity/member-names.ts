@@ -1,11 +1,15 @@
 import type { MemberName } from '@coldchain/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import unionBy from 'lodash/unionBy';
 
 import { bypassRowSecurity, type Context } from '../../platform/context';
 import type { MemberKey } from './member-roles';
 
-const DISPLAY_NAME = sql<string>`coalesce(members.name, overlay(users.phone placing '****' from 4))`;
+export function maskPhone(phone: string | RawBuilder<string>): RawBuilder<string> {
+  return sql`overlay(${phone}::text placing '****' from 4)`;
+}
+
+const DISPLAY_NAME = sql<string>`coalesce(members.name, ${maskPhone(sql.ref('users.phone'))})`;
 
 /** Call before the member's row is deleted, so that her orders and acknowledgements keep a name. */
 export async function saveFormerMember(

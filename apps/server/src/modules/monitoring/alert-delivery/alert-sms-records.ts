@@ -1,18 +1,32 @@
+import type { StoredSms } from '@coldchain/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
-import { lockUntilCommit } from '../../../platform/database/locks';
+import type { Row } from '../../../platform/database/tables';
 import {
   deleteNotifications,
   insertNotifications,
   recordRefusal,
   updateNotifications,
 } from './notification-records';
-import type { AlertSmsRow } from './tables';
 
-/** Guards the number's quota, and which alerts it has been sent. */
-export function lockAlertSmsOf({ db }: Context, phone: string): Promise<void> {
-  return lockUntilCommit(db, `alert sms ${phone}`);
+export type AlertSmsRow = Row<'alertSms'>;
+
+/** The SMS that share one quota. A driver's and a shipper's do, because both can use one template. */
+export type SmsQuotaKey = Pick<AlertSmsRow, 'phone' | 'isIncident'>;
+
+export function listSentSms({ db }: Context, key: SmsQuotaKey): Promise<StoredSms[]> {
+  const driverAlertIds = sql<string[]>`array(
+    select alert_id from alert_deliveries where sms_id = alert_sms.id and vehicle_id is not null
+  )`;
+
+  return db
+    .selectFrom('alertSms')
+    .select(['id', 'vehicleId', 'sentAt', 'isOutOfBand', driverAlertIds.as('driverAlertIds')])
+    .select(sql<boolean>`status = 'failed'`.as('hasFailed'))
+    .where((eb) => eb.and(key))
+    .orderBy('id')
+    .execute();
 }
 
 export async function insertAlertDeliveries(
@@ -20,6 +34,8 @@ export async function insertAlertDeliveries(
   smsId: number,
   alertIds: string[],
 ): Promise<void> {
+  if (alertIds.length === 0) return;
+
   const { db } = transaction;
   // The lock makes a concurrent change of `status` wait, so that it reaches the new notifications.
   const { vehicleId, ...sms } = await db

@@ -6,6 +6,7 @@ import {
   type AlertSmsState,
   type SentSmsAlert,
   type SmsAlert,
+  type StoredSms,
 } from '@coldchain/domain';
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import map from 'lodash/map';
@@ -16,8 +17,12 @@ import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { Tables } from '../../../platform/database/tables';
 import { loadSmsRouting, type SmsRouting } from '../../notifications';
-import { HAS_ONGOING_EXCURSION } from './alert-predicates';
 import { listEndedSilenceIds, type SilenceAlert } from './ended-silences';
+
+const HAS_ONGOING_EXCURSION = sql<boolean>`exists (
+  select from alerted_excursions
+  where order_id = alerts.order_id and alert_id = alerts.id and ongoing
+)`;
 
 type AlertQuery = SelectQueryBuilder<Tables, 'alerts' | 'orders', object>;
 
@@ -100,20 +105,19 @@ function listSentAlerts(
     .execute();
 }
 
-export async function loadAlertSmsState(context: Context, phone: string): Promise<AlertSmsState> {
+export async function loadAlertSmsState(
+  context: Context,
+  phone: string,
+  sentSms: StoredSms[],
+): Promise<AlertSmsState> {
   const routing = await loadSmsRouting(context, phone);
   const openAlerts = selectOpenAlerts(context, routing.accountIds);
   const endedIds = await listEndedSilenceIds(context, await listSilences(openAlerts));
   const alerts = openAlerts.where((eb) => eb.not(isAnyOf('alerts.id', endedIds)));
 
-  const [openAlertCount, unreportedAlerts, sentSms] = await Promise.all([
+  const [openAlertCount, unreportedAlerts] = await Promise.all([
     countRoutedAlerts(alerts, routing),
     listUnreportedAlerts(context, phone, alerts, routing),
-    context.db
-      .selectFrom('alertSms')
-      .select(['sentAt', 'isOutOfBand'])
-      .where((eb) => eb.and({ phone, isIncident: false }))
-      .execute(),
   ]);
 
   const sentAlerts = await listSentAlerts(context, phone, unreportedAlerts);

@@ -5,9 +5,15 @@ import { callExternalService } from '../../../platform/external-call';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
 import type { SmsDeliveryStatus } from '../../../ports';
-import { getSendJobKind } from './alert-sms-jobs';
-import { deleteAlertSms, findAlertSms, updateAlertSms } from './alert-sms-records';
-import type { AlertSmsRow } from './tables';
+import { SEND_DRIVER_SMS_JOB } from '../../dispatch';
+import { SEND_INCIDENT_SMS_JOB } from '../../notifications';
+import { SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB } from './alert-sms-jobs';
+import {
+  deleteAlertSms,
+  findAlertSms,
+  updateAlertSms,
+  type AlertSmsRow,
+} from './alert-sms-records';
 
 export const DELIVERY_CHECK_INTERVAL = MINUTE;
 /** An SMS that has no delivery receipt after this long did not arrive. */
@@ -30,6 +36,12 @@ async function queryDeliveryStatus(
     if (getElapsedMs(sms.sentAt, context.clock.now()) >= MAX_QUERY_RETRY_PERIOD) return null;
     throw error;
   }
+}
+
+function getSendJobKind({ isIncident, isOutOfBand, vehicleId }: AlertSmsRow): string {
+  if (vehicleId) return SEND_DRIVER_SMS_JOB;
+  if (isIncident) return SEND_INCIDENT_SMS_JOB;
+  return isOutOfBand ? SEND_ALERT_SMS_JOB : SEND_SENSOR_ALERT_SMS_JOB;
 }
 
 function scheduleResend(transaction: Context, sms: AlertSmsRow): Promise<void> {

@@ -4,6 +4,7 @@ import type { Instant } from '@coldchain/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../../platform/context';
+import { maskPhone } from '../../identity';
 
 interface AttemptKey {
   channel: 'sms' | 'call';
@@ -27,7 +28,7 @@ function selectRecipient({ phone, isToDriver }: Attempt): RawBuilder<unknown> {
     select 'member' as recipient, user_id, null from members join users on users.id = user_id
     where account_id = alerts.account_id and phone = ${phone} and deleted_at is null
     union all
-    select 'second_contact', null, overlay(${phone}::text placing '****' from 4)
+    select 'second_contact', null, ${maskPhone(phone)}
     order by recipient
     limit 1
   `;

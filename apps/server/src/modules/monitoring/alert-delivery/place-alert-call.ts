@@ -2,15 +2,14 @@ import { addMs, planAlertCall, type AlertCallState, type Instant } from '@coldch
 
 import type { Context } from '../../../platform/context';
 import { lockUntilCommit } from '../../../platform/database/locks';
-import { callExternalService } from '../../../platform/external-call';
 import { scheduleJobs } from '../../../platform/jobs/jobs';
 import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
-import { hasUnknownOutcome } from '../../../platform/unknown-outcome-error';
 import type { VoiceMessage } from '../../../ports';
 import { loadSmsRouting } from '../../notifications';
 import { insertAlertCall, updateAlertCall } from './alert-call-records';
 import { CHECK_ALERT_CALL_JOB } from './alert-sms-jobs';
 import { CALL_CHECK_INTERVAL } from './check-alert-call';
+import { submitAttempt } from './submit-attempt';
 
 /** The call that is due, or else when to look again. */
 type CallPreparation = { callId: number; message: VoiceMessage } | { nextRunAt: Instant | null };
@@ -76,17 +75,12 @@ export async function placeAlertCall(
   if ('nextRunAt' in preparation) return preparation.nextRunAt;
 
   const { callId, message } = preparation;
-  const providerRef = await callExternalService(context, 'The voice provider', () =>
-    voiceCaller.placeCall(phone, message, callId),
-  ).catch(async (error: unknown) => {
-    if (!hasUnknownOutcome(error)) {
-      await runTransaction((transaction) =>
-        updateAlertCall(transaction, callId, { status: 'failed' }),
-      );
-    }
-    throw error;
+  await submitAttempt(context, {
+    serviceName: 'The voice provider',
+    sendRequest: () => voiceCaller.placeCall(phone, message, callId),
+    recordAcceptance: (transaction, providerRef) =>
+      recordAcceptedCall(transaction, callId, providerRef),
+    recordRefusal: (transaction) => updateAlertCall(transaction, callId, { status: 'failed' }),
   });
-
-  await runTransaction((transaction) => recordAcceptedCall(transaction, callId, providerRef));
   return null;
 }

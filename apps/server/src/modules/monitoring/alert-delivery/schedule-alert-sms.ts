@@ -9,7 +9,11 @@ import difference from 'lodash/difference';
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
 import { scheduleRecipientJobs, SEND_INCIDENT_SMS_JOB } from '../../notifications';
-import { SEND_ALERT_SMS_JOB, SEND_SENSOR_ALERT_SMS_JOB } from './alert-sms-jobs';
+import {
+  PLACE_ALERT_CALL_JOB,
+  SEND_ALERT_SMS_JOB,
+  SEND_SENSOR_ALERT_SMS_JOB,
+} from './alert-sms-jobs';
 
 /** Call in the transaction that has raised alerts for `accountIds`. */
 export async function scheduleAlertSms(
@@ -34,9 +38,10 @@ export async function scheduleAlertSms(
   await scheduleRecipientJobs(transaction, SEND_SENSOR_ALERT_SMS_JOB, otherAccountIds, runAt);
 }
 
-/** Job handler: has each number of the account check again which SMS it is due. */
+/** Job handler: has each number of the account check again which SMS and calls it is due. */
 export async function rerouteSms(transaction: Context, accountId: string): Promise<null> {
-  await scheduleRecipientJobs(transaction, SEND_ALERT_SMS_JOB, [accountId]);
-  await scheduleRecipientJobs(transaction, SEND_INCIDENT_SMS_JOB, [accountId]);
+  for (const kind of [SEND_ALERT_SMS_JOB, SEND_INCIDENT_SMS_JOB, PLACE_ALERT_CALL_JOB]) {
+    await scheduleRecipientJobs(transaction, kind, [accountId]);
+  }
   return null;
 }

@@ -5,18 +5,28 @@ import {
   planDriverSms,
   type DriverAlert,
   type Instant,
-  type SentDriverSms,
+  type StoredSms,
 } from '@coldchain/domain';
 import { sql, type NotNull } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
-import { HAS_ONGOING_EXCURSION } from './alert-predicates';
-import { insertAlertDeliveries, lockAlertSmsOf } from './alert-sms-records';
-import { insertOutgoingSms, submitSms, type SmsPreparation } from './submit-sms';
+import { insertAlertDeliveries } from './alert-sms-records';
+import { submitSms, type SmsPreparation } from './submit-sms';
 
 /** Literals, so that a prepared statement can use the partial index on `driver_phone`. */
 const IS_ORDER_ON_BOARD = sql<boolean>`orders.status in ('picked_up', 'in_transit')`;
+
+/** Until a replacement leaves `detection_backlog`, its sensor's runs can be the old vehicle's. */
+const IS_ONGOING_IN_VEHICLE = sql<boolean>`exists (
+  select from alerted_excursions as records join runs using (order_id, sensor_id)
+  where order_id = alerts.order_id and alert_id = alerts.id
+    and runs.started_at <= records.last_at and confirmed_at is not null and ended_at is null
+    and runs.last_at > coalesce(orders.transferred_at, '-infinity')
+    and not exists (
+      select from detection_backlog where sensor_key = runs.sensor_key and is_replacement
+    )
+)`;
 
 const IS_REPORTED_TO_DRIVER = sql<boolean>`exists (
   select from alert_notifications
@@ -29,9 +39,9 @@ function listDriverAlerts({ db, clock }: Context, phone: string): Promise<Driver
   return db
     .selectFrom('orders')
     .innerJoin('alerts', 'alerts.orderId', 'orders.id')
-    .select(['alerts.id', 'since', 'raisedAt', 'number as orderNumber'])
+    .select(['alerts.id', 'kind', 'since', 'raisedAt', 'number as orderNumber'])
     .select(['transferredAt', 'vehicleId', 'plate'])
-    .select(HAS_ONGOING_EXCURSION.as('hasOngoingExcursion'))
+    .select(IS_ONGOING_IN_VEHICLE.as('isOngoingInVehicle'))
     .select(IS_REPORTED_TO_DRIVER.as('isReportedToDriver'))
     .where('driverPhone', '=', phone)
     .where(IS_ORDER_ON_BOARD)
@@ -42,24 +52,12 @@ function listDriverAlerts({ db, clock }: Context, phone: string): Promise<Driver
     .execute();
 }
 
-/** Includes the SMS that `phone` got as a shipper's number, because both can use one template. */
-function listSentSms({ db }: Context, phone: string): Promise<SentDriverSms[]> {
-  const alertIds = sql<string[]>`array(
-    select alert_id from alert_deliveries where sms_id = alert_sms.id
-  )`;
-
-  return db
-    .selectFrom('alertSms')
-    .select(['id', 'vehicleId', 'sentAt', 'isOutOfBand', alertIds.as('alertIds')])
-    .select(sql<boolean>`status = 'failed'`.as('hasFailed'))
-    .where((eb) => eb.and({ phone, isIncident: false }))
-    .execute();
-}
-
-async function prepareDriverSms(transaction: Context, phone: string): Promise<SmsPreparation> {
-  await lockAlertSmsOf(transaction, phone);
+async function prepareDriverSms(
+  transaction: Context,
+  phone: string,
+  sentSms: StoredSms[],
+): Promise<SmsPreparation> {
   const alerts = await listDriverAlerts(transaction, phone);
-  const sentSms = await listSentSms(transaction, phone);
   const now = transaction.clock.now();
 
   const { coveredAlerts, nextSms } = planDriverSms({ alerts, sentSms }, now);
@@ -69,17 +67,18 @@ async function prepareDriverSms(transaction: Context, phone: string): Promise<Sm
   if (!nextSms || nextSms.sendAt > now) return { nextRunAt: nextSms?.sendAt ?? null };
 
   const { vehicleId, alertIds, params } = nextSms;
-  const fields = { phone, vehicleId, isOutOfBand: true, isIncident: false };
-  const smsId = await insertOutgoingSms(transaction, fields);
-  await insertAlertDeliveries(transaction, smsId, alertIds);
   return {
-    smsId,
     sms: { template: 'driver_alert', params },
+    alertIds,
+    isOutOfBand: true,
+    vehicleId,
     hasMoreToSend: alerts.some((alert) => alert.vehicleId !== vehicleId),
   };
 }
 
 /** Job handler: sends `phone` one SMS for each of its vehicles that has goods out of band. */
 export function sendDriverSms(context: LeasedJobContext, phone: string): Promise<Instant | null> {
-  return submitSms(context, phone, (transaction) => prepareDriverSms(transaction, phone));
+  return submitSms(context, { phone, isIncident: false }, (transaction, sentSms) =>
+    prepareDriverSms(transaction, phone, sentSms),
+  );
 }

@@ -5,16 +5,16 @@ import {
   planIncidentSms,
   type IncidentSmsState,
   type Instant,
+  type StoredSms,
 } from '@coldchain/domain';
 import { sql } from 'kysely';
 import sortBy from 'lodash/sortBy';
 
 import type { Context } from '../../../platform/context';
-import { lockUntilCommit } from '../../../platform/database/locks';
 import { isAnyOf } from '../../../platform/database/rows';
 import type { LeasedJobContext } from '../../../platform/jobs/leased-jobs';
 import { loadSmsRouting } from '../../notifications';
-import { insertOutgoingSms, submitSms, type SmsPreparation } from './submit-sms';
+import { submitSms, type SmsPreparation } from './submit-sms';
 
 /** The shipper can answer these on the order without reading their message. */
 const IS_UNRESOLVED = sql<boolean>`case messages.type
@@ -53,20 +53,13 @@ async function listUnreadIncidents(
   return sortBy(unreadIncidents, 'createdAt');
 }
 
-async function loadIncidentSmsState(context: Context, phone: string): Promise<IncidentSmsState> {
-  const unreadMessages = await listUnreadIncidents(context, phone);
-  const sentSms = await context.db
-    .selectFrom('alertSms')
-    .select(['sentAt', sql<boolean>`status = 'failed'`.as('hasFailed')])
-    .where((eb) => eb.and({ phone, isIncident: true }))
-    .execute();
-  return { unreadMessages, sentSms };
-}
-
-async function prepareIncidentSms(transaction: Context, phone: string): Promise<SmsPreparation> {
-  await lockUntilCommit(transaction.db, `incident sms ${phone}`);
-  const state = await loadIncidentSmsState(transaction, phone);
-  const plan = planIncidentSms(state);
+async function prepareIncidentSms(
+  transaction: Context,
+  phone: string,
+  sentSms: StoredSms[],
+): Promise<SmsPreparation> {
+  const unreadMessages = await listUnreadIncidents(transaction, phone);
+  const plan = planIncidentSms({ unreadMessages, sentSms });
   if (!plan) return { nextRunAt: null };
 
   const { orderNumber, sendAt } = plan;
@@ -74,9 +67,10 @@ async function prepareIncidentSms(transaction: Context, phone: string): Promise<
   if (sendAt > now) return { nextRunAt: sendAt };
 
   return {
-    smsId: await insertOutgoingSms(transaction, { phone, isOutOfBand: false, isIncident: true }),
     sms: { template: 'order_incident', params: { orderNumber } },
-    hasMoreToSend: state.unreadMessages.some(({ createdAt }) => createdAt >= now),
+    alertIds: [],
+    isOutOfBand: false,
+    hasMoreToSend: unreadMessages.some(({ createdAt }) => createdAt >= now),
   };
 }
 
@@ -87,5 +81,7 @@ export async function sendIncidentSms(
 ): Promise<Instant | null> {
   if (!context.smsSender.hasIncidentTemplate) return null;
 
-  return submitSms(context, phone, (transaction) => prepareIncidentSms(transaction, phone));
+  return submitSms(context, { phone, isIncident: true }, (transaction, sentSms) =>
+    prepareIncidentSms(transaction, phone, sentSms),
+  );
 }

@@ -2,6 +2,7 @@ import {
   findRuns,
   findSplitRuns,
   getTempLimits,
+  isExcursion,
   type Instant,
   type Reading,
 } from '@coldchain/domain';
@@ -10,6 +11,7 @@ import partition from 'lodash/partition';
 import union from 'lodash/union';
 
 import type { Context } from '../../../platform/context';
+import { scheduleDriverSms } from '../../dispatch';
 import { loadKeyReadings, type LoadedChange } from './load-changes';
 import { replaceRuns } from './replace-runs';
 import { scheduleOfflineChecks } from './sensor-checks';
@@ -74,10 +76,27 @@ function listOpenedRuns({ oldRuns, newRuns }: RunUpdate): RunRow[] {
   return oldRuns.some(isOpen) ? [] : newRuns.filter(isOpen);
 }
 
+/** Such an excursion raises no alert if it shares one, or continues one from before a transfer. */
+function hasNewExcursionInVehicle(
+  { order, runs, isReplacement }: LoadedChange,
+  newRuns: RunRow[],
+): boolean {
+  const { transferredAt } = order;
+  const isOngoingInVehicle = (run: RunRow): boolean =>
+    isExcursion(run) && run.endedAt === null && (!transferredAt || run.lastAt > transferredAt);
+  const wasOngoing = !isReplacement && runs.some(isOngoingInVehicle);
+  return !wasOngoing && newRuns.some(isOngoingInVehicle);
+}
+
 /** Makes the stored runs match the readings of `changes`, and raises the alerts that they call for. */
 export async function updateRuns(transaction: Context, changes: LoadedChange[]): Promise<void> {
   const updates: RunUpdate[] = [];
-  for (const change of changes) updates.push(await computeUpdate(transaction, change));
+  const excursionOrderIds: string[] = [];
+  for (const change of changes) {
+    const update = await computeUpdate(transaction, change);
+    updates.push(update);
+    if (hasNewExcursionInVehicle(change, update.newRuns)) excursionOrderIds.push(change.order.id);
+  }
 
   await replaceRuns(
     transaction,
@@ -86,4 +105,5 @@ export async function updateRuns(transaction: Context, changes: LoadedChange[]):
   );
   await scheduleOfflineChecks(transaction, updates.flatMap(listOpenedRuns));
   await syncAlerts(transaction, updates);
+  await scheduleDriverSms(transaction, excursionOrderIds);
 }

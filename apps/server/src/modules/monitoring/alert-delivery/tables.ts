@@ -1,3 +1,0 @@
-import type { Row } from '../../../platform/database/tables';
-
-export type AlertSmsRow = Row<'alertSms'>;
