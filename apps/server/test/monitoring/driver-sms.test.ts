@@ -157,6 +157,18 @@ describe("after an excursion of the old vehicle's probe from minute 3 to 14", ()
     },
   );
 
+  test('a backdated transfer does not pass a deferred SMS to the new driver', async ({ stack }) => {
+    const shipment = await createWarmShipment(stack);
+    await sendReports(stack, shipment, [[15, { T1: -5 }]]);
+    await sendReports(stack, shipment, [[16, { T1: 5 }]]);
+    await advanceMinutes(stack, 1);
+
+    await transferToSpareVehicle(shipment, { at: getTimeAtMinute(2) });
+    await advanceMinutes(stack, 0, 10);
+
+    expect(listTextedDrivers(stack)).toEqual([DRIVER_PHONE, DRIVER_PHONE]);
+  });
+
   test('a backdated transfer to a vehicle that is also out of band texts its driver', async ({
     stack,
   }) => {

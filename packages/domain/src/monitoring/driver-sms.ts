@@ -25,6 +25,8 @@ export interface DriverAlert {
   isOngoingInVehicle: boolean;
   /** Whether any driver has it in an SMS that did not fail. */
   isReportedToDriver: boolean;
+  /** Whether a transfer was reported after `raisedAt`. Its `transferredAt` can be backdated. */
+  isRaisedBeforeTransfer: boolean;
   orderNumber: string;
   transferredAt: Instant | null;
   vehicleId: string;
@@ -65,7 +67,9 @@ type QueuedAlert = DriverAlert & { dueAt: Instant; coveringSmsId?: number };
 
 /** A driver who has taken the goods over is told only of an excursion that continues. */
 function concernsCurrentDriver(alert: DriverAlert): boolean {
-  const isBeforeTransfer = alert.transferredAt !== null && alert.since < alert.transferredAt;
+  const isBeforeTransfer =
+    alert.isRaisedBeforeTransfer ||
+    (alert.transferredAt !== null && alert.since < alert.transferredAt);
   return alert.isOngoingInVehicle || !(alert.isReportedToDriver || isBeforeTransfer);
 }
 

@@ -17,6 +17,7 @@ function buildAlert(minute, overrides = {}) {
     raisedAt: getTime(minute),
     isOngoingInVehicle: false,
     isReportedToDriver: false,
+    isRaisedBeforeTransfer: false,
     orderNumber: 'CC1',
     transferredAt: null,
     vehicleId: 'truck',

@@ -34,6 +34,10 @@ const IS_REPORTED_TO_DRIVER = sql<boolean>`exists (
     and recipient = 'driver' and status <> 'failed'
 )`;
 
+const IS_RAISED_BEFORE_TRANSFER = sql<boolean>`exists (
+  select from assignments where order_id = alerts.order_id and transfer_reported_at > raised_at
+)`;
+
 /** Includes acknowledged alerts, because the shipper's acknowledgement does not inform the driver. */
 function listDriverAlerts({ db, clock }: Context, phone: string): Promise<DriverAlert[]> {
   return db
@@ -43,6 +47,7 @@ function listDriverAlerts({ db, clock }: Context, phone: string): Promise<Driver
     .select(['transferredAt', 'vehicleId', 'plate'])
     .select(IS_ONGOING_IN_VEHICLE.as('isOngoingInVehicle'))
     .select(IS_REPORTED_TO_DRIVER.as('isReportedToDriver'))
+    .select(IS_RAISED_BEFORE_TRANSFER.as('isRaisedBeforeTransfer'))
     .where('driverPhone', '=', phone)
     .where(IS_ORDER_ON_BOARD)
     .where('kind', 'in', OUT_OF_BAND_ALERT_KINDS)
