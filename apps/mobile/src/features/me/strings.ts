@@ -15,7 +15,7 @@ export const useMeStrings = defineStrings({
 
   notifications: { en: 'Notifications', zh: '消息通知' },
   notificationsHint: {
-    en: 'The inbox keeps every message, even those turned off here.',
+    en: 'The inbox still lists the messages turned off here.',
     zh: '关闭后不再提醒，消息仍保留在消息中心。',
   },
   temperature: { en: 'Temperature alerts', zh: '温度告警' },
