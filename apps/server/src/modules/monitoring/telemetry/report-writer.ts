@@ -5,11 +5,11 @@ import {
   encodeDoubles,
   encodeTimestamps,
 } from '../../../platform/database/binary-arrays';
-import { containsTime, mergeAdjacentRows } from '../series/stored-rows';
+import { containsTime } from '../series/stored-rows';
 import type { AdmittedRow } from './admit-rows';
 import type { CachedOrder } from './order-cache';
 import { buildQueueClause, type OrderReading } from './order-readings';
-import { comparePrimaryKeys, type KeyedRow, type RowWriter } from './save-rows';
+import type { KeyedRow, RowWriter } from './save-rows';
 import type { CachedVehicle, Load } from './vehicle-cache';
 
 export interface KeyedReport extends KeyedRow {
@@ -67,12 +67,9 @@ function unnestOptionalField(
 
 export const reportWriter: RowWriter<KeyedReport> = {
   table: 'reports',
-  async insertRows({ db, clock }, reports, { shouldMerge }) {
-    // One statement cannot change a row twice.
-    const rows = shouldMerge ? mergeAdjacentRows(reports, comparePrimaryKeys) : reports;
-
+  async insertRows({ db, clock }, rows, { shouldMerge }) {
     await sql`
-      ${buildQueueClause(listOrderReadings(listOrderReports(reports)))}
+      ${buildQueueClause(listOrderReadings(listOrderReports(rows)))}
       insert into reports (vehicle_seq, at, lat, lng, datum_index, temperatures, received_at)
       select
         unnest(${encodeBigints(rows, ({ key }) => key)}::bigint[]),

@@ -3,7 +3,12 @@ import type { Context } from '../../../platform/context';
 import { isUniqueViolation } from '../../../platform/database/errors';
 import { ALL_FIELDS } from '../series/projections';
 import { searchRows } from '../series/search-rows';
-import { getCelsius, type StoredRow, type TelemetryTable } from '../series/stored-rows';
+import {
+  getCelsius,
+  mergeAdjacentRows,
+  type StoredRow,
+  type TelemetryTable,
+} from '../series/stored-rows';
 import { rejectRow, type TimedRow } from './admit-rows';
 
 /** A row to store in the series `key`. */
@@ -21,7 +26,7 @@ export interface RowWriter<Row> {
   insertRows: (context: Context, rows: Row[], options: { shouldMerge: boolean }) => Promise<void>;
 }
 
-export function comparePrimaryKeys(first: KeyedRow, second: KeyedRow): number {
+function comparePrimaryKeys(first: KeyedRow, second: KeyedRow): number {
   return first.key - second.key || first.timeMs - second.timeMs;
 }
 
@@ -61,7 +66,10 @@ async function saveRowsWithRepeats<Row extends KeyedRow>(
   rows: Row[],
   storedRows: (StoredRow | undefined)[],
 ): Promise<Row[]> {
-  const newRows = rows.filter((row, index) => hasNewValue(row, storedRows[index]));
+  const newRows = mergeAdjacentRows(
+    rows.filter((row, index) => hasNewValue(row, storedRows[index])),
+    comparePrimaryKeys,
+  );
   if (newRows.length > 0) await insertRows(context, newRows, { shouldMerge: true });
 
   // An earlier row of the group, or a concurrent request, can have stored another value first.
