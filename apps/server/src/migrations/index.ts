@@ -55,6 +55,7 @@ import { VEHICLE_REPORTS } from './0055-vehicle-reports';
 import { TERMINALS } from './0056-terminals';
 import { ALERT_NOTIFICATIONS } from './0057-alert-notifications';
 import { RETENTION } from './0058-retention';
+import { BULK_TRIGGERS } from './0060-bulk-triggers';
 
 /** Applied in key order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -115,4 +116,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0056-terminals': TERMINALS,
   '0057-alert-notifications': ALERT_NOTIFICATIONS,
   '0058-retention': RETENTION,
+  '0060-bulk-triggers': BULK_TRIGGERS,
 };

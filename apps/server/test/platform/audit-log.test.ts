@@ -70,6 +70,44 @@ test('an entry names the updated columns and holds none of their values', async 
   });
 });
 
+test("an order's entry names only the columns whose values changed", async ({ stack }) => {
+  const { id } = await bookOrder(stack, await signInShipper(stack));
+
+  await queryRows(
+    stack,
+    "update orders set pieces = pieces + 1, goods_name = '虾仁', weight_kg = weight_kg where id = $1",
+    [id],
+  );
+
+  expect((await listEntries(stack, 'orders', id)).at(-1)).toMatchObject({
+    orderId: id,
+    operation: 'update',
+    updatedColumns: ['goods_name', 'pieces', 'search_keys'],
+  });
+});
+
+test('an update that leaves an order unchanged has no entry', async ({ stack }) => {
+  const { id } = await bookOrder(stack, await signInShipper(stack));
+  const entries = await listEntries(stack, 'orders', id);
+
+  await queryRows(stack, 'update orders set pieces = pieces where id = $1', [id]);
+
+  expect(await listEntries(stack, 'orders', id)).toEqual(entries);
+});
+
+test('every migration that adds a column to orders calls audit_order_changes', async ({
+  stack,
+}) => {
+  const unauditedColumns = await queryRows(
+    stack,
+    `select attname from pg_attribute
+    where attrelid = 'orders'::regclass and attnum > 0 and not attisdropped
+      and strpos(pg_get_functiondef('record_order_audit_entry'::regproc), quote_literal(attname)) = 0`,
+  );
+
+  expect(unauditedColumns).toEqual([]);
+});
+
 test("a job's change is attributed to the system", async ({ stack }) => {
   const order = await bookOrder(stack, await signInShipper(stack));
 
