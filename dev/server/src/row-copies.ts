@@ -39,8 +39,9 @@ export async function copyRows(
   );
 }
 
-function getCopyId(orderId: string): string {
-  return `md5('${orderId}' || n)::uuid`;
+/** The SQL for the id of the copy of `orderId` that `indexSql` counts from 0. */
+export function getCopyId(orderId: string, indexSql = 'n'): string {
+  return `md5('${orderId}' || ${indexSql})::uuid`;
 }
 
 /** Adds `copyCount` copies of an order that is unloaded and not adjusted, with its charge. */

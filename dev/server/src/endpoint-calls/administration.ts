@@ -29,6 +29,7 @@ export async function callAdministrationEndpoints(stack: Stack, shipment: Shipme
   await operations.reinstateCarrier({ params: { carrierId: carrier.id }, body });
 
   await operations.countQueuedOrders();
+  await operations.listOrdersForOperations({ query: {} });
   for (const queue of ORDER_QUEUES) await operations.listOrdersForOperations({ query: { queue } });
   await operations.listOrdersForOperations({ query: { search: 'no such order' } });
   await operations.getOrderForOperations({ params });

@@ -20,6 +20,7 @@ import { callTransferEndpoints } from './transfers';
 import { callWechatPayEndpoints } from './wechat-pay';
 
 export { callChangeEndpoints };
+export { callInvoiceEndpoints } from './invoices';
 
 /** For the `endpoints` benchmark and the audit test. Each write changes a row. `trip` is in transit. */
 export async function callEveryEndpoint(stack: Stack, trip: Shipment): Promise<void> {

@@ -5,25 +5,26 @@ import {
   issueInvoice,
   requestInvoice,
   reverseInvoice,
-  type Shipment,
+  type Shipper,
 } from '../scenarios';
 import type { Stack } from '../stack';
 
 export async function callInvoiceEndpoints(
   stack: Stack,
-  { shipper, order }: Shipment,
+  shipper: Shipper,
+  orderIds: string[],
 ): Promise<void> {
   const operations = createOperationsClient(stack);
-  const rejected = await requestInvoice(shipper, [order.id]);
+  const rejected = await requestInvoice(shipper, orderIds);
   await operations.rejectInvoice({
     params: { invoiceId: rejected.id },
     body: { reason: 'Wrong title' },
   });
 
-  const withdrawn = await requestInvoice(shipper, [order.id]);
+  const withdrawn = await requestInvoice(shipper, orderIds);
   await shipper.api.withdrawInvoice({ params: { invoiceId: withdrawn.id } });
 
-  const invoice = await requestInvoice(shipper, [order.id]);
+  const invoice = await requestInvoice(shipper, orderIds);
   const params = { invoiceId: invoice.id };
   await operations.listInvoicesByState({ query: { state: 'submitted' } });
   await operations.listInvoiceOrdersForOperations({ params });

@@ -58,7 +58,8 @@ export async function callLifecycleEndpoints(stack: Stack, shipper: Shipper): Pr
   const { providerRef } = await api.startPayment({ params });
   await stack.createClient().getPaymentReturnPage({ params });
   await sendGatewayCallback(stack, 'alipay', providerRef);
-  await callInvoiceEndpoints(stack, await payShipment(stack, shipment));
+  await payShipment(stack, shipment);
+  await callInvoiceEndpoints(stack, shipper, [params.orderId]);
 
   const { id: vehicleId } = await registerVehicle(carrier);
   const { id: orderId } = await bookOrder(stack, shipper);
