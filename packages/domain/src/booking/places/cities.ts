@@ -145,7 +145,7 @@ function startsWithFullName(text: string, { name }: City | District): boolean {
 export function findLeadingCity(streetText: string): City | undefined {
   const text = toSearchKey(streetText);
 
-  return CITIES.find(
+  return CITIES.filter(({ name }) => text.includes(name)).find(
     (city) =>
       startsWithFullName(text, city) ||
       startsWithFullName(stripDivisionName(text, city.province), city),

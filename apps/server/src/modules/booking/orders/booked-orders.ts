@@ -62,6 +62,7 @@ function findEqualLoad(
     .where(sql<boolean>`city_codes = ${map([pickup, ...stops], 'cityCode')}`)
     .where(sql<boolean>`jsonb_path_query_array(stops, '$[*].address.text') = ${streets}::jsonb`)
     .$if(reference !== null, (query) => query.where('reference', 'is', null))
+    .limit(1)
     .executeTakeFirst();
 }
 

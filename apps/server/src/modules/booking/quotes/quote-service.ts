@@ -105,7 +105,8 @@ export function createQuoteService(context: Context, maps: MapService): QuoteSer
       const config = await getConfig(context);
       const shipment = await resolveShipment(caller, request, config);
 
-      const distances = await listQuotedDistances(context, shipment);
+      const isPreview = request.expectedTotalFen === undefined;
+      const distances = isPreview ? [] : await listQuotedDistances(context, shipment);
       const recentQuotes = distances.map((distance) => toQuote(shipment, distance, config));
       const quote =
         (await findExpectedQuote(shipper, recentQuotes, request)) ??

@@ -3,6 +3,7 @@ import { parseAddress, type ParseCandidateResult } from 'address-smart-parse';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 
 import { sliceSpan, type Span } from './spans';
@@ -16,6 +17,7 @@ import {
   type Spelling,
 } from './spellings';
 
+const MIN_NAME_LENGTH = 2;
 const MAX_REGION_LENGTH = 24;
 const MAX_LOCALITY_LENGTH = 10;
 
@@ -55,19 +57,19 @@ function toCandidates({ city, county, street }: ParseCandidateResult): RegionCan
 }
 
 /** A district's row is named only by its own spellings, not by those of its city or province. */
-const NAMES_BY_INITIAL = groupBy(
+const NAMES_BY_PREFIX = groupBy(
   TABLE_ROWS.flatMap((row, rowIndex) =>
     row.spellings
       .filter(({ level }) => !row.district || level > LEVELS.city)
       .map(({ text }) => ({ text, row, rowIndex })),
   ),
-  ({ text }) => text.charAt(0),
+  ({ text }) => text.slice(0, MIN_NAME_LENGTH),
 );
 
 /** The rows that `text` names, in the table's order. */
 export function listTableCandidates(text: string): RegionCandidate[] {
-  const names = uniq(text.split(''))
-    .flatMap((initial) => NAMES_BY_INITIAL[initial] ?? [])
+  const names = uniq(times(text.length, (start) => text.slice(start, start + MIN_NAME_LENGTH)))
+    .flatMap((prefix) => NAMES_BY_PREFIX[prefix] ?? [])
     .filter((name) => text.includes(name.text));
   return uniq(sortBy(names, 'rowIndex').map(({ row }) => row));
 }
