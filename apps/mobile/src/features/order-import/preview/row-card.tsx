@@ -1,7 +1,8 @@
 import { formatYuan, sumPriceLines } from '@coldchain/domain';
 import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { defineStrings } from '../../../i18n/define-strings';
@@ -88,7 +89,8 @@ function RowNotices({ row }: { row: PreviewRow }): ReactNode {
   );
 }
 
-export function RowCard({ row, isInert }: RowCardProps): ReactNode {
+/** Memoized by value, because each reply with prices rebuilds every `row`. */
+export const RowCard = memo(function RowCard({ row, isInert }: RowCardProps): ReactNode {
   const t = useStrings();
   const terms = useTerms();
   const importStrings = useImportStrings();
@@ -160,7 +162,7 @@ export function RowCard({ row, isInert }: RowCardProps): ReactNode {
       )}
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, marginTop: SPACING.md, paddingTop: SPACING.xs },
