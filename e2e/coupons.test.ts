@@ -1,4 +1,4 @@
-import { signInShipper } from '@coldchain/dev-server';
+import { buildCouponGrant, createOperationsClient, signInShipper } from '@coldchain/dev-server';
 import { addMs, MINUTE } from '@coldchain/domain';
 import { expect } from '@playwright/test';
 
@@ -21,6 +21,22 @@ test('a claim whose reply is lost shows the coupons', async ({ page, stack }) =>
   await expect(getText(page, 'Your welcome coupons are in your Wallet').first()).toBeVisible();
   await openTab(page, 'Wallet');
   await expect(getCoupons(page, 'Available')).toHaveCount(3);
+});
+
+test('the Wallet shows ten coupons, and more on request', async ({ page, stack }) => {
+  const shipper = await signInShipper(stack);
+  for (let count = 0; count < 11; count += 1) {
+    await createOperationsClient(stack).grantCoupons({
+      body: buildCouponGrant([shipper.accountId]),
+    });
+  }
+  await openSignedIn(page, shipper, '/wallet');
+  await expect(getCoupons(page, 'Available')).toHaveCount(10);
+
+  await getButton(page, 'Show more').click();
+
+  await expect(getCoupons(page, 'Available')).toHaveCount(11);
+  await expect(getButton(page, 'Show more')).toBeHidden();
 });
 
 test('the Wallet points to an unclaimed gift', async ({ page, stack }) => {

@@ -6,6 +6,7 @@ export const useCommonStrings = defineStrings({
   cancel: { en: 'Cancel', zh: '取消' },
   close: { en: 'Close', zh: '关闭' },
   save: { en: 'Save', zh: '保存' },
+  showMore: { en: 'Show more', zh: '显示更多' },
   retry: { en: 'Retry', zh: '重试' },
   loading: { en: 'Loading', zh: '加载中' },
   loadFailed: { en: 'Could not load this page', zh: '页面加载失败' },

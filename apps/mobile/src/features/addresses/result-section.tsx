@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { useCommonStrings } from '../../i18n/common-strings';
 import { Button } from '../../ui/button';
 import { Column, Divider } from '../../ui/layout';
 import { Caption } from '../../ui/text';
-import { useAddressStrings } from './strings';
 
 const INITIAL_ROW_COUNT = 5;
 const ADDITIONAL_ROW_COUNT = 40;
@@ -20,7 +20,7 @@ export function ResultSection<Item>({
   items,
   renderItem,
 }: ResultSectionProps<Item>): ReactNode {
-  const t = useAddressStrings();
+  const t = useCommonStrings();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (items.length === 0) return null;
 

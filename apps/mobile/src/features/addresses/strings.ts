@@ -22,7 +22,6 @@ export const useAddressStrings = defineStrings({
     en: 'The market line runs between listed markets. Choose one below.',
     zh: '市场专线的两端须为名录中的市场，请在下方选择。',
   },
-  showMore: { en: 'Show more', zh: '显示更多' },
   changePlace: { en: 'Change', zh: '更改' },
   placeRequired: { en: 'Choose a place from the list', zh: '请从列表中选择地点' },
   district: { en: 'District', zh: '区县' },
