@@ -100,7 +100,9 @@ const REPORTS = /* sql */ `
     -- The readings of a probe are in the reports of the order's vehicles.
     add is_probe boolean not null default false,
     -- The id that the carrier sends, if another sensor of the order had taken it.
-    add reported_id text;
+    add reported_id text,
+    -- The times of the transfers whose new vehicle has reported the probe without a usable value.
+    add null_transfer_times_ms double precision[] not null default '{}';
 
   -- Whether readings may have left the range, so that its stored runs cannot be trusted.
   alter table detection_backlog add is_replacement boolean not null default false;

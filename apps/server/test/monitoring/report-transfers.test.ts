@@ -16,7 +16,7 @@ import {
   listAlertKinds,
   listExcursions,
 } from '../support/temperature';
-import { registerSpareVehicle, transferShipment } from '../support/transfers';
+import { getVehicleId, registerSpareVehicle, transferShipment } from '../support/transfers';
 
 const NEW_DRIVER_PHONE = '10000000002';
 
@@ -162,4 +162,67 @@ test("a logger that stops at a transfer alerts, though the vehicles' probes meas
   await sendReports(stack, shipment, toTuples(range(5, 75, 10), { T2: -20 }), vehicle.plate);
 
   expect(await listAlerts(shipment)).toMatchObject([{ kind: 'silence', sensorId: 'logger' }]);
+});
+
+test("a dead probe of the new vehicle alerts, though it has the id of the old one's", async ({
+  stack,
+}) => {
+  const shipment = await createShipmentInTransit(stack);
+  const vehicle = await registerSpareVehicle(shipment);
+  await sendReports(stack, shipment, toTuples([1, 5], { T1: -20, T2: -20 }));
+  await transferShipment(shipment, vehicle.id);
+
+  await sendReports(
+    stack,
+    shipment,
+    toTuples(range(5, 75, 10), { T1: -20, T2: null }),
+    vehicle.plate,
+  );
+
+  expect(await listAlerts(shipment)).toMatchObject([{ kind: 'silence', sensorId: 'T2' }]);
+  expect(await getVerdict(shipment)).toBe('incomplete');
+});
+
+/** `T1` is out of band at `warmMinutes`. From minute 20 to 50, the goods are on a vehicle that has only `T2`. */
+async function createReturnedShipment(stack, warmMinutes) {
+  const shipment = await createShipmentInTransit(stack);
+  const firstVehicleId = await getVehicleId(shipment);
+  const { id, plate } = await registerSpareVehicle(shipment);
+  await sendReports(stack, shipment, toTuples(warmMinutes, { T1: -12 }));
+  await stack.clock.setTime(getTimeAtMinute(20));
+  await transferShipment(shipment, id);
+  await sendReports(stack, shipment, toTuples([20, 30, 40, 50], { T2: -20 }), plate);
+  await transferShipment(shipment, firstVehicleId);
+  return { ...shipment, sparePlate: plate };
+}
+
+test('a run does not continue across the time on a vehicle without its probe', async ({
+  stack,
+}) => {
+  const shipment = await createReturnedShipment(stack, [19]);
+
+  await sendReports(stack, shipment, [[51, { T1: -12 }]]);
+
+  expect(await listAlertKinds(shipment)).toEqual([]);
+});
+
+test('an excursion stays with its vehicle, also after the goods return', async ({ stack }) => {
+  const shipment = await createReturnedShipment(stack, [1, 19]);
+
+  await sendReports(stack, shipment, [[51, { T1: -20 }]]);
+
+  expect((await getHistory(shipment)).entries).toMatchObject([
+    { seconds: 18 * 60, isSensorReplaced: true },
+  ]);
+});
+
+test("a late report of the middle vehicle's probe joins the runs on both sides", async ({
+  stack,
+}) => {
+  const shipment = await createReturnedShipment(stack, [19]);
+  await sendReports(stack, shipment, [[51, { T1: -12 }]]);
+
+  await sendReports(stack, shipment, [[25, { T1: -12 }]], shipment.sparePlate);
+
+  expect(await listExcursions(shipment)).toMatchObject([{ seconds: 32 * 60 }]);
 });

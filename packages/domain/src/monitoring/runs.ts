@@ -13,7 +13,7 @@ export interface Reading {
   celsius: number;
 }
 
-/** One sensor's consecutive out-of-band readings. Only an in-band reading ends it; no gap does. */
+/** One sensor's consecutive out-of-band readings. No gap ends it. */
 export interface Run extends Required<Peaks> {
   sensorId: string;
   startedAt: Instant;
@@ -94,26 +94,32 @@ export function findSplitRuns<Known extends Run>(
 
 /**
  * The runs in one sensor's readings. Each of `knownRuns` stands for its own readings, so a long run
- * can grow without being read again. None of them may be split by `readings`.
+ * can grow without being read again. None of them may be split by `readings`. A run that is open
+ * at one of `breakTimes` ends there, without a recovery.
  */
 export function findRuns(
   readings: readonly Reading[],
   limits: TempLimits,
   knownRuns: readonly Run[] = [],
+  breakTimes: readonly Instant[] = [],
 ): Run[] {
   const outOfBandReadings = readings.filter(({ celsius }) => isOutOfBand(celsius, limits));
   const parts = sortBy([...knownRuns, ...outOfBandReadings.map(startRun)], 'startedAt');
-  const recoveryTimes = [
+  const endTimes = [
     ...listInBandTimes(readings, limits),
     ...compact(knownRuns.map(({ recoveredAt }) => recoveredAt)),
+    ...breakTimes,
   ].sort();
 
-  // Parts that precede the same in-band reading belong to one run.
-  const runsByRecovery = new Map<Instant | null, Run>();
+  // Parts that precede the same end belong to one run.
+  const runsByEnd = new Map<Instant | null, Run>();
   for (const part of parts) {
-    const recoveredAt = recoveryTimes[sortedIndex(recoveryTimes, part.lastAt)] ?? null;
-    const run = runsByRecovery.get(recoveredAt);
-    runsByRecovery.set(recoveredAt, run ? joinRuns(run, part, limits) : part);
+    const endedAt = endTimes[sortedIndex(endTimes, part.lastAt)] ?? null;
+    const run = runsByEnd.get(endedAt);
+    runsByEnd.set(endedAt, run ? joinRuns(run, part, limits) : part);
   }
-  return [...runsByRecovery].map(([recoveredAt, run]) => ({ ...run, recoveredAt }));
+  return [...runsByEnd].map(([endedAt, run]) => ({
+    ...run,
+    recoveredAt: endedAt && breakTimes.includes(endedAt) ? null : endedAt,
+  }));
 }

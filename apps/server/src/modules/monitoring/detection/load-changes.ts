@@ -20,10 +20,16 @@ import sortedLastIndex from 'lodash/sortedLastIndex';
 import uniq from 'lodash/uniq';
 
 import type { Context } from '../../../platform/context';
-import { listReadings, streamReadings, type ReadingSearch } from '../series/readings';
+import {
+  listReadings,
+  streamReadings,
+  type ReadingSearch,
+  type SensorSource,
+} from '../series/readings';
 import { intersectRanges, toMsRange } from '../series/stored-rows';
 import { getTripRange } from '../telemetry/monitored-order';
 import type { LockedOrder } from './order-isolation';
+import { loadBreakTimes } from './run-breaks';
 import type { RunRow } from './tables';
 
 /** A range in which a sensor's stored runs may not match its readings. */
@@ -41,6 +47,8 @@ export interface LoadedChange extends SensorChange {
   readings: Reading[];
   /** The stored runs that `readings` touch. */
   runs: RunRow[];
+  /** No run continues past one of these times. Oldest first. */
+  breakTimes: Instant[];
   /** If the limit cut `readings` short, the time from which the rest must be loaded. */
   resumeAt: Instant | null;
 }
@@ -51,7 +59,7 @@ const RUN_OPEN_AT_START = sql`(
     order by started_at desc
     limit 1
   ) as last_run
-  where change.from_at <= coalesce(recovered_at, 'infinity')
+  where change.from_at <= coalesce(ended_at, 'infinity')
 ) as open_run`;
 
 /** The last reading of the run that is open at each change's start, by sensor key. */
@@ -70,11 +78,14 @@ async function findOpenRunEnds(
   return new Map(rows.map(({ key, lastAt }) => [key, lastAt]));
 }
 
+function toSensorSource({ sensorKey, probeId, order }: SensorChange): SensorSource {
+  return { key: sensorKey, orderId: order.id, probeId };
+}
+
 /** The valid readings of the order's record from `from` to `to`. */
 function toReadingSearch(change: SensorChange, from: Instant, to: Instant | null): ReadingSearch {
-  const { sensorKey: key, probeId, order } = change;
-  const range = intersectRanges(getTripRange(order), toMsRange(from, to));
-  return { sensor: { key, orderId: order.id, probeId }, ...range };
+  const range = intersectRanges(getTripRange(change.order), toMsRange(from, to));
+  return { sensor: toSensorSource(change), ...range };
 }
 
 function toReadings({ sensorId }: SensorChange, samples: Sample[]): Reading[] {
@@ -141,7 +152,17 @@ export async function loadChanges<Change extends SensorChange>(
     context,
     loadedChanges.map((change) => ({ ...change, to: change.resumeAt ?? change.to })),
   );
-  return loadedChanges.map((change) => ({ ...change, runs: runsBySensor[change.sensorKey] ?? [] }));
+  const breakTimesBySensor = await loadBreakTimes(
+    context,
+    changes
+      .filter(({ probeId, order }) => probeId !== null && order.transferredAt)
+      .map(toSensorSource),
+  );
+  return loadedChanges.map((change) => ({
+    ...change,
+    runs: runsBySensor[change.sensorKey] ?? [],
+    breakTimes: breakTimesBySensor[change.sensorKey] ?? [],
+  }));
 }
 
 /**

@@ -47,7 +47,7 @@ async function loadRemainingReadings(
 }
 
 async function computeUpdate(context: Context, change: LoadedChange): Promise<RunUpdate> {
-  const { sensorKey, order, runs: oldRuns, resumeAt, to } = change;
+  const { sensorKey, order, runs: oldRuns, breakTimes, resumeAt, to } = change;
   const shortenedRuns = findShortenedRuns(change);
   const readings = [...change.readings];
   for (const run of shortenedRuns)
@@ -59,14 +59,19 @@ async function computeUpdate(context: Context, change: LoadedChange): Promise<Ru
     ({ at }) => resumeAt !== null && resumeAt < to && to <= at,
   );
   const newRuns = [
-    ...findRuns(earlierReadings, getTempLimits(order), difference(oldRuns, shortenedRuns)),
-    ...findRuns(laterReadings, getTempLimits(order)),
+    ...findRuns(
+      earlierReadings,
+      getTempLimits(order),
+      difference(oldRuns, shortenedRuns),
+      breakTimes,
+    ),
+    ...findRuns(laterReadings, getTempLimits(order), [], breakTimes),
   ].map((run) => ({
     ...run,
     sensorKey,
     accountId: order.accountId,
     orderId: order.id,
-    endedAt: run.recoveredAt ?? order.unloadedAt,
+    endedAt: run.recoveredAt ?? breakTimes.find((at) => at >= run.lastAt) ?? order.unloadedAt,
   }));
   return { order, oldRuns, newRuns };
 }

@@ -9,6 +9,7 @@ import {
 } from '@coldchain/domain';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
+import min from 'lodash/min';
 
 import type { Context } from '../../../platform/context';
 import { isAnyOf } from '../../../platform/database/rows';
@@ -55,6 +56,16 @@ async function listSensorTransfers(
 const getReadingTime = (reading?: Sample): Instant | null =>
   reading ? toInstant(reading.timeMs) : null;
 
+/** A probe that a later vehicle reports without a value is expected from the transfer to it. */
+function getNextReportTime(
+  sensor: Sensor,
+  transferredAt: Instant,
+  nextReading?: Sample,
+): Instant | null {
+  const nullTimes = sensor.nullTransferTimesMs.map(toInstant).filter((at) => at >= transferredAt);
+  return min([...nullTimes, getReadingTime(nextReading)]) ?? null;
+}
+
 async function loadTransferReadings(
   context: Context,
   transfers: SensorTransfer[],
@@ -81,7 +92,7 @@ async function loadTransferReadings(
     transferredAt,
     firstAt: getReadingTime(firstReadings[index]) ?? sensor.heardAt ?? toInstant(fromMs),
     previousAt: getReadingTime(previousReadings[index]),
-    nextAt: getReadingTime(nextReadings[index]),
+    nextAt: getNextReportTime(sensor, transferredAt, nextReadings[index]),
   }));
 }
 

@@ -5,9 +5,11 @@ import {
   type ReportInput,
 } from '@coldchain/contract';
 import { SENSOR_TIMEOUT } from '@coldchain/domain';
+import { sql } from 'kysely';
 import get from 'lodash/get';
 import isPlainObject from 'lodash/isPlainObject';
 
+import { isAnyOf } from '../../../platform/database/rows';
 import { containsTime } from '../series/stored-rows';
 import { rejectRow, type AdmittedRow } from './admit-rows';
 import type { IngestContext, RowGroup } from './ingest-pipeline';
@@ -41,6 +43,29 @@ function detectMisdatedProbes({ order }: Load, probeIds: string[], nowMs: number
   return probeIds.filter((id) => nowMs - (earlyProbeTimesMs.get(id) ?? nowMs) >= SENSOR_TIMEOUT);
 }
 
+/** Otherwise a dead probe of the new vehicle would count as the old one's, which is no longer expected. */
+async function markNullProbes(
+  { db }: IngestContext,
+  load: Load,
+  probeIds: string[],
+): Promise<void> {
+  const { order, fromMs, nullProbeKeys } = load;
+  const keys = probeIds
+    .flatMap((probeId) => order.probes.get(probeId)?.key ?? [])
+    .filter((key) => !nullProbeKeys.has(key));
+  if (keys.length === 0) return;
+
+  await db
+    .updateTable('sensors')
+    .set({ nullTransferTimesMs: sql`array_append(null_transfer_times_ms, ${fromMs})` })
+    .where(isAnyOf('key', keys))
+    .where(sql<boolean>`${fromMs} <> all(null_transfer_times_ms)`)
+    .execute();
+  for (const key of keys) nullProbeKeys.add(key);
+}
+
+const startsWithTransfer = ({ fromMs, order }: Load): boolean => fromMs > order.pickedUpAtMs;
+
 /** While goods are on board, even a rejected or misdated report shows which probes should measure. */
 export async function registerProbes(
   context: IngestContext,
@@ -49,6 +74,7 @@ export async function registerProbes(
 ): Promise<void> {
   const nowMs = Date.parse(context.clock.now());
   const probes: (ReportedSensor & { row?: ReportRow })[] = [];
+  const nullProbes: [load: Load, probeIds: string[]][] = [];
 
   function addUncachedProbes({ order }: Load, reportedIds: string[], row?: ReportRow): void {
     for (const reportedId of reportedIds) {
@@ -57,11 +83,15 @@ export async function registerProbes(
   }
 
   rows.forEach((row, index) => {
-    const probeIds = Object.keys(row.input.temperatures ?? {});
+    const temperatures = row.input.temperatures ?? {};
+    const probeIds = Object.keys(temperatures);
 
     for (const load of loadLists[index] ?? []) {
       if (containsTime(load, row.timeMs)) {
         addUncachedProbes(load, probeIds, row);
+        if (startsWithTransfer(load)) {
+          nullProbes.push([load, probeIds.filter((id) => temperatures[id] === null)]);
+        }
       } else if (isOnBoardNow(load)) {
         addUncachedProbes(load, detectMisdatedProbes(load, probeIds, nowMs));
       }
@@ -69,10 +99,14 @@ export async function registerProbes(
   });
   rejectedRows.forEach(({ input }, index) => {
     const loads = loadLists[rows.length + index] ?? [];
-    for (const load of loads.filter(isOnBoardNow)) addUncachedProbes(load, parseProbeIds(input));
+    for (const load of loads.filter(isOnBoardNow)) {
+      addUncachedProbes(load, parseProbeIds(input));
+      if (startsWithTransfer(load)) nullProbes.push([load, parseProbeIds(input)]);
+    }
   });
 
   await registerSensors(context, probes);
+  for (const [load, probeIds] of nullProbes) await markNullProbes(context, load, probeIds);
   for (const { order, reportedId, row } of probes) {
     if (row && !order.probes.has(reportedId)) rejectRow(row, 'too_many_sensors');
   }

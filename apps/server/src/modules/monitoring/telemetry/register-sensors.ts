@@ -22,7 +22,7 @@ import type { CachedOrder } from './order-cache';
 
 type OrderOwner = Pick<CachedOrder, 'id' | 'accountId'>;
 type SensorRow = Row<'sensors'>;
-type NewSensor = Omit<SensorRow, 'key' | 'heardAt'>;
+type NewSensor = Omit<SensorRow, 'key' | 'heardAt' | 'nullTransferTimesMs'>;
 
 export interface ReportedSensor<Order = CachedOrder> {
   order: Order;

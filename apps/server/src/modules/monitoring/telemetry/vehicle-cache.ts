@@ -21,6 +21,8 @@ export interface CachedVehicle {
 /** An order, with the time for which it was on board a vehicle. */
 export interface Load extends MsRange {
   order: CachedOrder;
+  /** The keys of the sensors that are known to have `fromMs` in their `nullTransferTimesMs`. */
+  nullProbeKeys: Set<number>;
 }
 
 export const isOnBoardNow = ({ toMs }: Load): boolean => toMs === Infinity;
@@ -57,7 +59,8 @@ export async function queryLoads(
 
   for (const [index, { vehicleSeq, fromAt, toAt }] of periods.entries()) {
     const order = orders[index];
-    if (order) loads.get(vehicleSeq)?.push({ order, ...toMsRange(fromAt, toAt) });
+    if (order)
+      loads.get(vehicleSeq)?.push({ order, nullProbeKeys: new Set(), ...toMsRange(fromAt, toAt) });
   }
   return loads;
 }

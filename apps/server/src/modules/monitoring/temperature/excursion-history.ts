@@ -9,11 +9,13 @@ import omit from 'lodash/omit';
 
 import type { Context } from '../../../platform/context';
 import type { OrderRow } from '../../booking';
+import type { RunRow } from '../detection/tables';
 import { listRecordSensors } from '../telemetry/record-sensors';
 
 type HistoryRow = Omit<ExcursionEntry, 'seconds'> &
   Omit<ExcursionHistory, 'entries'> &
-  Pick<AlertedExcursion, 'replacedFrom'>;
+  Pick<AlertedExcursion, 'replacedFrom'> &
+  Pick<RunRow, 'endedAt'>;
 
 function getRevisionCause(
   { revisedAt, replacedFrom, lastAt }: HistoryRow,
@@ -24,6 +26,10 @@ function getRevisionCause(
   return unloadedAt !== null && unloadedAt < lastAt ? 'unloading' : 'late_readings';
 }
 
+function hasEndedAtBreak({ endedAt, recoveredAt }: HistoryRow, { unloadedAt }: OrderRow): boolean {
+  return endedAt !== null && endedAt !== recoveredAt && endedAt !== unloadedAt;
+}
+
 /** The order's current excursions, and those that alerted and were then revised. */
 export async function getExcursionHistory(
   context: Context,
@@ -31,12 +37,12 @@ export async function getExcursionHistory(
 ): Promise<ExcursionHistory> {
   const { rows } = await sql<HistoryRow>`
     with entries as (
-      select sensor_id, started_at, last_at, recovered_at, peak_celsius, opposite_peak_celsius,
-        null as revised_at, null as replaced_from, null as record_id
+      select sensor_id, started_at, last_at, recovered_at, ended_at, peak_celsius,
+        opposite_peak_celsius, null as revised_at, null as replaced_from, null as record_id
       from runs
       where order_id = ${order.id} and confirmed_at is not null
       union all
-      select sensor_id, started_at, last_at, null, peak_celsius, opposite_peak_celsius,
+      select sensor_id, started_at, last_at, null, null, peak_celsius, opposite_peak_celsius,
         revised_at, replaced_from, id
       from alerted_excursions
       where order_id = ${order.id} and revised_at is not null
@@ -51,7 +57,7 @@ export async function getExcursionHistory(
     )
     select listed.sensor_id, listed.started_at, listed.last_at, recovered_at, peak_celsius,
       opposite_peak_celsius, listed.revised_at, coalesce(late, false) as late, acknowledged_at,
-      acknowledged_by, acknowledgement_note, replaced_from, current_count, revised_count
+      acknowledged_by, acknowledgement_note, ended_at, replaced_from, current_count, revised_count
     from listed
     -- A current excursion has no stable id. Its record is the first one that it overlaps and that was
     -- not acknowledged before it began.
@@ -75,9 +81,10 @@ export async function getExcursionHistory(
 
   return {
     entries: rows.map((row) => ({
-      ...omit(row, 'replacedFrom', 'currentCount', 'revisedCount'),
+      ...omit(row, 'endedAt', 'replacedFrom', 'currentCount', 'revisedCount'),
       revisionCause: getRevisionCause(row, order),
-      isSensorReplaced: hasReplacement(row.sensorId, sensors) || undefined,
+      isSensorReplaced:
+        hasEndedAtBreak(row, order) || hasReplacement(row.sensorId, sensors) || undefined,
       seconds: getDurationSeconds(row),
     })),
     currentCount: rows[0]?.currentCount ?? 0,
