@@ -8,7 +8,7 @@ import {
   reportReadings,
   uploadReceipt,
 } from '@coldchain/dev-server';
-import { DAY } from '@coldchain/domain';
+import { addMs, DAY } from '@coldchain/domain';
 import noop from 'lodash/noop';
 import times from 'lodash/times';
 import { describe, expect } from 'vitest';
@@ -173,7 +173,7 @@ describe('an unread CSV', () => {
   /** The file exceeds the buffers of the operating system. */
   async function openLargeCsv(stack, openRequest) {
     const shipment = await createShipmentWithReadings(stack, [[0, -20, '冷'.repeat(30)]]);
-    await stack.advanceTime(DAY);
+    await stack.clock.setTime(addMs(stack.clock.now(), DAY));
     await queryRows(
       stack,
       `insert into readings (sensor_key, at, celsius, received_at, account_id)

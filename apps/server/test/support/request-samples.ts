@@ -231,6 +231,7 @@ export async function createRequestSamples(stack) {
     pickupDate: formatChinaDate(orderRequest.windowEnd),
     pickupHours: { startTime: '08:00', endTime: '11:00' },
     changeId,
+    temperatures: { T1: -20 },
     tempRange: { minCelsius: -25, maxCelsius: -22 },
     accountId: shipper.user.id,
     accountIds: [shipper.user.id],

@@ -5,7 +5,9 @@ import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
+import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import type { Context } from '../../../platform/context';
 import { toRecordSet } from '../../../platform/database/rows';
@@ -25,9 +27,20 @@ export interface RunUpdate {
 }
 
 async function listOverlappingRecords({ db }: Context, runs: RunRow[]): Promise<RecordRow[]> {
+  // Of a run's old and new forms, the longer covers both.
+  const spans = uniqBy(
+    orderBy(runs, 'lastAt', 'desc'),
+    (run) => `${run.sensorKey} ${run.startedAt}`,
+  );
+
   const { rows } = await sql<RecordRow>`
-    select distinct record.*
-    from ${toRecordSet('runs', runs)} as run
+    select distinct on (record.started_at, record.id) record.*
+    from unnest(
+      ${map(spans, 'orderId')}::uuid[],
+      ${map(spans, 'sensorId')}::text[],
+      ${map(spans, 'startedAt')}::timestamptz[],
+      ${map(spans, 'lastAt')}::timestamptz[]
+    ) as run (order_id, sensor_id, started_at, last_at)
     cross join lateral (
       select * from alerted_excursions
       where order_id = run.order_id and sensor_id = run.sensor_id

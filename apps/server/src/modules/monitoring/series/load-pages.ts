@@ -2,6 +2,7 @@
 import type { Instant } from '@coldchain/domain';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk';
+import flatten from 'lodash/flatten';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
@@ -13,6 +14,7 @@ import type { Projection } from './projections';
 import {
   KEY_COLUMNS,
   MAX_BLOCK_DURATION,
+  MAX_BLOCK_ROWS,
   mergeSeries,
   TELEMETRY_TABLES,
   type MsRange,
@@ -28,7 +30,7 @@ export type Direction = 'asc' | 'desc';
 export interface PageOptions<Row extends StoredRow> {
   projection: Projection<Row>;
   direction: Direction;
-  /** The most unpacked rows in a page. It also holds the rows of at most one block. */
+  /** The most unpacked rows in a page. It also holds the fewest blocks that can have as many. */
   limit: number;
 }
 
@@ -44,11 +46,11 @@ interface Page<Row> {
 interface PageRow {
   /** Of the unpacked rows. */
   aggregate: Buffer | null;
-  /** Where the limit or the end of the block cuts the page short, if either does. */
+  /** Where the limit or the end of the blocks cuts the page short, if either does. */
   endAt: Instant | null;
-  hasBlock: boolean;
-  /** Null if the previous row has the same block. */
-  data: Buffer | null;
+  hasBlocks: boolean;
+  /** In base64, oldest first. Null if the previous row has the same blocks. */
+  blocks: string[] | null;
 }
 
 /** Under row-level security, a computed bound is an index condition only as a subquery. */
@@ -72,25 +74,30 @@ async function queryPages(
   { projection, direction, limit }: PageOptions<StoredRow>,
 ): Promise<PageRow[]> {
   const { isInPage, lastRowAt, blockEndAt } = SQL_BY_DIRECTION[direction];
+  const isInSeries = sql`series_key = key and table_name = ${sql.lit(table)}`;
 
   const { rows } = await sql<PageRow>`
-    select aggregate, coalesce(cut_at, ${blockEndAt}) as end_at, block_at is not null as has_block,
-      case when block_at is not null
-        and (key, block_at) is distinct from (lag(key) over pages, lag(block_at) over pages)
-      then data end as data
+    select aggregate, coalesce(cut_at, ${blockEndAt}) as end_at, blocks_id is not null as has_blocks,
+      case when blocks_id <> coalesce(lag(blocks_id) over (order by segment_index), '') then (
+        select json_agg(encode(data, 'base64') order by first_at) from telemetry_blocks
+        where ${isInSeries} and first_at between packed.first_at and packed.last_at
+      ) end as blocks
     from unnest(
       ${encodeBigints(segments, ({ key }) => key)}::bigint[],
       ${segments.map(({ probeId }) => probeId ?? null)}::text[],
       ${encodeTimestamps(segments, ({ fromMs }) => fromMs)}::timestamptz[],
       ${encodeTimestamps(segments, ({ toMs }) => toMs)}::timestamptz[]
     ) with ordinality as segment (key, probe_id, from_at, to_at, segment_index)
-    left join lateral (
-      select first_at, last_at, data from telemetry_blocks
-      where series_key = key and table_name = ${sql.lit(table)} and last_at >= from_at
-        and first_at between (select from_at - ${toInterval(MAX_BLOCK_DURATION)}) and to_at
-      order by first_at ${sql.raw(direction)}
-      limit 1
-    ) as block on true
+    cross join lateral (
+      select min(first_at) as first_at, max(last_at) as last_at
+      from (
+        select first_at, last_at from telemetry_blocks
+        where ${isInSeries} and last_at >= from_at
+          and first_at between (select from_at - ${toInterval(MAX_BLOCK_DURATION)}) and to_at
+        order by first_at ${sql.raw(direction)}
+        limit ${Math.ceil(limit / MAX_BLOCK_ROWS)}
+      ) as page_blocks
+    ) as packed
     cross join lateral (
       select ${projection.aggregateRows(table)} as aggregate,
         case when count(*) = ${limit} then ${lastRowAt} end as cut_at
@@ -101,11 +108,11 @@ async function queryPages(
         limit ${limit}
       ) as unpacked_rows
     ) as unpacked
-    -- The limit can end the page before it reaches the block.
+    -- The limit can end the page before it reaches the blocks.
     cross join lateral (
-      select case when coalesce(cut_at, first_at) between first_at and last_at then first_at end
-    ) as page (block_at)
-    window pages as (order by segment_index)
+      select case when coalesce(cut_at, first_at) between first_at and last_at
+        then concat_ws(' ', key, first_at, last_at) end
+    ) as page (blocks_id)
     order by segment_index
   `.execute(db);
   return rows;
@@ -143,19 +150,20 @@ function splitSegment(
   return [segment];
 }
 
-/** Returns a function that decodes the block of each `PageRow` in turn, and holds only the last. */
+/** Returns a function that decodes the blocks of each `PageRow` in turn, and holds only the last. */
 function createBlockReader<Row extends StoredRow>({
   decodeBlock,
 }: Projection<Row>): (pageRow: PageRow, probeId?: string) => Promise<Row[]> {
   const rowsByProbeId = new Map<string | undefined, Row[]>();
-  let block: Block = new Map();
+  let lastBlocks: Block[] = [];
 
-  return async ({ data }, probeId) => {
-    if (data) {
-      block = await unzipBlock(data);
+  return async ({ blocks }, probeId) => {
+    if (blocks) {
+      lastBlocks = await Promise.all(blocks.map((data) => unzipBlock(Buffer.from(data, 'base64'))));
       rowsByProbeId.clear();
     }
-    const rows = rowsByProbeId.get(probeId) ?? decodeBlock(block, probeId);
+    const rows =
+      rowsByProbeId.get(probeId) ?? flatten(lastBlocks.map((block) => decodeBlock(block, probeId)));
     rowsByProbeId.set(probeId, rows);
     return rows;
   };
@@ -168,7 +176,7 @@ export async function* loadPages<Row extends StoredRow>(
   options: PageOptions<Row>,
 ): AsyncGenerator<Page<Row>> {
   const { projection, direction } = options;
-  const readBlock = createBlockReader(projection);
+  const readBlocks = createBlockReader(projection);
 
   for (const table of TELEMETRY_TABLES) {
     const entries = [...segments.entries()].filter(([, segment]) => segment.table === table);
@@ -180,7 +188,7 @@ export async function* loadPages<Row extends StoredRow>(
       for (const [position, [index, segment]] of batch.entries()) {
         const pageRow = pageRows[position] as PageRow;
         const [part, rest] = splitSegment(segment, pageRow.endAt, direction);
-        const blockRows = pageRow.hasBlock ? await readBlock(pageRow, segment.probeId) : [];
+        const blockRows = pageRow.hasBlocks ? await readBlocks(pageRow, segment.probeId) : [];
         const unpackedRows = pageRow.aggregate ? projection.parseRows(pageRow.aggregate) : [];
 
         const rows = mergeSeries(sliceRows(blockRows, part), unpackedRows);

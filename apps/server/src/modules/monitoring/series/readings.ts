@@ -53,7 +53,9 @@ async function toRowSearches(
 ): Promise<RowSearch<StoredReading>[]> {
   const periodsByOrderId = await listOnboardPeriods(
     context,
-    searches.flatMap(({ sensor }) => (sensor.probeId === null ? [] : sensor.orderId)),
+    searches.flatMap(({ sensor, fromMs, toMs }) =>
+      sensor.probeId === null || fromMs > toMs ? [] : sensor.orderId,
+    ),
   );
 
   return searches.map(
