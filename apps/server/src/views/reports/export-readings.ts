@@ -13,6 +13,7 @@ import {
 } from '@coldchain/domain';
 import { stringify, type Options } from 'csv-stringify/sync';
 import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
 
 import { getOrderRow } from '../../modules/booking';
 import {
@@ -26,15 +27,16 @@ import type { FileReply } from '../../platform/http/routes';
 import { createTranslator } from './strings';
 
 /** Bounds the time for which one chunk blocks the event loop. */
-const READINGS_PER_CHUNK = 500;
+const READINGS_PER_CHUNK = 1024;
 
 /** `escape_formulas` applies to text only, so a negative temperature stays a number. */
 const CSV_OPTIONS: Options = { record_delimiter: 'windows', escape_formulas: true };
 
-function classifyReading(
-  celsius: number,
-  limits: TempLimits,
-): 'probeFault' | 'outOfRange' | 'inRange' {
+type ReadingStatus = 'probeFault' | 'outOfRange' | 'inRange';
+
+const formatCell = (text: string): string => stringify([[text]], { ...CSV_OPTIONS, eof: false });
+
+function classifyReading(celsius: number, limits: TempLimits): ReadingStatus {
   if (isProbeFault(celsius)) return 'probeFault';
   return isOutOfBand(celsius, limits) ? 'outOfRange' : 'inRange';
 }
@@ -51,14 +53,16 @@ export async function exportReadings(
   const { sensors, monitoringWindow } = await getMonitoredSensors(context, order);
   const { from, to } = monitoringWindow;
 
+  /** Times and numbers need no escaping, and `stringify` would take most of the time. */
   function formatReadings(sensorId: string, readings: Sample[]): string {
-    const rows = readings.map(({ timeMs, celsius }) => [
-      formatChinaTime(toInstant(timeMs)),
-      sensorId,
-      celsius,
-      t(classifyReading(celsius, limits)),
-    ]);
-    return stringify(rows, CSV_OPTIONS);
+    const sensorCell = formatCell(sensorId);
+    const formatStatus = memoize((status: ReadingStatus) => formatCell(t(status)));
+
+    const lines = readings.map(({ timeMs, celsius }) => {
+      const statusCell = formatStatus(classifyReading(celsius, limits));
+      return `${formatChinaTime(toInstant(timeMs))},${sensorCell},${celsius},${statusCell}\r\n`;
+    });
+    return lines.join('');
   }
 
   async function* generateChunks(): AsyncGenerator<string> {

@@ -6,6 +6,7 @@ import { searchRows } from '../series/search-rows';
 import {
   getCelsius,
   mergeAdjacentRows,
+  type Segment,
   type StoredRow,
   type TelemetryTable,
 } from '../series/stored-rows';
@@ -30,21 +31,38 @@ function comparePrimaryKeys(first: KeyedRow, second: KeyedRow): number {
   return first.key - second.key || first.timeMs - second.timeMs;
 }
 
+async function findFirstRows(
+  context: Context,
+  segments: Segment[],
+): Promise<(StoredRow | undefined)[]> {
+  const searches = segments.map((segment) => ({ segments: [segment] }));
+  const options = { projection: ALL_FIELDS, direction: 'asc', limit: 1 } as const;
+  return (await searchRows(context, searches, options)).map(([row]) => row);
+}
+
 /** The stored row for the key and time of each of `rows`, if any. */
-async function loadStoredRows(
+function loadStoredRows(
   context: Context,
   table: TelemetryTable,
   rows: KeyedRow[],
 ): Promise<(StoredRow | undefined)[]> {
-  const searches = rows.map(({ key, timeMs }) => ({
-    segments: [{ table, key, fromMs: timeMs, toMs: timeMs }],
-  }));
-  const results = await searchRows(context, searches, {
-    projection: ALL_FIELDS,
-    direction: 'asc',
-    limit: 1,
-  });
-  return results.map(([row]) => row);
+  return findFirstRows(
+    context,
+    rows.map(({ key, timeMs }) => ({ table, key, fromMs: timeMs, toMs: timeMs })),
+  );
+}
+
+/** Whether a series has a row within the span of its `sortedRows`. An upload that fills a gap finds none. */
+async function overlapsStoredRows(
+  context: Context,
+  table: TelemetryTable,
+  sortedRows: KeyedRow[],
+): Promise<boolean> {
+  const spans = new Map<number, Segment>();
+  for (const { key, timeMs } of sortedRows) {
+    spans.set(key, { table, key, fromMs: spans.get(key)?.fromMs ?? timeMs, toMs: timeMs });
+  }
+  return (await findFirstRows(context, [...spans.values()])).some(Boolean);
 }
 
 /** The probes for which `row` has another value than `storedRow`, and null if its reading has. */
@@ -64,8 +82,8 @@ async function saveRowsWithRepeats<Row extends KeyedRow>(
   context: Context,
   { table, insertRows }: RowWriter<Row>,
   rows: Row[],
-  storedRows: (StoredRow | undefined)[],
 ): Promise<Row[]> {
+  const storedRows = await loadStoredRows(context, table, rows);
   const newRows = mergeAdjacentRows(
     rows.filter((row, index) => hasNewValue(row, storedRows[index])),
     comparePrimaryKeys,
@@ -96,16 +114,15 @@ export async function saveRows<Row extends KeyedRow>(
   const sortedRows = rows.toSorted(comparePrimaryKeys);
 
   // The primary key does not reveal a repeat of a packed row.
-  const storedRows = isLate ? await loadStoredRows(context, writer.table, sortedRows) : [];
-  if (storedRows.some(Boolean)) return saveRowsWithRepeats(context, writer, sortedRows, storedRows);
+  if (isLate && (await overlapsStoredRows(context, writer.table, sortedRows))) {
+    return saveRowsWithRepeats(context, writer, sortedRows);
+  }
 
   try {
     await writer.insertRows(context, sortedRows, { shouldMerge: false });
     return sortedRows;
   } catch (error) {
     if (!isUniqueViolation(error)) throw error;
-
-    const currentRows = await loadStoredRows(context, writer.table, sortedRows);
-    return saveRowsWithRepeats(context, writer, sortedRows, currentRows);
+    return saveRowsWithRepeats(context, writer, sortedRows);
   }
 }
