@@ -1,5 +1,6 @@
 import {
   addMs,
+  computeQuotaTimes,
   MAX_SMS_ALERT_AGE,
   OUT_OF_BAND_ALERT_KINDS,
   planDriverSms,
@@ -62,9 +63,12 @@ async function prepareDriverSms(
   phone: string,
   sentSms: StoredSms[],
 ): Promise<SmsPreparation> {
-  const alerts = await listDriverAlerts(transaction, phone);
   const now = transaction.clock.now();
+  // A carrier can give thousands of vehicles one number, whose alerts are too many to read at each new one.
+  const quotaAt = computeQuotaTimes(sentSms).first_out_of_band;
+  if (quotaAt > now) return { nextRunAt: quotaAt };
 
+  const alerts = await listDriverAlerts(transaction, phone);
   const { coveredAlerts, nextSms } = planDriverSms({ alerts, sentSms }, now);
   for (const { smsId, alertIds } of coveredAlerts) {
     await insertAlertDeliveries(transaction, smsId, alertIds);
