@@ -21,6 +21,7 @@ import {
   listNotifications,
   reportOngoingExcursion,
 } from '../support/alerts';
+import { queryRows } from '../support/database';
 import { test } from '../support/fixtures';
 import { sendReports } from '../support/reports';
 import { getTimeAtMinute } from '../support/temperature';
@@ -47,6 +48,21 @@ test('an excursion texts the driver at once, with nothing about the shipper', as
       params: { plate: order.plate, orderNumber: order.number, alertCount: '1' },
     },
   ]);
+});
+
+test('a number whose quota is used up is texted once it has room', async ({ stack }) => {
+  await createAlertedShipment(stack);
+  await queryRows(
+    stack,
+    `insert into alert_sms (phone, is_out_of_band, status, sent_at, expires_at)
+     select phone, true, 'delivered', sent_at, expires_at from alert_sms, generate_series(1, 26)`,
+  );
+  await createAlertedShipment(stack);
+  const deferredCount = listDriverSms(stack).length;
+
+  await advanceMinutes(stack, 60);
+
+  expect([deferredCount, listDriverSms(stack).length]).toEqual([1, 2]);
 });
 
 test('a silence does not text the driver', async ({ stack }) => {
