@@ -6,6 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { Context } from '../../../platform/context';
 import { isCheckViolation } from '../../../platform/database/errors';
+import { createEventLoopThrottle } from '../../../platform/heavy-work/event-loop-throttle';
 import { MIN_PACKED_AGE, type TelemetryTable } from '../series/stored-rows';
 import {
   admitRows,
@@ -81,9 +82,14 @@ export function createIngestPipeline<Target extends RowTarget, Input extends { a
     for (const row of lateRows) (row.request as Request).lateRows.push(row);
     await storeGroup({ rows, rejectedRows, isLate: false });
   });
-  // Late rows cost lookups in the archive, so they have a queue of their own and delay no current row.
-  const commitLateRows = createGroupCommit<Pick<Group, 'rows'>>({ concurrency: 1 }, (items) =>
-    storeGroup({ rows: items.flatMap(({ rows }) => rows), rejectedRows: [], isLate: true }),
+  // A backfill is heavy work, so late rows have a throttled queue of their own and delay no current row.
+  const throttleWork = createEventLoopThrottle();
+  const commitLateRows = createGroupCommit<Pick<Group, 'rows'>>(
+    { concurrency: 1 },
+    async (items) => {
+      await throttleWork();
+      await storeGroup({ rows: items.flatMap(({ rows }) => rows), rejectedRows: [], isLate: true });
+    },
   );
 
   return async (carrierId, rows) => {
