@@ -36,7 +36,13 @@ export function isInRange(instant: Instant, { from, to }: TimeRange): boolean {
 
 /** `2027-02-01 00:30:00`: the wall clock in China, whatever the zone of this device. */
 export function formatChinaTime(instant: Instant): string {
-  return addMs(instant, CHINA_OFFSET).slice(0, 19).replace('T', ' ');
+  return formatChinaTimeMs(Date.parse(instant));
+}
+
+export function formatChinaTimeMs(epochMs: number): string {
+  return toInstant(epochMs + CHINA_OFFSET)
+    .slice(0, 19)
+    .replace('T', ' ');
 }
 
 export function formatChinaDate(instant: Instant): string {

@@ -2,11 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 
 import { getReportFileName } from '@coldchain/contract';
 import {
-  formatChinaTime,
+  formatChinaTimeMs,
   getTempLimits,
   isOutOfBand,
   isProbeFault,
-  toInstant,
   type Language,
   type Sample,
   type TempLimits,
@@ -60,7 +59,7 @@ export async function exportReadings(
 
     const lines = readings.map(({ timeMs, celsius }) => {
       const statusCell = formatStatus(classifyReading(celsius, limits));
-      return `${formatChinaTime(toInstant(timeMs))},${sensorCell},${celsius},${statusCell}\r\n`;
+      return `${formatChinaTimeMs(timeMs)},${sensorCell},${celsius},${statusCell}\r\n`;
     });
     return lines.join('');
   }
