@@ -20,6 +20,8 @@ export default defineConfig({
   build: { external: ['**/{apps,dev,packages}/**'] },
   fullyParallel: true,
   workers: 2,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
