@@ -16,6 +16,8 @@ test("the page that the phone opens sends its origin as the checkout's Referer",
   const checkoutRequest = page.waitForRequest(/\/dev\/checkout/);
 
   await page.goto(`/v1/wechat-pay/checkouts/${providerRef}?returnTo=app`, { waitUntil: 'commit' });
+  // Closing a page in the middle of a navigation can hang.
+  await page.waitForURL(/\/dev\/checkout/);
 
   expect((await checkoutRequest).headers().referer).toBe(`${stack.getUrl()}/`);
 });
